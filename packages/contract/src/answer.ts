@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import { blockSchema, type Block } from './blocks/block.ts';
+import { failureSchema, noticeSchema, type AnswerEvent, type BlockEvent } from './events.ts';
+import { instant } from './primitives.ts';
+import { answerRequestSchema, type AnswerRequest } from './request.ts';
+import { sourceSchema } from './source.ts';
+import { tripDaySchema, tripSchema } from './trips/plan.ts';
+
+export const answerSchema = z.object({
+  id: z.string(),
+  queryId: z.string(),
+  /** The id shared by a first answer and its follow-ups. */
+  threadId: z.string(),
+  request: answerRequestSchema,
+  title: z.string(),
+  status: z.enum(['streaming', 'complete', 'incomplete', 'failed']),
+  stage: z.string().optional(),
+  failure: failureSchema.optional(),
+  blocks: z.array(blockSchema),
+  sources: z.array(sourceSchema),
+  notices: z.array(noticeSchema),
+  suggestions: z.array(z.string()),
+  trip: tripSchema.optional(),
+  days: z.array(tripDaySchema).optional(),
+  firstByteMs: z.int().nullable(),
+  createdAt: instant,
+  cachedAt: instant.optional(),
+  expiresAt: instant.optional(),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+const TITLE_CHARS = 120;
+
+function titleOf(request: AnswerRequest): string {
+  switch (request.kind) {
+    case 'ask':
+      return request.text;
+    case 'skill':
+      return Array.from(request.text.trim().replace(/\s+/g, ' ')).slice(0, TITLE_CHARS).join('');
+    case 'trip':
+      return request.trip.destination.name;
+    case 'news':
+      return 'News story';
+  }
+}
+
+export function newAnswer(request: AnswerRequest, createdAt: Date, threadId = request.id): Answer {
+  return {
+    id: request.id,
+    queryId: request.id,
+    threadId,
+    request,
+    title: titleOf(request),
+    status: 'streaming',
+    blocks: [],
+    sources: [],
+    notices: [],
+    suggestions: [],
+    firstByteMs: null,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+/** Whether a block has anything to show: the opening block starts out empty. */
+export function hasContent(block: Block): boolean {
+  return block.type !== 'text' || block.payload.text.trim() !== '';
+}
+
+/** Blocks that an event leaves alone keep their identity, so a screen redraws only the one that changed. */
+export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
+  switch (event.type) {
+    case 'delta':
+      return blocks.map((block) =>
+        block.id === event.id && block.type === 'text'
+          ? { ...block, payload: { ...block.payload, text: block.payload.text + event.text } }
+          : block,
+      );
+    case 'remove':
+      return blocks.filter((block) => block.id !== event.id);
+    default:
+      return blocks.some((block) => block.id === event.id)
+        ? blocks.map((block) => (block.id === event.id ? event : block))
+        : [...blocks, event];
+  }
+}
+
+/** The one reducer behind the server's stored answer and the app's live one. */
+export function applyEvent(answer: Answer, event: AnswerEvent): Answer {
+  switch (event.type) {
+    case 'sources':
+      return { ...answer, sources: event.sources };
+    case 'stage':
+      return { ...answer, stage: event.stage };
+    case 'title':
+      return { ...answer, title: event.title };
+    case 'notice': {
+      const others = answer.notices.filter((notice) => notice.code !== event.code);
+      return { ...answer, notices: [...others, { code: event.code, message: event.message }] };
+    }
+    case 'suggestions':
+      return { ...answer, suggestions: event.suggestions };
+    case 'trip':
+      return { ...answer, trip: event.trip, days: event.days };
+    case 'done':
+      return {
+        ...answer,
+        stage: undefined,
+        status: event.status,
+        expiresAt: event.expiresAt,
+        cachedAt: event.cachedAt,
+      };
+    case 'error':
+      return { ...answer, stage: undefined, status: 'failed', failure: { code: event.code, message: event.message } };
+    default:
+      return { ...answer, blocks: applyToBlocks(answer.blocks, event) };
+  }
+}

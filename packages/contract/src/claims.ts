@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+const supportSchema = z.object({
+  n: z.int().positive(),
+  /** The supporting words, as [start, end) offsets into the source's passage. */
+  marks: z.array(z.tuple([z.int(), z.int()])),
+  /** What was compared with the passage and found there. */
+  found: z.array(z.enum(['figures', 'names', 'wording', 'meaning'])),
+});
+export type Support = z.infer<typeof supportSchema>;
+
+export const claimSchema = z.object({
+  /** The sentence, cell, entry or step exactly as it stands in the block, citations included. */
+  text: z.string(),
+  /** Empty when no passage bears the claim out: it then shows as unsourced. */
+  support: z.array(supportSchema),
+});
+export type Claim = z.infer<typeof claimSchema>;
+
+export const citationPattern = /\[(\d{1,3})\]/g;
+
+export function citedNumbers(text: string): number[] {
+  return [...new Set(Array.from(text.matchAll(citationPattern), (match) => Number(match[1])))];
+}
+
+export function withoutCitations(text: string): string {
+  return text.replace(/ ?\[\d{1,3}\]/g, '');
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { blockSchema, type Block } from './blocks/block.ts';
+import { instant } from './primitives.ts';
+import { sourceSchema } from './source.ts';
+import { tripDaySchema, tripSchema } from './trips/plan.ts';
+
+/** Says what an answer lacks or why it looks as it does. The app shows `message` as it is. */
+export const noticeSchema = z.object({ code: z.string(), message: z.string() });
+export type Notice = z.infer<typeof noticeSchema>;
+
+export const failureSchema = z.object({ code: z.enum(['busy', 'failed']), message: z.string().optional() });
+export type Failure = z.infer<typeof failureSchema>;
+
+const deltaEvent = z.object({ type: z.literal('delta'), id: z.string(), text: z.string() });
+const removeEvent = z.object({ type: z.literal('remove'), id: z.string() });
+
+const doneEvent = z.object({
+  type: z.literal('done'),
+  status: z.enum(['complete', 'incomplete']),
+  /** Until when the answer may be served again; absent when it must not be. */
+  expiresAt: instant.optional(),
+  /** When the content was made, if it came from the cache. */
+  cachedAt: instant.optional(),
+});
+const errorEvent = failureSchema.extend({ type: z.literal('error') });
+
+export const answerEventSchema = z.discriminatedUnion('type', [
+  blockSchema,
+  deltaEvent,
+  removeEvent,
+  z.object({ type: z.literal('sources'), sources: z.array(sourceSchema) }),
+  z.object({ type: z.literal('stage'), stage: z.string() }),
+  z.object({ type: z.literal('title'), title: z.string() }),
+  noticeSchema.extend({ type: z.literal('notice') }),
+  z.object({ type: z.literal('suggestions'), suggestions: z.array(z.string()) }),
+  z.object({ type: z.literal('trip'), trip: tripSchema, days: z.array(tripDaySchema) }),
+  doneEvent,
+  errorEvent,
+]);
+export type AnswerEvent = z.infer<typeof answerEventSchema>;
+export type BlockEvent = Block | z.infer<typeof deltaEvent> | z.infer<typeof removeEvent>;
+export type FinalEvent = z.infer<typeof doneEvent> | z.infer<typeof errorEvent>;
+export type ContentEvent = Exclude<AnswerEvent, FinalEvent>;
+
+export function isFinal(event: AnswerEvent): event is FinalEvent {
+  return event.type === 'done' || event.type === 'error';
+}

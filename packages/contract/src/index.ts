@@ -1,0 +1,16 @@
+export * from './answer.ts';
+export * from './auth.ts';
+export * from './blocks/block.ts';
+export { forecastDaySchema, type ForecastDay, type Sky } from './blocks/cards.ts';
+export * from './cache-key.ts';
+export * from './claims.ts';
+export * from './events.ts';
+export * from './limits.ts';
+export * from './money.ts';
+export * from './news.ts';
+export * from './primitives.ts';
+export * from './request.ts';
+export * from './skills.ts';
+export * from './source.ts';
+export * from './sync.ts';
+export * from './trips/index.ts';

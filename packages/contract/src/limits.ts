@@ -1,0 +1,9 @@
+export const limits = {
+  questionChars: 2_000,
+  skillChars: 8_000,
+  tripDays: 14,
+  travelers: 9,
+  codeDigits: 6,
+  codeTries: 5,
+  resendSeconds: 30,
+} as const;

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { limits } from './limits.ts';
+import { skillInputSchema } from './skills.ts';
+import { tripRequestSchema } from './trips/request.ts';
+
+function accepts(check: (value: string) => unknown) {
+  return (value: string) => {
+    try {
+      check(value);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
+const timeZone = z
+  .string()
+  .max(64)
+  .refine(
+    accepts((name) => new Intl.DateTimeFormat('en', { timeZone: name })),
+    'Use an IANA time zone such as Europe/Lisbon',
+  );
+
+const locale = z
+  .string()
+  .max(35)
+  .overwrite((tag) => tag.trim().replaceAll('_', '-'))
+  .refine(
+    accepts((tag) => Intl.getCanonicalLocales(tag)),
+    'Use a BCP 47 tag such as en-GB',
+  );
+
+export const answerIdSchema = z.uuid().toLowerCase();
+
+const common = {
+  /** Chosen by the app, so that sending a request again attaches to the same answer. */
+  id: answerIdSchema,
+  refresh: z.boolean().optional(),
+  /** The answer whose place in the history this one takes. */
+  retryOf: answerIdSchema.nullish(),
+  timeZone: timeZone.optional(),
+  locale: locale.optional(),
+};
+
+export const questionSchema = z
+  .string()
+  .trim()
+  .min(1, 'Type a question')
+  .max(limits.questionChars, `A question can be up to ${limits.questionChars} characters long`);
+
+export const answerRequestSchema = z.discriminatedUnion('kind', [
+  z.object({ ...common, kind: z.literal('ask'), text: questionSchema, parentId: answerIdSchema.nullish() }),
+  skillInputSchema.safeExtend({ ...common, kind: z.literal('skill') }),
+  z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),
+  z.object({ ...common, kind: z.literal('news'), storyId: z.string().min(1).max(100) }),
+]);
+export type AnswerRequest = z.infer<typeof answerRequestSchema>;
+export type AnswerKind = AnswerRequest['kind'];
+export type RequestOf<Kind extends AnswerKind> = Extract<AnswerRequest, { kind: Kind }>;

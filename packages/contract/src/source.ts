@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { webUrl } from './primitives.ts';
+
+export const sourceSchema = z.object({
+  n: z.int().positive(),
+  title: z.string(),
+  url: webUrl,
+  publisher: z.string(),
+  /** The text that the model is given. */
+  passage: z.string().default(''),
+  /** An ISO date or a year; null when the source states none. */
+  date: z.string().nullable().default(null),
+  /** Set when the passage is an extract under a licence that asks for notice. */
+  licence: z.string().optional(),
+});
+export type Source = z.infer<typeof sourceSchema>;

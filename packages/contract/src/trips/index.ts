@@ -1,0 +1,3 @@
+export * from './place.ts';
+export * from './plan.ts';
+export * from './request.ts';
