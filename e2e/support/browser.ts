@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from '@playwright/test';
+
+const names = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const macChrome = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+
+export function findChromium(): string | undefined {
+  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => names.map((name) => join(folder, name)));
+  return [process.env.CHROMIUM, ...onPath, macChrome, chromium.executablePath()].find(
+    (path) => path && existsSync(path),
+  );
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  // Only loopback resolves, so that no test can reach an outside host. Maps need WebGL without a GPU.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--enable-unsafe-swiftshader'],
+};
+
+export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };

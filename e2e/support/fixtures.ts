@@ -1,0 +1,41 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { spawnServer, type ServerProcess } from '../../apps/server/testing/server-process.ts';
+import { phone } from './browser.ts';
+
+export { expect };
+export { signIn } from './sign-in.ts';
+
+interface Fixtures {
+  /** Starts the real server with these settings; it is closed after the test. */
+  serve: (settings?: Record<string, string>) => Promise<ServerProcess>;
+  /** Another phone, with its own storage. */
+  newDevice: () => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  serve: async ({}, provide) => {
+    const servers: ServerProcess[] = [];
+    await provide(async (settings) => {
+      const server = await spawnServer(settings);
+      servers.push(server);
+      return server;
+    });
+    await Promise.all(servers.map((server) => server.close('SIGKILL')));
+  },
+  newDevice: async ({ browser }, provide) => {
+    const pages: Page[] = [];
+    await provide(async () => {
+      const page = await (await browser.newContext(phone)).newPage();
+      pages.push(page);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});
+
+export async function expectAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join(' | ')}`)).toEqual([]);
+}
