@@ -1,0 +1,47 @@
+import type { Figure, Reading } from './figures.ts';
+import { convert } from './units.ts';
+
+/** How far a round number may be from the source's: "300 m" does not stand for 330 m, but "about 300 m" does. */
+const PLAIN_ERROR = 0.025;
+const CONVERTED_ERROR = 0.05;
+const HEDGED_ERROR = 0.2;
+
+function roundsTo({ value, step }: Reading, actual: number, hedge: Figure['hedge'], converted: boolean): boolean {
+  const gap = Math.abs(actual - value);
+  const error = gap / Math.abs(actual);
+  if (gap < 1e-9 || error < 1e-9) return true;
+  if (hedge === 'over') return actual > value && gap < step && error <= HEDGED_ERROR * 2;
+  if (hedge === 'under') return actual < value && gap < Math.max(step, value * PLAIN_ERROR) && error <= HEDGED_ERROR;
+  if (hedge === 'about') return (gap <= step / 2 && error <= HEDGED_ERROR) || (step > 1 && error <= PLAIN_ERROR);
+  // 8,848.86 is given as 8,848 as often as 8,849.
+  const cutOff = step <= 1 && actual > value && gap < step - 1e-9 && error <= PLAIN_ERROR;
+  if (cutOff) return true;
+  if (gap > step / 2 + 1e-9) return false;
+  return step <= 1 || error <= (converted ? CONVERTED_ERROR : PLAIN_ERROR);
+}
+
+function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual: number): boolean {
+  const { value } = reading;
+  if (claimed.form === 'century') {
+    if (stated.form === 'year' || stated.form === 'decade') return Math.floor(actual / 100) + 1 === value;
+    return actual === value;
+  }
+  if (claimed.form === 'decade') {
+    if (stated.form === 'century') return (actual - 1) * 100 === value;
+    return actual >= value && actual < value + (value % 100 === 0 ? 100 : 10);
+  }
+  if (claimed.form === 'year' || stated.form === 'year') {
+    return actual === value || (claimed.hedge === 'about' && reading.step > 1 && Math.abs(actual - value) <= 5);
+  }
+  if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)
+    return roundsTo(reading, actual, claimed.hedge, false);
+  if (claimed.unit.dimension !== stated.unit.dimension) return false;
+  return roundsTo(reading, convert(actual, stated.unit, claimed.unit), claimed.hedge, true);
+}
+
+/** Whether `claimed` says what `stated` says, allowing for rounding and a change of unit. */
+export function agrees(claimed: Figure, stated: Figure): boolean {
+  return claimed.readings.some((reading) =>
+    stated.readings.some(({ value }) => readingAgrees(claimed, reading, stated, value)),
+  );
+}

@@ -1,0 +1,181 @@
+import { unitNamed, type Unit } from './units.ts';
+
+/** A number as it stands in a text. */
+export interface Figure {
+  start: number;
+  end: number;
+  /** Two where separators are ambiguous: outside English, 8.848 may be eight or eight thousand. */
+  readings: Reading[];
+  unit?: Unit;
+  form: 'amount' | 'year' | 'decade' | 'century';
+  hedge?: 'about' | 'over' | 'under';
+  /** A word such as "one" or "second", which is often no figure at all. */
+  vague: boolean;
+}
+
+export interface Reading {
+  value: number;
+  /** The place of the last significant digit: 100 for 8,800 and 0.1 for 8.8. */
+  step: number;
+}
+
+function numbered(words: string, valueOf: (index: number) => number): [string, number][] {
+  return words.split(' ').map((word, index) => [word, valueOf(index)]);
+}
+
+const ordinals = new Map([
+  ...numbered('first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth', (i) => i + 1),
+  ...numbered('thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth', (i) => i + 13),
+]);
+const numberWords = new Map([
+  ...numbered('one two three four five six seven eight nine ten eleven twelve', (i) => i + 1),
+  ...numbered('thirteen fourteen fifteen sixteen seventeen eighteen nineteen', (i) => i + 13),
+  ...numbered('twenty thirty forty fifty sixty seventy eighty ninety', (i) => (i + 2) * 10),
+  ['dozen', 12],
+  ...ordinals,
+]);
+
+const scales: [RegExp, number][] = [
+  [/^[ -]?(?:trillions?\b|兆)/i, 1e12],
+  [/^[ -]?(?:billions?\b|bn\b|mil millones|milliard\p{L}*|miliard[oi]|bilh\p{L}+|مليار)/iu, 1e9],
+  [/^ ?[亿億]/, 1e8],
+  [/^ ?(?:crores?\b|करोड़)/i, 1e7],
+  [/^[ -]?(?:mill?i[oó]n\p{L}*|mill[oó]n\p{L}*|milh[ãõ]\p{L}+|mn\b|mio\b|مليون|मिलियन)/iu, 1e6],
+  [/^ ?(?:lakhs?\b|लाख)/i, 1e5],
+  [/^ ?万/, 1e4],
+  [/^(?:[ -](?:thousand|mil)\b|k\b)/, 1e3],
+  [/^[ -]hundred\b/i, 100],
+];
+
+const currencies: [before: RegExp, after: RegExp, unit: Unit][] = (
+  [
+    ['$', /(?:\$|USD) ?$/, /^ ?(?:(?:US )?dollars?|USD|\$)/i],
+    ['€', /(?:€|EUR) ?$/, /^ ?(?:euros?\b|EUR\b|€)/i],
+    ['£', /(?:£|GBP) ?$/, /^ ?(?:GBP|£)/],
+  ] as const
+).map(([symbol, before, after]) => [before, after, { symbol, dimension: symbol, factor: 1, offset: 0 }]);
+
+const hedges: [RegExp, NonNullable<Figure['hedge']>][] = [
+  [/\b(?:over|more than|above|at least|exceed\w*|más de|plus de|mehr als|mais de) \W{0,3}$/i, 'over'],
+  [/\b(?:nearly|almost|under|less than|fewer than|up to|casi|presque|fast|quase) \W{0,3}$/i, 'under'],
+  [
+    /(?:\b(?:about|around|roughly|approx\w*\.?|some|circa|ca?\.|estimated|close to|unos|environ|etwa|rund|cerca de) |[~≈约約])\W{0,3}$/i,
+    'about',
+  ],
+];
+
+const digits = String.raw`\d{1,3}(?:[ \u00a0\u202f]\d{3})+(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*`;
+const anyWord = [...numberWords.keys()].join('|');
+// Digits that follow a Latin letter (K2, H2O) belong to a name.
+const numberPattern = new RegExp(
+  String.raw`(?<![a-z\d])(?:${digits})|\b(?:${anyWord})(?:(?<=ty)[- ](?:${anyWord}))?\b`,
+  'gi',
+);
+
+function reading(whole: string, decimals = ''): Reading {
+  const trailingZeros = /[1-9](0*)$/.exec(whole)?.[1]?.length ?? 0;
+  return { value: Number(`${whole}.${decimals}`), step: decimals ? 10 ** -decimals.length : 10 ** trailingZeros };
+}
+
+function readDigits(written: string, english: boolean): Reading[] {
+  const compact = written.replace(/\s/g, '');
+  const groups = compact.split(/[.,]/);
+  const last = groups.at(-1) ?? '';
+  const grouped = reading(groups.join(''));
+  if (groups.length === 1) return [grouped];
+  const decimal = reading(groups.slice(0, -1).join(''), last);
+  const bothSeparators = compact.includes('.') && compact.includes(',');
+  if (bothSeparators || last.length !== 3 || groups[0] === '0') return [decimal];
+  if (groups.length > 2) return [grouped];
+  if (!english) return [grouped, decimal];
+  return [compact.includes(',') ? grouped : decimal];
+}
+
+function readWords(written: string): Reading[] {
+  const words = written.toLowerCase().split(/[- ]/);
+  return [{ value: words.reduce((sum, word) => sum + (numberWords.get(word) ?? 0), 0), step: 1 }];
+}
+
+/** The longest unit at the start of `text`, and how many characters it takes. */
+function unitAt(text: string): [Unit, number] | undefined {
+  const [, gap = '', phrase = ''] = /^([ \u00a0-]?)((?:[\p{L}%°º/²³\d]+[ -]?){1,3})/u.exec(text) ?? [];
+  const ends = Array.from(phrase.matchAll(/[^ -]+/g), (word) => word.index + word[0].length).reverse();
+  for (const end of ends) {
+    const spelling = phrase.slice(0, end);
+    const unit = unitNamed(spelling);
+    const preposition = spelling === 'in' && /^ [\p{L}\d]/u.test(text.slice(gap.length + end));
+    if (unit && !preposition) return [unit, gap.length + end];
+  }
+  return undefined;
+}
+
+function formOf(written: string, after: string, plain: boolean): Figure['form'] {
+  if (/^(?:st|nd|rd|th)?[ -]century/i.test(after)) return 'century';
+  if (/^\d{3}0$/.test(written) && /^['’]?s\b/.test(after)) return 'decade';
+  return plain && /^(?:1\d|20)\d\d$/.test(written) ? 'year' : 'amount';
+}
+
+function scaled(readings: Reading[], scale: number): Reading[] {
+  return readings.map(({ value, step }) => ({ value: value * scale, step: step * Math.abs(scale) }));
+}
+
+function readFigure(text: string, start: number, written: string, english: boolean): Figure & { scale: number } {
+  const before = text.slice(Math.max(0, start - 20), start);
+  let end = start + written.length;
+  const ahead = () => text.slice(end, end + 40);
+
+  let unit = currencies.find(([sign]) => sign.test(before))?.[2];
+  let scale = 1;
+  for (const [pattern, size] of unit ? [[/^m\b/i, 1e6] as const, ...scales] : scales) {
+    const length = pattern.exec(ahead())?.[0].length;
+    if (length === undefined) continue;
+    scale = size;
+    end += length;
+    break;
+  }
+  unit ??= currencies.find(([, name]) => name.test(ahead()))?.[2];
+  const [named, length = 0] = (unit ? undefined : unitAt(ahead())) ?? [];
+  unit ??= named;
+
+  const spelled = !/\d/.test(written);
+  const sign =
+    /(?:(?:^|[\s(])[-−–]|minus )$/.test(before) && !/\d \W$/.test(before) && unit?.dimension === 'temperature' ? -1 : 1;
+  const readings = scaled(spelled ? readWords(written) : readDigits(written, english), scale * sign);
+  const form = formOf(written, ahead(), !unit && scale === 1);
+  const vague =
+    spelled &&
+    form === 'amount' &&
+    scale === 1 &&
+    (ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written));
+  const hedge = hedges.find(([pattern]) => pattern.test(before))?.[1];
+  return { start, end: end + length, readings, unit, form, hedge, vague, scale };
+}
+
+/** Arabic-Indic, Persian, Devanagari and full-width digits become ASCII, one for one, so offsets hold. */
+function asciiDigits(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x966));
+}
+
+export function findFigures(original: string, english = true): Figure[] {
+  const text = asciiDigits(original);
+  const figures = Array.from(text.matchAll(numberPattern), (match) => readFigure(text, match.index, match[0], english));
+
+  for (const [index, first] of figures.entries()) {
+    const second = figures[index + 1];
+    if (!second || second.start - first.end > 5) continue;
+    const between = text.slice(first.end, second.start);
+    if (!/^ ?(?:[-–—/]|to|and|or) ?$/.test(between)) continue;
+    const [from, to] = [first.readings[0]?.value ?? 0, second.readings[0]?.value ?? 0];
+    if (first.form === 'year' && second.end - second.start === 2 && between.length === 1 && to > from % 100) {
+      // 1914–18
+      second.readings.push({ value: from - (from % 100) + to, step: 1 });
+    } else if (first.form === 'amount' && !first.unit) {
+      // 10 to 20 million km
+      first.unit = second.unit;
+      if (first.scale === 1 && second.scale > 1) first.readings.push(...scaled(first.readings, second.scale));
+    }
+  }
+  return figures;
+}
