@@ -1,0 +1,22 @@
+// Usage: export-web.mjs [folder]. Exports the web app, then adds the files that Metro cannot bundle.
+import { execFileSync } from 'node:child_process';
+import { cpSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+
+const app = join(import.meta.dirname, '..');
+const output = resolve(process.argv[2] ?? join(app, 'dist/web'));
+const { resolve: locate } = createRequire(import.meta.url);
+
+// Expo exports only to a folder inside the project.
+const staging = join(app, `dist/.staging-${process.pid}`);
+try {
+  const command = [locate('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', staging];
+  execFileSync(process.execPath, command, { cwd: app, stdio: 'inherit' });
+  cpSync(locate('@sqlite.org/sqlite-wasm/sqlite3.wasm'), join(staging, '_expo/static/js/web/sqlite3.wasm'));
+  cpSync(locate('maplibre-gl/dist/maplibre-gl-worker.mjs'), join(staging, 'maplibre-gl-worker.js'));
+  rmSync(join(output, '_expo'), { recursive: true, force: true });
+  cpSync(staging, output, { recursive: true });
+} finally {
+  rmSync(staging, { recursive: true, force: true });
+}

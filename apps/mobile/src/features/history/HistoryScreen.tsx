@@ -1,0 +1,4 @@
+// STARTER
+export function HistoryScreen() {
+  return null;
+}

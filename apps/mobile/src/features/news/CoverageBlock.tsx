@@ -1,0 +1,4 @@
+// STARTER
+export function CoverageBlock(_: { block: import('@visual-ai-answer/contract').BlockOf<'coverage'> }) {
+  return null;
+}

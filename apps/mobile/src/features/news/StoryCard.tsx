@@ -1,0 +1,4 @@
+// STARTER
+export function StoryCard(_: { story: import('@visual-ai-answer/contract').NewsStory }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function BookmarkButton(_: { answerId: string }) {
+  return null;
+}

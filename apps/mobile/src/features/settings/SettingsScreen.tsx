@@ -1,0 +1,4 @@
+// STARTER
+export function SettingsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function StoreUnavailableScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function ShareButton(_: { answerId: string }) {
+  return null;
+}

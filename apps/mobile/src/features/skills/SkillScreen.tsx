@@ -1,0 +1,4 @@
+// STARTER
+export function SkillScreen() {
+  return null;
+}

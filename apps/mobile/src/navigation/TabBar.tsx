@@ -1,0 +1,44 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import History from 'lucide-react-native/icons/history';
+import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { View } from 'react-native';
+import { column, haptics, Icon, makeStyles, space, Text, Touchable, type Glyph } from '../ui';
+import type { TabRoutes } from './routes';
+
+const icons: Record<keyof TabRoutes, Glyph> = { Ask: Sparkles, Saved: Bookmark, History, Settings };
+
+/** Unlike the stock bar, it grows with large text. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'muted';
+          const open = () => {
+            haptics.select();
+            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Touchable key={key} role="tab" aria-selected={selected} onPress={open} style={styles.tab}>
+              <Icon icon={icons[name as keyof TabRoutes]} size={22} color={color} />
+              <Text variant="micro" color={color} numberOfLines={1}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.background },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 2 },
+}));

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+export function Dialog({ visible, onClose, title, message, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose} align="center">
+      {(shown) => (
+        <Animated.View style={[styles.dialog, { opacity: shown }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text heading={2} variant="subtitle">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="callout" color="muted">
+                {message}
+              </Text>
+            ) : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      )}
+    </Overlay>
+  );
+}
+
+interface Question {
+  title: string;
+  message?: string;
+  /** The confirming button's label, a verb. */
+  action: string;
+  destructive?: boolean;
+}
+
+const usePending = create<{ question?: Question; settle?: (agreed: boolean) => void }>(() => ({}));
+
+/** Resolves to whether the user agreed. `Alert.alert` does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  usePending.getState().settle?.(false);
+  return new Promise((settle) => usePending.setState({ question, settle }));
+}
+
+export function ConfirmHost() {
+  const styles = useStyles();
+  const { question, settle } = usePending();
+  if (!question) return null;
+  const reply = (agreed: boolean) => {
+    usePending.setState({ settle: undefined });
+    settle?.(agreed);
+  };
+  return (
+    <Dialog visible={Boolean(settle)} onClose={() => reply(false)} title={question.title} message={question.message}>
+      <View style={styles.actions}>
+        <Button
+          label={question.action}
+          variant={question.destructive ? 'danger' : 'primary'}
+          onPress={() => reply(true)}
+        />
+        <Button label="Cancel" variant="secondary" onPress={() => reply(false)} />
+      </View>
+    </Dialog>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    borderRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.md, padding: space.gutter },
+  actions: { gap: space.sm, marginTop: space.sm },
+}));

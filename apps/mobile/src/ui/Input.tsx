@@ -1,0 +1,28 @@
+import type { ComponentRef, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { typography, type TextVariant } from './Text';
+import { useColors, useScheme } from './theme';
+
+export type InputHandle = ComponentRef<typeof TextInput>;
+
+export interface InputProps extends TextInputProps {
+  variant?: TextVariant;
+  ref?: Ref<InputHandle>;
+}
+
+/** A text input without a frame. Whatever frames it shows the focus. */
+export function Input({ variant = 'body', style, ...props }: InputProps) {
+  const colors = useColors();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      keyboardAppearance={useScheme()}
+      {...props}
+      style={[typography[variant], styles.input, { color: colors.ink }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 } });

@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from '../platform/keyboard';
+import { ease } from './motion';
+import { useColors } from './theme';
+
+interface Props {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  align: 'center' | 'flex-end';
+  /** `shown` runs from 0 to 1 as the overlay comes in. */
+  children: (shown: Animated.Value) => ReactNode;
+}
+
+/** A dimmed layer over the app. A tap outside, Escape and Android's back button all close it. */
+export function Overlay({ visible, label, onClose, align, children }: Props) {
+  const colors = useColors();
+  const [shown] = useState(() => new Animated.Value(0));
+  const [mounted, setMounted] = useState(visible);
+  if (visible && !mounted) setMounted(true);
+
+  useEffect(() => {
+    if (!mounted) return;
+    ease(shown, visible ? 1 : 0, visible ? 260 : 160).start(({ finished }) => {
+      if (finished && !visible) setMounted(false);
+    });
+  }, [mounted, shown, visible]);
+
+  if (!mounted) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: shown }]} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: align }]}>
+        {children(shown)}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.outside]} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1 }, outside: { zIndex: -1 } });

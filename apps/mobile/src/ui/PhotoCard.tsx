@@ -1,0 +1,99 @@
+import { Image } from 'expo-image';
+import { useId, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Text } from './Text';
+import { radius, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  /** An address that can be loaded as it is. */
+  uri?: string;
+  /** Drawn under the photo, so it also shows when there is none or it fails to load. */
+  artwork?: ReactNode;
+  credit?: string;
+  title?: string;
+  caption?: string;
+  /** Reserved before the photo loads. Large text may make the card taller. */
+  height?: number;
+  onPress?: () => void;
+  /** What a tap does, for screen readers. By default they read the card's text. */
+  label?: string;
+}
+
+function Shade() {
+  const id = useId();
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.35" stopColor="#000" stopOpacity="0" />
+          <Stop offset="1" stopColor="#000" stopOpacity="0.78" />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
+export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, onPress, label }: Props) {
+  const [failedUri, setFailedUri] = useState<string>();
+  const photo = uri === failedUri ? undefined : uri;
+  const content = (
+    <>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {artwork}
+        {photo ? (
+          <Image
+            source={{ uri: photo }}
+            accessibilityLabel={title ?? caption ?? 'Photo'}
+            contentPosition={{ top: '30%', left: '50%' }}
+            onError={() => setFailedUri(photo)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : null}
+      </View>
+      {title || caption ? <Shade /> : null}
+      {photo && credit ? (
+        <Text variant="micro" color="onPhoto" numberOfLines={1} style={styles.credit}>
+          {credit}
+        </Text>
+      ) : null}
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="subtitle" color="onPhoto">
+            {title}
+          </Text>
+        ) : null}
+        {caption ? (
+          <Text variant="caption" color="onPhoto" numberOfLines={3}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  const style = [styles.card, { minHeight: height }];
+  return onPress ? (
+    <Touchable aria-label={label} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+// The words on a photo are white in both schemes, so its ground is dark in both.
+const styles = StyleSheet.create({
+  card: { justifyContent: 'flex-end', borderRadius: radius.lg, overflow: 'hidden', backgroundColor: '#22403C' },
+  credit: {
+    position: 'absolute',
+    top: space.sm,
+    right: 10,
+    maxWidth: '80%',
+    paddingHorizontal: 7,
+    borderRadius: radius.sm,
+    backgroundColor: 'rgba(0, 0, 0, 0.6)',
+  },
+  words: { paddingHorizontal: space.lg, paddingTop: 44, paddingBottom: 14 },
+});

@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { ease } from './motion';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { column, radius, space } from './tokens';
+
+const DISMISS_DISTANCE = 80;
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Shown in place of the title, which screen readers still get. */
+  header?: ReactNode;
+  /** False for a tall sheet that brings its own list and gutters. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, onClose, title, header, scroll = true, children }: Props) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [drag] = useState(() => new Animated.Value(0));
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponder: (_, { dy }) => dy > 4,
+    onPanResponderMove: (_, { dy }) => drag.setValue(Math.max(0, dy)),
+    onPanResponderRelease: (_, { dy, vy }) => {
+      if (dy > DISMISS_DISTANCE || vy > 1) onClose();
+      ease(drag, 0, 300).start();
+    },
+  });
+  const offset = (shown: Animated.Value) =>
+    Animated.add(drag, shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }));
+
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose} align="flex-end">
+      {(shown) => (
+        <Animated.View
+          style={[
+            styles.sheet,
+            !scroll && styles.tall,
+            { paddingBottom: bottom, transform: [{ translateY: offset(shown) }] },
+          ]}
+        >
+          <View {...panHandlers}>
+            <View style={styles.grabber} />
+            <View style={styles.header}>
+              <View style={styles.title}>
+                {header ?? (
+                  <Text heading={2} variant="subtitle">
+                    {title}
+                  </Text>
+                )}
+              </View>
+              <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+            </View>
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </Animated.View>
+      )}
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sheet: {
+    ...column,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  tall: { height: '88%' },
+  grabber: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: 2,
+    backgroundColor: colors.muted,
+    opacity: 0.6,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.xl },
+}));

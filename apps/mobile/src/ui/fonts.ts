@@ -1,0 +1,34 @@
+import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { loadAsync } from 'expo-font';
+import { Platform, type TextStyle } from 'react-native';
+
+export const faces = {
+  regular: { fontFamily: 'Inter_400Regular' },
+  italic: { fontFamily: 'Inter_400Regular_Italic' },
+  medium: { fontFamily: 'Inter_500Medium' },
+  semibold: { fontFamily: 'Inter_600SemiBold' },
+  serif: { fontFamily: 'Fraunces_400Regular' },
+  serifBold: { fontFamily: 'Fraunces_600SemiBold' },
+  mono: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+} satisfies Record<string, TextStyle>;
+
+/** A length that grows with the user's text size. The phone scales text by itself. */
+export function textUnits(points: number): number {
+  return points;
+}
+
+export function loadFonts(): Promise<unknown> {
+  return loadAsync({
+    Fraunces_400Regular,
+    Fraunces_600SemiBold,
+    Inter_400Regular,
+    Inter_400Regular_Italic,
+    Inter_500Medium,
+    Inter_600SemiBold,
+  });
+}

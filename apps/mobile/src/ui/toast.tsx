@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touchable } from './Touchable';
+
+const icons = { success: Check, info: Info, error: CircleAlert };
+
+interface Options {
+  tone?: keyof typeof icons;
+  action?: { label: string; onPress: () => void };
+}
+
+export function toast(message: string, options: Options = {}): void {
+  const brief = !options.action && options.tone !== 'error';
+  Toast.show({ type: 'app', text1: message, props: options, visibilityTime: brief ? 2_500 : 5_000 });
+}
+
+function Bubble({ text1, isVisible, hide, props: { tone = 'info', action } }: ToastConfigParams<Options>) {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  return (
+    <View role="alert" style={styles.bubble}>
+      <Icon icon={icons[tone]} size={18} color="background" />
+      <Text variant="control" color="background" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="background">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const config = { app: (params: ToastConfigParams<Options>) => <Bubble {...params} /> };
+
+/** Toasts float above the tab bar or footer, clear of the header's controls. */
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} type="app" position="bottom" bottomOffset={bottom + 88} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  bubble: {
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.xl,
+    backgroundColor: colors.ink,
+  },
+  message: { flexShrink: 1, paddingVertical: space.md },
+  action: { justifyContent: 'center', paddingLeft: space.sm },
+}));
