@@ -1,0 +1,103 @@
+import PQueue from 'p-queue';
+import { z } from 'zod';
+import { downloadJson, OutsideError } from '../../net/download.ts';
+import type { Platform } from '../../platform.ts';
+
+/** `language` picks Wikipedia's edition; English unless given. */
+export interface Wiki {
+  site: 'wikipedia' | 'wikidata' | 'wikivoyage' | 'commons';
+  language?: string;
+}
+
+export interface Wikimedia {
+  /** False when the site is switched off, which is not a failure. */
+  has: (site: Wiki['site']) => boolean;
+  /** One Action API request, in JSON format version 2. Throws an OutsideError, also for an error under HTTP 200. */
+  request: <T>(
+    wiki: Wiki,
+    params: Record<string, string | number>,
+    schema: z.ZodType<T>,
+    signal?: AbortSignal,
+  ) => Promise<T>;
+  /** The address of an article. */
+  pageUrl: (wiki: Wiki, title: string) => string;
+}
+
+type Settings = Pick<
+  Platform['config'],
+  'WIKIPEDIA_URL' | 'WIKIDATA_URL' | 'WIKIVOYAGE_URL' | 'COMMONS_URL' | 'OPERATOR_CONTACT'
+>;
+
+// Wikimedia allows 200 requests a minute and 3 at once, across all its sites.
+const requestsPerMinute = 180;
+const concurrency = 3;
+const minuteMs = 60_000;
+const defaultPauseMs = 5_000;
+const apiError = z.object({ error: z.object({ code: z.string() }) });
+
+/** The quota is spent, or Wikimedia asked for a pause. Nothing was sent. */
+export class QuotaError extends OutsideError {
+  override readonly retryAfterMs: number;
+
+  constructor(waitMs: number) {
+    super('is over its request quota');
+    this.retryAfterMs = waitMs;
+  }
+}
+
+export function createWikimedia({ config, now }: { config: Partial<Settings>; now: () => Date }): Wikimedia {
+  const addresses = {
+    wikipedia: config.WIKIPEDIA_URL,
+    wikidata: config.WIKIDATA_URL,
+    wikivoyage: config.WIKIVOYAGE_URL,
+    commons: config.COMMONS_URL,
+  };
+  const contact = config.OPERATOR_CONTACT ?? 'self-hosted; no contact set';
+  const headers = { 'user-agent': `VisualAiAnswer/0.1 (${contact}) Node.js` };
+  const queue = new PQueue({ concurrency });
+  let sentAt: number[] = [];
+  let pausedUntil = 0;
+
+  function addressOf({ site, language = 'en' }: Wiki): string {
+    const address = addresses[site];
+    if (!address) throw new OutsideError('is switched off');
+    return address.replace('{lang}', /^[a-z]{2,3}$/.test(language) ? language : 'en');
+  }
+
+  function spendQuota() {
+    const time = now().getTime();
+    if (time < pausedUntil) throw new QuotaError(pausedUntil - time);
+    sentAt = sentAt.filter((sent) => sent > time - minuteMs);
+    if (sentAt.length >= requestsPerMinute) throw new QuotaError((sentAt[0] ?? time) + minuteMs - time);
+    sentAt.push(time);
+  }
+
+  async function send(url: string, signal?: AbortSignal): Promise<unknown> {
+    spendQuota();
+    try {
+      const body = await downloadJson(url, z.unknown(), { headers, signal, timeoutMs: 10_000, maxBytes: 8_000_000 });
+      const code = apiError.safeParse(body).data?.error.code;
+      if (code === 'ratelimited' || code === 'maxlag') pausedUntil = now().getTime() + defaultPauseMs;
+      if (code) throw new OutsideError(`reported the error ${code}`, { status: 200, headers: new Headers() });
+      return body;
+    } catch (error) {
+      if (error instanceof OutsideError && (error.status === 429 || error.retryAfterMs)) {
+        pausedUntil = now().getTime() + (error.retryAfterMs ?? defaultPauseMs);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    has: (site) => Boolean(addresses[site]),
+    pageUrl: (wiki, title) => `${addressOf(wiki)}/wiki/${encodeURIComponent(title.replaceAll(' ', '_'))}`,
+    async request(wiki, params, schema, signal) {
+      const query = new URLSearchParams({ action: 'query', format: 'json', formatversion: '2' });
+      for (const [name, value] of Object.entries(params)) query.set(name, String(value));
+      const url = `${addressOf(wiki)}/w/api.php?${query}`;
+      const reply = schema.safeParse(await queue.add(() => send(url, signal), { signal }));
+      if (reply.success) return reply.data;
+      throw new OutsideError('sent a reply of the wrong shape', { status: 200, headers: new Headers() });
+    },
+  };
+}
