@@ -1,1 +1,90 @@
-export {};
+import { z } from 'zod';
+import { answerSchema, type Answer } from './answer.ts';
+import { userSchema } from './auth.ts';
+import { currencyCode, instant } from './primitives.ts';
+import { answerIdSchema } from './request.ts';
+
+export const syncLimits = { operations: 50, idsPerOperation: 500, bodyBytes: 2_000_000 } as const;
+
+export const syncListSchema = z.enum(['history', 'saved']);
+export type SyncList = z.infer<typeof syncListSchema>;
+
+const revision = z.int32().nonnegative();
+
+export const operationSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('save'),
+    /** Used when the server's own copy is gone, as after clearing history. */
+    answer: answerSchema.extend({ id: answerIdSchema }),
+    /** Set by Undo, so that the bookmark returns to its place in the list. */
+    savedAt: instant.optional(),
+  }),
+  z.object({ type: z.literal('unsave'), answerId: answerIdSchema }),
+  z.object({
+    type: z.literal('erase'),
+    threadId: answerIdSchema.optional(),
+    answerIds: z.array(answerIdSchema).max(syncLimits.idsPerOperation),
+  }),
+  z.object({ type: z.literal('clear') }),
+  z.object({ type: z.literal('setCurrency'), currency: currencyCode }),
+]);
+export type Operation = z.infer<typeof operationSchema>;
+
+const sentOperation = z.object({
+  /** Rises with each of a device's operations, so one that is sent twice is applied once. */
+  sequence: revision,
+  /** How long it waited on the device. A duration is right even when the device's clock is wrong. */
+  ageMs: z.int().nonnegative().max(1e12),
+  /** True when it could not be sent at once. It then yields to what other devices did meanwhile. */
+  delayed: z.boolean(),
+  operation: operationSchema,
+});
+export type SentOperation = z.infer<typeof sentOperation>;
+
+/** The changes to one list with a revision above `after` and below `before`. */
+export const gapSchema = z.object({ list: syncListSchema, after: revision, before: revision });
+export type Gap = z.infer<typeof gapSchema>;
+
+export const syncRequestSchema = z.object({
+  deviceId: z.uuid(),
+  /** The newest revision that the device has seen. */
+  revision,
+  operations: z.array(sentOperation).max(syncLimits.operations).default([]),
+  /** Asks for older changes that earlier pages left out, instead of those after `revision`. */
+  gap: gapSchema.optional(),
+});
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
+
+const changeSchema = z.object({
+  list: syncListSchema,
+  id: z.string(),
+  /** Null once deleted. The app checks it block by block, so one bad block cannot stop a sync. */
+  answer: z.unknown(),
+  savedAt: instant.optional(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const syncReplySchema = z.object({
+  revision,
+  /** Newest first. */
+  changes: z.array(changeSchema),
+  /** What this page left out. */
+  gaps: z.array(gapSchema),
+  user: userSchema,
+  now: instant,
+});
+export type SyncReply = z.infer<typeof syncReplySchema>;
+
+export const shareLinkSchema = z.object({
+  id: z.string(),
+  answerId: z.string(),
+  title: z.string(),
+  url: z.string(),
+  createdAt: instant,
+});
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+
+/** The answer as a snapshot holds it: nothing more will stream into a copy. */
+export function settled(answer: Answer): Answer {
+  return answer.status === 'streaming' ? { ...answer, status: 'incomplete', stage: undefined } : answer;
+}

@@ -1,0 +1,37 @@
+/* global self, caches, shell */
+// Keeps the web app and the photos of saved answers for use without a network.
+// The export puts `const shell = { version, files }` above this line.
+
+const SHELL_CACHE = `shell-${shell.version}`;
+const PAGE_WAIT_MS = 2000;
+
+self.addEventListener('install', (event) => {
+  const filled = caches.open(SHELL_CACHE).then((cache) => cache.addAll(['./', ...shell.files]));
+  event.waitUntil(filled.then(() => self.skipWaiting()));
+});
+
+async function removeOldShells() {
+  const old = (await caches.keys()).filter((name) => name.startsWith('shell-') && name !== SHELL_CACHE);
+  await Promise.all(old.map((name) => caches.delete(name)));
+}
+
+self.addEventListener('activate', (event) => event.waitUntil(removeOldShells().then(() => self.clients.claim())));
+
+/** The server's page comes first, so that a new release shows at once. */
+async function page(request) {
+  const timeout = new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS));
+  const fresh = await Promise.race([fetch(request).catch(() => undefined), timeout]);
+  return fresh?.ok ? fresh : ((await caches.match('./')) ?? fresh ?? Response.error());
+}
+
+async function file(request) {
+  return (await caches.match(request, { ignoreVary: true, ignoreSearch: true })) ?? fetch(request);
+}
+
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  if (request.method !== 'GET') return;
+  if (request.mode === 'navigate') return event.respondWith(page(request));
+  const ownPicture = request.url.startsWith(`${self.location.origin}/media/`);
+  if (ownPicture || request.url.startsWith(self.registration.scope)) event.respondWith(file(request));
+});

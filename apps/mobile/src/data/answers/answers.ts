@@ -1,0 +1,100 @@
+import { answerRequestSchema, cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import { fail, invalid, offline, succeed, waitToAsk, type Result } from '../api/failure.ts';
+import type { Parts } from '../parts.ts';
+import { shelves } from '../store/shelf.ts';
+import type { LocalAnswer } from './open-answers.ts';
+
+type WithoutDeviceFields<Request> = Request extends unknown ? Omit<Request, 'id' | 'timeZone' | 'locale'> : never;
+export type AnswerInput = WithoutDeviceFields<AnswerRequest>;
+
+const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer.problem !== undefined;
+
+export function createAnswers({ env, connection, store, open, streams, sync }: Parts) {
+  let waitUntil = 0;
+
+  function requestOf(input: AnswerInput, id = env.newId()): Result<AnswerRequest> {
+    const { locale, timeZone } = env.region();
+    const { data, error } = answerRequestSchema.safeParse({ ...input, id, locale, timeZone });
+    return data ? succeed(data) : fail(invalid(error.issues[0]?.message ?? 'That request is not valid'));
+  }
+
+  /** A turn that has left the history, such as a saved answer after Clear all, can be neither followed nor replaced. */
+  function placeInHistory(request: AnswerRequest) {
+    return store.read(async (sql) => {
+      const find = async (id?: string | null) => (id ? (await shelves.history.get(sql, id))?.answer : undefined);
+      const replaced = await find(request.retryOf);
+      const parent = request.kind === 'ask' ? await find(request.parentId) : undefined;
+      const placed: AnswerRequest = {
+        ...request,
+        retryOf: replaced?.id,
+        ...(request.kind === 'ask' && { parentId: parent?.id }),
+      };
+      const cached = request.refresh ? undefined : await shelves.history.cached(sql, cacheKey(placed), store.now());
+      return { request: placed, threadId: (replaced ?? parent)?.threadId, cached: cached?.answer };
+    });
+  }
+
+  async function send(answer: Answer, startedAt: number): Promise<Result<string>> {
+    // A Clear all that is still in the outbox must reach the server before the next question does.
+    const accepted = await streams.begin(answer, startedAt, sync.flush());
+    if (!accepted.ok) {
+      if (accepted.failure.kind === 'rateLimited') waitUntil = accepted.failure.retryAt;
+      return accepted;
+    }
+    const { retryOf } = answer.request;
+    if (retryOf) {
+      streams.drop([retryOf]);
+      store.write((sql) => store.remove(sql, 'history', [retryOf])).catch(env.monitor.error);
+    }
+    return succeed(answer.id);
+  }
+
+  async function launch(input: AnswerInput, options: { id?: string; untilAccepted?: boolean } = {}) {
+    const startedAt = env.now();
+    const checked = requestOf(input, options.id);
+    if (!checked.ok) return checked;
+    const { request, threadId, cached } = await placeInHistory(checked.value);
+    if (cached && !request.retryOf) {
+      open.show({ ...cached, cachedAt: cached.cachedAt ?? cached.createdAt });
+      return succeed(cached.id);
+    }
+    if (connection.isOffline()) return fail(offline);
+    if (startedAt < waitUntil) return fail(waitToAsk(waitUntil, startedAt));
+
+    const accepted = send(newAnswer(request, new Date(store.now()), threadId), startedAt);
+    return options.untilAccepted ? accepted : succeed(request.id);
+  }
+
+  async function askAgain(id: string, refresh?: boolean): Promise<Result<string>> {
+    const answer = await store.read((sql) => open.load(sql, id));
+    if (!answer) return fail(invalid('This answer has been deleted'));
+    // With no reply, the request may still have arrived. Its id attaches to that answer instead of making a second.
+    if (wasRefused(answer)) return launch(answer.request, { id: answer.problem?.kind === 'refused' ? undefined : id });
+    // What is on screen stays until the server has taken the new request.
+    return launch({ ...answer.request, retryOf: id, refresh }, { untilAccepted: true });
+  }
+
+  return {
+    /** Resolves to the answer's id without waiting for the network. A later refusal shows as its `problem`. */
+    start: (input: AnswerInput): Promise<Result<string>> => launch(input),
+    retry: (id: string) => askAgain(id, open.get(id)?.request.refresh),
+    refresh: (id: string) => askAgain(id, true),
+    stop: (id: string): void => void streams.stop(id),
+
+    /** Stores an edit that the server made, such as a trip with a stop removed. */
+    async replace(answer: Answer): Promise<void> {
+      open.show(answer);
+      await store.write((sql) => store.update(sql, { answer }, ['history', 'saved']));
+    },
+
+    /** The ids of every turn in this answer's thread, oldest first. */
+    thread(id: string): Promise<string[]> {
+      return store.read(async (sql) => {
+        const answer = await open.load(sql, id);
+        const ids = answer ? await shelves.history.turnIds(sql, answer.threadId) : [];
+        if (ids.includes(id)) return ids.filter((turn) => open.get(turn)?.request.retryOf !== id);
+        return answer && wasRefused(answer) ? [...ids, id] : [id];
+      });
+    },
+  };
+}

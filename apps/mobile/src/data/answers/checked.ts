@@ -1,0 +1,44 @@
+import {
+  answerEventSchema,
+  answerSchema,
+  blockSchema,
+  type Answer,
+  type AnswerEvent,
+} from '@visual-ai-answer/contract';
+import { z } from 'zod';
+import type { Monitor } from '../environment.ts';
+
+// Only a plain identifier may reach a crash report: any other value could be a user's text.
+const typed = z.object({ type: z.string().regex(/^[a-zA-Z]{1,20}$/) });
+const withAnyBlocks = answerSchema.extend({ blocks: z.array(z.unknown()) });
+
+function checked<Value>(schema: z.ZodType<Value>, value: unknown, monitor: Monitor): Value | undefined {
+  const result = schema.safeParse(value);
+  if (!result.success) monitor.droppedBlock(typed.safeParse(value).data?.type ?? 'unknown');
+  return result.data;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+export function checkedEvent(data: string, monitor: Monitor): AnswerEvent | undefined {
+  return checked(answerEventSchema, parseJson(data), monitor);
+}
+
+/** An answer that lost a block is not complete, and so is never served from the cache. */
+export function afterDrop(answer: Answer): Answer {
+  return answer.status === 'complete' ? { ...answer, status: 'incomplete', expiresAt: undefined } : answer;
+}
+
+/** Drops the blocks that this version of the app cannot read, and keeps the rest. */
+export function checkedAnswer(value: unknown, monitor: Monitor): Answer | undefined {
+  const read = checked(withAnyBlocks, value, monitor);
+  if (!read) return undefined;
+  const answer = { ...read, blocks: read.blocks.flatMap((block) => checked(blockSchema, block, monitor) ?? []) };
+  return answer.blocks.length === read.blocks.length ? answer : afterDrop(answer);
+}

@@ -1,0 +1,195 @@
+import { applyEvent, hasContent, settled, type Answer } from '@visual-ai-answer/contract';
+import { createParser, type EventSourceMessage } from 'eventsource-parser';
+import type { Api } from '../api/client.ts';
+import { isTemporary, unreachable, type RequestFailure, type Result } from '../api/failure.ts';
+import type { Environment } from '../environment.ts';
+import type { Shelved } from '../store/shelf.ts';
+import type { Store } from '../store/store.ts';
+import { afterDrop, checkedEvent } from './checked.ts';
+import type { OpenAnswers } from './open-answers.ts';
+
+interface Stream {
+  answer: Answer;
+  lastEventId?: string;
+  /** When the user asked. Unknown for a stream that an earlier run of the app began. */
+  startedAt?: number;
+  /** Once a block is dropped the position is no longer stored, so a restart meets that block again. */
+  dropped?: boolean;
+  accepted?: Promise<Result<unknown>>;
+  connection: AbortController;
+  failures: number;
+  cancelRetry?: () => void;
+  cancelCheckpoint?: () => void;
+  release: () => void;
+}
+
+export type Streams = ReturnType<typeof createStreams>;
+
+const CHECKPOINT_MS = 2_000;
+/** The server sends a heartbeat more often than this, so a longer silence means a dead connection. */
+const SILENCE_MS = 35_000;
+const RETRY_MS = [0, 500, 1_500, 4_000, 10_000];
+const FAILURES_BEFORE_TELLING = 3;
+
+/** Follows answers while the server writes them, across dropped connections and restarts of the app. */
+export function createStreams({
+  env,
+  api,
+  store,
+  open,
+}: {
+  env: Environment;
+  api: Api;
+  store: Store;
+  open: OpenAnswers;
+}) {
+  const streams = new Map<string, Stream>();
+  const isLive = (stream: Stream) => streams.get(stream.answer.id) === stream;
+
+  function track(start: Pick<Stream, 'answer' | 'lastEventId' | 'startedAt'>): Stream {
+    const { answer } = start;
+    const stream = { ...start, connection: new AbortController(), failures: 0, release: open.hold(answer.id) };
+    streams.set(answer.id, stream);
+    open.show(answer);
+    return stream;
+  }
+
+  function close(stream: Stream): void {
+    streams.delete(stream.answer.id);
+    stream.cancelRetry?.();
+    stream.cancelCheckpoint?.();
+    stream.release();
+  }
+
+  function finish(stream: Stream, answer: Answer): void {
+    open.show(answer);
+    close(stream);
+    store.write((sql) => store.update(sql, { answer }, ['history', 'saved'])).catch(env.monitor.error);
+  }
+
+  /** The server has no such answer, so neither has the history. The screen keeps it, with the reason. */
+  function abandon(stream: Stream, problem: RequestFailure): void {
+    open.show({ ...stream.answer, status: 'failed', stage: undefined, problem });
+    close(stream);
+    store.write((sql) => store.remove(sql, 'history', [stream.answer.id])).catch(env.monitor.error);
+  }
+
+  function checkpoint(stream: Stream): void {
+    stream.cancelCheckpoint = undefined;
+    if (stream.dropped) return;
+    const { answer, lastEventId } = stream;
+    store
+      .write(async (sql) => isLive(stream) && store.update(sql, { answer, lastEventId }, ['history']))
+      .catch(env.monitor.error);
+  }
+
+  function timed(stream: Stream, answer: Answer): Answer {
+    if (answer.firstByteMs !== null || stream.startedAt === undefined) return answer;
+    if (answer.status === 'streaming' && !answer.trip && !answer.blocks.some(hasContent)) return answer;
+    const firstByteMs = Math.max(0, Math.round(env.now() - stream.startedAt));
+    env.monitor.firstContent(firstByteMs, answer.request.kind);
+    return { ...answer, firstByteMs };
+  }
+
+  function receive(stream: Stream, message: EventSourceMessage): void {
+    if (stream.answer.status !== 'streaming') return;
+    const event = checkedEvent(message.data, env.monitor);
+    if (event) stream.answer = timed(stream, applyEvent(stream.answer, event));
+    else stream.dropped = true;
+    stream.lastEventId = message.id;
+    stream.failures = 0;
+  }
+
+  async function read(stream: Stream, body: ReadableStream<Uint8Array>, connection: AbortController): Promise<void> {
+    const parser = createParser({ onEvent: (message) => receive(stream, message) });
+    const decoder = new TextDecoder();
+    const reader = body.getReader();
+    for (;;) {
+      const stopWatching = env.later(SILENCE_MS, () => connection.abort());
+      const chunk = await reader.read().catch(() => undefined);
+      stopWatching();
+      if (!isLive(stream) || stream.connection !== connection) return;
+      if (!chunk || chunk.done) return retryLater(stream, unreachable);
+
+      parser.feed(decoder.decode(chunk.value, { stream: true }));
+      if (stream.answer.status !== 'streaming') {
+        return finish(stream, stream.dropped ? afterDrop(stream.answer) : stream.answer);
+      }
+      open.show(stream.answer);
+      stream.cancelCheckpoint ??= env.later(CHECKPOINT_MS, () => checkpoint(stream));
+    }
+  }
+
+  function retryLater(stream: Stream, problem: RequestFailure): void {
+    const delay = RETRY_MS[Math.min(stream.failures++, RETRY_MS.length - 1)] ?? 0;
+    // These two end with an event, a network or a sign-in, which resumes every stream.
+    const waitsForEvent = problem.kind === 'offline' || problem.kind === 'signedOut';
+    if (waitsForEvent || stream.failures >= FAILURES_BEFORE_TELLING) open.show({ ...settled(stream.answer), problem });
+    if (!waitsForEvent) stream.cancelRetry = env.later(delay, () => void resume(stream));
+  }
+
+  async function resume(stream: Stream): Promise<void> {
+    if (stream.accepted) await stream.accepted;
+    if (!isLive(stream)) return;
+    stream.cancelRetry?.();
+    stream.connection.abort();
+    const connection = (stream.connection = new AbortController());
+    const reply = await api.stream(`/answers/${stream.answer.id}/events`, {
+      headers: stream.lastEventId ? { 'last-event-id': stream.lastEventId } : {},
+      signal: connection.signal,
+    });
+    if (!isLive(stream) || stream.connection !== connection) return;
+    if (reply.ok) {
+      open.show(stream.answer);
+      await read(stream, reply.value, connection);
+    } else if (isTemporary(reply.failure)) retryLater(stream, reply.failure);
+    else abandon(stream, reply.failure);
+  }
+
+  async function post(stream: Stream, after: Promise<unknown>): Promise<Result<unknown>> {
+    await after;
+    const { connection, answer } = stream;
+    const reply = await api.stream('/answers', { method: 'POST', body: answer.request, signal: connection.signal });
+    if (!isLive(stream)) return reply;
+    if (reply.ok) void read(stream, reply.value, connection);
+    else abandon(stream, reply.failure);
+    return reply;
+  }
+
+  return {
+    /** Shows the answer at once and sends its request once `after` settles. Resolves when the server takes it. */
+    begin(answer: Answer, startedAt: number, after: Promise<unknown>): Promise<Result<unknown>> {
+      const stream = track({ answer, startedAt });
+      stream.accepted = post(stream, after);
+      store
+        .write((sql) => store.put(sql, 'history', [{ answer, at: Date.parse(answer.createdAt) }]))
+        .catch(env.monitor.error);
+      return stream.accepted;
+    },
+
+    /** Takes up answers that were streaming when the app last closed. */
+    adopt: (unfinished: Shelved[]) => unfinished.forEach(({ answer, lastEventId }) => track({ answer, lastEventId })),
+
+    /** A connection may be dead without saying so, as after time in the background, so each is made anew. */
+    resumeAll: () => streams.forEach((stream) => void resume(stream)),
+
+    async stop(id: string): Promise<void> {
+      const stream = streams.get(id);
+      if (!stream) return;
+      finish(stream, settled(stream.answer));
+      await stream.accepted;
+      stream.connection.abort();
+      await api.request(`/answers/${id}/stop`, { method: 'POST' });
+    },
+
+    /** Stops listening to these answers, or to all, because they were deleted or have arrived whole. */
+    drop(ids = [...streams.keys()]): void {
+      for (const stream of ids.flatMap((id) => streams.get(id) ?? [])) {
+        close(stream);
+        stream.connection.abort();
+      }
+    },
+
+    isStreaming: (id: string) => streams.has(id),
+  };
+}

@@ -1,0 +1,61 @@
+import type { SyncList } from '@visual-ai-answer/contract';
+import { createStore } from 'zustand/vanilla';
+import { createAnswers } from './answers/answers.ts';
+import { createOpenAnswers } from './answers/open-answers.ts';
+import { createStreams } from './answers/streams.ts';
+import { createApi } from './api/client.ts';
+import { createConnection } from './api/connection.ts';
+import { createBookmarks } from './bookmarks.ts';
+import type { Environment } from './environment.ts';
+import { createHistory } from './history.ts';
+import type { Parts } from './parts.ts';
+import { createSavedPhotos } from './saved-photos.ts';
+import { createSession, loadAccess } from './session.ts';
+import { shelves } from './store/shelf.ts';
+import { openStore } from './store/store.ts';
+import { createSync } from './sync/sync.ts';
+
+export type Data = Awaited<ReturnType<typeof createData>>;
+
+/** The app's whole data layer, free of React. It makes no request until `wake` is called. */
+export async function createData(env: Environment) {
+  const [store, access] = await Promise.all([openStore(env), loadAccess(env)]);
+  const connection = createConnection();
+  const api = createApi(env, connection, access.credentials);
+  const open = createOpenAnswers();
+  const streams = createStreams({ env, api, store, open });
+  const base = { env, connection, api, store, open, streams };
+  const sync = await createSync(base);
+  const parts: Parts = { ...base, sync };
+  const photos = createSavedPhotos(parts);
+  const wakings = createStore(() => 0);
+
+  /** Catches up with the server: at app open, in the foreground, on reconnect and after sign-in. */
+  function wake(): void {
+    streams.resumeAll();
+    photos.update();
+    void sync.run();
+    wakings.setState((count) => count + 1);
+  }
+
+  streams.adopt(await store.read(shelves.history.streaming));
+  connection.state.subscribe((state, before) => {
+    if (state === 'offline') streams.resumeAll();
+    if (state === 'online' && before === 'offline') wake();
+    // Without this, nothing would notice that the server is back.
+    if (state === 'unreachable' && !sync.state.getState().running) void sync.run();
+  });
+
+  return {
+    ...parts,
+    photos,
+    wake,
+    wakings,
+    session: createSession(parts, access.state, wake),
+    answers: createAnswers(parts),
+    bookmarks: await createBookmarks(parts),
+    history: createHistory(parts),
+    entries: (list: SyncList, limit: number, search?: string) =>
+      store.read((sql) => shelves[list].entries(sql, limit, search)),
+  };
+}

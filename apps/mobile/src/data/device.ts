@@ -1,0 +1,64 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { fetch as streamingFetch } from 'expo/fetch';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { openConnection } from '../platform/database';
+import { recordCrash, recordDroppedBlock, recordSlowFirstContent } from '../platform/monitoring';
+import { keepAppOffline } from '../platform/offline-shell';
+import { photoFiles } from '../platform/photo-files';
+import { secrets } from '../platform/secrets';
+import { serverUrl } from '../platform/server-url';
+import { createData } from './create-data.ts';
+import type { Environment } from './environment.ts';
+import type { Opening } from './hooks/context.ts';
+
+const device: Omit<Environment, 'database'> = {
+  serverUrl,
+  // React Native's own fetch cannot stream a reply.
+  fetch: streamingFetch as typeof fetch,
+  secrets,
+  photoFiles,
+  monitor: { droppedBlock: recordDroppedBlock, firstContent: recordSlowFirstContent, error: recordCrash },
+  now: Date.now,
+  later(ms, task) {
+    const timer = setTimeout(task, ms);
+    return () => clearTimeout(timer);
+  },
+  newId: randomUUID,
+  region() {
+    const [locale] = getLocales();
+    return {
+      locale: locale.languageTag,
+      timeZone: getCalendars()[0].timeZone ?? undefined,
+      currency: locale.currencyCode ?? undefined,
+    };
+  },
+};
+
+export const opening = createStore<Opening>(() => ({ status: 'loading' }));
+
+async function open(): Promise<Opening> {
+  const database = await openConnection(() => opening.setState({ status: 'otherTab' }, true));
+  const [data, network] = await Promise.all([createData({ ...device, database }), getNetworkStateAsync()]);
+  // A server on the local network is reachable without the internet, so only the link itself counts.
+  data.connection.setNetwork(network.isConnected !== false);
+  addNetworkStateListener(({ isConnected }) => data.connection.setNetwork(isConnected !== false));
+  AppState.addEventListener('change', (state) => state === 'active' && data.wake());
+  data.wake();
+  keepAppOffline().catch(recordCrash);
+  return { status: 'open', data };
+}
+
+let opened: Promise<void> | undefined;
+
+/** Runs the data layer on this device, once for the life of the app. */
+export function openDeviceData(): void {
+  opened ??= open()
+    .catch((error: unknown): Opening => {
+      recordCrash(error);
+      return { status: 'unavailable' };
+    })
+    .then((result) => opening.setState(result, true));
+}

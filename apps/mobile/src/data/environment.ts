@@ -1,0 +1,44 @@
+export type SqlValue = string | number | null;
+
+/** The part of an op-sqlite connection that the store uses. */
+export interface SqlConnection {
+  execute: (sql: string, values?: SqlValue[]) => Promise<{ rows: Record<string, unknown>[] }>;
+}
+
+export interface Secrets {
+  read: (name: string) => Promise<string | null>;
+  write: (name: string, value: string) => Promise<void>;
+  remove: (name: string) => Promise<void>;
+}
+
+/** Copies of pictures on the device, keyed by their address. */
+export interface PhotoFiles {
+  /** Copies the picture unless it is there already, and returns an address that loads without a network. */
+  keep: (url: string) => Promise<string>;
+  /** Deletes every copy but those of `urls`. */
+  keepOnly: (urls: string[]) => Promise<void>;
+  /** Empties the cache of pictures that were only looked at. */
+  forgetViewed: () => Promise<void>;
+}
+
+/** Never given a user's text. */
+export interface Monitor {
+  droppedBlock: (type: string) => void;
+  firstContent: (ms: number, kind: string) => void;
+  error: (error: unknown) => void;
+}
+
+/** Everything that the data layer takes from the device, so that the same code runs on a phone, the web and Node. */
+export interface Environment {
+  serverUrl: string;
+  fetch: typeof fetch;
+  database: SqlConnection;
+  secrets: Secrets;
+  photoFiles: PhotoFiles;
+  monitor: Monitor;
+  now: () => number;
+  /** Runs `task` after `ms`, and returns a function that cancels it. */
+  later: (ms: number, task: () => void) => () => void;
+  newId: () => string;
+  region: () => { locale: string; timeZone?: string; currency?: string };
+}

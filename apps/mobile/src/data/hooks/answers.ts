@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { LocalAnswer } from '../answers/open-answers.ts';
+import { absoluteUrl } from '../saved-photos.ts';
+import { useData } from './context.ts';
+
+/** Undefined while it is read from the device, and null when it is in neither History nor Saved. */
+export function useAnswer(id: string | undefined): LocalAnswer | null | undefined {
+  const { env, store, open } = useData();
+  useEffect(() => {
+    if (id === undefined) return;
+    const release = open.hold(id);
+    if (!open.get(id)) store.read((sql) => open.load(sql, id)).catch(env.monitor.error);
+    return release;
+  }, [env, store, open, id]);
+  return useStore(open.state, (answers) => (id === undefined ? undefined : answers[id]));
+}
+
+/** The ids of the turns in this answer's thread, oldest first. */
+export function useThread(id: string): string[] {
+  const { env, store, open, answers } = useData();
+  const version = useStore(store.versions, (versions) => versions.history);
+  const request = useStore(open.state, (all) => all[id]?.request);
+  const [ids, setIds] = useState([id]);
+
+  useEffect(() => {
+    let current = true;
+    answers.thread(id).then((read) => {
+      if (current) setIds((shown) => (shown.join() === read.join() ? shown : read));
+    }, env.monitor.error);
+    return () => void (current = false);
+  }, [env, answers, id, version]);
+
+  // Until the store has been read again, a new turn takes the place that its request names.
+  const replaced = request?.retryOf;
+  if (ids.includes(id)) return replaced && ids.includes(replaced) ? ids.filter((turn) => turn !== replaced) : ids;
+  if (replaced && ids.includes(replaced)) return ids.map((turn) => (turn === replaced ? id : turn));
+  const parent = request?.kind === 'ask' ? ids.indexOf(request.parentId ?? '') : -1;
+  return [...ids.slice(0, parent + 1), id];
+}
+
+export function useIsSaved(id: string): boolean {
+  return useStore(useData().bookmarks.ids, (ids) => ids.has(id));
+}
+
+/** An address that an image can load: the device's own copy when there is one. */
+export function usePictureUrl(url: string): string {
+  const { env, photos } = useData();
+  return useStore(photos.copies, (copies) => copies[url]) ?? absoluteUrl(env.serverUrl, url);
+}

@@ -1,0 +1,13 @@
+export { serverUrl } from '../platform/server-url';
+export type { AnswerInput } from './answers/answers.ts';
+export type { LocalAnswer } from './answers/open-answers.ts';
+export type { RequestFailure, Result } from './api/failure.ts';
+export { DataProvider } from './DataProvider';
+export { useAnswer, useIsSaved, usePictureUrl, useThread } from './hooks/answers.ts';
+export { useData } from './hooks/context.ts';
+export { useEntries } from './hooks/entries.ts';
+export { useResource } from './hooks/resource.ts';
+export { useConnection, useSession, useSyncState, useUser } from './hooks/session.ts';
+export { useAppearance, useStoredValue, type Appearance } from './hooks/values.ts';
+export type { Address } from './session.ts';
+export type { Entry } from './store/shelf.ts';

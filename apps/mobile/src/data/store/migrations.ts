@@ -1,0 +1,46 @@
+/** The rows that lists scan are kept apart from the answers themselves, so that they fill few pages. */
+function shelfTables(list: string): string[] {
+  return [
+    `CREATE TABLE ${list} (
+      key INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      thread_id TEXT NOT NULL,
+      at INTEGER NOT NULL,
+      synced INTEGER NOT NULL,
+      status TEXT NOT NULL,
+      expires_at INTEGER,
+      last_event_id TEXT
+    )`,
+    `CREATE TABLE ${list}_bodies (
+      key INTEGER PRIMARY KEY,
+      summary TEXT NOT NULL,
+      cache_key TEXT,
+      photos TEXT NOT NULL,
+      words TEXT NOT NULL,
+      answer TEXT NOT NULL
+    )`,
+    `CREATE INDEX ${list}_by_time ON ${list} (at)`,
+    `CREATE INDEX ${list}_by_thread ON ${list} (thread_id, at)`,
+    `CREATE INDEX ${list}_by_request ON ${list}_bodies (cache_key) WHERE cache_key IS NOT NULL`,
+    `CREATE VIRTUAL TABLE ${list}_search USING fts5(
+      words, content = '${list}_bodies', content_rowid = 'key', detail = none, columnsize = 0, prefix = '1 2',
+      tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"
+    )`,
+    // Without this, the index would keep a deleted answer's words until its next merge.
+    `INSERT INTO ${list}_search (${list}_search, rank) VALUES ('secure-delete', 1)`,
+  ];
+}
+
+/** Add new ones at the end, and never change one that has shipped. */
+export const migrations: string[][] = [
+  [
+    ...shelfTables('history'),
+    ...shelfTables('saved'),
+    'CREATE TABLE stored_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+    `CREATE TABLE outbox (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      at INTEGER NOT NULL,
+      operation TEXT NOT NULL
+    )`,
+  ],
+];

@@ -1,0 +1,166 @@
+import {
+  syncLimits,
+  syncReplySchema,
+  type Gap,
+  type Operation,
+  type SyncReply,
+  type SyncRequest,
+} from '@visual-ai-answer/contract';
+import { createStore } from 'zustand/vanilla';
+import { fail, isTemporary, signedOut, succeed, type RequestFailure, type Result } from '../api/failure.ts';
+import type { Parts } from '../parts.ts';
+import type { Sql } from '../store/database.ts';
+import { applyPage } from './apply-page.ts';
+import { createOutbox } from './outbox.ts';
+
+/** The device has every change up to `revision`, except those in `gaps`. */
+interface Position {
+  revision: number;
+  gaps: Gap[];
+}
+
+export interface SyncState {
+  running: boolean;
+  /** Changes that the server has not confirmed. */
+  unsent: number;
+  failure?: RequestFailure;
+}
+
+export type Sync = Awaited<ReturnType<typeof createSync>>;
+
+const RETRY_MS = [1_000, 3_000, 10_000, 30_000];
+const PAGE_TIMEOUT_MS = 60_000;
+
+/** Sends the outbox and reads the server's feed, newest first. docs/sync.md explains the rules. */
+export async function createSync(parts: Omit<Parts, 'sync'>) {
+  const { env, api, store } = parts;
+  const { values } = store;
+  const outbox = createOutbox(env);
+  const state = createStore<SyncState>(() => ({ running: false, unsent: 0 }));
+  const position = () => values.get<Position>('sync:position') ?? { revision: 0, gaps: [] };
+  const countUnsent = async (sql: Sql) => state.setState({ unsent: await outbox.size(sql) });
+
+  let running: Promise<Result<void>> | undefined;
+  let wantsLatest = false;
+  let batchSize: number = syncLimits.operations;
+  let failures = 0;
+  let cancelRetry: (() => void) | undefined;
+
+  await store.write(async (sql) => {
+    await countUnsent(sql);
+    // A fresh id keeps two phones that were restored from one backup from passing for each other.
+    if (state.getState().unsent === 0) await values.setIn(sql, 'sync:deviceId', undefined);
+  });
+
+  async function nextRequest(sql: Sql): Promise<SyncRequest | undefined> {
+    const operations = await outbox.next(sql, batchSize);
+    state.setState({ unsent: await outbox.size(sql) });
+    const { revision, gaps } = position();
+    const latest = wantsLatest || operations.length > 0;
+    wantsLatest = false;
+    if (!values.get('user') || (!latest && gaps.length === 0)) return undefined;
+    const deviceId = values.get<string>('sync:deviceId') ?? env.newId();
+    if (!values.get('sync:deviceId')) await values.setIn(sql, 'sync:deviceId', deviceId);
+    return { deviceId, revision, operations, gap: latest ? undefined : gaps[0] };
+  }
+
+  async function receive(sql: Sql, request: SyncRequest, reply?: SyncReply): Promise<void> {
+    const wipedMeanwhile = values.get('sync:deviceId') !== request.deviceId;
+    if (wipedMeanwhile) return;
+    await outbox.confirm(sql, request.operations);
+    await countUnsent(sql);
+    // The page knows nothing of what is still in the outbox and would undo it. The next reply replaces it.
+    if (!reply || state.getState().unsent > 0) return;
+
+    await applyPage(parts, sql, reply.changes);
+    const { revision, gaps } = position();
+    // The lists take turns, so that Saved does not wait for years of History.
+    const next: Position = request.gap
+      ? { revision, gaps: [...gaps.slice(1), ...reply.gaps] }
+      : { revision: reply.revision, gaps: [...reply.gaps, ...gaps] };
+    await values.setIn(sql, 'sync:position', next);
+    await values.setIn(sql, 'user', reply.user);
+    await store.setClock(sql, Date.parse(reply.now));
+  }
+
+  async function exchange(): Promise<Result<void>> {
+    for (;;) {
+      const request = await store.read(nextRequest);
+      if (!request) return succeed(undefined);
+      const options = { method: 'POST', body: request, schema: syncReplySchema, timeoutMs: PAGE_TIMEOUT_MS } as const;
+      const reply = await api.request('/sync', options);
+      if (reply.ok) {
+        await store.write((sql) => receive(sql, request, reply.value));
+        continue;
+      }
+      if (isTemporary(reply.failure) || request.operations.length === 0) return reply;
+      // One operation that the server will never take must not hold up the rest: find it, and let it go.
+      if (request.operations.length === 1) {
+        env.monitor.error(new Error(`Sync refused an operation of type ${request.operations[0]?.operation.type}`));
+        await store.write((sql) => receive(sql, request));
+        wantsLatest = true;
+      }
+      batchSize = request.operations.length === 1 ? syncLimits.operations : 1;
+    }
+  }
+
+  function storeFailure(error: unknown): Result<void> {
+    env.monitor.error(error);
+    return fail({ kind: 'refused', status: 507, code: 'storage', message: "Couldn't write to this device's storage" });
+  }
+
+  function ended(result: Result<void>): Result<void> | Promise<Result<void>> {
+    running = undefined;
+    if (result.ok && wantsLatest) return run();
+    const failure = result.ok ? undefined : result.failure;
+    state.setState({ running: false, failure });
+    if (!failure) failures = 0;
+    else outbox.markDelayed();
+    if (failure && failure.kind !== 'offline' && failure.kind !== 'signedOut') {
+      cancelRetry = env.later(RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)] ?? 0, () => void run());
+    }
+    return result;
+  }
+
+  /** Resolves once the device and the server agree, or cannot. Calls made meanwhile share the run. */
+  function run(): Promise<Result<void>> {
+    if (!values.get('user')) return Promise.resolve(fail(signedOut));
+    wantsLatest = true;
+    cancelRetry?.();
+    state.setState({ running: true });
+    running ??= exchange().catch(storeFailure).then(ended);
+    return running;
+  }
+
+  return {
+    state,
+    run,
+
+    /** Changes the device and tells the server, or does neither. `change` returns what to tell. */
+    async submit(change: (sql: Sql) => Promise<Operation[]>): Promise<void> {
+      await store.write(async (sql) => {
+        for (const operation of await change(sql)) await outbox.add(sql, operation);
+        await countUnsent(sql);
+      });
+      void run();
+    },
+
+    /** Resolves when the outbox is empty or cannot be sent, without waiting for older pages. */
+    flush(): Promise<void> {
+      if (state.getState().unsent === 0) return Promise.resolve();
+      void run();
+      return new Promise((resolve) => {
+        const stop = state.subscribe(({ running: busy, unsent }) => {
+          if (busy && unsent > 0) return;
+          stop();
+          resolve();
+        });
+      });
+    },
+
+    reset(): void {
+      cancelRetry?.();
+      state.setState({ unsent: 0, failure: undefined });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { DatabaseSync } from 'node:sqlite';
+import type { Environment, SqlConnection } from '../environment.ts';
+
+export function sqliteAt(path: string): SqlConnection & { close: () => void } {
+  const database = new DatabaseSync(path);
+  return {
+    execute: async (sql, values = []) => ({ rows: database.prepare(sql).all(...values) }),
+    close: () => database.close(),
+  };
+}
+
+/** A device in Node: real SQLite, with secrets and photos in memory. Unexpected errors are thrown. */
+export function nodeEnvironment(overrides: Partial<Environment> = {}): Environment & { photos: Set<string> } {
+  const secrets = new Map<string, string>();
+  const photos = new Set<string>();
+  const env: Environment = {
+    serverUrl: 'http://127.0.0.1',
+    fetch: (...request) => fetch(...request),
+    database: overrides.database ?? sqliteAt(':memory:'),
+    secrets: {
+      read: async (name) => secrets.get(name) ?? null,
+      write: async (name, value) => void secrets.set(name, value),
+      remove: async (name) => void secrets.delete(name),
+    },
+    photoFiles: {
+      async keep(url) {
+        photos.add(url);
+        return `file:///photos/${encodeURIComponent(url)}`;
+      },
+      keepOnly: async (urls) => photos.forEach((url) => urls.includes(url) || photos.delete(url)),
+      forgetViewed: async () => undefined,
+    },
+    monitor: {
+      droppedBlock: () => undefined,
+      firstContent: () => undefined,
+      error(error) {
+        throw error;
+      },
+    },
+    now: Date.now,
+    later(ms, task) {
+      const timer = setTimeout(task, ms);
+      (timer as { unref?: () => void }).unref?.();
+      return () => clearTimeout(timer);
+    },
+    newId: randomUUID,
+    region: () => ({ locale: 'en-GB', timeZone: 'Europe/London', currency: 'GBP' }),
+    ...overrides,
+  };
+  return { ...env, photos };
+}

@@ -1,0 +1,33 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import type { PhotoFiles } from '../data/environment.ts';
+
+function folder(): Directory {
+  const directory = new Directory(Paths.document, 'saved-photos');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+const nameOf = (url: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, url);
+
+export const photoFiles: PhotoFiles = {
+  async keep(url) {
+    const file = new File(folder(), await nameOf(url));
+    if (!file.exists) {
+      // Android leaves a partial file when a download breaks off, so it gets its name only once it is whole.
+      const download = await File.downloadFileAsync(url, new File(folder(), 'download'), { idempotent: true });
+      await download.move(file);
+    }
+    return file.uri;
+  },
+
+  async keepOnly(urls) {
+    const names = new Set(await Promise.all(urls.map(nameOf)));
+    for (const file of folder().list()) if (!names.has(file.name)) file.delete();
+  },
+
+  async forgetViewed() {
+    await Image.clearDiskCache();
+  },
+};
