@@ -1,66 +1,67 @@
-import { join, resolve } from 'node:path';
-import { z } from 'zod';
-
-const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
-const path = z.string().transform((value) => resolve(value));
-
-const settings = z.object({
-  NODE_ENV: z.string().default('development'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
-  HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: address.optional(),
-  DATA_DIR: path.prefault('.data'),
-  CACHE_DIR: path.optional(),
-  WEB_DIR: path.prefault(join(import.meta.dirname, '../../mobile/dist/web')),
-  DATABASE_URL: z.string().optional(),
-  LOG_LEVEL: z.string().default('info'),
-  PUBLIC_SOURCES: z.enum(['on', 'off']).default('on'),
-  ASKS_PER_10_MIN: z.coerce.number().int().positive().default(30),
-
-  MODEL_URL: address.optional(),
-  MODEL_NAME: z.string().optional(),
-  MODEL_KEY: z.string().optional(),
-  MODEL_FILE: z.string().optional(),
-  MODEL_REPLAY: path.optional(),
-  MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(512).optional(),
-  MODEL_STALL_MS: z.coerce.number().int().positive().default(20_000),
-  MODEL_HUB_URL: address.default('https://huggingface.co'),
-  CHECK_MODEL: z.string().optional(),
-  RANK_MODEL: z.string().optional(),
-
-  PACK_DIR: path.optional(),
-  SEARXNG_URL: address.optional(),
-  /** `{lang}` stands for the language edition. */
-  WIKIPEDIA_URL: z.string().optional(),
-  WIKIDATA_URL: address.optional(),
-  WIKIVOYAGE_URL: address.optional(),
-  COMMONS_URL: address.optional(),
-  WEATHER_URL: address.optional(),
-  RATES_URL: address.optional(),
-  MAP_STYLE_URL: address.optional(),
-  OPERATOR_CONTACT: z.string().optional(),
-  NEWS_FEEDS: z
-    .string()
-    .transform((list) => list.split(/[,\s]+/).filter(Boolean))
-    .pipe(z.array(z.url()))
-    .optional(),
-  NEWS_POLL_SECONDS: z.coerce.number().positive().default(900),
-});
-
-const publicAddresses = {
-  WIKIPEDIA_URL: 'https://{lang}.wikipedia.org',
-  WIKIDATA_URL: 'https://www.wikidata.org',
-  WIKIVOYAGE_URL: 'https://en.wikivoyage.org',
-  COMMONS_URL: 'https://commons.wikimedia.org',
-  WEATHER_URL: 'https://api.open-meteo.com',
-  RATES_URL: 'https://api.frankfurter.dev',
-  MAP_STYLE_URL: 'https://tiles.openfreemap.org/styles/positron',
-};
+import { join } from 'node:path';
+import { publicAddresses, settings, type Settings } from './settings/settings.ts';
 
 export type Config = ReturnType<typeof readConfig>;
+type Environment = Record<string, string | undefined>;
 
-export function readConfig(env: Record<string, string | undefined>) {
-  const given = settings.parse(env);
+/** What the operator has to put right. It is printed as it is, one problem a line, without a stack trace. */
+export class SettingsError extends Error {
+  constructor(problems: string[]) {
+    super(problems.join('\n'));
+  }
+}
+
+const setTogether: (keyof Settings)[][] = [
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM'],
+  ['S3_URL', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+];
+
+function conflicts(given: Settings): string[] {
+  const problems = setTogether.flatMap((group) => {
+    const present = group.find((name) => given[name]);
+    const missing = group.filter((name) => !given[name]);
+    return present && missing.length > 0 ? [`${present} is set, so set ${missing.join(' and ')} too.`] : [];
+  });
+  for (const other of ['MODEL_URL', 'MODEL_FILE'] as const) {
+    if (given.MODEL_REPLAY && given[other])
+      problems.push(`MODEL_REPLAY and ${other} each choose the model. Unset one.`);
+  }
+  if (given.NODE_ENV === 'production' && !given.SMTP_URL && !given.TWILIO_ACCOUNT_SID) {
+    problems.push(
+      'NODE_ENV is production, where sign-in codes must not go to the log. Set a sender: SMTP_URL and MAIL_FROM, ' +
+        'or TWILIO_ACCOUNT_SID, TWILIO_AUTH_TOKEN and TWILIO_FROM.',
+    );
+  }
+  return problems;
+}
+
+/** Settings that do no harm but have no effect, which is seldom what was meant. */
+export function idleSettings(config: Config): string[] {
+  if (config.MODEL_URL) return config.MODEL_FILE ? ['MODEL_FILE is not used, because MODEL_URL is set.'] : [];
+  return (['MODEL_NAME', 'MODEL_KEY'] as const)
+    .filter((name) => config[name])
+    .map((name) => `${name} is not used until you set MODEL_URL.`);
+}
+
+/** A blank value counts as unset. Quotes reach us from files that no shell has read, such as Docker's. */
+function tidy(env: Environment): Environment {
+  const values = Object.keys(settings.shape).map((name) => [
+    name,
+    env[name]
+      ?.trim()
+      .replace(/^(["'])(.*)\1$/s, '$2')
+      .trim(),
+  ]);
+  return Object.fromEntries(values.filter(([, value]) => value));
+}
+
+export function readConfig(env: Environment) {
+  const { data: given, error } = settings.safeParse(tidy(env));
+  if (error)
+    throw new SettingsError([...new Set(error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`))]);
+  const problems = conflicts(given);
+  if (problems.length > 0) throw new SettingsError(problems);
   return {
     ...(given.PUBLIC_SOURCES === 'on' && publicAddresses),
     ...given,

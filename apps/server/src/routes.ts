@@ -19,6 +19,7 @@ export type App = FastifyInstance<
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string;
+    sessionId: string;
   }
   interface FastifyContextConfig {
     public?: boolean;

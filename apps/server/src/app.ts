@@ -1,0 +1,103 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { renewedTokenHeader } from '@visual-ai-answer/contract';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { accountRoutes } from './features/account/routes.ts';
+import { answerRoutes } from './features/answers/routes.ts';
+import { authRoutes, requireSession } from './features/auth/routes.ts';
+import { newsRoutes } from './features/news/routes.ts';
+import { operationRoutes } from './features/operations/routes.ts';
+import { placeRoutes } from './features/places/routes.ts';
+import { rateRoutes } from './features/rates/routes.ts';
+import { shareRoutes } from './features/share/routes.ts';
+import { syncRoutes } from './features/sync/routes.ts';
+import { tripRoutes } from './features/trips/routes.ts';
+import { webRoutes } from './features/web/routes.ts';
+import { sendProblem } from './problems.ts';
+import { Refusal } from './refusal.ts';
+import type { App } from './routes.ts';
+import type { Services } from './services.ts';
+import { SECOND } from './time.ts';
+
+const features = [
+  operationRoutes,
+  authRoutes,
+  accountRoutes,
+  answerRoutes,
+  syncRoutes,
+  shareRoutes,
+  tripRoutes,
+  placeRoutes,
+  rateRoutes,
+  newsRoutes,
+  webRoutes,
+];
+
+const BODY_BYTES = 256 * 1024;
+
+/** Many clients name JSON as the type of a POST or DELETE that has no body, which Fastify would refuse. */
+function acceptEmptyJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parse(request, body, done),
+  );
+}
+
+async function describeApi(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Visual Ai Answer', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform(route) {
+      const { schema, url } = jsonSchemaTransform(route);
+      return { url, schema: { ...schema, security: route.route.config?.public ? [] : [{ session: [] }] } };
+    },
+  });
+}
+
+export async function createApp(services: Services): Promise<App> {
+  const { config, log, metrics } = services.platform;
+  const app: App = Fastify({
+    // Fastify's own lines hold the URL, and with it what a user typed. The hook below logs the route instead.
+    loggerInstance: log.child({}, { level: config.LOG_LEVEL === 'silent' ? 'silent' : 'warn' }) as FastifyBaseLogger,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 30 * SECOND,
+    trustProxy: config.TRUST_PROXY ?? false,
+    frameworkErrors: sendProblem,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+  });
+  acceptEmptyJson(app);
+  app.addHook('onResponse', async ({ method, routeOptions }, { statusCode: status, elapsedTime }) => {
+    const served = { method, route: routeOptions.url ?? 'unknown', status };
+    metrics.requestServed(served);
+    log.debug({ ...served, ms: Math.round(elapsedTime) }, 'Request served');
+  });
+
+  await app.register(helmet, { contentSecurityPolicy: false });
+  // Sessions are bearer tokens, never cookies, so another origin gains nothing that it did not sign in for.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', renewedTokenHeader],
+    maxAge: 7200,
+  });
+  await describeApi(app);
+  requireSession(app, services.sessions);
+  for (const routes of features) await routes(app, services);
+  return app;
+}

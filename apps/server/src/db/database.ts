@@ -1,0 +1,48 @@
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
+import type { Database } from './tables.ts';
+
+type Location = Pick<Config, 'DATA_DIR' | 'DATABASE_URL'>;
+
+export function sqliteFile(dataDir: string): string {
+  return join(dataDir, 'app.sqlite');
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+  sqlite.pragma('cache_size = -4000');
+  // Kysely prepares every query anew, which costs more than running it.
+  const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
+    max: 200,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
+  return new SqliteDialect({ database: { prepare: (text) => statements.memo(text), close: () => sqlite.close() } });
+}
+
+async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {
+  const { default: pg } = await import('pg');
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, keepAlive: true });
+  // Without listeners, a database restart would end the process. The pool reconnects by itself.
+  pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}
+
+export async function openDatabase({ DATA_DIR, DATABASE_URL }: Location, log: Logger): Promise<Database> {
+  const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL, log) : sqliteDialect(sqliteFile(DATA_DIR));
+  return new Kysely({ dialect });
+}
+
+/** `secure_delete` zeroes deleted rows in SQLite's main file, but their old pages stay in its write-ahead log. */
+export async function scrub(db: Database, { DATABASE_URL }: Location): Promise<void> {
+  if (!DATABASE_URL) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}

@@ -1,0 +1,50 @@
+import { answerEventSchema, answerIdSchema, answerRequestSchema } from '@visual-ai-answer/contract';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { Refusal } from '../../refusal.ts';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+import { notFound } from './admission.ts';
+import { sendEvents } from './sse.ts';
+
+const params = z.object({ id: answerIdSchema });
+const response = {
+  200: { description: 'Server-sent events', content: { 'text/event-stream': { schema: answerEventSchema } } },
+};
+
+function lastEventId({ headers }: FastifyRequest): number {
+  const id = String(headers['last-event-id'] ?? '').trim();
+  if (!/^\d{0,9}$/.test(id)) throw new Refusal(400, 'bad_input', 'Last-Event-ID must be the id of an event.');
+  return Number(id);
+}
+
+export function answerRoutes(app: App, { answers }: Services): void {
+  app.post(
+    '/answers',
+    { schema: { summary: 'Start an answer, or attach to the one with this id', body: answerRequestSchema, response } },
+    async (request, reply) =>
+      sendEvents(reply, await answers.start(request.userId, request.body, lastEventId(request))),
+  );
+
+  app.get('/answers/:id', { schema: { summary: 'The stored answer', params } }, async (request) => {
+    const answer = await answers.get(request.userId, request.params.id);
+    if (!answer) throw notFound();
+    return answer;
+  });
+
+  app.get(
+    '/answers/:id/events',
+    { schema: { summary: 'The stream again, after Last-Event-ID', params, response } },
+    async (request, reply) =>
+      sendEvents(reply, await answers.follow(request.userId, request.params.id, lastEventId(request))),
+  );
+
+  app.post(
+    '/answers/:id/stop',
+    { schema: { summary: 'Stop an answer and keep what it has', params } },
+    async (request, reply) => {
+      await answers.stop(request.userId, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import type { OutgoingHttpHeaders } from 'node:http';
+import type { FastifyReply } from 'fastify';
+import { SECOND } from '../../time.ts';
+import type { EventStream } from './answers.ts';
+import type { Batch } from './event-log.ts';
+
+/** Proxies and phones drop a connection that stays silent for long. */
+const KEEP_ALIVE_MS = 10 * SECOND;
+const SLOW_READER_MS = 30 * SECOND;
+/** With this, at most about one event waits in memory for a reader, however far behind it is. */
+const WRITE_CHARS = 16_000;
+
+function* chunksOf({ lastId, lines }: Batch): Generator<string> {
+  let chunk = '';
+  let id = lastId - lines.length;
+  for (const line of lines) {
+    chunk += `id: ${++id}\ndata: ${line}\n\n`;
+    if (chunk.length < WRITE_CHARS && id < lastId) continue;
+    yield chunk;
+    chunk = '';
+  }
+}
+
+/** Sends server-sent events at the reader's pace. A reader that is cut off resumes with `Last-Event-ID`. */
+export async function sendEvents(reply: FastifyReply, stream: EventStream): Promise<void> {
+  const response = reply.hijack().raw;
+  response.writeHead(200, {
+    ...(reply.getHeaders() as OutgoingHttpHeaders),
+    'content-type': 'text/event-stream; charset=utf-8',
+    'cache-control': 'no-store, no-transform',
+    'x-accel-buffering': 'no',
+  });
+  response.flushHeaders();
+  const keepAlive = setInterval(() => response.write(': keep-alive\n\n'), KEEP_ALIVE_MS);
+  try {
+    for await (const batch of stream) {
+      for (const chunk of chunksOf(batch)) {
+        if (response.destroyed) return;
+        if (!response.write(chunk)) await once(response, 'drain', { signal: AbortSignal.timeout(SLOW_READER_MS) });
+      }
+    }
+    response.end();
+  } catch (err) {
+    reply.log.warn({ err }, 'An event stream was cut off');
+    response.destroy();
+  } finally {
+    clearInterval(keepAlive);
+  }
+}

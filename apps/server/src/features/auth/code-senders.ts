@@ -1,0 +1,92 @@
+import type { Logger } from 'pino';
+import { z } from 'zod';
+import type { Config } from '../../config.ts';
+import { Refusal } from '../../refusal.ts';
+
+const TIMEOUT_MS = 10_000;
+
+export interface CodeSender<Channel extends string = string> {
+  channel: Channel;
+  /** Throws a `Refusal` when the address is at fault, and anything else when the service is. */
+  send: (to: string, code: string) => Promise<void>;
+}
+
+function wording(code: string): string {
+  return `${code} is your Visual Ai Answer code. It works for 10 minutes. If you did not ask for it, ignore this message.`;
+}
+
+function logSender(log: Logger): CodeSender<'log'> {
+  // The code has to show even where LOG_LEVEL hides everything else.
+  const always = log.child({}, { level: 'info' });
+  return { channel: 'log', send: async (to, code) => always.info(`Sign-in for ${to}, code: ${code}`) };
+}
+
+export async function smtpTransport(url: string) {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+}
+
+function smtpSender(url: string, from: string): CodeSender<'mail'> {
+  return {
+    channel: 'mail',
+    async send(to, code) {
+      const transport = await smtpTransport(url);
+      try {
+        await transport.sendMail({
+          from,
+          to: { name: '', address: to },
+          subject: `Your sign-in code: ${code}`,
+          text: wording(code),
+        });
+      } catch (error) {
+        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+        if (command !== 'RCPT TO' || responseCode < 500) throw error;
+        throw new Refusal(400, 'undeliverable', 'Mail cannot be delivered to that address. Check its spelling.');
+      }
+    },
+  };
+}
+
+const twilioReasons: Partial<Record<number, string>> = {
+  21211: 'That is not a valid phone number. Check it and try again.',
+  21408: 'Text messages cannot be sent to that country. Sign in with email instead.',
+  21610: 'That number has opted out of our text messages. Sign in with email instead.',
+  21614: 'That number cannot receive text messages. Use a mobile number.',
+};
+
+function twilioSender(base: string, account: string, token: string, from: string): CodeSender<'sms'> {
+  return {
+    channel: 'sms',
+    async send(to, code) {
+      const sender = from.startsWith('MG') ? 'MessagingServiceSid' : 'From';
+      const response = await fetch(`${base}/2010-04-01/Accounts/${account}/Messages.json`, {
+        method: 'POST',
+        headers: { authorization: `Basic ${Buffer.from(`${account}:${token}`).toString('base64')}` },
+        body: new URLSearchParams({ To: to, [sender]: from, Body: wording(code) }),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
+      if (response.ok) return response.body?.cancel();
+      const fault = z.object({ code: z.int() }).parse(await response.json()).code;
+      const reason = twilioReasons[fault];
+      if (reason) throw new Refusal(400, 'undeliverable', reason);
+      throw Object.assign(new Error('Twilio refused the message'), { code: fault, status: response.status });
+    },
+  };
+}
+
+export type CodeSenders = ReturnType<typeof chooseSenders>;
+
+/** In production, a way of signing in that has no sender is not offered. */
+export function chooseSenders(config: Config, log: Logger) {
+  const { SMTP_URL, MAIL_FROM, TWILIO_ACCOUNT_SID: account, TWILIO_AUTH_TOKEN: token, TWILIO_FROM: from } = config;
+  const fallback = config.NODE_ENV === 'production' ? undefined : logSender(log);
+  return {
+    email: SMTP_URL && MAIL_FROM ? smtpSender(SMTP_URL, MAIL_FROM) : fallback,
+    phone: account && token && from ? twilioSender(config.TWILIO_URL, account, token, from) : fallback,
+  };
+}

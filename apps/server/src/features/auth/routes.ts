@@ -1,0 +1,82 @@
+import {
+  currencyCode,
+  emailSchema,
+  renewedTokenHeader,
+  signedInSchema,
+  signInCodeSchema,
+  type Address,
+} from '@visual-ai-answer/contract';
+import { phoneSchema } from '@visual-ai-answer/contract/phone';
+import { z } from 'zod';
+import { clientOf } from '../../net/addresses.ts';
+import { Refusal } from '../../refusal.ts';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+import type { Sessions } from './sessions.ts';
+import { currencyOf, findOrCreateUser } from './users.ts';
+
+const addressBody = z.object({ email: emailSchema.nullish(), phone: phoneSchema().nullish() });
+
+const verifyBody = addressBody.extend({
+  code: signInCodeSchema,
+  locale: z.string().max(100).optional().describe('Gives a new account its currency'),
+  currency: currencyCode.optional().describe('A new account’s currency, where the device knows it'),
+});
+
+function addressIn({ email, phone }: z.output<typeof addressBody>): Address {
+  if (email && !phone) return { email };
+  if (phone && !email) return { phone };
+  throw new Refusal(400, 'bad_input', 'Give either an email address or a phone number.');
+}
+
+/** Guards every route that is not marked public. It runs before the body is read. */
+export function requireSession(app: App, sessions: Sessions): void {
+  app.decorateRequest('userId', '');
+  app.decorateRequest('sessionId', '');
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.is404 || request.routeOptions.config.public) return;
+    const session = await sessions.check(/^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+    request.userId = session.userId;
+    request.sessionId = session.id;
+    reply.header('cache-control', 'no-store');
+    if (session.renewedToken) reply.header(renewedTokenHeader, session.renewedToken);
+  });
+}
+
+export function authRoutes(app: App, { platform, codes, sessions }: Services): void {
+  const open = { config: { public: true }, bodyLimit: 4096 };
+
+  app.post(
+    '/auth/code',
+    { ...open, schema: { summary: 'Send a sign-in code', body: addressBody } },
+    async (request, reply) => {
+      await codes.send(addressIn(request.body), clientOf(request.ip));
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    {
+      ...open,
+      schema: { summary: 'Exchange a code for a token', body: verifyBody, response: { 200: signedInSchema } },
+    },
+    async ({ body, ip }, reply) => {
+      const address = addressIn(body);
+      await codes.redeem(address, body.code, clientOf(ip));
+      const user = await findOrCreateUser(
+        platform.db,
+        address,
+        platform.now(),
+        body.currency ?? currencyOf(body.locale),
+      );
+      reply.header('cache-control', 'no-store');
+      return { token: await sessions.open(user.id), user };
+    },
+  );
+
+  app.post('/auth/signout', { schema: { summary: 'End this session' } }, async (request, reply) => {
+    await sessions.end(request.sessionId);
+    return reply.removeHeader(renewedTokenHeader).status(204).send();
+  });
+}

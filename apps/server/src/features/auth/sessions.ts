@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { JWTExpired } from 'jose/errors';
+import { SignJWT } from 'jose/jwt/sign';
+import { jwtVerify } from 'jose/jwt/verify';
+import type { Platform } from '../../platform.ts';
+import { Refusal } from '../../refusal.ts';
+import { DAY, isoAfter, SECOND } from '../../time.ts';
+import { findUser } from './users.ts';
+
+declare module '../../db/tables.ts' {
+  interface Tables {
+    sessions: { id: string; user_id: string; expires_at: string };
+  }
+}
+
+const LIFETIME_MS = 30 * DAY;
+const RENEW_AFTER_MS = DAY;
+
+interface Session {
+  id: string;
+  userId: string;
+}
+
+export type Sessions = Awaited<ReturnType<typeof createSessions>>;
+
+function signedOut(): Refusal {
+  return new Refusal(401, 'signed_out', 'Your session has ended. Sign in again.');
+}
+
+/** A token names a row, so that deleting the row ends the session before the token expires. */
+export async function createSessions({ db, now, fingerprint, schedule }: Platform) {
+  const secret = Buffer.from(fingerprint('key', 'sessions'), 'base64url');
+  const key = await crypto.subtle.importKey('raw', secret, { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
+
+  function sign({ id, userId }: Session, expiresAt: string): Promise<string> {
+    return new SignJWT({ sid: id })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(userId)
+      .setIssuedAt(now())
+      .setExpirationTime(new Date(expiresAt))
+      .sign(key);
+  }
+
+  async function renew(session: Session): Promise<string> {
+    const expiresAt = isoAfter(now(), LIFETIME_MS);
+    await db.updateTable('sessions').set({ expires_at: expiresAt }).where('id', '=', session.id).execute();
+    return sign(session, expiresAt);
+  }
+
+  /** A device wipes its store when it learns that the account is gone, and keeps it when only the session is. */
+  async function ended(userId = ''): Promise<Refusal> {
+    if (await findUser(db, userId)) return signedOut();
+    return new Refusal(401, 'account_deleted', 'This account has been deleted.');
+  }
+
+  schedule('expired sessions', DAY, async () => {
+    await db.deleteFrom('sessions').where('expires_at', '<', now().toISOString()).execute();
+  });
+
+  return {
+    async open(userId: string): Promise<string> {
+      const id = randomUUID();
+      const expiresAt = isoAfter(now(), LIFETIME_MS);
+      await db.insertInto('sessions').values({ id, user_id: userId, expires_at: expiresAt }).execute();
+      return sign({ id, userId }, expiresAt);
+    },
+
+    async check(token: string): Promise<Session & { renewedToken?: string }> {
+      const options = { algorithms: ['HS256'], currentDate: now() };
+      const { payload } = await jwtVerify<{ sid: string; iat: number }>(token, key, options).catch(async (error) => {
+        throw error instanceof JWTExpired ? await ended(error.payload.sub) : signedOut();
+      });
+      const session = await db
+        .selectFrom('sessions')
+        .select(['id', 'user_id as userId'])
+        .where('id', '=', payload.sid)
+        .executeTakeFirst();
+      if (!session) throw await ended(payload.sub);
+      const due = now().getTime() - payload.iat * SECOND > RENEW_AFTER_MS;
+      return due ? { ...session, renewedToken: await renew(session) } : session;
+    },
+
+    async end(id: string): Promise<void> {
+      await db.deleteFrom('sessions').where('id', '=', id).execute();
+    },
+  };
+}

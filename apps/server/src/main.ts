@@ -1,0 +1,23 @@
+import { readConfig, SettingsError } from './config.ts';
+import { serve } from './server.ts';
+
+try {
+  const server = await serve(readConfig(process.env));
+  const { log } = server.services.platform;
+  // One lost background promise must not end every user's answer, nor print what it was working on.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'A promise was rejected with no one waiting'));
+
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    // A terminal's Ctrl-C arrives twice, directly and through npm, so a second signal does not cut the first short.
+    process.on(signal, () => {
+      if (!closing) log.info('Finishing the running answers, then stopping');
+      closing ??= server.close().then(() => process.exit());
+    });
+  }
+  console.log(`Listening on ${server.url}`);
+} catch (error) {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(`The server cannot start:\n${error.message}`);
+  process.exit(1);
+}

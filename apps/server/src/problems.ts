@@ -1,0 +1,54 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { Refusal } from './refusal.ts';
+
+const diskFull = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/;
+/** Socket errors, and PostgreSQL's classes for a lost connection, a shutdown and a conflict worth retrying. */
+const databaseAway =
+  /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|(08|40|53|57)\w{3}|SQLITE_(BUSY|IOERR)\w*)$/;
+/** `pg` gives these no code. */
+const connectionLost =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+
+function refusalOf(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const tooLong = error.validation.find(
+      ({ keyword, instancePath }) => keyword === 'too_big' && instancePath === '/text',
+    );
+    if (tooLong)
+      return new Refusal(413, 'too_large', `The text can be up to ${String(tooLong.params.maximum)} characters long.`);
+    const { instancePath = '', message = '' } = error.validation[0] ?? {};
+    const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    // Our own messages are whole sentences; zod's do not say which field they mean.
+    return new Refusal(
+      400,
+      'bad_input',
+      /^(Invalid|Too|Unrecognized) /.test(message) ? `${field}: ${message}` : message,
+    );
+  }
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'The request is too large.');
+  if (error.statusCode === 415) return new Refusal(400, 'bad_input', 'Send JSON, with Content-Type: application/json.');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, 'bad_input', 'The request could not be read.');
+  return undefined;
+}
+
+function faultOf({ code, message }: FastifyError): Refusal {
+  if (diskFull.test(code))
+    return new Refusal(507, 'storage_full', 'The server’s storage is full, so nothing was saved. Try again later.', 60);
+  if (databaseAway.test(code) || connectionLost.test(message)) {
+    return new Refusal(503, 'unavailable', 'The server cannot reach its database. Try again in a moment.', 5);
+  }
+  return new Refusal(500, 'failed', 'Something went wrong on the server. Try again.');
+}
+
+/** Sends any error as `{code, message}`. A message that was not written for the user never leaves the server. */
+export function sendProblem(err: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalOf(err);
+  if (!refusal) request.log.error({ err, route: request.routeOptions.url }, 'A request failed');
+  const { status, code, message, retryAfterSeconds } = refusal ?? faultOf(err);
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  reply.status(status).type('application/json').send({ code, message });
+}
