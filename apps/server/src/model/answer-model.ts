@@ -1,4 +1,7 @@
 import type { BlockEvent } from '@visual-ai-answer/contract';
+import type { Platform } from '../platform.ts';
+
+export type ModelPlatform = Pick<Platform, 'config' | 'log' | 'onClose'>;
 
 export interface Prompt {
   /** Keep it the same from call to call, so that models can reuse their work on it. */

@@ -1,0 +1,102 @@
+import type { IncomingMessage } from 'node:http';
+import { z } from 'zod';
+import { AnswerFailure } from '../../features/answers/writer.ts';
+import { BrokenStream, type AnswerModel, type ModelPlatform, type Prompt } from '../answer-model.ts';
+import { evidenceCharsFor, modelBusy, textModel } from '../text-model.ts';
+import { chunksOf } from './chunks.ts';
+import { createClient, readBody } from './client.ts';
+
+/** What Ollama gives a model unless told otherwise. It cuts a longer prompt without a word. */
+const ASSUMED_CONTEXT_TOKENS = 4_096;
+const REASONING_TOKENS = 2_048;
+const BUSY_STATUSES = [408, 429, 503, 504, 529];
+const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence'];
+
+const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
+
+/** The reply's own words stay out of the log, since endpoints quote the prompt. */
+function adviceFor(status: number, body: string): string {
+  if (status === 402 || body.includes('insufficient_quota')) return 'The account of MODEL_KEY has no credit left.';
+  if (status === 401 || status === 403) return 'Check MODEL_KEY.';
+  if (/context|too long/i.test(body)) return 'Set MODEL_CONTEXT_TOKENS to the size of the model’s context.';
+  return status >= 500 ? 'See the endpoint’s own log.' : 'Check MODEL_NAME, and that MODEL_URL ends in /v1.';
+}
+
+/** A model behind an OpenAI-compatible address. */
+export function endpointModel(url: string, { config, log, onClose }: ModelPlatform): AnswerModel {
+  const client = createClient(url, config.MODEL_KEY);
+  onClose(client.close);
+  // What the endpoint has shown of itself. Only a refused parameter makes a request go out again.
+  const known = { model: config.MODEL_NAME, capName: 'max_tokens', takesTemperature: true, reasons: false };
+  type Dialect = typeof known;
+
+  function bodyOf({ system, messages, maxTokens, temperature }: Prompt, dialect: Dialect) {
+    return {
+      model: dialect.model,
+      stream: true,
+      messages: [{ role: 'system', content: system }, ...messages],
+      [dialect.capName]: maxTokens + (dialect.reasons ? REASONING_TOKENS : 0),
+      temperature: dialect.takesTemperature ? temperature : undefined,
+    };
+  }
+
+  async function onlyModel(signal: AbortSignal): Promise<string | undefined> {
+    const response = await client.send('/models', signal);
+    const body = await readBody(response);
+    if (response.statusCode !== 200) return undefined;
+    const names = modelListSchema.parse(JSON.parse(body)).data.map(({ id }) => id);
+    const chatModels = names.filter((name) => !/embed/i.test(name));
+    if (chatModels.length === 1) return chatModels[0];
+    log.error(`Set MODEL_NAME to one of the endpoint’s ${names.length} models: ${names.slice(0, 12).join(', ')}`);
+    return undefined;
+  }
+
+  async function remedyFor(refusal: string, sent: Dialect, signal: AbortSignal): Promise<Partial<Dialect> | undefined> {
+    if (sent.capName === 'max_tokens' && /use\W+max_completion_tokens/i.test(refusal)) {
+      return { capName: 'max_completion_tokens', reasons: true };
+    }
+    if (sent.takesTemperature && /unsupported.{0,20}temperature|temperature.{0,20}not support/i.test(refusal)) {
+      return { takesTemperature: false };
+    }
+    const model = sent.model === undefined && (await onlyModel(signal));
+    return model ? { model } : undefined;
+  }
+
+  async function open(prompt: Prompt, signal: AbortSignal): Promise<IncomingMessage> {
+    const sent = { ...known };
+    const response = await client.send('/chat/completions', signal, bodyOf(prompt, sent)).catch((error) => {
+      if (!signal.aborted) log.error({ code: error.code }, 'The model endpoint cannot be reached. Check MODEL_URL.');
+      throw new AnswerFailure('failed', 'The model cannot be reached. Try again.');
+    });
+    const status = response.statusCode ?? 0;
+    if (status === 200) return response;
+
+    const refusal = await readBody(response);
+    if (BUSY_STATUSES.includes(status) && !refusal.includes('insufficient_quota')) throw modelBusy();
+    const remedy = [400, 404, 422].includes(status) && (await remedyFor(refusal, sent, signal));
+    if (remedy) {
+      Object.assign(known, remedy);
+      return open(prompt, signal);
+    }
+    log.error({ status }, `The model endpoint refused a request. ${adviceFor(status, refusal)}`);
+    throw new AnswerFailure('failed', 'The model could not take this request. Try again later.');
+  }
+
+  async function* complete(prompt: Prompt, signal: AbortSignal) {
+    let finishReason;
+    for await (const chunk of chunksOf(await open(prompt, signal))) {
+      known.reasons ||= chunk.reasons || chunk.text.includes('<think>');
+      finishReason = chunk.finishReason;
+      if (chunk.text) yield chunk.text;
+    }
+    if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');
+  }
+
+  const contextTokens = config.MODEL_CONTEXT_TOKENS ?? ASSUMED_CONTEXT_TOKENS;
+  return {
+    ready: true,
+    contextTokens,
+    evidenceChars: evidenceCharsFor(contextTokens),
+    ...textModel(complete, config.MODEL_STALL_MS),
+  };
+}
