@@ -34,8 +34,8 @@ describe('structure', () => {
   });
 
   it('reads a table as a comparison, with bars only for amounts of one unit', async () => {
-    const table = `| | **A** | B |\n|---|:-:|--|\n| Span | 2,000 m [1] | 500 m |\n| Cost | $1 billion | $250 million |
-| Opened | 1937 | 1998 |\n| Mass | 5 t | 900 kg |\n| Heat | 10 °C | 20 °C |\n| Toll | yes |`;
+    const table = `| | **A** | B |\n|---|:-:|--|\n| Span | 2,000 m [1] | 0.5 km |\n| Cost | $1 billion | $250 million |
+| Opened | 1937 | 1998 |\n| Size | 5 km | 900 kg |\n| Heat | 10 °C | 20 °C |\n| Toll | yes |`;
     const [block] = await blocksOf(table);
     if (block?.type !== 'comparison') throw new Error('No comparison');
     expect(block.payload.columns).toEqual(['A', 'B']);

@@ -1,26 +1,27 @@
 import { withoutCitations, type BlockOf } from '@visual-ai-answer/contract';
+import { findFigures } from '../../quantities/figures.ts';
 import { tidy, withoutEmphasis } from './inline.ts';
 
 type Comparison = BlockOf<'comparison'>['payload'];
 
-const SCALES: Record<string, number> = { thousand: 1e3, million: 1e6, billion: 1e9, trillion: 1e12, bn: 1e9 };
-const figure =
-  /^(?:about|around|approx\.|approximately|[~≈])? ?([$€£¥]?) ?(\d{1,3}(?:[, \u202f]\d{3})+|\d+)(\.\d+|,\d{1,2})? ?(thousand|[mb]illion|trillion|bn)? ?(\D{0,24}|[a-z/]{1,6}[23])$/i;
-/** Lengths of these would mislead: their zero is arbitrary, or they are no amounts. */
-const noAmount = /^(?:°|[ap]\.?m\b|bce?\b|ce$|ad$|st\b|nd\b|rd\b|th\b|s$)/i;
+/** Bars for these would mislead: their zero is arbitrary, or they are no amounts. */
+const noAmount = /°|[-−] ?\d|\d(?:st|nd|rd|th|s)\b|\d ?[ap]\.?m\b|\b(?:BCE?|CE|AD)\b/;
 
 export function cellsOf(line: string): string[] {
   const inner = line.trim().replace(/^\||(?<!\\)\|$/g, '');
   return inner.split(/(?<!\\)\|/).map((cell) => tidy(cell.replaceAll('\\|', '|')));
 }
 
+/** A cell's one figure, in the base unit of its kind. The words around a figure with no known unit serve as its unit. */
 function amountOf(cell: string): { value: number; unit: string } | undefined {
   const plain = withoutEmphasis(withoutCitations(cell)).replace(/ \([^()]*\)$/, '');
-  const [, currency = '', whole = '', fraction = '', scale = '', unit = ''] = figure.exec(plain) ?? [];
-  const isYear = /^(?:1\d|20)\d\d$/.test(plain);
-  if (!whole || isYear || noAmount.test(unit)) return undefined;
-  const value = Number(whole.replace(/\D/g, '') + fraction.replace(',', '.')) * (SCALES[scale.toLowerCase()] ?? 1);
-  return { value, unit: currency + unit.trim().replace(/(?<=\p{L}{3})s$/u, '') };
+  const [figure, ...others] = findFigures(plain);
+  const value = figure?.readings[0]?.value;
+  if (!figure || value === undefined || others.length > 0) return undefined;
+  if (figure.form !== 'amount' || figure.vague || figure.unit?.offset || noAmount.test(plain)) return undefined;
+  const before = figure.hedge || figure.unit ? '' : plain.slice(0, figure.start);
+  const after = plain.slice(figure.end).replace(/(?<=\p{L}{3})s$/u, '');
+  return { value: value * (figure.unit?.factor ?? 1), unit: `${before}|${figure.unit?.dimension}|${after}` };
 }
 
 /** Each figure's share of the largest, if all are amounts of one unit. */

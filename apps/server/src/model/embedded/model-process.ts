@@ -1,0 +1,63 @@
+import { fork } from 'node:child_process';
+import { join } from 'node:path';
+import type { Prompt } from '../answer-model.ts';
+import type { Order, Report } from './messages.ts';
+
+/** A process that has not obeyed a Stop by then is stuck. */
+const STOP_MS = 30_000;
+
+export type ModelProcess = ReturnType<typeof startModelProcess>;
+
+/** Runs the model in a child process, where neither its work nor a crash can hold up the server. */
+export function startModelProcess(path: string, contextTokens: number, onSpeed: (charsPerSecond: number) => void) {
+  const child = fork(join(import.meta.dirname, 'inference.ts'), [path, `${contextTokens}`], {
+    execArgv: [],
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  const loading = Promise.withResolvers<string | undefined>();
+  const exit = Promise.withResolvers<undefined>();
+  let job: { onPiece: (text: string) => void; end: (finished: boolean) => void } | undefined;
+
+  const order = (message: Order) => child.send(message, () => undefined);
+  const kill = () => child.kill('SIGKILL');
+
+  child.on('message', (report: Report) => {
+    if (report.type === 'piece') job?.onPiece(report.text);
+    else if (report.type === 'end') job?.end(report.finished);
+    else if (report.type === 'speed') onSpeed(report.charsPerSecond);
+    else loading.resolve(report.type === 'unusable' ? report.reason : undefined);
+  });
+  for (const event of ['exit', 'error']) {
+    child.on(event, () => {
+      loading.resolve('Its process ended while loading, which is most often a lack of memory.');
+      exit.resolve(undefined);
+      job?.end(false);
+    });
+  }
+
+  return {
+    pid: child.pid,
+    /** Settles once loading is over, with the reason if it failed. */
+    loadFailure: loading.promise,
+    exited: exit.promise,
+    kill,
+    /** Settles once the process is free again, with whether the model finished its reply. */
+    async write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<boolean> {
+      if (signal.aborted || !child.connected) return false;
+      const { promise, resolve } = Promise.withResolvers<boolean>();
+      let stuckTimer: NodeJS.Timeout | undefined;
+      const stop = () => {
+        order({ type: 'stop' });
+        stuckTimer = setTimeout(kill, STOP_MS).unref();
+      };
+      job = { onPiece, end: resolve };
+      signal.addEventListener('abort', stop);
+      order({ type: 'write', prompt });
+      const finished = await promise;
+      signal.removeEventListener('abort', stop);
+      clearTimeout(stuckTimer);
+      job = undefined;
+      return finished;
+    },
+  };
+}

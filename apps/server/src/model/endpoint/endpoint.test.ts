@@ -1,0 +1,135 @@
+import { json } from 'node:stream/consumers';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { listenOnLoopback } from '../../../testing/loopback.ts';
+import { startModelStandIn, type Script } from '../../../testing/model-stand-in.ts';
+import { openModel, promptOf } from '../../../testing/open-model.ts';
+import { BrokenStream } from '../answer-model.ts';
+
+function connect(url: string, settings = {}) {
+  const opened = openModel({ MODEL_URL: url, ...settings });
+  onTestFinished(() => opened[Symbol.asyncDispose]());
+  return opened;
+}
+
+async function scripted(script: Script, settings = {}) {
+  const standIn = await startModelStandIn(script);
+  onTestFinished(standIn.close);
+  return { standIn, ...connect(standIn.url, settings) };
+}
+
+/** An endpoint that replies with exact bytes, or refuses with a status and a body. */
+async function raw(answer: (body: Record<string, unknown>, path: string) => string | [number, object]) {
+  const bodies: Record<string, unknown>[] = [];
+  const endpoint = await listenOnLoopback(async (request, response, { pathname }) => {
+    const body = request.method === 'POST' ? ((await json(request)) as Record<string, unknown>) : {};
+    bodies.push(body);
+    const reply = answer(body, pathname);
+    if (typeof reply === 'string') response.writeHead(200, { 'content-type': 'text/event-stream' }).end(reply);
+    else response.writeHead(reply[0], { 'content-type': 'application/json' }).end(JSON.stringify(reply[1]));
+  });
+  onTestFinished(endpoint.close);
+  return { bodies, ...connect(`${endpoint.url}/v1`) };
+}
+
+const data = (value: object) => `data: ${JSON.stringify(value)}\n\n`;
+const delta = (value: object, finish_reason?: string) => data({ choices: [{ delta: value, finish_reason }] });
+const hello = delta({ content: 'Hello' }, 'stop');
+const broken = expect.any(BrokenStream);
+
+it('sends the key and the name, and keeps one connection for many answers', async () => {
+  const { standIn, reply } = await scripted({ reply: 'Hi there.' }, { MODEL_KEY: 'k', MODEL_NAME: 'm' });
+  for (let turn = 0; turn < 6; turn++) expect(await reply()).toEqual({ text: 'Hi there.' });
+  expect(standIn.requests[0]).toMatchObject({ authorization: 'Bearer k', body: { model: 'm', stream: true } });
+  // The next request may leave before the last reply's closing bytes have been read.
+  expect(standIn.connections()).toBeLessThanOrEqual(2);
+});
+
+describe('the ways in which services write a stream', () => {
+  it.each([
+    ['comments and empty choices', `:\n\n: PROCESSING\n\n${data({ choices: [] })}${delta({ content: null })}${hello}`],
+    ['reasoning fields', delta({ content: '', reasoning: 'Hm' }) + delta({ reasoning_content: 'Hm' }) + hello],
+    ['typed parts', delta({ content: [{ type: 'thinking' }, { type: 'text', text: 'Hello' }] }, 'stop')],
+    ['inline thinking', ['<th', 'ink>Hm</', 'think>\n\n'].map((content) => delta({ content })).join('') + hello],
+    [
+      'channels',
+      delta({ content: '<|channel|>analysis<|message|>Hm<|end|><|start|>assistant<|channel|>final<|message|>' }) +
+        hello,
+    ],
+    ['CRLF', hello.replaceAll('\n', '\r\n')],
+  ])('%s', async (_, stream) => expect(await (await raw(() => stream)).reply()).toEqual({ text: 'Hello' }));
+
+  it('a plain reply to a request for a stream', async () => {
+    const { reply } = await raw(() => [200, { choices: [{ message: { content: 'Hello' }, finish_reason: 'stop' }] }]);
+    expect(await reply()).toEqual({ text: 'Hello' });
+  });
+
+  it.each([
+    ['an error field', 'error: {"message":"no"}\n\n'],
+    ['an x_groq error', data({ choices: [], x_groq: { error: 'stopped' } })],
+    ['bad JSON', 'data: {"choi\n\n'],
+    ['[DONE] with no finish reason', 'data: [DONE]\n\n'],
+    ['a content filter', delta({}, 'content_filter')],
+    ['an oversized event', `data: ${'x'.repeat(1_100_000)}`],
+  ])('%s breaks it', async (_, fault) => {
+    const { reply } = await raw(() => delta({ content: 'Half' }) + fault + hello);
+    expect(await reply()).toEqual({ text: 'Half', error: broken });
+  });
+});
+
+describe('what an endpoint refuses is learnt once', () => {
+  it('a missing model name, where it serves one model', async () => {
+    const { reply, bodies } = await raw(({ model }, path) => {
+      if (path === '/v1/models') return [200, { data: [{ id: 'qwen3:4b' }, { id: 'nomic-embed-text' }] }];
+      return model ? hello : [400, { error: { message: 'model is required' } }];
+    });
+    expect([await reply(), await reply()]).toEqual([{ text: 'Hello' }, { text: 'Hello' }]);
+    expect(bodies.map(({ model }) => model)).toEqual([undefined, undefined, 'qwen3:4b', 'qwen3:4b']);
+  });
+
+  it('but among several models the operator has to choose', async () => {
+    const { reply, logs } = await raw((_, path) =>
+      path === '/v1/models' ? [200, { data: [{ id: 'a' }, { id: 'b' }] }] : [400, {}],
+    );
+    expect(await reply()).toMatchObject({ error: { code: 'failed' } });
+    expect(logs.join()).toMatch(/Set MODEL_NAME .*: a, b/);
+  });
+
+  it('the parameters that reasoning models do not take', async () => {
+    const { reply, bodies } = await raw(({ max_tokens, temperature }) => {
+      if (max_tokens)
+        return [400, { error: { message: "Unsupported parameter. Use 'max_completion_tokens' instead." } }];
+      return temperature ? [400, { error: { message: "Unsupported value: 'temperature'" } }] : hello;
+    });
+    const prompt = { ...promptOf('Hi'), temperature: 0.2 };
+    expect([await reply(prompt), await reply(prompt)]).toEqual([{ text: 'Hello' }, { text: 'Hello' }]);
+    expect(bodies).toHaveLength(4);
+    expect(bodies[3]?.max_completion_tokens).toBeGreaterThan(prompt.maxTokens);
+  });
+});
+
+it('does not call a lack of credit busy, and logs nothing that the endpoint quotes', async () => {
+  const { reply, logs } = await raw(() => [429, { error: { type: 'insufficient_quota', message: 'my secret' } }]);
+  expect(await reply()).toMatchObject({ error: { code: 'failed' } });
+  expect(logs.join()).toContain('no credit');
+  expect(logs.join()).not.toContain('secret');
+});
+
+it('takes a reply of reasoning alone for a stall', async () => {
+  const script = { reply: ['<think>', ...Array(10_000).fill('hm ')], tokensPerSecond: 200 };
+  const { reply } = await scripted(script, { MODEL_STALL_MS: '60' });
+  expect(await reply()).toMatchObject({ text: '', error: { code: 'busy' } });
+});
+
+it('cuts an endless repetition, unless the text it was given repeats so', async () => {
+  const loop = 'It is very tall. '.repeat(400);
+  const { reply } = await scripted({ reply: loop });
+  const cut = await reply();
+  expect(cut.error).toEqual(broken);
+  expect(cut.text.length).toBeLessThan(2_500);
+  expect(await reply(promptOf(loop))).toEqual({ text: loop });
+});
+
+it('limits the size of a reply', async () => {
+  const { reply } = await scripted({ reply: Array.from({ length: 200 }, (_, n) => `${n}`.padEnd(1_000, 'abc')) });
+  expect(await reply()).toEqual({ text: expect.stringMatching(/^.{64000}$/), error: broken });
+});
