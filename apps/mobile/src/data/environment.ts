@@ -17,8 +17,8 @@ export interface PhotoFiles {
   keep: (url: string) => Promise<string>;
   /** Deletes every copy but those of `urls`. */
   keepOnly: (urls: string[]) => Promise<void>;
-  /** Empties the cache of pictures that were only looked at. */
-  forgetViewed: () => Promise<void>;
+  /** Deletes pictures that were only looked at, and files that were made for sharing. */
+  emptyCaches: () => Promise<void>;
 }
 
 /** Never given a user's text. */

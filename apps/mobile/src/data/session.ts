@@ -1,11 +1,9 @@
-import { signedInSchema, type User } from '@visual-ai-answer/contract';
+import { signedInSchema, type Address, type User } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Credentials } from './api/client.ts';
 import { succeed, type Result } from './api/failure.ts';
 import type { Environment } from './environment.ts';
 import type { Parts } from './parts.ts';
-
-export type Address = { email: string } | { phone: string };
 
 interface Access {
   token: string | null;

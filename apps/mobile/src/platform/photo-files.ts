@@ -2,6 +2,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { PhotoFiles } from '../data/environment.ts';
+import { sharedFiles } from './sharing';
 
 function folder(): Directory {
   const directory = new Directory(Paths.document, 'saved-photos');
@@ -27,7 +28,9 @@ export const photoFiles: PhotoFiles = {
     for (const file of folder().list()) if (!names.has(file.name)) file.delete();
   },
 
-  async forgetViewed() {
+  async emptyCaches() {
+    const shared = sharedFiles();
+    if (shared.exists) shared.delete();
     await Image.clearDiskCache();
   },
 };

@@ -17,5 +17,5 @@ export const photoFiles: PhotoFiles = {
   },
 
   // A page cannot empty the browser's own cache.
-  async forgetViewed() {},
+  async emptyCaches() {},
 };

@@ -6,6 +6,7 @@ import {
   type AnswerEvent,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
+import { parseJson } from '../api/json.ts';
 import type { Monitor } from '../environment.ts';
 
 // Only a plain identifier may reach a crash report: any other value could be a user's text.
@@ -16,14 +17,6 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown, monitor: Monit
   const result = schema.safeParse(value);
   if (!result.success) monitor.droppedBlock(typed.safeParse(value).data?.type ?? 'unknown');
   return result.data;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 export function checkedEvent(data: string, monitor: Monitor): AnswerEvent | undefined {

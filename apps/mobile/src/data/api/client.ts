@@ -1,8 +1,10 @@
+import { renewedTokenHeader } from '@visual-ai-answer/contract';
 import { createFetch, FetchError, type FetchOptions } from 'ofetch';
 import type { z } from 'zod';
 import type { Environment } from '../environment.ts';
 import type { Connection } from './connection.ts';
 import { fail, failureOf, offline, signedOut, succeed, unreachable, type Result } from './failure.ts';
+import { parseJson } from './json.ts';
 
 export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -41,8 +43,8 @@ export function createApi(env: Environment, connection: Connection, credentials:
   async function refusal(error: unknown) {
     const response = error instanceof FetchError ? error.response : undefined;
     if (!response) return unreachable;
-    const body: unknown = response.bodyUsed ? response._data : await response.json().catch(() => null);
-    return failureOf(response.status, response.headers, body, env.now());
+    const body: unknown = response.bodyUsed ? response._data : await response.text().catch(() => null);
+    return failureOf(response.status, response.headers, typeof body === 'string' ? parseJson(body) : body, env.now());
   }
 
   async function send(path: string, options: RequestOptions, extra: FetchOptions): Promise<Result<unknown>> {
@@ -62,7 +64,7 @@ export function createApi(env: Environment, connection: Connection, credentials:
       });
       connection.setReachable(true);
       if (!sameSession()) return fail(signedOut);
-      const renewed = response.headers.get('x-renewed-token');
+      const renewed = response.headers.get(renewedTokenHeader);
       if (renewed && token === credentials.token()) credentials.renewed(renewed);
       return succeed(response._data);
     } catch (error) {
@@ -88,6 +90,9 @@ export function createApi(env: Environment, connection: Connection, credentials:
       const parsed = options.schema.safeParse(reply.value);
       return parsed.success ? succeed(parsed.data) : fail(unreachable);
     },
+
+    text: (path: string, options: RequestOptions) =>
+      send(path, options, { responseType: 'text' }) as Promise<Result<string>>,
 
     /** Resolves when the reply's headers arrive. Both streaming routes are safe to send twice. */
     async stream(path: string, options: RequestOptions): Promise<Result<ReadableStream<Uint8Array>>> {

@@ -1,3 +1,4 @@
+import { hasContent } from '@visual-ai-answer/contract';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LocalAnswer } from '../answers/open-answers.ts';
@@ -41,6 +42,13 @@ export function useThread(id: string): string[] {
 
 export function useIsSaved(id: string): boolean {
   return useStore(useData().bookmarks.ids, (ids) => ids.has(id));
+}
+
+/** Whether the answer has, or will have, something to bookmark or share. */
+export function useCanKeep(id: string): boolean {
+  return useStore(useData().open.state, ({ [id]: answer }) =>
+    answer?.status === 'failed' ? answer.blocks.some(hasContent) : answer !== null,
+  );
 }
 
 /** An address that an image can load: the device's own copy when there is one. */

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { User } from '@visual-ai-answer/contract';
-import { use, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import type { SyncState } from '../sync/sync.ts';
 import { DataContext, useData, useOpenedData } from './context.ts';
 import { useStoredValue } from './values.ts';
 
@@ -34,6 +36,12 @@ export function useConnection() {
   return useStore(useData().connection.state);
 }
 
-export function useSyncState() {
-  return useStore(useData().sync.state);
+export function useSyncState<Value>(select: (state: SyncState) => Value): Value {
+  return useStore(useData().sync.state, select);
+}
+
+/** Catches up with the user's other devices whenever this screen comes into view. */
+export function useSyncOnFocus(): void {
+  const { sync } = useData();
+  useFocusEffect(useCallback(() => void sync.run(), [sync]));
 }

@@ -2,8 +2,8 @@ import { withoutCitations, type Answer, type AnswerKind, type SkillName } from '
 
 /** What a list shows of an answer. */
 export interface Summary {
-  kind: AnswerKind;
-  skill?: SkillName;
+  /** Enough of the request to choose the screen that opens it. */
+  request: { kind: Exclude<AnswerKind, 'skill'> } | { kind: 'skill'; skill: SkillName };
   title: string;
   preview: string;
   photoUrl?: string;
@@ -74,8 +74,7 @@ function previewOf({ blocks, request }: Answer): string {
 export function summaryOf(answer: Answer): Summary {
   const { request, title } = answer;
   return {
-    kind: request.kind,
-    skill: request.kind === 'skill' ? request.skill : undefined,
+    request: request.kind === 'skill' ? { kind: request.kind, skill: request.skill } : { kind: request.kind },
     title,
     preview: previewOf(answer),
     photoUrl: photosOf(answer)[0],

@@ -24,7 +24,7 @@ export async function openStore(env: Environment) {
     await shelves[list].clear(sql);
     if (list === 'history') {
       await values.removeIn(sql, (key) => key.startsWith('draft:'));
-      env.photoFiles.forgetViewed().catch(env.monitor.error);
+      env.photoFiles.emptyCaches().catch(env.monitor.error);
     }
     changed(list);
   }

@@ -21,6 +21,8 @@ interface Position {
 
 export interface SyncState {
   running: boolean;
+  /** True until a new device has every page, so an empty list may not be empty yet. */
+  arriving: boolean;
   /** Changes that the server has not confirmed. */
   unsent: number;
   failure?: RequestFailure;
@@ -36,8 +38,9 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
   const { env, api, store } = parts;
   const { values } = store;
   const outbox = createOutbox(env);
-  const state = createStore<SyncState>(() => ({ running: false, unsent: 0 }));
-  const position = () => values.get<Position>('sync:position') ?? { revision: 0, gaps: [] };
+  const stored = () => values.get<Position>('sync:position');
+  const position = () => stored() ?? { revision: 0, gaps: [] };
+  const state = createStore<SyncState>(() => ({ running: false, arriving: stored()?.gaps.length !== 0, unsent: 0 }));
   const countUnsent = async (sql: Sql) => state.setState({ unsent: await outbox.size(sql) });
 
   let running: Promise<Result<void>> | undefined;
@@ -54,7 +57,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
 
   async function nextRequest(sql: Sql): Promise<SyncRequest | undefined> {
     const operations = await outbox.next(sql, batchSize);
-    state.setState({ unsent: await outbox.size(sql) });
+    await countUnsent(sql);
     const { revision, gaps } = position();
     const latest = wantsLatest || operations.length > 0;
     wantsLatest = false;
@@ -81,6 +84,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
     await values.setIn(sql, 'sync:position', next);
     await values.setIn(sql, 'user', reply.user);
     await store.setClock(sql, Date.parse(reply.now));
+    state.setState({ arriving: next.gaps.length > 0 });
   }
 
   async function exchange(): Promise<Result<void>> {
@@ -160,7 +164,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
 
     reset(): void {
       cancelRetry?.();
-      state.setState({ unsent: 0, failure: undefined });
+      state.setState({ arriving: true, unsent: 0, failure: undefined });
     },
   };
 }

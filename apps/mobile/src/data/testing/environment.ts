@@ -29,7 +29,7 @@ export function nodeEnvironment(overrides: Partial<Environment> = {}): Environme
         return `file:///photos/${encodeURIComponent(url)}`;
       },
       keepOnly: async (urls) => photos.forEach((url) => urls.includes(url) || photos.delete(url)),
-      forgetViewed: async () => undefined,
+      emptyCaches: async () => undefined,
     },
     monitor: {
       droppedBlock: () => undefined,

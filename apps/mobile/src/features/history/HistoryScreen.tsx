@@ -1,4 +1,28 @@
-// STARTER
+import Clock from 'lucide-react-native/icons/clock';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useData } from '../../data';
+import { Button, EmptyState } from '../../ui';
+import { dayOf, timeOf } from './dates';
+import { EntryList } from './EntryList';
+import { storing } from './storing';
+import { useClearHistory } from './useClearHistory';
+
 export function HistoryScreen() {
-  return null;
+  const { history, store } = useData();
+  const clear = useClearHistory();
+  return (
+    <EntryList
+      list="history"
+      title="History"
+      actions={<Button variant="plain" label="Clear all" onPress={clear} />}
+      empty={<EmptyState icon={Clock} title="No history yet" message="What you ask shows here, on all your devices." />}
+      headingOf={(entry) => dayOf(entry.at, store.now())}
+      whenOf={(entry) => timeOf(entry.at)}
+      removal={{
+        icon: Trash,
+        label: 'Delete',
+        onRemove: (entry) => storing(history.removeThread(entry.threadId), 'Deleted from History'),
+      }}
+    />
+  );
 }

@@ -1,4 +1,18 @@
-// STARTER
-export function ShareButton(_: { answerId: string }) {
-  return null;
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useCanKeep } from '../../data';
+import { IconButton, Sheet } from '../../ui';
+import { ShareOptions } from './ShareOptions';
+
+export function ShareButton({ answerId }: { answerId: string }) {
+  const [visible, setVisible] = useState(false);
+  const close = () => setVisible(false);
+  return (
+    <>
+      <IconButton icon={Share} label="Share" disabled={!useCanKeep(answerId)} onPress={() => setVisible(true)} />
+      <Sheet visible={visible} onClose={close} title="Share">
+        <ShareOptions key={answerId} answerId={answerId} onDone={close} />
+      </Sheet>
+    </>
+  );
 }

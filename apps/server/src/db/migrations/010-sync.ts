@@ -30,7 +30,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('answer_id', 'text', (column) => column.notNull())
     .addColumn('revision', 'integer', (column) => column.notNull())
     .addColumn('device_id', 'text')
-    .addColumn('saved_at', 'text', (column) => column.notNull())
+    .addColumn('saved_at', 'text')
     .addColumn('snapshot', 'text')
     .addPrimaryKeyConstraint('bookmarks_key', ['user_id', 'answer_id'])
     .execute();

@@ -1,6 +1,5 @@
 import type { Answer, SyncList } from '@visual-ai-answer/contract';
 import type { Database } from '../../db/tables.ts';
-import { snapshotOf } from './snapshot.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
@@ -67,7 +66,7 @@ export async function recordAnswer(trx: Database, userId: string, answer: Answer
   await recordChanges(trx, userId, { list: 'history', ids: [answer.id], deleted: false });
   const { numUpdatedRows } = await trx
     .updateTable('bookmarks')
-    .set({ snapshot: snapshotOf(answer) })
+    .set({ snapshot: JSON.stringify(answer) })
     .where('user_id', '=', userId)
     .where('answer_id', '=', answer.id)
     .where('snapshot', 'is not', null)

@@ -1,3 +1,101 @@
-// STARTER: to be replaced by its owner
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { answerIdSchema, syncLimits, syncRequestSchema, type SyncReply } from '@visual-ai-answer/contract';
+import { z } from 'zod';
 import type { App } from '../../routes.ts';
-export function syncRoutes(_app: App, _services: object): void {}
+import type { Services } from '../../services.ts';
+import { profileOf } from '../account/profile.ts';
+import { notFound } from '../answers/admission.ts';
+import { findBookmark, findSnapshot, listBookmarks, removeBookmark, saveBookmark } from './bookmarks.ts';
+import { lockUser } from './changes.ts';
+import { readFeed } from './feed.ts';
+import { listHistory, turnIds, withdrawLinks } from './history.ts';
+import { applyOperations } from './operations.ts';
+import { pageQuery } from './paging.ts';
+
+const params = z.object({ answerId: answerIdSchema });
+const COMPRESS_FROM_CHARS = 8_000;
+
+function historyRoutes(app: App, { platform: { db, now }, answers }: Services): void {
+  app.get('/history', { schema: { summary: 'Threads, newest first', querystring: pageQuery } }, (request) =>
+    listHistory(db, request.userId, request.query),
+  );
+
+  app.delete('/history', { schema: { summary: 'Clear the history; bookmarks stay' } }, async ({ userId }, reply) => {
+    await answers.erase(userId, undefined, (trx) => withdrawLinks(trx, userId, now()));
+    return reply.status(204).send();
+  });
+
+  app.delete(
+    '/history/:answerId',
+    { schema: { summary: 'Delete the thread of this answer', params } },
+    async ({ userId, params: { answerId } }, reply) => {
+      const answer = await answers.get(userId, answerId);
+      if (!answer) throw notFound();
+      await answers.erase(userId, await turnIds(db, userId, answer.threadId));
+      return reply.status(204).send();
+    },
+  );
+}
+
+function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Services): void {
+  app.get('/bookmarks', { schema: { summary: 'Bookmarks, newest first', querystring: pageQuery } }, (request) =>
+    listBookmarks(db, request.userId, request.query),
+  );
+
+  app.put(
+    '/bookmarks/:answerId',
+    { schema: { summary: 'Bookmark an answer', params } },
+    async ({ userId, params: { answerId } }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        await lockUser(trx, userId);
+        const answer = (await answers.get(userId, answerId, trx)) ?? (await findSnapshot(trx, userId, answerId));
+        if (!answer) throw notFound();
+        await saveBookmark(trx, { userId }, answer, now());
+      });
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/bookmarks/:answerId',
+    { schema: { summary: 'Remove a bookmark and its snapshot', params } },
+    async ({ userId, params: { answerId } }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        await lockUser(trx, userId);
+        if (!(await findBookmark(trx, userId, answerId)) && !(await answers.get(userId, answerId, trx)))
+          throw notFound();
+        await removeBookmark(trx, { userId }, answerId);
+      });
+      await scrub();
+      return reply.status(204).send();
+    },
+  );
+}
+
+export function syncRoutes(app: App, services: Services): void {
+  const { db, now } = services.platform;
+  historyRoutes(app, services);
+  bookmarkRoutes(app, services);
+
+  app.post(
+    '/sync',
+    {
+      bodyLimit: syncLimits.bodyBytes,
+      schema: { summary: "Apply a device's operations, then read a page of changes", body: syncRequestSchema },
+    },
+    async ({ userId, body, headers }, reply) => {
+      await applyOperations(services, userId, body);
+      const page = await readFeed(db, userId, body);
+      const json = JSON.stringify({
+        ...page,
+        user: await profileOf(db, userId),
+        now: now().toISOString(),
+      } satisfies SyncReply);
+
+      reply.type('application/json');
+      if (json.length < COMPRESS_FROM_CHARS || !headers['accept-encoding']?.includes('gzip')) return json;
+      return reply.header('content-encoding', 'gzip').send(await promisify(gzip)(json));
+    },
+  );
+}

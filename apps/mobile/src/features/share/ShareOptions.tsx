@@ -1,0 +1,69 @@
+import { outlineOf, outlineText, shareLinkSchema, type ShareLink } from '@visual-ai-answer/contract';
+import Link from 'lucide-react-native/icons/link';
+import Share from 'lucide-react-native/icons/share';
+import TextIcon from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useAnswer, useData } from '../../data';
+import { canShareText, shareText } from '../../platform/sharing';
+import { Button, Card, Notice, Text } from '../../ui';
+import { copy, useWithdrawLink } from './links';
+
+export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: () => void }) {
+  const { api, sync } = useData();
+  const answer = useAnswer(answerId);
+  const withdraw = useWithdrawLink();
+  const [link, setLink] = useState<ShareLink>();
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+  if (!answer) return null;
+
+  async function send(text: string, copied: string) {
+    await (canShareText ? shareText(text) : copy(text, copied));
+    onDone();
+  }
+
+  async function createLink() {
+    setBusy(true);
+    await sync.flush();
+    const reply = await api.request('/shares', { method: 'POST', body: { answerId }, schema: shareLinkSchema });
+    setBusy(false);
+    setError(reply.ok ? undefined : reply.failure.message);
+    if (reply.ok) setLink(reply.value);
+  }
+
+  if (link) {
+    return (
+      <>
+        <Card>
+          <Text selectable variant="callout">
+            {link.url}
+          </Text>
+        </Card>
+        <Button
+          icon={canShareText ? Share : Link}
+          label={canShareText ? 'Send link' : 'Copy link'}
+          onPress={() => send(link.url, 'Link copied')}
+        />
+        <Button variant="plain" label="Withdraw link" onPress={async () => (await withdraw(link.id)) && onDone()} />
+      </>
+    );
+  }
+
+  const leftOut = { ask: 'your earlier questions', trip: 'where you start from', skill: 'your own text', news: '' };
+  const omission = leftOut[answer.request.kind];
+  return (
+    <>
+      <Text variant="callout" color="muted">
+        {`Anyone with the link can read this${omission && `, without ${omission}`}. You can withdraw it in Settings.`}
+      </Text>
+      {error && <Notice role="alert" tone="warning" message={error} />}
+      <Button icon={Link} label="Create a link" busy={busy} onPress={createLink} />
+      <Button
+        variant="secondary"
+        icon={TextIcon}
+        label={canShareText ? 'Share as text' : 'Copy as text'}
+        onPress={() => send(outlineText(outlineOf(answer)), 'Text copied')}
+      />
+    </>
+  );
+}

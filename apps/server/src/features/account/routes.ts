@@ -1,0 +1,37 @@
+import { Readable } from 'node:stream';
+import { currencyCode, userSchema } from '@visual-ai-answer/contract';
+import { z } from 'zod';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+import { exportOf } from './export.ts';
+import { profileOf, setCurrency } from './profile.ts';
+
+const response = { 200: userSchema };
+const preferences = z.object({ currency: z.string().trim().toUpperCase().pipe(currencyCode) });
+
+export function accountRoutes(app: App, { platform: { db, now }, answers }: Services): void {
+  app.get('/me', { schema: { summary: 'The signed-in user', response } }, ({ userId }) => profileOf(db, userId));
+
+  app.patch(
+    '/me',
+    { schema: { summary: 'Set the default currency', body: preferences, response } },
+    async ({ userId, body }) => {
+      await setCurrency(db, userId, body.currency);
+      return profileOf(db, userId);
+    },
+  );
+
+  app.get('/me/export', { schema: { summary: 'Everything stored about the user' } }, async ({ userId }, reply) => {
+    const document = Readable.from(exportOf(db, await profileOf(db, userId), now()), { objectMode: false });
+    return reply
+      .type('application/json; charset=utf-8')
+      .header('content-disposition', 'attachment; filename="visual-ai-answer.json"')
+      .header('cache-control', 'no-store')
+      .send(document);
+  });
+
+  app.delete('/me', { schema: { summary: 'Delete the account and all its data' } }, async ({ userId }, reply) => {
+    await answers.eraseUser(userId);
+    return reply.status(204).send();
+  });
+}

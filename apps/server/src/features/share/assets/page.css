@@ -1,0 +1,283 @@
+@font-face {
+  font-family: Fraunces;
+  font-weight: 600;
+  font-display: swap;
+  src: url(title.woff2);
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  font-display: swap;
+  src: url(text.woff2);
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  font-display: swap;
+  src: url(bold.woff2);
+}
+
+:root {
+  --background: light-dark(#faf8f4, #131412);
+  --card: light-dark(#fff, #1e201d);
+  --line: light-dark(#e7e2d8, #30322e);
+  --ink: light-dark(#1b1a17, #f1efe9);
+  --muted: light-dark(#6b675f, #a3a097);
+  --accent: light-dark(#0b6e66, #5fd0c2);
+  --tint: light-dark(#e1f0ed, #173330);
+  --serif: Fraunces, Georgia, serif;
+}
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  max-width: 680px;
+  margin: 0 auto;
+  padding: 0 20px 48px;
+  background: var(--background);
+  color: var(--ink);
+  font:
+    1rem/1.5 Inter,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+header {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  padding: 16px 0 24px;
+  color: var(--accent);
+}
+header span {
+  font: 600 1.125rem var(--serif);
+}
+header a {
+  padding: 11px 16px;
+  border: 1px solid var(--line);
+  border-radius: 22px;
+  background: var(--card);
+  font-size: 0.875rem;
+  text-decoration: none;
+}
+main,
+.text {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px;
+}
+h1 {
+  font: 600 1.75rem/1.18 var(--serif);
+}
+h1 + .text {
+  font-size: 1.125rem;
+}
+h2 {
+  margin-top: 12px;
+  font-size: 1.125rem;
+}
+a {
+  color: var(--ink);
+  text-decoration-color: var(--muted);
+  text-underline-offset: 3px;
+}
+small,
+dt {
+  display: block;
+  color: var(--muted);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+pre {
+  white-space: pre-wrap;
+}
+.quote,
+blockquote {
+  padding-left: 14px;
+  border-left: 3px solid var(--accent);
+  font-size: 1.0625rem;
+}
+.cite {
+  display: inline-block;
+  min-width: 18px;
+  margin-left: 3px;
+  border-radius: 9px;
+  background: var(--tint);
+  color: var(--accent);
+  font:
+    600 0.6875rem/18px Inter,
+    sans-serif;
+  text-align: center;
+  text-decoration: none;
+  vertical-align: super;
+}
+figure {
+  position: relative;
+}
+img {
+  display: block;
+  width: 100%;
+  height: auto;
+  aspect-ratio: 16 / 9;
+  border-radius: 20px;
+  background: var(--line);
+  object-fit: cover;
+}
+figcaption {
+  position: absolute;
+  top: 10px;
+  right: 10px;
+  max-width: 85%;
+  padding: 2px 10px;
+  border-radius: 12px;
+  background: #000b;
+  font-size: 0.6875rem;
+}
+figcaption a {
+  color: #fff;
+  text-decoration: none;
+}
+dl {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+dl div,
+.table,
+.steps li {
+  border: 1px solid var(--line);
+  border-radius: 14px;
+  background: var(--card);
+}
+dl div {
+  flex: 1 1 100px;
+  padding: 10px 14px;
+}
+dd {
+  font-size: 1.0625rem;
+  font-weight: 600;
+}
+.timeline,
+.steps,
+.links,
+.sources {
+  padding: 0;
+  list-style: none;
+}
+.timeline li {
+  position: relative;
+  margin-left: 4px;
+  padding: 0 0 16px 20px;
+  border-left: 2px solid var(--line);
+}
+.timeline li:last-child {
+  padding-bottom: 0;
+  border-color: transparent;
+}
+.timeline li::before {
+  position: absolute;
+  top: 4px;
+  left: -6px;
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+  background: var(--accent);
+  content: '';
+}
+.when {
+  display: flex;
+  justify-content: space-between;
+  color: var(--accent);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.when span {
+  color: var(--muted);
+  font-weight: 400;
+}
+.table {
+  overflow-x: auto;
+}
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 0.9375rem;
+  overflow-wrap: normal;
+}
+th,
+td {
+  padding: 10px 14px;
+  text-align: start;
+  vertical-align: top;
+}
+tr + tr {
+  border-top: 1px solid var(--line);
+}
+th[scope='row'] {
+  color: var(--muted);
+  font-weight: 400;
+}
+.bar {
+  display: block;
+  width: 100%;
+  max-width: 110px;
+  height: 5px;
+  margin-top: 6px;
+  fill: var(--accent);
+}
+.steps {
+  display: grid;
+  gap: 8px;
+  counter-reset: step;
+}
+.steps li {
+  position: relative;
+  padding: 12px 14px 12px 50px;
+  counter-increment: step;
+}
+.steps li::before {
+  position: absolute;
+  left: 14px;
+  width: 24px;
+  border-radius: 50%;
+  background: var(--accent);
+  color: var(--background);
+  font:
+    600 0.8125rem/24px Inter,
+    sans-serif;
+  text-align: center;
+  content: counter(step);
+}
+.steps b {
+  display: block;
+}
+.links li,
+.sources li {
+  padding: 10px 0;
+  border-top: 1px solid var(--line);
+}
+.sources li {
+  display: flex;
+  gap: 12px;
+  align-items: baseline;
+}
+.sources .cite {
+  flex: none;
+  margin: 0;
+}
+.sources li:target a {
+  background: var(--tint);
+}
+.tip {
+  padding: 11px 14px;
+  border-radius: 14px;
+  background: light-dark(#fbf0d9, #332a14);
+  color: light-dark(#6e4a00, #f0ce8a);
+  font-size: 0.875rem;
+}
+.notes {
+  margin-top: 8px;
+}

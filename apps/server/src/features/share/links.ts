@@ -1,0 +1,78 @@
+import { randomBytes } from 'node:crypto';
+import { hasContent, type Answer } from '@visual-ai-answer/contract';
+import type { Database } from '../../db/tables.ts';
+import { Refusal } from '../../refusal.ts';
+import type { Services } from '../../services.ts';
+import { notFound } from '../answers/admission.ts';
+import { findSnapshot } from '../sync/bookmarks.ts';
+import { lockUser } from '../sync/changes.ts';
+
+declare module '../../db/tables.ts' {
+  interface Tables {
+    /** A link keeps no copy of its answer, so deleting the answer leaves nothing behind it. */
+    shares: { id: string; user_id: string; answer_id: string; created_at: string };
+  }
+}
+
+export interface Link {
+  id: string;
+  answerId: string;
+  createdAt: string;
+}
+
+export function linkRows(db: Database, userId: string) {
+  return db
+    .selectFrom('shares')
+    .select(['id', 'answer_id as answerId', 'created_at as createdAt'])
+    .where('user_id', '=', userId)
+    .orderBy('created_at', 'desc');
+}
+
+export function createLinks({ platform: { db, now }, answers }: Pick<Services, 'platform' | 'answers'>) {
+  async function answerOf(userId: string, id: string, within = db): Promise<Answer | undefined> {
+    return (await answers.get(userId, id, within)) ?? findSnapshot(within, userId, id);
+  }
+
+  return {
+    /** An answer has one link, until that is withdrawn. */
+    create(userId: string, answerId: string): Promise<Link & { title: string }> {
+      return db.transaction().execute(async (trx) => {
+        await lockUser(trx, userId);
+        const answer = await answerOf(userId, answerId, trx);
+        if (!answer) throw notFound();
+        if (!answer.trip && !answer.blocks.some(hasContent)) {
+          throw new Refusal(400, 'empty', 'There is nothing in this answer to share yet.');
+        }
+        const id = randomBytes(16).toString('base64url');
+        await trx
+          .insertInto('shares')
+          .values({ id, user_id: userId, answer_id: answerId, created_at: now().toISOString() })
+          .onConflict((conflict) => conflict.columns(['user_id', 'answer_id']).doNothing())
+          .execute();
+        const link = await linkRows(trx, userId).where('answer_id', '=', answerId).executeTakeFirstOrThrow();
+        return { ...link, title: answer.title };
+      });
+    },
+
+    async list(userId: string): Promise<(Link & { title: string })[]> {
+      const links = [];
+      for (const link of await linkRows(db, userId).execute()) {
+        const answer = await answerOf(userId, link.answerId);
+        if (answer) links.push({ ...link, title: answer.title });
+      }
+      return links;
+    },
+
+    async withdraw(userId: string, id: string): Promise<void> {
+      const owned = db.deleteFrom('shares').where('user_id', '=', userId).where('id', '=', id);
+      if ((await owned.executeTakeFirst()).numDeletedRows === 0n) {
+        throw new Refusal(404, 'not_found', 'There is no such link.');
+      }
+    },
+
+    async open(id: string): Promise<Answer | undefined> {
+      const link = await db.selectFrom('shares').selectAll().where('id', '=', id).executeTakeFirst();
+      return link && answerOf(link.user_id, link.answer_id);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { outlineOf, outlineText, withoutCitations, type Answer, type Outline } from '@visual-ai-answer/contract';
+import { shorten } from '../../text/sentences.ts';
+import { html, type Html } from './html.ts';
+import { markdownOf } from './markdown.ts';
+import { outsideLink, partHtml } from './parts.ts';
+
+const PRODUCT = 'Visual Ai Answer';
+const DESCRIPTION_CHARS = 200;
+const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+
+function page(title: string, head: Html, main: Html): string {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
+        <meta name="robots" content="noindex, nofollow" />
+        <title>${title}</title>
+        <link rel="stylesheet" href="/s/assets/page.css" />
+        ${head}
+      </head>
+      <body>
+        <header><span>${PRODUCT}</span><a href="/app/">Ask your own</a></header>
+        <main>${main}</main>
+      </body>
+    </html>`.markup;
+}
+
+/** The card that chat apps and social sites show for the link. */
+function previewCard(outline: Outline, url: URL): Html {
+  const photo = outline.parts.find((part) => part.type === 'photo')?.photo.url;
+  const opening = outlineText({ ...outline, title: '', sources: [], notes: [] }).slice(0, 4 * DESCRIPTION_CHARS);
+  const description = shorten(
+    withoutCitations(opening)
+      .replace(/\s+/g, ' ')
+      .replace(/ ([.,])/g, '$1'),
+    DESCRIPTION_CHARS,
+  );
+  return html`<meta name="description" content="${description}" />
+    <meta property="og:type" content="article" />
+    <meta property="og:site_name" content="${PRODUCT}" />
+    <meta property="og:title" content="${outline.title}" />
+    <meta property="og:description" content="${description}" />
+    <meta property="og:url" content="${url.href}" />
+    <meta property="og:image" content="${new URL(photo ?? '/s/assets/card.png', url).href}" />
+    <meta name="twitter:card" content="summary_large_image" />`;
+}
+
+function sourceList({ sources }: Outline): Html | false {
+  return (
+    sources.length > 0 &&
+    html`<h2>Sources</h2>
+      <ol class="sources">
+        ${sources.map(
+          ({ n, title, url, publisher, date, licence }) =>
+            html`<li id="source-${n}">
+              <span class="cite">${n}</span>
+              <p>
+                ${outsideLink(url, title)}
+                <small>${[publisher, date?.slice(0, 10), licence].filter(Boolean).join(' · ')}</small>
+              </p>
+            </li>`,
+        )}
+      </ol>`
+  );
+}
+
+export function answerPage(answer: Answer, url: URL): string {
+  const outline = outlineOf(answer);
+  const markdown = markdownOf(outline);
+  const made = `Made on ${dates.format(new Date(answer.cachedAt ?? answer.createdAt))}`;
+  return page(
+    outline.title,
+    previewCard(outline, url),
+    html`<h1 dir="auto">${outline.title}</h1>
+      ${outline.parts.map((part) => partHtml(part, markdown))} ${sourceList(outline)}
+      <div class="notes">${[...outline.notes, made].map((note) => html`<small>${note}</small>`)}</div>`,
+  );
+}
+
+export const gonePage = page(
+  'This link is gone',
+  html``,
+  html`<h1>This link is gone</h1>
+    <p>The person who shared it has withdrawn it or deleted the answer.</p>`,
+);

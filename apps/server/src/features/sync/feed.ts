@@ -1,0 +1,78 @@
+import type { Change, SyncList, SyncReply, SyncRequest } from '@visual-ai-answer/contract';
+import { syncListSchema } from '@visual-ai-answer/contract';
+import type { Database } from '../../db/tables.ts';
+import { parseAnswer } from '../answers/store.ts';
+
+/** The first page is small because a screen waits for it. Deletions carry no content, so many fit. */
+const pageLimits = { latest: 24, older: 100, changes: 1_000, chars: 1_000_000 };
+
+interface Content {
+  json: string | null;
+  savedAt?: string | null;
+}
+
+async function contentOf(db: Database, userId: string, list: SyncList, ids: string[]): Promise<Map<string, Content>> {
+  if (ids.length === 0) return new Map();
+  const query =
+    list === 'history'
+      ? db.selectFrom('answers').select(['id', 'body as json']).where('id', 'in', ids).where('user_id', '=', userId)
+      : db
+          .selectFrom('bookmarks')
+          .select(['answer_id as id', 'snapshot as json', 'saved_at as savedAt'])
+          .where('answer_id', 'in', ids)
+          .where('user_id', '=', userId);
+  return new Map((await query.execute()).map((row) => [row.id, row]));
+}
+
+/**
+ * One page of a user's changes, newest first. An item is on the feed once, at its latest revision, so one that
+ * changes while a device fills a gap leaves that gap and comes with the device's next latest page.
+ */
+export async function readFeed(
+  db: Database,
+  userId: string,
+  { revision: seen, gap }: SyncRequest,
+): Promise<Pick<SyncReply, 'revision' | 'changes' | 'gaps'>> {
+  const counter = await db.selectFrom('revisions').select('revision').where('user_id', '=', userId).executeTakeFirst();
+  const revision = counter?.revision ?? 0;
+  // A device that is ahead of the server knew it before a backup was restored, and reads everything again.
+  const after = gap?.after ?? (seen > revision ? 0 : seen);
+  const lists = gap ? [gap.list] : syncListSchema.options;
+  const rows = await db
+    .selectFrom('changes')
+    .select(['list', 'item_id as id', 'revision', 'deleted'])
+    .where('user_id', '=', userId)
+    .where('revision', '>', after)
+    .where('revision', '<', gap?.before ?? revision + 1)
+    .where('list', 'in', lists)
+    .orderBy('revision', 'desc')
+    .limit(pageLimits.changes + 1)
+    .execute();
+
+  const wanted = rows.filter((row) => !row.deleted).slice(0, gap ? pageLimits.older : pageLimits.latest);
+  const load = (list: SyncList) =>
+    contentOf(
+      db,
+      userId,
+      list,
+      wanted.flatMap((row) => (row.list === list ? row.id : [])),
+    );
+  const content = { history: await load('history'), saved: await load('saved') };
+
+  const changes: Change[] = [];
+  let chars = 0;
+  for (const row of rows) {
+    if (changes.length === pageLimits.changes || chars > pageLimits.chars || !(row.deleted || wanted.includes(row))) {
+      return { revision, changes, gaps: lists.map((list) => ({ list, after, before: row.revision + 1 })) };
+    }
+    const { json, savedAt } = content[row.list].get(row.id) ?? {};
+    chars += json?.length ?? 0;
+    changes.push({
+      list: row.list,
+      id: row.id,
+      answer: json ? parseAnswer(json) : null,
+      savedAt: savedAt ?? undefined,
+    });
+  }
+  return { revision, changes, gaps: [] };
+}

@@ -1,0 +1,89 @@
+import type { Operation, SentOperation, SyncRequest } from '@visual-ai-answer/contract';
+import type { Database } from '../../db/tables.ts';
+import type { Services } from '../../services.ts';
+import { setCurrency } from '../account/profile.ts';
+import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from './bookmarks.ts';
+import { lockUser, recordErased } from './changes.ts';
+import { idsKnownAt, turnIds, withdrawLinks } from './history.ts';
+
+declare module '../../db/tables.ts' {
+  interface Tables {
+    /** The last operation applied from each device. */
+    devices: { user_id: string; id: string; sequence: number };
+  }
+}
+
+type Erasure = Extract<Operation, { type: 'erase' | 'clear' }>;
+
+/** Applies a device's outbox in order, each operation once. */
+export async function applyOperations(
+  { platform, answers }: Pick<Services, 'platform' | 'answers'>,
+  userId: string,
+  { deviceId, revision, operations }: SyncRequest,
+): Promise<void> {
+  const { db } = platform;
+  const author = { userId, deviceId };
+  const receivedAt = platform.now().getTime();
+
+  async function wasApplied(within: Database, sequence: number): Promise<boolean> {
+    const device = within.selectFrom('devices').select('sequence').where('user_id', '=', userId);
+    return sequence <= ((await device.where('id', '=', deviceId).executeTakeFirst())?.sequence ?? -1);
+  }
+
+  async function markApplied(trx: Database, sequence: number): Promise<void> {
+    await trx
+      .insertInto('devices')
+      .values({ user_id: userId, id: deviceId, sequence })
+      .onConflict((conflict) =>
+        conflict.columns(['user_id', 'id']).doUpdateSet({ sequence }).where('devices.sequence', '<', sequence),
+      )
+      .execute();
+  }
+
+  /** Whether another device has saved or removed this bookmark since the sender last looked. */
+  async function overtaken(trx: Database, answerId: string): Promise<boolean> {
+    const bookmark = await findBookmark(trx, userId, answerId);
+    return bookmark !== undefined && bookmark.revision > revision && bookmark.device_id !== deviceId;
+  }
+
+  async function change(trx: Database, operation: Exclude<Operation, Erasure>, sent: SentOperation): Promise<void> {
+    if (operation.type === 'setCurrency') return setCurrency(trx, userId, operation.currency);
+    const answerId = operation.type === 'save' ? operation.answer.id : operation.answerId;
+    if (sent.delayed && (await overtaken(trx, answerId))) return;
+    if (operation.type === 'unsave') return removeBookmark(trx, author, answerId);
+
+    const known = (await answers.get(userId, answerId, trx)) ?? (await findSnapshot(trx, userId, answerId));
+    const savedAt = Math.min(receivedAt - sent.ageMs, operation.savedAt ? Date.parse(operation.savedAt) : Infinity);
+    await saveBookmark(trx, author, known ?? operation.answer, new Date(savedAt));
+  }
+
+  async function erase(operation: Erasure, { sequence, ageMs }: SentOperation): Promise<void> {
+    if (await wasApplied(db, sequence)) return;
+    const at = new Date(receivedAt - ageMs);
+    const ids =
+      operation.type === 'clear'
+        ? await idsKnownAt(db, userId, at, revision)
+        : [...operation.answerIds, ...(operation.threadId ? await turnIds(db, userId, operation.threadId) : [])];
+    await answers.erase(userId, ids, async (trx) => {
+      await markApplied(trx, sequence);
+      if (operation.type === 'clear') await withdrawLinks(trx, userId, at);
+      // An answer whose request has not arrived yet is erased in advance.
+      else await recordErased(trx, userId, operation.answerIds);
+    });
+  }
+
+  for (const sent of operations) {
+    const { operation, sequence } = sent;
+    if (operation.type === 'erase' || operation.type === 'clear') {
+      await erase(operation, sent);
+      continue;
+    }
+    await db.transaction().execute(async (trx) => {
+      await lockUser(trx, userId);
+      if (await wasApplied(trx, sequence)) return;
+      await markApplied(trx, sequence);
+      await change(trx, operation, sent);
+    });
+  }
+  if (operations.some(({ operation }) => operation.type === 'unsave')) await platform.scrub();
+}
