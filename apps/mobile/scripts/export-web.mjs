@@ -1,8 +1,9 @@
-// Usage: export-web.mjs [folder]. Exports the web app, then adds the files that Metro cannot bundle.
+// Usage: export-web.mjs [folder]. Exports the web app, then adds SQLite where its worker looks for it.
 import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
+import { completeServiceWorker } from './service-worker.mjs';
 
 const app = join(import.meta.dirname, '..');
 const output = resolve(process.argv[2] ?? join(app, 'dist/web'));
@@ -14,7 +15,7 @@ try {
   const command = [locate('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', staging];
   execFileSync(process.execPath, command, { cwd: app, stdio: 'inherit' });
   cpSync(locate('@sqlite.org/sqlite-wasm/sqlite3.wasm'), join(staging, '_expo/static/js/web/sqlite3.wasm'));
-  cpSync(locate('maplibre-gl/dist/maplibre-gl-worker.mjs'), join(staging, 'maplibre-gl-worker.js'));
+  completeServiceWorker(staging);
   rmSync(join(output, '_expo'), { recursive: true, force: true });
   cpSync(staging, output, { recursive: true });
 } finally {

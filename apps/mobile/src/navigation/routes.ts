@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AnswerKind, BlockOf, SkillName } from '@visual-ai-answer/contract';
+import type { Address, AnswerKind, BlockOf, SkillName } from '@visual-ai-answer/contract';
 
 export type TabRoutes = Record<'Ask' | 'Saved' | 'History' | 'Settings', undefined>;
 
@@ -8,7 +8,7 @@ export type TabRoutes = Record<'Ask' | 'Saved' | 'History' | 'Settings', undefin
 export type Routes = {
   Welcome: undefined;
   SignIn: { method: 'email' | 'phone' };
-  Code: { address: { email: string } | { phone: string } };
+  Code: { address: Address };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Answer: { id: string };
   Skill: { skill: SkillName; answerId?: string };

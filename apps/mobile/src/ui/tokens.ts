@@ -16,6 +16,9 @@ const light = {
   danger: '#B3261E',
   dangerTint: '#FBE9E6',
   skeleton: '#EEEAE1',
+  land: '#EFECE4',
+  water: '#CFE3E3',
+  border: '#CFC8B9',
   scrim: 'rgba(20, 19, 16, 0.4)',
   onPhoto: '#FFFFFF',
 };
@@ -39,6 +42,9 @@ const dark: Colors = {
   danger: '#F5A099',
   dangerTint: '#3A1E1B',
   skeleton: '#262824',
+  land: '#292B27',
+  water: '#142322',
+  border: '#484B44',
   scrim: 'rgba(0, 0, 0, 0.5)',
   onPhoto: '#FFFFFF',
 };

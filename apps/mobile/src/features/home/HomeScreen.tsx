@@ -1,3 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { useData, useSession } from '../../data';
+import { useAppNavigation } from '../../navigation/routes';
+import { Notice, Screen, space, Text, textUnits } from '../../ui';
+import { TodayStories } from '../news/TodayStories';
+import { SkillChips } from '../skills/SkillChips';
+import { PlanTripTile } from '../trips/PlanTripTile';
+import { AskBar } from './AskBar';
+
 export function HomeScreen() {
-  return null;
+  const navigation = useAppNavigation();
+  const { session } = useData();
+  const state = useSession();
+  return (
+    <Screen contentStyle={styles.content}>
+      <Text heading={1} variant="display" style={styles.title}>
+        What would you like to know?
+      </Text>
+      <AskBar />
+      {state.status === 'signedIn' && state.expired && (
+        <Notice
+          tone="warning"
+          message="Your session has ended. History and Saved still open."
+          action={{ label: 'Sign in', onPress: session.signInAgain }}
+        />
+      )}
+      <SkillChips onPick={(skill) => navigation.navigate('Skill', { skill })} />
+      <PlanTripTile />
+      <TodayStories />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingTop: 40 },
+  title: { maxWidth: textUnits(280), marginBottom: 6 },
+});

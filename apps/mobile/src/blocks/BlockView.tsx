@@ -1,0 +1,64 @@
+import { citedNumbers, type Block, type Source } from '@visual-ai-answer/contract';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary, Notice, SectionHeading, space } from '../ui';
+import { CitingContext, type Citing } from './citations/context';
+import { Inline } from './markdown/Inline';
+import { rendererOf } from './renderers';
+import { sectionGlyph } from './section-icons';
+
+/** The sources of a block that cites none in its own words, such as one built from data. */
+function uncitedSources(block: Block, sources: Source[]): Source[] {
+  // These name their sources themselves, and checked claims carry their own.
+  if (block.type === 'photo' || block.type === 'coverage' || block.claims?.length) return [];
+  const inline = citedNumbers(rendererOf(block).words(block.payload));
+  return inline.length > 0 ? [] : sources.filter(({ n }) => block.sourceRefs.includes(n));
+}
+
+interface Props {
+  block: Block;
+  growing: boolean;
+  sources: Source[];
+  /** Left out where text cites nothing, as in a skill's output. */
+  open?: Citing['open'];
+}
+
+function Section({ block, growing, sources }: Props) {
+  const { Body, icon, heading } = rendererOf(block);
+  const title = block.title ?? heading;
+  const behind = growing ? [] : uncitedSources(block, sources);
+  const citations = behind.map(({ n }) => `[${n}]`).join('');
+  const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');
+  return (
+    <View style={[styles.section, Boolean(title) && styles.titled]}>
+      {title ? (
+        <SectionHeading icon={sectionGlyph(block.icon, icon)} title={title}>
+          {citations ? <Inline text={citations} style={styles.headingSources} /> : null}
+        </SectionHeading>
+      ) : null}
+      <Body block={block} growing={growing} />
+      {citations && !title ? <Inline text={`From ${publishers} ${citations}`} variant="caption" color="muted" /> : null}
+    </View>
+  );
+}
+
+// Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
+export const BlockView = memo(function BlockView(props: Props) {
+  const { block, sources, open } = props;
+  const { claims } = block;
+  const quoted = block.type === 'text' && block.payload.quote;
+  const citing = open && { sources, claims, quoted, open };
+  return (
+    <ErrorBoundary resetKey={block} fallback={() => <Notice message="This part of the answer could not be shown." />}>
+      <CitingContext value={citing}>
+        <Section {...props} />
+      </CitingContext>
+    </ErrorBoundary>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+  titled: { marginTop: space.sm },
+  headingSources: { marginTop: 6 },
+});

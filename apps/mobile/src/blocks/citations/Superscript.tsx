@@ -1,0 +1,58 @@
+import { use } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+import { haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
+import { CitingContext, type Evidence } from './context';
+
+const DOT = 18;
+const GAP = 3;
+const REACH = (touchTarget - DOT) / 2;
+
+/** The area that takes taps is 44 px, yet only the dot takes room in the line. */
+function hitArea(follows: boolean) {
+  // One that follows another reaches only to the right, so as not to cover its neighbour.
+  const [left, right] = follows ? [0, REACH * 2] : [REACH, REACH];
+  if (Platform.OS !== 'web')
+    return { hitSlop: { top: REACH, bottom: REACH, left, right }, style: { paddingLeft: GAP } };
+  const padding = { paddingVertical: REACH, paddingLeft: left, paddingRight: right };
+  return { style: { ...padding, marginVertical: -REACH, marginLeft: GAP - left, marginRight: -right } };
+}
+
+export function Superscript({ source, claim, follows = false }: Evidence & { follows?: boolean }) {
+  const styles = useStyles();
+  const citing = use(CitingContext);
+  const open = () => {
+    haptics.select();
+    citing?.open({ source, claim, quoted: citing.quoted });
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim'}
+      onPress={open}
+      {...hitArea(follows)}
+    >
+      {({ pressed }) => (
+        <View style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}>
+          <Text variant="micro" weight="semibold" color={source ? 'accent' : 'warning'} selectable={false}>
+            {source?.n ?? '?'}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  dot: {
+    minWidth: textUnits(DOT),
+    minHeight: textUnits(DOT),
+    top: Platform.OS === 'web' ? -5 : 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+  unsourced: { backgroundColor: colors.warningTint },
+  pressed: { opacity: 0.6 },
+}));

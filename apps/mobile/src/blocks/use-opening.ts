@@ -1,0 +1,37 @@
+import { hasContent, openingBlockId, type Answer, type Block } from '@visual-ai-answer/contract';
+import { useEffect, useState } from 'react';
+
+/** How long the opening may stand still before the blocks under it stop waiting for it. */
+const PATIENCE_MS = 800;
+
+/**
+ * The opening paragraph grows above pictures that arrive before it. They wait until it is written, so that it does not
+ * push them down the screen; a slow model forfeits that, and its opening gets a few lines of room instead.
+ */
+export function useOpening(answer: Answer, blocks: Block[]) {
+  const first = blocks[0]?.id === openingBlockId && blocks[0].type === 'text' ? blocks[0] : undefined;
+  const rest = (first ? blocks.slice(1) : blocks).filter(hasContent);
+  const streaming = answer.status === 'streaming';
+
+  // A lead quote stays until the model's first word, even when the server clears it earlier.
+  const [quote, setQuote] = useState<Block>();
+  if (first?.payload.quote && first !== quote) setQuote(first);
+  const opening = first && hasContent(first) ? first : streaming ? quote : undefined;
+
+  const begun = first !== undefined && hasContent(first) && !first.payload.quote;
+  const movedOn = begun && (first.claims !== undefined || rest.some(({ type }) => type === 'text'));
+  const written = !streaming || movedOn || (!first && rest.length > 0);
+
+  const [released, setReleased] = useState(false);
+  const urgent = answer.request.kind !== 'ask' || rest.some(({ type }) => type === 'help');
+  if (!released && (written || urgent)) setReleased(true);
+
+  const progress = begun ? first.payload.text.length : 0;
+  useEffect(() => {
+    if (released) return;
+    const timer = setTimeout(() => setReleased(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [released, progress]);
+
+  return { opening, written, rest: released ? rest : [] };
+}

@@ -1,0 +1,95 @@
+import { hasContent } from '@visual-ai-answer/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useData, type LocalAnswer } from '../../data';
+import { waitToAsk } from '../../data/api/failure';
+import { announce, haptics, Notice, space, useNow } from '../../ui';
+import { CachedLine } from './CachedLine';
+import { useAskAgain } from './use-ask-again';
+
+const failures = {
+  busy: 'The model is busy right now. Try again in a moment.',
+  failed: 'This answer could not be made.',
+};
+
+/** What went wrong with an answer, in words; nothing for one that is streaming or whole. */
+function troubleOf({ status, problem, failure }: LocalAnswer): string | undefined {
+  if (status === 'failed') return problem?.message ?? failure?.message ?? failures[failure?.code ?? 'failed'];
+  if (status !== 'incomplete') return undefined;
+  return problem ? `This answer is incomplete. ${problem.message}` : 'This answer is incomplete.';
+}
+
+function useAnnouncedEnd(answer: LocalAnswer): void {
+  const wasStreaming = useRef(false);
+  const { status } = answer;
+  const trouble = troubleOf(answer);
+  useEffect(() => {
+    if (wasStreaming.current && status !== 'streaming') {
+      announce(trouble ?? 'Answer complete');
+      haptics[status === 'failed' ? 'error' : 'tap']();
+    }
+    wasStreaming.current = status === 'streaming';
+  }, [status, trouble]);
+}
+
+function Wait({ retryAt, onRetry }: { retryAt: number; onRetry: () => void }) {
+  const now = useNow(1_000);
+  if (now < retryAt) return <Notice tone="warning" icon={Hourglass} message={waitToAsk(retryAt, now).message} />;
+  return <Notice tone="info" message="You can ask again now." action={{ label: 'Retry', onPress: onRetry }} />;
+}
+
+/** A computed card, such as a sum, has no source and no AI wrote it. */
+function lacksSources({ request, sources, blocks }: LocalAnswer): boolean {
+  const computed = blocks.some(({ type }) => ['result', 'weather', 'help', 'tripOffer'].includes(type));
+  return request.kind === 'ask' && sources.length === 0 && !computed && blocks.some(hasContent);
+}
+
+interface Props {
+  answer: LocalAnswer;
+  /** Retry and Refresh make a new answer, which the screen should then show. */
+  onReplaced: (newId: string) => void;
+  /** For a screen that shows a cached answer's age elsewhere. */
+  hideAge?: boolean;
+}
+
+/** Stands under an answer once it has ended, so that nothing is pushed along while it grows. */
+export function AnswerStatus({ answer, onReplaced, hideAge }: Props) {
+  const { session } = useData();
+  const { busy, retry } = useAskAgain(answer.id, onReplaced);
+  useAnnouncedEnd(answer);
+
+  const { id, status, problem, notices, cachedAt } = answer;
+  const trouble = troubleOf(answer);
+  const aged = !hideAge && cachedAt;
+  if (status === 'streaming' || !(trouble || aged || notices.length > 0 || lacksSources(answer))) return null;
+
+  const remedy =
+    problem?.kind === 'signedOut'
+      ? { label: 'Sign in', onPress: session.signInAgain }
+      : { label: busy ? 'Retrying…' : 'Retry', onPress: retry };
+  return (
+    <View style={styles.status}>
+      {problem?.kind === 'rateLimited' ? (
+        <Wait retryAt={problem.retryAt} onRetry={retry} />
+      ) : trouble ? (
+        <Notice
+          tone={status === 'failed' ? 'danger' : 'warning'}
+          icon={problem?.kind === 'offline' ? WifiOff : CircleAlert}
+          message={trouble}
+          action={remedy}
+        />
+      ) : null}
+      {lacksSources(answer) && <Notice icon={Sparkles} message="Written by AI, no sources found" />}
+      {notices.map(({ code, message }) => (
+        <Notice key={code} message={message} />
+      ))}
+      {aged ? <CachedLine id={id} cachedAt={aged} onReplaced={onReplaced} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { gap: space.md } });

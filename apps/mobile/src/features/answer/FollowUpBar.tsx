@@ -1,0 +1,88 @@
+import type { Answer } from '@visual-ai-answer/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { useData } from '../../data';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button, IconButton, Input, makeStyles, radius, space, Text } from '../../ui';
+import { BookmarkButton } from '../saved/BookmarkButton';
+import { ShareButton } from '../share/ShareButton';
+import { sendOnEnter, useAsk } from './use-ask';
+
+/** A phone's input grows with its text. A browser's needs to be told its rows. */
+function rowsFor(text: string) {
+  return Platform.OS === 'web' ? { rows: Math.min(4, Math.floor(text.length / 28) + 1) } : undefined;
+}
+
+interface Props {
+  /** The turn that a follow-up continues. */
+  answer: Answer;
+  /** The turn that is bookmarked or shared, when the user has scrolled to another. */
+  shownId?: string;
+}
+
+/** A screen's footer: Stop while the answer streams, then the follow-up field; bookmark and share throughout. */
+export function FollowUpBar({ answer, shownId = answer.id }: Props) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { answers } = useData();
+  const [focused, setFocused] = useState(false);
+  const { text, setText, send, problem, offline } = useAsk({
+    draftKey: `draft:thread:${answer.threadId}`,
+    parentId: answer.id,
+    onAsked: (id) => navigation.navigate('Answer', { id }),
+  });
+  const streaming = answer.status === 'streaming';
+  return (
+    <>
+      <View style={styles.main}>
+        {problem && !streaming ? (
+          <Text role="status" variant="caption" color={offline ? 'muted' : 'danger'} style={styles.problem}>
+            {problem}
+          </Text>
+        ) : null}
+        {streaming ? (
+          <Button variant="secondary" icon={Square} label="Stop" onPress={() => answers.stop(answer.id)} />
+        ) : (
+          <View style={[styles.field, focused && styles.focused]}>
+            <Input
+              aria-label="Ask a follow-up"
+              placeholder="Ask a follow-up"
+              value={text}
+              onChangeText={setText}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+              {...sendOnEnter(send)}
+              {...rowsFor(text)}
+              style={styles.input}
+            />
+            {text ? <IconButton variant="primary" icon={ArrowUp} label="Send follow-up" onPress={send} /> : null}
+          </View>
+        )}
+      </View>
+      <View style={styles.keep}>
+        <BookmarkButton answerId={shownId} />
+        <ShareButton answerId={shownId} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  main: { flex: 1, gap: 6 },
+  problem: { paddingLeft: space.lg },
+  field: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: 1,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent },
+  input: { flex: 1, maxHeight: 132, paddingVertical: 10, paddingLeft: space.lg, paddingRight: space.xs },
+  keep: { flexDirection: 'row', marginBottom: 2, marginLeft: space.xs, marginRight: -space.xs },
+}));

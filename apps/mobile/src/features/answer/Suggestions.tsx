@@ -1,0 +1,42 @@
+import type { Answer } from '@visual-ai-answer/contract';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { useData } from '../../data';
+import { useAppNavigation } from '../../navigation/routes';
+import { Divider, haptics, Icon, SectionHeading, space, Text, toast, Touchable } from '../../ui';
+
+export function Suggestions({ answer }: { answer: Answer }) {
+  const navigation = useAppNavigation();
+  const { answers } = useData();
+  if (answer.status === 'streaming' || answer.suggestions.length === 0) return null;
+
+  async function ask(text: string) {
+    haptics.tap();
+    const started = await answers.start({ kind: 'ask', text, parentId: answer.id });
+    if (started.ok) navigation.navigate('Answer', { id: started.value });
+    else toast(started.failure.message, { tone: 'error' });
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeading icon={MessageCircle} title="Keep exploring" />
+      {answer.suggestions.map((text, index) => (
+        <View key={text}>
+          {index > 0 && <Divider />}
+          <Touchable onPress={() => void ask(text)} style={styles.row}>
+            <Text variant="callout" style={styles.text}>
+              {text}
+            </Text>
+            <Icon icon={Plus} size={18} color="accent" />
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 13 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { hasContent } from '@visual-ai-answer/contract';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BlockList } from '../../blocks/BlockList';
+import { useAnswer, type LocalAnswer } from '../../data';
+import { Button, Notice, space, Text } from '../../ui';
+import { AnswerActions } from './AnswerActions';
+import { AnswerStatus } from './AnswerStatus';
+import { CachedLine } from './CachedLine';
+import { Suggestions } from './Suggestions';
+
+const TITLE_CHARS = 60;
+const FOLDED_CHARS = 160;
+
+/** A long question is set smaller and folded, so that the answer still starts on the first screen. */
+function Question({ text, first }: { text: string; first: boolean }) {
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = text.length > FOLDED_CHARS && !unfolded;
+  return (
+    <View>
+      <Text
+        heading={first ? 1 : 2}
+        variant={text.length > TITLE_CHARS ? 'subtitle' : 'title'}
+        numberOfLines={folded ? 3 : undefined}
+      >
+        {text}
+      </Text>
+      {folded && (
+        <Button
+          variant="plain"
+          label="Show the whole question"
+          onPress={() => setUnfolded(true)}
+          style={styles.unfold}
+        />
+      )}
+    </View>
+  );
+}
+
+function hasUnsourcedClaims({ sources, blocks }: LocalAnswer): boolean {
+  return sources.length > 0 && blocks.some(({ claims }) => claims?.some(({ support }) => support.length === 0));
+}
+
+interface Props {
+  id: string;
+  first: boolean;
+  last: boolean;
+  onReplaced: (newId: string) => void;
+}
+
+/** One question and its answer. It reads its own answer, so earlier turns rest while a new one streams. */
+export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
+  const answer = useAnswer(id);
+  if (!answer) return null;
+  const { title, createdAt, cachedAt, status, blocks } = answer;
+  const ended = status !== 'streaming';
+  return (
+    <View style={styles.turn}>
+      {!(first && isToday(createdAt)) && (
+        <Text variant="caption" color="muted" style={styles.date}>
+          {format(createdAt, isToday(createdAt) ? "'Today', HH:mm" : 'd MMM yyyy, HH:mm')}
+        </Text>
+      )}
+      <Question text={title} first={first} />
+      {cachedAt && <CachedLine id={id} cachedAt={cachedAt} onReplaced={onReplaced} />}
+      <BlockList answer={answer} />
+      {ended && hasUnsourcedClaims(answer) && (
+        <Notice tone="warning" message="Claims marked ? are unsourced: none of the sources was found to say them." />
+      )}
+      <AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />
+      {ended && blocks.some(hasContent) && <AnswerActions answer={answer} />}
+      {last && <Suggestions answer={answer} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  turn: { gap: space.md },
+  date: { marginBottom: -space.sm },
+  unfold: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.md },
+});

@@ -1,0 +1,75 @@
+import { limits } from '@visual-ai-answer/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { Icon, IconButton, Input, makeStyles, radius, space, Text, textUnits } from '../../ui';
+import { sendOnEnter, useAsk } from '../answer/use-ask';
+
+const COUNT_FROM = limits.questionChars * 0.9;
+
+export function AskBar() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [focused, setFocused] = useState(false);
+  const { text, setText, send, problem, offline } = useAsk({
+    draftKey: 'draft:ask',
+    onAsked: (id) => navigation.navigate('Answer', { id }),
+  });
+  return (
+    <View style={[styles.bar, focused && styles.focused]}>
+      <Input
+        aria-label="Ask anything"
+        placeholder="Ask anything"
+        variant="lead"
+        value={text}
+        onChangeText={setText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...sendOnEnter(send)}
+        style={[styles.input, text.length > 60 && styles.roomy]}
+      />
+      <View style={styles.controls}>
+        {offline && <Icon icon={WifiOff} size={16} color="muted" />}
+        <Text role="status" variant="caption" color={problem && !offline ? 'danger' : 'muted'} style={styles.status}>
+          {problem}
+        </Text>
+        {text.length >= COUNT_FROM && (
+          <Text variant="caption" color={text.length > limits.questionChars ? 'danger' : 'muted'}>
+            {text.length} / {limits.questionChars}
+          </Text>
+        )}
+        <IconButton variant="primary" icon={ArrowUp} label="Ask" onPress={send} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: '0 6px 20px rgba(27, 26, 23, 0.05)',
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    minHeight: textUnits(68),
+    maxHeight: 220,
+    paddingTop: 14,
+    paddingHorizontal: space.lg,
+    textAlignVertical: 'top',
+  },
+  roomy: { minHeight: 150 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: space.md,
+    paddingTop: 0,
+    paddingLeft: space.lg,
+  },
+  status: { flex: 1 },
+}));

@@ -1,0 +1,89 @@
+import { useEffect, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
+import { makeStyles, Text, useScheme } from '../../ui';
+import type { Camera } from './types';
+
+/** MapLibre is costly to start, so a map that the user scrolls past never starts it. */
+const DWELL_MS = 400;
+const DARKEN = 'invert(0.92) hue-rotate(180deg) saturate(0.6)';
+
+interface Props extends Camera {
+  /** Without one, MapLibre draws nothing and only supplies the gestures. */
+  styleUrl?: string;
+  onMove?: (camera: Camera) => void;
+}
+
+export function Tiles({ lat, lon, zoom, styleUrl, onMove }: Props) {
+  const styles = useStyles();
+  const dark = useScheme() === 'dark';
+  const container = useRef<HTMLDivElement>(null);
+  const [inView, setInView] = useState(false);
+  const [credit, setCredit] = useState<string>();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const observer = new IntersectionObserver((entries) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setInView(entries.at(-1)?.isIntersecting ?? false), onMove ? 0 : DWELL_MS);
+    });
+    if (container.current) observer.observe(container.current);
+    return () => {
+      clearTimeout(timer);
+      observer.disconnect();
+    };
+  }, [onMove]);
+
+  useEffect(() => {
+    const element = container.current;
+    if (!inView || !element) return;
+    const starting = start(element, { lat, lon, zoom, styleUrl, onMove }, setCredit);
+    return () => void starting.then((map) => map?.remove());
+  }, [inView, lat, lon, zoom, styleUrl, onMove]);
+
+  return (
+    <>
+      <div
+        ref={container}
+        aria-hidden={!onMove}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          opacity: credit === undefined ? 0 : 1,
+          filter: dark ? DARKEN : undefined,
+          ...(onMove ? { touchAction: 'none', cursor: 'grab' } : { pointerEvents: 'none' }),
+        }}
+      />
+      {credit ? (
+        <Text variant="micro" color="muted" style={styles.credit}>
+          {credit}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** When the library, WebGL, the style or a tile cannot be had, the outline underneath stays in view. */
+async function start(container: HTMLElement, props: Props, onDrawn: (credit: string) => void) {
+  const { lat, lon, zoom, styleUrl, onMove } = props;
+  try {
+    const { createMap } = await import('./maplibre.web');
+    const map = createMap({ container, style: styleUrl, center: [lon, lat], zoom, interactive: Boolean(onMove) });
+    let failed = false;
+    map.on('error', () => (failed = true));
+    map.on('load', () => {
+      const credits = Object.keys(map.getStyle().sources).map((id) => map.getSource(id)?.attribution ?? '');
+      if (!failed) onDrawn(new DOMParser().parseFromString(credits.join(' '), 'text/html').body.textContent.trim());
+    });
+    map.on('move', () => {
+      const centre = map.getCenter().wrap();
+      flushSync(() => onMove?.({ lat: centre.lat, lon: centre.lng, zoom: map.getZoom() }));
+    });
+    return map;
+  } catch {
+    return undefined;
+  }
+}
+
+const useStyles = makeStyles((colors) => ({
+  credit: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: 6, backgroundColor: colors.card },
+}));

@@ -1,0 +1,53 @@
+import type { Point } from '@visual-ai-answer/contract';
+import type { Camera, MapProps, Size } from './types';
+
+const WORLD_PX = 512;
+const MAX_LATITUDE = 85;
+const MARGIN_PX = 44;
+const STREET_ZOOM = 15;
+const TOWN_ZOOM = 11;
+
+/** Web Mercator, with the world from 0 to 1 in both directions. */
+export function toWorld({ lat, lon }: Point): { x: number; y: number } {
+  const radians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
+  return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
+}
+
+export function latitudeAt(y: number): number {
+  return (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI;
+}
+
+export function worldWidth({ zoom }: Camera): number {
+  return WORLD_PX * 2 ** zoom;
+}
+
+/** Takes the short way round, so places on both sides of the date line stay together. */
+export function toScreen(point: Point, camera: Camera, { width, height }: Size): { x: number; y: number } {
+  const [at, centre] = [toWorld(point), toWorld(camera)];
+  const east = at.x - centre.x - Math.round(at.x - centre.x);
+  return { x: width / 2 + east * worldWidth(camera), y: height / 2 + (at.y - centre.y) * worldWidth(camera) };
+}
+
+function extent(values: number[]) {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  return { middle: (least + most) / 2, span: most - least };
+}
+
+export function cameraFor({ markers, route, camera }: MapProps, { width, height }: Size): Camera {
+  const points = [...markers, ...route];
+  if (points.length < 2)
+    return camera ?? (points[0] ? { ...points[0], zoom: TOWN_ZOOM } : { lat: 20, lon: 0, zoom: 0 });
+
+  const world = points.map(toWorld);
+  const direct = extent(world.map(({ x }) => x));
+  const overDateLine = extent(world.map(({ x }) => (x < 0.5 ? x + 1 : x)));
+  const across = overDateLine.span < direct.span ? overDateLine : direct;
+  const down = extent(world.map(({ y }) => y));
+  const room = (length: number) => Math.max(length - 2 * MARGIN_PX, MARGIN_PX);
+  const fitting = Math.min(room(width) / across.span, room(height) / down.span);
+  return {
+    lon: ((across.middle % 1) - 0.5) * 360,
+    lat: latitudeAt(down.middle),
+    zoom: Math.min(Math.log2(fitting / WORLD_PX), STREET_ZOOM),
+  };
+}
