@@ -12,6 +12,7 @@ import {
 import { accountRoutes } from './features/account/routes.ts';
 import { answerRoutes } from './features/answers/routes.ts';
 import { authRoutes, requireSession } from './features/auth/routes.ts';
+import { mediaRoutes } from './features/media/routes.ts';
 import { newsRoutes } from './features/news/routes.ts';
 import { operationRoutes } from './features/operations/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
@@ -37,6 +38,7 @@ const features = [
   placeRoutes,
   rateRoutes,
   newsRoutes,
+  mediaRoutes,
   webRoutes,
 ];
 
@@ -89,7 +91,11 @@ export async function createApp(services: Services): Promise<App> {
     log.debug({ ...served, ms: Math.round(elapsedTime) }, 'Request served');
   });
 
-  await app.register(helmet, { contentSecurityPolicy: false });
+  await app.register(helmet, {
+    // For the API. Routes that serve pages set a policy of their own.
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   // Sessions are bearer tokens, never cookies, so another origin gains nothing that it did not sign in for.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

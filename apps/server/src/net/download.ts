@@ -25,6 +25,17 @@ export class OutsideError extends Error {
   }
 }
 
+export async function readUpTo(body: AsyncIterable<Uint8Array> | Uint8Array[], maxBytes: number): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of body) {
+    size += chunk.length;
+    if (size > maxBytes) throw new OutsideError(`sent more than ${maxBytes} bytes`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
 /** Fetches an address that the operator set, within a time and a size. Statuses from 400 up throw. */
 export async function download(url: URL | string, options: DownloadOptions): Promise<Download> {
   const timeout = AbortSignal.timeout(options.timeoutMs);
@@ -35,14 +46,11 @@ export async function download(url: URL | string, options: DownloadOptions): Pro
       await response.body?.cancel();
       throw new OutsideError(`replied with status ${response.status}`, response);
     }
-    const chunks: Uint8Array[] = [];
-    let size = 0;
-    for await (const chunk of response.body ?? []) {
-      size += chunk.length;
-      if (size > options.maxBytes) throw new OutsideError(`sent more than ${options.maxBytes} bytes`, response);
-      chunks.push(chunk);
-    }
-    return { status: response.status, headers: response.headers, body: Buffer.concat(chunks) };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await readUpTo(response.body ?? [], options.maxBytes),
+    };
   } catch (error) {
     if (error instanceof OutsideError || options.signal?.aborted) throw error;
     throw new OutsideError(timeout.aborted ? 'did not reply in time' : 'could not be reached');

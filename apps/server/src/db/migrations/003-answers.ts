@@ -5,6 +5,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .createTable('answers')
     .addColumn('id', 'text', (column) => column.primaryKey())
     .addColumn('user_id', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+    .addColumn('thread_id', 'text', (column) => column.notNull())
     .addColumn('parent_id', 'text')
     .addColumn('status', 'text', (column) => column.notNull())
     .addColumn('created_at', 'text', (column) => column.notNull())
@@ -15,6 +16,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('body', 'text', (column) => column.notNull())
     .execute();
   await schema.createIndex('answers_by_user').on('answers').columns(['user_id', 'created_at', 'id']).execute();
+  await schema.createIndex('answers_by_thread').on('answers').columns(['user_id', 'thread_id', 'created_at']).execute();
   for (const column of ['cache_key', 'parent_id']) {
     await schema
       .createIndex(`answers_by_${column}`)

@@ -7,6 +7,7 @@ declare module '../../db/tables.ts' {
     answers: {
       id: string;
       user_id: string;
+      thread_id: string;
       parent_id: string | null;
       status: Answer['status'];
       created_at: string;
@@ -84,6 +85,7 @@ export async function insertAnswer(trx: Database, userId: string, answer: Answer
     .values({
       id: answer.id,
       user_id: userId,
+      thread_id: answer.threadId,
       parent_id: request.kind === 'ask' ? request.parentId : null,
       status: answer.status,
       created_at: answer.createdAt,

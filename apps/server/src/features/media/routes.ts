@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { Refusal } from '../../refusal.ts';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+
+export function mediaRoutes(app: App, { media }: Services): void {
+  const schema = { summary: 'A picture that evidence named, as a JPEG', params: z.object({ id: z.string() }) };
+
+  app.get('/media/:id', { config: { public: true }, schema }, async ({ params: { id } }, reply) => {
+    const served = /^[\w-]+$/.test(id) ? await media.serve(id) : {};
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+    if ('jpeg' in served)
+      return reply.type('image/jpeg').header('cache-control', 'public, max-age=31536000, immutable').send(served.jpeg);
+    if (served.fallback) return reply.header('cache-control', 'no-store').redirect(served.fallback);
+    throw new Refusal(404, 'not_found', 'That picture is not available.');
+  });
+}
