@@ -4,6 +4,7 @@ export * from './blocks/block.ts';
 export { forecastDaySchema, type ForecastDay, type Sky } from './blocks/cards.ts';
 export * from './cache-key.ts';
 export * from './claims.ts';
+export * from './currencies.ts';
 export * from './events.ts';
 export * from './limits.ts';
 export * from './money.ts';

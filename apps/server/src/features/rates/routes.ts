@@ -1,0 +1,7 @@
+import { ratesSchema } from '@visual-ai-answer/contract';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+
+export function rateRoutes(app: App, { rates }: Services): void {
+  app.get('/rates', { schema: { summary: 'Exchange rates', response: { 200: ratesSchema } } }, () => rates.current());
+}
