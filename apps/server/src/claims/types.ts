@@ -2,10 +2,15 @@ import type { BlockEvent, Source } from '@visual-ai-answer/contract';
 
 export interface Grounds {
   sources: Source[];
-  /** The user's own words: names and figures in them are not the model's invention. */
+  /** The user's own words: names in them are not the model's invention. */
   question: string;
   /** ISO 639-1 code of the answer's language. */
   language: string;
+  /**
+   * Set for a question about medicine: the numbers of the sources that may back a dose.
+   * Blocks are then shown only once they are checked, so that no other dose is ever seen.
+   */
+  doseSources?: number[];
 }
 
 export interface ClaimChecker {

@@ -27,6 +27,8 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
     return actual === value;
   }
   if (claimed.form === 'decade') {
+    // The short reading, as in the 80s, serves only to bear out others.
+    if (value < 100) return false;
     if (stated.form === 'century') return (actual - 1) * 100 === value;
     return actual >= value && actual < value + (value % 100 === 0 ? 100 : 10);
   }

@@ -9,7 +9,7 @@ export interface Figure {
   unit?: Unit;
   form: 'amount' | 'year' | 'decade' | 'century';
   hedge?: 'about' | 'over' | 'under';
-  /** A word such as "one" or "second", which is often no figure at all. */
+  /** Often no figure at all: "one", "second", or the month in 5月. */
   vague: boolean;
 }
 
@@ -64,7 +64,7 @@ const hedges: [RegExp, NonNullable<Figure['hedge']>][] = [
   ],
 ];
 
-const digits = String.raw`\d{1,3}(?:[ \u00a0\u202f]\d{3})+(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*`;
+const digits = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*`;
 const anyWord = [...numberWords.keys()].join('|');
 // Digits that follow a Latin letter (K2, H2O) belong to a name.
 const numberPattern = new RegExp(
@@ -98,7 +98,7 @@ function readWords(written: string): Reading[] {
 
 /** The longest unit at the start of `text`, and how many characters it takes. */
 function unitAt(text: string): [Unit, number] | undefined {
-  const [, gap = '', phrase = ''] = /^([ \u00a0-]?)((?:[\p{L}%°º/²³\d]+[ -]?){1,3})/u.exec(text) ?? [];
+  const [, gap = '', phrase = ''] = /^([ -]?)((?:[\p{L}%°º/²³\d]+[ -]?){1,3})/u.exec(text) ?? [];
   const ends = Array.from(phrase.matchAll(/[^ -]+/g), (word) => word.index + word[0].length).reverse();
   for (const end of ends) {
     const spelling = phrase.slice(0, end);
@@ -117,6 +117,15 @@ function formOf(written: string, after: string, plain: boolean): Figure['form'] 
 
 function scaled(readings: Reading[], scale: number): Reading[] {
   return readings.map(({ value, step }) => ({ value: value * scale, step: step * Math.abs(scale) }));
+}
+
+/** How other languages write the same: 3 p.m. as 15:00, 7.55am as 7:55, the 1980s as the 80s. */
+function otherReadings(written: string, form: Figure['form'], after: string): Reading[] {
+  if (form === 'decade') return [reading(written.slice(2))];
+  const half = /^(?::\d\d)? ?([ap])\.?m\b/i.exec(after)?.[1];
+  if (!half || !/^\d\d?(?:\.\d\d)?$/.test(written)) return [];
+  const [hour = '', minute = '0'] = written.split('.');
+  return [hour, minute, String(Number(hour) + (/p/i.test(half) ? 12 : 0))].map((part) => reading(part));
 }
 
 function readFigure(text: string, start: number, written: string, english: boolean): Figure & { scale: number } {
@@ -142,11 +151,11 @@ function readFigure(text: string, start: number, written: string, english: boole
     /(?:(?:^|[\s(])[-−–]|minus )$/.test(before) && !/\d \W$/.test(before) && unit?.dimension === 'temperature' ? -1 : 1;
   const readings = scaled(spelled ? readWords(written) : readDigits(written, english), scale * sign);
   const form = formOf(written, ahead(), !unit && scale === 1);
-  const vague =
-    spelled &&
-    form === 'amount' &&
-    scale === 1 &&
-    (ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written));
+  const isFiller = spelled
+    ? ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written)
+    : /^(?:[12][\u3040-\u9fff]|\d+月)/.test(written + ahead());
+  const vague = isFiller && form === 'amount' && scale === 1;
+  readings.push(...otherReadings(written, form, ahead()));
   const hedge = hedges.find(([pattern]) => pattern.test(before))?.[1];
   return { start, end: end + length, readings, unit, form, hedge, vague, scale };
 }
@@ -159,14 +168,19 @@ function asciiDigits(text: string): string {
 }
 
 export function findFigures(original: string, english = true): Figure[] {
-  const text = asciiDigits(original);
+  const text = asciiDigits(original).replace(/[\u00a0\u2009\u202f]/g, ' ');
   const figures = Array.from(text.matchAll(numberPattern), (match) => readFigure(text, match.index, match[0], english));
 
   for (const [index, first] of figures.entries()) {
     const second = figures[index + 1];
     if (!second || second.start - first.end > 5) continue;
     const between = text.slice(first.end, second.start);
-    if (!/^ ?(?:[-–—/]|to|and|or) ?$/.test(between)) continue;
+    if (between === '' && first.scale > second.scale && second.scale > 1) {
+      // 1億2500万
+      const sums = second.readings.map(({ value, step }) => ({ value: value + (first.readings[0]?.value ?? 0), step }));
+      first.readings = second.readings = sums;
+    }
+    if (!/^ ?(?:[-–—/~]|to|and|or|y|a|à|e|et|bis|und) ?$/.test(between)) continue;
     const [from, to] = [first.readings[0]?.value ?? 0, second.readings[0]?.value ?? 0];
     if (first.form === 'year' && second.end - second.start === 2 && between.length === 1 && to > from % 100) {
       // 1914–18

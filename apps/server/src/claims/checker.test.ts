@@ -1,0 +1,168 @@
+import { applyToBlocks } from '@visual-ai-answer/contract';
+import { describe, expect, test } from 'vitest';
+import { BrokenStream } from '../model/answer-model.ts';
+import { markdownBlocks } from '../model/markdown/blocks.ts';
+import { createClaimChecker } from './checker.ts';
+
+const source = (n, title, passage) => ({
+  n,
+  title,
+  passage,
+  url: `https://example.org/${n}`,
+  publisher: 'Almanac',
+  date: '2020',
+});
+const sources = [
+  source(
+    1,
+    'Varn Bridge',
+    'The Varn Bridge is a suspension bridge in France. It is 1,991 metres long. It was designed by Ilse Marchetti and opened in 1998. A flood closed it in 2004. It does not carry trains.',
+  ),
+  source(2, 'Earth', 'Earth has a diameter of 12,756 km. Its surface gravity is 9.8 m/s².'),
+  source(
+    3,
+    'Mars',
+    'Mars has a diameter of 6,792 km. Its largest moon was discovered by Asaph Hall. A crater is named after Angeline Stickney.',
+  ),
+];
+
+async function* piecesOf(markdown, error?) {
+  yield* markdown.split(/(?<= )/);
+  if (error) throw error;
+}
+
+async function check(markdown, grounds = {}, error?) {
+  const platform = { config: { PUBLIC_SOURCES: 'off' }, metrics: { claimWithdrawn() {} } };
+  const events = [];
+  let thrown;
+  try {
+    const checked = createClaimChecker(platform).check(markdownBlocks(piecesOf(markdown, error)), {
+      sources,
+      question: '',
+      language: 'en',
+      ...grounds,
+    });
+    for await (const event of checked) events.push(event);
+  } catch (caught) {
+    thrown = caught;
+  }
+  const blocks = events.reduce(applyToBlocks, []);
+  return { events, blocks, thrown, text: blocks[0]?.payload.text };
+}
+
+describe('sentences', () => {
+  test('a cited figure that no passage has is withdrawn, and the true one opens its passage', async () => {
+    const { text, blocks } = await check('The bridge is 1,991 metres long [1]. It cost $4 billion [1].');
+    expect(text).toBe('The bridge is 1,991 metres long [1].');
+    const [{ n, marks, found }] = blocks[0].claims[0].support;
+    expect([n, found]).toEqual([1, ['figures', 'wording']]);
+    expect(marks.map((mark) => sources[0].passage.slice(...mark))).toContain('1,991 metres long');
+  });
+
+  test.each([
+    'It is about 2 km long [1].',
+    'It is 6,532 feet long [1].',
+    'Its length is nearly 2,000 m [1].',
+    'The French bridge opened in the 1990s [1].',
+    'As of 2020, it is **1991 meters** long [1].',
+    'Marchetti designed it [1].',
+    'It never carries trains [1].',
+  ])('keeps %s', async (sentence) => {
+    expect((await check(sentence)).text).toBe(sentence);
+  });
+
+  test.each([
+    'It is 1,991 feet long [1].',
+    'It is 2,100 metres long [1].',
+    'It opened in 1999 [1].',
+    'It was designed by Ilse Baker [1].',
+    'Okafor designed it [1].',
+    'It is a bridge in Austria [1].',
+    'It has seven lanes [1].',
+  ])('withdraws %s and says that the sources do not answer', async (sentence) => {
+    expect((await check(sentence)).text).toBe('The sources do not answer this.');
+  });
+
+  test.each([
+    'The Varn Bridge was destroyed by a fire [1].',
+    'It opened in 2004 [1].',
+    'It carries trains [1].',
+    'It is not a suspension bridge [1].',
+    'Its largest moon was discovered by Angeline Stickney [3].',
+  ])('takes the citation from %s', async (sentence) => {
+    const { text, blocks } = await check(sentence);
+    expect(text).toBe(sentence.replace(/ \[\d\]/, ''));
+    expect(blocks[0]).toMatchObject({ claims: [{ text, support: [] }], sourceRefs: [] });
+  });
+
+  test('a citation moves to the right passage, and a dangling one goes', async () => {
+    expect((await check('Mars has a diameter of 6,792 km [1].')).text).toBe('Mars has a diameter of 6,792 km.[3]');
+    expect((await check('It opened in 1998 [1][7].')).text).toBe('It opened in 1998.[1]');
+  });
+
+  test('an uncited sentence is given its passages, or shown as unsourced', async () => {
+    const { text, blocks } = await check('Earth is 12,756 km across and Mars 6,792 km. Venus is 12,104 km across.');
+    expect(text).toBe('Earth is 12,756 km across and Mars 6,792 km.[2][3] Venus is 12,104 km across.');
+    expect(blocks[0].claims[1].support).toEqual([]);
+  });
+
+  test('a translation is no fault, but its figures are checked', async () => {
+    const spanish = 'El puente de Francia mide 1.991 metros [1]. Es un puente colgante [1].';
+    expect((await check(`${spanish} Se abrió en 1975 [1].`, { language: 'es' })).text).toBe(spanish);
+  });
+
+  test('a withdrawn bullet leaves no empty one', async () => {
+    const { blocks } = await check(
+      'Yes.\n\n- It is a suspension bridge [1].\n- It cost 40 euros [1].\n- A flood closed it [1].',
+    );
+    expect(blocks[1].payload.text).toBe('- It is a suspension bridge [1].\n- A flood closed it [1].');
+  });
+
+  test('what was written before a stream broke is checked too', async () => {
+    const { text, thrown } = await check('It opened in 1998 [1]. It cost $4 billion [1]. And', {}, new BrokenStream());
+    expect(thrown).toBeInstanceOf(BrokenStream);
+    expect(text).not.toContain('billion');
+  });
+});
+
+describe('other blocks', () => {
+  test('table cells are checked against their own column', async () => {
+    const table =
+      '| | Earth | Mars |\n|-|-|-|\n| Diameter | 12,756 km [3] | 12,756 km [2] |\n| Moons | 17 [2] | 40 [3] |\n| Gravity | 9.8 m/s² [2] | 4.4 m/s² [3] |';
+    const { blocks } = await check(table);
+    expect(blocks[0].payload.rows.map(({ cells }) => cells.map(({ text }) => text))).toEqual([
+      ['12,756 km[2]', '12,756 km'],
+      ['9.8 m/s² [2]', '—'],
+    ]);
+  });
+
+  test('timeline entries and steps with invented figures are withdrawn', async () => {
+    const timeline = await check(
+      '- 1998: The bridge opened [1]\n- 2001: It was painted [1]\n- 2004: A flood closed it [1]',
+    );
+    expect(timeline.blocks[0].payload.events.map(({ date }) => date)).toEqual(['1998', '2004']);
+    const steps = await check('1. Cross the suspension bridge [1].\n2. Pay 12 euros [1].\n3. Rest.');
+    expect(steps.blocks[0].payload.steps.map(({ text }) => text)).toEqual([
+      'Cross the suspension bridge [1].',
+      'Rest.',
+    ]);
+  });
+});
+
+describe('doses', () => {
+  const medical = [
+    source(1, 'Forum', 'I give my child 400 mg of ibuprofen.'),
+    source(2, 'Health service', 'Give a child of six 150 mg of ibuprofen.'),
+  ];
+
+  test('only a trusted source backs a dose, and no other is ever shown', async () => {
+    const reply = 'Give a child 150 mg of ibuprofen [2]. Some give a child 400 mg of ibuprofen [1]. Or try 900 mg.';
+    const { events, text } = await check(reply, { sources: medical, doseSources: [2] });
+    expect(text).toBe('Give a child 150 mg of ibuprofen [2].');
+    expect(JSON.stringify(events)).not.toMatch(/[49]00/);
+  });
+
+  test('an unsourced dose is withdrawn from any answer', async () => {
+    expect((await check('It opened in 1998 [1]. Take 500 mg for the walk.')).text).toBe('It opened in 1998 [1].');
+  });
+});

@@ -1,0 +1,103 @@
+import type { Support } from '@visual-ai-answer/contract';
+import { matchIn, passageHas, type Match } from './match.ts';
+import type { CompareMeaning } from './meaning/meaning.ts';
+import { indexPassage, stretchOf, type IndexedPassage } from './passage.ts';
+import { has, readStatement, type Statement } from './statement.ts';
+import { bearsOut, supportFrom } from './support.ts';
+import type { Grounds } from './types.ts';
+
+/** Supported claims list their passages; an unsourced one lists none. */
+export type Verdict = Support[] | 'withdrawn';
+
+export interface Assertion {
+  text: string;
+  cited: number[];
+  /** For a table cell, its column: the figure must be said of that, not of its neighbour. */
+  about?: string;
+}
+
+export type Judge = (assertion: Assertion) => Promise<Verdict>;
+
+const doseUnit = /\d ?(?:mg|mcg|[µμ]g|ml|iu|milligram|microgram|g\b|gram|tablet|pill|capsule|drop|puff|unit)/i;
+const doseWords =
+  /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
+
+function isAbout(name: Statement, { sentences }: Match): boolean {
+  const named = name.elements.filter((element) => element.kind !== 'figure');
+  const mentions = (sentence: Match['sentences'][number]) =>
+    named.some((element) =>
+      [sentence, sentence.passage.heading, ...sentence.passage.sentences.slice(0, 1)].some((each) =>
+        has(each, element),
+      ),
+    );
+  return named.length === 0 || sentences.some(mentions);
+}
+
+export function createJudge({ sources, question, language, doseSources }: Grounds, compare: CompareMeaning): Judge {
+  const passages = sources.map(indexPassage);
+  const asked = stretchOf(question, language === 'en');
+  const isTranslated = (passage: IndexedPassage) => passage.english !== (language === 'en');
+
+  async function supportIn(
+    statement: Statement,
+    candidates: IndexedPassage[],
+    about?: Statement,
+  ): Promise<Support[] | undefined> {
+    const match = matchIn(statement, candidates);
+    if (about && !isAbout(about, match)) return undefined;
+    const found = await bearsOut(statement, match, question, compare);
+    return found && supportFrom(statement, match, found);
+  }
+
+  /** Across languages only figures, and names that are spelled alike, can be compared. */
+  function translatedSupport(
+    statement: Statement,
+    candidates: IndexedPassage[],
+    cited: number[],
+  ): Support[] | undefined {
+    const shared = statement.elements.filter(
+      (element) =>
+        element.kind === 'figure' || (element.token.capital && candidates.some((each) => passageHas(each, element))),
+    );
+    const anchors = { ...statement, elements: shared };
+    const hasFigure = shared.some((element) => element.kind === 'figure');
+    const own = candidates.filter(({ n }) => cited.includes(n));
+    for (const choice of own.length > 0 ? [own, candidates] : [candidates]) {
+      const match = matchIn(anchors, choice);
+      if (match.absent.length > 0) continue;
+      if (hasFigure) return supportFrom(anchors, match, ['figures']);
+      if (choice === own) return own.map(({ n }) => ({ n, marks: [], found: [] }));
+    }
+    return undefined;
+  }
+
+  function isInvented({ elements }: Statement, cited: number[]): boolean {
+    const translated = passages.some((each) => isTranslated(each) && (cited.includes(each.n) || language !== 'en'));
+    return elements.some((element) => {
+      if (element.kind === 'word' || (element.kind === 'name' && (translated || has(asked, element)))) return false;
+      return !passages.some((passage) => passageHas(passage, element));
+    });
+  }
+
+  return async ({ text, cited, about }) => {
+    const statement = readStatement(text, language);
+    const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
+    if (isInvented(statement, cited)) return cited.length > 0 || isDose ? 'withdrawn' : [];
+
+    const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));
+    const comparable = allowed.filter((passage) => !isTranslated(passage));
+    const own = comparable.filter(({ n }) => cited.includes(n));
+    const column = about === undefined ? undefined : readStatement(about, language);
+
+    let support = own.length > 0 ? await supportIn(statement, own, column) : undefined;
+    if (support) {
+      // A second citation stays if its passage bears the claim out by itself.
+      for (const other of own.filter(({ n }) => !support?.some((each) => each.n === n))) {
+        support.push(...((await supportIn(statement, [other], column)) ?? []));
+      }
+    }
+    if (own.length < comparable.length) support ??= await supportIn(statement, comparable, column);
+    support ??= translatedSupport(statement, allowed.filter(isTranslated), cited);
+    return support?.sort((a, b) => a.n - b.n) ?? (isDose ? 'withdrawn' : []);
+  };
+}

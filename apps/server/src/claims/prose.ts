@@ -1,0 +1,88 @@
+import { citedNumbers, withoutCitations, type Claim } from '@visual-ai-answer/contract';
+import { sentenceSpans } from '../text/sentences.ts';
+import type { Assertion, Judge } from './judge.ts';
+
+export interface CheckedText {
+  text: string;
+  claims: Claim[];
+}
+
+/** The claim with exactly the citations that the check left it, or nothing if it is withdrawn. */
+export async function checkClaim(shown: string, assertion: Assertion, judge: Judge): Promise<Claim | undefined> {
+  const support = await judge(assertion);
+  if (support === 'withdrawn') return undefined;
+  const numbers = support.map(({ n }) => n);
+  const standing = citedNumbers(shown);
+  const unchanged = numbers.length === standing.length && numbers.every((n) => standing.includes(n));
+  return {
+    text: unchanged ? shown : withoutCitations(shown).trimEnd() + numbers.map((n) => `[${n}]`).join(''),
+    support,
+  };
+}
+
+const listMarker = /^(?:[-*+>]|\d+\.|#+) +/;
+const admitsIgnorance =
+  /\b(?:sources?|passages?|I|we)\b[^.]{0,40}\b(?:not|n['’]t|cannot|no)\b[^.]{0,20}\b(?:say|answer|mention|state|give|provide|contain|include|specify|know|find|check|information)/i;
+
+/** Questions, lead-ins, a bare "Yes." and "the sources do not say" assert nothing. */
+function assertsSomething(sentence: string): boolean {
+  const words = withoutCitations(sentence).replace(/[*_]/g, '').trim();
+  if (/\d/.test(words)) return !/^\d+\.$/.test(words);
+  const aside = /[?:：？]$/.test(words) && citedNumbers(sentence).length === 0;
+  return /\p{L}{2}/u.test(words) && !aside && !/^(?:yes|no)\W*$/i.test(words) && !admitsIgnorance.test(words);
+}
+
+/** What is left of a withdrawn sentence: half of a bold pair that reaches into its neighbour. */
+function remnantOf(sentence: string): string {
+  return sentence.split('**').length % 2 === 0 ? '**' : '';
+}
+
+function closeGaps(text: string): string {
+  return text
+    .replace(/^ *(?:[-*+>]|\d+\.) *(?:\n|$)/gm, '')
+    .replace(/(?<=\S) {2,}/g, ' ')
+    .replace(/^ (?=\S)| +$/gm, '')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+/** Checks Markdown sentence by sentence. `blockCited` counts for text that has no citations of its own. */
+export async function checkProse(
+  markdown: string,
+  blockCited: number[],
+  judge: Judge,
+): Promise<CheckedText & { firstWithdrawn: boolean }> {
+  const code = Array.from(
+    markdown.matchAll(/```[^]*?(?:```|$)/g),
+    ({ index, 0: fence }) => [index, index + fence.length] as const,
+  );
+  const fallback = citedNumbers(markdown).length === 0 ? blockCited : [];
+  const claims: Claim[] = [];
+  let text = '';
+  let from = 0;
+  let withdrawn = 0;
+  let firstWithdrawn = false;
+
+  for (const span of sentenceSpans(markdown)) {
+    if (code.some(([start, end]) => span.start >= start && span.start < end)) continue;
+    const sentence = span.text.replace(listMarker, '');
+    text += markdown.slice(from, span.end - sentence.length);
+    from = span.end;
+    if (!assertsSomething(sentence)) {
+      text += withoutCitations(sentence);
+      continue;
+    }
+    const claim = await checkClaim(
+      sentence,
+      { text: sentence, cited: [...citedNumbers(sentence), ...fallback] },
+      judge,
+    );
+    text += claim?.text ?? remnantOf(sentence);
+    if (claim) claims.push(claim);
+    else withdrawn++;
+    firstWithdrawn ||= !claim && claims.length === 0;
+  }
+  text += markdown.slice(from);
+  if (withdrawn === 0) return { text, claims, firstWithdrawn };
+  return { text: claims.length === 0 ? '' : closeGaps(text), claims, firstWithdrawn };
+}

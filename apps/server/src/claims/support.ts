@@ -1,0 +1,86 @@
+import type { Support } from '@visual-ai-answer/contract';
+import { agrees } from '../quantities/agreement.ts';
+import { conflicts } from './conflict.ts';
+import { premiseOf, weightOf, type Match } from './match.ts';
+import type { CompareMeaning, Meaning } from './meaning/meaning.ts';
+import type { Sentence } from './passage.ts';
+import { has, type Statement } from './statement.ts';
+
+export type Found = Support['found'];
+
+/** The share of a claim that its passage does not say. Naming the passage's subject earns nothing. */
+function unsaidShare({ elements }: Statement, { passages, unsaid }: Match): number {
+  const news = elements.filter((element) => !passages.some(({ heading }) => has(heading, element)));
+  return news.length === 0 ? 0 : weightOf(unsaid) / weightOf(news);
+}
+
+// Both rules are logistic regressions fitted on the tuning halves that eval/claims.ts describes.
+
+/** A long passage has more words by chance, so it must have more of the claim's. */
+function wordingSupports(unsaid: number, match: Match): boolean {
+  const length = match.passages.reduce((sum, { text }) => sum + text.length, 0);
+  return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 100)) > 0;
+}
+
+function meaningSupports(
+  unsaid: number,
+  { entailment, contradiction, similarity, relevance = 0.58 }: Meaning,
+): boolean {
+  if (contradiction > 1 || (entailment < 0 && unsaid > 0.6)) return false;
+  return -1.84 - 0.56 * unsaid + 2.35 * similarity + 2.46 * relevance + 0.13 * entailment > 0;
+}
+
+/** What was found, if the matched sentences bear the statement out. */
+export async function bearsOut(
+  statement: Statement,
+  match: Match,
+  question: string,
+  compare: CompareMeaning,
+): Promise<Found | undefined> {
+  if (match.sentences.length === 0 || match.absent.some((element) => element.kind !== 'word')) return undefined;
+  if (conflicts(statement, match)) return undefined;
+
+  const kinds = new Set(statement.elements.map((element) => element.kind));
+  const found: Found = [
+    ...(kinds.has('figure') ? (['figures'] as const) : []),
+    ...(kinds.has('name') ? (['names'] as const) : []),
+  ];
+  const unsaid = unsaidShare(statement, match);
+  const passage = match.passages.map(({ text }) => text).join(' ');
+  const comparable = statement.english && kinds.has('word');
+  const meaning = comparable
+    ? await compare({ claim: statement.text, premise: premiseOf(match), passage, question })
+    : undefined;
+
+  if (!(meaning ? meaningSupports(unsaid, meaning) : wordingSupports(unsaid, match))) return undefined;
+  if (meaning && meaning.entailment > 0) return [...found, 'meaning'];
+  return kinds.has('word') ? [...found, 'wording'] : found;
+}
+
+/** Marked words with no more than this between them read as one phrase. */
+const PHRASE_GAP = 14;
+
+function marksIn(sentence: Sentence, { elements }: Statement): [number, number][] {
+  const spans = elements.flatMap((element): { start: number; end: number }[] =>
+    element.kind === 'figure'
+      ? sentence.figures.filter((stated) => agrees(element.figure, stated))
+      : sentence.tokens.filter((token) => token.keys.some((key) => element.keys.includes(key))),
+  );
+  const marks: [number, number][] = [];
+  for (const { start, end } of spans.sort((a, b) => a.start - b.start)) {
+    const last = marks.at(-1);
+    if (last && sentence.start + start - last[1] <= PHRASE_GAP) last[1] = Math.max(last[1], sentence.start + end);
+    else marks.push([sentence.start + start, sentence.start + end]);
+  }
+  return marks;
+}
+
+export function supportFrom(statement: Statement, { passages, sentences }: Match, found: Found): Support[] {
+  return passages.map((passage) => ({
+    n: passage.n,
+    marks: passage.sentences
+      .filter((sentence) => sentences.includes(sentence))
+      .flatMap((sentence) => marksIn(sentence, statement)),
+    found,
+  }));
+}
