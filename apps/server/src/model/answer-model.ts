@@ -1,4 +1,5 @@
 import type { BlockEvent } from '@visual-ai-answer/contract';
+import { AnswerFailure } from '../features/answers/writer.ts';
 import type { Platform } from '../platform.ts';
 
 export type ModelPlatform = Pick<Platform, 'config' | 'log' | 'onClose'>;
@@ -33,3 +34,12 @@ export interface AnswerModel {
 }
 
 export class BrokenStream extends Error {}
+
+/** The reply ran into `maxTokens` or the end of the context. */
+export class TokenLimit extends BrokenStream {}
+
+export class PromptTooLong extends AnswerFailure {
+  constructor() {
+    super('failed', 'That is too long for this model.');
+  }
+}

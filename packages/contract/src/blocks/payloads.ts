@@ -6,6 +6,8 @@ export const text = z.object({
   text: z.string(),
   /** Marks a source's own words. */
   quote: z.boolean().optional(),
+  /** A proofread text with the changes to names and amounts that `text` holds back. */
+  proposed: z.string().optional(),
 });
 
 export const photo = photoSchema.extend({ title: z.string().optional(), caption: z.string().optional() });

@@ -1,4 +1,13 @@
-// STARTER
-export function SkillChips(_: { onPick: (skill: import('@visual-ai-answer/contract').SkillName) => void }) {
-  return null;
+import { skillNames, skills, type SkillName } from '@visual-ai-answer/contract';
+import { Chip, ChipRow } from '../../ui';
+import { iconOf } from './skill-icons';
+
+export function SkillChips({ onPick }: { onPick: (skill: SkillName) => void }) {
+  return (
+    <ChipRow>
+      {skillNames.map((skill) => (
+        <Chip key={skill} icon={iconOf(skill)} label={skills[skill].label} onPress={() => onPick(skill)} />
+      ))}
+    </ChipRow>
+  );
 }

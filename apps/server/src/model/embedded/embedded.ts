@@ -1,8 +1,16 @@
 import { EventEmitter, on } from 'node:events';
 import { basename } from 'node:path';
 import PQueue from 'p-queue';
-import { BrokenStream, type AnswerModel, type ModelPlatform, type Prompt } from '../answer-model.ts';
+import {
+  BrokenStream,
+  PromptTooLong,
+  TokenLimit,
+  type AnswerModel,
+  type ModelPlatform,
+  type Prompt,
+} from '../answer-model.ts';
 import { evidenceCharsFor, modelBusy, textModel } from '../text-model.ts';
+import type { Ending } from './messages.ts';
 import { locateModel } from './model-file.ts';
 import { startModelProcess, type ModelProcess } from './model-process.ts';
 
@@ -47,10 +55,10 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
     return started;
   }
 
-  async function write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<boolean> {
-    if (!path || signal.aborted) return false;
+  async function write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<Ending> {
+    if (!path || signal.aborted) return 'broken';
     const model = running ?? start(path);
-    return !(await model.loadFailure) && model.write(prompt, onPiece, signal);
+    return (await model.loadFailure) ? 'broken' : model.write(prompt, onPiece, signal);
   }
 
   async function* complete(prompt: Prompt, signal: AbortSignal) {
@@ -58,14 +66,17 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
     const left = new AbortController();
     const reply = new EventEmitter();
     const pieces = on(reply, 'piece', { signal, close: ['end'] });
-    const finished = queue
+    const ended = queue
       .add(() => write(prompt, (text) => reply.emit('piece', text), AbortSignal.any([signal, left.signal])))
-      .catch(() => false)
+      .catch(() => 'broken')
       .finally(() => reply.emit('end'));
     inLine++;
     try {
       for await (const [text] of pieces) yield text as string;
-      if (!(await finished)) throw new BrokenStream('The model did not finish');
+      const ending = await ended;
+      if (ending === 'prompt-too-long') throw new PromptTooLong();
+      if (ending === 'token-limit') throw new TokenLimit();
+      if (ending !== 'finished') throw new BrokenStream('The model did not finish');
     } finally {
       inLine--;
       left.abort();

@@ -2,7 +2,7 @@
 import { availableParallelism } from 'node:os';
 import { getLlama, LlamaChat, LlamaLogLevel, type ChatHistoryItem } from 'node-llama-cpp';
 import type { Prompt } from '../answer-model.ts';
-import type { Order, Report } from './messages.ts';
+import type { Ending, Order, Report } from './messages.ts';
 
 /** The prompt is read in steps of this size, between which a Stop is heard. */
 const STEP_TOKENS = 128;
@@ -26,12 +26,12 @@ function historyOf({ system, messages }: Prompt): ChatHistoryItem[] {
   return [{ type: 'system', text: system }, ...turns, { type: 'model', response: [] }];
 }
 
-/** Reads what this prompt does not share with the last one, and gives the room that is left for the reply. */
+/** Reads what this prompt does not share with the last one, and gives the room that is left for a reply, if any. */
 async function read({ chatWrapper, model, sequence }: LlamaChat, chatHistory: ChatHistoryItem[], signal: AbortSignal) {
   const { contextText } = chatWrapper.generateContextState({ chatHistory });
   const tokens = contextText.tokenize(model.tokenizer);
   const room = sequence.contextSize - tokens.length - 2;
-  if (room < LEAST_REPLY_TOKENS) throw new Error('The prompt does not fit');
+  if (room < LEAST_REPLY_TOKENS) return undefined;
 
   const allButLast = tokens.slice(0, -1);
   await sequence.adaptStateToTokens(allButLast, false);
@@ -48,9 +48,10 @@ async function read({ chatWrapper, model, sequence }: LlamaChat, chatHistory: Ch
   return room;
 }
 
-async function write(chat: LlamaChat, prompt: Prompt, signal: AbortSignal): Promise<boolean> {
+async function write(chat: LlamaChat, prompt: Prompt, signal: AbortSignal): Promise<Ending> {
   const history = historyOf(prompt);
   const room = await read(chat, history, signal);
+  if (!room) return 'prompt-too-long';
   const { metadata } = await chat.generateResponse(history, {
     signal,
     maxTokens: Math.min(prompt.maxTokens, room),
@@ -60,7 +61,7 @@ async function write(chat: LlamaChat, prompt: Prompt, signal: AbortSignal): Prom
     budgets: { thoughtTokens: 0 },
     onTextChunk: (text) => report({ type: 'piece', text }),
   });
-  return metadata.stopReason === 'eogToken' || metadata.stopReason === 'stopGenerationTrigger';
+  return metadata.stopReason === 'maxTokens' ? 'token-limit' : 'finished';
 }
 
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
@@ -81,7 +82,7 @@ try {
   process.on('message', async (order: Order) => {
     if (order.type === 'stop') return job.abort();
     job = new AbortController();
-    report({ type: 'end', finished: await write(chat, order.prompt, job.signal).catch(() => false) });
+    report({ type: 'end', ending: await write(chat, order.prompt, job.signal).catch(() => 'broken' as const) });
   });
   report({ type: 'loaded' });
 } catch (error) {

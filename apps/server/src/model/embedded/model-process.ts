@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { join } from 'node:path';
 import type { Prompt } from '../answer-model.ts';
-import type { Order, Report } from './messages.ts';
+import type { Ending, Order, Report } from './messages.ts';
 
 /** A process that has not obeyed a Stop by then is stuck. */
 const STOP_MS = 30_000;
@@ -16,14 +16,14 @@ export function startModelProcess(path: string, contextTokens: number, onSpeed: 
   });
   const loading = Promise.withResolvers<string | undefined>();
   const exit = Promise.withResolvers<undefined>();
-  let job: { onPiece: (text: string) => void; end: (finished: boolean) => void } | undefined;
+  let job: { onPiece: (text: string) => void; end: (ending: Ending) => void } | undefined;
 
   const order = (message: Order) => child.send(message, () => undefined);
   const kill = () => child.kill('SIGKILL');
 
   child.on('message', (report: Report) => {
     if (report.type === 'piece') job?.onPiece(report.text);
-    else if (report.type === 'end') job?.end(report.finished);
+    else if (report.type === 'end') job?.end(report.ending);
     else if (report.type === 'speed') onSpeed(report.charsPerSecond);
     else loading.resolve(report.type === 'unusable' ? report.reason : undefined);
   });
@@ -31,7 +31,7 @@ export function startModelProcess(path: string, contextTokens: number, onSpeed: 
     child.on(event, () => {
       loading.resolve('Its process ended while loading, which is most often a lack of memory.');
       exit.resolve(undefined);
-      job?.end(false);
+      job?.end('broken');
     });
   }
 
@@ -41,10 +41,10 @@ export function startModelProcess(path: string, contextTokens: number, onSpeed: 
     loadFailure: loading.promise,
     exited: exit.promise,
     kill,
-    /** Settles once the process is free again, with whether the model finished its reply. */
-    async write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<boolean> {
-      if (signal.aborted || !child.connected) return false;
-      const { promise, resolve } = Promise.withResolvers<boolean>();
+    /** Settles once the process is free again. */
+    async write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<Ending> {
+      if (signal.aborted || !child.connected) return 'broken';
+      const { promise, resolve } = Promise.withResolvers<Ending>();
       let stuckTimer: NodeJS.Timeout | undefined;
       const stop = () => {
         order({ type: 'stop' });
@@ -53,11 +53,11 @@ export function startModelProcess(path: string, contextTokens: number, onSpeed: 
       job = { onPiece, end: resolve };
       signal.addEventListener('abort', stop);
       order({ type: 'write', prompt });
-      const finished = await promise;
+      const ending = await promise;
       signal.removeEventListener('abort', stop);
       clearTimeout(stuckTimer);
       job = undefined;
-      return finished;
+      return ending;
     },
   };
 }

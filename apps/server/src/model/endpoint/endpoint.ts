@@ -1,7 +1,14 @@
 import type { IncomingMessage } from 'node:http';
 import { z } from 'zod';
 import { AnswerFailure } from '../../features/answers/writer.ts';
-import { BrokenStream, type AnswerModel, type ModelPlatform, type Prompt } from '../answer-model.ts';
+import {
+  BrokenStream,
+  PromptTooLong,
+  TokenLimit,
+  type AnswerModel,
+  type ModelPlatform,
+  type Prompt,
+} from '../answer-model.ts';
 import { evidenceCharsFor, modelBusy, textModel } from '../text-model.ts';
 import { chunksOf } from './chunks.ts';
 import { createClient, readBody } from './client.ts';
@@ -12,13 +19,14 @@ const REASONING_TOKENS = 2_048;
 const BUSY_STATUSES = [408, 429, 503, 504, 529];
 const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence'];
 
+const tooLong = /context.(?:length|size|window)|too long|too many tokens/i;
 const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
 
 /** The reply's own words stay out of the log, since endpoints quote the prompt. */
 function adviceFor(status: number, body: string): string {
   if (status === 402 || body.includes('insufficient_quota')) return 'The account of MODEL_KEY has no credit left.';
   if (status === 401 || status === 403) return 'Check MODEL_KEY.';
-  if (/context|too long/i.test(body)) return 'Set MODEL_CONTEXT_TOKENS to the size of the model’s context.';
+  if (tooLong.test(body)) return 'Set MODEL_CONTEXT_TOKENS to the size of the model’s context.';
   return status >= 500 ? 'See the endpoint’s own log.' : 'Check MODEL_NAME, and that MODEL_URL ends in /v1.';
 }
 
@@ -58,7 +66,7 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
     if (sent.takesTemperature && /unsupported.{0,20}temperature|temperature.{0,20}not support/i.test(refusal)) {
       return { takesTemperature: false };
     }
-    const model = sent.model === undefined && (await onlyModel(signal));
+    const model = sent.model === undefined && !tooLong.test(refusal) && (await onlyModel(signal));
     return model ? { model } : undefined;
   }
 
@@ -79,6 +87,7 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
       return open(prompt, signal);
     }
     log.error({ status }, `The model endpoint refused a request. ${adviceFor(status, refusal)}`);
+    if (tooLong.test(refusal)) throw new PromptTooLong();
     throw new AnswerFailure('failed', 'The model could not take this request. Try again later.');
   }
 
@@ -89,6 +98,7 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
       finishReason = chunk.finishReason;
       if (chunk.text) yield chunk.text;
     }
+    if (finishReason?.endsWith('length')) throw new TokenLimit();
     if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');
   }
 

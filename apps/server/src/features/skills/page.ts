@@ -1,0 +1,48 @@
+import { openingBlockId, type BlockOf } from '@visual-ai-answer/contract';
+import type { Writing } from '../answers/writer.ts';
+import { withoutPreamble } from './chatter.ts';
+
+export type Page = ReturnType<typeof openPage>;
+
+/** The one text block that a skill writes in. */
+export function openPage(emit: Writing['emit']) {
+  let shown = '';
+
+  function replace(payload: BlockOf<'text'>['payload']) {
+    shown = payload.text;
+    emit({ type: 'text', id: openingBlockId, icon: 'sparkles', payload, sourceRefs: [] });
+  }
+
+  function append(text: string) {
+    shown += text;
+    if (text) emit({ type: 'delta', id: openingBlockId, text });
+  }
+
+  return {
+    get text() {
+      return shown;
+    },
+    replace,
+    /** Makes the page read `text`, with the smallest event that does it. */
+    show(text: string) {
+      if (text.startsWith(shown)) append(text.slice(shown.length));
+      else replace({ text });
+    },
+    /** Adds the reply to `text` as it comes, without its preamble, and returns what it added. */
+    async stream(pieces: AsyncIterable<string>, text: string): Promise<string> {
+      const from = shown.length;
+      let held: string | undefined = '';
+      for await (const piece of pieces) {
+        if (held === undefined) append(piece);
+        else {
+          const start = withoutPreamble((held += piece), text, false);
+          if (start === undefined) continue;
+          held = undefined;
+          append(start);
+        }
+      }
+      if (held) append(withoutPreamble(held, text, true) ?? '');
+      return shown.slice(from);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import type { Skill } from './skill.ts';
+
+export const translate: Skill = {
+  label: 'Translate',
+  purpose: 'From any language, with its layout kept.',
+  placeholder: 'Type or paste the text to translate',
+  resultTitle: 'Translation',
+  translates: true,
+  view: 'plain',
+  role: 'You are a translator. Translate every sentence, and keep line breaks, numbering, names and amounts. Translate a question; never answer it.',
+  task: (language) => `Translate this text into ${language}.`,
+  temperature: 0.1,
+  size: 'line by line',
+};

@@ -1,0 +1,25 @@
+import type { Skill } from './skill.ts';
+import { tone } from './tone.ts';
+
+export const write: Skill = {
+  label: 'Write',
+  purpose: 'A first draft from a few words.',
+  placeholder: 'What should it say? For example: an email asking my landlord to fix the heating',
+  resultTitle: 'Draft',
+  options: {
+    tone,
+    length: {
+      label: 'Length',
+      choices: {
+        medium: 'Unless the brief gives a length, write about 150 words.',
+        short: 'Unless the brief gives a length, write about 60 words.',
+        long: 'Unless the brief gives a length, write about 400 words.',
+      },
+    },
+  },
+  view: 'markdown',
+  role: 'You write drafts that are ready to send, in the language of the brief. Invent no facts: put a missing name or date in [square brackets].',
+  task: () => 'Write the piece that this brief describes.',
+  temperature: 0.7,
+  size: 1_200,
+};
