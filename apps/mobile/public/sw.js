@@ -25,7 +25,14 @@ async function page(request) {
 }
 
 async function file(request) {
-  return (await caches.match(request, { ignoreVary: true, ignoreSearch: true })) ?? fetch(request);
+  const kept = await caches.match(request, { ignoreVary: true, ignoreSearch: true });
+  if (kept) return kept;
+  const response = await fetch(request);
+  if (response.status === 200 && request.url.startsWith(self.registration.scope)) {
+    const copy = response.clone();
+    void caches.open(SHELL_CACHE).then((cache) => cache.put(request, copy));
+  }
+  return response;
 }
 
 self.addEventListener('fetch', (event) => {

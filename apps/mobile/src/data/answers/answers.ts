@@ -44,7 +44,9 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
     const { retryOf } = answer.request;
     if (retryOf) {
       streams.drop([retryOf]);
-      store.write((sql) => store.remove(sql, 'history', [retryOf])).catch(env.monitor.error);
+      // An overloaded server replies without replacing anything, so only the feed removes what the server holds.
+      streams.discard(retryOf);
+      void sync.run();
     }
     return succeed(answer.id);
   }

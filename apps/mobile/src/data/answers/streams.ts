@@ -3,7 +3,8 @@ import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Api } from '../api/client.ts';
 import { isTemporary, unreachable, type RequestFailure, type Result } from '../api/failure.ts';
 import type { Environment } from '../environment.ts';
-import type { Shelved } from '../store/shelf.ts';
+import type { Sql } from '../store/database.ts';
+import { shelves, type Shelved } from '../store/shelf.ts';
 import type { Store } from '../store/store.ts';
 import { afterDrop, checkedEvent } from './checked.ts';
 import type { OpenAnswers } from './open-answers.ts';
@@ -61,26 +62,35 @@ export function createStreams({
     stream.release();
   }
 
+  /** Once the feed has brought an answer, that copy is final and what was streamed no longer counts. */
+  function unlessSynced(id: string, write: (sql: Sql) => Promise<void>): void {
+    store
+      .write(async (sql) => (await shelves.history.get(sql, id))?.synced === false && write(sql))
+      .catch(env.monitor.error);
+  }
+
+  const keep = (answer: Answer) =>
+    unlessSynced(answer.id, (sql) => store.update(sql, { answer }, ['history', 'saved']));
+  const discard = (id: string) => unlessSynced(id, (sql) => store.remove(sql, 'history', [id]));
+
   function finish(stream: Stream, answer: Answer): void {
     open.show(answer);
     close(stream);
-    store.write((sql) => store.update(sql, { answer }, ['history', 'saved'])).catch(env.monitor.error);
+    keep(answer);
   }
 
   /** The server has no such answer, so neither has the history. The screen keeps it, with the reason. */
   function abandon(stream: Stream, problem: RequestFailure): void {
     open.show({ ...stream.answer, status: 'failed', stage: undefined, problem });
     close(stream);
-    store.write((sql) => store.remove(sql, 'history', [stream.answer.id])).catch(env.monitor.error);
+    discard(stream.answer.id);
   }
 
   function checkpoint(stream: Stream): void {
     stream.cancelCheckpoint = undefined;
     if (stream.dropped) return;
     const { answer, lastEventId } = stream;
-    store
-      .write(async (sql) => isLive(stream) && store.update(sql, { answer, lastEventId }, ['history']))
-      .catch(env.monitor.error);
+    unlessSynced(answer.id, (sql) => store.update(sql, { answer, lastEventId }, ['history']));
   }
 
   function timed(stream: Stream, answer: Answer): Answer {
@@ -176,9 +186,13 @@ export function createStreams({
     async stop(id: string): Promise<void> {
       const stream = streams.get(id);
       if (!stream) return;
-      finish(stream, settled(stream.answer));
-      await stream.accepted;
+      const answer = settled(stream.answer);
+      open.show(answer);
+      close(stream);
+      const accepted = await stream.accepted;
       stream.connection.abort();
+      if (accepted?.ok === false) return discard(id);
+      keep(answer);
       await api.request(`/answers/${id}/stop`, { method: 'POST' });
     },
 
@@ -190,6 +204,7 @@ export function createStreams({
       }
     },
 
+    discard,
     isStreaming: (id: string) => streams.has(id),
   };
 }

@@ -97,7 +97,7 @@ export function createApi(env: Environment, connection: Connection, credentials:
     /** Resolves when the reply's headers arrive. Both streaming routes are safe to send twice. */
     async stream(path: string, options: RequestOptions): Promise<Result<ReadableStream<Uint8Array>>> {
       const headers = { accept: 'text/event-stream', ...options.headers };
-      const reply = await send(path, { ...options, headers }, { responseType: 'stream', retry: 1 });
+      const reply = await send(path, { ...options, headers }, { responseType: 'stream', retry: 1, retryDelay: 0 });
       return reply as Result<ReadableStream<Uint8Array>>;
     },
   };

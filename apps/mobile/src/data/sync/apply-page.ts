@@ -16,8 +16,13 @@ async function applyToList({ env, store, open }: PageParts, sql: Sql, list: Sync
 
   const items: Shelved[] = [];
   for (const change of changes) {
-    const answer = change.answer === null ? undefined : checkedAnswer(change.answer, env.monitor);
+    let answer = change.answer === null ? undefined : checkedAnswer(change.answer, env.monitor);
     if (!answer) continue;
+    if (list === 'saved' && answer.status === 'incomplete') {
+      // It may have been saved while streaming, and have ended here before the feed says so.
+      const streamed = (await shelves.history.get(sql, answer.id))?.answer;
+      if (streamed?.status === 'complete') answer = streamed;
+    }
     const firstByteMs = open.get(answer.id)?.firstByteMs ?? answer.firstByteMs;
     items.push({
       answer: { ...answer, firstByteMs },

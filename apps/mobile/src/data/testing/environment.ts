@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { Environment, SqlConnection } from '../environment.ts';
 
 export function sqliteAt(path: string): SqlConnection & { close: () => void } {
   const database = new DatabaseSync(path);
+  const statements = new Map<string, StatementSync>();
   return {
-    execute: async (sql, values = []) => ({ rows: database.prepare(sql).all(...values) }),
+    async execute(sql, values = []) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return { rows: statement.all(...values) };
+    },
     close: () => database.close(),
   };
 }

@@ -1,11 +1,11 @@
 import type { User } from '@visual-ai-answer/contract';
 import type { Database } from '../../db/tables.ts';
-import { signedOut } from '../auth/sessions.ts';
+import { Refusal } from '../../refusal.ts';
 import { findUser } from '../auth/users.ts';
 
 export async function profileOf(db: Database, userId: string): Promise<User> {
   const user = await findUser(db, userId);
-  if (!user) throw signedOut();
+  if (!user) throw new Refusal(401, 'account_deleted', 'This account has been deleted.');
   return user;
 }
 

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { newAnswer, type Answer, type Block } from '@visual-ai-answer/contract';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { answerPage } from './page.ts';
+
+const block = <Type extends Block['type']>(type: Type, payload: object) =>
+  ({ type, id: type, icon: 'info', sourceRefs: [], payload }) as Extract<Block, { type: Type }>;
+
+function pageWith(blocks: Block[], more: Partial<Answer> = {}): string {
+  const answer = newAnswer({ id: randomUUID(), kind: 'ask', text: 'How long is the bridge?' }, new Date(0));
+  const source = { n: 1, title: 'Bridge', url: 'https://example.org/', publisher: 'Example', passage: '', date: null };
+  return answerPage(
+    { ...answer, status: 'complete', sources: [source], blocks, ...more },
+    new URL('https://a.test/s/x'),
+  );
+}
+
+test('a citation links to its source, and one without a source is left out', () => {
+  const page = pageWith([block('text', { text: 'It is **2 km** long [1][7].' })]);
+  expect(page).toMatch(/<strong>2 km<\/strong> long<a class="cite" href="#source-1"[^>]*>1<\/a>\./);
+  expect(page).toContain('<meta property="og:description" content="It is 2 km long."');
+  expect(page).not.toMatch(/\[7]|source-7/);
+});
+
+test("the preview card shows the answer's photo, which is credited on the page", () => {
+  const photo = { url: '/media/abc', width: 4, height: 3, credit: 'Ana · CC BY', sourceUrl: 'https://example.org/p' };
+  const page = pageWith([block('photo', photo)]);
+  expect(page).toContain('<meta property="og:image" content="https://a.test/media/abc"');
+  expect(page).toContain('Ana · CC BY');
+});
+
+test('a news page has its timeline and coverage', () => {
+  const article = { title: 'Ferries go electric', url: 'https://example.org/ferries', publishedAt: '', extract: '' };
+  const page = pageWith([
+    block('timeline', { events: [{ date: '2027-01-05', label: 'First crossing [1]', detail: '' }] }),
+    block('coverage', { outlets: [{ publisher: 'Harbour Post', articles: [article] }] }),
+  ]);
+  expect(page).toMatch(/2027-01-05.*First crossing.*href="https:\/\/example.org\/ferries".*Harbour Post/s);
+});
+
+test('says when an answer is incomplete or has no sources', () => {
+  expect(pageWith([], { status: 'incomplete', sources: [] })).toMatch(/incomplete.*Written by AI, no sources found/s);
+});
+
+test('no text can add a tag, a link or a picture', () => {
+  const pieces = ['<script>', '<img src=//evil.test>', '](//evil.test)', '![', '[', '[1]', '<https://evil.test>', '"'];
+  const more = ['\n\n', '\n', '```', '`', '[1]: //evil.test', '<!--', '<pre>', '|', '-|-', '# ', '**', '&lt;', '\\'];
+  const hostile = fc.array(fc.constantFrom(...pieces, ...more), { maxLength: 10 }).map((parts) => parts.join(''));
+  fc.assert(
+    fc.property(hostile, (text) => {
+      const page = pageWith(
+        [
+          { ...block('text', { text }), title: text },
+          block('timeline', { events: [{ date: text, label: text, detail: text }] }),
+          block('comparison', { columns: [text], rows: [{ label: text, cells: [{ text }] }] }),
+          block('facts', { facts: [{ label: text, value: text }] }),
+        ],
+        { title: text },
+      );
+      expect(page).not.toMatch(/<script|<img|<!--|<a [^>]*evil/);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
