@@ -7,8 +7,7 @@ const transformed = [
   '@?expo',
   '@legendapp',
   'lucide-react-native',
-  'marked',
-  'remend',
+  'eventsource-parser',
   'ofetch',
 ];
 
@@ -21,7 +20,6 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${transformed.join('|')})`],
-    moduleNameMapper: { '^remend$': '<rootDir>/../../node_modules/remend/dist/index.js' },
   };
 }
 

@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/app/favicon.svg" />
     <style>
       html,
       body,

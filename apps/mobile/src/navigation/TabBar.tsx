@@ -40,5 +40,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.background },
   tabs: { ...column, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 2 },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 64, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 2 },
 }));

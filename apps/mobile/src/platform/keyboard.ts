@@ -1,1 +1,1 @@
-export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+export { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';

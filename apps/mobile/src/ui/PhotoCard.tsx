@@ -74,12 +74,18 @@ export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, 
     </>
   );
   const style = [styles.card, { minHeight: height }];
-  return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
+  if (onPress && !label) {
+    return (
+      <Touchable onPress={onPress} style={style}>
+        {content}
+      </Touchable>
+    );
+  }
+  return (
+    <View style={style}>
       {content}
-    </Touchable>
-  ) : (
-    <View style={style}>{content}</View>
+      {onPress && <Touchable aria-label={label} onPress={onPress} style={StyleSheet.absoluteFill} />}
+    </View>
   );
 }
 

@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '../platform/keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../platform/keyboard';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
 
-export type ScrollHandle = ComponentRef<typeof ScrollView>;
+export type ScrollHandle = ComponentRef<typeof KeyboardAwareScrollView>;
+
+/** Enough for the field's error and the button after it. */
+const ROOM_UNDER_FIELD = 96;
 
 interface Props {
   header?: ReactNode;
@@ -28,16 +31,23 @@ export function Screen({ header, footer, scroll = true, scrollProps, contentStyl
   return (
     <View style={[styles.screen, edges]}>
       {/* The keyboard covers the home bar, so the footer's room for it is given back. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      <KeyboardAvoidingView
+        enabled={Boolean(footer) || !scroll}
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.fill}
+      >
         {header && <View style={styles.column}>{header}</View>}
         {scroll ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            enabled={!footer}
+            bottomOffset={ROOM_UNDER_FIELD}
             keyboardShouldPersistTaps="handled"
             {...scrollProps}
             contentContainerStyle={[styles.content, { paddingBottom: space.xl + (footer ? 0 : bottom) }, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
         )}

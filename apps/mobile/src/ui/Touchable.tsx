@@ -20,5 +20,5 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
 const styles = StyleSheet.create({
   target: { minHeight: touchTarget, minWidth: touchTarget },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.55 },
 });

@@ -113,7 +113,7 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, on
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-  publisher: { maxWidth: '35%', textAlign: 'right' },
+  publisher: { maxWidth: '48%', textAlign: 'right' },
   passage: { gap: space.sm, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
   unsourced: { borderColor: colors.amber },
   marked: { color: colors.accent, backgroundColor: colors.tint },

@@ -48,16 +48,17 @@ export interface Marks {
 export type Span = ({ text: string; start: number } & Marks) | { cites: number; start: number };
 
 // Every repetition is bounded, so that hostile text costs time in proportion to its length.
+// The groups have no names because Babel strips them from `source` in the phone's build.
 const inlinePattern = new RegExp(
   [
-    /\\(?<escaped>[!-/:-@[-`{-~])/,
-    /`(?<code>[^`\n]{1,500})`/,
+    /\\([!-/:-@[-`{-~])/,
+    /`([^`\n]{1,500})`/,
     /!\[[^\]\n]{0,300}\]\([^)\n]{0,2000}\)/,
-    /\[(?<label>[^[\]\n]{1,300})\]\((?:https?:|www\.|mailto:|javascript:|data:|[/#])(?:[^()\n]|\([^()\n]{0,100}\)){0,2000}\)/,
-    /(?<citations>(?: ?\[\d{1,3}\]){1,20})(?<stop>[.,;:!?。]?)/,
-    /\*\*\*(?<both>[^\s*][^*]{0,1000})\*\*\*/,
-    /\*\*(?<bold>[^\s*](?:[^*]|\*(?!\*)){0,1000})\*\*/,
-    /(?<![\w*])(?<mark>[*_])(?<italic>[^\s*_](?:[^*_\n]{0,500}[^\s*_])?)\k<mark>(?![\w*])/,
+    /\[([^[\]\n]{1,300})\]\((?:https?:|www\.|mailto:|javascript:|data:|[/#])(?:[^()\n]|\([^()\n]{0,100}\)){0,2000}\)/,
+    /((?: ?\[\d{1,3}\]){1,20})([.,;:!?。]?)/,
+    /\*\*\*([^\s*][^*]{0,1000})\*\*\*/,
+    /\*\*([^\s*](?:[^*]|\*(?!\*)){0,1000})\*\*/,
+    /(?<![\w*])[*_]([^\s*_](?:[^*_\n]{0,500}[^\s*_])?)[*_](?![\w*])/,
   ]
     .map((part) => part.source)
     .join('|'),
@@ -74,20 +75,22 @@ export function parseInline(text: string, citing: boolean, offset = 0, marks: Ma
     spans.push(...parseInline(words, citing, offset + at, { ...marks, ...extra }));
 
   let position = 0;
-  for (const { 0: whole, index, groups = {} } of text.matchAll(inlinePattern)) {
+  for (const match of text.matchAll(inlinePattern)) {
+    const [whole, escaped, code, label, citations, stop = '', both, bold, italic] = match;
+    const { index } = match;
     add(text.slice(position, index), position);
     position = index + whole.length;
-    if (groups.escaped) add(groups.escaped, index + 1);
-    else if (groups.code) add(groups.code, index + 1, { code: true });
-    else if (groups.label) nest(groups.label, index + 1);
-    else if (groups.both) nest(groups.both, index + 3, { bold: true, italic: true });
-    else if (groups.bold) nest(groups.bold, index + 2, { bold: true });
-    else if (groups.italic) nest(groups.italic, index + 1, { italic: true });
-    else if (groups.citations && !citing) add(whole, index);
-    else if (groups.citations) {
+    if (escaped) add(escaped, index + 1);
+    else if (code) add(code, index + 1, { code: true });
+    else if (label) nest(label, index + 1);
+    else if (both) nest(both, index + 3, { bold: true, italic: true });
+    else if (bold) nest(bold, index + 2, { bold: true });
+    else if (italic) nest(italic, index + 1, { italic: true });
+    else if (citations && !citing) add(whole, index);
+    else if (citations) {
       // Superscripts follow the punctuation.
-      add(groups.stop ?? '', index);
-      for (const number of groups.citations.matchAll(/\d+/g)) {
+      add(stop, index);
+      for (const number of citations.matchAll(/\d+/g)) {
         spans.push({ cites: Number(number[0]), start: offset + index + number.index });
       }
     }
@@ -102,8 +105,10 @@ export function mendTail(text: string): string {
   const tail = text
     .slice(cut)
     .replace(/ ?!?\[[^\]]{0,300}(?:\]\([^)]{0,2000})?$/, '')
+    .replace(/\[([^\]\d]{1,300})\]$/, '$1')
     .replace(/[*_`]{1,3}$/, '');
   const unclosed = ['`', '**'].filter((mark) => tail.split(mark).length % 2 === 0);
+  if (/(?:^|\s)\*[^\s*][^*]{0,500}$/.test(tail)) unclosed.unshift('*');
   return text.slice(0, cut) + (unclosed.length > 0 ? tail.trimEnd() + unclosed.join('') : tail);
 }
 

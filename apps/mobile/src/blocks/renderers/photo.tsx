@@ -20,7 +20,7 @@ function PhotoBlock({ block }: BlockProps<'photo'>) {
       <PhotoCard
         {...{ uri, credit, title, caption }}
         height={Math.round(cardWidth / ratio)}
-        label={`${name}. Photo: ${credit}. Open full screen`}
+        label="Open the photo full screen"
         onPress={() => setOpen(true)}
       />
       <ThemeProvider appearance="dark">

@@ -30,7 +30,7 @@ function WeatherBlock({ block }: BlockProps<'weather'>) {
             {now.feelsLike !== null && `, feels like ${degrees(now.feelsLike)}`}
           </Text>
           <Text variant="caption" color="muted">
-            Forecast for {format(parseISO(localTime), 'EEE d MMM, HH:mm')} local time
+            At {format(parseISO(localTime), 'HH:mm')} local time, {format(parseISO(localTime), 'EEE d MMM')}
           </Text>
         </View>
         <Icon icon={skies[now.sky].icon} size={56} color="accent" />

@@ -1,13 +1,12 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
-import { useData } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, IconButton, Input, makeStyles, radius, space, Text } from '../../ui';
+import { IconButton, Input, makeStyles, radius, space, Text } from '../../ui';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { ShareButton } from '../share/ShareButton';
+import { StopBar } from './StopBar';
 import { sendOnEnter, useAsk } from './use-ask';
 
 /** A phone's input grows with its text. A browser's needs to be told its rows. */
@@ -26,7 +25,6 @@ interface Props {
 export function FollowUpBar({ answer, shownId = answer.id }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { answers } = useData();
   const [focused, setFocused] = useState(false);
   const { text, setText, send, problem, offline } = useAsk({
     draftKey: `draft:thread:${answer.threadId}`,
@@ -43,7 +41,7 @@ export function FollowUpBar({ answer, shownId = answer.id }: Props) {
           </Text>
         ) : null}
         {streaming ? (
-          <Button variant="secondary" icon={Square} label="Stop" onPress={() => answers.stop(answer.id)} />
+          <StopBar answer={answer} />
         ) : (
           <View style={[styles.field, focused && styles.focused]}>
             <Input

@@ -51,9 +51,8 @@ export function WelcomeArt() {
         {ridges.map((outline, index) => (
           <Path key={outline} d={outline} fill={scene.ridges[index]} />
         ))}
-        <Path d="M150 132 128 164 143 160 152 172 161 160 176 164Z" fill="#FAF8F4" opacity={0.9} />
         <Path
-          d="M262 338C196 322 250 282 196 262S140 226 152 190"
+          d="M262 338C196 322 250 282 196 262S140 216 150 160"
           fill="none"
           stroke="#FAF8F4"
           strokeWidth="3.5"

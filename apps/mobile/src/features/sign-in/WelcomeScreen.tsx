@@ -16,7 +16,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           Visual Ai Answer
         </Text>
         <Text heading={1} variant="display">
-          Ask anything. See the answer, and its sources.
+          Answers you can see, and check.
         </Text>
       </View>
       <View style={styles.group}>

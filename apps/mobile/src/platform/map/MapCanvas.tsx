@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useColors, useScheme } from '../../ui';
 import { Frame } from './Frame';
-import { Pin } from './Pin';
+import { markerName, Pin } from './Pin';
 import { cameraFor, latitudeAt, toWorld, worldWidth } from './projection';
 import { Sketch } from './Sketch';
 import type { Camera, MapProps, Size } from './types';
@@ -50,7 +50,7 @@ export function MapCanvas(props: MapProps) {
               key={index}
               coordinate={coordinate(marker)}
               title={marker.label}
-              accessibilityLabel={`Marker: ${marker.label}`}
+              accessibilityLabel={markerName(marker)}
               anchor={{ x: 0.5, y: 0.5 }}
             >
               <Pin number={marker.number} />

@@ -1,5 +1,10 @@
 import { View } from 'react-native';
 import { makeStyles, NumberBadge, radius } from '../../ui';
+import type { Marker } from './types';
+
+export function markerName({ label, number }: Pick<Marker, 'label' | 'number'>): string {
+  return number === undefined ? `Marker: ${label}` : `Marker ${number}: ${label}`;
+}
 
 export function Pin({ number }: { number?: number }) {
   const styles = useStyles();

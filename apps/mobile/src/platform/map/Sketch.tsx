@@ -1,12 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { haptics, makeStyles, radius, space, Text, Touchable, touchTarget, useColors } from '../../ui';
-import { Pin } from './Pin';
+import { markerName, Pin } from './Pin';
 import { toScreen } from './projection';
 import type { Camera, MapProps, Size } from './types';
 
 const LABEL_WIDTH = 200;
+
+/** Centres a label on its marker, or near an edge lets it run inwards from there. */
+function beside(x: number, width: number): ViewStyle {
+  const overhang = touchTarget / 2;
+  if (x < LABEL_WIDTH / 2) return { left: x - overhang, alignItems: 'flex-start' };
+  if (x > width - LABEL_WIDTH / 2) return { right: width - x - overhang, alignItems: 'flex-end' };
+  return { left: x - LABEL_WIDTH / 2, alignItems: 'center' };
+}
 
 /** The route and the markers, drawn without any map library, so they show at once and offline. */
 export function Sketch({ markers, route, camera, size }: MapProps & { camera: Camera; size: Size }) {
@@ -28,7 +36,7 @@ export function Sketch({ markers, route, camera, size }: MapProps & { camera: Ca
       {pins.map(({ label, number, x, y }, index) => (
         <Touchable
           key={index}
-          aria-label={`Marker: ${label}`}
+          aria-label={markerName({ label, number })}
           aria-expanded={index === selected}
           onPress={() => {
             haptics.select();
@@ -44,7 +52,7 @@ export function Sketch({ markers, route, camera, size }: MapProps & { camera: Ca
           style={[
             styles.labelRoom,
             styles.inert,
-            { left: Math.max(0, Math.min(labelled.x - LABEL_WIDTH / 2, size.width - LABEL_WIDTH)) },
+            beside(labelled.x, size.width),
             labelled.y > 70 ? { bottom: size.height - labelled.y + 18 } : { top: labelled.y + 18 },
           ]}
         >
@@ -66,7 +74,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labelRoom: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
+  labelRoom: { position: 'absolute', width: LABEL_WIDTH },
   label: {
     paddingHorizontal: 10,
     paddingVertical: space.xs,

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { makeStyles, Text, useScheme } from '../../ui';
+import { recordCrash } from '../monitoring';
 import type { Camera } from './types';
 
 /** MapLibre is costly to start, so a map that the user scrolls past never starts it. */
@@ -67,7 +68,13 @@ async function start(container: HTMLElement, props: Props, onDrawn: (credit: str
   const { lat, lon, zoom, styleUrl, onMove } = props;
   try {
     const { createMap } = await import('./maplibre.web');
-    const map = createMap({ container, style: styleUrl, center: [lon, lat], zoom, interactive: Boolean(onMove) });
+    const map = createMap({
+      container,
+      style: styleUrl ?? { version: 8, sources: {}, layers: [] },
+      center: [lon, lat],
+      zoom,
+      interactive: Boolean(onMove),
+    });
     let failed = false;
     map.on('error', () => (failed = true));
     map.on('load', () => {
@@ -79,7 +86,8 @@ async function start(container: HTMLElement, props: Props, onDrawn: (credit: str
       flushSync(() => onMove?.({ lat: centre.lat, lon: centre.lng, zoom: map.getZoom() }));
     });
     return map;
-  } catch {
+  } catch (error) {
+    recordCrash(error);
     return undefined;
   }
 }

@@ -1,0 +1,123 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { applyEvent, type Answer, type Block, type BlockOf, type Source } from '@visual-ai-answer/contract';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { createTestData, sampleAnswer, TestData } from '../data/testing/TestData';
+import { BlockList } from './BlockList';
+import { answerInWords } from './words';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+const source: Source = {
+  n: 1,
+  title: 'Long Bridge',
+  url: 'https://example.org/bridge',
+  publisher: 'Example',
+  passage: 'The bridge is 420 m long.',
+  date: '2026-05-01',
+};
+const plain = { icon: '', sourceRefs: [] };
+const opening = (payload: BlockOf<'text'>['payload'], more = {}): Block => ({
+  ...plain,
+  type: 'text',
+  id: 'opening',
+  payload,
+  ...more,
+});
+const facts: Block = { ...plain, type: 'facts', id: 'facts', payload: { facts: [{ label: 'Opened', value: '1932' }] } };
+const answerOf = (blocks: Block[], status: Answer['status'] = 'complete') =>
+  sampleAnswer('How long?', '', { blocks, sources: [source], status });
+
+afterEach(() => jest.useRealTimers());
+
+it('opens a citation on its passage, with the supporting words and what was checked', async () => {
+  const text = 'It is 420 m long [1].';
+  const claims = [{ text, support: [{ n: 1, marks: [[14, 19]], found: ['figures'] }] }];
+  await render(<BlockList answer={answerOf([opening({ text }, { claims })])} />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Source 1: Long Bridge' }));
+  expect(screen.getByTestId('supporting-words')).toHaveTextContent('420 m');
+  expect(screen.getByText('Figures found in this passage')).toBeOnTheScreen();
+  expect(screen.getByText('1 May 2026')).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Open the source' }));
+  expect(openBrowserAsync).toHaveBeenCalledWith(source.url);
+});
+
+it('marks an unsourced claim, and shows no number for a source that does not exist', async () => {
+  const claims = [{ text: 'It is **red**.', support: [] }];
+  await render(<BlockList answer={answerOf([opening({ text: 'It is **red**. It is old [7].' }, { claims })])} />);
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  expect(screen.queryByText(/7/)).toBeNull();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Unsourced claim' }));
+  expect(screen.getByText('No source for this')).toBeOnTheScreen();
+});
+
+it('shows the source of a block that was built from data', async () => {
+  await render(<BlockList answer={answerOf([{ ...facts, sourceRefs: [1] }])} />);
+  expect(screen.getByRole('button', { name: 'Source 1: Long Bridge' })).toBeOnTheScreen();
+});
+
+it('draws only the growing block again', async () => {
+  const reads = jest.fn(() => [{ label: 'Opened', value: '1932' }]);
+  const watched = { ...facts, payload: Object.defineProperty({}, 'facts', { get: reads }) } as Block;
+  const answer = answerOf([watched, { ...opening({ text: 'It is' }), id: 'detail' }], 'streaming');
+  await render(<BlockList answer={answer} />);
+  expect(reads).toHaveBeenCalled();
+  reads.mockClear();
+
+  await screen.rerender(<BlockList answer={applyEvent(answer, { type: 'delta', id: 'detail', text: ' long' })} />);
+  expect(screen.getByText('It is long')).toBeOnTheScreen();
+  expect(reads).not.toHaveBeenCalled();
+});
+
+it('keeps the lead quote until the model’s first word, and pictures until the opening is written', async () => {
+  jest.useFakeTimers();
+  const show = (block: Block) => <BlockList answer={answerOf([block, facts], 'streaming')} />;
+  await render(show(opening({ text: source.passage, quote: true })));
+  await screen.rerender(show(opening({ text: '' })));
+  expect(screen.getByText(source.passage)).toBeOnTheScreen();
+
+  await screen.rerender(show(opening({ text: 'About' })));
+  expect(screen.queryByText(source.passage)).toBeNull();
+  expect(screen.queryByText('1932')).toBeNull();
+
+  await screen.rerender(show(opening({ text: 'About 420 m.' }, { claims: [] })));
+  expect(screen.getByText('1932')).toBeOnTheScreen();
+});
+
+it('does not keep pictures waiting for a slow model', async () => {
+  jest.useFakeTimers();
+  await render(<BlockList answer={answerOf([opening({ text: '' }), facts], 'streaming')} />);
+  await act(() => jest.advanceTimersByTime(800));
+  expect(screen.getByText('1932')).toBeOnTheScreen();
+});
+
+it('shows the rest of an answer when one block cannot be drawn', async () => {
+  const silenced = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')].map((spy) => spy.mockImplementation());
+  const broken = { ...facts, payload: {} } as Block;
+  await render(<BlockList answer={answerOf([opening({ text: 'Still here' }), broken])} />);
+  expect(screen.getByText('This part of the answer could not be shown.')).toBeOnTheScreen();
+  expect(screen.getByText('Still here')).toBeOnTheScreen();
+  silenced.forEach((spy) => spy.mockRestore());
+});
+
+it('draws a native map on iOS, and does without one on Android when there is no key', async () => {
+  const markers = [{ label: 'Porto', lon: -8.6, lat: 41.1 }];
+  const map: Block = { ...plain, type: 'map', id: 'map', payload: { center: [-8.6, 41.1], zoom: 9, markers } };
+  await render(
+    <TestData data={await createTestData()}>
+      <BlockList answer={answerOf([map])} />
+    </TestData>,
+  );
+  await fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 350, height: 210 } } });
+  expect(screen.getByLabelText('Marker: Porto').type).toBe(Platform.OS === 'ios' ? 'MapMarker' : 'View');
+  expect(screen.getByLabelText('Places on the map')).toHaveTextContent('Porto');
+});
+
+it('puts a table into words', () => {
+  const rows = [{ label: 'Moons', cells: [{ text: '**1** [1]' }, { text: '2' }] }];
+  const table: Block = { ...plain, type: 'comparison', id: 'table', payload: { columns: ['Earth', 'Mars'], rows } };
+  expect(answerInWords(answerOf([table]))).toBe('Side by side\n• Moons: Earth 1; Mars 2');
+});

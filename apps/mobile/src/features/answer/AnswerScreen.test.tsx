@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { AnswerEvent, AnswerRequest } from '@visual-ai-answer/contract';
+import * as Speech from 'expo-speech';
+import { PassThrough } from 'node:stream';
+import { AccessibilityInfo } from 'react-native';
+import { eventReply, jsonReply } from '../../data/testing/TestData';
+import { renderApp } from '../../testing/render-app';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+
+const says = (text: string): AnswerEvent => ({
+  type: 'text',
+  id: 'opening',
+  icon: '',
+  payload: { text },
+  sourceRefs: [],
+});
+const complete: AnswerEvent = { type: 'done', status: 'complete' };
+
+/** Asks from Home. The server gives these replies in turn; the requests that it got are returned. */
+async function ask(question: string, ...replies: Response[]) {
+  const requests: AnswerRequest[] = [];
+  await renderApp({
+    reply({ path, body }) {
+      if (path !== '/answers') return undefined;
+      requests.push(body as AnswerRequest);
+      return replies.shift();
+    },
+  });
+  await fireEvent.changeText(await screen.findByLabelText('Ask anything'), question);
+  await fireEvent.press(screen.getByRole('button', { name: 'Ask' }));
+  return requests;
+}
+
+it('says when an answer has no sources, and reads it aloud', async () => {
+  await ask('Why?', eventReply([says('**Because** it is.'), complete]));
+  expect(await screen.findByText('Written by AI, no sources found')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole('button', { name: 'Read aloud' }));
+  expect(Speech.speak).toHaveBeenCalledWith('Because it is.', expect.anything());
+});
+
+it('announces the end of an answer', async () => {
+  const stream = new PassThrough();
+  await ask('Why?', new Response(stream as unknown as ReadableStream, { headers: eventReply([]).headers }));
+  await screen.findByRole('button', { name: 'Stop' });
+  stream.end(await eventReply([says('Because.'), complete]).text());
+  await screen.findByLabelText('Ask a follow-up');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Answer complete');
+});
+
+it('keeps a partial answer, and Retry replaces it', async () => {
+  const partial = eventReply([says('Half'), { type: 'done', status: 'incomplete' }]);
+  const requests = await ask('Why?', partial, eventReply([says('Whole'), complete]));
+  expect(await screen.findByText('This answer is incomplete.')).toBeOnTheScreen();
+  expect(screen.getByText('Half')).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(await screen.findByText('Whole')).toBeOnTheScreen();
+  expect(screen.queryByText('Half')).toBeNull();
+  expect(requests[1]?.retryOf).toBe(requests[0]?.id);
+});
+
+it('continues the thread from a suggestion', async () => {
+  const first = eventReply([says('A volcano.'), { type: 'suggestions', suggestions: ['How tall is it?'] }, complete]);
+  const requests = await ask('Fuji', first, eventReply([says('3,776 m.'), complete]));
+  await fireEvent.press(await screen.findByRole('button', { name: 'How tall is it?' }));
+  expect(await screen.findByText('3,776 m.')).toBeOnTheScreen();
+  expect(screen.getByText('A volcano.')).toBeOnTheScreen();
+  expect(requests[1]).toMatchObject({ text: 'How tall is it?', parentId: requests[0]?.id });
+});
+
+it('says how long to wait', async () => {
+  await ask('Why?', jsonReply({ code: 'rate_limited', message: 'Slow down' }, 429, { 'retry-after': '230' }));
+  expect(await screen.findByText(/Try again in 4 minutes/)).toBeOnTheScreen();
+});
+
+it('keeps a question that is too long, and says why it was not sent', async () => {
+  const requests = await ask('a'.repeat(2_001));
+  expect(await screen.findByText('A question can be up to 2000 characters long')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue('a'.repeat(2_001));
+  expect(requests).toEqual([]);
+});

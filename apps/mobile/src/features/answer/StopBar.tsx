@@ -1,0 +1,55 @@
+import type { Answer } from '@visual-ai-answer/contract';
+import Square from 'lucide-react-native/icons/square';
+import { Animated, View } from 'react-native';
+import { useData } from '../../data';
+import { Icon, makeStyles, radius, space, Text, Touchable, usePulse } from '../../ui';
+
+function progressOf({ blocks, sources }: Answer): string {
+  const writing = blocks.some((block) => block.type === 'text' && block.payload.text && !block.payload.quote);
+  if (writing) return 'Writing';
+  return sources.length > 0 ? 'Reading sources' : 'Finding sources';
+}
+
+/** Progress shows here rather than under the answer, where the growing text would push it along. */
+export function StopBar({ answer }: { answer: Answer }) {
+  const styles = useStyles();
+  const { answers } = useData();
+  return (
+    <View style={styles.bar}>
+      <Animated.View style={[styles.dot, { opacity: usePulse() }]} />
+      <Text variant="control" color="muted" numberOfLines={1} style={styles.progress}>
+        {progressOf(answer)}
+      </Text>
+      <Touchable onPress={() => answers.stop(answer.id)} style={styles.stop}>
+        <Icon icon={Square} size={12} color="background" filled />
+        <Text variant="control" weight="semibold" color="background">
+          Stop
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: 1,
+    paddingLeft: space.lg,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accent },
+  progress: { flex: 1 },
+  stop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.xl,
+    backgroundColor: colors.ink,
+  },
+}));
