@@ -1,8 +1,7 @@
-import { openingBlockId } from '@visual-ai-answer/contract';
 import { sql } from 'kysely';
 import { createApp } from '../../apps/server/src/app.ts';
 import { findOrCreateUser } from '../../apps/server/src/features/auth/users.ts';
-import { DAY } from '../../apps/server/src/time.ts';
+import { delta, scriptAsks } from '../../apps/server/testing/scripted-writer.ts';
 import { startServer } from '../../apps/server/testing/server.ts';
 
 export interface Call {
@@ -23,15 +22,10 @@ export type World = Awaited<ReturnType<typeof createWorld>>;
 /** The real server, called without a socket. Its answers repeat the question, since only their fate matters here. */
 export async function createWorld() {
   const server = await startServer({ DATABASE_URL: '', ASKS_PER_10_MIN: '1000', LOG_LEVEL: 'error' });
-  const { platform, writers, sessions } = server.services;
+  const { platform, sessions } = server.services;
   // No run cuts the power, and waiting for the disk would take most of the time.
   await sql`pragma synchronous = off`.execute(platform.db);
-  writers.ask = {
-    async write({ text }, { emit, now }) {
-      for (const word of ['You', ' asked: ', text]) emit({ type: 'delta', id: openingBlockId, text: word });
-      return { status: 'complete', expiresAt: new Date(now.getTime() + 7 * DAY) };
-    },
-  };
+  scriptAsks(server, ({ emit }, text) => ['You', ' asked: ', text].map(delta).forEach(emit));
   const app = await createApp(server.services);
 
   return {

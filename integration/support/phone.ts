@@ -86,7 +86,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     },
 
     sync: () => running.data.sync.run(),
-    shown: (id: string) => running.data.store.read((sql) => running.data.open.load(sql, id)),
+    shown: (id: string) => running.data.answers.load(id),
     titles: async (list: 'history' | 'saved', search?: string) =>
       (await running.data.entries(list, 1_000, search)).map((entry) => entry.title),
 

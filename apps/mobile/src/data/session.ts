@@ -96,7 +96,7 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
       const reply = await api.request('/me', { method: 'DELETE', timeoutMs: 60_000 });
       if (reply.ok) await wipe();
       // An earlier try whose reply was lost has deleted it already, and the refusal has wiped this device.
-      return access.getState().token === null ? succeed(undefined) : reply;
+      return access.getState().renewing ? succeed(undefined) : reply;
     },
   };
 }

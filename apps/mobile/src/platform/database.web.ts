@@ -16,7 +16,12 @@ export async function openConnection(onWait: () => void): Promise<SqlConnection>
   clearTimeout(waiting);
   // Only unloading the page ends the worker that holds the files.
   tabs.onmessage = () => location.reload();
-  return openAsync({ name: NAME });
+  const connection = await openAsync({ name: NAME });
+  // A browser's file access costs by the call rather than by the byte, so: large pages, kept between statements.
+  for (const setting of ['page_size = 32768', 'locking_mode = EXCLUSIVE', 'cache_size = -32000']) {
+    await connection.execute(`PRAGMA ${setting}`);
+  }
+  return connection;
 }
 
 export function takeOverFromOtherTab(): void {

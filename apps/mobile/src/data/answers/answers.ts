@@ -12,6 +12,8 @@ const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer
 export function createAnswers({ env, connection, store, open, streams, sync }: Parts) {
   let waitUntil = 0;
 
+  const load = (id: string) => store.read((sql) => open.load(sql, id));
+
   function requestOf(input: AnswerInput, id = env.newId()): Result<AnswerRequest> {
     const { locale, timeZone } = env.region();
     const { data, error } = answerRequestSchema.safeParse({ ...input, id, locale, timeZone });
@@ -68,7 +70,7 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
   }
 
   async function askAgain(id: string, refresh?: boolean): Promise<Result<string>> {
-    const answer = await store.read((sql) => open.load(sql, id));
+    const answer = await load(id);
     if (!answer) return fail(invalid('This answer has been deleted'));
     // With no reply, the request may still have arrived. Its id attaches to that answer instead of making a second.
     if (wasRefused(answer)) return launch(answer.request, { id: answer.problem?.kind === 'refused' ? undefined : id });
@@ -77,6 +79,7 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
   }
 
   return {
+    load,
     /** Resolves to the answer's id without waiting for the network. A later refusal shows as its `problem`. */
     start: (input: AnswerInput): Promise<Result<string>> => launch(input),
     retry: (id: string) => askAgain(id, open.get(id)?.request.refresh),

@@ -191,8 +191,9 @@ export function createStreams({
       close(stream);
       const accepted = await stream.accepted;
       stream.connection.abort();
-      if (accepted?.ok === false) return discard(id);
-      keep(answer);
+      // If the server has it after all, the feed brings it back.
+      if (accepted?.ok || stream.lastEventId) keep(answer);
+      else discard(id);
       await api.request(`/answers/${id}/stop`, { method: 'POST' });
     },
 

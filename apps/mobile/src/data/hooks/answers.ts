@@ -7,14 +7,14 @@ import { useData } from './context.ts';
 
 /** Undefined while it is read from the device, and null when it is in neither History nor Saved. */
 export function useAnswer(id: string | undefined): LocalAnswer | null | undefined {
-  const { env, store, open } = useData();
+  const { env, answers, open } = useData();
   useEffect(() => {
     if (id === undefined) return;
     const release = open.hold(id);
-    if (!open.get(id)) store.read((sql) => open.load(sql, id)).catch(env.monitor.error);
+    if (!open.get(id)) answers.load(id).catch(env.monitor.error);
     return release;
-  }, [env, store, open, id]);
-  return useStore(open.state, (answers) => (id === undefined ? undefined : answers[id]));
+  }, [env, answers, open, id]);
+  return useStore(open.state, (all) => (id === undefined ? undefined : all[id]));
 }
 
 /** The ids of the turns in this answer's thread, oldest first. */

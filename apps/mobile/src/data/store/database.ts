@@ -38,6 +38,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   // Deleted text is overwritten, and there is no write-ahead log to keep a copy of it.
   await sql('PRAGMA secure_delete = ON');
   await sql('PRAGMA journal_mode = TRUNCATE');
+  await sql('PRAGMA temp_store = MEMORY');
 
   const [applied] = await sql<{ user_version: number }>('SELECT user_version FROM pragma_user_version');
   for (const [index, statements] of migrations.entries()) {

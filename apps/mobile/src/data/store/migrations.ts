@@ -9,11 +9,11 @@ function shelfTables(list: string): string[] {
       synced INTEGER NOT NULL,
       status TEXT NOT NULL,
       expires_at INTEGER,
-      last_event_id TEXT
+      last_event_id TEXT,
+      summary TEXT NOT NULL
     )`,
     `CREATE TABLE ${list}_bodies (
       key INTEGER PRIMARY KEY,
-      summary TEXT NOT NULL,
       cache_key TEXT,
       photos TEXT NOT NULL,
       words TEXT NOT NULL,
@@ -21,6 +21,7 @@ function shelfTables(list: string): string[] {
     )`,
     `CREATE INDEX ${list}_by_time ON ${list} (at)`,
     `CREATE INDEX ${list}_by_thread ON ${list} (thread_id, at)`,
+    `CREATE INDEX ${list}_unfinished ON ${list} (key) WHERE status = 'streaming'`,
     `CREATE INDEX ${list}_by_request ON ${list}_bodies (cache_key) WHERE cache_key IS NOT NULL`,
     `CREATE VIRTUAL TABLE ${list}_search USING fts5(
       words, content = '${list}_bodies', content_rowid = 'key', detail = none, columnsize = 0, prefix = '1 2',

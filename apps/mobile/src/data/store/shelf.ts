@@ -38,6 +38,7 @@ function shelfOf(list: SyncList) {
       answer.status,
       cacheable ? Date.parse(cacheable) : null,
       lastEventId ?? null,
+      JSON.stringify(summaryOf(answer)),
     ];
   }
 
@@ -58,16 +59,15 @@ function shelfOf(list: SyncList) {
     const answerIds = items.map((item) => item.answer.id);
     await remove(sql, answerIds);
     await sql(
-      `INSERT INTO ${list} (id, thread_id, at, synced, status, expires_at, last_event_id)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+      `INSERT INTO ${list} (id, thread_id, at, synced, status, expires_at, last_event_id, summary)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
        FROM json_each(?)`,
       JSON.stringify(items.map(rowOf)),
     );
     await sql(
-      `INSERT INTO ${bodies} VALUES ${items.map(() => `((SELECT key FROM ${list} WHERE id = ?), ?, ?, ?, ?, ?)`).join()}`,
+      `INSERT INTO ${bodies} VALUES ${items.map(() => `((SELECT key FROM ${list} WHERE id = ?), ?, ?, ?, ?)`).join()}`,
       ...items.flatMap(({ answer }) => [
         answer.id,
-        JSON.stringify(summaryOf(answer)),
         list === 'history' && answer.expiresAt ? cacheKey(answer.request) : null,
         JSON.stringify(photosOf(answer)),
         wordsOf(answer),
@@ -101,14 +101,16 @@ function shelfOf(list: SyncList) {
   /** Newest first. With `typed`, only threads in which some turn holds those words. */
   async function entries(sql: Sql, limit: number, typed = ''): Promise<Entry[]> {
     const query = searchQuery(typed);
-    const inThread = `FROM ${list} turn WHERE turn.thread_id = latest.thread_id`;
-    const matches = `AND EXISTS (SELECT 1 ${inThread} AND +turn.key IN (SELECT rowid FROM ${search}(?)))`;
+    const inThread = `FROM ${list} turn WHERE turn.thread_id = thread`;
+    const turn = (column: string, order: string) => `(SELECT ${column} ${inThread} ORDER BY ${order} LIMIT 1)`;
+    // Along the index by time, SQLite can stop at the limit however many rows match.
+    const matching = query ? `WHERE +key IN (SELECT rowid FROM ${search}(?))` : '';
     const rows = await sql<Omit<Entry, keyof Summary> & { summary: string }>(
-      `SELECT id, thread_id AS threadId, at, status, (SELECT count(*) ${inThread}) AS turns,
-         (SELECT summary FROM ${bodies} WHERE key = (SELECT key ${inThread} ORDER BY at, key LIMIT 1)) AS summary
-       FROM ${list} latest
-       WHERE key = (SELECT key ${inThread} ORDER BY at DESC, key DESC LIMIT 1) ${query ? matches : ''}
-       ORDER BY at DESC LIMIT ?`,
+      `SELECT id, thread_id AS threadId, at, status,
+         (SELECT count(*) ${inThread}) AS turns, ${turn('summary', 'at, key')} AS summary
+       FROM (SELECT DISTINCT thread_id AS thread FROM ${list} INDEXED BY ${list}_by_time ${matching} ORDER BY at DESC LIMIT ?)
+       JOIN ${list} ON key = ${turn('key', 'at DESC, key DESC')}
+       ORDER BY at DESC`,
       ...(query ? [query] : []),
       limit,
     );

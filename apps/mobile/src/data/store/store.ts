@@ -7,6 +7,12 @@ import { loadValues } from './values.ts';
 
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
+const CLOCK = 'device:clockOffset';
+/** A reply's time is late by its journey, so a small difference says nothing about the clock. */
+const CLOCK_TOLERANCE_MS = 5_000;
+const QUICK_SCRUB_BYTES = 8_000_000;
+const isDraft = (key: string) => key.startsWith('draft:');
+
 /** The device's copy of the account. Screens read it; the network only fills it. */
 export async function openStore(env: Environment) {
   const database = await openDatabase(env.database);
@@ -15,15 +21,34 @@ export async function openStore(env: Environment) {
   const versions = createStore<Record<SyncList, number>>(() => ({ history: 0, saved: 0 }));
   const changed = (list: SyncList) => versions.setState((state) => ({ [list]: state[list] + 1 }));
 
+  /** The server's time, so that a wrong clock on the device neither misplaces an entry nor prolongs the cache. */
+  const now = () => env.now() + (values.get<number>(CLOCK) ?? 0);
+
   async function put(sql: Sql, list: SyncList, items: Shelved[]): Promise<void> {
     await shelves[list].put(sql, items);
     if (items.length > 0) changed(list);
   }
 
+  /**
+   * When SQLite moves rows between pages it leaves stale copies that `secure_delete` never reaches. Rewriting the
+   * file removes them, once the deletion is committed and if the file is small enough for that to go unnoticed.
+   */
+  function scrub(maxBytes: number): void {
+    database
+      .read(async (sql) => {
+        const [file] = await sql<{ bytes: number }>(
+          'SELECT (page_count - freelist_count) * page_size AS bytes FROM pragma_page_count, pragma_freelist_count, pragma_page_size',
+        );
+        if (file && file.bytes <= maxBytes) await sql('VACUUM');
+      })
+      .catch(env.monitor.error);
+  }
+
   async function clear(sql: Sql, list: SyncList): Promise<void> {
     await shelves[list].clear(sql);
+    scrub(Infinity);
     if (list === 'history') {
-      await values.removeIn(sql, (key) => key.startsWith('draft:'));
+      await values.removeIn(sql, isDraft);
       env.photoFiles.emptyCaches().catch(env.monitor.error);
     }
     changed(list);
@@ -36,13 +61,17 @@ export async function openStore(env: Environment) {
     put,
     clear,
 
-    /** The server's time, so that a wrong clock on the device neither misplaces an entry nor prolongs the cache. */
-    now: () => env.now() + (values.get<number>('device:clockOffset') ?? 0),
-    setClock: (sql: Sql, serverTime: number) => values.setIn(sql, 'device:clockOffset', serverTime - env.now()),
+    now,
+
+    async setClock(sql: Sql, serverTime: number): Promise<void> {
+      if (Math.abs(serverTime - now()) > CLOCK_TOLERANCE_MS) await values.setIn(sql, CLOCK, serverTime - env.now());
+    },
 
     async remove(sql: Sql, list: SyncList, ids: string[]): Promise<void> {
       if (ids.length === 0) return;
       await shelves[list].remove(sql, ids);
+      scrub(QUICK_SCRUB_BYTES);
+      if (list === 'history') await values.removeIn(sql, (key) => isDraft(key) && ids.some((id) => key.endsWith(id)));
       changed(list);
     },
 

@@ -6,7 +6,8 @@ export type Values = Awaited<ReturnType<typeof loadValues>>;
 
 /**
  * Small JSON values, all held in memory so that a screen reads them while it renders.
- * Keys that start with `draft:` go when history is cleared, and those that start with `device:` outlive a sign-out.
+ * Keys that start with `draft:` go when history is cleared, or with the thread whose id they end in.
+ * Those that start with `device:` outlive a sign-out.
  */
 export async function loadValues(database: Database, monitor: Monitor) {
   const rows = await database.read((sql) => sql<{ key: string; value: string }>('SELECT * FROM stored_values'));
@@ -21,6 +22,7 @@ export async function loadValues(database: Database, monitor: Monitor) {
       : sql('REPLACE INTO stored_values VALUES (?, ?)', key, JSON.stringify(value));
 
   async function setIn(sql: Sql, key: string, value: unknown): Promise<void> {
+    if (JSON.stringify(value) === JSON.stringify(state.getState()[key])) return;
     await store(sql, key, value);
     state.setState({ [key]: value });
   }

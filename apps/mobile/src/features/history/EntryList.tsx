@@ -101,6 +101,7 @@ export function EntryList({ list, title, actions, empty, headingOf, whenOf, remo
       </View>
       {entries && hasEntries ? (
         <LegendList
+          testID="entries"
           data={withHeadings(entries, headingOf)}
           renderItem={renderItem}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.threadId)}

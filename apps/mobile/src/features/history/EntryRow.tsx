@@ -4,9 +4,10 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { usePictureUrl, type Entry } from '../../data';
+import { useData, usePictureUrl, type Entry } from '../../data';
 import { useOpenAnswer } from '../../navigation/routes';
 import { Icon, IconButton, makeStyles, radius, space, Text, Touchable, type Glyph } from '../../ui';
+import { storing } from './storing';
 import { SwipeToRemove } from './SwipeToRemove';
 
 const kinds = {
@@ -37,19 +38,22 @@ function Photo({ url }: { url: string }) {
 
 export function EntryRow({ entry, when, removal }: Props) {
   const styles = useStyles();
+  const { answers } = useData();
   const openAnswer = useOpenAnswer();
   const { id, request, title, preview, photoUrl, turns } = entry;
   const { icon, name } = kinds[request.kind];
   const type = request.kind === 'skill' ? request.skill.charAt(0).toUpperCase() + request.skill.slice(1) : name;
   const details = [type, when, turns > 1 && `${turns} questions`].filter(Boolean).join(' · ');
   const status = statusNames[entry.status];
+  // Reading first takes a moment, and spares the next screen a frame without its answer.
+  const open = () => answers.load(id).then(() => openAnswer({ id, request }));
   const remove = () => removal.onRemove(entry);
 
   return (
     <SwipeToRemove key={entry.threadId} onRemove={remove}>
       {(wasSwiped) => (
         <View style={styles.row}>
-          <Touchable style={styles.entry} onPress={() => wasSwiped() || openAnswer({ id, request })}>
+          <Touchable style={styles.entry} onPress={() => wasSwiped() || storing(open())}>
             <View aria-hidden style={styles.picture}>
               <Icon icon={icon} size={20} color="accent" />
               {photoUrl && <Photo url={photoUrl} />}

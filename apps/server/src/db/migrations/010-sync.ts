@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import { padding } from '../padding.ts';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const ownedByUser = (table: string) =>
@@ -31,6 +32,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('revision', 'integer', (column) => column.notNull())
     .addColumn('device_id', 'text')
     .addColumn('saved_at', 'text')
+    .$call(padding)
     .addColumn('snapshot', 'text')
     .addPrimaryKeyConstraint('bookmarks_key', ['user_id', 'answer_id'])
     .execute();

@@ -33,7 +33,10 @@ function ownedBy(db: Database, userId: string) {
 }
 
 export function findBookmark(db: Database, userId: string, answerId: string) {
-  return ownedBy(db, userId).selectAll().where('answer_id', '=', answerId).executeTakeFirst();
+  return ownedBy(db, userId)
+    .select(['revision', 'device_id', 'saved_at', 'snapshot'])
+    .where('answer_id', '=', answerId)
+    .executeTakeFirst();
 }
 
 export async function findSnapshot(db: Database, userId: string, answerId: string): Promise<Answer | undefined> {

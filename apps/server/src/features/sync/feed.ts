@@ -4,7 +4,7 @@ import type { Database } from '../../db/tables.ts';
 import { parseAnswer } from '../answers/store.ts';
 
 /** The first page is small because a screen waits for it. Deletions carry no content, so many fit. */
-const pageLimits = { latest: 24, older: 100, changes: 1_000, chars: 1_000_000 };
+const pageLimits = { latest: 24, older: 60, changes: 1_000, chars: 1_000_000 };
 
 interface Content {
   json: string | null;

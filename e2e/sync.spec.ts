@@ -1,0 +1,231 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
+import { expect, expectAccessible, signIn, test as base } from './support/fixtures.ts';
+import { askAndRead, bookmark, entry, openTab, QUESTION, REPLY, storedBytes, visibleText } from './sync/actions.ts';
+
+const test = base.extend<{ model: Awaited<ReturnType<typeof startModelStandIn>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  model: async ({}, provide) => {
+    const model = await startModelStandIn({ reply: REPLY });
+    await provide(model);
+    await model.close();
+  },
+});
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('8. a bookmark made on one device opens whole on another', async ({ page, newDevice, serve, model }) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  await bookmark(page);
+
+  const other = await newDevice();
+  await signIn(other, server);
+  await openTab(other, 'Saved');
+  await expect(entry(other, QUESTION)).toBeVisible();
+  await expectAccessible(other);
+  await entry(other, QUESTION).click();
+  await expect(visibleText(other, REPLY)).toBeVisible();
+  await expect(button(other, 'Remove bookmark')).toBeVisible();
+});
+
+test('9. offline, even after a restart, History opens and a new question says so', async ({ page, serve, model }) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await page.goto(`${server.url}/app/`);
+
+  await page.getByRole('textbox', { name: 'Ask anything' }).fill('Something new');
+  await page.keyboard.press('Enter');
+  await expect(visibleText(page, "You're offline")).toBeVisible();
+  await openTab(page, 'History');
+  await expectAccessible(page);
+  await entry(page, QUESTION).click();
+  await expect(visibleText(page, REPLY)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Ask');
+  await askAndRead(page, QUESTION.toUpperCase());
+  await Promise.all([page.waitForResponse('**/sync'), page.context().setOffline(false)]);
+  expect(model.requests).toHaveLength(1);
+});
+
+test('10. Clear all empties History everywhere, keeps Saved and asks again', async ({
+  page,
+  newDevice,
+  serve,
+  model,
+}) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  await bookmark(page);
+  await button(page, 'Back').click();
+  const other = await newDevice();
+  await signIn(other, server);
+  await openTab(other, 'History');
+  await expect(entry(other, QUESTION)).toBeVisible();
+
+  await openTab(page, 'History');
+  await button(page, 'Clear all').click();
+  await Promise.all([
+    page.waitForResponse((reply) => reply.request().postData()?.includes('"clear"') ?? false),
+    page.getByRole('dialog').getByRole('button', { name: 'Clear all' }).click(),
+  ]);
+  for (const device of [page, other]) {
+    await openTab(device, 'Saved');
+    await expect(entry(device, QUESTION)).toBeVisible();
+    await openTab(device, 'History');
+    await expect(visibleText(device, 'No history yet')).toBeVisible();
+  }
+
+  await openTab(page, 'Ask');
+  await askAndRead(page);
+  expect(model.requests).toHaveLength(2);
+});
+
+test('11. deleting the account wipes both devices, and the address starts empty', async ({
+  page,
+  newDevice,
+  serve,
+  model,
+}) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  await bookmark(page);
+  await button(page, 'Back').click();
+  const other = await newDevice();
+  await signIn(other, server);
+  await openTab(other, 'Saved');
+  await expect(entry(other, QUESTION)).toBeVisible();
+
+  await openTab(page, 'Settings');
+  await expectAccessible(page);
+  await button(page, 'Delete account').click();
+  await expect(button(page, 'Delete my account')).toBeDisabled();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Continue with email')).toBeVisible();
+  await other.getByRole('tab', { name: 'History' }).click();
+  await expect(button(other, 'Continue with email')).toBeVisible();
+  await expect.poll(() => other.evaluate(() => localStorage.length)).toBe(0);
+  for (const device of [page, other]) {
+    const stored = await storedBytes(device, server);
+    expect(stored).toContain('SQLite format');
+    expect(stored).not.toMatch(/lighthouse|ana@example/i);
+  }
+
+  await signIn(page, server);
+  await openTab(page, 'History');
+  await expect(visibleText(page, 'No history yet')).toBeVisible();
+  await openTab(page, 'Saved');
+  await expect(visibleText(page, 'Bookmark an answer to keep it here.')).toBeVisible();
+});
+
+test('Saved is searched by any word, and a swipe removes with Undo', async ({ page, serve, model }) => {
+  await signIn(page, await serve({ MODEL_URL: model.url }));
+  await askAndRead(page);
+  await bookmark(page);
+  await button(page, 'Back').click();
+  await openTab(page, 'Saved');
+  const search = page.getByRole('textbox', { name: 'Search saved' });
+  await search.fill('volcano');
+  await expect(visibleText(page, 'Nothing found')).toBeVisible();
+  await search.fill('  SHÍP tow');
+  await expect(entry(page, QUESTION)).toBeVisible();
+  await button(page, 'Empty the search').click();
+
+  await entry(page, QUESTION).hover();
+  const box = await entry(page, QUESTION).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(10, (box?.y ?? 0) + 30, { steps: 10 });
+  await page.mouse.up();
+  await expect(visibleText(page, 'Bookmark an answer to keep it here.')).toBeVisible();
+  await button(page, 'Undo').click();
+  await entry(page, QUESTION).click();
+  await expect(button(page, 'Remove bookmark')).toBeVisible();
+});
+
+test('a link shows the answer to anyone until it is withdrawn in Settings', async ({
+  page,
+  newDevice,
+  serve,
+  model,
+}) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await signIn(page, await serve({ MODEL_URL: model.url }));
+  await askAndRead(page);
+  await button(page, 'Share').click();
+  await button(page, 'Copy as text').click();
+  await expect.poll(copied).toMatch(/^What is a lighthouse\?\n\n.*guides ships/s);
+  await button(page, 'Share').click();
+  await button(page, 'Create a link').click();
+  await button(page, 'Copy link').click();
+  await expect.poll(copied).toMatch(/\/s\/[\w-]{22}$/);
+
+  const visitor = await newDevice();
+  await visitor.goto(await copied());
+  await expect(visitor.getByRole('heading', { name: QUESTION })).toBeVisible();
+  await expectAccessible(visitor);
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await button(page, 'Shared links').click();
+  await button(page, `Withdraw: ${QUESTION}`).click();
+  await expect(visibleText(page, 'No shared links')).toBeVisible();
+  await visitor.reload();
+  await expect(visitor.getByRole('heading', { name: 'This link is gone' })).toBeVisible();
+});
+
+test('Settings exports the data, and asks before a sign-out that loses changes', async ({ page, serve, model }) => {
+  await signIn(page, await serve({ MODEL_URL: model.url }));
+  await askAndRead(page);
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export my data').click()]);
+  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({ answers: [{ title: QUESTION }] });
+
+  await page.context().setOffline(true);
+  await openTab(page, 'History');
+  await button(page, `Delete: ${QUESTION}`).click();
+  await expect(visibleText(page, 'No history yet')).toBeVisible();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(button(page, 'Continue with email')).toBeVisible();
+});
+
+test('with the server down the app still starts, and says that it cannot be reached', async ({
+  page,
+  serve,
+  model,
+}) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await server.close();
+  await page.goto(`${server.url}/app/history`);
+  await expect(visibleText(page, "Can't reach the server")).toBeVisible();
+  await entry(page, QUESTION).click();
+  await expect(visibleText(page, REPLY)).toBeVisible();
+});
+
+test('a second tab takes over the store on request', async ({ page, serve, model }) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  const second = await page.context().newPage();
+  await second.goto(`${server.url}/app/history`);
+  await button(second, 'Use it here').click();
+  await expect(entry(second, QUESTION)).toBeVisible();
+  await expect(visibleText(page, 'Open in another tab')).toBeVisible();
+  await second.close();
+  await expect(visibleText(page, REPLY)).toBeVisible();
+});
