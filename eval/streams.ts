@@ -21,9 +21,9 @@ function expected({ status, body }: Recording): { text: string; ends: boolean } 
   const choices: { delta?: Said; message?: Said; finish_reason?: string }[] = objects.flatMap(
     (json) => JSON.parse(json).choices ?? [],
   );
-  const contents = choices.flatMap(({ delta, message }) => (delta ?? message)?.content ?? []);
+  const contents = choices.map(({ delta, message }) => (delta ?? message)?.content ?? '');
   const text = contents
-    .map((content) => (typeof content === 'string' ? content : (content.text ?? '')))
+    .map((content) => (typeof content === 'string' ? content : content.map((part) => part.text ?? '').join('')))
     .join('')
     .trimStart();
   return { text, ends: text !== '' && choices.some(({ finish_reason }) => finish_reason === 'stop') };

@@ -58,7 +58,7 @@ export function writeTinyModel(path: string, words: string[], endless = false): 
       .map((name): Tensor => [`blk.0.${name}`, WIDTH, () => 0]),
   ];
 
-  const head = [Buffer.from('GGUF'), u32(3), u64(tensors.length), u64(metadata.length)];
+  const head: Buffer[] = [Buffer.from('GGUF'), u32(3), u64(tensors.length), u64(metadata.length)];
   head.push(...metadata.flatMap(([key, value]) => [text(key), ...value]));
   const weights: number[] = [];
   for (const [name, rows, weight] of tensors) {

@@ -35,7 +35,7 @@ export interface AnswerModel {
 
 export class BrokenStream extends Error {}
 
-/** The reply ran into `maxTokens` or the end of the context. */
+/** The reply ran into `maxTokens` or the end of the context, or went round in a loop that would have. */
 export class TokenLimit extends BrokenStream {}
 
 export class PromptTooLong extends AnswerFailure {

@@ -25,7 +25,7 @@ export function loopWatch(material: string): (piece: string) => boolean {
 /** Keeps the first of equal sentences and lines, and three of a word or phrase that follows itself. */
 export function withoutRepeats(text: string): string {
   const seen = new Set<string>();
-  const sentences = text.replace(/(\S.{0,40}?)\1{3,}/gu, '$1$1$1').split(/(?<=[.!?\]] |[。！？\n])(?!\[)/);
+  const sentences = text.replace(/(\p{L}.{0,40}?)\1{3,}/gu, '$1$1$1').split(/(?<=[.!?\]] |[。！？\n])(?!\[)/);
   return sentences
     .filter((sentence, index) => {
       const key = sentence.trim();

@@ -1,5 +1,5 @@
 import { AnswerFailure } from '../features/answers/writer.ts';
-import { BrokenStream, type AnswerModel, type Prompt } from './answer-model.ts';
+import { BrokenStream, TokenLimit, type AnswerModel, type Prompt } from './answer-model.ts';
 import { withoutControlTokens } from './control-tokens.ts';
 import { markdownBlocks } from './markdown/blocks.ts';
 import { loopWatch } from './repetition.ts';
@@ -29,7 +29,7 @@ async function* guarded(complete: Completion, stallMs: number, prompt: Prompt, s
     started = true;
     if (/\S/.test(text)) stallTimer.refresh();
     yield text;
-    if (loops(text)) throw new BrokenStream('The model repeated itself');
+    if (loops(text)) throw new TokenLimit('The model repeated itself');
   }
 
   try {

@@ -7,7 +7,18 @@ export const brainstorm: Skill = {
   resultTitle: 'Ideas',
   view: 'ideas',
   role: 'You come up with varied, concrete ideas, in the language of the topic.',
-  task: () => 'List six ideas for this topic, one a line, each as: - **Short title**: one sentence.',
-  temperature: 0.9,
+  task: () => 'List six ideas for this topic, each as a bullet with a bold title and one sentence.',
+  example: {
+    text: 'using up old bread',
+    result: [
+      '- **Croutons**: Fry cubes in olive oil and scatter them over soup.',
+      '- **Bread pudding**: Bake slices in custard with raisins.',
+      '- **Panzanella**: Toss chunks with ripe tomatoes and vinegar.',
+      '- **Crumbs**: Grind it and freeze it for coating fish.',
+      '- **French toast**: Soak slices in egg and fry them for breakfast.',
+      '- **Thicker soup**: Blend a crust into gazpacho.',
+    ].join('\n'),
+  },
+  temperature: 0.8,
   size: 700,
 };

@@ -35,7 +35,7 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
   const lacksModel = useServerConfig()?.model.ready === false;
   const answer = useAnswer(answerId) ?? undefined;
   const request = answer?.request.kind === 'skill' ? answer.request : undefined;
-  const { form, input, answered, change } = useSkillForm(name, request);
+  const { form, input, answered, hold, change } = useSkillForm(name, request);
   const result = useResult(answer);
   const [failure, setFailure] = useState<RequestFailure>();
   const show = (id: string) => navigation.setParams({ answerId: id });
@@ -54,8 +54,7 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
     haptics.tap();
     Keyboard.dismiss();
     revealResult.current = !retryOf;
-    // The fields hold on to what they show while the new answer loads.
-    change(form);
+    hold();
     show(started.value);
   }
 

@@ -50,6 +50,8 @@ export function useSkillForm(skill: SkillName, shown: SkillInput | undefined) {
     input,
     /** The answer on screen is for exactly what the fields hold. */
     answered: shown !== undefined && JSON.stringify(input) === JSON.stringify(inputOf(skill, shown)),
+    /** Keeps the fields as they are while another answer loads. */
+    hold: () => setEdited(form),
     change(changes: Partial<SkillForm>) {
       setEdited({ ...edited, ...changes });
       if (changes.text !== undefined) setDraft(changes.text);

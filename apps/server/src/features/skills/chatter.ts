@@ -49,7 +49,7 @@ export function withoutPreamble(reply: string, text: string, ended: boolean): st
 }
 
 const afterword =
-  /\n\s*(?:---+\s*)?[(*_]{0,2}(?:(?:notes?|nota|explanation|corrections|changes(?: made)?)\**:|(?:I )?hope (?:this|that) helps|let me know if|feel free to|would you like|I(?: have|'ve)? (?:made|corrected|changed|kept|translated)|espero que (?:esto|te))[^]*$/i;
+  /\n *(?:-{3,9}\s{1,9})?[(*_]{0,2}(?:(?:notes?|nota|explanation|corrections|changes(?: made)?)\**:|(?:I )?hope (?:this|that) helps|let me know if|feel free to|would you like|I(?: have|'ve)? (?:made|corrected|changed|kept|translated)|espero que (?:esto|te))[^]*$/i;
 const quoted = /^["“«]([^"“”«»]*)["”»]$/;
 
 export const linesOf = (text: string) => text.split('\n').filter((line) => line.trim());

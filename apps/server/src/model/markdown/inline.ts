@@ -80,13 +80,16 @@ const withoutMarkup: () => Rewriter = rewriterOf([
 const URL_STARTS = ['http://', 'https://', 'ftp://', 'www.', 'mailto:', 'javascript:'];
 const URL_START = `(?:${URL_STARTS.join('|').replaceAll('.', '\\.')})`;
 const URL_CHAR = '[^\\s<>()[\\]"`|\\u3000-\\u303f\\uff00-\\uffef]';
+const URL_REST = `(?:${URL_CHAR}|\\(${URL_CHAR}{0,200}\\)){1,2000}(?<![.,;:!?*])>?`;
 
 const withoutUrls = rewriterOf([
   {
     starts: '<hHfFwWmMjJ',
     undecided: new RegExp(`(?:<|<?(?<![a-z])(?:${prefixesOf(...URL_STARTS)}|${URL_START}\\S{0,2000}))$`, 'iy'),
-    match: new RegExp(`<?(?<![a-z])${URL_START}(?:${URL_CHAR}|\\(${URL_CHAR}{0,200}\\)){1,2000}(?<![.,;:!?*])>?`, 'iy'),
+    match: new RegExp(`<?(?<![a-z])${URL_START}${URL_REST}`, 'iy'),
   },
+  // Any other scheme, or one that is joined to a word, keeps only its name.
+  { starts: ':', undecided: /:(?:\/|\/\/\S{0,2000})?$/y, match: new RegExp(`://(?:${URL_REST})?`, 'y') },
 ]);
 
 /** Takes links, pictures, addresses and HTML out of streamed Markdown, and spells every citation as `[n]`. */

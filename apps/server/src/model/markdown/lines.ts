@@ -36,7 +36,12 @@ function kindOfHead(head: string, whole: boolean): LineKind {
 export function kindOf(line: string, ended: boolean, opensReply: boolean): LineKind | undefined {
   const head = line.slice(0, HEAD_CHARS);
   // The first word is the one that people wait for, so it is not held to see what follows.
-  if (opensReply && /^(?:(?:\*\*|["“'¿¡$€£])?\p{L}|(?:\*\*)?(?:\d{3}|\d{1,2}(?:[^\d.)]|\.\d)))/u.test(head))
+  const mayBeStep = /^(?:\*\*)?(?:S|St|Ste|Step|Step |Step \d.*)$/.test(head);
+  if (
+    opensReply &&
+    !mayBeStep &&
+    /^(?:(?:\*\*|["“'¿¡$€£])?\p{L}|(?:\*\*)?(?:\d{3}|\d{1,2}(?:[^\d.)]|\.\d)))/u.test(head)
+  )
     return 'prose';
   const word = firstWord.exec(head)?.[1];
   if (word && !dateWord.test(word) && !cueWord.test(word)) return bulletMark.test(head) ? 'bullet' : 'prose';
