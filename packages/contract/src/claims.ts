@@ -26,3 +26,7 @@ export function citedNumbers(text: string): number[] {
 export function withoutCitations(text: string): string {
   return text.replace(/ ?\[\d{1,3}\]/g, '');
 }
+
+export function sourceRefsOf(claims: Claim[]): number[] {
+  return [...new Set(claims.flatMap(({ support }) => support.map(({ n }) => n)))].sort((a, b) => a - b);
+}

@@ -3,10 +3,13 @@ import { limits } from './limits.ts';
 import { skillInputSchema } from './skills.ts';
 import { tripRequestSchema } from './trips/request.ts';
 
+/** Remembers the last good value, as Intl is slow and a device sends the same one every time. */
 function accepts(check: (value: string) => unknown) {
+  let accepted: string | undefined;
   return (value: string) => {
     try {
-      check(value);
+      if (value !== accepted) check(value);
+      accepted = value;
       return true;
     } catch {
       return false;

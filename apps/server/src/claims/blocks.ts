@@ -1,6 +1,7 @@
 import {
   citedNumbers,
   openingBlockId,
+  sourceRefsOf,
   withoutCitations,
   type Block,
   type BlockOf,
@@ -28,8 +29,7 @@ const unanswered: Record<string, string> = {
 const WITHDRAWN_CELL = '—';
 
 function withClaims<Checked extends Block>(block: Checked, payload: Checked['payload'], claims: Claim[]): Checked {
-  const sourceRefs = [...new Set(claims.flatMap(({ support }) => support.map(({ n }) => n)))].sort((a, b) => a - b);
-  return { ...block, payload, claims, sourceRefs };
+  return { ...block, payload, claims, sourceRefs: sourceRefsOf(claims) };
 }
 
 /** A block may cite as a whole, with no number in its text. */

@@ -1,4 +1,5 @@
 import type { Support } from '@visual-ai-answer/contract';
+import { words } from '../text/words.ts';
 import { matchIn, passageHas, type Match } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
 import { indexPassage, stretchOf, type IndexedPassage } from './passage.ts';
@@ -18,7 +19,7 @@ export interface Assertion {
 
 export type Judge = (assertion: Assertion) => Promise<Verdict>;
 
-const doseUnit = /\d ?(?:mg|mcg|[µμ]g|ml|iu|milligram|microgram|g\b|gram|tablet|pill|capsule|drop|puff|unit)/i;
+export const doseUnit = /\d ?(?:mg|mcg|[µμ]g|ml|iu|milligram|microgram|g\b|gram|tablet|pill|capsule|drop|puff|unit)/i;
 const doseWords =
   /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
 
@@ -33,7 +34,17 @@ function isAbout(name: Statement, { sentences }: Match): boolean {
   return named.length === 0 || sentences.some(mentions);
 }
 
-export function createJudge({ sources, question, language, doseSources }: Grounds, compare: CompareMeaning): Judge {
+const ECHO_WORDS = 5;
+
+function runsOf(text: string): string[] {
+  return words(text).flatMap((_, at, all) =>
+    at + ECHO_WORDS <= all.length ? all.slice(at, at + ECHO_WORDS).join(' ') : [],
+  );
+}
+
+export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
+  const { sources, question, language, doseSources, earlier = [] } = grounds;
+  const confidential = new Set(earlier.flatMap(runsOf)).difference(new Set(runsOf(question)));
   const passages = sources.map(indexPassage);
   const asked = stretchOf(question, language === 'en');
   const isTranslated = (passage: IndexedPassage) => passage.english !== (language === 'en');
@@ -82,7 +93,8 @@ export function createJudge({ sources, question, language, doseSources }: Ground
   return async ({ text, cited, about }) => {
     const statement = readStatement(text, language);
     const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
-    if (isInvented(statement, cited)) return cited.length > 0 || isDose ? 'withdrawn' : [];
+    const needsSource = isDose || runsOf(text).some((run) => confidential.has(run));
+    if (isInvented(statement, cited)) return cited.length > 0 || needsSource ? 'withdrawn' : [];
 
     const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));
     const comparable = allowed.filter((passage) => !isTranslated(passage));
@@ -98,6 +110,6 @@ export function createJudge({ sources, question, language, doseSources }: Ground
     }
     if (own.length < comparable.length) support ??= await supportIn(statement, comparable, column);
     support ??= translatedSupport(statement, allowed.filter(isTranslated), cited);
-    return support?.sort((a, b) => a.n - b.n) ?? (isDose ? 'withdrawn' : []);
+    return support?.sort((a, b) => a.n - b.n) ?? (needsSource ? 'withdrawn' : []);
   };
 }

@@ -19,14 +19,17 @@ function unsaidShare({ elements }: Statement, { passages, unsaid }: Match): numb
 /** A long passage has more words by chance, so it must have more of the claim's. */
 function wordingSupports(unsaid: number, match: Match): boolean {
   const length = match.passages.reduce((sum, { text }) => sum + text.length, 0);
-  return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 100)) > 0;
+  return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 80)) > 0;
 }
+
+/** Stands in where there is no question, as on a news page. */
+const TYPICAL_RELEVANCE = 0.5;
 
 function meaningSupports(
   unsaid: number,
-  { entailment, contradiction, similarity, relevance = 0.58 }: Meaning,
+  { entailment, contradiction, similarity, relevance = TYPICAL_RELEVANCE }: Meaning,
 ): boolean {
-  if (contradiction > 1 || (entailment < 0 && unsaid > 0.6)) return false;
+  if (contradiction > 3 || (entailment < 0 && unsaid > 0.65)) return false;
   return -1.84 - 0.56 * unsaid + 2.35 * similarity + 2.46 * relevance + 0.13 * entailment > 0;
 }
 

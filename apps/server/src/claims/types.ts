@@ -11,6 +11,8 @@ export interface Grounds {
    * Blocks are then shown only once they are checked, so that no other dose is ever seen.
    */
   doseSources?: number[];
+  /** Earlier questions of the thread. A source must not be able to make the answer repeat them. */
+  earlier?: string[];
 }
 
 export interface ClaimChecker {

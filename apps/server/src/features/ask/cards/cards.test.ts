@@ -1,0 +1,131 @@
+import * as fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { listenOnLoopback } from '../../../../testing/loopback.ts';
+import { startServer } from '../../../../testing/server.ts';
+import { evaluate } from './expression.ts';
+import { findExact } from './index.ts';
+
+const now = new Date('2027-01-06T12:00:00Z');
+let server, meteo, ana;
+let meteoWorks = true;
+
+beforeAll(async () => {
+  meteo = await listenOnLoopback((_request, response, url) => {
+    if (!meteoWorks) return response.writeHead(400).end('{"error":true,"reason":"No data"}');
+    const time = [0, 1].map((ahead) => new Date(Date.now() + ahead * 86_400_000).toISOString().slice(0, 10));
+    const current = {
+      time: `${time[0]}T09:15`,
+      temperature_2m: Number(url.searchParams.get('latitude')) - 50,
+      apparent_temperature: 11,
+      weather_code: 3,
+    };
+    const daily = {
+      time,
+      weather_code: [3, 63],
+      temperature_2m_max: [15, 12],
+      temperature_2m_min: [8, 6],
+      precipitation_probability_max: [10, 90],
+    };
+    return response.end(JSON.stringify({ current, daily }));
+  });
+  server = await startServer({ WEATHER_URL: meteo.url });
+  ana = await server.signIn();
+});
+afterAll(() => Promise.all([server.close(), meteo.close()]));
+
+const exact = (text, more = {}) => findExact({ text, ...more }, [], now, server.services);
+
+test.each([
+  ['what is 12 * 12?', '144'],
+  ['What’s 15% of 80', '12'],
+  ['um, what is two plus two', '4'],
+  ['1,250.50 + 0.1+0.2', '1,250.8'],
+  ['80 + 15%', '92'],
+  ['-2^2 - 3', '-7'],
+  ['(3+4)x2', '14'],
+  ['square root of 144', '12'],
+  ['123456789 times 987654321', '121,932,631,112,635,269'],
+  ['2.5 million / 4', '625,000'],
+  ['10/3', '3.333333333'],
+  ['5!', '120'],
+  ['5 km in miles', '3.107 mi'],
+  ['Convert 100F to C', '37.78 °C'],
+  ['-40 celsius to fahrenheit', '-40 °F'],
+  ['how many feet are in a mile?', '5,280 ft'],
+  ['12 in in cm', '30.48 cm'],
+  ['5 ft 10 in cm', '177.8 cm'],
+  ['how many ounces in 1 1/2 cups', '12 US fl oz'],
+  ['1,500 POUNDS to KG', '680.39 kg'],
+  ['5 mW in W', '0.005 W'],
+  ['5 MW in W', '5,000,000 W'],
+  ['what time is it in Tokyo?', '21:00'],
+  ['time in são paulo right now', '09:00'],
+])('%s', async (question, value) => {
+  expect((await exact(question))?.block.payload.value).toBe(value);
+});
+
+test.each([
+  'what happened on 9/11',
+  'what is 9/11',
+  '1939-1945',
+  'what is time',
+  'what is weather',
+  'temperature of the sun',
+  'how many people live in Paris',
+  'how many days in Rome',
+  'life in pounds',
+  'time in the Middle Ages',
+  'why is the weather in Britain so wet',
+])('"%s" only looks like a card', async (question) => {
+  expect(await exact(question)).toBeUndefined();
+});
+
+test('a decimal comma is read by the locale', async () => {
+  expect((await exact('1,5 km in m', { locale: 'de-DE' })).block.payload.value).toBe('1.500 m');
+  expect((await exact('1.500 m in km', { locale: 'de-DE' })).block.payload.value).toBe('1,5 km');
+});
+
+test('sums without a result say so', async () => {
+  for (const sum of ['1/0', '9^9^9']) expect((await exact(sum)).sentence).toContain('no result');
+});
+
+test('sums agree with integer arithmetic', () => {
+  const natural = fc.bigInt({ min: 0n, max: 10n ** 12n });
+  fc.assert(
+    fc.property(natural, natural, natural, (a, b, c) => {
+      expect(evaluate(`${a} − ${b} × (${c} + 1)`).toFixed()).toBe(String(a - b * (c + 1n)));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('money is converted at the dated rate, and a shared name is asked about', async () => {
+  const { rates, fetchedAt } = await ana.json('/rates');
+  for (const question of ['$1,000 to yen', 'how much is 1000 usd in JPY', 'how many japanese yen is 1k dollars']) {
+    const { block } = await exact(question);
+    expect(block.payload.value).toBe(`¥${Math.round(1000 * rates.JPY).toLocaleString('en')}`);
+    expect(block.payload.detail).toContain(fetchedAt.slice(0, 10));
+  }
+  expect((await exact('20 pesos in euros')).sentence).toMatch(/^Which currency.*MXN/);
+});
+
+describe('weather', () => {
+  test('asks for the place, then names it with the forecast’s time', async () => {
+    const first = await ana.ask('do I need a coat today');
+    expect(first.answer.blocks).toMatchObject([{ payload: { text: expect.stringMatching(/^Which place/) } }]);
+    expect(first.final.expiresAt).toBeUndefined();
+
+    const second = await ana.ask('in reykjavik', { parentId: first.id });
+    expect(second.answer.blocks[0].payload.text).toMatch(/^Now in Reykjav.k, Iceland: \*\*14 °C.*09:15 local time/);
+    expect(second.answer.sources[0].publisher).toBe('Open-Meteo');
+    expect(Date.parse(second.final.expiresAt) - Date.now()).toBeLessThanOrEqual(3_600_000);
+
+    const third = await ana.ask('and tomorrow?', { parentId: second.id, locale: 'en-US' });
+    expect(third.answer.blocks[0].payload.text).toMatch(/Iceland: \*\*rainy\*\*, 43 to 54 °F, with a 90% chance/);
+  });
+
+  test('a failing service is an error, not a guess', async () => {
+    meteoWorks = false;
+    expect((await ana.ask('Oslo weather')).final).toMatchObject({ type: 'error', code: 'failed' });
+  });
+});

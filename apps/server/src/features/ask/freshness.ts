@@ -1,0 +1,33 @@
+import { instantOf, localTimeAt, type Source } from '@visual-ai-answer/contract';
+import { DAY, HOUR, MINUTE } from '../../time.ts';
+
+export const lifetimes = { lasting: 7 * DAY, aboutNow: HOUR, degraded: 10 * MINUTE };
+
+/** An answer about now also ends at the user's midnight, when "today" changes its meaning. */
+export function expiryOf(now: Date, lifetimeMs: number, timeZone = 'UTC'): Date {
+  const end = now.getTime() + lifetimeMs;
+  if (lifetimeMs > lifetimes.aboutNow) return new Date(end);
+  const midnight = instantOf(localTimeAt(end, timeZone).date, '00:00', timeZone);
+  return new Date(midnight > now.getTime() ? midnight : end);
+}
+
+/** A search result without a date is the page as it stands today. */
+function isCurrent({ date }: Source, now: Date): boolean {
+  return date === null || now.getTime() - Date.parse(date) < 400 * DAY;
+}
+
+const asOfWording: Record<string, string> = {
+  en: 'As of {year}; this could not be checked against a current source.',
+  es: 'Datos de {year}; no se pudo comprobar con una fuente actual.',
+  fr: 'Données de {year} ; aucune source récente n’a permis de les confirmer.',
+  de: 'Stand {year}; eine aktuelle Quelle zum Abgleich fehlt.',
+  it: 'Dati del {year}; manca una fonte attuale per confermarli.',
+  pt: 'Dados de {year}; não foi possível confirmar numa fonte atual.',
+};
+
+/** What an answer about now must add when it rests on old sources alone. */
+export function asOfSentence(restsOn: Source[], now: Date, language: string): string | undefined {
+  if (restsOn.length === 0 || restsOn.some((source) => isCurrent(source, now))) return undefined;
+  const year = Math.max(...restsOn.map(({ date }) => parseInt(date ?? '')));
+  return (asOfWording[language] ?? asOfWording.en)?.replace('{year}', String(year));
+}

@@ -1,0 +1,58 @@
+import { withoutCitations, type Claim, type Source } from '@visual-ai-answer/contract';
+import type { Passage } from '../../evidence/types.ts';
+import { splitSentences } from '../../text/sentences.ts';
+
+/** On one line and without footnote marks, a passage cannot pass for another source in the prompt. */
+function flatten(text: string): string {
+  return withoutCitations(text).replace(/\s+/g, ' ').trim();
+}
+
+/** The numbered sources of one answer, one for each address. A number never changes and a passage only grows. */
+export class SourceList {
+  #sources: Source[] = [];
+
+  get all(): Source[] {
+    return this.#sources;
+  }
+
+  /** In characters. */
+  get size(): number {
+    return this.#sources.reduce(
+      (sum, { title, publisher, passage }) => sum + title.length + publisher.length + passage.length,
+      0,
+    );
+  }
+
+  at(url: string): Source | undefined {
+    return this.#sources.find((source) => source.url === url);
+  }
+
+  /** Adds the passage unless that would take more than `roomChars`. */
+  add({ title, url, publisher, date, licence, text }: Passage, roomChars = Infinity): void {
+    const known = this.at(url);
+    const whole = flatten(text);
+    const added = known ? splitSentences(whole).filter((sentence) => !known.passage.includes(sentence)) : [whole];
+    if (added.join(' ').length + (known ? 0 : title.length + publisher.length) > roomChars) return;
+    const passage = [known?.passage ?? [], added].flat().join(' ');
+    const source = known ?? {
+      n: this.#sources.length + 1,
+      title: flatten(title),
+      url,
+      publisher: flatten(publisher),
+      date,
+      licence,
+    };
+    this.#sources = this.#sources.toSpliced(source.n - 1, 1, { ...source, passage });
+  }
+
+  /** `shown` with the number of the source at `url`, whose passage must hold `words`. Those are marked. */
+  cite(url: string, words: string, shown = flatten(words)): Claim | undefined {
+    const source = this.at(url);
+    const start = source?.passage.indexOf(flatten(words)) ?? -1;
+    if (!source || start < 0) return undefined;
+    return {
+      text: `${shown} [${source.n}]`,
+      support: [{ n: source.n, marks: [[start, start + flatten(words).length]], found: ['wording'] }],
+    };
+  }
+}

@@ -1,0 +1,26 @@
+import { distanceKm, type Block } from '@visual-ai-answer/contract';
+import { bareTitle } from '../../../evidence/library/classify.ts';
+import type { Subject } from '../../../evidence/types.ts';
+
+const EQUATOR_KM = 40_075;
+
+export const isPlace = ({ kind }: Subject) => kind === 'place' || kind === 'country';
+
+export function mapOf(subjects: Subject[], sourceRefs: number[]): Block | undefined {
+  const markers = subjects.flatMap(({ title, point }) =>
+    point ? [{ label: bareTitle(title), lat: point.lat, lon: point.lon }] : [],
+  );
+  const [first] = markers;
+  if (!first) return undefined;
+  const spreadKm = Math.max(...markers.map((marker) => distanceKm(first, marker)));
+  const closest = subjects.some(({ kind }) => kind === 'country') ? 3 : 6;
+  const zoom = Math.max(0, Math.min(closest, Math.floor(Math.log2(EQUATOR_KM / (spreadKm * 3)))));
+  return {
+    type: 'map',
+    id: 'map',
+    icon: 'map-pin',
+    title: 'On the map',
+    payload: { center: [first.lon, first.lat], zoom, markers },
+    sourceRefs,
+  };
+}

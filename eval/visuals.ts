@@ -1,0 +1,57 @@
+import type { Block } from '@visual-ai-answer/contract';
+import { clientOf } from '../apps/server/testing/client.ts';
+import { spawnServer } from '../apps/server/testing/server-process.ts';
+import type { Figure, RunOptions } from '../bench/support/figure.ts';
+import { dataPath } from './support/data.ts';
+import { visualQuestions } from './support/visual-questions.ts';
+
+const shapes = ['map', 'timeline', 'comparison', 'steps'];
+
+function thingsShown(blocks: Block[]): string[] {
+  return blocks.flatMap((block) => {
+    if (block.type === 'photo') return block.payload.title ?? '';
+    return block.type === 'map' ? block.payload.markers.map(({ label }) => label) : [];
+  });
+}
+
+/** Asks with the pack and whichever model the environment sets, and prints each miss. */
+export async function run(options: RunOptions): Promise<Figure[]> {
+  const model = Object.entries(process.env).filter(([name]) => name.startsWith('MODEL_'));
+  const server = await spawnServer({
+    ...Object.fromEntries(model),
+    PACK_DIR: dataPath(options, 'pack'),
+    ASKS_PER_10_MIN: '1000',
+  });
+  const results: { wanted: string; got: boolean; wrong: number }[] = [];
+  try {
+    const client = clientOf(server.url, await server.tokenFor('eval@example.com'));
+    const step = Math.ceil(visualQuestions.length / (options.size ?? visualQuestions.length));
+    for (const { text, wanted, allowed } of visualQuestions.filter((_, index) => index % step === 0)) {
+      const { blocks } = (await client.ask(text)).answer;
+      const got = wanted === 'plain' || blocks.some(({ type }) => type === wanted);
+      const wrong = thingsShown(blocks).filter((name) => !allowed.test(name));
+      if (!got || wrong.length > 0) console.log(`    ${text}: ${got ? `shows ${wrong.join(', ')}` : `no ${wanted}`}`);
+      results.push({ wanted, got, wrong: wrong.length });
+    }
+  } finally {
+    await server.close();
+  }
+
+  const shareOf = (name: string, kinds: string[]) => {
+    const asked = results.filter(({ wanted }) => kinds.includes(wanted));
+    return {
+      name: `${name} (of ${asked.length})`,
+      value: (100 * asked.filter(({ got }) => got).length) / asked.length,
+      unit: '%',
+    };
+  };
+  return [
+    ...shapes.map((shape) => shareOf(`got their ${shape}`, [shape])),
+    { ...shareOf('got the visual they call for', shapes), target: 90, atLeast: true },
+    {
+      name: `pictures or pins of the wrong thing (${results.length} answers)`,
+      value: results.reduce((sum, { wrong }) => sum + wrong, 0),
+      target: 0,
+    },
+  ];
+}
