@@ -11,6 +11,8 @@ interface Props {
   onTurn: (edit: ReviewedEdit) => void;
 }
 
+const THIN_SPACE = '\u2009';
+
 const visible = (text: string) => text.trim() || (text && 'space');
 
 function inWords({ before, after }: ReviewedEdit): string {
@@ -30,6 +32,7 @@ function Marked({ edit, onPress }: { edit: ReviewedEdit; onPress: () => void }) 
   return (
     <Run onPress={onPress}>
       <Run style={styles.removed}>{edit.before}</Run>
+      {edit.before && edit.after ? THIN_SPACE : null}
       <Run style={styles.added}>{edit.after}</Run>
     </Run>
   );
