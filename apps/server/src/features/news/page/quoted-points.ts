@@ -1,0 +1,52 @@
+import type { Claim } from '@visual-ai-answer/contract';
+import { splitSentences } from '../../../text/sentences.ts';
+import { terms } from '../../../text/words.ts';
+import type { SourceList } from '../../ask/source-list.ts';
+import type { Article } from '../article.ts';
+import { literal } from './blocks.ts';
+
+const MOST_QUOTES = 4;
+const SENTENCES_AN_ARTICLE = 3;
+const FEWEST_TERMS = 4;
+/** A sentence that is less new than this repeats the points before it. */
+const NEW_SHARE = 0.4;
+/** Out of their place, these would refer to nothing or speak for us. */
+const leansOnContext = /^(?:he|she|it|they|this|that|these|those|his|her|their|but|and|we|our|i|here)\b|\byour?\b|\?$/i;
+
+/** Whether a point says little that `said` lacks. If not, its terms are added to `said`. */
+export function addsTo(said: Set<string>, point: string): boolean {
+  const own = new Set(terms(point));
+  if (own.difference(said).size < own.size * NEW_SHARE) return false;
+  for (const term of own) said.add(term);
+  return true;
+}
+
+/** A headline counts when it has a figure, which its summary then tends to leave out. */
+function statementsOf({ title, summary }: Article): string[] {
+  const sentences = splitSentences(summary).slice(0, SENTENCES_AN_ARTICLE);
+  return /\d/.test(title) && !/\d/.test(summary) ? [title, ...sentences] : sentences;
+}
+
+/** Key points in the outlets' own words: sentences whose terms many of them share, none repeating another. */
+export function quotedPoints(articles: Article[], sources: SourceList): Claim[] {
+  const wordings = articles.map(({ title, summary }) => new Set(terms(`${title} ${summary}`)));
+  const candidates = articles.flatMap((article, rank) =>
+    statementsOf(article).flatMap((sentence, place) => {
+      const own = new Set(terms(sentence));
+      if (own.size < FEWEST_TERMS || (articles.length > 1 && leansOnContext.test(sentence))) return [];
+      const shared = wordings.reduce((sum, wording) => sum + own.intersection(wording).size, 0) / own.size;
+      return { article, sentence, score: (shared * (/\d/.test(sentence) ? 1.2 : 1)) / (1 + place / 2 + rank / 10) };
+    }),
+  );
+  const headlines = articles.map((article) => ({ article, sentence: article.title }));
+  const ranked = articles.length > 1 ? candidates.sort((a, b) => b.score - a.score) : candidates;
+
+  const said = new Set<string>();
+  return (ranked.length > 0 ? ranked : headlines)
+    .filter(({ sentence }) => addsTo(said, sentence))
+    .slice(0, MOST_QUOTES)
+    .flatMap(({ article, sentence }) => {
+      const shown = `**${literal(article.publisher)}:** ${literal(sentence)}`;
+      return sources.cite(article.url, sentence, shown) ?? [];
+    });
+}

@@ -1,0 +1,41 @@
+import { oldestFirst, splitTerms, type Article } from '../article.ts';
+import type { Topic } from '../search.ts';
+import { byProminence } from '../stories/roles.ts';
+import type { Story } from '../stories/story.ts';
+
+const MOST_MOMENTS = 5;
+const MOST_READ = 8;
+const MOST_FOR_FOLLOW_UP = 4;
+
+/** The first and the latest report, and between them the best of each stretch of time. */
+export function turningPoints({ reports }: Story): Article[] {
+  const [first, last] = [reports[0], reports.at(-1)];
+  if (!first || !last || reports.length <= MOST_MOMENTS) return reports;
+  const timeOf = ({ publishedAt }: Article) => Date.parse(publishedAt);
+  const stretchMs = (timeOf(last) - timeOf(first) + 1) / (MOST_MOMENTS - 2);
+  const between = byProminence(reports).filter((report) => report !== first && report !== last);
+  const stretches = Map.groupBy(between, (report) => Math.floor((timeOf(report) - timeOf(first)) / stretchMs));
+  const bestOfEach = [...stretches.values()].flatMap((own) => own.slice(0, 1));
+  return [...new Set([first, last, ...bestOfEach, ...between])].slice(0, MOST_MOMENTS).sort(oldestFirst);
+}
+
+/** The reports that key points are drawn from: every outlet's best before any outlet's second. */
+export function reading({ reports }: Story): Article[] {
+  const ranked = byProminence(reports);
+  const bestOfEach = [...Map.groupBy(ranked, ({ publisher }) => publisher).values()].flatMap((own) => own.slice(0, 1));
+  return [...new Set([...bestOfEach, ...ranked])].slice(0, MOST_READ);
+}
+
+/** The reports with most of a follow-up's terms. None when it names something that the story does not. */
+export function bearingOn({ terms, names }: Topic, { reports }: Story): Article[] {
+  const ranked = byProminence(reports).map((report) => ({
+    report,
+    held: new Set(splitTerms(`${report.titleTerms} ${report.summaryTerms}`)),
+  }));
+  if (names.length > 0 && !ranked.some(({ held }) => names.some((name) => held.has(name)))) return [];
+  const matches = (held: Set<string>) => terms.filter((term) => held.has(term)).length;
+  return ranked
+    .sort((a, b) => matches(b.held) - matches(a.held))
+    .slice(0, MOST_FOR_FOLLOW_UP)
+    .map(({ report }) => report);
+}

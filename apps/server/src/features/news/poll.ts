@@ -1,0 +1,109 @@
+import { hash } from 'node:crypto';
+import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import PQueue from 'p-queue';
+import { download, OutsideError } from '../../net/download.ts';
+import { userAgent } from '../../net/user-agent.ts';
+import type { Platform } from '../../platform.ts';
+import { isoAfter, SECOND } from '../../time.ts';
+import type { Media } from '../media/picture.ts';
+import { KEEP_MS, type Report } from './article.ts';
+import { feedId } from './feeds/links.ts';
+import { allArticles, feedStates, hasArticlesToDrop, saveEdition, saveFeedState, type FeedState } from './store.ts';
+import { withOwnPicture } from './stories/story.ts';
+import { openWorkshop, type Workshop } from './workshop.ts';
+
+const FEED_MS = 20 * SECOND;
+const FEED_BYTES = 10 * 2 ** 20;
+const FEEDS_AT_ONCE = 32;
+/** How long the feeds that have replied wait for the rest before they are published without them. */
+const STRAGGLERS_MS = 500;
+
+interface Arrival {
+  state: FeedState;
+  reports: Report[];
+}
+
+interface Parts {
+  platform: Platform;
+  media: Media;
+  feeds: string[];
+  onEdition: () => Promise<void>;
+}
+
+export function createPoller({ platform, media, feeds, onEdition }: Parts): (signal: AbortSignal) => Promise<void> {
+  const { db, config, log, now } = platform;
+  const ids = feeds.map(feedId);
+
+  async function fetchFeed(url: string, last: FeedState | undefined, workshop: Workshop, signal: AbortSignal) {
+    const headers = {
+      'user-agent': userAgent(config),
+      accept: 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8',
+      ...(last?.etag && { 'if-none-match': last.etag }),
+      ...(last?.last_modified && { 'if-modified-since': last.last_modified }),
+      // Without this, fetch adds no-cache to a conditional request, and some servers then send everything.
+      'cache-control': 'max-age=0',
+    };
+    const reply = await download(url, { headers, signal, timeoutMs: FEED_MS, maxBytes: FEED_BYTES });
+    if (reply.status === 304) return undefined;
+    const validators = { etag: reply.headers.get('etag'), last_modified: reply.headers.get('last-modified') };
+    const digest = hash('sha256', reply.body);
+    if (digest === last?.digest) return void (await saveFeedState(db, { ...last, ...validators }));
+
+    const { reports, undated } = await workshop.run('readFeed', {
+      url,
+      body: reply.body,
+      contentType: reply.headers.get('content-type') ?? '',
+      now: now().getTime(),
+      undated: last && (JSON.parse(last.undated) as string[]),
+    });
+    return { reports, state: { id: feedId(url), ...validators, digest, undated: JSON.stringify(undated) } };
+  }
+
+  function complain(url: string, error: unknown): void {
+    const { host, pathname } = new URL(url);
+    const fault = error instanceof OutsideError ? error.message : 'sent something that cannot be read as RSS or Atom';
+    log.warn(`The news feed at ${host}${pathname} ${fault}. It is tried again at the next poll.`);
+  }
+
+  async function publish(arrivals: Arrival[], workshop: Workshop): Promise<void> {
+    const edition = await workshop.run('compileEdition', {
+      stored: await Array.fromAsync(allArticles(db)),
+      arrived: arrivals.flatMap(({ reports }) => reports),
+      feeds: ids,
+      now: now().getTime(),
+    });
+    const front = [];
+    for (const card of edition.front) front.push(await breathe(await withOwnPicture(card, media)));
+    await saveEdition(db, { ...edition, front });
+    // Only now, or a crash in between would have the feeds reply that nothing is new.
+    for (const { state } of arrivals) await saveFeedState(db, state);
+    await onEdition();
+  }
+
+  return async function poll(signal) {
+    const states = await feedStates(db, ids);
+    const workshop = openWorkshop(signal);
+    const queue = new PQueue({ concurrency: FEEDS_AT_ONCE });
+    const arrivals: Arrival[] = [];
+    for (const url of feeds) {
+      void queue.add(() =>
+        fetchFeed(url, states.get(feedId(url)), workshop, signal).then(
+          (arrival) => arrival && arrivals.push(arrival),
+          (error: unknown) => signal.aborted || complain(url, error),
+        ),
+      );
+    }
+
+    try {
+      for (let waitMs = STRAGGLERS_MS; queue.pending + arrivals.length > 0; waitMs *= 2) {
+        await Promise.race([queue.onIdle(), sleep(waitMs, undefined, { ref: false })]);
+        await workshop.idle();
+        if (arrivals.length > 0) await publish(arrivals.splice(0), workshop);
+      }
+      if (await hasArticlesToDrop(db, ids, isoAfter(now(), -KEEP_MS))) await publish([], workshop);
+    } finally {
+      await queue.onIdle();
+      await workshop.close();
+    }
+  };
+}

@@ -1,0 +1,8 @@
+import { newsStoriesSchema } from '@visual-ai-answer/contract';
+import type { App } from '../../routes.ts';
+import type { Services } from '../../services.ts';
+
+export function newsRoutes(app: App, { news }: Services): void {
+  const schema = { summary: 'Today’s stories, best first', response: { 200: newsStoriesSchema } };
+  app.get('/news', { schema }, () => news.today());
+}

@@ -1,0 +1,105 @@
+import type { Question } from '../../evidence/types.ts';
+import { DAY } from '../../time.ts';
+import { splitTerms, termsOf, type Article } from './article.ts';
+
+/** These ask for news without saying about what. */
+const newsWords = new Set(splitTerms(termsOf('news headlines happening happened', 'en')));
+const fillers = newsWords.union(
+  new Set(
+    splitTerms(
+      termsOf(
+        `latest today yesterday tonight now right current currently recent recently week update going top story tell show
+        give please know far new big biggest main situation people explain`,
+        'en',
+      ),
+    ),
+  ),
+);
+
+/** The share of a question's weight that a story must hold. A lasting question must match more closely. */
+const SHARE_NEEDED = { aboutNow: 0.5, lasting: 0.7 };
+const STORIES_FOUND = 2;
+const ARTICLES_A_STORY = 3;
+/** Bounds the cost of a question that is all common words. */
+const HOLDERS_WEIGHED = 400;
+
+/** What a question asks the news about. Without terms, it asks for the headlines if it asks for news at all. */
+export function topicOf({ text, keywords, language, aboutNow }: Question) {
+  const asked = splitTerms(termsOf(keywords.join(' '), language));
+  const terms = [...new Set(asked)].filter((term) => !fillers.has(term));
+  const capitalised = keywords.filter((word) => /^\p{Lu}/u.test(word) && text.indexOf(word) > 0);
+  const names = splitTerms(termsOf(capitalised.join(' '), language)).filter((term) => !fillers.has(term));
+  const asksForNews = asked.some((term) => newsWords.has(term));
+  return { terms, names, asksForNews, aboutNow: aboutNow || asksForNews };
+}
+export type Topic = ReturnType<typeof topicOf>;
+
+interface Entry {
+  id: string;
+  storyId: string;
+  time: number;
+}
+
+/** Which articles hold which terms: small enough for every server to keep in memory. */
+export class ArticleIndex {
+  #holders = new Map<string, Entry[]>();
+  #size = 0;
+
+  static async of(articles: AsyncIterable<Article> | Article[]): Promise<ArticleIndex> {
+    const index = new ArticleIndex();
+    for await (const article of articles) if (article.role !== 'copy') index.#add(article);
+    return index;
+  }
+
+  #add({ id, storyId, publishedAt, titleTerms, summaryTerms }: Article): void {
+    const entry = { id, storyId, time: Date.parse(publishedAt) };
+    this.#size++;
+    for (const term of new Set([...splitTerms(titleTerms), ...splitTerms(summaryTerms)])) {
+      const holders = this.#holders.get(term);
+      if (holders) holders.push(entry);
+      else this.#holders.set(term, [entry]);
+    }
+  }
+
+  #holdersOf(term: string): Entry[] {
+    return this.#holders.get(term) ?? [];
+  }
+
+  /** Rare terms weigh more, but only so much: a word that no article has may be the asker's own turn of phrase. */
+  #weightOf(term: string): number {
+    return Math.log(1 + Math.min(50, (this.#size + 100) / (this.#holdersOf(term).length + 1)));
+  }
+
+  /** The ids of the articles that match, best story first. */
+  search({ terms, names, aboutNow }: Topic, now: number): string[] {
+    const known = terms.filter((term) => this.#holders.has(term));
+    const fewestTerms = aboutNow ? Math.min(2, terms.length) : 2;
+    const weigh = (some: Iterable<string>) => [...some].reduce((sum, term) => sum + this.#weightOf(term), 0);
+    const needed = weigh(terms) * SHARE_NEEDED[aboutNow ? 'aboutNow' : 'lasting'];
+    const suffices = (held: Set<string>) =>
+      held.size >= fewestTerms && names.every((name) => held.has(name)) && weigh(held) >= needed;
+    if (known.length === 0 || !suffices(new Set(known))) return [];
+
+    const stories = new Map<string, { held: Set<string>; scores: Map<Entry, number> }>();
+    for (const term of known.sort((a, b) => this.#holdersOf(a).length - this.#holdersOf(b).length)) {
+      const weight = this.#weightOf(term);
+      for (const entry of this.#holdersOf(term)) {
+        let story = stories.get(entry.storyId);
+        if (!story && stories.size >= HOLDERS_WEIGHED) continue;
+        if (!story) stories.set(entry.storyId, (story = { held: new Set(), scores: new Map() }));
+        story.held.add(term);
+        story.scores.set(entry, weight + (story.scores.get(entry) ?? (entry.time - now) / DAY));
+      }
+    }
+
+    return [...stories.values()]
+      .filter(({ held }) => suffices(held))
+      .map(({ scores }) => {
+        const best = [...scores].sort(([, a], [, b]) => b - a);
+        return { best, score: (best[0]?.[1] ?? 0) + Math.log(best.length) };
+      })
+      .sort((a, b) => b.score - a.score)
+      .slice(0, STORIES_FOUND)
+      .flatMap(({ best }) => best.slice(0, ARTICLES_A_STORY).map(([{ id }]) => id));
+  }
+}

@@ -1,0 +1,66 @@
+import { HOUR } from '../../../time.ts';
+import { splitTerms, type Article, type Report } from '../article.ts';
+
+/** A copy shares this much of the shorter summary's pairs of words; under the same headline, less will do. */
+const COPIED_SHARE = 0.9;
+const COPIED_SHARE_UNDER_SAME_TITLE = 0.6;
+const FEWEST_PAIRS = 8;
+const ORIGINALS_COMPARED = 50;
+
+function printOf({ titleTerms, summaryTerms }: Report) {
+  const pairs = splitTerms(summaryTerms).flatMap((term, at, all) => (at > 0 ? `${all[at - 1]} ${term}` : []));
+  return { titleTerms, pairs: new Set(pairs), figures: new Set(`${titleTerms} ${summaryTerms}`.match(/\d+/g)) };
+}
+type Print = ReturnType<typeof printOf>;
+
+/** A text with another figure in it is an update, however alike the rest. */
+function repeats(later: Print, earlier: Print): boolean {
+  if (!later.figures.isSubsetOf(earlier.figures) && !earlier.figures.isSubsetOf(later.figures)) return false;
+  const sameTitle = later.titleTerms === earlier.titleTerms;
+  const shorter = Math.min(later.pairs.size, earlier.pairs.size);
+  if (!sameTitle && shorter < FEWEST_PAIRS) return false;
+  const needed = shorter * (sameTitle ? COPIED_SHARE_UNDER_SAME_TITLE : COPIED_SHARE);
+  return later.pairs.intersection(earlier.pairs).size >= needed;
+}
+
+function originalsOf(reports: Report[]): Report[] {
+  const prints: Print[] = [];
+  return reports.filter((report) => {
+    const print = printOf(report);
+    const isOriginal = !prints.slice(-ORIGINALS_COMPARED).some((earlier) => repeats(print, earlier));
+    if (isOriginal) prints.push(print);
+    return isOriginal;
+  });
+}
+
+const LEAD_HALF_LIFE_MS = 24 * HOUR;
+const sidePiece =
+  /^(?:watch|video|listen|live|opinion|analysis|in pictures|photos)\b|\b(?:live|live updates)(?::|$)|\?$/i;
+
+/** How well each report would head the story: recent, plain news, in the words that the others use. */
+export function byProminence<Member extends Report>(reports: Member[]): Member[] {
+  const mentions = new Map<string, number>();
+  for (const { titleTerms, summaryTerms } of reports) {
+    for (const term of new Set(splitTerms(`${titleTerms} ${summaryTerms}`)))
+      mentions.set(term, (mentions.get(term) ?? 0) + 1);
+  }
+  const scored = reports.map((report) => {
+    const terms = new Set(splitTerms(report.titleTerms));
+    const shared = [...terms].reduce((sum, term) => sum + (mentions.get(term) ?? 1) - 1, 1);
+    const fitness =
+      (shared / Math.sqrt(terms.size + 1)) * (sidePiece.test(report.title) ? 0.5 : 1) * (report.summary ? 1 : 0.8);
+    return { report, score: Math.log2(fitness) + Date.parse(report.publishedAt) / LEAD_HALF_LIFE_MS };
+  });
+  return scored.sort((a, b) => b.score - a.score).map(({ report }) => report);
+}
+
+/** Takes a story's reports, oldest first. */
+export function withRoles(reports: Report[], storyId: string): Article[] {
+  const originals = new Set(reports.length > 1 ? originalsOf(reports) : reports);
+  const [lead] = originals.size > 1 ? byProminence([...originals]) : originals;
+  return reports.map((report) => ({
+    ...report,
+    storyId,
+    role: report === lead ? 'lead' : originals.has(report) ? 'report' : 'copy',
+  }));
+}
