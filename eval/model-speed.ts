@@ -16,8 +16,8 @@ export async function run(options: RunOptions): Promise<Figure[]> {
   async function time(question: string) {
     const start = performance.now();
     const times: number[] = [];
-    for await (const _ of model.text(promptOf(question, 400), new AbortController().signal)) {
-      if (times.push(performance.now() - start) === 40) break;
+    for await (const piece of model.text(promptOf(question, 400), new AbortController().signal)) {
+      if (piece && times.push(performance.now() - start) === 40) break;
     }
     const [first = NaN, last = NaN] = [times[0], times.at(-1)];
     return { first, rate: ((times.length - 1) / (last - first)) * 1000 };

@@ -140,14 +140,14 @@ export async function startModelStandIn(initial: Script = {}) {
     },
     /** Holds every reply after so many tokens, or before its end if it is shorter, until `release`. */
     hold(afterTokens = 0): Gate {
-      const reached = Promise.withResolvers<void>();
-      const released = Promise.withResolvers<void>();
-      gate = { afterTokens, reach: reached.resolve, released: released.promise };
+      const reached = Promise.withResolvers<undefined>();
+      const released = Promise.withResolvers<undefined>();
+      gate = { afterTokens, reach: () => reached.resolve(undefined), released: released.promise };
       return {
         reached: reached.promise,
         release() {
           gate = undefined;
-          released.resolve();
+          released.resolve(undefined);
         },
       };
     },
