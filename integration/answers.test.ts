@@ -81,10 +81,11 @@ describe('a stream', () => {
 
   test('keeps its partial text when stopped, here and on the server', async () => {
     const phone = await newPhone();
-    const { id } = await halfWritten(phone);
+    const { id, release } = await halfWritten(phone);
     phone.data.answers.stop(id);
     expect(phone.data.open.get(id)?.status).toBe('incomplete');
     expect(await model.requests.at(-1)?.cutOff).toBe(true);
+    release();
     await phone.restart();
     await phone.sync();
     expect(await phone.shown(id)).toMatchObject({ status: 'incomplete' });

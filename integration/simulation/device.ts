@@ -89,13 +89,16 @@ export async function createDevice(world: World, random: Random, account: { user
     },
 
     state: () =>
-      data.store.read(async (sql) => ({
+      data.store.run(async (sql) => ({
         history: (await shelves.history.ids(sql)).toSorted(),
         saved: (await shelves.saved.ids(sql)).toSorted(),
         currency: data.store.values.get<User>('user')?.currency,
       })),
 
     answers: (list: 'history' | 'saved') =>
-      data.store.read(async (sql) => shelves[list].getMany(sql, await shelves[list].ids(sql))),
+      data.store.run(async (sql) => {
+        const ids = await shelves[list].ids(sql);
+        return (await Promise.all(ids.map((id) => shelves[list].get(sql, id)))).flatMap((stored) => stored ?? []);
+      }),
   };
 }

@@ -73,7 +73,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     },
 
     async restart({ online = true } = {}): Promise<void> {
-      await running.data.store.read(async () => running.kill());
+      await running.data.store.run(async () => running.kill());
       phone.cut();
       running = await boot(online);
     },

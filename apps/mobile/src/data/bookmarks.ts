@@ -4,7 +4,7 @@ import type { Parts } from './parts.ts';
 import { shelves, type Shelved } from './store/shelf.ts';
 
 export async function createBookmarks({ env, store, open, sync }: Parts) {
-  const readIds = async () => new Set(await store.read(shelves.saved.ids));
+  const readIds = async () => new Set(await store.run(shelves.saved.ids));
   /** A tap changes this set before the disk or the server hears of it. */
   const ids = createStore<ReadonlySet<string>>(() => new Set());
   let writes = 0;

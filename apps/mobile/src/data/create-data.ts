@@ -38,7 +38,7 @@ export async function createData(env: Environment) {
     wakings.setState((count) => count + 1);
   }
 
-  streams.adopt(await store.read(shelves.history.streaming));
+  streams.adopt(await store.run(shelves.history.streaming));
   connection.state.subscribe((state, before) => {
     if (state === 'offline') streams.resumeAll();
     if (state === 'online' && before === 'offline') wake();
@@ -56,6 +56,6 @@ export async function createData(env: Environment) {
     bookmarks: await createBookmarks(parts),
     history: createHistory(parts),
     entries: (list: SyncList, limit: number, search?: string) =>
-      store.read((sql) => shelves[list].entries(sql, limit, search)),
+      store.run((sql) => shelves[list].entries(sql, limit, search)),
   };
 }

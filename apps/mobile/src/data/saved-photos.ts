@@ -18,7 +18,7 @@ export function createSavedPhotos({ env, store }: Parts) {
 
   async function reconcile(thisRound: number): Promise<void> {
     if (thisRound !== round) return;
-    const urls = await store.read(shelves.saved.photos);
+    const urls = await store.run(shelves.saved.photos);
     const wanted = new Set(urls);
     copies.setState((all) => Object.fromEntries(Object.entries(all).filter(([url]) => wanted.has(url))), true);
     await env.photoFiles.keepOnly(urls.map((url) => absoluteUrl(env.serverUrl, url)));

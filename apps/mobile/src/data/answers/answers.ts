@@ -12,7 +12,7 @@ const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer
 export function createAnswers({ env, connection, store, open, streams, sync }: Parts) {
   let waitUntil = 0;
 
-  const load = (id: string) => store.read((sql) => open.load(sql, id));
+  const load = (id: string) => store.run((sql) => open.load(sql, id));
 
   function requestOf(input: AnswerInput, id = env.newId()): Result<AnswerRequest> {
     const { locale, timeZone } = env.region();
@@ -22,7 +22,7 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
 
   /** A turn that has left the history, such as a saved answer after Clear all, can be neither followed nor replaced. */
   function placeInHistory(request: AnswerRequest) {
-    return store.read(async (sql) => {
+    return store.run(async (sql) => {
       const find = async (id?: string | null) => (id ? (await shelves.history.get(sql, id))?.answer : undefined);
       const replaced = await find(request.retryOf);
       const parent = request.kind === 'ask' ? await find(request.parentId) : undefined;
@@ -89,12 +89,12 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
     /** Stores an edit that the server made, such as a trip with a stop removed. */
     async replace(answer: Answer): Promise<void> {
       open.show(answer);
-      await store.write((sql) => store.update(sql, { answer }, ['history', 'saved']));
+      await store.write((sql) => store.update(sql, { answer }));
     },
 
     /** The ids of every turn in this answer's thread, oldest first. */
     thread(id: string): Promise<string[]> {
-      return store.read(async (sql) => {
+      return store.run(async (sql) => {
         const answer = await open.load(sql, id);
         const ids = answer ? await shelves.history.turnIds(sql, answer.threadId) : [];
         if (ids.includes(id)) return ids.filter((turn) => open.get(turn)?.request.retryOf !== id);

@@ -3,8 +3,7 @@ import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Api } from '../api/client.ts';
 import { isTemporary, unreachable, type RequestFailure, type Result } from '../api/failure.ts';
 import type { Environment } from '../environment.ts';
-import type { Sql } from '../store/database.ts';
-import { shelves, type Shelved } from '../store/shelf.ts';
+import type { Shelved } from '../store/shelf.ts';
 import type { Store } from '../store/store.ts';
 import { afterDrop, checkedEvent } from './checked.ts';
 import type { OpenAnswers } from './open-answers.ts';
@@ -62,16 +61,13 @@ export function createStreams({
     stream.release();
   }
 
-  /** Once the feed has brought an answer, that copy is final and what was streamed no longer counts. */
-  function unlessSynced(id: string, write: (sql: Sql) => Promise<void>): void {
-    store
-      .write(async (sql) => (await shelves.history.get(sql, id))?.synced === false && write(sql))
-      .catch(env.monitor.error);
+  function keep(answer: Answer, lastEventId?: string): void {
+    store.run((sql) => store.update(sql, { answer, lastEventId }, 'unlessSynced')).catch(env.monitor.error);
   }
 
-  const keep = (answer: Answer) =>
-    unlessSynced(answer.id, (sql) => store.update(sql, { answer }, ['history', 'saved']));
-  const discard = (id: string) => unlessSynced(id, (sql) => store.remove(sql, 'history', [id]));
+  function discard(id: string): void {
+    store.run((sql) => store.remove(sql, 'history', [id], 'unlessSynced')).catch(env.monitor.error);
+  }
 
   function finish(stream: Stream, answer: Answer): void {
     open.show(answer);
@@ -88,9 +84,7 @@ export function createStreams({
 
   function checkpoint(stream: Stream): void {
     stream.cancelCheckpoint = undefined;
-    if (stream.dropped) return;
-    const { answer, lastEventId } = stream;
-    unlessSynced(answer.id, (sql) => store.update(sql, { answer, lastEventId }, ['history']));
+    if (!stream.dropped) keep(stream.answer, stream.lastEventId);
   }
 
   function timed(stream: Stream, answer: Answer): Answer {
@@ -172,7 +166,7 @@ export function createStreams({
       const stream = track({ answer, startedAt });
       stream.accepted = post(stream, after);
       store
-        .write((sql) => store.put(sql, 'history', [{ answer, at: Date.parse(answer.createdAt) }]))
+        .run((sql) => store.put(sql, 'history', [{ answer, at: Date.parse(answer.createdAt) }]))
         .catch(env.monitor.error);
       return stream.accepted;
     },

@@ -4,7 +4,8 @@ import { migrations } from './migrations.ts';
 export type Sql = <Row = never>(sql: string, ...values: SqlValue[]) => Promise<Row[]>;
 
 export interface Database {
-  read: <Value>(work: (sql: Sql) => Promise<Value>) => Promise<Value>;
+  /** For reads, and for writes of one statement. */
+  run: <Value>(work: (sql: Sql) => Promise<Value>) => Promise<Value>;
   /** Runs `work` in a transaction. */
   write: <Value>(work: (sql: Sql) => Promise<Value>) => Promise<Value>;
 }
@@ -15,14 +16,14 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     (await connection.execute(text, values.length > 0 ? values : undefined)).rows as Row[];
 
   let queue: Promise<unknown> = Promise.resolve();
-  const read: Database['read'] = (work) => {
+  const run: Database['run'] = (work) => {
     const result = queue.then(() => work(sql));
     queue = result.catch(() => undefined);
     return result;
   };
 
   const write: Database['write'] = (work) =>
-    read(async () => {
+    run(async () => {
       await sql('BEGIN');
       try {
         const value = await work(sql);
@@ -36,9 +37,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     });
 
   // Deleted text is overwritten, and there is no write-ahead log to keep a copy of it.
-  await sql('PRAGMA secure_delete = ON');
-  await sql('PRAGMA journal_mode = TRUNCATE');
-  await sql('PRAGMA temp_store = MEMORY');
+  const settings = ['secure_delete = ON', 'journal_mode = TRUNCATE', 'temp_store = MEMORY'];
+  await Promise.all(settings.map((setting) => sql(`PRAGMA ${setting}`)));
 
   const [applied] = await sql<{ user_version: number }>('SELECT user_version FROM pragma_user_version');
   for (const [index, statements] of migrations.entries()) {
@@ -48,5 +48,5 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       await sql(`PRAGMA user_version = ${index + 1}`);
     });
   }
-  return { read, write };
+  return { run, write };
 }

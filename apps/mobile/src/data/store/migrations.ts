@@ -29,6 +29,22 @@ function shelfTables(list: string): string[] {
     )`,
     // Without this, the index would keep a deleted answer's words until its next merge.
     `INSERT INTO ${list}_search (${list}_search, rank) VALUES ('secure-delete', 1)`,
+    `CREATE TRIGGER ${list}_removed AFTER DELETE ON ${list} BEGIN
+      INSERT INTO ${list}_search (${list}_search, rowid, words)
+        SELECT 'delete', key, words FROM ${list}_bodies WHERE key = old.key;
+      DELETE FROM ${list}_bodies WHERE key = old.key;
+    END`,
+    // Inserting into this view stores or replaces an answer in one statement, which then needs no transaction.
+    `CREATE VIEW ${list}_answers AS
+      SELECT at, synced, id, thread_id, status, expires_at, last_event_id, summary, cache_key, photos, words, answer
+      FROM ${list} JOIN ${list}_bodies USING (key)`,
+    `CREATE TRIGGER ${list}_stored INSTEAD OF INSERT ON ${list}_answers BEGIN
+      DELETE FROM ${list} WHERE id = new.id;
+      INSERT INTO ${list} VALUES
+        (NULL, new.id, new.thread_id, new.at, new.synced, new.status, new.expires_at, new.last_event_id, new.summary);
+      INSERT INTO ${list}_bodies VALUES (last_insert_rowid(), new.cache_key, new.photos, new.words, new.answer);
+      INSERT INTO ${list}_search (rowid, words) VALUES (last_insert_rowid(), new.words);
+    END`,
   ];
 }
 

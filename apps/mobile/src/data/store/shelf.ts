@@ -1,4 +1,5 @@
 import { cacheKey, type Answer, type SyncList } from '@visual-ai-answer/contract';
+import type { SqlValue } from '../environment.ts';
 import type { Sql } from './database.ts';
 import { photosOf, searchQuery, summaryOf, wordsOf, type Summary } from './entry.ts';
 
@@ -21,63 +22,56 @@ export interface Entry extends Summary {
   turns: number;
 }
 
-const ids = 'SELECT value FROM json_each(?)';
+export type Content = Pick<Shelved, 'answer' | 'lastEventId'>;
 
-/** The queries behind one list of whole answers with its search index. Each takes many rows in one statement. */
+/** Once the feed has brought an answer, that copy is final and what was streamed no longer counts. */
+export type Guard = 'unlessSynced';
+
+const ids = 'SELECT value FROM json_each(?)';
+const marksFor = (values: unknown[]) => values.map(() => '?').join();
+
+/** The queries behind one list of whole answers with its search index. */
 function shelfOf(list: SyncList) {
   const [bodies, search] = [`${list}_bodies`, `${list}_search`];
-  const keysOfIds = `SELECT key FROM ${list} WHERE id IN (${ids})`;
 
-  function rowOf({ answer, at, synced = false, lastEventId }: Shelved) {
-    const cacheable = list === 'history' && answer.status === 'complete' && answer.expiresAt;
+  /** The columns of the view that stores answers, after `at` and `synced`. */
+  function columnsOf({ answer, lastEventId }: Content): SqlValue[] {
+    const cachedUntil = list === 'history' && answer.status === 'complete' && answer.expiresAt;
     return [
       answer.id,
       list === 'history' ? answer.threadId : answer.id,
-      at,
-      Number(synced),
       answer.status,
-      cacheable ? Date.parse(cacheable) : null,
+      cachedUntil ? Date.parse(cachedUntil) : null,
       lastEventId ?? null,
       JSON.stringify(summaryOf(answer)),
+      cachedUntil ? cacheKey(answer.request) : null,
+      JSON.stringify(photosOf(answer)),
+      wordsOf(answer),
+      JSON.stringify(answer),
     ];
   }
 
-  async function remove(sql: Sql, answerIds: string[]): Promise<void> {
-    if (answerIds.length === 0) return;
-    const json = JSON.stringify(answerIds);
-    await sql(
-      `INSERT INTO ${search} (${search}, rowid, words)
-       SELECT 'delete', key, words FROM ${bodies} WHERE key IN (${keysOfIds}) ORDER BY key`,
-      json,
-    );
-    await sql(`DELETE FROM ${bodies} WHERE key IN (${keysOfIds})`, json);
-    await sql(`DELETE FROM ${list} WHERE id IN (${ids})`, json);
+  async function put(sql: Sql, items: Shelved[]): Promise<void> {
+    const rows = items.map((item) => [item.at, Number(item.synced ?? false), ...columnsOf(item)]);
+    await sql(`INSERT INTO ${list}_answers VALUES ${rows.map((row) => `(${marksFor(row)})`).join()}`, ...rows.flat());
   }
 
-  async function put(sql: Sql, items: Shelved[]): Promise<void> {
-    if (items.length === 0) return;
-    const answerIds = items.map((item) => item.answer.id);
-    await remove(sql, answerIds);
-    await sql(
-      `INSERT INTO ${list} (id, thread_id, at, synced, status, expires_at, last_event_id, summary)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-       FROM json_each(?)`,
-      JSON.stringify(items.map(rowOf)),
+  /** Replaces the content of an answer that is there, and resolves to whether it was. */
+  async function update(sql: Sql, content: Content, guard?: Guard): Promise<boolean> {
+    const columns = columnsOf(content);
+    const rows = await sql(
+      `INSERT INTO ${list}_answers SELECT at, synced, ${marksFor(columns)}
+       FROM ${list} WHERE id = ? ${guard ? 'AND NOT synced' : ''} RETURNING id`,
+      ...columns,
+      content.answer.id,
     );
-    await sql(
-      `INSERT INTO ${bodies} VALUES ${items.map(() => `((SELECT key FROM ${list} WHERE id = ?), ?, ?, ?, ?)`).join()}`,
-      ...items.flatMap(({ answer }) => [
-        answer.id,
-        list === 'history' && answer.expiresAt ? cacheKey(answer.request) : null,
-        JSON.stringify(photosOf(answer)),
-        wordsOf(answer),
-        JSON.stringify(answer),
-      ]),
-    );
-    await sql(
-      `INSERT INTO ${search} (rowid, words) SELECT key, words FROM ${bodies} WHERE key IN (${keysOfIds}) ORDER BY key`,
-      JSON.stringify(answerIds),
-    );
+    return rows.length > 0;
+  }
+
+  /** Resolves to whether any of them was there. */
+  async function remove(sql: Sql, answerIds: string[], guard?: Guard): Promise<boolean> {
+    const condition = `id IN (${ids}) ${guard ? 'AND NOT synced' : ''}`;
+    return (await sql(`DELETE FROM ${list} WHERE ${condition} RETURNING id`, JSON.stringify(answerIds))).length > 0;
   }
 
   async function select(sql: Sql, condition: string, ...values: (string | number)[]): Promise<Shelved[]> {
@@ -119,10 +113,10 @@ function shelfOf(list: SyncList) {
 
   return {
     put,
+    update,
     remove,
     entries,
     get: async (sql: Sql, id: string) => (await select(sql, 'id = ?', id))[0],
-    getMany: (sql: Sql, answerIds: string[]) => select(sql, `id IN (${ids})`, JSON.stringify(answerIds)),
     streaming: (sql: Sql) => select(sql, "status = 'streaming'"),
     cached: async (sql: Sql, key: string, now: number) =>
       (await select(sql, 'cache_key = ? AND expires_at > ? ORDER BY at DESC LIMIT 1', key, now))[0],

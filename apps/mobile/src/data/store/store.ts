@@ -2,7 +2,7 @@ import type { SyncList } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from '../environment.ts';
 import { openDatabase, type Sql } from './database.ts';
-import { shelves, type Shelved } from './shelf.ts';
+import { shelves, type Content, type Guard, type Shelved } from './shelf.ts';
 import { loadValues } from './values.ts';
 
 export type Store = Awaited<ReturnType<typeof openStore>>;
@@ -25,8 +25,9 @@ export async function openStore(env: Environment) {
   const now = () => env.now() + (values.get<number>(CLOCK) ?? 0);
 
   async function put(sql: Sql, list: SyncList, items: Shelved[]): Promise<void> {
+    if (items.length === 0) return;
     await shelves[list].put(sql, items);
-    if (items.length > 0) changed(list);
+    changed(list);
   }
 
   /**
@@ -35,7 +36,7 @@ export async function openStore(env: Environment) {
    */
   function scrub(maxBytes: number): void {
     database
-      .read(async (sql) => {
+      .run(async (sql) => {
         const [file] = await sql<{ bytes: number }>(
           'SELECT (page_count - freelist_count) * page_size AS bytes FROM pragma_page_count, pragma_freelist_count, pragma_page_size',
         );
@@ -67,20 +68,18 @@ export async function openStore(env: Environment) {
       if (Math.abs(serverTime - now()) > CLOCK_TOLERANCE_MS) await values.setIn(sql, CLOCK, serverTime - env.now());
     },
 
-    async remove(sql: Sql, list: SyncList, ids: string[]): Promise<void> {
-      if (ids.length === 0) return;
-      await shelves[list].remove(sql, ids);
+    async remove(sql: Sql, list: SyncList, ids: string[], guard?: Guard): Promise<void> {
+      if (!(await shelves[list].remove(sql, ids, guard))) return;
+      changed(list);
       scrub(QUICK_SCRUB_BYTES);
       if (list === 'history') await values.removeIn(sql, (key) => isDraft(key) && ids.some((id) => key.endsWith(id)));
-      changed(list);
     },
 
     /** Stores newer content for an answer, wherever it is kept. One that was deleted meanwhile stays deleted. */
-    async update(sql: Sql, content: Pick<Shelved, 'answer' | 'lastEventId'>, lists: SyncList[]): Promise<void> {
-      for (const list of lists) {
-        const stored = await shelves[list].get(sql, content.answer.id);
-        if (stored) await put(sql, list, [{ at: stored.at, synced: stored.synced, ...content }]);
-      }
+    async update(sql: Sql, content: Content, guard?: Guard): Promise<void> {
+      if (await shelves.history.update(sql, content, guard)) changed('history');
+      else if (guard) return;
+      if (content.answer.status !== 'streaming' && (await shelves.saved.update(sql, content))) changed('saved');
     },
 
     async wipe(sql: Sql): Promise<void> {

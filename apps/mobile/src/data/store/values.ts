@@ -10,7 +10,7 @@ export type Values = Awaited<ReturnType<typeof loadValues>>;
  * Those that start with `device:` outlive a sign-out.
  */
 export async function loadValues(database: Database, monitor: Monitor) {
-  const rows = await database.read((sql) => sql<{ key: string; value: string }>('SELECT * FROM stored_values'));
+  const rows = await database.run((sql) => sql<{ key: string; value: string }>('SELECT * FROM stored_values'));
   const state = createStore<Record<string, unknown>>(() =>
     Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value)])),
   );
@@ -38,7 +38,7 @@ export async function loadValues(database: Database, monitor: Monitor) {
       if (unsaved.has(key)) return;
       unsaved.add(key);
       database
-        .read((sql) => {
+        .run((sql) => {
           unsaved.delete(key);
           return store(sql, key, state.getState()[key]);
         })

@@ -49,7 +49,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
   let failures = 0;
   let cancelRetry: (() => void) | undefined;
 
-  await store.write(async (sql) => {
+  await store.run(async (sql) => {
     await countUnsent(sql);
     // A fresh id keeps two phones that were restored from one backup from passing for each other.
     if (state.getState().unsent === 0) await values.setIn(sql, 'sync:deviceId', undefined);
@@ -57,7 +57,9 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
 
   async function nextRequest(sql: Sql): Promise<SyncRequest | undefined> {
     const operations = await outbox.next(sql, batchSize);
-    await countUnsent(sql);
+    // A count that was taken inside a transaction is wrong if that was rolled back.
+    if (operations.length === 0) state.setState({ unsent: 0 });
+    else await countUnsent(sql);
     const { revision, gaps } = position();
     const latest = wantsLatest || operations.length > 0;
     wantsLatest = false;
@@ -70,8 +72,10 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
   async function receive(sql: Sql, request: SyncRequest, reply?: SyncReply): Promise<void> {
     const wipedMeanwhile = values.get('sync:deviceId') !== request.deviceId;
     if (wipedMeanwhile) return;
-    await outbox.confirm(sql, request.operations);
-    await countUnsent(sql);
+    if (request.operations.length > 0) {
+      await outbox.confirm(sql, request.operations);
+      await countUnsent(sql);
+    }
     // The page knows nothing of what is still in the outbox and would undo it. The next reply replaces it.
     if (!reply || state.getState().unsent > 0) return;
 
@@ -89,7 +93,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
 
   async function exchange(): Promise<Result<void>> {
     for (;;) {
-      const request = await store.read(nextRequest);
+      const request = await store.run(nextRequest);
       if (!request) return succeed(undefined);
       const options = { method: 'POST', body: request, schema: syncReplySchema, timeoutMs: PAGE_TIMEOUT_MS } as const;
       const reply = await api.request('/sync', options);

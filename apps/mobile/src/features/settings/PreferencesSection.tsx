@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance, useData, useUser, type Appearance } from '../../data';
 import { Chip, Icon, space, Text } from '../../ui';
 import { storing } from '../history/storing';
+import { CurrencyPicker } from './CurrencyPicker';
 import { Row, Section } from './Section';
 
 const appearances: Record<Appearance, string> = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -42,6 +43,12 @@ export function PreferencesSection() {
         <Row icon={Coins} label="Default currency" value={currency} onPress={() => setPicking(true)} />
         <AppearanceRow />
       </Section>
+      <CurrencyPicker
+        visible={picking}
+        onClose={() => setPicking(false)}
+        selected={currency}
+        onSelect={(code) => storing(session.setCurrency(code))}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { createTestData, sampleAnswer, TestData } from '../../data/testing/TestD
 import { ShareButton } from './ShareButton';
 
 test("without the server a link fails with the reason, and text still goes to the system's share sheet", async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: undefined });
   const source = { n: 1, title: 'Bridge', url: 'https://example.org/', publisher: 'Example', passage: '', date: null };
   const answer = sampleAnswer('How long is it?', 'It is **2 km** long [1][7].', { sources: [source] });
   await render(

@@ -4,8 +4,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { answerPage } from './page.ts';
 
-const block = <Type extends Block['type']>(type: Type, payload: object) =>
-  ({ type, id: type, icon: 'info', sourceRefs: [], payload }) as Extract<Block, { type: Type }>;
+const block = (type: Block['type'], payload: object) =>
+  ({ type, id: type, icon: 'info', sourceRefs: [], payload }) as Block;
 
 function pageWith(blocks: Block[], more: Partial<Answer> = {}): string {
   const answer = newAnswer({ id: randomUUID(), kind: 'ask', text: 'How long is the bridge?' }, new Date(0));

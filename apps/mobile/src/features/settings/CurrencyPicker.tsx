@@ -1,0 +1,17 @@
+import { currencyNames } from '@visual-ai-answer/contract';
+import { PickerSheet } from '../../ui';
+
+const options = Object.entries(currencyNames)
+  .map(([code, name]) => ({ value: code, label: name, detail: code }))
+  .sort((a, b) => (a.label < b.label ? -1 : 1));
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  selected: string;
+  onSelect: (code: string) => void;
+}
+
+export function CurrencyPicker(props: Props) {
+  return <PickerSheet title="Currency" options={options} {...props} />;
+}
