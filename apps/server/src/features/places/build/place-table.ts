@@ -1,0 +1,56 @@
+import type { Database } from 'better-sqlite3';
+import { createRequire } from 'node:module';
+import type { Country } from 'world-countries';
+import type { PlaceRow } from '../place-index.ts';
+import { countryName, placeKey, placeWords } from '../names.ts';
+
+export interface NewPlace extends Omit<PlaceRow, 'keys' | 'label' | 'population'> {
+  /** Its region or city, where that belongs in its label. */
+  within?: string;
+  population?: number;
+  /** Names that count as much as its own. */
+  aliases?: string[];
+  /** Its names in other languages and times. */
+  otherNames?: string[];
+  /** What may follow its name in a search, besides `within` and its country. */
+  areas?: string[];
+}
+
+export const countries = createRequire(import.meta.url)('world-countries') as Country[];
+
+const countryWords = new Map(
+  countries.map(({ cca2, cca3, name, altSpellings }) => {
+    const names = [cca2, cca3, name.common, countryName(cca2), ...altSpellings.filter((other) => other.length <= 14)];
+    return [cca2, placeWords(names.join(' '))];
+  }),
+);
+
+function labelOf({ name, within, country }: NewPlace): string {
+  return [...new Set([name, within, countryName(country)])].filter(Boolean).join(', ');
+}
+
+/** Stores the best-known places first, so that the first rows that match a search are the ones worth ranking. */
+export function writePlaces(db: Database, places: NewPlace[]): void {
+  db.exec(`
+    CREATE TABLE places (name, label, kind, country, timeZone, lat REAL, lon REAL, population, fame, keys);
+    CREATE VIRTUAL TABLE place_names USING fts5(
+      word, whole, area, content = '', columnsize = 0, detail = column, prefix = '1 2 3', tokenize = 'ascii');
+    INSERT INTO place_names (place_names, rank) VALUES ('hashsize', 67108864)`);
+  const insert = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const index = db.prepare('INSERT INTO place_names (rowid, word, whole, area) VALUES (?, ?, ?, ?)');
+
+  for (const place of places.sort((a, b) => b.fame - a.fame)) {
+    const { name, kind, country, timeZone, lat, lon, population = 0, fame, aliases = [], otherNames = [] } = place;
+    const keys = [...new Set([name, ...aliases].map(placeKey))];
+    const row = insert.run(name, labelOf(place), kind, country, timeZone, lat, lon, population, fame, keys.join(' '));
+    const wholes = new Set([...keys, ...otherNames.map(placeKey)]);
+    const area = [
+      ...placeWords([place.within, ...(place.areas ?? [])].join(' ')),
+      ...(countryWords.get(country) ?? []),
+    ];
+    index.run(row.lastInsertRowid, placeWords(name).join(' '), [...wholes].join(' '), [...new Set(area)].join(' '));
+  }
+  db.exec(`
+    INSERT INTO place_names (place_names) VALUES ('optimize');
+    CREATE INDEX places_by_point ON places (lat, lon, population)`);
+}

@@ -1,0 +1,69 @@
+import type { FoundPlace } from '@visual-ai-answer/contract';
+import type { Database } from 'better-sqlite3';
+import { prepareAround } from './around.ts';
+
+export interface PlaceRow extends Omit<FoundPlace, 'osmId'> {
+  /** With its region and country. */
+  label: string;
+  /** 0 for anything but a town in its own right. */
+  population: number;
+  /** About the number of digits in a city's population. */
+  fame: number;
+  /** The `placeKey` of its name and of each alias, between spaces. */
+  keys: string;
+}
+
+export interface Match {
+  place: PlaceRow;
+  score: number;
+}
+
+export type PlaceIndex = ReturnType<typeof placeIndexOf>;
+
+const ROWS_TO_RANK = 20;
+const bonus = { name: 2.2, otherName: 1.1, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
+
+const startOf = (column: string) => (word: string) => `${column}:"${word}"*`;
+
+export function placeIndexOf(db: Database) {
+  const select = db.prepare<[string], PlaceRow>(`
+    SELECT * FROM places WHERE rowid IN (
+      SELECT rowid FROM place_names WHERE place_names MATCH ? ORDER BY rowid LIMIT ${ROWS_TO_RANK})`);
+  const matching = (terms: string[]) => select.all(terms.join(' AND '));
+
+  /** The first words are taken as a whole name and the rest as where it is: "paris", "tx". */
+  function named(words: string[], wholeAreaWords: boolean): Match[] {
+    return words.flatMap((_, at) => {
+      const key = words.slice(0, at + 1).join('');
+      const area = words.slice(at + 1).map(wholeAreaWords ? (word) => `area:"${word}"` : startOf('area'));
+      return matching([`whole:"${key}"`, ...area]).map((place) => {
+        const fit = place.keys.split(' ').includes(key) ? bonus.name : bonus.otherName;
+        const isAreaUnfinished = !wholeAreaWords && area.length > 0;
+        const score = place.fame + fit + area.length * bonus.perAreaWord + (isAreaUnfinished ? bonus.anyWord : 0);
+        return { place, score };
+      });
+    });
+  }
+
+  function begun(words: string[]): Match[] {
+    const key = words.join('');
+    const anyWord = words.map(startOf('{word area}'));
+    return [
+      ...matching([startOf('whole')(key)]).map((place) => {
+        const fit = ` ${place.keys}`.includes(` ${key}`) ? bonus.nameStart : bonus.otherNameStart;
+        return { place, score: place.fame + fit };
+      }),
+      ...matching([`(${words.map(startOf('word')).join(' OR ')})`, ...anyWord]).map((place) => {
+        const fit = place.keys.startsWith(key) ? bonus.nameStart : bonus.anyWord;
+        return { place, score: place.fame + fit };
+      }),
+    ];
+  }
+
+  return {
+    /** `words` come from `placeWords`, so they hold nothing that the query language reads. */
+    named: (words: string[]) => named(words, true),
+    begun: (words: string[]) => [...(words.length > 1 ? named(words, false) : []), ...begun(words)],
+    around: prepareAround<PlaceRow>(db, 'places', 'population >= @least'),
+  };
+}

@@ -1,0 +1,88 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { currencyCode, latitude, longitude, minutesOf, sightCategories, weekdays } from '@visual-ai-answer/contract';
+import { z } from 'zod';
+
+const guideFolder = join(import.meta.dirname, '../../../../guide');
+
+/** One file for each destination. */
+export function guideFiles(): string[] {
+  const names = readdirSync(guideFolder).filter((name) => name.endsWith('.yaml'));
+  return names.sort().map((name) => join(guideFolder, name));
+}
+
+export function guideTable(name: 'landmarks' | 'fixed-links' | 'price-levels'): string {
+  return join(guideFolder, 'tables', `${name}.csv`);
+}
+
+const text = z.coerce.string().trim().min(1);
+const amount = z.number().nonnegative();
+const point = z.tuple([latitude, longitude]).transform(([lat, lon]) => ({ lat, lon }));
+const closed = z.array(z.enum(weekdays)).max(6).default([]);
+const time = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+const clock = z.string().regex(new RegExp(`^${time}$`), 'expected a time such as "13:00"');
+
+const hours = z
+  .string()
+  .regex(new RegExp(`^${time}-${time}$`), 'expected hours such as "09:00-17:00"')
+  .transform((range) => ({ opens: range.slice(0, 5), closes: range.slice(6) }))
+  .refine(({ opens, closes }) => minutesOf(opens) < minutesOf(closes), 'expected it to open before it closes');
+
+const sight = z.strictObject({
+  name: text,
+  wiki: text.optional(),
+  at: point,
+  area: text,
+  kind: z.enum(sightCategories).exclude(['excursion']),
+  minutes: z.int().min(10).max(600),
+  hours: hours.optional(),
+  closed,
+  fee: amount.optional(),
+  ticketWith: text.optional(),
+  indoor: z.boolean(),
+  kids: z.boolean(),
+  best: z.enum(['morning', 'sunset', 'evening']).optional(),
+  months: z.array(z.int().min(1).max(12)).optional(),
+  ferry: z.boolean().optional(),
+  note: text,
+});
+
+const dayTrip = z.strictObject({
+  name: text,
+  wiki: text.optional(),
+  at: point,
+  mode: z.enum(['rail', 'bus', 'car', 'ferry']),
+  travelMinutes: z.int().min(5).max(300),
+  minutes: z.int().min(30).max(600),
+  fare: amount.optional(),
+  fee: amount.optional(),
+  closed,
+  months: sight.shape.months,
+  note: text,
+});
+
+export const guideEntrySchema = z
+  .strictObject({
+    name: text,
+    aliases: z.array(text).default([]),
+    country: z.string().regex(/^[A-Z]{2}$/),
+    center: point,
+    timeZone: text,
+    currency: currencyCode,
+    airports: z.array(z.string().regex(/^[A-Z]{3}$/)),
+    getAround: z.enum(['transit', 'taxi', 'car']),
+    base: z.strictObject({ name: text, at: point }),
+    costs: z.strictObject({ lunch: amount, dinner: amount, transitRide: amount, taxiKm: amount, room: amount }),
+    meals: z.strictObject({ lunch: clock, dinner: clock }),
+    sights: z.array(sight),
+    foodAreas: z.array(
+      z.strictObject({ name: text, at: point, only: z.enum(['lunch', 'dinner']).optional(), note: text }),
+    ),
+    dayTrips: z.array(dayTrip),
+    tips: z.array(text),
+  })
+  .refine(
+    ({ sights }) => sights.every(({ ticketWith }) => !ticketWith || sights.some(({ name }) => name === ticketWith)),
+    'ticketWith must be the name of another sight',
+  );
+export type GuideEntry = z.infer<typeof guideEntrySchema>;
