@@ -207,6 +207,20 @@ describe('history', () => {
   });
 });
 
+test('a full disk refuses a bookmark visibly, and loses nothing from the feed', async () => {
+  const a = await newPhone();
+  const id = await a.ask(QUESTION);
+  const b = await newPhone({ monitor: { error() {}, droppedBlock() {}, firstContent() {} } });
+  await a.ask('A later question');
+  b.disk.full = true;
+  await expect(b.data.bookmarks.save(id)).rejects.toThrow('full');
+  expect(b.data.bookmarks.ids.getState().size).toBe(0);
+  expect(await b.sync()).toMatchObject({ failure: { message: expect.stringContaining('storage') } });
+  b.disk.full = false;
+  await b.sync();
+  expect(await b.titles('history')).toEqual(['A later question', QUESTION]);
+});
+
 describe('the session', () => {
   test("starts with the locale's currency, and a change reaches other devices", async () => {
     const a = await newPhone();

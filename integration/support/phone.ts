@@ -25,6 +25,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
   const folder = mkdtempSync(join(tmpdir(), 'answer-phone-'));
   const requests: string[] = [];
   const shared = nodeEnvironment({ serverUrl: server.url, ...overrides });
+  const disk = { full: false };
   let link = new AbortController();
 
   async function boot(online: boolean) {
@@ -33,7 +34,12 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     const never = new Promise<never>(() => undefined);
     const data = await createData({
       ...shared,
-      database: { execute: (...query) => (alive ? database.execute(...query) : never) },
+      database: {
+        async execute(sql, values) {
+          if (disk.full && sql === 'COMMIT') throw new Error('database or disk is full');
+          return alive ? database.execute(sql, values) : never;
+        },
+      },
       fetch(url, init) {
         if (!alive) return never;
         requests.push(`${init?.method ?? 'GET'} ${new URL(url as string).pathname}`);
@@ -55,6 +61,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
   const phone = {
     folder,
     requests,
+    disk,
     photos: shared.photos,
     secrets: shared.secrets,
     get data() {

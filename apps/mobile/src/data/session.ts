@@ -37,10 +37,10 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
     access.setState({ token: null, renewing: true }, true);
     streams.drop();
     await store.write(async (sql) => {
+      sync.reset();
       await store.wipe(sql);
       await open.reloadAll(sql);
     });
-    sync.reset();
     await env.secrets.remove(TOKEN);
   }
 
@@ -67,7 +67,7 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
       const previous = user();
       if (previous && previous.id !== reply.value.user.id) await wipe();
       await env.secrets.write(TOKEN, reply.value.token);
-      await store.write((sql) => store.values.setIn(sql, 'user', reply.value.user));
+      await store.run((sql) => store.values.setIn(sql, 'user', reply.value.user));
       access.setState({ token: reply.value.token }, true);
       wake();
       return succeed(undefined);

@@ -10,16 +10,20 @@ const PAGE = 40;
 export function useEntries(list: SyncList, search: string): { entries?: Entry[]; showMore: () => void } {
   const data = useData();
   const version = useStore(data.store.versions, (versions) => versions[list]);
-  const [entries, setEntries] = useState<Entry[]>();
+  const [shown, setShown] = useState<{ entries: Entry[]; version: number }>();
   const [extent, setExtent] = useState({ search, limit: PAGE });
   const limit = extent.search === search ? extent.limit : PAGE;
 
   useEffect(() => {
     // Reads finish in the order asked, so an older result never overwrites a newer one.
-    data.entries(list, limit, search).then((read) => {
-      setEntries((shown) => (JSON.stringify(shown) === JSON.stringify(read) ? shown : read));
+    data.entries(list, limit, search).then((entries) => {
+      const unchanged = (last?: Entry[]) => entries.length > 0 && JSON.stringify(last) === JSON.stringify(entries);
+      setShown((last) => (unchanged(last?.entries) ? last : { entries, version }));
     }, data.env.monitor.error);
   }, [data, list, limit, search, version]);
+
+  // An empty list that has changed since it was read must not be shown as empty.
+  const entries = shown?.entries.length === 0 && shown.version !== version ? undefined : shown?.entries;
 
   function showMore(): void {
     if (entries?.length === limit) setExtent({ search, limit: limit * 2 });

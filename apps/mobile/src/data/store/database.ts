@@ -8,6 +8,8 @@ export interface Database {
   run: <Value>(work: (sql: Sql) => Promise<Value>) => Promise<Value>;
   /** Runs `work` in a transaction. */
   write: <Value>(work: (sql: Sql) => Promise<Value>) => Promise<Value>;
+  /** Lets what is held in memory follow the current transaction back, if it fails. */
+  onRollback: (undo: () => void) => void;
 }
 
 /** Work runs one piece at a time, in the order asked: a read always sees the writes that were started before it. */
@@ -22,9 +24,11 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     return result;
   };
 
+  let undos: (() => void)[] | undefined;
   const write: Database['write'] = (work) =>
     run(async () => {
       await sql('BEGIN');
+      undos = [];
       try {
         const value = await work(sql);
         await sql('COMMIT');
@@ -32,7 +36,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       } catch (error) {
         // SQLite rolls back by itself on a full disk, and the first error is the one to report.
         await sql('ROLLBACK').catch(() => undefined);
+        undos.reverse().forEach((undo) => undo());
         throw error;
+      } finally {
+        undos = undefined;
       }
     });
 
@@ -48,5 +55,5 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       await sql(`PRAGMA user_version = ${index + 1}`);
     });
   }
-  return { run, write };
+  return { run, write, onRollback: (undo) => void undos?.push(undo) };
 }

@@ -22,9 +22,11 @@ export async function loadValues(database: Database, monitor: Monitor) {
       : sql('REPLACE INTO stored_values VALUES (?, ?)', key, JSON.stringify(value));
 
   async function setIn(sql: Sql, key: string, value: unknown): Promise<void> {
-    if (JSON.stringify(value) === JSON.stringify(state.getState()[key])) return;
+    const before = state.getState()[key];
+    if (JSON.stringify(value) === JSON.stringify(before)) return;
     await store(sql, key, value);
     state.setState({ [key]: value });
+    database.onRollback(() => state.setState({ [key]: before }));
   }
 
   return {

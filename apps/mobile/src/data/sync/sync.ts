@@ -49,11 +49,10 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
   let failures = 0;
   let cancelRetry: (() => void) | undefined;
 
-  await store.run(async (sql) => {
-    await countUnsent(sql);
-    // A fresh id keeps two phones that were restored from one backup from passing for each other.
-    if (state.getState().unsent === 0) await values.setIn(sql, 'sync:deviceId', undefined);
-  });
+  await store.run(countUnsent);
+  // The id need only last until the outbox is empty. A fresh one keeps two phones that were restored from one
+  // backup from passing for each other.
+  let deviceId = (state.getState().unsent > 0 && values.get<string>('sync:deviceId')) || env.newId();
 
   async function nextRequest(sql: Sql): Promise<SyncRequest | undefined> {
     const operations = await outbox.next(sql, batchSize);
@@ -64,13 +63,11 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
     const latest = wantsLatest || operations.length > 0;
     wantsLatest = false;
     if (!values.get('user') || (!latest && gaps.length === 0)) return undefined;
-    const deviceId = values.get<string>('sync:deviceId') ?? env.newId();
-    if (!values.get('sync:deviceId')) await values.setIn(sql, 'sync:deviceId', deviceId);
     return { deviceId, revision, operations, gap: latest ? undefined : gaps[0] };
   }
 
   async function receive(sql: Sql, request: SyncRequest, reply?: SyncReply): Promise<void> {
-    const wipedMeanwhile = values.get('sync:deviceId') !== request.deviceId;
+    const wipedMeanwhile = request.deviceId !== deviceId;
     if (wipedMeanwhile) return;
     if (request.operations.length > 0) {
       await outbox.confirm(sql, request.operations);
@@ -148,6 +145,7 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
     async submit(change: (sql: Sql) => Promise<Operation[]>): Promise<void> {
       await store.write(async (sql) => {
         for (const operation of await change(sql)) await outbox.add(sql, operation);
+        await values.setIn(sql, 'sync:deviceId', deviceId);
         await countUnsent(sql);
       });
       void run();
@@ -166,7 +164,9 @@ export async function createSync(parts: Omit<Parts, 'sync'>) {
       });
     },
 
+    /** After a wipe, replies that are still on their way are ignored. */
     reset(): void {
+      deviceId = env.newId();
       cancelRetry?.();
       state.setState({ arriving: true, unsent: 0, failure: undefined });
     },

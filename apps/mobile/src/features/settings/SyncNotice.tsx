@@ -11,7 +11,7 @@ export function SyncNotice() {
   const connection = useConnection();
   const failure = useSyncState((state) => state.failure);
   const unsent = useSyncState((state) => state.unsent > 0);
-  const outlook = unsent ? 'Your changes will sync later.' : 'Showing what is on this device.';
+  const outlook = unsent ? 'Your changes will sync later.' : 'You can still read.';
 
   if (connection === 'offline') return <Notice icon={WifiOff} message={`No connection. ${outlook}`} />;
   if (signedIn.status === 'signedIn' && signedIn.expired) {
