@@ -14,24 +14,26 @@ function unsaidShare({ elements }: Statement, { passages, unsaid }: Match): numb
   return news.length === 0 ? 0 : weightOf(unsaid) / weightOf(news);
 }
 
-// Both rules are logistic regressions fitted on the tuning halves that eval/claims.ts describes.
+// Both scores are log odds, from logistic regressions fitted on the tuning halves of eval/claims.ts.
 
 /** A long passage has more words by chance, so it must have more of the claim's. */
-function wordingSupports(unsaid: number, match: Match): boolean {
+function wordingScore(unsaid: number, match: Match): number {
   const length = match.passages.reduce((sum, { text }) => sum + text.length, 0);
-  return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 80)) > 0;
+  return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 80));
 }
 
 /** Stands in where there is no question, as on a news page. */
 const TYPICAL_RELEVANCE = 0.5;
 
-function meaningSupports(
+function meaningScore(
   unsaid: number,
   { entailment, contradiction, similarity, relevance = TYPICAL_RELEVANCE }: Meaning,
-): boolean {
-  if (contradiction > 3 || (entailment < 0 && unsaid > 0.65)) return false;
-  return -1.84 - 0.56 * unsaid + 2.35 * similarity + 2.46 * relevance + 0.13 * entailment > 0;
+): number {
+  if (contradiction > 3 || (entailment < 0 && unsaid > 0.65)) return -Infinity;
+  return -1.84 - 0.56 * unsaid + 2.35 * similarity + 2.46 * relevance + 0.13 * entailment;
 }
+
+const WORDING_WEIGHT = 0.6;
 
 /** What was found, if the matched sentences bear the statement out. */
 export async function bearsOut(
@@ -55,7 +57,8 @@ export async function bearsOut(
     ? await compare({ claim: statement.text, premise: premiseOf(match), passage, question })
     : undefined;
 
-  if (!(meaning ? meaningSupports(unsaid, meaning) : wordingSupports(unsaid, match))) return undefined;
+  const score = WORDING_WEIGHT * wordingScore(unsaid, match) + (meaning ? meaningScore(unsaid, meaning) : 0);
+  if (score <= 0) return undefined;
   if (meaning && meaning.entailment > 0) return [...found, 'meaning'];
   return kinds.has('word') ? [...found, 'wording'] : found;
 }

@@ -10,7 +10,10 @@ async function load(folder: string) {
   const json = <Content>(file: string) => JSON.parse(readFileSync(join(folder, file), 'utf8')) as Content;
   const tokenizer = new Tokenizer(json<object>('tokenizer.json'), json<object>('tokenizer_config.json'));
   // Few threads, so that a language model on the same machine keeps its pace.
-  const session = await InferenceSession.create(join(folder, 'onnx/model.onnx'), { intraOpNumThreads: 2 });
+  const session = await InferenceSession.create(join(folder, 'onnx/model.onnx'), {
+    intraOpNumThreads: 2,
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  });
   const { id2label = {} } = json<{ id2label?: Record<string, string> }>('config.json');
 
   async function run(text: string, pair?: string): Promise<{ values: number[]; tokens: number }> {

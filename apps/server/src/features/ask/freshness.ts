@@ -1,4 +1,5 @@
 import { instantOf, localTimeAt, type Source } from '@visual-ai-answer/contract';
+import type { Question } from '../../evidence/types.ts';
 import { DAY, HOUR, MINUTE } from '../../time.ts';
 
 export const lifetimes = { lasting: 7 * DAY, aboutNow: HOUR, degraded: 10 * MINUTE };
@@ -26,8 +27,8 @@ const asOfWording: Record<string, string> = {
 };
 
 /** What an answer about now must add when it rests on old sources alone. */
-export function asOfSentence(restsOn: Source[], now: Date, language: string): string | undefined {
-  if (restsOn.length === 0 || restsOn.some((source) => isCurrent(source, now))) return undefined;
+export function asOfSentence({ aboutNow, language }: Question, restsOn: Source[], now: Date): string | undefined {
+  if (!aboutNow || restsOn.length === 0 || restsOn.some((source) => isCurrent(source, now))) return undefined;
   const year = Math.max(...restsOn.map(({ date }) => parseInt(date ?? '')));
   return (asOfWording[language] ?? asOfWording.en)?.replace('{year}', String(year));
 }

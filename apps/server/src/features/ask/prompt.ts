@@ -56,6 +56,10 @@ function sourceLine({ n, title, publisher, date, passage }: Source): string {
   return line.replace(/<(?=\/?sources|\|)/gi, '‹');
 }
 
+export function fencedSources(sources: Source[]): string {
+  return `<sources>\n${sources.map(sourceLine).join('\n')}\n</sources>`;
+}
+
 interface Brief {
   request: RequestOf<'ask'>;
   question: Question;
@@ -67,7 +71,7 @@ interface Brief {
 
 export function promptFor({ request, question, sources, earlier, shape, today }: Brief): Prompt {
   const content = [
-    sources.length > 0 ? `<sources>\n${sources.map(sourceLine).join('\n')}\n</sources>` : 'No sources were found.',
+    sources.length > 0 ? fencedSources(sources) : 'No sources were found.',
     `Today is ${today} in ${request.timeZone ?? 'UTC'}.`,
     `Question: ${request.text}`,
     [`Answer in ${languageNames.of(question.language)}.`, shapeHints[shape]].filter(Boolean).join(' '),

@@ -1,4 +1,4 @@
-import { withoutCitations, type Claim, type Source } from '@visual-ai-answer/contract';
+import { sourceRefsOf, withoutCitations, type Claim, type Source } from '@visual-ai-answer/contract';
 import type { Passage } from '../../evidence/types.ts';
 import { splitSentences } from '../../text/sentences.ts';
 
@@ -25,6 +25,10 @@ export class SourceList {
 
   at(url: string): Source | undefined {
     return this.#sources.find((source) => source.url === url);
+  }
+
+  citedBy(claims: Claim[]): Source[] {
+    return sourceRefsOf(claims).flatMap((n) => this.#sources[n - 1] ?? []);
   }
 
   /** Adds the passage unless that would take more than `roomChars`. */

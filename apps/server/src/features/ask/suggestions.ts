@@ -1,6 +1,7 @@
 import { bareTitle } from '../../evidence/library/classify.ts';
 import type { Findings, Subject } from '../../evidence/types.ts';
 import { terms } from '../../text/words.ts';
+import type { Turn } from './prompt.ts';
 
 const byKind: Record<Subject['kind'], string[]> = {
   place: ['What is {} known for?', 'What is the history of {}?', 'Where is {}?'],
@@ -20,7 +21,7 @@ const about: Record<string, string> = {
 };
 
 /** Three next questions, made from the subjects and sources at hand, so that the library can answer them. */
-export function suggestFollowUps({ question, subjects, passages }: Findings, earlier: string[]): string[] {
+export function suggestFollowUps({ question, subjects, passages }: Findings, earlier: Turn[]): string[] {
   const [main] = subjects;
   const topic = main ? bareTitle(main.title) : question.keywords.slice(-4).join(' ');
   if (!topic) return [];
@@ -34,7 +35,7 @@ export function suggestFollowUps({ question, subjects, passages }: Findings, ear
     fill(about[question.language] ?? '{}', name),
   );
 
-  const asked = [question.text, ...earlier].map((text) => new Set(terms(text)));
+  const asked = [question.text, ...earlier.map((turn) => turn.question)].map((text) => new Set(terms(text)));
   const isNew = (suggestion: string) => {
     const own = new Set(terms(suggestion));
     return !asked.some(

@@ -127,10 +127,11 @@ describe('when a search fails', () => {
     expect(lifetimeOf(asked)).toBeLessThan(11 * MINUTE);
   });
 
-  test('and nothing else answers, it is a plain error that is not cached', async () => {
+  test('and nothing else answers, it says so, offers Retry and is not cached', async () => {
     search.set({ fault: 'html' });
-    const { final } = await ana.ask('What does the Zzyqx Viaduct span?');
-    expect(final).toMatchObject({ type: 'error', code: 'failed' });
+    const { final, answer } = await ana.ask('What does the Zzyqx Viaduct span?');
+    expect(final).toEqual({ type: 'done', status: 'incomplete' });
+    expect(answer.notices).toMatchObject([{ code: 'source-failed' }]);
   });
 });
 

@@ -16,7 +16,8 @@ const cards = [arithmeticCard, unitsCard, currencyCard, timeCard, weatherCard];
 const LONGEST_CARD_QUESTION = 160;
 
 function bare(text: string): string {
-  return withoutDisfluencies(text.replace(/\s+/g, ' '))
+  return text
+    .replace(/\s+/g, ' ')
     .replace(/^[¿ ]*(?:(?:please|hey|ok|okay|so|(?:can|could) you|tell me|do you know)[, ]+)*/i, '')
     .replace(/(?:,? please)?(?:[ ?.]|(?<!\d)!)*$/i, '');
 }
@@ -28,10 +29,12 @@ export async function findExact(
   parts: AskParts,
 ): Promise<Exact | undefined> {
   if (request.text.length > LONGEST_CARD_QUESTION) return undefined;
-  const asked = { text: bare(request.text), request, earlier, now };
-  for (const card of cards) {
-    const exact = await card(asked, parts);
-    if (exact) return exact;
+  // As typed first: "12 in in cm" is no stammer.
+  for (const text of new Set([request.text, withoutDisfluencies(request.text)].map(bare))) {
+    for (const card of cards) {
+      const exact = await card({ text, request, earlier, now }, parts);
+      if (exact) return exact;
+    }
   }
   return undefined;
 }

@@ -1,0 +1,59 @@
+import { localTimeAt, openingBlockId, type BlockOf, type Claim, type RequestOf } from '@visual-ai-answer/contract';
+import type { Writing } from '../answers/writer.ts';
+import { asOfSentence } from './freshness.ts';
+import { mayBackDose } from './medicine.ts';
+import type { AskParts } from './parts.ts';
+import { promptFor } from './prompt.ts';
+import { sayAsOf } from './quoted-answer.ts';
+import type { Research } from './research.ts';
+import { quoteBlock } from './text-block.ts';
+
+/** The model's checked opening takes the lead quote's place, unless it turned out to rest on nothing. */
+function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Research, writing: Writing): void {
+  const { emit, now } = writing;
+  const { sources, lead, question } = found;
+  const restsOn = sources.citedBy(claims);
+  if (lead && restsOn.length === 0) {
+    if (claims.length > 0) emit(opening);
+    emit(quoteBlock(lead, claims.length > 0 ? 'lead' : openingBlockId));
+    return sayAsOf([lead], found, writing);
+  }
+  const needsDate = claims.length > 0 && !/\bas of \d{4}/i.test(opening.payload.text);
+  const asOf = needsDate && asOfSentence(question, restsOn.length > 0 ? restsOn : sources.all, now);
+  emit(asOf ? { ...opening, payload: { text: `${opening.payload.text} ${asOf}` } } : opening);
+}
+
+/** Streams the model's one reply through the claim check, and returns the types of the blocks that stand. */
+export async function writeWithModel(
+  request: RequestOf<'ask'>,
+  found: Research,
+  pictures: Promise<void>,
+  writing: Writing,
+  { model, claims }: AskParts,
+): Promise<string[]> {
+  const { question, earlier } = found;
+  const sources = found.sources.all;
+  const today = localTimeAt(writing.now.getTime(), request.timeZone ?? 'UTC').date;
+  const prompt = promptFor({ request, question, sources, earlier, shape: found.scene.shape, today });
+  const grounds = {
+    sources,
+    question: question.text,
+    language: question.language,
+    doseSources: found.medical ? sources.filter(({ url }) => mayBackDose(url)).map(({ n }) => n) : undefined,
+    earlier: earlier.map((turn) => turn.question),
+  };
+
+  writing.emit({ type: 'stage', stage: 'writing' });
+  const types = new Map<string, string>();
+  for await (const event of claims.check(model.blocks(prompt, writing.signal), grounds)) {
+    const isOpening = event.id === openingBlockId;
+    // The answer comes first, then pictures, then detail.
+    if (!isOpening && types.has(openingBlockId)) await pictures;
+    if (event.type === 'remove') types.delete(event.id);
+    else if (event.type !== 'delta') types.set(event.id, event.type);
+
+    if (isOpening && event.type === 'text' && event.claims) settleOpening(event, event.claims, found, writing);
+    else writing.emit(event);
+  }
+  return [...types.values()];
+}

@@ -1,0 +1,65 @@
+import type { Claim, RequestOf } from '@visual-ai-answer/contract';
+import { isMedical } from '../../evidence/question/intent.ts';
+import type { Findings } from '../../evidence/types.ts';
+import type { Writing } from '../answers/writer.ts';
+import { mayQuote } from './medicine.ts';
+import type { AskParts } from './parts.ts';
+import { roomForEvidence, turnsOf } from './prompt.ts';
+import { shapeOf } from './shape.ts';
+import { SourceList } from './source-list.ts';
+import { quoteBlock } from './text-block.ts';
+import { comparisonFrom } from './visuals/comparison.ts';
+import { sceneOf } from './visuals/scene.ts';
+import { stepsFrom } from './visuals/steps.ts';
+import { timelineOf } from './visuals/timeline.ts';
+
+export type Research = Awaited<ReturnType<typeof research>>;
+
+/** A question from a news page seldom names its story, so a search alone would miss the story's reports. */
+async function withStoryReports(findings: Findings, storyId: string, { news }: AskParts): Promise<Findings> {
+  const reports = await news.followUp(storyId, findings.question);
+  return reports.length === 0
+    ? findings
+    : { ...findings, lead: undefined, subjects: [], passages: [...reports, ...findings.passages] };
+}
+
+/** Finds the evidence, and shows the sources and the lead quote as soon as they are known. */
+export async function research(request: RequestOf<'ask'>, { emit, signal, thread }: Writing, parts: AskParts) {
+  const earlier = turnsOf(thread);
+  const medical = [request.text, ...earlier.map((turn) => turn.question)].some(isMedical);
+  const room = roomForEvidence(request.text, earlier);
+  const sources = new SourceList();
+
+  let lead: Claim | undefined;
+  function showLead({ passage, sentence }: NonNullable<Findings['lead']>): void {
+    if (lead || (medical && !mayQuote(passage.url, sentence))) return;
+    sources.add(passage);
+    lead = sources.cite(passage.url, sentence);
+    emit({ type: 'sources', sources: sources.all });
+    if (lead) emit(quoteBlock(lead));
+  }
+
+  emit({ type: 'stage', stage: 'searching' });
+  const first = thread[0]?.request;
+  const storyId = first?.kind === 'news' ? first.storyId : undefined;
+  const maxChars = Math.min(room, parts.model.evidenceChars);
+  const { text, locale } = request;
+  const found = await parts.evidence.gather({
+    text,
+    earlier,
+    locale,
+    maxChars,
+    signal,
+    onLead: storyId ? undefined : showLead,
+  });
+  const findings = storyId ? await withStoryReports(found, storyId, parts) : found;
+  if (findings.lead) showLead(findings.lead);
+
+  const scene = sceneOf(findings, shapeOf(findings.question.text));
+  const detail = medical ? undefined : (timelineOf(scene) ?? comparisonFrom(scene) ?? stepsFrom(scene));
+  for (const passage of findings.passages.toSpliced(2, 0, ...(detail?.passages ?? []))) {
+    sources.add(passage, room - sources.size);
+  }
+  emit({ type: 'sources', sources: sources.all });
+  return { ...findings, earlier, medical, sources, lead, scene, detail };
+}
