@@ -1,4 +1,72 @@
-// STARTER
-export function StoryCard(_: { story: import('@visual-ai-answer/contract').NewsStory }) {
-  return null;
+import type { NewsStory } from '@visual-ai-answer/contract';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useData } from '../../data';
+import { useAppNavigation } from '../../navigation/routes';
+import { haptics, makeStyles, radius, Skeleton, space, Text, toast, Touchable, useNow } from '../../ui';
+import { StoryPicture } from './StoryPicture';
+import { ageOf, MINUTE_MS, outletsOf } from './wording';
+
+const picture = { width: 92, height: 72 };
+
+function useOpenStory(storyId: string) {
+  const navigation = useAppNavigation();
+  const { answers } = useData();
+  const opening = useRef(false);
+  return async () => {
+    if (opening.current) return;
+    opening.current = true;
+    haptics.tap();
+    const started = await answers.start({ kind: 'news', storyId }).finally(() => (opening.current = false));
+    if (started.ok) navigation.navigate('NewsStory', { id: started.value });
+    else toast(started.failure.message, { tone: 'error' });
+  };
 }
+
+export function StoryCard({ story }: { story: NewsStory }) {
+  const styles = useStyles();
+  const open = useOpenStory(story.id);
+  const { title, publisher, outlets, publishedAt, imageUrl } = story;
+  const details = [publisher, outlets > 1 && outletsOf(outlets), ageOf(publishedAt, useNow(MINUTE_MS))];
+  return (
+    <Touchable onPress={() => void open()} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={4}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <StoryPicture url={imageUrl} style={styles.picture} />
+    </Touchable>
+  );
+}
+
+export function StoryCardSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.words, styles.lines]}>
+        <Skeleton />
+        <Skeleton width="70%" />
+        <Skeleton width="45%" height={11} />
+      </View>
+      <Skeleton {...picture} radius={radius.md} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 9,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  words: { flex: 1, gap: 3 },
+  lines: { gap: space.sm },
+  picture: { ...picture, borderRadius: radius.md },
+}));
