@@ -21,7 +21,7 @@ const SHARE_NEEDED = { aboutNow: 0.5, lasting: 0.7 };
 const STORIES_FOUND = 2;
 const ARTICLES_A_STORY = 3;
 /** Bounds the cost of a question that is all common words. */
-const HOLDERS_WEIGHED = 400;
+const STORIES_WEIGHED = 150;
 
 /** What a question asks the news about. Without terms, it asks for the headlines if it asks for news at all. */
 export function topicOf({ text, keywords, language, aboutNow }: Question) {
@@ -81,11 +81,15 @@ export class ArticleIndex {
     if (known.length === 0 || !suffices(new Set(known))) return [];
 
     const stories = new Map<string, { held: Set<string>; scores: Map<Entry, number> }>();
+    let weightLeft = weigh(known);
     for (const term of known.sort((a, b) => this.#holdersOf(a).length - this.#holdersOf(b).length)) {
       const weight = this.#weightOf(term);
+      // Rarest first: a story that has held none so far may no longer be able to reach the share.
+      const open = weightLeft >= needed;
+      weightLeft -= weight;
       for (const entry of this.#holdersOf(term)) {
         let story = stories.get(entry.storyId);
-        if (!story && stories.size >= HOLDERS_WEIGHED) continue;
+        if (!story && (!open || stories.size >= STORIES_WEIGHED)) continue;
         if (!story) stories.set(entry.storyId, (story = { held: new Set(), scores: new Map() }));
         story.held.add(term);
         story.scores.set(entry, weight + (story.scores.get(entry) ?? (entry.time - now) / DAY));

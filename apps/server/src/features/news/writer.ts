@@ -10,7 +10,7 @@ import { SourceList } from '../ask/source-list.ts';
 import type { NewsDesk } from './desk.ts';
 import { backgroundBlocks, coverageBlock, differenceBlock, photoBlock, resting, timelineBlock } from './page/blocks.ts';
 import { differencesIn } from './page/differences.ts';
-import { quotedPoints } from './page/quoted-points.ts';
+import { quotedPoints, toppedUp } from './page/quoted-points.ts';
 import { reading, turningPoints } from './page/selection.ts';
 import { suggestionsFor } from './page/suggestions.ts';
 import { writtenPoints } from './page/written-points.ts';
@@ -27,6 +27,7 @@ interface Parts {
 
 const GONE = 'That story is no longer in the news.';
 const BACKGROUND_ARTICLES = 2;
+const FEWEST_POINTS = 2;
 
 function keyPointsBlock(points: Claim[]): BlockOf<'text'> {
   const text = points.map((point) => `- ${point.text}`).join('\n');
@@ -40,7 +41,7 @@ function keyPointsBlock(points: Claim[]): BlockOf<'text'> {
   };
 }
 
-/** However the model ends, the section is left with points: its own, or else the outlets' words. */
+/** However the model ends, the section is left with points: its own, made up with the outlets' words. */
 async function writeKeyPoints(sources: Source[], quoted: Claim[], { emit, signal }: Writing, parts: Parts) {
   const written: Claim[] = [];
   emit({ type: 'stage', stage: 'writing' });
@@ -50,7 +51,7 @@ async function writeKeyPoints(sources: Source[], quoted: Claim[], { emit, signal
       emit(keyPointsBlock(written));
     }
   } finally {
-    if (written.length === 0) emit(keyPointsBlock(quoted));
+    if (written.length < FEWEST_POINTS) emit(keyPointsBlock(toppedUp(written, quoted)));
   }
 }
 

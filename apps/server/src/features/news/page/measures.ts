@@ -45,13 +45,18 @@ const notCounts =
 const hedge = /(?:\b(?:at least|more than|over|about|around|nearly|almost|up to|some) )?(?:[$€£] ?)?$/i;
 const clauseBreak = /[,;:.–—()]| (?:and|but|while) /i;
 
+/** "12 ferry passengers" */
+function describesGroup([first = '', second = '']: string[]): boolean {
+  return groups.has(second) && !tolls.some(({ after }) => after.includes(first));
+}
+
 function tollOf(before: string[], after: string[]): string | undefined {
-  const next = after.find((word) => !links.has(word) && !groups.has(word));
-  const previous = before.findLast((word) => !leadIns.has(word));
+  const next = after.find((word, at) => !links.has(word) && !groups.has(word) && !(at === 0 && describesGroup(after)));
+  const [earlier = '', previous = ''] = ['', '', ...before.filter((word) => !leadIns.has(word))].slice(-2);
   const following = tolls.find((toll) => toll.after.includes(next ?? ''));
-  const preceding = tolls.find((toll) => toll.before.includes(previous ?? ''));
-  // In "12 people killed" the word after decides; in "kills 12 injures 30" it belongs to the next figure.
-  return (preceding ?? following ?? tollIn(before))?.label;
+  const preceding = tolls.find((toll) => toll.before.includes(previous));
+  // In "3 dead 9 injured", the word before the 9 belongs to the 3.
+  return ((/\d/.test(earlier) && following) || (preceding ?? following ?? tollIn(before)))?.label;
 }
 
 /** "The death toll from the quake rose to" */
@@ -91,7 +96,9 @@ function measuresInSentence(sentence: string): Measure[] {
     const toll = figure.unit ? undefined : tollOf(before, after);
     const counted = toll ? { keys: [toll], label: toll } : figure.vague ? undefined : countOf(figure, before, after);
     const written = `${hedge.exec(head.slice(-16))?.[0].toLowerCase() ?? ''}${/\d/.test(digits) ? digits : digits.toLowerCase()}`;
-    return counted ? { ...counted, figure, written, sentence } : [];
+    // "At least 20" is a count so far, and not a round figure that stands for 25 too.
+    const compared = written.startsWith('at least') ? { ...figure, hedge: undefined } : figure;
+    return counted ? { ...counted, figure: compared, written, sentence } : [];
   });
 }
 

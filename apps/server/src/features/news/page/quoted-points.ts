@@ -50,3 +50,8 @@ export function quotedPoints(articles: Article[], sources: SourceList): Claim[] 
       return sources.cite(article.url, sentence, shown) ?? [];
     });
 }
+
+export function toppedUp(points: Claim[], quoted: Claim[]): Claim[] {
+  const said = new Set(points.flatMap(({ text }) => terms(text)));
+  return points.length === 0 ? quoted : [...points, ...quoted.filter(({ text }) => addsTo(said, text))];
+}

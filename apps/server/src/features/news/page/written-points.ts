@@ -3,6 +3,7 @@ import type { ClaimChecker } from '../../../claims/types.ts';
 import { detectLanguage } from '../../../evidence/question/language.ts';
 import type { AnswerModel, Prompt } from '../../../model/answer-model.ts';
 import { splitSentences } from '../../../text/sentences.ts';
+import { fencedSources } from '../../ask/prompt.ts';
 import { textBlock } from '../../ask/text-block.ts';
 import { addsTo } from './quoted-points.ts';
 
@@ -17,9 +18,6 @@ const REPLY_TOKENS = 400;
 const MOST_POINTS = 5;
 /** The model is cut off here, however few of its sentences were borne out. */
 const MOST_SENTENCES = 8;
-
-const fencedSources = (sources: Source[]) =>
-  `<sources>\n${sources.map(({ n, publisher, passage }) => `[${n}] ${publisher}: ${passage}`.replaceAll('<', '‹')).join('\n')}\n</sources>`;
 
 /** The best sources that the model has room for. */
 function promptFor(sources: Source[], roomChars: number): Prompt {

@@ -1,66 +1,13 @@
-import { DAY } from '../../../time.ts';
 import type { Report } from '../article.ts';
-import { addTo, overlapOf, vectorsOf, type Vector, type Worded } from './vectors.ts';
+import { likelyPairs, nearness, type Group, type Pair } from './pairs.ts';
+import { addTo, overlapOf, vectorsOf, type Worded } from './vectors.ts';
 
 /** The mean similarity of their articles from which two groups are one story. */
-const SAME_STORY = 0.16;
-const WORTH_COMPARING = 0.11;
+const SAME_STORY = 0.17;
 /** A group of this size is a big story. These say how like it another must be, in all and in one key term. */
 const BIG_STORY = 5;
 const ANGLE_COSINE = 0.25;
 const ANGLE_KEY_TERM = 0.045;
-const HALF_SIMILARITY_AFTER_MS = 3 * DAY;
-/** These two keep the cost linear: an article meets only the latest holders of each term, and keeps its best pairs. */
-const HOLDERS_COMPARED = 100;
-const PAIRS_KEPT = 8;
-
-interface Group {
-  places: number[];
-  sum: Vector;
-  /** The square of the length of `sum`. */
-  square: number;
-  meanTime: number;
-}
-
-interface Pair {
-  earlier: number;
-  later: number;
-  similarity: number;
-}
-
-function nearness(gapMs: number): number {
-  return 1 / (1 + (gapMs / HALF_SIMILARITY_AFTER_MS) ** 2);
-}
-
-/** The pairs that may belong together, most similar first. */
-function likelyPairs(vectors: Vector[], times: number[]): Pair[] {
-  const holders: { places: number[]; weights: number[] }[] = [];
-  const overlaps = new Float64Array(vectors.length);
-
-  const pairs = vectors.flatMap((vector, later) => {
-    const met: number[] = [];
-    vector.forEach((weight, term) => {
-      const { places, weights } = (holders[term] ??= { places: [], weights: [] });
-      for (let at = Math.max(0, places.length - HOLDERS_COMPARED); at < places.length; at++) {
-        const earlier = places[at] ?? 0;
-        const overlap = overlaps[earlier] ?? 0;
-        if (overlap === 0) met.push(earlier);
-        overlaps[earlier] = overlap + weight * (weights[at] ?? 0);
-      }
-      places.push(later);
-      weights.push(weight);
-    });
-
-    const own: Pair[] = [];
-    for (const earlier of met) {
-      const similarity = (overlaps[earlier] ?? 0) * nearness((times[later] ?? 0) - (times[earlier] ?? 0));
-      if (similarity >= WORTH_COMPARING) own.push({ earlier, later, similarity });
-      overlaps[earlier] = 0;
-    }
-    return own.sort((a, b) => b.similarity - a.similarity).slice(0, PAIRS_KEPT);
-  });
-  return pairs.sort((a, b) => b.similarity - a.similarity);
-}
 
 type Rule = (large: Group, small: Group) => boolean;
 
@@ -69,7 +16,7 @@ const tellsTheSame: Rule = (large, small) => {
   const [many, few] = [large.places.length, small.places.length];
   const { total, largest } = overlapOf(large.sum, small.sum);
   const mean = (total - largest / 2 / Math.sqrt(many + few - 1)) / (many * few);
-  return mean * nearness(large.meanTime - small.meanTime) >= SAME_STORY;
+  return mean * nearness(large, small) >= SAME_STORY;
 };
 
 /** A big story is told from many angles, which have little in common but its name. */
@@ -78,7 +25,7 @@ const isAnAngle: Rule = (large, small) => {
   const { total, largest } = overlapOf(large.sum, small.sum);
   const cosine = total / Math.sqrt(large.square * small.square);
   const sharesKeyTerm = largest / (large.places.length * small.places.length) >= ANGLE_KEY_TERM;
-  return sharesKeyTerm && cosine * nearness(large.meanTime - small.meanTime) >= ANGLE_COSINE;
+  return sharesKeyTerm && cosine * nearness(large, small) >= ANGLE_COSINE;
 };
 
 function absorb(large: Group, small: Group): void {
@@ -91,8 +38,8 @@ function absorb(large: Group, small: Group): void {
 
 function joinGroups(groupAt: Group[], pairs: Pair[], belongTogether: Rule): void {
   const refused = new Set<string>();
-  for (const { earlier, later } of pairs) {
-    const [a, b] = [groupAt[earlier], groupAt[later]];
+  for (const { places } of pairs) {
+    const [a, b] = places.map((place) => groupAt[place]);
     if (!a || !b || a === b) continue;
     const [large, small] = a.places.length >= b.places.length ? [a, b] : [b, a];
     const meeting = `${large.places[0]} ${large.places.length} ${small.places[0]} ${small.places.length}`;
@@ -110,11 +57,14 @@ function joinGroups(groupAt: Group[], pairs: Pair[], belongTogether: Rule): void
  * article about two things cannot chain two stories together.
  */
 export function cluster<Member extends Worded & Pick<Report, 'publishedAt'>>(articles: Member[]): Member[][] {
-  const vectors = vectorsOf(articles);
-  const times = articles.map(({ publishedAt }) => Date.parse(publishedAt));
-  const pairs = likelyPairs(vectors, times);
-  const groupAt = vectors.map((sum, place) => ({ places: [place], sum, square: 1, meanTime: times[place] ?? 0 }));
-  joinGroups(groupAt, pairs, tellsTheSame);
-  joinGroups(groupAt, pairs, isAnAngle);
+  const groupAt = vectorsOf(articles).map((sum, place) => {
+    return { places: [place], sum, square: 1, meanTime: Date.parse(articles[place]?.publishedAt ?? '') };
+  });
+  const ofArticles = likelyPairs(groupAt);
+  joinGroups(groupAt, ofArticles, tellsTheSame);
+  // In a big story each article's closest are its near twins, so the parts meet only when compared as wholes.
+  const ofGroups = likelyPairs([...new Set(groupAt)].filter(({ places }) => places.length > 1));
+  joinGroups(groupAt, ofGroups, tellsTheSame);
+  joinGroups(groupAt, [...ofGroups, ...ofArticles], isAnAngle);
   return [...Map.groupBy(articles, (_, place) => groupAt[place]).values()];
 }

@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+import { rssOf, type FeedItem } from '../../../../testing/feed-stand-in.ts';
+import { sampleNews } from '../../../../testing/sample-news.ts';
+import { DAY } from '../../../time.ts';
+import { MOST_ARTICLES, type Article, type Report } from '../article.ts';
+import { readFeed } from '../feeds/read-feed.ts';
+import { compileEdition } from './edition.ts';
+
+const now = Date.parse('2027-01-06T12:00:00Z');
+
+function reportsOf(feeds: Record<string, FeedItem[]>): Report[] {
+  return Object.entries(feeds).flatMap(([publisher, items]) => {
+    const body = Buffer.from(rssOf(publisher, items, now));
+    return readFeed({ url: `https://feeds.example/${publisher}`, body, contentType: '', now }).reports;
+  });
+}
+
+function compile(arrived: Report[], stored: Article[] = [], at = now) {
+  const feeds = [...new Set([...arrived, ...stored].map(({ feed }) => feed))];
+  return compileEdition({ stored, arrived, feeds, now: at });
+}
+
+const sample = reportsOf(sampleNews);
+const [crash] = sampleNews['Daily Beacon'] as [FeedItem];
+
+describe('grouping', () => {
+  it('joins outlets and days, puts breadth before freshness, and leaves old stories off the front', () => {
+    const { front, changed } = compile(sample);
+    expect(front).toMatchObject([
+      { title: expect.stringContaining('Port Selwyn'), outlets: 3, publishedAt: '2027-01-06T10:00:00.000Z' },
+      { title: 'Library reopens after roof repairs', outlets: 1 },
+    ]);
+    expect(changed.filter(({ storyId }) => storyId === front[0]?.id)).toHaveLength(4);
+  });
+
+  it('puts the fresher of two equally broad stories first', () => {
+    const items = [
+      { title: 'Mayor resigns', hoursAgo: 9 },
+      { title: 'Glacier calves', hoursAgo: 1 },
+    ];
+    expect(compile(reportsOf({ A: items })).front.map(({ title }) => title)).toEqual([
+      'Glacier calves',
+      'Mayor resigns',
+    ]);
+  });
+
+  it('keeps apart articles that share one word by chance', () => {
+    const titles = ['Electric motorcycle sales soar in Kenya', 'Drought uncovers wartime motorcycle in Danube'];
+    expect(compile(reportsOf({ A: titles.map((title) => ({ title })) })).front).toHaveLength(2);
+  });
+
+  it('does not depend on the order of arrival', () => {
+    expect(compile(sample.toReversed()).front).toEqual(compile(sample).front);
+  });
+});
+
+describe('syndication', () => {
+  it('counts copies once, also under another headline or with a dateline', () => {
+    const copies = {
+      Wire: [crash],
+      Echo: [{ ...crash, hoursAgo: 1 }],
+      Mirror: [{ title: '20 hurt as boat rams pier', summary: `SELWYN (Wire) - ${crash.summary}`, hoursAgo: 1 }],
+    };
+    expect(compile(reportsOf(copies)).front).toMatchObject([
+      { outlets: 1, publisher: 'Wire', publishedAt: '2027-01-06T10:00:00.000Z' },
+    ]);
+  });
+
+  it('takes the same text with another figure for a report of its own', () => {
+    const feeds = { Wire: [crash], Echo: [{ ...crash, title: crash.title.replace('20', '25') }] };
+    expect(compile(reportsOf(feeds)).front).toMatchObject([{ outlets: 2 }]);
+  });
+});
+
+describe('over time', () => {
+  it('keeps a story’s id as earlier and later reports join it and its first ones expire', () => {
+    const first = compile(reportsOf({ 'Coast Courier': sampleNews['Coast Courier'] }));
+    const id = first.front[0]?.id;
+    const grown = compile(sample, first.changed);
+    expect(grown.front[0]).toMatchObject({ id, outlets: 3 });
+
+    const stored = [...new Map([...first.changed, ...grown.changed].map((each) => [each.id, each])).values()];
+    const inquiry = reportsOf({ Echo: [{ title: 'Port Selwyn ferry crash: pier was unlit' }] });
+    const weekLater = compile(inquiry, stored, now + 6.9 * DAY);
+    expect(weekLater.removed).toContain(id);
+    expect(weekLater.changed.at(-1)).toMatchObject({ publisher: 'Echo', storyId: id });
+  });
+
+  it('takes new wording as an update, but not a new date alone', () => {
+    const link = 'https://a.example/live';
+    const { changed: stored } = compile(reportsOf({ A: [{ title: 'Flood closes road', hoursAgo: 50, link }] }));
+    expect(compile(reportsOf({ A: [{ title: 'Flood closes road', link }] }), stored).front).toEqual([]);
+    expect(compile(reportsOf({ A: [{ title: 'Flooded road reopens', link }] }), stored).front).toHaveLength(1);
+  });
+
+  it('stays within its bound at the cost of the feed that floods it', () => {
+    const [model] = reportsOf({ Flood: [{ title: 'Item', hoursAgo: 0 }] }) as [Report];
+    const flood = Array.from({ length: MOST_ARTICLES }, (_, n) => ({ ...model, id: `${n}`, titleTerms: `item${n}` }));
+    const { changed } = compile([...flood, ...sample]);
+    expect(changed).toHaveLength(MOST_ARTICLES);
+    expect(changed.filter(({ publisher }) => publisher !== 'Flood')).toHaveLength(sample.length);
+  });
+});
