@@ -62,14 +62,6 @@ export async function openPlatform(config: Config, surroundings: Surroundings = 
   const log = createLog(config.LOG_LEVEL, logTo);
   const db = await prepareDatabase(config, log);
   const signingKey = config.SIGNING_KEY ?? (await storedSigningKey(db));
-  // An SQLite file has one server, so what is still held there was held by one that died.
-  if (!config.DATABASE_URL) {
-    await db.deleteFrom('leases').execute();
-    await db
-      .updateTable('running_answers')
-      .set({ held_until: new Date(0).toISOString() })
-      .execute();
-  }
 
   const releases: (() => unknown)[] = [() => db.destroy()];
   const onClose = (release: () => unknown) => void releases.push(release);

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
 import { idleSettings, SettingsError, type Config } from './config.ts';
-import { openPlatform, type Surroundings } from './platform.ts';
+import { openPlatform, type Platform, type Surroundings } from './platform.ts';
 import type { App } from './routes.ts';
 import { createServices } from './services.ts';
 
@@ -25,11 +25,21 @@ async function listen(app: App, { HOST, PORT }: Config): Promise<string> {
   return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${(app.server.address() as AddressInfo).port}`;
 }
 
+/** An SQLite file has one server, so whatever is still held there at start was held by one that died. */
+async function releaseStaleClaims({ db }: Platform): Promise<void> {
+  await db.deleteFrom('leases').execute();
+  await db
+    .updateTable('running_answers')
+    .set({ held_until: new Date(0).toISOString() })
+    .execute();
+}
+
 /** Opens the port only once the data is loaded, so that a server that replies at all can answer. */
 export async function serve(config: Config, surroundings?: Surroundings) {
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
+    if (!config.DATABASE_URL) await releaseStaleClaims(platform);
     const services = await createServices(platform);
     const app = await createApp(services);
     const url = await listen(app, config);

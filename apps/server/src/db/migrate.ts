@@ -1,18 +1,28 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { FileMigrationProvider, Migrator } from 'kysely/migration';
+import { FileMigrationProvider, Migrator, type MigrationProvider } from 'kysely/migration';
 import type { Database } from './tables.ts';
 
-/** Applies every file of `migrations/` that the database has not seen. Each exports `up(db)`. */
-export async function migrate(db: Database): Promise<void> {
-  const provider = new FileMigrationProvider({
-    fs,
-    path: { join: (...parts) => pathToFileURL(path.join(...parts)).href },
-    migrationFolder: path.join(import.meta.dirname, 'migrations'),
-  });
+const files = new FileMigrationProvider({
+  fs,
+  path: { join: (...parts) => pathToFileURL(path.join(...parts)).href },
+  migrationFolder: path.join(import.meta.dirname, 'migrations'),
+});
+
+function migratorOf(db: Database, provider: MigrationProvider): Migrator {
   // Each feature numbers its migrations in a range of its own, so a new one may sort before applied ones.
-  const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
-  const { error } = await migrator.migrateToLatest();
+  return new Migrator({ db, provider, allowUnorderedMigrations: true });
+}
+
+export async function listMigrations(db: Database): Promise<{ name: string; applied: boolean }[]> {
+  const migrations = await migratorOf(db, files).getMigrations();
+  return migrations.map(({ name, executedAt }) => ({ name, applied: executedAt !== undefined }));
+}
+
+/** Applies the files of `migrations/` that the database has not seen, or `only` those named. Each exports `up(db)`. */
+export async function migrate(db: Database, only?: string[]): Promise<void> {
+  const chosen = Object.entries(await files.getMigrations()).filter(([name]) => !only || only.includes(name));
+  const { error } = await migratorOf(db, { getMigrations: async () => Object.fromEntries(chosen) }).migrateToLatest();
   if (error) throw error;
 }

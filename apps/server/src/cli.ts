@@ -1,0 +1,53 @@
+#!/usr/bin/env node
+import { readConfig, SettingsError } from './config.ts';
+
+interface Command {
+  usage: string;
+  summary: string;
+  /** Imports what it needs by itself, so that the server does not carry the other commands in memory. */
+  run: (args: string[]) => Promise<unknown>;
+}
+
+function copyCommand(name: 'backUp' | 'restore', done: string): Command['run'] {
+  return async ([file, ...rest]) => {
+    if (!file || file.startsWith('-') || rest.length > 0)
+      throw new SettingsError(['Name one file, such as answers.backup.gz.']);
+    const backup = await import('./features/operations/backup.ts');
+    const { rows, pictures } = await backup[name](readConfig(process.env), file);
+    console.log(`${done} ${rows} rows and ${pictures} pictures.`);
+  };
+}
+
+const commands: Record<string, Command> = {
+  serve: { usage: 'serve', summary: 'Serve the app and its API (the default)', run: () => import('./main.ts') },
+  backup: {
+    usage: 'backup FILE',
+    summary: 'Write accounts, answers and pictures to FILE',
+    run: copyCommand('backUp', 'Saved'),
+  },
+  restore: {
+    usage: 'restore FILE',
+    summary: 'Fill a new installation from FILE',
+    run: copyCommand('restore', 'Restored'),
+  },
+};
+
+const help = [
+  'Usage: visual-ai-answer [command]',
+  '',
+  ...Object.values(commands).map(({ usage, summary }) => `  ${usage.padEnd(18)}${summary}`),
+  '',
+  'Settings come from the environment: see docs/configuration.md.',
+].join('\n');
+
+const [name = 'serve', ...args] = process.argv.slice(2);
+try {
+  if (['help', '--help', '-h'].includes(name)) console.log(help);
+  else if (Object.hasOwn(commands, name)) await commands[name]?.run(args);
+  else throw new SettingsError([`There is no command "${name}".`, '', help]);
+} catch (error) {
+  // A system error, such as a missing folder or a refused connection, says enough without its stack.
+  if (!(error instanceof SettingsError) && !(error instanceof Error && 'code' in error)) throw error;
+  console.error(error.message || (error as NodeJS.ErrnoException).code);
+  process.exitCode = 1;
+}

@@ -1,0 +1,137 @@
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { sql, type Kysely } from 'kysely';
+import { z } from 'zod';
+import { SettingsError, type Config } from '../../config.ts';
+import { openDatabase, sqliteFile } from '../../db/database.ts';
+import { isPostgres, readTable, tableNames, type Row } from '../../db/dump.ts';
+import { listMigrations, migrate } from '../../db/migrate.ts';
+import type { Database } from '../../db/tables.ts';
+import { pictureStoreOf } from '../media/media.ts';
+import { createLog } from './log.ts';
+
+// A backup is gzipped JSON lines that either database can take: a header, batches of rows, then pictures.
+const FORMAT = 'visual-ai-answer backup 1';
+const headerSchema = z.object({ format: z.literal(FORMAT), migrations: z.array(z.string()) });
+const entrySchema = z.union([
+  z.object({ table: z.string(), rows: z.array(z.record(z.string(), z.unknown())) }),
+  z.object({ picture: z.string().regex(/^[\w-]+$/), base64: z.string() }),
+]);
+
+export interface Counts {
+  rows: number;
+  pictures: number;
+}
+
+async function withDatabase<Result>(config: Config, use: (db: Database) => Promise<Result>): Promise<Result> {
+  const db = await openDatabase(config, createLog(config.LOG_LEVEL));
+  return use(db).finally(() => db.destroy());
+}
+
+async function* entriesOf(trx: Database, config: Config, counts: Counts) {
+  const migrations = (await listMigrations(trx)).filter(({ applied }) => applied).map(({ name }) => name);
+  if (migrations.length === 0) throw new SettingsError(['The database is empty. Set DATABASE_URL as for the server.']);
+  yield { format: FORMAT, migrations };
+  for (const table of await tableNames(trx)) {
+    if (table === 'leases') continue;
+    for await (const rows of readTable(trx, table)) {
+      counts.rows += rows.length;
+      yield { table, rows };
+    }
+  }
+  const pictures = pictureStoreOf(config);
+  for (const { id } of await pictures.list()) {
+    const jpeg = id.endsWith('.part') ? undefined : await pictures.read(id);
+    if (!jpeg) continue;
+    counts.pictures++;
+    yield { picture: id, base64: jpeg.toString('base64') };
+  }
+}
+
+/** Writes one consistent moment of an installation, which may keep running. */
+export async function backUp(config: Config, file: string): Promise<Counts> {
+  if (!config.DATABASE_URL && !existsSync(sqliteFile(config.DATA_DIR))) {
+    throw new SettingsError([
+      `There is no database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
+    ]);
+  }
+  if (existsSync(file)) throw new SettingsError([`${file} is there already. Name a new file.`]);
+  const counts = { rows: 0, pictures: 0 };
+  const unfinished = `${file}.part`;
+  try {
+    await withDatabase(config, (db) => {
+      const snapshot = isPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction();
+      return snapshot.execute((trx) =>
+        pipeline(
+          async function* () {
+            for await (const entry of entriesOf(trx, config, counts)) yield `${JSON.stringify(entry)}\n`;
+          },
+          createGzip(),
+          createWriteStream(unfinished, { mode: 0o600, flush: true }),
+        ),
+      );
+    });
+    await rename(unfinished, file);
+    return counts;
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
+
+async function* readEntries(file: string): AsyncGenerator<unknown> {
+  const input = createGunzip();
+  pipeline(createReadStream(file), input).catch(() => {}); // The loop below meets the same error.
+  try {
+    for await (const line of createInterface({ input })) yield JSON.parse(line);
+  } catch (error) {
+    throw new SettingsError([
+      `${file} cannot be read as a backup (${(error as Error).message}). Nothing was restored.`,
+    ]);
+  } finally {
+    input.destroy();
+  }
+}
+
+/** Brings the database to the backup's schema, so that later migrations also convert the restored rows. */
+async function prepare(db: Database, wanted: string[]): Promise<void> {
+  const known = await listMigrations(db);
+  if (wanted.some((name) => !known.some((migration) => migration.name === name))) {
+    throw new SettingsError(['The backup was made by a newer version. Upgrade, then restore it.']);
+  }
+  await migrate(db, [...wanted, ...known.filter(({ applied }) => applied).map(({ name }) => name)]);
+  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    throw new SettingsError(['The database already has accounts. Restore into a new DATA_DIR or an empty database.']);
+  }
+}
+
+/** Fills an installation that has no accounts yet: with all of the backup's rows, or with none. */
+export async function restore(config: Config, file: string): Promise<Counts> {
+  const entries = readEntries(file);
+  const { data: header } = headerSchema.safeParse((await entries.next()).value);
+  if (!header) throw new SettingsError([`${file} is not a backup of this product.`]);
+  await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  const pictures = pictureStoreOf(config);
+  const counts = { rows: 0, pictures: 0 };
+
+  await withDatabase(config, async (db) => {
+    await prepare(db, header.migrations);
+    await db.transaction().execute(async (trx) => {
+      for (const table of (await tableNames(trx)).toReversed()) await sql`delete from ${sql.table(table)}`.execute(trx);
+      for await (const line of entries) {
+        const entry = entrySchema.parse(line);
+        if ('table' in entry) {
+          await (trx as unknown as Kysely<Record<string, Row>>).insertInto(entry.table).values(entry.rows).execute();
+          counts.rows += entry.rows.length;
+        } else {
+          await pictures.write(entry.picture, Buffer.from(entry.base64, 'base64'));
+          counts.pictures++;
+        }
+      }
+    });
+    await migrate(db);
+  });
+  return counts;
+}
