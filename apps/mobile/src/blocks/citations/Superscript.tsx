@@ -1,11 +1,15 @@
 import { use } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable, Text as Run, View, type TextStyle } from 'react-native';
 import { haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
 import { CitingContext, type Evidence } from './context';
 
 const DOT = 18;
 const GAP = 3;
 const REACH = (touchTarget - DOT) / 2;
+
+// Together these keep a superscript on the line of its word.
+const WORD_JOINER = '\u2060';
+const unbroken = Platform.select({ web: { whiteSpace: 'nowrap' } as TextStyle });
 
 /** The area that takes taps is 44 px, yet only the dot takes room in the line. */
 function hitArea(follows: boolean) {
@@ -25,20 +29,23 @@ export function Superscript({ source, claim, follows = false }: Evidence & { fol
     citing?.open({ source, claim, quoted: citing.quoted });
   };
   return (
-    <Pressable
-      role="button"
-      aria-label={source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim'}
-      onPress={open}
-      {...hitArea(follows)}
-    >
-      {({ pressed }) => (
-        <View style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}>
-          <Text variant="micro" weight="semibold" color={source ? 'accent' : 'warning'} selectable={false}>
-            {source?.n ?? '?'}
-          </Text>
-        </View>
-      )}
-    </Pressable>
+    <Run style={unbroken}>
+      {WORD_JOINER}
+      <Pressable
+        role="button"
+        aria-label={source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim'}
+        onPress={open}
+        {...hitArea(follows)}
+      >
+        {({ pressed }) => (
+          <View style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}>
+            <Text variant="micro" weight="semibold" color={source ? 'accent' : 'warning'} selectable={false}>
+              {source?.n ?? '?'}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+    </Run>
   );
 }
 

@@ -6,9 +6,6 @@ import { placeClaims } from '../citations/place-claims';
 import { Superscript } from '../citations/Superscript';
 import { parseInline, type Span } from './parse';
 
-/** The word joiner, which keeps a superscript on the line of its word. */
-const NO_BREAK = '\u2060';
-
 /** Cuts runs of words at these offsets, so that a mark can stand there. */
 function cutAt(spans: Span[], offsets: number[]): Span[] {
   return spans.flatMap((span): Span[] => {
@@ -37,7 +34,7 @@ export function Inline({ text, ...props }: TextProps & { text: string }) {
     const next = spans[index + 1]?.start ?? Infinity;
     const marks = unsourced
       .filter(({ end }) => span.start < end && end <= next)
-      .flatMap(({ claim, end }) => [NO_BREAK, <Superscript key={`unsourced${end}`} claim={claim} />]);
+      .map(({ claim, end }) => <Superscript key={`unsourced${end}`} claim={claim} />);
     if ('text' in span) {
       const style = span.code ? styles.code : span.bold ? styles.bold : span.italic && styles.italic;
       return [
@@ -55,7 +52,7 @@ export function Inline({ text, ...props }: TextProps & { text: string }) {
     if (!source) return marks;
     const claim = claims.find(({ start, end }) => start <= span.start && span.start < end)?.claim;
     const follows = 'cites' in (spans[index - 1] ?? {});
-    return [NO_BREAK, <Superscript key={index} source={source} claim={claim} follows={follows} />, ...marks];
+    return [<Superscript key={index} source={source} claim={claim} follows={follows} />, ...marks];
   });
 
   return <Text {...props}>{pieces}</Text>;

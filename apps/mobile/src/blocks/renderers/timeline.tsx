@@ -1,8 +1,15 @@
+import { instant } from '@visual-ai-answer/contract';
+import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { makeStyles, space, Text } from '../../ui';
 import { readableDate } from '../citations/wording';
 import { Inline } from '../markdown/Inline';
 import type { BlockProps, Renderer } from '../renderer';
+
+/** News is timed to the minute, which shows in the phone's zone. */
+function when(date: string): string {
+  return instant.safeParse(date).success ? format(date, 'd MMM yyyy, HH:mm') : readableDate(date);
+}
 
 function TimelineBlock({ block: { payload } }: BlockProps<'timeline'>) {
   const styles = useStyles();
@@ -13,7 +20,7 @@ function TimelineBlock({ block: { payload } }: BlockProps<'timeline'>) {
           <View style={styles.rail} />
           <View style={styles.dot} />
           <Text variant="caption" weight="semibold" color="accent">
-            {readableDate(date)}
+            {when(date)}
           </Text>
           <Inline text={label} variant="callout" />
           {detail ? <Inline text={detail} variant="caption" color="muted" /> : null}
@@ -27,8 +34,7 @@ export const timeline: Renderer<'timeline'> = {
   Body: TimelineBlock,
   icon: 'clock',
   heading: 'How it unfolded',
-  words: ({ events }) =>
-    events.map(({ date, label, detail }) => `- ${readableDate(date)}: ${label} ${detail}`).join('\n'),
+  words: ({ events }) => events.map(({ date, label, detail }) => `- ${when(date)}: ${label} ${detail}`).join('\n'),
 };
 
 const useStyles = makeStyles((colors) => ({

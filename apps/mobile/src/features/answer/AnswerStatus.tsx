@@ -42,10 +42,10 @@ function Wait({ retryAt, onRetry }: { retryAt: number; onRetry: () => void }) {
   return <Notice tone="info" message="You can ask again now." action={{ label: 'Retry', onPress: onRetry }} />;
 }
 
-/** A computed card, such as a sum, has no source and no AI wrote it. */
-function lacksSources({ request, sources, blocks }: LocalAnswer): boolean {
-  const computed = blocks.some(({ type }) => ['result', 'weather', 'help', 'tripOffer'].includes(type));
-  return request.kind === 'ask' && sources.length === 0 && !computed && blocks.some(hasContent);
+/** No AI wrote a computed card, nor an answer made without a model. */
+function lacksSources({ request, sources, blocks, notices }: LocalAnswer): boolean {
+  const byModel = !notices.some(({ code }) => code === 'computed' || code === 'no-model');
+  return request.kind === 'ask' && sources.length === 0 && byModel && blocks.some(hasContent);
 }
 
 interface Props {

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useData, useSession } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
+import { PullToRefresh } from '../../platform/PullToRefresh';
 import { Notice, Screen, space, Text, textUnits } from '../../ui';
-import { TodayStories } from '../news/TodayStories';
+import { TodayStories, useTodayStories } from '../news/TodayStories';
 import { SkillChips } from '../skills/SkillChips';
 import { PlanTripTile } from '../trips/PlanTripTile';
 import { AskBar } from './AskBar';
@@ -11,8 +12,10 @@ export function HomeScreen() {
   const navigation = useAppNavigation();
   const { session } = useData();
   const state = useSession();
+  const today = useTodayStories();
+  const refreshControl = <PullToRefresh refreshing={today.refreshing} onRefresh={today.refresh} />;
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen contentStyle={styles.content} scrollProps={{ refreshControl }}>
       <Text heading={1} variant="display" style={styles.title}>
         What would you like to know?
       </Text>
@@ -26,7 +29,7 @@ export function HomeScreen() {
       )}
       <SkillChips onPick={(skill) => navigation.navigate('Skill', { skill })} />
       <PlanTripTile />
-      <TodayStories />
+      <TodayStories today={today} />
     </Screen>
   );
 }
