@@ -50,7 +50,7 @@ describe('the cache', () => {
     await phone.sync();
     expect(model.requests).toHaveLength(calls + 1);
     expect(await phone.data.answers.thread(refreshed.value)).toEqual([refreshed.value]);
-    expect(await phone.data.entries('history', 10)).toMatchObject([{ id: refreshed.value, turns: 1 }]);
+    expect((await phone.data.lists.read('history', 10)).entries).toMatchObject([{ id: refreshed.value, turns: 1 }]);
   });
 });
 
@@ -168,6 +168,6 @@ describe('a question that cannot be asked', () => {
     }
     await phone.ended(id);
     await phone.sync();
-    expect(await phone.data.entries('history', 10)).toMatchObject([{ id, status: 'failed', turns: 1 }]);
+    expect((await phone.data.lists.read('history', 10)).entries).toMatchObject([{ id, status: 'failed', turns: 1 }]);
   });
 });

@@ -67,7 +67,9 @@ describe('a bookmark', () => {
     await a.data.history.clear();
     await a.sync();
     for (const phone of [a, await newPhone()]) {
-      expect(await phone.data.entries('saved', 10, 'third ends')).toMatchObject([{ id, status: 'complete' }]);
+      expect((await phone.data.lists.read('saved', 10, 'third ends')).entries).toMatchObject([
+        { id, status: 'complete' },
+      ]);
     }
   });
 
@@ -174,7 +176,7 @@ describe('history', () => {
     server.skipTime(8 * DAY);
 
     const b = await newPhone();
-    expect(await b.data.entries('history', 10)).toMatchObject([{ id: third, title: QUESTION, turns: 3 }]);
+    expect((await b.data.lists.read('history', 10)).entries).toMatchObject([{ id: third, title: QUESTION, turns: 3 }]);
     expect(await b.titles('history', 'isafj')).toEqual([QUESTION]);
     const fourth = await b.ask('Since when?', third);
     expect(await b.data.answers.thread(first)).toEqual([first, second, third, fourth]);

@@ -87,7 +87,7 @@ export async function simulate(world: World, seed: number) {
     [
       2,
       async (device, { history }) => {
-        const entry = random.pick(await device.data.entries('history', 50));
+        const entry = random.pick((await device.data.lists.read('history', 50)).entries);
         if (!entry) return;
         await (random.below(3) === 0 ? device.data.history.clear() : device.data.history.removeThread(entry.threadId));
         const { history: left } = await device.state();

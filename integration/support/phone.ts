@@ -95,7 +95,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     sync: () => running.data.sync.run(),
     shown: (id: string) => running.data.answers.load(id),
     titles: async (list: 'history' | 'saved', search?: string) =>
-      (await running.data.entries(list, 1_000, search)).map((entry) => entry.title),
+      (await running.data.lists.read(list, 1_000, search)).entries.map((entry) => entry.title),
 
     async start(input: AnswerInput): Promise<string> {
       const started = await running.data.answers.start(input);

@@ -1,4 +1,3 @@
-import type { SyncList } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import { createAnswers } from './answers/answers.ts';
 import { createOpenAnswers } from './answers/open-answers.ts';
@@ -8,6 +7,7 @@ import { createConnection } from './api/connection.ts';
 import { createBookmarks } from './bookmarks.ts';
 import type { Environment } from './environment.ts';
 import { createHistory } from './history.ts';
+import { createLists } from './lists.ts';
 import type { Parts } from './parts.ts';
 import { createSavedPhotos } from './saved-photos.ts';
 import { createSession, loadAccess } from './session.ts';
@@ -55,7 +55,6 @@ export async function createData(env: Environment) {
     answers: createAnswers(parts),
     bookmarks: await createBookmarks(parts),
     history: createHistory(parts),
-    entries: (list: SyncList, limit: number, search?: string) =>
-      store.run((sql) => shelves[list].entries(sql, limit, search)),
+    lists: createLists(parts),
   };
 }

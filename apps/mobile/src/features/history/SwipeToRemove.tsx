@@ -14,11 +14,12 @@ interface Props {
   children: (wasSwiped: () => boolean) => ReactNode;
 }
 
-function createSwipe(onRemove: () => void) {
+function createSwipe(onStart: () => void, onRemove: () => void) {
   const shift = new Animated.Value(0);
   let movedAt = 0;
   const { panHandlers } = PanResponder.create({
     onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
+    onPanResponderGrant: onStart,
     onPanResponderTerminationRequest: () => false,
     onPanResponderMove: (_, { dx }) => shift.setValue(dx),
     onPanResponderTerminate: () => ease(shift, 0).start(),
@@ -39,14 +40,17 @@ function createSwipe(onRemove: () => void) {
 /** A row that is removed by a swipe to either side. Give it a `key`: it keeps its first `onRemove`. */
 export function SwipeToRemove({ onRemove, children }: Props) {
   const styles = useStyles();
-  const [{ shift, panHandlers, wasSwiped }] = useState(() => createSwipe(onRemove));
-  const opacity = shift.interpolate({ inputRange: [-1, 0, 1], outputRange: [1, 0, 1], extrapolate: 'clamp' });
+  // Few rows are ever swiped, so what lies behind one is drawn only then.
+  const [swiped, setSwiped] = useState(false);
+  const [{ shift, panHandlers, wasSwiped }] = useState(() => createSwipe(() => setSwiped(true), onRemove));
   return (
     <View style={styles.frame}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.behind, { opacity }]}>
-        <Icon icon={Trash} color="danger" />
-        <Icon icon={Trash} color="danger" />
-      </Animated.View>
+      {swiped && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
+          <Icon icon={Trash} color="danger" />
+          <Icon icon={Trash} color="danger" />
+        </View>
+      )}
       <Animated.View {...panHandlers} style={[styles.row, { transform: [{ translateX: shift }] }]}>
         {children(wasSwiped)}
       </Animated.View>

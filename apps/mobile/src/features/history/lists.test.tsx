@@ -39,7 +39,7 @@ test('History finds a thread by a word in any of its answers, and deletes it who
   await waitFor(() => expect(screen.queryByText(volcano.title)).toBeNull());
   await fireEvent.press(screen.getByRole('button', { name: `Delete: ${lighthouse.title}` }));
   expect(await screen.findByText('Nothing found')).toBeTruthy();
-  expect(await data.entries('history', 10)).toMatchObject([{ id: volcano.id }]);
+  expect((await data.lists.read('history', 10)).entries).toMatchObject([{ id: volcano.id }]);
 });
 
 test('Saved removes a bookmark without the server, and says that it will sync later', async () => {

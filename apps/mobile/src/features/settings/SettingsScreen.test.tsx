@@ -21,12 +21,12 @@ test('the account is deleted only after DELETE is typed, and only if the server 
   await fireEvent.changeText(field, 'DELETE ');
   await press('Delete my account');
   expect(await screen.findByText("Can't reach the server. Try again soon.")).toBeTruthy();
-  expect(await data.entries('saved', 10)).toHaveLength(1);
+  expect((await data.lists.read('saved', 10)).entries).toHaveLength(1);
 
   reachable = true;
   await press('Delete my account');
   expect(await screen.findByText('Continue with email')).toBeTruthy();
-  await waitFor(async () => expect(await data.entries('saved', 10)).toEqual([]));
+  await waitFor(async () => expect((await data.lists.read('saved', 10)).entries).toEqual([]));
 });
 
 test('the appearance outlives a sign-out', async () => {
