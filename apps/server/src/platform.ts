@@ -2,8 +2,9 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream, Logger } from 'pino';
 import { SettingsError, type Config } from './config.ts';
-import { openDatabase, scrub } from './db/database.ts';
+import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { createScrub } from './db/scrub.ts';
 import { storedSigningKey } from './db/secret.ts';
 import type { Database } from './db/tables.ts';
 import { createLog } from './features/operations/log.ts';
@@ -77,7 +78,7 @@ export async function openPlatform(config: Config, surroundings: Surroundings = 
     metrics: createMetrics(),
     fingerprint: (purpose, value) =>
       createHmac('sha256', signingKey).update(`${purpose}\n${value}`).digest('base64url'),
-    scrub: () => scrub(db, config),
+    scrub: config.DATABASE_URL ? async () => {} : createScrub({ db, log, onClose }),
     schedule: createScheduler({ db, log, now, serverId, onClose }),
     async close() {
       for (let release = releases.pop(); release; release = releases.pop()) {

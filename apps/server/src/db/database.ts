@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
@@ -12,8 +12,8 @@ export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'app.sqlite');
 }
 
-export function sqliteDialect(file: string): Dialect {
-  const sqlite = new Sqlite(file);
+function sqliteDialect(file: string): Dialect {
+  const sqlite = new Sqlite(file, { timeout: 250 }); // Waiting for a lock blocks the whole process.
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -40,9 +40,4 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Location, log: Logger): Promise<Database> {
   const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL, log) : sqliteDialect(sqliteFile(DATA_DIR));
   return new Kysely({ dialect });
-}
-
-/** `secure_delete` zeroes deleted rows in SQLite's main file, but their old pages stay in its write-ahead log. */
-export async function scrub(db: Database, { DATABASE_URL }: Location): Promise<void> {
-  if (!DATABASE_URL) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

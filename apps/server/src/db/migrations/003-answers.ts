@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { padding } from '../padding.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
@@ -13,6 +14,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('expires_at', 'text')
     .addColumn('last_event_id', 'integer', (column) => column.notNull())
     .addColumn('withdrawn', 'text', (column) => column.notNull())
+    .$call(padding)
     .addColumn('body', 'text', (column) => column.notNull())
     .execute();
   await schema.createIndex('answers_by_user').on('answers').columns(['user_id', 'created_at', 'id']).execute();
@@ -39,6 +41,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('answer_id', 'text', (column) => column.notNull().references('answers.id').onDelete('cascade'))
     .addColumn('last_id', 'integer', (column) => column.notNull())
     .addColumn('created_at', 'text', (column) => column.notNull())
+    .$call(padding)
     .addColumn('lines', 'text', (column) => column.notNull())
     .addPrimaryKeyConstraint('answer_events_key', ['answer_id', 'last_id'])
     .execute();

@@ -35,7 +35,13 @@ export async function appendEvents(db: Database, batches: (Batch & { answerId: s
     .execute();
 }
 
-/** Batches may overlap after a write that was tried twice, so each is cut to what follows the one before. */
+/** Puts a finished answer's whole log in one row, in place of the many that it was written in. */
+export async function compactLog(trx: Database, whole: Batch & { answerId: string }, now: Date): Promise<void> {
+  await trx.deleteFrom('answer_events').where('answer_id', '=', whole.answerId).execute();
+  await appendEvents(trx, [whole], now);
+}
+
+/** Batches may overlap, so each is cut to what follows the one before. */
 export async function readEvents(db: Database, answerId: string, lastSeen: number): Promise<Batch[]> {
   const rows = await db
     .selectFrom('answer_events')

@@ -5,7 +5,7 @@ import type { Platform } from '../../platform.ts';
 import { isoAfter, SECOND } from '../../time.ts';
 import { repeat } from '../operations/repeat.ts';
 import { lockUser } from '../sync/changes.ts';
-import { appendEvents } from './event-log.ts';
+import { appendEvents, compactLog } from './event-log.ts';
 import { LiveAnswer } from './live-answer.ts';
 import { storeEnding } from './store.ts';
 import { incomplete, write } from './write.ts';
@@ -52,14 +52,14 @@ export function createRunner(platform: Platform, writers: Writers) {
   }
 
   function save(live: LiveAnswer, job: Job, final: FinalEvent): Promise<boolean> {
-    const { lastId, lines } = live.since(live.loggedId);
-    const tail = { answerId: job.answer.id, lastId: lastId + 1, lines: [...lines, JSON.stringify(final)] };
+    const { lastId, lines } = live.since(0);
+    const whole = { answerId: job.answer.id, lastId: lastId + 1, lines: [...lines, JSON.stringify(final)] };
     return db.transaction().execute(async (trx) => {
       await lockUser(trx, job.userId);
       const answer = applyEvent(live.answer, final);
-      if (!(await storeEnding(trx, { ...job, answer, lastEventId: tail.lastId, withdrawn: live.withdrawn })))
+      if (!(await storeEnding(trx, { ...job, answer, lastEventId: whole.lastId, withdrawn: live.withdrawn })))
         return false;
-      await appendEvents(trx, [tail], now());
+      await compactLog(trx, whole, now());
       if (final.type === 'error') await job.refund(trx);
       return true;
     });
