@@ -89,7 +89,8 @@ test('a follow-up joins its thread, which can be reopened and continued', async 
   await ask(page, question);
   await followUpField(page).fill('do zorblatts bite');
   await followUpField(page).press('Enter');
-  await expect(page.getByRole('heading', { name: 'do zorblatts bite' })).toBeInViewport();
+  const followUp = page.getByRole('heading', { name: 'do zorblatts bite' });
+  await expect.poll(async () => (await followUp.boundingBox())?.y).toBeLessThan(120);
   await followUpField(page).waitFor();
 
   await page.reload();

@@ -35,8 +35,8 @@ interface Props {
   blocks?: Block[];
 }
 
-export function BlockList({ answer, blocks = answer.blocks }: Props) {
-  const { opening, written, rest } = useOpening(answer, blocks);
+export function BlockList({ answer, blocks }: Props) {
+  const { opening, written, rest } = useOpening(answer, blocks ?? answer.blocks);
   const streaming = answer.status === 'streaming';
   const [live] = useState(streaming);
   const [sheet, setSheet] = useState<{ evidence: Evidence; visible: boolean }>();

@@ -24,7 +24,7 @@ export function usePulse(): Animated.Value {
   const still = useReducedMotion();
   useEffect(() => {
     if (still) return;
-    const loop = Animated.loop(Animated.sequence([ease(opacity, 0.45, 800), ease(opacity, 1, 800)]));
+    const loop = Animated.loop(Animated.sequence([ease(opacity, 0.55, 800), ease(opacity, 1, 800)]));
     loop.start();
     return () => loop.stop();
   }, [opacity, still]);

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAnswer, useThread } from '../../data';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { EmptyState, Header, makeStyles, Screen, space, useReducedMotion, type ScrollHandle } from '../../ui';
 import { FollowUpBar } from './FollowUpBar';
 import { SourcesButton } from './SourcesButton';
@@ -11,7 +11,7 @@ import { Turn } from './Turn';
 function ThreadHeader({ id }: { id: string }) {
   const answer = useAnswer(id);
   return (
-    <Header title={answer === null ? 'Answer' : undefined}>
+    <Header>
       <SourcesButton sources={answer?.sources ?? []} />
     </Header>
   );
@@ -22,24 +22,15 @@ function ThreadFooter({ lastId, shownId }: { lastId: string; shownId: string }) 
   return last ? <FollowUpBar answer={last} shownId={shownId} /> : null;
 }
 
-function Gone({ id, onLeave }: { id: string; onLeave: () => void }) {
-  if (useAnswer(id) !== null) return null;
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="This answer is gone"
-      message="It is no longer in your History or Saved."
-      action={{ label: 'Ask something new', onPress: onLeave }}
-    />
-  );
-}
+/** How long earlier turns may take to load and find their heights. */
+const PLACING_MS = 1_000;
 
 /** A thread on one screen. The header's sources, the bookmark and sharing follow the turn that is being read. */
-export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>) {
-  const { id } = route.params;
+function Thread({ id }: { id: string }) {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const ids = useThread(id);
-  const animated = !useReducedMotion();
+  const still = useReducedMotion();
   const scroller = useRef<ScrollHandle>(null);
   const [viewport, setViewport] = useState(0);
   const [heights, setHeights] = useState<Record<string, number>>({});
@@ -49,15 +40,18 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>) {
     ids.slice(0, ids.indexOf(turn)).reduce((sum, above) => sum + (heights[above] ?? 0), 0);
   const lastId = ids.at(-1) ?? id;
   const shownId = scrolledTo && ids.includes(scrolledTo) ? scrolledTo : id;
+  const show = (newId: string) => navigation.setParams({ id: newId });
 
-  // The turn that was opened or just asked comes to the top, unless the user has taken over the scrolling.
+  // The turn that was opened starts at the top, and one that was just asked scrolls there.
   const target = topOf(id);
-  const placed = useRef<{ id: string; until: number }>(undefined);
+  const placing = useRef<{ id: string; until: number; animated: boolean }>(undefined);
   useEffect(() => {
-    const glides = animated && placed.current !== undefined && placed.current.id !== id;
-    if (placed.current?.id !== id) placed.current = { id, until: Date.now() + 1_000 };
-    if (Date.now() < placed.current.until) scroller.current?.scrollTo({ y: target && target + 1, animated: glides });
-  }, [animated, id, target]);
+    if (placing.current?.id !== id) {
+      placing.current = { id, until: Date.now() + PLACING_MS, animated: !still && placing.current !== undefined };
+    }
+    const { until, animated } = placing.current;
+    if (Date.now() < until) scroller.current?.scrollTo({ y: target && target + 1, animated });
+  }, [still, id, target, viewport]);
 
   return (
     <Screen
@@ -74,30 +68,39 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>) {
           setScrolledTo(ids.findLast((turn) => topOf(turn) <= contentOffset.y + viewport / 3)),
       }}
     >
-      <Gone id={id} onLeave={() => navigation.popTo('Tabs', { screen: 'Ask' })} />
       {ids.map((turn, index) => (
         <View
           key={turn}
           onLayout={({ nativeEvent: { layout } }) => {
-            if (turn !== lastId && layout.height > 0) setHeights((known) => ({ ...known, [turn]: layout.height }));
+            if (layout.height > 0) setHeights((known) => ({ ...known, [turn]: layout.height }));
           }}
           // A follow-up gets a screen's height at once, so that it can stand at the top while it grows.
-          style={[index > 0 && styles.later, turn === lastId ? index > 0 && { minHeight: viewport } : styles.earlier]}
+          style={[styles.turn, index > 0 && styles.later, index > 0 && turn === lastId && { minHeight: viewport }]}
         >
-          <Turn
-            id={turn}
-            first={index === 0}
-            last={turn === lastId}
-            onReplaced={(newId) => navigation.setParams({ id: newId })}
-          />
+          <Turn id={turn} first={index === 0} last={turn === lastId} onReplaced={show} />
         </View>
       ))}
     </Screen>
   );
 }
 
+export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>) {
+  const { id } = route.params;
+  if (useAnswer(id) !== null) return <Thread id={id} />;
+  return (
+    <Screen header={<Header title="Answer" />}>
+      <EmptyState
+        icon={SearchX}
+        title="This answer is gone"
+        message="It is no longer in your History or Saved."
+        action={{ label: 'Ask something new', onPress: () => navigation.popTo('Tabs', { screen: 'Ask' }) }}
+      />
+    </Screen>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
-  content: { gap: 0 },
-  earlier: { paddingBottom: space.gutter },
+  content: { gap: 0, paddingBottom: 0 },
+  turn: { paddingBottom: space.gutter },
   later: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.line },
 }));

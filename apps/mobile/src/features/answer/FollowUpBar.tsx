@@ -11,7 +11,7 @@ import { sendOnEnter, useAsk } from './use-ask';
 
 /** A phone's input grows with its text. A browser's needs to be told its rows. */
 function rowsFor(text: string) {
-  return Platform.OS === 'web' ? { rows: Math.min(4, Math.floor(text.length / 28) + 1) } : undefined;
+  return Platform.OS === 'web' ? { rows: Math.min(4, Math.floor(text.length / 24) + 1) } : undefined;
 }
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** A screen's footer: Stop while the answer streams, then the follow-up field; bookmark and share throughout. */
-export function FollowUpBar({ answer, shownId = answer.id }: Props) {
+export function FollowUpBar({ answer, shownId }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [focused, setFocused] = useState(false);
@@ -59,9 +59,10 @@ export function FollowUpBar({ answer, shownId = answer.id }: Props) {
           </View>
         )}
       </View>
+
       <View style={styles.keep}>
-        <BookmarkButton answerId={shownId} />
-        <ShareButton answerId={shownId} />
+        <BookmarkButton answerId={shownId ?? answer.id} />
+        <ShareButton answerId={shownId ?? answer.id} />
       </View>
     </>
   );

@@ -4,10 +4,11 @@ import { Animated, View } from 'react-native';
 import { useData } from '../../data';
 import { Icon, makeStyles, radius, space, Text, Touchable, usePulse } from '../../ui';
 
-function progressOf({ blocks, sources }: Answer): string {
+function progressOf({ blocks, sources, stage }: Answer): string {
   const writing = blocks.some((block) => block.type === 'text' && block.payload.text && !block.payload.quote);
   if (writing) return 'Writing';
-  return sources.length > 0 ? 'Reading sources' : 'Finding sources';
+  if (sources.length > 0) return 'Reading sources';
+  return stage === 'writing' ? 'Thinking' : 'Finding sources';
 }
 
 /** Progress shows here rather than under the answer, where the growing text would push it along. */

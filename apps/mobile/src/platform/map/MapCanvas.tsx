@@ -35,7 +35,8 @@ export function MapCanvas(props: MapProps) {
       {(size) => (
         <MapView
           style={StyleSheet.absoluteFill}
-          {...{ [interactive ? 'initialRegion' : 'region']: regionOf(cameraFor(props, size), size) }}
+          initialRegion={regionOf(cameraFor(props, size), size)}
+          region={interactive ? undefined : regionOf(cameraFor(props, size), size)}
           userInterfaceStyle={scheme}
           scrollEnabled={interactive}
           zoomEnabled={interactive}
