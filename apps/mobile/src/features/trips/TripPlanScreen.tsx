@@ -1,4 +1,13 @@
-// STARTER
-export function TripPlanScreen() {
-  return null;
+import { lazy } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { Deferred, loadScreens } from './Deferred';
+
+const TripPlan = lazy(async () => ({ default: (await loadScreens()).TripPlan }));
+
+export function TripPlanScreen(props: ScreenProps<'TripPlan'>) {
+  return (
+    <Deferred>
+      <TripPlan {...props} />
+    </Deferred>
+  );
 }

@@ -1,0 +1,2 @@
+export { TripSetup } from './setup/TripSetup';
+export { TripSetup as TripPlan } from './setup/TripSetup';

@@ -1,0 +1,60 @@
+import { foundPlaceSchema, type FoundPlace } from '@visual-ai-answer/contract';
+import { useEffect, useState } from 'react';
+import { useData, type Result } from '../../../data';
+import type { Api } from '../../../data/api/client';
+import { locateDevice } from '../../../platform/location';
+import { entryOf, type PlaceEntry } from './draft';
+
+const TYPING_PAUSE_MS = 120;
+const foundPlaces = foundPlaceSchema.array();
+
+/** A filled-in field, or what to say beside an empty one. */
+type Outcome = { entry: PlaceEntry; problem?: undefined } | { entry?: undefined; problem: string };
+
+export const NO_SUCH_PLACE = 'No place by that name. Check the spelling, or try a town nearby.';
+
+function search(api: Api, text: string, signal?: AbortSignal) {
+  return api.request('/places', { query: { q: text.trim() }, schema: foundPlaces, signal });
+}
+
+/** The last reply stays while the next one loads, so that the list does not flicker. */
+export function useSuggestions(text: string): Result<FoundPlace[]> | undefined {
+  const { api } = useData();
+  const [found, setFound] = useState<Result<FoundPlace[]>>();
+  const blank = text.trim() === '';
+  if (blank && found) setFound(undefined);
+  useEffect(() => {
+    if (blank) return;
+    const request = new AbortController();
+    const timer = setTimeout(async () => {
+      const result = await search(api, text, request.signal);
+      if (!request.signal.aborted) setFound(result);
+    }, TYPING_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      request.abort();
+    };
+  }, [api, blank, text]);
+  return found;
+}
+
+/** Text for which no suggestion was picked stands for its best match. */
+export async function resolveEntry(api: Api, entry: PlaceEntry, whenEmpty: string): Promise<Outcome> {
+  if (entry.place) return { entry };
+  if (entry.text.trim() === '') return { problem: whenEmpty };
+  const found = await search(api, entry.text);
+  if (!found.ok) return { problem: found.failure.message };
+  return found.value[0] ? { entry: entryOf(found.value[0]) } : { problem: NO_SUCH_PLACE };
+}
+
+const TYPE_INSTEAD = 'Type where you start instead.';
+
+export async function entryForDevice(api: Api): Promise<Outcome> {
+  const point = await locateDevice();
+  if (point === 'refused') return { problem: `Location access is off. ${TYPE_INSTEAD}` };
+  if (point === 'unavailable') return { problem: `Your location could not be found. ${TYPE_INSTEAD}` };
+  // To about a kilometre: the server need not learn the street.
+  const query = { lat: point.lat.toFixed(2), lon: point.lon.toFixed(2) };
+  const nearest = await api.request('/places/nearest', { query, schema: foundPlaceSchema });
+  return nearest.ok ? { entry: entryOf(nearest.value) } : { problem: nearest.failure.message };
+}

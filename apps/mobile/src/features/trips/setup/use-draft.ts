@@ -1,0 +1,23 @@
+import { format } from 'date-fns/format';
+import { useData, useStoredValue, useUser } from '../../../data';
+import { useNow } from '../../../ui';
+import { emptyDraft, type Draft } from './draft';
+
+const KEY = 'draft:trip';
+
+/** The form's values, kept on the device. */
+export function useDraft() {
+  const { store } = useData();
+  const { currency } = useUser();
+  const [stored, setStored] = useStoredValue(KEY, emptyDraft);
+  const today = format(useNow(60_000), 'yyyy-MM-dd');
+  const draft: Required<Draft> = {
+    ...stored,
+    startDate: stored.startDate && stored.startDate > today ? stored.startDate : today,
+    currency: stored.currency ?? currency,
+  };
+  // Reads the store again, because a change may arrive after a wait, over what was typed meanwhile.
+  const change = (changes: Partial<Draft>) =>
+    setStored({ ...(store.values.get<Draft>(KEY) ?? emptyDraft), ...changes });
+  return { draft, today, change };
+}
