@@ -98,7 +98,9 @@ describe('a bookmark', () => {
     });
     a.setOnline(false);
     await a.data.bookmarks.save(id);
-    await eventually(() => expect(a.data.photos.copies.getState()).toHaveProperty(['/media/abc']));
+    await eventually(() =>
+      expect(a.data.photos.copies.getState()).toEqual({ '/media/abc': expect.stringMatching(/^file:/) }),
+    );
     expect([...a.photos]).toEqual([`${server.url}/media/abc`]);
     await a.data.bookmarks.remove(id);
     await eventually(() => expect([...a.photos]).toEqual([]));

@@ -13,10 +13,10 @@ export interface Secrets {
 
 /** Copies of pictures on the device, keyed by their address. */
 export interface PhotoFiles {
-  /** Copies the picture unless it is there already, and returns an address that loads without a network. */
+  /** Copies the picture, and returns an address that loads without a network. */
   keep: (url: string) => Promise<string>;
-  /** Deletes every copy but those of `urls`. */
-  keepOnly: (urls: string[]) => Promise<void>;
+  /** Deletes every copy but those of `urls`, and returns the address of each copy that is there. */
+  keepOnly: (urls: string[]) => Promise<(string | undefined)[]>;
   /** Deletes pictures that were only looked at, and files that were made for sharing. */
   emptyCaches: () => Promise<void>;
 }

@@ -11,7 +11,7 @@ export function absoluteUrl(serverUrl: string, url: string): string {
 /** Keeps a copy on the device of every picture in Saved, and of no other. */
 export function createSavedPhotos({ env, store }: Parts) {
   /** The address of each copy, by the address in the answer. */
-  const copies = createStore<Record<string, string>>(() => ({}));
+  const copies = createStore<Record<string, string | undefined>>(() => ({}));
   let queue = Promise.resolve();
   let round = 0;
   let cancelStart: (() => void) | undefined;
@@ -19,9 +19,8 @@ export function createSavedPhotos({ env, store }: Parts) {
   async function reconcile(thisRound: number): Promise<void> {
     if (thisRound !== round) return;
     const urls = await store.run(shelves.saved.photos);
-    const wanted = new Set(urls);
-    copies.setState((all) => Object.fromEntries(Object.entries(all).filter(([url]) => wanted.has(url))), true);
-    await env.photoFiles.keepOnly(urls.map((url) => absoluteUrl(env.serverUrl, url)));
+    const kept = await env.photoFiles.keepOnly(urls.map((url) => absoluteUrl(env.serverUrl, url)));
+    copies.setState(Object.fromEntries(urls.map((url, index) => [url, kept[index]])), true);
     for (const url of urls) {
       if (thisRound !== round) return;
       if (copies.getState()[url]) continue;

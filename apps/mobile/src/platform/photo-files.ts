@@ -15,17 +15,22 @@ const nameOf = (url: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, 
 export const photoFiles: PhotoFiles = {
   async keep(url) {
     const file = new File(folder(), await nameOf(url));
-    if (!file.exists) {
-      // Android leaves a partial file when a download breaks off, so it gets its name only once it is whole.
-      const download = await File.downloadFileAsync(url, new File(folder(), 'download'), { idempotent: true });
-      await download.move(file);
-    }
+    // Android leaves a partial file when a download breaks off, so it gets its name only once it is whole.
+    const download = await File.downloadFileAsync(url, new File(folder(), 'download'), { idempotent: true });
+    await download.move(file);
     return file.uri;
   },
 
   async keepOnly(urls) {
-    const names = new Set(await Promise.all(urls.map(nameOf)));
-    for (const file of folder().list()) if (!names.has(file.name)) file.delete();
+    const names = await Promise.all(urls.map(nameOf));
+    const wanted = new Set(names);
+    const files = new Map(
+      folder()
+        .list()
+        .map((file) => [file.name, file]),
+    );
+    for (const [name, file] of files) if (!wanted.has(name)) file.delete();
+    return names.map((name) => files.get(name)?.uri);
   },
 
   async emptyCaches() {

@@ -6,14 +6,16 @@ const CACHE = 'saved-photos';
 export const photoFiles: PhotoFiles = {
   async keep(url) {
     const cache = await caches.open(CACHE);
-    if (!(await cache.match(url))) await cache.add(url);
+    await cache.add(url);
     return url;
   },
 
   async keepOnly(urls) {
     const cache = await caches.open(CACHE);
     const wanted = new Set(urls);
-    for (const request of await cache.keys()) if (!wanted.has(request.url)) await cache.delete(request);
+    const kept = new Set((await cache.keys()).map((request) => request.url));
+    for (const url of kept) if (!wanted.has(url)) await cache.delete(url);
+    return urls.map((url) => (kept.has(url) ? url : undefined));
   },
 
   // A page cannot empty the browser's own cache.

@@ -15,6 +15,8 @@ export function sqliteAt(path: string): SqlConnection & { close: () => void } {
   };
 }
 
+const fileOf = (url: string) => `file:///photos/${encodeURIComponent(url)}`;
+
 /** A device in Node: real SQLite, with secrets and photos in memory. Unexpected errors are thrown. */
 export function nodeEnvironment(overrides: Partial<Environment> = {}): Environment & { photos: Set<string> } {
   const secrets = new Map<string, string>();
@@ -31,9 +33,12 @@ export function nodeEnvironment(overrides: Partial<Environment> = {}): Environme
     photoFiles: {
       async keep(url) {
         photos.add(url);
-        return `file:///photos/${encodeURIComponent(url)}`;
+        return fileOf(url);
       },
-      keepOnly: async (urls) => photos.forEach((url) => urls.includes(url) || photos.delete(url)),
+      async keepOnly(urls) {
+        for (const url of photos) if (!urls.includes(url)) photos.delete(url);
+        return urls.map((url) => (photos.has(url) ? fileOf(url) : undefined));
+      },
       emptyCaches: async () => undefined,
     },
     monitor: {

@@ -9,12 +9,12 @@ import { useClearHistory } from './useClearHistory';
 
 export function HistoryScreen() {
   const { history, store } = useData();
-  const clear = useClearHistory();
+  const { clear, clearing } = useClearHistory();
   return (
     <EntryList
       list="history"
       title="History"
-      actions={<Button variant="plain" label="Clear all" onPress={clear} />}
+      actions={<Button variant="plain" label="Clear all" busy={clearing} onPress={clear} />}
       empty={<EmptyState icon={Clock} title="No history yet" message="What you ask shows here, on all your devices." />}
       headingOf={(entry) => dayOf(entry.at, store.now())}
       whenOf={(entry) => timeOf(entry.at)}

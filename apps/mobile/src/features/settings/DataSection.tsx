@@ -12,7 +12,7 @@ import { Row, Section } from './Section';
 
 export function DataSection() {
   const { api, sync } = useData();
-  const clearHistory = useClearHistory();
+  const { clear, clearing } = useClearHistory();
   const [showingLinks, setShowingLinks] = useState(false);
   const [exporting, setExporting] = useState(false);
 
@@ -30,7 +30,7 @@ export function DataSection() {
       <Section title="Your data">
         <Row icon={Link} label="Shared links" value="" onPress={() => setShowingLinks(true)} />
         <Row icon={Download} label="Export my data" busy={exporting} onPress={exportData} />
-        <Row icon={Eraser} label="Clear history" onPress={clearHistory} />
+        <Row icon={Eraser} label="Clear history" busy={clearing} onPress={clear} />
       </Section>
       <SharedLinksSheet visible={showingLinks} onClose={() => setShowingLinks(false)} />
     </>
