@@ -7,7 +7,7 @@ const passage =
 const supporting = 'the Incas built it around 1450';
 const start = passage.indexOf(supporting);
 
-const sources: Source[] = [
+export const sources: Source[] = [
   {
     n: 1,
     title: 'Machu Picchu',
@@ -31,7 +31,7 @@ const opening = 'The **Incas**, around **1450**, most likely as an estate for th
 const unsourced = 'Its walls were once painted red.';
 const plain = { icon: '', sourceRefs: [] };
 
-const blocks: Block[] = [
+export const blocks: Block[] = [
   {
     ...plain,
     type: 'text',

@@ -39,6 +39,8 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
   }
 
   function type(entered: string) {
+    // Making the field read-only instead would close the keyboard.
+    if (busy) return;
     setCode(entered);
     setFailure(undefined);
     if (entered.length === limits.codeDigits && entered !== code) void verify(entered);
@@ -62,7 +64,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         {sender === 'log' ? 'It is for ' : 'We sent it to '}
         <Text weight="semibold">{'email' in address ? address.email : address.phone}</Text> and works for 10 minutes.
       </Text>
-      <CodeInput code={code} invalid={Boolean(failure)} editable={!busy && !needsNewCode(failure)} onChange={type} />
+      <CodeInput code={code} invalid={Boolean(failure)} editable={!needsNewCode(failure)} onChange={type} />
       {failure && (
         <Text role="alert" variant="callout" color="danger">
           {failure.message}
