@@ -1,2 +1,2 @@
+export { TripPlan } from './plan/TripPlan';
 export { TripSetup } from './setup/TripSetup';
-export { TripSetup as TripPlan } from './setup/TripSetup';

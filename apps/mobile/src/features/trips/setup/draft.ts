@@ -37,14 +37,18 @@ export const emptyDraft: Draft = {
 
 export const entryOf = (place: Place): PlaceEntry => ({ text: place.name, place });
 
-export function draftOf({ origin, destination, days, travelers, ...rest }: TripRequest): Draft {
+export function draftOf(request: TripRequest): Draft {
+  const { interests = [], withChildren = false, arrivalTime = '', departureTime = '' } = request;
   return {
-    ...emptyDraft,
-    ...rest,
-    origin: entryOf(origin),
-    destination: entryOf(destination),
-    days: String(days),
-    travelers: String(travelers),
+    ...request,
+    origin: entryOf(request.origin),
+    destination: entryOf(request.destination),
+    days: String(request.days),
+    travelers: String(request.travelers),
+    interests,
+    withChildren,
+    arrivalTime,
+    departureTime,
   };
 }
 

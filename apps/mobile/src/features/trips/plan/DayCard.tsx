@@ -1,0 +1,112 @@
+import type { ForecastDay, Stop, TripDay } from '@visual-ai-answer/contract';
+import { getLocales } from 'expo-localization';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Plane from 'lucide-react-native/icons/plane';
+import Plus from 'lucide-react-native/icons/plus';
+import Sunset from 'lucide-react-native/icons/sunset';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { MapCard } from '../../../blocks/map/MapCard';
+import { skies } from '../../../blocks/skies';
+import { usePictureUrl } from '../../../data';
+import { Chip, Icon, Notice, PhotoCard, space, Text, type Glyph } from '../../../ui';
+import { dotted, formatDay, formatKm } from '../wording';
+import { mapOfDay } from './route';
+import { RouteArt } from './RouteArt';
+import { Timeline } from './Timeline';
+import type { Prices } from './use-prices';
+
+function forecastInWords({ sky, low, high, rainChance }: ForecastDay): string {
+  const fahrenheit = getLocales()[0].temperatureUnit === 'fahrenheit';
+  const degrees = (celsius: number) => Math.round(fahrenheit ? celsius * 1.8 + 32 : celsius);
+  const rain = rainChance ? `, ${rainChance}% rain` : '';
+  return `${skies[sky].name}, ${degrees(low)} to ${degrees(high)} °${fahrenheit ? 'F' : 'C'}${rain}`;
+}
+
+function Fact({ icon, words }: { icon: Glyph; words: string }) {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} size={15} color="accent" />
+      <Text variant="caption" color="muted" style={styles.shrink}>
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+function Photo({ day, url, ...words }: { day: TripDay; url: string; title: string; caption: string }) {
+  return (
+    <PhotoCard
+      {...words}
+      uri={usePictureUrl(url)}
+      credit={day.photo?.credit}
+      artwork={<RouteArt day={day} />}
+      height={150}
+    />
+  );
+}
+
+interface Props {
+  day: TripDay;
+  prices: Prices;
+  onOpen: (stop: Stop) => void;
+  onAdd?: () => void;
+}
+
+export function DayCard({ day, prices, onOpen, onAdd }: Props) {
+  const { index, title, walkKm, stops, forecast, daylight, warnings, tips } = day;
+  const name = `Day ${index + 1}`;
+  const total = prices.dayTotals[index] ?? 0;
+  const caption = dotted(name, walkKm > 0 && `${formatKm(walkKm)} on foot`, total > 0 && prices.about(total));
+  const map = mapOfDay(day);
+  return (
+    <View role="group" aria-label={`${name}, ${formatDay(day.date, 'EEEE d MMMM')}`} style={styles.card}>
+      <Photo day={day} url={day.photo?.url ?? ''} title={title} caption={caption} />
+      {forecast && (
+        <View style={styles.facts}>
+          <Fact icon={skies[forecast.sky].icon} words={forecastInWords(forecast)} />
+          {daylight && <Fact icon={Sunset} words={`Sunset ${daylight.sunset}`} />}
+        </View>
+      )}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="danger" icon={TriangleAlert} message={warning} />
+      ))}
+      {stops.length > 0 ? (
+        <Timeline day={day} prices={prices} onOpen={onOpen} />
+      ) : (
+        <Notice tone="info" icon={Plane} message="This day is spent on the way." />
+      )}
+      {stops.length > 0 && (
+        <View style={styles.total}>
+          {onAdd && day.kind !== 'travel' ? <Chip icon={Plus} label="Add a stop" onPress={onAdd} /> : <View />}
+          <Text variant="control" color="muted">
+            Day total <Text variant="label">{prices.about(total)}</Text>
+          </Text>
+        </View>
+      )}
+      {tips.length > 0 && (
+        <View style={styles.tips}>
+          {tips.map((tip) => (
+            <Notice key={tip} tone="warning" icon={Lightbulb} message={tip} />
+          ))}
+        </View>
+      )}
+      {map.markers.length > 1 && <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+    rowGap: space.xs,
+  },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  tips: { gap: space.sm },
+});

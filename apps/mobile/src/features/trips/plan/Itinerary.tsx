@@ -1,0 +1,150 @@
+import { shortName, type Stop, type Trip, type TripDay } from '@visual-ai-answer/contract';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalAnswer } from '../../../data';
+import { shareFile } from '../../../platform/sharing';
+import { Button, Chip, Header, Notice, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
+import { AnswerStatus } from '../../answer/AnswerStatus';
+import { SourcesButton } from '../../answer/SourcesButton';
+import { BookmarkButton } from '../../saved/BookmarkButton';
+import { CurrencyPicker } from '../../settings/CurrencyPicker';
+import { ShareButton } from '../../share/ShareButton';
+import { formatDay } from '../wording';
+import { calendarFileName, calendarOf } from './calendar';
+import { DayCard } from './DayCard';
+import { DayChips, type Page } from './DayChips';
+import { Overview } from './Overview';
+import { StopSheet } from './StopSheet';
+import { Total } from './Total';
+import { usePrices } from './use-prices';
+
+interface Props {
+  answer: LocalAnswer;
+  trip: Trip;
+  days: TripDay[];
+  onReplaced: (newId: string) => void;
+  onChangeTrip: () => void;
+}
+
+function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
+  const name = calendarFileName(shortName(trip.destination), trip.startDate);
+  shareFile({ name, type: 'text/calendar', text: calendarOf(title, trip, days, Date.now()) }).catch(() =>
+    toast('The calendar file could not be saved. Try again.', { tone: 'error' }),
+  );
+}
+
+/** Draws one day at a time, so that a fortnight costs no more than a weekend. */
+export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Props) {
+  const prices = usePrices(trip, days);
+  const scroller = useRef<ScrollHandle>(null);
+  const [page, setPage] = useState<Page>(0);
+  const [picking, setPicking] = useState(false);
+  // The sheet keeps its stop while it slides away, and starts afresh at each opening.
+  const [sheet, setSheet] = useState<{ opening: number; visible: boolean; day: number; stop?: Stop }>();
+  const day = page === 'map' ? undefined : days[page];
+  const next = day && days[day.index + 1];
+  const editable = answer.status === 'complete';
+
+  const openSheet = (day: number, stop?: Stop) =>
+    setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
+  const turnTo = (to: Page) => {
+    setPage(to);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
+
+  return (
+    <Screen
+      header={
+        <Header title={answer.title}>
+          <Chip
+            label={prices.wanted}
+            aria-label={`Currency: ${prices.wanted}`}
+            trailingIcon={ChevronDown}
+            onPress={() => setPicking(true)}
+          />
+        </Header>
+      }
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon={CalendarPlus}
+            label="Add to calendar"
+            onPress={() => exportCalendar(answer.title, trip, days)}
+            style={styles.fill}
+          />
+          <View style={styles.keep}>
+            <BookmarkButton answerId={answer.id} />
+            <ShareButton answerId={answer.id} />
+          </View>
+        </>
+      }
+      scrollProps={{ ref: scroller }}
+      contentStyle={styles.content}
+    >
+      <Total trip={trip} prices={prices} />
+      <DayChips days={days} page={page} onPick={turnTo} />
+      <View style={styles.page}>
+        {(page === 0 || page === 'map') &&
+          trip.warnings.map((warning) => <Notice key={warning} tone="danger" icon={TriangleAlert} message={warning} />)}
+        {day ? (
+          <DayCard
+            key={day.index}
+            day={day}
+            prices={prices}
+            onOpen={(stop) => openSheet(day.index, stop)}
+            onAdd={editable ? () => openSheet(day.index) : undefined}
+          />
+        ) : (
+          <Overview days={days} prices={prices} onPick={turnTo} />
+        )}
+        {next && (
+          <Button
+            variant="secondary"
+            label={`Next: ${formatDay(next.date, 'EEEE d')}`}
+            trailingIcon={ArrowRight}
+            onPress={() => turnTo(next.index)}
+          />
+        )}
+        <Text variant="caption" color="muted">
+          {trip.priceNotes.join(' ')}
+        </Text>
+        <View style={styles.more}>
+          <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
+          <SourcesButton sources={answer.sources} />
+        </View>
+        <AnswerStatus answer={answer} onReplaced={onReplaced} />
+      </View>
+
+      <CurrencyPicker
+        visible={picking}
+        onClose={() => setPicking(false)}
+        selected={prices.wanted}
+        onSelect={prices.pick}
+      />
+      {sheet && (
+        <StopSheet
+          key={sheet.opening}
+          {...sheet}
+          onClose={() => setSheet((shown) => shown && { ...shown, visible: false })}
+          answerId={answer.id}
+          editable={editable}
+          prices={prices}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.xs },
+  page: { gap: 14, marginTop: space.xs },
+  fill: { flex: 1, paddingHorizontal: space.md },
+  keep: { flexDirection: 'row', marginBottom: 2, marginLeft: space.xs, marginRight: -space.xs },
+  more: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

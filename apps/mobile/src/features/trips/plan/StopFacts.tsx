@@ -1,0 +1,37 @@
+import { weekdays, type Stop } from '@visual-ai-answer/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { StyleSheet, View } from 'react-native';
+import { Icon, space, Text } from '../../../ui';
+import { capitalized, dotted } from '../wording';
+import { hoursInWords, localTimes, zonesInWords } from './stop-words';
+import type { Prices } from './use-prices';
+
+export function StopFacts({ stop, prices }: { stop: Stop; prices: Prices }) {
+  const closed = weekdays.filter((day) => stop.sight?.closedOn.includes(day)).map(capitalized);
+  const facts = [
+    { icon: Clock, words: dotted(localTimes(stop), zonesInWords(stop) ?? 'local time') },
+    { icon: DoorOpen, words: dotted(hoursInWords(stop), closed.length > 0 && `Closed ${closed.join(', ')}`) },
+    { icon: Wallet, words: dotted(prices.tag(stop.priceBase, stop.cost?.included), stop.cost?.basis) },
+  ].filter(({ words }) => words);
+  return (
+    <View style={styles.facts}>
+      {stop.note ? <Text>{stop.note}</Text> : null}
+      {facts.map(({ icon, words }) => (
+        <View key={words} style={styles.fact}>
+          <Icon icon={icon} size={18} color="accent" />
+          <Text variant="callout" color="muted" style={styles.words}>
+            {words}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: 10 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

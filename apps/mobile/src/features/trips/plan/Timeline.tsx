@@ -1,0 +1,161 @@
+import type { JourneyMode, Leg, Stop, TripDay } from '@visual-ai-answer/contract';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Bus from 'lucide-react-native/icons/bus';
+import Car from 'lucide-react-native/icons/car';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plane from 'lucide-react-native/icons/plane';
+import Ship from 'lucide-react-native/icons/ship';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import TramFront from 'lucide-react-native/icons/tram-front';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { View } from 'react-native';
+import { Icon, makeStyles, NumberBadge, radius, space, Text, textUnits, Touchable, type Glyph } from '../../../ui';
+import { dotted } from '../wording';
+import { numberOf } from './route';
+import { dayShift, hoursInWords, legInWords } from './stop-words';
+import type { Prices } from './use-prices';
+
+const modeIcons: Record<Leg['mode'] | JourneyMode, Glyph> = {
+  walk: Footprints,
+  transit: TramFront,
+  taxi: CarTaxiFront,
+  car: Car,
+  road: Car,
+  bus: Bus,
+  rail: TrainFront,
+  ferry: Ship,
+  air: Plane,
+};
+
+function Badge({ stop, number }: { stop: Stop; number?: number }) {
+  const styles = useStyles();
+  if (number) return <NumberBadge number={number} />;
+  const meal = stop.kind === 'meal';
+  const icon = stop.transfer ? modeIcons[stop.transfer.mode] : stop.kind === 'transfer' ? Luggage : BedDouble;
+  return (
+    <View style={[styles.badge, meal && styles.meal]}>
+      <Icon icon={meal ? Utensils : icon} size={13} color={meal ? 'onAccent' : 'accent'} />
+    </View>
+  );
+}
+
+function LegLine({ leg }: { leg: Leg }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.leg}>
+      <View style={styles.legIcon}>
+        <Icon icon={modeIcons[leg.mode]} size={15} color="muted" />
+      </View>
+      <Text variant="caption" color="muted" style={styles.fill}>
+        {dotted(legInWords(leg), leg.note)}
+      </Text>
+    </View>
+  );
+}
+
+interface RowProps {
+  stop: Stop;
+  number?: number;
+  /** The way on to the next stop. */
+  leg?: Leg;
+  price?: string;
+  onPress: () => void;
+}
+
+function StopRow({ stop, number, leg, price, onPress }: RowProps) {
+  const styles = useStyles();
+  const shift = dayShift(stop);
+  const details = [stop.note, hoursInWords(stop)].filter(Boolean);
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.times}>
+        <Text variant="caption" weight="semibold">
+          {stop.start}
+        </Text>
+        {(stop.end !== stop.start || shift !== '') && (
+          <Text variant="caption" color="muted">
+            {stop.end}
+          </Text>
+        )}
+        {shift ? (
+          <Text variant="micro" color="accent">
+            {shift} day
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.rail}>
+        <Badge stop={stop} number={number} />
+        {leg && <View style={styles.dots} />}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <Text variant="label" style={styles.title}>
+            {stop.title}
+          </Text>
+          {price ? <Text variant="control">{price}</Text> : null}
+        </View>
+        {stop.sight?.unconfirmed && (
+          <Text variant="caption" weight="medium" color="warning">
+            Unconfirmed: suggested by AI, so check before you go.
+          </Text>
+        )}
+        {details.length > 0 && (
+          <Text variant="caption" color="muted">
+            {details.join(' ')}
+          </Text>
+        )}
+        {leg && <LegLine leg={leg} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function Timeline({ day, prices, onOpen }: { day: TripDay; prices: Prices; onOpen: (stop: Stop) => void }) {
+  return (
+    <View role="list" aria-label="Stops">
+      {day.stops.map((stop, index) => (
+        <View key={stop.id} role="listitem">
+          <StopRow
+            stop={stop}
+            number={numberOf(day, stop)}
+            leg={day.legs[index]}
+            price={prices.tag(stop.priceBase, stop.cost?.included)}
+            onPress={() => onOpen(stop)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  times: { minWidth: textUnits(42), marginRight: 5, paddingTop: 2 },
+  rail: { alignItems: 'center' },
+  badge: {
+    width: textUnits(23),
+    height: textUnits(23),
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+  meal: { backgroundColor: colors.accent },
+  // A border on all sides: iOS draws no dots for a single one.
+  dots: {
+    flex: 1,
+    width: 0,
+    marginVertical: space.xs,
+    borderWidth: 1,
+    borderStyle: 'dotted',
+    borderColor: colors.border,
+  },
+  words: { flex: 1, gap: 1, paddingTop: 1, paddingLeft: 10 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  title: { flexGrow: 1, flexBasis: textUnits(110) },
+  leg: { flexDirection: 'row', gap: 7, paddingTop: space.sm, paddingBottom: space.md },
+  legIcon: { paddingTop: 2 },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,93 @@
+import type { CostCategory, Trip } from '@visual-ai-answer/contract';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon, makeStyles, Notice, Sheet, space, Text, Touchable } from '../../../ui';
+import { counted, formatDay } from '../wording';
+import type { Prices } from './use-prices';
+
+const categoryNames: Record<CostCategory, string> = {
+  lodging: 'Stay',
+  meals: 'Food',
+  tickets: 'Tickets',
+  transport: 'Local transport',
+  journey: 'There and back',
+};
+
+function Breakdown({ trip, prices }: { trip: Trip; prices: Prices }) {
+  const styles = useStyles();
+  return (
+    <>
+      {prices.byCategory.map(({ category, amount }) => (
+        <View key={category} style={styles.category}>
+          <View style={styles.line}>
+            <Text variant="callout">{categoryNames[category]}</Text>
+            <Text variant="label">{prices.about(amount)}</Text>
+          </View>
+          <View style={[styles.bar, { width: `${(amount / prices.total) * 100}%` }]} />
+        </View>
+      ))}
+      <View style={[styles.line, styles.sum]}>
+        <Text variant="heading">Total for {counted(trip.travelers, 'traveler')}</Text>
+        <Text variant="heading">{prices.about(prices.total)}</Text>
+      </View>
+      {trip.travelers > 1 && (
+        <View style={[styles.line, styles.each]}>
+          <Text variant="callout" color="muted">
+            Each
+          </Text>
+          <Text variant="callout" color="muted">
+            {prices.about(prices.perPerson)}
+          </Text>
+        </View>
+      )}
+      <Text variant="caption" color="muted">
+        {trip.priceNotes.join(' ')}
+      </Text>
+    </>
+  );
+}
+
+/** The trip's total, which opens what it is made of. */
+export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const { total, about, hasRate, ratesAsOf, wanted, currency } = prices;
+  return (
+    <View>
+      <Touchable onPress={() => setOpen(true)} style={styles.total}>
+        <Text variant="title" testID="trip-total">
+          {about(total)}
+        </Text>
+        <View style={styles.covers}>
+          <Text variant="caption" color="muted">
+            for {trip.travelers} · estimated
+          </Text>
+          <Icon icon={Info} size={14} color="muted" />
+        </View>
+      </Touchable>
+      {hasRate && ratesAsOf ? (
+        <Text variant="caption" color="muted" style={styles.rates}>
+          Rates as of {formatDay(ratesAsOf, 'd MMM yyyy')}
+        </Text>
+      ) : null}
+      {!hasRate && (
+        <Notice role="status" message={`There is no exchange rate for ${wanted}, so prices stay in ${currency}.`} />
+      )}
+      <Sheet visible={open} onClose={() => setOpen(false)} title="What it costs">
+        <Breakdown trip={trip} prices={prices} />
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 10 },
+  covers: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: space.xs },
+  rates: { marginTop: -6 },
+  category: { gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  bar: { minWidth: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
+  sum: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  each: { marginTop: -space.md },
+}));

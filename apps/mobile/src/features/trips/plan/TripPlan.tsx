@@ -1,0 +1,63 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useAnswer, type LocalAnswer } from '../../../data';
+import type { ScreenProps } from '../../../navigation/routes';
+import { EmptyState, Header, Screen } from '../../../ui';
+import { AnswerStatus } from '../../answer/AnswerStatus';
+import { draftOf } from '../setup/draft';
+import { useDraft } from '../setup/use-draft';
+import { Building } from './Building';
+import { Itinerary } from './Itinerary';
+
+/** Why this very trip cannot be planned, which asking again would not change. */
+function objectionOf({ failure, problem }: LocalAnswer): string | undefined {
+  if (problem) return problem.kind === 'refused' && problem.status === 400 ? problem.message : undefined;
+  return failure?.code === 'failed' ? failure.message : undefined;
+}
+
+export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
+  const answer = useAnswer(route.params.id);
+  const { change } = useDraft();
+  const header = <Header title="Trip plan" />;
+
+  if (answer?.request.kind !== 'trip') {
+    return (
+      <Screen header={header}>
+        {answer !== undefined && (
+          <EmptyState
+            icon={SearchX}
+            title="This trip is gone"
+            message="It is no longer in your History or Saved."
+            action={{ label: 'Plan a trip', onPress: () => navigation.popTo('TripSetup') }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const { trip, days, status, stage } = answer;
+  const request = answer.request.trip;
+  const onReplaced = (id: string) => navigation.setParams({ id });
+  const onChangeTrip = () => {
+    change(draftOf(request));
+    navigation.popTo('TripSetup');
+  };
+  if (trip && days) return <Itinerary key={answer.id} {...{ answer, trip, days, onReplaced, onChangeTrip }} />;
+
+  const objection = objectionOf(answer);
+  const action = { label: 'Change trip', onPress: onChangeTrip };
+  return (
+    <Screen header={header}>
+      {status === 'streaming' ? (
+        <Building request={request} stage={stage} />
+      ) : objection ? (
+        <EmptyState icon={RouteOff} title="This trip can’t be planned" message={objection} action={action} />
+      ) : (
+        <>
+          <AnswerStatus answer={answer} onReplaced={onReplaced} />
+          <EmptyState icon={RouteOff} title="No plan yet" message="What you entered is kept." action={action} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { minutesOf, type Point, type Stop, type TripDay } from '@visual-ai-answer/contract';
+import type { Marker } from '../../../platform/map/types';
+
+/** More pins than this hide each other on a phone. */
+const MAX_TRIP_PINS = 28;
+
+export const sightsOf = (day: TripDay) => day.stops.filter(({ kind }) => kind === 'sight');
+
+/** Sights are numbered through their day. Other stops have no number. */
+export function numberOf(day: TripDay, stop: Stop): number | undefined {
+  return sightsOf(day).indexOf(stop) + 1 || undefined;
+}
+
+const pointOf = ({ place: { lat, lon } }: Stop): Point => ({ lat, lon });
+const samePoint = (a: Point, b: Point) => a.lat === b.lat && a.lon === b.lon;
+
+/** The day on the ground at the destination: the journey there and back is left off. */
+export function mapOfDay(day: TripDay): { markers: Marker[]; route: Point[] } {
+  const stops = day.stops.filter(({ kind }) => kind !== 'transfer');
+  const sights = sightsOf(day);
+  const base = stops.find(({ kind }) => kind === 'lodging');
+  const markers: Marker[] = sights.map((stop, index) => ({ ...pointOf(stop), label: stop.title, number: index + 1 }));
+  if (base) markers.unshift({ ...pointOf(base), label: base.place.name });
+  for (const meal of stops.filter(({ kind }) => kind === 'meal')) {
+    const point = pointOf(meal);
+    if (!markers.some((marker) => samePoint(marker, point))) markers.unshift({ ...point, label: meal.title });
+  }
+  return { markers, route: stops.map(pointOf) };
+}
+
+/** Each day's longest visits, numbered by their day. */
+export function pinsOfTrip(days: TripDay[]): Marker[] {
+  const length = ({ start, end }: Stop) => minutesOf(end) - minutesOf(start);
+  return days.flatMap((day) =>
+    sightsOf(day)
+      .sort((a, b) => length(b) - length(a))
+      .slice(0, Math.floor(MAX_TRIP_PINS / days.length))
+      .map((stop) => ({ ...pointOf(stop), label: stop.title, number: day.index + 1 })),
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  formatMoney,
+  priceTrip,
+  ratesSchema,
+  type Trip,
+  type TripDay,
+  type TripPrices,
+} from '@visual-ai-answer/contract';
+import { getLocales } from 'expo-localization';
+import { useResource, useStoredValue } from '../../../data';
+import { useNow } from '../../../ui';
+
+const HOUR_MS = 3_600_000;
+
+export interface Prices extends TripPrices {
+  /** The currency that was picked, which differs from `currency` when there is no rate for it. */
+  wanted: string;
+  pick: (currency: string) => void;
+  /** An amount that is already in `currency`. */
+  about: (amount: number) => string;
+  /** A row's price, from the base currency. */
+  tag: (priceBase: number | null, included?: boolean) => string | undefined;
+}
+
+/** Re-prices on the device, from the trip's own rates or newer ones, so it needs no network. */
+export function usePrices(trip: Trip, days: TripDay[]): Prices {
+  const [wanted, pick] = useStoredValue(`draft:trip-currency:${trip.id}`, trip.currency);
+  const latest = useResource('/rates', ratesSchema, { maxAgeMs: HOUR_MS }).data;
+  const prices = priceTrip(trip, days, wanted, new Date(useNow(HOUR_MS)), latest);
+  const locale = getLocales()[0].languageTag;
+  const about = (amount: number) => `≈ ${formatMoney(amount, prices.currency, locale)}`;
+  const tag = (priceBase: number | null, included?: boolean) => {
+    if (priceBase === null) return undefined;
+    if (priceBase === 0) return included ? 'incl.' : 'Free';
+    return about(prices.convert(priceBase));
+  };
+  return { ...prices, wanted, pick, about, tag };
+}
