@@ -1,5 +1,13 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { readConfig, SettingsError } from './config.ts';
 import { serve } from './server.ts';
+
+/** Loading leaves about 40 MiB of garbage, which an idle process is slow to hand back. */
+function releaseStartUpMemory(): void {
+  setFlagsFromString('--expose-gc');
+  (runInNewContext('gc') as NodeJS.GCFunction)({ type: 'major', flavor: 'last-resort' });
+}
 
 try {
   const server = await serve(readConfig(process.env));
@@ -15,6 +23,7 @@ try {
       closing ??= server.close().then(() => process.exit());
     });
   }
+  releaseStartUpMemory();
   console.log(`Listening on ${server.url}`);
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;

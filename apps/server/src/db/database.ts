@@ -1,12 +1,16 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 import type { Database } from './tables.ts';
 
 type Location = Pick<Config, 'DATA_DIR' | 'DATABASE_URL'>;
+
+export function isPostgres(db: Database): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
 
 export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'app.sqlite');

@@ -1,13 +1,10 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isPostgres } from './database.ts';
 import type { Database } from './tables.ts';
 
 export type Row = Record<string, unknown>;
 
 const ROWS_PER_BATCH = 100;
-
-export function isPostgres(db: Database): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
-}
 
 /** In order of creation, which puts every table after those it references. */
 export async function tableNames(db: Database): Promise<string[]> {

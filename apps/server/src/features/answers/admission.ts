@@ -1,4 +1,5 @@
 import { cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import { provisionally } from '../../db/provisional.ts';
 import type { Database } from '../../db/tables.ts';
 import type { Platform } from '../../platform.ts';
 import { Refusal } from '../../refusal.ts';
@@ -60,7 +61,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     replacedId: string | undefined,
     charge: (trx: Database) => Promise<void>,
   ) {
-    const stored = await db.transaction().execute(async (trx) => {
+    const work = async (trx: Database) => {
       await lockUser(trx, userId);
       if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
       if (!(await insertAnswer(trx, userId, answer))) return false;
@@ -68,7 +69,8 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       if (replacedId) await supersede(trx, userId, replacedId, answer.id);
       if (answer.status !== 'streaming') await recordAnswer(trx, userId, answer);
       return true;
-    });
+    };
+    const stored = await (answer.status === 'streaming' ? provisionally(db, work) : db.transaction().execute(work));
     if (stored && replacedId) runner.abandon(replacedId);
     return stored;
   }

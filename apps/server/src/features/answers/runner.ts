@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { applyEvent, type Answer, type FinalEvent } from '@visual-ai-answer/contract';
+import { provisionally } from '../../db/provisional.ts';
 import type { Database } from '../../db/tables.ts';
 import type { Platform } from '../../platform.ts';
 import { isoAfter, SECOND } from '../../time.ts';
@@ -92,17 +93,19 @@ export function createRunner(platform: Platform, writers: Writers) {
     log.info({ answerId: id, kind: request.kind, outcome, firstByteMs: live.answer.firstByteMs }, 'Answer ended');
   }
 
-  /** One write for all running answers: it logs their new events, and learns of Stop and erasure elsewhere. */
+  /** For all running answers at once, logs their new events, and learns of Stop and erasure elsewhere. */
   async function checkpoint(): Promise<void> {
     const lives = [...running.values()];
     if (lives.length === 0) return;
-    const claims = await db
-      .updateTable('running_answers')
-      .set({ held_until: isoAfter(now(), CLAIM_MS) })
-      .where('server_id', '=', serverId)
-      .where('answer_id', 'in', [...running.keys()])
-      .returning(['answer_id', 'stop_requested'])
-      .execute();
+    const claims = await provisionally(db, (trx) =>
+      trx
+        .updateTable('running_answers')
+        .set({ held_until: isoAfter(now(), CLAIM_MS) })
+        .where('server_id', '=', serverId)
+        .where('answer_id', 'in', [...running.keys()])
+        .returning(['answer_id', 'stop_requested'])
+        .execute(),
+    );
     const stopRequested = new Map(claims.map((claim) => [claim.answer_id, claim.stop_requested]));
     for (const live of lives) {
       const stop = stopRequested.get(live.answer.id);
@@ -111,7 +114,7 @@ export function createRunner(platform: Platform, writers: Writers) {
     }
     const open = lives.filter((live) => !live.sealed);
     const batches = open.map((live) => ({ live, answerId: live.answer.id, ...live.since(live.loggedId) }));
-    await appendEvents(db, batches, now());
+    await provisionally(db, (trx) => appendEvents(trx, batches, now()));
     for (const { live, lastId } of batches) live.loggedId = lastId;
   }
 
