@@ -67,8 +67,9 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
       const previous = user();
       if (previous && previous.id !== reply.value.user.id) await wipe();
       await env.secrets.write(TOKEN, reply.value.token);
-      await store.run((sql) => store.values.setIn(sql, 'user', reply.value.user));
+      // Screens show as soon as there is a user, and their first requests need the token.
       access.setState({ token: reply.value.token }, true);
+      await store.run((sql) => store.values.setIn(sql, 'user', reply.value.user));
       wake();
       return succeed(undefined);
     },

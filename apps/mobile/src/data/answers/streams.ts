@@ -61,18 +61,23 @@ export function createStreams({
     stream.release();
   }
 
-  function keep(answer: Answer, lastEventId?: string): void {
-    store.run((sql) => store.update(sql, { answer, lastEventId }, 'unlessSynced')).catch(env.monitor.error);
+  function keep(answer: Answer, lastEventId?: string): Promise<void> {
+    return store.run((sql) => store.update(sql, { answer, lastEventId }, 'unlessSynced')).catch(env.monitor.error);
   }
 
   function discard(id: string): void {
     store.run((sql) => store.remove(sql, 'history', [id], 'unlessSynced')).catch(env.monitor.error);
   }
 
-  function finish(stream: Stream, answer: Answer): void {
+  /** An answer shows as finished only once it is on the disk, so it then opens offline whenever the app is killed. */
+  async function finish(stream: Stream, answer: Answer): Promise<void> {
+    stream.cancelCheckpoint?.();
+    const kept = keep(answer);
+    open.show({ ...answer, status: 'streaming' });
+    await kept;
+    if (!isLive(stream)) return;
     open.show(answer);
     close(stream);
-    keep(answer);
   }
 
   /** The server has no such answer, so neither has the history. The screen keeps it, with the reason. */
@@ -84,7 +89,7 @@ export function createStreams({
 
   function checkpoint(stream: Stream): void {
     stream.cancelCheckpoint = undefined;
-    if (!stream.dropped) keep(stream.answer, stream.lastEventId);
+    if (!stream.dropped) void keep(stream.answer, stream.lastEventId);
   }
 
   function timed(stream: Stream, answer: Answer): Answer {
@@ -134,7 +139,7 @@ export function createStreams({
 
   async function resume(stream: Stream): Promise<void> {
     if (stream.accepted) await stream.accepted;
-    if (!isLive(stream)) return;
+    if (!isLive(stream) || stream.answer.status !== 'streaming') return;
     stream.cancelRetry?.();
     stream.connection.abort();
     const connection = (stream.connection = new AbortController());
@@ -186,7 +191,7 @@ export function createStreams({
       const accepted = await stream.accepted;
       stream.connection.abort();
       // If the server has it after all, the feed brings it back.
-      if (accepted?.ok || stream.lastEventId) keep(answer);
+      if (accepted?.ok || stream.lastEventId) void keep(answer);
       else discard(id);
       await api.request(`/answers/${id}/stop`, { method: 'POST' });
     },
