@@ -27,16 +27,21 @@ export function StoryCard({ story }: { story: NewsStory }) {
   const styles = useStyles();
   const open = useOpenStory(story.id);
   const { title, publisher, outlets, publishedAt, imageUrl } = story;
-  const details = [publisher, outlets > 1 && outletsOf(outlets), ageOf(publishedAt, useNow(MINUTE_MS))];
+  const details = [outlets > 1 && outletsOf(outlets), ageOf(publishedAt, useNow(MINUTE_MS))];
   return (
     <Touchable onPress={() => void open()} style={styles.row}>
       <View style={styles.words}>
         <Text variant="label" numberOfLines={4}>
           {title}
         </Text>
-        <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" weight="medium" color="accent">
+            {publisher}
+          </Text>
+          <Text variant="caption" color="muted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
       </View>
       <StoryPicture url={imageUrl} style={styles.picture} />
     </Touchable>
@@ -67,6 +72,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
   },
   words: { flex: 1, gap: 3 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   lines: { gap: space.sm },
   picture: { ...picture, borderRadius: radius.md },
 }));

@@ -85,7 +85,7 @@ export function newsWriter(parts: Parts): Writer<'news'> {
         sources.add(passageOf(article));
       }
       const reported = sources.all;
-      const quoted = quotedPoints(read, sources);
+      const quoted = quotedPoints(read, moments, sources);
       const modelReady = model.ready;
 
       emit({ type: 'title', title: story.card.title });

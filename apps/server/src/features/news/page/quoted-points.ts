@@ -21,17 +21,17 @@ export function addsTo(said: Set<string>, point: string): boolean {
   return true;
 }
 
-/** A headline counts when it has a figure, which its summary then tends to leave out. */
-function statementsOf({ title, summary }: Article): string[] {
+/** A headline counts when it has a figure, which its summary then tends to leave out, and is not on the page yet. */
+function statementsOf({ title, summary }: Article, shown: boolean): string[] {
   const sentences = splitSentences(summary).slice(0, SENTENCES_AN_ARTICLE);
-  return /\d/.test(title) && !/\d/.test(summary) ? [title, ...sentences] : sentences;
+  return !shown && /\d/.test(title) && !/\d/.test(summary) ? [title, ...sentences] : sentences;
 }
 
 /** Key points in the outlets' own words: sentences whose terms many of them share, none repeating another. */
-export function quotedPoints(articles: Article[], sources: SourceList): Claim[] {
+export function quotedPoints(articles: Article[], inTimeline: Article[], sources: SourceList): Claim[] {
   const wordings = articles.map(({ title, summary }) => new Set(terms(`${title} ${summary}`)));
   const candidates = articles.flatMap((article, rank) =>
-    statementsOf(article).flatMap((sentence, place) => {
+    statementsOf(article, inTimeline.includes(article)).flatMap((sentence, place) => {
       const own = new Set(terms(sentence));
       if (own.size < FEWEST_TERMS || (articles.length > 1 && leansOnContext.test(sentence))) return [];
       const shared = wordings.reduce((sum, wording) => sum + own.intersection(wording).size, 0) / own.size;
