@@ -28,7 +28,9 @@ function sqliteDialect(file: string): Dialect {
     max: 200,
     memoMethod: (text) => sqlite.prepare(text),
   });
-  return new SqliteDialect({ database: { prepare: (text) => statements.memo(text), close: () => sqlite.close() } });
+  // On a full disk SQLite rolls back by itself, and a second rollback would fail and hide the cause.
+  const prepare = (text: string) => statements.memo(text === 'rollback' && !sqlite.inTransaction ? 'select 1' : text);
+  return new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
 }
 
 async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {

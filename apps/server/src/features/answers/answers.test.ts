@@ -146,7 +146,8 @@ describe('a stream', () => {
   test('never shows a citation beyond the sources, wherever the deltas cut it', async () => {
     const text = 'Long [1][7]. Costly [12]. Use `row[7]` [2].';
     const cuts = fc.uniqueArray(fc.nat(text.length), { maxLength: 12 });
-    for (const cut of fc.sample(cuts, { seed: 1, numRuns: 5 })) {
+    const holds = fc.asyncProperty(cuts, async (cut) => {
+      server.skipTime(10 * MINUTE);
       const edges = [0, ...cut.sort((a, b) => a - b), text.length];
       scriptAsks(server, ({ emit }) => {
         emit({ type: 'sources', sources: [source(1), source(2)] });
@@ -158,7 +159,8 @@ describe('a stream', () => {
         { payload: { text: 'Long [1]. Costly. Use `row[7]` [2].' } },
         { payload: { text: 'Also this [2].' }, sourceRefs: [2] },
       ]);
-    }
+    });
+    await fc.assert(holds, { seed: 1, numRuns: 30 });
   });
 
   test('ends as failed when its writer throws, and the log keeps the error’s words out', async () => {

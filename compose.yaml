@@ -1,0 +1,33 @@
+# Put POSTGRES_PASSWORD (letters and digits) and the server's settings in .env. See docs/deployment.md.
+services:
+  server:
+    build: .
+    init: true
+    restart: unless-stopped
+    stop_grace_period: 30s
+    env_file: .env
+    environment:
+      DATABASE_URL: postgres://answers:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/answers
+    ports:
+      - 127.0.0.1:8080:8080
+    volumes:
+      - data:/data
+    depends_on:
+      database:
+        condition: service_healthy
+
+  database:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: answers
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: pg_isready --host=127.0.0.1 --username=answers
+      interval: 5s
+
+volumes:
+  data:
+  database:
