@@ -9,7 +9,17 @@ export default {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
-  plugins: [['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }]],
+  plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location fills in where a trip starts.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+  ],
   // The server serves the web build under /app.
   experiments: { baseUrl: '/app', reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },

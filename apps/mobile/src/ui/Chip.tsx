@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -33,10 +33,11 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }: P
 }
 
 /** One line of chips that scrolls sideways, out to the edges of a padded screen. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ComponentRef<typeof ScrollView>> }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
