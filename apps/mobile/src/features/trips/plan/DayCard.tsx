@@ -1,10 +1,11 @@
-import type { ForecastDay, Stop, TripDay } from '@visual-ai-answer/contract';
+import type { ForecastDay, Photo, Stop, TripDay } from '@visual-ai-answer/contract';
 import { getLocales } from 'expo-localization';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import Sunset from 'lucide-react-native/icons/sunset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapCard } from '../../../blocks/map/MapCard';
 import { skies } from '../../../blocks/skies';
@@ -34,16 +35,8 @@ function Fact({ icon, words }: { icon: Glyph; words: string }) {
   );
 }
 
-function Photo({ day, url, ...words }: { day: TripDay; url: string; title: string; caption: string }) {
-  return (
-    <PhotoCard
-      {...words}
-      uri={usePictureUrl(url)}
-      credit={day.photo?.credit}
-      artwork={<RouteArt day={day} />}
-      height={150}
-    />
-  );
+function CreditedCard({ photo, ...card }: ComponentProps<typeof PhotoCard> & { photo: Photo }) {
+  return <PhotoCard {...card} uri={usePictureUrl(photo.url)} credit={photo.credit} />;
 }
 
 interface Props {
@@ -58,10 +51,11 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
   const name = `Day ${index + 1}`;
   const total = prices.dayTotals[index] ?? 0;
   const caption = dotted(name, walkKm > 0 && `${formatKm(walkKm)} on foot`, total > 0 && prices.about(total));
+  const header = { title, caption, artwork: <RouteArt day={day} />, height: 150 };
   const map = mapOfDay(day);
   return (
     <View role="group" aria-label={`${name}, ${formatDay(day.date, 'EEEE d MMMM')}`} style={styles.card}>
-      <Photo day={day} url={day.photo?.url ?? ''} title={title} caption={caption} />
+      {day.photo ? <CreditedCard photo={day.photo} {...header} /> : <PhotoCard {...header} />}
       {forecast && (
         <View style={styles.facts}>
           <Fact icon={skies[forecast.sky].icon} words={forecastInWords(forecast)} />
