@@ -27,7 +27,7 @@ import type { App } from './routes.ts';
 import type { Services } from './services.ts';
 import { SECOND } from './time.ts';
 
-const features = [
+const features: ((app: App, services: Services) => Promise<void> | void)[] = [
   operationRoutes,
   authRoutes,
   accountRoutes,

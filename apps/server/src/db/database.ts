@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresAdapter, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
@@ -16,8 +17,16 @@ export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'app.sqlite');
 }
 
+/** SQLite can roll back schema changes, though Kysely assumes not. So a killed migration leaves nothing half made. */
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter() {
+    return Object.defineProperty(super.createAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}
+
 function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 250 }); // Waiting for a lock blocks the whole process.
+  chmodSync(file, 0o600);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -30,7 +39,7 @@ function sqliteDialect(file: string): Dialect {
   });
   // On a full disk SQLite rolls back by itself, and a second rollback would fail and hide the cause.
   const prepare = (text: string) => statements.memo(text === 'rollback' && !sqlite.inTransaction ? 'select 1' : text);
-  return new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
+  return new AtomicSqliteDialect({ database: { prepare, close: () => sqlite.close() } });
 }
 
 async function postgresDialect(connectionString: string, log: Logger): Promise<Dialect> {

@@ -1,7 +1,7 @@
 import { answerEventSchema, isFinal, type Answer, type Block, type ContentEvent } from '@visual-ai-answer/contract';
 
-/** Code is matched first so that it is passed over: `items[7]` in it cites nothing. */
-const codeOrCitation = /```[^]*?(?:```|$)|`[^`\n]*`| ?\[(\d{1,3})\]/g;
+/** Code, even if still open, is matched first so that it is passed over: `items[7]` in it cites nothing. */
+const codeOrCitation = /```[^]*?(?:```|$)|`[^`\n]*(?:`|$)| ?\[(\d{1,3})\]/g;
 
 function withoutDangling<Value>(value: Value, known: Set<number>): Value {
   if (typeof value === 'string') {

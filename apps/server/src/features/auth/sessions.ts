@@ -80,7 +80,8 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
         .executeTakeFirst();
       if (!session) throw await ended(payload.sub);
       const due = now().getTime() - payload.iat * SECOND > RENEW_AFTER_MS;
-      return due ? { ...session, renewedToken: await renew(session) } : session;
+      // Renewal can wait for the next request, so a database that takes no writes does not block reading.
+      return due ? { ...session, renewedToken: await renew(session).catch(() => undefined) } : session;
     },
 
     async end(id: string): Promise<void> {

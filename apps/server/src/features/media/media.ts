@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Config } from '../../config.ts';
+import { provisionally } from '../../db/provisional.ts';
 import { PrivateAddressError } from '../../net/download-public.ts';
 import type { Platform } from '../../platform.ts';
 import { DAY, isoAfter, MINUTE } from '../../time.ts';
@@ -51,11 +52,13 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
   async function record(id: string, url: string): Promise<void> {
     if (recorded.has(id)) return;
     const used_at = now().toISOString();
-    await db
-      .insertInto('media')
-      .values({ id, url, used_at })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ used_at }))
-      .execute();
+    await provisionally(db, (trx) =>
+      trx
+        .insertInto('media')
+        .values({ id, url, used_at })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet({ used_at }))
+        .execute(),
+    );
     recorded.set(id, true);
   }
 
@@ -120,7 +123,7 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
     async serve(id) {
       const row = await db.selectFrom('media').select('url').where('id', '=', id).executeTakeFirst();
       if (!row || !URL.canParse(row.url)) return {};
-      await record(id, row.url);
+      await record(id, row.url).catch((err) => log.warn({ err }, 'The use of a picture could not be noted'));
       return obtain(id, row.url, 1);
     },
   };
