@@ -6,7 +6,7 @@ import { mapOfDay, sightsOf } from './route';
 
 const CREAM = '#FFF1D6';
 /** Clear of the title, which stands at the bottom left. */
-const stage = { x: 258, y: 56, width: 136, height: 72 };
+const stage = { x: 240, y: 50, width: 164, height: 52 };
 const grounds = [
   ['#0D4A4B', '#23907F'],
   ['#6B2F26', '#CF7F45'],

@@ -67,7 +67,9 @@ interface RowProps {
 function StopRow({ stop, number, leg, price, onPress }: RowProps) {
   const styles = useStyles();
   const shift = dayShift(stop);
-  const details = [stop.note, hoursInWords(stop)].filter(Boolean);
+  // The price beside the base is not for the stop itself, but for a day's fares or a night's room.
+  const basis = stop.kind === 'lodging' && price ? stop.cost?.basis : undefined;
+  const details = [stop.note, hoursInWords(stop) ?? basis].filter(Boolean);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.times}>

@@ -87,8 +87,8 @@ export function Preferences({ draft, change }: Props) {
 }
 
 const bookedTimes = [
-  { field: 'arrivalTime', label: 'Arrival time', placeholder: '15:30' },
-  { field: 'departureTime', label: 'Departure time', placeholder: '11:00' },
+  { field: 'arrivalTime', label: 'Arrival time', placeholder: 'e.g. 15:30' },
+  { field: 'departureTime', label: 'Departure time', placeholder: 'e.g. 11:00' },
 ] as const;
 
 export function BookedTimes({ draft, change, problems }: Props & { problems: Problems }) {
@@ -122,7 +122,7 @@ export function BookedTimes({ draft, change, problems }: Props & { problems: Pro
         ))}
       </View>
       <Text variant="caption" color="muted">
-        When you reach and leave the destination, in its local time.
+        At the destination, in its local time.
       </Text>
     </View>
   );

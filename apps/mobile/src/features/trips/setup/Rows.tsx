@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingLeft: space.lg,
     paddingRight: space.sm,
     paddingVertical: 6,

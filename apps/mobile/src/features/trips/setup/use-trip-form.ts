@@ -7,6 +7,9 @@ import { entryOf, readDraft, type Draft, type Problems } from './draft';
 import { entryForDevice, resolveEntry } from './places';
 import { useDraft } from './use-draft';
 
+/** Booked times belong to one destination, and would otherwise shape the next trip unnoticed. */
+const unbooked = { arrivalTime: '', departureTime: '' };
+
 export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onProblems: (found: Problems) => void) {
   const { api, answers } = useData();
   const { draft, today, change: store } = useDraft();
@@ -15,7 +18,8 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
   const [busy, setBusy] = useState<'locating' | 'building'>();
 
   function change(changes: Partial<Draft>) {
-    store(changes);
+    const goingElsewhere = changes.destination && draft.destination.place;
+    store(goingElsewhere ? { ...changes, ...unbooked } : changes);
     setProblems((all) => Object.fromEntries(Object.entries(all).filter(([field]) => !(field in changes))));
     if (changes.origin) setLocationNote(undefined);
   }
@@ -26,8 +30,7 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
       destination: entryOf(destination),
       ...(origin && { origin: entryOf(origin) }),
       ...(days && { days: String(days) }),
-      arrivalTime: '',
-      departureTime: '',
+      ...unbooked,
     }),
   );
   useEffect(() => {

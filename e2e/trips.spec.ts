@@ -1,0 +1,193 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { dateAfter, localTimeAt, type Answer } from '@visual-ai-answer/contract';
+import ICAL from 'ical.js';
+import { clientOf } from '../apps/server/testing/client.ts';
+import type { ServerProcess } from '../apps/server/testing/server-process.ts';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
+import { button, dayChips, field, fillTrip, pickCurrency, planTrip, stops } from './trips/actions.ts';
+
+const nextYear = new Date().getUTCFullYear() + 1;
+const soon = dateAfter(new Date().toISOString().slice(0, 10), 40);
+const rome = { from: 'florence', to: 'rome', days: 3, date: soon };
+
+/** The server's own copy of the plan that is on screen. */
+async function storedDays(page: Page, server: ServerProcess) {
+  const ana = clientOf(server.url, await server.tokenFor('ana@example.com'));
+  return (await ana.json<Answer>(`/answers/${page.url().split('/').at(-1)}`)).days ?? [];
+}
+
+test('15 days blocks "Build plan" and shows the 1–14 limit, and the draft outlives a restart', async ({
+  page,
+  serve,
+}) => {
+  await signIn(page, await serve());
+  await fillTrip(page, { ...rome, days: 15 });
+  await expect(page.getByText('Trips can be 1–14 days long')).toBeVisible();
+  await expect(button(page, 'Build plan')).toBeDisabled();
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(field(page, 'Destination')).toHaveValue('Rome, Italy');
+  await button(page, 'Fewer days').click();
+  await expect(button(page, 'Build plan')).toBeEnabled();
+  await button(page, /^Start date/).click();
+  await expectAccessible(page);
+});
+
+test('switching USD to EUR re-prices everything, offline and without the loading state', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  await planTrip(page, rome);
+  const total = page.getByTestId('trip-total');
+  const amounts = async (texts: Promise<string[]>, sign: string) =>
+    (await texts)
+      .flatMap((text) => text.split(`≈ ${sign}`).slice(1))
+      .map((text) => parseFloat(text.replaceAll(',', '')));
+  const [dollars] = await amounts(total.allInnerTexts(), '$');
+  await expectAccessible(page);
+
+  await page.context().setOffline(true);
+  const loading = page
+    .getByRole('progressbar')
+    .waitFor({ state: 'attached' })
+    .then(() => 'loading');
+  expect(await Promise.race([loading, pickCurrency(page, 'EUR').then(() => 're-priced')])).toBe('re-priced');
+  const [euros] = await amounts(total.allInnerTexts(), '€');
+  expect(euros).not.toBe(dollars);
+
+  await expect(dayChips(page)).toHaveCount(3);
+  const rows: number[] = [];
+  for (const chip of await dayChips(page).all()) {
+    await chip.click();
+    await expect(chip).toHaveAttribute('aria-pressed', 'true');
+    await expect(page.getByText('$')).toHaveCount(0);
+    rows.push(...(await amounts(stops(page).allInnerTexts(), '€')));
+  }
+  expect(rows.reduce((sum, amount) => sum + amount)).toBeCloseTo(euros ?? 0, 2);
+  await button(page, 'Map').click();
+  await expectAccessible(page);
+  await total.click();
+  await expect(page.getByRole('dialog')).toContainText('Total for 2 travelers');
+  await expectAccessible(page);
+});
+
+test.describe('on a phone set to Chicago', () => {
+  test.use({ timezoneId: 'America/Chicago' });
+
+  test('a Kyoto plan keeps Kyoto’s dates and times', async ({ page, serve }) => {
+    const server = await serve();
+    await signIn(page, server);
+    await planTrip(page, { from: 'osaka', to: 'kyoto', days: 3, date: soon });
+    const [first, second] = await storedDays(page, server);
+    expect(first?.date).toBe(soon);
+    await dayChips(page).nth(1).click();
+    await expect(dayChips(page).nth(1)).toContainText(` ${Number(dateAfter(soon, 1).slice(8))}`);
+    await expect(stops(page)).toContainText(second?.stops.map(({ title }) => title) ?? []);
+    await expect(stops(page)).toContainText(second?.stops.map(({ start }) => new RegExp(`^${start}`)) ?? []);
+  });
+
+  test('Lisbon over a clock change exports right local times, and the same events twice', async ({ page, serve }) => {
+    const server = await serve();
+    await signIn(page, server);
+    // Europe's clocks go forward on the last Sunday of March.
+    const lastOfMarch = `${nextYear}-03-31`;
+    const saturday = dateAfter(lastOfMarch, -new Date(lastOfMarch).getUTCDay() - 1);
+    await planTrip(page, { from: 'porto', to: 'lisbon', days: 3, date: saturday });
+    const download = async () => {
+      const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Add to calendar').click()]);
+      const calendar = ICAL.Component.fromString(await readFile(await file.path(), 'utf8'));
+      return calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
+    };
+
+    const events = await download();
+    const planned = (await storedDays(page, server)).flatMap(({ date, stops }) =>
+      stops.filter(({ kind }) => kind !== 'lodging').map(({ title, start }) => ({ title, date, time: start })),
+    );
+    expect(planned.length).toBeGreaterThan(10);
+    expect(
+      events.map(({ summary, startDate }) => ({
+        title: summary,
+        ...localTimeAt(startDate.toUnixTime() * 1000, 'Europe/Lisbon'),
+      })),
+    ).toEqual(planned);
+    expect(new Set([...events, ...(await download())].map(({ uid }) => uid)).size).toBe(planned.length);
+  });
+});
+
+test('the flight from London is a stop of the day, and is kept off the map of Osaka', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  await fillTrip(page, { from: 'london', to: 'osaka', days: 6, date: soon });
+  await button(page, /Already booked/).click();
+  await field(page, 'Arrival time').fill('9am');
+  await field(page, 'Departure time').fill('22.30');
+  await button(page, 'Build plan').click();
+  await expect(stops(page).first()).toContainText('Fly to Osaka');
+
+  await dayChips(page).last().click();
+  await expect(stops(page).last()).toContainText(/^22:30.*Fly home/);
+  const map = page.getByRole('group', { name: 'Route of day 6' });
+  await expect(map).not.toContainText(/Fly|Airport/);
+  const corners = (await map.locator('polyline').getAttribute('points'))?.split(' ');
+  expect(corners).toHaveLength((await stops(page).count()) - 1);
+});
+
+test('a stop is removed, brought back with Undo, swapped and opened in a maps app', async ({ page, serve }) => {
+  const server = await serve();
+  await signIn(page, server);
+  await planTrip(page, rome);
+  const sight = (await storedDays(page, server))[1]?.stops.find(({ kind }) => kind === 'sight');
+  const row = stops(page).filter({ has: page.getByText(sight?.title ?? 'no sight', { exact: true }) });
+  await dayChips(page).nth(1).click();
+
+  await row.click();
+  await expectAccessible(page);
+  await page.context().route('https://www.google.com/**', (route) => route.fulfill({ body: 'A map' }));
+  const [maps] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Open in Maps').click()]);
+  await expect(maps).toHaveURL((url) => url.searchParams.get('query') === `${sight?.place.lat},${sight?.place.lon}`);
+  await maps.close();
+
+  await button(page, 'Remove').click();
+  await expect(row).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await row.click();
+  await button(page, 'Swap').click();
+  const other = page.getByRole('dialog').getByRole('listitem').first();
+  const [name = ''] = (await other.innerText()).split('\n');
+  await other.click();
+  await expect(row).toHaveCount(0);
+  await page.reload();
+  await dayChips(page).nth(1).click();
+  await expect(stops(page).getByText(name, { exact: true })).toBeVisible();
+});
+
+test('a journey that does not fit says so, and "Change trip" returns to the form', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  await fillTrip(page, { from: 'london', to: 'sydney', days: 1, date: soon });
+  await button(page, 'Build plan').click();
+  await expect(page.getByText('This trip can’t be planned')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Change trip').click();
+  await expect(field(page, 'Destination')).toHaveValue(/^Sydney/);
+});
+
+test('an ask offers the planner filled in, and the origin comes from the device only if allowed', async ({
+  page,
+  serve,
+}) => {
+  await signIn(page, await serve());
+  await page.getByRole('textbox').fill('4 days in Rome');
+  await page.keyboard.press('Enter');
+  await button(page, 'Plan this trip').click();
+  await expect(field(page, 'Destination')).toHaveValue('Rome, Italy');
+  await expect(field(page, 'Days')).toHaveValue('4');
+
+  await page.context().grantPermissions([]);
+  await button(page, 'Use my location').click();
+  await expect(page.getByText('Location access is off')).toBeVisible();
+  await expect(field(page, 'Origin')).toHaveValue('');
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 48.137, longitude: 11.575 });
+  await button(page, 'Use my location').click();
+  await expect(field(page, 'Origin')).toHaveValue('Munich, Germany');
+});
