@@ -27,16 +27,19 @@ function page(title: string, head: Html, main: Html): string {
     </html>`.markup;
 }
 
+/** The opening words, or for a trip, which has none, the titles of its days. */
+function descriptionOf(outline: Outline): string {
+  const texts = outline.parts.filter((part) => part.type === 'text');
+  const headings = outline.parts.flatMap((part) => (part.type === 'heading' ? part.text : []));
+  const opening = outlineText({ ...outline, title: '', parts: texts, notes: [], sources: [], cited: false });
+  const words = withoutCitations(opening.slice(0, 4 * DESCRIPTION_CHARS)).replace(/\s+/g, ' ');
+  return shorten(words || headings.join(' · '), DESCRIPTION_CHARS);
+}
+
 /** The card that chat apps and social sites show for the link. */
 function previewCard(outline: Outline, url: URL): Html {
   const photo = outline.parts.find((part) => part.type === 'photo')?.photo.url;
-  const opening = outlineText({ ...outline, title: '', sources: [], notes: [] }).slice(0, 4 * DESCRIPTION_CHARS);
-  const description = shorten(
-    withoutCitations(opening)
-      .replace(/\s+/g, ' ')
-      .replace(/ ([.,])/g, '$1'),
-    DESCRIPTION_CHARS,
-  );
+  const description = descriptionOf(outline);
   return html`<meta name="description" content="${description}" />
     <meta property="og:type" content="article" />
     <meta property="og:site_name" content="${PRODUCT}" />
