@@ -39,14 +39,20 @@ const steps: Record<string, () => Promise<Outcome>> = {
   screens: () => run('npm test --workspace apps/mobile'),
   browser: runInBrowser,
   phones: () => run('npm run export:native --workspace apps/mobile'),
+  prebuild: () => run('node scripts/test/prebuild.ts'),
+  package: () => run('node scripts/test/package.ts'),
 };
 
+// Two installations from scratch take minutes, so outside CI that step runs only by name.
+const usual = Object.keys(steps).filter((name) => name !== 'package' || process.env.CI);
 const chosen = process.argv.slice(2);
 const unknown = chosen.find((name) => !(name in steps));
 if (unknown) throw new Error(`There is no step "${unknown}". Choose from: ${Object.keys(steps).join(', ')}`);
 
 const summary: string[] = [];
-for (const [name, step] of Object.entries(steps).filter(([name]) => chosen.length === 0 || chosen.includes(name))) {
+for (const [name, step] of Object.entries(steps).filter(([name]) =>
+  (chosen.length > 0 ? chosen : usual).includes(name),
+)) {
   console.log(styleText('bold', `\n▶ ${name}`));
   const start = performance.now();
   const outcome = await step();

@@ -1,26 +1,88 @@
 import type { ExpoConfig } from 'expo/config';
+import { firebaseFiles, hasFirebase } from './native/firebase-files';
+import { version } from './package.json';
 
-const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+// docs/phone.md describes each of these.
+const { APP_ID, APP_VARIANT, EAS_PROJECT_ID, EXPO_PUBLIC_SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, WEB_BASE_URL } =
+  process.env;
+
+const id = APP_ID || 'app.visualaianswer';
+const isRelease = APP_VARIANT === 'release';
+if (isRelease && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_SERVER_URL?.trim() ?? '')) {
+  throw new Error('A release needs its server: set EXPO_PUBLIC_SERVER_URL to an address that starts with https://.');
+}
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const firebase: Plugins = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  './native/with-firebase-start',
+  // Firebase's Swift packages link only as dynamic frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+// iOS uses Apple's map, which needs no key.
+const googleMaps: Plugins = [['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }]];
 
 export default {
   name: 'Visual Ai Answer',
   slug: 'visual-ai-answer',
   scheme: 'visualaianswer',
-  version: '0.1.0',
+  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP is for a server on the developer's network. Android's debug manifest does the same.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isRelease } },
+  },
+  android: {
+    package: id,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: '#0B6E66',
+    },
+    // A copy in Google's backup would outlive Clear history and Delete account.
+    allowBackup: false,
+    blockedPermissions: [
+      'ACCESS_FINE_LOCATION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      ...(isRelease ? ['SYSTEM_ALERT_WINDOW'] : []),
+    ].map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single' },
   plugins: [
-    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FAF8F4',
+        dark: { image: './assets/splash.png', backgroundColor: '#131412' },
+      },
+    ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location fills in where a trip starts.',
+        locationWhenInUsePermission: 'Your approximate location fills in the town that a trip starts from.',
+        isIosReducedAccuracyByDefault: true,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
       },
     ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ...(GOOGLE_MAPS_ANDROID_KEY ? googleMaps : []),
+    ...(hasFirebase ? firebase : []),
   ],
-  // The server serves the web build under /app.
-  experiments: { baseUrl: '/app', reactCompiler: true },
-  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  experiments: { baseUrl: WEB_BASE_URL, reactCompiler: true },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY), eas: { projectId: EAS_PROJECT_ID } },
 } satisfies ExpoConfig;

@@ -23,7 +23,12 @@ async function compress(file) {
 const staging = join(app, `dist/.staging-${process.pid}`);
 try {
   const command = [locate('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', staging];
-  execFileSync(process.execPath, command, { cwd: app, stdio: 'inherit' });
+  // The server serves the web build under /app.
+  execFileSync(process.execPath, command, {
+    cwd: app,
+    stdio: 'inherit',
+    env: { ...process.env, WEB_BASE_URL: '/app' },
+  });
   cpSync(locate('@sqlite.org/sqlite-wasm/sqlite3.wasm'), join(staging, '_expo/static/js/web/sqlite3.wasm'));
   completeServiceWorker(staging);
   await Promise.all(

@@ -1,15 +1,25 @@
-import Constants from 'expo-constants';
+import { TurboModuleRegistry } from 'react-native';
 
 type Crashlytics = typeof import('@react-native-firebase/crashlytics');
 
 // A build without Firebase's files lacks its native module, and importing the library would then crash.
-const crashlytics = Constants.expoConfig?.extra?.hasFirebase
+const library = TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')
   ? // eslint-disable-next-line @typescript-eslint/no-require-imports
     (require('@react-native-firebase/crashlytics') as Crashlytics)
   : undefined;
 
 /** Crashlytics keeps reports on the phone and sends them when it next can. */
 export function sendReport(name: string, error: Error): void {
-  if (crashlytics) crashlytics.recordError(crashlytics.getCrashlytics(), error, name);
+  if (library) library.recordError(library.getCrashlytics(), error, name);
   else console.warn(name, error);
+}
+
+/** Crashlytics sends an uncaught error with its message, so it is handed what `clean` leaves of it. */
+export function reportUncaughtErrors(clean: (error: unknown) => Error): void {
+  if (!library || __DEV__) return;
+  library.getCrashlytics(); // Installs its handler.
+  const reportAndQuit = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    isFatal ? reportAndQuit(clean(error), isFatal) : sendReport('Crash', clean(error)),
+  );
 }

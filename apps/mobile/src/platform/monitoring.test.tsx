@@ -1,23 +1,65 @@
-import { sendReport } from './crash-reports';
-import { recordCrash, recordDroppedBlock, recordSlowFirstContent } from './monitoring';
+import { TurboModuleRegistry } from 'react-native';
 
-jest.mock('./crash-reports');
-const reports = () =>
-  jest.mocked(sendReport).mock.calls.map(([name, error]) => `${name} ${error.message} ${error.stack}`);
-beforeEach(() => jest.clearAllMocks());
+/** Firebase's real JavaScript runs here, down to the calls that would reach the phone. */
+const sent: { message: string; frames: { file: string }[] }[] = [];
+const keep = async (report: (typeof sent)[number]) => void sent.push(report);
+const settings = { isCrashlyticsCollectionEnabled: true, isErrorGenerationOnJSCrashEnabled: true };
+const firebaseApps = {
+  NATIVE_FIREBASE_APPS: [{ appConfig: { name: '[DEFAULT]' }, options: {} }],
+  FIREBASE_RAW_JSON: '{}',
+};
+const nativeModules: Partial<Record<string, object>> = {
+  NativeRNFBTurboApp: { getConstants: () => firebaseApps, addListener() {}, removeListeners() {} },
+  NativeRNFBTurboCrashlytics: {
+    getConstants: () => settings,
+    recordErrorPromise: keep,
+    crashWithStackPromise: keep,
+    setAttribute: async () => null,
+  },
+};
 
-it('reports where a crash happened, but nothing that a user may have typed', () => {
-  recordCrash(new TypeError('Cannot read "am I pregnant\n   at home"'));
-  recordDroppedBlock('am I pregnant');
-  expect(reports()).toEqual([
-    expect.stringMatching(/TypeError[^]*monitoring\.test/),
-    expect.stringContaining('unknown'),
-  ]);
-  expect(reports().join()).not.toMatch(/pregnant|at home/);
+let monitoring: typeof import('./monitoring');
+
+beforeAll(() => {
+  const { get, getEnforcing } = TurboModuleRegistry;
+  Object.assign(TurboModuleRegistry, {
+    get: (name: string) => nativeModules[name] ?? get(name),
+    getEnforcing: (name: string) => nativeModules[name] ?? getEnforcing(name),
+  });
+  let handler = () => {};
+  Object.assign(globalThis, {
+    __DEV__: false,
+    ErrorUtils: { getGlobalHandler: () => handler, setGlobalHandler: (next: () => void) => (handler = next) },
+  });
+  monitoring = jest.requireActual('./monitoring');
+  monitoring.startMonitoring();
 });
 
-it('reports first content only when it took over a second', () => {
-  recordSlowFirstContent(1_000, 'ask');
-  recordSlowFirstContent(1_400, 'ask');
-  expect(reports()).toEqual([expect.stringContaining('SlowFirstContent ask: 1400 ms')]);
+async function reports() {
+  await new Promise<void>((done) => setImmediate(done));
+  return sent.splice(0);
+}
+
+it('reports where an error happened, caught or not, but nothing that a user may have typed', async () => {
+  const error = new TypeError('Cannot read "am I pregnant\n   at home:1:2"');
+  monitoring.recordCrash(error);
+  await ErrorUtils.getGlobalHandler()(error, true);
+  await ErrorUtils.getGlobalHandler()('am I pregnant', false);
+
+  const all = await reports();
+  expect(all.map(({ message }) => message)).toEqual(['TypeError', 'TypeError', 'Unknown error']);
+  expect(JSON.stringify(all[0]?.frames)).toContain('monitoring.test');
+  expect(JSON.stringify(all)).not.toMatch(/pregnant|at home/);
+});
+
+it('names a dropped block only by a type that the app knows', async () => {
+  monitoring.recordDroppedBlock('map');
+  monitoring.recordDroppedBlock('pregnant');
+  expect((await reports()).map(({ message }) => message)).toEqual(['map', 'unknown']);
+});
+
+it('reports first content only when it took over a second', async () => {
+  monitoring.recordSlowFirstContent(1_000, 'ask');
+  monitoring.recordSlowFirstContent(1_400, 'ask');
+  expect((await reports()).map(({ message }) => message)).toEqual(['ask: 1400 ms']);
 });

@@ -1,19 +1,29 @@
-import { sendReport } from './crash-reports';
+import { blockSchema } from '@visual-ai-answer/contract';
+import { reportUncaughtErrors, sendReport } from './crash-reports';
 
 const SLOW_FIRST_CONTENT_MS = 1_000;
 
 /** An error's message may quote what the user typed, so only its kind and its stack frames are kept. */
-export function recordCrash(error: unknown): void {
-  const report = new Error(error instanceof Error ? error.name : 'Unknown error');
-  if (error instanceof Error) {
-    const frames = (error.stack ?? '').replace(error.message, '').split('\n');
-    report.stack = [report.message, ...frames.filter((line) => /^\s+at /.test(line))].join('\n');
-  }
-  sendReport('Crash', report);
+function withoutMessage(error: unknown): Error {
+  if (!(error instanceof Error)) return new Error('Unknown error');
+  const report = new Error(error.name);
+  const lines = (error.stack ?? '').replace(`: ${error.message}`, '').split('\n');
+  report.stack = [error.name, ...lines.filter((line) => /^\s+at .*(:\d+:\d+|\(native)\)?$/.test(line))].join('\n');
+  return report;
 }
 
+export function startMonitoring(): void {
+  reportUncaughtErrors(withoutMessage);
+}
+
+export function recordCrash(error: unknown): void {
+  sendReport('Crash', withoutMessage(error));
+}
+
+/** A model may have put any word in `type`. */
 export function recordDroppedBlock(type: string): void {
-  sendReport('DroppedBlock', new Error(/^[a-z]{1,20}$/i.test(type) ? type : 'unknown'));
+  const known = blockSchema.options.some(({ shape }) => shape.type.value === type);
+  sendReport('DroppedBlock', new Error(known ? type : 'unknown'));
 }
 
 /** Call it for every answer: only those over a second are reported. */

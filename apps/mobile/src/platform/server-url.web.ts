@@ -1,3 +1,4 @@
+import { serverUrlBeside } from './server-setting';
+
 /** The server serves the web build itself, except under `npm run dev`. */
-export const serverUrl: string =
-  (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '')) || location.origin;
+export const serverUrl: string = __DEV__ ? serverUrlBeside(location.hostname) : location.origin;
