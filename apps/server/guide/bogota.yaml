@@ -5,6 +5,7 @@ center: [4.5981, -74.076]
 timeZone: America/Bogota
 currency: COP
 airports: [BOG]
+highAltitude: true
 getAround: taxi
 base: { name: Chapinero, at: [4.649, -74.059] }
 costs: { lunch: 35000, dinner: 80000, transitRide: 3500, taxiKm: 2500, room: 300000 }

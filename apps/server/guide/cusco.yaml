@@ -5,6 +5,7 @@ center: [-13.5167, -71.9788]
 timeZone: America/Lima
 currency: PEN
 airports: [CUZ]
+highAltitude: true
 getAround: taxi
 base: { name: Centro Histórico, at: [-13.5175, -71.979] }
 costs: { lunch: 35, dinner: 70, transitRide: 1.5, taxiKm: 4, room: 280 }

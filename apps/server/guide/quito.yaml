@@ -4,6 +4,7 @@ center: [-0.2202, -78.5123]
 timeZone: America/Guayaquil
 currency: USD
 airports: [UIO]
+highAltitude: true
 getAround: taxi
 base: { name: La Floresta, at: [-0.208, -78.484] }
 costs: { lunch: 8, dinner: 20, transitRide: 0.45, taxiKm: 0.8, room: 75 }

@@ -4,3 +4,4 @@ export * from './place.ts';
 export * from './plan.ts';
 export * from './prices.ts';
 export * from './request.ts';
+export * from './rules.ts';

@@ -21,7 +21,7 @@ export interface Match {
 export type PlaceIndex = ReturnType<typeof placeIndexOf>;
 
 const ROWS_TO_RANK = 20;
-const bonus = { name: 2.2, otherName: 1.1, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
+const bonus = { name: 2.2, otherName: 0.2, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
 
 const startOf = (column: string) => (word: string) => `${column}:"${word}"*`;
 

@@ -1,6 +1,6 @@
 import { distanceKm, type Point, type SightCategory } from '@visual-ai-answer/contract';
 import { isStopWord } from '../../../text/words.ts';
-import { placeWords } from '../names.ts';
+import { placeKey, placeWords } from '../names.ts';
 
 /** A sight from outside the guide. */
 export interface KnownSight extends Point {
@@ -37,7 +37,8 @@ type Named = Point & { name: string };
 /** "Louvre" and "Louvre Palace" are one sight: they share a spot, or are close and one name holds the other. */
 export function isSameSight(a: Named, b: Named): boolean {
   const km = distanceKm(a, b);
-  if (km < 0.04 || a.name === b.name) return true;
+  // Places with no point of their own share the town's, and are told apart by name.
+  if ((km > 0 && km < 0.04) || placeKey(a.name) === placeKey(b.name)) return true;
   if (km > 0.5) return false;
   const [fewer = [], more = []] = [a, b]
     .map(({ name }) => placeWords(name).filter((word) => !isStopWord(word)))

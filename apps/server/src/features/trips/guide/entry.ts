@@ -70,6 +70,7 @@ export const guideEntrySchema = z
     timeZone: text,
     currency: currencyCode,
     airports: z.array(z.string().regex(/^[A-Z]{3}$/)),
+    highAltitude: z.boolean().optional(),
     getAround: z.enum(['transit', 'taxi', 'car']),
     base: z.strictObject({ name: text, at: point }),
     costs: z.strictObject({ lunch: amount, dinner: amount, transitRide: amount, taxiKm: amount, room: amount }),

@@ -1,0 +1,81 @@
+import { distanceKm } from '@visual-ai-answer/contract';
+import type { Places } from '../../places/places.ts';
+import { distinctSights } from '../../places/sights/known-sight.ts';
+import { roughly } from '../planner/prices.ts';
+import { roadMinutes } from '../planner/travel.ts';
+import { sightId } from './from-guide.ts';
+import type { Sight, Spot } from './types.ts';
+
+const REACH_KM = 110;
+const LONGEST_RIDE_MINUTES = 130;
+const MOST_EXCURSIONS = 6;
+/** On the scale of `KnownSight.renown`. */
+const renownOf = { guideCity: 900_000, landmark: 400_000, notableSight: 9000, worthTheRide: 70_000 };
+const LARGE_TOWN = 50_000;
+const list = new Intl.ListFormat('en');
+
+/** A day in another place, by road, or by boat where water is in the way. The fare is scaled from the price of a lunch. */
+export function outingTo({ name, lat, lon }: Spot, base: Spot, places: Places, lunchPrice: number): Sight {
+  const overland = places.overlandKm(base, { lat, lon });
+  const minutes =
+    Math.round((overland === undefined ? 30 + distanceKm(base, { lat, lon }) * 1.6 : roadMinutes(overland)) / 5) * 5;
+  const reach = {
+    mode: overland === undefined ? 'ferry' : 'car',
+    minutes,
+    fare: roughly((lunchPrice * minutes) / 45),
+  } as const;
+  const details = { category: 'excursion', rank: 0, minutes: 270, indoor: false, kids: true, origin: 'data' } as const;
+  return { id: sightId(name), name, lat, lon, reach, closedOn: [], note: '', wiki: name, ...details };
+}
+
+/** Places within a day's reach that have something to see: the guide's, landmarks, and towns with known sights. */
+export function excursionsAround(
+  places: Places,
+  base: Spot,
+  townKm: number,
+  people: number,
+  lunchPrice: number,
+): Sight[] {
+  const see = (sights: { name: string }[]) => `See ${list.format(sights.slice(0, 3).map(({ name }) => name))}.`;
+  const guides = places.guideAround(base, REACH_KM * 2);
+  const notable = places.packSightsAround(base, REACH_KM, renownOf.notableSight);
+  const towns = places
+    .townsAround(base, REACH_KM, 8000)
+    .sort((a, b) => b.fame - a.fame)
+    .slice(0, 40);
+
+  const candidates = [
+    ...guides.map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideCity })),
+    ...guides.flatMap(({ dayTrips }) =>
+      dayTrips.map(({ name, at }) => ({ name, ...at, note: 'A well-known day out.', renown: renownOf.landmark })),
+    ),
+    ...towns.flatMap(({ name, lat, lon, population }) => {
+      const sights = distinctSights(
+        notable.filter((sight) => distanceKm(sight, { lat, lon }) < 2.5),
+        3,
+      );
+      const renown = sights.reduce((sum, sight) => sum + sight.renown, 0);
+      if (renown >= renownOf.worthTheRide) return { name, lat, lon, note: see(sights), renown };
+      const note = `A larger town nearby, with about ${roughly(population).toLocaleString('en')} people.`;
+      return population >= Math.max(LARGE_TOWN, people * 4)
+        ? { name, lat, lon, note, renown: renownOf.notableSight }
+        : [];
+    }),
+  ];
+
+  const kept: Sight[] = [];
+  const ranked = candidates
+    .map((place) => ({ ...place, km: distanceKm(base, place) }))
+    .filter(({ km }) => km > townKm + 4 && km <= REACH_KM)
+    .sort((a, b) => b.renown / (30 + b.km) - a.renown / (30 + a.km));
+  for (const place of ranked.slice(0, 25)) {
+    const isSuburb = [...kept, ...guides.map(({ center }) => center)].some((other) => distanceKm(other, place) < 15);
+    const isGuideCity = place.renown === renownOf.guideCity;
+    const hasPlainTown = place.renown === renownOf.notableSight && kept.length >= 2;
+    if (kept.length === MOST_EXCURSIONS || (isSuburb && !isGuideCity) || hasPlainTown) continue;
+    const outing = outingTo(place, base, places, lunchPrice);
+    if (outing.reach?.mode !== 'car' || outing.reach.minutes > LONGEST_RIDE_MINUTES) continue;
+    kept.push({ ...outing, note: place.note, rank: kept.length });
+  }
+  return kept;
+}

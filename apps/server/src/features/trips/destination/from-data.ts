@@ -1,0 +1,176 @@
+import {
+  distanceKm,
+  rateBetween,
+  shortName,
+  type Place,
+  type Rates,
+  type SightCategory,
+} from '@visual-ai-answer/contract';
+import countryToCurrency from 'country-to-currency';
+import { placeKey } from '../../places/names.ts';
+import type { Places } from '../../places/places.ts';
+import { classifySight } from '../../places/sights/classify.ts';
+import { distinctSights, type KnownSight } from '../../places/sights/known-sight.ts';
+import { roughly } from '../planner/prices.ts';
+import { excursionsAround, outingTo } from './excursions.ts';
+import { sightId } from './from-guide.ts';
+import { Unplannable, type Destination, type Sight } from './types.ts';
+
+export type Surroundings = ReturnType<typeof surroundingsOf>;
+export type Candidate = KnownSight & { unconfirmed?: boolean };
+
+const MOST_SIGHTS = 45;
+/** A sight that is less known than this share of the third best is left out as filler. */
+const FILLER_SHARE = 0.16;
+const FARTHEST_TOWN_KM = 120;
+/** In dollars, where the price level is 1. */
+const typicalCosts = { lunch: 20, dinner: 38, transitRide: 2.5, taxiKm: 2, room: 150 };
+const lateDiners = new Set(['ES', 'AR', 'UY', 'GR', 'PT', 'IT', 'CL']);
+
+/** For each kind of place: a usual visit in minutes, and what a visitor does there. */
+const usualVisits: Partial<Record<SightCategory, [number, string]>> = {
+  museum: [80, 'Museum'],
+  gallery: [70, 'Art gallery'],
+  palace: [60, 'Palace'],
+  castle: [70, 'Castle or fort'],
+  worship: [30, 'Place of worship'],
+  ruins: [50, 'Historic site'],
+  park: [45, 'Park'],
+  garden: [50, 'Garden'],
+  market: [40, 'Market'],
+  square: [20, 'Square'],
+  neighbourhood: [70, 'Old quarter'],
+  beach: [90, 'Beach'],
+  nature: [100, 'Natural sight'],
+  zoo: [150, 'Zoo'],
+  aquarium: [90, 'Aquarium'],
+  amusement: [240, 'Amusement park'],
+};
+const indoors = new Set<SightCategory>(['museum', 'gallery', 'palace', 'worship', 'aquarium']);
+const forChildren = new Set<SightCategory>([
+  'castle',
+  'park',
+  'garden',
+  'beach',
+  'nature',
+  'zoo',
+  'aquarium',
+  'amusement',
+]);
+const freeToEnter = new Set<SightCategory>(['park', 'square', 'street', 'neighbourhood', 'market', 'beach']);
+
+/** The town that a trip to this place is based in, how far its sights spread, and those that the pack has. */
+export function surroundingsOf(places: Places, asked: Place) {
+  const towns = places.townsAround(asked, 2, 0);
+  const name = shortName(asked);
+  const itself = towns.find((town) => town.keys.split(' ').includes(placeKey(name)));
+  const landmass = places.landmassAt(asked);
+  const town = itself ?? places.townAt(asked, FARTHEST_TOWN_KM);
+  if (!town) throw new Unplannable(`No town to stay in is known near ${name}. Choose a larger place nearby.`);
+
+  const listed = places.landmarksAround(asked, 0.5)[0];
+  const isArea = listed !== undefined && listed.kind !== 'landmark';
+  const staysThere = !itself && (isArea || places.landmassAt(town) !== landmass) && town.km > 3;
+  const base = staysThere
+    ? { name, lat: asked.lat, lon: asked.lon }
+    : { name: town.name, lat: town.lat, lon: town.lon };
+  const radiusKm = isArea ? 25 : Math.min(14, 4 + Math.sqrt(town.population) / 100);
+  const { country, timeZone } = staysThere && listed ? listed : town;
+  return {
+    asked,
+    name,
+    base,
+    country,
+    timeZone,
+    radiusKm,
+    people: town.population,
+    known: places.packSightsAround(base, radiusKm),
+  };
+}
+
+export function sightOf(
+  { name, lat, lon, category, description, wiki, image, unconfirmed }: Candidate,
+  rank: number,
+): Sight {
+  const [minutes, kind] = usualVisits[category] ?? [25, 'Landmark'];
+  const note = (description ?? kind).replace(/^./, (first) => first.toUpperCase()).replace(/(?<![.!?…])$/, '.');
+  return {
+    ...{ id: sightId(name), name, lat, lon, category, rank, minutes, note, closedOn: [] },
+    fee: freeToEnter.has(category) ? 0 : undefined,
+    indoor: indoors.has(category),
+    kids: forChildren.has(category),
+    wiki: wiki ?? undefined,
+    image: image ?? undefined,
+    origin: unconfirmed ? 'model' : 'data',
+  };
+}
+
+/** The best-known places that can be reached over land, and no long tail of one kind. */
+export function worthVisiting(candidates: Candidate[], { base }: Surroundings, places: Places): Candidate[] {
+  const landmass = places.landmassAt(base);
+  const appeal = (sight: Candidate) => sight.renown / (1 + distanceKm(base, sight) / 5);
+  const ranked = candidates.toSorted((a, b) => appeal(b) - appeal(a)).slice(0, MOST_SIGHTS * 3);
+  const reachable = distinctSights(ranked, MOST_SIGHTS * 2).filter((sight) => places.landmassAt(sight) === landmass);
+  const least = reachable[2] ? appeal(reachable[2]) * FILLER_SHARE : 0;
+  return [...Map.groupBy(reachable, ({ category }) => category).values()]
+    .flatMap((alike) => alike.map((sight, nth) => ({ sight, appeal: appeal(sight) * 0.88 ** nth })))
+    .filter((entry) => entry.appeal >= least || entry.sight.unconfirmed)
+    .sort((a, b) => b.appeal - a.appeal)
+    .slice(0, MOST_SIGHTS)
+    .map(({ sight }) => sight);
+}
+
+/** A place that is not in the guide. `found` adds to the pack's sights. */
+export function fromData(around: Surroundings, found: Candidate[], places: Places, rates: Rates): Destination {
+  const { asked, name, base, country, timeZone, people, radiusKm } = around;
+  const local = (countryToCurrency as Partial<Record<string, string>>)[country] ?? 'USD';
+  const rate = rateBetween(rates, 'USD', local);
+  const level = Math.max(0.3, places.priceLevel(country) ?? 0.6);
+  const cost = (dollars: number) => roughly(dollars * level * (rate ?? 1));
+  const { lunch, dinner, transitRide, taxiKm, room } = typicalCosts;
+  const costs = {
+    lunch: cost(lunch),
+    dinner: cost(dinner),
+    transitRide: cost(transitRide),
+    taxiKm: cost(taxiKm),
+    room: cost(room),
+  };
+
+  const isLandmark = placeKey(base.name) !== placeKey(name) && places.named(name)?.kind === 'landmark';
+  const itself = {
+    ...asked,
+    name,
+    category: classifySight(name) ?? 'nature',
+    renown: Infinity,
+    description: 'What you came to see',
+    wiki: name,
+    image: null,
+  };
+  const isInTown = distanceKm(base, asked) <= radiusKm / 2;
+  const others = worthVisiting([...around.known, ...found], around, places);
+  const sights = distinctSights(isLandmark && isInTown ? [itself, ...others] : others, MOST_SIGHTS).map(sightOf);
+  const excursions = excursionsAround(places, base, radiusKm, people, costs.lunch);
+  if (isLandmark && isInTown) Object.assign(sights[0] ?? {}, { wanted: true, minutes: 150 });
+  if (isLandmark && !isInTown)
+    excursions.unshift({ ...outingTo(itself, base, places, costs.lunch), note: 'What you came to see.', wanted: true });
+
+  const drives = ['US', 'CA', 'AU', 'NZ'].includes(country) && people < 500_000;
+  const unique = distinctSights([...sights, ...excursions], Infinity);
+  return {
+    ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, base, costs },
+    currency: rate ? local : 'USD',
+    inGuide: false,
+    getAround: drives ? 'car' : people >= 150_000 && level >= 0.45 ? 'transit' : 'taxi',
+    meals: lateDiners.has(country) ? { lunch: '13:30', dinner: '20:30' } : { lunch: '12:30', dinner: '19:00' },
+    sights: unique.filter(({ reach }) => !reach),
+    excursions: unique.filter(({ reach }) => reach),
+    foodAreas: [],
+    tips: [],
+    warnings: [
+      sights.length === 0
+        ? `No sights are known in ${base.name}, so time there is left free.`
+        : `${base.name} is not in the bundled guide. Hours and fees are not known, so check them before you go.`,
+    ],
+    sources: [],
+  };
+}

@@ -1,0 +1,93 @@
+import { distanceKm, shortName, type Place, type Point } from '@visual-ai-answer/contract';
+import { placeKey, placeWords } from '../../places/names.ts';
+import type { Places } from '../../places/places.ts';
+import type { GuideEntry } from '../guide/entry.ts';
+import { guidePublisher, mapUrl } from '../guide/source.ts';
+import type { Destination, Sight } from './types.ts';
+
+const SUBURB_KM = 22;
+/** A place farther out still belongs to a guide that has a sight this close to it. */
+const BESIDE_SIGHT_KM = 4;
+const FARTHEST_SIGHT_KM = 60;
+/** Closer to the centre than this, a place is the city itself and needs no explaining. */
+const IN_TOWN_KM = 8;
+
+export function sightId(name: string): string {
+  return `sight-${placeWords(name).join('-')}`;
+}
+
+/** The guide that covers a place: its own, or that of the city whose suburb or landmark it is. */
+export function guideFor(places: Places, place: Point): GuideEntry | undefined {
+  const entries = places.guideAround(place, FARTHEST_SIGHT_KM);
+  if (entries.length === 0) return undefined;
+  const country = places.townsAround(place, 15, 0)[0]?.country;
+  return entries.find((entry) => {
+    const km = distanceKm(entry.center, place);
+    if (km < IN_TOWN_KM / 2 || entry.sights.some(({ at }) => distanceKm(at, place) < 0.5)) return true;
+    const isClose = km < SUBURB_KM || entry.sights.some(({ at }) => distanceKm(at, place) < BESIDE_SIGHT_KM);
+    return isClose && entry.country === country && places.landmassAt(place) === places.landmassAt(entry.center);
+  });
+}
+
+function sightsOf({ sights }: GuideEntry): Sight[] {
+  return sights.map(({ at, kind, closed, ticketWith, ...sight }, rank) => ({
+    ...sight,
+    ...at,
+    id: sightId(sight.name),
+    category: kind,
+    rank,
+    closedOn: closed,
+    ticketWith: ticketWith && sightId(ticketWith),
+    origin: 'guide',
+  }));
+}
+
+function excursionsOf({ dayTrips, costs }: GuideEntry): Sight[] {
+  return dayTrips.map(({ at, closed, mode, travelMinutes, fare, ...trip }, rank) => ({
+    ...trip,
+    ...at,
+    id: sightId(trip.name),
+    category: 'excursion',
+    rank,
+    closedOn: closed,
+    indoor: false,
+    kids: travelMinutes <= 90,
+    reach: { mode, minutes: travelMinutes, fare: fare ?? (costs.lunch * travelMinutes) / 45 },
+    origin: 'guide',
+  }));
+}
+
+function nearestTo(point: Point, sights: Sight[]): Sight | undefined {
+  return sights.toSorted((a, b) => distanceKm(a, point) - distanceKm(b, point))[0];
+}
+
+/** Marks the sight that was asked for by name, or else the one that stands for an outlying suburb. */
+function markWanted(sights: Sight[], asked: Place, isOutOfTown: boolean): void {
+  const key = placeKey(shortName(asked));
+  const near = sights.filter((sight) => distanceKm(sight, asked) < BESIDE_SIGHT_KM);
+  const wanted =
+    near.find((sight) => placeKey(sight.name) === key) ??
+    near.find((sight) => distanceKm(sight, asked) < (isOutOfTown ? BESIDE_SIGHT_KM : 0.1));
+  if (wanted) wanted.wanted = true;
+}
+
+export function fromGuide(entry: GuideEntry, asked: Place): Destination {
+  const { name, center, country, timeZone, currency, getAround, base, costs, meals, tips } = entry;
+  const [sights, excursions] = [sightsOf(entry), excursionsOf(entry)];
+  const km = Math.round(distanceKm(center, asked));
+  const isTheCity = [name, ...entry.aliases].some((known) => placeKey(known) === placeKey(shortName(asked)));
+  if (!isTheCity && km > 0) markWanted([...sights, ...excursions], asked, km > IN_TOWN_KM);
+  const passage = `Sights, usual hours, fees, costs and tips for ${name}. Check hours and prices before you go.`;
+
+  return {
+    ...{ name, center, country, timeZone, currency, getAround, costs, meals, tips, sights, excursions },
+    inGuide: true,
+    highAltitude: entry.highAltitude,
+    base: { name: base.name, ...base.at },
+    foodAreas: entry.foodAreas.map(({ at, ...area }) => ({ ...area, ...at, ferry: nearestTo(at, sights)?.ferry })),
+    warnings: !isTheCity && km > IN_TOWN_KM ? [`The plan is based in ${name}, ${km} km from ${shortName(asked)}.`] : [],
+    sources: [
+      { source: { title: `${name} guide`, url: mapUrl(center, 12), publisher: guidePublisher, passage, date: '2027' } },
+    ],
+  };
+}

@@ -1,0 +1,73 @@
+import type { Leg, Point, SightCategory, Source, Weekday } from '@visual-ai-answer/contract';
+
+export interface Spot extends Point {
+  name: string;
+}
+
+export interface Sight extends Spot {
+  id: string;
+  category: SightCategory;
+  /** From 0, the best. Excursions are ranked among themselves. */
+  rank: number;
+  /** Its quarter. */
+  area?: string;
+  minutes: number;
+  hours?: { opens: string; closes: string };
+  closedOn: Weekday[];
+  months?: number[];
+  /** For one adult; absent when it is not known. */
+  fee?: number;
+  /** The id of the sight whose ticket covers it. */
+  ticketWith?: string;
+  indoor: boolean;
+  kids: boolean;
+  best?: 'morning' | 'sunset' | 'evening';
+  /** Reached only by boat. */
+  ferry?: boolean;
+  /** For an excursion: the way there from the base, and its return fare for one. */
+  reach?: { mode: Leg['mode']; minutes: number; fare: number };
+  note: string;
+  /** Its English Wikipedia title. */
+  wiki?: string;
+  /** A file name on Wikimedia Commons. */
+  image?: string;
+  /** Where it is from. Outside the guide, nothing is known of when a place is closed. */
+  origin: 'guide' | 'data' | 'model';
+  /** The traveller asked to go to this very place. */
+  wanted?: boolean;
+}
+
+export interface FoodArea extends Spot {
+  only?: MealName;
+  /** On an island that is reached by boat. */
+  ferry?: boolean;
+  note: string;
+}
+
+export type MealName = 'lunch' | 'dinner';
+
+/** All that the planner knows of where a trip goes. Amounts are in `currency`. */
+export interface Destination {
+  name: string;
+  center: Point;
+  country: string;
+  timeZone: string;
+  currency: string;
+  inGuide: boolean;
+  /** The first days have to be gentle. */
+  highAltitude?: boolean;
+  getAround: 'transit' | 'taxi' | 'car';
+  base: Spot;
+  costs: { lunch: number; dinner: number; transitRide: number; taxiKm: number; room: number };
+  meals: Record<MealName, string>;
+  sights: Sight[];
+  excursions: Sight[];
+  foodAreas: FoodArea[];
+  tips: string[];
+  warnings: string[];
+  /** Each is listed if the trip visits one of its `stopIds`, or always if it has none. */
+  sources: { source: Omit<Source, 'n'>; stopIds?: string[] }[];
+}
+
+/** A trip that cannot be planned. The message tells the traveller why, and what to change. */
+export class Unplannable extends Error {}

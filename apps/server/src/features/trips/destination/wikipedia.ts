@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import type { Wikimedia } from '../../../evidence/wikimedia/client.ts';
+import { pagesReply } from '../../../evidence/wikimedia/pages.ts';
+import { withoutQualifier } from '../../places/names.ts';
+import { classifySight } from '../../places/sights/classify.ts';
+import { LEAST_RENOWN, renownOf, type KnownSight } from '../../places/sights/known-sight.ts';
+import type { Surroundings } from './from-data.ts';
+
+/** The widest search that Wikipedia allows. */
+const MOST_METRES = 10_000;
+
+const nearbyPages = pagesReply(
+  z.object({
+    title: z.string(),
+    length: z.number().default(LEAST_RENOWN * 3),
+    description: z.string().optional(),
+    coordinates: z.array(z.object({ lat: z.number(), lon: z.number() })).default([]),
+  }),
+);
+
+/** The articles around a town that are about something to visit. */
+export async function wikipediaSights(wikimedia: Wikimedia, { base, radiusKm }: Surroundings, signal: AbortSignal) {
+  const wiki = { site: 'wikipedia' } as const;
+  const search = { generator: 'geosearch', ggscoord: `${base.lat}|${base.lon}`, ggslimit: 200 };
+  const params = {
+    ...search,
+    ggsradius: Math.min(MOST_METRES, Math.round(radiusKm * 1000)),
+    prop: 'coordinates|description|info',
+    colimit: 'max',
+  };
+  const { pages } = await wikimedia.request(wiki, params, nearbyPages, signal);
+
+  return pages.flatMap(({ title, length, description, coordinates: [point] }) => {
+    const category = classifySight(title, description);
+    const name = withoutQualifier(title);
+    const renown = category ? renownOf(name, category, length) : 0;
+    if (!category || !point || renown < LEAST_RENOWN) return [];
+    const sight: KnownSight = {
+      name,
+      ...point,
+      category,
+      renown,
+      description: description ?? null,
+      wiki: title,
+      image: null,
+    };
+    return { title, url: wikimedia.pageUrl(wiki, title), publisher: 'Wikipedia', sights: [sight] };
+  });
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import type { Wikimedia } from '../../../evidence/wikimedia/client.ts';
+import { pagesReply } from '../../../evidence/wikimedia/pages.ts';
+import { plainText } from '../../../text/html.ts';
+import { shorten, splitSentences } from '../../../text/sentences.ts';
+import { classifySight } from '../../places/sights/classify.ts';
+import type { KnownSight } from '../../places/sights/known-sight.ts';
+import type { Surroundings } from './from-data.ts';
+
+/** Travellers chose these, so a listing counts as much as a long article, and more if it has one. */
+const RENOWN = { listed: 22_000, withArticle: 40_000 };
+const MOST_PAGES = 3;
+const NOTE_CHARS = 140;
+const nearbyPages = pagesReply(z.object({ title: z.string(), index: z.number().default(0) }));
+const pageText = z.object({ parse: z.object({ wikitext: z.string() }) });
+
+/** Links become their labels, and templates within a listing are dropped. */
+function withoutMarkup(wikitext: string): string {
+  return wikitext
+    .replace(/<!--[^<>]*-->/g, '')
+    .replace(/\[\[(?:[^[\]|]*\|)*([^[\]|]*)\]\]/g, '$1')
+    .replace(/\[https?:[^\s[\]]* ?([^[\]]*)\]/g, '$1')
+    .replace(/\{\{(?!\s*(?:see|listing)\s*\|)[^{}]*\}\}/gi, '')
+    .replace(/'{2,}/g, '');
+}
+
+/** The page's sights that have a point and are not marked as closed. */
+export function listingsIn(wikitext: string): KnownSight[] {
+  return [...withoutMarkup(wikitext).matchAll(/\{\{\s*(see|listing)\s*\|([^{}]*)\}\}/gi)].flatMap(
+    ([, template = '', body = '']) => {
+      const pairs = body.split('|').map((field) => field.split('='));
+      const fields = new Map(pairs.map(([key = '', ...value]) => [key.trim(), plainText(value.join('=')).trim()]));
+      const [name = '', content = '', wiki, image] = ['name', 'content', 'wikipedia', 'image'].map(
+        (key) => fields.get(key) || undefined,
+      );
+      const [lat = NaN, lon = NaN] = ['lat', 'long'].map((key) => Number(fields.get(key) || NaN));
+      const isSight = template.toLowerCase() === 'see' || fields.get('type') === 'see';
+      const isClosed = /\b(?:permanently|temporarily|currently|now) closed|closed (?:for renovation|until)/i.test(
+        `${content} ${fields.get('hours')}`,
+      );
+      if (!isSight || isClosed || !name || name.length > 120 || !(Math.abs(lat) <= 90 && Math.abs(lon) <= 180))
+        return [];
+      const [sentence] = splitSentences(content);
+      return {
+        ...{ name, lat, lon, wiki: wiki ?? null, image: image ?? null },
+        category: classifySight(name) ?? 'landmark',
+        renown: wiki ? RENOWN.withArticle : RENOWN.listed,
+        description: sentence ? shorten(sentence, NOTE_CHARS) : null,
+      };
+    },
+  );
+}
+
+/** Pages are found by their point, which keeps Paris, Texas apart from Paris, and finds a city's districts. */
+export async function wikivoyageSights(wikimedia: Wikimedia, { base }: Surroundings, signal: AbortSignal) {
+  const wiki = { site: 'wikivoyage' } as const;
+  const params = { generator: 'geosearch', ggscoord: `${base.lat}|${base.lon}`, ggsradius: 6000, ggslimit: 10 };
+  const { pages } = await wikimedia.request(wiki, params, nearbyPages, signal);
+  const isOwn = ({ title }: { title: string }) => Number(title.startsWith(base.name));
+  const titles = pages.sort((a, b) => isOwn(b) - isOwn(a) || a.index - b.index).slice(0, MOST_PAGES);
+  const read = titles.map(async ({ title }) => {
+    const { parse } = await wikimedia.request(
+      wiki,
+      { action: 'parse', page: title, prop: 'wikitext', redirects: 1 },
+      pageText,
+      signal,
+    );
+    return { title, url: wikimedia.pageUrl(wiki, title), publisher: 'Wikivoyage', sights: listingsIn(parse.wikitext) };
+  });
+  return Promise.all(read);
+}

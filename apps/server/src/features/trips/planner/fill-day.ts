@@ -1,0 +1,114 @@
+import { distanceKm } from '@visual-ai-answer/contract';
+import type { Sight } from '../destination/types.ts';
+import { daytimeOf, type Frame, type Setting } from './frame.ts';
+import { openingOf, visitMinutes } from './opening.ts';
+import { fitsDay } from './schedule.ts';
+import { worthOf } from './worth.ts';
+
+export interface DayToFill {
+  frame: Frame;
+  /** The sights that no day has yet. */
+  left: Sight[];
+  /** The later days that have room for sights. */
+  later: Frame[];
+  /** The visiting time to aim for. */
+  minutes: number;
+  eatenAt: string[];
+}
+
+/** How far apart the sights of one area may be. */
+const areaKm = { transit: 2, taxi: 2.5, car: 5 };
+/** A second area has to be within this many times that. */
+const NEXT_AREA = 3;
+/** A look at a square or a view counts as this share of a sight. */
+const SHORT_STOP = { minutes: 30, share: 0.5 };
+const MOST_STOPS = 9;
+const FULL_DAY_MINUTES = 6 * 60;
+const MOST_MISSES = 7;
+const isCollection = ({ category }: Sight) => category === 'museum' || category === 'gallery';
+const ticketOf = (sight: Sight) => sight.ticketWith ?? sight.id;
+
+/** What a sight is worth on this day rather than on another. */
+function worthToday(sight: Sight, { frame, left, later }: DayToFill, { request, rhythm }: Setting): number {
+  const isOpenLater = (other: Sight) => later.some((day) => openingOf(other, day, rhythm));
+  const isBetterComingBackFor = (other: Sight) =>
+    other.rank < sight.rank / 2 &&
+    distanceKm(other, sight) < 1 &&
+    !openingOf(other, frame, rhythm) &&
+    isOpenLater(other);
+  const lastChance = later.length > 0 && !isOpenLater(sight) ? 1.5 : 1;
+  const mayBeShut = frame.holiday && sight.indoor && later.some((day) => !day.holiday) ? 0.5 : 1;
+  return worthOf(sight, request) * lastChance * mayBeShut * (left.some(isBetterComingBackFor) ? 0.35 : 1);
+}
+
+/** A day is better for variety, and for using up a ticket. */
+function fitWith(sight: Sight, chosen: Sight[], left: Sight[]): number {
+  const alike = chosen.filter(
+    (other) => other.category === sight.category || (isCollection(other) && isCollection(sight)),
+  );
+  const sharesTicket = chosen.some((other) => ticketOf(other) === ticketOf(sight));
+  const lacksTicket = left.some(({ id }) => id === sight.ticketWith);
+  return (
+    (isCollection(sight) ? 0.6 : sight.minutes >= 120 ? 0.4 : 0.85) ** alike.length *
+    (sharesTicket ? 2.5 : lacksTicket ? 0.5 : 1)
+  );
+}
+
+/** Starts from the best sight that is left, and adds the best of those around it for as long as the day holds. */
+export function fillDay(day: DayToFill, setting: Setting): Sight[] {
+  const { frame, left, later, eatenAt } = day;
+  const { rhythm, destination, leg } = setting;
+  const open = left.filter((sight) => openingOf(sight, frame, rhythm));
+  const worth = new Map(open.map((sight) => [sight, worthToday(sight, day, setting)]));
+  const isFull = (other: Frame) => !other.isTired && daytimeOf(other, rhythm) >= FULL_DAY_MINUTES;
+  const hasFullDayLater = later.some(isFull);
+  const nearKm = areaKm[destination.getAround];
+  const chosen: Sight[] = [];
+  let [spent, areas, count] = [0, 1, 0];
+
+  const kmTo = (sight: Sight) => Math.min(...chosen.map((other) => distanceKm(other, sight)));
+
+  function score(sight: Sight): number {
+    const value = (worth.get(sight) ?? 0) * fitWith(sight, chosen, left);
+    const minutes = visitMinutes(sight, rhythm);
+    if (chosen.length === 0) {
+      // A short day stays near the base, and leaves the long visits to a full one.
+      if (!isFull(frame) && hasFullDayLater)
+        return value / (1 + (leg(destination.base, sight).minutes / 12) ** 2 + minutes / 90);
+      return sight.best === 'evening' ? value * 0.6 : value;
+    }
+    if (spent + minutes > day.minutes * 1.1 && sight.best !== 'evening') return 0;
+    if (sight.best === 'evening' && chosen.some(({ best }) => best === 'evening')) return 0;
+    const km = kmTo(sight);
+    if (km > nearKm) {
+      const isWorthMoving = hasFullDayLater ? isFull(frame) && spent < day.minutes * 0.65 : true;
+      if (!isWorthMoving || areas > 1 || km > nearKm * NEXT_AREA) return 0;
+    }
+    // The distance from the first sight keeps the day from creeping across town.
+    const spread = (km * 2 + distanceKm(chosen[0] as Sight, sight)) / 3;
+    const reluctance = hasFullDayLater ? (spread / (nearKm * 0.45)) ** 2 : spread / nearKm;
+    return value / (1 + reluctance + minutes / 400);
+  }
+
+  const untried = new Set(open);
+  for (
+    let misses = 0;
+    count < rhythm.mostSights - SHORT_STOP.share &&
+    chosen.length < MOST_STOPS &&
+    (chosen.length === 0 || misses < MOST_MISSES);
+  ) {
+    const [best] = [...untried].map((sight) => ({ sight, score: score(sight) })).sort((a, b) => b.score - a.score);
+    if (!best?.score) break;
+    const { sight } = best;
+    untried.delete(sight);
+    if (!fitsDay([...chosen, sight], frame, eatenAt, setting)) {
+      if (chosen.length > 0) misses++;
+      continue;
+    }
+    if (chosen.length > 0 && kmTo(sight) > nearKm) areas++;
+    if (sight.best !== 'evening') spent += visitMinutes(sight, rhythm);
+    count += sight.minutes <= SHORT_STOP.minutes ? SHORT_STOP.share : 1;
+    chosen.push(sight);
+  }
+  return chosen;
+}

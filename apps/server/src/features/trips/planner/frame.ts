@@ -1,0 +1,111 @@
+import {
+  dateAfter,
+  DAY_MINUTES,
+  localTimeAt,
+  minutesOf,
+  instantOf,
+  type Leg,
+  type TripDay,
+  type TripRequest,
+} from '@visual-ai-answer/contract';
+import { getTimes } from 'suncalc';
+import type { Destination, MealName } from '../destination/types.ts';
+import type { Journey } from '../journey/timetable.ts';
+import type { Rhythm } from './pace.ts';
+import type { Waypoint } from './travel.ts';
+
+/** What every step of planning works from. */
+export interface Setting {
+  request: TripRequest;
+  destination: Destination;
+  journey?: Journey;
+  rhythm: Rhythm;
+  leg: (from: Waypoint, to: Waypoint) => Leg;
+  holidayOn: (date: string) => string | undefined;
+}
+
+export interface Span {
+  from: number;
+  until: number;
+}
+
+/** A day before anything is planned in it. Times are minutes since its midnight. */
+export interface Frame {
+  index: number;
+  date: string;
+  holiday?: string;
+  /** The part of the day at the destination, from reaching the base to leaving it; absent on a day of travel. */
+  stay?: Span;
+  arrives: boolean;
+  leaves: boolean;
+  /** Just off a long flight, or new to the altitude. */
+  isTired: boolean;
+  /** The earliest to set out from the base, and the latest to be back. */
+  free: Span;
+  daylight?: TripDay['daylight'];
+  light: Span;
+  /** When each meal that falls within the stay may start, and when it usually does. */
+  meals: Partial<Record<MealName, Span & { usual: number }>>;
+}
+
+export const AT_BASE_MINUTES = 15;
+const SETTLING_IN_MINUTES = 30;
+const TIRING_MINUTES = 6 * 60;
+export const LAST_MINUTE = DAY_MINUTES - 1;
+const polarDay = { from: 0, until: LAST_MINUTE };
+/** Even without a sunrise there is twilight around noon. */
+const polarNight = { from: 10 * 60, until: 14.5 * 60 };
+
+function sunOn(date: string, { center, timeZone }: Destination): Pick<Frame, 'daylight' | 'light'> {
+  const { sunrise, sunset, alwaysDown } = getTimes(
+    new Date(instantOf(date, '12:00', timeZone)),
+    center.lat,
+    center.lon,
+  );
+  const [rises, sets] = [sunrise, sunset].map((instant) => instant && localTimeAt(instant.getTime(), timeZone).time);
+  if (!rises || !sets || sets < rises) return { light: alwaysDown ? polarNight : polarDay };
+  return { daylight: { sunrise: rises, sunset: sets }, light: { from: minutesOf(rises), until: minutesOf(sets) } };
+}
+
+function mealsWithin(free: Span, { destination, rhythm }: Setting): Frame['meals'] {
+  const lunch = Math.max(12 * 60, Math.min(minutesOf(destination.meals.lunch), 13.5 * 60));
+  const dinner = Math.max(18 * 60, Math.min(minutesOf(destination.meals.dinner), rhythm.latestDinner));
+  const windows = {
+    lunch: { usual: lunch, from: Math.max(11.75 * 60, lunch - 60), until: Math.min(14.25 * 60, lunch + 75) },
+    dinner: { usual: dinner, from: Math.max(18 * 60, dinner - 60), until: Math.min(21.25 * 60, dinner + 75) },
+  };
+  const walkThere = 20;
+  const fits = (name: MealName) =>
+    Math.max(windows[name].from, free.from + walkThere) <=
+    Math.min(windows[name].until, free.until - rhythm[name] - walkThere);
+  return { lunch: fits('lunch') ? windows.lunch : undefined, dinner: fits('dinner') ? windows.dinner : undefined };
+}
+
+export function frameOf(index: number, setting: Setting): Frame {
+  const { request, journey, rhythm, destination } = setting;
+  const date = dateAfter(request.startDate, index);
+  const from = (journey?.atBase ?? -Infinity) - index * DAY_MINUTES;
+  const until = (journey?.leavesBase ?? Infinity) - index * DAY_MINUTES;
+  const [arrives, leaves] = [from >= 0, until <= LAST_MINUTE];
+  const stay = { from: Math.max(0, from), until: Math.min(LAST_MINUTE, until) };
+  const settling = request.days > 1 ? SETTLING_IN_MINUTES : 5;
+  // After a night of travel that ends in the small hours, the morning is for sleep.
+  const rested = arrives && from < 5 * 60 ? 11 * 60 : 0;
+  const free = {
+    from: Math.max(rhythm.setsOut, arrives ? from + settling : 0, rested),
+    until: leaves ? until - AT_BASE_MINUTES : LAST_MINUTE - AT_BASE_MINUTES,
+  };
+  return {
+    ...{ index, date, arrives, leaves, free },
+    ...sunOn(date, destination),
+    isTired: arrives && ((journey?.route.minutesOut ?? 0) >= TIRING_MINUTES || Boolean(destination.highAltitude)),
+    holiday: setting.holidayOn(date),
+    stay: stay.from < stay.until ? stay : undefined,
+    meals: mealsWithin(free, setting),
+  };
+}
+
+/** The minutes of a day that sights can take, travel between them included. */
+export function daytimeOf({ stay, free }: Frame, { sightsUntil }: Rhythm): number {
+  return stay ? Math.max(0, Math.min(free.until, sightsUntil) - free.from) : 0;
+}

@@ -1,0 +1,58 @@
+import { minutesOf, weekdayOf, type SightCategory } from '@visual-ai-answer/contract';
+import type { Sight } from '../destination/types.ts';
+import type { Frame, Span } from './frame.ts';
+import type { Rhythm } from './pace.ts';
+
+const litAtNight = new Set<SightCategory>(['square', 'street', 'neighbourhood', 'market']);
+const gated = new Set<SightCategory>(['castle', 'palace', 'ruins', 'garden', 'zoo', 'market', 'worship', 'amusement']);
+const closedOnFeasts = new Set<SightCategory>(['museum', 'gallery', 'palace', 'castle']);
+/** Hours that hold nearly everywhere, for a place whose own are not known. */
+const safeHours = { indoor: { from: 10 * 60, until: 17 * 60 }, gated: { from: 9 * 60, until: 17 * 60 } };
+const TWILIGHT_MINUTES = 15;
+
+export function needsDaylight({ indoor, best, category, hours }: Sight): boolean {
+  const isOpenLate =
+    hours !== undefined && hours.closes >= '21:00' && ['viewpoint', 'landmark', 'amusement'].includes(category);
+  return !indoor && best !== 'evening' && !litAtNight.has(category) && !isOpenLate;
+}
+
+export function visitMinutes({ minutes, ferry, category }: Sight, { linger }: Rhythm): number {
+  // The guide counts the crossing into the visit, and here it is a leg.
+  const there = ferry && minutes >= 120 ? minutes - 40 : minutes;
+  return category === 'excursion' ? there : Math.max(15, Math.round((there * linger) / 5) * 5);
+}
+
+function isClosed(sight: Sight, { date, holiday }: Frame): boolean {
+  const weekday = weekdayOf(date);
+  if (sight.closedOn.includes(weekday) || sight.months?.includes(Number(date.slice(5, 7))) === false) return true;
+  if (!closedOnFeasts.has(sight.category)) return false;
+  const mayKeepMondays = sight.origin !== 'guide' && sight.indoor && weekday === 'mon';
+  return mayKeepMondays || (holiday !== undefined && /-(?:12-25|01-01)$/.test(date));
+}
+
+function doorsOf(sight: Sight): Span {
+  if (sight.hours) return { from: minutesOf(sight.hours.opens), until: minutesOf(sight.hours.closes) };
+  if (sight.best === 'evening') return { from: 0, until: 23 * 60 };
+  if (sight.indoor && sight.category !== 'worship') return safeHours.indoor;
+  return sight.indoor || gated.has(sight.category) ? safeHours.gated : { from: 8 * 60, until: 22 * 60 };
+}
+
+/** The part of a day within which a whole visit has to lie; nothing on a day when the place is shut. */
+export function openingOf(sight: Sight, frame: Frame, rhythm: Rhythm): Span | undefined {
+  if (isClosed(sight, frame)) return undefined;
+  let { from, until } = doorsOf(sight);
+  if (sight.best === 'evening') {
+    from = Math.max(
+      from,
+      Math.min(Math.max(17.5 * 60, frame.light.until), 19.5 * 60, until - visitMinutes(sight, rhythm)),
+    );
+    until = Math.min(until, rhythm.homeBy - 30);
+  } else if (sight.best !== 'sunset' && !sight.reach) {
+    until = Math.min(until, rhythm.sightsUntil);
+  }
+  if (needsDaylight(sight)) {
+    from = Math.max(from, frame.light.from);
+    until = Math.min(until, frame.light.until + (sight.best === 'sunset' ? TWILIGHT_MINUTES : 0));
+  }
+  return from < until ? { from, until } : undefined;
+}

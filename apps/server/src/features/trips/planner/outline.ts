@@ -1,0 +1,67 @@
+import type { Sight } from '../destination/types.ts';
+import { daytimeOf, type Frame, type Setting } from './frame.ts';
+import { visitMinutes } from './opening.ts';
+import { fitsDay } from './schedule.ts';
+import { worthOf } from './worth.ts';
+
+/** Out of every so many whole days, one leaves town even if sights remain. */
+const DAYS_PER_EXCURSION = 3.5;
+/** Rather than make days lighter than this share of their pace, a long trip gets free days. */
+const LIGHTEST_DAY = 0.7;
+const TIRED_DAY = 0.65;
+
+/** The visiting time that a day has room for. */
+export function roomIn(frame: Frame, { rhythm }: Setting): number {
+  return (
+    rhythm.sightMinutes *
+    Math.min(frame.isTired ? TIRED_DAY : 1, daytimeOf(frame, rhythm) / (rhythm.sightsUntil - rhythm.setsOut - 60))
+  );
+}
+
+/** How many days at this pace it takes to see these sights. */
+export function daysToSee(sights: Sight[], { rhythm }: Setting): number {
+  const minutes = sights.reduce((sum, sight) => sum + Math.min(visitMinutes(sight, rhythm), rhythm.sightMinutes), 0);
+  return Math.max(minutes / rhythm.sightMinutes, sights.length / (rhythm.mostSights + 1));
+}
+
+/** The days that are spent out of town or left free, spread evenly through the trip. The rest are for sights. */
+export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | 'free'> {
+  const { destination, request, rhythm } = setting;
+  const whole = frames.filter(({ stay, arrives, leaves }) => stay && !arrives && !leaves);
+  const daysOfRoom = frames.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / rhythm.sightMinutes;
+  const needed = daysToSee(destination.sights, setting);
+  const excursions = destination.excursions.toSorted((a, b) => worthOf(b, request) - worthOf(a, request));
+  const usual = Math.floor((whole.length + 0.5) / DAYS_PER_EXCURSION);
+  const count = Math.max(usual, Math.round(daysOfRoom - needed), excursions[0]?.wanted ? 1 : 0);
+
+  const plan = new Map<Frame, Sight | 'free'>();
+  /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */
+  const around = (nth: number, total: number, days: Frame[]) => {
+    const ideal = ((nth + 1) * frames.length) / (total + 1) - 0.25;
+    return days.filter((day) => !plan.has(day)).sort((a, b) => Math.abs(a.index - ideal) - Math.abs(b.index - ideal));
+  };
+
+  // The first whole day is for the town itself, unless there is nothing to see in it.
+  const away = needed >= 1.5 && whole.length > 1 ? whole.slice(1) : whole;
+  const outings = Math.min(count, excursions.length, Math.max(1, away.length));
+  for (const excursion of excursions) {
+    if (plan.size === outings) break;
+    const fits = (frame: Frame) => fitsDay([excursion], frame, [], setting);
+    const days = excursion.wanted && whole.length === 0 ? frames.filter(({ stay }) => stay) : away;
+    const frame = around(plan.size, outings, days).find(fits);
+    if (frame) plan.set(frame, excursion);
+  }
+
+  const freeDays = Math.floor(daysOfRoom - plan.size - needed / LIGHTEST_DAY);
+  for (let nth = 0; nth < freeDays; nth++) {
+    const [frame] = around(nth, freeDays, whole.slice(1));
+    if (frame) plan.set(frame, 'free');
+  }
+  return plan;
+}
+
+/** The share of their room that the days to come should use, so that the sights last. */
+export function lightness(left: Sight[], days: Frame[], setting: Setting): number {
+  const daysOfRoom = days.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / setting.rhythm.sightMinutes;
+  return Math.min(1, Math.max(LIGHTEST_DAY, (daysToSee(left, setting) / daysOfRoom) * 1.15));
+}

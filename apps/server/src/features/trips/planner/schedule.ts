@@ -1,0 +1,48 @@
+import type { Sight } from '../destination/types.ts';
+import type { Frame, Setting } from './frame.ts';
+import { timeSteps, type Step, type Timeline } from './timeline.ts';
+import { shortestTours } from './tours.ts';
+
+/** A day's route may be this much longer than the shortest, to meet hours and meal times. */
+const ROUTE_SLACK = 0.035;
+const MOST_TOURS = 14;
+/** One percent of extra distance is as bad as this many minutes of waiting. */
+const MINUTES_PER_PERCENT = 8;
+
+/** Every way to fit the day's meals into an order of sights, the likeliest first. */
+function withMeals(order: Sight[], { meals }: Frame): Step[][] {
+  const hasEvening = order.at(-1)?.best === 'evening';
+  const dinners: Step[][] = meals.dinner
+    ? [...(hasEvening ? [order.toSpliced<Step>(-1, 0, 'dinner')] : []), [...order, 'dinner']]
+    : [order];
+  if (!meals.lunch) return dinners;
+  return dinners.flatMap((steps) => {
+    const last = meals.dinner ? steps.indexOf('dinner') : steps.length;
+    const places = Array.from({ length: last + 1 }, (_, at) => at).sort(
+      (a, b) => Math.abs(a - last / 2) - Math.abs(b - last / 2),
+    );
+    return places.map((at) => steps.toSpliced(at, 0, 'lunch'));
+  });
+}
+
+function* timelinesOf(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting, slack: number) {
+  const limit = slack > ROUTE_SLACK ? MOST_TOURS * 10 : MOST_TOURS;
+  for (const { order, excess } of shortestTours(setting.destination.base, sights, slack, limit)) {
+    for (const steps of withMeals(order, frame)) {
+      const timeline = timeSteps(steps, frame, eatenAt, setting);
+      if (timeline) yield { ...timeline, awkwardness: timeline.awkwardness + excess * 100 * MINUTES_PER_PERCENT };
+    }
+  }
+}
+
+export function fitsDay(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting): boolean {
+  return !timelinesOf(sights, frame, eatenAt, setting, ROUTE_SLACK).next().done;
+}
+
+/** The most comfortable of the shortest routes. A day that a traveller has edited may take a longer one. */
+export function scheduleDay(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting): Timeline | undefined {
+  const best = (within: Setting, slack: number) =>
+    [...timelinesOf(sights, frame, eatenAt, within, slack)].sort((a, b) => a.awkwardness - b.awkwardness)[0];
+  const eatingNearby = { ...setting, destination: { ...setting.destination, foodAreas: [] } };
+  return best(setting, ROUTE_SLACK) ?? best(setting, 0.5) ?? best(eatingNearby, 0.5);
+}

@@ -1,0 +1,121 @@
+import { clockOf, formatDuration, type Leg, type Place, type Stop } from '@visual-ai-answer/contract';
+import type { Sight, Spot } from '../destination/types.ts';
+import { AT_BASE_MINUTES, LAST_MINUTE, type Frame, type Setting } from './frame.ts';
+import { needsDaylight } from './opening.ts';
+import type { Slot, Timeline } from './timeline.ts';
+import type { Waypoint } from './travel.ts';
+
+/** A gap this long is worth telling the traveller about. */
+const FREE_MINUTES = 25;
+const LATE_MORNING = 11 * 60;
+
+export function placeOf({ name, lat, lon }: Spot): Place {
+  return { name, lon, lat, osmId: null };
+}
+
+function sightDetails(sight: Sight): Stop['sight'] {
+  const { category, hours, closedOn, origin } = sight;
+  return {
+    category,
+    hours,
+    closedOn,
+    needsDaylight: needsDaylight(sight),
+    unconfirmed: origin === 'model' || undefined,
+  };
+}
+
+function openingWords({ arrives, leaves }: Frame, isFree: boolean, { journey, request, destination }: Setting) {
+  const where = destination.base.name;
+  if (request.days === 1) return { title: `Start in ${where}`, note: '' };
+  if (arrives && journey)
+    return { title: `Check in at your stay in ${where}`, note: 'If the room is not ready, leave your bags.' };
+  if (leaves)
+    return { title: isFree ? 'Free morning, then check out' : 'Check out', note: 'Leave your bags at the desk.' };
+  return { title: isFree ? `Free morning in ${where}` : `Set out from ${where}`, note: '' };
+}
+
+function closingWords({ leaves }: Frame, { request, destination }: Setting) {
+  if (leaves && request.days > 1) return { title: 'Pick up your bags', note: '' };
+  return { title: `${request.days === 1 ? 'Finish in' : 'Back to'} ${destination.base.name}`, note: '' };
+}
+
+/** A day's time at the destination as stops and legs, from the base and back to it. Prices come later. */
+export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { stops: Stop[]; legs: Leg[] } {
+  const { stay, index, arrives, leaves } = frame;
+  if (!stay) return { stops: [], legs: [] };
+  const { base, timeZone } = setting.destination;
+  const { slots, setsOut, returns } = timeline;
+
+  function stop(
+    id: string,
+    kind: Stop['kind'],
+    spot: Spot,
+    start: number,
+    end: number,
+    words: Pick<Stop, 'title' | 'note'>,
+  ): Stop {
+    return {
+      id,
+      kind,
+      ...words,
+      place: placeOf(spot),
+      start: clockOf(start),
+      end: clockOf(end),
+      timeZone,
+      priceBase: null,
+    };
+  }
+  const idOf = (role: string) => `day${index + 1}-${role}`;
+
+  function stopFor(slot: Slot, at: number): Stop {
+    const { start, end } = slot;
+    if (slot.kind === 'sight') {
+      const { id, name, note } = slot.at;
+      return { ...stop(id, 'sight', slot.at, start, end, { title: name, note }), sight: sightDetails(slot.at) };
+    }
+    if (slot.kind === 'meal')
+      return stop(idOf(slot.meal), 'meal', slot.at, start, end, { title: slot.at.title, note: slot.at.note });
+    const title = `${start < 16 * 60 && end - start >= 180 ? 'Free afternoon' : 'Free time'} in ${base.name}`;
+    return stop(idOf(`rest${at}`), 'lodging', base, start, end, { title, note: '' });
+  }
+
+  const morning = Math.min(frame.free.from, setsOut, stay.until) - AT_BASE_MINUTES;
+  const opens = arrives ? stay.from : Math.max(0, morning);
+  if (slots.length === 0) {
+    const ends = leaves ? stay.until : Math.min(LAST_MINUTE, opens + 2 * AT_BASE_MINUTES);
+    const words = leaves ? { title: 'Check out', note: '' } : openingWords(frame, false, setting);
+    return { stops: [stop(idOf('base'), 'lodging', base, opens, ends, words)], legs: [] };
+  }
+
+  const isFree = setsOut >= LATE_MORNING;
+  const first = stop(
+    idOf('start'),
+    'lodging',
+    base,
+    arrives || isFree ? opens : setsOut - AT_BASE_MINUTES,
+    setsOut,
+    openingWords(frame, isFree, setting),
+  );
+  const last = stop(
+    idOf('end'),
+    'lodging',
+    base,
+    returns,
+    leaves ? stay.until : returns + AT_BASE_MINUTES,
+    closingWords(frame, setting),
+  );
+  if (leaves && stay.until - returns >= 60) last.title = `Free time in ${base.name}`;
+
+  const path: { at: Waypoint; start: number; end: number; resumes?: string }[] = [
+    { at: base, start: opens, end: setsOut },
+    ...slots,
+    { at: base, start: returns, end: returns },
+  ];
+  const legs = path.slice(1).map((to, at): Leg => {
+    const from = path[at] as (typeof path)[number];
+    const leg = setting.leg(from.at, to.at);
+    const spare = Math.floor((to.start - from.end - leg.minutes) / 5) * 5;
+    return { ...leg, note: from.resumes ?? (spare >= FREE_MINUTES ? `${formatDuration(spare)} free` : undefined) };
+  });
+  return { stops: [first, ...slots.map(stopFor), last], legs };
+}

@@ -1,0 +1,51 @@
+import { distanceKm } from '@visual-ai-answer/contract';
+import type { FoodArea, MealName, Sight, Spot } from '../destination/types.ts';
+import type { Setting } from './frame.ts';
+import type { Waypoint } from './travel.ts';
+
+export type Table = Waypoint & Spot & { title: string; note: string };
+
+const LUNCH_DETOUR_KM = 0.9;
+const EVENING_DETOUR_KM = 6;
+/** Each earlier meal in an area counts as this much of a detour. */
+const REPEAT_KM = 1.2;
+const farFromKitchens = new Set(['nature', 'ruins']);
+const mealTitles = { lunch: 'Lunch', dinner: 'Dinner' };
+
+function inArea(meal: MealName, area: FoodArea): Table {
+  return { ...area, title: `${mealTitles[meal]} in ${area.name}` };
+}
+
+function beside(meal: MealName, sight: Sight): Table {
+  const { name, lat, lon, ferry, reach, area, category, minutes } = sight;
+  const note = farFromKitchens.has(category) ? 'There may be few places to eat here, so bring something.' : '';
+  const word = category === 'neighbourhood' ? 'in' : minutes >= 180 ? 'at' : 'near';
+  const title = reach ? `A break for ${meal}` : `${mealTitles[meal]} ${word} ${name}`;
+  return { name, lat, lon, ferry, reach, area, note, title };
+}
+
+/** Where to eat between two sights; an absent one stands for the base. `eatenAt` lists the areas of earlier meals. */
+export function tableFor(meal: MealName, between: (Sight | undefined)[], eatenAt: string[], setting: Setting): Table {
+  const { base, foodAreas } = setting.destination;
+  const [before, after] = between;
+  const [from, to] = [before ?? base, after ?? base];
+  const host = before ?? after;
+  if (meal === 'lunch' && before && (before.reach || before.ferry)) return beside(meal, before);
+
+  const direct = distanceKm(from, to);
+  const isOnTheGo = meal === 'lunch' && host !== undefined;
+  let best: { area: FoodArea; cost: number } | undefined;
+  for (const area of foodAreas) {
+    if ((area.only ?? meal) !== meal || area.ferry) continue;
+    const [there, onward] = [distanceKm(from, area), distanceKm(area, to)];
+    const detour = there + onward - direct;
+    // Breaking a ride in two costs more than its distance.
+    const isOffTheWay = Math.min(there, onward) > setting.rhythm.longestWalkKm;
+    if (detour > (isOnTheGo ? LUNCH_DETOUR_KM : EVENING_DETOUR_KM) || (isOnTheGo && isOffTheWay)) continue;
+    const repeats = eatenAt.filter((name) => name === area.name).length + (eatenAt.at(-1) === area.name ? 1.5 : 0);
+    const cost = detour + (isOffTheWay ? 1 : 0) + repeats * REPEAT_KM + (host ? there / 20 : 0);
+    if (!best || cost < best.cost) best = { area, cost };
+  }
+  if (best) return inArea(meal, best.area);
+  return isOnTheGo && !host.reach ? beside(meal, host) : inArea(meal, { ...base, note: '' });
+}

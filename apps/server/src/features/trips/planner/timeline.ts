@@ -1,0 +1,132 @@
+import { formatDuration } from '@visual-ai-answer/contract';
+import type { MealName, Sight } from '../destination/types.ts';
+import type { Frame, Setting } from './frame.ts';
+import { openingOf, visitMinutes } from './opening.ts';
+import { tableFor, type Table } from './tables.ts';
+import type { Waypoint } from './travel.ts';
+
+export type Step = Sight | MealName;
+type Times = { start: number; end: number };
+export type Slot = Times &
+  (
+    | { kind: 'sight'; at: Sight }
+    /** `resumes` says what a meal broke into. */
+    | { kind: 'meal'; at: Table; meal: MealName; resumes?: string }
+    | { kind: 'rest'; at: Waypoint }
+  );
+
+export interface Timeline {
+  slots: Slot[];
+  setsOut: number;
+  returns: number;
+  /** In minutes: waiting about, and doing things at the wrong time of day. */
+  awkwardness: number;
+}
+
+const SHORTEST_REST_MINUTES = 60;
+const LONG_VISIT_MINUTES = 180;
+const EARLIEST_START = 5.5 * 60;
+const EXCURSION = { thereBy: 10.5 * 60, backBy: 19 * 60 };
+
+const upToFive = (minutes: number) => Math.ceil(minutes / 5) * 5;
+const downToFive = (minutes: number) => Math.floor(minutes / 5) * 5;
+const sightIn = (step?: Step) => (typeof step === 'string' ? undefined : step);
+
+function earliestStart([first]: Step[], frame: Frame, { rhythm }: Setting): number {
+  const excursion = sightIn(first);
+  if (!excursion?.reach || frame.arrives) return frame.free.from;
+  const { minutes } = excursion.reach;
+  const needed = Math.min(
+    EXCURSION.thereBy - minutes,
+    EXCURSION.backBy - 2 * minutes - excursion.minutes - rhythm.lunch,
+  );
+  return Math.max(EARLIEST_START, Math.min(frame.free.from, downToFive(needed)));
+}
+
+/** Gives times to steps in their order, or nothing if hours, daylight or meal times rule the order out. */
+export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], setting: Setting): Timeline | undefined {
+  const { rhythm, leg, destination } = setting;
+  const { base } = destination;
+  const slots: Slot[] = [];
+  const eaten = [...eatenAt];
+  let now = earliestStart(steps, frame, setting);
+  let setsOut = now;
+  let here: Waypoint = base;
+  let awkwardness = 0;
+  let unfinished: { minutes: number; closes: number } | undefined;
+
+  const minutesTo = (to: Waypoint, from = here) => leg(from, to).minutes;
+  const arrivalAt = (to: Waypoint) => upToFive(now + minutesTo(to));
+
+  /** A long wait is spent at the base. */
+  function take(slot: Slot, waitingCosts: number): void {
+    const rest = { start: arrivalAt(base), end: downToFive(slot.start - minutesTo(slot.at, base)) };
+    awkwardness += (slot.start - arrivalAt(slot.at)) * waitingCosts;
+    if (slots.length === 0) setsOut = Math.max(now, rest.end);
+    else if (here !== base && rest.end - rest.start >= SHORTEST_REST_MINUTES)
+      slots.push({ kind: 'rest', at: base, ...rest });
+    slots.push(slot);
+    [now, here] = [slot.end, slot.at];
+  }
+
+  function visit(sight: Sight, next?: Step): boolean {
+    const open = openingOf(sight, frame, rhythm);
+    if (!open) return false;
+    const minutes = visitMinutes(sight, rhythm);
+    const earliest = Math.max(arrivalAt(sight), upToFive(open.from));
+    const lastEnd = Math.min(
+      open.until,
+      frame.free.until - minutesTo(base, sight) - 5,
+      (frame.meals.dinner?.usual ?? Infinity) - 15,
+    );
+    const atSunset = downToFive(Math.min(frame.light.until + 10, lastEnd) - minutes);
+    const waitsForSunset =
+      sight.best === 'sunset' && (next ?? 'dinner') === 'dinner' && atSunset + minutes > frame.light.until - 45;
+    const start = waitsForSunset && atSunset - earliest <= 75 ? Math.max(earliest, atSunset) : earliest;
+    let end = start + minutes;
+
+    const { lunch } = frame.meals;
+    if (minutes >= LONG_VISIT_MINUTES && next === 'lunch' && lunch && end + 5 > lunch.until) {
+      end = Math.max(start + 60, lunch.usual - 5);
+      unfinished = { minutes: start + minutes - end, closes: open.until };
+    }
+    if (end > open.until) return false;
+    if (sight.best === 'morning') awkwardness += Math.max(0, start - 10.5 * 60) * 0.15;
+    if (sight.best === 'sunset') awkwardness += Math.min(30, Math.max(0, frame.light.until - end) * 0.1);
+    awkwardness += ((start - frame.free.from) * 0.08) / (1 + sight.rank);
+    take({ kind: 'sight', at: sight, start, end }, sight.best === 'evening' || start > earliest ? 0.3 : 1);
+    return true;
+  }
+
+  function eat(meal: MealName, before?: Sight, after?: Sight): boolean {
+    const window = frame.meals[meal];
+    if (!window) return false;
+    const restsFirst = arrivalAt(base) + SHORTEST_REST_MINUTES + 20 <= window.usual;
+    const sailsBackFirst =
+      before?.ferry && !after?.ferry && !unfinished && arrivalAt(after ?? base) + 10 <= window.until;
+    const from = (restsFirst && meal === 'dinner') || sailsBackFirst ? undefined : before;
+    const at = tableFor(meal, [from ?? (sailsBackFirst ? after : undefined), after], eaten, setting);
+    const latest = Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, at)));
+    const wish = after || from ? window.from : window.usual;
+    const start = Math.max(arrivalAt(at), window.from, Math.min(wish, latest));
+    if (start > latest) return false;
+    awkwardness += Math.abs(start - window.usual) * 0.3;
+
+    const end = start + rhythm[meal];
+    const more = unfinished ? downToFive(Math.min(unfinished.minutes, unfinished.closes - end)) : 0;
+    const resumes = more >= 20 ? `${formatDuration(more)} more to look around` : undefined;
+    take({ kind: 'meal', at, meal, start, end, resumes }, meal === 'dinner' ? 0 : 0.7);
+    if (resumes) now += more;
+    unfinished = undefined;
+    eaten.push(at.name);
+    return true;
+  }
+
+  const fits = steps.every((step, at) =>
+    typeof step === 'string' ? eat(step, sightIn(steps[at - 1]), sightIn(steps[at + 1])) : visit(step, steps[at + 1]),
+  );
+  const returns = slots.length > 0 ? arrivalAt(base) : now;
+  return fits && (slots.length === 0 || returns <= frame.free.until)
+    ? { slots, setsOut, returns, awkwardness }
+    : undefined;
+}
