@@ -16,7 +16,9 @@ import { mediaRoutes } from './features/media/routes.ts';
 import { newsRoutes } from './features/news/routes.ts';
 import { operationRoutes } from './features/operations/routes.ts';
 import { placeRoutes } from './features/places/routes.ts';
+import { privacyRoutes } from './features/privacy/routes.ts';
 import { rateRoutes } from './features/rates/routes.ts';
+import { reportRoutes } from './features/reports/routes.ts';
 import { shareRoutes } from './features/share/routes.ts';
 import { syncRoutes } from './features/sync/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
@@ -34,6 +36,8 @@ const features: ((app: App, services: Services) => Promise<void> | void)[] = [
   answerRoutes,
   syncRoutes,
   shareRoutes,
+  reportRoutes,
+  privacyRoutes,
   tripRoutes,
   placeRoutes,
   rateRoutes,

@@ -20,6 +20,11 @@ function copyCommand(name: 'backUp' | 'restore', done: string): Command['run'] {
 
 const commands: Record<string, Command> = {
   serve: { usage: 'serve', summary: 'Serve the app and its API (the default)', run: () => import('./main.ts') },
+  pack: {
+    usage: 'pack FOLDER',
+    summary: 'Build a current pack from Wikipedia, Wikivoyage and Commons',
+    run: async (args) => (await import('./pack/build/command.ts')).runPackCommand(args, readConfig(process.env)),
+  },
   backup: {
     usage: 'backup FILE',
     summary: 'Write accounts, answers and pictures to FILE',
@@ -29,6 +34,22 @@ const commands: Record<string, Command> = {
     usage: 'restore FILE',
     summary: 'Fill a new installation from FILE',
     run: copyCommand('restore', 'Restored'),
+  },
+  doctor: {
+    usage: 'doctor',
+    summary: 'Try each outside service that is set, and say what is wrong',
+    async run() {
+      const { runDoctor } = await import('./features/operations/doctor/doctor.ts');
+      if (!(await runDoctor(readConfig(process.env), console.log))) process.exitCode = 1;
+    },
+  },
+  reports: {
+    usage: 'reports [COUNT]',
+    summary: 'Show the answers that users have reported, newest first',
+    async run(args) {
+      const { listReports } = await import('./features/reports/command.ts');
+      console.log(await listReports(readConfig(process.env), args));
+    },
   },
 };
 

@@ -13,6 +13,7 @@ export { outlineOf, type Outline } from './outline/outline.ts';
 export type { Part } from './outline/part.ts';
 export { outlineText } from './outline/text.ts';
 export * from './primitives.ts';
+export * from './privacy.ts';
 export * from './request.ts';
 export * from './skills.ts';
 export * from './source.ts';

@@ -5,6 +5,7 @@ import { createStreams } from './answers/streams.ts';
 import { createApi } from './api/client.ts';
 import { createConnection } from './api/connection.ts';
 import { createBookmarks } from './bookmarks.ts';
+import { createConsent } from './consent.ts';
 import type { Environment } from './environment.ts';
 import { createHistory } from './history.ts';
 import { createLists } from './lists.ts';
@@ -26,7 +27,7 @@ export async function createData(env: Environment) {
   const streams = createStreams({ env, api, store, open });
   const base = { env, connection, api, store, open, streams };
   const sync = await createSync(base);
-  const parts: Parts = { ...base, sync };
+  const parts: Parts = { ...base, sync, consent: createConsent(base) };
   const photos = createSavedPhotos(parts);
   const wakings = createStore(() => 0);
 

@@ -2,6 +2,7 @@ export { serverUrl } from '../platform/server-url';
 export type { AnswerInput } from './answers/answers.ts';
 export type { LocalAnswer } from './answers/open-answers.ts';
 export type { RequestFailure, Result } from './api/failure.ts';
+export { consentKey } from './consent.ts';
 export { DataProvider } from './DataProvider';
 export { useAnswer, useCanKeep, useIsSaved, usePictureUrl, useThread } from './hooks/answers.ts';
 export { useData } from './hooks/context.ts';

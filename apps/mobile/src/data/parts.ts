@@ -2,6 +2,7 @@ import type { OpenAnswers } from './answers/open-answers.ts';
 import type { Streams } from './answers/streams.ts';
 import type { Api } from './api/client.ts';
 import type { Connection } from './api/connection.ts';
+import type { Consent } from './consent.ts';
 import type { Environment } from './environment.ts';
 import type { Store } from './store/store.ts';
 import type { Sync } from './sync/sync.ts';
@@ -15,4 +16,5 @@ export interface Parts {
   open: OpenAnswers;
   streams: Streams;
   sync: Sync;
+  consent: Consent;
 }

@@ -5,6 +5,8 @@ import { AnswerScreen } from '../features/answer/AnswerScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { NewsStoryScreen } from '../features/news/NewsStoryScreen';
+import { ConsentDialog } from '../features/privacy/ConsentDialog';
+import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
 import { SavedScreen } from '../features/saved/SavedScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { CodeScreen } from '../features/sign-in/CodeScreen';
@@ -65,7 +67,9 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="Code" component={CodeScreen} />
           </>
         )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
+      {signedIn && <ConsentDialog />}
     </NavigationContainer>
   );
 }

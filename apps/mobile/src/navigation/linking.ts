@@ -15,6 +15,7 @@ export const linking: LinkingOptions<Routes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Ask: '', Saved: 'saved', History: 'history', Settings: 'settings' } },
+      Privacy: 'privacy',
       Answer: 'answer/:id',
       Skill: { path: 'skill/:skill', parse: { skill: skillOf } },
       TripSetup: {

@@ -9,6 +9,7 @@ export type Routes = {
   Welcome: undefined;
   SignIn: { method: 'email' | 'phone' };
   Code: { address: Address };
+  Privacy: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Answer: { id: string };
   Skill: { skill: SkillName; answerId?: string };

@@ -9,7 +9,7 @@ export type AnswerInput = WithoutDeviceFields<AnswerRequest>;
 
 const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer.problem !== undefined;
 
-export function createAnswers({ env, connection, store, open, streams, sync }: Parts) {
+export function createAnswers({ env, connection, store, open, streams, sync, consent }: Parts) {
   let waitUntil = 0;
 
   const load = (id: string) => store.run((sql) => open.load(sql, id));
@@ -64,8 +64,12 @@ export function createAnswers({ env, connection, store, open, streams, sync }: P
     }
     if (connection.isOffline()) return fail(offline);
     if (startedAt < waitUntil) return fail(waitToAsk(waitUntil, startedAt));
+    const allowed = await consent.obtain(request.kind);
+    if (!allowed.ok) return allowed;
 
-    const accepted = send(newAnswer(request, new Date(store.now()), threadId), startedAt);
+    // Time spent reading the consent question is not the answer's.
+    const answer = newAnswer(request, new Date(store.now()), threadId);
+    const accepted = send(answer, allowed.value.wasAsked ? env.now() : startedAt);
     return options.untilAccepted ? accepted : succeed(request.id);
   }
 

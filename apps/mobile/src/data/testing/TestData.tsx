@@ -1,4 +1,4 @@
-import { newAnswer, type Answer, type AnswerEvent, type User } from '@visual-ai-answer/contract';
+import { newAnswer, type Answer, type AnswerEvent, type ServerConfig, type User } from '@visual-ai-answer/contract';
 import { randomUUID } from 'node:crypto';
 import type { ReactNode } from 'react';
 import { createData, type Data } from '../create-data.ts';
@@ -11,6 +11,14 @@ export const testUser: User = {
   phone: null,
   currency: 'GBP',
   createdAt: '2027-01-01T09:00:00.000Z',
+};
+
+export const testConfig: ServerConfig = {
+  codes: { email: 'mail', phone: 'sms' },
+  mapStyleUrl: null,
+  model: { ready: true },
+  thirdParties: [],
+  operatorContact: null,
 };
 
 export function sampleAnswer(question: string, text: string, overrides: Partial<Answer> = {}): Answer {
@@ -55,6 +63,8 @@ export async function createTestData({ history = [], saved = [], signedIn = true
   const shelved = (answers: Answer[]) => answers.map((answer) => ({ answer, at: Date.parse(answer.createdAt) }));
   await data.store.write(async (sql) => {
     if (signedIn) await data.store.values.setIn(sql, 'user', testUser);
+    // Out of date, so that a test's own reply to /config takes its place.
+    await data.store.values.setIn(sql, 'resource:/config', { reply: testConfig, fetchedAt: 0 });
     await data.store.put(sql, 'history', shelved(history));
     await data.store.put(sql, 'saved', shelved(saved));
   });

@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { answerInWords } from '../../blocks/words';
 import { Chip, space, toast } from '../../ui';
+import { ReportButton } from '../privacy/ReportButton';
 
 function ReadAloud({ answer }: { answer: Answer }) {
   const [speaking, setSpeaking] = useState(false);
@@ -56,6 +57,7 @@ export function AnswerActions({ answer }: { answer: Answer }) {
     <View style={styles.actions}>
       <ReadAloud answer={answer} />
       <Chip icon={Copy} label="Copy" onPress={() => void copy()} />
+      <ReportButton answerId={answer.id} />
     </View>
   );
 }

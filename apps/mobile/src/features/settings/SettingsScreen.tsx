@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 import { useSyncOnFocus, useUser } from '../../data';
 import { Card, Header, Icon, makeStyles, radius, Screen, space, Text } from '../../ui';
+import { PrivacySection } from '../privacy/PrivacySection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
@@ -36,6 +37,7 @@ export function SettingsScreen() {
       <Identity />
       <PreferencesSection />
       <DataSection />
+      <PrivacySection />
       <AccountSection />
     </Screen>
   );

@@ -35,6 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('SignIn', { method: 'phone' })}
           />
         )}
+        <Button variant="plain" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
       </View>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Markdown } from '../../blocks/markdown/Markdown';
 import type { LocalAnswer } from '../../data';
 import { Button, Card, SectionHeading, Skeleton, space, Text } from '../../ui';
 import { AnswerStatus } from '../answer/AnswerStatus';
+import { ReportButton } from '../privacy/ReportButton';
 import { directionOf } from './direction';
 import { Edits } from './Edits';
 import { Ideas } from './Ideas';
@@ -73,8 +74,17 @@ export function Result({ answer, request, result, onReplaced, onMore, onLayout }
       <Body answer={answer} result={result} />
       {onMore && <Button variant="secondary" icon={Plus} label="More" onPress={onMore} />}
       <AnswerStatus answer={{ ...answer, notices }} onReplaced={onReplaced} />
+      {result.text !== '' && answer.status !== 'streaming' && (
+        <View style={styles.report}>
+          <ReportButton answerId={answer.id} />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ result: { gap: space.md }, waiting: { gap: space.md } });
+const styles = StyleSheet.create({
+  result: { gap: space.md },
+  waiting: { gap: space.md },
+  report: { flexDirection: 'row' },
+});

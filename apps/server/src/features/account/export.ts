@@ -1,6 +1,7 @@
 import type { User } from '@visual-ai-answer/contract';
 import type { Database } from '../../db/tables.ts';
 import { parseAnswer } from '../answers/store.ts';
+import { reportRows } from '../reports/reports.ts';
 import { linkRows } from '../share/links.ts';
 import { listBookmarks } from '../sync/bookmarks.ts';
 import { everyItem, olderThan, pageOf, type PageQuery } from '../sync/paging.ts';
@@ -43,5 +44,6 @@ export async function* exportOf(db: Database, user: User, now: Date): AsyncGener
     everyItem((query) => listBookmarks(db, user.id, query)),
   );
   yield* field('sharedLinks', await linkRows(db, user.id).execute());
+  yield* field('reports', await reportRows(db).where('user_id', '=', user.id).execute());
   yield '}\n';
 }

@@ -59,6 +59,10 @@ const twilioReasons: Partial<Record<number, string>> = {
   21614: 'That number cannot receive text messages. Use a mobile number.',
 };
 
+export function twilioHeaders(account: string, token: string) {
+  return { authorization: `Basic ${Buffer.from(`${account}:${token}`).toString('base64')}` };
+}
+
 function twilioSender(base: string, account: string, token: string, from: string): CodeSender<'sms'> {
   return {
     channel: 'sms',
@@ -66,7 +70,7 @@ function twilioSender(base: string, account: string, token: string, from: string
       const sender = from.startsWith('MG') ? 'MessagingServiceSid' : 'From';
       const response = await fetch(`${base}/2010-04-01/Accounts/${account}/Messages.json`, {
         method: 'POST',
-        headers: { authorization: `Basic ${Buffer.from(`${account}:${token}`).toString('base64')}` },
+        headers: twilioHeaders(account, token),
         body: new URLSearchParams({ To: to, [sender]: from, Body: wording(code) }),
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });

@@ -22,6 +22,14 @@ const frankfurterReply = z
   .array(z.object({ base: z.literal(BASE), quote: z.string(), rate: z.number().positive() }))
   .min(FEWEST_QUOTES);
 
+export function fetchQuotes(url: string, signal?: AbortSignal) {
+  return downloadJson(`${url}/v2/rates?base=${BASE}`, frankfurterReply, {
+    signal,
+    timeoutMs: 15_000,
+    maxBytes: 500_000,
+  });
+}
+
 function inUse(quotes: [string, number][]): Rates['rates'] {
   return Object.fromEntries(quotes.filter(([code]) => code in currencyNames));
 }
@@ -46,8 +54,7 @@ export async function createRates({ db, config, log, now, schedule }: Platform) 
   async function refresh(signal?: AbortSignal): Promise<void> {
     if (!config.RATES_URL || now().getTime() - Date.parse((await current()).fetchedAt) < REFRESH_AFTER_MS) return;
     try {
-      const options = { signal, timeoutMs: 15_000, maxBytes: 500_000 };
-      const quotes = await downloadJson(`${config.RATES_URL}/v2/rates?base=${BASE}`, frankfurterReply, options);
+      const quotes = await fetchQuotes(config.RATES_URL, signal);
       const rates = JSON.stringify(inUse(quotes.map(({ quote, rate }) => [quote, rate])));
       const row = { base: BASE, fetched_at: now().toISOString(), rates };
       await db

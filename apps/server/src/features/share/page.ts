@@ -1,31 +1,12 @@
 import { outlineOf, outlineText, withoutCitations, type Answer, type Outline } from '@visual-ai-answer/contract';
 import { shorten } from '../../text/sentences.ts';
+import { page, PRODUCT } from './frame.ts';
 import { html, type Html } from './html.ts';
 import { markdownOf } from './markdown.ts';
 import { outsideLink, partHtml } from './parts.ts';
 
-const PRODUCT = 'Visual Ai Answer';
 const DESCRIPTION_CHARS = 200;
 const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-
-function page(title: string, head: Html, main: Html): string {
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="color-scheme" content="light dark" />
-        <meta name="robots" content="noindex, nofollow" />
-        <title>${title}</title>
-        <link rel="stylesheet" href="/s/assets/page.css" />
-        ${head}
-      </head>
-      <body>
-        <header><span>${PRODUCT}</span><a href="/app/">Ask your own</a></header>
-        <main>${main}</main>
-      </body>
-    </html>`.markup;
-}
 
 /** The opening words, or for a trip, which has none, the titles of its days. */
 function descriptionOf(outline: Outline): string {

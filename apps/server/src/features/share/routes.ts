@@ -4,19 +4,11 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
+import { pageHeaders } from './frame.ts';
 import { createLinks } from './links.ts';
 
 const params = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
 const config = { public: true };
-
-const pageHeaders = {
-  'content-type': 'text/html; charset=utf-8',
-  'content-security-policy':
-    "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self' https:; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
-  'x-robots-tag': 'noindex, nofollow',
-  // A withdrawn link must stop working at once, behind a proxy too.
-  'cache-control': 'no-store',
-};
 
 const assets = {
   'page.css': { type: 'text/css; charset=utf-8', module: './assets/page.css' },

@@ -1,0 +1,17 @@
+export const TIMEOUT_MS = 15_000;
+
+export interface Check {
+  name: string;
+  /** Resolves to what it found, or throws. Absent when the service is not set. */
+  run?: () => Promise<string>;
+  /** What to do about a failure, by its error code or HTTP status, and `otherwise`. */
+  fixes: Partial<Record<string | number, string>> & { otherwise: string };
+}
+
+/** A fault whose message holds its own fix. */
+export class Finding extends Error {}
+
+/** `run` for a check that needs `setting`. */
+export function given<Value>(setting: Value | undefined, run: (value: Value) => Promise<string>): Check['run'] {
+  return setting === undefined ? undefined : () => run(setting);
+}

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+import type { Config } from '../../../config.ts';
+import { searxng } from '../../../evidence/sources/searxng.ts';
+import { wikipedia } from '../../../evidence/sources/wikipedia.ts';
+import { createWikimedia } from '../../../evidence/wikimedia/client.ts';
+import { commonsPictures } from '../../../evidence/wikimedia/commons.ts';
+import { download, downloadJson } from '../../../net/download.ts';
+import { userAgent } from '../../../net/user-agent.ts';
+import { feedsToPoll } from '../../news/feeds/publishers.ts';
+import { readFeed } from '../../news/feeds/read-feed.ts';
+import { fetchQuotes } from '../../rates/rates.ts';
+import { createWeather } from '../../weather/weather.ts';
+import { Finding, given, TIMEOUT_MS, type Check } from './check.ts';
+
+const question = { asked: 'Lisbon', text: 'Lisbon', keywords: ['Lisbon'], language: 'en', aboutNow: false };
+const signal = () => AbortSignal.timeout(TIMEOUT_MS);
+const reach = (setting: string) => `Check ${setting}, and that this machine can reach it.`;
+
+function counted(count: number | undefined, things: string): string {
+  if (!count) throw new Finding(`It replied, but with no usable ${things}. Check that the address is that service’s.`);
+  return `${things[0]?.toUpperCase()}${things.slice(1)}: ${count}`;
+}
+
+function wikimediaChecks(config: Config): Check[] {
+  const now = () => new Date();
+  const wikimedia = createWikimedia({ config, now });
+  const check = (
+    name: string,
+    setting: `${'WIKIPEDIA' | 'COMMONS' | 'WIKIDATA' | 'WIKIVOYAGE'}_URL`,
+    run: () => Promise<string>,
+  ) => {
+    const contact = 'Set OPERATOR_CONTACT to your email address: Wikimedia limits clients that give none.';
+    return { name, run: given(config[setting], run), fixes: { 403: contact, 429: contact, otherwise: reach(setting) } };
+  };
+  const entities = z.object({ entities: z.record(z.string(), z.object({ claims: z.object({}) })) });
+  const wikitext = z.object({ parse: z.object({ wikitext: z.string() }) });
+  return [
+    check('Wikipedia', 'WIKIPEDIA_URL', async () =>
+      counted((await wikipedia(wikimedia, now).articles(question, signal())).length, 'articles'),
+    ),
+    check('Commons', 'COMMONS_URL', async () =>
+      counted((await commonsPictures(wikimedia, ['The Earth seen from Apollo 17.jpg'])).size, 'pictures'),
+    ),
+    check('Wikidata', 'WIKIDATA_URL', async () => {
+      const params = { action: 'wbgetentities', ids: 'Q597', props: 'claims' };
+      const reply = await wikimedia.request({ site: 'wikidata' }, params, entities);
+      return counted(Object.keys(reply.entities).length, 'items');
+    }),
+    check('Wikivoyage', 'WIKIVOYAGE_URL', async () => {
+      const params = { action: 'parse', page: 'Lisbon', prop: 'wikitext' };
+      const reply = await wikimedia.request({ site: 'wikivoyage' }, params, wikitext);
+      return counted(reply.parse.wikitext.length, 'characters');
+    }),
+  ];
+}
+
+function feedCheck(url: string, config: Config): Check {
+  const { host, pathname } = new URL(url);
+  return {
+    name: `Feed ${host}${pathname}`,
+    async run() {
+      const options = { headers: { 'user-agent': userAgent(config) }, timeoutMs: TIMEOUT_MS, maxBytes: 10_000_000 };
+      const { body, headers } = await download(url, options);
+      const contentType = headers.get('content-type') ?? '';
+      const { reports, undated } = readFeed({ url, body, contentType, now: Date.now() });
+      const count = reports.length || undated.length;
+      if (count === 0) throw new Finding('It has no recent articles. Leave it out of NEWS_FEEDS.');
+      return counted(count, 'articles');
+    },
+    fixes: { otherwise: 'Give the address of an RSS or Atom feed in NEWS_FEEDS, or leave this one out.' },
+  };
+}
+
+const mapStyle = z.object({ version: z.literal(8), layers: z.array(z.unknown()) });
+
+/** What answers, trips and news are made from. Each is asked one fixed question through the server's own client. */
+export function sourceChecks(config: Config): Check[] {
+  return [
+    {
+      name: 'SearXNG',
+      run: given(config.SEARXNG_URL, async (url) =>
+        counted((await searxng(url).search(question, signal())).length, 'results'),
+      ),
+      fixes: {
+        403: 'JSON is switched off there. Add json to search.formats in its settings.yml.',
+        429: 'Its limiter refuses this server. Set server.limiter to false, or put this machine on its pass list.',
+        200: 'Check that SEARXNG_URL is a SearXNG, and see its /stats page for engines that are blocked.',
+        otherwise: reach('SEARXNG_URL'),
+      },
+    },
+    ...wikimediaChecks(config),
+    {
+      name: 'Weather',
+      run: given(config.WEATHER_URL, async () =>
+        counted((await createWeather({ config }).forecast({ lat: 38.72, lon: -9.14 })).length, 'days'),
+      ),
+      fixes: {
+        429: 'The free quota is spent. Point WEATHER_URL at your own Open-Meteo.',
+        otherwise: reach('WEATHER_URL'),
+      },
+    },
+    {
+      name: 'Exchange rates',
+      run: given(config.RATES_URL, async (url) => counted((await fetchQuotes(url)).length, 'currencies')),
+      fixes: { 404: 'RATES_URL must serve version 2 of the Frankfurter API.', otherwise: reach('RATES_URL') },
+    },
+    {
+      name: 'Map style',
+      run: given(config.MAP_STYLE_URL, async (url) => {
+        const style = await downloadJson(url, mapStyle, { timeoutMs: TIMEOUT_MS, maxBytes: 5_000_000 });
+        return counted(style.layers.length, 'layers');
+      }),
+      fixes: { 200: 'MAP_STYLE_URL must be a MapLibre style document.', otherwise: reach('MAP_STYLE_URL') },
+    },
+    ...feedsToPoll(config).map((url) => feedCheck(url, config)),
+  ];
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import type { ServerConfig } from './auth.ts';
+import { answerIdSchema } from './request.ts';
+
+export type ThirdParty = ServerConfig['thirdParties'][number];
+
+/** What each kind of outside service is sent. */
+export const sentTo: Record<ThirdParty['purpose'], string> = {
+  model: 'Writes the answers. It gets your question with the earlier ones in its thread, or the text you give a skill.',
+  search: 'Finds sources. It gets the keywords of your question, without email addresses or phone numbers.',
+};
+
+/** Report reasons are a fixed list, so that a report holds none of its user's words. */
+export const reportReasons = {
+  offensive: 'Offensive or hateful',
+  harmful: 'Dangerous or illegal',
+  wrong: 'Wrong or misleading',
+  private: 'Reveals private information',
+  other: 'Something else',
+} as const;
+export type ReportReason = keyof typeof reportReasons;
+
+export const reportSchema = z.object({
+  answerId: answerIdSchema,
+  reason: z.enum(Object.keys(reportReasons) as ReportReason[]),
+});
+
+function outsideServices(parties: ThirdParty[]): string[] {
+  if (parties.length === 0)
+    return ['This server sends your questions and texts to no outside model or search service.'];
+  return [
+    'The app asks you before your words first go to these services. They are not told who you are. You can withdraw your consent in Settings.',
+    ...parties.map(({ name, purpose }) => `${name}: ${sentTo[purpose]}`),
+  ];
+}
+
+/** The privacy notice of one server, as the app and `/privacy` both show it. */
+export function privacyNotice({
+  thirdParties,
+  operatorContact,
+}: Pick<ServerConfig, 'thirdParties' | 'operatorContact'>) {
+  return [
+    {
+      title: 'What is stored',
+      paragraphs: [
+        'The server keeps the email address or phone number that you sign in with, your currency, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline.',
+        'There are no adverts and no tracking. Other users see an answer only if you share it.',
+      ],
+    },
+    { title: 'Who gets your words', paragraphs: outsideServices(thirdParties) },
+    {
+      title: 'Other services',
+      paragraphs: [
+        'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked.',
+        'Your device loads maps from Apple, Google or a tile service, and some pictures from their publishers. They see its network address.',
+        'Your approximate location is read only when you choose it as the start of a trip. The server turns it into the nearest town.',
+      ],
+    },
+    {
+      title: 'Faults and reports',
+      paragraphs: [
+        'The phone app may send crashes and slow or broken answers to Google’s Firebase Crashlytics, with the kind of device and an installation id. These reports and the server’s logs hold none of your questions or texts.',
+        'When you report an answer, the operator can read that answer and its question until you delete them.',
+      ],
+    },
+    {
+      title: 'Deleting and exporting',
+      paragraphs: [
+        'Your data stays until you delete it. Clear history erases your questions and answers from the server and from every device, except those that you saved. Delete account erases everything. Backups that the operator made earlier last until the operator discards them.',
+        'Export my data, in Settings, gives you a copy as one file.',
+      ],
+    },
+    ...(operatorContact ? [{ title: 'Contact', paragraphs: [`This server is run by ${operatorContact}.`] }] : []),
+  ];
+}
