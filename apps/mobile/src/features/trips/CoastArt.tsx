@@ -51,7 +51,7 @@ function Town() {
 export function CoastArt() {
   const [sky, sea] = [useId(), useId()];
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 350 128" preserveAspectRatio="xMaxYMid slice">
+    <Svg width="100%" height="100%" viewBox="0 0 350 128" preserveAspectRatio="xMinYMid slice">
       <Defs>
         <LinearGradient id={sky} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor="#14535C" />

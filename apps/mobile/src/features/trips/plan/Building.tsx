@@ -6,7 +6,7 @@ import { Icon, makeStyles, radius, space, Text, usePulse, useReducedMotion } fro
 import { capitalized, counted, dotted, formatDay } from '../wording';
 
 const DOTS = 25;
-const [WIDTH, HEIGHT] = [240, 84];
+const [WIDTH, HEIGHT] = [216, 84];
 const LAP_MS = 1_800;
 
 /** A winding road with a stop at every sixth dot. */

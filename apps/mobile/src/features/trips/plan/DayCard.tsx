@@ -63,7 +63,7 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
         </View>
       )}
       {warnings.map((warning) => (
-        <Notice key={warning} tone="danger" icon={TriangleAlert} message={warning} />
+        <Notice key={warning} tone="warning" icon={TriangleAlert} message={warning} />
       ))}
       {stops.length > 0 ? (
         <Timeline day={day} prices={prices} onOpen={onOpen} />

@@ -3,7 +3,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalAnswer } from '../../../data';
@@ -90,8 +89,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
       <Total trip={trip} prices={prices} />
       <DayChips days={days} page={page} onPick={turnTo} />
       <View style={styles.page}>
-        {(page === 0 || page === 'map') &&
-          trip.warnings.map((warning) => <Notice key={warning} tone="danger" icon={TriangleAlert} message={warning} />)}
+        {(page === 0 || page === 'map') && trip.warnings.map((warning) => <Notice key={warning} message={warning} />)}
         {day ? (
           <DayCard
             key={day.index}

@@ -13,7 +13,7 @@ export function StopFacts({ stop, prices }: { stop: Stop; prices: Prices }) {
   const facts = [
     { icon: Clock, words: dotted(localTimes(stop), zonesInWords(stop) ?? 'local time') },
     { icon: DoorOpen, words: dotted(hoursInWords(stop), closed.length > 0 && `Closed ${closed.join(', ')}`) },
-    { icon: Wallet, words: dotted(prices.tag(stop.priceBase, stop.cost?.included), stop.cost?.basis) },
+    { icon: Wallet, words: dotted(stop.priceBase !== 0 && prices.tag(stop.priceBase), stop.cost?.basis) },
   ].filter(({ words }) => words);
   return (
     <View style={styles.facts}>

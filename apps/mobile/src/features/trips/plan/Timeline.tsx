@@ -67,17 +67,17 @@ interface RowProps {
 function StopRow({ stop, number, leg, price, onPress }: RowProps) {
   const styles = useStyles();
   const shift = dayShift(stop);
-  // The price beside the base is not for the stop itself, but for a day's fares or a night's room.
-  const basis = stop.kind === 'lodging' && price ? stop.cost?.basis : undefined;
-  const details = [stop.note, hoursInWords(stop) ?? basis].filter(Boolean);
+  // A ticket or a meal needs no explaining, unlike a room, the day's fares or a missing price.
+  const basis = stop.kind === 'lodging' || !price ? stop.cost?.basis : undefined;
+  const details = [stop.note, dotted(hoursInWords(stop), basis)].filter(Boolean);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.times}>
-        <Text variant="caption" weight="semibold">
+        <Text variant="caption" weight="semibold" style={styles.time}>
           {stop.start}
         </Text>
         {(stop.end !== stop.start || shift !== '') && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.time}>
             {stop.end}
           </Text>
         )}
@@ -105,7 +105,7 @@ function StopRow({ stop, number, leg, price, onPress }: RowProps) {
         )}
         {details.length > 0 && (
           <Text variant="caption" color="muted">
-            {details.join(' ')}
+            {details.join('\n')}
           </Text>
         )}
         {leg && <LegLine leg={leg} />}
@@ -135,6 +135,7 @@ export function Timeline({ day, prices, onOpen }: { day: TripDay; prices: Prices
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row' },
   times: { minWidth: textUnits(42), marginRight: 5, paddingTop: 2 },
+  time: { fontVariant: ['tabular-nums'] },
   rail: { alignItems: 'center' },
   badge: {
     width: textUnits(23),
