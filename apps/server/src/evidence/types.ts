@@ -1,5 +1,6 @@
 import type { NewsStory, Point } from '@visual-ai-answer/contract';
 import type { Picture } from '../features/media/picture.ts';
+import type { LibraryDocument } from './library/document.ts';
 
 export interface Question {
   /** As the user put it. */
@@ -39,6 +40,8 @@ export interface Subject {
   point?: Point;
   picture?: Picture;
   facts: { label: string; value: string }[];
+  /** Its Wikipedia article, from which `enrich` finds the rest. */
+  wiki?: { title: string; language: string; image?: string; qid?: string };
 }
 
 /** Throws when it fails, so that an empty list always means "no results". */
@@ -46,6 +49,12 @@ export interface EvidenceSource {
   /** Shown to the user when the source fails. */
   name: string;
   search: (question: Question, signal: AbortSignal) => Promise<Passage[]>;
+}
+
+/** A source of whole articles, which the library keeps and then reads like its own. It too throws when it fails. */
+export interface ArticleSource {
+  name: string;
+  articles: (question: Question, signal: AbortSignal) => Promise<LibraryDocument[]>;
 }
 
 export interface Findings {

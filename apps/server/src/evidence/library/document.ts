@@ -26,4 +26,23 @@ export interface LibraryDocument {
   image?: string;
   /** The Wikidata id. */
   qid?: string;
+  /** An article unless given. A record is made from a table of data, a definition from a dictionary. */
+  form?: 'article' | 'record' | 'definition';
+  /** An article of the same name is about the same thing only if its introduction has one of these. */
+  marks?: string[];
+}
+
+/** A document without its text, as a shelf stores it. */
+export type DocumentDetails = Omit<LibraryDocument, 'lead' | 'body'> &
+  Required<Pick<LibraryDocument, 'kind' | 'form' | 'language'>> & { living?: boolean };
+
+/** Two copies of one article, say a pack's and a newer one loaded live, have the same identity. */
+export function identityOf({
+  publisher,
+  language = 'en',
+  title,
+  url,
+  form = 'article',
+}: Omit<LibraryDocument, 'lead'>) {
+  return form === 'article' ? `${publisher}|${language}|${title}` : url;
 }

@@ -1,19 +1,44 @@
-// STARTER: the interface is final, the body follows
-import type { Picture } from '../../features/media/picture.ts';
-import type { Passage, Subject } from '../types.ts';
+import { availableParallelism } from 'node:os';
+import { Tinypool } from 'tinypool';
+import { stockShelves, type LibraryPlatform } from './stock.ts';
+import type { LibraryTasks } from './worker.ts';
 
-export interface Library {
-  subjectNamed: (name: string, context?: string) => Promise<Subject | undefined>;
-  articleNamed: (name: string, context?: string) => Promise<Passage | undefined>;
-  photoOf: (name: string, place?: string) => Promise<Picture | undefined>;
-  background: (text: string, limit: number) => Promise<Passage[]>;
-}
+/** The server's own reference works. Every call runs on a worker thread. */
+export type Library = {
+  [Task in keyof LibraryTasks]: (...args: Parameters<LibraryTasks[Task]>) => Promise<ReturnType<LibraryTasks[Task]>>;
+};
 
-export async function openLibrary(_platform: object): Promise<Library> {
-  return {
-    subjectNamed: async () => undefined,
-    articleNamed: async () => undefined,
-    photoOf: async () => undefined,
-    background: async () => [],
+const warmUpQuestions = [
+  'who painted the ceiling of the Sistine Chapel',
+  'where is Nairobi',
+  'how deep is the deepest lake',
+];
+
+export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
+  // One thread stays. The others start under load and end when it has passed, which keeps an idle server small.
+  const pool = new Tinypool({
+    filename: new URL('worker.ts', import.meta.url).href,
+    workerData: await stockShelves(platform),
+    minThreads: 1,
+    maxThreads: Math.max(1, Math.min(3, availableParallelism() - 1)),
+    idleTimeout: 20_000,
+    concurrentTasksPerWorker: 8,
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+  });
+  platform.onClose(() => pool.destroy());
+  const call =
+    <Task extends keyof LibraryTasks>(task: Task) =>
+    (...args: Parameters<LibraryTasks[Task]>): Promise<ReturnType<LibraryTasks[Task]>> =>
+      pool.run({ task, args });
+
+  const library: Library = {
+    search: call('search'),
+    keep: call('keep'),
+    subjectNamed: call('subjectNamed'),
+    articleNamed: call('articleNamed'),
+    photoOf: call('photoOf'),
+    background: call('background'),
   };
+  for (const text of warmUpQuestions) await library.search({ text, language: 'en' });
+  return library;
 }

@@ -19,6 +19,8 @@ export interface Wikimedia {
     schema: z.ZodType<T>,
     signal?: AbortSignal,
   ) => Promise<T>;
+  /** What Wikimedia asks of every request, those for pictures too. */
+  headers: Record<string, string>;
   /** The address of an article. */
   pageUrl: (wiki: Wiki, title: string) => string;
 }
@@ -89,6 +91,7 @@ export function createWikimedia({ config, now }: { config: Partial<Settings>; no
   }
 
   return {
+    headers,
     has: (site) => Boolean(addresses[site]),
     pageUrl: (wiki, title) => `${addressOf(wiki)}/wiki/${encodeURIComponent(title.replaceAll(' ', '_'))}`,
     async request(wiki, params, schema, signal) {

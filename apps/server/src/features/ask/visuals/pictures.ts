@@ -13,6 +13,13 @@ const PATIENCE_MS = 1500;
 const MOST_FACTS = 3;
 const MOST_STORIES = 2;
 
+/** What the first sentence says that its subject is: "A 15th-century Inca citadel". */
+function captionOf({ description = '' }: Subject): string | undefined {
+  const plain = description.replace(/ ?\([^()]*\)/g, '');
+  const what = /(?:\b(?:is|was|are|were) |: )(.{8,}?)(?:[,.;] |\.$| (?:who|which|that)\b)/.exec(plain)?.[1];
+  return what && shorten(what.charAt(0).toUpperCase() + what.slice(1), 60);
+}
+
 /** What stands between the opening sentence and the detail: photo, key facts, map and story cards. */
 export async function picturesOf(
   { findings, subjects, shape }: Scene,
@@ -34,7 +41,7 @@ export async function picturesOf(
       const payload = {
         ...photo,
         title: bareTitle(main.title),
-        caption: main.description && shorten(main.description, 70),
+        caption: captionOf(main),
       };
       blocks.push({ type: 'photo', id: 'photo', icon: 'image', payload, sourceRefs: refs(main) });
     }

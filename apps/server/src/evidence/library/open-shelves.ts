@@ -1,0 +1,18 @@
+import Sqlite from 'better-sqlite3';
+import { schema } from './schema.ts';
+import { readShelf } from './shelf.ts';
+
+export interface ShelfFiles {
+  /** The reference shelf comes first. */
+  built: string[];
+  live: string;
+}
+
+export function openShelves({ built, live }: ShelfFiles) {
+  const liveDb = new Sqlite(live);
+  liveDb.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; ${schema}`);
+  const databases = [...built.map((file) => new Sqlite(file, { readonly: true })), liveDb];
+  // The system's file cache is shared between threads and does not count against the server's memory.
+  for (const db of databases) db.pragma('cache_size = -768');
+  return { shelves: databases.map(readShelf), liveDb };
+}

@@ -1,0 +1,90 @@
+import { createRequire } from 'node:module';
+import type { Country } from 'world-countries';
+import type { LibraryDocument } from '../document.ts';
+
+export const countries = createRequire(import.meta.url)('world-countries') as Country[];
+const list = new Intl.ListFormat('en');
+
+/** "the Netherlands", but "France". */
+export function countryInSentence({ name }: Country): string {
+  const takesArticle = /^United|Republic|Islands|^(Netherlands|Philippines|Bahamas|Gambia|Maldives|Seychelles)$/;
+  return takesArticle.test(name.common) ? `the ${name.common}` : name.common;
+}
+
+export function namesOfCountry(country: Country): string[] {
+  return [country.name.common, country.name.official, ...country.altSpellings.filter((name) => name !== country.cca2)];
+}
+
+/** "The capital of Peru is Lima.", in the plural for several, and nothing for none. */
+function statement([one, several]: [string, string], of: string, values: string[]): string {
+  if (values.length === 0) return '';
+  return values.length === 1
+    ? `The ${one} of ${of} is ${values[0]}.`
+    : `The ${several} of ${of} are ${list.format(values)}.`;
+}
+
+function toDocument(country: Country): LibraryDocument {
+  const name = countryInSentence(country);
+  const opening = name.replace(/^the/, 'The');
+  const currencies = Object.entries(country.currencies).map(([code, currency]) => `${currency.name} (${code})`);
+  const languages = Object.values(country.languages);
+  const neighbours = countries.filter(({ cca3 }) => country.borders.includes(cca3)).map(countryInSentence);
+  const area = `${country.area.toLocaleString('en')} km²`;
+  const continent =
+    country.region === 'Americas'
+      ? country.subregion === 'South America'
+        ? 'South America'
+        : 'North America'
+      : country.region;
+  const region = (country.subregion || continent).replace('Caribbean', 'the Caribbean');
+  const { root, suffixes } = country.idd;
+  const sentences = [
+    `${opening} is a ${country.landlocked ? 'landlocked ' : ''}${country.independent ? 'country' : 'territory'} in ${region}${region.includes(continent) ? '' : `, in ${continent}`}.`,
+    country.name.official === country.name.common ? '' : `The official name of ${name} is ${country.name.official}.`,
+    statement(['capital', 'capitals'], name, country.capital),
+    statement(
+      ['currency', 'currencies'],
+      name,
+      currencies.map((currency) => `the ${currency}`),
+    ),
+    statement(['official language', 'official languages'], name, languages),
+    neighbours.length > 0 ? `${opening} borders ${list.format(neighbours)}.` : '',
+    country.area > 0 ? `${opening} has an area of ${area}.` : '',
+    statement(['calling code', ''], name, root ? [suffixes.length === 1 ? root + suffixes[0] : root] : []),
+  ];
+  const facts = [
+    { label: 'Capital', value: country.capital.join(', ') },
+    { label: 'Area', value: country.area > 0 ? area : '' },
+    { label: 'Currency', value: currencies.join(', ') },
+    { label: languages.length > 1 ? 'Languages' : 'Language', value: languages.slice(0, 4).join(', ') },
+  ];
+  return {
+    title: country.name.common,
+    aliases: [...namesOfCountry(country), ...Object.values(country.translations).map(({ common }) => common)],
+    url: `https://github.com/mledoze/countries/blob/master/countries.json#${country.cca3}`,
+    publisher: 'World Countries',
+    date: '2025',
+    licence: 'ODbL 1.0',
+    lead: sentences.filter(Boolean).join('\n'),
+    importance: country.independent ? 0.7 : 0.5,
+    kind: 'country',
+    form: 'record',
+    point: { lat: country.latlng[0], lon: country.latlng[1] },
+    facts: facts.filter(({ value }) => value),
+    marks: [
+      'country',
+      'sovereign',
+      'republic',
+      'nation',
+      'kingdom',
+      'monarchy',
+      'territory',
+      'city-state',
+      'principality',
+    ],
+  };
+}
+
+export function countryDocuments(): LibraryDocument[] {
+  return countries.map(toDocument);
+}

@@ -1,0 +1,88 @@
+import type { Picture } from '../../features/media/picture.ts';
+import { nameKey } from '../../text/words.ts';
+import type { Subject } from '../types.ts';
+import { bareTitle } from './classify.ts';
+import { likelihood, meaningsOf } from './link.ts';
+import { introductionOf, loadDocument, newestCopy, type Shelf, type StoredDocument } from './shelf.ts';
+
+const settlement = /\b(?:city|capital|town|municipality|metropolis|commune|port)\b/;
+const firstLevelDivision = /\b(?:U\.S\. state|state (?:located )?in the|a state in|province|county|region of)\b/;
+const maxTwinDegrees = 0.5;
+
+/** The documents that a name may mean, likeliest first. */
+export function documentsNamed(shelves: Shelf[], name: string, minStrength = 0.6): StoredDocument[] {
+  return meaningsOf(shelves, [nameKey(name)], 'en')
+    .filter(({ strength }) => strength >= minStrength)
+    .sort((a, b) => likelihood(b) - likelihood(a))
+    .slice(0, 12)
+    .flatMap(({ shelf, document }) => loadDocument(shelf, document) ?? [])
+    .map((document) => newestCopy(shelves, document));
+}
+
+/** Whether a record of data and a text of the same name are about one thing: Georgia is also an American state. */
+function isSameThing(record: StoredDocument, text: StoredDocument, introduction: string[]): boolean {
+  const opening = introduction[0] ?? '';
+  const isMarkedIn = (passage: string) => record.marks?.some((mark) => passage.includes(mark)) ?? false;
+  if (text.kind === 'person') return false;
+  if (record.kind === 'element') return isMarkedIn(opening);
+  if (record.kind === 'country')
+    return isMarkedIn(opening.toLowerCase()) && !firstLevelDivision.test(opening) && !/\bwas\b/.test(opening);
+  if (!settlement.test(opening) || !record.point) return false;
+  if (!text.point) return isMarkedIn(`${text.title} ${introduction.slice(0, 2).join(' ')}`);
+  return Math.hypot(text.point.lat - record.point.lat, text.point.lon - record.point.lon) < maxTwinDegrees;
+}
+
+/** A record and an article on the same thing complete each other. */
+function twinOf(shelves: Shelf[], document: StoredDocument, introduction: string[]): StoredDocument | undefined {
+  const namesakes = documentsNamed(shelves, bareTitle(document.title), 0.7);
+  if (document.form === 'record') {
+    return namesakes.find((other) => other.form === 'article' && isSameThing(document, other, introductionOf(other)));
+  }
+  return namesakes.find((other) => other.form === 'record' && isSameThing(other, document, introduction));
+}
+
+/** The pack's photo of exactly this thing. `context` must name the place when the name alone could be anywhere. */
+export function photoOf(shelves: Shelf[], name: string, context = ''): Picture | undefined {
+  const surroundings = ` ${nameKey(context)} `;
+  return shelves
+    .flatMap((shelf) => shelf.photos(nameKey(name)))
+    .find(({ place }) => !place || surroundings.includes(` ${place} `))?.picture;
+}
+
+/** All that the library knows of a document's subject. */
+export function describeSubject(shelves: Shelf[], document: StoredDocument, named: boolean): Subject {
+  const introduction = introductionOf(document);
+  const twin = twinOf(shelves, document, introduction);
+  const [record, text] = document.form === 'record' ? [document, twin] : [twin, document];
+  const kind = record?.kind ?? document.kind;
+  const lead = (text && text !== document ? introductionOf(text) : introduction).join(' ');
+
+  // Photos and sights are filed under Wikipedia's titles, which belong to the best-known bearer of a name.
+  const [bestKnown] = documentsNamed(shelves, document.title, 0.8);
+  const ownsName = text?.publisher === 'Wikipedia' || [document.identity, twin?.identity].includes(bestKnown?.identity);
+  const title = text?.publisher === 'Wikipedia' ? text.title : document.title;
+  const isProperName = document.form !== 'definition' || /^\p{Lu}/u.test(title);
+  const sightPoint = ownsName ? shelves.map((shelf) => shelf.point(nameKey(title))).find(Boolean) : undefined;
+  const guidePoint = ownsName
+    ? documentsNamed(shelves, title, 0.8).find(
+        (other) =>
+          other.form === 'article' && other.kind === 'place' && other.point && nameKey(other.title) === nameKey(title),
+      )?.point
+    : undefined;
+  const isOnEarth = kind === 'place' || kind === 'country';
+  return {
+    title: document.title,
+    url: document.url,
+    named,
+    kind,
+    description: introduction[0],
+    lead,
+    point: isOnEarth ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : undefined,
+    picture: ownsName && isProperName ? photoOf(shelves, title, lead) : undefined,
+    facts: record?.facts ?? document.facts ?? [],
+    wiki:
+      text?.publisher === 'Wikipedia'
+        ? { title: text.title, language: text.language, image: text.image, qid: text.qid }
+        : undefined,
+  };
+}

@@ -1,0 +1,165 @@
+import { terms, writtenWords } from '../../text/words.ts';
+import { year } from './features.ts';
+import { isSureMatch, matcherFor, type Query } from './query.ts';
+
+/** A text to quote from, with what is known of its subject. */
+export interface Quotable {
+  title: string;
+  sentences: string[];
+  /** The indexes of the query's terms that name this very subject. */
+  namedBy: number[];
+  /** Whether the first sentence says what the subject is. */
+  defines: boolean;
+  isPlace?: boolean;
+}
+
+const maxWords = 50;
+const leansOnContext =
+  /^(?:This|That|These|Those|They|Their|However|But|And|Also|Such|Other|Another|Both|Then|There(?:fore|after)|Thus|As a result|Here|You|We|I)\b/;
+const refersToSubject =
+  /^(?:He|She|It|Its|His|Her|Born|The (?:city|country|town|river|mountain|tower|bridge|building|island|lake|film|novel|company))\b/;
+const hedges =
+  /\b(?:not|never|no longer|myth|allegedly|rumou?red|whether|if|would|unlike|find out|click|learn (?:more|how|about)|read on)\b|n't\b/i;
+const asksWhatItIs =
+  /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:famous|known) for| about| exactly)?|what (?:did|does) X (?:do|mean)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X)$/;
+const asksWhereItIs =
+  /^(?:wheres?|(?:in )?(?:what|which) part of the world) (?:is |are )?(?:the )?X(?: is)?(?: located| situated)?(?: at| in the world| on (?:a |the )?(?:world )?map)?$/;
+const length = /\d[\d,.]*\s?(?:\w+ )?(?:k?m|cm|ft|mi|met(?:er|re)s?|kilomet(?:er|re)s?|feet|foot|miles?|inches)\b/i;
+const measures: [asked: RegExp, stated: RegExp][] = [
+  [/\b(?:tall|high|height|elevation|deep|depth|wide|far|distance|length)\b/, length],
+  [/\bhow long\b/, new RegExp(`${length.source}|\\d (?:second|minute|hour|day|week|month|year)s`, 'i')],
+  [/\b(?:big|large|area|size)\b/, /\d (?:million )?(?:km[2²]|square|sq |hectares|acres)/],
+  [
+    /\b(?:population|people)\b/,
+    /(?:population (?:\S+ ){0,4})\d[\d,.]* million|\d,\d{3}|\d million (?:people|inhabitants|residents)/,
+  ],
+  [/\b(?:point|temperature|hot|cold)\b/, /\d ?(?:°|K\b|degrees)/],
+  [/\bhow old\b/, /\d+ (?:million |billion )?years old/],
+];
+const superlative = /\b(?:\w{3,}est|most|first)\b/;
+const qualifiedSuperlative =
+  /\b(?:second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:st|nd|rd|th)|one of the|among the|\w+['’]s(?<!(?:world|earth)['’]s))[ -](?:\w{3,}est|most|first)\b|\b(?:\w{3,}est|most \w+) (?:\w+ ){0,3}(?:in|of|outside|on) (?!the world|world|earth|all)\w/i;
+
+function isQuotable(sentence: string): boolean {
+  const wordCount = sentence.split(/\s+/).length;
+  const isWhole = /^[\p{Lu}\d"]/u.test(sentence) && /[^.]\.["”)]?$/.test(sentence) && !/…|\.\.\.| [,.]/.test(sentence);
+  return isWhole && wordCount >= 4 && wordCount <= maxWords && !leansOnContext.test(sentence) && !hedges.test(sentence);
+}
+
+/** The question with the words that name the subject replaced by one X. */
+function frameOf(query: Query, namedBy: number[]): string {
+  const naming = new Set(namedBy.map((index) => query.terms[index]?.stem));
+  const marked = query.text.split(' ').map((word) => (naming.has(terms(word)[0] ?? '') ? 'X' : word));
+  return marked.join(' ').replace(/X(?: (?:of |the |and )*X)*/, 'X');
+}
+
+/** Whether the sentence holds a new name right after one of the given words. */
+function hasNewName(query: Query, title: string, sentence: string, before: RegExp): boolean {
+  const known = new Set([...query.terms.map(({ stem }) => stem), ...terms(title)]);
+  const names = sentence.matchAll(new RegExp(`${before.source}(\\p{Lu}[\\p{L}.]+)`, 'gu'));
+  return names.some((match) => terms(match.at(-1) ?? '').some((term) => !known.has(term)));
+}
+
+/** The pattern of a word in the sentence that stands for one of the question's ordinary terms. */
+function relationPattern(query: Query, sentence: string, namedBy: number[]): string | undefined {
+  const asked = query.terms.filter((term, index) => !term.frames && !namedBy.includes(index));
+  const ordinary = asked.filter(({ nameness }) => nameness < 0.7);
+  const stems = new Set((ordinary.length > 0 ? ordinary : asked).flatMap((term) => [term.stem, ...term.synonyms]));
+  const written = writtenWords(sentence).filter((word) => /^\p{L}+$/u.test(word) && stems.has(terms(word)[0] ?? ''));
+  return written.length > 0 ? `\\b(?:${written.join('|')})\\b` : undefined;
+}
+
+/** Whether the sentence puts the kind of thing that was asked for next to the relation that was asked about. */
+function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: string): boolean {
+  const measure = measures.find(([asked]) => asked.test(query.text))?.[1];
+  if (query.wanted === 'quantity' && measure) return measure.test(sentence);
+  const relation = relationPattern(query, sentence, namedBy);
+  if (!relation) return false;
+  const near = (before: string) => hasNewName(query, '', sentence, new RegExp(before));
+  const isIdentified = `${relation}(?: \\w+)?(?: (?:of|in) (?:the )?[^ ,]+(?: [A-Z][^ ,]+){0,2})?,? (?:is|are|was|were) (?:the )?`;
+  const opensWithAnswer = () =>
+    new RegExp(
+      `^(?:The )?[A-Z][^ ]*(?: [A-Z][^ ]*){0,3}(?: \\([^)]*\\))?(?::| is| was)(?: now)? (?:the |Earth's |an? [^;]*; the )?(?:\\w+ ){0,3}${relation}`,
+    ).test(sentence) &&
+    !refersToSubject.test(sentence) &&
+    hasNewName(query, '', sentence, /^(?:The |Mount )?/);
+  switch (query.wanted) {
+    case 'date':
+      return new RegExp(
+        `${relation}(?: [^ ;]+){0,5}? (?:(?:in|on) )?(?:\\d{1,2} )?(?:[A-Z][a-z]+ (?:\\d{1,2}, )?)?${year.source}`,
+      ).test(sentence);
+    case 'quantity':
+      return new RegExp(
+        `(?:\\d|\\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve)) (?:\\w+ )?${relation}|${relation}(?: \\S+){0,3} (?:is|of) (?:about |around )?\\d`,
+      ).test(sentence);
+    case 'place':
+      return (
+        hasNewName(
+          query,
+          title,
+          sentence,
+          new RegExp(`${relation}(?: and \\w+)?(?: on [^ ]+ [^ ]+ \\d{4},?)? (?:in|at|near) (?:the )?`),
+        ) ||
+        near(isIdentified) ||
+        (/\bcapital\b/.test(query.text) && opensWithAnswer())
+      );
+    case 'person':
+      return (
+        near(`${relation}(?: and \\w+)?(?: in \\d{4})? by (?:(?:the )?(?:[A-Z]\\w+ )?[a-z]+ )?`) ||
+        near(isIdentified) ||
+        opensWithAnswer()
+      );
+    case 'thing':
+      return (
+        /^(?:what|which|the|name|capital)/.test(query.text) &&
+        (near(isIdentified) ||
+          opensWithAnswer() ||
+          near(`${relation} (?<=(?:borders|symbol) )(?:the )?`) ||
+          new RegExp(`${relation}(?: of \\w+ is)? (?<=(?:number|is) )\\+?\\d`).test(sentence))
+      );
+    case 'explanation':
+      return false;
+  }
+}
+
+/** The sentence of a text that clearly answers the question. It errs towards none: a wrong quote is worse. */
+export function findLead(query: Query, source: Quotable): string | undefined {
+  const { sentences, namedBy } = source;
+  const [opening = ''] = sentences;
+  const frame = frameOf(query, namedBy);
+  if (source.defines && namedBy.length > 0) {
+    const asksForPerson = /^who/.test(frame) && / the X/.test(frame);
+    const locates = source.isPlace && /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening);
+    const isAsked = (asksWhatItIs.test(frame) && !asksForPerson) || (asksWhereItIs.test(frame) && locates);
+    if (isAsked) return isQuotable(opening) ? opening : undefined;
+  }
+  const isYesOrNo = /^(?:is|are|was|were|do|does|did|can|should|will|has|have) /.test(query.text);
+  if (isYesOrNo || / (?:not|never|or|than|before|after|and) /.test(frame)) return undefined;
+
+  const matchOf = matcherFor(query);
+  const titleTerms = new Set(terms(source.title));
+  const hasNames = query.terms.some(({ nameness }) => nameness > 0.7);
+  if (!hasNames && namedBy.length === 0 && !superlative.test(query.text) && query.terms.length < 3) return undefined;
+  return sentences.find((sentence, index) => {
+    if (!isQuotable(sentence)) return false;
+    const match = matchOf(terms(sentence));
+    const opensWithSubject = terms(sentence.split(' ', 3).join(' ')).some((term) => titleTerms.has(term));
+    const isAboutSubject = (source.defines && index === 0) || refersToSubject.test(sentence) || opensWithSubject;
+    const isImplied = (stem: string) =>
+      query.wanted === 'quantity' &&
+      ['tall', 'high', 'long'].includes(stem) &&
+      /\b(?:stands|rises|spans|(?:est|summit)\b.*\bat)\b/.test(sentence);
+    const holdsEveryTerm = query.terms.every(
+      (term, at) =>
+        term.frames || isSureMatch(match[at]) || (isAboutSubject && namedBy.includes(at)) || isImplied(term.stem),
+    );
+    if (!holdsEveryTerm) return false;
+    // "The highest mountain in Africa" and "the second highest" do not answer "the highest mountain".
+    if (
+      superlative.test(frame) &&
+      (hasNames ? /\b(?:second|third|\d+th|one of the)[ -]/ : qualifiedSuperlative).test(sentence)
+    )
+      return false;
+    return statesAnswer(query, source, sentence);
+  });
+}
