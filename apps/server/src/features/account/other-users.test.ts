@@ -3,6 +3,7 @@ import { shareLinkSchema, type Operation } from '@visual-ai-answer/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer } from '../../../testing/server.ts';
+import { DAY, isoAfter } from '../../time.ts';
 
 const SECRET = 'marmalade';
 const model = await startModelStandIn({ reply: `All about ${SECRET}.` });
@@ -14,6 +15,13 @@ const ben = await server.signIn();
 const { id, answer } = await ana.answer({ kind: 'skill', skill: 'write', text: SECRET });
 await ana.put(`/bookmarks/${id}`);
 const link = shareLinkSchema.parse(await (await ana.post('/shares', { answerId: id })).json());
+const rome = { name: 'Rome, Italy', lat: 41.89, lon: 12.48 };
+const startDate = isoAfter(new Date(), 30 * DAY).slice(0, 10);
+const trip = await ana.answer({
+  kind: 'trip',
+  trip: { origin: rome, destination: rome, startDate, days: 1, travelers: 1, pace: 'relaxed', currency: 'EUR' },
+});
+const sight = trip.answer.days?.[0]?.stops.find((stop) => stop.kind === 'sight');
 const anasData = async () => ({ ...(await ana.json<object>('/me/export')), exportedAt: undefined });
 const before = await anasData();
 
@@ -25,9 +33,13 @@ const guarded = Object.entries(paths).flatMap(([path, methods]) =>
   ),
 );
 
-/** A valid body for each route that takes both an id and a body, so that only the id can be at fault. */
-const bodies: Record<string, object> = {};
-const withAnasId = (path: string) => path.replace(/\{\w+\}/, path.startsWith('/shares') ? link.id : id);
+/** A valid request for each route that needs more than an answer's id, so that only the owner can be at fault. */
+const requests: Record<string, { url: string; body?: object }> = {
+  '/shares/{id}': { url: `/shares/${link.id}` },
+  '/answers/{id}/alternatives': { url: `/answers/${trip.id}/alternatives?day=0` },
+  '/answers/{id}/edits': { url: `/answers/${trip.id}/edits`, body: { type: 'remove', stopId: sight?.id } },
+};
+const withAnasId = (path: string) => requests[path]?.url ?? path.replace(/\{\w+\}/, id);
 
 test.for(guarded)('$method $path needs a session', async ({ method, path }) => {
   expect((await server.anonymous.request(method, withAnasId(path))).status).toBe(401);
@@ -36,7 +48,7 @@ test.for(guarded)('$method $path needs a session', async ({ method, path }) => {
 test.for(guarded.filter(({ path }) => path.includes('{')))(
   "$method $path does not know another user's id",
   async ({ method, path }) => {
-    const reply = await ben.request(method, withAnasId(path), bodies[path]);
+    const reply = await ben.request(method, withAnasId(path), requests[path]?.body);
     expect([reply.status, await reply.text()]).toEqual([404, expect.not.stringContaining(SECRET)]);
   },
 );
@@ -46,6 +58,7 @@ test.for([
   ['/answers', { id: randomUUID(), kind: 'ask', text: 'Follow', parentId: id }],
   ['/answers', { id: randomUUID(), kind: 'ask', text: 'Replace', retryOf: id }],
   ['/shares', { answerId: id }],
+  ['/reports', { answerId: id, reason: 'wrong' }],
 ] as const)("POST %s does not know another user's id in %o", async ([path, body]) => {
   expect((await ben.post(path, body)).status).toBe(404);
 });
