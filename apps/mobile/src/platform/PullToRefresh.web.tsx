@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { ActivityIndicator, View, type GestureResponderEvent, type RefreshControlProps } from 'react-native';
 import { makeStyles, radius, useColors } from '../ui';
 
@@ -10,7 +10,7 @@ const SPINNER = 40;
 export function PullToRefresh({ refreshing, onRefresh, style, children }: RefreshControlProps) {
   const styles = useStyles();
   const { accent } = useColors();
-  const frame = useRef<View>(null);
+  const frame = useRef<ComponentRef<typeof View>>(null);
   const start = useRef<{ pageX: number; pageY: number }>(undefined);
   const [pulled, setPulled] = useState(0);
 
@@ -27,7 +27,7 @@ export function PullToRefresh({ refreshing, onRefresh, style, children }: Refres
   }
 
   function release(): void {
-    if (pulled === 1 && !refreshing) onRefresh?.();
+    if (pulled === 1 && !refreshing) void onRefresh?.();
     setPulled(0);
   }
 

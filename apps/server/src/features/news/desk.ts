@@ -25,7 +25,7 @@ export type NewsDesk = ReturnType<typeof createNewsDesk>;
 export function createNewsDesk({ platform, media }: { platform: Platform; media: Media }) {
   const { db, config, log, now } = platform;
   const feeds = feedsToPoll(config);
-  const firstNews = Promise.withResolvers<void>();
+  const firstNews = Promise.withResolvers<undefined>();
   const warmedUp = feeds.length > 0 && Promise.race([firstNews.promise, sleep(FIRST_POLL_MS, null, { ref: false })]);
   let index = new ArticleIndex();
   let indexed: { version?: string; built?: Promise<void> } = {};
@@ -43,7 +43,7 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
     });
     if (indexed.version !== version) return;
     index = built;
-    if ((await stored()).length > 0) firstNews.resolve();
+    if ((await stored()).length > 0) firstNews.resolve(undefined);
   }
 
   async function stored(): Promise<NewsStory[]> {
@@ -78,7 +78,9 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
   platform.onClose(repeat(log, 'news index', CATCH_UP_MS, catchUp));
   if (feeds.length > 0) {
     const poll = createPoller({ platform, media, feeds, onEdition: catchUp });
-    platform.schedule('news', config.NEWS_POLL_SECONDS * SECOND, (signal) => poll(signal).finally(firstNews.resolve));
+    platform.schedule('news', config.NEWS_POLL_SECONDS * SECOND, (signal) =>
+      poll(signal).finally(() => firstNews.resolve(undefined)),
+    );
   }
 
   return {

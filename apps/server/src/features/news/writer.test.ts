@@ -142,14 +142,16 @@ describe('a story page with a model', () => {
     'Investigators are examining the steering of the Marigold.',
   ];
 
-  it('sends the timeline and coverage before the model speaks, and calls it once', async () => {
+  it('sends the timeline, the coverage and then quotes while a slow model is silent, and calls it once', async () => {
     model.play({ reply: `- ${closed} [1]` });
     const [gate, calls] = [model.hold(0), model.requests.length];
     const stream = await news.user.open({ ...news.page, refresh: true });
     await stream.until(({ type }) => type === 'coverage');
     expect(stream.events.map(({ type }) => type)).toContain('timeline');
+    await stream.until((event) => event.type === 'text' && event.payload.text.includes('**Daily Beacon:**'));
     gate.release();
-    expect((await stream.all()).at(-1)).toMatchObject({ type: 'done', status: 'complete' });
+    await stream.all();
+    expect(keyPointsOf(await news.user.json<Answer>(`/answers/${stream.id}`))?.[0]).toContain(`- ${closed}`);
     expect(model.requests).toHaveLength(calls + 1);
   });
 

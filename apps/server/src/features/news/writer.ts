@@ -28,6 +28,8 @@ interface Parts {
 const GONE = 'That story is no longer in the news.';
 const BACKGROUND_ARTICLES = 2;
 const FEWEST_POINTS = 2;
+/** A model that takes longer writes out of sight, while the reader has the outlets' words. */
+const FIRST_POINT_MS = 2500;
 
 function keyPointsBlock(points: Claim[]): BlockOf<'text'> {
   const text = points.map((point) => `- ${point.text}`).join('\n');
@@ -44,14 +46,21 @@ function keyPointsBlock(points: Claim[]): BlockOf<'text'> {
 /** However the model ends, the section is left with points: its own, made up with the outlets' words. */
 async function writeKeyPoints(sources: Source[], quoted: Claim[], { emit, signal }: Writing, parts: Parts) {
   const written: Claim[] = [];
+  let quoting = false;
+  const patience = setTimeout(() => {
+    quoting = true;
+    emit(keyPointsBlock(quoted));
+  }, FIRST_POINT_MS);
   emit({ type: 'stage', stage: 'writing' });
   try {
     for await (const point of writtenPoints(sources, parts, signal)) {
+      clearTimeout(patience);
       written.push(point);
-      emit(keyPointsBlock(written));
+      if (!quoting) emit(keyPointsBlock(written));
     }
   } finally {
-    if (written.length < FEWEST_POINTS) emit(keyPointsBlock(toppedUp(written, quoted)));
+    clearTimeout(patience);
+    emit(keyPointsBlock(written.length < FEWEST_POINTS ? toppedUp(written, quoted) : written));
   }
 }
 
