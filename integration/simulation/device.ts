@@ -4,7 +4,7 @@ import { shelves } from '../../apps/mobile/src/data/store/shelf.ts';
 import { nodeEnvironment, sqliteAt } from '../../apps/mobile/src/data/testing/environment.ts';
 import { DAY } from '../../apps/server/src/time.ts';
 import type { Random } from './random.ts';
-import type { Call, Reply, World } from './world.ts';
+import { responseOf, type Call, type Reply, type World } from './world.ts';
 
 /** A request on its way to the server, or with `reply` set, on its way back. */
 export interface Packet {
@@ -41,7 +41,9 @@ export async function createDevice(world: World, random: Random, account: { user
         const headers = Object.fromEntries(new Headers(init?.headers));
         const call = { method: init?.method ?? 'GET', path, headers, body: init?.body } as Call;
         init?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
-        packets.add({ call, resolve, reject });
+        // Asking waits for the server's settings, so holding them back would stall the step.
+        if (path === '/config') world.serve(call).then(responseOf).then(resolve, reject);
+        else packets.add({ call, resolve, reject });
       }),
   });
   await env.secrets.write('token', account.token);

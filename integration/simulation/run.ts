@@ -4,15 +4,11 @@ import { MINUTE, SECOND } from '../../apps/server/src/time.ts';
 import { createDevice, type Device, type Packet } from './device.ts';
 import { createLedger } from './ledger.ts';
 import { seededRandom } from './random.ts';
-import type { Call, Reply, World } from './world.ts';
+import { responseOf, type Call, type Reply, type World } from './world.ts';
 
 const STEPS = 60;
 /** More than fit on a first page, so that devices fill gaps while everything else goes on. */
 const OLD_ANSWERS = 30;
-
-function responseOf({ status, type, body }: Reply): Response {
-  return new Response(status === 204 ? null : body, { status, headers: { 'content-type': type } });
-}
 
 /** Three devices of one user act at random through faults, then the network heals. Throws if a rule is broken. */
 export async function simulate(world: World, seed: number) {

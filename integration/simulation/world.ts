@@ -17,6 +17,10 @@ export interface Reply {
   body: string;
 }
 
+export function responseOf({ status, type, body }: Reply): Response {
+  return new Response(status === 204 ? null : body, { status, headers: { 'content-type': type } });
+}
+
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** The real server, called without a socket. Its answers repeat the question, since only their fate matters here. */
