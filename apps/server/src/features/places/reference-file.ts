@@ -8,7 +8,7 @@ import { fingerprint } from '../../pack/files.ts';
 import type { ReferenceName } from './build/main.ts';
 
 /** Raise it when the tables or the rules that fill them change. */
-const FORMAT = 1;
+const FORMAT = 2;
 const builder = join(import.meta.dirname, 'build/main.ts');
 
 function filesOf(name: ReferenceName, files: string[]): string[] {

@@ -22,6 +22,8 @@ function readCities(): City[] {
   const cities: City[] = [];
   for (const { regionCode, featureCode, ...town } of geoNamesTowns()) {
     const { population, country, otherNames } = town;
+    // Those in lower case are machine transliterations, such as "ba li" for Paris.
+    const spoken = otherNames.filter((name) => !/^[a-z]/.test(name));
     if (noLongerLivedIn.has(featureCode)) continue;
     const region = `${country}.${regionCode}`;
     const isCapital = featureCode === 'PPLC';
@@ -35,7 +37,7 @@ function readCities(): City[] {
       kind: 'city',
       population: isDistrict ? 0 : population,
       fame: Math.log10(Math.max(population, 100)) + renown + (isCapital ? 0.4 : 0) - (isDistrict ? 0.6 : 0),
-      otherNames: population >= 5000 || otherNames.length >= 8 ? otherNames : otherNames.slice(0, 2),
+      otherNames: population >= 5000 || spoken.length >= 6 ? spoken : spoken.slice(0, 1),
       areas: [regionNames.get(region) ?? '', country === 'US' ? regionCode : (postalCodes[region] ?? '')],
     });
   }

@@ -10,7 +10,16 @@ import { landRows } from './land.ts';
 
 const linkRow = z.object({ lat: cell.latitude, lon: cell.longitude, to_lat: cell.latitude, to_lon: cell.longitude });
 
-function writeAirports(db: Database): void {
+/** An airport that opened since the package was made, or just the code of one that closed. */
+const changeRow = z.object({
+  code: cell.text,
+  name: cell.text.optional(),
+  country: cell.text.optional(),
+  lat: cell.latitude.optional(),
+  lon: cell.longitude.optional(),
+});
+
+async function writeAirports(db: Database): Promise<void> {
   db.exec('CREATE TABLE airports (code PRIMARY KEY, name, country, timeZone, lat REAL, lon REAL, isLarge)');
   const insert = db.prepare('INSERT OR IGNORE INTO airports VALUES (?, ?, ?, ?, ?, ?, ?)');
   for (const airport of airports) {
@@ -20,12 +29,17 @@ function writeAirports(db: Database): void {
     const isLarge = Number(airport.type === 'large_airport');
     insert.run(airport.iata_code, name, airport.iso_country, timeZoneAt(lat, lon), lat, lon, isLarge);
   }
+  const remove = db.prepare('DELETE FROM airports WHERE code = ?');
+  for await (const { code, name, country, lat, lon } of readCsv(guideTable('airport-changes'), changeRow)) {
+    remove.run(code);
+    if (lat !== undefined && lon !== undefined) insert.run(code, name, country, timeZoneAt(lat, lon), lat, lon, 1);
+  }
   db.exec('CREATE INDEX airports_by_point ON airports (lat, lon)');
 }
 
 /** Airports, land and the bridges and tunnels that join it. */
 export async function build(db: Database): Promise<void> {
-  writeAirports(db);
+  await writeAirports(db);
 
   db.exec('CREATE TABLE links (lat REAL, lon REAL, toLat, toLon); CREATE TABLE land (row INTEGER PRIMARY KEY, runs)');
   const addLink = db.prepare('INSERT INTO links VALUES (?, ?, ?, ?)');

@@ -18,15 +18,19 @@ export interface NewPlace extends Omit<PlaceRow, 'keys' | 'label' | 'population'
 
 export const countries = createRequire(import.meta.url)('world-countries') as Country[];
 
-const countryWords = new Map(
+const countriesByCode = new Map(
   countries.map(({ cca2, cca3, name, altSpellings }) => {
-    const names = [cca2, cca3, name.common, countryName(cca2), ...altSpellings.filter((other) => other.length <= 14)];
-    return [cca2, placeWords(names.join(' '))];
+    const names = [cca2, cca3, name.common, countryName(cca2), ...altSpellings.filter((other) => other.length <= 11)];
+    return [cca2, { name: countryName(cca2), words: [...new Set(placeWords(names.join(' ')))].join(' ') }];
   }),
 );
 
 function labelOf({ name, within, country }: NewPlace): string {
-  return [...new Set([name, within, countryName(country)])].filter(Boolean).join(', ');
+  return [...new Set([name, within, countriesByCode.get(country)?.name])].filter(Boolean).join(', ');
+}
+
+function keysOf({ name, aliases = [] }: NewPlace): string {
+  return [...new Set([name, ...aliases].map(placeKey))].join(' ');
 }
 
 /** Stores the best-known places first, so that the first rows that match a search are the ones worth ranking. */
@@ -34,22 +38,21 @@ export function writePlaces(db: Database, places: NewPlace[]): void {
   db.exec(`
     CREATE TABLE places (name, label, kind, country, timeZone, lat REAL, lon REAL, population, fame, keys);
     CREATE VIRTUAL TABLE place_names USING fts5(
-      word, whole, area, content = '', columnsize = 0, detail = column, prefix = '1 2 3', tokenize = 'ascii');
+      word, whole, area, content = '', columnsize = 0, detail = column, prefix = '1 2', tokenize = 'ascii');
     INSERT INTO place_names (place_names, rank) VALUES ('hashsize', 67108864)`);
   const insert = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const index = db.prepare('INSERT INTO place_names (rowid, word, whole, area) VALUES (?, ?, ?, ?)');
 
-  for (const place of places.sort((a, b) => b.fame - a.fame)) {
-    const { name, kind, country, timeZone, lat, lon, population = 0, fame, aliases = [], otherNames = [] } = place;
-    const keys = [...new Set([name, ...aliases].map(placeKey))];
-    const row = insert.run(name, labelOf(place), kind, country, timeZone, lat, lon, population, fame, keys.join(' '));
-    const wholes = new Set([...keys, ...otherNames.map(placeKey)]);
-    const area = [
-      ...placeWords([place.within, ...(place.areas ?? [])].join(' ')),
-      ...(countryWords.get(country) ?? []),
-    ];
-    index.run(row.lastInsertRowid, placeWords(name).join(' '), [...wholes].join(' '), [...new Set(area)].join(' '));
+  const ranked = places.sort((a, b) => b.fame - a.fame).map((place) => ({ place, keys: keysOf(place) }));
+
+  for (const { place, keys } of ranked) {
+    const { name, kind, country, timeZone, lat, lon, population = 0, fame } = place;
+    insert.run(name, labelOf(place), kind, country, timeZone, lat, lon, population, fame, keys);
   }
+  ranked.forEach(({ place: { name, country, within, areas = [], otherNames = [] }, keys }, at) => {
+    const area = [...placeWords([within, ...areas].join(' ')), countriesByCode.get(country)?.words];
+    index.run(at + 1, placeWords(name).join(' '), [keys, ...otherNames.map(placeKey)].join(' '), area.join(' '));
+  });
   db.exec(`
     INSERT INTO place_names (place_names) VALUES ('optimize');
     CREATE INDEX places_by_point ON places (lat, lon, population)`);

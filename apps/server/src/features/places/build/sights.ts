@@ -32,7 +32,7 @@ export async function build(db: Database, file: string): Promise<void> {
   for await (const row of readCsv(file, sightRow)) {
     const { title, lat, lon, description } = row;
     const name = withoutQualifier(title);
-    const category = classifySight(title, description);
+    const category = classifySight(title, description, row.wikivoyage_langs > 0);
     if (!category || row.geo_type === 'city' || towns.hasOneNamed(name, row)) continue;
     const readership = row.page_bytes * (1 + row.wikivoyage_langs) * (row.vital ? 3 : 1) * (row.qid ? 2 : 1);
     const renown = renownOf(name, category, readership);

@@ -44,7 +44,7 @@ const categoryWords: [SightCategory, RegExp][] = [
   [
     'worship',
     anyOf(`cathedral, basilica, minster$, abbey$, ^abbey of, monastery, convent, church$, church of, chapel$, mosque, masjid
-      synagogue, temple$, ^temple of, shrine, pagoda, ^wat, ^eglise, ^iglesia, ^igreja, ^chiesa, duomo, \\p{L}+-(?:ji|dera), taisha, jingu`),
+      synagogue, temple$, ^temple of, shrine, pagoda, ^wat, \\p{L}+kirche, \\p{L}+kerk, ^eglise, ^iglesia, ^igreja, ^chiesa, duomo, \\p{L}+-(?:ji|dera), taisha, jingu`),
   ],
   ['market', anyOf('market$, market hall, bazaar, souk, souq, ^mercado, ^mercato')],
   ['square', anyOf('square$, ^piazza, ^plaza, ^praca, ^place, \\p{L}+platz')],
@@ -58,6 +58,11 @@ const categoryWords: [SightCategory, RegExp][] = [
   ['theatre', anyOf('opera house, national theat(?:re|er), ^teatro')],
 ];
 
+/** Too common to make a sight, unless a travel guide lists the place as well. */
+const buildingWords = anyOf(
+  'house$, \\p{L}+haus$, tower$, library$, mansion$, city hall$, statue, old port, harbou?r$, promenade',
+);
+
 /** Words of a name that show it to be something else than its sight word suggests. */
 const notASight = anyOf(`
   hotel(?! de ville), resort, casino, restaurant, inn, pub, nightclub, cinema, mall, shopping, retail, outlet, supermarket
@@ -65,7 +70,7 @@ const notASight = anyOf(`
   station, airport, depot, terminal, metro, railway, motorway, highway, interchange, junction, viaduct, road, avenue, street bridge
   stadium, arena, ballpark, racecourse, speedway, raceway, sports?, golf, football, cricket, athletic, ground, club
   business, industrial park, science park, technology, research, office, company, corporation, bank, headquarters, embassy
-  court, courthouse, justice, ministry, congress, presidential palace, apartments, housing, estate, district, ward, constituency
+  court, courthouse, justice, ministry, congress (?:palace|cent(?:er|re)|hall), presidential palace, apartments, housing, estate, district, ward, constituency
   diocese, archdiocese, parish of, congregation, baptist church, methodist, presbyterian, adventist, scientist, latter-day, lutheran
   battle, siege, massacre, attacks?, bombings?, shooting, fire, riots?, collapse, disaster, festival, treaty, list of, history of`);
 
@@ -78,14 +83,15 @@ const gone = anyOf(`
  * What kind of sight a title names, or nothing if no one should be sent there. It errs towards nothing: a title
  * has to say what the place is, in itself or in its short description.
  */
-export function classifySight(title: string, description = ''): SightCategory | undefined {
+export function classifySight(title: string, description = '', isInTravelGuide = false): SightCategory | undefined {
   const name = fold(withoutQualifier(title));
   const qualifier = fold(/\(([^()]*)\)$/.exec(title)?.[1] ?? '');
   const [what = ''] = fold(description).split(/ (?:in|at|near|on) /);
   if (/^\d{4}\b/.test(name) || /\d{4}/.test(qualifier) || gone.test(qualifier) || notASight.test(qualifier))
     return undefined;
   const categoryOf = (text: string) => categoryWords.find(([, words]) => words.test(text))?.[0];
-  const category = categoryOf(name) ?? categoryOf(what);
+  const category =
+    categoryOf(name) ?? categoryOf(what) ?? (isInTravelGuide && buildingWords.test(name) ? 'landmark' : undefined);
   // A railway museum is a museum, and a former palace that is now one can be visited.
   if (category === 'museum' || category === 'gallery') {
     return /demolished|destroyed|defunct|closed|former(?: \p{L}+)? museum/u.test(fold(description))

@@ -38,7 +38,7 @@ type Named = Point & { name: string };
 export function isSameSight(a: Named, b: Named): boolean {
   const km = distanceKm(a, b);
   // Places with no point of their own share the town's, and are told apart by name.
-  if ((km > 0 && km < 0.04) || placeKey(a.name) === placeKey(b.name)) return true;
+  if ((km > 0 && km < 0.025) || placeKey(a.name) === placeKey(b.name)) return true;
   if (km > 0.5) return false;
   const [fewer = [], more = []] = [a, b]
     .map(({ name }) => placeWords(name).filter((word) => !isStopWord(word)))

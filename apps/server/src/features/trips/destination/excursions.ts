@@ -8,6 +8,7 @@ import type { Sight, Spot } from './types.ts';
 
 const REACH_KM = 110;
 const LONGEST_RIDE_MINUTES = 130;
+const SLOW_ROAD_MINUTES = 30;
 const MOST_EXCURSIONS = 6;
 /** On the scale of `KnownSight.renown`. */
 const renownOf = { guideCity: 900_000, landmark: 400_000, notableSight: 9000, worthTheRide: 70_000 };
@@ -15,7 +16,7 @@ const LARGE_TOWN = 50_000;
 const list = new Intl.ListFormat('en');
 
 /** A day in another place, by road, or by boat where water is in the way. The fare is scaled from the price of a lunch. */
-export function outingTo({ name, lat, lon }: Spot, base: Spot, places: Places, lunchPrice: number): Sight {
+function outingTo({ name, lat, lon }: Spot, base: Spot, places: Places, lunchPrice: number): Sight {
   const overland = places.overlandKm(base, { lat, lon });
   const minutes =
     Math.round((overland === undefined ? 30 + distanceKm(base, { lat, lon }) * 1.6 : roadMinutes(overland)) / 5) * 5;
@@ -26,6 +27,13 @@ export function outingTo({ name, lat, lon }: Spot, base: Spot, places: Places, l
   } as const;
   const details = { category: 'excursion', rank: 0, minutes: 270, indoor: false, kids: true, origin: 'data' } as const;
   return { id: sightId(name), name, lat, lon, reach, closedOn: [], note: '', wiki: name, ...details };
+}
+
+/** A mountain or a park has a point that no road reaches, so the way there takes longer than its distance. */
+export function landmarkOuting(landmark: Spot, base: Spot, places: Places, lunchPrice: number): Sight {
+  const { reach, ...outing } = outingTo(landmark, base, places, lunchPrice);
+  const note = 'What you came to see. Check how close the road goes at this time of year.';
+  return { ...outing, reach: reach && { ...reach, minutes: reach.minutes + SLOW_ROAD_MINUTES }, note, wanted: true };
 }
 
 /** Places within a day's reach that have something to see: the guide's, landmarks, and towns with known sights. */

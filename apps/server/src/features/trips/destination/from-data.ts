@@ -12,7 +12,7 @@ import type { Places } from '../../places/places.ts';
 import { classifySight } from '../../places/sights/classify.ts';
 import { distinctSights, type KnownSight } from '../../places/sights/known-sight.ts';
 import { roughly } from '../planner/prices.ts';
-import { excursionsAround, outingTo } from './excursions.ts';
+import { excursionsAround, landmarkOuting } from './excursions.ts';
 import { sightId } from './from-guide.ts';
 import { Unplannable, type Destination, type Sight } from './types.ts';
 
@@ -21,7 +21,7 @@ export type Candidate = KnownSight & { unconfirmed?: boolean };
 
 const MOST_SIGHTS = 45;
 /** A sight that is less known than this share of the third best is left out as filler. */
-const FILLER_SHARE = 0.16;
+const FILLER_SHARE = 0.1;
 const FARTHEST_TOWN_KM = 120;
 /** In dollars, where the price level is 1. */
 const typicalCosts = { lunch: 20, dinner: 38, transitRide: 2.5, taxiKm: 2, room: 150 };
@@ -84,7 +84,7 @@ export function surroundingsOf(places: Places, asked: Place) {
     timeZone,
     radiusKm,
     people: town.population,
-    known: places.packSightsAround(base, radiusKm),
+    known: places.packSightsAround(base, radiusKm) as KnownSight[],
   };
 }
 
@@ -151,13 +151,13 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
   const sights = distinctSights(isLandmark && isInTown ? [itself, ...others] : others, MOST_SIGHTS).map(sightOf);
   const excursions = excursionsAround(places, base, radiusKm, people, costs.lunch);
   if (isLandmark && isInTown) Object.assign(sights[0] ?? {}, { wanted: true, minutes: 150 });
-  if (isLandmark && !isInTown)
-    excursions.unshift({ ...outingTo(itself, base, places, costs.lunch), note: 'What you came to see.', wanted: true });
+  if (isLandmark && !isInTown) excursions.unshift(landmarkOuting(itself, base, places, costs.lunch));
 
   const drives = ['US', 'CA', 'AU', 'NZ'].includes(country) && people < 500_000;
   const unique = distinctSights([...sights, ...excursions], Infinity);
   return {
-    ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, base, costs },
+    ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, costs },
+    base: { ...base, name: `central ${base.name}` },
     currency: rate ? local : 'USD',
     inGuide: false,
     getAround: drives ? 'car' : people >= 150_000 && level >= 0.45 ? 'transit' : 'taxi',

@@ -11,7 +11,7 @@ export function guideFiles(): string[] {
   return names.sort().map((name) => join(guideFolder, name));
 }
 
-export function guideTable(name: 'landmarks' | 'fixed-links' | 'price-levels'): string {
+export function guideTable(name: 'landmarks' | 'fixed-links' | 'price-levels' | 'airport-changes'): string {
   return join(guideFolder, 'tables', `${name}.csv`);
 }
 

@@ -57,11 +57,13 @@ function leastBy<Item>(items: Item[], cost: (item: Item) => number): Item {
   return items.reduce((best, item) => (cost(item) < cost(best) ? item : best));
 }
 
-function legToBase({ mode, flight }: Route, { base, getAround }: Destination): Leg {
+function legToBase({ mode, flight }: Route, { base, getAround, inGuide }: Destination): Leg {
   if (flight) return airportLeg(flight.away, base, getAround, flight.landsAcrossWater);
-  return mode === 'rail' || mode === 'ferry'
+  if (mode === 'road' || mode === 'walk') return { mode: 'walk', minutes: 5, km: 0.1 };
+  // Stations and harbours are not in the data, so this is a usual distance for a city or a town.
+  return inGuide || getAround === 'transit'
     ? { mode: getAround, minutes: 20, km: 3 }
-    : { mode: 'walk', minutes: 5, km: 0.1 };
+    : { mode: 'walk', minutes: 15, km: 1 };
 }
 
 /** No timetable is known, so the times are those that a traveller would look for: the most daytime there, and none at night. */

@@ -1,3 +1,4 @@
+import { distanceKm } from '@visual-ai-answer/contract';
 import type { Sight } from '../destination/types.ts';
 import { daytimeOf, type Frame, type Setting } from './frame.ts';
 import { visitMinutes } from './opening.ts';
@@ -9,6 +10,8 @@ const DAYS_PER_EXCURSION = 3.5;
 /** Rather than make days lighter than this share of their pace, a long trip gets free days. */
 const LIGHTEST_DAY = 0.7;
 const TIRED_DAY = 0.65;
+/** No one wants a day out to where they live. */
+const HOME_KM = 15;
 
 /** The visiting time that a day has room for. */
 export function roomIn(frame: Frame, { rhythm }: Setting): number {
@@ -30,7 +33,9 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
   const whole = frames.filter(({ stay, arrives, leaves }) => stay && !arrives && !leaves);
   const daysOfRoom = frames.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / rhythm.sightMinutes;
   const needed = daysToSee(destination.sights, setting);
-  const excursions = destination.excursions.toSorted((a, b) => worthOf(b, request) - worthOf(a, request));
+  const excursions = destination.excursions
+    .filter((place) => place.wanted || distanceKm(place, request.origin) > HOME_KM)
+    .sort((a, b) => worthOf(b, request) - worthOf(a, request));
   const usual = Math.floor((whole.length + 0.5) / DAYS_PER_EXCURSION);
   const count = Math.max(usual, Math.round(daysOfRoom - needed), excursions[0]?.wanted ? 1 : 0);
 

@@ -13,7 +13,7 @@ const MINUTES_PER_PERCENT = 8;
 function withMeals(order: Sight[], { meals }: Frame): Step[][] {
   const hasEvening = order.at(-1)?.best === 'evening';
   const dinners: Step[][] = meals.dinner
-    ? [...(hasEvening ? [order.toSpliced<Step>(-1, 0, 'dinner')] : []), [...order, 'dinner']]
+    ? [...(hasEvening ? [(order as Step[]).toSpliced(-1, 0, 'dinner')] : []), [...order, 'dinner']]
     : [order];
   if (!meals.lunch) return dinners;
   return dinners.flatMap((steps) => {

@@ -106,6 +106,8 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
   );
   if (leaves && stay.until - returns >= 60) last.title = `Free time in ${base.name}`;
 
+  if (arrives && setsOut - opens >= 120) first.note = `${first.note} The time after that is free.`.trim();
+
   const path: { at: Waypoint; start: number; end: number; resumes?: string }[] = [
     { at: base, start: opens, end: setsOut },
     ...slots,

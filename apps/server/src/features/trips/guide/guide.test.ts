@@ -1,0 +1,35 @@
+import { currencyNames, distanceKm } from '@visual-ai-answer/contract';
+import { expect, test } from 'vitest';
+import { sightId } from '../destination/from-guide.ts';
+import { openPlanner, sightNames } from '../testing/planning.ts';
+import { guideDocuments } from './documents.ts';
+import { readGuide } from './read.ts';
+
+const guide = readGuide();
+const { places, solveFor, requestFor, destinationAt } = await openPlanner();
+
+test('the guide has 120 destinations, 30 of them with 40 sights', () => {
+  expect(guide.length).toBeGreaterThanOrEqual(120);
+  expect(guide.filter(({ sights }) => sights.length >= 40).length).toBeGreaterThanOrEqual(30);
+});
+
+test.for(guide)('$name is complete, is found first, and can be planned', async (entry) => {
+  const { name, center, sights, dayTrips, foodAreas, tips } = entry;
+  expect([sights.length >= 15, foodAreas.length >= 5, dayTrips.length >= 2, tips.length >= 6]).not.toContain(false);
+  expect(new Set([...sights, ...dayTrips].map((sight) => sightId(sight.name))).size).toBe(
+    sights.length + dayTrips.length,
+  );
+  expect(sights.filter(({ at }) => distanceKm(at, center) > 60)).toEqual([]);
+  expect(currencyNames).toHaveProperty(entry.currency);
+  expect(entry.airports.some((code) => places.airport(code))).toBe(true);
+  expect(distanceKm(places.search(name)[0] ?? { lat: 0, lon: 0 }, center)).toBeLessThan(1);
+
+  const request = requestFor(name, name, { days: 4 });
+  expect(destinationAt(request.destination).name).toBe(name);
+  expect(sightNames((await solveFor(request)).days).length).toBeGreaterThanOrEqual(4);
+});
+
+test('a sight becomes a library entry that says what and where it is', () => {
+  const tower = guideDocuments().find(({ title }) => title === 'Belém Tower');
+  expect(tower?.lead).toMatch(/^Belém Tower is a castle in Lisbon, Portugal\.[^]*usually closed on Mondays/);
+});
