@@ -1,5 +1,5 @@
 import type { Answer, Block } from '@visual-ai-answer/contract';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, space, textUnits } from '../ui';
 import { BlockView } from './BlockView';
@@ -7,6 +7,8 @@ import type { Evidence } from './citations/context';
 import { EvidenceSheet } from './citations/EvidenceSheet';
 import { Glide } from './Glide';
 import { useOpening } from './use-opening';
+
+const FIRST_SCREEN_BLOCKS = 6;
 
 /** Until the opening is written, this only ever grows: a long lead quote leaves its room to the answer. */
 function OpeningSlot({ written, children }: { written: boolean; children: ReactNode }) {
@@ -43,17 +45,26 @@ export function BlockList({ answer, blocks }: Props) {
   const [show] = useState(() => (evidence: Evidence) => setSheet({ evidence, visible: true }));
   const shared = { sources: answer.sources, open: answer.request.kind === 'skill' ? undefined : show };
   const last = rest.at(-1);
+  const isChecking = (block: Block) =>
+    streaming && answer.request.kind === 'ask' && answer.sources.length > 0 && block.type === 'text' && !block.claims;
+  // A long stored answer shows its first screen before the rest is drawn.
+  const shown = useDeferredValue(true, false) ? rest : rest.slice(0, FIRST_SCREEN_BLOCKS);
 
   return (
     <View style={styles.list}>
       {(opening || !written) && (
         <OpeningSlot written={written}>
-          {opening && <BlockView block={opening} growing={!written} {...shared} />}
+          {opening && <BlockView block={opening} growing={!written} checking={isChecking(opening)} {...shared} />}
         </OpeningSlot>
       )}
-      {rest.map((block) => (
+      {shown.map((block) => (
         <Glide key={block.id} live={live}>
-          <BlockView block={block} growing={streaming && block === last && block.type === 'text'} {...shared} />
+          <BlockView
+            block={block}
+            growing={streaming && block === last && block.type === 'text'}
+            checking={isChecking(block)}
+            {...shared}
+          />
         </Glide>
       ))}
       {sheet && <EvidenceSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}

@@ -18,6 +18,7 @@ function uncitedSources(block: Block, sources: Source[]): Source[] {
 interface Props {
   block: Block;
   growing: boolean;
+  checking: boolean;
   sources: Source[];
   /** Left out where text cites nothing, as in a skill's output. */
   open?: Citing['open'];
@@ -44,10 +45,10 @@ function Section({ block, growing, sources }: Props) {
 
 // Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
 export const BlockView = memo(function BlockView(props: Props) {
-  const { block, sources, open } = props;
+  const { block, sources, open, checking } = props;
   const { claims } = block;
   const quoted = block.type === 'text' && block.payload.quote;
-  const citing = open && { sources, claims, quoted, open };
+  const citing = open && { sources, claims, quoted, checking, open };
   return (
     <ErrorBoundary resetKey={block} fallback={() => <Notice message="This part of the answer could not be shown." />}>
       <CitingContext value={citing}>

@@ -49,6 +49,21 @@ export function Superscript({ source, claim, follows = false }: Evidence & { fol
   );
 }
 
+/** Holds a superscript's place until its sentence is checked, so that the lines do not wrap anew. */
+export function PendingSuperscript() {
+  const styles = useStyles();
+  return (
+    <Run style={unbroken}>
+      {WORD_JOINER}
+      <View style={styles.place}>
+        <View style={[styles.dot, styles.pending]}>
+          <Text variant="micro">{'\u00a0'}</Text>
+        </View>
+      </View>
+    </Run>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
   dot: {
     minWidth: textUnits(DOT),
@@ -60,6 +75,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
+  place: { paddingLeft: GAP },
+  pending: { backgroundColor: colors.skeleton },
   unsourced: { backgroundColor: colors.warningTint },
   pressed: { opacity: 0.6 },
 }));

@@ -12,6 +12,8 @@ export interface Citing {
   sources: Source[];
   claims?: Claim[];
   quoted?: boolean;
+  /** The block's claims are still to be checked. */
+  checking?: boolean;
   open: (evidence: Evidence) => void;
 }
 

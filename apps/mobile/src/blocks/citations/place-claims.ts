@@ -18,3 +18,10 @@ export function placeClaims(text: string, claims: Claim[] = []): PlacedClaim[] {
   }
   return placed;
 }
+
+const uncitedEnd = /[\p{Ll}\d)*]{3}[.!?](?=\s+[\p{Lu}*])/gu;
+
+/** Where finished sentences without a citation end. The check will give each a source, or mark it unsourced. */
+export function uncitedSentenceEnds(text: string): number[] {
+  return Array.from(text.matchAll(uncitedEnd), (match) => match.index + match[0].length);
+}

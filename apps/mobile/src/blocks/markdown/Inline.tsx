@@ -1,9 +1,10 @@
+import type { Claim } from '@visual-ai-answer/contract';
 import { use } from 'react';
 import { StyleSheet, Text as Run } from 'react-native';
 import { faces, Text, type TextProps } from '../../ui';
 import { CitingContext } from '../citations/context';
-import { placeClaims } from '../citations/place-claims';
-import { Superscript } from '../citations/Superscript';
+import { placeClaims, uncitedSentenceEnds } from '../citations/place-claims';
+import { PendingSuperscript, Superscript } from '../citations/Superscript';
 import { parseInline, type Span } from './parse';
 
 /** Cuts runs of words at these offsets, so that a mark can stand there. */
@@ -24,7 +25,9 @@ function cutAt(spans: Span[], offsets: number[]): Span[] {
 export function Inline({ text, ...props }: TextProps & { text: string }) {
   const citing = use(CitingContext);
   const claims = placeClaims(text, citing?.sources.length ? citing.claims : []);
-  const unsourced = claims.filter(({ claim }) => claim.support.length === 0);
+  const unsourced: { end: number; claim?: Claim }[] = citing?.checking
+    ? uncitedSentenceEnds(text).map((end) => ({ end }))
+    : claims.filter(({ claim }) => claim.support.length === 0);
   const spans = cutAt(
     parseInline(text, Boolean(citing)),
     unsourced.map(({ end }) => end),
@@ -34,7 +37,9 @@ export function Inline({ text, ...props }: TextProps & { text: string }) {
     const next = spans[index + 1]?.start ?? Infinity;
     const marks = unsourced
       .filter(({ end }) => span.start < end && end <= next)
-      .map(({ claim, end }) => <Superscript key={`unsourced${end}`} claim={claim} />);
+      .map(({ claim, end }) =>
+        claim ? <Superscript key={`mark${end}`} claim={claim} /> : <PendingSuperscript key={`mark${end}`} />,
+      );
     if ('text' in span) {
       const style = span.code ? styles.code : span.bold ? styles.bold : span.italic && styles.italic;
       return [

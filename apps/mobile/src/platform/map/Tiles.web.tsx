@@ -12,9 +12,10 @@ interface Props extends Camera {
   /** Without one, MapLibre draws nothing and only supplies the gestures. */
   styleUrl?: string;
   onMove?: (camera: Camera) => void;
+  onFailed: (failed: true) => void;
 }
 
-export function Tiles({ lat, lon, zoom, styleUrl, onMove }: Props) {
+export function Tiles({ lat, lon, zoom, styleUrl, onMove, onFailed }: Props) {
   const styles = useStyles();
   const dark = useScheme() === 'dark';
   const container = useRef<HTMLDivElement>(null);
@@ -37,9 +38,9 @@ export function Tiles({ lat, lon, zoom, styleUrl, onMove }: Props) {
   useEffect(() => {
     const element = container.current;
     if (!inView || !element) return;
-    const starting = start(element, { lat, lon, zoom, styleUrl, onMove }, setCredit);
+    const starting = start(element, { lat, lon, zoom, styleUrl, onMove, onFailed }, setCredit);
     return () => void starting.then((map) => map?.remove());
-  }, [inView, lat, lon, zoom, styleUrl, onMove]);
+  }, [inView, lat, lon, zoom, styleUrl, onMove, onFailed]);
 
   return (
     <>
@@ -65,7 +66,7 @@ export function Tiles({ lat, lon, zoom, styleUrl, onMove }: Props) {
 
 /** When the library, WebGL, the style or a tile cannot be had, the outline underneath stays in view. */
 async function start(container: HTMLElement, props: Props, onDrawn: (credit: string) => void) {
-  const { lat, lon, zoom, styleUrl, onMove } = props;
+  const { lat, lon, zoom, styleUrl, onMove, onFailed } = props;
   try {
     const { createMap } = await import('./maplibre.web');
     const map = createMap({
@@ -75,11 +76,13 @@ async function start(container: HTMLElement, props: Props, onDrawn: (credit: str
       zoom,
       interactive: Boolean(onMove),
     });
-    let failed = false;
-    map.on('error', () => (failed = true));
+    // Once the map is drawn, a missing tile only lets the outline show through.
+    const fail = () => onFailed(true);
+    map.on('error', fail);
     map.on('load', () => {
+      map.off('error', fail);
       const credits = Object.keys(map.getStyle().sources).map((id) => map.getSource(id)?.attribution ?? '');
-      if (!failed) onDrawn(new DOMParser().parseFromString(credits.join(' '), 'text/html').body.textContent.trim());
+      onDrawn(new DOMParser().parseFromString(credits.join(' '), 'text/html').body.textContent.trim());
     });
     map.on('move', () => {
       const centre = map.getCenter().wrap();
@@ -88,6 +91,7 @@ async function start(container: HTMLElement, props: Props, onDrawn: (credit: str
     return map;
   } catch (error) {
     recordCrash(error);
+    onFailed(true);
     return undefined;
   }
 }
