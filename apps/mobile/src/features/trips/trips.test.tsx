@@ -13,11 +13,6 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 jest.mock('../../platform/sharing', () => ({ shareFile: jest.fn(async () => undefined) }));
-// Jest has no import().
-jest.mock('./Deferred', () => ({
-  ...jest.requireActual('./Deferred'),
-  loadScreens: async () => jest.requireActual('./screens'),
-}));
 
 const plan = sampleTrip();
 const planned: AnswerEvent[] = [
@@ -128,7 +123,8 @@ describe('Trip plan', () => {
       await press(new RegExp(`^(?!Currency).*${to}$`));
     };
     await pick('USD', 'EUR');
-    for (const price of ['≈ €788', '≈ €24', '≈ €36', '≈ €60']) expect(screen.getByText(price)).toBeOnTheScreen();
+    await screen.findByText('≈ €788');
+    for (const price of ['≈ €24', '≈ €36', '≈ €60']) expect(screen.getByText(price)).toBeOnTheScreen();
     expect(screen.queryByText(/\$/)).toBeNull();
     await pick('EUR', 'JPY');
     expect(screen.getByText('There is no exchange rate for JPY, so prices stay in USD.')).toBeOnTheScreen();

@@ -5,18 +5,18 @@ import { Animated, Easing, Platform, View } from 'react-native';
 import { Icon, makeStyles, radius, space, Text, usePulse, useReducedMotion } from '../../../ui';
 import { capitalized, counted, dotted, formatDay } from '../wording';
 
-const DOTS = 25;
+const DOTS = 21;
 const [WIDTH, HEIGHT] = [216, 84];
 const LAP_MS = 1_800;
 
-/** A winding road with a stop at every sixth dot. */
+/** A winding road with a stop at every fifth dot. */
 const trail = Array.from({ length: DOTS }, (_, index) => {
   const along = index / (DOTS - 1);
   return {
     along,
     left: along * WIDTH,
     top: (HEIGHT / 2) * (1 + Math.sin(along * 2 * Math.PI) * -0.6 + (0.5 - along) * 0.8),
-    stop: index % 6 === 0,
+    stop: index % 5 === 0,
   };
 });
 

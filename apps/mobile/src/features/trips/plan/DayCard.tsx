@@ -15,7 +15,11 @@ import { dotted, formatDay, formatKm } from '../wording';
 import { mapOfDay } from './route';
 import { RouteArt } from './RouteArt';
 import { Timeline } from './Timeline';
+import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
+
+/** The map costs about as much to draw as this many stops. */
+const MAP_ROWS = 4;
 
 function forecastInWords({ sky, low, high, rainChance }: ForecastDay): string {
   const fahrenheit = getLocales()[0].temperatureUnit === 'fahrenheit';
@@ -53,6 +57,8 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
   const caption = dotted(name, walkKm > 0 && `${formatKm(walkKm)} on foot`, total > 0 && prices.about(total));
   const header = { title, caption, artwork: <RouteArt day={day} />, height: 150 };
   const map = mapOfDay(day);
+  const rows = stops.length + MAP_ROWS;
+  const drawn = useGrowing(rows);
   return (
     <View role="group" aria-label={`${name}, ${formatDay(day.date, 'EEEE d MMMM')}`} style={styles.card}>
       {day.photo ? <CreditedCard photo={day.photo} {...header} /> : <PhotoCard {...header} />}
@@ -66,7 +72,7 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
         <Notice key={warning} tone="warning" icon={TriangleAlert} message={warning} />
       ))}
       {stops.length > 0 ? (
-        <Timeline day={day} prices={prices} onOpen={onOpen} />
+        <Timeline day={day} drawn={drawn} prices={prices} onOpen={onOpen} />
       ) : (
         <Notice tone="info" icon={Plane} message="This day is spent on the way." />
       )}
@@ -85,7 +91,7 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
           ))}
         </View>
       )}
-      {map.markers.length > 1 && <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />}
+      {map.markers.length > 1 && drawn >= rows && <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />}
     </View>
   );
 }

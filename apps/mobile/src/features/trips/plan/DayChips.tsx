@@ -11,33 +11,52 @@ export type Page = number | 'map';
 /** Leaves the chip before the chosen one in view. */
 const LEAD_PX = 110;
 
+interface ChipProps {
+  to: Page;
+  date?: string;
+  selected: boolean;
+  onPick: (page: Page) => void;
+  onPlaced: (page: Page, offset: number) => void;
+}
+
+function PageChip({ to, date, selected, onPick, onPlaced }: ChipProps) {
+  return (
+    <Chip
+      label={date ? formatDay(date, 'EEE d') : 'Map'}
+      icon={date ? undefined : MapIcon}
+      selected={selected}
+      onLayout={({ nativeEvent }) => onPlaced(to, nativeEvent.layout.x)}
+      onPress={() => {
+        haptics.select();
+        onPick(to);
+      }}
+    />
+  );
+}
+
 export function DayChips({ days, page, onPick }: { days: TripDay[]; page: Page; onPick: (page: Page) => void }) {
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const offsets = useRef(new Map<Page, number>());
   const still = useReducedMotion();
   useEffect(() => {
-    row.current?.scrollTo({ x: Math.max(0, (offsets.current.get(page) ?? 0) - LEAD_PX), animated: !still });
+    const offset = offsets.current.get(page);
+    if (offset !== undefined) row.current?.scrollTo({ x: Math.max(0, offset - LEAD_PX), animated: !still });
   }, [page, still]);
 
-  const chips = days.map(({ index, date }) => ({
-    to: index as Page,
-    label: formatDay(date, 'EEE d'),
-    icon: undefined,
-  }));
-  const map = { to: 'map' as Page, label: 'Map', icon: MapIcon };
+  const onPlaced = (to: Page, offset: number) => offsets.current.set(to, offset);
+  const dayPages = days.map(({ index }) => index);
+  // After more than three days, Map would be out of sight.
+  const pages: Page[] = days.length > 3 ? ['map', ...dayPages] : [...dayPages, 'map'];
   return (
-    // After more than three days, Map would be out of sight.
     <ChipRow ref={row}>
-      {(days.length > 3 ? [map, ...chips] : [...chips, map]).map(({ to, ...chip }) => (
-        <Chip
+      {pages.map((to) => (
+        <PageChip
           key={to}
-          {...chip}
+          to={to}
+          date={to === 'map' ? undefined : days[to]?.date}
           selected={to === page}
-          onLayout={({ nativeEvent }) => offsets.current.set(to, nativeEvent.layout.x)}
-          onPress={() => {
-            haptics.select();
-            onPick(to);
-          }}
+          onPick={onPick}
+          onPlaced={onPlaced}
         />
       ))}
     </ChipRow>

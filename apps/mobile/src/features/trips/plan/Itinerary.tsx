@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { startTransition, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalAnswer } from '../../../data';
 import { shareFile } from '../../../platform/sharing';
@@ -41,7 +41,8 @@ function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
 export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Props) {
   const prices = usePrices(trip, days);
   const scroller = useRef<ScrollHandle>(null);
-  const [page, setPage] = useState<Page>(0);
+  const [chosen, setChosen] = useState<Page>(0);
+  const page = useDeferredValue(chosen);
   const [picking, setPicking] = useState(false);
   // The sheet keeps its stop while it slides away, and starts afresh at each opening.
   const [sheet, setSheet] = useState<{ opening: number; visible: boolean; day: number; stop?: Stop }>();
@@ -52,7 +53,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
   const openSheet = (day: number, stop?: Stop) =>
     setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
   const turnTo = (to: Page) => {
-    setPage(to);
+    setChosen(to);
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
 
@@ -64,7 +65,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
             label={prices.wanted}
             aria-label={`Currency: ${prices.wanted}`}
             trailingIcon={ChevronDown}
-            onPress={() => setPicking(true)}
+            onPress={() => startTransition(() => setPicking(true))}
           />
         </Header>
       }
@@ -87,7 +88,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
       contentStyle={styles.content}
     >
       <Total trip={trip} prices={prices} />
-      <DayChips days={days} page={page} onPick={turnTo} />
+      <DayChips days={days} page={chosen} onPick={turnTo} />
       <View style={styles.page}>
         {(page === 0 || page === 'map') && trip.warnings.map((warning) => <Notice key={warning} message={warning} />)}
         {day ? (

@@ -4,11 +4,13 @@ import { MapCard } from '../../../blocks/map/MapCard';
 import { Divider, NumberBadge, space, Text, Touchable } from '../../../ui';
 import { counted, dotted, formatDay } from '../wording';
 import { pinsOfTrip, sightsOf } from './route';
+import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
 
 /** The whole trip: a map of its main sights, and its days at a glance. */
 export function Overview({ days, prices, onPick }: { days: TripDay[]; prices: Prices; onPick: (day: number) => void }) {
   const pins = pinsOfTrip(days);
+  const drawn = useGrowing(days.length);
   return (
     <View style={styles.overview}>
       {pins.length > 0 && (
@@ -20,7 +22,7 @@ export function Overview({ days, prices, onPick }: { days: TripDay[]; prices: Pr
         </>
       )}
       <View role="list" aria-label="Days">
-        {days.map((day) => (
+        {days.slice(0, drawn).map((day) => (
           <View key={day.index} role="listitem">
             <Divider />
             <Touchable onPress={() => onPick(day.index)} style={styles.day}>

@@ -61,17 +61,17 @@ interface RowProps {
   /** The way on to the next stop. */
   leg?: Leg;
   price?: string;
-  onPress: () => void;
+  onOpen: (stop: Stop) => void;
 }
 
-function StopRow({ stop, number, leg, price, onPress }: RowProps) {
+function StopRow({ stop, number, leg, price, onOpen }: RowProps) {
   const styles = useStyles();
   const shift = dayShift(stop);
   // A ticket or a meal needs no explaining, unlike a room, the day's fares or a missing price.
   const basis = stop.kind === 'lodging' || !price ? stop.cost?.basis : undefined;
   const details = [stop.note, dotted(hoursInWords(stop), basis)].filter(Boolean);
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onOpen(stop)} style={styles.row}>
       <View style={styles.times}>
         <Text variant="caption" weight="semibold" style={styles.time}>
           {stop.start}
@@ -114,17 +114,25 @@ function StopRow({ stop, number, leg, price, onPress }: RowProps) {
   );
 }
 
-export function Timeline({ day, prices, onOpen }: { day: TripDay; prices: Prices; onOpen: (stop: Stop) => void }) {
+interface Props {
+  day: TripDay;
+  /** How many of its stops to draw. */
+  drawn: number;
+  prices: Prices;
+  onOpen: (stop: Stop) => void;
+}
+
+export function Timeline({ day, drawn, prices, onOpen }: Props) {
   return (
     <View role="list" aria-label="Stops">
-      {day.stops.map((stop, index) => (
+      {day.stops.slice(0, drawn).map((stop, index) => (
         <View key={stop.id} role="listitem">
           <StopRow
             stop={stop}
             number={numberOf(day, stop)}
             leg={day.legs[index]}
             price={prices.tag(stop.priceBase, stop.cost?.included)}
-            onPress={() => onOpen(stop)}
+            onOpen={onOpen}
           />
         </View>
       ))}

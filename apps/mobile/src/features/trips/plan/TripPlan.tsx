@@ -1,5 +1,6 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { useAnswer, type LocalAnswer } from '../../../data';
 import type { ScreenProps } from '../../../navigation/routes';
 import { EmptyState, Header, Screen } from '../../../ui';
@@ -16,7 +17,8 @@ function objectionOf({ failure, problem }: LocalAnswer): string | undefined {
 }
 
 export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
-  const answer = useAnswer(route.params.id);
+  // Deferred, so that React draws a long plan in slices.
+  const answer = useDeferredValue(useAnswer(route.params.id));
   const { change } = useDraft();
   const header = <Header title="Trip plan" />;
 

@@ -7,6 +7,7 @@ import {
   type TripPrices,
 } from '@visual-ai-answer/contract';
 import { getLocales } from 'expo-localization';
+import { useDeferredValue } from 'react';
 import { useResource, useStoredValue } from '../../../data';
 import { useNow } from '../../../ui';
 
@@ -24,11 +25,12 @@ export interface Prices extends TripPrices {
 
 /** Re-prices on the device, from the trip's own rates or newer ones, so it needs no network. */
 export function usePrices(trip: Trip, days: TripDay[]): Prices {
-  const [wanted, pick] = useStoredValue(`draft:trip-currency:${trip.id}`, trip.currency);
-  const latest = useResource('/rates', ratesSchema, { maxAgeMs: HOUR_MS }).data;
+  const [picked, pick] = useStoredValue(`draft:trip-currency:${trip.id}`, trip.currency);
+  const wanted = useDeferredValue(picked);
+  const latest = useDeferredValue(useResource('/rates', ratesSchema, { maxAgeMs: HOUR_MS }).data);
   const prices = priceTrip(trip, days, wanted, new Date(useNow(HOUR_MS)), latest);
   const locale = getLocales()[0].languageTag;
-  const about = (amount: number) => `≈ ${formatMoney(amount, prices.currency, locale)}`;
+  const about = (amount: number) => `≈\u00a0${formatMoney(amount, prices.currency, locale)}`;
   const tag = (priceBase: number | null, included?: boolean) => {
     if (priceBase === null) return undefined;
     if (priceBase === 0) return included ? 'incl.' : 'Free';

@@ -130,7 +130,7 @@ export function BookedTimes({ draft, change, problems }: Props & { problems: Pro
 
 const styles = StyleSheet.create({
   group: { gap: space.xs },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
   pace: { flexGrow: 1 },
   reveal: { alignSelf: 'flex-start', marginLeft: -space.md, marginTop: -space.sm },
   time: { flexGrow: 1, flexBasis: textUnits(120) },

@@ -1,2 +1,0 @@
-export { TripPlan } from './plan/TripPlan';
-export { TripSetup } from './setup/TripSetup';
