@@ -1,14 +1,14 @@
 import { lookup } from 'node:dns';
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
 import { isIP, type LookupFunction } from 'node:net';
 import { isPublicAddress } from './addresses.ts';
-import { OutsideError, readUpTo, type DownloadOptions } from './download.ts';
-
-const MAX_REDIRECTS = 4;
+import { download, OutsideError, type DownloadOptions } from './download.ts';
 
 /** The address leads to a machine that a stranger's link must not reach. */
-export class PrivateAddressError extends Error {}
+export class PrivateAddressError extends OutsideError {
+  constructor() {
+    super('is a private address');
+  }
+}
 
 export interface PublicDownloadOptions extends DownloadOptions {
   /** Whether the operator set this address, which may then be private. */
@@ -33,28 +33,16 @@ export const publicLookup: LookupFunction = (hostname, options, done) => {
   });
 };
 
-function get(url: URL, options: PublicDownloadOptions, signal: AbortSignal): Promise<IncomingMessage> {
-  const trusted = options.isTrusted(url);
-  if (!trusted && looksPrivate(url)) throw new PrivateAddressError();
-  if (!trusted && !options.mayGoOutside) throw new OutsideError('is outside, and PUBLIC_SOURCES is off');
-  // A pooled socket would skip the lookup, so each request has its own.
-  const request = { signal, headers: options.headers, agent: false, lookup: trusted ? undefined : publicLookup };
-  return new Promise((resolve, reject) =>
-    (url.protocol === 'https:' ? https : http).get(url, request, resolve).on('error', reject),
-  );
-}
-
 /** Fetches an address that came from outside, such as a feed's picture. Every hop of a redirect is checked. */
-export async function downloadPublic(address: URL, options: PublicDownloadOptions): Promise<Buffer> {
-  const timeout = AbortSignal.timeout(options.timeoutMs);
-  const signal = options.signal ? AbortSignal.any([timeout, options.signal]) : timeout;
-  for (let url = address, hops = 0; hops <= MAX_REDIRECTS; hops++) {
-    const response = await get(url, options, signal);
-    const { statusCode = 0, headers } = response;
-    if (statusCode === 200) return readUpTo(response, options.maxBytes);
-    response.destroy();
-    if (!headers.location || statusCode >= 400) throw new OutsideError(`replied with status ${statusCode}`);
-    url = new URL(headers.location, url);
-  }
-  throw new OutsideError('redirected too often');
+export function downloadPublic(address: URL, { isTrusted, mayGoOutside, ...options }: PublicDownloadOptions) {
+  return download(address, {
+    ...options,
+    guard(url) {
+      if (isTrusted(url)) return {};
+      if (looksPrivate(url)) throw new PrivateAddressError();
+      if (!mayGoOutside) throw new OutsideError('is outside, and PUBLIC_SOURCES is off');
+      // A pooled socket would skip the lookup, so each request has its own.
+      return { agent: false, lookup: publicLookup };
+    },
+  });
 }

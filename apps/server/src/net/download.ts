@@ -1,15 +1,23 @@
+import http, { type IncomingMessage, type RequestOptions } from 'node:http';
+import https from 'node:https';
+import { pipeline } from 'node:stream';
+import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import type { z } from 'zod';
+
+const MAX_REDIRECTS = 8;
 
 export interface DownloadOptions {
   timeoutMs: number;
   maxBytes: number;
   signal?: AbortSignal;
   headers?: Record<string, string>;
+  /** Called before each request, redirects included. It throws to refuse, or says how to connect. */
+  guard?: (url: URL) => RequestOptions;
 }
 
 export interface Download {
   status: number;
-  headers: Headers;
+  headers: Pick<Headers, 'get'>;
   body: Buffer;
 }
 
@@ -25,7 +33,7 @@ export class OutsideError extends Error {
   }
 }
 
-export async function readUpTo(body: AsyncIterable<Uint8Array> | Uint8Array[], maxBytes: number): Promise<Buffer> {
+export async function readUpTo(body: AsyncIterable<Uint8Array>, maxBytes: number): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of body) {
@@ -36,23 +44,52 @@ export async function readUpTo(body: AsyncIterable<Uint8Array> | Uint8Array[], m
   return Buffer.concat(chunks);
 }
 
-/** Fetches an address that the operator set, within a time and a size. Statuses from 400 up throw. */
+/** `node:http` rather than `fetch`, which takes several times the CPU on the way to an answer's first word. */
+function get(url: URL, options: RequestOptions): Promise<IncomingMessage> {
+  return new Promise((resolve, reject) => {
+    let replied = false;
+    const request = (url.protocol === 'https:' ? https : http).get(url, options, (response) => {
+      replied = true;
+      resolve(response);
+    });
+    request.on('error', (error: NodeJS.ErrnoException) => {
+      // The other side may close a kept connection just as it is used again.
+      if (!replied && request.reusedSocket && error.code === 'ECONNRESET') resolve(get(url, options));
+      else reject(error);
+    });
+  });
+}
+
+function decoded(response: IncomingMessage): AsyncIterable<Uint8Array> {
+  const encoding = response.headers['content-encoding']?.toLowerCase();
+  if (response.statusCode === 304) return response;
+  if (encoding !== 'gzip' && encoding !== 'deflate' && encoding !== 'br') return response;
+  return pipeline(response, encoding === 'br' ? createBrotliDecompress() : createUnzip(), () => {});
+}
+
+async function follow(first: URL, options: DownloadOptions, signal: AbortSignal): Promise<Download> {
+  const headers = { accept: '*/*', 'accept-encoding': 'gzip', 'user-agent': 'VisualAiAnswer', ...options.headers };
+  for (let url = first, hops = 0; hops <= MAX_REDIRECTS; hops++) {
+    const response = await get(url, { signal, headers, ...options.guard?.(url) });
+    const { statusCode: status = 0, headers: received } = response;
+    const reply = { status, headers: { get: (name: string) => received[name.toLowerCase()]?.toString() ?? null } };
+    const location = status >= 300 ? received.location : undefined;
+    if (status < 400 && !location) return { ...reply, body: await readUpTo(decoded(response), options.maxBytes) };
+    response.destroy();
+    if (status >= 400) throw new OutsideError(`replied with status ${status}`, reply);
+    url = new URL(location ?? '', url);
+  }
+  throw new OutsideError('redirected too often');
+}
+
+/** Fetches an address that the operator set, within a time and an unpacked size. Statuses from 400 up throw. */
 export async function download(url: URL | string, options: DownloadOptions): Promise<Download> {
   const timeout = AbortSignal.timeout(options.timeoutMs);
-  const signal = options.signal ? AbortSignal.any([timeout, options.signal]) : timeout;
   try {
-    const response = await fetch(url, { signal, headers: options.headers });
-    if (response.status >= 400) {
-      await response.body?.cancel();
-      throw new OutsideError(`replied with status ${response.status}`, response);
-    }
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: await readUpTo(response.body ?? [], options.maxBytes),
-    };
+    return await follow(new URL(url), options, options.signal ? AbortSignal.any([timeout, options.signal]) : timeout);
   } catch (error) {
-    if (error instanceof OutsideError || options.signal?.aborted) throw error;
+    options.signal?.throwIfAborted();
+    if (error instanceof OutsideError) throw error;
     throw new OutsideError(timeout.aborted ? 'did not reply in time' : 'could not be reached');
   }
 }

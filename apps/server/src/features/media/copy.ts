@@ -56,9 +56,8 @@ export function createCopier(config: Config, signal: AbortSignal): (url: URL) =>
     mayGoOutside: config.PUBLIC_SOURCES === 'on',
   };
   return async (url) => {
-    const original = await (url.protocol === 'file:'
-      ? readFromPack(url, config.PACK_DIR)
-      : downloadPublic(url, options));
+    const original =
+      url.protocol === 'file:' ? await readFromPack(url, config.PACK_DIR) : (await downloadPublic(url, options)).body;
     return encoding.add(() => reencode(original));
   };
 }

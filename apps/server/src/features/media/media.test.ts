@@ -94,7 +94,7 @@ test.each(['/missing', '/page', '/svg', '/loop', '/many-bytes', '/many-pixels'])
 
 test('a download that never ends is given up', async () => {
   const options = { timeoutMs: 50, maxBytes: 1e6, isTrusted: () => true, mayGoOutside: false };
-  await expect(downloadPublic(new URL(`${source.url}/endless`), options)).rejects.toThrow(/abort/i);
+  await expect(downloadPublic(new URL(`${source.url}/endless`), options)).rejects.toThrow('did not reply in time');
 });
 
 test('only files inside the pack are read', async () => {
