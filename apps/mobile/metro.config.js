@@ -1,4 +1,4 @@
-const { cpSync } = require('node:fs');
+const { cpSync, createReadStream } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -27,5 +27,13 @@ const vendor = {
 for (const [name, file] of Object.entries(vendor)) {
   cpSync(require.resolve(file), join(__dirname, 'public/vendor', name));
 }
+
+// SQLite's worker looks for this file beside itself. scripts/export-web.mjs puts it there in a build.
+config.server.enhanceMiddleware = (metro) => (request, response, next) =>
+  request.url.endsWith('/module/sqlite3.wasm')
+    ? createReadStream(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')).pipe(
+        response.setHeader('content-type', 'application/wasm'),
+      )
+    : metro(request, response, next);
 
 module.exports = config;

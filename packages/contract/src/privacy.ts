@@ -6,7 +6,8 @@ export type ThirdParty = ServerConfig['thirdParties'][number];
 
 /** What each kind of outside service is sent. */
 export const sentTo: Record<ThirdParty['purpose'], string> = {
-  model: 'Writes the answers. It gets your question with the earlier ones in its thread, or the text you give a skill.',
+  model:
+    'An AI model that writes the answers. It gets your question with the earlier ones in its thread, or the text you give a skill.',
   search: 'Finds sources. It gets the keywords of your question, without email addresses or phone numbers.',
 };
 
@@ -43,7 +44,7 @@ export function privacyNotice({
     {
       title: 'What is stored',
       paragraphs: [
-        'The server keeps the email address or phone number that you sign in with, your currency, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline.',
+        'The server keeps the email address or phone number that you sign in with, your currency, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
         'There are no adverts and no tracking. Other users see an answer only if you share it.',
       ],
     },
@@ -51,7 +52,7 @@ export function privacyNotice({
     {
       title: 'Other services',
       paragraphs: [
-        'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked.',
+        'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked. So does the model, when a trip goes to a little-known place.',
         'Your device loads maps from Apple, Google or a tile service, and some pictures from their publishers. They see its network address.',
         'Your approximate location is read only when you choose it as the start of a trip. The server turns it into the nearest town.',
       ],

@@ -16,6 +16,6 @@ test('the privacy and deletion pages need no sign-in, and show the operator’s 
 test('the notice names outside services, and not those on the server’s own machine', () => {
   const config = readConfig({ MODEL_URL: 'https://models.example.com/v1', SEARXNG_URL: 'http://127.0.0.1:8888' });
   const notice = JSON.stringify(privacyNotice({ thirdParties: thirdParties(config), operatorContact: null }));
-  expect(notice).toMatch(/models\.example\.com: Writes.*wikipedia\.org: Finds/);
+  expect(notice).toMatch(/models\.example\.com: An AI model.*wikipedia\.org: Finds/);
   expect(notice).not.toContain('127.0.0.1');
 });

@@ -5,10 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { listenOnLoopback } from '../../../../testing/loopback.ts';
 import { startModelStandIn } from '../../../../testing/model-stand-in.ts';
 import { startSearchStandIn } from '../../../../testing/search-stand-in.ts';
+import { startServer } from '../../../../testing/server.ts';
 import { startWikimediaStandIn } from '../../../../testing/wikimedia-stand-in.ts';
 import { readConfig } from '../../../config.ts';
 import { twilioHeaders } from '../../auth/code-senders.ts';
@@ -93,6 +94,12 @@ test('with nothing set, nothing is wrong and nothing is made', async () => {
   const { healthy, lines } = await doctor({});
   expect([healthy, lines.filter((line) => line.startsWith('off')).length]).toEqual([true, 11]);
   expect(readdirSync(DATA_DIR)).toEqual([]);
+});
+
+test('the database of a running server is found', async () => {
+  const server = await startServer();
+  onTestFinished(server.close);
+  expect((await doctor(server.settings)).lines[0]).toMatch(/^ok +Database +(PostgreSQL|\S+app\.sqlite)$/);
 });
 
 test('every service that works is reported so, and no message is sent or file left', async () => {
