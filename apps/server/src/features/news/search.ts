@@ -23,12 +23,22 @@ const ARTICLES_A_STORY = 3;
 /** Bounds the cost of a question that is all common words. */
 const STORIES_WEIGHED = 150;
 
+/** People ask "how many died" of reports that give a death toll, or say who was killed. */
+const deathWords = new Set(splitTerms(termsOf('died dead death killed fatalities', 'en')));
+const searchable = (term: string) => (deathWords.has(term) ? 'death' : term);
+
+export function termsHeldBy({ titleTerms, summaryTerms }: Article): Set<string> {
+  return new Set([...splitTerms(titleTerms), ...splitTerms(summaryTerms)].map(searchable));
+}
+
 /** What a question asks the news about. Without terms, it asks for the headlines if it asks for news at all. */
 export function topicOf({ text, keywords, language, aboutNow }: Question) {
   const asked = splitTerms(termsOf(keywords.join(' '), language));
-  const terms = [...new Set(asked)].filter((term) => !fillers.has(term));
+  const terms = [...new Set(asked.map(searchable))].filter((term) => !fillers.has(term));
   const capitalised = keywords.filter((word) => /^\p{Lu}/u.test(word) && text.indexOf(word) > 0);
-  const names = splitTerms(termsOf(capitalised.join(' '), language)).filter((term) => !fillers.has(term));
+  const names = splitTerms(termsOf(capitalised.join(' '), language))
+    .map(searchable)
+    .filter((term) => !fillers.has(term));
   const asksForNews = asked.some((term) => newsWords.has(term));
   return { terms, names, asksForNews, aboutNow: aboutNow || asksForNews };
 }
@@ -51,10 +61,10 @@ export class ArticleIndex {
     return index;
   }
 
-  #add({ id, storyId, publishedAt, titleTerms, summaryTerms }: Article): void {
-    const entry = { id, storyId, time: Date.parse(publishedAt) };
+  #add(article: Article): void {
+    const entry = { id: article.id, storyId: article.storyId, time: Date.parse(article.publishedAt) };
     this.#size++;
-    for (const term of new Set([...splitTerms(titleTerms), ...splitTerms(summaryTerms)])) {
+    for (const term of termsHeldBy(article)) {
       const holders = this.#holders.get(term);
       if (holders) holders.push(entry);
       else this.#holders.set(term, [entry]);

@@ -1,5 +1,5 @@
-import { oldestFirst, splitTerms, type Article } from '../article.ts';
-import type { Topic } from '../search.ts';
+import { oldestFirst, type Article } from '../article.ts';
+import { termsHeldBy, type Topic } from '../search.ts';
 import { byProminence } from '../stories/roles.ts';
 import type { Story } from '../stories/story.ts';
 
@@ -30,7 +30,7 @@ export function reading({ reports }: Story): Article[] {
 export function bearingOn({ terms, names }: Topic, { reports }: Story): Article[] {
   const ranked = byProminence(reports).map((report) => ({
     report,
-    held: new Set(splitTerms(`${report.titleTerms} ${report.summaryTerms}`)),
+    held: termsHeldBy(report),
   }));
   if (names.length > 0 && !ranked.some(({ held }) => names.some((name) => held.has(name)))) return [];
   const matches = (held: Set<string>) => terms.filter((term) => held.has(term)).length;
