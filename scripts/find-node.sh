@@ -20,3 +20,6 @@ if ! node_is_recent node; then
   PATH="$node_home/bin:$PATH"
   export PATH
 fi
+
+# Without this, glibc keeps some 20 MB that Node frees after it has read the TypeScript.
+export MALLOC_TRIM_THRESHOLD_="${MALLOC_TRIM_THRESHOLD_:-131072}"

@@ -7,14 +7,24 @@ import { createInterface } from 'node:readline';
 
 const repository = join(import.meta.dirname, '../../..');
 
+type Command = readonly [program: string, ...args: string[]];
+const fromSource: Command = [process.execPath, join(repository, 'apps/server/src/main.ts')];
+
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 /** The real server in a process of its own, on loopback. Its folder is temporary unless `DATA_DIR` is given. */
-export async function spawnServer(settings: Record<string, string> = {}) {
+export async function spawnServer(settings: Record<string, string> = {}, [program, ...args]: Command = fromSource) {
   const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'answer-server-'));
-  const { PATH, HOME, WEB_DIR } = process.env;
-  const defaults = { PATH, HOME, WEB_DIR, PORT: '0', CACHE_DIR: join(repository, '.cache/reference') };
-  const child = spawn(process.execPath, [join(repository, 'apps/server/src/main.ts')], {
+  const { PATH, HOME, WEB_DIR, MALLOC_TRIM_THRESHOLD_ } = process.env;
+  const defaults = {
+    PATH,
+    HOME,
+    WEB_DIR,
+    MALLOC_TRIM_THRESHOLD_,
+    PORT: '0',
+    CACHE_DIR: join(repository, '.cache/reference'),
+  };
+  const child = spawn(program, args, {
     env: { ...defaults, ...settings, DATA_DIR: dataDir, PUBLIC_SOURCES: 'off' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

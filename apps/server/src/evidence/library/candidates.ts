@@ -54,9 +54,9 @@ interface Nomination {
 }
 
 // Ranking costs about a microsecond for each chunk that matches, so common terms only count beside a rarer one.
-const matchBudget = 1_500;
+const matchBudget = 2_500;
 const maxLinks = 12;
-const sectionsPerArticle = 3;
+const sectionsPerArticle = 6;
 
 function searchShelf(shelf: Shelf, query: Query, limit: number) {
   const size = shelf.chunkCount();
@@ -138,7 +138,7 @@ export function findCandidates(
   for (const [at, shelf] of shelves.entries()) {
     const chunks = new Map<number, Chunk>();
     loaded.set(shelf, chunks);
-    for (const { chunk: id, score } of searchShelf(shelf, query, at === 0 ? 6 : 24)) {
+    for (const { chunk: id, score } of searchShelf(shelf, query, at === 0 ? 10 : 36)) {
       const chunk = shelf.chunk(id);
       const nomination = nominate(loadDocument(shelf, chunk?.document));
       if (!chunk || nomination?.document.shelf !== shelf || nomination.scores.has(id)) continue;
@@ -149,7 +149,7 @@ export function findCandidates(
 
   function bestSections({ document, link, foundAt }: Nomination, titleMatch: Match): number[] {
     const isSubject =
-      foundAt !== undefined || (link && !link.mention.nested && link.rank < 2 && link.mention.share > 0.25);
+      foundAt !== undefined || (link && !link.mention.nested && link.rank < 2 && link.mention.share > 0.15);
     if (!isSubject || document.firstChunk === document.lastChunk) return [];
     const beyondTitle = (_: QueryTerm, index: number) => 1.01 - (titleMatch[index] ?? 0);
     return document.shelf

@@ -24,8 +24,9 @@ export function classify(sentences: string[]): { kind: Subject['kind']; living?:
   if (/\bborn\b.*\d{4}/.test(naming)) return { kind: 'person', living: verb[0].startsWith('is') };
   if (placeHead.test(head) && /^\p{Lu}/u.test(naming) && !/^An? /.test(naming)) return { kind: 'place' };
   const hasPronoun = sentences.slice(1, 5).some((sentence) => personalPronoun.test(sentence));
-  const looksLikeEvent = /^The /.test(naming);
-  if (!looksLikeEvent && (lifeDates.test(naming) ? verb[0].startsWith('was') : hasPronoun && !/^An? /.test(naming))) {
+  // Ships are "she" too.
+  const isThing = /^The /.test(naming) || /(?:ship|liner|vessel|carrier|cruiser|submarine)\b/.test(head);
+  if (!isThing && (lifeDates.test(naming) ? verb[0].startsWith('was') : hasPronoun && !/^An? /.test(naming))) {
     return { kind: 'person' };
   }
   return { kind: 'other' };

@@ -1,8 +1,10 @@
+import { terms } from '../../text/words.ts';
 import { isComparison, withImpliedScope } from '../question/intent.ts';
 import { describeChunks } from '../ranking/features.ts';
 import { findLead } from '../ranking/lead.ts';
-import type { Query } from '../ranking/query.ts';
+import { coverage, either, isSureMatch, type Match, type Query } from '../ranking/query.ts';
 import { answerChances } from '../ranking/ranker.ts';
+import { recordLead } from '../ranking/record-lead.ts';
 import weights from '../ranking/weights.json' with { type: 'json' };
 import type { Subject } from '../types.ts';
 import { findCandidates, type Candidate } from './candidates.ts';
@@ -34,13 +36,26 @@ const maxPassages = 5;
 const maxExcerpts = 30;
 const maxSubjects = 3;
 
-function isRelevant({ link, foundAt, coverage, nameCoverage, document }: Candidate, language: string): boolean {
+function isRelevant(
+  { link, foundAt, coverage, nameCoverage, document }: Candidate,
+  query: Query,
+  language: string,
+): boolean {
   if (foundAt !== undefined) return coverage > 0.3 || language !== 'en';
   const mention = link && !link.mention.nested ? link.mention : undefined;
   // An English library cannot match the other words of a question in another language.
   if (language !== document.language) return mention !== undefined && mention.nameness > 0.7 && link?.rank === 0;
-  if (mention && mention.nameness > 0.5 && mention.share >= 0.35 && nameCoverage >= 0.5) return true;
-  return coverage >= (document.form === 'article' ? 0.55 : 0.7) && nameCoverage >= 0.6;
+  if (mention && isComparison(query.text) && mention.share >= 0.15 && link?.rank === 0) return true;
+  if (mention && mention.nameness > 0.5 && mention.share >= 0.25 && nameCoverage >= 0.4) return true;
+  // A dictionary says what a word means, never why.
+  if (document.form === 'definition' && query.wanted === 'explanation') return false;
+  return coverage >= (document.form === 'article' ? 0.5 : 0.7) && nameCoverage >= 0.5;
+}
+
+/** A text that the question does not name must have most of it in one sentence, not strewn about. */
+function isAboutIt(query: Query, { link, foundAt, chunks, titleMatch }: Candidate): boolean {
+  const holdsMost = ({ match }: { match: Match }) => coverage(query, either(match, titleMatch)) >= 0.5;
+  return link !== undefined || foundAt !== undefined || chunks.some(({ sentences }) => sentences.some(holdsMost));
 }
 
 /** Everything up to the ranking, which is also what the ranker is fitted on. */
@@ -51,21 +66,36 @@ export function shortlist(shelves: Shelf[], { text, language, found = [] }: Sear
     (identity) => shelves.map((shelf) => loadDocument(shelf, shelf.idOf(identity))).findLast(Boolean) ?? [],
   );
   const candidates = findCandidates(shelves, query, links, foundDocuments, language).filter((candidate) =>
-    isRelevant(candidate, language),
+    isRelevant(candidate, query, language),
   );
   return { query, chunks: describeChunks(query, candidates) };
+}
+
+/** "Fukushima" in "Fukushima Daiichi" is part of another name, unless its own text has the word that follows. */
+function standsAlone(query: Query, { link, chunks, document }: Candidate): boolean {
+  const [next] = terms(query.text.split(' ')[link?.mention.end ?? -1] ?? '');
+  const at = query.terms.findIndex(({ stem, frames }) => stem === next && !frames);
+  const isHeld = chunks.some(({ isLead, match }) => isLead && isSureMatch(match[at]));
+  if (at < 0 || isHeld || isComparison(query.text) || document.kind === 'country') return true;
+  return (query.terms[at]?.nameness ?? 0) < (document.kind === 'place' ? 0.35 : 0.7);
 }
 
 /** For each name in the question, the meaning that fits the rest of it best. */
 function namedReadings(query: Query, readings: Reading[]): Reading[] {
   const ownWeight = query.terms.reduce((sum, term) => sum + (term.frames ? 0 : term.weight), 0);
   const minShare = ownWeight * (isComparison(query.text) ? 0.2 : 0.55);
+  // In "the largest planet", the subject is not "planet".
+  const isRanked = ({ mention }: Link) => /\w{3,}est$/.test(query.text.split(' ')[mention.start - 1] ?? '');
   const isSubject = (link?: Link) =>
-    link && !link.mention.nested && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
+    link && !link.mention.nested && !isRanked(link) && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
+  const isElement = ({ link, document }: Candidate) =>
+    link && document.kind === 'element' && /\b(?:point|atomic|symbol|density)\b/.test(query.text);
   const fit = ({ candidate: { link, coverage, document } }: Reading) =>
     coverage + 0.3 / (1 + (link?.rank ?? 0)) + (document.form === 'article' ? 0.1 : 0);
   const byMention = Map.groupBy(
-    readings.filter(({ candidate }) => isSubject(candidate.link)),
+    readings.filter(
+      ({ candidate }) => (isSubject(candidate.link) || isElement(candidate)) && standsAlone(query, candidate),
+    ),
     ({ candidate }) => candidate.link?.mention.start ?? 0,
   );
   return [...byMention]
@@ -74,24 +104,37 @@ function namedReadings(query: Query, readings: Reading[]): Reading[] {
 }
 
 function leadOf(query: Query, readings: Reading[], named: Reading[]) {
-  const namedMentions = named.map(({ candidate }) => candidate.link?.mention);
-  for (const reading of new Set([...named, ...readings.slice(0, 8)])) {
-    const { document, link, chunks } = reading.candidate;
-    const isNamed = named.includes(reading) && (link?.strength ?? 0) > 0.3;
-    // A record of the named country or element speaks for it as well as its article does.
-    const isItsRecord =
-      document.form === 'record' &&
-      namedMentions.includes(link?.mention) &&
-      (link?.rank ?? 0) < 3 &&
-      document.importance > 0.3;
-    if (link && !isNamed && !isItsRecord && namedMentions.includes(link.mention)) continue;
-    const introduction = chunks.find(({ isLead }) => isLead);
+  const introduction = ({ candidate }: Reading) =>
+    candidate.chunks.find(({ isLead }) => isLead)?.sentences.map(({ text }) => text) ?? [];
+  // A record of the named country, city or element speaks for it as well as its article does.
+  const recordOf = ({ candidate: { link, document } }: Reading) =>
+    readings
+      .filter(({ candidate }) => candidate.document.form === 'record' && candidate.link?.mention === link?.mention)
+      .filter(
+        ({ candidate }) =>
+          candidate.document === document || (candidate.document.importance > 0.3 && document.kind !== 'person'),
+      )
+      .sort((a, b) => b.candidate.document.importance - a.candidate.document.importance)
+      .slice(0, 1);
+  const records = named.flatMap(recordOf);
+  for (const reading of records) {
+    const sentence = recordLead(query, introduction(reading), reading.candidate.link?.mention.terms ?? []);
+    if (sentence) return { reading, sentence };
+  }
+
+  for (const reading of new Set([...named, ...records, ...readings])) {
+    const { document, link } = reading.candidate;
+    const isNamed = named.includes(reading) && (link?.strength ?? 0) > 0.4;
+    const isOwn = isNamed || records.includes(reading);
+    if (link && !isOwn && named.some(({ candidate }) => candidate.link?.mention === link.mention)) continue;
     const sentence = findLead(query, {
       title: document.title,
-      sentences: introduction?.sentences.map(({ text }) => text) ?? [],
-      namedBy: isNamed || isItsRecord ? (link?.mention.terms ?? []) : [],
-      defines: !isItsRecord || isNamed,
+      // What is not named can only be the answer itself, which its first sentence would say.
+      sentences: introduction(reading).slice(0, isOwn ? undefined : 1),
+      namedBy: isOwn ? (link?.mention.terms ?? []) : [],
+      defines: !isOwn || isNamed,
       isPlace: document.kind === 'place' || document.kind === 'country',
+      isUnasked: !isOwn,
     });
     if (sentence) return { reading, sentence };
   }
@@ -114,7 +157,7 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
       ({ candidate: chosen }) =>
         chosen.link?.mention === reading.candidate.link?.mention && chosen.coverage > reading.candidate.coverage + 0.15,
     );
-  const ranked = readings.filter((reading) => !isNamesake(reading));
+  const ranked = readings.filter((reading) => !isNamesake(reading) && isAboutIt(query, reading.candidate));
   const chosen = [
     ...new Set([
       ...(lead ? [lead.reading] : []),

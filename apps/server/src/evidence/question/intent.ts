@@ -64,6 +64,6 @@ export function isComparison(question: string): boolean {
 /** "The tallest mountain", with no "in" or "of" after it, means the tallest in the world. */
 export function withImpliedScope(question: string): string {
   const unscoped =
-    /(?:^|\bthe )(?:tall|high|larg|bigg|long|deep|small|fast|old|heavi|hott|cold|dri|wett)est \p{L}+(?: ever)?\W*$/iu;
+    /(?:^|\bthe )(?:tall|high|larg|bigg|long|deep|small|fast|old|heavi|hott|cold|dri|wett)est (?!planet|star|moon|galaxy|number)\p{L}+(?: ever)?\W*$/iu;
   return unscoped.test(question) ? `${question.replace(/\W+$/, '')} in the world` : question;
 }

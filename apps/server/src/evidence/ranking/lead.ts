@@ -1,6 +1,7 @@
 import { terms, writtenWords } from '../../text/words.ts';
 import { year } from './features.ts';
 import { isSureMatch, matcherFor, type Query } from './query.ts';
+import { stockQuestions } from './stock-questions.ts';
 
 /** A text to quote from, with what is known of its subject. */
 export interface Quotable {
@@ -11,6 +12,8 @@ export interface Quotable {
   /** Whether the first sentence says what the subject is. */
   defines: boolean;
   isPlace?: boolean;
+  /** Neither the question nor a search engine chose this text, so it must have the question's own phrase. */
+  isUnasked?: boolean;
 }
 
 const maxWords = 50;
@@ -21,9 +24,9 @@ const refersToSubject =
 const hedges =
   /\b(?:not|never|no longer|myth|allegedly|rumou?red|whether|if|would|unlike|find out|click|learn (?:more|how|about)|read on)\b|n't\b/i;
 const asksWhatItIs =
-  /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:famous|known) for| about| exactly)?|what (?:did|does) X (?:do|mean)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X)$/;
+  /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:most |best )?(?:famous|known) for| about| exactly| and what (?:did|does) s?he do)?|what (?:things )?(?:did|does) X (?:mean|become famous for|do(?: for a living| in (?:his|her) life| to become famous)?)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X)$/;
 const asksWhereItIs =
-  /^(?:wheres?|(?:in )?(?:what|which) part of the world) (?:is |are )?(?:the )?X(?: is)?(?: located| situated)?(?: at| in the world| on (?:a |the )?(?:world )?map)?$/;
+  /^(?:wheres?|(?:in )?(?:what|which) (?:part of the (?:world|country)|country|state)) (?:is |are )?(?:the )?X(?: is)?(?: located| situated| based)?(?: at| in| in the world| on (?:a |the )?(?:world )?map)?$/;
 const length = /\d[\d,.]*\s?(?:\w+ )?(?:k?m|cm|ft|mi|met(?:er|re)s?|kilomet(?:er|re)s?|feet|foot|miles?|inches)\b/i;
 const measures: [asked: RegExp, stated: RegExp][] = [
   [/\b(?:tall|high|height|elevation|deep|depth|wide|far|distance|length)\b/, length],
@@ -79,7 +82,7 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: stri
   const isIdentified = `${relation}(?: \\w+)?(?: (?:of|in) (?:the )?[^ ,]+(?: [A-Z][^ ,]+){0,2})?,? (?:is|are|was|were) (?:the )?`;
   const opensWithAnswer = () =>
     new RegExp(
-      `^(?:The )?[A-Z][^ ]*(?: [A-Z][^ ]*){0,3}(?: \\([^)]*\\))?(?::| is| was)(?: now)? (?:the |Earth's |an? [^;]*; the )?(?:\\w+ ){0,3}${relation}`,
+      `^(?:The )?[A-Z][^ ]*(?: [A-Z][^ ]*){0,3}(?: \\([^)]*\\))?(?::| is| was)(?: now)? (?:the |Earth's |an? [^;]*; the )?(?:[\\w']+ ){0,3}${relation}`,
     ).test(sentence) &&
     !refersToSubject.test(sentence) &&
     hasNewName(query, '', sentence, /^(?:The |Mount )?/);
@@ -122,17 +125,30 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: stri
   }
 }
 
+/** Whether the sentence has the question's terms side by side, with one other among them at most. */
+function hasPhrase(query: Query, sentence: string): boolean {
+  const forms = query.terms.filter(({ frames }) => !frames).map((term) => [term.stem, ...term.synonyms]);
+  const held = terms(sentence);
+  return held.some((_, at) =>
+    forms.every((spellings) => held.slice(at, at + forms.length + 1).some((term) => spellings.includes(term))),
+  );
+}
+
 /** The sentence of a text that clearly answers the question. It errs towards none: a wrong quote is worse. */
 export function findLead(query: Query, source: Quotable): string | undefined {
   const { sentences, namedBy } = source;
   const [opening = ''] = sentences;
   const frame = frameOf(query, namedBy);
   if (source.defines && namedBy.length > 0) {
-    const asksForPerson = /^who/.test(frame) && / the X/.test(frame);
+    const meansAnother = /^who.* the X|^what did/.test(frame) && (source.isPlace || /^who/.test(frame));
     const locates = source.isPlace && /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening);
-    const isAsked = (asksWhatItIs.test(frame) && !asksForPerson) || (asksWhereItIs.test(frame) && locates);
+    const isAsked = (asksWhatItIs.test(frame) && !meansAnother) || (asksWhereItIs.test(frame) && locates);
     if (isAsked) return isQuotable(opening) ? opening : undefined;
   }
+  const stock = source.defines ? stockQuestions.filter(([asked]) => asked.test(frame)) : [];
+  if (stock.length > 0)
+    return sentences.find((sentence) => isQuotable(sentence) && stock.some(([, stated]) => stated.test(sentence)));
+  if (namedBy.length > 0 && asksWhereItIs.test(frame)) return undefined;
   const isYesOrNo = /^(?:is|are|was|were|do|does|did|can|should|will|has|have) /.test(query.text);
   if (isYesOrNo || / (?:not|never|or|than|before|after|and) /.test(frame)) return undefined;
 
@@ -154,11 +170,17 @@ export function findLead(query: Query, source: Quotable): string | undefined {
         term.frames || isSureMatch(match[at]) || (isAboutSubject && namedBy.includes(at)) || isImplied(term.stem),
     );
     if (!holdsEveryTerm) return false;
-    // "The highest mountain in Africa" and "the second highest" do not answer "the highest mountain".
+    const namesTheAnswer = query.wanted === 'thing' || query.wanted === 'person' || superlative.test(frame);
+    const isPhrased = query.wanted === 'quantity' || hasPhrase(query, sentence);
+    const isNamed = /^\p{Lu}/u.test(source.title) && !/\b(?:known|famous) for$|\bcalled$/.test(frame);
     if (
-      superlative.test(frame) &&
-      (hasNames ? /\b(?:second|third|\d+th|one of the)[ -]/ : qualifiedSuperlative).test(sentence)
+      source.isUnasked &&
+      !(namesTheAnswer && isNamed && isPhrased && /\b(?:the \w+|capital|\w{3,}est)\b/.test(frame))
     )
+      return false;
+    if (superlative.test(frame) && /\bone of the\b/.test(sentence)) return false;
+    // "The highest mountain in Africa" and "the second highest" do not answer "the highest mountain".
+    if (superlative.test(frame) && (hasNames ? /\b(?:second|third|\d+th)[ -]/ : qualifiedSuperlative).test(sentence))
       return false;
     return statesAnswer(query, source, sentence);
   });
