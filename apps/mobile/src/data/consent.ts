@@ -19,6 +19,8 @@ const reachedBy: Record<AnswerKind, ThirdParty['purpose'][]> = {
 /** Shared with `useResource`, which keeps it fresh while the app is in use. */
 const CONFIG_KEY = 'resource:/config';
 const CONFIG_MAX_AGE_MS = 5 * 60_000;
+/** How long a question waits for a newer list when the device has an older one. */
+const RECHECK_MS = 700;
 const declined = invalid('Nothing was sent. This server can answer only with your consent.');
 
 export function createConsent({ env, api, store: { values } }: Pick<Parts, 'env' | 'api' | 'store'>) {
@@ -30,7 +32,7 @@ export function createConsent({ env, api, store: { values } }: Pick<Parts, 'env'
     const stored = values.get<{ reply: unknown; fetchedAt: number }>(CONFIG_KEY);
     const known = serverConfigSchema.safeParse(stored?.reply).data?.thirdParties;
     if (known && Math.abs(env.now() - (stored?.fetchedAt ?? 0)) < CONFIG_MAX_AGE_MS) return succeed(known);
-    const config = await api.request('/config', { schema: serverConfigSchema });
+    const config = await api.request('/config', { schema: serverConfigSchema, timeoutMs: known && RECHECK_MS });
     if (!config.ok) return known ? succeed(known) : config;
     values.set(CONFIG_KEY, { reply: config.value, fetchedAt: env.now() });
     return succeed(config.value.thirdParties);

@@ -34,7 +34,7 @@ const RETRY_MS = [1_000, 3_000, 10_000, 30_000];
 const PAGE_TIMEOUT_MS = 60_000;
 
 /** Sends the outbox and reads the server's feed, newest first. docs/sync.md explains the rules. */
-export async function createSync(parts: Omit<Parts, 'sync'>) {
+export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   const { env, api, store } = parts;
   const { values } = store;
   const outbox = createOutbox(env);
