@@ -14,7 +14,7 @@ function thingsShown(blocks: Block[]): string[] {
   });
 }
 
-/** Asks with the pack and whichever model the environment sets, and prints each miss. */
+/** Asks with the pack and whichever model the environment sets, and prints each miss. ONLY=steps asks for one kind. */
 export async function run(options: RunOptions): Promise<Figure[]> {
   const model = Object.entries(process.env).filter(([name]) => name.startsWith('MODEL_'));
   const server = await spawnServer({
@@ -26,7 +26,10 @@ export async function run(options: RunOptions): Promise<Figure[]> {
   try {
     const client = clientOf(server.url, await server.tokenFor('eval@example.com'));
     const step = Math.ceil(visualQuestions.length / (options.size ?? visualQuestions.length));
-    for (const { text, wanted, allowed } of visualQuestions.filter((_, index) => index % step === 0)) {
+    const chosen = visualQuestions.filter(
+      ({ wanted }, index) => index % step === 0 && wanted === (process.env.ONLY ?? wanted),
+    );
+    for (const { text, wanted, allowed } of chosen) {
       const { blocks } = (await client.ask(text)).answer;
       const got = wanted === 'plain' || blocks.some(({ type }) => type === wanted);
       const wrong = thingsShown(blocks).filter((name) => !allowed.test(name));

@@ -1,14 +1,15 @@
 import { nameKey } from '../../text/words.ts';
 import type { Subject } from '../types.ts';
 
-const placeNouns = `city|capital|town|village|municipality|commune|borough|district|county|province|region|prefecture|
+const placeNouns =
+  `city|cities|capital|town|village|municipality|commune|borough|district|county|province|region|prefecture|
   state|territory|country|island|archipelago|peninsula|continent|mountain|peak|volcano|stratovolcano|massif|range|hill|
   river|lake|sea|ocean|bay|gulf|strait|canal|waterfall|desert|valley|canyon|glacier|reef|forest|park|garden|beach|
   square|street|bridge|dam|tower|skyscraper|building|castle|fortress|citadel|palace|temple|shrine|church|cathedral|
   basilica|abbey|monastery|mosque|mausoleum|tomb|monument|memorial|statue|sculpture|museum|stadium|amphitheatre|airport|
   port|site|neighbou?rhood|metropolis|resort|settlement|landmark|pyramid`.replace(/\s/g, '');
 // The noun must head the phrase: "a city in Peru" is a place, "a state university" is not.
-const placeHead = new RegExp(`(?:${placeNouns})s?(?:,|\\.|;|$| (?:and|located|situated|lying|built|that|which)\\b)`);
+const placeHead = new RegExp(`(?:${placeNouns})s?(?:,|\\.|;|$| (?:and|above|lying|built|that|which|\\w+ed)\\b)`, 'i');
 const copula = /\b(?:is|was|are|were) (?:one of )?/;
 const phraseEnd = / (?:of|in|on|at|by|for|from|between|near|with|who|to|off|along|within) /;
 const lifeDates = /\((?:[^()]*\bborn\b|[^()]*\d[^()]*[-–—][^()]*\d)/;

@@ -92,8 +92,13 @@ export function linkNames(shelves: Shelf[], query: Query, words: QuestionWord[],
     const meanings = [...direct, ...(isName && !mention.nested ? throughOtherNames(shelves, direct, language) : [])];
     return meanings
       .filter(
-        ({ form, strength }) =>
-          isName || (strength > 0.5 && (form === 'article' || isWholeQuestion || mention.terms.length > 1)),
+        ({ form, strength, importance }) =>
+          isName ||
+          (strength > 0.5 &&
+            (form === 'article' ||
+              (form === 'record' && strength === 1 && importance >= 0.45) ||
+              isWholeQuestion ||
+              mention.terms.length > 1)),
       )
       .sort((a, b) => likelihood(b) - likelihood(a))
       .filter(

@@ -84,8 +84,10 @@ function standsAlone(query: Query, { link, chunks, document }: Candidate): boole
 function namedReadings(query: Query, readings: Reading[]): Reading[] {
   const ownWeight = query.terms.reduce((sum, term) => sum + (term.frames ? 0 : term.weight), 0);
   const minShare = ownWeight * (isComparison(query.text) ? 0.2 : 0.55);
-  // In "the largest planet", the subject is not "planet".
-  const isRanked = ({ mention }: Link) => /\w{3,}est$/.test(query.text.split(' ')[mention.start - 1] ?? '');
+  // Neither "planet" in "the largest planet" nor "bigger" in "bigger than" is a subject.
+  const words = query.text.split(' ');
+  const isRanked = ({ mention: { start, end, key } }: Link) =>
+    /\w{3,}est$/.test(words[start - 1] ?? '') || (key.endsWith('er') && words[end] === 'than');
   const isSubject = (link?: Link) =>
     link && !link.mention.nested && !isRanked(link) && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
   const isElement = ({ link, document }: Candidate) =>
@@ -162,6 +164,7 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
     ...new Set([
       ...(lead ? [lead.reading] : []),
       ...sides,
+      ...named.filter(({ candidate }) => (candidate.link?.mention.share ?? 0) > 0.5),
       ...(request.language === 'en' ? ranked.slice(0, 2) : []),
       ...liveFirst,
       ...ranked.slice(0, 3),

@@ -5,7 +5,7 @@ import { bareTitle } from './classify.ts';
 import { likelihood, meaningsOf } from './link.ts';
 import { introductionOf, loadDocument, newestCopy, type Shelf, type StoredDocument } from './shelf.ts';
 
-const settlement = /\b(?:city|capital|town|municipality|metropolis|commune|port)\b/;
+const settlement = /\b(?:city|cities|capital|town|municipality|metropolis|commune|port)\b/;
 const firstLevelDivision = /\b(?:U\.S\. state|state (?:located )?in the|a state in|province|county|region of)\b/;
 const maxTwinDegrees = 0.5;
 

@@ -18,6 +18,10 @@ const forum =
 const yearMs = 365 * 86_400_000;
 const sentenceChars = 700;
 
+export function isHealthAuthority(url: string): boolean {
+  return healthAuthority.test(new URL(url).hostname);
+}
+
 function isForum(url: string): boolean {
   const { hostname, pathname } = new URL(url);
   return forum.test(hostname + pathname) && !healthAuthority.test(hostname);
@@ -48,10 +52,11 @@ export function rankResults(question: Question, query: Query, lists: Passage[][]
       const match = matches.reduce(either, matchOf(terms(citation.title)));
       const covered = coverage(query, match);
       // A search engine also matches by meaning, so a result need share little; but it must be about what is named.
-      const isAboutIt = covered >= 0.15 && (nameCoverage(query, match) > 0 || covered >= 0.5);
+      const isAboutIt =
+        citation.story !== undefined || (covered >= 0.15 && (nameCoverage(query, match) > 0 || covered >= 0.5));
       if (sentences.length === 0 || (!isAboutIt && question.language === 'en')) return [];
 
-      const isAuthority = medical && healthAuthority.test(new URL(citation.url).hostname);
+      const isAuthority = medical && isHealthAuthority(citation.url);
       const standing = isAuthority ? 2 : isForum(citation.url) ? -0.3 : 0;
       const score =
         covered + 0.4 / (1 + rank) + standing + freshness(citation.date, now) * (question.aboutNow ? 1.5 : 0.2);

@@ -1,7 +1,8 @@
 import { localTimeAt, openingBlockId, type BlockOf, type Claim, type RequestOf } from '@visual-ai-answer/contract';
+import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Writing } from '../answers/writer.ts';
 import { asOfSentence } from './freshness.ts';
-import { mayBackDose } from './medicine.ts';
+
 import type { AskParts } from './parts.ts';
 import { promptFor } from './prompt.ts';
 import { sayAsOf } from './quoted-answer.ts';
@@ -39,7 +40,7 @@ export async function writeWithModel(
     sources,
     question: question.text,
     language: question.language,
-    doseSources: found.medical ? sources.filter(({ url }) => mayBackDose(url)).map(({ n }) => n) : undefined,
+    doseSources: found.medical ? sources.filter(({ url }) => isHealthAuthority(url)).map(({ n }) => n) : undefined,
     earlier: earlier.map((turn) => turn.question),
   };
 

@@ -1,10 +1,18 @@
 import { distanceKm, type Block } from '@visual-ai-answer/contract';
 import { bareTitle } from '../../../evidence/library/classify.ts';
 import type { Subject } from '../../../evidence/types.ts';
+import type { Places } from '../../places/places.ts';
 
 const EQUATOR_KM = 40_075;
 
 export const isPlace = ({ kind }: Subject) => kind === 'place' || kind === 'country';
+
+/** The gazetteer's point, for a place without one. A town of that name counts only if the text agrees on where it is. */
+export function located(subject: Subject, places: Places): Subject {
+  const found = subject.point ? undefined : places.named(bareTitle(subject.title));
+  const agrees = found && (found.kind !== 'city' || subject.lead.includes(found.name.split(', ').at(-1) ?? ''));
+  return agrees ? { ...subject, point: { lat: found.lat, lon: found.lon } } : subject;
+}
 
 export function mapOf(subjects: Subject[], sourceRefs: number[]): Block | undefined {
   const markers = subjects.flatMap(({ title, point }) =>

@@ -4,7 +4,7 @@ import type { Subject } from '../../../evidence/types.ts';
 import { shorten } from '../../../text/sentences.ts';
 import type { AskParts } from '../parts.ts';
 import type { SourceList } from '../source-list.ts';
-import { isPlace, mapOf } from './map.ts';
+import { isPlace, located, mapOf } from './map.ts';
 import type { Scene } from './scene.ts';
 import { tripOfferFor } from './trip-offer.ts';
 
@@ -57,12 +57,8 @@ export async function picturesOf(
       });
     }
   }
-  const placed =
-    shape === 'map'
-      ? known
-      : main && isPlace(main) && shape !== 'steps' && shape !== 'timeline'
-        ? known.filter(isPlace)
-        : [];
+  const showsPlaces = shape === 'map' || (main && isPlace(main) && shape !== 'steps' && shape !== 'timeline');
+  const placed = showsPlaces ? known.filter(isPlace).map((subject) => located(subject, parts.places)) : [];
   blocks.push(mapOf(placed, refs(...placed)));
 
   const stories = new Map(findings.passages.flatMap(({ story }) => (story ? [[story.id, story] as const] : [])));

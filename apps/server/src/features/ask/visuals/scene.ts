@@ -1,5 +1,7 @@
 import type { Block } from '@visual-ai-answer/contract';
-import type { Findings, Passage, Subject } from '../../../evidence/types.ts';
+import { commonness } from '../../../claims/vocabulary.ts';
+import type { Findings, Passage, Question, Subject } from '../../../evidence/types.ts';
+import { writtenWords } from '../../../text/words.ts';
 import type { Shape } from '../shape.ts';
 import type { SourceList } from '../source-list.ts';
 
@@ -17,10 +19,22 @@ export interface Detail {
   build: (sources: SourceList) => Block | undefined;
 }
 
+/** "Roast a turkey" and "is it nice" name no place, as "in turkey" and "Nice" do. */
+function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape): boolean {
+  const word = title.toLowerCase();
+  if ((kind !== 'place' && kind !== 'country') || shape === 'map' || shape === 'comparison' || !commonness(word))
+    return false;
+  const written = writtenWords(text);
+  const at = written.indexOf(word);
+  return at > 0 && !/^(?:in|of|to|from|about|near|visit|visiting|does|did)$/i.test(written[at - 1] ?? '');
+}
+
 /** A picture or pin of the wrong thing is worse than none, so a subject must be named, or be the lead quote's own. */
 export function sceneOf(findings: Findings, shape: Shape): Scene {
   const isLead = ({ url }: Subject) => url === findings.lead?.passage.url;
-  const sure = findings.subjects.filter((subject) => subject.named || isLead(subject));
+  const sure = findings.subjects.filter(
+    (subject) => isLead(subject) || (subject.named && !isPlainWord(subject, findings.question, shape)),
+  );
   return {
     findings,
     shape,
