@@ -159,6 +159,26 @@ test('a stop is removed, brought back with Undo, swapped and opened in a maps ap
   await expect(stops(page).getByText(name, { exact: true })).toBeVisible();
 });
 
+test('the loading state moves, unless the phone asks for less motion', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  await fillTrip(page, rome);
+  await page.route('**/answers', () => undefined);
+  await button(page, 'Build plan').click();
+  await expect(page.getByRole('progressbar', { name: 'Building your plan' })).toContainText('Finding places');
+  await expectAccessible(page);
+
+  const trail = page.getByTestId('trail');
+  const movesWithinFrames = async () => {
+    const before = await trail.innerHTML();
+    for (let frame = 0; frame < 10; frame++) await page.evaluate('new Promise(requestAnimationFrame)');
+    return (await trail.innerHTML()) !== before;
+  };
+  await expect.poll(movesWithinFrames).toBe(true);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect(trail.locator('div').last()).toHaveCSS('opacity', '1');
+  await expect.poll(movesWithinFrames).toBe(false);
+});
+
 test('a journey that does not fit says so, and "Change trip" returns to the form', async ({ page, serve }) => {
   await signIn(page, await serve());
   await fillTrip(page, { from: 'london', to: 'sydney', days: 1, date: soon });

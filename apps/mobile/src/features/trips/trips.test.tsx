@@ -113,6 +113,15 @@ describe('Trip plan', () => {
     expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
+  test('turns to the next day, with its warning and its forecast in the phone’s unit', async () => {
+    await build();
+    await press('Next: Sunday 31');
+    expect(await screen.findByText('Jerónimos Monastery')).toBeOnTheScreen();
+    expect(screen.getByText('Rain, 52 to 63 °F, 80% rain')).toBeOnTheScreen();
+    expect(screen.getByText('A public holiday: some sights may be shut.')).toBeOnTheScreen();
+    expect(screen.queryByText('Santa Luzia')).toBeNull();
+  });
+
   test('re-prices from the trip’s own rates, and says when there is no rate', async () => {
     const sent = await build();
     await screen.findByText('≈ $985');

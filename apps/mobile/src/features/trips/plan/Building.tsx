@@ -36,7 +36,7 @@ function Trail() {
     lap.interpolate({ inputRange: [0, along * 0.7, along * 0.7 + 0.08, 0.9, 1], outputRange: [0.2, 0.2, 1, 1, 0.2] });
   return (
     <View aria-hidden style={styles.ground}>
-      <View style={styles.trail}>
+      <View testID="trail" style={styles.trail}>
         {trail.map(({ along, left, top, stop }) => (
           <Animated.View
             key={along}

@@ -84,7 +84,7 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
           </Text>
         </View>
       )}
-      {tips.length > 0 && (
+      {tips.length > 0 && drawn > stops.length && (
         <View style={styles.tips}>
           {tips.map((tip) => (
             <Notice key={tip} tone="warning" icon={Lightbulb} message={tip} />

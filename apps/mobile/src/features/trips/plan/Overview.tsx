@@ -17,7 +17,7 @@ export function Overview({ days, prices, onPick }: { days: TripDay[]; prices: Pr
         <>
           <MapCard label="Map of the whole trip" markers={pins} height={320} />
           <Text variant="caption" color="muted">
-            The main sights, each with the number of its day.
+            The main sights in town, each with the number of its day.
           </Text>
         </>
       )}

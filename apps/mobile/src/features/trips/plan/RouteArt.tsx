@@ -6,7 +6,7 @@ import { mapOfDay, sightsOf } from './route';
 
 const CREAM = '#FFF1D6';
 /** Clear of the title, which stands at the bottom left. */
-const stage = { x: 240, y: 50, width: 164, height: 52 };
+const stage = { x: 240, y: 39, width: 164, height: 36 };
 const grounds = [
   ['#0D4A4B', '#23907F'],
   ['#6B2F26', '#CF7F45'],
@@ -41,8 +41,8 @@ function curveThrough(spots: Spot[]): string {
 }
 
 const journey: Spot[] = [
-  { x: 130, y: 68 },
-  { x: 320, y: 52 },
+  { x: 130, y: 54 },
+  { x: 320, y: 42 },
 ];
 
 /** The header of a day without a photo: its route over contour lines, in a colour of its own. */

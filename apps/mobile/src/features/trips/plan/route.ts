@@ -28,8 +28,9 @@ export function mapOfDay(day: TripDay): { markers: Marker[]; route: Point[] } {
   return { markers, route: stops.map(pointOf) };
 }
 
-/** Each day's longest visits, numbered by their day. */
-export function pinsOfTrip(days: TripDay[]): Marker[] {
+/** Each day's longest visits, numbered by their day. A day out of town would shrink the town to one pin. */
+export function pinsOfTrip(all: TripDay[]): Marker[] {
+  const days = all.filter(({ kind }) => kind !== 'excursion');
   const length = ({ start, end }: Stop) => minutesOf(end) - minutesOf(start);
   return days.flatMap((day) =>
     sightsOf(day)

@@ -92,7 +92,8 @@ export function sampleTrip(overrides: Partial<Trip> = {}): Answer & { trip: Trip
     legs: stops.slice(1).map((_, leg) => ({ mode: 'walk', minutes: 10 - leg, km: 0.6 })),
     walkKm: 1.8,
     tips: index === 0 ? ['Wear shoes that grip on cobbles.'] : [],
-    warnings: [],
+    warnings: index === 1 ? ['A public holiday: some sights may be shut.'] : [],
+    forecast: { date: dateAfter(request.startDate, index), sky: 'rain', low: 11, high: 17, rainChance: 80 },
   }));
   const trip: Trip = {
     ...request,
