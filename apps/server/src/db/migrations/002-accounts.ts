@@ -1,13 +1,16 @@
 import type { Kysely } from 'kysely';
+import { padding } from '../padding.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('users')
     .addColumn('id', 'text', (column) => column.primaryKey())
-    .addColumn('email', 'text', (column) => column.unique())
-    .addColumn('phone', 'text', (column) => column.unique())
+    .addColumn('address_hash', 'text', (column) => column.notNull().unique())
     .addColumn('currency', 'text', (column) => column.notNull())
     .addColumn('created_at', 'text', (column) => column.notNull())
+    .$call(padding)
+    .addColumn('email', 'text')
+    .addColumn('phone', 'text')
     .execute();
 
   await schema

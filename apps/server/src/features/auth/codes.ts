@@ -6,6 +6,7 @@ import { Refusal } from '../../refusal.ts';
 import { DAY, HOUR, isoAfter, MINUTE } from '../../time.ts';
 import { createRateLimit } from '../operations/rate-limit.ts';
 import { chooseSenders } from './code-senders.ts';
+import { textOf } from './users.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
@@ -14,10 +15,6 @@ declare module '../../db/tables.ts' {
 }
 
 const LIFETIME_MS = 10 * MINUTE;
-
-function textOf(address: Address): string {
-  return 'email' in address ? address.email : address.phone;
-}
 
 function createCaps(platform: Platform) {
   const cap = (name: string, allowed: number, windowMs: number, reason: string) =>

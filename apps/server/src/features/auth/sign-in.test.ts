@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { renewedTokenHeader, signedInSchema } from '@visual-ai-answer/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { clientOf } from '../../../testing/client.ts';
 import { startServer, type TestServer } from '../../../testing/server.ts';
+import { sqliteFile } from '../../db/database.ts';
 import { DAY, HOUR, MINUTE } from '../../time.ts';
+import { findOrCreateUser } from './users.ts';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -144,4 +147,18 @@ describe('a session', () => {
     server.skipTime(31 * DAY);
     expect(await problemOf(await ana.get('/history'))).toEqual([401, 'account_deleted']);
   });
+});
+
+test('a deleted account’s address is in no file, however many accounts share its pages', async () => {
+  const sqlite = await startServer({ DATABASE_URL: '' });
+  onTestFinished(sqlite.close);
+  const { platform, answers } = sqlite.services;
+  const users = [];
+  for (let index = 0; index < 60; index++) {
+    users.push(await findOrCreateUser(platform.db, { email: `leaving-${newEmail()}` }, new Date(), 'EUR'));
+  }
+  for (const { id, email } of users.slice(0, 30)) {
+    await answers.eraseUser(id);
+    expect(readFileSync(sqliteFile(sqlite.dataDir)).includes(email ?? '')).toBe(false);
+  }
 });

@@ -1,11 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Address, User } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
 import type { Database } from '../../db/tables.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
-    users: { id: string; email: string | null; phone: string | null; currency: string; created_at: string };
+    users: {
+      id: string;
+      /** Accounts are found by this, because an index of the addresses would keep stale copies of deleted ones. */
+      address_hash: string;
+      email: string | null;
+      phone: string | null;
+      currency: string;
+      created_at: string;
+    };
   }
 }
 
@@ -19,6 +27,10 @@ export function currencyOf(locale = 'en-US'): string {
   }
 }
 
+export function textOf(address: Address): string {
+  return 'email' in address ? address.email : address.phone;
+}
+
 function selectUsers(db: Database) {
   return db.selectFrom('users').select(['id', 'email', 'phone', 'currency', 'created_at as createdAt']);
 }
@@ -28,14 +40,13 @@ export function findUser(db: Database, id: string): Promise<User | undefined> {
 }
 
 export async function findOrCreateUser(db: Database, address: Address, now: Date, currency: string): Promise<User> {
+  const address_hash = hash('sha256', textOf(address));
   await db
     .insertInto('users')
-    .values({ id: randomUUID(), ...address, currency, created_at: now.toISOString() })
+    .values({ id: randomUUID(), address_hash, ...address, currency, created_at: now.toISOString() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return selectUsers(db)
-    .where((eb) => eb.and(address))
-    .executeTakeFirstOrThrow();
+  return selectUsers(db).where('address_hash', '=', address_hash).executeTakeFirstOrThrow();
 }
 
 /** Every row that references the user goes too: sessions end at once, and a streaming answer is never stored. */
