@@ -14,7 +14,7 @@ const { resolve: locate } = createRequire(import.meta.url);
 /** The server sends these in place of the file, to browsers that accept them. */
 async function compress(file) {
   const content = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
   writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params }));
   writeFileSync(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }

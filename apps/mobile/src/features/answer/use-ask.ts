@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { useConnection, useData, useStoredValue, type RequestFailure } from '../../data';
+import { useConnection, useData, type RequestFailure } from '../../data';
 import { haptics } from '../../ui';
+import { useDraft } from './use-draft';
 
 interface Options {
   /** Unsent text is kept on the device under this key. */
@@ -13,7 +14,7 @@ interface Options {
 export function useAsk({ draftKey, parentId, onAsked }: Options) {
   const { answers } = useData();
   const offline = useConnection() === 'offline';
-  const [text, setDraft] = useStoredValue(draftKey, '');
+  const [text, setDraft] = useDraft(draftKey);
   const [failure, setFailure] = useState<RequestFailure>();
   const sending = useRef(false);
 
