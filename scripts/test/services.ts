@@ -1,6 +1,6 @@
 import { execFileSync, spawn, spawnSync, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
@@ -49,7 +49,7 @@ async function launch(
 export async function startPostgres(): Promise<Service | undefined> {
   const initdb = findProgram('initdb', '/usr/lib/postgresql/*/bin');
   if (!initdb) return undefined;
-  const beside = (name: string) => join(dirname(initdb), name);
+  const beside = (name: string) => join(dirname(realpathSync(initdb)), name);
   const folder = mkdtempSync(join(tmpdir(), 'answer-postgres-'));
   // PostgreSQL refuses to run as root.
   const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));

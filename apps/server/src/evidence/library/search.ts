@@ -46,7 +46,7 @@ function isRelevant(
   // An English library cannot match the other words of a question in another language.
   if (language !== document.language) return mention !== undefined && mention.nameness > 0.7 && link?.rank === 0;
   if (mention && isComparison(query.text) && mention.share >= 0.15 && link?.rank === 0) return true;
-  if (mention && mention.nameness > 0.5 && mention.share >= 0.25 && nameCoverage >= 0.4) return true;
+  if (mention && mention.nameness > 0.5 && mention.share >= 0.25 && nameCoverage >= 0.5) return true;
   // A dictionary says what a word means, never why.
   if (document.form === 'definition' && query.wanted === 'explanation') return false;
   return coverage >= (document.form === 'article' ? 0.5 : 0.7) && nameCoverage >= 0.5;
