@@ -13,8 +13,7 @@ import { CodeScreen } from '../features/sign-in/CodeScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { SkillScreen } from '../features/skills/SkillScreen';
-import { TripPlanScreen } from '../features/trips/TripPlanScreen';
-import { TripSetupScreen } from '../features/trips/TripSetupScreen';
+import { TripScreen } from '../features/trips/TripScreen';
 import { useColors, useReducedMotion, useScheme } from '../ui';
 import { linking } from './linking';
 import type { Routes, TabRoutes } from './routes';
@@ -56,8 +55,8 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Answer" component={AnswerScreen} />
             <Stack.Screen name="Skill" component={SkillScreen} />
-            <Stack.Screen name="TripSetup" component={TripSetupScreen} />
-            <Stack.Screen name="TripPlan" component={TripPlanScreen} />
+            <Stack.Screen name="TripSetup" component={TripScreen} />
+            <Stack.Screen name="TripPlan" component={TripScreen} />
             <Stack.Screen name="NewsStory" component={NewsStoryScreen} />
           </>
         ) : (

@@ -69,6 +69,9 @@ function Choices<Value extends string>({ options, selected, onSelect, onClose }:
         data={matching(options, search)}
         keyExtractor={(option) => option.value}
         initialNumToRender={16}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        maxToRenderPerBatch={5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="muted" style={styles.row}>

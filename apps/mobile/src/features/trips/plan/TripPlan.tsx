@@ -17,8 +17,9 @@ function objectionOf({ failure, problem }: LocalAnswer): string | undefined {
 }
 
 export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
-  // Deferred, so that React draws a long plan in slices.
-  const answer = useDeferredValue(useAnswer(route.params.id));
+  // Deferred from the start, so that React draws the screen in slices and not within the tap that opens it.
+  const latest = useDeferredValue<ReturnType<typeof useAnswer> | false>(useAnswer(route.params.id), false);
+  const answer = latest === false ? undefined : latest;
   const { change } = useDraft();
   const header = <Header title="Trip plan" />;
 

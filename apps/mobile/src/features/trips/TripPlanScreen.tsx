@@ -1,1 +1,0 @@
-export { TripScreen as TripPlanScreen } from './TripScreen';

@@ -1,1 +1,0 @@
-export { TripScreen as TripSetupScreen } from './TripScreen';
