@@ -69,7 +69,6 @@ function Choices<Value extends string>({ options, selected, onSelect, onClose }:
         data={matching(options, search)}
         keyExtractor={(option) => option.value}
         initialNumToRender={16}
-        maxToRenderPerBatch={4}
         windowSize={5}
         maxToRenderPerBatch={5}
         keyboardShouldPersistTaps="handled"
