@@ -20,11 +20,13 @@ export type Claim = z.infer<typeof claimSchema>;
 export const citationPattern = /\[(\d{1,3})\]/g;
 
 export function citedNumbers(text: string): number[] {
-  return [...new Set(Array.from(text.matchAll(citationPattern), (match) => Number(match[1])))];
+  const prose = text.replace(/`[^`\n]*`/g, '');
+  return [...new Set(Array.from(prose.matchAll(citationPattern), (match) => Number(match[1])))];
 }
 
+/** Brackets in inline code, as in `list[0]`, are no citations. */
 export function withoutCitations(text: string): string {
-  return text.replace(/ ?\[\d{1,3}\]/g, '');
+  return text.replace(/(`[^`\n]*`)| ?\[\d{1,3}\]/g, '$1');
 }
 
 export function sourceRefsOf(claims: Claim[]): number[] {

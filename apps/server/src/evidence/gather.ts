@@ -1,4 +1,5 @@
 import type { Platform } from '../platform.ts';
+import { words } from '../text/words.ts';
 import { identityOf } from './library/document.ts';
 import type { Library } from './library/library.ts';
 import type { LibraryFindings } from './library/search.ts';
@@ -68,7 +69,7 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
       let quote = chooseQuote(question, held, results, platform.now());
       let shown: Findings['lead'];
       // A guess at a misspelt word may be wrong, and on medicine an authority is worth the wait.
-      const needsEverySource = question.aboutNow || held.query.corrected || isMedical(question.text);
+      const needsEverySource = question.aboutNow || held.query.mended.length > 0 || isMedical(question.text);
 
       while (pending.size > 0 && (needsEverySource || !quote)) {
         if (quote && lists.length > 0 && !shown && onLead) {
@@ -89,6 +90,11 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
         health.succeeded(reply.name);
         if ('held' in reply) held = reply.held;
         else if (reply.passages.length > 0) lists.push(reply.passages);
+        // A word that a source has is no typing error, only a name that the library lacks.
+        const isKnown = (typed: string) =>
+          lists.flat().some(({ title, text }) => words(`${title} ${text}`).includes(typed));
+        if (held.query.mended.some(isKnown))
+          held = await library.search({ text: focusOf(asked.text), language: asked.language, asTyped: true });
         results = rankResults(question, held.query, lists, platform.now());
         quote = chooseQuote(question, held, results, platform.now());
       }

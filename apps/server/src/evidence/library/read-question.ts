@@ -50,6 +50,7 @@ export function readQuestion(
   shelves: Shelf[],
   text: string,
   language: string,
+  mendsTypos = true,
 ): { query: Query; words: QuestionWord[] } {
   const written = writtenWords(text).slice(0, maxWords);
   const plainWords = written.map(plainWord);
@@ -57,7 +58,11 @@ export function readQuestion(
   let corrections = 0;
   plainWords.forEach((plain, at) => {
     const isUnknown =
-      language === 'en' && /^[a-z]{4,20}$/.test(plain) && carriesMeaning(plain, language) && !known.has(stem(plain));
+      mendsTypos &&
+      language === 'en' &&
+      /^[a-z]{4,20}$/.test(plain) &&
+      carriesMeaning(plain, language) &&
+      !known.has(stem(plain));
     if (
       !isUnknown ||
       framingTerms.has(stem(plain)) ||
@@ -95,7 +100,7 @@ export function readQuestion(
       text: plainWords.join(' '),
       terms: kept.map((term) => ({ ...term, weight: term.weight / total })),
       wanted: wantedAnswer(text),
-      corrected: plainWords.some((plain, at) => plain !== plainWord(written[at] ?? '')),
+      mended: written.map(plainWord).filter((typed, at) => typed !== plainWords[at]),
     },
     words: plainWords.map((plain, at) => {
       const term = kept.findIndex((candidate) => candidate.stem === stems[at]);

@@ -20,6 +20,8 @@ export interface SearchRequest {
   language: string;
   /** The identities of the articles that a live search found for it, best first. */
   found?: string[];
+  /** Takes every word as it is written. */
+  asTyped?: boolean;
 }
 
 export interface LibraryFindings {
@@ -36,6 +38,11 @@ const maxPassages = 5;
 const maxExcerpts = 30;
 const maxSubjects = 3;
 
+/** Many share their name with something far better known. */
+function isSmallTown({ form, publisher, importance }: Candidate['document']): boolean {
+  return form === 'record' && publisher === 'GeoNames' && importance < 0.3;
+}
+
 function isRelevant(
   { link, foundAt, coverage, nameCoverage, document }: Candidate,
   query: Query,
@@ -44,7 +51,8 @@ function isRelevant(
   if (foundAt !== undefined) return coverage > 0.3 || language !== 'en';
   const mention = link && !link.mention.nested ? link.mention : undefined;
   // An English library cannot match the other words of a question in another language.
-  if (language !== document.language) return mention !== undefined && mention.nameness > 0.7 && link?.rank === 0;
+  if (language !== document.language)
+    return mention !== undefined && mention.nameness > 0.7 && link?.rank === 0 && !isSmallTown(document);
   if (mention && isComparison(query.text) && mention.share >= 0.15 && link?.rank === 0) return true;
   if (mention && mention.nameness > 0.5 && mention.share >= 0.25 && nameCoverage >= 0.5) return true;
   // A dictionary says what a word means, never why.
@@ -59,8 +67,8 @@ function isAboutIt(query: Query, { link, foundAt, chunks, titleMatch }: Candidat
 }
 
 /** Everything up to the ranking, which is also what the ranker is fitted on. */
-export function shortlist(shelves: Shelf[], { text, language, found = [] }: SearchRequest) {
-  const { query, words } = readQuestion(shelves, withImpliedScope(text), language);
+export function shortlist(shelves: Shelf[], { text, language, found = [], asTyped }: SearchRequest) {
+  const { query, words } = readQuestion(shelves, withImpliedScope(text), language, !asTyped);
   const links = linkNames(shelves, query, words, language);
   const foundDocuments = found.flatMap(
     (identity) => shelves.map((shelf) => loadDocument(shelf, shelf.idOf(identity))).findLast(Boolean) ?? [],
@@ -100,9 +108,21 @@ function namedReadings(query: Query, readings: Reading[]): Reading[] {
     ),
     ({ candidate }) => candidate.link?.mention.start ?? 0,
   );
+  // "Fuji" is a city too, and a pin on the wrong one is worse than none.
+  const isContested = ({ candidate: { document, link, coverage } }: Reading) =>
+    isSmallTown(document) &&
+    (coverage < 1 || query.terms.length === 1) &&
+    readings.some(
+      ({ candidate: rival }) =>
+        rival.link?.mention === link?.mention &&
+        rival.document.kind === 'place' &&
+        rival.document.title !== document.title &&
+        !isSmallTown(rival.document),
+    );
   return [...byMention]
     .sort(([a], [b]) => a - b)
-    .map(([, meanings]) => meanings.reduce((best, reading) => (fit(reading) > fit(best) ? reading : best)));
+    .map(([, meanings]) => meanings.reduce((best, reading) => (fit(reading) > fit(best) ? reading : best)))
+    .filter((reading) => !isContested(reading));
 }
 
 function leadOf(query: Query, readings: Reading[], named: Reading[]) {

@@ -19,8 +19,8 @@ export interface Query {
   text: string;
   terms: QueryTerm[];
   wanted: Wanted;
-  /** A word was unknown and taken for a typing error. */
-  corrected: boolean;
+  /** The words, as typed, that were unknown and taken for typing errors. */
+  mended: string[];
 }
 
 /** How well a text holds each of a query's terms, from 0 to 1. */

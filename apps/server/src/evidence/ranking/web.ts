@@ -24,7 +24,7 @@ export function isHealthAuthority(url: string): boolean {
 
 function isForum(url: string): boolean {
   const { hostname, pathname } = new URL(url);
-  return forum.test(hostname + pathname) && !healthAuthority.test(hostname);
+  return (forum.test(hostname + pathname) || hostname.includes('forum')) && !healthAuthority.test(hostname);
 }
 
 /** 1 for today, falling by half every year. A page without a date counts as two years old. */

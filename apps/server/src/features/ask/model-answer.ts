@@ -19,8 +19,9 @@ function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Researc
     emit(quoteBlock(lead, claims.length > 0 ? 'lead' : openingBlockId));
     return sayAsOf([lead], found, writing);
   }
+  const answerRestsOn = sources.citedBy(claims.filter(({ support }) => support.length > 0).slice(0, 1));
   const needsDate = claims.length > 0 && !/\bas of \d{4}/i.test(opening.payload.text);
-  const asOf = needsDate && asOfSentence(question, restsOn.length > 0 ? restsOn : sources.all, now);
+  const asOf = needsDate && asOfSentence(question, answerRestsOn.length > 0 ? answerRestsOn : sources.all, now);
   emit(asOf ? { ...opening, payload: { text: `${opening.payload.text} ${asOf}` } } : opening);
 }
 

@@ -93,6 +93,12 @@ describe('an answer', () => {
     expect(JSON.stringify([events, answer])).not.toMatch(/\[7\]|invented\.example/);
   });
 
+  test('takes a rare name that a source has for a name, not a typing error', async () => {
+    search.set({ results: [page('velm.example', 'Velm', 'Velm had a population of 48,200 in 2024.')] });
+    const { answer } = await ana.ask('what is the population of Velm');
+    expect(answer.sources.map(({ title }) => title)).toEqual(['Velm']);
+  });
+
   test('uses a slow search that holds the only answer', async () => {
     search.set({ results: [bridge], delayMs: 1500 });
     model.play({ reply: 'It crosses the Kessel Sound [1].' });
@@ -219,6 +225,11 @@ describe('health', () => {
     expect(answer.blocks[0].payload.text).toContain('call 999');
     expect(answer.blocks[1].payload.contacts).toMatchObject([{ phone: '999' }]);
     expect(answer.blocks[2].payload.text).toContain('compressions');
+  });
+
+  test('an overdose is an emergency, and a usual dose is none', async () => {
+    expect(blockOf(await ana.ask('i took 30 paracetamol'), 'help')).toBeDefined();
+    expect(blockOf(await ana.ask('i took 500 mg paracetamol, can I drive'), 'help')).toBeUndefined();
   });
 
   test('a crisis gets a helpline, and goes to no model or search', async () => {
