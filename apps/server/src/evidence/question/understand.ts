@@ -73,10 +73,13 @@ export function understand(
     localLanguage,
   );
   const language = detectLanguage(asked, threadLanguage);
+  // A follow-up borrows single words from the thread, in which an address could no longer be recognised.
+  const thread = earlier.map(({ question, answer }) => ({
+    question: withoutContactDetails(question),
+    answer: withoutContactDetails(answer.split('\n', 1)[0] ?? ''),
+  }));
   const text =
-    language === 'en'
-      ? resolveFollowUp(withoutDisfluencies(asked.trim()), earlier)
-      : appendTopic(asked.trim(), earlier);
+    language === 'en' ? resolveFollowUp(withoutDisfluencies(asked.trim()), thread) : appendTopic(asked.trim(), thread);
   const aboutNow = timeliness(focusOf(text), now.getUTCFullYear()) !== 'lasting';
   return { asked, text, keywords: keywordsOf(text, language), language, aboutNow };
 }
