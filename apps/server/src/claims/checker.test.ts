@@ -95,6 +95,36 @@ describe('sentences', () => {
     expect(blocks[0]).toMatchObject({ claims: [{ text, support: [] }], sourceRefs: [] });
   });
 
+  const hills = [
+    source(
+      1,
+      'Orla',
+      'Orla is the highest peak in northern Tessia. It won the Granite Prize. Its berries are toxic to goats.',
+    ),
+    source(2, 'Brenn', 'Brenn is the capital of Tessia. It lies 40 km from Dovra.'),
+  ];
+
+  test.each([
+    ['It is the tallest peak in Tessia [1].', [1]],
+    ['Its berries are poisonous to goats [1].', [1]],
+    ['The capital of Tessia is Brenn [2].', [2]],
+    ['It is the lowest peak in northern Tessia [1].', []],
+    ['It is the highest peak in southern Tessia [1].', []],
+    ['It is the second highest peak in northern Tessia [1].', []],
+    ['Its berries are safe for goats [1].', []],
+    ['It did not win the Granite Prize [1].', []],
+    ['The capital of Tessia is Dovra [2].', []],
+  ])('one word decides whether %s keeps its citation', async (sentence, cited) => {
+    expect((await check(sentence, { sources: hills })).blocks[0].sourceRefs).toEqual(cited);
+  });
+
+  test.each(['Give a 200-mg tablet.', 'Two teaspoons is fine.', 'Try four hundred milligrams.', 'Or 10 millilitres.'])(
+    'a dose without a source is withdrawn, however it is spelled: %s',
+    async (sentence) => {
+      expect((await check(sentence, { doseSources: [] })).text).toBe('The sources do not answer this.');
+    },
+  );
+
   test('a citation moves to the right passage, and a dangling one goes', async () => {
     expect((await check('Mars has a diameter of 6,792 km [1].')).text).toBe('Mars has a diameter of 6,792 km.[3]');
     expect((await check('It opened in 1998 [1][7].')).text).toBe('It opened in 1998.[1]');

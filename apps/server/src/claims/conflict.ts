@@ -1,11 +1,13 @@
 import { agrees } from '../quantities/agreement.ts';
-import type { Figure } from '../quantities/figures.ts';
+import { findFigures, type Figure } from '../quantities/figures.ts';
 import { weightOf, type Match } from './match.ts';
+import { oppositesOf } from './opposites.ts';
 import { stretchOf, type Sentence, type Stretch } from './passage.ts';
 import { has, readStatement, type Element, type Statement } from './statement.ts';
 import { negationsIn, type Token } from './tokens.ts';
 
 const NEARLY_ALL = 0.8;
+const pointsBack = /\b(?:its?|he|his|him|she|her|they|their|them|this|these|there)\b/i;
 
 function sameKind(a: Figure, b: Figure): boolean {
   return a.form === b.form && a.unit?.dimension === b.unit?.dimension;
@@ -47,8 +49,10 @@ function swapsIn(statement: Statement, claim: Stretch, twin: Sentence, match: Ma
     // An article names its subject once and says "it" or "she" from there on.
     if (opening && has(opening, element)) return false;
     const { heading } = twin.passage;
+    // A claim that neither names the subject nor points at it has put the other name in the subject's place.
+    const keepsSubject = pointsBack.test(claim.text) || statement.elements.some((each) => has(heading, each));
     return readStatement(twin.text, 'en').elements.some(
-      (other) => other.kind === 'name' && !has(claim, other) && !has(heading, other),
+      (other) => other.kind === 'name' && !has(claim, other) && !(keepsSubject && has(heading, other)),
     );
   });
 }
@@ -59,16 +63,49 @@ function deniedIn({ text, tokens }: Stretch): Token[] {
 }
 
 /** One side denies a word that the other has, and that one denies nothing. */
-function flipsNegation(claim: Stretch, twin: Sentence): boolean {
-  const denies = (one: Stretch, other: Stretch) =>
-    negationsIn(other.text).length === 0 && deniedIn(one).some(({ keys }) => keys.some((key) => other.keys.has(key)));
-  return denies(claim, twin) || denies(twin, claim);
+function denies(one: Stretch, other: Stretch): boolean {
+  return (
+    negationsIn(other.text).length === 0 && deniedIn(one).some(({ keys }) => keys.some((key) => other.keys.has(key)))
+  );
+}
+
+/** "Lowest" where the closest sentence has "highest". A denial or a comparison may turn a word round and stay true. */
+function reverses({ unsaid }: Match, claim: Stretch, closest: Sentence): boolean {
+  if (negationsIn(claim.text).length + negationsIn(closest.text).length > 0 || /\bthan\b/.test(claim.text))
+    return false;
+  return unsaid.some(
+    (element) =>
+      element.kind === 'word' && oppositesOf(element.keys).some((key) => closest.keys.has(key) && !claim.keys.has(key)),
+  );
+}
+
+/** Each superlative with its rank: "second" for "second highest", and none for "highest". */
+function ranksIn({ tokens }: Stretch): { keys: string[]; rank?: number }[] {
+  return tokens.flatMap(({ plain, keys }, at) => {
+    if (!/^\w{3,}est$/.test(plain) || keys.length === 0) return [];
+    const before = tokens[at - 1]?.plain ?? '';
+    const isOrdinal = /^(?:second|third|\w{3,}th|\d+(?:st|nd|rd|th))$/.test(before);
+    return { keys, rank: isOrdinal ? findFigures(before)[0]?.readings[0]?.value : undefined };
+  });
+}
+
+function changesRank(claim: Stretch, { sentences }: Match): boolean {
+  const stated = sentences.flatMap(ranksIn);
+  return ranksIn(claim).some(({ keys, rank }) => {
+    const same = stated.filter((other) => other.keys.some((key) => keys.includes(key)));
+    return same.length > 0 && same.every((other) => other.rank !== rank);
+  });
 }
 
 /** Whether a passage has a claim's words and yet says something else with them. */
 export function conflicts(statement: Statement, match: Match): boolean {
-  const twin = statement.english ? twinOf(statement, match) : undefined;
-  if (!twin) return false;
+  const [closest] = match.sentences;
+  if (!statement.english || !closest) return false;
   const claim = stretchOf(statement.text, true);
-  return swapsIn(statement, claim, twin, match) || flipsNegation(claim, twin);
+  // A loose paraphrase shares too little with its passage for one word to turn it round.
+  const isClose = match.unsaid.length <= 1;
+  if (isClose && reverses(match, claim, closest)) return true;
+  if (changesRank(claim, match)) return true;
+  const twin = twinOf(statement, match);
+  return !!twin && (swapsIn(statement, claim, twin, match) || denies(claim, twin) || denies(twin, claim));
 }

@@ -19,7 +19,9 @@ export interface Assertion {
 
 export type Judge = (assertion: Assertion) => Promise<Verdict>;
 
-export const doseUnit = /\d ?(?:mg|mcg|[µμ]g|ml|iu|milligram|microgram|g\b|gram|tablet|pill|capsule|drop|puff|unit)/i;
+const amount = String.raw`[\d½¼]|\b(?:half(?: an?)?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w{3,5}ty|hundred|thousand)`;
+const measure = String.raw`(?:mg|mcg|[µμ]g|mls?|iu|g|tsp|tbsp)\b|mill?i[gl]|microgram|gram|tablet|pill|capsule|drop|puff|unit|(?:tea|table)?spoon`;
+export const doseUnit = new RegExp(`(?:${amount})[ -]?(?:${measure})`, 'i');
 const doseWords =
   /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
 
@@ -71,12 +73,14 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
         element.kind === 'figure' || (element.token.capital && candidates.some((each) => passageHas(each, element))),
     );
     const anchors = { ...statement, elements: shared };
-    const hasFigure = shared.some((element) => element.kind === 'figure');
+    const figures = shared.filter((element) => element.kind === 'figure');
     const own = candidates.filter(({ n }) => cited.includes(n));
     for (const choice of own.length > 0 ? [own, candidates] : [candidates]) {
       const match = matchIn(anchors, choice);
       if (match.absent.length > 0) continue;
-      if (hasFigure) return supportFrom(anchors, match, ['figures']);
+      // A name alone may be a chance likeness, so only a passage with one of the figures is cited.
+      const passages = match.passages.filter((each) => figures.some((figure) => passageHas(each, figure)));
+      if (figures.length > 0) return supportFrom(anchors, { ...match, passages }, ['figures']);
       if (choice === own) return own.map(({ n }) => ({ n, marks: [], found: [] }));
     }
     return undefined;

@@ -7,7 +7,8 @@ const groups = `tall high height elevation altitude, tallest highest, big large 
   people population inhabitant resident, buy purchase acquire, film movie, make create produce, get receive obtain,
   show display, live reside inhabit, big major, main chief principal primary, near close, world earth, mountain peak,
   speak language, use employ, help assist aid, need require, famous renowned, fast quick rapid speed, cost price,
-  invent inventor invention, discover discovery discoverer, paint painter, convert turn transform change, old age`;
+  invent inventor invention, discover discovery discoverer, paint painter, convert turn transform change, old age,
+  win won, toxic poisonous`;
 
 const groupKeys = new Map<string, string[]>();
 for (const [index, group] of groups.split(/,\s*/).entries()) {

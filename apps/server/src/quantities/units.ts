@@ -52,8 +52,11 @@ const table: Record<string, Row[]> = {
     ['US tbsp', 0.01478676478125, 'tbsp, tablespoon'],
     ['US fl oz', 0.0295735295625, 'fl oz, fluid ounce'],
     ['US cups', 0.2365882365, 'cup'],
-    ['US pints', 0.473176473, 'pint'],
-    ['US gal', 3.785411784, 'gal, gallon'],
+    ['US pints', 0.473176473, 'pint, us pint'],
+    ['US gal', 3.785411784, 'gal, gallon, us gallon'],
+    ['UK fl oz', 0.0284130625, 'imperial fl oz, imperial fluid ounce'],
+    ['UK pints', 0.56826125, 'imperial pint, uk pint'],
+    ['UK gal', 4.54609, 'imperial gal, imperial gallon, uk gallon'],
   ],
   speed: [
     ['m/s', 1, 'metres per second, meters per second'],

@@ -6,6 +6,7 @@ const asking = /^(?:what(?: is|['’]?s)|how much is|calculate|compute|solve|wor
 
 const operators: [RegExp, string][] = [
   [/ ?per ?cent\b/g, '%'],
+  [/^(.+%) off (?:of )?(.+)$/g, '$2 − $1'],
   [/% (?:tip on|of|on)\b/g, '% ×'],
   [/\bsquare root of\b|\bsqrt\b/g, '√'],
   [/ squared\b|²/g, '^2'],

@@ -48,6 +48,11 @@ test.each([
   ['2.5 million / 4', '625,000'],
   ['10/3', '3.333333333'],
   ['5!', '120'],
+  ['20 percent off 85', '68'],
+  ['−5 °C in °F', '23 °F'],
+  ['1½ cups in ml', '354.88 ml'],
+  ['twenty five miles in km', '40.23 km'],
+  ['24 hours in days', '1 day'],
   ['5 km in miles', '3.107 mi'],
   ['Convert 100F to C', '37.78 °C'],
   ['-40 celsius to fahrenheit', '-40 °F'],
@@ -74,6 +79,10 @@ test.each([
   'how many people live in Paris',
   'how many days in Rome',
   'life in pounds',
+  'all in all',
+  'bad weather',
+  'Sales forecast',
+  'temperature for turkey',
   'time in the Middle Ages',
   'why is the weather in Britain so wet',
 ])('"%s" only looks like a card', async (question) => {
@@ -83,6 +92,12 @@ test.each([
 test('a decimal comma is read by the locale', async () => {
   expect((await exact('1,5 km in m', { locale: 'de-DE' })).block.payload.value).toBe('1.500 m');
   expect((await exact('1.500 m in km', { locale: 'de-DE' })).block.payload.value).toBe('1,5 km');
+});
+
+test('a pint is the asker’s own unless it is named', async () => {
+  expect((await exact('1 pint in ml', { locale: 'en-GB' })).sentence).toBe('1 UK pint is **568.26 ml**.');
+  expect((await exact('1 US pint in ml', { locale: 'en-GB' })).sentence).toBe('1 US pint is **473.18 ml**.');
+  expect((await exact('1 pint in ml', { locale: 'en-US' })).sentence).toBe('1 US pint is **473.18 ml**.');
 });
 
 test('sums without a result say so', async () => {

@@ -7,7 +7,7 @@ export interface Conversion {
 }
 
 const fractions: Record<string, number> = { '½': 0.5, '¼': 0.25, '¾': 0.75, half: 0.5, a: 1, an: 1, the: 1 };
-const AMOUNT = String.raw`(?:\d+ )?\d+/\d+|-?\d[\d,. ]*(?:thousand|million|billion|k\b)?|-?\.\d+|[½¼¾]|(?:half|an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|fifty)(?: hundred| thousand| million)?\b`;
+const AMOUNT = String.raw`(?:\d+ )?\d+/\d+|-?\d[\d,. ]*(?:thousand|million|billion|k\b)?|-?\.\d+|[½¼¾]|(?:half|an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:[ -](?:one|two|three|four|five|six|seven|eight|nine))?)(?: hundred| thousand| million)?\b`;
 const quantity = new RegExp(String.raw`^([$€£¥₹])? ?(?:minus )?(${AMOUNT})? ?(?:(?:of )?an? |of )?(.*)$`, 'i');
 
 /** Whether the locale writes 1.500 for fifteen hundred. */
@@ -26,7 +26,13 @@ function amountOf(written: string, locale?: string): number | undefined {
 }
 
 /** Each way to read "5 km in miles", "how many feet are in a mile" or "$20 to euros". */
-export function readConversions(text: string, locale?: string): Conversion[] {
+export function readConversions(typed: string, locale?: string): Conversion[] {
+  const text = typed
+    .replaceAll('−', '-')
+    .replace(
+      /(\d) ?([½¼¾])/g,
+      (_, whole: string, part: string) => `${whole} ${part.normalize('NFKC').replace('⁄', '/')}`,
+    );
   const howMany = /^how (?:many|much) (.+?) (?:are there in|are in|is in|is|are|in|to|make|per|for) (.+)$/i.exec(text);
   const rest = text.replace(
     /^(?:convert|change|what(?: is|['’]?s)|how \w+ (?:is|are))(?: the)? |(?:exchange )?rate (?:of |from )?| (?:exchange )?rate$/gi,

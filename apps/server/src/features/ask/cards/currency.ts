@@ -40,7 +40,8 @@ export const currencyCard: Card = async ({ text, request: { locale } }, { rates:
   for (const { amount, ...names } of readConversions(text, locale)) {
     const sides = [names.from, names.to].map(currenciesNamed);
     const [from, to] = sides.map(([code]) => code);
-    if (!from || !to) continue;
+    // "All in all" is no conversion of Albanian lek.
+    if (!from || !to || names.from.toLowerCase() === names.to.toLowerCase()) continue;
     const unclear = sides.find((codes) => codes.length > 1);
     if (unclear)
       return {

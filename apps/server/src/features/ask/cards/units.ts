@@ -6,15 +6,24 @@ import { formatAmount, readConversions } from './conversion.ts';
 /** Too short to be read as units in running text, but clear in "100 f to c". */
 const letters: Record<string, string> = { c: '°C', f: '°F', k: 'K', m: 'm', g: 'g', s: 'sec', l: 'l' };
 
-function unitOf(name: string): Unit | undefined {
+function unitOf(name: string, locale = ''): Unit | undefined {
   const bare = name.replace(/^degrees? /i, '');
-  return unitNamed(bare) ?? unitNamed(letters[bare.toLowerCase()] ?? '');
+  const imperial = /-(?:GB|IE)\b/i.test(locale) ? unitNamed(`imperial ${bare}`) : undefined;
+  return imperial ?? unitNamed(bare) ?? unitNamed(letters[bare.toLowerCase()] ?? '');
+}
+
+function symbolFor(amount: number, { symbol }: Unit): string {
+  return amount === 1 ? symbol.replace(/(?<=[a-z]{3})s$/, '').replace(/ie$/, 'y') : symbol;
 }
 
 /** "5 ft 10" and "5 feet 10 inches" carry a second, smaller part. */
-function measureOf(amount: number, from: string): { value: number; unit: Unit; shown?: string } | undefined {
+function measureOf(
+  amount: number,
+  from: string,
+  locale?: string,
+): { value: number; unit: Unit; shown?: string } | undefined {
   const [, inches] = /^(?:ft|feet|foot|['’]) ?(\d+) ?(?:in|inch|inches|["”])?$/i.exec(from) ?? [];
-  const unit = unitOf(inches ? 'in' : from);
+  const unit = unitOf(inches ? 'in' : from, locale);
   if (!unit) return undefined;
   return inches
     ? { value: amount * 12 + Number(inches), unit, shown: `${amount} ft ${inches} in` }
@@ -27,19 +36,19 @@ export const unitsCard: Card = ({ text, request: { locale } }) => {
     // Ounces in a cup are fluid ounces.
     const fluid = (name: string, other?: Unit) =>
       other?.dimension === 'volume' && unitOf(name)?.symbol === 'oz' ? 'fl oz' : name;
-    const measure = measureOf(amount, fluid(from, target));
-    const unit = unitOf(fluid(to, measure?.unit));
+    const measure = measureOf(amount, fluid(from, target), locale);
+    const unit = unitOf(fluid(to, measure?.unit), locale);
     if (!measure || !unit || unit.dimension !== measure.unit.dimension || unit === measure.unit) continue;
 
     const given =
       measure.shown ??
-      `${amount.toLocaleString(locale ?? 'en', { maximumSignificantDigits: 15 })} ${measure.unit.symbol}`;
+      `${amount.toLocaleString(locale ?? 'en', { maximumSignificantDigits: 15 })} ${symbolFor(amount, measure.unit)}`;
     const converted = Number(convert(measure.value, measure.unit, unit).toFixed(unit.offset ? 9 : 30));
-    const value = `${formatAmount(converted, locale)} ${unit.symbol}`;
+    const value = `${formatAmount(converted, locale)} ${symbolFor(converted, unit)}`;
     const detail =
       unit.dimension === 'temperature'
         ? undefined
-        : `1 ${measure.unit.symbol} = ${formatAmount(convert(1, measure.unit, unit), locale)} ${unit.symbol}`;
+        : `1 ${symbolFor(1, measure.unit)} = ${formatAmount(convert(1, measure.unit, unit), locale)} ${unit.symbol}`;
     return {
       sentence: `${given} is **${value}**.`,
       block: resultBlock('scale', given, value, detail),

@@ -1,4 +1,5 @@
 import { localTimeAt, shortName, type FoundPlace, type Sky } from '@visual-ai-answer/contract';
+import { commonness } from '../../../claims/vocabulary.ts';
 import { OutsideError } from '../../../net/download.ts';
 import { DAY } from '../../../time.ts';
 import { AnswerFailure } from '../../answers/writer.ts';
@@ -35,6 +36,14 @@ const withoutTimes = (text: string) =>
     .replace(/[\s,]+/g, ' ')
     .trim();
 
+const EVERYDAY_WORDS = 20;
+
+/** Some town is called almost anything: "bad weather", "sales forecast", "temperature for turkey". */
+function isAboutSomethingElse(question: string, name: string): boolean {
+  const isEverydayWord = (commonness(name.toLowerCase()) ?? Infinity) <= EVERYDAY_WORDS;
+  return (question.startsWith(name) && isEverydayWord) || /\btemperature for\b/i.test(question);
+}
+
 /** The place; 'unknown' if the question is about the weather but names none; nothing if it is about something else. */
 function placeAsked({ text, earlier }: Asked, places: Places): FoundPlace | 'unknown' | undefined {
   const match = weatherQuestion.exec(withoutTimes(text));
@@ -54,7 +63,7 @@ function placeAsked({ text, earlier }: Asked, places: Places): FoundPlace | 'unk
   const name = match.slice(1).find(Boolean);
   if (name && /^(?:there|here|near me|my area)$/i.test(name))
     return (/^there$/i.test(name) && placeBefore()) || 'unknown';
-  if (name) return places.named(name);
+  if (name) return isAboutSomethingElse(match[0], name) ? undefined : places.named(name);
   // "What is weather" and "what is temperature" ask about the idea.
   return /^what is (?:weather|temperature)$/i.test(text) ? undefined : 'unknown';
 }
