@@ -29,11 +29,10 @@ export function createEnricher(wikimedia: Wikimedia): Evidence['enrich'] {
 
   return async (subject, signal) => {
     const { picture, facts } = known.get(subject.url) ?? (await lookUp(subject, signal));
-    const older = subject.facts.filter(({ label }) => !facts.some((fact) => fact.label === label));
-    return {
-      ...subject,
-      picture: subject.picture ?? picture,
-      facts: [...facts.slice(0, 2), ...older, ...facts.slice(2)],
-    };
+    const url = wikimedia.has('wikidata') && wikimedia.pageUrl({ site: 'wikidata' }, subject.wiki?.qid ?? '');
+    // One strip has one source, and a country's own record says more than Wikidata's figures do.
+    const fromWikidata = url && facts.length > 0 && subject.kind !== 'country';
+    const factsFrom = { title: subject.title, url: url || '', publisher: 'Wikidata', date: null, licence: 'CC0' };
+    return { ...subject, picture: subject.picture ?? picture, ...(fromWikidata && { facts, factsFrom }) };
   };
 }

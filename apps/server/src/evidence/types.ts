@@ -40,6 +40,8 @@ export interface Subject {
   point?: Point;
   picture?: Picture;
   facts: { label: string; value: string }[];
+  /** The table of data that the facts are from. */
+  factsFrom?: Omit<Passage, 'text'>;
   /** Its Wikipedia article, from which `enrich` finds the rest. */
   wiki?: { title: string; language: string; image?: string; qid?: string };
 }

@@ -3,6 +3,7 @@ import { nameKey } from '../../text/words.ts';
 import type { Subject } from '../types.ts';
 import { bareTitle } from './classify.ts';
 import { likelihood, meaningsOf } from './link.ts';
+import { citationOf } from './passages.ts';
 import { introductionOf, loadDocument, newestCopy, type Shelf, type StoredDocument } from './shelf.ts';
 
 const settlement = /\b(?:city|cities|capital|town|municipality|metropolis|commune|port)\b/;
@@ -79,7 +80,8 @@ export function describeSubject(shelves: Shelf[], document: StoredDocument, name
     lead,
     point: isOnEarth ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : undefined,
     picture: ownsName && isProperName ? photoOf(shelves, title, lead) : undefined,
-    facts: record?.facts ?? document.facts ?? [],
+    facts: record?.facts ?? [],
+    factsFrom: record && citationOf(record),
     wiki:
       text?.publisher === 'Wikipedia'
         ? { title: text.title, language: text.language, image: text.image, qid: text.qid }

@@ -4,13 +4,15 @@ import type { Subject } from '../../../evidence/types.ts';
 import { comparisonOf } from '../../../model/markdown/comparison.ts';
 import { findFigures } from '../../../quantities/figures.ts';
 import { shorten, splitSentences } from '../../../text/sentences.ts';
-import { extractOf, type Detail, type Scene } from './scene.ts';
+import { extractOf, factSentence, type Detail, type Scene } from './scene.ts';
 
 /** A row's value for one subject, and the sentence that it comes from. */
 interface Entry {
   label: string;
   value: string;
   sentence: string;
+  /** Left out for the subject's article. */
+  from?: Subject['factsFrom'];
 }
 
 /** A measure counts only where its word stands right before or right after a figure of its dimension. */
@@ -38,12 +40,12 @@ function measuresIn(sentence: string): Entry[] {
   });
 }
 
-function entriesOf({ title, lead, facts }: Subject): Entry[] {
+function entriesOf({ lead, facts, factsFrom }: Subject): Entry[] {
   const sentences = splitSentences(lead);
   const [first = ''] = sentences;
   const definition = /\b(?:is|was|are|were) (.+?)\.?$/.exec(first.replace(/ ?\([^()]*\)/g, ''))?.[1];
   return [
-    ...facts.map(({ label, value }) => ({ label, value, sentence: `${label} of ${bareTitle(title)}: ${value}.` })),
+    ...facts.map((fact) => ({ ...fact, sentence: factSentence(fact), from: factsFrom })),
     ...sentences.slice(0, 6).flatMap(measuresIn),
     ...(definition ? [{ label: 'What it is', value: shorten(definition, 110), sentence: first }] : []),
   ];
@@ -59,18 +61,18 @@ export function comparisonFrom(scene: Scene): Detail | undefined {
 
   return {
     passages: sides.flatMap((side) =>
-      extractOf(
-        scene,
-        side.subject,
-        labels.flatMap((label) => entryOf(side, label)?.sentence ?? []),
-      ),
+      labels
+        .flatMap((label) => entryOf(side, label) ?? [])
+        .flatMap(({ from, sentence }) =>
+          from ? [{ ...from, text: sentence }] : extractOf(scene, side.subject, [sentence]),
+        ),
     ),
     build(sources) {
       const claims: Claim[] = [];
       const rows = labels.flatMap((label) => {
         const cells = sides.flatMap((side) => {
           const entry = entryOf(side, label);
-          return (entry && sources.cite(side.subject.url, entry.sentence, entry.value)) ?? [];
+          return (entry && sources.cite(entry.from?.url ?? side.subject.url, entry.sentence, entry.value)) ?? [];
         });
         if (cells.length < sides.length) return [];
         claims.push(...cells);

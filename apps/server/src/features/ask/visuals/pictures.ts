@@ -5,8 +5,7 @@ import { shorten } from '../../../text/sentences.ts';
 import type { AskParts } from '../parts.ts';
 import type { SourceList } from '../source-list.ts';
 import { isPlace, located, mapOf } from './map.ts';
-import type { Scene } from './scene.ts';
-import { tripOfferFor } from './trip-offer.ts';
+import { factSentence, type Scene } from './scene.ts';
 
 /** The model's later blocks wait behind the pictures, so a slow credit or fact is given up. */
 const PATIENCE_MS = 1500;
@@ -20,7 +19,7 @@ function captionOf({ description = '' }: Subject): string | undefined {
   return what && shorten(what.charAt(0).toUpperCase() + what.slice(1), 60);
 }
 
-/** What stands between the opening sentence and the detail: photo, key facts, map and story cards. */
+/** The photo, key facts, map and story cards. */
 export async function picturesOf(
   { findings, subjects, shape }: Scene,
   sources: SourceList,
@@ -31,8 +30,8 @@ export async function picturesOf(
   const known = await Promise.all(
     subjects.slice(0, 3).map((subject) => parts.evidence.enrich(subject, patience).catch(() => subject)),
   );
-  const refs = (...each: Subject[]) => each.flatMap(({ url }) => sources.at(url)?.n ?? []);
-  const blocks: (Block | undefined)[] = [tripOfferFor(findings.question.text, parts.places)];
+  const refs = (...each: { url: string }[]) => each.flatMap(({ url }) => sources.at(url)?.n ?? []);
+  const blocks: (Block | undefined)[] = [];
 
   const [main] = known;
   if (main && shape !== 'comparison' && shape !== 'steps') {
@@ -45,15 +44,17 @@ export async function picturesOf(
       };
       blocks.push({ type: 'photo', id: 'photo', icon: 'image', payload, sourceRefs: refs(main) });
     }
-    if (main.facts.length > 0) {
+    if (main.factsFrom && main.facts.length > 0) {
+      const facts = main.facts.slice(0, MOST_FACTS);
+      sources.add({ ...main.factsFrom, text: facts.map(factSentence).join(' ') });
       const title = main.picture ? undefined : bareTitle(main.title);
       blocks.push({
         type: 'facts',
         id: 'facts',
         icon: 'info',
         title,
-        payload: { facts: main.facts.slice(0, MOST_FACTS) },
-        sourceRefs: refs(main),
+        payload: { facts },
+        sourceRefs: refs(main.factsFrom),
       });
     }
   }

@@ -50,3 +50,8 @@ export function extractOf({ findings }: Scene, subject: Subject, sentences: stri
   const article = findings.passages.find(({ url }) => url === subject.url);
   return article && sentences.length > 0 ? [{ ...article, text: sentences.join(' ') }] : [];
 }
+
+/** A fact as a sentence of its source's passage. */
+export function factSentence({ label, value }: Subject['facts'][number]): string {
+  return `${label}: ${value}.`;
+}
