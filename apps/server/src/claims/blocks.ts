@@ -81,10 +81,10 @@ async function checkComparison(block: BlockOf<'comparison'>, judge: Judge) {
   for (const { label, cells } of block.payload.rows) {
     const kept: typeof cells = [];
     for (const [index, cell] of cells.entries()) {
-      const about = columns[index] ?? '';
+      const about = { column: columns[index] ?? '', neighbours: columns.toSpliced(index, 1) };
       // A bare figure is looked for beside its row's label; the label alone proves nothing.
       const text = findFigures(withoutCitations(cell.text)).length > 0 ? `${label}: ${cell.text}` : cell.text;
-      const cited = citedBy(block, about, label, ...cells.map((each) => each.text));
+      const cited = citedBy(block, about.column, label, ...cells.map((each) => each.text));
       const own = citedNumbers(cell.text);
       const blank = !/[\p{L}\d]/u.test(withoutCitations(cell.text));
       const claim = blank
@@ -98,8 +98,17 @@ async function checkComparison(block: BlockOf<'comparison'>, judge: Judge) {
   return rows.length === 0 ? undefined : withClaims(block, { columns: columns.map(withoutCitations), rows }, claims);
 }
 
+/** A heading only labels, unless it states a measure, a price or a year. */
+async function checkTitle(block: Block, judge: Judge): Promise<Block> {
+  const { title = '', sourceRefs } = block;
+  const states = findFigures(title).some(({ unit, form, vague }) => !vague && (unit !== undefined || form === 'year'));
+  const isInvented = states && (await judge({ text: title, cited: sourceRefs })) === 'withdrawn';
+  return isInvented ? { ...block, title: undefined } : block;
+}
+
 /** The block with its claims checked; the block itself if it makes none; nothing if all are withdrawn. */
-export async function checkBlock(block: Block, judge: Judge, language: string): Promise<Block | undefined> {
+export async function checkBlock(draft: Block, judge: Judge, language: string): Promise<Block | undefined> {
+  const block = await checkTitle(draft, judge);
   switch (block.type) {
     case 'text':
       return block.payload.quote ? block : checkText(block, judge, language);

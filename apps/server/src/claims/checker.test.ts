@@ -166,6 +166,29 @@ describe('other blocks', () => {
     ]);
   });
 
+  test.each([
+    ['A $90 million project', undefined],
+    ['The 1998 opening', 'The 1998 opening'],
+    ['Top 3 facts', 'Top 3 facts'],
+  ])('the heading %s stays only without an invented figure', async (heading, kept) => {
+    const { blocks } = await check(`Yes.\n\n## ${heading}\nIt is a suspension bridge [1].`);
+    expect(blocks[1].title).toBe(kept);
+  });
+
+  test('swapped cells lose their citations when one passage covers both columns', async () => {
+    const fares = [
+      source(1, 'Getting there', 'The ferry costs €12 and takes 90 minutes. The train costs €30 and takes 40 minutes.'),
+    ];
+    const table = '| | Ferry | Train |\n|-|-|-|\n| Cost | €30 [1] | €12 [1] |\n| Takes | 1.5 hours [1] | 40 min [1] |';
+    const { blocks } = await check(table, { sources: fares });
+    expect(blocks[0].payload.rows.flatMap(({ cells }) => cells.map(({ text }) => text))).toEqual([
+      '€30',
+      '€12',
+      '1.5 hours [1]',
+      '40 min [1]',
+    ]);
+  });
+
   test('timeline entries and steps with invented figures are withdrawn', async () => {
     const timeline = await check(
       '- 1998: The bridge opened [1]\n- 2001: It was painted [1]\n- 2004: A flood closed it [1]',

@@ -2,8 +2,8 @@ import type { Support } from '@visual-ai-answer/contract';
 import { words } from '../text/words.ts';
 import { matchIn, passageHas, type Match } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
-import { indexPassage, stretchOf, type IndexedPassage } from './passage.ts';
-import { has, readStatement, type Statement } from './statement.ts';
+import { indexPassage, stretchOf, type IndexedPassage, type Sentence, type Stretch } from './passage.ts';
+import { has, readStatement, type Element, type Statement } from './statement.ts';
 import { bearsOut, supportFrom } from './support.ts';
 import type { Grounds } from './types.ts';
 
@@ -14,7 +14,7 @@ export interface Assertion {
   text: string;
   cited: number[];
   /** For a table cell, its column: the figure must be said of that, not of its neighbour. */
-  about?: string;
+  about?: { column: string; neighbours: string[] };
 }
 
 export type Judge = (assertion: Assertion) => Promise<Verdict>;
@@ -25,14 +25,20 @@ export const doseUnit = new RegExp(`(?:${amount})[ -]?(?:${measure})`, 'i');
 const doseWords =
   /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
 
-function isAbout(name: Statement, { sentences }: Match): boolean {
-  const named = name.elements.filter((element) => element.kind !== 'figure');
-  const mentions = (sentence: Match['sentences'][number]) =>
-    named.some((element) =>
-      [sentence, sentence.passage.heading, ...sentence.passage.sentences.slice(0, 1)].some((each) =>
-        has(each, element),
-      ),
-    );
+interface Column {
+  own: Statement;
+  neighbours: Statement[];
+}
+
+function isAbout({ own, neighbours }: Column, { sentences }: Match): boolean {
+  const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
+  const [named, others] = [namesOf(own), neighbours.flatMap(namesOf)];
+  const names = (stretch: Stretch, elements: Element[]) => elements.some((element) => has(stretch, element));
+  // A sentence that names no column speaks of its passage's subject.
+  const mentions = (sentence: Sentence) =>
+    names(sentence, named) ||
+    names(sentence.passage.heading, named) ||
+    (!names(sentence, others) && sentence.passage.sentences.slice(0, 1).some((opening) => names(opening, named)));
   return named.length === 0 || sentences.some(mentions);
 }
 
@@ -54,7 +60,7 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
   async function supportIn(
     statement: Statement,
     candidates: IndexedPassage[],
-    about?: Statement,
+    about?: Column,
   ): Promise<Support[] | undefined> {
     const match = matchIn(statement, candidates);
     if (about && !isAbout(about, match)) return undefined;
@@ -103,7 +109,10 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));
     const comparable = allowed.filter((passage) => !isTranslated(passage));
     const own = comparable.filter(({ n }) => cited.includes(n));
-    const column = about === undefined ? undefined : readStatement(about, language);
+    const column = about && {
+      own: readStatement(about.column, language),
+      neighbours: about.neighbours.map((each) => readStatement(each, language)),
+    };
 
     let support = own.length > 0 ? await supportIn(statement, own, column) : undefined;
     if (support) {
