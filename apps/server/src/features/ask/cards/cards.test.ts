@@ -100,6 +100,14 @@ test('a pint is the asker’s own unless it is named', async () => {
   expect((await exact('1 pint in ml', { locale: 'en-US' })).sentence).toBe('1 US pint is **473.18 ml**.');
 });
 
+test.each([
+  ['weather in Riga next wednesday', 'Wednesday'],
+  ['weather in Riga next week', 'Monday'],
+  ['weather in Riga the day after tomorrow', 'Friday'],
+])('"%s" is not answered as if it were today', async (question, day) => {
+  expect((await exact(question)).sentence).toMatch(new RegExp(`^(?:The forecast does not reach )?${day} `));
+});
+
 test('sums without a result say so', async () => {
   for (const sum of ['1/0', '9^9^9']) expect((await exact(sum)).sentence).toContain('no result');
 });

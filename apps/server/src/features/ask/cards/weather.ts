@@ -12,7 +12,7 @@ const WHICH_PLACE = 'Which place do you want the weather for? Name a town, such 
 
 const weekdays = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const when = new RegExp(
-  `\\b(?:on |for |this |next |right )?(?:now|today|tonight|tomorrow|morning|afternoon|evening|week(?:end)?|outside|currently|later|hoy|mañana|heute|morgen|demain|${weekdays.join('|')})(?:['’]s)?(?!\\p{L})`,
+  `\\b(?:on |for |this |next |right )?(?:now|today|tonight|(?:(?:the )?day after )?tomorrow|morning|afternoon|evening|week(?:end)?|outside|currently|later|hoy|mañana|heute|morgen|demain|${weekdays.join('|')})(?:['’]s)?(?!\\p{L})`,
   'giu',
 );
 /** Each leaves only a place, if anything. */
@@ -68,15 +68,17 @@ function placeAsked({ text, earlier }: Asked, places: Places): FoundPlace | 'unk
   return /^what is (?:weather|temperature)$/i.test(text) ? undefined : 'unknown';
 }
 
+function daysAhead(said: string, today: string): number {
+  if (said.includes('day after tomorrow')) return 2;
+  if (/\b(?:tomorrow|mañana|morgen|demain)\b/.test(said)) return 1;
+  const day = said.replace('weekend', 'saturday').replace('next week', 'next monday');
+  const weekday = weekdays.findIndex((name) => day.includes(name));
+  if (weekday < 0) return 0;
+  return (weekday - new Date(today).getUTCDay() + 7) % 7 || (/\bnext\b/.test(day) ? 7 : 0);
+}
+
 function dateAsked(text: string, today: string): string {
-  const said = text.toLowerCase();
-  const weekday = said.includes('weekend') ? 6 : weekdays.findIndex((name) => said.includes(name));
-  const ahead = /\b(?:tomorrow|mañana|morgen|demain)\b/.test(said)
-    ? 1
-    : weekday < 0
-      ? 0
-      : (weekday - new Date(today).getUTCDay() + 7) % 7;
-  return new Date(Date.parse(today) + ahead * DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(today) + daysAhead(text.toLowerCase(), today) * DAY).toISOString().slice(0, 10);
 }
 
 function inUnit({ now, days, localTime }: Report, unit: 'C' | 'F'): Report {
@@ -121,8 +123,9 @@ export const weatherCard: Card = async (asked, { places, weather, platform }) =>
     day && date !== today
       ? `${dayName} in ${place.name}: **${skyWords[day.sky]}**, ${range}.`
       : `Now in ${place.name}: **${report.now.temperature} °${unit}** and ${skyWords[report.now.sky]}.${range ? ` Today ${range}.` : ''}`;
+  const beyond = !day && date !== today ? `The forecast does not reach ${dayName} yet. ` : '';
   return {
-    sentence: `${summary} Forecast from ${report.localTime.slice(11, 16)} local time.`,
+    sentence: `${beyond}${summary} Forecast from ${report.localTime.slice(11, 16)} local time.`,
     block: {
       type: 'weather',
       id: 'weather',
