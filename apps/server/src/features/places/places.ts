@@ -3,13 +3,14 @@ import type { Point } from '@visual-ai-answer/contract';
 import type { Database } from 'better-sqlite3';
 import { packFiles } from '../../pack/layout.ts';
 import type { Platform } from '../../platform.ts';
+import { BuildError } from '../../reference/built-file.ts';
 import { guideFiles, guideTable, type GuideEntry } from '../trips/guide/entry.ts';
 import { prepareAround } from './around.ts';
 import { createGazetteer } from './gazetteer.ts';
 import { holidaysIn } from './holidays.ts';
 import { landOf } from './land.ts';
 import { placeIndexOf } from './place-index.ts';
-import { BuildError, openLastBuilt, openReference } from './reference-file.ts';
+import { openLastBuilt, openReference } from './reference-file.ts';
 import type { KnownSight } from './sights/known-sight.ts';
 
 export interface Airport extends Point {

@@ -37,6 +37,11 @@ export interface Sight extends Spot {
   wanted?: boolean;
 }
 
+/** Equal for sights that one ticket covers. */
+export function ticketOf({ ticketWith, id }: Sight): string {
+  return ticketWith ?? id;
+}
+
 export interface FoodArea extends Spot {
   only?: MealName;
   /** On an island that is reached by boat. */

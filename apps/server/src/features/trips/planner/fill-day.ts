@@ -1,5 +1,5 @@
 import { distanceKm } from '@visual-ai-answer/contract';
-import type { Sight } from '../destination/types.ts';
+import { ticketOf, type Sight } from '../destination/types.ts';
 import { daytimeOf, type Frame, type Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
 import { fitsDay } from './schedule.ts';
@@ -23,10 +23,10 @@ const NEXT_AREA = 3;
 /** A look at a square or a view counts as this share of a sight. */
 const SHORT_STOP = { minutes: 30, share: 0.5 };
 const MOST_STOPS = 9;
+const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
 const MOST_MISSES = 7;
 const isCollection = ({ category }: Sight) => category === 'museum' || category === 'gallery';
-const ticketOf = (sight: Sight) => sight.ticketWith ?? sight.id;
 
 /** What a sight is worth on this day rather than on another. */
 function worthToday(sight: Sight, { frame, left, later }: DayToFill, { request, rhythm }: Setting): number {
@@ -50,7 +50,7 @@ function fitWith(sight: Sight, chosen: Sight[], left: Sight[]): number {
   const lacksTicket = left.some(({ id }) => id === sight.ticketWith);
   return (
     (isCollection(sight) ? 0.6 : sight.minutes >= 120 ? 0.4 : 0.85) ** alike.length *
-    (sharesTicket ? 2.5 : lacksTicket ? 0.5 : 1)
+    (sharesTicket ? 6 : lacksTicket ? 0.3 : 1)
   );
 }
 
@@ -77,7 +77,8 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
         return value / (1 + (leg(destination.base, sight).minutes / 12) ** 2 + minutes / 90);
       return sight.best === 'evening' ? value * 0.6 : value;
     }
-    if (spent + minutes > day.minutes * 1.1 && sight.best !== 'evening') return 0;
+    const mayRunOver = sight.best === 'evening' || chosen.some((other) => ticketOf(other) === ticketOf(sight));
+    if (spent + minutes > day.minutes * 1.1 && !mayRunOver) return 0;
     if (sight.best === 'evening' && chosen.some(({ best }) => best === 'evening')) return 0;
     const km = kmTo(sight);
     if (km > nearKm) {
@@ -90,10 +91,12 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     return value / (1 + reluctance + minutes / 400);
   }
 
+  const mostSights =
+    frame.arrives && setting.journey ? Math.max(3, rhythm.mostSights * ARRIVAL_SHARE) : rhythm.mostSights;
   const untried = new Set(open);
   for (
     let misses = 0;
-    count < rhythm.mostSights - SHORT_STOP.share &&
+    count < mostSights - SHORT_STOP.share &&
     chosen.length < MOST_STOPS &&
     (chosen.length === 0 || misses < MOST_MISSES);
   ) {

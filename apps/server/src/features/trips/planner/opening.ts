@@ -18,7 +18,7 @@ export function needsDaylight({ indoor, best, category, hours }: Sight): boolean
 
 export function visitMinutes({ minutes, ferry, category }: Sight, { linger }: Rhythm): number {
   // The guide counts the crossing into the visit, and here it is a leg.
-  const there = ferry && minutes >= 120 ? minutes - 40 : minutes;
+  const there = ferry && minutes >= 120 ? minutes - Math.min(70, Math.round(minutes / 15) * 5) : minutes;
   return category === 'excursion' ? there : Math.max(15, Math.round((there * linger) / 5) * 5);
 }
 

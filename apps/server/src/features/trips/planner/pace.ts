@@ -30,7 +30,7 @@ const paces = {
   },
 };
 const longestWalkKm = { relaxed: 1.1, balanced: 1.4, packed: 1.4 };
-const WALK_WITH_CHILDREN_KM = 0.9;
+const WALK_WITH_CHILDREN_KM = 1.1;
 
 export type Rhythm = ReturnType<typeof rhythmOf>;
 

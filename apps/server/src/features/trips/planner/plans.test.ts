@@ -169,8 +169,8 @@ describe('the days', () => {
   test('a plan that breaks a rule is rebuilt without the cause, and failed if it still does', async () => {
     const request = requestFor('Lisbon', 'Lisbon', { days: 1 });
     const twice = [sight('Tower', 0.001, 0), sight('Tower', 0.002, 1, { id: 'copy' })];
-    expect(sightNames((await solveFor(request, { ...lisbon, sights: twice })).days)).toEqual(['Tower']);
+    expect(sightNames((await solveFor(request, { ...lisbon, sights: twice, excursions: [] })).days)).toEqual(['Tower']);
     const thrice = [0, 1, 2, 3, 4, 5].map((at) => sight('Tower', at / 1000, at, { id: `copy${at}` }));
-    await expect(solveFor(request, { ...lisbon, sights: thrice })).rejects.toThrow(InvalidPlan);
+    await expect(solveFor(request, { ...lisbon, sights: thrice, excursions: [] })).rejects.toThrow(InvalidPlan);
   });
 });

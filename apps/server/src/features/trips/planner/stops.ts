@@ -74,7 +74,10 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
       return { ...stop(id, 'sight', slot.at, start, end, { title: name, note }), sight: sightDetails(slot.at) };
     }
     if (slot.kind === 'meal')
-      return stop(idOf(slot.meal), 'meal', slot.at, start, end, { title: slot.at.title, note: slot.at.note });
+      return stop(idOf(slot.meal), 'meal', slot.at, start, end, {
+        title: slot.at.title,
+        note: slot.resumes ? 'The visit goes on afterwards.' : slot.at.note,
+      });
     const title = `${start < 16 * 60 && end - start >= 180 ? 'Free afternoon' : 'Free time'} in ${base.name}`;
     return stop(idOf(`rest${at}`), 'lodging', base, start, end, { title, note: '' });
   }

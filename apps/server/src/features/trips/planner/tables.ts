@@ -9,6 +9,7 @@ const LUNCH_DETOUR_KM = 0.9;
 const EVENING_DETOUR_KM = 6;
 /** Each earlier meal in an area counts as this much of a detour. */
 const REPEAT_KM = 1.2;
+const REMOTE_KM = 2.5;
 const farFromKitchens = new Set(['nature', 'ruins']);
 const mealTitles = { lunch: 'Lunch', dinner: 'Dinner' };
 
@@ -16,9 +17,12 @@ function inArea(meal: MealName, area: FoodArea): Table {
   return { ...area, title: `${mealTitles[meal]} in ${area.name}` };
 }
 
-function beside(meal: MealName, sight: Sight): Table {
+/** A meal at the sight itself, or in the streets around it. */
+export function tableBeside(meal: MealName, sight: Sight, { destination }: Setting): Table {
   const { name, lat, lon, ferry, reach, area, category, minutes } = sight;
-  const note = farFromKitchens.has(category) ? 'There may be few places to eat here, so bring something.' : '';
+  const isRemote = [destination.base, ...destination.foodAreas].every((other) => distanceKm(other, sight) > REMOTE_KM);
+  const note =
+    isRemote && farFromKitchens.has(category) ? 'There may be few places to eat here, so bring something.' : '';
   const word = category === 'neighbourhood' ? 'in' : minutes >= 180 ? 'at' : 'near';
   const title = reach ? `A break for ${meal}` : `${mealTitles[meal]} ${word} ${name}`;
   return { name, lat, lon, ferry, reach, area, note, title };
@@ -30,7 +34,7 @@ export function tableFor(meal: MealName, between: (Sight | undefined)[], eatenAt
   const [before, after] = between;
   const [from, to] = [before ?? base, after ?? base];
   const host = before ?? after;
-  if (meal === 'lunch' && before && (before.reach || before.ferry)) return beside(meal, before);
+  if (meal === 'lunch' && before && (before.reach || before.ferry)) return tableBeside(meal, before, setting);
 
   const direct = distanceKm(from, to);
   const isOnTheGo = meal === 'lunch' && host !== undefined;
@@ -47,5 +51,5 @@ export function tableFor(meal: MealName, between: (Sight | undefined)[], eatenAt
     if (!best || cost < best.cost) best = { area, cost };
   }
   if (best) return inArea(meal, best.area);
-  return isOnTheGo && !host.reach ? beside(meal, host) : inArea(meal, { ...base, note: '' });
+  return isOnTheGo && !host.reach ? tableBeside(meal, host, setting) : inArea(meal, { ...base, note: '' });
 }

@@ -1,8 +1,8 @@
 import { formatDuration } from '@visual-ai-answer/contract';
-import type { MealName, Sight } from '../destination/types.ts';
+import { ticketOf, type MealName, type Sight } from '../destination/types.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
-import { tableFor, type Table } from './tables.ts';
+import { tableBeside, tableFor, type Table } from './tables.ts';
 import type { Waypoint } from './travel.ts';
 
 export type Step = Sight | MealName;
@@ -25,6 +25,8 @@ export interface Timeline {
 
 const SHORTEST_REST_MINUTES = 60;
 const LONG_VISIT_MINUTES = 180;
+/** How awkward it is to eat in the middle of a visit, or between two on one ticket. */
+const BROKEN_VISIT_MINUTES = 60;
 const EARLIEST_START = 5.5 * 60;
 const EXCURSION = { thereBy: 10.5 * 60, backBy: 19 * 60 };
 
@@ -105,16 +107,18 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
     const sailsBackFirst =
       before?.ferry && !after?.ferry && !unfinished && arrivalAt(after ?? base) + 10 <= window.until;
     const from = (restsFirst && meal === 'dinner') || sailsBackFirst ? undefined : before;
-    const at = tableFor(meal, [from ?? (sailsBackFirst ? after : undefined), after], eaten, setting);
+    const between = [from ?? (sailsBackFirst ? after : undefined), after];
+    const at = unfinished && before ? tableBeside(meal, before, setting) : tableFor(meal, between, eaten, setting);
     const latest = Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, at)));
     const wish = after || from ? window.from : window.usual;
     const start = Math.max(arrivalAt(at), window.from, Math.min(wish, latest));
     if (start > latest) return false;
-    awkwardness += Math.abs(start - window.usual) * 0.3;
+    const breaksVisit = unfinished ?? (before && after && ticketOf(before) === ticketOf(after));
+    awkwardness += Math.abs(start - window.usual) * 0.3 + (breaksVisit ? BROKEN_VISIT_MINUTES : 0);
 
     const end = start + rhythm[meal];
     const more = unfinished ? downToFive(Math.min(unfinished.minutes, unfinished.closes - end)) : 0;
-    const resumes = more >= 20 ? `${formatDuration(more)} more to look around` : undefined;
+    const resumes = more >= 20 ? `leave after ${formatDuration(more)} more of the visit` : undefined;
     take({ kind: 'meal', at, meal, start, end, resumes }, meal === 'dinner' ? 0 : 0.7);
     if (resumes) now += more;
     unfinished = undefined;

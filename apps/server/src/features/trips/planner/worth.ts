@@ -12,12 +12,14 @@ const categoriesOf: Record<Interest, SightCategory[]> = {
 const mainlyForChildren = new Set<SightCategory>(['zoo', 'aquarium', 'amusement']);
 /** The sight of this rank is worth half of the best. */
 const HALF_WORTH_RANK = 6;
+/** A family sees this many of the best sights even if they are not for children. */
+const NOT_TO_MISS = 3;
 
-function suitability({ kids, indoor, best, category }: Sight, withChildren = false): number {
+function suitability({ kids, indoor, best, category, rank }: Sight, withChildren = false): number {
   if (!withChildren) return mainlyForChildren.has(category) ? 0.7 : 1;
   if (best === 'evening') return 0.3;
   if (mainlyForChildren.has(category)) return 3;
-  return kids ? 1.6 : indoor ? 0.55 : 0.9;
+  return kids ? 1.6 : rank < NOT_TO_MISS ? 1.4 : indoor ? 0.55 : 0.9;
 }
 
 /** How much this party would want to see a sight; 1 for the best of a city, if they have no preferences. */

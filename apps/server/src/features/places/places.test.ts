@@ -1,0 +1,71 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { FoundPlace } from '@visual-ai-answer/contract';
+import { afterAll, expect, test } from 'vitest';
+import { startServer } from '../../../testing/server.ts';
+
+const pack = await mkdtemp(join(tmpdir(), 'sights-pack-'));
+await writeFile(
+  join(pack, 'sights.csv'),
+  `title,lat,lon,page_bytes,description
+  Ljubljana Castle,46.0489,14.5085,25000,
+  Ljubljana Castle Chapel,46.0492,14.5088,9000,
+  Dragon Bridge (Ljubljana),46.0519,14.5104,10000,
+  Palace Hotel,46.055,14.505,90000,
+  Lek,46.06,14.51,90000,Pharmaceutical company in Slovenia
+  Spital Gate,46.051,14.506,90000,Demolished gate in Ljubljana
+  Koseze Business Park,46.07,14.47,90000,`,
+);
+const server = await startServer({ PACK_DIR: pack });
+const ana = await server.signIn();
+afterAll(async () => {
+  await server.close();
+  await rm(pack, { recursive: true });
+});
+
+const search = (text: string) => ana.json<FoundPlace[]>(`/places?q=${encodeURIComponent(text)}`);
+const sights = async (query: string) => (await ana.json<{ name: string }[]>(`/poi?${query}`)).map(({ name }) => name);
+
+test.for([
+  ['sao paulo', 'São Paulo, Brazil'],
+  ['München', 'Munich, Germany'],
+  ['Munich', 'Munich, Germany'],
+  ['fuji', 'Mount Fuji, Japan'],
+  ['NYC', 'New York, United States'],
+  ['paris tx', 'Paris, Texas, United States'],
+  ['  PARIS,  france ', 'Paris, France'],
+  ['lisb', 'Lisbon, Portugal'],
+  ['janeiro', 'Rio de Janeiro, Brazil'],
+  ['st. louis', 'St. Louis, Missouri, United States'],
+  ['york', 'York, United Kingdom'],
+  ['bali', 'Bali, Indonesia'],
+  ['tuscany', 'Tuscany, Italy'],
+  ['東京', 'Tokyo, Japan'],
+])('"%s" finds %s first', async ([text = '', name]) => {
+  expect((await search(text))[0]).toMatchObject({ name, osmId: null });
+});
+
+test.for(['', '   ', '"*', 'zzqqxx', 'qq" OR word:"l'])('"%s" finds nothing', async (text) => {
+  expect(await search(text)).toEqual([]);
+});
+
+test('a point is named by its town, and one in mid-ocean is not', async () => {
+  expect(await ana.json('/places/nearest?lat=38.74&lon=-9.16')).toMatchObject({ name: 'Lisbon, Portugal' });
+  expect((await ana.get('/places/nearest?lat=-40&lon=-130')).status).toBe(404);
+});
+
+test('sights come best first and within the radius', async () => {
+  const names = await sights('lat=38.6979&lon=-9.2067&r=1200');
+  expect(names.slice(0, 2)).toEqual(['Jerónimos Monastery', 'Belém Tower']);
+  expect(names).not.toContain('São Jorge Castle');
+});
+
+test('a pack’s firms, lost buildings and duplicates are left out', async () => {
+  expect(await sights('lat=46.05&lon=14.5&r=8000')).toEqual(['Ljubljana Castle', 'Dragon Bridge']);
+});
+
+test.for(['/poi?lat=&lon=1', '/poi?lat=91&lon=1', '/poi?lat=1&lon=1&r=9999999', `/places?q=${'a'.repeat(201)}`])(
+  'bad input is refused: %#',
+  async (path) => expect((await ana.get(path)).status).toBe(400),
+);
