@@ -10,15 +10,19 @@ function degrees(limit: number) {
     .pipe(z.number(message).min(-limit, message).max(limit, message));
 }
 
+/** A count is whole, so a mark between groups of three digits can only group thousands. */
+function toCount(text: string): number {
+  const whole = text.replace(/[.,]0{1,2}$/, '');
+  const isGrouped = /^[1-9]\d{0,2}(?:[\s,.'’]\d{3})+$/.test(whole);
+  return Number(isGrouped ? whole.replace(/\D/g, '') : whole.replace(',', '.'));
+}
+
 /** Field types that read values as people and spreadsheets write them. */
 export const cell = {
   text: written.transform((text) => text.normalize()),
   latitude: degrees(90),
   longitude: degrees(180),
-  /** Whole and not negative, so a mark before three digits can only group thousands. */
-  count: written
-    .transform((text) => Number(text.replace(/[\s,.'’](?=\d{3}(?!\d))/g, '').replace(/[.,]0+$/, '')))
-    .pipe(z.int('expected a whole number').nonnegative('expected a whole number')),
+  count: written.transform(toCount).pipe(z.int('expected a whole number').nonnegative('expected a whole number')),
   flag: written.pipe(z.stringbool('expected true or false')),
   url: written.pipe(z.url({ protocol: /^https?$/, error: 'expected a web address' })),
 };

@@ -5,6 +5,7 @@ import { PackError, readLines } from './files.ts';
 
 const delimiters = [',', ';', '\t', '|'];
 const maxLinesAboveHeader = 30;
+const totalsLabel = /^(?:grand |sub)?totals?:?$/i;
 
 function fieldName(written: string): string {
   return written
@@ -32,6 +33,7 @@ function checkRow<Schema extends z.ZodObject>(schema: Schema, fields: [string, u
 /** One object a line. Throws a PackError at the first bad one. */
 export async function* readJsonLines<Schema extends z.ZodObject>(file: string, schema: Schema) {
   let line = 0;
+  let isEmpty = true;
   for await (const text of readLines(file)) {
     line += 1;
     if (!text.trim()) continue;
@@ -45,8 +47,10 @@ export async function* readJsonLines<Schema extends z.ZodObject>(file: string, s
       throw new PackError(file, line, 'each line must hold one object');
     }
     const fields = Object.entries(value).map(([name, field]): [string, unknown] => [fieldName(name), field]);
+    isEmpty = false;
     yield checkRow(schema, fields, file, line);
   }
+  if (isEmpty) throw new PackError(file, undefined, 'is empty. Save it again, or remove it');
 }
 
 /** Reads past title rows to the first line that names every required column, which also tells the delimiter. */
@@ -87,7 +91,7 @@ export async function* readCsv<Schema extends z.ZodObject>(file: string, schema:
     for await (const { record, info } of records) {
       const line = headerLine + info.lines;
       const isRepeatedHeader = record.every((value, index) => fieldName(value) === columns[index]);
-      if (isRepeatedHeader || !record.some((value) => value.trim())) continue;
+      if (isRepeatedHeader || totalsLabel.test(record[0] ?? '') || !record.some((value) => value.trim())) continue;
       if (record.slice(columns.length).some(Boolean)) {
         throw new PackError(
           file,
