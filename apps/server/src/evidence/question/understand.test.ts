@@ -1,0 +1,72 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { understand } from './understand.ts';
+
+const read = (text, more = {}) => understand({ text, earlier: [], ...more }, new Date('2027-01-06'));
+
+describe('a dictated question', () => {
+  test.each([
+    ['um, how tall is, uh, the the Eiffel Tower', ['tall', 'Eiffel', 'Tower']],
+    ['What is the capital of Austria, no wait, Australia?', ['capital', 'Australia']],
+    ['When was Mozart born, I mean where was Haydn born?', ['Haydn', 'born']],
+    ['hey can you tell me who painted Guernica', ['painted', 'Guernica']],
+  ])('is searched for as it was meant: %s', (text, keywords) => {
+    expect(read(text).keywords).toEqual(keywords);
+  });
+
+  test.each(['Which country has no army?', 'How long is the wait in the ER?'])('takes nothing back: %s', (text) => {
+    expect(read(text).text).toBe(text);
+  });
+});
+
+test('a 2,000-character question is searched for by the sentence that asks', () => {
+  const story = 'My neighbour and I argued over dinner about holidays and trains. '.repeat(30);
+  expect(read(`${story}How deep is Lake Baikal? Thanks a lot.`).keywords).toEqual(['deep', 'Lake', 'Baikal']);
+});
+
+test('keywords always fit in a Wikipedia search', () => {
+  const texts = fc.array(fc.oneof(fc.lorem(), fc.string({ unit: 'grapheme' })), { maxLength: 80, size: 'max' });
+  fc.assert(
+    fc.property(texts, (parts) => read(parts.join(' ')).keywords.join(' OR ').length <= 300),
+    { seed: 7 },
+  );
+});
+
+describe('a follow-up', () => {
+  const tower = { question: 'What is the Eiffel Tower?', answer: 'The Eiffel Tower is an iron tower in Paris.' };
+  const capital = { question: 'What is the capital of Peru?', answer: 'The capital of Peru is **Lima** [1].' };
+  const author = { question: 'Who wrote Emma?', answer: 'Jane Austen wrote Emma [1].' };
+
+  test.each([
+    ['How tall is it?', tower, 'How tall is Eiffel Tower?'],
+    ['How many people live there?', capital, 'How many people live in Lima?'],
+    ['What about Chile?', capital, 'What is the capital of Chile?'],
+    ['When did she die?', author, 'When did Jane Austen die?'],
+    ['What time is it in Tokyo?', tower, 'What time is it in Tokyo?'],
+    ['How do vaccines work?', tower, 'How do vaccines work?'],
+  ])('%s', (text, turn, resolved) => {
+    expect(read(text, { earlier: [turn] }).text).toBe(resolved);
+  });
+});
+
+test.each([
+  ['¿Quién pintó el Guernica?', 'en-GB', 'es'],
+  ['Wie hoch ist der Eiffelturm?', 'en-GB', 'de'],
+  ['quelle est la capitale du Japon', 'en-GB', 'fr'],
+  ['富士山の高さは？', 'en-GB', 'ja'],
+  ['Где находится Байкал?', 'en-GB', 'ru'],
+  ['Where is La Paz?', 'es-MX', 'en'],
+  ['Rio de Janeiro', 'en-GB', 'en'],
+  ['Rio de Janeiro', 'pt-BR', 'pt'],
+])('"%s" on a %s phone is in the language %s', (text, locale, language) => {
+  expect(read(text, { locale }).language).toBe(language);
+});
+
+test.each([
+  ['Who is the president of Kenya?', true],
+  ['What is the population of Lagos?', true],
+  ['Who was the president of Kenya in 1970?', false],
+  ['Why is the sky blue?', false],
+])('"%s" is about now: %s', (text, aboutNow) => {
+  expect(read(text).aboutNow).toBe(aboutNow);
+});
