@@ -76,7 +76,7 @@ export function understand(
   // A follow-up borrows single words from the thread, in which an address could no longer be recognised.
   const thread = earlier.map(({ question, answer }) => ({
     question: withoutContactDetails(question),
-    answer: withoutContactDetails(answer.split('\n', 1)[0] ?? ''),
+    answer: withoutContactDetails(answer.trimStart().split('\n', 1)[0] ?? ''),
   }));
   const text =
     language === 'en' ? resolveFollowUp(withoutDisfluencies(asked.trim()), thread) : appendTopic(asked.trim(), thread);
