@@ -23,6 +23,7 @@ import { shareRoutes } from './features/share/routes.ts';
 import { syncRoutes } from './features/sync/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
 import { webRoutes } from './features/web/routes.ts';
+import { acceptFirst } from './net/accept-first.ts';
 import { sendProblem } from './problems.ts';
 import { Refusal } from './refusal.ts';
 import type { App } from './routes.ts';
@@ -89,6 +90,7 @@ export async function createApp(services: Services): Promise<App> {
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');
   });
   acceptEmptyJson(app);
+  acceptFirst(app);
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode: status, elapsedTime }) => {
     const served = { method, route: routeOptions.url ?? 'unknown', status };
     metrics.requestServed(served);
