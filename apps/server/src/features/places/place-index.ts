@@ -23,7 +23,10 @@ export type PlaceIndex = ReturnType<typeof placeIndexOf>;
 const ROWS_TO_RANK = 20;
 const bonus = { name: 2.2, otherName: 0.2, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
 
-const startOf = (column: string) => (word: string) => `${column}:"${word}"*`;
+/** Only the last word can be unfinished. A prefix costs far more to look up than a word. */
+function typedIn(column: string, words: string[], isFinished = false): string[] {
+  return words.map((word, at) => `${column}:"${word}"${!isFinished && at === words.length - 1 ? '*' : ''}`);
+}
 
 export function placeIndexOf(db: Database) {
   const select = db.prepare<[string], PlaceRow>(`
@@ -35,7 +38,7 @@ export function placeIndexOf(db: Database) {
   function named(words: string[], wholeAreaWords: boolean): Match[] {
     return words.flatMap((_, at) => {
       const key = words.slice(0, at + 1).join('');
-      const area = words.slice(at + 1).map(wholeAreaWords ? (word) => `area:"${word}"` : startOf('area'));
+      const area = typedIn('area', words.slice(at + 1), wholeAreaWords);
       return matching([`whole:"${key}"`, ...area]).map((place) => {
         const fit = place.keys.split(' ').includes(key) ? bonus.name : bonus.otherName;
         const isAreaUnfinished = !wholeAreaWords && area.length > 0;
@@ -47,13 +50,13 @@ export function placeIndexOf(db: Database) {
 
   function begun(words: string[]): Match[] {
     const key = words.join('');
-    const anyWord = words.map(startOf('{word area}'));
+    const anyWord = typedIn('{word area}', words);
     return [
-      ...matching([startOf('whole')(key)]).map((place) => {
+      ...matching(typedIn('whole', [key])).map((place) => {
         const fit = ` ${place.keys}`.includes(` ${key}`) ? bonus.nameStart : bonus.otherNameStart;
         return { place, score: place.fame + fit };
       }),
-      ...matching([`(${words.map(startOf('word')).join(' OR ')})`, ...anyWord]).map((place) => {
+      ...matching([...typedIn('word', words).slice(0, 1), ...anyWord.slice(1)]).map((place) => {
         const fit = place.keys.startsWith(key) ? bonus.nameStart : bonus.anyWord;
         return { place, score: place.fame + fit };
       }),

@@ -22,7 +22,6 @@ const areaKm = { transit: 2, taxi: 2.5, car: 5 };
 const NEXT_AREA = 3;
 /** A look at a square or a view counts as this share of a sight. */
 const SHORT_STOP = { minutes: 30, share: 0.5 };
-const MOST_STOPS = 9;
 const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
 const MOST_MISSES = 7;
@@ -97,7 +96,7 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
   for (
     let misses = 0;
     count < mostSights - SHORT_STOP.share &&
-    chosen.length < MOST_STOPS &&
+    chosen.length <= rhythm.mostSights &&
     (chosen.length === 0 || misses < MOST_MISSES);
   ) {
     const [best] = [...untried].map((sight) => ({ sight, score: score(sight) })).sort((a, b) => b.score - a.score);

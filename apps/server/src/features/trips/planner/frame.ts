@@ -88,6 +88,7 @@ export function frameOf(index: number, setting: Setting): Frame {
   const until = (journey?.leavesBase ?? Infinity) - index * DAY_MINUTES;
   const [arrives, leaves] = [from >= 0, until <= LAST_MINUTE];
   const stay = { from: Math.max(0, from), until: Math.min(LAST_MINUTE, until) };
+  const isNewToAltitude = Boolean(destination.highAltitude) && journey !== undefined && from > -DAY_MINUTES / 2;
   const settling = request.days > 1 ? SETTLING_IN_MINUTES : 5;
   // After a night of travel that ends in the small hours, the morning is for sleep.
   const rested = arrives && from < 5 * 60 ? 11 * 60 : 0;
@@ -98,7 +99,7 @@ export function frameOf(index: number, setting: Setting): Frame {
   return {
     ...{ index, date, arrives, leaves, free },
     ...sunOn(date, destination),
-    isTired: arrives && ((journey?.route.minutesOut ?? 0) >= TIRING_MINUTES || Boolean(destination.highAltitude)),
+    isTired: (arrives && (journey?.route.minutesOut ?? 0) >= TIRING_MINUTES) || isNewToAltitude,
     holiday: setting.holidayOn(date),
     stay: stay.from < stay.until ? stay : undefined,
     meals: mealsWithin(free, setting),

@@ -7,6 +7,7 @@ import type { Waypoint } from './travel.ts';
 
 /** A gap this long is worth telling the traveller about. */
 const FREE_MINUTES = 25;
+const ROOM_READY = 15 * 60;
 const LATE_MORNING = 11 * 60;
 
 export function placeOf({ name, lat, lon }: Spot): Place {
@@ -24,11 +25,14 @@ function sightDetails(sight: Sight): Stop['sight'] {
   };
 }
 
-function openingWords({ arrives, leaves }: Frame, isFree: boolean, { journey, request, destination }: Setting) {
+function openingWords({ arrives, leaves, free }: Frame, isFree: boolean, { journey, request, destination }: Setting) {
   const where = destination.base.name;
   if (request.days === 1) return { title: `Start in ${where}`, note: '' };
   if (arrives && journey)
-    return { title: `Check in at your stay in ${where}`, note: 'If the room is not ready, leave your bags.' };
+    return {
+      title: `Check in at your stay in ${where}`,
+      note: free.from < ROOM_READY ? 'If the room is not ready, leave your bags.' : '',
+    };
   if (leaves)
     return { title: isFree ? 'Free morning, then check out' : 'Check out', note: 'Leave your bags at the desk.' };
   return { title: isFree ? `Free morning in ${where}` : `Set out from ${where}`, note: '' };
