@@ -125,6 +125,18 @@ describe('sentences', () => {
     },
   );
 
+  test('a choice between two things is unsourced unless a sentence weighs both', async () => {
+    const planets = [
+      source(1, 'Mars', 'Mars is a planet, bigger than Mercury.'),
+      source(2, 'Earth', 'Earth is a planet.'),
+    ];
+    const { text } = await check('Mars is the bigger planet [1].', {
+      sources: planets,
+      question: 'Earth or Mars: which is bigger?',
+    });
+    expect(text).toBe('Mars is the bigger planet.');
+  });
+
   test('a citation moves to the right passage, and a dangling one goes', async () => {
     expect((await check('Mars has a diameter of 6,792 km [1].')).text).toBe('Mars has a diameter of 6,792 km.[3]');
     expect((await check('It opened in 1998 [1][7].')).text).toBe('It opened in 1998.[1]');

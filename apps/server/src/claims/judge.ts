@@ -42,6 +42,7 @@ function isAbout({ own, neighbours }: Column, { sentences }: Match): boolean {
   return named.length === 0 || sentences.some(mentions);
 }
 
+const picksOne = /^[^\d]*\b(?:is|was|are) (?:the |much )?(?:\w{3,}er|more \w+)\b[^\d]*$/;
 const ECHO_WORDS = 5;
 
 function runsOf(text: string): string[] {
@@ -57,6 +58,13 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
   const asked = stretchOf(question, language === 'en');
   const isTranslated = (passage: IndexedPassage) => passage.english !== (language === 'en');
 
+  // "Mars is the bigger planet" has only a passage's words, yet rests on nothing unless one sentence has both sides.
+  const sides = /\bor\b/.test(question)
+    ? readStatement(`So ${question}.`, language).elements.filter((each) => each.kind !== 'figure' && each.token.capital)
+    : [];
+  const weighsTheChoice = (sentence: Match['sentences'][number]) =>
+    sides.every((side) => has(sentence, side) || has(sentence.passage.heading, side));
+
   async function supportIn(
     statement: Statement,
     candidates: IndexedPassage[],
@@ -64,6 +72,7 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
   ): Promise<Support[] | undefined> {
     const match = matchIn(statement, candidates);
     if (about && !isAbout(about, match)) return undefined;
+    if (picksOne.test(statement.text) && !match.sentences.some(weighsTheChoice)) return undefined;
     const found = await bearsOut(statement, match, question, compare);
     return found && supportFrom(statement, match, found);
   }

@@ -52,9 +52,17 @@ function isRelevant(
   const mention = link && !link.mention.nested ? link.mention : undefined;
   // An English library cannot match the other words of a question in another language.
   if (language !== document.language)
-    return mention !== undefined && mention.nameness > 0.7 && link?.rank === 0 && !isSmallTown(document);
+    return (
+      mention !== undefined &&
+      mention.nameness > 0.7 &&
+      link?.rank === 0 &&
+      !isSmallTown(document) &&
+      (document.form !== 'definition' || mention.terms.length > 1)
+    );
   if (mention && isComparison(query.text) && mention.share >= 0.15 && link?.rank === 0) return true;
-  if (mention && mention.nameness > 0.5 && mention.share >= 0.25 && nameCoverage >= 0.5) return true;
+  // One word of a question does not call for its dictionary entry.
+  const leastShare = document.form === 'definition' && document.kind === 'other' ? 0.6 : 0.25;
+  if (mention && mention.nameness > 0.5 && mention.share >= leastShare && nameCoverage >= 0.5) return true;
   // A dictionary says what a word means, never why.
   if (document.form === 'definition' && query.wanted === 'explanation') return false;
   return coverage >= (document.form === 'article' ? 0.5 : 0.7) && nameCoverage >= 0.5;

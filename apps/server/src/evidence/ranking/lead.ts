@@ -75,7 +75,8 @@ function relationPattern(query: Query, sentence: string, namedBy: number[]): str
 /** Whether the sentence puts the kind of thing that was asked for next to the relation that was asked about. */
 function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: string): boolean {
   const measure = measures.find(([asked]) => asked.test(query.text))?.[1];
-  if (query.wanted === 'quantity' && measure) return measure.test(sentence);
+  if (query.wanted === 'quantity' && measure)
+    return measure.test(sentence.replace(/\b(?:beside|near|next to|opposite|behind|than|while|whereas)\b.*/, ''));
   const relation = relationPattern(query, sentence, namedBy);
   if (!relation) return false;
   const near = (before: string) => hasNewName(query, '', sentence, new RegExp(before));

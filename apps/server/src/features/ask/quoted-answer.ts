@@ -1,5 +1,6 @@
 import type { BlockOf, Claim } from '@visual-ai-answer/contract';
 import { splitSentences } from '../../text/sentences.ts';
+import { terms } from '../../text/words.ts';
 import type { Writing } from '../answers/writer.ts';
 import { asOfSentence } from './freshness.ts';
 import { mayQuote } from './medicine.ts';
@@ -7,7 +8,6 @@ import type { Research } from './research.ts';
 import { quoteBlock, textBlock } from './text-block.ts';
 
 const PASSAGES_QUOTED = 3;
-const SENTENCES_QUOTED = 2;
 
 /** A quote is the source's own words, so its date goes in a line of its own. */
 export function sayAsOf(quoted: Claim[], { question, sources }: Research, { emit, now }: Writing): void {
@@ -15,11 +15,13 @@ export function sayAsOf(quoted: Claim[], { question, sources }: Research, { emit
   if (sentence) emit(textBlock(sentence, 'as-of'));
 }
 
-/** Without a model, the best passages speak for themselves. */
-export function quotesOf({ sources, lead, medical }: Research): BlockOf<'text'>[] {
+/** Without a model, the best passages speak for themselves, each with its closest sentence. */
+export function quotesOf({ question, sources, lead, medical }: Research): BlockOf<'text'>[] {
   return sources.all.slice(0, PASSAGES_QUOTED).flatMap(({ n, url, title, passage }) => {
-    const sentences = splitSentences(passage).slice(0, SENTENCES_QUOTED);
-    const words = sentences.filter((sentence) => !lead?.text.includes(sentence)).join(' ');
+    const wanted = new Set(terms(question.text)).difference(new Set(terms(title)));
+    const held = (sentence: string) => terms(sentence).filter((term) => wanted.has(term)).length;
+    const sentences = splitSentences(passage).map((sentence) => sentence.replace(/^… | …$/g, ''));
+    const [words] = sentences.filter((sentence) => !lead?.text.includes(sentence)).sort((a, b) => held(b) - held(a));
     const claim = words && (!medical || mayQuote(url, words)) ? sources.cite(url, words) : undefined;
     return claim ? [{ ...quoteBlock(claim, `quote-${n}`), title }] : [];
   });

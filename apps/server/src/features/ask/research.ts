@@ -1,4 +1,4 @@
-import type { Claim, RequestOf } from '@visual-ai-answer/contract';
+import { shortName, type Claim, type RequestOf } from '@visual-ai-answer/contract';
 import { isMedical } from '../../evidence/question/intent.ts';
 import type { Findings } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
@@ -12,6 +12,7 @@ import { comparisonFrom } from './visuals/comparison.ts';
 import { sceneOf } from './visuals/scene.ts';
 import { stepsFrom } from './visuals/steps.ts';
 import { timelineOf } from './visuals/timeline.ts';
+import { tripOfferFor } from './visuals/trip-offer.ts';
 
 export type Research = Awaited<ReturnType<typeof research>>;
 
@@ -43,7 +44,11 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   const first = thread[0]?.request;
   const storyId = first?.kind === 'news' ? first.storyId : undefined;
   const maxChars = Math.min(room, parts.model.evidenceChars);
-  const { text, locale } = request;
+  const offer = tripOfferFor(request.text, parts.places);
+  if (offer) emit(offer);
+  // "3 days in Rome" shares no word but the name with what a guide says.
+  const text = offer ? `things to do in ${shortName(offer.payload.destination)}` : request.text;
+  const { locale } = request;
   const found = await parts.evidence.gather({
     text,
     earlier,

@@ -1,6 +1,6 @@
 import { bareTitle } from '../../evidence/library/classify.ts';
 import type { Findings, Subject } from '../../evidence/types.ts';
-import { terms } from '../../text/words.ts';
+import { nameKey, terms } from '../../text/words.ts';
 import type { Turn } from './prompt.ts';
 
 const byKind: Record<Subject['kind'], string[]> = {
@@ -10,6 +10,8 @@ const byKind: Record<Subject['kind'], string[]> = {
   element: ['What is {} used for?', 'Who discovered {}?', 'What is the melting point of {}?'],
   other: ['Explain {} in simple terms', 'What is the history of {}?', 'Why is {} important?'],
 };
+
+const anyTopic = ['Explain that in simple terms', 'Give me an example', 'What else should I know?'];
 
 const about: Record<string, string> = {
   en: 'Tell me about {}',
@@ -23,8 +25,11 @@ const about: Record<string, string> = {
 /** Three next questions, made from the subjects and sources at hand, so that the library can answer them. */
 export function suggestFollowUps({ question, subjects, passages }: Findings, earlier: Turn[]): string[] {
   const [main] = subjects;
-  const topic = main ? bareTitle(main.title) : question.keywords.slice(-4).join(' ');
-  if (!topic) return [];
+  const isAsked = (title: string) => ` ${nameKey(question.text)} `.includes(` ${nameKey(title)} `);
+  const topic = [main?.title, ...passages.map(({ title }) => title).filter(isAsked)]
+    .map((title) => bareTitle(title ?? ''))
+    .find(Boolean);
+  if (!topic) return question.language === 'en' ? anyTopic : [];
   const fill = (template: string, name: string) => template.split('{}').join(name);
   const deeper =
     question.language === 'en' ? byKind[main?.kind ?? 'other'].map((template) => fill(template, topic)) : [];

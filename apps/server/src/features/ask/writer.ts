@@ -1,4 +1,4 @@
-import { openingBlockId, type ContentEvent, type RequestOf } from '@visual-ai-answer/contract';
+import { openingBlockId, type Block, type ContentEvent, type RequestOf } from '@visual-ai-answer/contract';
 import { AnswerFailure, type Outcome, type Writer, type Writing } from '../answers/writer.ts';
 import { findExact, writeExact } from './cards/index.ts';
 import { expiryOf, lifetimes } from './freshness.ts';
@@ -26,8 +26,16 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
   noticesFor(found.scene.findings, hasModel).forEach((notice) => emit({ type: 'notice', ...notice }));
 
   if (!hasModel) openWithoutModel(found, writing);
+  const closing: Block[] = [];
   const pictures = picturesOf(found.scene, sources, parts, signal).then(
-    (blocks) => blocks.forEach(emit),
+    (blocks) => {
+      if (blocks.some(({ type }) => type === 'facts')) emit({ type: 'sources', sources: sources.all });
+      // A map that was not asked for comes after the detail.
+      for (const block of blocks) {
+        if (block.type === 'map' && found.scene.shape !== 'map') closing.push(block);
+        else emit(block);
+      }
+    },
     (err: unknown) => parts.platform.log.error({ err }, 'An answer’s pictures failed'),
   );
   const written = hasModel
@@ -38,10 +46,12 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
   const detail = found.detail?.build(sources);
   if (detail && !written.includes(detail.type)) emit(detail);
   if (!detail && !hasModel) quotesOf(found).forEach(emit);
+  closing.forEach(emit);
   emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene.findings, found.earlier) });
 
   if (searchedInVain) return { status: 'incomplete' };
-  const lifetime = failed.length > 0 || !hasModel ? 'degraded' : question.aboutNow ? 'aboutNow' : 'lasting';
+  const aboutNow = question.aboutNow || found.passages.some(({ story }) => story);
+  const lifetime = failed.length > 0 || !hasModel ? 'degraded' : aboutNow ? 'aboutNow' : 'lasting';
   return { status: 'complete', expiresAt: expiryOf(now, lifetimes[lifetime], request.timeZone) };
 }
 

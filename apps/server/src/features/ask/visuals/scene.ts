@@ -1,7 +1,7 @@
 import type { Block } from '@visual-ai-answer/contract';
 import { commonness } from '../../../claims/vocabulary.ts';
 import type { Findings, Passage, Question, Subject } from '../../../evidence/types.ts';
-import { writtenWords } from '../../../text/words.ts';
+import { words, writtenWords } from '../../../text/words.ts';
 import type { Shape } from '../shape.ts';
 import type { SourceList } from '../source-list.ts';
 
@@ -22,6 +22,9 @@ export interface Detail {
 /** "Roast a turkey" and "is it nice" name no place, as "in turkey" and "Nice" do. */
 function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape): boolean {
   const word = title.toLowerCase();
+  // Names are matched without a final s, but "the queen" is not Queens.
+  const asked = words(text);
+  if (kind === 'place' && word.endsWith('s') && asked.includes(word.slice(0, -1)) && !asked.includes(word)) return true;
   if ((kind !== 'place' && kind !== 'country') || shape === 'map' || shape === 'comparison' || !commonness(word))
     return false;
   const written = writtenWords(text);

@@ -70,9 +70,14 @@ export function timelineOf(scene: Scene): Detail | undefined {
     own?.lead ?? '',
     ...scene.findings.passages.filter((passage) => passage.url === url).map(({ text }) => text),
   ];
-  const sentences = [...new Set(texts.flatMap(splitSentences))];
+  // The introduction picks the events that matter; other sections only fill a gap.
+  const introduction = splitSentences(texts[0] ?? '');
+  const suffices = new Set(introduction.flatMap(eventIn).map(({ year }) => year)).size >= FEWEST_EVENTS;
+  const sentences = suffices ? introduction : [...new Set(texts.flatMap(splitSentences))];
   const life = own?.kind === 'person' ? lifeEvents(sentences[0] ?? '') : [];
-  const found = [...life, ...sentences.flatMap(eventIn)].filter(({ year }) => year >= (life[0]?.year ?? -Infinity));
+  const found = [...life, ...sentences.flatMap(eventIn)].filter(
+    ({ year }) => year >= (life[0]?.year ?? -Infinity) && year <= (life[1]?.year ?? Infinity),
+  );
   const events = thinned(
     found
       .filter(({ year }, index) => found.findIndex((other) => other.year === year) === index)

@@ -1,4 +1,4 @@
-import { limits, type Block } from '@visual-ai-answer/contract';
+import { limits, type BlockOf } from '@visual-ai-answer/contract';
 import { findFigures } from '../../../quantities/figures.ts';
 import type { Places } from '../../places/places.ts';
 
@@ -22,7 +22,7 @@ function daysIn(text: string): number | undefined {
 }
 
 /** "3 days in Rome" and "plan a trip from Oslo to Bergen" offer the planner, filled in. */
-export function tripOfferFor(question: string, places: Places): Block | undefined {
+export function tripOfferFor(question: string, places: Places): BlockOf<'tripOffer'> | undefined {
   const text = question.replace(/\s+/g, ' ').replace(/[ ?.!]+$/, '');
   if (text.length > 200 || !aboutTravel.test(text)) return undefined;
   const placeAfter = (words: string) =>
