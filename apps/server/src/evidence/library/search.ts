@@ -142,7 +142,8 @@ function leadOf(query: Query, readings: Reading[], named: Reading[]) {
       .filter(({ candidate }) => candidate.document.form === 'record' && candidate.link?.mention === link?.mention)
       .filter(
         ({ candidate }) =>
-          candidate.document === document || (candidate.document.importance > 0.3 && document.kind !== 'person'),
+          candidate.document === document ||
+          (candidate.document.importance > 0.3 && (candidate.link?.strength ?? 0) >= 0.8 && document.kind !== 'person'),
       )
       .sort((a, b) => b.candidate.document.importance - a.candidate.document.importance)
       .slice(0, 1);
