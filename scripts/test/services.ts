@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { chownSync, existsSync, globSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, dirname, join } from 'node:path';
+import { delimiter, dirname, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** A real server on loopback, for the length of a test run. */
@@ -14,7 +14,7 @@ export interface Service {
 
 function findProgram(name: string, otherFolders: string): string | undefined {
   const folders = [...(process.env.PATH ?? '').split(delimiter), ...globSync(otherFolders)];
-  return folders.map((folder) => join(folder, name)).find((path) => existsSync(path));
+  return folders.map((folder) => resolve(folder, name)).find((path) => existsSync(path));
 }
 
 async function freePorts(count: number): Promise<number[]> {
