@@ -32,6 +32,8 @@ export function placeIndexOf(db: Database) {
   const select = db.prepare<[string], PlaceRow>(`
     SELECT * FROM places WHERE rowid IN (
       SELECT rowid FROM place_names WHERE place_names MATCH ? ORDER BY rowid LIMIT ${ROWS_TO_RANK})`);
+  const first = db.prepare<[string]>('SELECT 1 FROM place_names WHERE place_names MATCH ? LIMIT 1');
+  const hasMatch = (terms: string[]) => first.get(terms.join(' AND ')) !== undefined;
   const matching = (terms: string[]) => select.all(terms.join(' AND '));
 
   /** The first words are taken as a whole name and the rest as where it is: "paris", "tx". */
@@ -39,7 +41,10 @@ export function placeIndexOf(db: Database) {
     return words.flatMap((_, at) => {
       const key = words.slice(0, at + 1).join('');
       const area = typedIn('area', words.slice(at + 1), wholeAreaWords);
-      return matching([`whole:"${key}"`, ...area]).map((place) => {
+      const name = `whole:"${key}"`;
+      // A prefix is slow to look up, so it waits until the rest is known to match.
+      if (!wholeAreaWords && !hasMatch([name, ...area.slice(0, -1)])) return [];
+      return matching([name, ...area]).map((place) => {
         const fit = place.keys.split(' ').includes(key) ? bonus.name : bonus.otherName;
         const isAreaUnfinished = !wholeAreaWords && area.length > 0;
         const score = place.fame + fit + area.length * bonus.perAreaWord + (isAreaUnfinished ? bonus.anyWord : 0);

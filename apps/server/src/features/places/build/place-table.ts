@@ -38,7 +38,7 @@ export function writePlaces(db: Database, places: NewPlace[]): void {
   db.exec(`
     CREATE TABLE places (name, label, kind, country, timeZone, lat REAL, lon REAL, population, fame, keys);
     CREATE VIRTUAL TABLE place_names USING fts5(
-      word, whole, area, content = '', columnsize = 0, detail = column, prefix = '1 2', tokenize = 'ascii');
+      word, whole, area, content = '', columnsize = 0, detail = column, prefix = '1 2 3', tokenize = 'ascii');
     INSERT INTO place_names (place_names, rank) VALUES ('hashsize', 67108864)`);
   const insert = db.prepare('INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const index = db.prepare('INSERT INTO place_names (rowid, word, whole, area) VALUES (?, ?, ?, ?)');

@@ -1,5 +1,4 @@
 import type { Database } from 'better-sqlite3';
-import { z } from 'zod';
 import { cell } from '../../../pack/cells.ts';
 import { sightPointRow } from '../../../pack/layout.ts';
 import { readCsv } from '../../../pack/rows.ts';

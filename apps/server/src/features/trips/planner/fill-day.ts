@@ -24,7 +24,7 @@ const NEXT_AREA = 3;
 const SHORT_STOP = { minutes: 30, share: 0.5 };
 const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
-const MOST_MISSES = 7;
+const MOST_MISSES = 12;
 const isCollection = ({ category }: Sight) => category === 'museum' || category === 'gallery';
 
 /** What a sight is worth on this day rather than on another. */

@@ -7,8 +7,8 @@ import { worthOf } from './worth.ts';
 
 /** Out of every so many whole days, one leaves town even if sights remain. */
 const DAYS_PER_EXCURSION = { small: 3, large: 4.5 };
-/** A city that takes this many days to see is left less often. */
-const LARGE_CITY_DAYS = 5;
+/** A city with this many sights is left less often. */
+const LARGE_CITY_SIGHTS = 30;
 /** Rather than make days lighter than this share of their pace, a long trip gets free days. */
 const LIGHTEST_DAY = 0.7;
 const TIRED_DAY = 0.65;
@@ -39,7 +39,8 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
     .filter((place) => place.wanted || distanceKm(place, request.origin) > HOME_KM)
     .sort((a, b) => worthOf(b, request) - worthOf(a, request));
   const usual = Math.floor(
-    whole.length / (needed >= LARGE_CITY_DAYS ? DAYS_PER_EXCURSION.large : DAYS_PER_EXCURSION.small),
+    whole.length /
+      (destination.sights.length >= LARGE_CITY_SIGHTS ? DAYS_PER_EXCURSION.large : DAYS_PER_EXCURSION.small),
   );
   const count = Math.max(usual, Math.round(daysOfRoom - needed), excursions[0]?.wanted ? 1 : 0);
 

@@ -23,7 +23,7 @@ const paces = {
     setsOut: 8 * 60,
     sightsUntil: 21 * 60,
     mostSights: 8,
-    sightMinutes: 530,
+    sightMinutes: 560,
     linger: 0.9,
     lunch: 45,
     dinner: 70,
