@@ -35,7 +35,14 @@ const nodeModules = { regex: '^node:', message: 'This code runs on the phone.' }
 const allIcons = { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import icons one by one.' };
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '**/.data', '**/.expo', 'test-results', 'apps/mobile/{ios,android}']),
+  globalIgnores([
+    '**/dist',
+    '**/.cache',
+    '**/.data',
+    '**/.expo',
+    'test-results',
+    'apps/mobile/{ios,android,public/vendor}',
+  ]),
   js.configs.recommended,
   ts.configs.strict,
   {
