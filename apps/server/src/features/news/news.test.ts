@@ -111,4 +111,10 @@ describe('as evidence', () => {
     expect(answer.blocks).toContainEqual(expect.objectContaining({ type: 'story', payload: (await stories())[0] }));
     expect(answer.sources.map(({ publisher }) => publisher)).toContain('Daily Beacon');
   });
+
+  it('answers "what is in the news" with the top stories, which share no word with it', async () => {
+    const { user, stories } = await startWith(sampleNews);
+    const { answer } = await user.ask('What’s in the news today?');
+    expect(answer.blocks).toContainEqual(expect.objectContaining({ type: 'story', payload: (await stories())[0] }));
+  });
 });
