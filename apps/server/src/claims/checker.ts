@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { applyToBlocks, blockSchema, type Block, type BlockEvent } from '@visual-ai-answer/contract';
 import type { ModelPlatform } from '../model/answer-model.ts';
 import type { Metrics } from '../platform.ts';
@@ -10,11 +11,16 @@ export function createClaimChecker(
   platform: ModelPlatform & { metrics: Pick<Metrics, 'claimWithdrawn'> },
 ): ClaimChecker {
   const compare = createMeaningComparer(platform);
+  let lastTurn = Promise.resolve();
+
+  /** One claim a turn of the event loop, so that other answers' words are sent in between. */
+  const awaitTurn = () => (lastTurn = lastTurn.then(() => setImmediate()));
 
   function judgeOn(grounds: Grounds): Judge {
     // Reading the passages waits for the first finished block, which keeps it off the way to the first word.
     let judge: Judge | undefined;
     return async (assertion) => {
+      await awaitTurn();
       const verdict = await (judge ??= createJudge(grounds, compare))(assertion);
       if (verdict === 'withdrawn') platform.metrics.claimWithdrawn();
       return verdict;

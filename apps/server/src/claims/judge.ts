@@ -103,16 +103,17 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
 
   function isInvented({ elements }: Statement, cited: number[]): boolean {
     const translated = passages.some((each) => isTranslated(each) && (cited.includes(each.n) || language !== 'en'));
+    const citedFirst = passages.toSorted((a, b) => Number(cited.includes(b.n)) - Number(cited.includes(a.n)));
     return elements.some((element) => {
       if (element.kind === 'word' || (element.kind === 'name' && (translated || has(asked, element)))) return false;
-      return !passages.some((passage) => passageHas(passage, element));
+      return !citedFirst.some((passage) => passageHas(passage, element));
     });
   }
 
   return async ({ text, cited, about }) => {
     const statement = readStatement(text, language);
     const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
-    const needsSource = isDose || runsOf(text).some((run) => confidential.has(run));
+    const needsSource = isDose || (confidential.size > 0 && runsOf(text).some((run) => confidential.has(run)));
     if (isInvented(statement, cited)) return cited.length > 0 || needsSource ? 'withdrawn' : [];
 
     const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));

@@ -1,8 +1,10 @@
 import type { Source } from '@visual-ai-answer/contract';
+import { LRUCache } from 'lru-cache';
 import { findFigures, type Figure } from '../quantities/figures.ts';
 import { sentenceSpans } from '../text/sentences.ts';
+import { isStopWord } from '../text/words.ts';
 import { tokenize, type Token } from './tokens.ts';
-import { commonness } from './vocabulary.ts';
+import { commonness } from '../text/vocabulary.ts';
 
 /** A stretch of a source, ready to be compared. Offsets count from the start of `text`. */
 export interface Stretch {
@@ -36,6 +38,7 @@ function impliedKeys(text: string, tokens: Token[]): string[] {
     .join('');
   const acronyms = initials
     .split(' ')
+    .filter((run) => run.length > 1)
     .flatMap((run) => [...run].flatMap((_, at) => [2, 3, 4, 5].map((length) => `=${run.slice(at, at + length)}`)));
   const months = Array.from(text.matchAll(/\b\d{4}-(0[1-9]|1[0-2])\b/g), ([, month]) =>
     monthName.format(new Date(`2000-${month}`)),
@@ -54,23 +57,47 @@ export function monthKey(word: string): string | undefined {
 
 export function stretchOf(text: string, english: boolean): Stretch {
   const tokens = tokenize(text);
-  const keys = new Set([...tokens.flatMap((token) => token.keys), ...impliedKeys(text, tokens)]);
+  const keys = new Set(impliedKeys(text, tokens));
+  for (const token of tokens) for (const key of token.keys) keys.add(key);
   return { text, tokens, keys, figures: findFigures(text, english) };
 }
 
+const SAMPLE_WORDS = 40;
+
 function looksEnglish(text: string): boolean {
-  const lowerCase = text.slice(0, 1500).match(/(?<!\p{L})[\p{Ll}\p{Lo}]{2,}/gu) ?? [];
-  return lowerCase.filter((word) => commonness(word) !== undefined).length >= lowerCase.length * 0.6;
+  const lowerCase = (text.slice(0, 600).match(/(?<!\p{L})[\p{Ll}\p{Lo}]{2,}/gu) ?? []).slice(0, SAMPLE_WORDS);
+  const known = lowerCase.filter((word) => isStopWord(word) || commonness(word) !== undefined);
+  return known.length >= lowerCase.length * 0.6;
 }
 
+/** A passage that many ask about at once is read once. Entries go soon, so an idle server holds none. */
+const readings = new LRUCache<string, (Stretch & { start: number })[]>({
+  maxSize: 100_000,
+  sizeCalculation: (_, text) => text.length + 1,
+  ttl: 5_000,
+  ttlAutopurge: true,
+  memoMethod: (text) => {
+    const english = looksEnglish(text);
+    return sentenceSpans(text).map((span) => ({ ...stretchOf(span.text, english), start: span.start }));
+  },
+});
+
+/** Each part is read when it is first needed: most claims need only the passage that they cite. */
 export function indexPassage({ n, title, publisher, date, passage: text }: Omit<Source, 'url'>): IndexedPassage {
-  const english = looksEnglish(text);
-  const heading = stretchOf([title, publisher, date?.slice(0, 10)].filter(Boolean).join('. '), english);
-  const passage: IndexedPassage = { n, text, english, heading, sentences: [] };
-  passage.sentences = sentenceSpans(text).map((span) => ({
-    ...stretchOf(span.text, english),
-    passage,
-    start: span.start,
-  }));
-  return passage;
+  let english: boolean | undefined;
+  let heading: Stretch | undefined;
+  let sentences: Sentence[] | undefined;
+  return {
+    n,
+    text,
+    get english() {
+      return (english ??= looksEnglish(text));
+    },
+    get heading() {
+      return (heading ??= stretchOf([title, publisher, date?.slice(0, 10)].filter(Boolean).join('. '), this.english));
+    },
+    get sentences() {
+      return (sentences ??= readings.memo(text).map((stretch) => ({ ...stretch, passage: this })));
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { agrees } from '../quantities/agreement.ts';
 import { findFigures, type Figure } from '../quantities/figures.ts';
 import { monthKey, type Stretch } from './passage.ts';
 import { tokenize, type Token } from './tokens.ts';
-import { commonness } from './vocabulary.ts';
+import { commonness } from '../text/vocabulary.ts';
 
 /** One thing that a claim says, and that a passage must therefore have. */
 export type Element = { weight: number } & (

@@ -1,6 +1,6 @@
 import { isStopWord, plainWord, stem, writtenWords } from '../text/words.ts';
 import { synonymKeys } from './synonyms.ts';
-import { countryNamed } from './vocabulary.ts';
+import { countryNamed } from '../text/vocabulary.ts';
 
 export interface Token {
   written: string;
