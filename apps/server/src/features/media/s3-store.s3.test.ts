@@ -37,9 +37,8 @@ test('a copy goes to the bucket and is served from there once its source is gone
 
 test('a bucket of several pages is listed whole and trimmed', async () => {
   const store = pictureStoreOf(readConfig(await newBucket()));
-  for (let batch = 0; batch < 21; batch++) {
-    await Promise.all(Array.from({ length: 50 }, (_, index) => store.write(`p${batch}-${index}`, Buffer.alloc(10))));
-  }
+  // One at a time: SeaweedFS 4.18 cancels other writes in flight when it renews its inner connection.
+  for (let index = 0; index < 1050; index++) await store.write(`p${index}`, Buffer.alloc(10));
   expect(await store.list()).toHaveLength(1050);
   await trim(store, 10_000);
   expect(await store.list()).toHaveLength(1000);

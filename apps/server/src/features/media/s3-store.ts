@@ -18,7 +18,8 @@ function field(xml: string, name: string): string {
 }
 
 export function s3Store({ url, ...credentials }: Bucket): PictureStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  // Buckets reply 500 or 503 to a burst of writes and expect a retry. Six wait three seconds at most.
+  const client = new AwsClient({ ...credentials, service: 's3', retries: 6 });
 
   async function send(path: string, init: RequestInit = {}, tolerated?: number): Promise<Response> {
     const response = await client.fetch(`${url}/${path}`, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
