@@ -119,5 +119,5 @@ it('draws a native map on iOS, and does without one on Android when there is no 
 it('puts a table into words', () => {
   const rows = [{ label: 'Moons', cells: [{ text: '**1** [1]' }, { text: '2' }] }];
   const table: Block = { ...plain, type: 'comparison', id: 'table', payload: { columns: ['Earth', 'Mars'], rows } };
-  expect(answerInWords(answerOf([table]))).toBe('Side by side\n• Moons: Earth 1; Mars 2');
+  expect(answerInWords(answerOf([table]))).toBe('Side by side\nMoons: Earth 1; Mars 2');
 });

@@ -1,17 +1,17 @@
-import { citedNumbers, type Block, type Source } from '@visual-ai-answer/contract';
+import { citedNumbers, definitionOf, linesOf, partsOf, type Block, type Source } from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
 import { Inline } from './markdown/Inline';
-import { rendererOf } from './renderers';
 import { sectionGlyph } from './section-icons';
+import { BlockBody } from './views';
 
 /** The sources of a block that cites none in its own words, such as one built from data. */
 function uncitedSources(block: Block, sources: Source[]): Source[] {
   // These name their sources themselves, and checked claims carry their own.
   if (block.type === 'photo' || block.type === 'coverage' || block.claims?.length) return [];
-  const inline = citedNumbers(rendererOf(block).words(block.payload));
+  const inline = citedNumbers(partsOf(block).flatMap(linesOf).join('\n'));
   return inline.length > 0 ? [] : sources.filter(({ n }) => block.sourceRefs.includes(n));
 }
 
@@ -25,7 +25,7 @@ interface Props {
 }
 
 function Section({ block, growing, sources }: Props) {
-  const { Body, icon, heading } = rendererOf(block);
+  const { icon, heading } = definitionOf(block);
   const title = block.title ?? heading;
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
@@ -37,7 +37,7 @@ function Section({ block, growing, sources }: Props) {
           {citations ? <Inline text={citations} style={styles.headingSources} /> : null}
         </SectionHeading>
       ) : null}
-      <Body block={block} growing={growing} />
+      <BlockBody block={block} growing={growing} />
       {citations && !title ? <Inline text={`From ${publishers} ${citations}`} variant="caption" color="muted" /> : null}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Sky } from '@visual-ai-answer/contract';
+import { skyNames, type Sky } from '@visual-ai-answer/contract';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
@@ -10,12 +10,12 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { Glyph } from '../ui';
 
 export const skies: Record<Sky, { icon: Glyph; name: string }> = {
-  clear: { icon: Sun, name: 'Clear' },
-  partlyCloudy: { icon: CloudSun, name: 'Partly cloudy' },
-  cloudy: { icon: Cloud, name: 'Cloudy' },
-  fog: { icon: CloudFog, name: 'Fog' },
-  drizzle: { icon: CloudDrizzle, name: 'Drizzle' },
-  rain: { icon: CloudRain, name: 'Rain' },
-  snow: { icon: CloudSnow, name: 'Snow' },
-  storm: { icon: CloudLightning, name: 'Thunderstorms' },
+  clear: { icon: Sun, name: skyNames.clear },
+  partlyCloudy: { icon: CloudSun, name: skyNames.partlyCloudy },
+  cloudy: { icon: Cloud, name: skyNames.cloudy },
+  fog: { icon: CloudFog, name: skyNames.fog },
+  drizzle: { icon: CloudDrizzle, name: skyNames.drizzle },
+  rain: { icon: CloudRain, name: skyNames.rain },
+  snow: { icon: CloudSnow, name: skyNames.snow },
+  storm: { icon: CloudLightning, name: skyNames.storm },
 };

@@ -1,13 +1,16 @@
 import type { Photo } from '../primitives.ts';
 
-/** The few shapes that every kind of answer is reduced to outside the app. Texts are Markdown. */
-export type Part =
-  | { type: 'heading'; text: string; detail?: string }
+/** The few shapes that every block is reduced to. Texts are Markdown. */
+export type BlockPart =
   | { type: 'text'; text: string; quote?: boolean }
-  | { type: 'photo'; photo: Photo; title?: string }
+  | { type: 'photo'; photo: Photo; title?: string; caption?: string }
   | { type: 'facts'; facts: { label: string; value: string }[] }
   | { type: 'timeline'; events: { date: string; label: string; detail: string; aside?: string }[] }
   | { type: 'table'; columns: string[]; rows: { label: string; cells: { text: string; bar?: number }[] }[] }
   | { type: 'steps'; steps: { title?: string; text: string }[] }
-  | { type: 'links'; links: { label: string; url: string; detail: string }[] }
-  | { type: 'tips'; tips: string[] };
+  | { type: 'links'; links: { label: string; url: string; detail: string }[] };
+
+export type PartOf<Type extends BlockPart['type']> = Extract<BlockPart, { type: Type }>;
+
+/** What a whole answer or a trip is made of outside the app. */
+export type Part = BlockPart | { type: 'heading'; text: string; detail?: string } | { type: 'tips'; tips: string[] };

@@ -4,7 +4,8 @@ import type { Part } from './part.ts';
 
 const joined = (separator: string, ...texts: (string | undefined)[]) => texts.filter(Boolean).join(separator);
 
-function linesOf(part: Part): string[] {
+/** A part as lines of Markdown. */
+export function linesOf(part: Part): string[] {
   switch (part.type) {
     case 'heading':
       return [joined(' · ', part.text, part.detail)];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { forecastDaySchema } from '../blocks/cards.ts';
+import { forecastDaySchema } from '../forecast.ts';
 import { ratesSchema } from '../money.ts';
 import { currencyCode, photoSchema } from '../primitives.ts';
 import { clockTime, dateAfter, instantOf, weekdays } from './clock.ts';

@@ -1,4 +1,4 @@
-import type { Source, Support } from '@visual-ai-answer/contract';
+import { instant, type Source, type Support } from '@visual-ai-answer/contract';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,6 +8,11 @@ export function readableDate(date: string): string {
   const [iso, day] = /^\d{4}-\d\d(-\d\d)?(?=T|$)/.exec(date) ?? [];
   if (!iso || !isValid(parseISO(iso))) return date;
   return format(parseISO(iso), day ? 'd MMM yyyy' : 'MMM yyyy');
+}
+
+/** News is timed to the minute, which shows in the phone's zone. */
+export function readableMoment(date: string): string {
+  return instant.safeParse(date).success ? format(date, 'd MMM yyyy, HH:mm') : readableDate(date);
 }
 
 export function dateAndLicence({ date, licence }: Source): string {

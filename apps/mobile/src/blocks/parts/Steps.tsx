@@ -1,12 +1,12 @@
+import type { PartOf } from '@visual-ai-answer/contract';
 import { StyleSheet, View } from 'react-native';
 import { Card, NumberBadge, radius, space } from '../../ui';
 import { Inline } from '../markdown/Inline';
-import type { BlockProps, Renderer } from '../renderer';
 
-function StepsBlock({ block: { payload } }: BlockProps<'steps'>) {
+export function Steps({ steps }: PartOf<'steps'>) {
   return (
     <View role="list" style={styles.steps}>
-      {payload.steps.map(({ title, text }, index) => (
+      {steps.map(({ title, text }, index) => (
         <Card key={index} role="listitem" style={styles.step}>
           <NumberBadge number={index + 1} />
           <View style={styles.words}>
@@ -18,14 +18,6 @@ function StepsBlock({ block: { payload } }: BlockProps<'steps'>) {
     </View>
   );
 }
-
-export const steps: Renderer<'steps'> = {
-  Body: StepsBlock,
-  icon: 'list-ordered',
-  heading: 'Step by step',
-  words: (payload) =>
-    payload.steps.map(({ title, text }, index) => `${index + 1}. ${title ? `${title}: ` : ''}${text}`).join('\n'),
-};
 
 const styles = StyleSheet.create({
   steps: { gap: space.sm },

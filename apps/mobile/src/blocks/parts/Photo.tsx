@@ -1,3 +1,4 @@
+import type { PartOf } from '@visual-ai-answer/contract';
 import { Image } from 'expo-image';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useState } from 'react';
@@ -5,10 +6,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { usePictureUrl } from '../../data';
 import { openPage } from '../../platform/browser';
 import { Button, column, FullScreen, PhotoCard, space, Text, ThemeProvider } from '../../ui';
-import type { BlockProps, Renderer } from '../renderer';
 
-function PhotoBlock({ block }: BlockProps<'photo'>) {
-  const { url, width, height, credit, sourceUrl, title, caption } = block.payload;
+export function Photo({ photo, title, caption }: PartOf<'photo'>) {
+  const { url, width, height, credit, sourceUrl } = photo;
   const uri = usePictureUrl(url);
   const [open, setOpen] = useState(false);
   const cardWidth = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.gutter;
@@ -45,7 +45,5 @@ function PhotoBlock({ block }: BlockProps<'photo'>) {
     </>
   );
 }
-
-export const photo: Renderer<'photo'> = { Body: PhotoBlock, icon: 'image', words: () => '' };
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, words: { ...column, gap: space.sm, padding: space.gutter } });

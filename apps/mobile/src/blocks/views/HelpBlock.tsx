@@ -3,13 +3,13 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { Button, Card, makeStyles, space, Text, toast } from '../../ui';
-import type { BlockProps, Renderer } from '../renderer';
+import type { BlockProps } from './props';
 
 function call(phone: string): void {
   Linking.openURL(`tel:${phone.replaceAll(' ', '')}`).catch(() => toast(`This device cannot call. Dial ${phone}.`));
 }
 
-function HelpBlock({ block: { payload } }: BlockProps<'help'>) {
+export function HelpBlock({ block: { payload } }: BlockProps<'help'>) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -33,13 +33,6 @@ function HelpBlock({ block: { payload } }: BlockProps<'help'>) {
     </Card>
   );
 }
-
-export const help: Renderer<'help'> = {
-  Body: HelpBlock,
-  icon: 'life-buoy',
-  words: ({ text, contacts }) =>
-    [text, ...contacts.map(({ label, phone, url }) => `- ${label} ${phone ?? url ?? ''}`)].join('\n'),
-};
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: space.md, borderColor: colors.accent, backgroundColor: colors.tint },

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Card, space, Text } from '../../ui';
-import type { BlockProps, Renderer } from '../renderer';
+import type { BlockProps } from './props';
 
-function ResultBlock({ block: { payload } }: BlockProps<'result'>) {
+export function ResultBlock({ block: { payload } }: BlockProps<'result'>) {
   return (
     <Card style={styles.card}>
       <Text variant="callout" color="muted">
@@ -19,11 +19,5 @@ function ResultBlock({ block: { payload } }: BlockProps<'result'>) {
     </Card>
   );
 }
-
-export const result: Renderer<'result'> = {
-  Body: ResultBlock,
-  icon: 'calculator',
-  words: ({ label, value }) => `${label}: ${value}`,
-};
 
 const styles = StyleSheet.create({ card: { gap: 6, padding: space.gutter } });

@@ -1,19 +1,14 @@
-import type { ForecastDay } from '@visual-ai-answer/contract';
+import { forecastInWords, forecastDayName } from '@visual-ai-answer/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { Card, Icon, makeStyles, space, Text, textUnits } from '../../ui';
-import type { BlockProps, Renderer } from '../renderer';
+import type { BlockProps } from './props';
 import { skies } from '../skies';
 
 const degrees = (value: number) => `${Math.round(value)}°`;
 
-function dayInWords({ date, sky, low, high, rainChance }: ForecastDay): string {
-  const rain = rainChance ? `, ${rainChance}% chance of rain` : '';
-  return `${format(parseISO(date), 'EEEE')}: ${skies[sky].name}, ${degrees(low)} to ${degrees(high)}${rain}`;
-}
-
-function WeatherBlock({ block }: BlockProps<'weather'>) {
+export function WeatherBlock({ block }: BlockProps<'weather'>) {
   const { place, localTime, unit, now, days } = block.payload;
   const styles = useStyles();
   const coldest = Math.min(...days.map(({ low }) => low));
@@ -36,7 +31,13 @@ function WeatherBlock({ block }: BlockProps<'weather'>) {
         <Icon icon={skies[now.sky].icon} size={56} color="accent" />
       </View>
       {days.map((day) => (
-        <View key={day.date} accessible role="img" aria-label={dayInWords(day)} style={styles.day}>
+        <View
+          key={day.date}
+          accessible
+          role="img"
+          aria-label={`${forecastDayName(day)}: ${forecastInWords(day)}`}
+          style={styles.day}
+        >
           <Text variant="control" style={styles.figure}>
             {format(parseISO(day.date), 'EEE')}
           </Text>
@@ -56,12 +57,6 @@ function WeatherBlock({ block }: BlockProps<'weather'>) {
     </Card>
   );
 }
-
-export const weather: Renderer<'weather'> = {
-  Body: WeatherBlock,
-  icon: 'cloud-sun',
-  words: ({ days }) => days.map((day) => `- ${dayInWords(day)}`).join('\n'),
-};
 
 const useStyles = makeStyles((colors) => ({
   now: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, backgroundColor: colors.tint },

@@ -2,9 +2,9 @@ import Route from 'lucide-react-native/icons/route';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, Card, space, Text } from '../../ui';
-import type { BlockProps, Renderer } from '../renderer';
+import type { BlockProps } from './props';
 
-function TripOfferBlock({ block: { payload } }: BlockProps<'tripOffer'>) {
+export function TripOfferBlock({ block: { payload } }: BlockProps<'tripOffer'>) {
   const navigation = useAppNavigation();
   const { destination, days } = payload;
   return (
@@ -24,7 +24,5 @@ function TripOfferBlock({ block: { payload } }: BlockProps<'tripOffer'>) {
     </Card>
   );
 }
-
-export const tripOffer: Renderer<'tripOffer'> = { Body: TripOfferBlock, icon: 'route', words: () => '' };
 
 const styles = StyleSheet.create({ card: { gap: space.xs }, button: { marginTop: space.sm } });

@@ -1,0 +1,31 @@
+import type { BlockPart } from '@visual-ai-answer/contract';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { openPage } from '../../platform/browser';
+import { Button } from '../../ui';
+import { Markdown } from '../markdown/Markdown';
+import { Facts } from './Facts';
+import { Photo } from './Photo';
+import { Steps } from './Steps';
+import { Table } from './Table';
+import { Timeline } from './Timeline';
+
+export function PartView({ part, title }: { part: BlockPart; title?: string }) {
+  switch (part.type) {
+    case 'text':
+      return <Markdown text={part.text} variant={part.quote ? 'passage' : 'body'} />;
+    case 'photo':
+      return <Photo {...part} />;
+    case 'facts':
+      return <Facts {...part} />;
+    case 'timeline':
+      return <Timeline {...part} />;
+    case 'table':
+      return <Table {...part} name={title ?? 'Comparison'} />;
+    case 'steps':
+      return <Steps {...part} />;
+    case 'links':
+      return part.links.map(({ label, url }) => (
+        <Button key={url} variant="secondary" label={label} trailingIcon={ArrowUpRight} onPress={() => openPage(url)} />
+      ));
+  }
+}

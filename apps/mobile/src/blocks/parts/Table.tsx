@@ -1,0 +1,101 @@
+import { linesOf, type PartOf } from '@visual-ai-answer/contract';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Card, column, makeStyles, space, textUnits, useColors } from '../../ui';
+import { Inline } from '../markdown/Inline';
+import { plainText } from '../markdown/parse';
+
+type Props = PartOf<'table'> & { name: string };
+
+/** A cell of more lines than this is easier to read across the whole card. */
+const MOST_LINES = 4;
+const CHAR_WIDTH = 8;
+const LABEL_SHARE = 0.8;
+
+function useSeries(): (index: number) => string | undefined {
+  const { accent, amber, violet } = useColors();
+  return (index) => [accent, amber, violet][index % 3];
+}
+
+function Bar({ share, index }: { share?: number; index: number }) {
+  const styles = useStyles();
+  const backgroundColor = useSeries()(index);
+  return share === undefined ? null : <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor }]} />;
+}
+
+function Grid({ name, ...table }: Props) {
+  const styles = useStyles();
+  const { columns, rows } = table;
+  // A phone's screen reader knows no tables, so it gets each row as a sentence.
+  const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainText(line));
+  return (
+    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scroller}>
+      <View role="table" aria-label={name} style={[styles.table, { minWidth: textUnits(90 + 92 * columns.length) }]}>
+        <View role="row" style={styles.row}>
+          <View role="cell" style={styles.label} />
+          {columns.map((heading, index) => (
+            <View key={index} role="columnheader" style={styles.cell}>
+              <Inline text={heading} variant="label" />
+            </View>
+          ))}
+        </View>
+        {rows.map(({ label, cells }, row) => (
+          <View key={row} role="row" style={[styles.row, styles.ruled]}>
+            <View role="rowheader" style={styles.label}>
+              <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
+            </View>
+            {columns.map((_, index) => (
+              <View key={index} role="cell" style={styles.cell}>
+                <Inline text={cells[index]?.text ?? '–'} variant="callout" />
+                <Bar share={cells[index]?.bar} index={index} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Each row as a group, with its cells under one another. */
+function Stack({ name, columns, rows }: Props) {
+  const styles = useStyles();
+  const colorOf = useSeries();
+  return (
+    <View role="table" aria-label={name}>
+      {rows.map(({ label, cells }, row) => (
+        <View key={row} role="row" style={[styles.group, row > 0 && styles.ruled]}>
+          <View role="rowheader">
+            <Inline text={label} variant="control" color="muted" />
+          </View>
+          {columns.map((heading, index) => (
+            <View key={index} role="cell" style={[styles.entry, { borderColor: colorOf(index) }]}>
+              <Inline text={heading} variant="label" />
+              <Inline text={cells[index]?.text ?? '–'} variant="callout" />
+              <Bar share={cells[index]?.bar} index={index} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Table(props: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = (Math.min(width, column.maxWidth) - 4 * space.gutter) / (props.columns.length + LABEL_SHARE);
+  const fits = (MOST_LINES * Math.max(cellWidth / fontScale, 92)) / CHAR_WIDTH;
+  const wordy = props.rows.some(({ cells }) => cells.some(({ text }) => plainText(text).length > fits));
+  return <Card padded={false}>{wordy ? <Stack {...props} /> : <Grid {...props} />}</Card>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  scroller: { flexGrow: 1 },
+  table: { flexGrow: 1, width: 0 },
+  row: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  label: { flex: LABEL_SHARE, paddingTop: 1 },
+  cell: { flex: 1, justifyContent: 'space-between', gap: 5 },
+  bar: { minWidth: 5, height: 5, borderRadius: 3 },
+  group: { gap: 10, padding: space.lg, paddingTop: space.md },
+  entry: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3 },
+}));

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { defineBlock } from '../define.ts';
+
+export const text = defineBlock({
+  payload: z.object({
+    /** Markdown with [n] citations. Links and pictures in it are never rendered. */
+    text: z.string(),
+    /** Marks a source's own words. */
+    quote: z.boolean().optional(),
+    /** A proofread text with the changes to names and amounts that `text` holds back. */
+    proposed: z.string().optional(),
+  }),
+  icon: 'sparkles',
+  parts: ({ text, quote }) => [{ type: 'text', text, quote }],
+});
