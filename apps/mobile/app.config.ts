@@ -18,8 +18,8 @@ const firebase: Plugins = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
   './native/with-firebase-start',
-  // Firebase's Swift packages link only as dynamic frameworks.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  // Firebase's Swift packages link only as dynamic frameworks. Built as one, op-sqlite would get the system's SQLite.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic', forceStaticLinking: ['op-sqlite'] } }],
 ];
 
 // iOS uses Apple's map, which needs no key.

@@ -2,6 +2,10 @@ import { TurboModuleRegistry } from 'react-native';
 
 type Crashlytics = typeof import('@react-native-firebase/crashlytics');
 
+interface RejectionTracking {
+  enablePromiseRejectionTracker(options: { allRejections: true; onUnhandled(id: number, reason: unknown): void }): void;
+}
+
 // A build without Firebase's files lacks its native module, and importing the library would then crash.
 const library = TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')
   ? // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -22,4 +26,9 @@ export function reportUncaughtErrors(clean: (error: unknown) => Error): void {
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     isFatal ? reportAndQuit(clean(error), isFatal) : sendReport('Crash', clean(error)),
   );
+  // Crashlytics watches only the promise library that Hermes replaces, and a release has no watcher of its own.
+  (HermesInternal as RejectionTracking).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => sendReport('UnhandledRejection', clean(reason)),
+  });
 }

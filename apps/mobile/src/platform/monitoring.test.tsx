@@ -18,6 +18,7 @@ const nativeModules: Partial<Record<string, object>> = {
   },
 };
 
+const enablePromiseRejectionTracker = jest.fn();
 let monitoring: typeof import('./monitoring');
 
 beforeAll(() => {
@@ -29,6 +30,7 @@ beforeAll(() => {
   let handler = () => {};
   Object.assign(globalThis, {
     __DEV__: false,
+    HermesInternal: { enablePromiseRejectionTracker },
     ErrorUtils: { getGlobalHandler: () => handler, setGlobalHandler: (next: () => void) => (handler = next) },
   });
   monitoring = jest.requireActual('./monitoring');
@@ -50,6 +52,17 @@ it('reports where an error happened, caught or not, but nothing that a user may 
   expect(all.map(({ message }) => message)).toEqual(['TypeError', 'TypeError', 'Unknown error']);
   expect(JSON.stringify(all[0]?.frames)).toContain('monitoring.test');
   expect(JSON.stringify(all)).not.toMatch(/pregnant|at home/);
+});
+
+it('reports a rejection that nothing handled, of any class, without its message', async () => {
+  const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(1, new RangeError('am I pregnant'));
+
+  const all = await reports();
+  expect(allRejections).toBe(true);
+  expect(all).toMatchObject([{ message: 'RangeError' }]);
+  expect(all[0]?.frames[0]?.file).toBe('UnhandledRejection');
+  expect(JSON.stringify(all)).not.toMatch(/pregnant/);
 });
 
 it('names a dropped block only by a type that the app knows', async () => {

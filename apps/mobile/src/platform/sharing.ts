@@ -15,14 +15,24 @@ export async function shareText(message: string): Promise<void> {
   await Share.share({ message });
 }
 
-/** Hands a file to the system's share sheet, or to the browser's downloads. */
-export async function shareFile({ name, type, text }: TextFile): Promise<void> {
+async function written({ name, text }: TextFile): Promise<File> {
   const folder = sharedFiles();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });
   await file.write(text);
-  await shareAsync(file.uri, { mimeType: type });
+  return file;
+}
+
+/** Hands a file to the system's share sheet, or to the browser's downloads. */
+export async function shareFile(file: TextFile): Promise<void> {
+  await shareAsync((await written(file)).uri, { mimeType: file.type });
+}
+
+/** Opens a file in the app for its type. Calendars import a file that is opened, but are not on the share sheet. */
+export async function openFile(file: TextFile): Promise<void> {
+  const [saved, options] = [await written(file), { mimeType: file.type }];
+  await ((await saved.canPreview(options)) ? saved.preview(options) : shareAsync(saved.uri, options));
 }
 
 /** The receiving app may read a file after the sheet has closed, so files stay until history is cleared. */

@@ -15,3 +15,5 @@ export async function shareFile({ name, type, text }: TextFile): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
 }
+
+export const openFile = shareFile;

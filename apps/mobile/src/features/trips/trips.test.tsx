@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import type { AnswerEvent } from '@visual-ai-answer/contract';
+import { reportReasons, type AnswerEvent } from '@visual-ai-answer/contract';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { eventReply, jsonReply } from '../../data/testing/TestData';
-import { shareFile } from '../../platform/sharing';
+import { openFile } from '../../platform/sharing';
 import { renderApp } from '../../testing/render-app';
 import { boston, lisbon, sampleTrip } from './testing/sample-trip';
 
@@ -11,8 +11,9 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(async () => null),
 }));
-jest.mock('../../platform/sharing', () => ({ shareFile: jest.fn(async () => undefined) }));
+jest.mock('../../platform/sharing', () => ({ openFile: jest.fn(async () => undefined) }));
 
 const plan = sampleTrip();
 const planned: AnswerEvent[] = [
@@ -158,11 +159,22 @@ describe('Trip plan', () => {
     expect(within(screen.getByLabelText('Stops')).getByText('São Jorge Castle')).toBeOnTheScreen();
   });
 
+  test('a plan can be reported', async () => {
+    const sent = await build(undefined, (path) =>
+      path === '/reports' ? new Response(null, { status: 204 }) : undefined,
+    );
+    await press('Report');
+    await press(reportReasons.wrong);
+    await press('Send report');
+    const asked = sent.find(({ path }) => path === '/answers')?.body as { id: string };
+    expect(sent.find(({ path }) => path === '/reports')?.body).toEqual({ answerId: asked.id, reason: 'wrong' });
+  });
+
   test('hands a stop to the phone’s maps app, and the trip to its calendar', async () => {
     const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     await build();
     await press('Add to calendar');
-    expect(shareFile).toHaveBeenCalledWith({
+    expect(openFile).toHaveBeenCalledWith({
       name: 'lisbon-2030-03-30.ics',
       type: 'text/calendar',
       text: expect.stringContaining('SUMMARY:Fly home'),

@@ -5,21 +5,11 @@ import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useColors, useScheme } from '../../ui';
 import { Frame } from './Frame';
 import { markerName, Pin } from './Pin';
-import { cameraFor, latitudeAt, toWorld, worldWidth } from './projection';
+import { cameraFor, regionOf } from './projection';
 import { Sketch } from './Sketch';
-import type { Camera, MapProps, Size } from './types';
+import type { MapProps } from './types';
 
 const coordinate = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
-
-function regionOf(camera: Camera, { width, height }: Size) {
-  const { y } = toWorld(camera);
-  const half = height / worldWidth(camera) / 2;
-  return {
-    ...coordinate(camera),
-    latitudeDelta: latitudeAt(y - half) - latitudeAt(y + half),
-    longitudeDelta: Math.min((width / worldWidth(camera)) * 360, 359),
-  };
-}
 
 export function MapCanvas(props: MapProps) {
   const { markers, route, interactive = false } = props;
@@ -34,6 +24,8 @@ export function MapCanvas(props: MapProps) {
     <Frame>
       {(size) => (
         <MapView
+          // Google's map reads its colour scheme only when it is made.
+          key={scheme}
           style={StyleSheet.absoluteFill}
           initialRegion={regionOf(cameraFor(props, size), size)}
           region={interactive ? undefined : regionOf(cameraFor(props, size), size)}
@@ -48,7 +40,8 @@ export function MapCanvas(props: MapProps) {
           {route.length > 1 && <Polyline coordinates={route.map(coordinate)} strokeColor={accent} strokeWidth={3} />}
           {markers.map((marker, index) => (
             <Marker
-              key={index}
+              // Google's map draws a marker from a snapshot, which a new number would not renew.
+              key={`${index} ${marker.number}`}
               coordinate={coordinate(marker)}
               title={marker.label}
               accessibilityLabel={markerName(marker)}

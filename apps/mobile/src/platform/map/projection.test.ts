@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { cameraFor, toScreen } from './projection.ts';
+import { cameraFor, regionOf, toScreen } from './projection.ts';
 
 const size = { width: 350, height: 210 };
 const fit = (route: { lat: number; lon: number }[]) => cameraFor({ markers: [], route }, size);
@@ -24,4 +24,16 @@ it('centres places on both sides of the date line on the date line', () => {
   ]);
   expect(camera.lon).toBeCloseTo(-177);
   expect(camera.zoom).toBeGreaterThan(3);
+});
+
+it('gives a phone’s map bounds that hold every place and stay on the globe', () => {
+  const places = [
+    { lat: 69.6, lon: 19 },
+    { lat: -33.9, lon: 18.4 },
+    { lat: 40.7, lon: -74 },
+  ];
+  const screen = { width: 390, height: 844 };
+  const { latitude, latitudeDelta } = regionOf(cameraFor({ markers: [], route: places }, screen), screen);
+  expect(latitude + latitudeDelta / 2).toSatisfy((north: number) => north > 69.6 && north < 90);
+  expect(latitude - latitudeDelta / 2).toSatisfy((south: number) => south < -33.9 && south > -90);
 });

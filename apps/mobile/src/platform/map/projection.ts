@@ -13,7 +13,7 @@ export function toWorld({ lat, lon }: Point): { x: number; y: number } {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 
-export function latitudeAt(y: number): number {
+function latitudeAt(y: number): number {
   return (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI;
 }
 
@@ -49,5 +49,18 @@ export function cameraFor({ markers, route, camera }: MapProps, { width, height 
     lon: ((across.middle % 1) - 0.5) * 360,
     lat: latitudeAt(down.middle),
     zoom: Math.min(Math.log2(fitting / WORLD_PX), STREET_ZOOM),
+  };
+}
+
+/** What a camera sees, for the phones' maps. They take it as bounds, half of each delta from the middle. */
+export function regionOf(camera: Camera, { width, height }: Size) {
+  const { y } = toWorld(camera);
+  const half = height / worldWidth(camera) / 2;
+  const [north, south] = [latitudeAt(Math.max(0, y - half)), latitudeAt(Math.min(1, y + half))];
+  return {
+    latitude: (north + south) / 2,
+    longitude: camera.lon,
+    latitudeDelta: north - south,
+    longitudeDelta: Math.min((width / worldWidth(camera)) * 360, 359),
   };
 }

@@ -6,10 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { startTransition, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalAnswer } from '../../../data';
-import { shareFile } from '../../../platform/sharing';
+import { openFile } from '../../../platform/sharing';
 import { Button, Chip, Header, Notice, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { SourcesButton } from '../../answer/SourcesButton';
+import { ReportButton } from '../../privacy/ReportButton';
 import { BookmarkButton } from '../../saved/BookmarkButton';
 import { CurrencyPicker } from '../../settings/CurrencyPicker';
 import { ShareButton } from '../../share/ShareButton';
@@ -32,7 +33,7 @@ interface Props {
 
 function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
   const name = calendarFileName(shortName(trip.destination), trip.startDate);
-  shareFile({ name, type: 'text/calendar', text: calendarOf(title, trip, days, Date.now()) }).catch(() =>
+  openFile({ name, type: 'text/calendar', text: calendarOf(title, trip, days, Date.now()) }).catch(() =>
     toast('The calendar file could not be saved. Try again.', { tone: 'error' }),
   );
 }
@@ -116,6 +117,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
         <View style={styles.more}>
           <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
           <SourcesButton sources={answer.sources} />
+          <ReportButton answerId={answer.id} />
         </View>
         <AnswerStatus answer={answer} onReplaced={onReplaced} />
       </View>
