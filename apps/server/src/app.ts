@@ -91,6 +91,8 @@ export async function createApp(services: Services): Promise<App> {
   });
   acceptEmptyJson(app);
   acceptFirst(app);
+  // Phones keep replies on disk unless told not to. Routes that serve public files say otherwise.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode: status, elapsedTime }) => {
     const served = { method, route: routeOptions.url ?? 'unknown', status };
     metrics.requestServed(served);

@@ -2,6 +2,7 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream, Logger } from 'pino';
 import { SettingsError, type Config } from './config.ts';
+import { createCommits, type Commits } from './db/commit.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { createScrub } from './db/scrub.ts';
@@ -18,6 +19,7 @@ export interface Platform {
   config: Config;
   /** On SQLite this is one connection: inside a transaction, use only the transaction. */
   db: Database;
+  commit: Commits;
   /** Never given a user's text. Pass errors as `{ err }`, which is logged without its message. */
   log: Logger;
   metrics: ServerMetrics;
@@ -71,6 +73,7 @@ export async function openPlatform(config: Config, surroundings: Surroundings = 
   return {
     config,
     db,
+    commit: createCommits(db),
     log,
     now,
     serverId,

@@ -32,6 +32,7 @@ function sqliteDialect(file: string): Dialect {
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('cache_size = -4000');
+  sqlite.pragma('temp_store = MEMORY');
   // Kysely prepares every query anew, which costs more than running it.
   const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
     max: 200,

@@ -35,9 +35,12 @@ async function* guarded(complete: Completion, stallMs: number, prompt: Prompt, s
   try {
     for await (const piece of complete(prompt, AbortSignal.any([signal, stalled.signal]))) {
       if (piece === '') stallTimer.refresh();
-      size += piece.length;
-      if (size > MAX_REPLY_CHARS) throw new BrokenStream('The reply is too long');
-      yield* visible(clean(piece));
+      // The limits hold however much arrives at once.
+      for (const part of piece.match(/[^]{1,200}/gu) ?? []) {
+        size += part.length;
+        if (size > MAX_REPLY_CHARS) throw new BrokenStream('The reply is too long');
+        yield* visible(clean(part));
+      }
     }
     yield* visible(clean('', true));
   } catch (error) {

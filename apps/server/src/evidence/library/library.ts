@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { Tinypool } from 'tinypool';
 import { stockShelves, type LibraryPlatform } from './stock.ts';
 import type { LibraryTasks } from './worker.ts';
@@ -15,14 +14,12 @@ const warmUpQuestions = [
 ];
 
 export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
-  // One thread stays. The others start under load and end when it has passed, which keeps an idle server small.
   const pool = new Tinypool({
     filename: new URL('worker.ts', import.meta.url).href,
     workerData: await stockShelves(platform),
     minThreads: 1,
-    maxThreads: Math.max(1, Math.min(3, availableParallelism() - 1)),
-    idleTimeout: 20_000,
-    concurrentTasksPerWorker: 8,
+    maxThreads: 1,
+    concurrentTasksPerWorker: 1000,
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   platform.onClose(() => pool.destroy());

@@ -26,7 +26,6 @@ export function accountRoutes(app: App, { platform: { db, now }, answers }: Serv
     return reply
       .type('application/json; charset=utf-8')
       .header('content-disposition', 'attachment; filename="visual-ai-answer.json"')
-      .header('cache-control', 'no-store')
       .send(document);
   });
 

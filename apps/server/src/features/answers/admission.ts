@@ -1,5 +1,4 @@
 import { cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
-import { provisionally } from '../../db/provisional.ts';
 import type { Database } from '../../db/tables.ts';
 import type { Platform } from '../../platform.ts';
 import { Refusal } from '../../refusal.ts';
@@ -32,7 +31,7 @@ function copyOf(cached: Answer, blank: Answer, now: Date): Answer {
 
 /** Takes a request in: once it resolves, the answer is stored under its id, whole from the cache or running. */
 export function createAdmission(platform: Platform, writers: Writers, runner: Runner) {
-  const { db, now, config } = platform;
+  const { db, commit, now, config } = platform;
   const rule = { windowMs: 10 * MINUTE, reason: 'You have asked a lot in a short time.' };
   const quota = createRateLimit(platform, { ...rule, name: 'asks', allowed: config.ASKS_PER_10_MIN });
   const repeatsAllowed = Math.max(600, config.ASKS_PER_10_MIN * REPEATS_PER_ASK);
@@ -70,7 +69,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       if (answer.status !== 'streaming') await recordAnswer(trx, userId, answer);
       return true;
     };
-    const stored = await (answer.status === 'streaming' ? provisionally(db, work) : db.transaction().execute(work));
+    const stored = await (answer.status === 'streaming' ? commit.provisionally(work) : commit.durably(work));
     if (stored && replacedId) runner.abandon(replacedId);
     return stored;
   }

@@ -5,8 +5,6 @@ import { vetEvent } from './vet-event.ts';
 
 export const MAX_EVENTS = 50_000;
 const MAX_CHARS = 8_000_000;
-/** A text's first word goes out at once. The next ones share packets, which cost more than the words. */
-const GATHER_MS = 50;
 
 /** An answer that this server is writing. Its readers share one list of events, so a slow one holds no copy. */
 export class LiveAnswer {
@@ -25,8 +23,6 @@ export class LiveAnswer {
   readonly #stopping = new AbortController();
   readonly #ending = Promise.withResolvers<undefined>();
   #change: PromiseWithResolvers<undefined> | undefined;
-  #wakeTimer: NodeJS.Timeout | undefined;
-  #lastType: AnswerEvent['type'] | undefined;
   #chars = 0;
   #ended = false;
 
@@ -97,16 +93,8 @@ export class LiveAnswer {
     const line = JSON.stringify(event);
     this.#lines.push(line);
     this.#chars += line.length;
-    const continuesText = event.type === 'delta' && this.#lastType === 'delta';
-    this.#lastType = event.type;
-    if (continuesText) this.#wakeTimer ??= setTimeout(() => this.#wakeReaders(), GATHER_MS);
-    else this.#wakeReaders();
-  }
-
-  #wakeReaders(): void {
-    clearTimeout(this.#wakeTimer);
     this.#change?.resolve(undefined);
-    this.#change = this.#wakeTimer = undefined;
+    this.#change = undefined;
   }
 
   #drop(): void {

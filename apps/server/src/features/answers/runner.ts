@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { applyEvent, type Answer, type FinalEvent } from '@visual-ai-answer/contract';
-import { provisionally } from '../../db/provisional.ts';
 import type { Database } from '../../db/tables.ts';
 import type { Platform } from '../../platform.ts';
+import { spareTime } from '../../spare-time.ts';
 import { isoAfter, SECOND } from '../../time.ts';
 import { repeat } from '../operations/repeat.ts';
 import { lockUser } from '../sync/changes.ts';
@@ -20,6 +20,7 @@ declare module '../../db/tables.ts' {
 }
 
 export const CHECKPOINT_MS = 250;
+const LOGGED_TOGETHER = 100;
 const CLAIM_MS = 10 * SECOND;
 const SAVE_RETRY_MS = [100, 500, 1500, 3000];
 
@@ -41,7 +42,7 @@ export type Runner = ReturnType<typeof createRunner>;
 
 /** The answers that this server is writing, and their way into the database. */
 export function createRunner(platform: Platform, writers: Writers) {
-  const { db, log, now, serverId, metrics } = platform;
+  const { commit, log, now, serverId, metrics } = platform;
   const running = new Map<string, LiveAnswer>();
 
   /** Ends an answer whose row is gone. Nothing more of it is sent or stored. */
@@ -55,7 +56,7 @@ export function createRunner(platform: Platform, writers: Writers) {
   function save(live: LiveAnswer, job: Job, final: FinalEvent): Promise<boolean> {
     const { lastId, lines } = live.since(0);
     const whole = { answerId: job.answer.id, lastId: lastId + 1, lines: [...lines, JSON.stringify(final)] };
-    return db.transaction().execute(async (trx) => {
+    return commit.durably(async (trx) => {
       await lockUser(trx, job.userId);
       const answer = applyEvent(live.answer, final);
       if (!(await storeEnding(trx, { ...job, answer, lastEventId: whole.lastId, withdrawn: live.withdrawn })))
@@ -95,9 +96,9 @@ export function createRunner(platform: Platform, writers: Writers) {
 
   /** For all running answers at once, logs their new events, and learns of Stop and erasure elsewhere. */
   async function checkpoint(): Promise<void> {
+    if (running.size === 0) return;
     const lives = [...running.values()];
-    if (lives.length === 0) return;
-    const claims = await provisionally(db, (trx) =>
+    const claims = await commit.provisionally((trx) =>
       trx
         .updateTable('running_answers')
         .set({ held_until: isoAfter(now(), CLAIM_MS) })
@@ -112,9 +113,13 @@ export function createRunner(platform: Platform, writers: Writers) {
       if (stop === undefined && !live.sealed) abandon(live.answer.id);
       if (stop === 1) live.stop();
     }
+    while (lives.length > 0) await spareTime().then(() => logEvents(lives.splice(0, LOGGED_TOGETHER)));
+  }
+
+  async function logEvents(lives: LiveAnswer[]): Promise<void> {
     const open = lives.filter((live) => !live.sealed);
     const batches = open.map((live) => ({ live, answerId: live.answer.id, ...live.since(live.loggedId) }));
-    await provisionally(db, (trx) => appendEvents(trx, batches, now()));
+    await commit.provisionally((trx) => appendEvents(trx, batches, now()));
     for (const { live, lastId } of batches) live.loggedId = lastId;
   }
 

@@ -38,7 +38,6 @@ export function requireSession(app: App, sessions: Sessions): void {
     const session = await sessions.check(/^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
     request.userId = session.userId;
     request.sessionId = session.id;
-    reply.header('cache-control', 'no-store');
     if (session.renewedToken) reply.header(renewedTokenHeader, session.renewedToken);
   });
 }
@@ -70,8 +69,17 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
         platform.now(),
         body.currency ?? currencyOf(body.locale),
       );
-      reply.header('cache-control', 'no-store');
       return { token: await sessions.open(user.id), user };
+    },
+  );
+
+  // A device that signs out offline forgets its token, and keeps only this id, which is good for nothing else.
+  app.post(
+    '/auth/revoke',
+    { ...open, schema: { summary: 'End a session by its id', body: z.object({ sessionId: z.uuid() }) } },
+    async (request, reply) => {
+      await sessions.end(request.body.sessionId);
+      return reply.status(204).send();
     },
   );
 

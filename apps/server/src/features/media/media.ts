@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Config } from '../../config.ts';
-import { provisionally } from '../../db/provisional.ts';
 import { PrivateAddressError } from '../../net/download-public.ts';
 import type { Platform } from '../../platform.ts';
 import { DAY, isoAfter, MINUTE } from '../../time.ts';
@@ -52,7 +51,7 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
   async function record(id: string, url: string): Promise<void> {
     if (recorded.has(id)) return;
     const used_at = now().toISOString();
-    await provisionally(db, (trx) =>
+    await platform.commit.provisionally((trx) =>
       trx
         .insertInto('media')
         .values({ id, url, used_at })

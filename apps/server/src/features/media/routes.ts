@@ -11,7 +11,7 @@ export function mediaRoutes(app: App, { media }: Services): void {
     reply.header('cross-origin-resource-policy', 'cross-origin');
     if ('jpeg' in served)
       return reply.type('image/jpeg').header('cache-control', 'public, max-age=31536000, immutable').send(served.jpeg);
-    if (served.fallback) return reply.header('cache-control', 'no-store').redirect(served.fallback);
+    if (served.fallback) return reply.redirect(served.fallback);
     throw new Refusal(404, 'not_found', 'That picture is not available.');
   });
 }

@@ -1,4 +1,5 @@
 import { serverConfigSchema } from '@visual-ai-answer/contract';
+import { decodeJwt } from 'jose';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { scriptAsks } from '../../../testing/scripted-writer.ts';
 import { startServer } from '../../../testing/server.ts';
@@ -87,4 +88,19 @@ test('a body that is not JSON is refused in the usual shape, with the security h
       'content-security-policy': expect.stringContaining("default-src 'none'"),
     });
   }
+});
+
+test('no reply about a user may be kept in a cache', async () => {
+  const user = await server.signIn();
+  for (const reply of [await user.get('/history'), await user.get('/me/export'), await server.anonymous.get('/me')]) {
+    expect(reply.headers.get('cache-control')).toBe('no-store');
+  }
+});
+
+test('a session can be ended by its id alone, and an unknown id tells nothing', async () => {
+  const user = await server.signIn();
+  for (const sessionId of [decodeJwt(user.token).sid, crypto.randomUUID()]) {
+    expect((await server.anonymous.post('/auth/revoke', { sessionId })).status).toBe(204);
+  }
+  expect((await user.get('/history')).status).toBe(401);
 });

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { finished } from 'node:stream';
 import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import { BrokenStream } from '../answer-model.ts';
@@ -54,7 +55,48 @@ function readChunk(data: string): Chunk {
   };
 }
 
-/** The chunks of a reply up to the one with a finish reason. An endpoint that ignores `stream` gives one. */
+/** Each time, all that has arrived since the last. Unlike the stream's own iterator, it loses nothing to a reset. */
+async function* arrivals(response: IncomingMessage): AsyncGenerator<string> {
+  let text = '';
+  let size = 0;
+  let ending: { error?: Error | null } | undefined;
+  let wake = () => {};
+  response.setEncoding('utf8').on('data', (more: string) => {
+    text += more;
+    size += more.length;
+    if (size > MAX_STREAM_CHARS) response.destroy(new BrokenStream('The reply is too long'));
+    wake();
+  });
+  finished(response, (error) => {
+    ending = { error };
+    wake();
+  });
+  while (text || !ending) {
+    if (!text) await new Promise<void>((resolve) => (wake = resolve));
+    const taken = text;
+    text = '';
+    yield taken;
+  }
+  if (ending.error) throw ending.error;
+}
+
+/** Events that came together as one chunk, up to the one that ends the reply. */
+function join(events: string[]): Chunk & { over?: boolean; error?: unknown } {
+  let chunk: Chunk = { text: '', reasons: false };
+  try {
+    for (const data of events.filter(Boolean)) {
+      if (data === '[DONE]') return { ...chunk, over: true };
+      const { text, reasons, finishReason } = readChunk(data);
+      chunk = { text: chunk.text + text, reasons: chunk.reasons || reasons, finishReason };
+      if (finishReason) return { ...chunk, over: true };
+    }
+    return chunk;
+  } catch (error) {
+    return { ...chunk, error };
+  }
+}
+
+/** A reply up to its finish reason, at the caller's pace. An endpoint that ignores `stream` gives one chunk. */
 export async function* chunksOf(response: IncomingMessage): AsyncGenerator<Chunk> {
   if (response.headers['content-type']?.includes('application/json')) return yield readChunk(await readBody(response));
 
@@ -68,25 +110,19 @@ export async function* chunksOf(response: IncomingMessage): AsyncGenerator<Chunk
         events.push(JSON.stringify({ error: value ?? type }));
     },
   });
-  let size = 0;
-  let finished = false;
+  let whole = false;
   try {
-    for await (const text of response.setEncoding('utf8').iterator({ destroyOnReturn: false })) {
-      size += text.length;
-      if (size > MAX_STREAM_CHARS) throw new BrokenStream('The reply is too long');
+    for await (const text of arrivals(response)) {
       parser.feed(text);
-      for (const data of events.splice(0)) {
-        if (data === '[DONE]') return;
-        if (!data) continue;
-        const chunk = readChunk(data);
-        finished = Boolean(chunk.finishReason);
-        yield chunk;
-        if (finished) return;
-      }
+      const { over, error, ...chunk } = join(events.splice(0));
+      whole = Boolean(chunk.finishReason);
+      yield chunk;
+      if (error) throw error;
+      if (over) return;
     }
   } finally {
     // Reading a finished reply to its end frees the connection for the next; closing any other stops the model.
-    if (!finished) response.destroy();
-    else if (!response.resume().complete) setTimeout(() => response.complete || response.destroy(), DRAIN_MS).unref();
+    if (!whole) response.destroy();
+    else if (!response.complete) setTimeout(() => response.complete || response.destroy(), DRAIN_MS).unref();
   }
 }

@@ -1,6 +1,8 @@
 import type { IncomingMessage } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { AnswerFailure } from '../../features/answers/writer.ts';
+import { spareTime } from '../../spare-time.ts';
 import {
   BrokenStream,
   PromptTooLong,
@@ -16,6 +18,9 @@ import { createClient, readBody } from './client.ts';
 /** What Ollama gives a model unless told otherwise. It cuts a longer prompt without a word. */
 const ASSUMED_CONTEXT_TOKENS = 4_096;
 const REASONING_TOKENS = 2_048;
+/** The first words are passed on as they come. Later ones are gathered, since each piece costs more than its words. */
+const OPENING_CHARS = 20;
+const GATHER_MS = 50;
 const BUSY_STATUSES = [408, 429, 503, 504, 529];
 const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence'];
 
@@ -93,10 +98,13 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
 
   async function* complete(prompt: Prompt, signal: AbortSignal) {
     let finishReason;
+    let written = 0;
     for await (const chunk of chunksOf(await open(prompt, signal))) {
       known.reasons ||= chunk.reasons || chunk.text.includes('<think>');
       finishReason = chunk.finishReason;
       if (chunk.text) yield chunk.text;
+      written += chunk.text.length;
+      if (written > OPENING_CHARS && !finishReason) await sleep(GATHER_MS).then(spareTime);
     }
     if (finishReason?.endsWith('length')) throw new TokenLimit();
     if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');

@@ -1,0 +1,74 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { isPostgres } from './database.ts';
+import type { Database } from './tables.ts';
+
+type Work<Result> = (trx: Database) => Promise<Result>;
+
+/** Runs `work` all or nothing, and resolves once it is committed. */
+type Commit = <Result>(work: Work<Result>) => Promise<Result>;
+
+export interface Commits {
+  durably: Commit;
+  /**
+   * Does not wait for the disk. It survives a killed process, and a power cut too once a durable commit has
+   * followed. For an answer's start and progress, never for what a user is told is saved.
+   */
+  provisionally: Commit;
+}
+
+/** An SQLite commit blocks the process, so all that come up in one turn of the event loop share one. */
+function grouped(commit: Commit): Commit {
+  let group: { steps: Work<void>[]; committed: Promise<void> } | undefined;
+
+  async function commitSoon(steps: Work<void>[]): Promise<void> {
+    await nextTurn();
+    group = undefined;
+    await commit(async (trx) => {
+      for (const step of steps) await step(trx);
+    });
+  }
+
+  return async <Result>(work: Work<Result>) => {
+    const steps = group?.steps ?? [];
+    group ??= { steps, committed: commitSoon(steps) };
+    let outcome!: Promise<Result>;
+    steps.push(async (trx) => {
+      await sql`savepoint step`.execute(trx);
+      outcome = work(trx);
+      // A full disk ends the whole transaction, and is then the cause for all its steps.
+      await outcome.catch((cause) => sql`rollback to step`.execute(trx).catch(() => Promise.reject(cause)));
+      await sql`release step`.execute(trx);
+    });
+    await group.committed;
+    return outcome;
+  };
+}
+
+/** Transactions for the busy paths. */
+export function createCommits(db: Database): Commits {
+  const durably: Commit = (work) => db.transaction().execute(work);
+  if (isPostgres(db)) {
+    return {
+      durably,
+      provisionally: (work) =>
+        durably(async (trx) => {
+          await sql`set local synchronous_commit = off`.execute(trx);
+          return work(trx);
+        }),
+    };
+  }
+  return {
+    durably: grouped(durably),
+    provisionally: grouped((work) =>
+      db.connection().execute(async (connection) => {
+        await sql`pragma synchronous = normal`.execute(connection);
+        try {
+          return await connection.transaction().execute(work);
+        } finally {
+          await sql`pragma synchronous = full`.execute(connection);
+        }
+      }),
+    ),
+  };
+}
