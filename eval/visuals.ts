@@ -1,11 +1,25 @@
+import { readFileSync } from 'node:fs';
 import type { Block } from '@visual-ai-answer/contract';
 import { clientOf } from '../apps/server/testing/client.ts';
 import { spawnServer } from '../apps/server/testing/server-process.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { dataPath } from './support/data.ts';
-import { visualQuestions } from './support/visual-questions.ts';
 
 const shapes = ['map', 'timeline', 'comparison', 'steps'];
+
+/**
+ * Model-labelled. A row is a question, the visual it calls for, and a pattern for every thing that a photo or pin may
+ * rightly show (`-` where none may be shown). Rules are mended on the tuning set only.
+ */
+function readQuestions(half: string) {
+  const rows = readFileSync(new URL(`visuals/${half}.txt`, import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
+  return rows.map((row) => {
+    const [text = '', wanted = '', allowed = ''] = row.split(' | ');
+    return { text, wanted, allowed: new RegExp(allowed === '-' ? '(?!)' : allowed, 'i') };
+  });
+}
 
 function thingsShown(blocks: Block[]): string[] {
   return blocks.flatMap((block) => {
@@ -14,23 +28,29 @@ function thingsShown(blocks: Block[]): string[] {
   });
 }
 
-/** Asks with the pack and whichever model the environment sets, and prints each miss. ONLY=steps asks for one kind. */
+/**
+ * Asks with the pack and whichever model the environment sets, and prints each miss. HALF=tuning asks the other set,
+ * ONLY=steps asks for one kind, and DATA_DIR keeps the loaded pack between runs.
+ */
 export async function run(options: RunOptions): Promise<Figure[]> {
-  const model = Object.entries(process.env).filter(([name]) => name.startsWith('MODEL_'));
+  const visualQuestions = readQuestions(process.env.HALF ?? 'reported');
+  const settings = Object.entries(process.env).filter(([name]) => /^(?:MODEL_|DATA_DIR$)/.test(name));
   const server = await spawnServer({
-    ...Object.fromEntries(model),
+    ...Object.fromEntries(settings),
     PACK_DIR: dataPath(options, 'pack'),
     ASKS_PER_10_MIN: '1000',
   });
   const results: { wanted: string; got: boolean; wrong: number }[] = [];
   try {
-    const client = clientOf(server.url, await server.tokenFor('eval@example.com'));
+    const client = clientOf(server.url, await server.tokenFor(`eval-${Date.now()}@example.com`));
     const step = Math.ceil(visualQuestions.length / (options.size ?? visualQuestions.length));
     const chosen = visualQuestions.filter(
       ({ wanted }, index) => index % step === 0 && wanted === (process.env.ONLY ?? wanted),
     );
     for (const { text, wanted, allowed } of chosen) {
-      const { blocks } = (await client.ask(text)).answer;
+      const { blocks, notices } = (await client.ask(text)).answer;
+      if (process.env.MODEL_FILE && notices.some(({ code }) => code === 'no-model'))
+        throw new Error('The model is not ready');
       const got = wanted === 'plain' || blocks.some(({ type }) => type === wanted);
       const wrong = thingsShown(blocks).filter((name) => !allowed.test(name));
       if (!got || wrong.length > 0) console.log(`    ${text}: ${got ? `shows ${wrong.join(', ')}` : `no ${wanted}`}`);
@@ -49,7 +69,9 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     };
   };
   return [
-    ...shapes.map((shape) => shareOf(`got their ${shape}`, [shape])),
+    ...shapes
+      .filter((shape) => shape === (process.env.ONLY ?? shape))
+      .map((shape) => shareOf(`got their ${shape}`, [shape])),
     { ...shareOf('got the visual they call for', shapes), target: 90, atLeast: true },
     {
       name: `pictures or pins of the wrong thing (${results.length} answers)`,

@@ -31,6 +31,8 @@ export interface Subject {
   title: string;
   /** The address of the passages that describe it. */
   url: string;
+  /** Who published `lead`, and when. */
+  citation: Omit<Passage, 'text'>;
   /** Whether the question names it, as opposed to the evidence leading to it. */
   named: boolean;
   kind: 'place' | 'country' | 'person' | 'element' | 'other';

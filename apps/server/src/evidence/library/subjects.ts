@@ -1,14 +1,15 @@
+import { distanceKm } from '@visual-ai-answer/contract';
 import type { Picture } from '../../features/media/picture.ts';
 import { nameKey } from '../../text/words.ts';
 import type { Subject } from '../types.ts';
-import { bareTitle } from './classify.ts';
+import { bareTitle, classify } from './classify.ts';
 import { likelihood, meaningsOf } from './link.ts';
 import { citationOf } from './passages.ts';
 import { introductionOf, loadDocument, newestCopy, type Shelf, type StoredDocument } from './shelf.ts';
 
 const settlement = /\b(?:city|cities|capital|town|municipality|metropolis|commune|port)\b/;
 const firstLevelDivision = /\b(?:U\.S\. state|state (?:located )?in the|a state in|province|county|region of)\b/;
-const maxTwinDegrees = 0.5;
+const maxTwinKm = 50;
 
 /** The documents that a name may mean, likeliest first. */
 export function documentsNamed(shelves: Shelf[], name: string, minStrength = 0.6): StoredDocument[] {
@@ -20,17 +21,23 @@ export function documentsNamed(shelves: Shelf[], name: string, minStrength = 0.6
     .map((document) => newestCopy(shelves, document));
 }
 
+/** Without a picture's caption, or the stray half of a pronunciation, before the sentence that says what it is. */
+function fromDefinition(introduction: string[]): string[] {
+  const at = introduction.slice(0, 3).findIndex((sentence) => /\b(?:is|was|are|were)\b/.test(sentence));
+  return introduction.slice(Math.max(0, at));
+}
+
 /** Whether a record of data and a text of the same name are about one thing: Georgia is also an American state. */
 function isSameThing(record: StoredDocument, text: StoredDocument, introduction: string[]): boolean {
-  const opening = introduction[0] ?? '';
+  const [opening = '', next = ''] = fromDefinition(introduction);
   const isMarkedIn = (passage: string) => record.marks?.some((mark) => passage.includes(mark)) ?? false;
   if (text.kind === 'person') return false;
-  if (record.kind === 'element') return isMarkedIn(opening);
+  if (record.kind === 'element' || record.kind === 'other') return isMarkedIn(opening);
   if (record.kind === 'country')
     return isMarkedIn(opening.toLowerCase()) && !firstLevelDivision.test(opening) && !/\bwas\b/.test(opening);
   if (!settlement.test(opening) || !record.point) return false;
-  if (!text.point) return isMarkedIn(`${text.title} ${introduction.slice(0, 2).join(' ')}`);
-  return Math.hypot(text.point.lat - record.point.lat, text.point.lon - record.point.lon) < maxTwinDegrees;
+  if (!text.point) return isMarkedIn(`${text.title} ${opening} ${next}`);
+  return distanceKm(text.point, record.point) < maxTwinKm;
 }
 
 /** A record and an article on the same thing complete each other. */
@@ -50,13 +57,25 @@ export function photoOf(shelves: Shelf[], name: string, context = ''): Picture |
     .find(({ place }) => !place || surroundings.includes(` ${place} `))?.picture;
 }
 
+/** A guide's "Visiting Rome" is about Rome, which is the place of that name at its point. */
+function placeGuidedBy(shelves: Shelf[], { title, point }: StoredDocument): StoredDocument | undefined {
+  const [, name] = /^Visiting (.+)/.exec(title) ?? [];
+  return name && point
+    ? documentsNamed(shelves, name).find((other) => other.point && distanceKm(point, other.point) < maxTwinKm)
+    : undefined;
+}
+
 /** All that the library knows of a document's subject. */
-export function describeSubject(shelves: Shelf[], document: StoredDocument, named: boolean): Subject {
+export function describeSubject(shelves: Shelf[], found: StoredDocument, named: boolean): Subject {
+  const document = placeGuidedBy(shelves, found) ?? found;
   const introduction = introductionOf(document);
   const twin = twinOf(shelves, document, introduction);
   const [record, text] = document.form === 'record' ? [document, twin] : [twin, document];
-  const kind = record?.kind ?? document.kind;
-  const lead = (text && text !== document ? introductionOf(text) : introduction).join(' ');
+  const sentences = text && text !== document ? introductionOf(text) : introduction;
+  const definition = fromDefinition(sentences);
+  const isMisread = document.form === 'article' && document.kind === 'other' && definition[0] !== sentences[0];
+  const kind = record?.kind ?? (isMisread ? classify(definition).kind : document.kind);
+  const lead = sentences.join(' ');
 
   // Photos and sights are filed under Wikipedia's titles, which belong to the best-known bearer of a name.
   const [bestKnown] = documentsNamed(shelves, document.title, 0.8);
@@ -70,15 +89,16 @@ export function describeSubject(shelves: Shelf[], document: StoredDocument, name
           other.form === 'article' && other.kind === 'place' && other.point && nameKey(other.title) === nameKey(title),
       )?.point
     : undefined;
-  const isOnEarth = kind === 'place' || kind === 'country';
   return {
     title: document.title,
-    url: document.url,
+    url: found.url,
+    citation: citationOf(text ?? document),
     named,
     kind,
-    description: introduction[0],
+    description: definition[0],
     lead,
-    point: isOnEarth ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : undefined,
+    point:
+      kind === 'place' || kind === 'country' ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : undefined,
     picture: ownsName && isProperName ? photoOf(shelves, title, lead) : undefined,
     facts: record?.facts ?? [],
     factsFrom: record && citationOf(record),

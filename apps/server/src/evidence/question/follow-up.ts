@@ -1,122 +1,114 @@
-import { splitSentences } from '../../text/sentences.ts';
-import { isStopWord, plainWord, terms, words, writtenWords } from '../../text/words.ts';
+import { commonness } from '../../text/vocabulary.ts';
+import { nameKey, terms, words, writtenWords } from '../../text/words.ts';
 import type { Inquiry } from '../types.ts';
+import { askingWords, namesIn, topicAfter, type Topic } from './topic.ts';
 
-/** What "it", "he" or "she", and "there" stand for. */
-interface Topic {
-  thing: string;
-  person: string;
-  place: string;
-  /** The last question, resolved, and the name in it that "what about X?" replaces. */
-  question: string;
-  named: string;
-}
+const TURNS_READ = 12;
 
-const capitalisedRun = /\p{Lu}[\p{L}\p{N}'’-]*(?: (?:of |the |de |da |van |von )?\p{Lu}[\p{L}\p{N}'’-]*){0,5}/gu;
 const pronoun =
-  /\b(?:he|him|his|she|her|it|its|they|them|their|there|(?:this|that|these|those)(?: ones?)?(?=\s*[?.!]|\s*$| (?:is|was|mean|happen|work|cost)\b))\b/i;
+  /\b(?:he|him|his|she|her|it|its|they|them|their|there|(?:this|that|these|those)(?: ones?)?(?=\s*[?.!,]|\s*$| (?:is|was|mean|happen|work|cost|in|to|again|more|simply|like|so)\b))\b/i;
 const emptyPronoun =
-  /\b(?:is|are|was|were|be) there (?:an?|any|no|in|on)\b|\bthere (?:is|are|was|were)\b|\btime is it\b|\bit (?:rain|snow|going to|take to|mean to|cost to)|\bis it (?:\w+ (?:to|that)|raining|snowing)\b/i;
-const ellipsis = /^(?:and (?:what about |how about )?|what about |how about )(?:in |for |of )?(.{1,60}?)[?.!]*$/i;
-const leansOnTopic = /\b(?:else|other|others|more|next|then|after that|examples?|instead|also|too|again)\b/i;
-const askingWords = new Set(
-  terms(`tell explain describe know want learn give show find interesting best good way type kind
-  different difference work mean happen make get use need take like cause tall high big old long far people live start`),
+  /\b(?:is|are|was|were|be) there (?:an?|any\w*|no|in|on|some\w*|other|more|\w+s)\b|\bthere (?:is|are|was|were|been)\b|\bhow many \w+ of .* there\b|\btime is it\b|\bit (?:rain|snow|going to|take to|mean to|cost to|mean when)|\bis it (?:\w+ (?:to|that)|raining|snowing|called)\b|\b(?:do|did) they (?:speak|use|call) .*\bin\b|\bthey (?:speak|use|have) in\b|\w\w that (?:is|was)\b/i;
+const ellipsis =
+  /^(?:and (?:what about |how about )?|what about |how about )(?:in |for |of )?(.{1,60}?)(?: in particular| then| instead)?[?.!]*$/i;
+const remark = /^(?:interesting|ok(?:ay)?|wow|cool|thanks|thank you|great|i see|really)[.,!?]+ +/i;
+const leansOnTopic =
+  /\b(?:else|other|others|next(?=\W*$)|then|afterwards|instead|also|too|again|more about|any more|a \w+ one)\b|\b(?:this|these|those|(?:of|in|about|during|at|for|to|after|before) that) (?!year|week|month|morning|evening)\w/i;
+const manner =
+  /,? (?:in (?:simple|simpler|plain|layman['’]?s) (?:terms|words|english)|in more detail|like i['’]?m (?:five|5))\b/i;
+
+/** Nouns that are always something's: "the population", "any side effects". */
+const aspects = new Set(
+  terms(`name title age size height length weight area population capital currency language climate weather economy history
+  origin founder leader owner author director president king queen member player coach cast character plot ending story
+  album song single band group tour show film movie book novel series episode season game match team company award hit
+  chart record review critic reaction response reception result outcome effect impact cause reason purpose benefit risk
+  advantage disadvantage pros cons symptom treatment side dose cost price fee process step example alternative option rule
+  law case war battle election campaign career family parent child wife husband death success problem issue ingredient
+  food sight attraction time year date location release role job sale legacy controversy influence style`),
 );
 
-function namesIn(text: string): string[] {
-  return [...text.matchAll(capitalisedRun)].flatMap(({ 0: run, index }) => {
-    const parts = run.replace(/['’]s?$/, '').split(' ');
-    const opensSentence = index === 0 || /[.?!] $/.test(text.slice(Math.max(0, index - 2), index));
-    const isOrdinary = (part = '') =>
-      isStopWord(plainWord(part)) || askingWords.has(terms(part)[0] ?? '') || /^(?:Yes|Okay|OK|Oh|Wow|Now)$/.test(part);
-    while (parts.length > 0 && (opensSentence || parts.length === 1) && isOrdinary(parts[0])) parts.shift();
-    return parts.length > 0 ? [parts.join(' ')] : [];
-  });
-}
-
-/** The longest run of words that say what a question without names is about: "garage door opener". */
-function mainPhrase(question: string): string {
-  const runs: string[][] = [[]];
-  for (const written of writtenWords(question)) {
-    const [term] = terms(written);
-    if (term && !askingWords.has(term)) runs.at(-1)?.push(written);
-    else runs.push([]);
-  }
-  return runs.map((run) => run.slice(0, 4).join(' ')).reduce((best, run) => (run.length >= best.length ? run : best));
-}
-
-function topicAfter(question: string, answer: string, before?: Topic): Topic {
-  const opening = splitSentences(answer.slice(0, 600).replace(/\[\d+\]|[*_#]/g, ''))[0] ?? '';
-  const asked = new Set(words(question));
-  const inAnswer = namesIn(opening);
-  const isAsked = (name: string) => words(name).some((word) => !isStopWord(word) && asked.has(word));
-  const ownNames = namesIn(question);
-  // People type names in lower case; the answer shows which words they were.
-  const named = ownNames[0] ?? inAnswer.find(isAsked);
-  const found = inAnswer.find((name) => !isAsked(name) && !/^(?:As|According|In)\b/.test(name));
-
-  const continues =
-    before !== undefined && [before.thing, before.person, before.place].some((name) => question.includes(name));
-  const asksWho = /^who(?! (?:is|was|are|were) (?!the\b))/i.test(question);
-  const asksWhere =
-    /^where\b.*\b(?:born|die|live|held|happen)|\bcapital\b|\b(?:which|what) (?:city|country|town|island|state)\b/i.test(
-      question,
-    );
-  const asksWhich = /\bcapital\b|\bthe (?:\w{3,}est|most)\b|^which\b/i.test(question);
-  const subject = continues ? before.thing : (named ?? mainPhrase(question));
-  const thing = (asksWhich && !asksWho && found) || subject || before?.thing || '';
-  return {
-    thing,
-    person: (asksWho && found) || (continues ? before.person : thing),
-    place: (asksWhere && found) || (continues ? before.place : thing),
-    question,
-    named: (continues ? before.thing : named) ?? subject,
-  };
-}
-
 function referentOf(word: string, topic: Topic): string {
-  if (/^(?:he|him|she|her)$/.test(word)) return topic.person;
-  if (word === 'his') return `${topic.person}'s`;
-  if (word === 'its' || word === 'their') return `${topic.thing}'s`;
-  return word === 'there' ? `in ${topic.place}` : topic.thing;
+  const someone = topic.person ?? topic.thing;
+  if (word === 'he' || word === 'him') return topic.he ?? someone;
+  if (word === 'she' || word === 'her') return topic.she ?? someone;
+  if (word === 'his') return `${topic.he ?? someone}'s`;
+  if (word === 'there') return `in ${topic.place}`;
+  const thing = /^the/.test(word) && topic.sides.length > 1 ? topic.sides.join(' and ') : topic.thing;
+  return word === 'its' || word === 'their' ? `${thing}'s` : thing;
 }
 
-function resolve(question: string, topic: Topic): string {
-  if (!topic.thing) return question;
-  const withTopic = question.replace(/[?.!\s]*$/, (end) => ` (${topic.thing})${end.trim()}`);
+/** "Dawkins" after "Richard Dawkins". */
+function withFullName(question: string, topic: Topic): string | undefined {
+  const full = [topic.thing, topic.person ?? ''].filter((name) => /^\p{Lu}.* \p{Lu}/u.test(name));
+  const names = namesIn(question);
+  for (const short of writtenWords(question).map((written) => written.replace(/['’]s$/, ''))) {
+    const isPart = (name: string) => [0, -1].some((at) => nameKey(name.split(' ').at(at) ?? '') === nameKey(short));
+    const standsAlone = names.includes(short) || (/^\p{Ll}{3}/u.test(short) && !commonness(short));
+    const name = standsAlone && full.find((each) => isPart(each) && !/^The | (?:of|the) /.test(each));
+    if (name) return question.replace(short, () => name);
+  }
+  return undefined;
+}
+
+/** Whether a question without a pronoun says too little to stand alone. */
+function isIncomplete(question: string, topic: Topic): boolean {
+  const own = terms(question).filter((term) => !askingWords.has(term) && !/^\d/.test(term));
+  if (namesIn(question).some((name) => !terms(name).every((term) => topic.said.has(term)))) return false;
+  const strange = own.filter((term) => !aspects.has(term) && !topic.said.has(term));
+  if (leansOnTopic.test(question) && !/^tell me more about (?!th)/i.test(question)) return strange.length <= 3;
+  const [, definite = ''] = /\b(?:the|any) ((?:\w+ )?\w+)(?!.* (?:of|in|for) \w)/i.exec(question) ?? [];
+  const pointsBack = terms(definite).some((term) => aspects.has(term) || topic.said.has(term));
+  return strange.length === 0 || (pointsBack && strange.length === 1);
+}
+
+function resolve(asked: string, topic: Topic): string {
+  if (!topic.thing) return asked;
+  const question = asked.replace(remark, '').replace(manner, '');
+  const ending = (added: string) => question.replace(/[?.!\s]*$/, (end) => added + end.trim());
+  const withTopic = ending(` (${topic.thing})`);
+  const hasTerms = (name = '') => name !== '' && terms(name).every((term) => terms(question).includes(term));
+
+  if (topic.sides.length > 1 && /^(?:and |so )?(?:which|who)\b/i.test(question) && !/\bor\b/.test(question)) {
+    if (/\b(?:\w+er|more|less|first|best)\b/.test(question) && namesIn(question).length === 0)
+      return ending(`, ${topic.sides.join(' or ')}`).replace(/^(?:and|so) /i, '');
+  }
   const replacement = ellipsis.exec(question)?.[1];
-  if (replacement && !pronoun.test(question)) {
+  if (replacement && !pronoun.test(question) && !/^(?:wh|how\b|is |are |do|did |was )/i.test(replacement)) {
     const at = topic.question.toLowerCase().indexOf(topic.named.toLowerCase());
-    if (at < 0 || (/^(?:the|an?) \p{Ll}/u.test(replacement) && /^\p{Lu}/u.test(topic.named))) return withTopic;
+    const isAspect =
+      /^\p{Lu}/u.test(topic.named) &&
+      (/^(?:the|an?) \p{Ll}/u.test(replacement) ||
+        terms(replacement).every((term) => aspects.has(term) || /^\d/.test(term)));
+    if (at < 0 || isAspect) return withTopic;
     return topic.question.slice(0, at) + replacement + topic.question.slice(at + topic.named.length);
   }
 
-  const asked = new Set(terms(question));
-  if ([topic.thing, topic.person].some((name) => terms(name).every((term) => asked.has(term)))) return question;
   const match = pronoun.exec(question.replace(emptyPronoun, (phrase) => '_'.repeat(phrase.length)));
+  if (hasTerms(topic.thing) || hasTerms(topic.person)) return question;
+  const named = withFullName(question, topic);
+  if (named) return named;
+  if (!match) return isIncomplete(question, topic) ? withTopic : question;
+
   // In "who was Curie and when did she die", the pronoun has its name in the question itself.
-  const before = question.slice(0, match?.index);
-  if (match && !(terms(before).length > 0 && /\b(?:and|but)\b|[.?] /.test(before) && before.length > 14)) {
-    return before + referentOf(match[0].toLowerCase(), topic) + question.slice(match.index + match[0].length);
-  }
-  if (match || namesIn(question).length > 0) return question;
-  const ownTerms = [...asked].filter((term) => !askingWords.has(term));
-  const hasBareDefinite =
-    /\bthe\b/i.test(question) &&
-    !/\b(?:of|in|on) \w|\bthe (?:\w{3,}est|most)\b/i.test(question) &&
-    ownTerms.length <= 2;
-  return ownTerms.length === 0 || hasBareDefinite || (leansOnTopic.test(question) && ownTerms.length <= 3)
-    ? withTopic
-    : question;
+  const before = question.slice(0, match.index);
+  const ownTerms = terms(before).filter((term) => !askingWords.has(term) && !aspects.has(term));
+  const opensClause = /\b(?:and|but|when|if|before|after)\b|[.?] /.test(before.slice(8));
+  const strange = terms(question).filter(
+    (term) => !askingWords.has(term) && !aspects.has(term) && !topic.said.has(term),
+  );
+  // "When did they ban cigarette advertising on television" says enough by itself.
+  const isWhole = strange.length > (/^(?:he|him|his|she|her)$/i.test(match[0]) ? 5 : 3);
+  if (isWhole || ownTerms.length > (opensClause ? 0 : 2)) return question;
+  return before + referentOf(match[0].toLowerCase(), topic) + question.slice(match.index + match[0].length);
 }
 
 /** Rewrites a follow-up so that it can be searched for on its own. One that changes the subject stays as it is. */
 export function resolveFollowUp(question: string, earlier: Inquiry['earlier']): string {
   let topic: Topic | undefined;
-  for (const turn of earlier.slice(-12)) {
+  for (const turn of earlier.slice(-TURNS_READ)) {
     const asked = turn.question.slice(0, 400);
-    topic = topicAfter(topic ? resolve(asked, topic) : asked, turn.answer, topic);
+    topic = topicAfter({ asked, resolved: topic ? resolve(asked, topic) : asked, answer: turn.answer }, topic);
   }
   return topic ? resolve(question, topic) : question;
 }

@@ -1,6 +1,7 @@
 import { instantOf, localTimeAt, type Source } from '@visual-ai-answer/contract';
 import type { Question } from '../../evidence/types.ts';
 import { DAY, HOUR, MINUTE } from '../../time.ts';
+import { filled, wordingIn } from './wording.ts';
 
 export const lifetimes = { lasting: 7 * DAY, aboutNow: HOUR, degraded: 10 * MINUTE };
 
@@ -17,18 +18,9 @@ function isCurrent({ date }: Source, now: Date): boolean {
   return date === null || now.getTime() - Date.parse(date) < 400 * DAY;
 }
 
-const asOfWording: Record<string, string> = {
-  en: 'As of {year}; this could not be checked against a current source.',
-  es: 'Datos de {year}; no se pudo comprobar con una fuente actual.',
-  fr: 'Données de {year} ; aucune source récente n’a permis de les confirmer.',
-  de: 'Stand {year}; eine aktuelle Quelle zum Abgleich fehlt.',
-  it: 'Dati del {year}; manca una fonte attuale per confermarli.',
-  pt: 'Dados de {year}; não foi possível confirmar numa fonte atual.',
-};
-
 /** What an answer about now must add when it rests on old sources alone. */
 export function asOfSentence({ aboutNow, language }: Question, restsOn: Source[], now: Date): string | undefined {
   if (!aboutNow || restsOn.length === 0 || restsOn.some((source) => isCurrent(source, now))) return undefined;
   const year = Math.max(...restsOn.map(({ date }) => parseInt(date ?? '')));
-  return (asOfWording[language] ?? asOfWording.en)?.replace('{year}', String(year));
+  return filled(wordingIn(language).asOf, year);
 }

@@ -2,12 +2,11 @@ import { localTimeAt, openingBlockId, type BlockOf, type Claim, type RequestOf }
 import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Writing } from '../answers/writer.ts';
 import { asOfSentence } from './freshness.ts';
-
 import type { AskParts } from './parts.ts';
 import { promptFor } from './prompt.ts';
 import { sayAsOf } from './quoted-answer.ts';
 import type { Research } from './research.ts';
-import { quoteBlock } from './text-block.ts';
+import { withSteps } from './visuals/steps.ts';
 
 /** The model's checked opening takes the lead quote's place, unless it turned out to rest on nothing. */
 function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Research, writing: Writing): void {
@@ -16,8 +15,8 @@ function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Researc
   const restsOn = sources.citedBy(claims);
   if (lead && restsOn.length === 0) {
     if (claims.length > 0) emit(opening);
-    emit(quoteBlock(lead, claims.length > 0 ? 'lead' : openingBlockId));
-    return sayAsOf([lead], found, writing);
+    emit(claims.length > 0 ? { ...lead, id: 'lead' } : lead);
+    return sayAsOf(lead, found, writing);
   }
   const answerRestsOn = sources.citedBy(claims.filter(({ support }) => support.length > 0).slice(0, 1));
   const needsDate = claims.length > 0 && !/\bas of \d{4}/i.test(opening.payload.text);
@@ -35,8 +34,9 @@ export async function writeWithModel(
 ): Promise<string[]> {
   const { question, earlier } = found;
   const sources = found.sources.all;
+  const { shape } = found.scene;
   const today = localTimeAt(writing.now.getTime(), request.timeZone ?? 'UTC').date;
-  const prompt = promptFor({ request, question, sources, earlier, shape: found.scene.shape, today });
+  const prompt = promptFor({ request, question, sources, earlier, shape, today, verdict: found.verdict?.payload.text });
   const grounds = {
     sources,
     question: question.text,
@@ -47,7 +47,8 @@ export async function writeWithModel(
 
   writing.emit({ type: 'stage', stage: 'writing' });
   const types = new Map<string, string>();
-  for await (const event of claims.check(model.blocks(prompt, writing.signal), grounds)) {
+  const reply = model.blocks(prompt, writing.signal);
+  for await (const event of claims.check(shape === 'steps' ? withSteps(reply) : reply, grounds)) {
     const isOpening = event.id === openingBlockId;
     // The answer comes first, then pictures, then detail.
     if (!isOpening && types.has(openingBlockId)) await pictures;

@@ -1,11 +1,10 @@
-import { shortName, type Claim, type RequestOf } from '@visual-ai-answer/contract';
+import { shortName, type BlockOf, type RequestOf } from '@visual-ai-answer/contract';
 import { isMedical } from '../../evidence/question/intent.ts';
 import type { Findings } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
 import { mayQuote } from './medicine.ts';
 import type { AskParts } from './parts.ts';
 import { roomForEvidence, turnsOf } from './prompt.ts';
-import { shapeOf } from './shape.ts';
 import { SourceList } from './source-list.ts';
 import { quoteBlock } from './text-block.ts';
 import { comparisonFrom } from './visuals/comparison.ts';
@@ -31,13 +30,15 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   const room = roomForEvidence(request.text, earlier);
   const sources = new SourceList();
 
-  let lead: Claim | undefined;
+  /** What answers before the model speaks: a lead quote, or the verdict of a comparison. */
+  let lead: BlockOf<'text'> | undefined;
   function showLead({ passage, sentence }: NonNullable<Findings['lead']>): void {
     if (lead || (medical && !mayQuote(passage.url, sentence))) return;
     sources.add(passage);
-    lead = sources.cite(passage.url, sentence);
+    const claim = sources.cite(passage.url, sentence);
+    lead = claim && quoteBlock(claim);
     emit({ type: 'sources', sources: sources.all });
-    if (lead) emit(quoteBlock(lead));
+    if (lead) emit(lead);
   }
 
   emit({ type: 'stage', stage: 'searching' });
@@ -60,11 +61,14 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   const findings = storyId ? await withStoryReports(found, storyId, parts) : found;
   if (findings.lead) showLead(findings.lead);
 
-  const scene = sceneOf(findings, shapeOf(findings.question.text));
+  const scene = await sceneOf(findings, parts.library);
   const detail = medical ? undefined : (timelineOf(scene) ?? comparisonFrom(scene) ?? stepsFrom(scene));
-  for (const passage of findings.passages.toSpliced(2, 0, ...(detail?.passages ?? []))) {
+  const detailAt = scene.shape === 'comparison' ? 0 : 2;
+  for (const passage of findings.passages.toSpliced(detailAt, 0, ...(detail?.passages ?? []))) {
     sources.add(passage, room - sources.size);
   }
   emit({ type: 'sources', sources: sources.all });
-  return { ...findings, earlier, medical, sources, lead, scene, detail };
+  const verdict = lead ? undefined : detail?.verdict?.(sources);
+  if (verdict) emit(verdict);
+  return { ...findings, earlier, medical, sources, lead: lead ?? verdict, verdict, offer, scene, detail };
 }

@@ -27,6 +27,10 @@ export class SourceList {
     return this.#sources.find((source) => source.url === url);
   }
 
+  numbersOf(urls: string[]): number[] {
+    return [...new Set(urls.flatMap((url) => this.at(url)?.n ?? []))];
+  }
+
   citedBy(claims: Claim[]): Source[] {
     return sourceRefsOf(claims).flatMap((n) => this.#sources[n - 1] ?? []);
   }
@@ -52,11 +56,14 @@ export class SourceList {
   /** `shown` with the number of the source at `url`, whose passage must hold `words`. Those are marked. */
   cite(url: string, words: string, shown = flatten(words)): Claim | undefined {
     const source = this.at(url);
-    const start = source?.passage.indexOf(flatten(words)) ?? -1;
+    const flat = flatten(words);
+    // Words that began in mid-sentence are shown with a capital.
+    const starts = [flat, flat.charAt(0).toLowerCase() + flat.slice(1)].map((form) => source?.passage.indexOf(form));
+    const start = starts.find((at) => at !== -1) ?? -1;
     if (!source || start < 0) return undefined;
     return {
       text: `${shown} [${source.n}]`,
-      support: [{ n: source.n, marks: [[start, start + flatten(words).length]], found: ['wording'] }],
+      support: [{ n: source.n, marks: [[start, start + flat.length]], found: ['wording'] }],
     };
   }
 }

@@ -1,52 +1,55 @@
 import { bareTitle } from '../../evidence/library/classify.ts';
-import type { Findings, Subject } from '../../evidence/types.ts';
+import type { Subject } from '../../evidence/types.ts';
 import { nameKey, terms } from '../../text/words.ts';
+import { nameInSentence } from './names.ts';
 import type { Turn } from './prompt.ts';
+import type { Scene } from './visuals/scene.ts';
+import { filled, wordingIn } from './wording.ts';
 
-const byKind: Record<Subject['kind'], string[]> = {
+const SUGGESTIONS = 3;
+
+const inEnglish: Record<Subject['kind'], string[]> = {
   place: ['What is {} known for?', 'What is the history of {}?', 'Where is {}?'],
-  country: ['What is the history of {}?', 'What is the population of {}?', 'What languages are spoken in {}?'],
-  person: ['What is {} known for?', 'Show a timeline of the life of {}', 'Where was {} born?'],
-  element: ['What is {} used for?', 'Who discovered {}?', 'What is the melting point of {}?'],
-  other: ['Explain {} in simple terms', 'What is the history of {}?', 'Why is {} important?'],
+  country: ['What is the history of {}?', 'What languages are spoken in {}?', 'Which countries border {}?'],
+  person: ['Show a timeline of the life of {}', 'Where was {} born?', 'What is {} known for?'],
+  element: ['What is {} used for?', 'What is the melting point of {}?', 'Who discovered {}?'],
+  other: ['Tell me about {}'],
 };
 
-const anyTopic = ['Explain that in simple terms', 'Give me an example', 'What else should I know?'];
+/** The other subjects, and the articles among the sources that the main subject's own text or the best passage names. */
+function relatedTo({ subjects: [main, ...others], findings: { passages } }: Scene): string[] {
+  const context = ` ${nameKey(`${main?.lead ?? ''} ${passages[0]?.title} ${passages[0]?.text}`)} `;
+  const articles = passages
+    .filter(({ title, publisher }) => publisher === 'Wikipedia' && context.includes(` ${nameKey(bareTitle(title))} `))
+    .map(({ title, text }) => ({ title, lead: text }));
+  return [...others, ...articles]
+    .filter(({ title }) => nameKey(title) !== nameKey(main?.title ?? ''))
+    .map(nameInSentence);
+}
 
-const about: Record<string, string> = {
-  en: 'Tell me about {}',
-  es: 'Háblame de {}',
-  fr: 'Parle-moi de {}',
-  de: 'Erzähl mir von {}',
-  it: 'Parlami di {}',
-  pt: 'Fala-me de {}',
-};
+function questionsOn(main: Subject, language: string): string[] {
+  const { about, history, knownFor } = wordingIn(language);
+  if (language !== 'en') return [history, knownFor, about].map((template) => filled(template, bareTitle(main.title)));
+  const hasHistory = main.kind === 'other' && (main.lead.match(/\b(?:1\d|20)\d\d\b/g)?.length ?? 0) >= 3;
+  return [...(hasHistory ? [history] : []), ...inEnglish[main.kind]].map((template) =>
+    filled(template, nameInSentence(main)),
+  );
+}
 
 /** Three next questions, made from the subjects and sources at hand, so that the library can answer them. */
-export function suggestFollowUps({ question, subjects, passages }: Findings, earlier: Turn[]): string[] {
-  const [main] = subjects;
-  const isAsked = (title: string) => ` ${nameKey(question.text)} `.includes(` ${nameKey(title)} `);
-  const topic = [main?.title, ...passages.map(({ title }) => title).filter(isAsked)]
-    .map((title) => bareTitle(title ?? ''))
-    .find(Boolean);
-  if (!topic) return question.language === 'en' ? anyTopic : [];
-  const fill = (template: string, name: string) => template.split('{}').join(name);
-  const deeper =
-    question.language === 'en' ? byKind[main?.kind ?? 'other'].map((template) => fill(template, topic)) : [];
-  const others = [...subjects.slice(1), ...passages.filter(({ licence }) => licence)].map(({ title }) =>
-    bareTitle(title),
-  );
-  const wider = [...others.filter((name) => name !== topic), topic].map((name) =>
-    fill(about[question.language] ?? '{}', name),
-  );
+export function suggestFollowUps(scene: Scene, earlier: Turn[]): string[] {
+  const { question } = scene.findings;
+  const [main] = scene.subjects;
+  const { about, simpler, example, more } = wordingIn(question.language);
+  const deeper = main ? questionsOn(main, question.language) : [];
+  const wider = relatedTo(scene).map((name) => filled(about, name));
 
-  const asked = [question.text, ...earlier.map((turn) => turn.question)].map((text) => new Set(terms(text)));
-  const isNew = (suggestion: string) => {
-    const own = new Set(terms(suggestion));
-    return !asked.some(
-      (before) => own.isSubsetOf(before) && (own.size > terms(topic).length || before.size === own.size),
-    );
-  };
-  const fresh = deeper.filter(isNew);
-  return [...new Set([...fresh.slice(0, 2), ...wider.slice(0, -1).slice(0, 1), ...fresh, ...wider])].slice(0, 3);
+  const meaningOf = (text: string) =>
+    terms(text.replace(/^tell me about /i, ''))
+      .sort()
+      .join();
+  const seen = new Set([question.text, ...earlier.map((turn) => turn.question)].map(meaningOf));
+  return [...deeper.slice(0, 2), ...wider.slice(0, 1), ...deeper, ...wider, simpler, example, more]
+    .filter((suggestion) => !seen.has(meaningOf(suggestion)) && seen.add(meaningOf(suggestion)))
+    .slice(0, SUGGESTIONS);
 }

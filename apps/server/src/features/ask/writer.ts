@@ -2,12 +2,12 @@ import { openingBlockId, type Block, type ContentEvent, type RequestOf } from '@
 import { AnswerFailure, type Outcome, type Writer, type Writing } from '../answers/writer.ts';
 import { findExact, writeExact } from './cards/index.ts';
 import { expiryOf, lifetimes } from './freshness.ts';
-import { helpFor } from './help.ts';
+import { helpFor } from './help/help.ts';
 import { writeWithModel } from './model-answer.ts';
 import { noticesFor } from './notices.ts';
 import type { AskParts } from './parts.ts';
 import { turnsOf } from './prompt.ts';
-import { openWithoutModel, quotesOf } from './quoted-answer.ts';
+import { openWithoutModel } from './quoted-answer.ts';
 import { research } from './research.ts';
 import { suggestFollowUps } from './suggestions.ts';
 import { textBlock } from './text-block.ts';
@@ -15,7 +15,7 @@ import { picturesOf } from './visuals/pictures.ts';
 
 /** Evidence first, model second: find passages, show them, call the model once, and check what it writes. */
 async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, parts: AskParts): Promise<Outcome> {
-  const { emit, signal, now } = writing;
+  const { emit, now } = writing;
   const found = await research(request, writing, parts);
   const { question, sources, failed } = found;
   const hasModel = parts.model.ready;
@@ -25,9 +25,10 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
   }
   noticesFor(found.scene.findings, hasModel).forEach((notice) => emit({ type: 'notice', ...notice }));
 
-  if (!hasModel) openWithoutModel(found, writing);
+  const detail = found.detail?.build(sources);
+  const quotes = hasModel ? [] : openWithoutModel(found, detail, writing);
   const closing: Block[] = [];
-  const pictures = picturesOf(found.scene, sources, parts, signal).then(
+  const pictures = picturesOf(found.scene, sources, writing, parts).then(
     (blocks) => {
       if (blocks.some(({ type }) => type === 'facts')) emit({ type: 'sources', sources: sources.all });
       // A map that was not asked for comes after the detail.
@@ -43,11 +44,9 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
     : [];
   await pictures;
 
-  const detail = found.detail?.build(sources);
   if (detail && !written.includes(detail.type)) emit(detail);
-  if (!detail && !hasModel) quotesOf(found).forEach(emit);
-  closing.forEach(emit);
-  emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene.findings, found.earlier) });
+  [...quotes, ...closing].forEach(emit);
+  emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene, found.earlier) });
 
   if (searchedInVain) return { status: 'incomplete' };
   const aboutNow = question.aboutNow || found.passages.some(({ story }) => story);

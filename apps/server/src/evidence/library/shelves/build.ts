@@ -13,6 +13,7 @@ const loaders = {
     const { countryDocuments } = await import('./countries.ts');
     const { cityDocuments } = await import('./cities.ts');
     const { elementDocuments } = await import('./elements.ts');
+    const { planetDocuments } = await import('./planets.ts');
     const { guideDocuments } = await import('../../../features/trips/guide/documents.ts');
     const wordNet = readWordNet();
     for (const documents of [
@@ -20,6 +21,7 @@ const loaders = {
       countryDocuments(),
       cityDocuments(),
       elementDocuments(),
+      planetDocuments(),
       guideDocuments(),
     ]) {
       for (const document of documents) writer.add(document);
@@ -38,11 +40,10 @@ const unfinished = `${file}.${process.pid}.part`;
 try {
   const db = new Sqlite(unfinished);
   db.exec(`PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -65536; ${schema}; BEGIN`);
-  db.exec("INSERT INTO chunk_index (chunk_index, rank) VALUES ('hashsize', 67108864)");
   const writer = createShelfWriter(db);
   await loaders[name](db, writer, packDir);
   writer.finish();
-  db.exec("INSERT INTO chunk_index (chunk_index) VALUES ('optimize'); COMMIT");
+  db.exec('COMMIT');
   db.close();
   renameSync(unfinished, file);
 } catch (error) {

@@ -28,7 +28,7 @@ function toDocument(country: Country): LibraryDocument {
   const opening = name.replace(/^the/, 'The');
   const currencies = Object.entries(country.currencies).map(([code, currency]) => `${currency.name} (${code})`);
   const languages = Object.values(country.languages);
-  const neighbours = countries.filter(({ cca3 }) => country.borders.includes(cca3)).map(countryInSentence);
+  const neighbours = countries.filter(({ cca3 }) => country.borders.includes(cca3));
   const area = `${country.area.toLocaleString('en')} km²`;
   const continent =
     country.region === 'Americas'
@@ -48,7 +48,7 @@ function toDocument(country: Country): LibraryDocument {
       currencies.map((currency) => `the ${currency}`),
     ),
     statement(['official language', 'official languages'], name, languages),
-    neighbours.length > 0 ? `${opening} borders ${list.format(neighbours)}.` : '',
+    neighbours.length > 0 ? `${opening} borders ${list.format(neighbours.map(countryInSentence))}.` : '',
     country.area > 0 ? `${opening} has an area of ${area}.` : '',
     statement(['calling code', ''], name, root ? [suffixes.length === 1 ? root + suffixes[0] : root] : []),
   ];
@@ -57,6 +57,7 @@ function toDocument(country: Country): LibraryDocument {
     { label: 'Area', value: country.area > 0 ? area : '' },
     { label: 'Currency', value: currencies.join(', ') },
     { label: languages.length > 1 ? 'Languages' : 'Language', value: languages.slice(0, 4).join(', ') },
+    { label: 'Borders', value: neighbours.map(({ name }) => name.common).join(', ') },
   ];
   return {
     title: country.name.common,

@@ -4,7 +4,7 @@ import type { AskParts } from '../parts.ts';
 import type { Turn } from '../prompt.ts';
 
 export interface Asked {
-  /** Without fillers, courtesies and end punctuation, in its own case. */
+  /** Without fillers, courtesies and end punctuation, in its own case. A follow-up is written out. */
   text: string;
   request: RequestOf<'ask'>;
   earlier: Turn[];
@@ -15,8 +15,9 @@ export interface Asked {
 export interface Exact {
   /** Markdown. */
   sentence: string;
-  block?: Block;
+  blocks?: Block[];
   source?: Omit<Passage, 'text'>;
+  suggestions?: string[];
   /** Left out, it is not cached. */
   lifetimeMs?: number;
 }
@@ -26,4 +27,14 @@ export type Card = (asked: Asked, parts: AskParts) => Exact | undefined | Promis
 
 export function resultBlock(icon: string, label: string, value: string, detail?: string): Block {
   return { type: 'result', id: 'result', icon, payload: { label, value, detail }, sourceRefs: [] };
+}
+
+/** The groups of the first pattern that matches. */
+export function firstMatch(patterns: RegExp[], text: string): Partial<Record<string, string>> | undefined {
+  const match = patterns.map((pattern) => pattern.exec(text)).find(Boolean);
+  return match ? (match.groups ?? {}) : undefined;
+}
+
+export function regionOf(locale = ''): string | undefined {
+  return /-([a-z]{2})\b/i.exec(locale)?.[1]?.toUpperCase();
 }

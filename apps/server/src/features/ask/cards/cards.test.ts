@@ -63,10 +63,38 @@ test.each([
   ['1,500 POUNDS to KG', '680.39 kg'],
   ['5 mW in W', '0.005 W'],
   ['5 MW in W', '5,000,000 W'],
+  ['half of 90', '45'],
+  ['two thirds of 90', '60'],
+  ['15% tip on 84', '12.60'],
+  ['20 is what percent of 80', '25%'],
+  ['percent change from 50 to 75', '50%'],
+  ['average of 3, 4 and 8', '5'],
+  ['split £84 between 3', '28'],
+  ['500mb to gb', '0.5 GB'],
+  ['8 Mb in MB', '1 MB'],
+  ['100 Mbps to MB/s', '12.5 MB/s'],
+  ['32 psi to bar', '2.206 bar'],
+  ['180cm in feet and inches', '5 ft 10.9 in'],
+  ['5\'10" in cm', '177.8 cm'],
+  ['11 st 4 in kg', '71.67 kg'],
+  ['10km->mi', '6.214 mi'],
+  ['tokyo time', '21:00'],
+  ['time in PST', '04:00'],
+  ['time in UTC+5:30', '17:30'],
+  ['3pm London in New York', '10:00'],
+  ['15:00 CET to ist', '19:30'],
+  ["if it's 9am in Sydney, what time is it in Paris", '23:00'],
+  ['time difference between London and Tokyo', '9 h'],
+  ['days until Christmas', '353 days'],
+  ['days between 1 March 2027 and 2027-04-01', '31 days'],
+  ['days since christmas', '12 days'],
+  ['what day is July 4th 2027', 'Sunday, 4 July 2027'],
+  ['90 days from today', 'Tuesday, 6 April 2027'],
+  ['how far is Paris from Rome', '1,100 km'],
   ['what time is it in Tokyo?', '21:00'],
   ['time in são paulo right now', '09:00'],
 ])('%s', async (question, value) => {
-  expect((await exact(question))?.block.payload.value).toBe(value);
+  expect((await exact(question))?.blocks[0].payload.value).toBe(value);
 });
 
 test.each([
@@ -81,6 +109,13 @@ test.each([
   'life in pounds',
   'all in all',
   'bad weather',
+  'temperature in Mars',
+  'weather in Mars',
+  'tea time',
+  'reading time',
+  'how far is Mars from Jupiter',
+  'how long until the election',
+  'days until 31 February',
   'Sales forecast',
   'temperature for turkey',
   'time in the Middle Ages',
@@ -90,8 +125,39 @@ test.each([
 });
 
 test('a decimal comma is read by the locale', async () => {
-  expect((await exact('1,5 km in m', { locale: 'de-DE' })).block.payload.value).toBe('1.500 m');
-  expect((await exact('1.500 m in km', { locale: 'de-DE' })).block.payload.value).toBe('1,5 km');
+  expect((await exact('1,5 km in m', { locale: 'de-DE' })).blocks[0].payload.value).toBe('1.500 m');
+  expect((await exact('1.500 m in km', { locale: 'de-DE' })).blocks[0].payload.value).toBe('1,5 km');
+});
+
+test('5/3 is read as the asker’s region writes it', async () => {
+  expect((await exact('days until 5/3/2027', { locale: 'en-GB' })).sentence).toContain('58 days');
+  expect((await exact('days until 5/3/2027', { locale: 'en-US' })).sentence).toContain('117 days');
+});
+
+test.each([
+  ['C$100 in USD', 'en-GB', '1 CAD'],
+  ['A$50 to euros', 'en-GB', '1 AUD'],
+  ['R$ 200 in dollars', 'en-GB', '1 BRL'],
+  ['EUR 100 in GBP', 'en-GB', '1 EUR'],
+  ['£1k in euros', 'en-GB', '1 GBP'],
+  ['$20 in euros', 'en-CA', '1 CAD'],
+  ['$20 in CAD', 'en-CA', '1 USD'],
+])('"%s" on a %s phone starts from %s', async (question, locale, rate) => {
+  expect((await exact(question, { locale })).blocks[0].payload.detail).toMatch(new RegExp(`^${rate} =`));
+});
+
+test.each([
+  ['5 km in miles', 'and in feet?', '16,404.2 ft'],
+  ['20 pesos in euros', 'Mexican Peso', 'MX$20'],
+  ['Where is Lisbon?', 'what time is it there', 'Lisbon, Portugal'],
+  ['tokyo time', 'what about Paris', 'Paris, France'],
+])('after "%s", "%s" is a card too', async (first, followUp, said) => {
+  const { answer } = await ana.ask(followUp, { parentId: (await ana.ask(first)).id });
+  expect(answer.blocks[0].payload.text).toContain(said);
+});
+
+test('a greeting is not searched for', async () => {
+  expect((await ana.ask('Hello!')).answer).toMatchObject({ sources: [], suggestions: { length: 3 } });
 });
 
 test('a pint is the asker’s own unless it is named', async () => {
@@ -125,7 +191,7 @@ test('sums agree with integer arithmetic', () => {
 test('money is converted at the dated rate, and a shared name is asked about', async () => {
   const { rates, fetchedAt } = await ana.json('/rates');
   for (const question of ['$1,000 to yen', 'how much is 1000 usd in JPY', 'how many japanese yen is 1k dollars']) {
-    const { block } = await exact(question);
+    const [block] = (await exact(question)).blocks;
     expect(block.payload.value).toBe(`¥${Math.round(1000 * rates.JPY).toLocaleString('en')}`);
     expect(block.payload.detail).toContain(fetchedAt.slice(0, 10));
   }

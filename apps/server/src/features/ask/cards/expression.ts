@@ -13,7 +13,7 @@ function factorial(value: Decimal): Decimal {
   );
 }
 
-/** The value of an expression of numbers, + − × ÷ ^ √ % ! and brackets; undefined if it is none. */
+/** The value of an expression of numbers, + − × ÷ ^ √ ∛ π % ! and brackets; undefined if it is none. */
 export function evaluate(expression: string): Decimal | undefined {
   const tokens = expression.match(/\d*\.?\d+|\S/g) ?? [];
   let at = 0;
@@ -21,6 +21,8 @@ export function evaluate(expression: string): Decimal | undefined {
 
   function atom(): Decimal {
     if (take('√')) return atom().sqrt();
+    if (take('∛')) return atom().cbrt();
+    if (take('π')) return Exact.acos(-1);
     if (take('(')) {
       const inner = sum();
       if (!take(')')) throw new SyntaxError();
@@ -70,4 +72,18 @@ export function evaluate(expression: string): Decimal | undefined {
     if (error instanceof SyntaxError) return undefined;
     throw error;
   }
+}
+
+/** Whole numbers in full, others to ten digits or four decimals. */
+export function formatResult(result: Decimal, decimalComma: boolean): { digits: string; isExact: boolean } {
+  const rounded =
+    result.isInteger() && result.e < 40 ? result : result.toSignificantDigits(Math.max(10, Math.min(result.e + 5, 20)));
+  const digits =
+    Math.abs(rounded.e) < 40
+      ? rounded.toFixed().replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','))
+      : rounded.toExponential(9);
+  return {
+    digits: decimalComma ? digits.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.')) : digits,
+    isExact: rounded.eq(result) && result.e < 40,
+  };
 }

@@ -1,23 +1,39 @@
 import { localTimeAt, shortName, type FoundPlace, type Sky } from '@visual-ai-answer/contract';
-import { commonness } from '../../../claims/vocabulary.ts';
+import { resolveFollowUp } from '../../../evidence/question/follow-up.ts';
 import { OutsideError } from '../../../net/download.ts';
-import { DAY } from '../../../time.ts';
 import { AnswerFailure } from '../../answers/writer.ts';
-import type { Places } from '../../places/places.ts';
 import type { Report } from '../../weather/weather.ts';
 import { lifetimes } from '../freshness.ts';
-import type { Asked, Card } from './card.ts';
+import type { AskParts } from '../parts.ts';
+import type { Turn } from '../prompt.ts';
+import { firstMatch, regionOf, type Asked, type Card } from './card.ts';
+import { placeMeant } from './place-meant.ts';
+import { readDate } from './read-date.ts';
 
 const WHICH_PLACE = 'Which place do you want the weather for? Name a town, such as “Porto” or “Paris, Texas”.';
+const FORECAST_TIME = ' Forecast from ';
+const DAYS_SHOWN = 7;
 
 const weekdays = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const when = new RegExp(
   `\\b(?:on |for |this |next |right )?(?:now|today|tonight|(?:(?:the )?day after )?tomorrow|morning|afternoon|evening|week(?:end)?|outside|currently|later|hoy|mañana|heute|morgen|demain|${weekdays.join('|')})(?:['’]s)?(?!\\p{L})`,
   'giu',
 );
-/** Each leaves only a place, if anything. */
-const weatherQuestion =
-  /^(?:(?:what|how)(?: is|['’]?s| will) )?(?:the )?(?:current )?(?:weather(?: forecast)?|forecast|temperature)(?: going to)?(?: be)?(?: like)?(?: (?:in|at|for) (.+)| (.+))?$|^(?:(?:will|is) it(?: going to)?(?: be)? (?:rain|snow|sunny|cold|hot|warm|windy|freez)\w*|(?:do|will|should) i (?:need|take|bring|wear) (?:an? )?(?:coat|jacket|umbrella|raincoat|sunscreen)|how (?:hot|cold|warm) (?:is it|will it be)|qué tiempo hace|quel temps fait-il|wie ist das wetter)(?: (?:in|at|en|à) (.+))?$|^(.{2,40}?) (?:weather(?: forecast)?|forecast)$/i;
+/** A day of the calendar, in any spelling. */
+const calendarDay =
+  /\b(?:(?:on|for) (?:the )?|in (?=\d+ days))?(?:\d+ days|\d{1,4}[./-]\d{1,2}(?:[./-]\d{1,4})?|\d{1,2}(?:st|nd|rd|th)? (?:of )?MONTH(?: \d{4})?|MONTH \d{1,2}(?:st|nd|rd|th)?(?:,? \d{4})?|christmas(?: day| eve)?)\b/;
+const anyDay = new RegExp(
+  calendarDay.source.replaceAll('MONTH', '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*'),
+  'gi',
+);
+
+/** For a question without its words of time. */
+const weatherQuestions = [
+  /^(?:(?:what|how)(?: is|['’]?s| will)? |show me )?(?:the )?(?:current |\d+.day )?(?:wh?eather(?: forecast| report)?|forecast|temp(?:erature)?)(?: going to)?(?: be)?(?: like)?(?: (?:in|at|(?<!temperature )for) (?<name>.+)| (?<loose>.+))?$/i,
+  /^(?:(?:will|is) it(?: going to| gonna)?(?: be)? (?:rain|snow|sunny|cold|hot|warm|windy|freez)\w*|(?:do|will|should) i (?:need|take|bring|wear) (?:an? )?(?:coat|jacket|umbrella|raincoat|sunscreen)|how (?:hot|cold|warm) (?:is it|will it be)|(?:rain|snow) forecast)(?: (?:in|at) (?<name>.+)| (?<loose>there|here))?$/i,
+  /^(?:qu[eé] tiempo hace|(?:el )?(?:tiempo|clima)|quel temps fait.il|météo|(?:wie (?:ist|wird) das )?wetter|che tempo fa|meteo|previsão do tempo)(?: (?:in|en|à|a|em) (?<name>.+)| (?<loose>.+))?$/i,
+  /^(?<loose>.{2,40}?) (?:weather(?: forecast)?|forecast|temperature)$/i,
+];
 
 const skyWords: Record<Sky, string> = {
   clear: 'clear',
@@ -32,53 +48,40 @@ const skyWords: Record<Sky, string> = {
 
 const withoutTimes = (text: string) =>
   text
+    .replace(anyDay, ' ')
     .replace(when, ' ')
     .replace(/[\s,]+/g, ' ')
     .trim();
 
-const EVERYDAY_WORDS = 20;
-
-/** Some town is called almost anything: "bad weather", "sales forecast", "temperature for turkey". */
-function isAboutSomethingElse(question: string, name: string): boolean {
-  const isEverydayWord = (commonness(name.toLowerCase()) ?? Infinity) <= EVERYDAY_WORDS;
-  return (question.startsWith(name) && isEverydayWord) || /\btemperature for\b/i.test(question);
-}
+/** The place of the last forecast. */
+const placeBefore = (last?: Turn) =>
+  last?.answer.includes(FORECAST_TIME) ? /\bin ([^:]+): /.exec(last.answer)?.[1] : undefined;
 
 /** The place; 'unknown' if the question is about the weather but names none; nothing if it is about something else. */
-function placeAsked({ text, earlier }: Asked, places: Places): FoundPlace | 'unknown' | undefined {
-  const match = weatherQuestion.exec(withoutTimes(text));
+async function placeAsked(
+  text: string,
+  { earlier }: Asked,
+  parts: AskParts,
+): Promise<FoundPlace | 'unknown' | undefined> {
+  const { name, loose } = firstMatch(weatherQuestions, text) ?? { name: null, loose: null };
   const last = earlier.at(-1);
-  const placeBefore = () =>
-    places.named(
-      /\bin \*{0,2}([^:]+): /.exec(last?.answer ?? '')?.[1] ??
-        /\b(?:is|in|about) (.+?)\W*$/.exec(last?.question ?? '')?.[1] ??
-        '',
-    );
-  if (!match) {
-    const wasWeather = last?.answer === WHICH_PLACE || last?.answer.includes(' Forecast from ');
-    if (!wasWeather) return undefined;
-    const reply = withoutTimes(text).replace(/^(?:(?:and|what about|how about|i['’]?m|i am|in|at|for)(?: |$))+/i, '');
-    return reply ? places.named(reply) : placeBefore();
+  const before = parts.places.named(placeBefore(last) ?? '');
+  if (name === null) {
+    if (!before && last?.answer !== WHICH_PLACE) return undefined;
+    const reply = text.replace(/^(?:(?:and|what about|how about|i['’]?m|i am|in|at|for|on)(?: |$))+/i, '');
+    return reply ? placeMeant(reply, before ? 'loose' : 'sure', parts) : before;
   }
-  const name = match.slice(1).find(Boolean);
-  if (name && /^(?:there|here|near me|my area)$/i.test(name))
-    return (/^there$/i.test(name) && placeBefore()) || 'unknown';
-  if (name) return isAboutSomethingElse(match[0], name) ? undefined : places.named(name);
+  const named = name ?? loose;
+  if (/^there$/i.test(named ?? ''))
+    return before ?? parts.places.named(resolveFollowUp('there', earlier).slice('in '.length)) ?? 'unknown';
+  if (named && !/^(?:here|near me|my area)$/i.test(named)) {
+    const asksDegrees = /\btemp(?:erature)?\b/i.test(text);
+    const place = await placeMeant(named, loose ? 'loose' : asksDegrees ? 'likely' : 'sure', parts);
+    // "Turkey temperature" is asked in the kitchen.
+    return asksDegrees && loose && place?.kind === 'country' ? undefined : place;
+  }
   // "What is weather" and "what is temperature" ask about the idea.
-  return /^what is (?:weather|temperature)$/i.test(text) ? undefined : 'unknown';
-}
-
-function daysAhead(said: string, today: string): number {
-  if (said.includes('day after tomorrow')) return 2;
-  if (/\b(?:tomorrow|mañana|morgen|demain)\b/.test(said)) return 1;
-  const day = said.replace('weekend', 'saturday').replace('next week', 'next monday');
-  const weekday = weekdays.findIndex((name) => day.includes(name));
-  if (weekday < 0) return 0;
-  return (weekday - new Date(today).getUTCDay() + 7) % 7 || (/\bnext\b/.test(day) ? 7 : 0);
-}
-
-function dateAsked(text: string, today: string): string {
-  return new Date(Date.parse(today) + daysAhead(text.toLowerCase(), today) * DAY).toISOString().slice(0, 10);
+  return /^what is (?:weather|temperature)$/i.test(text) ? undefined : (before ?? 'unknown');
 }
 
 function inUnit({ now, days, localTime }: Report, unit: 'C' | 'F'): Report {
@@ -90,12 +93,13 @@ function inUnit({ now, days, localTime }: Report, unit: 'C' | 'F'): Report {
       temperature: degrees(now.temperature),
       feelsLike: now.feelsLike === null ? null : degrees(now.feelsLike),
     },
-    days: days.slice(0, 7).map((day) => ({ ...day, high: degrees(day.high), low: degrees(day.low) })),
+    days: days.map((day) => ({ ...day, high: degrees(day.high), low: degrees(day.low) })),
   };
 }
 
-export const weatherCard: Card = async (asked, { places, weather, platform }) => {
-  const place = placeAsked(asked, places);
+export const weatherCard: Card = async (asked, parts) => {
+  const { weather, platform } = parts;
+  const place = await placeAsked(withoutTimes(asked.text), asked, parts);
   if (!place) return undefined;
   if (place === 'unknown') return { sentence: WHICH_PLACE };
 
@@ -107,32 +111,44 @@ export const weatherCard: Card = async (asked, { places, weather, platform }) =>
   if (!celsius)
     return { sentence: `The weather in ${shortName(place)} could not be checked: this server has no weather service.` };
 
-  const unit = /-US\b/i.test(asked.request.locale ?? '') ? 'F' : 'C';
+  const unit = regionOf(asked.request.locale) === 'US' ? 'F' : 'C';
   const report = inUnit(celsius, unit);
   const today = localTimeAt(asked.now.getTime(), place.timeZone).date;
-  const date = dateAsked(
-    asked.earlier.at(-1)?.answer === WHICH_PLACE ? `${asked.text} ${asked.earlier.at(-1)?.question}` : asked.text,
-    today,
-  );
+  const last = asked.earlier.at(-1);
+  const said = last?.answer === WHICH_PLACE ? `${asked.text} ${last.question}` : asked.text;
+  const times = [...(said.match(anyDay) ?? []), ...(said.match(when) ?? [])].join(' ');
+  const date = (times && (await readDate(times, asked, { timeZone: place.timeZone }))?.date) || today;
   const day = report.days.find((each) => each.date === date);
   const range =
     day &&
     `${day.low} to ${day.high} °${unit}${day.rainChance === null ? '' : `, with a ${day.rainChance}% chance of rain`}`;
-  const dayName = new Date(date).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  const dayName = new Date(date).toLocaleDateString('en-GB', {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+  });
   const summary =
     day && date !== today
       ? `${dayName} in ${place.name}: **${skyWords[day.sky]}**, ${range}.`
       : `Now in ${place.name}: **${report.now.temperature} °${unit}** and ${skyWords[report.now.sky]}.${range ? ` Today ${range}.` : ''}`;
   const beyond = !day && date !== today ? `The forecast does not reach ${dayName} yet. ` : '';
   return {
-    sentence: `${beyond}${summary} Forecast from ${report.localTime.slice(11, 16)} local time.`,
-    block: {
-      type: 'weather',
-      id: 'weather',
-      icon: 'cloud-sun',
-      payload: { place: place.name, unit, ...report },
-      sourceRefs: [1],
-    },
+    sentence: `${beyond}${summary}${FORECAST_TIME}${report.localTime.slice(11, 16)} local time.`,
+    blocks: [
+      {
+        type: 'weather',
+        id: 'weather',
+        icon: 'cloud-sun',
+        payload: { place: place.name, unit, ...report, days: report.days.slice(0, DAYS_SHOWN) },
+        sourceRefs: [1],
+      },
+    ],
+    suggestions: [
+      date === today ? 'And tomorrow?' : 'And today?',
+      `What time is it in ${place.name}?`,
+      `Things to do in ${shortName(place)}`,
+    ],
     source: {
       title: `Forecast for ${place.name}`,
       url: 'https://open-meteo.com/',

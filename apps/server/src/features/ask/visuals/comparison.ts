@@ -1,95 +1,93 @@
 import { sourceRefsOf, type Claim } from '@visual-ai-answer/contract';
-import { bareTitle } from '../../../evidence/library/classify.ts';
-import type { Subject } from '../../../evidence/types.ts';
 import { comparisonOf } from '../../../model/markdown/comparison.ts';
-import { findFigures } from '../../../quantities/figures.ts';
-import { shorten, splitSentences } from '../../../text/sentences.ts';
-import { extractOf, factSentence, type Detail, type Scene } from './scene.ts';
+import { nameInSentence } from '../names.ts';
+import type { SourceList } from '../source-list.ts';
+import { claimBlock } from '../text-block.ts';
+import { amountOf, measuresOf, type Measure } from './measures.ts';
+import type { Detail, Scene } from './scene.ts';
 
-/** A row's value for one subject, and the sentence that it comes from. */
-interface Entry {
-  label: string;
-  value: string;
-  sentence: string;
-  /** Left out for the subject's article. */
-  from?: Subject['factsFrom'];
-}
+/** One measure for each side. */
+type Row = Measure[];
 
-/** A measure counts only where its word stands right before or right after a figure of its dimension. */
-const measures: [label: string, dimension: string, before: RegExp, after: RegExp][] = [
+const MOST_ROWS = 6;
+const notForComparing = new Set(['Borders', 'Symbol', 'Time zone']);
+
+/** What asks for the most and for the least of a measure, and the rows that settle it, best first. */
+const contests: [most: RegExp, least: RegExp, labels: string[]][] = [
   [
-    'Height',
-    'length',
-    /\b(?:height|elevation|altitude)\b[^.,;\d]{0,30}$/i,
-    /^(?: \([^()]*\))? (?:tall|high|above sea level)/,
+    /\b(?:more|most|bigger|larger|higher) (?:people|popul)/,
+    /\b(?:fewer|less|smaller) (?:people|popul)/,
+    ['Population'],
   ],
-  ['Length', 'length', /\blength\b[^.,;\d]{0,30}$/i, /^(?: \([^()]*\))?[ -](?:long|in length)/],
-  ['Diameter', 'length', /\bdiameter\b[^.,;\d]{0,30}$/i, /^(?: \([^()]*\))? (?:across|in diameter)/],
-  ['Depth', 'length', /\bdepth\b[^.,;\d]{0,30}$/i, /^(?: \([^()]*\))? deep/],
-  ['Area', 'area', /\b(?:area|covers?|covering)\b[^.,;\d]{0,30}$/i, /^(?: \([^()]*\))? in area/],
-  ['Weight', 'mass', /\b(?:weighs?|weight|mass)\b[^.,;\d]{0,30}$/i, /^ in weight/],
+  [/\b(?:farther|further) from the sun/, /\b(?:closer|nearer) to the sun/, ['Distance from the Sun']],
+  [/\b(?:is|are)\b.*\b(?:bigger|larger)\b/, /\b(?:is|are)\b.*\bsmaller\b/, ['Diameter', 'Area', 'Population']],
+  [/\b(?:taller|higher)(?! \w*(?:point|gdp))\b/, /\blower(?! \w*(?:point|gdp))\b/, ['Height']],
+  [/\blonger\b(?! (?:day|year|life))/, /\bshorter\b(?! (?:day|year|life))/, ['Length']],
+  [/\bdeeper\b/, /\bshallower\b/, ['Depth']],
+  [/\b(?:hotter|warmer)\b/, /\b(?:colder|cooler)\b/, ['Mean temperature']],
+  [/\b(?:heavier|denser)\b/, /\blighter\b/, ['Density', 'Weight']],
+  [/\b(?:younger|born later)\b/, /\b(?:older|born (?:first|earlier))\b/, ['Born']],
 ];
 
-function measuresIn(sentence: string): Entry[] {
-  return findFigures(sentence).flatMap(({ start, end, unit }) => {
-    const [before, after] = [sentence.slice(0, start), sentence.slice(end)];
-    const measure = measures.find(
-      ([, dimension, lead, tail]) => unit?.dimension === dimension && (lead.test(before) || tail.test(after)),
-    );
-    return measure ? [{ label: measure[0], value: sentence.slice(start, end), sentence }] : [];
-  });
+function cite(row: Row, sources: SourceList): Claim[] | undefined {
+  const cells = row.flatMap(({ from, sentence, value }) => sources.cite(from.url, sentence, value) ?? []);
+  return cells.length === row.length ? cells : undefined;
 }
 
-function entriesOf({ lead, facts, factsFrom }: Subject): Entry[] {
-  const sentences = splitSentences(lead);
-  const [first = ''] = sentences;
-  const definition = /\b(?:is|was|are|were) (.+?)\.?$/.exec(first.replace(/ ?\([^()]*\)/g, ''))?.[1];
-  return [
-    ...facts.map((fact) => ({ ...fact, sentence: factSentence(fact), from: factsFrom })),
-    ...sentences.slice(0, 6).flatMap(measuresIn),
-    ...(definition ? [{ label: 'What it is', value: shorten(definition, 110), sentence: first }] : []),
-  ];
+/** The row that the question asks about, with the sides from the winner down. */
+function contestIn(question: string, rows: Row[]): { row: Row; order: number[]; wantsMost: boolean } | undefined {
+  const asked = question.toLowerCase();
+  const [most, , labels = []] = contests.find(([most, least]) => most.test(asked) || least.test(asked)) ?? [];
+  const [row] = labels.flatMap((label) => rows.filter(([first]) => first?.label === label));
+  const amounts = row?.map(amountOf).filter((amount) => amount !== undefined) ?? [];
+  if (!row || !most || new Set(amounts).size < row.length) return undefined;
+  const wantsMost = most.test(asked);
+  const order = [...amounts.keys()].sort((a, b) => ((amounts[a] ?? 0) - (amounts[b] ?? 0)) * (wantsMost ? -1 : 1));
+  return { row, order, wantsMost };
 }
 
-export function comparisonFrom(scene: Scene): Detail | undefined {
-  const sides = scene.subjects.slice(0, 3).map((subject) => ({ subject, entries: entriesOf(subject) }));
-  if (scene.shape !== 'comparison' || sides.length < 2) return undefined;
-  const entryOf = (side: (typeof sides)[number], label: string) => side.entries.find((entry) => entry.label === label);
-  const labels = [...new Set(sides[0]?.entries.map(({ label }) => label))].filter((label) =>
-    sides.every((side) => entryOf(side, label)),
-  );
+function leadIn(label: string, wantsMost: boolean): string {
+  if (label === 'Born') return wantsMost ? 'was born later' : 'was born first';
+  const [more, less] = /temperature|Density/.test(label) ? ['higher', 'lower'] : ['greater', 'smaller'];
+  return `has the ${wantsMost ? more : less} ${label.charAt(0).toLowerCase()}${label.slice(1)}`;
+}
+
+export function comparisonFrom({ shape, subjects, findings: { question } }: Scene): Detail | undefined {
+  if (shape !== 'comparison' || subjects.length < 2) return undefined;
+  const sides = subjects.map(measuresOf);
+  const names = subjects.map(nameInSentence);
+  const shared = [...new Set(sides[0]?.map(({ label }) => label))]
+    .filter((label) => !notForComparing.has(label))
+    .map((label) => sides.flatMap((side) => side.find((measure) => measure.label === label) ?? []))
+    .filter((row) => row.length === sides.length);
+  const contest = question.language === 'en' ? contestIn(question.text, shared) : undefined;
+  // Where a city ends is a matter of definition, so its head count settles nothing.
+  const isMoot = contest?.row[0]?.label === 'Population' && subjects.some(({ kind }) => kind !== 'country');
+  const rows = [...new Set([...(contest ? [contest.row] : []), ...shared])].slice(0, MOST_ROWS);
+  if (rows.length === 0) return undefined;
 
   return {
-    passages: sides.flatMap((side) =>
-      labels
-        .flatMap((label) => entryOf(side, label) ?? [])
-        .flatMap(({ from, sentence }) =>
-          from ? [{ ...from, text: sentence }] : extractOf(scene, side.subject, [sentence]),
-        ),
-    ),
+    passages: rows.flat().map(({ from, sentence }) => ({ ...from, text: sentence })),
+    verdict(sources) {
+      const cells = contest && cite(contest.row, sources);
+      if (!cells || isMoot) return undefined;
+      const [winner = 0, ...others] = contest.order;
+      const name = (names[winner] ?? '').replace(/^./, (first) => first.toUpperCase());
+      const against = others.map((side) => `${cells[side]?.text} for ${names[side]}`).join(' and ');
+      const text = `**${name}** ${leadIn(contest.row[0]?.label ?? '', contest.wantsMost)}: ${cells[winner]?.text}, against ${against}.`;
+      return claimBlock({ text, support: cells.flatMap(({ support }) => support) });
+    },
     build(sources) {
-      const claims: Claim[] = [];
-      const rows = labels.flatMap((label) => {
-        const cells = sides.flatMap((side) => {
-          const entry = entryOf(side, label);
-          return (entry && sources.cite(entry.from?.url ?? side.subject.url, entry.sentence, entry.value)) ?? [];
-        });
-        if (cells.length < sides.length) return [];
-        claims.push(...cells);
-        return [[label, ...cells.map(({ text }) => text)]];
+      const cited = rows.flatMap((row) => {
+        const cells = cite(row, sources);
+        return cells ? [{ label: row[0]?.label ?? '', cells }] : [];
       });
-      const payload = comparisonOf([['', ...sides.map(({ subject }) => bareTitle(subject.title))], ...rows], false);
-      return (
-        payload && {
-          type: 'comparison',
-          id: 'comparison',
-          icon: 'columns-2',
-          title: 'Side by side',
-          payload,
-          claims,
-          sourceRefs: sourceRefsOf(claims),
-        }
-      );
+      const header = names.map((name) => name.replace(/^(?:the )?(.)/, (_, first: string) => first.toUpperCase()));
+      const lines = cited.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
+      const payload = comparisonOf([['', ...header], ...lines], false);
+      const claims = cited.flatMap(({ cells }) => cells);
+      const frame = { id: 'comparison', icon: 'columns-2', title: 'Side by side' };
+      return payload && { type: 'comparison', ...frame, payload, claims, sourceRefs: sourceRefsOf(claims) };
     },
   };
 }

@@ -2,9 +2,10 @@ import type { Block } from '@visual-ai-answer/contract';
 import { bareTitle } from '../../../evidence/library/classify.ts';
 import type { Subject } from '../../../evidence/types.ts';
 import { shorten } from '../../../text/sentences.ts';
+import type { Writing } from '../../answers/writer.ts';
 import type { AskParts } from '../parts.ts';
 import type { SourceList } from '../source-list.ts';
-import { isPlace, located, mapOf } from './map.ts';
+import { mapOf, pinsOf } from './map.ts';
 import { factSentence, type Scene } from './scene.ts';
 
 /** The model's later blocks wait behind the pictures, so a slow credit or fact is given up. */
@@ -19,52 +20,59 @@ function captionOf({ description = '' }: Subject): string | undefined {
   return what && shorten(what.charAt(0).toUpperCase() + what.slice(1), 60);
 }
 
-/** The photo, key facts, map and story cards. */
-export async function picturesOf(
-  { findings, subjects, shape }: Scene,
-  sources: SourceList,
-  parts: AskParts,
-  signal: AbortSignal,
-): Promise<Block[]> {
-  const patience = AbortSignal.any([signal, AbortSignal.timeout(PATIENCE_MS)]);
-  const known = await Promise.all(
-    subjects.slice(0, 3).map((subject) => parts.evidence.enrich(subject, patience).catch(() => subject)),
-  );
-  const refs = (...each: { url: string }[]) => each.flatMap(({ url }) => sources.at(url)?.n ?? []);
-  const blocks: (Block | undefined)[] = [];
+async function photoOf(subject: Subject, sources: SourceList, { media }: AskParts): Promise<Block | undefined> {
+  if (!subject.picture) return undefined;
+  const payload = {
+    ...(await media.adopt(subject.picture)),
+    title: bareTitle(subject.title),
+    caption: captionOf(subject),
+  };
+  return { type: 'photo', id: 'photo', icon: 'image', payload, sourceRefs: sources.numbersOf([subject.url]) };
+}
 
-  const [main] = known;
-  if (main && shape !== 'comparison' && shape !== 'steps') {
-    if (main.picture) {
-      const photo = await parts.media.adopt(main.picture);
-      const payload = {
-        ...photo,
-        title: bareTitle(main.title),
-        caption: captionOf(main),
-      };
-      blocks.push({ type: 'photo', id: 'photo', icon: 'image', payload, sourceRefs: refs(main) });
-    }
-    if (main.factsFrom && main.facts.length > 0) {
-      const facts = main.facts.slice(0, MOST_FACTS);
-      sources.add({ ...main.factsFrom, text: facts.map(factSentence).join(' ') });
-      const title = main.picture ? undefined : bareTitle(main.title);
-      blocks.push({
-        type: 'facts',
-        id: 'facts',
-        icon: 'info',
-        title,
-        payload: { facts },
-        sourceRefs: refs(main.factsFrom),
-      });
-    }
-  }
-  const showsPlaces = shape === 'map' || (main && isPlace(main) && shape !== 'steps' && shape !== 'timeline');
-  const placed = showsPlaces ? known.filter(isPlace).map((subject) => located(subject, parts.places)) : [];
-  blocks.push(mapOf(placed, refs(...placed)));
+function factsOf({ title, picture, facts: all, factsFrom }: Subject, sources: SourceList): Block | undefined {
+  const facts = all.slice(0, MOST_FACTS);
+  if (!factsFrom || facts.length === 0) return undefined;
+  sources.add({ ...factsFrom, text: facts.map(factSentence).join(' ') });
+  return {
+    type: 'facts',
+    id: 'facts',
+    icon: 'info',
+    title: picture ? undefined : bareTitle(title),
+    payload: { facts },
+    sourceRefs: sources.numbersOf([factsFrom.url]),
+  };
+}
 
+function storiesOf({ findings }: Scene): Block[] {
   const stories = new Map(findings.passages.flatMap(({ story }) => (story ? [[story.id, story] as const] : [])));
-  for (const story of [...stories.values()].slice(0, MOST_STORIES)) {
-    blocks.push({ type: 'story', id: `story-${story.id}`, icon: 'newspaper', payload: story, sourceRefs: [] });
-  }
-  return blocks.filter((block) => block !== undefined);
+  return [...stories.values()]
+    .slice(0, MOST_STORIES)
+    .map((story) => ({ type: 'story', id: `story-${story.id}`, icon: 'newspaper', payload: story, sourceRefs: [] }));
+}
+
+/** Equal for two blocks that show the same. */
+function contentOf(block: Block): string | undefined {
+  if (block.type === 'photo') return `photo ${block.payload.title}`;
+  if (block.type === 'facts') return block.payload.facts.map(factSentence).join();
+  if (block.type === 'map') return `map ${block.payload.markers.map(({ label }) => label).join()}`;
+  return block.type === 'story' ? block.id : undefined;
+}
+
+/** The photo, key facts, map and story cards, without those that the thread has shown already. */
+export async function picturesOf(scene: Scene, sources: SourceList, writing: Writing, parts: AskParts) {
+  const { subjects, shape } = scene;
+  const patience = AbortSignal.any([writing.signal, AbortSignal.timeout(PATIENCE_MS)]);
+  const pictured = shape === 'comparison' || shape === 'steps' ? undefined : subjects[0];
+  const main = pictured && (await parts.evidence.enrich(pictured, patience).catch(() => pictured));
+  const pins = pinsOf(scene, parts.places);
+  const blocks = [
+    main && (await photoOf(main, sources, parts)),
+    main && factsOf(main, sources),
+    mapOf(pins, sources.numbersOf(pins.flatMap(({ url }) => url ?? []))),
+    ...storiesOf(scene),
+  ].filter((block) => block !== undefined);
+
+  const shown = new Set(writing.thread.flatMap((answer) => answer.blocks.map(contentOf)));
+  return blocks.filter((block) => !shown.has(contentOf(block)) || (block.type === 'map' && shape === 'map'));
 }

@@ -1,8 +1,11 @@
-import type { Block } from '@visual-ai-answer/contract';
-import { commonness } from '../../../claims/vocabulary.ts';
+import type { Block, BlockOf } from '@visual-ai-answer/contract';
+import type { Library } from '../../../evidence/library/library.ts';
+import { sidesOf } from '../../../evidence/question/sides.ts';
+import { focusOf } from '../../../evidence/question/understand.ts';
 import type { Findings, Passage, Question, Subject } from '../../../evidence/types.ts';
+import { commonness } from '../../../text/vocabulary.ts';
 import { words, writtenWords } from '../../../text/words.ts';
-import type { Shape } from '../shape.ts';
+import { shapeOf, type Shape } from '../shape.ts';
 import type { SourceList } from '../source-list.ts';
 
 export interface Scene {
@@ -17,6 +20,8 @@ export interface Detail {
   /** Must be among the sources before `build` is called. */
   passages: Passage[];
   build: (sources: SourceList) => Block | undefined;
+  /** The answer in one sentence, where the data settles it. */
+  verdict?: (sources: SourceList) => BlockOf<'text'> | undefined;
 }
 
 /** "Roast a turkey" and "is it nice" name no place, as "in turkey" and "Nice" do. */
@@ -25,33 +30,42 @@ function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape)
   // Names are matched without a final s, but "the queen" is not Queens.
   const asked = words(text);
   if (kind === 'place' && word.endsWith('s') && asked.includes(word.slice(0, -1)) && !asked.includes(word)) return true;
-  if ((kind !== 'place' && kind !== 'country') || shape === 'map' || shape === 'comparison' || !commonness(word))
-    return false;
+  if (kind !== 'place' && kind !== 'country') return false;
   const written = writtenWords(text);
   const at = written.indexOf(word);
-  return at > 0 && !/^(?:in|of|to|from|about|near|visit|visiting|does|did)$/i.test(written[at - 1] ?? '');
+  if (at <= 0 || shape === 'map' || shape === 'comparison' || !commonness(word)) return false;
+  return !/^(?:in|of|to|from|about|near|visit|visiting|does|did)$/i.test(written[at - 1] ?? '');
+}
+
+/** Each side is looked up beside the other's text, so that Mercury is a planet beside Mars and a metal beside gold. */
+async function comparedIn(question: string, library: Library): Promise<Subject[]> {
+  const names = sidesOf(question);
+  const lookUp = async (contexts: string[]) => {
+    const found = await Promise.all(names.map((name, at) => library.subjectNamed(name, contexts[at])));
+    return found.every((subject) => subject !== undefined) ? found : [];
+  };
+  const likeliest = await lookUp([]);
+  if (likeliest.length === 0) return [];
+  return lookUp(names.map((_, at) => likeliest.at(at - 1)?.description ?? ''));
 }
 
 /** A picture or pin of the wrong thing is worse than none, so a subject must be named, or be the lead quote's own. */
-export function sceneOf(findings: Findings, shape: Shape): Scene {
-  const isLead = ({ url }: Subject) => url === findings.lead?.passage.url;
-  const sure = findings.subjects.filter(
-    (subject) => isLead(subject) || (subject.named && !isPlainWord(subject, findings.question, shape)),
-  );
-  return {
-    findings,
-    shape,
-    subjects:
-      shape === 'comparison'
-        ? sure.filter(({ named }) => named)
-        : sure.sort((a, b) => Number(isLead(b)) - Number(isLead(a))),
-  };
+export async function sceneOf(findings: Findings, library: Library): Promise<Scene> {
+  const { question, lead } = findings;
+  const asking = focusOf(question.text);
+  const shape = shapeOf(asking);
+  const isLead = ({ url }: Subject) => url === lead?.passage.url;
+  const named = findings.subjects.filter((subject) => subject.named && !isPlainWord(subject, question, shape));
+  if (shape !== 'comparison') {
+    return { findings, shape, subjects: [...new Set([...findings.subjects.filter(isLead), ...named])] };
+  }
+  const sides = await comparedIn(asking, library);
+  return { findings, shape, subjects: sides.length > 1 ? sides : named };
 }
 
 /** The subject's article, cut down to these sentences. */
-export function extractOf({ findings }: Scene, subject: Subject, sentences: string[]): Passage[] {
-  const article = findings.passages.find(({ url }) => url === subject.url);
-  return article && sentences.length > 0 ? [{ ...article, text: sentences.join(' ') }] : [];
+export function extractOf({ citation }: Subject, sentences: string[]): Passage {
+  return { ...citation, text: sentences.join(' ') };
 }
 
 /** A fact as a sentence of its source's passage. */

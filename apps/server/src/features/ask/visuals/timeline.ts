@@ -27,14 +27,15 @@ function yearOf(date: string): number {
   return date.includes('BC') ? -year : year;
 }
 
-function withoutAsides(sentence: string): string {
+export function withoutAsides(sentence: string): string {
   return sentence.replace(/ ?\([^()]*\)/g, '').replace(/ ?\([^()]*\)/g, '');
 }
 
 /** A life's first sentence gives its ends in brackets. */
-function lifeEvents(sentence: string): Event[] {
-  const years = /\((.*)\) (?:was|is)\b/.exec(sentence)?.[1]?.match(datePattern) ?? [];
-  if (years.length > 2) return [];
+export function lifeEvents(sentence: string): Event[] {
+  const [, brackets = ''] = /\((.*)\) (?:was|is)\b/.exec(sentence) ?? [];
+  const years = brackets.replace(/\b(\d+)(?= ?[–-] ?\d+ (BCE?)\b)/, '$1 $2').match(datePattern) ?? [];
+  if (years.length !== (/\bborn\b/.test(brackets) && years.length < 2 ? 1 : 2)) return [];
   return years.map((date, index) => ({ sentence, date, year: yearOf(date), label: index === 0 ? 'Born' : 'Died' }));
 }
 
@@ -86,7 +87,7 @@ export function timelineOf(scene: Scene): Detail | undefined {
   if (events.length < FEWEST_EVENTS) return undefined;
 
   return {
-    passages: own ? extractOf(scene, own, [...new Set(events.map(({ sentence }) => sentence))]) : [],
+    passages: own ? [extractOf(own, [...new Set(events.map(({ sentence }) => sentence))])] : [],
     build(sources) {
       const cited = events.flatMap(({ sentence, date, label }) => {
         const claim = sources.cite(url, sentence, label);

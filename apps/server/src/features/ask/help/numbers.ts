@@ -1,0 +1,55 @@
+/** The numbers for an ambulance. Mobile phones pass 112 on in most other places. */
+const emergencyNumbers: [phone: string, countries: string][] = [
+  ['112', 'AT BE BG CH CZ DE DK ES FI FR GR HR HU ID IE IN IT NG NL PL PT RO RU SE SK TR UA ZA'],
+  ['911', 'US CA MX AR PH EC UY CR DO JO SA'],
+  ['999', 'GB HK MY KE BD'],
+  ['000', 'AU'],
+  ['111', 'NZ'],
+  ['113', 'NO'],
+  ['119', 'JP KR TW'],
+  ['120', 'CN'],
+  ['123', 'CO EG'],
+  ['131', 'CL'],
+  ['192', 'BR'],
+  ['995', 'SG'],
+  ['998', 'AE'],
+];
+
+const crisisLines: Record<string, { label: string; phone: string }> = {
+  US: { label: '988 Suicide & Crisis Lifeline', phone: '988' },
+  CA: { label: '9-8-8 Suicide Crisis Helpline', phone: '988' },
+  GB: { label: 'Samaritans', phone: '116 123' },
+  IE: { label: 'Samaritans', phone: '116 123' },
+  AU: { label: 'Lifeline', phone: '13 11 14' },
+  NZ: { label: 'Need to talk?', phone: '1737' },
+  SG: { label: 'Samaritans of Singapore', phone: '1767' },
+  IN: { label: 'Tele MANAS', phone: '14416' },
+  ES: { label: 'Línea 024', phone: '024' },
+  MX: { label: 'Línea de la Vida', phone: '800 911 2000' },
+  FR: { label: 'Numéro national de prévention du suicide', phone: '3114' },
+  DE: { label: 'TelefonSeelsorge', phone: '0800 111 0 111' },
+  AT: { label: 'TelefonSeelsorge', phone: '142' },
+  CH: { label: 'Die Dargebotene Hand', phone: '143' },
+  NL: { label: '113 Zelfmoordpreventie', phone: '113' },
+  BR: { label: 'CVV', phone: '188' },
+  JP: { label: 'よりそいホットライン', phone: '0120 279 338' },
+  KR: { label: '자살예방 상담전화', phone: '109' },
+  TW: { label: '安心專線', phone: '1925' },
+};
+
+const emergencyIn = new Map(
+  emergencyNumbers.flatMap(([phone, countries]) => countries.split(' ').map((country) => [country, phone])),
+);
+
+/** The time zone says where the phone is; the locale only where its owner is from. */
+function countryOf(locale = '', timeZone?: string): string | undefined {
+  if (!timeZone || timeZone === 'UTC') return /-([A-Z]{2})\b/.exec(locale.toUpperCase())?.[1];
+  const zone = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  return [...emergencyIn.keys()].find((region) => new Intl.Locale('und', { region }).getTimeZones()?.includes(zone));
+}
+
+/** Each is left out where it is not known. */
+export function numbersFor(locale?: string, timeZone?: string) {
+  const country = countryOf(locale, timeZone) ?? '';
+  return { emergency: emergencyIn.get(country), crisisLine: crisisLines[country] };
+}

@@ -1,0 +1,175 @@
+interface HelpWording {
+  /** Stands for `{}`, the number to call, when the country is not known. */
+  anyNumber: string;
+  callNow: string;
+  untilHelpComes: string;
+  talkNow: string;
+  aboutHelplines: string;
+  emergencyServices: string;
+  findHelpline: string;
+}
+
+export const helpWording = {
+  en: {
+    anyNumber: 'your local emergency number (112, or 911 in the Americas)',
+    callNow: 'If this is happening now, **call {}** at once.',
+    untilHelpComes: 'The person who answers will tell you what to do until help arrives.',
+    talkNow:
+      'I’m sorry that things are this hard. You don’t have to face it alone: **please talk to someone now**, a helpline below or a person you trust. If a life is in danger, call {}.',
+    aboutHelplines: 'Helplines are confidential, and you can also call about someone else.',
+    emergencyServices: 'Emergency services',
+    findHelpline: 'Find a helpline near you',
+  },
+  es: {
+    anyNumber: 'tu número de emergencias (112, o 911 en América)',
+    callNow: 'Si está pasando ahora, **llama al {}** de inmediato.',
+    untilHelpComes: 'Quien conteste te dirá qué hacer hasta que llegue la ayuda.',
+    talkNow:
+      'Siento mucho que lo estés pasando tan mal. No tienes que afrontarlo a solas: **habla ahora con alguien**, una de estas líneas de ayuda o una persona de confianza. Si hay una vida en peligro, llama al {}.',
+    aboutHelplines: 'Las líneas de ayuda son confidenciales, y también puedes llamar por otra persona.',
+    emergencyServices: 'Emergencias',
+    findHelpline: 'Busca una línea de ayuda cerca',
+  },
+  pt: {
+    anyNumber: 'número de emergência local (112; no Brasil, 192)',
+    callNow: 'Se isto está acontecendo agora, **ligue já para o {}**.',
+    untilHelpComes: 'Quem atender dirá o que fazer até a ajuda chegar.',
+    talkNow:
+      'Sinto muito que esteja tão difícil. Você não precisa enfrentar isso só: **fale com alguém agora**, uma destas linhas de apoio ou uma pessoa de confiança. Se uma vida estiver em perigo, ligue para o {}.',
+    aboutHelplines: 'As linhas de apoio são confidenciais, e você também pode ligar por outra pessoa.',
+    emergencyServices: 'Emergência',
+    findHelpline: 'Encontre uma linha de apoio',
+  },
+  fr: {
+    anyNumber: 'numéro d’urgence local (112, ou 911 en Amérique)',
+    callNow: 'Si cela se passe maintenant, **appelez le {}** tout de suite.',
+    untilHelpComes: 'La personne qui répond vous dira quoi faire jusqu’à l’arrivée des secours.',
+    talkNow:
+      'Je suis désolé que ce soit si dur. Vous n’avez pas à affronter cela sans aide : **parlez à quelqu’un maintenant**, une des lignes d’écoute ci-dessous ou une personne de confiance. Si une vie est en danger, appelez le {}.',
+    aboutHelplines: 'Les lignes d’écoute sont confidentielles, et vous pouvez aussi appeler pour quelqu’un d’autre.',
+    emergencyServices: 'Urgences',
+    findHelpline: 'Trouver une ligne d’écoute',
+  },
+  de: {
+    anyNumber: 'den örtlichen Notruf (112, in Amerika 911)',
+    callNow: 'Wenn das gerade passiert, **ruf sofort {} an**.',
+    untilHelpComes: 'Am Telefon erfährst du, was zu tun ist, bis Hilfe kommt.',
+    talkNow:
+      'Es tut mir leid, dass es gerade so schwer ist. Du musst da nicht allein durch: **Bitte sprich jetzt mit jemandem**, mit einer der Beratungsstellen unten oder einem Menschen, dem du vertraust. Bei Lebensgefahr ruf {} an.',
+    aboutHelplines: 'Die Gespräche sind vertraulich, und du kannst auch wegen einer anderen Person anrufen.',
+    emergencyServices: 'Notruf',
+    findHelpline: 'Hilfetelefon in deiner Nähe finden',
+  },
+  it: {
+    anyNumber: 'numero di emergenza locale (112, o 911 nelle Americhe)',
+    callNow: 'Se sta succedendo adesso, **chiama subito il {}**.',
+    untilHelpComes: 'Chi risponde ti dirà cosa fare finché non arrivano i soccorsi.',
+    talkNow:
+      'Mi dispiace che sia così difficile. Non devi affrontarlo senza aiuto: **parla subito con qualcuno**, una delle linee di ascolto qui sotto o una persona di fiducia. Se una vita è in pericolo, chiama il {}.',
+    aboutHelplines: 'Le linee di ascolto sono riservate, e puoi chiamare anche per un’altra persona.',
+    emergencyServices: 'Emergenze',
+    findHelpline: 'Trova una linea di ascolto',
+  },
+  nl: {
+    anyNumber: 'het alarmnummer (112, of 911 in Amerika)',
+    callNow: 'Als dit nu gebeurt, **bel dan direct {}**.',
+    untilHelpComes: 'De centralist vertelt wat je moet doen tot er hulp is.',
+    talkNow:
+      'Wat erg dat het zo zwaar is. Je hoeft dit niet alleen te doen: **praat nu met iemand**, een hulplijn hieronder of iemand die je vertrouwt. Bel {} als een leven in gevaar is.',
+    aboutHelplines: 'Hulplijnen zijn vertrouwelijk, en je kunt ook over iemand anders bellen.',
+    emergencyServices: 'Alarmnummer',
+    findHelpline: 'Vind een hulplijn',
+  },
+  pl: {
+    anyNumber: 'alarmowy (112, w obu Amerykach 911)',
+    callNow: 'Jeśli to dzieje się teraz, **natychmiast zadzwoń pod numer {}**.',
+    untilHelpComes: 'Dyspozytor powie, co robić do przyjazdu pomocy.',
+    talkNow:
+      'Przykro mi, że jest tak ciężko. Nie musisz mierzyć się z tym w pojedynkę: **porozmawiaj teraz z kimś**, z telefonem zaufania lub bliską osobą. W razie zagrożenia życia zadzwoń pod numer {}.',
+    aboutHelplines: 'Rozmowy są poufne; możesz też zadzwonić w sprawie innej osoby.',
+    emergencyServices: 'Numer alarmowy',
+    findHelpline: 'Znajdź telefon zaufania',
+  },
+  tr: {
+    anyNumber: '112 (Amerika’da 911)',
+    callNow: 'Bu şu anda oluyorsa **hemen {} numarasını arayın**.',
+    untilHelpComes: 'Yardım gelene kadar ne yapacağınızı telefondaki görevli söyleyecek.',
+    talkNow:
+      'Bu kadar zor bir dönemden geçtiğiniz için üzgünüm. Bununla tek başınıza baş etmek zorunda değilsiniz: **lütfen şimdi biriyle konuşun**, bir destek hattıyla ya da güvendiğiniz biriyle. Hayati tehlike varsa {} numarasını arayın.',
+    aboutHelplines: 'Destek hatları gizlidir; başkası için de arayabilirsiniz.',
+    emergencyServices: 'Acil yardım',
+    findHelpline: 'Bir destek hattı bulun',
+  },
+  id: {
+    anyNumber: 'nomor darurat setempat (112)',
+    callNow: 'Jika ini sedang terjadi, **segera hubungi {}**.',
+    untilHelpComes: 'Petugas akan memberi tahu apa yang harus dilakukan sampai bantuan tiba.',
+    talkNow:
+      'Saya turut prihatin Anda mengalami masa seberat ini. Anda tidak harus menghadapinya sendiri: **bicaralah dengan seseorang sekarang**, layanan bantuan di bawah atau orang yang Anda percaya. Jika nyawa terancam, hubungi {}.',
+    aboutHelplines: 'Layanan bantuan bersifat rahasia, dan Anda juga boleh menelepon untuk orang lain.',
+    emergencyServices: 'Layanan darurat',
+    findHelpline: 'Cari layanan bantuan',
+  },
+  ru: {
+    anyNumber: '112 (в Америке — 911)',
+    callNow: 'Если это происходит сейчас, **немедленно позвоните по номеру {}**.',
+    untilHelpComes: 'Диспетчер подскажет, что делать до приезда помощи.',
+    talkNow:
+      'Мне очень жаль, что вам так тяжело. Не нужно справляться с этим в одиночку: **пожалуйста, поговорите с кем-нибудь сейчас** — с линией помощи или с человеком, которому доверяете. Если жизнь в опасности, звоните по номеру {}.',
+    aboutHelplines: 'Звонки на линии помощи конфиденциальны; можно звонить и по поводу другого человека.',
+    emergencyServices: 'Экстренные службы',
+    findHelpline: 'Найти линию помощи',
+  },
+  ar: {
+    anyNumber: 'رقم الطوارئ المحلي (112)',
+    callNow: 'إذا كان هذا يحدث الآن، **اتصل فورًا على {}**.',
+    untilHelpComes: 'سيخبرك من يرد بما يجب فعله حتى تصل المساعدة.',
+    talkNow:
+      'يؤسفني أن الأمور بهذه الصعوبة. لست مضطرًا لمواجهة ذلك وحدك: **تحدث إلى أحد الآن**، إلى خط مساعدة أو شخص تثق به. إذا كانت هناك حياة في خطر فاتصل على {}.',
+    aboutHelplines: 'خطوط المساعدة سرية، ويمكنك الاتصال أيضًا بشأن شخص آخر.',
+    emergencyServices: 'الطوارئ',
+    findHelpline: 'ابحث عن خط مساعدة',
+  },
+  hi: {
+    anyNumber: 'आपातकालीन नंबर (112)',
+    callNow: 'अगर यह अभी हो रहा है, तो **तुरंत {} पर कॉल करें**।',
+    untilHelpComes: 'मदद पहुँचने तक क्या करना है, यह फ़ोन पर बताया जाएगा।',
+    talkNow:
+      'मुझे दुख है कि आप इतने कठिन समय से गुज़र रहे हैं। आपको इसका सामना अकेले नहीं करना है: **कृपया अभी किसी से बात करें**, किसी हेल्पलाइन से या भरोसे के व्यक्ति से। जान का ख़तरा हो तो {} पर कॉल करें।',
+    aboutHelplines: 'हेल्पलाइन पर बातचीत गोपनीय रहती है, और आप किसी और के लिए भी कॉल कर सकते हैं।',
+    emergencyServices: 'आपातकालीन सेवाएँ',
+    findHelpline: 'हेल्पलाइन खोजें',
+  },
+  ja: {
+    anyNumber: '現地の緊急番号（日本では119）',
+    callNow: '今起きているなら、**すぐに{}に電話してください**。',
+    untilHelpComes: '救助が来るまでにすべきことを、電話で教えてもらえます。',
+    talkNow:
+      'とてもつらい状況なのですね。ひとりで抱えなくて大丈夫です。**今すぐ誰かに話してください**。下の相談窓口でも、信頼できる人でもかまいません。命の危険があるときは{}に電話してください。',
+    aboutHelplines: '相談の秘密は守られます。ほかの人についての相談もできます。',
+    emergencyServices: '緊急通報',
+    findHelpline: '相談窓口を探す',
+  },
+  zh: {
+    anyNumber: '当地急救电话（中国大陆为120）',
+    callNow: '如果正在发生，**请立即拨打{}**。',
+    untilHelpComes: '接线员会告诉你在救援到达前该怎么做。',
+    talkNow:
+      '很难过你正经历这么艰难的时刻。你不必独自面对：**请现在就找人谈谈**，可以是下面的求助热线，也可以是你信任的人。如有生命危险，请拨打{}。',
+    aboutHelplines: '求助热线会为你保密，你也可以为别人来电。',
+    emergencyServices: '急救电话',
+    findHelpline: '查找求助热线',
+  },
+  ko: {
+    anyNumber: '현지 긴급 번호(한국은 119)',
+    callNow: '지금 일어나고 있다면 **즉시 {}에 전화하세요**.',
+    untilHelpComes: '도움이 올 때까지 해야 할 일을 전화로 안내받을 수 있습니다.',
+    talkNow:
+      '많이 힘드시겠어요. 혼자 견디지 않아도 됩니다. **지금 누군가와 이야기해 주세요**. 아래 상담 전화도, 믿을 수 있는 사람도 좋습니다. 생명이 위험하면 {}에 전화하세요.',
+    aboutHelplines: '상담 내용은 비밀이 지켜지며, 다른 사람에 대한 상담도 할 수 있습니다.',
+    emergencyServices: '긴급 전화',
+    findHelpline: '상담 전화 찾기',
+  },
+} satisfies Record<string, HelpWording>;
+
+export type HelpLanguage = keyof typeof helpWording;
