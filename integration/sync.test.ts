@@ -285,4 +285,16 @@ describe('the session', () => {
     expect(reply.status).toBe(401);
     expect(await (await newPhone()).titles('saved')).toEqual([QUESTION]);
   });
+
+  test('that was signed out of offline ends on the server at the next contact, though the token is gone', async () => {
+    const a = await newPhone();
+    const headers = { authorization: `Bearer ${await a.secrets.read('token')}` };
+    const status = async () => (await fetch(`${server.url}/me`, { headers })).status;
+    a.setOnline(false);
+    await a.data.session.signOut();
+    expect([await a.secrets.read('token'), await status()]).toEqual([null, 200]);
+
+    await a.restart();
+    await eventually(async () => expect(await status()).toBe(401));
+  });
 });

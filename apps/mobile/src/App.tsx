@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider, useAppearance, useSession } from './data';
 import { StoreUnavailableScreen } from './features/settings/StoreUnavailableScreen';
 import { Navigation } from './navigation/Navigation';
+import { shareAppearance } from './platform/appearance';
 import { KeyboardProvider } from './platform/keyboard';
 import { recordCrash } from './platform/monitoring';
 import {
@@ -69,6 +70,7 @@ function Shell() {
 
 function ThemedShell() {
   const [appearance] = useAppearance();
+  useEffect(() => shareAppearance(appearance), [appearance]);
   return (
     <ThemeProvider appearance={appearance}>
       <Shell />

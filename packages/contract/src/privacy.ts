@@ -43,14 +43,16 @@ export function privacyNotice({
   return [
     {
       title: 'What is stored',
+      icon: 'book-open',
       paragraphs: [
         'The server keeps the email address or phone number that you sign in with, your currency, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
         'There are no adverts and no tracking. Other users see an answer only if you share it.',
       ],
     },
-    { title: 'Who gets your words', paragraphs: outsideServices(thirdParties) },
+    { title: 'Who gets your words', icon: 'users', paragraphs: outsideServices(thirdParties) },
     {
       title: 'Other services',
+      icon: 'route',
       paragraphs: [
         'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked. So does the model, when a trip goes to a little-known place.',
         'Your device loads maps from Apple, Google or a tile service, and some pictures from their publishers. They see its network address.',
@@ -59,6 +61,7 @@ export function privacyNotice({
     },
     {
       title: 'Faults and reports',
+      icon: 'triangle-alert',
       paragraphs: [
         'The phone app may send crashes and slow or broken answers to Google’s Firebase Crashlytics, with the kind of device and an installation id. These reports and the server’s logs hold none of your questions or texts.',
         'When you report an answer, the operator can read that answer and its question until you delete them.',
@@ -66,11 +69,14 @@ export function privacyNotice({
     },
     {
       title: 'Deleting and exporting',
+      icon: 'scale',
       paragraphs: [
         'Your data stays until you delete it. Clear history erases your questions and answers from the server and from every device, except those that you saved. Delete account erases everything. Backups that the operator made earlier last until the operator discards them.',
         'Export my data, in Settings, gives you a copy as one file.',
       ],
     },
-    ...(operatorContact ? [{ title: 'Contact', paragraphs: [`This server is run by ${operatorContact}.`] }] : []),
+    ...(operatorContact
+      ? [{ title: 'Contact', icon: 'life-buoy', paragraphs: [`This server is run by ${operatorContact}.`] }]
+      : []),
   ];
 }

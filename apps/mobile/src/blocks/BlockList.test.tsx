@@ -6,7 +6,7 @@ import { createTestData, sampleAnswer, TestData } from '../data/testing/TestData
 import { BlockList } from './BlockList';
 import { answerInWords } from './words';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
 const source: Source = {
   n: 1,

@@ -1,79 +1,77 @@
 import type { Answer, Block } from '@visual-ai-answer/contract';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, space, textUnits } from '../ui';
+import { space } from '../ui';
 import { BlockView } from './BlockView';
 import type { Evidence } from './citations/context';
 import { EvidenceSheet } from './citations/EvidenceSheet';
 import { Glide } from './Glide';
+import { OpeningSlot } from './OpeningSlot';
 import { useOpening } from './use-opening';
 
-const FIRST_SCREEN_BLOCKS = 6;
+const FIRST_FRAME_BLOCKS = 2;
 
-/** Until the opening is written, this only ever grows: a long lead quote leaves its room to the answer. */
-function OpeningSlot({ written, children }: { written: boolean; children: ReactNode }) {
-  const [tallest, setTallest] = useState(0);
+const LiveBlock = memo(function LiveBlock({ above, ...props }: ComponentProps<typeof BlockView> & { above: number }) {
   return (
-    <View style={!written && { minHeight: tallest }}>
-      <View
-        style={!written && styles.threeLines}
-        onLayout={({ nativeEvent: { layout } }) => setTallest((height) => Math.max(height, layout.height))}
-      >
-        {children ?? (
-          <View role="progressbar" aria-label="Preparing the answer" style={styles.skeleton}>
-            <Skeleton height={15} />
-            <Skeleton height={15} width="92%" />
-            <Skeleton height={15} width="55%" />
-          </View>
-        )}
-      </View>
-    </View>
+    <Glide above={above}>
+      <BlockView {...props} />
+    </Glide>
   );
+});
+
+/** For each block, a number that changes when one before it grows, is checked, comes or goes. */
+function bulkBefore(blocks: Block[]): number[] {
+  let bulk = 0;
+  return blocks.map((block) => {
+    const before = bulk;
+    bulk += 1 + (block.type === 'text' ? block.payload.text.length : 0) + (block.claims ? 0.5 : 0);
+    return before;
+  });
 }
 
 interface Props {
   answer: Answer;
   /** For a screen that shows some of the answer's blocks in its own way. */
   blocks?: Block[];
+  /** What stands under the last block. */
+  children?: ReactNode;
 }
 
-export function BlockList({ answer, blocks }: Props) {
-  const { opening, written, rest } = useOpening(answer, blocks ?? answer.blocks);
+export function BlockList({ answer, blocks, children }: Props) {
+  const { opening, written, propped, rest } = useOpening(answer, blocks ?? answer.blocks);
   const streaming = answer.status === 'streaming';
   const [live] = useState(streaming);
   const [sheet, setSheet] = useState<{ evidence: Evidence; visible: boolean }>();
   const [show] = useState(() => (evidence: Evidence) => setSheet({ evidence, visible: true }));
-  const shared = { sources: answer.sources, open: answer.request.kind === 'skill' ? undefined : show };
-  const last = rest.at(-1);
-  const isChecking = (block: Block) =>
-    streaming && answer.request.kind === 'ask' && answer.sources.length > 0 && block.type === 'text' && !block.claims;
-  // A long stored answer shows its first screen before the rest is drawn.
-  const shown = useDeferredValue(true, false) ? rest : rest.slice(0, FIRST_SCREEN_BLOCKS);
+  // A stored answer shows its top a frame before the rest.
+  const whole = useDeferredValue(true, live);
+
+  const checked = streaming && answer.request.kind === 'ask' && answer.sources.length > 0;
+  const propsOf = (block: Block, growing: boolean) => ({
+    block,
+    growing,
+    checking: checked && block.type === 'text' && !block.claims,
+    sources: answer.sources,
+    open: answer.request.kind === 'skill' ? undefined : show,
+  });
+  const above = bulkBefore(opening ? [opening, ...rest] : rest).slice(opening ? 1 : 0);
 
   return (
     <View style={styles.list}>
       {(opening || !written) && (
-        <OpeningSlot written={written}>
-          {opening && <BlockView block={opening} growing={!written} checking={isChecking(opening)} {...shared} />}
+        <OpeningSlot written={written} propped={propped}>
+          {opening && <BlockView {...propsOf(opening, !written)} />}
         </OpeningSlot>
       )}
-      {shown.map((block) => (
-        <Glide key={block.id} live={live}>
-          <BlockView
-            block={block}
-            growing={streaming && block === last && block.type === 'text'}
-            checking={isChecking(block)}
-            {...shared}
-          />
-        </Glide>
-      ))}
+      {(whole ? rest : rest.slice(0, FIRST_FRAME_BLOCKS)).map((block, index) => {
+        const props = propsOf(block, streaming && block === rest.at(-1) && block.type === 'text');
+        if (!live) return <BlockView key={block.id} {...props} />;
+        return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
+      })}
+      {whole && children}
       {sheet && <EvidenceSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: space.md },
-  threeLines: { minHeight: textUnits(81) },
-  skeleton: { gap: space.md, paddingTop: 6 },
-});
+const styles = StyleSheet.create({ list: { gap: space.md } });

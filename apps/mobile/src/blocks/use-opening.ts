@@ -33,5 +33,8 @@ export function useOpening(answer: Answer, blocks: Block[]) {
     return () => clearTimeout(timer);
   }, [released, progress]);
 
-  return { opening, written, rest: released ? rest : [] };
+  const [propped, setPropped] = useState(false);
+  if (!propped && released && !written && rest.length > 0) setPropped(true);
+
+  return { opening, written, propped, rest: released ? rest : [] };
 }

@@ -29,6 +29,7 @@ export async function createData(env: Environment) {
   const sync = await createSync(base);
   const parts: Parts = { ...base, sync, consent: createConsent(base) };
   const photos = createSavedPhotos(parts);
+  const session = createSession(parts, access.state, wake);
   const wakings = createStore(() => 0);
 
   /** Catches up with the server: at app open, in the foreground, on reconnect and after sign-in. */
@@ -36,6 +37,7 @@ export async function createData(env: Environment) {
     streams.resumeAll();
     photos.update();
     void sync.run();
+    void session.sendSignOuts();
     wakings.setState((count) => count + 1);
   }
 
@@ -52,7 +54,7 @@ export async function createData(env: Environment) {
     photos,
     wake,
     wakings,
-    session: createSession(parts, access.state, wake),
+    session,
     answers: createAnswers(parts),
     bookmarks: await createBookmarks(parts),
     history: createHistory(parts),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
 import { fetch as streamingFetch } from 'expo/fetch';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
@@ -30,7 +30,8 @@ const device: Omit<Environment, 'database'> = {
   region() {
     const [locale] = getLocales();
     return {
-      locale: locale.languageTag,
+      // Android appends regional preferences, such as -u-fw-mon.
+      locale: locale.languageTag.replace(/-[a-z]-.*/, ''),
       timeZone: getCalendars()[0].timeZone ?? undefined,
       currency: locale.currencyCode ?? undefined,
     };
@@ -41,11 +42,16 @@ export const opening = createStore<Opening>(() => ({ status: 'loading' }));
 
 async function open(): Promise<Opening> {
   const database = await openConnection(() => opening.setState({ status: 'otherTab' }, true));
-  const [data, network] = await Promise.all([createData({ ...device, database }), getNetworkStateAsync()]);
+  const data = await createData({ ...device, database });
   // A server on the local network is reachable without the internet, so only the link itself counts.
-  data.connection.setNetwork(network.isConnected !== false);
-  addNetworkStateListener(({ isConnected }) => data.connection.setNetwork(isConnected !== false));
-  AppState.addEventListener('change', (state) => state === 'active' && data.wake());
+  // Android reports a link of a kind that it cannot name, such as a USB tether, as not connected.
+  const follow = ({ type }: NetworkState) => data.connection.setNetwork(type !== NetworkStateType.NONE);
+  addNetworkStateListener(follow);
+  follow(await getNetworkStateAsync());
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') data.wake();
+    if (state === 'background') void data.store.scrub();
+  });
   data.wake();
   keepAppOffline().catch(recordCrash);
   return { status: 'open', data };

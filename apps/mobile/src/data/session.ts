@@ -4,6 +4,7 @@ import type { Credentials } from './api/client.ts';
 import { succeed, type Result } from './api/failure.ts';
 import type { Environment } from './environment.ts';
 import type { Parts } from './parts.ts';
+import { createSignOuts } from './sign-outs.ts';
 
 interface Access {
   token: string | null;
@@ -31,6 +32,7 @@ export async function loadAccess(env: Environment) {
 
 export function createSession(parts: Parts, access: Awaited<ReturnType<typeof loadAccess>>['state'], wake: () => void) {
   const { env, api, store, open, streams, sync } = parts;
+  const signOuts = createSignOuts(parts);
   const user = () => store.values.get<User>('user');
 
   async function wipe(): Promise<void> {
@@ -56,6 +58,7 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
 
   return {
     access,
+    sendSignOuts: () => signOuts.send().catch(env.monitor.error),
     requestCode: async (address: Address) =>
       inSignIn(await api.request('/auth/code', { method: 'POST', body: address })),
 
@@ -88,7 +91,9 @@ export function createSession(parts: Parts, access: Awaited<ReturnType<typeof lo
       if (!discard) await sync.flush();
       const { unsent } = sync.state.getState();
       if (unsent > 0 && !discard) return unsent;
-      await api.request('/auth/signout', { method: 'POST', timeoutMs: 4_000 });
+      const { token } = access.getState();
+      const ended = await api.request('/auth/signout', { method: 'POST', timeoutMs: 4_000 });
+      if (token && !ended.ok) await signOuts.add(token).catch(env.monitor.error);
       await wipe();
       return 0;
     },

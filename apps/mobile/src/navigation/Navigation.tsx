@@ -18,6 +18,7 @@ import { useColors, useReducedMotion, useScheme } from '../ui';
 import { linking } from './linking';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { Transition } from './Transition';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -49,7 +50,10 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
       theme={theme}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={({ children }) => <Transition>{children}</Transition>}
+      >
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable key={key} role="tab" aria-selected={selected} onPress={open} style={styles.tab}>
               <Icon icon={icons[name as keyof TabRoutes]} size={22} color={color} />
-              <Text variant="micro" color={color} numberOfLines={1}>
+              <Text variant="micro" color={color} numberOfLines={1} style={styles.name}>
                 {name}
               </Text>
             </Touchable>
@@ -40,5 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.background },
   tabs: { ...column, flexDirection: 'row' },
+  // Names of one width keep the tabs evenly spaced until large text needs more.
+  name: { minWidth: 56, textAlign: 'center' },
   tab: { flexGrow: 1, flexShrink: 1, minWidth: 64, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 2 },
 }));

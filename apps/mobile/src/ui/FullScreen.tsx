@@ -21,6 +21,7 @@ export function FullScreen({ visible, label, onClose, children }: Props) {
   if (!visible) return null;
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType={animation}
@@ -34,7 +35,9 @@ export function FullScreen({ visible, label, onClose, children }: Props) {
         onPress={onClose}
         style={[styles.close, { top: top + space.md, right: right + space.lg }]}
       />
-      <View style={{ flex: 1, paddingBottom: bottom, backgroundColor: background }}>{children}</View>
+      <View onAccessibilityEscape={onClose} style={{ flex: 1, paddingBottom: bottom, backgroundColor: background }}>
+        {children}
+      </View>
     </Modal>
   );
 }

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     paddingRight: space.lg,
   },
-  large: { flexWrap: 'wrap', paddingLeft: space.gutter, paddingTop: space.xl, paddingBottom: space.md },
+  large: { minHeight: 84, flexWrap: 'wrap', paddingLeft: space.gutter, paddingTop: space.xl, paddingBottom: space.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

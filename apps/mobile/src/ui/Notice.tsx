@@ -42,7 +42,14 @@ export function Notice({ message, icon = Info, tone = 'neutral', action, role }:
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, borderRadius: radius.md },
-  message: { flex: 1, paddingVertical: 11 },
-  action: { maxWidth: '45%', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.md,
+  },
+  message: { flex: 1, minWidth: '58%', paddingVertical: 11 },
+  action: { marginLeft: 'auto', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
 });

@@ -29,9 +29,20 @@ export function Overlay({ visible, label, onClose, align, children }: Props) {
 
   if (!mounted) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: shown }]} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: align }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, { justifyContent: align }]}
+      >
         {children(shown)}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.outside]} />
       </KeyboardAvoidingView>

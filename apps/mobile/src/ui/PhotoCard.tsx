@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useReducedMotion } from './motion';
 import { Text } from './Text';
 import { radius, space } from './tokens';
 import { Touchable } from './Touchable';
@@ -38,6 +39,7 @@ function Shade() {
 
 export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, onPress, label }: Props) {
   const [failedUri, setFailedUri] = useState<string>();
+  const still = useReducedMotion();
   const photo = uri === failedUri ? undefined : uri;
   const content = (
     <>
@@ -47,6 +49,7 @@ export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, 
           <Image
             source={{ uri: photo }}
             accessibilityLabel={title ?? caption ?? 'Photo'}
+            transition={still ? 0 : 200}
             contentPosition={{ top: '30%', left: '50%' }}
             onError={() => setFailedUri(photo)}
             style={StyleSheet.absoluteFill}

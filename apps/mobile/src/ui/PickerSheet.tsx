@@ -47,6 +47,9 @@ function matching<Value extends string>(options: readonly PickerOption<Value>[],
 
 function Choices<Value extends string>({ options, selected, onSelect, onClose }: Props<Value>) {
   const [search, setSearch] = useState('');
+  // What was chosen when the sheet opened leads the list, and stays there while it closes.
+  const [first] = useState(selected);
+  const isChosen = ({ value }: PickerOption) => value === first;
   const choose = (value: Value) => {
     haptics.select();
     onSelect(value);
@@ -66,7 +69,7 @@ function Choices<Value extends string>({ options, selected, onSelect, onClose }:
         />
       </View>
       <FlatList
-        data={matching(options, search)}
+        data={matching([...options.filter(isChosen), ...options.filter((option) => !isChosen(option))], search)}
         keyExtractor={(option) => option.value}
         initialNumToRender={16}
         windowSize={5}

@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from '../platform/keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
 
@@ -28,35 +28,44 @@ export function Screen({ header, footer, scroll = true, scrollProps, contentStyl
   const insets = useSafeAreaInsets();
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const [scrolled, setScrolled] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, edges]}>
-      {/* The keyboard covers the home bar, so the footer's room for it is given back. */}
-      <KeyboardAvoidingView
-        enabled={Boolean(footer) || !scroll}
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={styles.fill}
-      >
-        {header && <View style={styles.column}>{header}</View>}
-        {scroll ? (
-          <KeyboardAwareScrollView
-            enabled={!footer}
-            bottomOffset={ROOM_UNDER_FIELD}
-            keyboardShouldPersistTaps="handled"
-            {...scrollProps}
-            contentContainerStyle={[styles.content, { paddingBottom: space.xl + (footer ? 0 : bottom) }, contentStyle]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
+      {header && (
+        <View style={[styles.header, scrolled && styles.ruled]}>
+          <View style={styles.column}>{header}</View>
+        </View>
+      )}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={ROOM_UNDER_FIELD + (footer ? footerHeight - bottom : 0)}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={100}
+          {...scrollProps}
+          onScroll={(event) => {
+            setScrolled(event.nativeEvent.contentOffset.y > 0);
+            scrollProps?.onScroll?.(event);
+          }}
+          contentContainerStyle={[styles.content, { paddingBottom: space.xl + (footer ? 0 : bottom) }, contentStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
-        )}
-        {footer && (
-          <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>
-            <View style={styles.footerRow}>{footer}</View>
-          </View>
-        )}
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      )}
+      {/* The keyboard covers the home bar, so the footer's room for it is given back. */}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: space.md + bottom }]}
+        >
+          <View style={styles.footerRow}>{footer}</View>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -65,7 +74,9 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   column,
+  header: { marginBottom: -1, zIndex: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  ruled: { borderColor: colors.line },
   content: { ...column, flexGrow: 1, gap: space.lg, paddingHorizontal: space.gutter },
-  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.background },
   footerRow: { ...column, flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, paddingHorizontal: space.lg },
 }));

@@ -28,7 +28,7 @@ export function SectionHeading({ icon, title, children }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 9 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 9 },
   badge: { padding: 6, borderRadius: radius.sm, backgroundColor: colors.tint },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: '55%' },
 }));

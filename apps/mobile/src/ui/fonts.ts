@@ -5,7 +5,7 @@ import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Ita
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const faces = {
   regular: { fontFamily: 'Inter_400Regular' },
@@ -20,6 +20,11 @@ export const faces = {
 /** A length that grows with the user's text size. The phone scales text by itself. */
 export function textUnits(points: number): number {
   return points;
+}
+
+/** How many times larger than usual the user's text is, for choosing a layout. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, 2);
 }
 
 export function loadFonts(): Promise<unknown> {

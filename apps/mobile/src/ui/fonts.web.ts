@@ -29,6 +29,15 @@ export function textUnits(points: number): string {
   return `${points / 16}rem`;
 }
 
+let scale: number | undefined;
+
+export const useTextScale: typeof native.useTextScale = () => textScale();
+
+// Read once, because asking makes the browser work out every style.
+function textScale(): number {
+  return (scale ??= parseFloat(getComputedStyle(document.documentElement).fontSize) / 16);
+}
+
 // A tenth of the size of the phone's font files. The extended sets load only when a page uses them.
 const files = [
   ['Inter', '400', inter400, inter400Extended],

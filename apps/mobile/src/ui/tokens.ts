@@ -45,7 +45,7 @@ const dark: Colors = {
   land: '#292B27',
   water: '#142322',
   border: '#484B44',
-  scrim: 'rgba(0, 0, 0, 0.38)',
+  scrim: 'rgba(0, 0, 0, 0.55)',
   onPhoto: '#FFFFFF',
 };
 

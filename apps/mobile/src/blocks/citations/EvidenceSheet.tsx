@@ -88,12 +88,14 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, on
   const header = (
     <View style={styles.row}>
       <NumberBadge number={source.n} />
-      <Text heading={2} variant="label" numberOfLines={3} style={styles.fill}>
-        {source.title}
-      </Text>
-      <Text variant="control" weight="regular" color="muted" numberOfLines={2} style={styles.publisher}>
-        {source.publisher}
-      </Text>
+      <View style={styles.names}>
+        <Text heading={2} variant="label" numberOfLines={3} style={styles.name}>
+          {source.title}
+        </Text>
+        <Text variant="control" weight="regular" color="muted" numberOfLines={2} style={styles.name}>
+          {source.publisher}
+        </Text>
+      </View>
     </View>
   );
   return (
@@ -113,7 +115,8 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, on
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-  publisher: { maxWidth: '48%', textAlign: 'right' },
+  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  name: { maxWidth: '100%' },
   passage: { gap: space.sm, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
   unsourced: { borderColor: colors.amber },
   marked: { color: colors.accent, backgroundColor: colors.tint },

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { Platform, Pressable, Text as Run, View, type TextStyle } from 'react-native';
-import { haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
+import { faces, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
 import { CitingContext, type Evidence } from './context';
 
 const DOT = 18;
@@ -38,11 +38,14 @@ export function Superscript({ source, claim, follows = false }: Evidence & { fol
         {...hitArea(follows)}
       >
         {({ pressed }) => (
-          <View style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}>
-            <Text variant="micro" weight="semibold" color={source ? 'accent' : 'warning'} selectable={false}>
-              {source?.n ?? '?'}
-            </Text>
-          </View>
+          <Text
+            variant="micro"
+            color={source ? 'accent' : 'warning'}
+            selectable={false}
+            style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}
+          >
+            {source?.n ?? '?'}
+          </Text>
         )}
       </Pressable>
     </Run>
@@ -56,9 +59,9 @@ export function PendingSuperscript() {
     <Run style={unbroken}>
       {WORD_JOINER}
       <View style={styles.place}>
-        <View style={[styles.dot, styles.pending]}>
-          <Text variant="micro">{'\u00a0'}</Text>
-        </View>
+        <Text variant="micro" style={[styles.dot, styles.pending]}>
+          {'\u00a0'}
+        </Text>
       </View>
     </Run>
   );
@@ -66,11 +69,12 @@ export function PendingSuperscript() {
 
 const useStyles = makeStyles((colors) => ({
   dot: {
+    ...faces.semibold,
     minWidth: textUnits(DOT),
-    minHeight: textUnits(DOT),
+    lineHeight: textUnits(DOT),
     top: Platform.OS === 'web' ? -5 : 0,
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
+    textAlign: 'center',
     paddingHorizontal: 3,
     borderRadius: radius.pill,
     backgroundColor: colors.tint,

@@ -1,6 +1,6 @@
 import type { PartOf } from '@visual-ai-answer/contract';
 import { StyleSheet, View } from 'react-native';
-import { Card, radius, space, Text, textUnits } from '../../ui';
+import { Card, radius, space, Text, useTextScale } from '../../ui';
 import { Inline } from '../markdown/Inline';
 
 const SHORT_VALUE_CHARS = 10;
@@ -8,10 +8,11 @@ const SHORT_VALUE_CHARS = 10;
 export function Facts({ facts }: PartOf<'facts'>) {
   // Three abreast when all are short, else two; four make a square.
   const narrow = facts.length !== 4 && facts.every(({ value }) => value.length <= SHORT_VALUE_CHARS);
+  const minWidth = (narrow ? 100 : 130) * useTextScale();
   return (
     <View role="list" style={styles.strip}>
       {facts.map(({ label, value }, index) => (
-        <Card key={index} role="listitem" style={[styles.fact, narrow ? styles.third : styles.half]}>
+        <Card key={index} role="listitem" style={[styles.fact, { minWidth, flexBasis: narrow ? '30%' : '45%' }]}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -25,6 +26,4 @@ export function Facts({ facts }: PartOf<'facts'>) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   fact: { flexGrow: 1, padding: space.md, paddingVertical: 9, borderRadius: radius.md },
-  third: { flexBasis: '30%', minWidth: textUnits(100) },
-  half: { flexBasis: '45%', minWidth: textUnits(130) },
 });

@@ -1,12 +1,13 @@
 import { linesOf, type PartOf } from '@visual-ai-answer/contract';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Card, column, makeStyles, space, textUnits, useColors } from '../../ui';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { Card, column, makeStyles, space, useColors, useTextScale } from '../../ui';
 import { Inline } from '../markdown/Inline';
 import { plainText } from '../markdown/parse';
 
 type Props = PartOf<'table'> & { name: string };
 
-/** A cell of more lines than this is easier to read across the whole card. */
+// A cell that is narrower or longer than this is easier to read across the whole card.
+const LEAST_CHARS = 10;
 const MOST_LINES = 4;
 const CHAR_WIDTH = 8;
 const LABEL_SHARE = 0.8;
@@ -28,31 +29,29 @@ function Grid({ name, ...table }: Props) {
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
   const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainText(line));
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scroller}>
-      <View role="table" aria-label={name} style={[styles.table, { minWidth: textUnits(90 + 92 * columns.length) }]}>
-        <View role="row" style={styles.row}>
-          <View role="cell" style={styles.label} />
-          {columns.map((heading, index) => (
-            <View key={index} role="columnheader" style={styles.cell}>
-              <Inline text={heading} variant="label" />
-            </View>
-          ))}
-        </View>
-        {rows.map(({ label, cells }, row) => (
-          <View key={row} role="row" style={[styles.row, styles.ruled]}>
-            <View role="rowheader" style={styles.label}>
-              <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
-            </View>
-            {columns.map((_, index) => (
-              <View key={index} role="cell" style={styles.cell}>
-                <Inline text={cells[index]?.text ?? '–'} variant="callout" />
-                <Bar share={cells[index]?.bar} index={index} />
-              </View>
-            ))}
+    <View role="table" aria-label={name}>
+      <View role="row" style={styles.row}>
+        <View role="cell" style={styles.label} />
+        {columns.map((heading, index) => (
+          <View key={index} role="columnheader" style={styles.cell}>
+            <Inline text={heading} variant="label" />
           </View>
         ))}
       </View>
-    </ScrollView>
+      {rows.map(({ label, cells }, row) => (
+        <View key={row} role="row" style={[styles.row, styles.ruled]}>
+          <View role="rowheader" style={styles.label}>
+            <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
+          </View>
+          {columns.map((_, index) => (
+            <View key={index} role="cell" style={styles.cell}>
+              <Inline text={cells[index]?.text ?? '–'} variant="callout" />
+              <Bar share={cells[index]?.bar} index={index} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -69,8 +68,10 @@ function Stack({ name, columns, rows }: Props) {
           </View>
           {columns.map((heading, index) => (
             <View key={index} role="cell" style={[styles.entry, { borderColor: colorOf(index) }]}>
-              <Inline text={heading} variant="label" />
-              <Inline text={cells[index]?.text ?? '–'} variant="callout" />
+              <View style={styles.pair}>
+                <Inline text={heading} variant="label" style={styles.words} />
+                <Inline text={cells[index]?.text ?? '–'} variant="callout" style={styles.words} />
+              </View>
               <Bar share={cells[index]?.bar} index={index} />
             </View>
           ))}
@@ -81,21 +82,21 @@ function Stack({ name, columns, rows }: Props) {
 }
 
 export function Table(props: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = (Math.min(width, column.maxWidth) - 4 * space.gutter) / (props.columns.length + LABEL_SHARE);
-  const fits = (MOST_LINES * Math.max(cellWidth / fontScale, 92)) / CHAR_WIDTH;
-  const wordy = props.rows.some(({ cells }) => cells.some(({ text }) => plainText(text).length > fits));
-  return <Card padded={false}>{wordy ? <Stack {...props} /> : <Grid {...props} />}</Card>;
+  const width = Math.min(useWindowDimensions().width, column.maxWidth) - 4 * space.gutter;
+  const cellChars = width / (props.columns.length + LABEL_SHARE) / (CHAR_WIDTH * useTextScale());
+  const longest = Math.max(...props.rows.flatMap(({ cells }) => cells.map(({ text }) => plainText(text).length)));
+  const cramped = cellChars < LEAST_CHARS || longest > MOST_LINES * cellChars;
+  return <Card padded={false}>{cramped ? <Stack {...props} /> : <Grid {...props} />}</Card>;
 }
 
 const useStyles = makeStyles((colors) => ({
-  scroller: { flexGrow: 1 },
-  table: { flexGrow: 1, width: 0 },
   row: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: space.md },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   label: { flex: LABEL_SHARE, paddingTop: 1 },
   cell: { flex: 1, justifyContent: 'space-between', gap: 5 },
   bar: { minWidth: 5, height: 5, borderRadius: 3 },
   group: { gap: 10, padding: space.lg, paddingTop: space.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  words: { maxWidth: '100%' },
   entry: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3 },
 }));

@@ -2,6 +2,7 @@ import type { SyncList } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from '../environment.ts';
 import { openDatabase, type Sql } from './database.ts';
+import { createScrubber } from './scrub.ts';
 import { shelves, type Content, type Guard, type Shelved } from './shelf.ts';
 import { loadValues } from './values.ts';
 
@@ -10,13 +11,13 @@ export type Store = Awaited<ReturnType<typeof openStore>>;
 const CLOCK = 'device:clockOffset';
 /** A reply's time is late by its journey, so a small difference says nothing about the clock. */
 const CLOCK_TOLERANCE_MS = 5_000;
-const QUICK_SCRUB_BYTES = 8_000_000;
 const isDraft = (key: string) => key.startsWith('draft:');
 
 /** The device's copy of the account. Screens read it; the network only fills it. */
 export async function openStore(env: Environment) {
   const database = await openDatabase(env.database);
   const values = await loadValues(database, env.monitor);
+  const scrubber = createScrubber(env, database, values);
   /** Rises with every change to a list, which tells its screens to read it again. */
   const versions = createStore<Record<SyncList, number>>(() => ({ history: 0, saved: 0 }));
   const changed = (list: SyncList) => versions.setState((state) => ({ [list]: state[list] + 1 }));
@@ -30,24 +31,9 @@ export async function openStore(env: Environment) {
     changed(list);
   }
 
-  /**
-   * When SQLite moves rows between pages it leaves stale copies that `secure_delete` never reaches. Rewriting the
-   * file removes them, once the deletion is committed and if the file is small enough for that to go unnoticed.
-   */
-  function scrub(maxBytes: number): void {
-    database
-      .run(async (sql) => {
-        const [file] = await sql<{ bytes: number }>(
-          'SELECT (page_count - freelist_count) * page_size AS bytes FROM pragma_page_count, pragma_freelist_count, pragma_page_size',
-        );
-        if (file && file.bytes <= maxBytes) await sql('VACUUM');
-      })
-      .catch(env.monitor.error);
-  }
-
   async function clear(sql: Sql, list: SyncList): Promise<void> {
     await shelves[list].clear(sql);
-    scrub(Infinity);
+    await scrubber.afterDeleting(sql, 'all');
     if (list === 'history') {
       await values.removeIn(sql, isDraft);
       env.photoFiles.emptyCaches().catch(env.monitor.error);
@@ -61,8 +47,8 @@ export async function openStore(env: Environment) {
     versions,
     put,
     clear,
-
     now,
+    scrub: scrubber.now,
 
     async setClock(sql: Sql, serverTime: number): Promise<void> {
       if (Math.abs(serverTime - now()) > CLOCK_TOLERANCE_MS) await values.setIn(sql, CLOCK, serverTime - env.now());
@@ -71,7 +57,7 @@ export async function openStore(env: Environment) {
     async remove(sql: Sql, list: SyncList, ids: string[], guard?: Guard): Promise<void> {
       if (!(await shelves[list].remove(sql, ids, guard))) return;
       changed(list);
-      scrub(QUICK_SCRUB_BYTES);
+      await scrubber.afterDeleting(sql, 'some');
       if (list === 'history') await values.removeIn(sql, (key) => isDraft(key) && ids.some((id) => key.endsWith(id)));
     },
 

@@ -58,7 +58,7 @@ export async function createTestData({ history = [], saved = [], signedIn = true
       return response;
     },
   });
-  if (signedIn) await env.secrets.write('token', 'token');
+  if (signedIn) await env.secrets.write('token', `header.${btoa('{"sid":"session"}')}.signature`);
   const data = await createData(env);
   const shelved = (answers: Answer[]) => answers.map((answer) => ({ answer, at: Date.parse(answer.createdAt) }));
   await data.store.write(async (sql) => {

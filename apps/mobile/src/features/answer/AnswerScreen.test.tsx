@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { AnswerEvent, AnswerRequest } from '@visual-ai-answer/contract';
 import * as Speech from 'expo-speech';
 import { PassThrough } from 'node:stream';
-import { AccessibilityInfo } from 'react-native';
-import { eventReply, jsonReply } from '../../data/testing/TestData';
+import { AccessibilityInfo, Linking } from 'react-native';
+import { eventReply, jsonReply, sampleAnswer } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
@@ -67,6 +67,20 @@ it('continues the thread from a suggestion', async () => {
   expect(await screen.findByText('3,776 m.')).toBeOnTheScreen();
   expect(screen.getByText('A volcano.')).toBeOnTheScreen();
   expect(requests[1]).toMatchObject({ text: 'How tall is it?', parentId: requests[0]?.id });
+});
+
+it('opens a long thread at its end, and unfolds the earlier turns', async () => {
+  const history = Array.from({ length: 6 }, (_, turn) =>
+    sampleAnswer(`Question ${turn}`, `Answer ${turn}`, { threadId: 'thread', createdAt: new Date(turn).toISOString() }),
+  );
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`visualaianswer://answer/${history[5]?.id}`);
+  await renderApp({ history });
+  const unfold = await screen.findByRole('button', { name: 'Show earlier questions (2)' });
+  expect(await screen.findByText('Answer 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Answer 1')).toBeNull();
+
+  await fireEvent.press(unfold);
+  expect(await screen.findByText('Answer 0')).toBeOnTheScreen();
 });
 
 it('says how long to wait', async () => {

@@ -1,9 +1,10 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAnswer, useThread } from '../../data';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { EmptyState, Header, makeStyles, Screen, space, useReducedMotion, type ScrollHandle } from '../../ui';
+import { Button, EmptyState, Header, makeStyles, Screen, space, useReducedMotion, type ScrollHandle } from '../../ui';
 import { FollowUpBar } from './FollowUpBar';
 import { SourcesButton } from './SourcesButton';
 import { Turn } from './Turn';
@@ -24,12 +25,18 @@ function ThreadFooter({ lastId, shownId }: { lastId: string; shownId: string }) 
 
 /** How long earlier turns may take to load and find their heights. */
 const PLACING_MS = 1_000;
+/** A long thread opens with this many turns before the one that was asked for, and unfolds as many at a time. */
+const EARLIER_TURNS = 3;
 
 /** A thread on one screen. The header's sources, the bookmark and sharing follow the turn that is being read. */
 function Thread({ id }: { id: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const ids = useThread(id);
+  const thread = useThread(id);
+  const [opened] = useState(id);
+  const [earlier, setEarlier] = useState(EARLIER_TURNS);
+  const folded = Math.max(0, thread.indexOf(thread.includes(opened) ? opened : id) - earlier);
+  const ids = thread.slice(folded);
   const still = useReducedMotion();
   const scroller = useRef<ScrollHandle>(null);
   const [viewport, setViewport] = useState(0);
@@ -44,14 +51,20 @@ function Thread({ id }: { id: string }) {
 
   // The turn that was opened starts at the top, and one that was just asked scrolls there.
   const target = topOf(id);
+  const alone = ids.length === 1 && id === opened;
   const placing = useRef<{ id: string; until: number; animated: boolean }>(undefined);
   useEffect(() => {
     if (placing.current?.id !== id) {
       placing.current = { id, until: Date.now() + PLACING_MS, animated: !still && placing.current !== undefined };
     }
     const { until, animated } = placing.current;
-    if (Date.now() < until) scroller.current?.scrollTo({ y: target && target + 1, animated });
-  }, [still, id, target, viewport]);
+    if (Date.now() < until && !alone) scroller.current?.scrollTo({ y: target && target + 1, animated });
+  }, [still, id, target, viewport, alone]);
+
+  function unfold() {
+    placing.current = { id, until: 0, animated: false };
+    setEarlier(earlier + EARLIER_TURNS);
+  }
 
   return (
     <Screen
@@ -61,7 +74,6 @@ function Thread({ id }: { id: string }) {
       scrollProps={{
         ref: scroller,
         tabIndex: 0,
-        scrollEventThrottle: 100,
         keyboardDismissMode: 'interactive',
         onLayout: ({ nativeEvent }) => setViewport(nativeEvent.layout.height),
         onScroll: ({ nativeEvent: { contentOffset } }) =>
@@ -77,6 +89,9 @@ function Thread({ id }: { id: string }) {
           // A follow-up gets a screen's height at once, so that it can stand at the top while it grows.
           style={[styles.turn, index > 0 && styles.later, index > 0 && turn === lastId && { minHeight: viewport }]}
         >
+          {index === 0 && folded > 0 && (
+            <Button variant="plain" icon={ChevronUp} label={`Show earlier questions (${folded})`} onPress={unfold} />
+          )}
           <Turn id={turn} first={index === 0} last={turn === lastId} onReplaced={show} />
         </View>
       ))}

@@ -7,7 +7,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData, type LocalAnswer } from '../../data';
 import { waitToAsk } from '../../data/api/failure';
-import { announce, haptics, Notice, space, useNow } from '../../ui';
+import { announce, EmptyState, haptics, Notice, space, useNow } from '../../ui';
 import { CachedLine } from './CachedLine';
 import { useAskAgain } from './use-ask-again';
 
@@ -62,11 +62,12 @@ export function AnswerStatus({ answer, onReplaced, hideAge }: Props) {
   const { busy, retry } = useAskAgain(answer.id, onReplaced);
   useAnnouncedEnd(answer);
 
-  const { id, status, problem, notices, cachedAt } = answer;
+  const { id, request, status, blocks, problem, notices, cachedAt } = answer;
   const trouble = troubleOf(answer);
   const aged = !hideAge && cachedAt;
   if (status === 'streaming' || !(trouble || aged || notices.length > 0 || lacksSources(answer))) return null;
 
+  const icon = problem?.kind === 'offline' ? WifiOff : CircleAlert;
   const remedy =
     problem?.kind === 'signedOut'
       ? { label: 'Sign in', onPress: session.signInAgain }
@@ -75,13 +76,10 @@ export function AnswerStatus({ answer, onReplaced, hideAge }: Props) {
     <View style={styles.status}>
       {problem?.kind === 'rateLimited' ? (
         <Wait retryAt={problem.retryAt} onRetry={retry} />
+      ) : trouble && request.kind === 'ask' && status === 'failed' && !blocks.some(hasContent) ? (
+        <EmptyState icon={icon} title="No answer this time" message={trouble} action={remedy} />
       ) : trouble ? (
-        <Notice
-          tone={status === 'failed' ? 'danger' : 'warning'}
-          icon={problem?.kind === 'offline' ? WifiOff : CircleAlert}
-          message={trouble}
-          action={remedy}
-        />
+        <Notice tone={status === 'failed' ? 'danger' : 'warning'} icon={icon} message={trouble} action={remedy} />
       ) : null}
       {lacksSources(answer) && <Notice icon={Sparkles} message="Written by AI, no sources found" />}
       {notices.map(({ code, message }) => (

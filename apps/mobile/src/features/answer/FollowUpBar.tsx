@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
-import { IconButton, Input, makeStyles, radius, space, Text } from '../../ui';
+import { IconButton, Input, makeStyles, radius, space, Text, useTextScale } from '../../ui';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { ShareButton } from '../share/ShareButton';
 import { StopBar } from './StopBar';
@@ -31,6 +31,7 @@ export function FollowUpBar({ answer, shownId }: Props) {
     parentId: answer.id,
     onAsked: (id) => navigation.navigate('Answer', { id }),
   });
+  const largeText = useTextScale() > 1.3;
   const streaming = answer.status === 'streaming';
   return (
     <>
@@ -46,7 +47,7 @@ export function FollowUpBar({ answer, shownId }: Props) {
           <View style={[styles.field, focused && styles.focused]}>
             <Input
               aria-label="Ask a follow-up"
-              placeholder="Ask a follow-up"
+              placeholder={largeText ? 'Follow up' : 'Ask a follow-up'}
               value={text}
               onChangeText={setText}
               onFocus={() => setFocused(true)}

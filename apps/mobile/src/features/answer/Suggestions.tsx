@@ -1,4 +1,3 @@
-import type { Answer } from '@visual-ai-answer/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
@@ -6,21 +5,29 @@ import { useData } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
 import { Divider, haptics, Icon, SectionHeading, space, Text, toast, Touchable } from '../../ui';
 
-export function Suggestions({ answer }: { answer: Answer }) {
+interface Props {
+  title: string;
+  questions: string[];
+  /** The answer that they follow. */
+  parentId?: string;
+}
+
+/** Questions to ask with one tap. */
+export function Suggestions({ title, questions, parentId }: Props) {
   const navigation = useAppNavigation();
   const { answers } = useData();
-  if (answer.status === 'streaming' || answer.suggestions.length === 0) return null;
+  if (questions.length === 0) return null;
 
   async function ask(text: string) {
     haptics.tap();
-    const started = await answers.start({ kind: 'ask', text, parentId: answer.id });
+    const started = await answers.start({ kind: 'ask', text, parentId });
     if (started.ok) navigation.navigate('Answer', { id: started.value });
     else toast(started.failure.message, { tone: 'error' });
   }
   return (
     <View style={styles.section}>
-      <SectionHeading icon={MessageCircle} title="Keep exploring" />
-      {answer.suggestions.map((text, index) => (
+      <SectionHeading icon={MessageCircle} title={title} />
+      {questions.map((text, index) => (
         <View key={text}>
           {index > 0 && <Divider />}
           <Touchable onPress={() => void ask(text)} style={styles.row}>

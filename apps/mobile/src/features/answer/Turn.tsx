@@ -1,11 +1,11 @@
 import { hasContent } from '@visual-ai-answer/contract';
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlockList } from '../../blocks/BlockList';
 import { useAnswer, type LocalAnswer } from '../../data';
 import { Button, Notice, space, Text } from '../../ui';
+import { dateOf, timeOf } from '../history/dates';
 import { AnswerActions } from './AnswerActions';
 import { AnswerStatus } from './AnswerStatus';
 import { CachedLine } from './CachedLine';
@@ -60,18 +60,19 @@ export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
     <View style={styles.turn}>
       {!(first && isToday(createdAt)) && (
         <Text variant="caption" color="muted" style={styles.date}>
-          {format(createdAt, isToday(createdAt) ? "'Today', HH:mm" : 'd MMM yyyy, HH:mm')}
+          {isToday(createdAt) ? 'Today' : dateOf(Date.parse(createdAt))}, {timeOf(Date.parse(createdAt))}
         </Text>
       )}
       <Question text={title} first={first} />
       {cachedAt && <CachedLine id={id} cachedAt={cachedAt} onReplaced={onReplaced} />}
-      <BlockList answer={answer} />
-      {ended && hasUnsourcedClaims(answer) && (
-        <Notice tone="warning" message="Claims marked ? are unsourced: none of the sources was found to say them." />
-      )}
-      <AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />
-      {ended && blocks.some(hasContent) && <AnswerActions answer={answer} />}
-      {last && <Suggestions answer={answer} />}
+      <BlockList answer={answer}>
+        {ended && hasUnsourcedClaims(answer) && (
+          <Notice tone="warning" message="Claims marked ? are unsourced: none of the sources was found to say them." />
+        )}
+        <AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />
+        {ended && blocks.some(hasContent) && <AnswerActions answer={answer} />}
+        {ended && last && <Suggestions title="Keep exploring" questions={answer.suggestions} parentId={id} />}
+      </BlockList>
     </View>
   );
 });

@@ -1,18 +1,18 @@
+import { skills } from '@visual-ai-answer/contract';
 import { Image } from 'expo-image';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { useData, usePictureUrl, type Entry } from '../../data';
 import { useOpenAnswer } from '../../navigation/routes';
 import { Icon, IconButton, makeStyles, radius, space, Text, Touchable, type Glyph } from '../../ui';
+import { iconOf } from '../skills/skill-icons';
 import { storing } from './storing';
 import { SwipeToRemove } from './SwipeToRemove';
 
 const kinds = {
   ask: { icon: Sparkles, name: 'Answer' },
-  skill: { icon: PenLine, name: 'Skill' },
   trip: { icon: Route, name: 'Trip' },
   news: { icon: Newspaper, name: 'News' },
 };
@@ -41,9 +41,9 @@ export function EntryRow({ entry, when, removal }: Props) {
   const { answers } = useData();
   const openAnswer = useOpenAnswer();
   const { id, request, title, preview, photoUrl, turns } = entry;
-  const { icon, name } = kinds[request.kind];
-  const type = request.kind === 'skill' ? request.skill.charAt(0).toUpperCase() + request.skill.slice(1) : name;
-  const details = [type, when, turns > 1 && `${turns} questions`].filter(Boolean).join(' · ');
+  const { icon, name } =
+    request.kind === 'skill' ? { icon: iconOf(request.skill), name: skills[request.skill].label } : kinds[request.kind];
+  const details = [name, when, turns > 1 && `${turns} questions`].filter(Boolean).join(' · ');
   const status = statusNames[entry.status];
   // Reading first takes a moment, and spares the next screen a frame without its answer.
   const open = () => answers.load(id).then(() => openAnswer({ id, request }));

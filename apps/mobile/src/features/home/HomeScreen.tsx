@@ -7,6 +7,7 @@ import { TodayStories, useTodayStories } from '../news/TodayStories';
 import { SkillChips } from '../skills/SkillChips';
 import { PlanTripTile } from '../trips/PlanTripTile';
 import { AskBar } from './AskBar';
+import { FirstQuestions } from './FirstQuestions';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
@@ -30,6 +31,7 @@ export function HomeScreen() {
       <SkillChips onPick={(skill) => navigation.navigate('Skill', { skill })} />
       <PlanTripTile />
       <TodayStories today={today} />
+      <FirstQuestions />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { privacyNotice, serverConfigSchema } from '@visual-ai-answer/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { sectionGlyph } from '../../blocks/section-icons';
 import { useResource } from '../../data';
-import { EmptyState, Header, Screen, Skeleton, space, Text } from '../../ui';
+import { Card, EmptyState, Header, Screen, SectionHeading, Skeleton, space, Text } from '../../ui';
 
 export function PrivacyScreen() {
   const { data, failure, loading, refresh } = useResource('/config', serverConfigSchema);
@@ -18,20 +19,18 @@ export function PrivacyScreen() {
         />
       )}
       {data &&
-        privacyNotice(data).map(({ title, paragraphs }) => (
-          <View key={title} style={styles.section}>
-            <Text heading={2} variant="subtitle">
-              {title}
-            </Text>
+        privacyNotice(data).map(({ title, icon, paragraphs }) => (
+          <Card key={title} style={styles.section}>
+            <SectionHeading icon={sectionGlyph(icon, 'info')} title={title} />
             {paragraphs.map((text) => (
-              <Text key={text} selectable>
+              <Text key={text} selectable variant="callout">
                 {text}
               </Text>
             ))}
-          </View>
+          </Card>
         ))}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.sm, marginTop: space.sm } });
+const styles = StyleSheet.create({ section: { gap: space.md } });

@@ -5,13 +5,13 @@ import TextIcon from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useAnswer, useData } from '../../data';
 import { canShareText, shareText } from '../../platform/sharing';
-import { Button, Card, Notice, Text } from '../../ui';
-import { copy, useWithdrawLink } from './links';
+import { Button, Card, copy, Notice, Text, toast } from '../../ui';
+import { useWithdrawLink } from './use-withdraw-link';
 
 export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: () => void }) {
   const { api, sync } = useData();
   const answer = useAnswer(answerId);
-  const withdraw = useWithdrawLink();
+  const { withdraw, problem } = useWithdrawLink();
   const [link, setLink] = useState<ShareLink>();
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
@@ -31,6 +31,12 @@ export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: (
     if (reply.ok) setLink(reply.value);
   }
 
+  async function withdrawLink(id: string) {
+    if (!(await withdraw(id))) return;
+    onDone();
+    toast('Link withdrawn', { tone: 'success' });
+  }
+
   if (link) {
     return (
       <>
@@ -39,12 +45,13 @@ export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: (
             {link.url}
           </Text>
         </Card>
+        {problem && <Notice role="alert" tone="warning" message={problem} />}
         <Button
           icon={canShareText ? Share : Link}
           label={canShareText ? 'Send link' : 'Copy link'}
           onPress={() => send(link.url, 'Link copied')}
         />
-        <Button variant="plain" label="Withdraw link" onPress={async () => (await withdraw(link.id)) && onDone()} />
+        <Button variant="plain" label="Withdraw link" onPress={() => withdrawLink(link.id)} />
       </>
     );
   }

@@ -6,15 +6,15 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useData, type Result } from '../../data';
-import { Button, EmptyState, IconButton, Sheet, Skeleton, space, Text } from '../../ui';
+import { Button, copy, EmptyState, IconButton, Notice, Sheet, Skeleton, space, Text } from '../../ui';
 import { dateOf } from '../history/dates';
-import { copy, useWithdrawLink } from './links';
+import { useWithdrawLink } from './use-withdraw-link';
 
 const linksSchema = z.array(shareLinkSchema);
 
-function Links() {
+function Links({ onDone }: { onDone: () => void }) {
   const { api, sync } = useData();
-  const withdraw = useWithdrawLink();
+  const { withdraw, problem } = useWithdrawLink();
   // The list holds questions, so it stays out of the store, where it would outlive their deletion.
   const [links, setLinks] = useState<Result<ShareLink[]>>();
   const load = useCallback(
@@ -35,7 +35,7 @@ function Links() {
   if (links.value.length === 0) {
     return <EmptyState icon={Link} title="No shared links" message="Links that you create with Share show here." />;
   }
-  return links.value.map((link) => (
+  const rows = links.value.map((link) => (
     <View key={link.id} style={styles.link}>
       <View style={styles.words}>
         <Text variant="label" numberOfLines={2}>
@@ -45,7 +45,11 @@ function Links() {
           {dateOf(Date.parse(link.createdAt))}
         </Text>
       </View>
-      <IconButton icon={Copy} label={`Copy link: ${link.title}`} onPress={() => copy(link.url, 'Link copied')} />
+      <IconButton
+        icon={Copy}
+        label={`Copy link: ${link.title}`}
+        onPress={() => copy(link.url, 'Link copied').then(onDone)}
+      />
       <Button
         variant="plain"
         label="Withdraw"
@@ -54,12 +58,18 @@ function Links() {
       />
     </View>
   ));
+  return (
+    <>
+      {problem && <Notice role="alert" tone="warning" message={problem} />}
+      {rows}
+    </>
+  );
 }
 
 export function SharedLinksSheet({ visible, onClose }: { visible: boolean; onClose: () => void }) {
   return (
     <Sheet visible={visible} onClose={onClose} title="Shared links">
-      <Links />
+      <Links onDone={onClose} />
     </Sheet>
   );
 }

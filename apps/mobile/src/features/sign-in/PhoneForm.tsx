@@ -10,9 +10,10 @@ const names: Record<string, string> = countryNames;
 const nameOf = (country: CountryCode) => names[country] ?? country;
 const prefixOf = (country: CountryCode) => `+${getCountryCallingCode(country)}`;
 
+const collator = new Intl.Collator();
 const countries = getCountries()
   .map((value) => ({ value, label: nameOf(value), detail: prefixOf(value) }))
-  .sort((a, b) => a.label.localeCompare(b.label));
+  .sort((a, b) => collator.compare(a.label, b.label));
 
 function deviceCountry(): CountryCode {
   const region = getLocales()[0]?.regionCode;

@@ -1,8 +1,7 @@
 import type { Idea } from '@visual-ai-answer/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, NumberBadge, space, Text } from '../../ui';
-import { copy } from './copy';
+import { Card, copy, IconButton, NumberBadge, space, Text } from '../../ui';
 import { directionOf } from './direction';
 
 export function Ideas({ ideas }: { ideas: Idea[] }) {

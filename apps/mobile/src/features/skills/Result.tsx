@@ -5,6 +5,7 @@ import { Markdown } from '../../blocks/markdown/Markdown';
 import type { LocalAnswer } from '../../data';
 import { Button, Card, SectionHeading, Skeleton, space, Text } from '../../ui';
 import { AnswerStatus } from '../answer/AnswerStatus';
+import { ReadAloud } from '../answer/ReadAloud';
 import { ReportButton } from '../privacy/ReportButton';
 import { directionOf } from './direction';
 import { Edits } from './Edits';
@@ -75,7 +76,8 @@ export function Result({ answer, request, result, onReplaced, onMore, onLayout }
       {onMore && <Button variant="secondary" icon={Plus} label="More" onPress={onMore} />}
       <AnswerStatus answer={{ ...answer, notices }} onReplaced={onReplaced} />
       {result.text !== '' && answer.status !== 'streaming' && (
-        <View style={styles.report}>
+        <View style={styles.actions}>
+          <ReadAloud wordsOf={() => result.forClipboard} language={request.targetLang ?? undefined} />
           <ReportButton answerId={answer.id} />
         </View>
       )}
@@ -86,5 +88,5 @@ export function Result({ answer, request, result, onReplaced, onMore, onLayout }
 const styles = StyleSheet.create({
   result: { gap: space.md },
   waiting: { gap: space.md },
-  report: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

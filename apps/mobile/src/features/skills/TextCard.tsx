@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Input, makeStyles, space, Text, toast } from '../../ui';
+import { Button, Card, Input, makeStyles, space, Text, toast, useTextScale } from '../../ui';
 
 interface Props {
   text: string;
@@ -18,6 +18,8 @@ interface Props {
 export function TextCard({ text, onChange, placeholder, compact }: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const scale = useTextScale();
+  const height = compact ? 72 * scale : 190;
   const tooLong = text.length > limits.skillChars;
 
   async function paste() {
@@ -43,7 +45,7 @@ export function TextCard({ text, onChange, placeholder, compact }: Props) {
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, compact && styles.compact]}
+          style={[styles.input, { height }]}
         />
         <View style={styles.tools}>
           <Text variant="caption" color={tooLong ? 'danger' : 'muted'}>
@@ -69,8 +71,7 @@ const useStyles = makeStyles((colors) => ({
   group: { gap: 6 },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  input: { height: 190, marginTop: space.lg, paddingHorizontal: space.lg, textAlignVertical: 'top' },
-  compact: { height: 72 },
+  input: { marginTop: space.lg, paddingHorizontal: space.lg, textAlignVertical: 'top' },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
