@@ -5,7 +5,7 @@ const supportSchema = z.object({
   /** The supporting words, as [start, end) offsets into the source's passage. */
   marks: z.array(z.tuple([z.int(), z.int()])),
   /** What was compared with the passage and found there. */
-  found: z.array(z.enum(['figures', 'names', 'wording', 'meaning'])),
+  found: z.array(z.enum(['figures', 'names', 'calculation', 'wording', 'meaning'])),
 });
 export type Support = z.infer<typeof supportSchema>;
 

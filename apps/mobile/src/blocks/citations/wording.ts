@@ -24,6 +24,7 @@ export function checksMade({ found }: Support): string[] {
   const facts = (['figures', 'names'] as const).filter((kind) => found.includes(kind)).join(' and ');
   return [
     facts && `${facts.charAt(0).toUpperCase()}${facts.slice(1)} found in this passage`,
+    found.includes('calculation') && 'A figure is worked out from the marked ones, and the arithmetic holds',
     found.includes('wording') && 'Its key words appear in this passage',
     found.includes('meaning') && 'A checking model read this passage as saying the same',
   ].filter((line): line is string => Boolean(line));
