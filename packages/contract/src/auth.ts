@@ -46,7 +46,6 @@ export const renewedTokenHeader = 'x-renewed-token';
 
 /** Every error reply that comes before a stream. */
 export const problemSchema = z.object({ code: z.string(), message: z.string() });
-export type Problem = z.infer<typeof problemSchema>;
 
 /** `GET /config`: what the app needs to know of its server, before and after sign-in. */
 export const serverConfigSchema = z.object({

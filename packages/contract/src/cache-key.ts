@@ -4,7 +4,7 @@ import type { AnswerRequest } from './request.ts';
 const unitAfterNumber =
   /(\d ?(?:[kKmMgGtTpPµ]?[bB](?:ps|\/s)?|[mMpP](?:W|Wh|V|A|Ah|J|Hz|Pa|N|Ω|Sv|F|H|T|m|g|l|L))(?![\p{L}\d]))/u;
 
-export function normalizeQuestion(text: string): string {
+function normalizeQuestion(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\s+/g, ' ')

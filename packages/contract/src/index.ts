@@ -1,7 +1,7 @@
 export * from './answer.ts';
 export * from './auth.ts';
 export * from './blocks/block.ts';
-export * from './blocks/icons.ts';
+export type * from './blocks/icons.ts';
 export * from './cache-key.ts';
 export * from './claims.ts';
 export * from './currencies.ts';

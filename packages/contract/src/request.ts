@@ -46,7 +46,7 @@ const common = {
   locale: locale.optional(),
 };
 
-export const questionSchema = z
+const questionSchema = z
   .string()
   .trim()
   .min(1, 'Type a question')

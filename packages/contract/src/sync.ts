@@ -11,7 +11,7 @@ export type SyncList = z.infer<typeof syncListSchema>;
 
 const revision = z.int32().nonnegative();
 
-export const operationSchema = z.discriminatedUnion('type', [
+const operationSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('save'),
     /** Used when the server's own copy is gone, as after clearing history. */
@@ -42,7 +42,7 @@ const sentOperation = z.object({
 export type SentOperation = z.infer<typeof sentOperation>;
 
 /** The changes to one list with a revision above `after` and below `before`. */
-export const gapSchema = z.object({ list: syncListSchema, after: revision, before: revision });
+const gapSchema = z.object({ list: syncListSchema, after: revision, before: revision });
 export type Gap = z.infer<typeof gapSchema>;
 
 export const syncRequestSchema = z.object({

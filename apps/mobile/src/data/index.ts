@@ -1,4 +1,3 @@
-export { serverUrl } from '../platform/server-url';
 export type { AnswerInput } from './answers/answers.ts';
 export type { LocalAnswer } from './answers/open-answers.ts';
 export type { RequestFailure, Result } from './api/failure.ts';

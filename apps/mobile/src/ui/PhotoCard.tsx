@@ -28,7 +28,7 @@ function Shade() {
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.35" stopColor="#000" stopOpacity="0" />
+          <Stop offset="0.25" stopColor="#000" stopOpacity="0" />
           <Stop offset="1" stopColor="#000" stopOpacity="0.78" />
         </LinearGradient>
       </Defs>
@@ -64,12 +64,12 @@ export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, 
       ) : null}
       <View style={styles.words}>
         {title ? (
-          <Text variant="subtitle" color="onPhoto">
+          <Text variant="subtitle" color="onPhoto" style={styles.lifted}>
             {title}
           </Text>
         ) : null}
         {caption ? (
-          <Text variant="caption" color="onPhoto" numberOfLines={3}>
+          <Text variant="caption" color="onPhoto" numberOfLines={3} style={styles.lifted}>
             {caption}
           </Text>
         ) : null}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: 'rgba(0, 0, 0, 0.6)',
   },
+  lifted: { textShadowColor: 'rgba(0, 0, 0, 0.55)', textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 6 },
   words: { paddingHorizontal: space.lg, paddingTop: 44, paddingBottom: 14 },
 });

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
 
-export interface PickerOption<Value extends string = string> {
+interface PickerOption<Value extends string = string> {
   value: Value;
   label: string;
   /** Shown at the right, and searched too. */

@@ -1,30 +1,28 @@
 /** The icons that the app draws beside a section. Any other name shows the block type's own. */
-export const sectionIcons = [
-  'sparkles',
-  'clock',
-  'map-pin',
-  'columns-2',
-  'list-ordered',
-  'list',
-  'image',
-  'newspaper',
-  'info',
-  'lightbulb',
-  'triangle-alert',
-  'book-open',
-  'users',
-  'coins',
-  'flask-conical',
-  'heart-pulse',
-  'leaf',
-  'landmark',
-  'utensils',
-  'cloud-sun',
-  'calculator',
-  'quote',
-  'scale',
-  'route',
-  'circle-help',
-  'life-buoy',
-] as const;
-export type SectionIcon = (typeof sectionIcons)[number];
+export type SectionIcon =
+  | 'sparkles'
+  | 'clock'
+  | 'map-pin'
+  | 'columns-2'
+  | 'list-ordered'
+  | 'list'
+  | 'image'
+  | 'newspaper'
+  | 'info'
+  | 'lightbulb'
+  | 'triangle-alert'
+  | 'book-open'
+  | 'users'
+  | 'coins'
+  | 'flask-conical'
+  | 'heart-pulse'
+  | 'leaf'
+  | 'landmark'
+  | 'utensils'
+  | 'cloud-sun'
+  | 'calculator'
+  | 'quote'
+  | 'scale'
+  | 'route'
+  | 'circle-help'
+  | 'life-buoy';

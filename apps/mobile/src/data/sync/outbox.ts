@@ -2,8 +2,6 @@ import { syncLimits, type Operation, type SentOperation } from '@visual-ai-answe
 import type { Environment } from '../environment.ts';
 import type { Sql } from '../store/database.ts';
 
-export type Outbox = ReturnType<typeof createOutbox>;
-
 /** UTF-8 takes up to three bytes for each of a string's units. */
 const BATCH_CHARS = syncLimits.bodyBytes / 4;
 

@@ -2,12 +2,11 @@ import type { Answer } from '@visual-ai-answer/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
 import { IconButton, Input, makeStyles, radius, space, Text, useTextScale } from '../../ui';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { ShareButton } from '../share/ShareButton';
 import { StopBar } from './StopBar';
-import { sendOnEnter, useAsk } from './use-ask';
+import { sendOnEnter, useAskField } from './use-ask';
 
 /** A phone's input grows with its text. A browser's needs to be told its rows. */
 function rowsFor(text: string) {
@@ -24,13 +23,8 @@ interface Props {
 /** A screen's footer: Stop while the answer streams, then the follow-up field; bookmark and share throughout. */
 export function FollowUpBar({ answer, shownId }: Props) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const [focused, setFocused] = useState(false);
-  const { text, setText, send, problem, offline } = useAsk({
-    draftKey: `draft:thread:${answer.threadId}`,
-    parentId: answer.id,
-    onAsked: (id) => navigation.navigate('Answer', { id }),
-  });
+  const { text, setText, send, problem, offline } = useAskField(`draft:thread:${answer.threadId}`, answer.id);
   const largeText = useTextScale() > 1.3;
   const streaming = answer.status === 'streaming';
   return (

@@ -1,9 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { useData } from '../../data';
-import { useAppNavigation } from '../../navigation/routes';
-import { Divider, haptics, Icon, SectionHeading, space, Text, toast, Touchable } from '../../ui';
+import { Divider, Icon, SectionHeading, space, Text, toast, Touchable } from '../../ui';
+import { useAsk } from './use-ask';
 
 interface Props {
   title: string;
@@ -14,15 +13,12 @@ interface Props {
 
 /** Questions to ask with one tap. */
 export function Suggestions({ title, questions, parentId }: Props) {
-  const navigation = useAppNavigation();
-  const { answers } = useData();
+  const ask = useAsk(parentId);
   if (questions.length === 0) return null;
 
-  async function ask(text: string) {
-    haptics.tap();
-    const started = await answers.start({ kind: 'ask', text, parentId });
-    if (started.ok) navigation.navigate('Answer', { id: started.value });
-    else toast(started.failure.message, { tone: 'error' });
+  async function pick(text: string) {
+    const failure = await ask(text);
+    if (failure) toast(failure.message, { tone: 'error' });
   }
   return (
     <View style={styles.section}>
@@ -30,7 +26,7 @@ export function Suggestions({ title, questions, parentId }: Props) {
       {questions.map((text, index) => (
         <View key={text}>
           {index > 0 && <Divider />}
-          <Touchable onPress={() => void ask(text)} style={styles.row}>
+          <Touchable onPress={() => void pick(text)} style={styles.row}>
             <Text variant="callout" style={styles.text}>
               {text}
             </Text>

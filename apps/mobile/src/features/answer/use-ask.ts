@@ -1,32 +1,37 @@
 import { useRef, useState } from 'react';
 import { useConnection, useData, type RequestFailure } from '../../data';
+import { useAppNavigation } from '../../navigation/routes';
 import { haptics } from '../../ui';
 import { useDraft } from './use-draft';
 
-interface Options {
-  /** Unsent text is kept on the device under this key. */
-  draftKey: `draft:${string}`;
-  parentId?: string;
-  onAsked: (answerId: string) => void;
+/** Starts an answer and opens it, or resolves to why it could not. Offline it still tries, for the cache's sake. */
+export function useAsk(parentId?: string) {
+  const { answers } = useData();
+  const navigation = useAppNavigation();
+  const pending = useRef<Promise<RequestFailure | undefined>>(undefined);
+
+  async function ask(text: string): Promise<RequestFailure | undefined> {
+    const started = await answers.start({ kind: 'ask', text, parentId });
+    haptics[started.ok ? 'tap' : 'error']();
+    if (started.ok) navigation.navigate('Answer', { id: started.value });
+    return started.ok ? undefined : started.failure;
+  }
+
+  // A double tap asks once.
+  return (text: string) => (pending.current ??= ask(text).finally(() => (pending.current = undefined)));
 }
 
-/** What the ask bar and the follow-up bar share. Offline it still sends, since the answer may be in the cache. */
-export function useAsk({ draftKey, parentId, onAsked }: Options) {
-  const { answers } = useData();
+/** What the ask bar and the follow-up bar share. Unsent text is kept on the device under `draftKey`. */
+export function useAskField(draftKey: `draft:${string}`, parentId?: string) {
+  const ask = useAsk(parentId);
   const offline = useConnection() === 'offline';
   const [text, setDraft] = useDraft(draftKey);
   const [failure, setFailure] = useState<RequestFailure>();
-  const sending = useRef(false);
 
   async function send() {
-    if (sending.current) return;
-    sending.current = true;
-    const started = await answers.start({ kind: 'ask', text, parentId }).finally(() => (sending.current = false));
-    setFailure(started.ok ? undefined : started.failure);
-    if (!started.ok) return haptics.error();
-    haptics.tap();
-    onAsked(started.value);
-    setDraft('');
+    const refusal = await ask(text);
+    setFailure(refusal);
+    if (!refusal) setDraft('');
   }
 
   return {

@@ -3,20 +3,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
 import { Icon, IconButton, Input, makeStyles, radius, space, Text, textUnits } from '../../ui';
-import { sendOnEnter, useAsk } from '../answer/use-ask';
+import { sendOnEnter, useAskField } from '../answer/use-ask';
 
 const COUNT_FROM = limits.questionChars * 0.9;
 
 export function AskBar() {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const [focused, setFocused] = useState(false);
-  const { text, setText, send, problem, offline } = useAsk({
-    draftKey: 'draft:ask',
-    onAsked: (id) => navigation.navigate('Answer', { id }),
-  });
+  const { text, setText, send, problem, offline } = useAskField('draft:ask');
   return (
     <View style={[styles.bar, focused && styles.focused]}>
       <Input
