@@ -108,6 +108,43 @@ test('every block type is accessible and fits, from 320 px with large text to 10
   }
 });
 
+test('a newcomer’s first questions give a map, a table and a card with no model, and then go', async ({
+  page,
+  serve,
+}) => {
+  await signIn(page, await serve());
+  const starters = page.getByRole('heading', { name: 'Good places to start' });
+  await page.getByRole('button', { name: /^Where is/ }).click();
+  await expect(page.getByRole('list', { name: 'Places on the map' })).toContainText('Ulaanbaatar');
+  await goBack(page);
+  await expect(starters).toBeHidden();
+
+  await ask(page, 'Compare Chile and Norway');
+  await expect(page.getByRole('table')).toContainText('Oslo');
+  await goBack(page);
+  await ask(page, 'What is 68 °F in Celsius?');
+  await expect(page.getByText('20 °C').first()).toBeVisible();
+});
+
+test('a screen slides in, unless the phone asks for less motion', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  const animations = async () => {
+    await page.getByRole('button', { name: 'Write' }).click();
+    const names = await page.getByRole('heading', { name: 'Write' }).evaluate((heading) => {
+      const found = [];
+      for (let node: Element | null = heading; node; node = node.parentElement) {
+        found.push(getComputedStyle(node).animationName);
+      }
+      return found;
+    });
+    await goBack(page);
+    return names.filter((name) => name !== 'none').length;
+  };
+  expect(await animations()).toBe(1);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect.poll(animations).toBe(0);
+});
+
 test('offline, the ask bar says so and keeps the question', async ({ page, context, serve }) => {
   await signIn(page, await serve());
   await context.setOffline(true);

@@ -1,4 +1,12 @@
-import { citedNumbers, definitionOf, linesOf, partsOf, type Block, type Source } from '@visual-ai-answer/contract';
+import {
+  citedNumbers,
+  definitionOf,
+  linesOf,
+  openingBlockId,
+  partsOf,
+  type Block,
+  type Source,
+} from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary, Notice, SectionHeading, space } from '../ui';
@@ -26,7 +34,8 @@ interface Props {
 
 function Section({ block, growing, sources }: Props) {
   const { icon, heading } = definitionOf(block);
-  const title = block.title ?? heading;
+  // The opening comes straight after the question, so its title is set as a note under it.
+  const title = block.id === openingBlockId ? undefined : (block.title ?? heading);
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
   const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');

@@ -17,7 +17,7 @@ import { TripScreen } from '../features/trips/TripScreen';
 import { useColors, useReducedMotion, useScheme } from '../ui';
 import { linking } from './linking';
 import type { Routes, TabRoutes } from './routes';
-import { TabBar } from './TabBar';
+import { TabBar, useTabsAtSide } from './TabBar';
 import { Transition } from './Transition';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -27,8 +27,9 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const documentTitle = { formatter: () => 'Visual Ai Answer' };
 
 function Tabs() {
+  const tabBarPosition = useTabsAtSide() ? 'left' : 'bottom';
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
       <Tab.Screen name="Ask" component={HomeScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />

@@ -7,7 +7,7 @@ import { plainText } from '../markdown/parse';
 type Props = PartOf<'table'> & { name: string };
 
 // A cell that is narrower or longer than this is easier to read across the whole card.
-const LEAST_CHARS = 10;
+const LEAST_CHARS = 12;
 const MOST_LINES = 4;
 const CHAR_WIDTH = 8;
 const LABEL_SHARE = 0.8;
@@ -85,7 +85,8 @@ export function Table(props: Props) {
   const width = Math.min(useWindowDimensions().width, column.maxWidth) - 4 * space.gutter;
   const cellChars = width / (props.columns.length + LABEL_SHARE) / (CHAR_WIDTH * useTextScale());
   const longest = Math.max(...props.rows.flatMap(({ cells }) => cells.map(({ text }) => plainText(text).length)));
-  const cramped = cellChars < LEAST_CHARS || longest > MOST_LINES * cellChars;
+  const breaksLabel = props.rows.some(({ label }) => label.split(' ').some((word) => word.length > cellChars - 2));
+  const cramped = cellChars < LEAST_CHARS || breaksLabel || longest > MOST_LINES * cellChars;
   return <Card padded={false}>{cramped ? <Stack {...props} /> : <Grid {...props} />}</Card>;
 }
 

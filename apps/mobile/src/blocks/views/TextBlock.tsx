@@ -9,11 +9,12 @@ import type { BlockProps } from './props';
 
 function Credit({ block }: Pick<BlockProps<'text'>, 'block'>) {
   const source = use(CitingContext)?.sources.find(({ n }) => n === block.sourceRefs[0]);
+  const opens = block.id === openingBlockId;
   // The section's heading may already name the page.
   const names = source ? [source.publisher, source.title].filter((name) => name !== block.title) : [];
   return (
     <View style={styles.credit}>
-      {!block.title && <Icon icon={Quote} size={12} color="muted" />}
+      {(opens || !block.title) && <Icon icon={Quote} size={12} color="muted" />}
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.creditText}>
         Quoted from {names.join(': ') || 'a source'}
       </Text>
@@ -36,6 +37,11 @@ export function TextBlock({ block, growing }: BlockProps<'text'>) {
   return (
     <View style={styles.block}>
       <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing && !quote} />
+      {opens && block.title ? (
+        <Text variant="caption" weight="medium" color="muted">
+          {block.title}
+        </Text>
+      ) : null}
       {quote && <Credit block={block} />}
     </View>
   );
