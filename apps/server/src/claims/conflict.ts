@@ -1,17 +1,14 @@
-import { agrees } from '../quantities/agreement.ts';
-import { findFigures, type Figure } from '../quantities/figures.ts';
+import { agrees, sameKind } from '../quantities/agreement.ts';
+import { findFigures } from '../quantities/figures.ts';
+import { misattaches } from './attachment.ts';
 import { weightOf, type Match } from './match.ts';
 import { oppositesOf } from './opposites.ts';
 import { stretchOf, type Sentence, type Stretch } from './passage.ts';
+import { swapsRoles } from './roles.ts';
 import { has, readStatement, type Element, type Statement } from './statement.ts';
-import { negationsIn, type Token } from './tokens.ts';
+import { negationsIn, pointsBack, type Token } from './tokens.ts';
 
 const NEARLY_ALL = 0.8;
-const pointsBack = /\b(?:its?|he|his|him|she|her|they|their|them|this|these|there)\b/i;
-
-function sameKind(a: Figure, b: Figure): boolean {
-  return a.form === b.form && a.unit?.dimension === b.unit?.dimension;
-}
 
 function says(sentence: Sentence, element: Element): boolean {
   return has(sentence, element) || has(sentence.passage.heading, element);
@@ -71,7 +68,10 @@ function denies(one: Stretch, other: Stretch): boolean {
 
 /** "Lowest" where the closest sentence has "highest". A denial or a comparison may turn a word round and stay true. */
 function reverses({ unsaid }: Match, claim: Stretch, closest: Sentence): boolean {
-  if (negationsIn(claim.text).length + negationsIn(closest.text).length > 0 || /\bthan\b/.test(claim.text))
+  if (
+    negationsIn(claim.text).length + negationsIn(closest.text).length > 0 ||
+    /\b(?:than|(?:north|south|east|west) of)\b/.test(claim.text)
+  )
     return false;
   return unsaid.some(
     (element) =>
@@ -105,7 +105,15 @@ export function conflicts(statement: Statement, match: Match): boolean {
   // A loose paraphrase shares too little with its passage for one word to turn it round.
   const isClose = match.unsaid.length <= 1;
   if (isClose && reverses(match, claim, closest)) return true;
-  if (changesRank(claim, match)) return true;
+  if (changesRank(claim, match) || (match.unsaid.length <= 2 && swapsRoles(claim, match.sentences))) return true;
+  if (
+    misattaches(
+      statement.elements,
+      claim,
+      match.passages.flatMap(({ sentences }) => sentences),
+    )
+  )
+    return true;
   const twin = twinOf(statement, match);
   return !!twin && (swapsIn(statement, claim, twin, match) || denies(claim, twin) || denies(twin, claim));
 }

@@ -1,11 +1,13 @@
 import type { Support } from '@visual-ai-answer/contract';
 import { words } from '../text/words.ts';
+import { hasInventedName } from './foreign-names.ts';
 import { matchIn, passageHas, type Match } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
 import { indexPassage, stretchOf, type IndexedPassage, type Sentence, type Stretch } from './passage.ts';
 import { has, readStatement, type Element, type Statement } from './statement.ts';
 import { bearsOut, supportFrom } from './support.ts';
 import type { Grounds } from './types.ts';
+import { workedOut } from './worked-out.ts';
 
 /** Supported claims list their passages; an unsourced one lists none. */
 export type Verdict = Support[] | 'withdrawn';
@@ -101,20 +103,31 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     return undefined;
   }
 
-  function isInvented({ elements }: Statement, cited: number[]): boolean {
-    const translated = passages.some((each) => isTranslated(each) && (cited.includes(each.n) || language !== 'en'));
-    const citedFirst = passages.toSorted((a, b) => Number(cited.includes(b.n)) - Number(cited.includes(a.n)));
-    return elements.some((element) => {
-      if (element.kind === 'word' || (element.kind === 'name' && (translated || has(asked, element)))) return false;
-      return !citedFirst.some((passage) => passageHas(passage, element));
-    });
+  /** The claim as it is to be looked for, or nothing if it has a figure or name that no passage has. */
+  function grounded(statement: Statement, cited: number[]): Statement | undefined {
+    const translated = passages.some((each) => (cited.includes(each.n) || language !== 'en') && isTranslated(each));
+    const everything = () => [asked, ...passages.flatMap(({ heading, sentences }) => [heading, ...sentences])];
+    const spellsNamesItsWay = language === 'de' || (translated && language !== 'en');
+    if (spellsNamesItsWay && hasInventedName(statement.text, language, everything)) return undefined;
+
+    const facts = statement.elements.filter(
+      (element) => element.kind === 'figure' || (element.kind === 'name' && !translated && !has(asked, element)),
+    );
+    for (const candidates of [passages.filter(({ n }) => cited.includes(n)), passages]) {
+      const [unstated, ...more] = facts.filter((fact) => !candidates.some((passage) => passageHas(passage, fact)));
+      if (!unstated) return statement;
+      const result = more.length === 0 && workedOut(statement, unstated, candidates);
+      if (result) return result;
+    }
+    return undefined;
   }
 
   return async ({ text, cited, about }) => {
-    const statement = readStatement(text, language);
+    const statement = grounded(readStatement(text, language), cited);
     const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
     const needsSource = isDose || (confidential.size > 0 && runsOf(text).some((run) => confidential.has(run)));
-    if (isInvented(statement, cited)) return cited.length > 0 || needsSource ? 'withdrawn' : [];
+    // A dose is never worked out.
+    if (!statement || (isDose && statement.isWorkedOut)) return cited.length > 0 || needsSource ? 'withdrawn' : [];
 
     const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));
     const comparable = allowed.filter((passage) => !isTranslated(passage));
@@ -133,6 +146,8 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     }
     if (own.length < comparable.length) support ??= await supportIn(statement, comparable, column);
     support ??= translatedSupport(statement, allowed.filter(isTranslated), cited);
-    return support?.sort((a, b) => a.n - b.n) ?? (needsSource ? 'withdrawn' : []);
+    // Arithmetic that holds only by chance leaves a figure that no passage has.
+    const mustGo = needsSource || (statement.isWorkedOut && cited.length > 0);
+    return support?.sort((a, b) => a.n - b.n) ?? (mustGo ? 'withdrawn' : []);
   };
 }

@@ -7,7 +7,11 @@ const pairs = `highest tallest/lowest, longest tallest/shortest, largest biggest
   eastern/western, northernmost/southernmost, easternmost/westernmost, rise rose risen increase grow grew/fall fell fallen
   decrease decline drop shrink shrank, win won/lose lost, accept approve/reject, allow permit legal/ban forbid prohibit illegal,
   safe harmless/unsafe toxic poisonous dangerous harmful, cause/prevent, import/export, guilty convict/innocent acquit,
-  possible/impossible, effective/ineffective, soluble/insoluble, edible/inedible, positive/negative, succeed/fail`;
+  possible/impossible, effective/ineffective, soluble/insoluble, edible/inedible, positive/negative, succeed/fail,
+  higher taller/lower, longer taller/shorter, larger bigger greater/smaller, older/younger newer, faster/slower,
+  hotter warmer/colder cooler, deeper/shallower, heavier/lighter, wider/narrower, richer/poorer, better/worse,
+  stronger/weaker, earlier before/later after, nearer closer/farther further, more/less fewer, above/below,
+  north/south, east/west`;
 
 const opposites = new Map<string, string[]>();
 for (const pair of pairs.split(/,\s*/)) {

@@ -1,4 +1,5 @@
 import { withoutCitations } from '@visual-ai-answer/contract';
+import { distance } from 'fastest-levenshtein';
 import { agrees } from '../quantities/agreement.ts';
 import { findFigures, type Figure } from '../quantities/figures.ts';
 import { monthKey, type Stretch } from './passage.ts';
@@ -14,6 +15,8 @@ export interface Statement {
   text: string;
   english: boolean;
   elements: Element[];
+  /** Two of its figures stand for a result that the text gives. */
+  isWorkedOut?: boolean;
 }
 
 /** Capitalised, yet no more a name than the words around them. */
@@ -65,7 +68,8 @@ function isName(token: Token, text: string, labelEndsAt: number, language: strin
 
 /** The long form in a passage bears out an acronym, and the other way round. */
 function acronymKeys(token: Token, tokens: Token[]): string[] {
-  if (/^\p{Lu}{2,5}s?$/u.test(token.written.replaceAll('.', ''))) return [`=${token.plain}`];
+  if (/^\p{Lu}{2,5}s?$/u.test(token.written.replaceAll('.', '')))
+    return [`=${token.plain}`, `=${token.plain.replace(/s$/, '')}`, `^${token.plain.replace(/s$/, '')}`];
   const content = tokens.filter((each) => each.keys.length > 0);
   let [from, to] = [content.indexOf(token), content.indexOf(token)];
   while (content[from - 1]?.capital) from--;
@@ -78,6 +82,19 @@ function acronymKeys(token: Token, tokens: Token[]): string[] {
           .join('')}`,
       ]
     : [];
+}
+
+/** "Work breakdown structure (WBS)": the acronym adds nothing to the words before it. */
+function isCoined(token: Token, text: string, tokens: Token[]): boolean {
+  if (text[token.start - 1] !== '(' || !/^\p{Lu}{2,6}s?$/u.test(token.written)) return false;
+  const before = tokens.slice(0, tokens.indexOf(token));
+  const letters = token.written.replace(/s$/, '').toLowerCase();
+  return [before, before.filter(({ keys }) => keys.length > 0)].some((words) =>
+    words
+      .map(({ plain }) => plain[0])
+      .join('')
+      .endsWith(letters),
+  );
 }
 
 export function readStatement(markdown: string, language: string): Statement {
@@ -94,6 +111,7 @@ export function readStatement(markdown: string, language: string): Statement {
     const inFigure = figures.some((figure) => token.start < figure.end && token.end > figure.start);
     if (token.keys.length === 0 || inFigure || framing.has(token.plain) || seen.has(token.plain)) continue;
     seen.add(token.plain);
+    if (isCoined(token, text, tokens)) continue;
     if (isName(token, text, labelEndsAt, language)) {
       const keys = [...token.keys, ...(month ? [month] : acronymKeys(token, tokens))];
       elements.push({ kind: 'name', token, keys, weight: 1.1 });
@@ -104,7 +122,18 @@ export function readStatement(markdown: string, language: string): Statement {
   return { text, english, elements };
 }
 
+/** One letter off in a long name: "Monteal". In a short one it makes another name, as in Iran and Iraq. */
+function isMisspelling({ plain }: Token, stated: Token): boolean {
+  return (
+    stated.capital &&
+    stated.plain.length >= 8 &&
+    plain.slice(0, 2) === stated.plain.slice(0, 2) &&
+    distance(plain, stated.plain) === 1
+  );
+}
+
 export function has(stretch: Stretch, element: Element): boolean {
   if (element.kind === 'figure') return stretch.figures.some((stated) => agrees(element.figure, stated));
-  return element.keys.some((key) => stretch.keys.has(key));
+  if (element.keys.some((key) => stretch.keys.has(key))) return true;
+  return element.kind === 'name' && stretch.tokens.some((token) => isMisspelling(element.token, token));
 }

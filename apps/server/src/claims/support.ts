@@ -1,10 +1,10 @@
 import type { Support } from '@visual-ai-answer/contract';
 import { agrees } from '../quantities/agreement.ts';
 import { conflicts } from './conflict.ts';
-import { premiseOf, weightOf, type Match } from './match.ts';
+import { passageHas, premiseOf, weightOf, type Match } from './match.ts';
 import type { CompareMeaning, Meaning } from './meaning/meaning.ts';
 import type { Sentence } from './passage.ts';
-import { has, type Statement } from './statement.ts';
+import { has, readStatement, type Statement } from './statement.ts';
 
 export type Found = Support['found'];
 
@@ -16,6 +16,13 @@ function unsaidShare({ elements }: Statement, { passages, unsaid }: Match): numb
 
 // Both scores are log odds, from logistic regressions fitted on the tuning halves of eval/claims.ts.
 
+/** The share of the question's words that the passages have, as far as it falls short of the usual. */
+function offTopicShare(question: string, { passages }: Match): number {
+  const asked = readStatement(question, 'en').elements;
+  const found = asked.filter((element) => passages.some((passage) => passageHas(passage, element)));
+  return asked.length < 3 ? 0 : Math.max(0, 0.45 - found.length / asked.length);
+}
+
 /** A long passage has more words by chance, so it must have more of the claim's. */
 function wordingScore(unsaid: number, match: Match): number {
   const length = match.passages.reduce((sum, { text }) => sum + text.length, 0);
@@ -23,17 +30,18 @@ function wordingScore(unsaid: number, match: Match): number {
 }
 
 /** Stands in where there is no question, as on a news page. */
-const TYPICAL_RELEVANCE = 0.5;
+const TYPICAL_RELEVANCE = 0.6;
 
 function meaningScore(
   unsaid: number,
   { entailment, contradiction, similarity, relevance = TYPICAL_RELEVANCE }: Meaning,
 ): number {
   if (contradiction > 3 || (entailment < 0 && unsaid > 0.65)) return -Infinity;
-  return -1.84 - 0.56 * unsaid + 2.35 * similarity + 2.46 * relevance + 0.13 * entailment;
+  return -1.92 - 0.6 * unsaid + 1.57 * similarity + 2.72 * relevance + 0.09 * entailment;
 }
 
-const WORDING_WEIGHT = 0.6;
+const WORDING_WEIGHT = 0.1;
+const OFF_TOPIC_COST = 2;
 
 /** What was found, if the matched sentences bear the statement out. */
 export async function bearsOut(
@@ -43,21 +51,26 @@ export async function bearsOut(
   compare: CompareMeaning,
 ): Promise<Found | undefined> {
   if (match.sentences.length === 0 || match.absent.some((element) => element.kind !== 'word')) return undefined;
-  if (conflicts(statement, match)) return undefined;
+  if (!statement.isWorkedOut && conflicts(statement, match)) return undefined;
 
   const kinds = new Set(statement.elements.map((element) => element.kind));
   const found: Found = [
     ...(kinds.has('figure') ? (['figures'] as const) : []),
     ...(kinds.has('name') ? (['names'] as const) : []),
+    ...(statement.isWorkedOut ? (['calculation'] as const) : []),
   ];
   const unsaid = unsaidShare(statement, match);
   const passage = match.passages.map(({ text }) => text).join(' ');
-  const comparable = statement.english && kinds.has('word');
+  // The models cannot do arithmetic.
+  const comparable = statement.english && kinds.has('word') && !statement.isWorkedOut;
   const meaning = comparable
     ? await compare({ claim: statement.text, premise: premiseOf(match), passage, question })
     : undefined;
 
-  const score = WORDING_WEIGHT * wordingScore(unsaid, match) + (meaning ? meaningScore(unsaid, meaning) : 0);
+  const wording = wordingScore(unsaid, match);
+  const score = meaning
+    ? meaningScore(unsaid, meaning) + WORDING_WEIGHT * wording
+    : wording - (comparable ? OFF_TOPIC_COST * offTopicShare(question, match) : 0);
   if (score <= 0) return undefined;
   if (meaning && meaning.entailment > 0) return [...found, 'meaning'];
   return kinds.has('word') ? [...found, 'wording'] : found;

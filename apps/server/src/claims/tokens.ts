@@ -53,9 +53,15 @@ export function tokenize(text: string): Token[] {
   return tokens;
 }
 
-const negation = /\b(?:not|no|never|neither|nor|cannot|without|unlike|few|rarely)\b(?! only|[.,])|n['’]t\b/gi;
+const negation = /\b(?:not|no|never|neither|nor|cannot|without|unlike|(?<!\ba )few|rarely)\b(?! only|[.,])|n['’]t\b/gi;
 
 /** Where each denial in an English text ends. */
 export function negationsIn(text: string): number[] {
   return Array.from(text.matchAll(negation), (match) => match.index + match[0].length);
 }
+
+export function sharesKey(stretch: { keys: Set<string> }, { keys }: Token): boolean {
+  return keys.some((key) => stretch.keys.has(key));
+}
+
+export const pointsBack = /\b(?:its?|he|his|him|she|her|they|their|them|this|these|there)\b/i;

@@ -47,3 +47,8 @@ export function agrees(claimed: Figure, stated: Figure): boolean {
     stated.readings.some(({ value }) => readingAgrees(claimed, reading, stated, value)),
   );
 }
+
+/** Two years, two lengths or two plain counts. */
+export function sameKind(a: Figure, b: Figure): boolean {
+  return a.form === b.form && a.unit?.dimension === b.unit?.dimension;
+}

@@ -41,14 +41,22 @@ export function commonness(plain: string): number | undefined {
   return listSizes.find((size) => partsOf(size).some((part) => holds(part, plain)));
 }
 
-const otherNames: Record<string, string[]> = { GB: ['Britain', 'British'], US: ['America'], NL: ['Holland'] };
+/** What the list of countries lacks. */
+const otherNames: Record<string, string> = {
+  GB: 'Britain, British, Gran Bretaña, Grande-Bretagne, Großbritannien, Gran Bretagna, Grã-Bretanha',
+  'GB-ENG': 'England, English, Inglaterra, Angleterre, Inghilterra, Engeland',
+  'GB-SCT': 'Scotland, Scottish, Escocia, Écosse, Schottland, Scozia, Escócia, Schotland',
+  'GB-WLS': 'Wales, Welsh, Gales, Galles, Gallois',
+  US: 'America',
+  NL: 'Holland',
+};
 let countryCodes: Map<string, string> | undefined;
 
 function namesOf({ cca2, name, altSpellings, demonyms, translations }: Country): string[] {
   const spellings = altSpellings.filter((spelling) => spelling !== cca2 || cca2 === 'US');
   const translated = Object.values(translations).map(({ common }) => common);
   const people = Object.values(demonyms).flatMap(({ m, f }) => [m, f]);
-  return [name.common, ...spellings, ...translated, ...people, ...(otherNames[cca2] ?? [])];
+  return [name.common, ...spellings, ...translated, ...people];
 }
 
 const countryKey = (name: string) => name.toLowerCase().replace(/\.|(?<=...)['’]?s$/g, '');
@@ -59,6 +67,8 @@ function readCountryCodes(): Map<string, string> {
   // Later entries win, so a territory does not take its state's demonym.
   countries.sort((a, b) => Number(a.independent ?? 0) - Number(b.independent ?? 0) || a.area - b.area);
   for (const country of countries) for (const name of namesOf(country)) codes.set(countryKey(name), country.cca2);
+  for (const [code, names] of Object.entries(otherNames))
+    for (const name of names.split(', ')) codes.set(countryKey(name), code);
   return codes;
 }
 

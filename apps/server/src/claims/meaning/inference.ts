@@ -66,6 +66,8 @@ export default async function compare({
     entailment: logOdds(logits, entailment.labels.indexOf('entailment')),
     contradiction: logOdds(logits, entailment.labels.indexOf('contradiction')),
     similarity: await similarity(embedding, claim, premise),
-    relevance: question ? await similarity(embedding, question, passage.slice(0, 1200)) : undefined,
+    relevance: question
+      ? await similarity(embedding, `${question.slice(0, 600)} ${claim}`, passage.slice(0, 1200))
+      : undefined,
   };
 }

@@ -16,7 +16,7 @@ export interface Meaning {
   /** Log odds that the premise entails the claim, and that it contradicts it. */
   entailment: number;
   contradiction: number;
-  /** Cosines: claim with premise, and question with passage. */
+  /** Cosines: claim with premise, and question and claim together with passage. */
   similarity: number;
   relevance?: number;
 }
