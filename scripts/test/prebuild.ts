@@ -86,6 +86,7 @@ await test('a release takes Firebase and the Maps key, and refuses plain HTTP', 
   assert.equal(delegate.split('FirebaseApp.configure()').length, 2);
   assert.match(read('ios/*/GoogleService-Info.plist'), /made-up/);
   assert.match(read('ios/Podfile.properties.json'), /"ios\.useFrameworks": "dynamic"/);
+  assert.match(read('ios/Podfile.properties.json'), /"ios\.forceStaticLinking": .*op-sqlite/);
   assert.match(read('android/app/google-services.json'), /made-up/);
   assert.match(gradle, /com\.google\.gms\.google-services/);
   assert.match(gradle, /com\.google\.firebase\.crashlytics/);

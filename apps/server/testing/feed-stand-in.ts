@@ -14,7 +14,8 @@ export interface FeedItem {
 }
 
 /** A feed's items, or the way in which it fails. */
-export type Script = FeedItem[] | 'status-500' | 'hang' | 'reset' | 'html' | 'cut-off' | 'endless';
+export type Script =
+  FeedItem[] | 'status-500' | 'wait-an-hour' | 'gone' | 'hang' | 'reset' | 'html' | 'cut-off' | 'endless';
 
 const PICTURE = Buffer.from('R0lGODlhAQABAIAAAAtuZgAAACH5BAAAAAAALAAAAAABAAEAAAICRAEAOw==', 'base64');
 
@@ -52,6 +53,10 @@ export async function startFeedStandIn(initial: Record<string, Script>) {
         return socket.destroy();
       case 'status-500':
         return response.writeHead(500).end();
+      case 'wait-an-hour':
+        return response.writeHead(429, { 'retry-after': new Date(Date.now() + 3_600_000).toUTCString() }).end();
+      case 'gone':
+        return response.writeHead(410).end();
       case 'html':
         return response.end('<!doctype html><title>Just a moment</title>');
       case 'cut-off':

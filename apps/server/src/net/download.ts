@@ -16,6 +16,8 @@ export interface DownloadOptions {
 }
 
 export interface Download {
+  /** Where the reply came from, after redirects. */
+  url: string;
   status: number;
   headers: Pick<Headers, 'get'>;
   body: Buffer;
@@ -29,7 +31,9 @@ export class OutsideError extends Error {
   constructor(message: string, reply?: Pick<Download, 'status' | 'headers'>) {
     super(message);
     this.status = reply?.status;
-    this.retryAfterMs = Number(reply?.headers.get('retry-after')) * 1000 || undefined;
+    // Seconds, or a date.
+    const retryAfter = reply?.headers.get('retry-after') ?? '';
+    this.retryAfterMs = Math.max(0, Number(retryAfter) * 1000 || Date.parse(retryAfter) - Date.now()) || undefined;
   }
 }
 
@@ -72,7 +76,11 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
   for (let url = first, hops = 0; hops <= MAX_REDIRECTS; hops++) {
     const response = await get(url, { signal, headers, ...options.guard?.(url) });
     const { statusCode: status = 0, headers: received } = response;
-    const reply = { status, headers: { get: (name: string) => received[name.toLowerCase()]?.toString() ?? null } };
+    const reply = {
+      url: url.href,
+      status,
+      headers: { get: (name: string) => received[name.toLowerCase()]?.toString() ?? null },
+    };
     const location = status >= 300 ? received.location : undefined;
     if (status < 400 && !location) return { ...reply, body: await readUpTo(decoded(response), options.maxBytes) };
     response.destroy();

@@ -31,6 +31,8 @@ const sightSchema = z.object({
   hours: z.object({ opens: clockTime, closes: clockTime }).optional(),
   closedOn: z.array(z.enum(weekdays)),
   needsDaylight: z.boolean(),
+  /** The rest of a long visit, after the meal that is the next stop. */
+  resumes: z.object({ start: clockTime, end: clockTime }).optional(),
   /** Named by the model and found in no data. */
   unconfirmed: z.boolean().optional(),
 });

@@ -8,8 +8,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('id', 'text', (column) => column.primaryKey())
     .addColumn('etag', 'text')
     .addColumn('last_modified', 'text')
-    .addColumn('digest', 'text', required)
-    .addColumn('undated', 'text', required)
+    .addColumn('digest', 'text')
+    .addColumn('undated', 'text')
+    .addColumn('not_before', 'text')
     .execute();
 
   await db.schema

@@ -59,6 +59,18 @@ describe('polling', () => {
     expect((await stories())[0]).toMatchObject({ id: before?.id, outlets: 3 });
   });
 
+  it('leaves a feed alone for as long as its publisher asks', async () => {
+    const scripts = { ...sampleNews, Busy: 'wait-an-hour', Gone: 'gone' } as const;
+    const { server, feeds } = await startWith(scripts, { NEWS_POLL_SECONDS: '0.1' });
+    const asked = (name: string) => feeds.requests.filter(({ publisher }) => publisher === name).length;
+    await expect.poll(() => asked('Daily Beacon'), patiently).toBeGreaterThan(2);
+    expect([asked('Busy'), asked('Gone')]).toEqual([1, 1]);
+
+    server.skipTime(DAY / 12);
+    await expect.poll(() => asked('Busy'), patiently).toBe(2);
+    expect(asked('Gone')).toBe(1);
+  });
+
   it('stops showing stories as they age, and then deletes them', async () => {
     const { server, stories } = await startWith(sampleNews, { NEWS_POLL_SECONDS: '0.1' });
     server.skipTime(2 * DAY);

@@ -4,7 +4,7 @@ import PQueue from 'p-queue';
 import { download, OutsideError } from '../../net/download.ts';
 import { userAgent } from '../../net/user-agent.ts';
 import type { Platform } from '../../platform.ts';
-import { isoAfter, SECOND } from '../../time.ts';
+import { DAY, isoAfter, SECOND } from '../../time.ts';
 import type { Media } from '../media/picture.ts';
 import { KEEP_MS, type Report } from './article.ts';
 import { feedId } from './feeds/links.ts';
@@ -18,8 +18,14 @@ const FEEDS_AT_ONCE = 32;
 /** How long the feeds that have replied wait for the rest before they are published without them. */
 const STRAGGLERS_MS = 500;
 
+/** A publisher may ask for a pause, or say that the feed is gone. It is heeded for a day at most. */
+function pauseMsAfter(error: unknown): number | undefined {
+  if (!(error instanceof OutsideError)) return undefined;
+  return error.status === 410 ? DAY : error.retryAfterMs && Math.min(error.retryAfterMs, DAY);
+}
+
 interface Arrival {
-  state: FeedState;
+  state: Omit<FeedState, 'not_before'>;
   reports: Report[];
 }
 
@@ -37,11 +43,9 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
   async function fetchFeed(url: string, last: FeedState | undefined, workshop: Workshop, signal: AbortSignal) {
     const headers = {
       'user-agent': userAgent(config),
-      accept: 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8',
+      accept: 'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8',
       ...(last?.etag && { 'if-none-match': last.etag }),
       ...(last?.last_modified && { 'if-modified-since': last.last_modified }),
-      // Without this, fetch adds no-cache to a conditional request, and some servers then send everything.
-      'cache-control': 'max-age=0',
     };
     const reply = await download(url, { headers, signal, timeoutMs: FEED_MS, maxBytes: FEED_BYTES });
     if (reply.status === 304) return undefined;
@@ -51,18 +55,23 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
 
     const { reports, undated } = await workshop.run('readFeed', {
       url,
+      servedFrom: reply.url,
       body: reply.body,
       contentType: reply.headers.get('content-type') ?? '',
       now: now().getTime(),
-      undated: last && (JSON.parse(last.undated) as string[]),
+      undated: last?.undated ? (JSON.parse(last.undated) as string[]) : undefined,
     });
     return { reports, state: { id: feedId(url), ...validators, digest, undated: JSON.stringify(undated) } };
   }
 
-  function complain(url: string, error: unknown): void {
+  async function noteFailure(url: string, error: unknown): Promise<void> {
     const { host, pathname } = new URL(url);
     const fault = error instanceof OutsideError ? error.message : 'sent something that cannot be read as RSS or Atom';
-    log.warn(`The news feed at ${host}${pathname} ${fault}. It is tried again at the next poll.`);
+    const pauseMs = pauseMsAfter(error);
+    const notBefore = pauseMs && isoAfter(now(), pauseMs);
+    const when = notBefore ? `after ${notBefore}` : 'at the next poll';
+    log.warn(`The news feed at ${host}${pathname} ${fault}. It is tried again ${when}.`);
+    if (notBefore) await saveFeedState(db, { id: feedId(url), not_before: notBefore });
   }
 
   async function publish(arrivals: Arrival[], workshop: Workshop): Promise<void> {
@@ -85,13 +94,20 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
     const workshop = openWorkshop(signal);
     const queue = new PQueue({ concurrency: FEEDS_AT_ONCE });
     const arrivals: Arrival[] = [];
+    async function visit(url: string): Promise<void> {
+      const last = states.get(feedId(url));
+      if ((last?.not_before ?? '') > now().toISOString()) return;
+      try {
+        const arrival = await fetchFeed(url, last, workshop, signal);
+        if (arrival) arrivals.push(arrival);
+      } catch (error) {
+        if (!signal.aborted) await noteFailure(url, error);
+      }
+    }
     for (const url of feeds) {
-      void queue.add(() =>
-        fetchFeed(url, states.get(feedId(url)), workshop, signal).then(
-          (arrival) => arrival && arrivals.push(arrival),
-          (error: unknown) => signal.aborted || complain(url, error),
-        ),
-      );
+      queue
+        .add(() => visit(url))
+        .catch((error: unknown) => log.error(error, 'A news feed’s pause could not be stored'));
     }
 
     try {

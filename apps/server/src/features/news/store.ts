@@ -9,7 +9,15 @@ import { storyOf, type Story } from './stories/story.ts';
 declare module '../../db/tables.ts' {
   interface Tables {
     /** What the last good reply of a feed was. `undated` is JSON. The id is a hash, as an address may hold a key. */
-    news_feeds: { id: string; etag: string | null; last_modified: string | null; digest: string; undated: string };
+    news_feeds: {
+      id: string;
+      etag: string | null;
+      last_modified: string | null;
+      digest: string | null;
+      undated: string | null;
+      /** The publisher has asked not to be polled until then. */
+      not_before: string | null;
+    };
     news_articles: {
       id: string;
       story_id: string;
@@ -132,7 +140,7 @@ export async function feedStates(db: Database, feeds: string[]): Promise<Map<str
   return new Map(states.map((state) => [state.id, state]));
 }
 
-export async function saveFeedState(db: Database, state: FeedState): Promise<void> {
+export async function saveFeedState(db: Database, state: Pick<FeedState, 'id'> & Partial<FeedState>): Promise<void> {
   await db
     .insertInto('news_feeds')
     .values(state)

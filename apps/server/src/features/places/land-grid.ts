@@ -3,6 +3,8 @@ import type { Point } from '@visual-ai-answer/contract';
 /** The map of land is a grid of cells about a kilometre high. */
 export const CELLS_PER_DEGREE = 100;
 export const COLUMNS = 360 * CELLS_PER_DEGREE;
+/** The coast is drawn coarsely, so a harbour can lie this many cells out at sea. */
+export const SHORE_CELLS = 3;
 
 export function cellOf({ lat, lon }: Point): { row: number; column: number } {
   const column = Math.floor((lon + 180) * CELLS_PER_DEGREE);

@@ -1,20 +1,23 @@
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import type { Database } from 'better-sqlite3';
-import { prepareAround } from './around.ts';
-import { cellOf, pointBetween } from './land-grid.ts';
+import { cellOf, pointBetween, SHORE_CELLS } from './land-grid.ts';
+import { wayRoundKm } from './way-round.ts';
 
 const RUN_BYTES = 12;
-/** The coast is drawn coarsely, so a harbour can lie this many cells out at sea. */
-const SHORE_CELLS = 3;
 const SAMPLES = 40;
 /** A road follows the shore of a bay this wide without much of a detour. */
 const narrowWaterKm = (journeyKm: number) => Math.max(6, journeyKm / 10);
-/** How far to the side a way round water is sought, as shares of the distance. */
-const SIDESTEPS = [0.15, 0.3, 0.5, 0.8].flatMap((share) => [share, -share]);
 
 export function landOf(db: Database) {
   const runsOf = db.prepare<[number], Buffer>('SELECT runs FROM land WHERE row = ?').pluck();
-  const linksAround = prepareAround<Point & { toLat: number; toLon: number }>(db, 'links');
+
+  function runsIn(row: number) {
+    const runs = runsOf.get(row) ?? Buffer.alloc(0);
+    return Array.from({ length: runs.length / RUN_BYTES }, (_, nth) => {
+      const field = (offset: number) => runs.readInt32LE(nth * RUN_BYTES + offset);
+      return { first: field(0), last: field(4), landmass: field(8) };
+    });
+  }
 
   function landmassIn(row: number, west: number, east: number): number | undefined {
     const runs = runsOf.get(row) ?? Buffer.alloc(0);
@@ -46,31 +49,13 @@ export function landOf(db: Database) {
     return (widest * distanceKm(a, b)) / SAMPLES;
   }
 
-  function waysRound(a: Point, b: Point): Point[][] {
-    const middle = pointBetween(a, b, 0.5);
-    const stretch = Math.cos((middle.lat * Math.PI) / 180);
-    const [north, east] = [b.lat - a.lat, (middle.lon - a.lon) * 2 * stretch];
-    const sidesteps = SIDESTEPS.map((share) => [
-      { lat: middle.lat + east * share, lon: middle.lon - (north * share) / stretch },
-    ]);
-    const links = linksAround(middle, distanceKm(a, b)).map(({ lat, lon, toLat, toLon }) =>
-      [
-        { lat, lon },
-        { lat: toLat, lon: toLon },
-      ].sort((one, other) => distanceKm(a, one) - distanceKm(a, other)),
-    );
-    return [[], ...sidesteps, ...links].map((via) => [a, ...via, b]);
-  }
-
   /** The length of the shortest line between two points that keeps to land; undefined where water is in the way. */
   function overlandKm(a: Point, b: Point): number | undefined {
-    if (landmassAt(a) !== landmassAt(b)) return undefined;
-    const narrow = narrowWaterKm(distanceKm(a, b));
-    return waysRound(a, b)
-      .map((way) => way.slice(1).map((to, at) => ({ from: way[at] as Point, to })))
-      .map((parts) => ({ parts, km: parts.reduce((sum, { from, to }) => sum + distanceKm(from, to), 0) }))
-      .sort((one, other) => one.km - other.km)
-      .find(({ parts }) => parts.every(({ from, to }) => widestWaterKm(from, to) <= narrow))?.km;
+    const landmass = landmassAt(a);
+    if (landmass !== landmassAt(b)) return undefined;
+    const km = distanceKm(a, b);
+    if (widestWaterKm(a, b) <= narrowWaterKm(km)) return km;
+    return wayRoundKm(a, b, (row) => runsIn(row).filter((run) => run.landmass === landmass));
   }
 
   return { landmassAt, overlandKm };

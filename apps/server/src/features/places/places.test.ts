@@ -11,7 +11,8 @@ await writeFile(
   `title,lat,lon,page_bytes,description
   Ljubljana Castle,46.0489,14.5085,25000,
   Ljubljana Castle Chapel,46.0492,14.5088,9000,
-  Dragon Bridge (Ljubljana),46.0519,14.5104,10000,
+  Dragon Bridge (Ljubljana),46.0519,14.5104,30000,
+  St James's Parish Church,46.046,14.507,20000,
   Palace Hotel,46.055,14.505,90000,
   Lek,46.06,14.51,90000,Pharmaceutical company in Slovenia
   Spital Gate,46.051,14.506,90000,Demolished gate in Ljubljana
@@ -61,7 +62,7 @@ test('sights come best first and within the radius', async () => {
   expect(names).not.toContain('São Jorge Castle');
 });
 
-test('a pack’s firms, lost buildings and duplicates are left out', async () => {
+test('a pack’s firms, parish churches, lost buildings and duplicates are left out', async () => {
   expect(await sights('lat=46.05&lon=14.5&r=8000')).toEqual(['Ljubljana Castle', 'Dragon Bridge']);
 });
 
@@ -69,3 +70,23 @@ test.for(['/poi?lat=&lon=1', '/poi?lat=91&lon=1', '/poi?lat=1&lon=1&r=9999999', 
   'bad input is refused: %#',
   async (path) => expect((await ana.get(path)).status).toBe(400),
 );
+
+async function overlandKm(from: string, to: string) {
+  const [[start], [end]] = await Promise.all([search(from), search(to)]);
+  return start && end && server.services.places.overlandKm(start, end);
+}
+
+test.for([
+  ['Miami', 'Key West', 200, 280],
+  ['Halifax', 'Charlottetown', 190, 330],
+  ['Cardiff', 'Minehead', 70, 160],
+] as const)('a road leads from %s to %s, over bridges and round bays', async ([from, to, least, most]) => {
+  expect(await overlandKm(from, to)).toSatisfy((km: number) => km > least && km < most);
+});
+
+test.for([
+  ['Helsinki', 'Tallinn'],
+  ['Naples', 'Capri'],
+] as const)('no road leads from %s to %s', async ([from, to]) => {
+  expect(await overlandKm(from, to)).toBeUndefined();
+});

@@ -3,7 +3,7 @@ import Sqlite, { type Database } from 'better-sqlite3';
 import { builtFile, lastBuiltFile } from '../../reference/built-file.ts';
 import type { ReferenceName } from './build/main.ts';
 
-const builder = { script: join(import.meta.dirname, 'build/main.ts'), format: 3 };
+const builder = { script: join(import.meta.dirname, 'build/main.ts'), format: 5 };
 
 function open(file: string): Database {
   const db = new Sqlite(file, { readonly: true, fileMustExist: true });

@@ -9,7 +9,7 @@ import {
 } from '@visual-ai-answer/contract';
 import { Refusal } from '../../refusal.ts';
 import type { Places } from '../places/places.ts';
-import { sightOf } from './destination/from-data.ts';
+import { sightOf } from './destination/usual-sight.ts';
 import type { Destination, Sight } from './destination/types.ts';
 import { dayFrom } from './planner/day.ts';
 import { frameOf } from './planner/frame.ts';

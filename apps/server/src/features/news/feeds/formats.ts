@@ -9,6 +9,8 @@ export interface Image {
 export interface Item {
   title?: string;
   link?: string;
+  /** Atom's `xml:base`. */
+  base?: string;
   description?: string;
   content?: string;
   dates: (string | undefined)[];
@@ -18,6 +20,7 @@ export interface Item {
 export interface Channel {
   title?: string;
   site?: string;
+  base?: string;
   items: Item[];
 }
 
@@ -36,7 +39,7 @@ function fromRss(item: RssFeed.Item<string>): Item {
   return {
     title,
     description,
-    link: item.link ?? (/^https?:/.test(guid?.value ?? '') ? guid?.value : undefined),
+    link: item.link ?? (guid?.isPermaLink !== false && /^https?:/.test(guid?.value ?? '') ? guid?.value : undefined),
     content: item.content?.encoded,
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     images: [...mediaImages(item.media), ...(item.enclosures ?? []).filter(isImage)],
@@ -54,6 +57,7 @@ function fromAtom(entry: AtomFeed.Entry<string>): Item {
   return {
     title: entry.title?.value,
     link: pageOf(entry.links),
+    base: entry.xml?.base,
     description: entry.summary?.value,
     content: entry.content?.value,
     dates: [entry.published, entry.updated],
@@ -69,7 +73,12 @@ export function channelOf(text: string): Channel {
     case 'rdf':
       return { title: feed.title, site: feed.link, items: (feed.items ?? []).map(fromRss) };
     case 'atom':
-      return { title: feed.title?.value, site: pageOf(feed.links), items: (feed.entries ?? []).map(fromAtom) };
+      return {
+        title: feed.title?.value,
+        site: pageOf(feed.links),
+        base: feed.xml?.base,
+        items: (feed.entries ?? []).map(fromAtom),
+      };
     case 'json':
       return {
         title: feed.title,

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { rssOf } from '../../../../testing/feed-stand-in.ts';
 import { readConfig } from '../../../config.ts';
 import { feedsToPoll, publisherName } from './publishers.ts';
-import { readFeed } from './read-feed.ts';
+import { readFeed, type FetchedFeed } from './read-feed.ts';
 
 const now = Date.parse('2027-01-06T12:00:00Z');
 const seeded = { seed: 5, numRuns: 150 };
 
-function read(body: string | Buffer, more: { contentType?: string; undated?: string[] } = {}) {
+function read(body: string | Buffer, more: Partial<FetchedFeed> = {}) {
   return readFeed({ url: 'https://harbour.example/rss', body: Buffer.from(body), contentType: '', now, ...more });
 }
 
@@ -17,6 +17,15 @@ function rss(inner: string, { title = 'Ferry hits pier', date = 'Wed, 06 Jan 202
   return `<rss version="2.0" xmlns:media="http://search.yahoo.com/mrss/"><channel><title>Harbour</title>${item}</channel></rss>`;
 }
 const described = (html: string) => rss(`<description><![CDATA[${html}]]></description>`);
+
+it('reads a relative link from where the feed was served, and from Atom’s xml:base', () => {
+  const servedFrom = 'https://moved.example/feeds/rss';
+  expect(read(rss(''), { servedFrom }).reports[0]?.url).toBe('https://moved.example/ferry');
+
+  const atom = `<feed xmlns="http://www.w3.org/2005/Atom" xml:base="/news/"><title>Harbour</title><entry xml:base="2027/">
+    <title>Ferry hits pier</title><link href="ferry"/><updated>2027-01-06T11:00:00Z</updated></entry></feed>`;
+  expect(read(atom, { servedFrom }).reports[0]?.url).toBe('https://moved.example/news/2027/ferry');
+});
 
 describe('formats', () => {
   const atom = `<feed xmlns="http://www.w3.org/2005/Atom"><title>Harbour</title><entry><title>Ferry hits pier</title>

@@ -11,6 +11,8 @@ import { summaryOf, titleOf } from './wording.ts';
 
 export interface FetchedFeed {
   url: string;
+  /** Its address after redirects, which relative links start from. */
+  servedFrom?: string;
   body: Uint8Array;
   contentType: string;
   now: number;
@@ -34,17 +36,19 @@ function languageOf(items: Item[]): string {
 
 /** The recent articles of a feed. An unusable item is passed over; a text that is no feed throws. */
 export function readFeed(feed: FetchedFeed): Reading {
-  const { now, maxAgeMs = KEEP_MS } = feed;
+  const { now, maxAgeMs = KEEP_MS, servedFrom = feed.url } = feed;
   const channel = channelOf(decodeFeed(feed.body, feed.contentType));
   const items = channel.items.slice(0, MOST_ARTICLES);
-  const site = new URL(webAddress(channel.site, feed.url) ?? feed.url);
+  const feedBase = webAddress(channel.base, servedFrom) ?? servedFrom;
+  const site = new URL(webAddress(channel.site, feedBase) ?? feed.url);
   const publisher = publisherName(titleOf(channel.title ?? '', ''), site);
   const language = languageOf(items);
   const undatedBefore = feed.undated && new Set(feed.undated);
   const reading: Reading = { reports: [], undated: [] };
 
   for (const item of items) {
-    const url = webAddress(item.link, feed.url);
+    const base = webAddress(item.base, feedBase) ?? feedBase;
+    const url = webAddress(item.link, base);
     const title = titleOf(item.title ?? '', publisher);
     if (!url || !title) continue;
     const id = articleId(url);
@@ -62,7 +66,7 @@ export function readFeed(feed: FetchedFeed): Reading {
       url,
       title,
       summary,
-      imageUrl: pictureOf(item, feed.url),
+      imageUrl: pictureOf(item, base),
       publishedAt: new Date(Math.min(time, now)).toISOString(),
       titleTerms: termsOf(title, language),
       summaryTerms: termsOf(summary, language),

@@ -37,17 +37,21 @@ function absorb(large: Group, small: Group): void {
 }
 
 function joinGroups(groupAt: Group[], pairs: Pair[], belongTogether: Rule): void {
-  const refused = new Set<string>();
-  for (const { places } of pairs) {
-    const [a, b] = places.map((place) => groupAt[place]);
+  /** For each large group, the small ones that it refused, and how many articles the two then had. */
+  const refused = new Map<Group, Map<Group, number>>();
+  for (const { first, second } of pairs) {
+    const a = groupAt[first];
+    const b = groupAt[second];
     if (!a || !b || a === b) continue;
-    const [large, small] = a.places.length >= b.places.length ? [a, b] : [b, a];
-    const meeting = `${large.places[0]} ${large.places.length} ${small.places[0]} ${small.places.length}`;
-    if (!refused.has(meeting) && belongTogether(large, small)) {
+    const large = a.places.length >= b.places.length ? a : b;
+    const small = large === a ? b : a;
+    const size = a.places.length + b.places.length;
+    if (refused.get(large)?.get(small) === size) continue;
+    if (belongTogether(large, small)) {
       absorb(large, small);
       for (const place of small.places) groupAt[place] = large;
-    } else {
-      refused.add(meeting);
+    } else if (large.places.length > 1) {
+      refused.set(large, (refused.get(large) ?? new Map<Group, number>()).set(small, size));
     }
   }
 }

@@ -13,9 +13,12 @@ export interface Group {
 
 /** One article of each of two groups. */
 export interface Pair {
-  places: [number, number];
+  first: number;
+  second: number;
   similarity: number;
 }
+
+type Candidate = { other: Group; estimate: number };
 
 const HALF_SIMILARITY_AFTER_MS = 3 * DAY;
 /** How alike a pair must be in its weighty terms alone, and in all. */
@@ -27,12 +30,22 @@ const HOLDERS_MET = 60;
 const PAIRS_KEPT = 8;
 
 export function nearness(a: Group, b: Group): number {
-  return 1 / (1 + ((a.meanTime - b.meanTime) / HALF_SIMILARITY_AFTER_MS) ** 2);
+  const gap = (a.meanTime - b.meanTime) / HALF_SIMILARITY_AFTER_MS;
+  return 1 / (1 + gap * gap);
 }
 
 function pairOf(a: Group, b: Group): Pair {
   const cosine = overlapOf(a.sum, b.sum).total / Math.sqrt(a.square * b.square);
-  return { places: [a.places[0] ?? 0, b.places[0] ?? 0], similarity: cosine * nearness(a, b) };
+  return { first: a.places[0] ?? 0, second: b.places[0] ?? 0, similarity: cosine * nearness(a, b) };
+}
+
+/** Adds to a list that is kept sorted and short. Most candidates fall at the first comparison. */
+function keepIfClose(closest: Candidate[], other: Group, estimate: number): void {
+  let at = closest.length;
+  while (at > 0 && (closest[at - 1]?.estimate ?? 0) < estimate) at--;
+  if (at === PAIRS_KEPT) return;
+  closest.splice(at, 0, { other, estimate });
+  if (closest.length > PAIRS_KEPT) closest.pop();
 }
 
 /** The pairs among groups, given oldest first, that may belong together. The most similar come first. */
@@ -42,9 +55,10 @@ export function likelyPairs(groups: Group[]): Pair[] {
 
   function meetEarlier({ sum, square }: Group, index: number): number[] {
     const met: number[] = [];
-    for (const [term, total] of sum) {
-      const weight = total / Math.sqrt(square);
-      if (weight < WEIGHTY) continue;
+    const length = Math.sqrt(square);
+    sum.forEach((total, term) => {
+      const weight = total / length;
+      if (weight < WEIGHTY) return;
       const { indexes, weights } = holders.get(term) ?? { indexes: [], weights: [] };
       if (indexes.length === 0) holders.set(term, { indexes, weights });
       for (let at = Math.max(0, indexes.length - HOLDERS_MET); at < indexes.length; at++) {
@@ -55,18 +69,18 @@ export function likelyPairs(groups: Group[]): Pair[] {
       }
       indexes.push(index);
       weights.push(weight);
-    }
+    });
     return met;
   }
 
   const pairs = groups.flatMap((group, index) => {
-    const close: { other: Group; estimate: number }[] = [];
+    const closest: Candidate[] = [];
     for (const earlier of meetEarlier(group, index)) {
-      const [overlap = 0, other] = [overlaps[earlier], groups[earlier]];
-      if (other && overlap >= WORTH_A_LOOK) close.push({ other, estimate: overlap * nearness(group, other) });
+      const overlap = overlaps[earlier] ?? 0;
+      const other = groups[earlier];
+      if (other && overlap >= WORTH_A_LOOK) keepIfClose(closest, other, overlap * nearness(group, other));
       overlaps[earlier] = 0;
     }
-    const closest = close.sort((a, b) => b.estimate - a.estimate).slice(0, PAIRS_KEPT);
     return closest.map(({ other }) => pairOf(other, group)).filter(({ similarity }) => similarity >= WORTH_COMPARING);
   });
   return pairs.sort((a, b) => b.similarity - a.similarity);

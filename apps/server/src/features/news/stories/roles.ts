@@ -13,14 +13,22 @@ function printOf({ titleTerms, summaryTerms }: Report) {
 }
 type Print = ReturnType<typeof printOf>;
 
+/** Most texts are no copies, which the first few pairs show. */
+function sharesPairs(fewer: Set<string>, more: Set<string>, share: number): boolean {
+  let spare = fewer.size - Math.ceil(fewer.size * share);
+  for (const pair of fewer) if (!more.has(pair) && --spare < 0) return false;
+  return true;
+}
+
 /** A text with another figure in it is an update, however alike the rest. */
 function repeats(later: Print, earlier: Print): boolean {
-  if (!later.figures.isSubsetOf(earlier.figures) && !earlier.figures.isSubsetOf(later.figures)) return false;
   const sameTitle = later.titleTerms === earlier.titleTerms;
-  const shorter = Math.min(later.pairs.size, earlier.pairs.size);
-  if (!sameTitle && shorter < FEWEST_PAIRS) return false;
-  const needed = shorter * (sameTitle ? COPIED_SHARE_UNDER_SAME_TITLE : COPIED_SHARE);
-  return later.pairs.intersection(earlier.pairs).size >= needed;
+  const [shorter, longer] = later.pairs.size < earlier.pairs.size ? [later, earlier] : [earlier, later];
+  return (
+    (sameTitle || shorter.pairs.size >= FEWEST_PAIRS) &&
+    sharesPairs(shorter.pairs, longer.pairs, sameTitle ? COPIED_SHARE_UNDER_SAME_TITLE : COPIED_SHARE) &&
+    (later.figures.isSubsetOf(earlier.figures) || earlier.figures.isSubsetOf(later.figures))
+  );
 }
 
 function originalsOf(reports: Report[]): Report[] {

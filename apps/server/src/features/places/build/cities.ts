@@ -10,6 +10,18 @@ const regionNames = new Map(regionRows.map(({ code, name }) => [code, name]));
 const noLongerLivedIn = new Set(['PPLH', 'PPLQ', 'PPLW', 'PPLCH']);
 const labelledByRegion = new Set(['US', 'CA', 'AU']);
 
+/** Names that are still in everyday use. */
+const formerNames: Partial<Record<string, string[]>> = {
+  CV: ['Cape Verde'],
+  CZ: ['Czech Republic'],
+  GB: ['Britain'],
+  MK: ['Macedonia'],
+  MM: ['Burma'],
+  SZ: ['Swaziland'],
+  TL: ['East Timor'],
+  TR: ['Turkey'],
+};
+
 /** GeoNames numbers these regions, where people write their postal codes. */
 const postalCodes: Partial<Record<string, string>> = Object.fromEntries(
   `CA.01 AB,CA.02 BC,CA.03 MB,CA.04 NB,CA.05 NL,CA.07 NS,CA.08 ON,CA.09 PE,CA.10 QC,CA.11 SK,CA.12 YT,CA.13 NT,CA.14 NU,
@@ -87,7 +99,11 @@ function countriesOf(cities: City[]): NewPlace[] {
       name: countryName(cca2),
       kind: 'country',
       fame: Math.max(6, Math.min(7, Math.log10(peopleIn(members)))),
-      aliases: [name.common, ...altSpellings.filter((other) => other !== cca2 || cca2 === 'US')],
+      aliases: [
+        name.common,
+        ...(formerNames[cca2] ?? []),
+        ...altSpellings.filter((other) => other !== cca2 || cca2 === 'US'),
+      ],
       otherNames: [name.official, ...Object.values(translations).map(({ common }) => common)],
     };
   });

@@ -41,11 +41,9 @@ async function writeAirports(db: Database): Promise<void> {
 export async function build(db: Database): Promise<void> {
   await writeAirports(db);
 
-  db.exec('CREATE TABLE links (lat REAL, lon REAL, toLat, toLon); CREATE TABLE land (row INTEGER PRIMARY KEY, runs)');
-  const addLink = db.prepare('INSERT INTO links VALUES (?, ?, ?, ?)');
+  db.exec('CREATE TABLE land (row INTEGER PRIMARY KEY, runs)');
   const links: [Point, Point][] = [];
   for await (const { lat, lon, to_lat, to_lon } of readCsv(guideTable('fixed-links'), linkRow)) {
-    addLink.run(lat, lon, to_lat, to_lon);
     links.push([
       { lat, lon },
       { lat: to_lat, lon: to_lon },

@@ -12,11 +12,17 @@ const sightRow = sightPointRow.extend({
   geo_type: cell.text.optional(),
   page_bytes: cell.count.default(8000),
   wikivoyage_langs: cell.count.default(0),
+  sitelinks: cell.count.default(0),
   vital: cell.flag.default(false),
   qid: cell.text.optional(),
   commons_file: cell.text.optional(),
   description: cell.text.optional(),
 });
+
+/** A place with a short English article may be well known in other languages. */
+const BYTES_PER_LANGUAGE = 500;
+/** A "park" with a longer article than this, which no guide lists, is mostly a football ground. */
+const LONGEST_PARK_BYTES = 30_000;
 
 /** From here up, a sight is also a place to travel to. */
 const LANDMARK_RENOWN = 40_000;
@@ -33,8 +39,12 @@ export async function build(db: Database, file: string): Promise<void> {
     const name = withoutQualifier(title);
     const category = classifySight(title, description, row.wikivoyage_langs > 0);
     if (!category || row.geo_type === 'city' || towns.hasOneNamed(name, row)) continue;
-    const readership = row.page_bytes * (1 + row.wikivoyage_langs) * (row.vital ? 3 : 1) * (row.qid ? 2 : 1);
-    const renown = renownOf(name, category, readership);
+    const isVouchedFor = row.wikivoyage_langs > 0 || row.vital || row.qid !== undefined;
+    const isPlainPark = category === 'park' && row.geo_type === 'landmark' && !isVouchedFor && !description;
+    if (isPlainPark && row.page_bytes > LONGEST_PARK_BYTES) continue;
+    const bytes = Math.max(row.page_bytes, row.sitelinks * BYTES_PER_LANGUAGE);
+    const readership = bytes * (1 + row.wikivoyage_langs) * (row.vital ? 3 : 1) * (row.qid ? 2 : 1);
+    const renown = renownOf(name, category, readership, isVouchedFor);
     if (renown < LEAST_RENOWN) continue;
     insert.run(name, category, lat, lon, renown, description ?? null, title, row.commons_file ?? null);
 

@@ -26,7 +26,9 @@ const categoryWords: [SightCategory, RegExp][] = [
   ['park', anyOf('park$, ^parc, ^parque, ^parco')],
   [
     'ruins',
-    anyOf('ruins, archaeological, amphitheat(?:re|er), (?:roman|ancient|greek) theat(?:re|er), necropolis, acropolis'),
+    anyOf(
+      'ruins, archaeological, amphitheat(?:re|er), (?:roman|ancient|greek) theat(?:re|er), necropolis, acropolis, roman (?:baths|villa|forum), ^baths of',
+    ),
   ],
   [
     'landmark',
@@ -43,7 +45,7 @@ const categoryWords: [SightCategory, RegExp][] = [
   ['palace', anyOf('palace$, palace of, ^palais, ^palazzo, ^palacio, ^schloss, mahal$, residenz')],
   [
     'worship',
-    anyOf(`cathedral, basilica, minster$, abbey$, ^abbey of, monastery, convent, church$, church of, chapel$, mosque, masjid
+    anyOf(`cathedral, basilica, minster$, abbey$, ^abbey of, priory$, monastery, convent, church$, church of, chapel$, mosque, masjid
       synagogue, temple$, ^temple of, shrine, pagoda, ^wat, \\p{L}+kirche, \\p{L}+kerk, ^eglise, ^iglesia, ^igreja, ^chiesa, duomo, \\p{L}+-(?:ji|dera), taisha, jingu`),
   ],
   ['market', anyOf('market$, market hall, bazaar, souk, souq, ^mercado, ^mercato')],
@@ -60,7 +62,7 @@ const categoryWords: [SightCategory, RegExp][] = [
 
 /** Too common to make a sight, unless a travel guide lists the place as well. */
 const buildingWords = anyOf(
-  'house$, \\p{L}+haus$, tower$, library$, mansion$, city hall$, statue, old port, harbou?r$, promenade',
+  'house$, \\p{L}+haus$, tower$, library$, mansion$, city hall$, statue, old port, harbou?r$, promenade, rooms$, guildhall, windmill, pier$',
 );
 
 /** Words of a name that show it to be something else than its sight word suggests. */
@@ -71,8 +73,8 @@ const notASight = anyOf(`
   stadium, arena, ballpark, racecourse, speedway, raceway, sports?, golf, football, cricket, athletic, ground, club
   business, industrial park, science park, technology, research, office, company, corporation, bank, headquarters, embassy
   court, courthouse, justice, ministry, congress (?:palace|cent(?:er|re)|hall), presidential palace, apartments, housing, estate, district, ward, constituency
-  diocese, archdiocese, parish of, congregation, baptist church, methodist, presbyterian, adventist, scientist, latter-day, lutheran
-  battle, siege, massacre, attacks?, bombings?, shooting, fire, riots?, collapse, disaster, festival, treaty, list of, history of`);
+  diocese, archdiocese, parish of, congregation, baptist, methodist, presbyterian, adventist, scientist, latter-day, lutheran
+  ^(?:one|two|three|\\d+) .* (?:square|place|plaza)$, battle, siege, massacre, attacks?, bombings?, shooting, fire, riots?, collapse, disaster, festival, treaty, list of, history of`);
 
 const gone = anyOf(`
   demolished, destroyed, defunct, former, formerly, closed, lost, razed, dismantled, proposed, planned, under construction, unbuilt

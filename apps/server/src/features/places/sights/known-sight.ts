@@ -16,17 +16,24 @@ export interface KnownSight extends Point {
 }
 
 /** An article's length overrates small churches, parks and bridges, of which every town has dozens. */
-const appeal: Partial<Record<SightCategory, number>> = {
+const commonplace: Partial<Record<SightCategory, number>> = {
   worship: 0.45,
   park: 0.55,
   landmark: 0.55,
   theatre: 0.5,
   square: 0.8,
 };
-const grand = /cathedral|basilica|minster|abbey|monastery|duomo|great mosque|grand mosque|national/i;
+const grand = /cathedral|basilica|minster|abbey|priory|monastery|duomo|great mosque|grand mosque|national/i;
+/** Most of these are of interest only to their parish or their street. */
+const local =
+  /church|chapel|kirche|kerk|[eé]glise|iglesia|igreja|chiesa|synagogue|convent|memorial|statue|town hall|bridge|teatro/i;
 
-export function renownOf(name: string, category: SightCategory, articleBytes: number): number {
-  return Math.round(articleBytes * (grand.test(name) ? 1.4 : (appeal[category] ?? 1.2)));
+/** `isVouchedFor`: a travel guide lists it, or it has articles in many languages. */
+export function renownOf(name: string, category: SightCategory, articleBytes: number, isVouchedFor: boolean): number {
+  if (grand.test(name)) return Math.round(articleBytes * 1.4);
+  const appeal = commonplace[category];
+  const isLocal = appeal !== undefined && !isVouchedFor && local.test(name);
+  return Math.round(articleBytes * (appeal ?? 1.2) * (isLocal ? 0.2 : 1));
 }
 
 /** Below this, a place is of interest only to those who live beside it. */

@@ -11,7 +11,13 @@ const LONGEST_RIDE_MINUTES = 130;
 const SLOW_ROAD_MINUTES = 30;
 const MOST_EXCURSIONS = 6;
 /** On the scale of `KnownSight.renown`. */
-const renownOf = { guideCity: 900_000, landmark: 400_000, notableSight: 9000, worthTheRide: 70_000 };
+const renownOf = {
+  guideCity: 900_000,
+  guideTown: 600_000,
+  landmark: 400_000,
+  notableSight: 9000,
+  worthTheRide: 70_000,
+};
 const LARGE_TOWN = 50_000;
 const list = new Intl.ListFormat('en');
 
@@ -54,6 +60,9 @@ export function excursionsAround(
 
   const candidates = [
     ...guides.map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideCity })),
+    ...places
+      .townEntriesAround(base, REACH_KM)
+      .map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideTown })),
     ...guides.flatMap(({ dayTrips }) =>
       dayTrips.map(({ name, at }) => ({ name, ...at, note: 'A well-known day out.', renown: renownOf.landmark })),
     ),
@@ -79,7 +88,7 @@ export function excursionsAround(
   for (const place of ranked.slice(0, 25)) {
     const isSuburb = [...kept, ...guides.map(({ center }) => center)].some((other) => distanceKm(other, place) < 15);
     const isGuideCity = place.renown === renownOf.guideCity;
-    const hasPlainTown = place.renown === renownOf.notableSight && kept.length >= 2;
+    const hasPlainTown = place.renown === renownOf.notableSight && kept.length >= 1;
     if (kept.length === MOST_EXCURSIONS || (isSuburb && !isGuideCity) || hasPlainTown) continue;
     const outing = outingTo(place, base, places, lunchPrice);
     if (outing.reach?.mode !== 'car' || outing.reach.minutes > LONGEST_RIDE_MINUTES) continue;

@@ -6,10 +6,11 @@ import { SECOND } from '../../../time.ts';
 import type { Places } from '../../places/places.ts';
 import { isWrittenOfAsGone } from '../../places/sights/classify.ts';
 import { isSameSight, type KnownSight } from '../../places/sights/known-sight.ts';
-import { fromData, surroundingsOf, worthVisiting, type Candidate, type Surroundings } from './from-data.ts';
+import { fromData, surroundingsOf, worthVisiting, type Surroundings } from './from-data.ts';
 import { fromGuide, guideFor } from './from-guide.ts';
 import { modelSights } from './from-model.ts';
 import type { Destination } from './types.ts';
+import type { Candidate } from './usual-sight.ts';
 import { wikipediaSights } from './wikipedia.ts';
 import { wikivoyageSights } from './wikivoyage.ts';
 
@@ -59,7 +60,8 @@ async function outsideGuide(asked: Place, rates: Rates, sources: Sources, signal
   const found: Candidate[] = pages
     .flatMap(({ sights }) => sights)
     .filter((sight) => distanceKm(sight, around.base) <= around.radiusKm * 2);
-  if (asksModel && model.ready && worthVisiting([...around.known, ...found], around, places).length < FEWEST_SIGHTS) {
+  const hasFew = !around.entry && worthVisiting([...around.known, ...found], around, places).length < FEWEST_SIGHTS;
+  if (asksModel && model.ready && hasFew) {
     found.push(...(await modelSights(model, around, within(signal, MODEL_WAIT_MS)).catch(orNothing('the model'))));
   }
   signal.throwIfAborted();
@@ -72,12 +74,13 @@ async function outsideGuide(asked: Place, rates: Rates, sources: Sources, signal
   const credits = [
     ...new Map([...pages, ...fromPack].map((page) => [`${page.publisher} ${page.title}`, page])).values(),
   ];
-  destination.sources = credits.map(({ sights, ...page }) => ({
+  const credited = credits.map(({ sights, ...page }) => ({
     source: { ...page, passage: sights.map(({ name }) => name).join(', '), date: null, licence: 'CC BY-SA 4.0' },
     stopIds: destination.sights
       .filter((sight) => sights.some((other) => isSameSight(sight, other)))
       .map(({ id }) => id),
   }));
+  destination.sources.push(...credited);
   return { destination, missing: missing.sort() };
 }
 

@@ -1,63 +1,31 @@
-import {
-  distanceKm,
-  rateBetween,
-  shortName,
-  type Place,
-  type Rates,
-  type SightCategory,
-} from '@visual-ai-answer/contract';
+import { distanceKm, rateBetween, shortName, type Place, type Rates } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
 import { placeKey } from '../../places/names.ts';
 import type { Places } from '../../places/places.ts';
 import { classifySight } from '../../places/sights/classify.ts';
 import { distinctSights, type KnownSight } from '../../places/sights/known-sight.ts';
+import type { TownEntry } from '../guide/entry.ts';
+import { guideSource } from '../guide/source.ts';
 import { roughly } from '../planner/prices.ts';
 import { excursionsAround, landmarkOuting } from './excursions.ts';
-import { sightId } from './from-guide.ts';
-import { Unplannable, type Destination, type Sight } from './types.ts';
+import { Unplannable, type Destination } from './types.ts';
+import { sightOf, type Candidate } from './usual-sight.ts';
 
 export type Surroundings = ReturnType<typeof surroundingsOf>;
-export type Candidate = KnownSight & { unconfirmed?: boolean };
 
 const MOST_SIGHTS = 45;
 /** A sight that is less known than this share of the third best is left out as filler. */
 const FILLER_SHARE = 0.1;
+/** Where the guide names a town's sights, another must be this well known to join them. */
+const RENOWN_BESIDE_GUIDE = 12_000;
 const FARTHEST_TOWN_KM = 120;
+/** A place this close to a town of the guide's short entries is in that town. */
+const IN_TOWN_KM = 4;
+/** Closer than this to a sight of the guide, another of its kind is the same one by another name. */
+const SAME_SIGHT_KM = 0.15;
 /** In dollars, where the price level is 1. */
 const typicalCosts = { lunch: 20, dinner: 38, transitRide: 2.5, taxiKm: 2, room: 150 };
 const lateDiners = new Set(['ES', 'AR', 'UY', 'GR', 'PT', 'IT', 'CL']);
-
-/** For each kind of place: a usual visit in minutes, and what a visitor does there. */
-const usualVisits: Partial<Record<SightCategory, [number, string]>> = {
-  museum: [80, 'Museum'],
-  gallery: [70, 'Art gallery'],
-  palace: [60, 'Palace'],
-  castle: [70, 'Castle or fort'],
-  worship: [30, 'Place of worship'],
-  ruins: [50, 'Historic site'],
-  park: [45, 'Park'],
-  garden: [50, 'Garden'],
-  market: [40, 'Market'],
-  square: [20, 'Square'],
-  neighbourhood: [70, 'Old quarter'],
-  beach: [90, 'Beach'],
-  nature: [100, 'Natural sight'],
-  zoo: [150, 'Zoo'],
-  aquarium: [90, 'Aquarium'],
-  amusement: [240, 'Amusement park'],
-};
-const indoors = new Set<SightCategory>(['museum', 'gallery', 'palace', 'worship', 'aquarium']);
-const forChildren = new Set<SightCategory>([
-  'castle',
-  'park',
-  'garden',
-  'beach',
-  'nature',
-  'zoo',
-  'aquarium',
-  'amusement',
-]);
-const freeToEnter = new Set<SightCategory>(['park', 'square', 'street', 'neighbourhood', 'market', 'beach']);
 
 /** The town that a trip to this place is based in, how far its sights spread, and those that the pack has. */
 export function surroundingsOf(places: Places, asked: Place) {
@@ -71,37 +39,23 @@ export function surroundingsOf(places: Places, asked: Place) {
   const listed = places.landmarksAround(asked, 0.5)[0];
   const isArea = listed !== undefined && listed.kind !== 'landmark';
   const staysThere = !itself && (isArea || places.landmassAt(town) !== landmass) && town.km > 3;
-  const base = staysThere
+  const centre = staysThere
     ? { name, lat: asked.lat, lon: asked.lon }
     : { name: town.name, lat: town.lat, lon: town.lon };
+  const [entry] = [asked, centre].flatMap((point) => places.townEntriesAround(point, IN_TOWN_KM));
+  const base = entry ? { name: entry.name, ...entry.center } : centre;
   const radiusKm = isArea ? 25 : Math.min(14, 4 + Math.sqrt(town.population) / 100);
   const { country, timeZone } = staysThere && listed ? listed : town;
   return {
     asked,
     name,
     base,
+    entry,
     country,
     timeZone,
     radiusKm,
     people: town.population,
     known: places.packSightsAround(base, radiusKm) as KnownSight[],
-  };
-}
-
-export function sightOf(
-  { name, lat, lon, category, description, wiki, image, unconfirmed }: Candidate,
-  rank: number,
-): Sight {
-  const [minutes, kind] = usualVisits[category] ?? [25, 'Landmark'];
-  const note = (description ?? kind).replace(/^./, (first) => first.toUpperCase()).replace(/(?<![.!?…])$/, '.');
-  return {
-    ...{ id: sightId(name), name, lat, lon, category, rank, minutes, note, closedOn: [] },
-    fee: freeToEnter.has(category) ? 0 : undefined,
-    indoor: indoors.has(category),
-    kids: forChildren.has(category),
-    wiki: wiki ?? undefined,
-    image: image ?? undefined,
-    origin: unconfirmed ? 'model' : 'data',
   };
 }
 
@@ -120,9 +74,19 @@ export function worthVisiting(candidates: Candidate[], { base }: Surroundings, p
     .map(({ sight }) => sight);
 }
 
-/** A place that is not in the guide. `found` adds to the pack's sights. */
+function highlightsOf(entry?: TownEntry): Candidate[] {
+  return (entry?.sights ?? []).map(({ note, wiki = null, ...sight }) => ({
+    ...sight,
+    renown: Infinity,
+    description: note,
+    wiki,
+    image: null,
+  }));
+}
+
+/** A place without a full entry in the guide. `found` adds to the sights of its short entry and of the pack. */
 export function fromData(around: Surroundings, found: Candidate[], places: Places, rates: Rates): Destination {
-  const { asked, name, base, country, timeZone, people, radiusKm } = around;
+  const { asked, name, base, entry, country, timeZone, people, radiusKm } = around;
   const local = (countryToCurrency as Partial<Record<string, string>>)[country] ?? 'USD';
   const rate = rateBetween(rates, 'USD', local);
   const level = Math.max(0.3, places.priceLevel(country) ?? 0.6);
@@ -147,7 +111,11 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
     image: null,
   };
   const isInTown = distanceKm(base, asked) <= radiusKm / 2;
-  const others = worthVisiting([...around.known, ...found], around, places);
+  const highlights = highlightsOf(entry);
+  const addsSomething = (sight: Candidate) =>
+    (!entry || sight.renown >= RENOWN_BESIDE_GUIDE) &&
+    !highlights.some((other) => other.category === sight.category && distanceKm(other, sight) < SAME_SIGHT_KM);
+  const others = [...highlights, ...worthVisiting([...around.known, ...found], around, places).filter(addsSomething)];
   const sights = distinctSights(isLandmark && isInTown ? [itself, ...others] : others, MOST_SIGHTS).map(sightOf);
   const excursions = excursionsAround(places, base, radiusKm, people, costs.lunch);
   if (isLandmark && isInTown) Object.assign(sights[0] ?? {}, { wanted: true, minutes: 150 });
@@ -155,22 +123,23 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
 
   const drives = ['US', 'CA', 'AU', 'NZ'].includes(country) && people < 500_000;
   const unique = distinctSights([...sights, ...excursions], Infinity);
+  const stay = { ...base, name: `central ${base.name}` };
   return {
     ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, costs },
-    base: { ...base, name: `central ${base.name}` },
+    base: stay,
     currency: rate ? local : 'USD',
     inGuide: false,
     getAround: drives ? 'car' : people >= 150_000 && level >= 0.45 ? 'transit' : 'taxi',
     meals: lateDiners.has(country) ? { lunch: '13:30', dinner: '20:30' } : { lunch: '12:30', dinner: '19:00' },
     sights: unique.filter(({ reach }) => !reach),
     excursions: unique.filter(({ reach }) => reach),
-    foodAreas: [],
-    tips: [],
+    foodAreas: entry ? [{ ...stay, only: 'dinner', note: entry.food }] : [],
+    tips: entry ? [entry.tip] : [],
     warnings: [
       sights.length === 0
         ? `No sights are known in ${base.name}, so time there is left free.`
-        : `${base.name} is not in the bundled guide. Hours and fees are not known, so check them before you go.`,
+        : `Opening hours and fees in ${base.name} are not known, so check them before you go.`,
     ],
-    sources: [],
+    sources: entry ? [{ source: guideSource(entry, 'Main sights and tips') }] : [],
   };
 }

@@ -2,7 +2,7 @@ import { distanceKm, shortName, type Place, type Point } from '@visual-ai-answer
 import { placeKey, placeWords } from '../../places/names.ts';
 import type { Places } from '../../places/places.ts';
 import type { GuideEntry } from '../guide/entry.ts';
-import { guidePublisher, mapUrl } from '../guide/source.ts';
+import { guideSource } from '../guide/source.ts';
 import type { Destination, Sight } from './types.ts';
 
 const SUBURB_KM = 22;
@@ -77,7 +77,6 @@ export function fromGuide(entry: GuideEntry, asked: Place): Destination {
   const km = Math.round(distanceKm(center, asked));
   const isTheCity = [name, ...entry.aliases].some((known) => placeKey(known) === placeKey(shortName(asked)));
   if (!isTheCity && km > 0) markWanted([...sights, ...excursions], asked, km > IN_TOWN_KM);
-  const passage = `Sights, usual hours, fees, costs and tips for ${name}. Check hours and prices before you go.`;
 
   return {
     ...{ name, center, country, timeZone, currency, getAround, costs, meals, tips, sights, excursions },
@@ -86,8 +85,6 @@ export function fromGuide(entry: GuideEntry, asked: Place): Destination {
     base: { name: base.name, ...base.at },
     foodAreas: entry.foodAreas.map(({ at, ...area }) => ({ ...area, ...at, ferry: nearestTo(at, sights)?.ferry })),
     warnings: !isTheCity && km > IN_TOWN_KM ? [`The plan is based in ${name}, ${km} km from ${shortName(asked)}.`] : [],
-    sources: [
-      { source: { title: `${name} guide`, url: mapUrl(center, 12), publisher: guidePublisher, passage, date: '2027' } },
-    ],
+    sources: [{ source: guideSource(entry, 'Sights, usual hours, fees, costs and tips') }],
   };
 }

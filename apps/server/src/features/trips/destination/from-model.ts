@@ -3,7 +3,8 @@ import type { AnswerModel } from '../../../model/answer-model.ts';
 import { shorten } from '../../../text/sentences.ts';
 import { countryName } from '../../places/names.ts';
 import { classifySight } from '../../places/sights/classify.ts';
-import type { Candidate, Surroundings } from './from-data.ts';
+import type { Surroundings } from './from-data.ts';
+import type { Candidate } from './usual-sight.ts';
 
 const MOST_PLACES = 8;
 const system = `You list real places for a visitor to see in a town, best first, at most ${MOST_PLACES}.

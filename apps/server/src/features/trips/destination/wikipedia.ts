@@ -33,7 +33,7 @@ export async function wikipediaSights(wikimedia: Wikimedia, { base, radiusKm }: 
   return pages.flatMap(({ title, length, description, coordinates: [point] }) => {
     const category = classifySight(title, description);
     const name = withoutQualifier(title);
-    const renown = category ? renownOf(name, category, length) : 0;
+    const renown = category ? renownOf(name, category, length, false) : 0;
     if (!category || !point || renown < LEAST_RENOWN) return [];
     const sight: KnownSight = {
       name,

@@ -5,11 +5,16 @@ import { z } from 'zod';
 
 const guideFolder = join(import.meta.dirname, '../../../../guide');
 
-/** One file for each destination. */
-export function guideFiles(): string[] {
-  const names = readdirSync(guideFolder).filter((name) => name.endsWith('.yaml'));
-  return names.sort().map((name) => join(guideFolder, name));
+function yamlFilesIn(folder: string): string[] {
+  const names = readdirSync(folder).filter((name) => name.endsWith('.yaml'));
+  return names.sort().map((name) => join(folder, name));
 }
+
+/** One file for each destination. */
+export const guideFiles = () => yamlFilesIn(guideFolder);
+
+/** One file of short entries for each part of the world. */
+export const townFiles = () => yamlFilesIn(join(guideFolder, 'towns'));
 
 export function guideTable(name: 'landmarks' | 'fixed-links' | 'price-levels' | 'airport-changes'): string {
   return join(guideFolder, 'tables', `${name}.csv`);
@@ -87,3 +92,19 @@ export const guideEntrySchema = z
     'ticketWith must be the name of another sight',
   );
 export type GuideEntry = z.infer<typeof guideEntrySchema>;
+
+const highlight = z
+  .tuple([text, latitude, longitude, sight.shape.kind, sight.shape.minutes, text, text.optional()])
+  .transform(([name, lat, lon, category, minutes, note, wiki]) => ({ name, lat, lon, category, minutes, note, wiki }));
+
+/** A town's main sights, best first, without hours or fees. The pack and Wikivoyage add to them. */
+export const townEntrySchema = z.strictObject({
+  name: text,
+  aliases: z.array(text).default([]),
+  country: z.string().regex(/^[A-Z]{2}$/),
+  center: point,
+  food: text,
+  tip: text,
+  sights: z.array(highlight).min(5),
+});
+export type TownEntry = z.infer<typeof townEntrySchema>;

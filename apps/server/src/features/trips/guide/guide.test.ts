@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sightId } from '../destination/from-guide.ts';
 import { openPlanner, sightNames } from '../testing/planning.ts';
 import { guideDocuments } from './documents.ts';
-import { readGuide } from './read.ts';
+import { readGuide, readTownEntries } from './read.ts';
 
 const guide = readGuide();
 const { places, solveFor, requestFor, destinationAt } = await openPlanner();
@@ -27,6 +27,14 @@ test.for(guide)('$name is complete, is found first, and can be planned', async (
   const request = requestFor(name, name, { days: 4 });
   expect(destinationAt(request.destination).name).toBe(name);
   expect(sightNames((await solveFor(request)).days).length).toBeGreaterThanOrEqual(4);
+});
+
+test.for(readTownEntries())('the town of $name is suggested, and its best sight is planned', async (entry) => {
+  const { name, country, center, sights } = entry;
+  expect(sights.filter((sight) => distanceKm(sight, center) > 25)).toEqual([]);
+  expect(places.search(name, 4).some((place) => distanceKm(place, center) < 1)).toBe(true);
+  const { days } = await solveFor(requestFor(`${name} ${country}`, `${name} ${country}`, { days: 2 }));
+  expect(sightNames(days)).toContain(sights[0]?.name);
 });
 
 test('a sight becomes a library entry that says what and where it is', () => {

@@ -12,6 +12,8 @@ const LARGE_CITY_SIGHTS = 30;
 /** Rather than make days lighter than this share of their pace, a long trip gets free days. */
 const LIGHTEST_DAY = 0.7;
 const TIRED_DAY = 0.65;
+/** A day out is added for each day that the sights leave spare, give or take this much. */
+const SPARE_DAY = 0.2;
 /** No one wants a day out to where they live. */
 const HOME_KM = 15;
 
@@ -42,7 +44,7 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
     whole.length /
       (destination.sights.length >= LARGE_CITY_SIGHTS ? DAYS_PER_EXCURSION.large : DAYS_PER_EXCURSION.small),
   );
-  const count = Math.max(usual, Math.round(daysOfRoom - needed), excursions[0]?.wanted ? 1 : 0);
+  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), excursions[0]?.wanted ? 1 : 0);
 
   const plan = new Map<Frame, Sight | 'free'>();
   /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */

@@ -14,13 +14,15 @@ export function placeOf({ name, lat, lon }: Spot): Place {
   return { name, lon, lat, osmId: null };
 }
 
-function sightDetails(sight: Sight): Stop['sight'] {
+function sightDetails(sight: Sight, next?: Slot): Stop['sight'] {
   const { category, hours, closedOn, origin } = sight;
+  const isBroken = next?.kind === 'meal' && next.visitLeft > 0;
   return {
     category,
     hours,
     closedOn,
     needsDaylight: needsDaylight(sight),
+    resumes: isBroken ? { start: clockOf(next.end), end: clockOf(next.end + next.visitLeft) } : undefined,
     unconfirmed: origin === 'model' || undefined,
   };
 }
@@ -75,12 +77,15 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
     const { start, end } = slot;
     if (slot.kind === 'sight') {
       const { id, name, note } = slot.at;
-      return { ...stop(id, 'sight', slot.at, start, end, { title: name, note }), sight: sightDetails(slot.at) };
+      return {
+        ...stop(id, 'sight', slot.at, start, end, { title: name, note }),
+        sight: sightDetails(slot.at, slots[at + 1]),
+      };
     }
     if (slot.kind === 'meal')
       return stop(idOf(slot.meal), 'meal', slot.at, start, end, {
         title: slot.at.title,
-        note: slot.resumes ? 'The visit goes on afterwards.' : slot.at.note,
+        note: slot.visitLeft ? 'The visit goes on afterwards.' : slot.at.note,
       });
     const title = `${start < 16 * 60 && end - start >= 180 ? 'Free afternoon' : 'Free time'} in ${base.name}`;
     return stop(idOf(`rest${at}`), 'lodging', base, start, end, { title, note: '' });
@@ -115,7 +120,7 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
 
   if (arrives && setsOut - opens >= 120) first.note = `${first.note} The time after that is free.`.trim();
 
-  const path: { at: Waypoint; start: number; end: number; resumes?: string }[] = [
+  const path: { at: Waypoint; start: number; end: number; visitLeft?: number }[] = [
     { at: base, start: opens, end: setsOut },
     ...slots,
     { at: base, start: returns, end: returns },
@@ -124,7 +129,8 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
     const from = path[at] as (typeof path)[number];
     const leg = setting.leg(from.at, to.at);
     const spare = Math.floor((to.start - from.end - leg.minutes) / 5) * 5;
-    return { ...leg, note: from.resumes ?? (spare >= FREE_MINUTES ? `${formatDuration(spare)} free` : undefined) };
+    if (from.visitLeft) return { ...leg, note: `leave after ${formatDuration(from.visitLeft)} more of the visit` };
+    return { ...leg, note: spare >= FREE_MINUTES ? `${formatDuration(spare)} free` : undefined };
   });
   return { stops: [first, ...slots.map(stopFor), last], legs };
 }

@@ -1,4 +1,3 @@
-import { formatDuration } from '@visual-ai-answer/contract';
 import { ticketOf, type MealName, type Sight } from '../destination/types.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
@@ -10,8 +9,8 @@ type Times = { start: number; end: number };
 export type Slot = Times &
   (
     | { kind: 'sight'; at: Sight }
-    /** `resumes` says what a meal broke into. */
-    | { kind: 'meal'; at: Table; meal: MealName; resumes?: string }
+    /** `visitLeft` is the minutes that remain of a visit that the meal broke into. */
+    | { kind: 'meal'; at: Table; meal: MealName; visitLeft: number }
     | { kind: 'rest'; at: Waypoint }
   );
 
@@ -118,9 +117,9 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
 
     const end = start + rhythm[meal];
     const more = unfinished ? downToFive(Math.min(unfinished.minutes, unfinished.closes - end)) : 0;
-    const resumes = more >= 20 ? `leave after ${formatDuration(more)} more of the visit` : undefined;
-    take({ kind: 'meal', at, meal, start, end, resumes }, meal === 'dinner' ? 0 : 0.7);
-    if (resumes) now += more;
+    const visitLeft = more >= 20 ? more : 0;
+    take({ kind: 'meal', at, meal, start, end, visitLeft }, meal === 'dinner' ? 0 : 0.7);
+    now += visitLeft;
     unfinished = undefined;
     eaten.push(at.name);
     return true;
