@@ -57,7 +57,9 @@ function Page({ answer, onReplaced }: { answer: LocalAnswer; onReplaced: (newId:
       {blocks.length === 0 && streaming && <StorySkeleton />}
       <AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />
       {blocks.length > 0 && !streaming && <AnswerActions answer={answer} />}
-      <Suggestions answer={answer} />
+      {answer.status !== 'streaming' && (
+        <Suggestions title="Keep exploring" questions={answer.suggestions} parentId={answer.id} />
+      )}
     </>
   );
 }

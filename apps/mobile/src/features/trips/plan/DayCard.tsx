@@ -5,7 +5,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import Sunset from 'lucide-react-native/icons/sunset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapCard } from '../../../blocks/map/MapCard';
 import { skies } from '../../../blocks/skies';
@@ -18,8 +18,9 @@ import { Timeline } from './Timeline';
 import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
 
-/** The map costs about as much to draw as this many stops. */
+/** Each costs about as much to draw as this many stops. */
 const MAP_ROWS = 4;
+const ENDING_ROWS = 3;
 
 function forecastInWords({ sky, low, high, rainChance }: ForecastDay): string {
   const fahrenheit = getLocales()[0].temperatureUnit === 'fahrenheit';
@@ -48,17 +49,19 @@ interface Props {
   prices: Prices;
   onOpen: (stop: Stop) => void;
   onAdd?: () => void;
+  /** What follows the day. It is drawn last, so that it never moves. */
+  ending: ReactNode;
 }
 
-export function DayCard({ day, prices, onOpen, onAdd }: Props) {
+export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
   const { index, title, walkKm, stops, forecast, daylight, warnings, tips } = day;
   const name = `Day ${index + 1}`;
   const total = prices.dayTotals[index] ?? 0;
   const caption = dotted(name, walkKm > 0 && `${formatKm(walkKm)} on foot`, total > 0 && prices.about(total));
   const header = { title, caption, artwork: <RouteArt day={day} />, height: 150 };
   const map = mapOfDay(day);
-  const rows = stops.length + MAP_ROWS;
-  const drawn = useGrowing(rows);
+  const drawn = useGrowing(stops.length + MAP_ROWS + ENDING_ROWS);
+  const afterStops = drawn - stops.length;
   return (
     <View role="group" aria-label={`${name}, ${formatDay(day.date, 'EEEE d MMMM')}`} style={styles.card}>
       {day.photo ? <CreditedCard photo={day.photo} {...header} /> : <PhotoCard {...header} />}
@@ -76,7 +79,7 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
       ) : (
         <Notice tone="info" icon={Plane} message="This day is spent on the way." />
       )}
-      {stops.length > 0 && (
+      {stops.length > 0 && afterStops > 0 && (
         <View style={styles.total}>
           {onAdd && day.kind !== 'travel' ? <Chip icon={Plus} label="Add a stop" onPress={onAdd} /> : <View />}
           <Text variant="control" color="muted">
@@ -84,14 +87,17 @@ export function DayCard({ day, prices, onOpen, onAdd }: Props) {
           </Text>
         </View>
       )}
-      {tips.length > 0 && drawn > stops.length && (
+      {tips.length > 0 && afterStops > 0 && (
         <View style={styles.tips}>
           {tips.map((tip) => (
             <Notice key={tip} tone="warning" icon={Lightbulb} message={tip} />
           ))}
         </View>
       )}
-      {map.markers.length > 1 && drawn >= rows && <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />}
+      {map.markers.length > 1 && afterStops >= MAP_ROWS && (
+        <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />
+      )}
+      {drawn === Infinity && ending}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { startTransition, useDeferredValue, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalAnswer } from '../../../data';
 import { openFile } from '../../../platform/sharing';
@@ -21,6 +21,7 @@ import { DayChips, type Page } from './DayChips';
 import { Overview } from './Overview';
 import { StopSheet } from './StopSheet';
 import { Total } from './Total';
+import { useGrowing } from './use-growing';
 import { usePrices } from './use-prices';
 
 interface Props {
@@ -42,21 +43,42 @@ function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
 export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Props) {
   const prices = usePrices(trip, days);
   const scroller = useRef<ScrollHandle>(null);
-  const [chosen, setChosen] = useState<Page>(0);
-  const page = useDeferredValue(chosen);
+  const [page, setPage] = useState<Page>(0);
   const [picking, setPicking] = useState(false);
   // The sheet keeps its stop while it slides away, and starts afresh at each opening.
   const [sheet, setSheet] = useState<{ opening: number; visible: boolean; day: number; stop?: Stop }>();
   const day = page === 'map' ? undefined : days[page];
   const next = day && days[day.index + 1];
+  // Text is slowest to lay out the first time, so the total, the chips and the page each get a frame.
+  const drawn = useGrowing(3, 1);
   const editable = answer.status === 'complete';
 
   const openSheet = (day: number, stop?: Stop) =>
     setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
-  const turnTo = (to: Page) => {
-    setChosen(to);
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  };
+  const turnTo = (to: Page) => startTransition(() => setPage(to));
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [page]);
+
+  const ending = (
+    <>
+      {next && (
+        <Button
+          variant="secondary"
+          label={`Next: ${formatDay(next.date, 'EEEE d')}`}
+          trailingIcon={ArrowRight}
+          onPress={() => turnTo(next.index)}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {trip.priceNotes.join(' ')}
+      </Text>
+      <View style={styles.more}>
+        <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
+        <SourcesButton sources={answer.sources} />
+        <ReportButton answerId={answer.id} />
+      </View>
+      <AnswerStatus answer={answer} onReplaced={onReplaced} />
+    </>
+  );
 
   return (
     <Screen
@@ -89,38 +111,24 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
       contentStyle={styles.content}
     >
       <Total trip={trip} prices={prices} />
-      <DayChips days={days} page={chosen} onPick={turnTo} />
-      <View style={styles.page}>
-        {(page === 0 || page === 'map') && trip.warnings.map((warning) => <Notice key={warning} message={warning} />)}
-        {day ? (
-          <DayCard
-            key={day.index}
-            day={day}
-            prices={prices}
-            onOpen={(stop) => openSheet(day.index, stop)}
-            onAdd={editable ? () => openSheet(day.index) : undefined}
-          />
-        ) : (
-          <Overview days={days} prices={prices} onPick={turnTo} />
-        )}
-        {next && (
-          <Button
-            variant="secondary"
-            label={`Next: ${formatDay(next.date, 'EEEE d')}`}
-            trailingIcon={ArrowRight}
-            onPress={() => turnTo(next.index)}
-          />
-        )}
-        <Text variant="caption" color="muted">
-          {trip.priceNotes.join(' ')}
-        </Text>
-        <View style={styles.more}>
-          <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
-          <SourcesButton sources={answer.sources} />
-          <ReportButton answerId={answer.id} />
+      {drawn > 1 && <DayChips days={days} page={page} onPick={turnTo} />}
+      {drawn > 2 && (
+        <View style={styles.page}>
+          {(page === 0 || page === 'map') && trip.warnings.map((warning) => <Notice key={warning} message={warning} />)}
+          {day ? (
+            <DayCard
+              key={day.index}
+              day={day}
+              prices={prices}
+              onOpen={(stop) => openSheet(day.index, stop)}
+              onAdd={editable ? () => openSheet(day.index) : undefined}
+              ending={ending}
+            />
+          ) : (
+            <Overview days={days} prices={prices} onPick={turnTo} ending={ending} />
+          )}
         </View>
-        <AnswerStatus answer={answer} onReplaced={onReplaced} />
-      </View>
+      )}
 
       <CurrencyPicker
         visible={picking}

@@ -1,4 +1,5 @@
 import type { TripDay } from '@visual-ai-answer/contract';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapCard } from '../../../blocks/map/MapCard';
 import { Divider, NumberBadge, space, Text, Touchable } from '../../../ui';
@@ -7,8 +8,16 @@ import { pinsOfTrip, sightsOf } from './route';
 import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
 
+interface Props {
+  days: TripDay[];
+  prices: Prices;
+  onPick: (day: number) => void;
+  /** What follows the days. It is drawn last, so that it never moves. */
+  ending: ReactNode;
+}
+
 /** The whole trip: a map of its main sights, and its days at a glance. */
-export function Overview({ days, prices, onPick }: { days: TripDay[]; prices: Prices; onPick: (day: number) => void }) {
+export function Overview({ days, prices, onPick, ending }: Props) {
   const pins = pinsOfTrip(days);
   const drawn = useGrowing(days.length);
   return (
@@ -38,6 +47,7 @@ export function Overview({ days, prices, onPick }: { days: TripDay[]; prices: Pr
           </View>
         ))}
       </View>
+      {drawn === Infinity && ending}
     </View>
   );
 }

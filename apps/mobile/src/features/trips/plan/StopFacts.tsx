@@ -10,8 +10,10 @@ import type { Prices } from './use-prices';
 
 export function StopFacts({ stop, prices }: { stop: Stop; prices: Prices }) {
   const closed = weekdays.filter((day) => stop.sight?.closedOn.includes(day)).map(capitalized);
+  const resumes = stop.sight?.resumes;
+  const times = resumes ? `${localTimes(stop)} and ${resumes.start}–${resumes.end}` : localTimes(stop);
   const facts = [
-    { icon: Clock, words: dotted(localTimes(stop), zonesInWords(stop) ?? 'local time') },
+    { icon: Clock, words: dotted(times, zonesInWords(stop) ?? 'local time') },
     { icon: DoorOpen, words: dotted(hoursInWords(stop), closed.length > 0 && `Closed ${closed.join(', ')}`) },
     { icon: Wallet, words: dotted(stop.priceBase !== 0 && prices.tag(stop.priceBase), stop.cost?.basis) },
   ].filter(({ words }) => words);

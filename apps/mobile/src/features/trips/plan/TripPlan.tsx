@@ -1,9 +1,9 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useAnswer, type LocalAnswer } from '../../../data';
 import type { ScreenProps } from '../../../navigation/routes';
-import { EmptyState, Header, Screen } from '../../../ui';
+import { announce, EmptyState, haptics, Header, Screen } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { draftOf } from '../setup/draft';
 import { useDraft } from '../setup/use-draft';
@@ -16,10 +16,23 @@ function objectionOf({ failure, problem }: LocalAnswer): string | undefined {
   return failure?.code === 'failed' ? failure.message : undefined;
 }
 
+function useAnnouncedPlan(answer?: LocalAnswer | null): void {
+  const stage = answer?.days ? 'ready' : answer?.status;
+  const before = useRef(stage);
+  useEffect(() => {
+    if (before.current === 'streaming' && stage === 'ready') {
+      announce('Your plan is ready');
+      haptics.success();
+    }
+    before.current = stage;
+  }, [stage]);
+}
+
 export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
   // Deferred from the start, so that React draws the screen in slices and not within the tap that opens it.
   const latest = useDeferredValue<ReturnType<typeof useAnswer> | false>(useAnswer(route.params.id), false);
   const answer = latest === false ? undefined : latest;
+  useAnnouncedPlan(answer);
   const { change } = useDraft();
   const header = <Header title="Trip plan" />;
 

@@ -37,6 +37,22 @@ test('an overnight flight starts and ends by the clocks of its own airports', ()
   ).toEqual([['Lisbon Airport (LIS)', { date: '2030-04-01', time: '22:30' }, { date: '2030-04-02', time: '01:10' }]]);
 });
 
+test('a visit that lunch breaks into is two events', () => {
+  const resumes = { start: '14:00', end: '15:30' };
+  const broken = days.map((day) => ({
+    ...day,
+    stops: day.stops.map((stop) =>
+      stop.title === 'São Jorge Castle' && stop.sight ? { ...stop, sight: { ...stop.sight, resumes } } : stop,
+    ),
+  }));
+  const [morning, afternoon] = exported(broken).filter(({ summary }) => summary === 'São Jorge Castle');
+  expect([afternoon?.startDate, afternoon?.endDate].map(String)).toEqual([
+    '2030-03-30T14:00:00Z',
+    '2030-03-30T15:30:00Z',
+  ]);
+  expect(afternoon?.uid).not.toBe(morning?.uid);
+});
+
 test('a later export of a re-timed trip updates the same events', () => {
   const later = days.map((day) => ({ ...day, stops: day.stops.map((stop) => ({ ...stop, start: '08:00' })) }));
   const [first, second] = [exported(days), exported(later, now + 5_000)];

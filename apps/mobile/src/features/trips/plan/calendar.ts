@@ -49,13 +49,22 @@ function event(trip: Trip, day: TripDay, stop: Stop, now: number): string[] {
   ];
 }
 
+/** A visit that lunch breaks into is two events. */
+function partsOf(stop: Stop): Stop[] {
+  const resumes = stop.sight?.resumes;
+  return resumes ? [stop, { ...stop, ...resumes, id: `${stop.id}-resumed` }] : [stop];
+}
+
 /**
  * An iCalendar file with an event for each sight, meal and journey. Times are instants in UTC, which every
  * calendar shows rightly in the zone that it is in, on either side of a clock change.
  */
 export function calendarOf(title: string, trip: Trip, days: TripDay[], now: number): string {
   const events = days.flatMap((day) =>
-    day.stops.filter(({ kind }) => kind !== 'lodging').flatMap((stop) => event(trip, day, stop, now)),
+    day.stops
+      .filter(({ kind }) => kind !== 'lodging')
+      .flatMap(partsOf)
+      .flatMap((stop) => event(trip, day, stop, now)),
   );
   const head = ['VERSION:2.0', 'PRODID:-//Visual Ai Answer//Trips//EN', `X-WR-CALNAME:${text(title)}`];
   return ['BEGIN:VCALENDAR', ...head, ...events, 'END:VCALENDAR'].map((line) => `${folded(line)}\r\n`).join('');

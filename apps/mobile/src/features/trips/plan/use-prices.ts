@@ -7,7 +7,7 @@ import {
   type TripPrices,
 } from '@visual-ai-answer/contract';
 import { getLocales } from 'expo-localization';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useResource, useStoredValue } from '../../../data';
 import { useNow } from '../../../ui';
 
@@ -28,7 +28,8 @@ export function usePrices(trip: Trip, days: TripDay[]): Prices {
   const [picked, pick] = useStoredValue(`draft:trip-currency:${trip.id}`, trip.currency);
   const wanted = useDeferredValue(picked);
   const latest = useDeferredValue(useResource('/rates', ratesSchema, { maxAgeMs: HOUR_MS }).data);
-  const prices = priceTrip(trip, days, wanted, new Date(useNow(HOUR_MS)), latest);
+  const now = useNow(HOUR_MS);
+  const prices = useMemo(() => priceTrip(trip, days, wanted, new Date(now), latest), [trip, days, wanted, now, latest]);
   const locale = getLocales()[0].languageTag;
   const about = (amount: number) => `≈\u00a0${formatMoney(amount, prices.currency, locale)}`;
   const tag = (priceBase: number | null, included?: boolean) => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useData } from '../../../data';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -9,6 +9,9 @@ import { useDraft } from './use-draft';
 
 /** Booked times belong to one destination, and would otherwise shape the next trip unnoticed. */
 const unbooked = { arrivalTime: '', departureTime: '' };
+
+/** Lets the screen draw and answer touches between two pieces of work. */
+const pause = () => new Promise((resume) => setTimeout(resume));
 
 export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onProblems: (found: Problems) => void) {
   const { api, answers } = useData();
@@ -46,20 +49,22 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
   }
 
   async function start() {
+    await pause();
     const [from, to] = await Promise.all([
       resolveEntry(api, draft.origin, 'Enter where you start'),
       resolveEntry(api, draft.destination, 'Enter where you are going'),
     ]);
     const places = { origin: from.entry ?? draft.origin, destination: to.entry ?? draft.destination };
-    store(places);
+    if (!draft.origin.place || !draft.destination.place) store(places);
     const { request, problems: others } = readDraft({ ...draft, ...places });
     const found = { ...others, origin: from.problem, destination: to.problem };
-    setProblems(found);
     if (!request) {
+      setProblems(found);
       haptics.error();
       return onProblems(found);
     }
     const started = await answers.start({ kind: 'trip', trip: request });
+    await pause();
     if (started.ok) navigation.navigate('TripPlan', { id: started.value });
     else toast(started.failure.message, { tone: 'error' });
   }
@@ -67,7 +72,7 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
   function build() {
     Keyboard.dismiss();
     setBusy('building');
-    void start().finally(() => setBusy(undefined));
+    void start().finally(() => startTransition(() => setBusy(undefined)));
   }
 
   // A count is wrong as soon as it is typed. The other fields are judged on "Build plan", when they are finished.
