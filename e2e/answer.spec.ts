@@ -115,7 +115,7 @@ test('a newcomer’s first questions give a map, a table and a card with no mode
   await signIn(page, await serve());
   const starters = page.getByRole('heading', { name: 'Good places to start' });
   await page.getByRole('button', { name: /^Where is/ }).click();
-  await expect(page.getByRole('list', { name: 'Places on the map' })).toContainText('Ulaanbaatar');
+  await expect(page.getByRole('list', { name: 'Places on the map' })).toContainText('Tbilisi');
   await goBack(page);
   await expect(starters).toBeHidden();
 

@@ -34,8 +34,9 @@ interface Props {
 
 function Section({ block, growing, sources }: Props) {
   const { icon, heading } = definitionOf(block);
-  // The opening comes straight after the question, so its title is set as a note under it.
-  const title = block.id === openingBlockId ? undefined : (block.title ?? heading);
+  // A lead quote comes straight after the question, so its title is set as a note under it.
+  const leads = block.id === openingBlockId && block.type === 'text' && block.payload.quote;
+  const title = leads ? undefined : (block.title ?? heading);
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
   const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');

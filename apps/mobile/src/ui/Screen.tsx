@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { startTransition, use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
@@ -60,7 +60,7 @@ export function Screen({ header, footer, scroll = true, scrollProps, contentStyl
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottom }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent: { layout } }) => startTransition(() => setFooterHeight(layout.height))}
           style={[styles.footer, { paddingBottom: space.md + bottom }]}
         >
           <View style={styles.footerRow}>{footer}</View>

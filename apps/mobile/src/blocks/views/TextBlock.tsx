@@ -37,7 +37,7 @@ export function TextBlock({ block, growing }: BlockProps<'text'>) {
   return (
     <View style={styles.block}>
       <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing && !quote} />
-      {opens && block.title ? (
+      {quote && block.title ? (
         <Text variant="caption" weight="medium" color="muted">
           {block.title}
         </Text>

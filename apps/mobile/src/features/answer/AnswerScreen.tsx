@@ -1,6 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAnswer, useThread } from '../../data';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -75,7 +75,8 @@ function Thread({ id }: { id: string }) {
         ref: scroller,
         tabIndex: 0,
         keyboardDismissMode: 'interactive',
-        onLayout: ({ nativeEvent }) => setViewport(nativeEvent.layout.height),
+        // As transitions, measurements do not make React start over on an answer that it is still drawing.
+        onLayout: ({ nativeEvent: { layout } }) => startTransition(() => setViewport(layout.height)),
         onScroll: ({ nativeEvent: { contentOffset } }) =>
           setScrolledTo(ids.findLast((turn) => topOf(turn) <= contentOffset.y + viewport / 3)),
       }}
@@ -84,7 +85,7 @@ function Thread({ id }: { id: string }) {
         <View
           key={turn}
           onLayout={({ nativeEvent: { layout } }) => {
-            if (layout.height > 0) setHeights((known) => ({ ...known, [turn]: layout.height }));
+            if (layout.height > 0) startTransition(() => setHeights((known) => ({ ...known, [turn]: layout.height })));
           }}
           // A follow-up gets a screen's height at once, so that it can stand at the top while it grows.
           style={[styles.turn, index > 0 && styles.later, index > 0 && turn === lastId && { minHeight: viewport }]}
