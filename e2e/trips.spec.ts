@@ -128,6 +128,9 @@ test('the flight from London is a stop of the day, and is kept off the map of Os
   await expect(map).not.toContainText(/Fly|Airport/);
   const corners = (await map.locator('polyline').getAttribute('points'))?.split(' ');
   expect(corners).toHaveLength((await stops(page).count()) - 1);
+
+  await button(page, /^Marker 1: /).click();
+  await expect(page.getByTestId('marker-label')).toBeVisible();
 });
 
 test('a stop is removed, brought back with Undo, swapped and opened in a maps app', async ({ page, serve }) => {

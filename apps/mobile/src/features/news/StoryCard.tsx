@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { useData } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
-import { haptics, makeStyles, radius, Skeleton, space, Text, toast, Touchable, useNow } from '../../ui';
+import { haptics, makeStyles, radius, Skeleton, space, Text, toast, Touchable, useNow, useTextScale } from '../../ui';
 import { StoryPicture } from './StoryPicture';
 import { ageOf, MINUTE_MS, outletsOf } from './wording';
 
@@ -26,12 +26,13 @@ function useOpenStory(storyId: string) {
 export function StoryCard({ story }: { story: NewsStory }) {
   const styles = useStyles();
   const open = useOpenStory(story.id);
+  const textScale = useTextScale();
   const { title, publisher, outlets, publishedAt, imageUrl } = story;
   const details = [outlets > 1 && outletsOf(outlets), ageOf(publishedAt, useNow(MINUTE_MS))];
   return (
     <Touchable onPress={() => void open()} style={styles.row}>
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={4}>
+        <Text variant="label" numberOfLines={Math.round(4 * textScale)}>
           {title}
         </Text>
         <View style={styles.details}>

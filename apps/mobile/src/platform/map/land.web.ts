@@ -1,3 +1,4 @@
+import type { Feature, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import { toWorld } from './projection';
@@ -10,6 +11,8 @@ export interface Ring {
   right: number;
   top: number;
   bottom: number;
+  /** On a country's largest piece of land. */
+  name?: string;
 }
 
 const COUNTRIES_PER_TASK = 12;
@@ -29,14 +32,20 @@ function ringOf(positions: number[][]): Ring {
   return ring;
 }
 
+const areaOf = ({ left, right, top, bottom }: Ring) => (right - left) * (bottom - top);
+
 async function read(): Promise<Ring[]> {
   const response = await fetch(vendorUrl('countries-50m.json'));
-  const world = (await response.json()) as Topology<{ countries: GeometryCollection }>;
+  const world = (await response.json()) as Topology<{ countries: GeometryCollection<{ name: string }> }>;
   const rings: Ring[] = [];
   for (const [index, country] of world.objects.countries.geometries.entries()) {
     if (index % COUNTRIES_PER_TASK === 0) await new Promise((resume) => setTimeout(resume));
-    if (country.type === 'Polygon') rings.push(...feature(world, country).geometry.coordinates.map(ringOf));
-    if (country.type === 'MultiPolygon') rings.push(...feature(world, country).geometry.coordinates.flat().map(ringOf));
+    if (country.type !== 'Polygon' && country.type !== 'MultiPolygon') continue;
+    const { geometry } = feature(world, country) as Feature<Polygon | MultiPolygon>;
+    const own = (geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat()).map(ringOf);
+    const [largest] = own.sort((a, b) => areaOf(b) - areaOf(a));
+    if (largest) largest.name = country.properties?.name;
+    rings.push(...own);
   }
   return rings;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { cameraFor, regionOf, toScreen } from './projection.ts';
+import { cameraFor, regionOf, scaleOf, toScreen } from './projection.ts';
 
 const size = { width: 350, height: 210 };
 const fit = (route: { lat: number; lon: number }[]) => cameraFor({ markers: [], route }, size);
@@ -36,4 +36,12 @@ it('gives a phone’s map bounds that hold every place and stay on the globe', (
   const { latitude, latitudeDelta } = regionOf(cameraFor({ markers: [], route: places }, screen), screen);
   expect(latitude + latitudeDelta / 2).toSatisfy((north: number) => north > 69.6 && north < 90);
   expect(latitude - latitudeDelta / 2).toSatisfy((south: number) => south < -33.9 && south > -90);
+});
+
+it('draws a scale bar as long as its distance is on the map', () => {
+  const camera = { lat: 60, lon: 10, zoom: 12 };
+  const { metres, px } = scaleOf(camera, 80);
+  const halfKmNorth = toScreen({ lat: 60 + 0.5 / 111.32, lon: 10 }, camera, size);
+  expect(metres).toBe(500);
+  expect(px).toBeCloseTo(size.height / 2 - halfKmNorth.y, 0);
 });

@@ -2,8 +2,10 @@ import type { Point } from '@visual-ai-answer/contract';
 import type { Camera, MapProps, Size } from './types';
 
 const WORLD_PX = 512;
+const EQUATOR_METRES = 40_075_000;
 const MAX_LATITUDE = 85;
-const MARGIN_PX = 44;
+/** The sides are wider, to keep markers from under the button in the corner. */
+const MARGIN = { x: 64, y: 36 };
 const STREET_ZOOM = 15;
 const TOWN_ZOOM = 11;
 
@@ -43,8 +45,8 @@ export function cameraFor({ markers, route, camera }: MapProps, { width, height 
   const overDateLine = extent(world.map(({ x }) => (x < 0.5 ? x + 1 : x)));
   const across = overDateLine.span < direct.span ? overDateLine : direct;
   const down = extent(world.map(({ y }) => y));
-  const room = (length: number) => Math.max(length - 2 * MARGIN_PX, MARGIN_PX);
-  const fitting = Math.min(room(width) / across.span, room(height) / down.span);
+  const room = (length: number, margin: number) => Math.max(length - 2 * margin, margin);
+  const fitting = Math.min(room(width, MARGIN.x) / across.span, room(height, MARGIN.y) / down.span);
   return {
     lon: ((across.middle % 1) - 0.5) * 360,
     lat: latitudeAt(down.middle),
@@ -63,4 +65,13 @@ export function regionOf(camera: Camera, { width, height }: Size) {
     latitudeDelta: north - south,
     longitudeDelta: Math.min((width / worldWidth(camera)) * 360, 359),
   };
+}
+
+/** A round distance of at most this many pixels, for a scale bar. */
+export function scaleOf(camera: Camera, mostPx: number): { metres: number; px: number } {
+  const metresPerPx = (EQUATOR_METRES * Math.cos((camera.lat * Math.PI) / 180)) / worldWidth(camera);
+  const most = metresPerPx * mostPx;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const metres = power * ([5, 2].find((step) => step * power <= most) ?? 1);
+  return { metres, px: metres / metresPerPx };
 }

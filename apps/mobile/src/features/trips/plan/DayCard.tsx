@@ -6,11 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sunset from 'lucide-react-native/icons/sunset';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MapCard } from '../../../blocks/map/MapCard';
 import { skies } from '../../../blocks/skies';
 import { usePictureUrl } from '../../../data';
-import { Chip, Icon, Notice, PhotoCard, space, Text, type Glyph } from '../../../ui';
+import { Chip, column, Icon, Notice, PhotoCard, space, Text, useTextScale, type Glyph } from '../../../ui';
 import { dotted, formatDay, formatKm } from '../wording';
 import { mapOfDay } from './route';
 import { RouteArt } from './RouteArt';
@@ -21,6 +21,8 @@ import type { Prices } from './use-prices';
 /** Each costs about as much to draw as this many stops. */
 const MAP_ROWS = 4;
 const ENDING_ROWS = 3;
+const HEADER_PX = 150;
+const WALK_WORTH_TELLING_KM = 0.5;
 
 function forecastInWords({ sky, low, high, rainChance }: ForecastDay): string {
   const fahrenheit = getLocales()[0].temperatureUnit === 'fahrenheit';
@@ -57,8 +59,16 @@ export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
   const { index, title, walkKm, stops, forecast, daylight, warnings, tips } = day;
   const name = `Day ${index + 1}`;
   const total = prices.dayTotals[index] ?? 0;
-  const caption = dotted(name, walkKm > 0 && `${formatKm(walkKm)} on foot`, total > 0 && prices.about(total));
-  const header = { title, caption, artwork: <RouteArt day={day} />, height: 150 };
+  const caption = dotted(
+    name,
+    walkKm >= WALK_WORTH_TELLING_KM && `${formatKm(walkKm)} on foot`,
+    total > 0 && prices.about(total),
+  );
+  const width = Math.min(useWindowDimensions().width, column.maxWidth);
+  const textScale = useTextScale();
+  // A photo is not cut to a strip on a wide screen, nor covered by large text.
+  const height = Math.round(Math.max(HEADER_PX, day.photo ? width * 0.38 : 0) * textScale);
+  const header = { title, caption, artwork: <RouteArt day={day} />, height };
   const map = mapOfDay(day);
   const drawn = useGrowing(stops.length + MAP_ROWS + ENDING_ROWS);
   const afterStops = drawn - stops.length;

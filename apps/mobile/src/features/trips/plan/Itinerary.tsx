@@ -7,7 +7,7 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalAnswer } from '../../../data';
 import { openFile } from '../../../platform/sharing';
-import { Button, Chip, Header, Notice, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
+import { Button, Chip, Header, Notice, Screen, space, Text, toast, useTextScale, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { SourcesButton } from '../../answer/SourcesButton';
 import { ReportButton } from '../../privacy/ReportButton';
@@ -42,6 +42,7 @@ function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
 /** Draws one day at a time, so that a fortnight costs no more than a weekend. */
 export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Props) {
   const prices = usePrices(trip, days);
+  const largeText = useTextScale() > 1.3;
   const scroller = useRef<ScrollHandle>(null);
   const [page, setPage] = useState<Page>(0);
   const [picking, setPicking] = useState(false);
@@ -97,7 +98,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
           <Button
             variant="secondary"
             icon={CalendarPlus}
-            label="Add to calendar"
+            label={largeText ? 'Calendar' : 'Add to calendar'}
             onPress={() => exportCalendar(answer.title, trip, days)}
             style={styles.fill}
           />

@@ -11,11 +11,24 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { View } from 'react-native';
-import { Icon, makeStyles, NumberBadge, radius, space, Text, textUnits, Touchable, type Glyph } from '../../../ui';
+import {
+  Icon,
+  makeStyles,
+  NumberBadge,
+  radius,
+  space,
+  Text,
+  textUnits,
+  Touchable,
+  useTextScale,
+  type Glyph,
+} from '../../../ui';
 import { dotted } from '../wording';
 import { numberOf } from './route';
-import { dayShift, hoursInWords, legInWords } from './stop-words';
+import { dayShift, hoursInWords, legInWords, localTimes } from './stop-words';
 import type { Prices } from './use-prices';
+
+const STACKED_FROM_SCALE = 1.4;
 
 const modeIcons: Record<Leg['mode'] | JourneyMode, Glyph> = {
   walk: Footprints,
@@ -55,6 +68,35 @@ function LegLine({ leg }: { leg: Leg }) {
   );
 }
 
+function Times({ stop, inLine }: { stop: Stop; inLine: boolean }) {
+  const styles = useStyles();
+  const shift = dayShift(stop);
+  if (inLine) {
+    return (
+      <Text variant="caption" weight="semibold" color="muted">
+        {localTimes(stop)}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.times}>
+      <Text variant="caption" weight="semibold" style={styles.time}>
+        {stop.start}
+      </Text>
+      {(stop.end !== stop.start || shift !== '') && (
+        <Text variant="caption" color="muted" style={styles.time}>
+          {stop.end}
+        </Text>
+      )}
+      {shift ? (
+        <Text variant="micro" color="accent">
+          {shift} day
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 interface RowProps {
   stop: Stop;
   number?: number;
@@ -66,32 +108,21 @@ interface RowProps {
 
 function StopRow({ stop, number, leg, price, onOpen }: RowProps) {
   const styles = useStyles();
-  const shift = dayShift(stop);
+  // Beside large text, a column of times would leave the words a few letters a line.
+  const isStacked = useTextScale() >= STACKED_FROM_SCALE;
+  const times = <Times stop={stop} inLine={isStacked} />;
   // A ticket or a meal needs no explaining, unlike a room, the day's fares or a missing price.
   const basis = stop.kind === 'lodging' || !price ? stop.cost?.basis : undefined;
   const details = [stop.note, dotted(hoursInWords(stop), basis)].filter(Boolean);
   return (
     <Touchable onPress={() => onOpen(stop)} style={styles.row}>
-      <View style={styles.times}>
-        <Text variant="caption" weight="semibold" style={styles.time}>
-          {stop.start}
-        </Text>
-        {(stop.end !== stop.start || shift !== '') && (
-          <Text variant="caption" color="muted" style={styles.time}>
-            {stop.end}
-          </Text>
-        )}
-        {shift ? (
-          <Text variant="micro" color="accent">
-            {shift} day
-          </Text>
-        ) : null}
-      </View>
+      {!isStacked && times}
       <View style={styles.rail}>
         <Badge stop={stop} number={number} />
         {leg && <View style={styles.dots} />}
       </View>
       <View style={styles.words}>
+        {isStacked && times}
         <View style={styles.heading}>
           <Text variant="label" style={styles.title}>
             {stop.title}

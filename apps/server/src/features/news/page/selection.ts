@@ -1,14 +1,21 @@
 import { oldestFirst, type Article } from '../article.ts';
 import { termsHeldBy, type Topic } from '../search.ts';
-import { byProminence } from '../stories/roles.ts';
+import { byProminence, isSidePiece } from '../stories/roles.ts';
 import type { Story } from '../stories/story.ts';
 
 const MOST_MOMENTS = 5;
 const MOST_READ = 8;
 const MOST_FOR_FOLLOW_UP = 4;
 
+/** Side pieces stay in the coverage, but do not tell the story unless nothing else does. */
+function plainReports({ reports }: Story): Article[] {
+  const plain = reports.filter((report) => !isSidePiece(report));
+  return plain.length > 0 ? plain : reports;
+}
+
 /** The first and the latest report, and between them the best of each stretch of time. */
-export function turningPoints({ reports }: Story): Article[] {
+export function turningPoints(story: Story): Article[] {
+  const reports = plainReports(story);
   const [first, last] = [reports[0], reports.at(-1)];
   if (!first || !last || reports.length <= MOST_MOMENTS) return reports;
   const timeOf = ({ publishedAt }: Article) => Date.parse(publishedAt);
@@ -20,8 +27,8 @@ export function turningPoints({ reports }: Story): Article[] {
 }
 
 /** The reports that key points are drawn from: every outlet's best before any outlet's second. */
-export function reading({ reports }: Story): Article[] {
-  const ranked = byProminence(reports);
+export function reading(story: Story): Article[] {
+  const ranked = byProminence(plainReports(story));
   const bestOfEach = [...Map.groupBy(ranked, ({ publisher }) => publisher).values()].flatMap((own) => own.slice(0, 1));
   return [...new Set([...bestOfEach, ...ranked])].slice(0, MOST_READ);
 }

@@ -42,8 +42,15 @@ function originalsOf(reports: Report[]): Report[] {
 }
 
 const LEAD_HALF_LIFE_MS = 24 * HOUR;
-const sidePiece =
-  /^(?:watch|video|listen|live|opinion|analysis|in pictures|photos)\b|\b(?:live|live updates)(?::|$)|\?$/i;
+const sideTitle =
+  /^(?:watch|see the|video|listen|live|opinion|analysis|in pictures|photos|fact check|how to|what to know)\b|\b(?:live|live updates)(?::|$)|\?$/i;
+/** Many columns bear no mark of it but their address. */
+const sideAddress = /\/(?:opinions?|commentisfree|editorials?|columnists?|podcasts?|briefing)\//i;
+
+/** An opinion, a how-to or a gallery, as against a report of what happened. */
+export function isSidePiece({ title, url }: Pick<Report, 'title' | 'url'>): boolean {
+  return sideTitle.test(title) || sideAddress.test(url);
+}
 
 /** How well each report would head the story: recent, plain news, in the words that the others use. */
 export function byProminence<Member extends Report>(reports: Member[]): Member[] {
@@ -55,8 +62,7 @@ export function byProminence<Member extends Report>(reports: Member[]): Member[]
   const scored = reports.map((report) => {
     const terms = new Set(splitTerms(report.titleTerms));
     const shared = [...terms].reduce((sum, term) => sum + (mentions.get(term) ?? 1) - 1, 1);
-    const fitness =
-      (shared / Math.sqrt(terms.size + 1)) * (sidePiece.test(report.title) ? 0.5 : 1) * (report.summary ? 1 : 0.8);
+    const fitness = (shared / Math.sqrt(terms.size + 1)) * (isSidePiece(report) ? 0.5 : 1) * (report.summary ? 1 : 0.8);
     return { report, score: Math.log2(fitness) + Date.parse(report.publishedAt) / LEAD_HALF_LIFE_MS };
   });
   return scored.sort((a, b) => b.score - a.score).map(({ report }) => report);

@@ -104,7 +104,7 @@ export function withPrices(days: TripDay[], setting: Setting, rates: Rates): Tri
     const payer = atBase[0] ?? stops.find(({ kind }) => kind === 'transfer') ?? stops[0];
     if (payer && fares > 0) {
       const { cost, priceBase } = payer;
-      const basis = cost ? `${cost.basis}, and the day’s fares` : 'The day’s fares';
+      const basis = cost ? `${cost.basis}, and the day’s fares` : 'Local fares for the day';
       Object.assign(payer, price(cost?.category ?? 'transport', (priceBase ?? 0) + fares, basis));
     }
     return { ...day, stops };

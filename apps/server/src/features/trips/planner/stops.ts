@@ -85,7 +85,7 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
     if (slot.kind === 'meal')
       return stop(idOf(slot.meal), 'meal', slot.at, start, end, {
         title: slot.at.title,
-        note: slot.visitLeft ? 'The visit goes on afterwards.' : slot.at.note,
+        note: slot.visitLeft ? `Then the visit goes on until ${clockOf(end + slot.visitLeft)}.` : slot.at.note,
       });
     const title = `${start < 16 * 60 && end - start >= 180 ? 'Free afternoon' : 'Free time'} in ${base.name}`;
     return stop(idOf(`rest${at}`), 'lodging', base, start, end, { title, note: '' });
@@ -129,7 +129,7 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
     const from = path[at] as (typeof path)[number];
     const leg = setting.leg(from.at, to.at);
     const spare = Math.floor((to.start - from.end - leg.minutes) / 5) * 5;
-    if (from.visitLeft) return { ...leg, note: `leave after ${formatDuration(from.visitLeft)} more of the visit` };
+    if (from.visitLeft) return { ...leg, note: `leave at ${clockOf(from.end + from.visitLeft)}` };
     return { ...leg, note: spare >= FREE_MINUTES ? `${formatDuration(spare)} free` : undefined };
   });
   return { stops: [first, ...slots.map(stopFor), last], legs };

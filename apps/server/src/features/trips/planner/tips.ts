@@ -15,8 +15,11 @@ function isInSeason(tip: string, date: string): boolean {
   return (month - first + 12) % 12 <= (last - first + 12) % 12;
 }
 
+/** People say "St. Peter's" for the basilica. */
+const everydayName = (name: string) => name.replace(/(?<=['’]s) (?:Basilica|Cathedral|Church)$/, '');
+
 /** What can be said of any day from the plan itself. */
-function plainTips({ kind, daylight, walkKm, stops, legs }: TripDay, { destination }: Setting): string[] {
+function plainTips({ index, kind, daylight, walkKm, stops, legs }: TripDay, { destination }: Setting): string[] {
   const sights = stops.flatMap(({ sight }) => sight ?? []);
   const isFlying = stops.some(({ transfer }) => transfer?.mode === 'air');
   return [
@@ -24,6 +27,7 @@ function plainTips({ kind, daylight, walkKm, stops, legs }: TripDay, { destinati
     kind === 'excursion' &&
       legs.some(({ mode }) => mode !== 'car' && mode !== 'walk') &&
       'Check the last way back before you set out.',
+    kind === 'free' && index === 0 && !isFlying && 'Ask where you stay for a town map and what is on this week.',
     kind === 'free' && !isFlying && 'Nothing is planned, so go back to what you liked, or rest.',
     kind === 'sights' &&
       !destination.inGuide &&
@@ -49,7 +53,7 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
     // What a tip is about comes early in it.
     const subject = text.slice(0, text.length * 0.65);
     const names = (words?: string) => words !== undefined && !name.includes(words) && subject.includes(fold(words));
-    const named = [...excursions, ...sights].filter((sight) => names(sight.name));
+    const named = [...excursions, ...sights].filter((sight) => names(everydayName(sight.name)));
     const ids = (named.length > 0 ? named : sights.filter(({ area }) => names(area))).map(({ id }) => id);
     const inSeason = days.filter((day) => isInSeason(tip, day.date));
     if (/\bairport\b/.test(text) && named.length === 0) {
