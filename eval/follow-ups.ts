@@ -24,12 +24,11 @@ function canard(options: RunOptions): FollowUp[] {
   type Row = { History: string[]; Question: string; Rewrite: string; QuAC_dialog_id: string };
   const rows = JSON.parse(readText(options, 'knowledge/questions/canard-dev.json.gz')) as Row[];
   const dialogues = [...Map.groupBy(rows, (row) => row.QuAC_dialog_id).values()];
-  return halves(dialogues)
-    [half].flat()
-    .map(({ History: [title = '', , ...turns], Question: text, Rewrite: rewrite }) => {
-      const pairs = turns.flatMap((question, at) => (at % 2 === 0 ? [{ question, answer: turns[at + 1] ?? '' }] : []));
-      return { text, rewrite, earlier: [{ question: title, answer: '' }, ...pairs] };
-    });
+  const turnsAsked = halves(dialogues)[half].flat();
+  return turnsAsked.map(({ History: [title = '', , ...turns], Question: text, Rewrite: rewrite }) => {
+    const pairs = turns.flatMap((question, at) => (at % 2 === 0 ? [{ question, answer: turns[at + 1] ?? '' }] : []));
+    return { text, rewrite, earlier: [{ question: title, answer: '' }, ...pairs] };
+  });
 }
 
 /** The set has no answers, though some of its follow-ups refer to one. */

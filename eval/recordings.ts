@@ -32,9 +32,9 @@ interface Reply {
 /** Read from the recordings' statements, apart from the converter. Any other entity has no fact to show. */
 const recordedFacts: Partial<Record<string, string>> = {
   Q42: 'Born 11 Mar 1952; Died 11 May 2001; Height 1.96 m',
-  Q414: 'Population 43,417,000 (2015); Area 2,780,400 km²; Founded 1816',
-  Q1299: 'Founded 1960',
-  Q8646: 'Population 7,409,800 (2017); Elevation 7 m; Area 2,755.03 km² (2016); Founded 1 Jul 1997',
+  Q414: 'Population 43,417,000 (2015); Area 2,780,400 km²; Dates from 1816',
+  Q1299: 'Dates from 1960',
+  Q8646: 'Population 7,409,800 (2017); Elevation 7 m; Area 2,755.03 km² (2016); Dates from 1 Jul 1997',
 };
 
 const pagesOf = (reply: Reply) => Object.values(reply.query?.pages ?? {});

@@ -45,3 +45,28 @@ export function backgroundFor(shelves: Shelf[], text: string, limit: number): Pa
     .slice(0, limit)
     .map(introductionPassage);
 }
+
+const maxChronicleSentences = 150;
+const historySection = /history|origin|background|timeline|development|early|centur|\d{4}/i;
+const asideSection =
+  /legacy|popular|cultur|depiction|historiograph|etymology|reputation|memor|honou?r|other|influence/i;
+
+/** The sentences with a date in the article of that title and in its "History of", with the source of each. */
+export function chronicleOf(shelves: Shelf[], title: string): Passage[] {
+  const articles = [`History of ${title}`, title].flatMap(
+    (name) => documentsNamed(shelves, name, 1).find(({ form }) => form === 'article') ?? [],
+  );
+  return articles.flatMap((article) => {
+    const { shelf, firstChunk, lastChunk, kind } = article;
+    const chunks = Array.from(
+      { length: lastChunk - firstChunk + 1 },
+      (_, at) => shelf.chunk(firstChunk + at) ?? [],
+    ).flat();
+    const onHistory = kind === 'person' ? [] : chunks.filter(({ heading }) => historySection.test(heading));
+    return (onHistory.length > 0 && article.title === title ? onHistory : chunks)
+      .filter(({ heading }) => !asideSection.test(heading))
+      .flatMap(({ text }) => text.split('\n').filter((sentence) => /\d{3}|century/.test(sentence)))
+      .slice(0, maxChronicleSentences)
+      .map((text) => ({ ...citationOf(article), text }));
+  });
+}

@@ -34,7 +34,9 @@ function isSameThing(record: StoredDocument, text: StoredDocument, introduction:
   if (text.kind === 'person') return false;
   if (record.kind === 'element' || record.kind === 'other') return isMarkedIn(opening);
   if (record.kind === 'country')
-    return isMarkedIn(opening.toLowerCase()) && !firstLevelDivision.test(opening) && !/\bwas\b/.test(opening);
+    return (
+      isMarkedIn(`${opening} ${next}`.toLowerCase()) && !firstLevelDivision.test(opening) && !/\bwas\b/.test(opening)
+    );
   if (!settlement.test(opening) || !record.point) return false;
   if (!text.point) return isMarkedIn(`${text.title} ${opening} ${next}`);
   return distanceKm(text.point, record.point) < maxTwinKm;
@@ -98,7 +100,7 @@ export function describeSubject(shelves: Shelf[], found: StoredDocument, named: 
     description: definition[0],
     lead,
     point:
-      kind === 'place' || kind === 'country' ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : undefined,
+      kind === 'place' || kind === 'country' ? (text?.point ?? record?.point ?? sightPoint ?? guidePoint) : text?.point,
     picture: ownsName && isProperName ? photoOf(shelves, title, lead) : undefined,
     facts: record?.facts ?? [],
     factsFrom: record && citationOf(record),

@@ -20,7 +20,7 @@ const manner =
 /** Nouns that are always something's: "the population", "any side effects". */
 const aspects = new Set(
   terms(`name title age size height length weight area population capital currency language climate weather economy history
-  origin founder leader owner author director president king queen member player coach cast character plot ending story
+  origin founder architect designer inventor leader owner author director president king queen member player coach cast character plot ending story
   album song single band group tour show film movie book novel series episode season game match team company award hit
   chart record review critic reaction response reception result outcome effect impact cause reason purpose benefit risk
   advantage disadvantage pros cons symptom treatment side dose cost price fee process step example alternative option rule

@@ -20,7 +20,7 @@ export interface Topic {
   said: Set<string>;
 }
 
-const capitalisedRun = /\p{Lu}[\p{L}\p{N}'’-]*(?: (?:of |the |de |da |van |von )?\p{Lu}[\p{L}\p{N}'’-]*){0,5}/gu;
+const capitalisedRun = /\p{Lu}[\p{L}\p{N}'’-]*(?: (?:of |and |the |de |da |van |von )?\p{Lu}[\p{L}\p{N}'’-]*){0,5}/gu;
 const asksInGeneral =
   /(?:^|[.,] +)(?:(?:what|why|how|where)(?:['’]s| is| are| do| does| to| causes| makes)|how \w+ (?:\w+ )?(?:is|are|do|does)|tell me|explain|is|are|can)\b(?! (?:so many|there|any))|^(?!wh|how|did|was|were|has|have|do|any)/i;
 const LONGEST_TITLE_WORDS = 7;
@@ -89,7 +89,11 @@ export function topicAfter({ asked, resolved, answer }: Turn, before?: Topic): T
   const inAnswer = namesIn(opening);
   // People type names in lower case; the answer shows which words they were.
   const named = (before ? undefined : asTitle(asked)) ?? namesIn(resolved)[0] ?? inAnswer.find(isAsked);
-  const unasked = inAnswer.filter((name) => !isAsked(name) && !/^(?:As|According|In)\b/.test(name));
+  // George Austen shares a word with Jane Austen, and is somebody else.
+  const isRelative = (name: string) => named?.includes(' ') && name.includes(' ') && !isAsked(name.split(' ')[0] ?? '');
+  const unasked = inAnswer.filter(
+    (name) => (!isAsked(name) || isRelative(name)) && !/^(?:As|According|In)\b/.test(name),
+  );
   // "The English writer Jane Austen" names her second.
   const found = unasked.find((name) => name.includes(' ')) ?? unasked[0];
 

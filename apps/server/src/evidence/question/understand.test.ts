@@ -43,9 +43,27 @@ describe('a follow-up', () => {
     ['What about Chile?', capital, 'What is the capital of Chile?'],
     ['When did she die?', author, 'When did Jane Austen die?'],
     ['What time is it in Tokyo?', tower, 'What time is it in Tokyo?'],
+    ['Explain that in simple terms', tower, 'Explain Eiffel Tower'],
+    ['Who was the architect?', tower, 'Who was the architect (Eiffel Tower)?'],
+    ['Where did Austen live?', author, 'Where did Jane Austen live?'],
+    ['and which is colder?', { question: 'Earth vs Mars', answer: '' }, 'which is colder, Earth or Mars?'],
+    ['why is the sky blue', tower, 'why is the sky blue'],
+    ['how many seasons of Columbo are there', tower, 'how many seasons of Columbo are there'],
     ['How do vaccines work?', tower, 'How do vaccines work?'],
   ])('%s', (text, turn, resolved) => {
     expect(read(text, { earlier: [turn] }).text).toBe(resolved);
+  });
+
+  test('"he" and "she" keep their people', () => {
+    const earlier = [
+      author,
+      { question: 'Who was her father?', answer: 'Her father was George Austen.' },
+      { question: 'What did he do?', answer: 'He was a rector.' },
+    ];
+    expect(['When was she born?', 'When was he born?'].map((text) => read(text, { earlier }).text)).toEqual([
+      'When was Jane Austen born?',
+      'When was George Austen born?',
+    ]);
   });
 });
 

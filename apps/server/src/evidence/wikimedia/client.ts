@@ -1,7 +1,9 @@
 import PQueue from 'p-queue';
 import { z } from 'zod';
 import { downloadJson, OutsideError } from '../../net/download.ts';
+import { userAgent } from '../../net/user-agent.ts';
 import type { Platform } from '../../platform.ts';
+import { ownQuota, QuotaError, type Quota } from './quota.ts';
 
 /** `language` picks Wikipedia's edition; English unless given. */
 export interface Wiki {
@@ -30,34 +32,23 @@ type Settings = Pick<
   'WIKIPEDIA_URL' | 'WIKIDATA_URL' | 'WIKIVOYAGE_URL' | 'COMMONS_URL' | 'OPERATOR_CONTACT'
 >;
 
-// Wikimedia allows 200 requests a minute and 3 at once, across all its sites.
-const requestsPerMinute = 180;
+// What Wikimedia allows one client.
 const concurrency = 3;
-const minuteMs = 60_000;
 const defaultPauseMs = 5_000;
 const apiError = z.object({ error: z.object({ code: z.string() }) });
 
-/** The quota is spent, or Wikimedia asked for a pause. Nothing was sent. */
-export class QuotaError extends OutsideError {
-  override readonly retryAfterMs: number;
-
-  constructor(waitMs: number) {
-    super('is over its request quota');
-    this.retryAfterMs = waitMs;
-  }
-}
-
-export function createWikimedia({ config, now }: { config: Partial<Settings>; now: () => Date }): Wikimedia {
+export function createWikimedia(
+  { config, now }: { config: Partial<Settings>; now: () => Date },
+  spendQuota: Quota = ownQuota(now),
+): Wikimedia {
   const addresses = {
     wikipedia: config.WIKIPEDIA_URL,
     wikidata: config.WIKIDATA_URL,
     wikivoyage: config.WIKIVOYAGE_URL,
     commons: config.COMMONS_URL,
   };
-  const contact = config.OPERATOR_CONTACT ?? 'self-hosted; no contact set';
-  const headers = { 'user-agent': `VisualAiAnswer/0.1 (${contact}) Node.js` };
+  const headers = { 'user-agent': userAgent(config) };
   const queue = new PQueue({ concurrency });
-  let sentAt: number[] = [];
   let pausedUntil = 0;
 
   function addressOf({ site, language = 'en' }: Wiki): string {
@@ -66,16 +57,9 @@ export function createWikimedia({ config, now }: { config: Partial<Settings>; no
     return address.replace('{lang}', /^[a-z]{2,3}$/.test(language) ? language : 'en');
   }
 
-  function spendQuota() {
-    const time = now().getTime();
-    if (time < pausedUntil) throw new QuotaError(pausedUntil - time);
-    sentAt = sentAt.filter((sent) => sent > time - minuteMs);
-    if (sentAt.length >= requestsPerMinute) throw new QuotaError((sentAt[0] ?? time) + minuteMs - time);
-    sentAt.push(time);
-  }
-
   async function send(url: string, signal?: AbortSignal): Promise<unknown> {
-    spendQuota();
+    if (now().getTime() < pausedUntil) throw new QuotaError(pausedUntil - now().getTime());
+    await spendQuota();
     try {
       const body = await downloadJson(url, z.unknown(), { headers, signal, timeoutMs: 10_000, maxBytes: 8_000_000 });
       const code = apiError.safeParse(body).data?.error.code;

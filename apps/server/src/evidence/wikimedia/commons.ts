@@ -20,6 +20,7 @@ const imageInfo = z.object({
   width: z.number().optional(),
   height: z.number().optional(),
   thumburl: z.string().optional(),
+  thumberror: z.string().optional(),
   thumbwidth: z.number().optional(),
   thumbheight: z.number().optional(),
   descriptionurl: z.string().optional(),
@@ -36,7 +37,8 @@ function toPicture(info: z.infer<typeof imageInfo>): CommonsPicture | undefined 
   const { Artist, Attribution, LicenseShortName: licence, NonFree } = info.extmetadata;
   const needsNoAuthor = /public domain|^pd\b|cc0/i.test(licence ?? '');
   const author = Artist || Attribution || (needsNoAuthor ? 'Unknown author' : undefined);
-  const url = info.thumburl ?? info.url;
+  // A file that cannot be scaled is usually too large to load.
+  const url = info.thumberror ? undefined : (info.thumburl ?? info.url);
   const width = info.thumbwidth ?? info.width;
   const height = info.thumbheight ?? info.height;
   if (!author || !licence || NonFree === 'true' || !url || !width || !height || !info.descriptionurl) return undefined;

@@ -14,7 +14,7 @@ const statement = z.object({
   rank: z.string(),
   mainsnak: snak,
   qualifiers: z
-    .object({ P585: z.array(snak).optional() })
+    .object({ P585: z.array(snak).optional(), P518: z.unknown().optional() })
     .optional()
     .catch(undefined),
 });
@@ -34,7 +34,7 @@ const labels = {
   P2043: 'Length',
   P2386: 'Diameter',
   P2046: 'Area',
-  P571: 'Founded',
+  P571: 'Dates from',
   P577: 'Published',
   P580: 'Began',
   P582: 'Ended',
@@ -54,11 +54,13 @@ const units: Partial<Record<string, string>> = {
 const precisions = { year: 9, day: 11 };
 
 function formatTime({ time: written, precision }: z.infer<typeof time>): string | undefined {
-  const [, sign, year, day] = /^([+-])(\d+)-(\d\d-\d\d)/.exec(written) ?? [];
-  if (precision < precisions.year) return undefined;
+  const [, sign, year, month, day] = /^([+-])(\d+)(?:-(\d\d)-(\d\d))?/.exec(written) ?? [];
+  if (!year || precision < precisions.year) return undefined;
   if (sign === '-') return `${Number(year)} BC`;
-  if (precision < precisions.day) return String(Number(year));
-  return `${new Date(`2000-${day}`).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', timeZone: 'UTC' })} ${Number(year)}`;
+  // A day may be 00, or one that no Gregorian month has, such as 30 February.
+  if (precision < precisions.day || !Number(month) || !Number(day)) return String(Number(year));
+  const monthName = new Date(`2000-${month}`).toLocaleDateString('en', { month: 'short', timeZone: 'UTC' });
+  return `${Number(day)} ${monthName} ${Number(year)}`;
 }
 
 function yearCounted({ qualifiers }: Statement): number {
@@ -69,6 +71,8 @@ function yearCounted({ qualifiers }: Statement): number {
 function valueOf(statements: Statement[]): string | undefined {
   const [best] = statements
     .filter(({ rank, mainsnak }) => rank !== 'deprecated' && mainsnak.datavalue)
+    // P518 says that the value is only that of a part, such as a tower's top floor.
+    .filter(({ rank, qualifiers }) => rank === 'preferred' || !qualifiers?.P518)
     .sort((a, b) => Number(b.rank === 'preferred') - Number(a.rank === 'preferred') || yearCounted(b) - yearCounted(a));
   const value = best?.mainsnak.datavalue?.value;
   if (!value) return undefined;

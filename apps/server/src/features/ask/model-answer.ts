@@ -1,4 +1,11 @@
-import { localTimeAt, openingBlockId, type BlockOf, type Claim, type RequestOf } from '@visual-ai-answer/contract';
+import {
+  localTimeAt,
+  openingBlockId,
+  type Block,
+  type BlockOf,
+  type Claim,
+  type RequestOf,
+} from '@visual-ai-answer/contract';
 import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Writing } from '../answers/writer.ts';
 import { asOfSentence } from './freshness.ts';
@@ -24,14 +31,21 @@ function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Researc
   emit(asOf ? { ...opening, payload: { text: `${opening.payload.text} ${asOf}` } } : opening);
 }
 
-/** Streams the model's one reply through the claim check, and returns the types of the blocks that stand. */
+interface Page {
+  /** Resolves once the pictures are shown. */
+  pictures: Promise<unknown>;
+  /** Is kept up to date with the model's blocks that stand, by id. */
+  written: Map<string, Block['type']>;
+}
+
+/** Streams the model's one reply through the claim check. */
 export async function writeWithModel(
   request: RequestOf<'ask'>,
   found: Research,
-  pictures: Promise<void>,
+  { pictures, written }: Page,
   writing: Writing,
   { model, claims }: AskParts,
-): Promise<string[]> {
+): Promise<void> {
   const { question, earlier } = found;
   const sources = found.sources.all;
   const { shape } = found.scene;
@@ -46,17 +60,15 @@ export async function writeWithModel(
   };
 
   writing.emit({ type: 'stage', stage: 'writing' });
-  const types = new Map<string, string>();
   const reply = model.blocks(prompt, writing.signal);
-  for await (const event of claims.check(shape === 'steps' ? withSteps(reply) : reply, grounds)) {
+  for await (const event of claims.check(shape === 'steps' ? withSteps(reply, question.language) : reply, grounds)) {
     const isOpening = event.id === openingBlockId;
     // The answer comes first, then pictures, then detail.
-    if (!isOpening && types.has(openingBlockId)) await pictures;
-    if (event.type === 'remove') types.delete(event.id);
-    else if (event.type !== 'delta') types.set(event.id, event.type);
+    if (!isOpening && written.has(openingBlockId)) await pictures;
+    if (event.type === 'remove') written.delete(event.id);
+    else if (event.type !== 'delta') written.set(event.id, event.type);
 
     if (isOpening && event.type === 'text' && event.claims) settleOpening(event, event.claims, found, writing);
     else writing.emit(event);
   }
-  return [...types.values()];
 }

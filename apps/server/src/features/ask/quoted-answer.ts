@@ -1,4 +1,4 @@
-import { openingBlockId, type Block, type BlockOf, type Source } from '@visual-ai-answer/contract';
+import { openingBlockId, withoutCitations, type Block, type BlockOf, type Source } from '@visual-ai-answer/contract';
 import { wantedAnswer, type Wanted } from '../../evidence/question/intent.ts';
 import { focusOf } from '../../evidence/question/understand.ts';
 import { framingTerms, synonymsOf } from '../../evidence/ranking/synonyms.ts';
@@ -9,6 +9,7 @@ import { asOfSentence } from './freshness.ts';
 import { mayQuote } from './medicine.ts';
 import type { Research } from './research.ts';
 import { quoteBlock, textBlock } from './text-block.ts';
+import { askedMeasure } from './visuals/asked-measure.ts';
 import { STEPS_FOLLOW } from './visuals/steps.ts';
 import { wordingIn } from './wording.ts';
 
@@ -33,7 +34,7 @@ interface Candidate {
 }
 
 /** The sentences of the best sources that speak to the question, best first. */
-function closestSentences({ question, sources, scene, medical }: Research): Candidate[] {
+function closestSentences({ question, sources, scene, medical, lead }: Research): Candidate[] {
   const asking = focusOf(question.text);
   const wanted = wantedAnswer(asking);
   const asked = [...new Set(terms(asking))].filter((term) => !framingTerms.has(term));
@@ -54,7 +55,10 @@ function closestSentences({ question, sources, scene, medical }: Research): Cand
       const isWhole =
         /^[\p{L}\d"“].{15,420}[.。।]["”]?$/u.test(sentence) && !/^… (?:He|She|They|His|Her|This|Both)\b/.test(written);
       if (coverage < LEAST_COVERAGE || !isWhole || (medical && !mayQuote(source.url, sentence))) return [];
-      if (!isOwn(source) && (scene.subjects.length > 0 ? coverage < 1 || !isFit : rank > 0 && !isFit)) return [];
+      // A date or an amount is either there or not.
+      if (!isFit && (wanted === 'date' || wanted === 'quantity')) return [];
+      const isAside = lead !== undefined || source.publisher === 'WordNet' || coverage < 1 || (rank > 0 && !isFit);
+      if (isAside && !isOwn(source)) return [];
       const score =
         coverage +
         (isFit ? 0.4 : 0) +
@@ -107,17 +111,17 @@ export function openWithoutModel(found: Research, detail: Block | undefined, wri
   const wording = wordingIn(found.question.language);
   // Words that a task shares with a text do not make that text its method.
   const quotes = detail || found.scene.shape === 'steps' ? [] : quotesOf(found);
-  let opening = found.lead ?? (detail ? openingOver(detail, found) : found.offer && definitionOf(found));
-  if (!opening) {
-    const closest = quotes.shift();
-    opening = closest
-      ? { ...closest, id: openingBlockId, title: wording.closestMatch }
-      : textBlock(found.sources.all.length > 0 ? wording.unanswered : wording.noSource);
-  }
+  const closest = quotes[0] ?? (found.scene.shape === 'timeline' && !detail ? definitionOf(found) : undefined);
+  const opening =
+    found.lead ??
+    (detail ? openingOver(detail, found) : askedMeasure(found.scene, found.sources)) ??
+    (closest && { ...closest, id: openingBlockId, title: found.offer ? undefined : wording.closestMatch }) ??
+    textBlock(found.sources.all.length > 0 ? wording.unanswered : wording.noSource);
   if (opening !== found.lead) {
     writing.emit({ type: 'sources', sources: found.sources.all });
     writing.emit(opening);
   }
   sayAsOf(opening, found, writing);
-  return quotes.filter(({ payload }) => payload.text !== opening.payload.text).slice(0, MOST_QUOTES - 1);
+  const wordsOf = ({ payload }: BlockOf<'text'>) => withoutCitations(payload.text).slice(0, 60);
+  return quotes.filter((quote) => wordsOf(quote) !== wordsOf(opening)).slice(0, MOST_QUOTES - 1);
 }

@@ -9,7 +9,7 @@ import { SourceList } from './source-list.ts';
 import { quoteBlock } from './text-block.ts';
 import { comparisonFrom } from './visuals/comparison.ts';
 import { sceneOf } from './visuals/scene.ts';
-import { stepsFrom } from './visuals/steps.ts';
+import { bearsOnTask, stepsFrom } from './visuals/steps.ts';
 import { timelineOf } from './visuals/timeline.ts';
 import { tripOfferFor } from './visuals/trip-offer.ts';
 
@@ -62,9 +62,12 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   if (findings.lead) showLead(findings.lead);
 
   const scene = await sceneOf(findings, parts.library);
-  const detail = medical ? undefined : (timelineOf(scene) ?? comparisonFrom(scene) ?? stepsFrom(scene));
-  const detailAt = scene.shape === 'comparison' ? 0 : 2;
-  for (const passage of findings.passages.toSpliced(detailAt, 0, ...(detail?.passages ?? []))) {
+  const detail = medical
+    ? undefined
+    : ((await timelineOf(scene, parts.library)) ?? comparisonFrom(scene) ?? stepsFrom(scene));
+  const detailAt = scene.shape === 'comparison' ? 0 : 1;
+  const passages = findings.passages.filter((passage) => scene.shape !== 'steps' || bearsOnTask(passage, scene));
+  for (const passage of passages.toSpliced(detailAt, 0, ...(detail?.passages ?? []))) {
     sources.add(passage, room - sources.size);
   }
   emit({ type: 'sources', sources: sources.all });

@@ -3,13 +3,17 @@ import type { Subject } from '../../evidence/types.ts';
 import { nameKey, terms } from '../../text/words.ts';
 import { nameInSentence } from './names.ts';
 import type { Turn } from './prompt.ts';
+import { shapeOf } from './shape.ts';
 import type { Scene } from './visuals/scene.ts';
 import { filled, wordingIn } from './wording.ts';
 
 const SUGGESTIONS = 3;
 
+/** For when there is nothing to follow up. These need no model and no pack. */
+export const starters = ['How tall is the tallest mountain?', 'Earth or Mars: which is bigger?', '3 days in Lisbon'];
+
 const inEnglish: Record<Subject['kind'], string[]> = {
-  place: ['What is {} known for?', 'What is the history of {}?', 'Where is {}?'],
+  place: ['What is {} known for?', 'What is the history of {}?', 'Tell me about {}'],
   country: ['What is the history of {}?', 'What languages are spoken in {}?', 'Which countries border {}?'],
   person: ['Show a timeline of the life of {}', 'Where was {} born?', 'What is {} known for?'],
   element: ['What is {} used for?', 'What is the melting point of {}?', 'Who discovered {}?'],
@@ -17,7 +21,8 @@ const inEnglish: Record<Subject['kind'], string[]> = {
 };
 
 /** The other subjects, and the articles among the sources that the main subject's own text or the best passage names. */
-function relatedTo({ subjects: [main, ...others], findings: { passages } }: Scene): string[] {
+function relatedTo({ subjects: [main, ...others], findings: { passages }, shape }: Scene): string[] {
+  if (shape === 'steps') return [];
   const context = ` ${nameKey(`${main?.lead ?? ''} ${passages[0]?.title} ${passages[0]?.text}`)} `;
   const articles = passages
     .filter(({ title, publisher }) => publisher === 'Wikipedia' && context.includes(` ${nameKey(bareTitle(title))} `))
@@ -37,19 +42,22 @@ function questionsOn(main: Subject, language: string): string[] {
 }
 
 /** Three next questions, made from the subjects and sources at hand, so that the library can answer them. */
-export function suggestFollowUps(scene: Scene, earlier: Turn[]): string[] {
+export function suggestFollowUps(scene: Scene, earlier: Turn[], hasModel: boolean): string[] {
   const { question } = scene.findings;
   const [main] = scene.subjects;
   const { about, simpler, example, more } = wordingIn(question.language);
   const deeper = main ? questionsOn(main, question.language) : [];
   const wider = relatedTo(scene).map((name) => filled(about, name));
+  const lastResort = hasModel || question.language !== 'en' ? [simpler, example, more] : starters;
 
   const meaningOf = (text: string) =>
     terms(text.replace(/^tell me about /i, ''))
       .sort()
       .join();
   const seen = new Set([question.text, ...earlier.map((turn) => turn.question)].map(meaningOf));
-  return [...deeper.slice(0, 2), ...wider.slice(0, 1), ...deeper, ...wider, simpler, example, more]
+  return [...deeper.slice(0, 2), ...wider.slice(0, 1), ...deeper, ...wider, ...lastResort]
+    .filter((suggestion) => scene.shape === 'plain' || shapeOf(suggestion) !== scene.shape)
+    .map((suggestion) => suggestion.replace(/^Tell me about (an? .*)/, 'What is $1?'))
     .filter((suggestion) => !seen.has(meaningOf(suggestion)) && seen.add(meaningOf(suggestion)))
     .slice(0, SUGGESTIONS);
 }

@@ -17,6 +17,8 @@ const article = (title, lead, more = {}) => ({
   vital: true,
   ...more,
 });
+const painter =
+  'Ida Marr (2 May 1840 – 9 June 1901) was a Portuguese painter. She was born in Coimbra and died in Lyon, France.';
 const articles = [
   article(
     'Varn Tower',
@@ -24,6 +26,9 @@ const articles = [
     { lat: 45.1, lon: 7.2 },
   ),
   article('Oster Tower', 'Oster Tower is a brick tower in Exampleland. It is 56 metres tall.', { lat: 45.9, lon: 7.9 }),
+  article('Ida Marr', painter, {
+    text: `${painter}\n== Career ==\nIn 1862, she opened a studio of her own.\n== Legacy ==\nIn 1890, a fan named a rose after her.`,
+  }),
   article('Exampleland', 'Exampleland is a country in the mountains. The president of Exampleland is Ada Quill.'),
 ];
 const page = (host, title, content, publishedDate?) => ({ url: `https://${host}/page`, title, content, publishedDate });
@@ -250,6 +255,44 @@ describe('visuals come from data, whatever the model writes', () => {
     ]);
   });
 
+  test('a map of where someone was born or died', async () => {
+    const pinsFor = async (question) => blockOf(await ana.ask(question), 'map').payload.markers;
+    expect(await pinsFor('where was Ida Marr born')).toMatchObject([{ label: 'Coimbra' }]);
+    expect(await pinsFor('where did Ida Marr die')).toMatchObject([{ label: 'Lyon' }]);
+  });
+
+  test('a follow-up does not repeat them', async () => {
+    const first = await ana.ask('tell me about Portugal');
+    const second = await ana.ask('what is its currency', { parentId: first.id });
+    const typesIn = ({ answer }) => answer.blocks.map(({ type }) => type).filter((type) => type !== 'text');
+    expect([typesIn(first), typesIn(second)]).toEqual([['facts', 'map'], []]);
+  });
+
+  test('a life, filled up from the article’s sections', async () => {
+    const { events } = blockOf(await ana.ask('who was Ida Marr'), 'timeline').payload;
+    expect(events.map(({ date }) => date)).toEqual(['2 May 1840', '1862', '9 June 1901']);
+  });
+
+  test('even when the model breaks off', async () => {
+    model.play({ fault: 500 });
+    expect(blockOf(await ana.ask('history of Varn Tower'), 'timeline')).toBeDefined();
+  });
+
+  test('the figures settle which is taller, and the model is told', async () => {
+    const { events } = await ana.ask('Is Oster Tower taller than Varn Tower?');
+    const verdict = '**Varn Tower** has the greater height: 112 metres [2], against 56 metres [1] for Oster Tower.';
+    expect(events.find(({ payload }) => payload?.text).payload.text).toBe(verdict);
+    expect(model.requests[0].prompt).toContain(verdict);
+  });
+
+  test('steps from a reply in prose', async () => {
+    model.play({ reply: 'It takes a minute. First, wet the cloth.\n\nThen wipe the glass. Finally, dry it.' });
+    expect((await ana.ask('how do I clean a mirror')).answer.blocks.map(({ payload }) => payload)).toMatchObject([
+      { text: 'It takes a minute.' },
+      { steps: [{ text: 'Wet the cloth.' }, { text: 'Wipe the glass.' }, { text: 'Dry it.' }] },
+    ]);
+  });
+
   test('a timeline', async () => {
     const { events } = blockOf(await ana.ask('history of Varn Tower'), 'timeline').payload;
     expect(events.map(({ date }) => date)).toEqual(['1402', '1519', '1931']);
@@ -288,17 +331,48 @@ describe('visuals come from data, whatever the model writes', () => {
   });
 });
 
-test('with no pack and no model, the built-in library answers in its own words', async () => {
-  const bare = await startServer();
-  try {
-    const asked = await (await bare.signIn()).ask('how tall is the tallest mountain');
+describe('with no pack and no model', () => {
+  let bare, bo;
+  beforeAll(async () => {
+    bare = await startServer({ SEARXNG_URL: search.url });
+    bo = await bare.signIn();
+  });
+  afterAll(() => bare.close());
+
+  test('the built-in library answers in its own words', async () => {
+    const asked = await bo.ask('how tall is the tallest mountain');
     expect(asked.answer.blocks[0].payload).toMatchObject({
       quote: true,
       text: expect.stringMatching(/Everest.*29,028/),
     });
     expect(asked.answer.notices).toMatchObject([{ code: 'no-model' }]);
     expect(lifetimeOf(asked)).toBeLessThan(11 * MINUTE);
-  } finally {
-    await bare.close();
-  }
+  });
+
+  test('the closest sentence opens the answer, marked as no more than that', async () => {
+    const content = 'Opened in spring. The Kessel Bridge sways because the wind lifts its deck.';
+    search.set({ results: [{ ...bridge, content }] });
+    expect((await bo.ask('why does the Kessel Bridge sway')).answer.blocks[0]).toMatchObject({
+      title: 'Closest match in the sources',
+      payload: { quote: true, text: 'The Kessel Bridge sways because the wind lifts its deck. [1]' },
+    });
+  });
+
+  test('a source without a date does not answer "when"', async () => {
+    search.set({ results: [bridge] });
+    expect(opening(await bo.ask('when was the Kessel Bridge built'))).toBe('None of the sources found answers this.');
+  });
+
+  test('a page’s instructions become cited steps', async () => {
+    const content = 'To tie a reef knot, cross right over left. Then cross left over right. Pull the knot tight.';
+    search.set({ results: [page('knots.example', 'How to tie a reef knot', content)] });
+    const { steps } = blockOf(await bo.ask('how to tie a reef knot'), 'steps').payload;
+    expect(steps[1].text).toBe('Cross left over right. [1]');
+  });
+
+  test('what code adds to an answer is in the question’s language', async () => {
+    const { answer } = await bo.ask('¿Dónde está Buenos Aires?');
+    expect(answer.suggestions).toHaveLength(3);
+    expect(answer.suggestions[0]).toBe('¿Cuál es la historia de Buenos Aires?');
+  });
 });

@@ -11,7 +11,7 @@ import { openWithoutModel } from './quoted-answer.ts';
 import { research } from './research.ts';
 import { suggestFollowUps } from './suggestions.ts';
 import { textBlock } from './text-block.ts';
-import { picturesOf } from './visuals/pictures.ts';
+import { showPictures } from './visuals/pictures.ts';
 
 /** Evidence first, model second: find passages, show them, call the model once, and check what it writes. */
 async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, parts: AskParts): Promise<Outcome> {
@@ -27,26 +27,17 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
 
   const detail = found.detail?.build(sources);
   const quotes = hasModel ? [] : openWithoutModel(found, detail, writing);
-  const closing: Block[] = [];
-  const pictures = picturesOf(found.scene, sources, writing, parts).then(
-    (blocks) => {
-      if (blocks.some(({ type }) => type === 'facts')) emit({ type: 'sources', sources: sources.all });
-      // A map that was not asked for comes after the detail.
-      for (const block of blocks) {
-        if (block.type === 'map' && found.scene.shape !== 'map') closing.push(block);
-        else emit(block);
-      }
-    },
-    (err: unknown) => parts.platform.log.error({ err }, 'An answer’s pictures failed'),
-  );
-  const written = hasModel
-    ? await writeWithModel(request, found, pictures, writing, parts).finally(() => pictures)
-    : [];
-  await pictures;
-
-  if (detail && !written.includes(detail.type)) emit(detail);
-  [...quotes, ...closing].forEach(emit);
-  emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene, found.earlier) });
+  const pictures = showPictures(found.scene, sources, writing, parts);
+  const written = new Map<string, Block['type']>();
+  try {
+    if (hasModel) await writeWithModel(request, found, { pictures, written }, writing, parts);
+  } finally {
+    // What comes from data stands even when the model breaks off.
+    const closing = await pictures;
+    if (detail && ![...written.values()].includes(detail.type)) emit(detail);
+    [...quotes, ...closing].forEach(emit);
+    emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene, found.earlier, hasModel) });
+  }
 
   if (searchedInVain) return { status: 'incomplete' };
   const aboutNow = question.aboutNow || found.passages.some(({ story }) => story);

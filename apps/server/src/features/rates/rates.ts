@@ -3,7 +3,7 @@ import { currencyNames, type Rates } from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { downloadJson, OutsideError } from '../../net/download.ts';
 import type { Platform } from '../../platform.ts';
-import { HOUR } from '../../time.ts';
+import { DAY, HOUR } from '../../time.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
@@ -17,9 +17,11 @@ const BASE = 'USD';
 const REFRESH_AFTER_MS = 22 * HOUR;
 /** A reply that lacks most currencies would put today's date on the old table. */
 const FEWEST_QUOTES = 20;
+/** Each quote has a date of its own, and that of a rarely traded currency can be old. */
+const OLDEST_QUOTE_MS = 7 * DAY;
 
 const frankfurterReply = z
-  .array(z.object({ base: z.literal(BASE), quote: z.string(), rate: z.number().positive() }))
+  .array(z.object({ date: z.iso.date(), base: z.literal(BASE), quote: z.string(), rate: z.number().positive() }))
   .min(FEWEST_QUOTES);
 
 export function fetchQuotes(url: string, signal?: AbortSignal) {
@@ -31,7 +33,7 @@ export function fetchQuotes(url: string, signal?: AbortSignal) {
 }
 
 function inUse(quotes: [string, number][]): Rates['rates'] {
-  return Object.fromEntries(quotes.filter(([code]) => code in currencyNames));
+  return Object.fromEntries(quotes.filter(([code]) => Object.hasOwn(currencyNames, code)));
 }
 
 export const bundledRates: Rates = {
@@ -43,11 +45,23 @@ export const bundledRates: Rates = {
 export type RateService = Awaited<ReturnType<typeof createRates>>;
 
 export async function createRates({ db, config, log, now, schedule }: Platform) {
-  async function current(): Promise<Rates> {
+  async function lastFetched(): Promise<Rates> {
     const stored = await db.selectFrom('exchange_rates').selectAll().where('base', '=', BASE).executeTakeFirst();
     if (!stored || stored.fetched_at < bundledRates.fetchedAt) return bundledRates;
     const fetched = JSON.parse(stored.rates) as Rates['rates'];
-    return { base: BASE, fetchedAt: stored.fetched_at, rates: { ...bundledRates.rates, ...fetched } };
+    return { base: BASE, fetchedAt: stored.fetched_at, rates: { ...fetched, [BASE]: 1 } };
+  }
+
+  /** A currency that the service lacks keeps its bundled rate. */
+  async function current(): Promise<Rates> {
+    const fetched = await lastFetched();
+    return { ...fetched, rates: { ...bundledRates.rates, ...fetched.rates } };
+  }
+
+  /** The newest table that has both currencies, so that its date is true of them. */
+  async function tableFor(from: string, to: string): Promise<Rates> {
+    const fetched = await lastFetched();
+    return from in fetched.rates && to in fetched.rates ? fetched : bundledRates;
   }
 
   /** Fetches the table if it is due. A failure keeps the old one, with its date. */
@@ -55,7 +69,8 @@ export async function createRates({ db, config, log, now, schedule }: Platform) 
     if (!config.RATES_URL || now().getTime() - Date.parse((await current()).fetchedAt) < REFRESH_AFTER_MS) return;
     try {
       const quotes = await fetchQuotes(config.RATES_URL, signal);
-      const rates = JSON.stringify(inUse(quotes.map(({ quote, rate }) => [quote, rate])));
+      const recent = quotes.filter(({ date }) => now().getTime() - Date.parse(date) < OLDEST_QUOTE_MS);
+      const rates = JSON.stringify(inUse(recent.map(({ quote, rate }) => [quote, rate])));
       const row = { base: BASE, fetched_at: now().toISOString(), rates };
       await db
         .insertInto('exchange_rates')
@@ -69,5 +84,5 @@ export async function createRates({ db, config, log, now, schedule }: Platform) 
   }
 
   if (config.RATES_URL) schedule('exchange rates', HOUR, refresh);
-  return { current, refresh };
+  return { current, tableFor, refresh };
 }

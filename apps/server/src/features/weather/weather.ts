@@ -62,6 +62,8 @@ export function createWeather({ config }: Pick<Platform, 'config'>) {
   const reports = new LRUCache<string, Report>({
     max: 500,
     ttl: 10 * MINUTE,
+    // Else a report that is pushed out while it loads would fail those who wait for it.
+    ignoreFetchAbort: true,
     async fetchMethod(point) {
       const query = new URLSearchParams({
         current: Object.keys(openMeteoReply.shape.current.shape).slice(1).join(),

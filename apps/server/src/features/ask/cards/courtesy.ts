@@ -1,6 +1,5 @@
+import { starters } from '../suggestions.ts';
 import type { Card } from './card.ts';
-
-const suggestions = ['How tall is Mount Everest?', '3 days in Lisbon', '100 dollars in euros'];
 
 const replies: [RegExp, string][] = [
   [
@@ -16,5 +15,5 @@ const replies: [RegExp, string][] = [
 /** A greeting is no question, and a search for it would find "Hello, Dolly!". */
 export const courtesyCard: Card = ({ text, earlier }) => {
   const [, sentence] = replies.find(([said]) => said.test(text)) ?? [];
-  return sentence ? { sentence, suggestions: earlier.length === 0 ? suggestions : undefined } : undefined;
+  return sentence ? { sentence, suggestions: earlier.length === 0 ? starters : undefined } : undefined;
 };

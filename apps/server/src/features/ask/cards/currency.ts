@@ -80,7 +80,7 @@ export const currencyCard: Card = async ({ text, earlier, request: { locale } },
         suggestions: unclear.slice(0, 3).map((code) => currencyNames[code] ?? code),
       };
 
-    const rates = await rateService.current();
+    const rates = await rateService.tableFor(from, to);
     const rate = rateBetween(rates, from, to);
     if (!rate) return { sentence: `There is no rate between ${from} and ${to}.` };
     const date = rates.fetchedAt.slice(0, 10);

@@ -99,9 +99,11 @@ function inUnit({ now, days, localTime }: Report, unit: 'C' | 'F'): Report {
 
 export const weatherCard: Card = async (asked, parts) => {
   const { weather, platform } = parts;
-  const place = await placeAsked(withoutTimes(asked.text), asked, parts);
-  if (!place) return undefined;
-  if (place === 'unknown') return { sentence: WHICH_PLACE };
+  const named = await placeAsked(withoutTimes(asked.text), asked, parts);
+  if (!named) return undefined;
+  if (named === 'unknown') return { sentence: WHICH_PLACE };
+  // A forecast is for one point, so a country's is named after the town there.
+  const place = (named.kind === 'country' && parts.places.nearest(named)) || named;
 
   const celsius = await weather.report(place).catch((error: unknown) => {
     if (!(error instanceof OutsideError)) throw error;
@@ -121,7 +123,7 @@ export const weatherCard: Card = async (asked, parts) => {
   const day = report.days.find((each) => each.date === date);
   const range =
     day &&
-    `${day.low} to ${day.high} °${unit}${day.rainChance === null ? '' : `, with a ${day.rainChance}% chance of rain`}`;
+    `${day.low} to ${day.high} °${unit}${day.rainChance === null ? '' : `, with a ${day.rainChance}% chance of ${day.sky === 'snow' ? 'snow' : 'rain'}`}`;
   const dayName = new Date(date).toLocaleDateString('en-GB', {
     weekday: 'long',
     day: 'numeric',

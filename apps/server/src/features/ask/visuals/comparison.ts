@@ -3,7 +3,7 @@ import { comparisonOf } from '../../../model/markdown/comparison.ts';
 import { nameInSentence } from '../names.ts';
 import type { SourceList } from '../source-list.ts';
 import { claimBlock } from '../text-block.ts';
-import { amountOf, measuresOf, type Measure } from './measures.ts';
+import { amountOf, IN_SHORT, measuresOf, type Measure } from './measures.ts';
 import type { Detail, Scene } from './scene.ts';
 
 /** One measure for each side. */
@@ -59,7 +59,9 @@ export function comparisonFrom({ shape, subjects, findings: { question } }: Scen
   const shared = [...new Set(sides[0]?.map(({ label }) => label))]
     .filter((label) => !notForComparing.has(label))
     .map((label) => sides.flatMap((side) => side.find((measure) => measure.label === label) ?? []))
-    .filter((row) => row.length === sides.length);
+    .filter((row) => row.length === sides.length)
+    // Beside enough figures, what each thing is goes without saying.
+    .filter(([first], at) => first?.label !== IN_SHORT || at < 3);
   const contest = question.language === 'en' ? contestIn(question.text, shared) : undefined;
   // Where a city ends is a matter of definition, so its head count settles nothing.
   const isMoot = contest?.row[0]?.label === 'Population' && subjects.some(({ kind }) => kind !== 'country');
@@ -82,7 +84,7 @@ export function comparisonFrom({ shape, subjects, findings: { question } }: Scen
         const cells = cite(row, sources);
         return cells ? [{ label: row[0]?.label ?? '', cells }] : [];
       });
-      const header = names.map((name) => name.replace(/^(?:the )?(.)/, (_, first: string) => first.toUpperCase()));
+      const header = names.map((name) => name.replace(/^(?:the |an? )?(.)/, (_, first: string) => first.toUpperCase()));
       const lines = cited.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
       const payload = comparisonOf([['', ...header], ...lines], false);
       const claims = cited.flatMap(({ cells }) => cells);

@@ -17,7 +17,7 @@ const verbs = new Set(
 );
 
 const sequenceWord =
-  /^(?:first(?:ly)?|second(?:ly)?|third(?:ly)?|next|then|now|after(?:wards?| that)|finally|lastly|meanwhile),? (?!of\b)/i;
+  /^(?:first(?:ly)?|second(?:ly)?|third(?:ly)?|next|then|now|after(?:wards?| that)|finally|lastly|meanwhile),? (?!of\b)|^(?:the \w+|one|another) step is to /i;
 const leadingClause = /^(?:to|once|when|after|before|while|if|using|with|in|for)\b[^,]{0,90}, /i;
 const softener = /^(?:you(?:['’]ll| will| should| can| must)?(?: need to| want to| have to)? |simply |just |\w+ly )+/i;
 

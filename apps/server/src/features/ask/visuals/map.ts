@@ -5,6 +5,7 @@ import { splitSentences } from '../../../text/sentences.ts';
 import { countryNamed } from '../../../text/vocabulary.ts';
 import { nameKey } from '../../../text/words.ts';
 import type { Places } from '../../places/places.ts';
+import { nameInSentence } from '../names.ts';
 import type { Scene } from './scene.ts';
 
 export interface Pin extends Point {
@@ -117,7 +118,7 @@ export function pinsOf(scene: Scene, places: Places): Pin[] {
   if (own.length > 0) return own;
   const { lead } = findings;
   const said = lead ? pinSaidIn(lead.sentence, lead.passage.text, lead.passage.url, places) : [];
-  return said.length === 0 && main && isPlace(main)
+  return said.length === 0 && main && /^\p{Lu}/u.test(nameInSentence(main).replace(/^the /, ''))
     ? pinSaidIn(main.description ?? '', main.lead, main.url, places)
     : said;
 }

@@ -1,8 +1,8 @@
 import type { Subject } from '../../../evidence/types.ts';
 import { findFigures } from '../../../quantities/figures.ts';
 import { shorten, splitSentences } from '../../../text/sentences.ts';
+import { lifeEvents, withoutAsides, yearOf } from './events.ts';
 import { factSentence } from './scene.ts';
-import { lifeEvents, withoutAsides } from './timeline.ts';
 
 /** One thing that is known of a subject, and the sentence that it comes from. */
 export interface Measure {
@@ -12,6 +12,7 @@ export interface Measure {
   from: Subject['citation'];
 }
 
+export const IN_SHORT = 'In short';
 const SENTENCES_READ = 8;
 
 /** A measure counts only where its word stands right before or right after a figure of its dimension. */
@@ -49,16 +50,14 @@ export function measuresOf(subject: Subject): Measure[] {
     ...splitSentences(lead)
       .slice(0, SENTENCES_READ)
       .flatMap((sentence) => figuresIn(sentence, subject).map((figure) => ({ ...figure, sentence, from }))),
-    ...(definition && facts.length === 0
-      ? [{ label: 'In short', value: shorten(definition, 160), sentence: description, from }]
-      : []),
+    ...(definition ? [{ label: IN_SHORT, value: shorten(definition, 160), sentence: description, from }] : []),
   ];
 }
 
 /** In the base unit of its dimension. */
-export function amountOf({ value }: Measure): number | undefined {
+export function amountOf({ label, value }: Measure): number | undefined {
+  if (label === 'Born') return yearOf(value);
   const [figure] = findFigures(value);
   const [reading] = figure?.readings ?? [];
-  const sign = / BC/.test(value) ? -1 : 1;
-  return reading && sign * (reading.value + (figure?.unit?.offset ?? 0)) * (figure?.unit?.factor ?? 1);
+  return reading && (reading.value + (figure?.unit?.offset ?? 0)) * (figure?.unit?.factor ?? 1);
 }

@@ -16,7 +16,9 @@ const MOST_STORIES = 2;
 /** What the first sentence says that its subject is: "A 15th-century Inca citadel". */
 function captionOf({ description = '' }: Subject): string | undefined {
   const plain = description.replace(/ ?\([^()]*\)/g, '');
-  const what = /(?:\b(?:is|was|are|were) |: )(.{8,}?)(?:[,.;] |\.$| (?:who|which|that)\b)/.exec(plain)?.[1];
+  const what = /(?:\b(?:is|was|are|were) |: )(.{8,}?)(?:(?:[,;]|(?<!\.\w)\.) |\.$| (?:who|which|that)\b)/.exec(
+    plain,
+  )?.[1];
   return what && shorten(what.charAt(0).toUpperCase() + what.slice(1), 60);
 }
 
@@ -60,7 +62,7 @@ function contentOf(block: Block): string | undefined {
 }
 
 /** The photo, key facts, map and story cards, without those that the thread has shown already. */
-export async function picturesOf(scene: Scene, sources: SourceList, writing: Writing, parts: AskParts) {
+async function picturesOf(scene: Scene, sources: SourceList, writing: Writing, parts: AskParts) {
   const { subjects, shape } = scene;
   const patience = AbortSignal.any([writing.signal, AbortSignal.timeout(PATIENCE_MS)]);
   const pictured = shape === 'comparison' || shape === 'steps' ? undefined : subjects[0];
@@ -75,4 +77,21 @@ export async function picturesOf(scene: Scene, sources: SourceList, writing: Wri
 
   const shown = new Set(writing.thread.flatMap((answer) => answer.blocks.map(contentOf)));
   return blocks.filter((block) => !shown.has(contentOf(block)) || (block.type === 'map' && shape === 'map'));
+}
+
+/** Shows the pictures, and returns a map that was not asked for, which belongs after the detail. */
+export async function showPictures(
+  scene: Scene,
+  sources: SourceList,
+  writing: Writing,
+  parts: AskParts,
+): Promise<Block[]> {
+  const blocks = await picturesOf(scene, sources, writing, parts).catch((err: unknown) => {
+    parts.platform.log.error({ err }, 'An answer’s pictures failed');
+    return [];
+  });
+  const comesLast = ({ type }: Block) => type === 'map' && scene.shape !== 'map';
+  if (blocks.some(({ type }) => type === 'facts')) writing.emit({ type: 'sources', sources: sources.all });
+  blocks.filter((block) => !comesLast(block)).forEach(writing.emit);
+  return blocks.filter(comesLast);
 }

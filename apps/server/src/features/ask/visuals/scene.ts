@@ -7,6 +7,7 @@ import { commonness } from '../../../text/vocabulary.ts';
 import { words, writtenWords } from '../../../text/words.ts';
 import { shapeOf, type Shape } from '../shape.ts';
 import type { SourceList } from '../source-list.ts';
+import { lifeEvents } from './events.ts';
 
 export interface Scene {
   findings: Findings;
@@ -30,9 +31,14 @@ function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape)
   // Names are matched without a final s, but "the queen" is not Queens.
   const asked = words(text);
   if (kind === 'place' && word.endsWith('s') && asked.includes(word.slice(0, -1)) && !asked.includes(word)) return true;
+  // "The history of chess" is not that of the musical.
+  const [, work] = /^(\S+) \(.*(?:film|musical|album|song|band|series|novel)\)$/.exec(word) ?? [];
+  if (work)
+    return commonness(work) !== undefined && !/\b(?:film|movie|musical|album|song|band|series|novel)\b/i.test(text);
   if (kind !== 'place' && kind !== 'country') return false;
   const written = writtenWords(text);
   const at = written.indexOf(word);
+  if (at > 0 && (shape === 'steps' || written.slice(Math.max(0, at - 2), at).includes('a'))) return shape !== 'map';
   if (at <= 0 || shape === 'map' || shape === 'comparison' || !commonness(word)) return false;
   return !/^(?:in|of|to|from|about|near|visit|visiting|does|did)$/i.test(written[at - 1] ?? '');
 }
@@ -49,6 +55,14 @@ async function comparedIn(question: string, library: Library): Promise<Subject[]
   return lookUp(names.map((_, at) => likeliest.at(at - 1)?.description ?? ''));
 }
 
+/** "Who was Napoleon" asks for a life, and "who was Napoleon's wife" does not. */
+function asksForLife(question: string, [person]: Subject[]): boolean {
+  const [, name] = /^(?:who (?:was|is)|tell me about) (.+)/i.exec(question) ?? [];
+  if (!name || !person || (person.kind !== 'person' && lifeEvents(person.description ?? '').length === 0)) return false;
+  const own = new Set(words(`${person.title} ${person.description?.split(/ (?:was|is) /)[0]}`));
+  return words(name).every((word) => own.has(word));
+}
+
 /** A picture or pin of the wrong thing is worse than none, so a subject must be named, or be the lead quote's own. */
 export async function sceneOf(findings: Findings, library: Library): Promise<Scene> {
   const { question, lead } = findings;
@@ -57,15 +71,11 @@ export async function sceneOf(findings: Findings, library: Library): Promise<Sce
   const isLead = ({ url }: Subject) => url === lead?.passage.url;
   const named = findings.subjects.filter((subject) => subject.named && !isPlainWord(subject, question, shape));
   if (shape !== 'comparison') {
-    return { findings, shape, subjects: [...new Set([...findings.subjects.filter(isLead), ...named])] };
+    const subjects = [...new Set([...findings.subjects.filter(isLead), ...named])];
+    return { findings, subjects, shape: shape === 'plain' && asksForLife(asking, named) ? 'timeline' : shape };
   }
   const sides = await comparedIn(asking, library);
   return { findings, shape, subjects: sides.length > 1 ? sides : named };
-}
-
-/** The subject's article, cut down to these sentences. */
-export function extractOf({ citation }: Subject, sentences: string[]): Passage {
-  return { ...citation, text: sentences.join(' ') };
 }
 
 /** A fact as a sentence of its source's passage. */

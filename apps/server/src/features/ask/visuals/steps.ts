@@ -7,6 +7,9 @@ import {
   type BlockEvent,
   type BlockOf,
 } from '@visual-ai-answer/contract';
+import { bareTitle } from '../../../evidence/library/classify.ts';
+import type { Passage } from '../../../evidence/types.ts';
+import { terms } from '../../../text/words.ts';
 import { textBlock } from '../text-block.ts';
 import { FEWEST_STEPS, stepsIn } from './instructions.ts';
 import type { Detail, Scene } from './scene.ts';
@@ -23,6 +26,16 @@ function stepsBlock(steps: string[]): BlockOf<'steps'> {
     payload: { steps: steps.map((text) => ({ text })) },
     sourceRefs: citedNumbers(steps.join(' ')),
   };
+}
+
+/** An encyclopedia that only shares a word with a task ("boil", in Surgery) has nothing to say on how to do it. */
+export function bearsOnTask({ title, text, publisher }: Passage, { findings, subjects }: Scene): boolean {
+  if (!['Wikipedia', 'WordNet', 'GeoNames'].includes(publisher) || stepsIn(text)) return true;
+  const asked = new Set(terms(findings.question.text));
+  const isPlace = findings.subjects.some(
+    (subject) => subject.title === bareTitle(title) && !subjects.includes(subject),
+  );
+  return !isPlace && terms(bareTitle(title)).every((term) => asked.has(term));
 }
 
 /** The steps of the best passage that has any, in its own words. */
@@ -44,18 +57,29 @@ export function stepsFrom({ shape, findings }: Scene): Detail | undefined {
   };
 }
 
-/** Passes a reply on. If it ends without steps but its prose or bullets hold some, they are set out as steps. */
-export async function* withSteps(events: AsyncIterable<BlockEvent>): AsyncGenerator<BlockEvent> {
-  let blocks: Block[] = [];
-  for await (const event of events) {
-    blocks = applyToBlocks(blocks, event);
-    yield event;
-  }
+/** The events that set out as steps what a reply wrote as prose or bullets. */
+function asSteps(blocks: Block[], language: string): BlockEvent[] {
+  if (blocks[0]?.type === 'steps' && language === 'en') return [textBlock(STEPS_FOLLOW)];
   const texts = blocks.filter((block) => block.type === 'text');
   const whole = texts.map(({ payload }) => payload.text).join('\n');
   const found = texts.length === blocks.length && !whole.includes('```') ? stepsIn(whole) : undefined;
-  if (!found) return;
-  for (const { id } of texts) if (id !== openingBlockId) yield { type: 'remove', id };
-  yield { ...textBlock(found.before || STEPS_FOLLOW), sourceRefs: citedNumbers(found.before) };
-  yield stepsBlock(found.steps);
+  if (!found) return [];
+  return [
+    ...texts.filter(({ id }) => id !== openingBlockId).map(({ id }) => ({ type: 'remove' as const, id })),
+    { ...textBlock(found.before || STEPS_FOLLOW), sourceRefs: citedNumbers(found.before) },
+    stepsBlock(found.steps),
+  ];
+}
+
+/** Passes a reply on, and makes steps of it when it ends or breaks off. Small models seldom write a numbered list. */
+export async function* withSteps(events: AsyncIterable<BlockEvent>, language: string): AsyncGenerator<BlockEvent> {
+  let blocks: Block[] = [];
+  try {
+    for await (const event of events) {
+      blocks = applyToBlocks(blocks, event);
+      yield event;
+    }
+  } finally {
+    yield* asSteps(blocks, language);
+  }
 }

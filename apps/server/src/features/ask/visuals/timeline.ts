@@ -1,110 +1,94 @@
 import { sourceRefsOf } from '@visual-ai-answer/contract';
-import { shorten, splitSentences } from '../../../text/sentences.ts';
-import { extractOf, type Detail, type Scene } from './scene.ts';
+import type { Library } from '../../../evidence/library/library.ts';
+import type { Passage } from '../../../evidence/types.ts';
+import { splitSentences } from '../../../text/sentences.ts';
+import { nameInSentence } from '../names.ts';
+import { eventIn, lifeEvents, type Event } from './events.ts';
+import type { Detail, Scene } from './scene.ts';
 
-const MOST_EVENTS = 6;
 const FEWEST_EVENTS = 3;
-const LABEL_CHARS = 170;
+const ENOUGH_EVENTS = 5;
+const MOST_EVENTS = 7;
+/** In characters. A name further on is only mentioned in passing. */
+const NAMED_WITHIN = 90;
 
-const ERA = '(?:BCE?|CE|AD)';
-const datePattern = new RegExp(
-  String.raw`\b(?:\d{1,2}(?:st|nd|rd|th)[ -]century(?: ${ERA})?|(?<![\d,.])\d{1,2},\d{3} ${ERA}|(?<![\d,.])\d{1,4} ${ERA}|AD \d{1,4}|(?<![\d,.$£€])(?:1\d|20)\d\ds?(?![\d%]|,\d| (?:km|m|ft|metres|meters|feet|miles|people|years)\b))\b`,
-  'g',
-);
-/** Dates a count or an estimate, not an event. */
-const statistic = /\b(?:as of|population|census|estimated?|ranked|per capita|GDP)\b/i;
+type Entry = Event & { from: Passage };
 
-interface Event {
-  sentence: string;
-  date: string;
-  year: number;
-  label: string;
-}
-
-function yearOf(date: string): number {
-  const number = Number(date.replace(/\D/g, ''));
-  const year = date.includes('century') ? number * 100 - 50 : number;
-  return date.includes('BC') ? -year : year;
-}
-
-export function withoutAsides(sentence: string): string {
-  return sentence.replace(/ ?\([^()]*\)/g, '').replace(/ ?\([^()]*\)/g, '');
-}
-
-/** A life's first sentence gives its ends in brackets. */
-export function lifeEvents(sentence: string): Event[] {
-  const [, brackets = ''] = /\((.*)\) (?:was|is)\b/.exec(sentence) ?? [];
-  const years = brackets.replace(/\b(\d+)(?= ?[–-] ?\d+ (BCE?)\b)/, '$1 $2').match(datePattern) ?? [];
-  if (years.length !== (/\bborn\b/.test(brackets) && years.length < 2 ? 1 : 2)) return [];
-  return years.map((date, index) => ({ sentence, date, year: yearOf(date), label: index === 0 ? 'Born' : 'Died' }));
-}
-
-function eventIn(sentence: string): Event[] {
-  const plain = withoutAsides(sentence);
-  const [date] = plain.match(datePattern) ?? [];
-  if (!date || statistic.test(plain) || plain.search(datePattern) > LABEL_CHARS - 20) return [];
-  const label = plain.replace(new RegExp(`^In (?:the )?${date},? (.)`), (_, first: string) => first.toUpperCase());
-  return [{ sentence, date, year: yearOf(date), label: shorten(label.replace(/\.$/, ''), LABEL_CHARS) }];
-}
+const entriesIn = (passages: Passage[]): Entry[] =>
+  passages.flatMap((from) =>
+    splitSentences(from.text).flatMap((sentence) =>
+      eventIn(sentence.replace(/^… /, '')).map((event) => ({ ...event, from })),
+    ),
+  );
 
 /** Keeps the first and the last, and spreads the rest evenly. */
-function thinned(events: Event[]): Event[] {
-  if (events.length <= MOST_EVENTS) return events;
-  const kept = Array.from({ length: MOST_EVENTS }, (_, index) =>
-    Math.round((index * (events.length - 1)) / (MOST_EVENTS - 1)),
-  );
-  return events.filter((_, index) => kept.includes(index));
+function thinned(entries: Entry[], most: number): Entry[] {
+  if (entries.length <= most) return entries;
+  const kept = Array.from({ length: most }, (_, at) => Math.round((at * (entries.length - 1)) / (most - 1)));
+  return entries.filter((_, at) => kept.includes(at));
 }
 
-export function timelineOf(scene: Scene): Detail | undefined {
-  const [subject] = scene.subjects;
-  const isLife =
-    subject?.kind === 'person' &&
-    /^(?:who (?:was|is)|tell me about) /i.test(scene.findings.question.text) &&
-    subject.named;
-  const article = scene.findings.passages.find(({ url }) => url === subject?.url) ?? scene.findings.passages[0];
-  if (!article || (scene.shape !== 'timeline' && !isLife)) return undefined;
+/** Takes from each list only while too few have come from those before it, and one entry for each `periodOf`. */
+function gathered(lists: Entry[][], periodOf: (year: number) => number): Entry[] {
+  const chosen = new Map<number, Entry>();
+  const inOrder = (entries: Iterable<Entry>) => [...entries].sort((a, b) => a.year - b.year);
+  for (const list of lists) {
+    if (chosen.size >= ENOUGH_EVENTS) break;
+    const periods = Map.groupBy(list, ({ year }) => periodOf(year));
+    const fresh = [...periods].flatMap(([period, [first]]) => (chosen.has(period) ? [] : (first ?? [])));
+    for (const entry of thinned(inOrder(fresh), MOST_EVENTS - chosen.size)) chosen.set(periodOf(entry.year), entry);
+  }
+  return inOrder(chosen.values());
+}
 
-  const { url } = article;
-  const own = subject?.url === url ? subject : undefined;
-  const texts = [
-    own?.lead ?? '',
-    ...scene.findings.passages.filter((passage) => passage.url === url).map(({ text }) => text),
-  ];
-  // The introduction picks the events that matter; other sections only fill a gap.
-  const introduction = splitSentences(texts[0] ?? '');
-  const suffices = new Set(introduction.flatMap(eventIn).map(({ year }) => year)).size >= FEWEST_EVENTS;
-  const sentences = suffices ? introduction : [...new Set(texts.flatMap(splitSentences))];
-  const life = own?.kind === 'person' ? lifeEvents(sentences[0] ?? '') : [];
-  const found = [...life, ...sentences.flatMap(eventIn)].filter(
-    ({ year }) => year >= (life[0]?.year ?? -Infinity) && year <= (life[1]?.year ?? Infinity),
+/** The introduction picks the events that matter; the article's sections and other sources only fill it up. */
+async function candidatesFor(
+  { subjects: [subject], findings: { passages } }: Scene,
+  library: Library,
+): Promise<Entry[][]> {
+  // An article that is no subject is on something else, but a web page may well be a history.
+  if (!subject)
+    return [
+      entriesIn(
+        passages
+          .slice(0, 1)
+          .filter((page) => page.publisher !== 'Wikipedia' || /^(?:History|Timeline) of/.test(page.title)),
+      ),
+    ];
+  const from = { ...subject.citation, text: subject.lead };
+  const life = lifeEvents(subject.description ?? '').map((event) => ({ ...event, from }));
+  const [born, died] = life;
+  const isInLife = ({ year }: Entry) => year >= (born?.year ?? -Infinity) && year <= (died?.year ?? Infinity);
+  const name = nameInSentence(subject).replace(/^the /, '');
+  const namesIt = ({ label, from }: Entry) =>
+    from.url !== subject.url && /^\p{Lu}/u.test(name) && label.slice(0, NAMED_WITHIN).includes(name);
+  const sections = entriesIn(await library.chronicle(from.title));
+  // A sentence that opens with its date tells an event; one that has it further on may only mention it.
+  const told = sections.filter(({ sentence }) => /^(?:In|On|By|Around) /.test(sentence));
+  return [life, entriesIn([from]), told, sections, entriesIn(passages).filter(namesIt)].map((list) =>
+    list.filter(isInLife),
   );
-  const events = thinned(
-    found
-      .filter(({ year }, index) => found.findIndex((other) => other.year === year) === index)
-      .sort((a, b) => a.year - b.year),
-  );
-  if (events.length < FEWEST_EVENTS) return undefined;
+}
+
+export async function timelineOf(scene: Scene, library: Library): Promise<Detail | undefined> {
+  if (scene.shape !== 'timeline') return undefined;
+  const lists = await candidatesFor(scene, library);
+  const byYear = gathered(lists, Math.floor);
+  const entries = byYear.length >= ENOUGH_EVENTS ? byYear : gathered(lists, (year) => year);
+  if (entries.length < FEWEST_EVENTS) return undefined;
 
   return {
-    passages: own ? [extractOf(own, [...new Set(events.map(({ sentence }) => sentence))])] : [],
+    passages: entries.map(({ from, sentence }) => ({ ...from, text: sentence })),
     build(sources) {
-      const cited = events.flatMap(({ sentence, date, label }) => {
-        const claim = sources.cite(url, sentence, label);
+      const cited = entries.flatMap(({ from, sentence, date, label }) => {
+        const claim = sources.cite(from.url, sentence, label);
         return claim ? [{ claim, event: { date, label: claim.text, detail: '' } }] : [];
       });
       if (cited.length < FEWEST_EVENTS) return undefined;
       const claims = cited.map(({ claim }) => claim);
       const payload = { events: cited.map(({ event }) => event) };
-      return {
-        type: 'timeline',
-        id: 'timeline',
-        icon: 'clock',
-        title: 'How it unfolded',
-        payload,
-        claims,
-        sourceRefs: sourceRefsOf(claims),
-      };
+      const frame = { id: 'timeline', icon: 'clock', title: 'How it unfolded' };
+      return { type: 'timeline', ...frame, payload, claims, sourceRefs: sourceRefsOf(claims) };
     },
   };
 }
