@@ -33,6 +33,7 @@ test('a question waits for consent, its answer can be reported, and consent can 
   await question.fill('What is quince?');
   await button(page, 'Ask').click();
   await expect(page.getByText('models.example.com')).toBeVisible();
+  await page.keyboard.press('Enter');
   await checkScreen(page, 'consent');
   await button(page, 'Not now').click();
   await expect(question).toHaveValue('What is quince?');

@@ -2,7 +2,17 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { expect, expectAccessible, signIn, test as base } from './support/fixtures.ts';
-import { askAndRead, bookmark, entry, openTab, QUESTION, REPLY, storedBytes, visibleText } from './sync/actions.ts';
+import {
+  askAndRead,
+  bookmark,
+  entry,
+  openTab,
+  saveOnBoth,
+  QUESTION,
+  REPLY,
+  storedBytes,
+  visibleText,
+} from './sync/actions.ts';
 
 const test = base.extend<{ model: Awaited<ReturnType<typeof startModelStandIn>> }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -61,12 +71,8 @@ test('10. Clear all empties History everywhere, keeps Saved and asks again', asy
   model,
 }) => {
   const server = await serve({ MODEL_URL: model.url });
-  await signIn(page, server);
-  await askAndRead(page);
-  await bookmark(page);
-  await button(page, 'Back').click();
   const other = await newDevice();
-  await signIn(other, server);
+  await saveOnBoth(server, page, other);
   await openTab(other, 'History');
   await expect(entry(other, QUESTION)).toBeVisible();
 
@@ -95,12 +101,8 @@ test('11. deleting the account wipes both devices, and the address starts empty'
   model,
 }) => {
   const server = await serve({ MODEL_URL: model.url });
-  await signIn(page, server);
-  await askAndRead(page);
-  await bookmark(page);
-  await button(page, 'Back').click();
   const other = await newDevice();
-  await signIn(other, server);
+  await saveOnBoth(server, page, other);
   await openTab(other, 'Saved');
   await expect(entry(other, QUESTION)).toBeVisible();
 

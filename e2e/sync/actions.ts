@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { ServerProcess } from '../../apps/server/testing/server-process.ts';
-import { ask, followUpField } from '../answer/actions.ts';
+import { ask, followUpField, goBack } from '../answer/actions.ts';
+import { signIn } from '../support/sign-in.ts';
 
 export const QUESTION = 'What is a lighthouse?';
 export const REPLY = 'A lighthouse is a tower whose light guides ships.';
@@ -28,6 +29,15 @@ export async function bookmark(page: Page): Promise<void> {
     page.waitForResponse((reply) => reply.request().postData()?.includes('"type":"save"') ?? false),
     page.getByRole('button', { name: 'Bookmark', exact: true }).click(),
   ]);
+}
+
+/** One account on two devices, with an answer that was asked and saved on the first. */
+export async function saveOnBoth(server: ServerProcess, first: Page, second: Page): Promise<void> {
+  await signIn(first, server);
+  await askAndRead(first);
+  await bookmark(first);
+  await goBack(first);
+  await signIn(second, server);
 }
 
 /** The raw contents of every file that the app keeps in this browser. It leaves the app, which holds them locked. */

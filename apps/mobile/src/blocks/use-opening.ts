@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 
 /** How long the opening may stand still before the blocks under it stop waiting for it. */
 const PATIENCE_MS = 800;
+/** Blocks that have stood this long under an unwritten opening have been seen there, and should stay. */
+const SETTLED_MS = 500;
 
 /**
  * The opening paragraph grows above pictures that arrive before it. They wait until it is written, so that it does not
@@ -34,7 +36,12 @@ export function useOpening(answer: Answer, blocks: Block[]) {
   }, [released, progress]);
 
   const [propped, setPropped] = useState(false);
-  if (!propped && released && !written && rest.length > 0) setPropped(true);
+  const waitedUnder = released && !written && rest.length > 0;
+  useEffect(() => {
+    if (!waitedUnder) return;
+    const timer = setTimeout(() => setPropped(true), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [waitedUnder]);
 
   return { opening, written, propped, rest: released ? rest : [] };
 }

@@ -20,7 +20,8 @@ export function Dialog({ visible, onClose, title, message, children }: Props) {
   return (
     <Overlay visible={visible} label={title} onClose={onClose} align="center">
       {(shown) => (
-        <Animated.View style={[styles.dialog, { opacity: shown }]}>
+        // The dialog takes the focus itself, so that a key which is still held down cannot agree to anything.
+        <Animated.View tabIndex={-1} style={[styles.dialog, { opacity: shown }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text heading={2} variant="subtitle">
               {title}
@@ -83,6 +84,8 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 400,
     maxHeight: '90%',
     borderRadius: radius.xl,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,

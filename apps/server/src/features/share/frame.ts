@@ -21,6 +21,7 @@ export function page(title: string, head: Html, main: Html): string {
         <meta name="color-scheme" content="light dark" />
         <meta name="robots" content="noindex, nofollow" />
         <title>${title}</title>
+        <link rel="icon" href="/app/favicon.svg" />
         <link rel="stylesheet" href="/s/assets/page.css" />
         ${head}
       </head>
