@@ -67,6 +67,11 @@ function loadCases(options: RunOptions) {
     planted: trueCases.flatMap(({ claim, passages }, index) =>
       plantFault(claim, passages.join(' '), index).map((wrong) => ({ claim: wrong, passages })),
     ),
+    plantedInTranslations: translations.flatMap((each, index) =>
+      plantFault(each.claim, each.passages.join(' '), index)
+        .filter((wrong) => wrong.replace(/\d/g, '') !== each.claim.replace(/\d/g, ''))
+        .map((claim) => ({ ...each, claim })),
+    ),
   };
 }
 
@@ -121,6 +126,11 @@ async function measure(label: string, cases: ReturnType<typeof loadCases>, compa
     { ...percent('paraphrases withdrawn or uncited', paraphrases, (verdict) => !isKept(verdict)), target: 5 },
     percent('paraphrases withdrawn', paraphrases, (verdict) => verdict === 'withdrawn'),
     percent('translations withdrawn or uncited', translations, (verdict) => !isKept(verdict)),
+    percent(
+      'names planted in translations caught',
+      await judgeAll(cases.plantedInTranslations, compare),
+      (verdict) => !isKept(verdict),
+    ),
     await accuracy('WiCE', cases.wice, 0.75),
     await accuracy('ExpertQA', cases.expertQa, 0.62),
   ];
@@ -135,11 +145,16 @@ export async function run(options: RunOptions): Promise<Figure[]> {
 
   const releases: (() => unknown)[] = [];
   const compare = createMeaningComparer({ config, log: pino(), onClose: (release) => void releases.push(release) });
+  // The server goes by wording when the models are late, which would blur this figure.
+  const insist: CompareMeaning = async (comparison) => {
+    for (let tries = 0; tries < 8; tries++) {
+      const meaning = await compare(comparison);
+      if (meaning) return meaning;
+    }
+    throw new Error('The models did not answer. Let the server download them, or name their folders.');
+  };
   try {
-    const probe = { claim: 'It rains.', premise: 'It rains.', passage: '', question: '' };
-    if (!(await compare(probe)))
-      throw new Error('The models are not on disk yet. Let the server download them, or name their folders.');
-    return [...figures, ...(await measure('models', cases, compare))];
+    return [...figures, ...(await measure('models', cases, insist))];
   } finally {
     await Promise.all(releases.map((release) => release()));
   }

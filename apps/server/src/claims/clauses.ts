@@ -3,6 +3,7 @@ import type { Stretch } from './passage.ts';
 import type { Token } from './tokens.ts';
 
 const joint = /[;,] |\s(?:and|but|while|whereas)\s/g;
+const LAST_DAY = 31;
 
 function partOf({ text, tokens, figures }: Stretch, from: number, to: number): Stretch {
   const isInside = ({ start }: Token | Figure) => start >= from && start < to;
@@ -15,7 +16,9 @@ function standsAlone({ tokens, figures }: Stretch): boolean {
   const words = tokens.filter(
     ({ start, keys }) => keys.length > 0 && !figures.some((figure) => start >= figure.start && start < figure.end),
   );
-  return words.some(({ capital }) => !capital) || (words.length > 0 && figures.some(({ unit }) => unit));
+  const isMeasure = ({ form, unit, readings }: Figure) =>
+    unit !== undefined || (form === 'amount' && readings.some(({ value }) => value > LAST_DAY));
+  return words.some(({ capital }) => !capital) || (words.length + figures.length > 1 && figures.some(isMeasure));
 }
 
 /** A sentence cut at its commas and conjunctions. Each clause keeps the sentence's text and offsets. */

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { commonness } from '../text/vocabulary.ts';
+import { fold } from '../text/words.ts';
 import type { Stretch } from './passage.ts';
 import { sharesKey, tokenize, type Token } from './tokens.ts';
 
@@ -14,7 +15,6 @@ const joiners =
 /** German capitalises every noun, so only a pair of words in these places is taken for a name. */
 const germanLead = /^(?:von|durch|laut|ist|war|heisst|hiess|sagte)$/;
 const germanNoun = /(?:ung|heit|keit|schaft|ion|tat|en|ern)$/;
-const LIKENESS = 0.5;
 
 const soundOf = (plain: string) =>
   plain
@@ -25,9 +25,17 @@ const soundOf = (plain: string) =>
     .replace(/h|(.)(?=\1)/g, '');
 
 /** Londres and London, Ginebra and Geneva. */
-function soundsLike(one: string, other: string): boolean {
-  const [a, b] = [soundOf(one), soundOf(other)];
-  return a[0] === b[0] && distance(a, b) <= Math.max(a.length, b.length) * LIKENESS;
+function isSpellingOf(word: Token, stated: Token): boolean {
+  const [a, b] = [soundOf(word.plain), soundOf(stated.plain)];
+  return a[0] === b[0] && distance(a, b) <= Math.max(a.length, b.length) * (stated.capital ? 0.5 : 0.25);
+}
+
+const isTranslatable = ({ plain }: Token) => plain === 'st' || (commonness(plain) ?? Infinity) <= 35;
+
+/** The capitalised word right before or after another, if there is one. */
+function neighbour(tokens: Token[], at: number, side: number): Token[] {
+  const [first, second] = side < 0 ? [tokens[at - 1], tokens[at]] : [tokens[at], tokens[at + 1]];
+  return first?.capital && second?.capital && second.start - first.end === 1 ? [side < 0 ? first : second] : [];
 }
 
 /** Runs of capitalised words, each with the word before it. */
@@ -55,18 +63,28 @@ export function hasInventedName(text: string, language: string, stretches: () =>
   const known = stretches();
   const stated = known.flatMap(({ tokens }) => tokens.filter(({ keys }) => keys.length > 0));
   const isStated = (word: Token) =>
-    known.some((stretch) => sharesKey(stretch, word)) || stated.some(({ plain }) => soundsLike(word.plain, plain));
-  const isTranslatable = (token?: Token) => !!token?.capital && (commonness(token.plain) ?? Infinity) <= 35;
-  /** "Nueva York": the passage has an ordinary word beside the part that stays. */
-  const isPartlyTranslated = (word: Token) =>
-    stated.some(
-      ({ plain }, at) => soundsLike(word.plain, plain) && [stated[at - 1], stated[at + 1]].some(isTranslatable),
-    );
+    known.some((stretch) => sharesKey(stretch, word)) || stated.some((token) => isSpellingOf(word, token));
+  /** The words that stand beside this one in a name of the passage, and that the claim lacks. */
+  const droppedBeside = (word: Token | undefined, sides: number[]) =>
+    stated
+      .flatMap((token, at) =>
+        word && isSpellingOf(word, token) ? sides.flatMap((side) => neighbour(stated, at, side)) : [],
+      )
+      .filter(({ plain }) => !fold(text).includes(plain));
+  const isInLatinLetters = !/[^\p{sc=Latin}\P{L}]{2}/u.test(text);
 
   return names.some(({ lead, words }) => {
     const isCountry = words.every(({ keys }) => keys.some((key) => key.startsWith('@')));
     if (isCountry) return !words.some(isStated);
-    if (words.every(isStated) || words.some(isPartlyTranslated)) return false;
+    if (words.every(isStated)) return false;
+    // "Ana Dubois" for Ana Reyes.
+    const changesSurname = (word: Token, at: number) =>
+      !isStated(word) &&
+      text.slice(words[at - 1]?.end, word.start) === ' ' &&
+      droppedBeside(words[at - 1], [1]).some((each) => !isTranslatable(each));
+    if (!isInLatinLetters || words.some(changesSurname)) return true;
+    // "Nueva York" for New York.
+    if (words.some((word) => droppedBeside(word, [-1, 1]).some(isTranslatable))) return false;
     if (language === 'de') {
       const isPlaced = germanLead.test(lead?.plain ?? '') && words.length === 2;
       return isPlaced && !words.some(({ plain }) => germanNoun.test(plain));

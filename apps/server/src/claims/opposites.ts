@@ -8,6 +8,7 @@ const pairs = `highest tallest/lowest, longest tallest/shortest, largest biggest
   decrease decline drop shrink shrank, win won/lose lost, accept approve/reject, allow permit legal/ban forbid prohibit illegal,
   safe harmless/unsafe toxic poisonous dangerous harmful, cause/prevent, import/export, guilty convict/innocent acquit,
   possible/impossible, effective/ineffective, soluble/insoluble, edible/inedible, positive/negative, succeed/fail,
+  open/closed shut,
   higher taller/lower, longer taller/shorter, larger bigger greater/smaller, older/younger newer, faster/slower,
   hotter warmer/colder cooler, deeper/shallower, heavier/lighter, wider/narrower, richer/poorer, better/worse,
   stronger/weaker, earlier before/later after, nearer closer/farther further, more/less fewer, above/below,

@@ -62,12 +62,11 @@ export function stretchOf(text: string, english: boolean): Stretch {
   return { text, tokens, keys, figures: findFigures(text, english) };
 }
 
-const SAMPLE_WORDS = 40;
-
 function looksEnglish(text: string): boolean {
-  const lowerCase = (text.slice(0, 600).match(/(?<!\p{L})[\p{Ll}\p{Lo}]{2,}/gu) ?? []).slice(0, SAMPLE_WORDS);
-  const known = lowerCase.filter((word) => isStopWord(word) || commonness(word) !== undefined);
-  return known.length >= lowerCase.length * 0.6;
+  const lowerCase = text.slice(0, 1500).match(/(?<!\p{L})[\p{Ll}\p{Lo}]{2,}/gu) ?? [];
+  const reaches = (share: number, test: (word: string) => boolean) =>
+    lowerCase.filter(test).length >= lowerCase.length * share;
+  return reaches(0.3, isStopWord) || reaches(0.6, (word) => commonness(word) !== undefined);
 }
 
 /** A passage that many ask about at once is read once. Entries go soon, so an idle server holds none. */

@@ -29,6 +29,21 @@ function wordingScore(unsaid: number, match: Match): number {
   return 3.05 - 3.03 * unsaid - 0.23 * Math.log(Math.max(length, 80));
 }
 
+const SHORT_CLAIM = 6;
+
+/** "The tower is haunted", "Dahl demolished it": the passage has who or what is meant, and nothing of what is said. */
+function lacksThePoint({ text, elements }: Statement, { absent, passages }: Match): boolean {
+  const verbAt = text.search(/\b(?:is|are|was|were|\p{Ll}{3,}ed)\b/u);
+  const point = elements.filter(
+    (each) =>
+      (each.kind === 'figure' ? each.figure : each.token).start >= verbAt &&
+      !passages.some(({ heading }) => has(heading, each)),
+  );
+  return (
+    elements.length <= SHORT_CLAIM && verbAt > 0 && point.length > 0 && point.every((each) => absent.includes(each))
+  );
+}
+
 /** Stands in where there is no question, as on a news page. */
 const TYPICAL_RELEVANCE = 0.6;
 
@@ -37,7 +52,7 @@ function meaningScore(
   { entailment, contradiction, similarity, relevance = TYPICAL_RELEVANCE }: Meaning,
 ): number {
   if (contradiction > 3 || (entailment < 0 && unsaid > 0.65)) return -Infinity;
-  return -1.92 - 0.6 * unsaid + 1.57 * similarity + 2.72 * relevance + 0.09 * entailment;
+  return -1.82 - 0.6 * unsaid + 1.57 * similarity + 2.72 * relevance + 0.09 * entailment;
 }
 
 const WORDING_WEIGHT = 0.1;
@@ -67,6 +82,9 @@ export async function bearsOut(
     ? await compare({ claim: statement.text, premise: premiseOf(match), passage, question })
     : undefined;
 
+  // Without the models a new word may be a synonym, so only what a named person or place did is held to its wording.
+  const isInDoubt = meaning ? meaning.entailment < 0 : comparable && kinds.has('name') && !kinds.has('figure');
+  if (isInDoubt && lacksThePoint(statement, match)) return undefined;
   const wording = wordingScore(unsaid, match);
   const score = meaning
     ? meaningScore(unsaid, meaning) + WORDING_WEIGHT * wording

@@ -1,6 +1,9 @@
 import { stem } from '../text/words.ts';
 
-/** Words that answers and sources use for the same plain fact. */
+/**
+ * Words that answers and sources use for the same plain fact. Retrieval has wider groups of its own: "son" may find a
+ * passage about a daughter, but must not be borne out by one.
+ */
 const groups = `tall high height elevation altitude, tallest highest, big large size, biggest largest, bigger larger,
   long length, wide width across diameter, deep depth, weigh weight mass, small little, build construct construction erect,
   found establish, begin start, end finish complete completion, write author, die death dead, born birth,

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 import type { Tinypool } from 'tinypool';
 import type { ModelPlatform } from '../../model/answer-model.ts';
 import { DownloadError, downloadFromHub, hubPath } from '../../model/hub/download.ts';
@@ -82,12 +83,8 @@ export function createMeaningComparer(platform: ModelPlatform): CompareMeaning {
     const pool = missing.length === 0 ? await starting : undefined;
     if (!pool || waiting >= LONGEST_QUEUE) return undefined;
     waiting++;
-    try {
-      return (await pool.run({ folders, comparison }, { signal: AbortSignal.timeout(PATIENCE_MS) })) as Meaning;
-    } catch (error) {
-      return giveUp(error);
-    } finally {
-      waiting--;
-    }
+    const compared = (pool.run({ folders, comparison }) as Promise<Meaning>).catch(giveUp).finally(() => waiting--);
+    // A late comparison is not aborted: that would end the process, and on a slow machine it would never finish loading.
+    return Promise.race([compared, setTimeout(PATIENCE_MS, undefined, { ref: false })]);
   };
 }

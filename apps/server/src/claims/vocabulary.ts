@@ -1,1 +1,0 @@
-export { commonness } from '../text/vocabulary.ts';
