@@ -1,7 +1,7 @@
 FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN npm ci && mkdir /package && npm pack --pack-destination /package
+RUN ONNXRUNTIME_NODE_INSTALL=skip npm ci && mkdir /package && npm pack --pack-destination /package
 
 FROM node:24-bookworm-slim
 # The embedded model's CPU build needs OpenMP.
@@ -11,7 +11,7 @@ RUN --mount=from=build,source=/package,target=/package \
   && install --directory --owner=node --group=node /data
 
 USER node
-ENV NODE_ENV=production HOST=0.0.0.0 PORT=8080 DATA_DIR=/data MALLOC_TRIM_THRESHOLD_=131072
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=8080 DATA_DIR=/data
 VOLUME /data
 EXPOSE 8080
 HEALTHCHECK --start-period=2m CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]

@@ -7,6 +7,10 @@ services:
     stop_grace_period: 30s
     env_file: .env
     environment:
+      # Whatever .env says of these, the port and the volume below need them so.
+      HOST: 0.0.0.0
+      PORT: 8080
+      DATA_DIR: /data
       DATABASE_URL: postgres://answers:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/answers
     ports:
       - 127.0.0.1:8080:8080

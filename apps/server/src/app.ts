@@ -1,14 +1,8 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import { renewedTokenHeader } from '@visual-ai-answer/contract';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import Fastify, { type FastifyBaseLogger, type RouteOptions } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { accountRoutes } from './features/account/routes.ts';
 import { answerRoutes } from './features/answers/routes.ts';
 import { authRoutes, requireSession } from './features/auth/routes.ts';
@@ -58,18 +52,14 @@ function acceptEmptyJson(app: App): void {
   );
 }
 
-async function describeApi(app: App): Promise<void> {
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Visual Ai Answer', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform(route) {
-      const { schema, url } = jsonSchemaTransform(route);
-      return { url, schema: { ...schema, security: route.route.config?.public ? [] : [{ session: [] }] } };
-    },
+/** The document and the libraries that write it are loaded on first use, which keeps an idle server small. */
+function serveOpenApi(app: App): void {
+  const routes: RouteOptions[] = [];
+  let document: Promise<object> | undefined;
+  app.get('/openapi.json', { config: { public: true } }, () => {
+    return (document ??= import('./features/operations/openapi.ts').then(({ describeApi }) => describeApi(routes)));
   });
+  app.addHook('onRoute', (route) => void routes.push(route));
 }
 
 export async function createApp(services: Services): Promise<App> {
@@ -81,10 +71,15 @@ export async function createApp(services: Services): Promise<App> {
     requestTimeout: 30 * SECOND,
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: sendProblem,
+    // Given here rather than set later, these keep Fastify from loading its own compilers.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        buildSerializer: () => serializerCompiler,
+      } as object,
+    },
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');
@@ -110,8 +105,8 @@ export async function createApp(services: Services): Promise<App> {
     exposedHeaders: ['retry-after', renewedTokenHeader],
     maxAge: 7200,
   });
-  await describeApi(app);
   requireSession(app, services.sessions);
+  serveOpenApi(app);
   for (const routes of features) await routes(app, services);
   return app;
 }

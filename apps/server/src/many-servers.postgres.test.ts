@@ -5,6 +5,8 @@ import type { AnswerEvent } from '@visual-ai-answer/contract';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { clientOf } from '../testing/client.ts';
 import { createTestDatabase } from '../testing/database.ts';
+import { startFeedStandIn } from '../testing/feed-stand-in.ts';
+import { sampleNews } from '../testing/sample-news.ts';
 import { holdAsks, scriptAsks } from '../testing/scripted-writer.ts';
 import { startServer } from '../testing/server.ts';
 import { MINUTE } from './time.ts';
@@ -105,6 +107,20 @@ test('a scheduled task runs on one server, and moves when that one stops', async
   expect(second).not.toHaveBeenCalled();
   await leader.close();
   await expect.poll(() => second.mock.calls.length, eventually).toBeGreaterThan(0);
+});
+
+test('of two servers that start together one polls the news, and both show it', async () => {
+  const [feeds, own] = await Promise.all([startFeedStandIn(sampleNews), createTestDatabase()]);
+  const pair = await Promise.all([1, 2].map(() => startServer({ ...feeds.settings, DATABASE_URL: own.url })));
+  onTestFinished(async () => {
+    await Promise.all([feeds, ...pair].map((each) => each.close()));
+    await own.drop();
+  });
+  for (const server of pair) {
+    const reader = await server.signIn();
+    await expect.poll(async () => JSON.stringify(await reader.json('/news')), eventually).toContain('Port Selwyn');
+  }
+  expect(feeds.requests.map(({ publisher }) => publisher).sort()).toEqual(Object.keys(sampleNews).sort());
 });
 
 test('while the database is away requests say so, and a running answer is saved once it is back', async () => {

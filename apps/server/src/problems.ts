@@ -27,6 +27,8 @@ function refusalOf(error: FastifyError): Refusal | undefined {
       /^(Invalid|Too|Unrecognized) /.test(message) ? `${field}: ${message}` : message,
     );
   }
+  // PostgreSQL's text cannot hold the character NUL.
+  if (error.code === '22021') return new Refusal(400, 'bad_input', 'The text holds a character that cannot be stored.');
   if (error.statusCode === 413) return new Refusal(413, 'too_large', 'The request is too large.');
   if (error.statusCode === 415) return new Refusal(400, 'bad_input', 'Send JSON, with Content-Type: application/json.');
   if (error.statusCode && error.statusCode < 500)

@@ -3,7 +3,7 @@ import { createApp } from './app.ts';
 import { idleSettings, SettingsError, type Config } from './config.ts';
 import { openPlatform, type Platform, type Surroundings } from './platform.ts';
 import type { App } from './routes.ts';
-import { createServices } from './services.ts';
+import { createServices, type Services } from './services.ts';
 
 /** Room for a burst of connections to wait, where the default would have them resend after a second. */
 const BACKLOG = 4096;
@@ -34,14 +34,21 @@ async function releaseStaleClaims({ db }: Platform): Promise<void> {
     .execute();
 }
 
+interface ServeOptions extends Surroundings {
+  /** Runs just before the port opens. */
+  prepare?: (services: Services) => Promise<void>;
+}
+
 /** Opens the port only once the data is loaded, so that a server that replies at all can answer. */
-export async function serve(config: Config, surroundings?: Surroundings) {
+export async function serve(config: Config, { prepare, ...surroundings }: ServeOptions = {}) {
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
     if (!config.DATABASE_URL) await releaseStaleClaims(platform);
     const services = await createServices(platform);
     const app = await createApp(services);
+    await app.ready();
+    await prepare?.(services);
     const url = await listen(app, config);
     platform.onClose(async () => {
       await services.answers.drain();

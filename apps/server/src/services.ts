@@ -2,6 +2,7 @@ import { createClaimChecker } from './claims/checker.ts';
 import { createEvidence } from './evidence/evidence.ts';
 import { openLibrary } from './evidence/library/library.ts';
 import { createWikimedia } from './evidence/wikimedia/client.ts';
+import { sharedQuota } from './evidence/wikimedia/quota.ts';
 import { createAnswers } from './features/answers/answers.ts';
 import type { Writers } from './features/answers/writer.ts';
 import { askWriter } from './features/ask/writer.ts';
@@ -28,7 +29,7 @@ export async function createServices(platform: Platform) {
   const media = createMedia(platform);
   const model = createAnswerModel(platform);
   const claims = createClaimChecker(platform);
-  const wikimedia = createWikimedia(platform);
+  const wikimedia = createWikimedia(platform, sharedQuota(platform));
   const rates = await createRates(platform);
   const weather = createWeather(platform);
   const news = createNewsDesk({ platform, media });

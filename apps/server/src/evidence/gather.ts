@@ -1,4 +1,5 @@
 import type { Platform } from '../platform.ts';
+import { spareTime } from '../spare-time.ts';
 import { words } from '../text/words.ts';
 import { identityOf } from './library/document.ts';
 import type { Library } from './library/library.ts';
@@ -53,7 +54,8 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
     );
     const timeUp = Promise.withResolvers<undefined>();
     const giveUp = () => timeUp.resolve(undefined);
-    const timer = setTimeout(giveUp, deadlineMs);
+    // On a crowded server a reply may be here and still unread, which is not the source's fault.
+    const timer = setTimeout(() => spareTime().then(giveUp), deadlineMs);
     signal.addEventListener('abort', giveUp);
     const fail = (name: string, error?: unknown) => {
       failed.push(name);

@@ -50,11 +50,26 @@ export function stem(plain: string): string {
   return porterStem(irregularForms.get(plain) ?? plain);
 }
 
+/** Most words of a text have been met before, and looking one up costs a tenth of stemming it. */
+const knownTerms = new Map<string, string | null>();
+const maxKnownTerms = 10_000;
+
+function termOf(written: string): string | null {
+  let term = knownTerms.get(written);
+  if (term !== undefined) return term;
+  const plain = plainWord(written);
+  term = isStopWord(plain) ? null : stem(plain);
+  if (knownTerms.size >= maxKnownTerms) knownTerms.clear();
+  // V8 keeps a longer word as a view of its whole text, which must not stay in memory for it.
+  if (written.length < 13) knownTerms.set(written, term);
+  return term;
+}
+
 /** The stems of the words that carry meaning, in order. */
 export function terms(text: string): string[] {
-  return words(text)
-    .filter((plain) => !isStopWord(plain))
-    .map(stem);
+  return writtenWords(text)
+    .map(termOf)
+    .filter((term) => term !== null);
 }
 
 const spelledOut = new Map([

@@ -7,16 +7,11 @@ export type Library = {
   [Task in keyof LibraryTasks]: (...args: Parameters<LibraryTasks[Task]>) => Promise<ReturnType<LibraryTasks[Task]>>;
 };
 
-const warmUpQuestions = [
-  'who painted the ceiling of the Sistine Chapel',
-  'where is Nairobi',
-  'how deep is the deepest lake',
-];
-
 export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
   const pool = new Tinypool({
     filename: new URL('worker.ts', import.meta.url).href,
     workerData: await stockShelves(platform),
+    // A second thread would take longer to start than a burst lasts, or 25 MiB to keep.
     minThreads: 1,
     maxThreads: 1,
     concurrentTasksPerWorker: 1000,
@@ -28,14 +23,13 @@ export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
     (...args: Parameters<LibraryTasks[Task]>): Promise<ReturnType<LibraryTasks[Task]>> =>
       pool.run({ task, args });
 
-  const library: Library = {
+  return {
     search: call('search'),
     keep: call('keep'),
     subjectNamed: call('subjectNamed'),
-    articleNamed: call('articleNamed'),
     photoOf: call('photoOf'),
+    chronicle: call('chronicle'),
     background: call('background'),
+    releaseMemory: call('releaseMemory'),
   };
-  for (const text of warmUpQuestions) await library.search({ text, language: 'en' });
-  return library;
 }

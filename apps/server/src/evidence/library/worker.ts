@@ -1,7 +1,8 @@
 import { workerData } from 'node:worker_threads';
+import { releaseMemory } from '../../memory.ts';
 import type { LibraryDocument } from './document.ts';
 import { keepArticles } from './live-shelf.ts';
-import { backgroundFor, documentNamed, introductionPassage } from './look-up.ts';
+import { backgroundFor, chronicleOf, documentNamed } from './look-up.ts';
 import { openShelves, type ShelfFiles } from './open-shelves.ts';
 import { searchLibrary, type SearchRequest } from './search.ts';
 import { describeSubject, photoOf } from './subjects.ts';
@@ -19,15 +20,13 @@ const tasks = {
     const document = documentNamed(shelves, name, context);
     return document && describeSubject(shelves, document, true);
   },
-  /** The introduction of the article of that name. */
-  articleNamed(name: string, context?: string) {
-    const document = documentNamed(shelves, name, context);
-    return document && introductionPassage(document);
-  },
   /** The pack's photo of exactly that thing. Give the city of a sight as `place`. */
   photoOf: (name: string, place?: string) => photoOf(shelves, name, place),
+  /** The dated sentences of the article of that title. */
+  chronicle: (title: string) => chronicleOf(shelves, title),
   /** Introductions to what a headline or story names. */
   background: (text: string, limit: number) => backgroundFor(shelves, text, limit),
+  releaseMemory,
 };
 
 export type LibraryTasks = typeof tasks;

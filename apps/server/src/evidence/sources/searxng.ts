@@ -8,6 +8,9 @@ import type { EvidenceSource, Passage } from '../types.ts';
 const maxResults = 10;
 const maxResultChars = 4_000;
 
+/** Left alone, SearXNG waits 3 s for its slowest engine, by when the answer has gone on without any of them. */
+const searchOptions = { format: 'json', timeout_limit: '2', safesearch: '1' };
+
 const reply = z.object({ results: z.array(z.unknown()), unresponsive_engines: z.array(z.unknown()).default([]) });
 const result = z.object({
   url: webUrl.max(2_000),
@@ -31,7 +34,7 @@ export function searxng(address: string): EvidenceSource {
   return {
     name: 'Web search',
     async search({ keywords, language }, signal) {
-      const query = new URLSearchParams({ q: keywords.join(' '), format: 'json', language });
+      const query = new URLSearchParams({ q: keywords.join(' '), language, ...searchOptions });
       const options = { signal, timeoutMs: 5_000, maxBytes: 2_000_000 };
       const { results, unresponsive_engines } = await downloadJson(`${address}/search?${query}`, reply, options);
       if (results.length === 0 && unresponsive_engines.length > 0) {

@@ -20,7 +20,9 @@ declare module '../../db/tables.ts' {
 }
 
 export const CHECKPOINT_MS = 250;
-const LOGGED_TOGETHER = 100;
+const LOGGED_TOGETHER = 50;
+/** With more answers than that, each checkpoint waits this much longer, and leaves the time to first words. */
+const CROWDED_MS = SECOND;
 const CLAIM_MS = 10 * SECOND;
 const SAVE_RETRY_MS = [100, 500, 1500, 3000];
 
@@ -96,6 +98,7 @@ export function createRunner(platform: Platform, writers: Writers) {
 
   /** For all running answers at once, logs their new events, and learns of Stop and erasure elsewhere. */
   async function checkpoint(): Promise<void> {
+    if (running.size > LOGGED_TOGETHER) await sleep(CROWDED_MS);
     if (running.size === 0) return;
     const lives = [...running.values()];
     const claims = await commit.provisionally((trx) =>

@@ -31,7 +31,11 @@ export async function sendEvents(reply: FastifyReply, stream: EventStream): Prom
     'cache-control': 'no-store, no-transform',
     'x-accel-buffering': 'no',
   });
+  // The headers go out at once, and in one packet with the events that are there already.
+  const { socket } = response;
+  socket?.cork();
   response.flushHeaders();
+  process.nextTick(() => socket?.uncork());
   const keepAlive = setInterval(() => response.write(': keep-alive\n\n'), KEEP_ALIVE_MS);
   try {
     for await (const batch of stream) {

@@ -55,7 +55,10 @@ function smtpSender(url: string, from: string): CodeSender<'mail'> {
 const twilioReasons: Partial<Record<number, string>> = {
   21211: 'That is not a valid phone number. Check it and try again.',
   21408: 'Text messages cannot be sent to that country. Sign in with email instead.',
+  21608:
+    'This service may send text messages only to numbers that its operator has verified. Sign in with email instead.',
   21610: 'That number has opted out of our text messages. Sign in with email instead.',
+  21612: 'Text messages from this service do not reach that number. Sign in with email instead.',
   21614: 'That number cannot receive text messages. Use a mobile number.',
 };
 

@@ -6,7 +6,6 @@ import {
   signInCodeSchema,
   type Address,
 } from '@visual-ai-answer/contract';
-import { phoneSchema } from '@visual-ai-answer/contract/phone';
 import { z } from 'zod';
 import { clientOf } from '../../net/addresses.ts';
 import { Refusal } from '../../refusal.ts';
@@ -15,7 +14,7 @@ import type { Services } from '../../services.ts';
 import type { Sessions } from './sessions.ts';
 import { currencyOf, findOrCreateUser } from './users.ts';
 
-const addressBody = z.object({ email: emailSchema.nullish(), phone: phoneSchema().nullish() });
+const addressBody = z.object({ email: emailSchema.nullish(), phone: z.string().nullish() });
 
 const verifyBody = addressBody.extend({
   code: signInCodeSchema,
@@ -23,9 +22,17 @@ const verifyBody = addressBody.extend({
   currency: currencyCode.optional().describe('A new account’s currency, where the device knows it'),
 });
 
-function addressIn({ email, phone }: z.output<typeof addressBody>): Address {
+/** The numbering plans are large, so they are loaded when the first number comes. */
+async function readPhone(written: string): Promise<string> {
+  const { phoneSchema } = await import('@visual-ai-answer/contract/phone');
+  const { data, error } = phoneSchema().safeParse(written);
+  if (error) throw new Refusal(400, 'bad_input', error.issues[0]?.message ?? error.message);
+  return data;
+}
+
+async function addressIn({ email, phone }: z.output<typeof addressBody>): Promise<Address> {
   if (email && !phone) return { email };
-  if (phone && !email) return { phone };
+  if (phone && !email) return { phone: await readPhone(phone) };
   throw new Refusal(400, 'bad_input', 'Give either an email address or a phone number.');
 }
 
@@ -49,7 +56,7 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
     '/auth/code',
     { ...open, schema: { summary: 'Send a sign-in code', body: addressBody } },
     async (request, reply) => {
-      await codes.send(addressIn(request.body), clientOf(request.ip));
+      await codes.send(await addressIn(request.body), clientOf(request.ip));
       return reply.status(204).send();
     },
   );
@@ -61,7 +68,7 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
       schema: { summary: 'Exchange a code for a token', body: verifyBody, response: { 200: signedInSchema } },
     },
     async ({ body, ip }, reply) => {
-      const address = addressIn(body);
+      const address = await addressIn(body);
       await codes.redeem(address, body.code, clientOf(ip));
       const user = await findOrCreateUser(
         platform.db,

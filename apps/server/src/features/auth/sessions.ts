@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { JWTExpired } from 'jose/errors';
 import { SignJWT } from 'jose/jwt/sign';
 import { jwtVerify } from 'jose/jwt/verify';
+import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../platform.ts';
 import { Refusal } from '../../refusal.ts';
 import { DAY, isoAfter, SECOND } from '../../time.ts';
@@ -21,6 +22,15 @@ interface Session {
   userId: string;
 }
 
+interface Claims {
+  sid: string;
+  sub: string;
+  iat: number;
+  exp: number;
+}
+
+const secondsOf = (time: Date) => Math.floor(time.getTime() / SECOND);
+
 export type Sessions = Awaited<ReturnType<typeof createSessions>>;
 
 function signedOut(): Refusal {
@@ -35,13 +45,25 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
     'verify',
   ]);
 
-  function sign({ id, userId }: Session, expiresAt: string): Promise<string> {
-    return new SignJWT({ sid: id })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setSubject(userId)
-      .setIssuedAt(now())
-      .setExpirationTime(new Date(expiresAt))
-      .sign(key);
+  // Checking a signature goes through another thread, and costs more than the rest of a request.
+  const genuine = new LRUCache<string, Claims>({ max: 2000 });
+
+  async function sign({ id, userId }: Session, expiresAt: string): Promise<string> {
+    const claims = { sid: id, sub: userId, iat: secondsOf(now()), exp: secondsOf(new Date(expiresAt)) };
+    const token = await new SignJWT(claims).setProtectedHeader({ alg: 'HS256' }).sign(key);
+    genuine.set(token, claims);
+    return token;
+  }
+
+  async function verify(token: string): Promise<Claims> {
+    const known = genuine.get(token);
+    if (known && known.exp > secondsOf(now())) return known;
+    const options = { algorithms: ['HS256'], currentDate: now() };
+    const { payload } = await jwtVerify<Claims>(token, key, options).catch(async (error) => {
+      throw error instanceof JWTExpired ? await ended(error.payload.sub) : signedOut();
+    });
+    genuine.set(token, payload);
+    return payload;
   }
 
   async function renew(session: Session): Promise<string> {
@@ -69,10 +91,7 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
     },
 
     async check(token: string): Promise<Session & { renewedToken?: string }> {
-      const options = { algorithms: ['HS256'], currentDate: now() };
-      const { payload } = await jwtVerify<{ sid: string; iat: number }>(token, key, options).catch(async (error) => {
-        throw error instanceof JWTExpired ? await ended(error.payload.sub) : signedOut();
-      });
+      const payload = await verify(token);
       const session = await db
         .selectFrom('sessions')
         .select(['id', 'user_id as userId'])

@@ -55,6 +55,4 @@ export function operationRoutes(app: App, { platform, answers, codes, model }: S
     }
     return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
   });
-
-  app.get('/openapi.json', { config: open, schema: { hide: true } }, async () => app.swagger());
 }

@@ -94,6 +94,25 @@ describe('what an endpoint refuses is learnt once', () => {
     expect(logs.join()).toMatch(/Set MODEL_NAME .*: a, b/);
   });
 
+  it('the system role, which some chat templates lack', async () => {
+    const { reply, bodies } = await raw(({ messages }) =>
+      messages[0].role === 'system' ? [400, { object: 'error', message: 'System role not supported' }] : hello,
+    );
+    const prompt = promptOf('Hi');
+    expect(await reply(prompt)).toEqual({ text: 'Hello' });
+    expect(bodies[1]?.messages).toEqual([{ role: 'user', content: `${prompt.system}\n\nHi` }]);
+  });
+
+  it('a cap on reasoning that the context has no room for', async () => {
+    const { reply, bodies } = await raw(({ max_tokens }) =>
+      max_tokens > 2000
+        ? [400, { object: 'error', message: "This model's maximum context length is 2048 tokens." }]
+        : delta({ reasoning: 'Hm.' }) + hello,
+    );
+    expect([await reply(), await reply()]).toEqual([{ text: 'Hello' }, { text: 'Hello' }]);
+    expect(bodies[2]).not.toHaveProperty('max_tokens');
+  });
+
   it('the parameters that reasoning models do not take', async () => {
     const { reply, bodies } = await raw(({ max_tokens, temperature }) => {
       if (max_tokens)

@@ -21,6 +21,9 @@ const REASONING_TOKENS = 2_048;
 /** The first words are passed on as they come. Later ones are gathered, since each piece costs more than its words. */
 const OPENING_CHARS = 20;
 const GATHER_MS = 50;
+/** In a burst they are gathered for longer, by this much for each reply whose first word is still to come. */
+const GIVE_WAY_MS = 4;
+const LONGEST_GATHER_MS = 600;
 const BUSY_STATUSES = [408, 429, 503, 504, 529];
 const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence'];
 
@@ -40,15 +43,26 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
   const client = createClient(url, config.MODEL_KEY);
   onClose(client.close);
   // What the endpoint has shown of itself. Only a refused parameter makes a request go out again.
-  const known = { model: config.MODEL_NAME, capName: 'max_tokens', takesTemperature: true, reasons: false };
+  const known = {
+    model: config.MODEL_NAME,
+    capName: 'max_tokens',
+    takesTemperature: true,
+    takesSystem: true,
+    reasons: false,
+    capped: true,
+  };
   type Dialect = typeof known;
 
   function bodyOf({ system, messages, maxTokens, temperature }: Prompt, dialect: Dialect) {
     return {
       model: dialect.model,
       stream: true,
-      messages: [{ role: 'system', content: system }, ...messages],
-      [dialect.capName]: maxTokens + (dialect.reasons ? REASONING_TOKENS : 0),
+      messages: dialect.takesSystem
+        ? [{ role: 'system', content: system }, ...messages]
+        : messages.map((message, at) =>
+            at > 0 ? message : { ...message, content: `${system}\n\n${message.content}` },
+          ),
+      [dialect.capName]: dialect.capped ? maxTokens + (dialect.reasons ? REASONING_TOKENS : 0) : undefined,
       temperature: dialect.takesTemperature ? temperature : undefined,
     };
   }
@@ -71,6 +85,10 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
     if (sent.takesTemperature && /unsupported.{0,20}temperature|temperature.{0,20}not support/i.test(refusal)) {
       return { takesTemperature: false };
     }
+    if (sent.takesSystem && /system role not supported|roles must alternate/i.test(refusal))
+      return { takesSystem: false };
+    // vLLM refuses a cap that the context has no room for. Without one, it gives the room that there is.
+    if (sent.capped && sent.reasons && /maximum context length/i.test(refusal)) return { capped: false };
     const model = sent.model === undefined && !tooLong.test(refusal) && (await onlyModel(signal));
     return model ? { model } : undefined;
   }
@@ -96,15 +114,26 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
     throw new AnswerFailure('failed', 'The model could not take this request. Try again later.');
   }
 
+  const wordless = new Set<AbortSignal>();
+  const gather = () => sleep(Math.min(GATHER_MS + GIVE_WAY_MS * wordless.size, LONGEST_GATHER_MS)).then(spareTime);
+
   async function* complete(prompt: Prompt, signal: AbortSignal) {
     let finishReason;
     let written = 0;
-    for await (const chunk of chunksOf(await open(prompt, signal))) {
-      known.reasons ||= chunk.reasons || chunk.text.includes('<think>');
-      finishReason = chunk.finishReason;
-      if (chunk.text) yield chunk.text;
-      written += chunk.text.length;
-      if (written > OPENING_CHARS && !finishReason) await sleep(GATHER_MS).then(spareTime);
+    wordless.add(signal);
+    try {
+      for await (const chunk of chunksOf(await open(prompt, signal))) {
+        known.reasons ||= chunk.reasons || chunk.text.includes('<think>');
+        finishReason = chunk.finishReason;
+        if (chunk.text) {
+          wordless.delete(signal);
+          yield chunk.text;
+        }
+        written += chunk.text.length;
+        if (written > OPENING_CHARS && !finishReason) await gather();
+      }
+    } finally {
+      wordless.delete(signal);
     }
     if (finishReason?.endsWith('length')) throw new TokenLimit();
     if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');
