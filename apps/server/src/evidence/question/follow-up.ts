@@ -4,6 +4,7 @@ import type { Inquiry } from '../types.ts';
 import { askingWords, namesIn, topicAfter, type Topic } from './topic.ts';
 
 const TURNS_READ = 12;
+const anyYear = /\b(?:1\d|20)\d\d\b/;
 
 const pronoun =
   /\b(?:he|him|his|she|her|it|its|they|them|their|there|(?:this|that|these|those)(?: ones?)?(?=\s*[?.!,]|\s*$| (?:is|was|mean|happen|work|cost|in|to|again|more|simply|like|so)\b))\b/i;
@@ -75,6 +76,8 @@ function resolve(asked: string, topic: Topic): string {
   }
   const replacement = ellipsis.exec(question)?.[1];
   if (replacement && !pronoun.test(question) && !/^(?:wh|how\b|is |are |do|did |was )/i.test(replacement)) {
+    if (anyYear.test(topic.question) && /^\d{4}$/.test(replacement))
+      return topic.question.replace(anyYear, replacement);
     const at = topic.question.toLowerCase().indexOf(topic.named.toLowerCase());
     const isAspect =
       /^\p{Lu}/u.test(topic.named) &&

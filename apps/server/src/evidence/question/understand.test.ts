@@ -47,6 +47,7 @@ describe('a follow-up', () => {
     ['Who was the architect?', tower, 'Who was the architect (Eiffel Tower)?'],
     ['Where did Austen live?', author, 'Where did Jane Austen live?'],
     ['and which is colder?', { question: 'Earth vs Mars', answer: '' }, 'which is colder, Earth or Mars?'],
+    ['and in 2014?', { question: 'who won the 2018 world cup', answer: '' }, 'who won the 2014 world cup'],
     ['why is the sky blue', tower, 'why is the sky blue'],
     ['how many seasons of Columbo are there', tower, 'how many seasons of Columbo are there'],
     ['How do vaccines work?', tower, 'How do vaccines work?'],

@@ -20,12 +20,12 @@ const inEnglish: Record<Subject['kind'], string[]> = {
   other: ['Tell me about {}'],
 };
 
-/** The other subjects, and the articles among the sources that the main subject's own text or the best passage names. */
-function relatedTo({ subjects: [main, ...others], findings: { passages }, shape }: Scene): string[] {
-  if (shape === 'steps') return [];
-  const context = ` ${nameKey(`${main?.lead ?? ''} ${passages[0]?.title} ${passages[0]?.text}`)} `;
+/** The other subjects, and those articles among the sources that name the main subject or are named by it. */
+function relatedTo({ subjects: [main, ...others], findings: { passages, question }, shape }: Scene): string[] {
+  const names = (text: string, title: string) => ` ${nameKey(text)} `.includes(` ${nameKey(bareTitle(title))} `);
   const articles = passages
-    .filter(({ title, publisher }) => publisher === 'Wikipedia' && context.includes(` ${nameKey(bareTitle(title))} `))
+    .filter(({ publisher }) => publisher === 'Wikipedia' && shape !== 'steps')
+    .filter(({ title, text }) => names(main?.lead ?? question.text, title) || (main && names(text, main.title)))
     .map(({ title, text }) => ({ title, lead: text }));
   return [...others, ...articles]
     .filter(({ title }) => nameKey(title) !== nameKey(main?.title ?? ''))
@@ -35,7 +35,8 @@ function relatedTo({ subjects: [main, ...others], findings: { passages }, shape 
 function questionsOn(main: Subject, language: string): string[] {
   const { about, history, knownFor } = wordingIn(language);
   if (language !== 'en') return [history, knownFor, about].map((template) => filled(template, bareTitle(main.title)));
-  const hasHistory = main.kind === 'other' && (main.lead.match(/\b(?:1\d|20)\d\d\b/g)?.length ?? 0) >= 3;
+  const hasHistory =
+    main.kind === 'other' && !/^An? /.test(main.lead) && (main.lead.match(/\b(?:1\d|20)\d\d\b/g)?.length ?? 0) >= 3;
   return [...(hasHistory ? [history] : []), ...inEnglish[main.kind]].map((template) =>
     filled(template, nameInSentence(main)),
   );

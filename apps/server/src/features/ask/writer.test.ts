@@ -285,6 +285,14 @@ describe('visuals come from data, whatever the model writes', () => {
     expect(model.requests[0].prompt).toContain(verdict);
   });
 
+  test('steps that go round in circles are cut short', async () => {
+    const cycle = ['Wet the cloth.', 'Wipe the glass.', 'Dry it.'];
+    model.play({ reply: Array.from({ length: 30 }, (_, at) => `${at + 1}. ${cycle[at % 3]}`).join('\n') });
+    const asked = await ana.ask('how do I clean a window');
+    expect(blockOf(asked, 'steps').payload.steps.map(({ text }) => text)).toEqual(cycle);
+    expect(asked.final.status).toBe('incomplete');
+  });
+
   test('steps from a reply in prose', async () => {
     model.play({ reply: 'It takes a minute. First, wet the cloth.\n\nThen wipe the glass. Finally, dry it.' });
     expect((await ana.ask('how do I clean a mirror')).answer.blocks.map(({ payload }) => payload)).toMatchObject([

@@ -58,7 +58,10 @@ export function askWriter(parts: AskParts): Writer<'ask'> {
       const help = helpFor(request);
       if (help) {
         [textBlock(help.opening), help.block].forEach(writing.emit);
-        return help.isWholeAnswer ? { status: 'complete' } : answerFromEvidence(request, belowHelp(writing), parts);
+        // In an emergency, a quote that only shares its words is worse than nothing.
+        return help.isWholeAnswer || !parts.model.ready
+          ? { status: 'complete' }
+          : answerFromEvidence(request, belowHelp(writing), parts);
       }
       const exact = await findExact(request, turnsOf(writing.thread), writing.now, parts);
       return exact ? writeExact(exact, writing, request.timeZone) : answerFromEvidence(request, writing, parts);

@@ -27,7 +27,7 @@ export interface Detail {
 
 /** "Roast a turkey" and "is it nice" name no place, as "in turkey" and "Nice" do. */
 function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape): boolean {
-  const word = title.toLowerCase();
+  const word = title.toLowerCase().replace(/, .*/, '');
   // Names are matched without a final s, but "the queen" is not Queens.
   const asked = words(text);
   if (kind === 'place' && word.endsWith('s') && asked.includes(word.slice(0, -1)) && !asked.includes(word)) return true;

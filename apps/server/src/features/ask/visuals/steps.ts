@@ -7,8 +7,8 @@ import {
   type BlockEvent,
   type BlockOf,
 } from '@visual-ai-answer/contract';
-import { bareTitle } from '../../../evidence/library/classify.ts';
 import type { Passage } from '../../../evidence/types.ts';
+import { TokenLimit } from '../../../model/answer-model.ts';
 import { terms } from '../../../text/words.ts';
 import { textBlock } from '../text-block.ts';
 import { FEWEST_STEPS, stepsIn } from './instructions.ts';
@@ -16,6 +16,7 @@ import type { Detail, Scene } from './scene.ts';
 
 export const STEPS_FOLLOW = 'Follow these steps:';
 const RESULTS_READ = 4;
+const MOST_REPEATS = 4;
 
 function stepsBlock(steps: string[]): BlockOf<'steps'> {
   return {
@@ -29,13 +30,10 @@ function stepsBlock(steps: string[]): BlockOf<'steps'> {
 }
 
 /** An encyclopedia that only shares a word with a task ("boil", in Surgery) has nothing to say on how to do it. */
-export function bearsOnTask({ title, text, publisher }: Passage, { findings, subjects }: Scene): boolean {
+export function bearsOnTask({ title, url, text, publisher }: Passage, { findings, subjects }: Scene): boolean {
   if (!['Wikipedia', 'WordNet', 'GeoNames'].includes(publisher) || stepsIn(text)) return true;
-  const asked = new Set(terms(findings.question.text));
-  const isPlace = findings.subjects.some(
-    (subject) => subject.title === bareTitle(title) && !subjects.includes(subject),
-  );
-  return !isPlace && terms(bareTitle(title)).every((term) => asked.has(term));
+  if (subjects.some((subject) => subject.url === url)) return true;
+  return publisher === 'Wikipedia' && new Set(terms(title)).isSubsetOf(new Set(terms(findings.question.text)));
 }
 
 /** The steps of the best passage that has any, in its own words. */
@@ -71,13 +69,21 @@ function asSteps(blocks: Block[], language: string): BlockEvent[] {
   ];
 }
 
+function distinctIn({ payload }: BlockOf<'steps'>) {
+  return [...new Map(payload.steps.map((step) => [step.text, step])).values()];
+}
+
 /** Passes a reply on, and makes steps of it when it ends or breaks off. Small models seldom write a numbered list. */
 export async function* withSteps(events: AsyncIterable<BlockEvent>, language: string): AsyncGenerator<BlockEvent> {
   let blocks: Block[] = [];
   try {
     for await (const event of events) {
-      blocks = applyToBlocks(blocks, event);
-      yield event;
+      const isLooping = event.type === 'steps' && event.payload.steps.length - distinctIn(event).length >= MOST_REPEATS;
+      const shown = isLooping ? { ...event, payload: { steps: distinctIn(event) } } : event;
+      blocks = applyToBlocks(blocks, shown);
+      yield shown;
+      // The numbers count on, so nothing else notices that the model is going round in circles.
+      if (isLooping) throw new TokenLimit('The model repeated its steps');
     }
   } finally {
     yield* asSteps(blocks, language);
