@@ -1,10 +1,11 @@
 import type { Support } from '@visual-ai-answer/contract';
 import { words } from '../text/words.ts';
+import { isAbout, type Column } from './column.ts';
 import { hasInventedName } from './foreign-names.ts';
-import { matchIn, passageHas, type Match } from './match.ts';
+import { matchIn, passageHas } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
-import { indexPassage, stretchOf, type IndexedPassage, type Sentence, type Stretch } from './passage.ts';
-import { has, readStatement, type Element, type Statement } from './statement.ts';
+import { indexPassage, stretchOf, type IndexedPassage, type Sentence } from './passage.ts';
+import { has, readStatement, type Statement } from './statement.ts';
 import { bearsOut, supportFrom } from './support.ts';
 import type { Grounds } from './types.ts';
 import { workedOut } from './worked-out.ts';
@@ -27,23 +28,6 @@ export const doseUnit = new RegExp(`(?:${amount})[ -]?(?:${measure})`, 'i');
 const doseWords =
   /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
 
-interface Column {
-  own: Statement;
-  neighbours: Statement[];
-}
-
-function isAbout({ own, neighbours }: Column, { sentences }: Match): boolean {
-  const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
-  const [named, others] = [namesOf(own), neighbours.flatMap(namesOf)];
-  const names = (stretch: Stretch, elements: Element[]) => elements.some((element) => has(stretch, element));
-  // A sentence that names no column speaks of its passage's subject.
-  const mentions = (sentence: Sentence) =>
-    names(sentence, named) ||
-    names(sentence.passage.heading, named) ||
-    (!names(sentence, others) && sentence.passage.sentences.slice(0, 1).some((opening) => names(opening, named)));
-  return named.length === 0 || sentences.some(mentions);
-}
-
 const picksOne = /^[^\d]*\b(?:is|was|are) (?:the |much )?(?:\w{3,}er|more \w+)\b[^\d]*$/;
 const ECHO_WORDS = 5;
 
@@ -64,7 +48,7 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
   const sides = /\bor\b/.test(question)
     ? readStatement(`So ${question}.`, language).elements.filter((each) => each.kind !== 'figure' && each.token.capital)
     : [];
-  const weighsTheChoice = (sentence: Match['sentences'][number]) =>
+  const weighsTheChoice = (sentence: Sentence) =>
     sides.every((side) => has(sentence, side) || has(sentence.passage.heading, side));
 
   async function supportIn(

@@ -1,0 +1,22 @@
+import type { Match } from './match.ts';
+import type { Sentence, Stretch } from './passage.ts';
+import { has, type Element, type Statement } from './statement.ts';
+
+/** The column of a table cell, and those beside it. */
+export interface Column {
+  own: Statement;
+  neighbours: Statement[];
+}
+
+/** Whether the matched sentences speak of this column and not of its neighbour. */
+export function isAbout({ own, neighbours }: Column, { sentences }: Match): boolean {
+  const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
+  const [named, others] = [namesOf(own), neighbours.flatMap(namesOf)];
+  const names = (stretch: Stretch, elements: Element[]) => elements.some((element) => has(stretch, element));
+  // A sentence that names no column speaks of its passage's subject.
+  const mentions = (sentence: Sentence) =>
+    names(sentence, named) ||
+    names(sentence.passage.heading, named) ||
+    (!names(sentence, others) && sentence.passage.sentences.slice(0, 1).some((opening) => names(opening, named)));
+  return named.length === 0 || sentences.some(mentions);
+}
