@@ -1,23 +1,20 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
-import { brainstorm } from './skills/brainstorm.ts';
-import { explain } from './skills/explain.ts';
-import { proofread } from './skills/proofread.ts';
-import { rephrase } from './skills/rephrase.ts';
-import { summarize } from './skills/summarize.ts';
-import { translate } from './skills/translate.ts';
-import { write } from './skills/write.ts';
+import * as skills from './skills/all.ts';
 
 export * from './skills/edits.ts';
 export * from './skills/ideas.ts';
 export * from './skills/languages.ts';
 export type * from './skills/skill.ts';
 
-/** In the order of the chip row. A skill that is listed here is in the app and on the server. */
-export const skills = { rephrase, write, summarize, translate, explain, proofread, brainstorm };
+export { skills };
 
 export type SkillName = keyof typeof skills;
-export const skillNames = Object.keys(skills) as [SkillName, ...SkillName[]];
+const positionOf = (name: SkillName) => skills[name].position ?? Number.MAX_SAFE_INTEGER;
+/** In the order of the chip row. */
+export const skillNames = (Object.keys(skills) as [SkillName, ...SkillName[]]).sort(
+  (a, b) => positionOf(a) - positionOf(b),
+);
 
 export const skillTextSchema = z
   .string()

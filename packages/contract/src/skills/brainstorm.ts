@@ -2,6 +2,7 @@ import type { Skill } from './skill.ts';
 
 export const brainstorm: Skill = {
   label: 'Brainstorm',
+  position: 7,
   purpose: 'Ideas to get you started.',
   placeholder: 'What do you need ideas for? For example: a rainy weekend with two small children',
   resultTitle: 'Ideas',

@@ -2,6 +2,7 @@ import type { Skill } from './skill.ts';
 
 export const explain: Skill = {
   label: 'Explain',
+  position: 5,
   purpose: 'A hard text or idea, made clear.',
   placeholder: 'Paste a passage, or name a term or an idea',
   resultTitle: 'Explanation',

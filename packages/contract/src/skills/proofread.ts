@@ -2,6 +2,7 @@ import type { Skill } from './skill.ts';
 
 export const proofread: Skill = {
   label: 'Proofread',
+  position: 6,
   purpose: 'Spelling and grammar, with the last word yours.',
   placeholder: 'Type or paste the text to check',
   resultTitle: 'Corrections',

@@ -3,6 +3,7 @@ import { tone } from './tone.ts';
 
 export const rephrase: Skill = {
   label: 'Rephrase',
+  position: 1,
   purpose: 'The same meaning, in better words.',
   placeholder: 'Type or paste the text to rephrase',
   resultTitle: 'Rephrased',

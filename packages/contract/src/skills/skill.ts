@@ -7,6 +7,8 @@ export interface SkillOption {
 /** All that the app and the server know of a writing skill. */
 export interface Skill {
   label: string;
+  /** Its place in the row of chips. Without one it comes last. */
+  position?: number;
   /** The line under the title. */
   purpose: string;
   placeholder: string;

@@ -2,6 +2,7 @@ import type { Skill } from './skill.ts';
 
 export const summarize: Skill = {
   label: 'Summarize',
+  position: 3,
   purpose: 'The main points of a long text.',
   placeholder: 'Paste an article, an email thread or your notes',
   resultTitle: 'Summary',

@@ -2,6 +2,7 @@ import type { Skill } from './skill.ts';
 
 export const translate: Skill = {
   label: 'Translate',
+  position: 4,
   purpose: 'From any language, with its layout kept.',
   placeholder: 'Type or paste the text to translate',
   resultTitle: 'Translation',

@@ -3,6 +3,7 @@ import { tone } from './tone.ts';
 
 export const write: Skill = {
   label: 'Write',
+  position: 2,
   purpose: 'A first draft from a few words.',
   placeholder: 'What should it say? For example: an email asking my landlord to fix the heating',
   resultTitle: 'Draft',
