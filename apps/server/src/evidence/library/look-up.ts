@@ -22,7 +22,7 @@ export function documentNamed(shelves: Shelf[], name: string, context = ''): Sto
     .sort((a, b) => b.fit - a.fit)[0]?.document;
 }
 
-export function introductionPassage(document: StoredDocument): Passage {
+function introductionPassage(document: StoredDocument): Passage {
   let size = 0;
   const sentences = introductionOf(document).filter(
     (sentence, at) => (size += sentence.length + 1) <= introductionChars || at === 0,

@@ -1,5 +1,6 @@
 import { shortName, type BlockOf, type RequestOf } from '@visual-ai-answer/contract';
 import { isMedical } from '../../evidence/question/intent.ts';
+import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Findings } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
 import { mayQuote } from './medicine.ts';
@@ -8,7 +9,7 @@ import { roomForEvidence, turnsOf } from './prompt.ts';
 import { SourceList } from './source-list.ts';
 import { quoteBlock } from './text-block.ts';
 import { comparisonFrom } from './visuals/comparison.ts';
-import { sceneOf } from './visuals/scene.ts';
+import { sceneOf, type Detail, type Scene } from './visuals/scene.ts';
 import { bearsOnTask, stepsFrom } from './visuals/steps.ts';
 import { timelineOf } from './visuals/timeline.ts';
 import { tripOfferFor } from './visuals/trip-offer.ts';
@@ -21,6 +22,13 @@ async function withStoryReports(findings: Findings, storyId: string, { news }: A
   return reports.length === 0
     ? findings
     : { ...findings, lead: undefined, subjects: [], passages: [...reports, ...findings.passages] };
+}
+
+/** On medicine, only a health authority may give steps or a dose. */
+async function detailOf(scene: Scene, medical: boolean, { library }: AskParts): Promise<Detail | undefined> {
+  const guides = scene.findings.passages.filter(({ url }) => !medical || isHealthAuthority(url));
+  const detail = (await timelineOf(scene, library)) ?? comparisonFrom(scene) ?? stepsFrom(scene, guides);
+  return medical && detail?.passages.some(({ url, text }) => !mayQuote(url, text)) ? undefined : detail;
 }
 
 /** Finds the evidence, and shows the sources and the lead quote as soon as they are known. */
@@ -62,9 +70,7 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   if (findings.lead) showLead(findings.lead);
 
   const scene = await sceneOf(findings, parts.library);
-  const detail = medical
-    ? undefined
-    : ((await timelineOf(scene, parts.library)) ?? comparisonFrom(scene) ?? stepsFrom(scene));
+  const detail = await detailOf(scene, medical, parts);
   const detailAt = scene.shape === 'comparison' ? 0 : 1;
   const passages = findings.passages.filter((passage) => scene.shape !== 'steps' || bearsOnTask(passage, scene));
   for (const passage of passages.toSpliced(detailAt, 0, ...(detail?.passages ?? []))) {

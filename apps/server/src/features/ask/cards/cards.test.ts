@@ -156,6 +156,20 @@ test.each([
   expect(answer.blocks[0].payload.text).toContain(said);
 });
 
+test('no string of a card’s own words makes it throw', async () => {
+  const word = fc.constantFrom(
+    ...'what is time days until in to from of 3pm 25:61 1/0 0 -5 1e999 99999999999 % $ C$ ft ° UTC+14 Oslo 31.2.2027 years and half weather constructor'.split(
+      ' ',
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 6 }), async (words) => {
+      expect((await exact(words.join(' ')))?.sentence ?? '').not.toMatch(/NaN|undefined\b(?! or)|Invalid/);
+    }),
+    { seed: 3, numRuns: 200 },
+  );
+});
+
 test('a greeting is not searched for', async () => {
   expect((await ana.ask('Hello!')).answer).toMatchObject({ sources: [], suggestions: { length: 3 } });
 });

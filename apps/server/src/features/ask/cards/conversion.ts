@@ -1,6 +1,6 @@
 import { findFigures } from '../../../quantities/figures.ts';
 
-export interface Conversion {
+interface Conversion {
   amount: number;
   from: string;
   to: string;

@@ -26,7 +26,7 @@ function withoutSequenceWord(sentence: string): string {
 }
 
 /** Whether an English sentence tells the reader to do something. */
-export function isInstruction(sentence: string): boolean {
+function isInstruction(sentence: string): boolean {
   const plain = sentence.replaceAll('*', '');
   const clause = plain.replace(sequenceWord, '').replace(leadingClause, '').replace(sequenceWord, '');
   const [verb = '', next = ''] = clause

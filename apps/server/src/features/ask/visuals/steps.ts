@@ -37,9 +37,9 @@ export function bearsOnTask({ title, url, text, publisher }: Passage, { findings
 }
 
 /** The steps of the best passage that has any, in its own words. */
-export function stepsFrom({ shape, findings }: Scene): Detail | undefined {
+export function stepsFrom({ shape }: Scene, passages: Passage[]): Detail | undefined {
   if (shape !== 'steps') return undefined;
-  const [found] = findings.passages.slice(0, RESULTS_READ).flatMap(({ url, text }) => {
+  const [found] = passages.slice(0, RESULTS_READ).flatMap(({ url, text }) => {
     // A cut passage would be a method with steps left out.
     const steps = / … ./.test(text) ? undefined : stepsIn(text)?.steps;
     return steps ? [{ url, steps }] : [];
