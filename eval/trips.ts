@@ -8,16 +8,17 @@ import { halves } from './support/data.ts';
 import { guidePointErrors } from './trips/guide-points.ts';
 import { readTable } from './trips/table.ts';
 
+type PointErrors = ReturnType<typeof guidePointErrors>['Guide'];
+
 const NEAR_KM = 0.3;
 const CITY_LEG_KM = 8;
 
-function guidePoints(options: RunOptions): Figure[] {
-  const { total, matched } = guidePointErrors(options);
+function guidePoints([part, { total, matched }]: [string, PointErrors]): Figure[] {
   const off = matched.filter(({ km }) => km > NEAR_KM).sort((a, b) => b.km - a.km);
   for (const { city, name, kind, km } of off)
     console.log(`Look again: ${name}, ${city} (${kind}), ${km.toFixed(1)} km off`);
   return [
-    { name: 'Guide sights that the data has by name', value: `${matched.length} of ${total}` },
+    { name: `${part} sights that the data has by name`, value: `${matched.length} of ${total}` },
     {
       name: 'Of those, within 300 m',
       value: 100 * (1 - off.length / matched.length),
@@ -66,5 +67,9 @@ async function routes({ size }: RunOptions): Promise<Figure[]> {
 }
 
 export async function run(options: RunOptions): Promise<Figure[]> {
-  return [...guidePoints(options), ...legTimes(options), ...(await routes(options))];
+  return [
+    ...Object.entries(guidePointErrors(options)).flatMap(guidePoints),
+    ...legTimes(options),
+    ...(await routes(options)),
+  ];
 }

@@ -54,6 +54,7 @@ export default {
       'ACCESS_FINE_LOCATION',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'VIBRATE',
       ...(isRelease ? ['SYSTEM_ALERT_WINDOW'] : []),
     ].map((name) => `android.permission.${name}`),
   },

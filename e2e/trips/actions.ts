@@ -9,7 +9,7 @@ export const stops = (page: Page) => page.getByRole('list', { name: 'Stops' }).g
 
 export const dayChips = (page: Page) => button(page, /^\w{3} \d{1,2}$/);
 
-export async function pickPlace(page: Page, label: string, typed: string): Promise<void> {
+async function pickPlace(page: Page, label: string, typed: string): Promise<void> {
   await field(page, label).fill(typed);
   await page.getByRole('group', { name: 'Suggested places' }).getByRole('button').first().click();
 }
@@ -23,7 +23,7 @@ export async function pickCurrency(page: Page, code: string): Promise<void> {
 }
 
 /** Turns the calendar forward to a date (yyyy-MM-dd) and picks it. */
-export async function pickDate(page: Page, date: string): Promise<void> {
+async function pickDate(page: Page, date: string): Promise<void> {
   await button(page, /^Start date/).click();
   const name = new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
   const day = button(page, new RegExp(` ${name}`));

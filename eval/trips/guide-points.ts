@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import { placeKey, withoutQualifier } from '../../apps/server/src/features/places/names.ts';
-import { readGuide } from '../../apps/server/src/features/trips/guide/read.ts';
+import { readGuide, readTownEntries } from '../../apps/server/src/features/trips/guide/read.ts';
 import type { RunOptions } from '../../bench/support/figure.ts';
 import { dataPath, readText } from '../support/data.ts';
 
@@ -29,9 +29,13 @@ function fromGeohash(hash: string): Point {
 
 /** Each of the guide's sights that the data has by name, with the distance to the data's nearest point of that name. */
 export function guidePointErrors(options: RunOptions) {
-  const sights = readGuide().flatMap(({ name: city, sights }) =>
+  const full = readGuide().flatMap(({ name: city, sights }) =>
     sights.map((sight) => ({ ...sight, city, km: Infinity })),
   );
+  const short = readTownEntries().flatMap(({ name: city, sights }) =>
+    sights.map(({ lat, lon, category: kind, ...sight }) => ({ ...sight, kind, at: { lat, lon }, city, km: Infinity })),
+  );
+  const sights = [...full, ...short];
   const keyOf = (title: string) => placeKey(withoutQualifier(title));
   const named = sights.flatMap((sight) =>
     [sight.name, sight.wiki ?? sight.name].map((name) => ({ key: keyOf(name), sight })),
@@ -53,5 +57,6 @@ export function guidePointErrors(options: RunOptions) {
       compare(label || title, () => fromGeohash(hash));
     }
   }
-  return { total: sights.length, matched: sights.filter(({ km }) => km < NAMESAKE_KM) };
+  const errorsOf = (own: typeof sights) => ({ total: own.length, matched: own.filter(({ km }) => km < NAMESAKE_KM) });
+  return { Guide: errorsOf(full), 'Short entry': errorsOf(short) };
 }

@@ -16,7 +16,7 @@ export type SightCategory = (typeof sightCategories)[number];
 export const costCategories = ['lodging', 'meals', 'tickets', 'transport', 'journey'] as const;
 export type CostCategory = (typeof costCategories)[number];
 
-export const legSchema = z.object({
+const legSchema = z.object({
   mode: z.enum(['walk', 'transit', 'taxi', 'car', 'bus', 'rail', 'ferry']),
   minutes: z.int(),
   km: z.number(),
@@ -44,7 +44,7 @@ const transferSchema = z.object({
 });
 export type JourneyMode = z.infer<typeof transferSchema>['mode'];
 
-export const stopSchema = z.object({
+const stopSchema = z.object({
   /** Unique in its trip, and the same after an edit. */
   id: z.string(),
   kind: z.enum(['sight', 'meal', 'lodging', 'transfer']),

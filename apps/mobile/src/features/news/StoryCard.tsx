@@ -5,7 +5,7 @@ import { useData } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
 import { haptics, makeStyles, radius, Skeleton, space, Text, toast, Touchable, useNow, useTextScale } from '../../ui';
 import { StoryPicture } from './StoryPicture';
-import { ageOf, MINUTE_MS, outletsOf } from './wording';
+import { ageOf, MINUTE_MS } from './wording';
 
 const picture = { width: 92, height: 72 };
 
@@ -28,7 +28,7 @@ export function StoryCard({ story }: { story: NewsStory }) {
   const open = useOpenStory(story.id);
   const textScale = useTextScale();
   const { title, publisher, outlets, publishedAt, imageUrl } = story;
-  const details = [outlets > 1 && outletsOf(outlets), ageOf(publishedAt, useNow(MINUTE_MS))];
+  const details = [outlets > 1 && `${outlets} outlets`, ageOf(publishedAt, useNow(MINUTE_MS))];
   return (
     <Touchable onPress={() => void open()} style={styles.row}>
       <View style={styles.words}>

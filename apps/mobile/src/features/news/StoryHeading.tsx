@@ -1,7 +1,7 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import { StyleSheet, View } from 'react-native';
 import { radius, Skeleton, space, Text, useNow } from '../../ui';
-import { ageOf, MINUTE_MS, outletsOf } from './wording';
+import { ageOf, MINUTE_MS } from './wording';
 
 const TITLE_CHARS = 70;
 
@@ -21,7 +21,7 @@ function Byline({ blocks }: Pick<Answer, 'blocks'>) {
   return (
     <Text variant="caption" color="muted">
       {latest
-        ? `${outlets > 1 ? outletsOf(outlets) : reports[0]?.publisher} · Latest report ${ageOf(latest, now)}`
+        ? `${outlets > 1 ? `${outlets} outlets` : reports[0]?.publisher} · Latest report ${ageOf(latest, now)}`
         : ' '}
     </Text>
   );

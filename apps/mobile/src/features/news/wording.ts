@@ -9,7 +9,3 @@ export function ageOf(instant: string, now: number): string {
   if (hours > 0) return `${hours} h ago`;
   return minutes > 0 ? `${minutes} min ago` : 'just now';
 }
-
-export function outletsOf(count: number): string {
-  return count === 1 ? '1 outlet' : `${count} outlets`;
-}

@@ -8,7 +8,7 @@ import { withExtras, type ExtrasParts } from './extras.ts';
 import { InvalidPlan, solve } from './planner/solve.ts';
 import type { RateService } from '../rates/rates.ts';
 
-export type TripParts = Sources & ExtrasParts & { rates: RateService };
+type TripParts = Sources & ExtrasParts & { rates: RateService };
 
 /** Where the day ends last. Without the traveller's zone, a date is past only when it is past there too. */
 const LAST_ZONE = 'Etc/GMT+12';

@@ -25,7 +25,8 @@ import {
 } from '../../../ui';
 import { dotted } from '../wording';
 import { numberOf } from './route';
-import { dayShift, hoursInWords, legInWords, localTimes } from './stop-words';
+import { hoursInWords, legInWords } from './stop-words';
+import { StopTimes } from './StopTimes';
 import type { Prices } from './use-prices';
 
 const STACKED_FROM_SCALE = 1.4;
@@ -68,35 +69,6 @@ function LegLine({ leg }: { leg: Leg }) {
   );
 }
 
-function Times({ stop, inLine }: { stop: Stop; inLine: boolean }) {
-  const styles = useStyles();
-  const shift = dayShift(stop);
-  if (inLine) {
-    return (
-      <Text variant="caption" weight="semibold" color="muted">
-        {localTimes(stop)}
-      </Text>
-    );
-  }
-  return (
-    <View style={styles.times}>
-      <Text variant="caption" weight="semibold" style={styles.time}>
-        {stop.start}
-      </Text>
-      {(stop.end !== stop.start || shift !== '') && (
-        <Text variant="caption" color="muted" style={styles.time}>
-          {stop.end}
-        </Text>
-      )}
-      {shift ? (
-        <Text variant="micro" color="accent">
-          {shift} day
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
 interface RowProps {
   stop: Stop;
   number?: number;
@@ -110,7 +82,7 @@ function StopRow({ stop, number, leg, price, onOpen }: RowProps) {
   const styles = useStyles();
   // Beside large text, a column of times would leave the words a few letters a line.
   const isStacked = useTextScale() >= STACKED_FROM_SCALE;
-  const times = <Times stop={stop} inLine={isStacked} />;
+  const times = <StopTimes stop={stop} inLine={isStacked} />;
   // A ticket or a meal needs no explaining, unlike a room, the day's fares or a missing price.
   const basis = stop.kind === 'lodging' || !price ? stop.cost?.basis : undefined;
   const details = [stop.note, dotted(hoursInWords(stop), basis)].filter(Boolean);
@@ -173,8 +145,6 @@ export function Timeline({ day, drawn, prices, onOpen }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row' },
-  times: { minWidth: textUnits(42), marginRight: 5, paddingTop: 2 },
-  time: { fontVariant: ['tabular-nums'] },
   rail: { alignItems: 'center' },
   badge: {
     width: textUnits(23),

@@ -53,7 +53,7 @@ export function draftOf(request: TripRequest): Draft {
 }
 
 /** "15:30" for "1530", "15.30", "15h30" or "3:30 pm". Anything else is left for the schema to refuse. */
-export function readTime(typed: string): string | undefined {
+function readTime(typed: string): string | undefined {
   const text = typed.normalize('NFKC').toLowerCase().replace(/\s/g, '');
   const [, hour, minutes = '00', half] = /^(\d{1,2})[:.,h]?(\d\d)?(?:([ap])\.?m?\.?)?$/.exec(text) ?? [];
   if (!hour || (half && Number(hour) > 12)) return text || undefined;

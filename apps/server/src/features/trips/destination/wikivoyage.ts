@@ -25,7 +25,7 @@ function withoutMarkup(wikitext: string): string {
 }
 
 /** The page's sights that have a point and are not marked as closed. */
-export function listingsIn(wikitext: string): KnownSight[] {
+function listingsIn(wikitext: string): KnownSight[] {
   return [...withoutMarkup(wikitext).matchAll(/\{\{\s*(see|listing)\s*\|([^{}]*)\}\}/gi)].flatMap(
     ([, template = '', body = '']) => {
       const pairs = body.split('|').map((field) => field.split('='));

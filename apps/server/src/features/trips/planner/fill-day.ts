@@ -5,7 +5,7 @@ import { openingOf, visitMinutes } from './opening.ts';
 import { fitsDay } from './schedule.ts';
 import { worthOf } from './worth.ts';
 
-export interface DayToFill {
+interface DayToFill {
   frame: Frame;
   /** The sights that no day has yet. */
   left: Sight[];

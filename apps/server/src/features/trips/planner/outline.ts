@@ -26,7 +26,7 @@ export function roomIn(frame: Frame, { rhythm }: Setting): number {
 }
 
 /** How many days at this pace it takes to see these sights. */
-export function daysToSee(sights: Sight[], { rhythm }: Setting): number {
+function daysToSee(sights: Sight[], { rhythm }: Setting): number {
   const minutes = sights.reduce((sum, sight) => sum + Math.min(visitMinutes(sight, rhythm), rhythm.sightMinutes), 0);
   return Math.max(minutes / rhythm.sightMinutes, sights.length / (rhythm.mostSights + 1));
 }

@@ -7,7 +7,7 @@ import { settingOf } from './setting.ts';
 /** Enough to absorb a clock change on the way to or from the airport. */
 const REBUILD_SLACK_MINUTES = 60;
 
-export interface Problem {
+interface Problem {
   id: string;
   request: TripRequest;
   destination: Destination;

@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 
-export interface Tour<Stop> {
+interface Tour<Stop> {
   order: Stop[];
   /** How much longer than the shortest it is, as a share of that. */
   excess: number;
