@@ -8,3 +8,5 @@ jest.mock('react-native-maps', () => ({
   Marker: 'MapMarker',
   Polyline: 'MapPolyline',
 }));
+// jest-expo's own mock lacks this function of the Android module.
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
