@@ -2,9 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createGather } from '../apps/server/src/evidence/gather.ts';
 import { openLibrary } from '../apps/server/src/evidence/library/library.ts';
-import { understand } from '../apps/server/src/evidence/question/understand.ts';
 import type { Findings } from '../apps/server/src/evidence/types.ts';
-import { terms } from '../apps/server/src/text/words.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { packPlatform } from './evidence/library.ts';
 import { holdsAnswer, questionSets, type Sample } from './evidence/questions.ts';
@@ -112,33 +110,6 @@ async function disfluency(options: RunOptions): Promise<Figure> {
   };
 }
 
-/** Of the terms that people added when they rewrote a follow-up to stand alone, the share that we add too. */
-function followUps(options: RunOptions): Figure[] {
-  const rows = JSON.parse(readText(options, 'knowledge/questions/canard-dev.json.gz')) as {
-    History: string[];
-    Question: string;
-    Rewrite: string;
-  }[];
-  let [needed, supplied, added] = [0, 0, 0];
-  for (const {
-    History: [title = '', , ...turns],
-    Question: text,
-    Rewrite,
-  } of halves(rows)[half]) {
-    const pairs = turns.flatMap((question, at) => (at % 2 === 0 ? [{ question, answer: turns[at + 1] ?? '' }] : []));
-    const own = new Set(terms(text));
-    const theirs = new Set(terms(Rewrite)).difference(own);
-    const ours = new Set(
-      terms(understand({ text, earlier: [{ question: title, answer: '' }, ...pairs] }, new Date()).text),
-    ).difference(own);
-    [needed, supplied, added] = [needed + theirs.size, supplied + ours.intersection(theirs).size, added + ours.size];
-  }
-  return [
-    { name: 'CANARD: recall of the terms that people added to a follow-up', ...percent(supplied, needed) },
-    { name: 'CANARD: precision of the terms that we add', ...percent(supplied, added) },
-  ];
-}
-
 export async function run(options: RunOptions): Promise<Figure[]> {
-  return [...(await answerRecall(options)), await disfluency(options), ...followUps(options)];
+  return [...(await answerRecall(options)), await disfluency(options)];
 }

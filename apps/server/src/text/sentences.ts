@@ -16,6 +16,7 @@ function endsSentence(text: string, at: number, end: number): boolean {
   if (text[at] === '\n' || text[end] === '\n') return true;
   lowerCaseNext.lastIndex = end;
   if (lowerCaseNext.test(text)) return false;
+  if (text[at] === '!' && /^[^(.]*\)/.test(text.slice(end, end + 30))) return false;
   if (text[at] !== '.' || end > at + 1) return true;
   const before = text.slice(Math.max(0, at - 8), at);
   if (/(?:^|[\s.(])\p{L}$/u.test(before))

@@ -75,6 +75,7 @@ export function terms(text: string): string[] {
 const spelledOut = new Map([
   ['st', 'saint'],
   ['mt', 'mount'],
+  ...['ii', 'iii', 'iv'].map((numeral, at) => [numeral, String(at + 2)] as const),
 ]);
 
 /** Equal for two spellings of a name: "The St. Paul’s Cathedral" and "saint pauls cathedral". */
@@ -82,5 +83,7 @@ export function nameKey(name: string): string {
   return words(name)
     .filter((plain) => plain !== 'the' && plain !== 'and')
     .map((plain) => spelledOut.get(plain) ?? plain.replace(/(?<=\p{L}{3})s$/u, ''))
-    .join(' ');
+    .join(' ')
+    .replace(/(?<=\bwar )(?:i|one)$/, '1')
+    .replace(/(?<=\bwar )two$/, '2');
 }

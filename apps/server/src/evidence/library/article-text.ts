@@ -12,6 +12,9 @@ const headingLine = /^(={2,6}) *([^=\n]+?) *=+$/;
 const backMatter =
   /^(see also|references|notes|further reading|external links|bibliography|sources|citations|footnotes)/i;
 const brackets = / ?\(((?:[^()]|\([^()]{0,40}\)){0,400})\)/g;
+/** The page numbers of footnotes, which Wikipedia sets between hair spaces. */
+const pageMarks = /(?::\u200a[^\u200a\n]{1,30}\u200a){1,9} ?/g;
+const caption = /^[^\n]{0,80}[^\n.:,;"”)]\n(?=\p{Lu})/u;
 const pronunciation =
   /[ˈˌːəɪʊʃʒɛɔɑ]|\blisten\b|pronounced|pronunciation|^\W*$|^\s*\p{Lu}[\p{L} ]{1,24}:|[A-Z]{2,}-[a-z]|[a-z]-[A-Z]{2,}/u;
 
@@ -19,7 +22,8 @@ const pronunciation =
 export function tidy(text: string): string {
   return text
     .replace(/ ?\[(?:[a-z]|\d{1,3}|(?:note|nb|n|spelling) \d+|update|citation needed)\]/gi, '')
-    .replace(/(?<=[a-z)]{2}\.)(?=[A-Z][a-z])/g, ' ')
+    .replace(pageMarks, ' ')
+    .replace(/(?<=(?:[a-z)]{2}|\d{4})[.]"?)(?=[A-Z](?:[a-z]| [a-z]))/g, ' ')
     .replace(brackets, (whole, inside: string) => {
       const parts = inside.split(';');
       const kept = parts.filter((part) => /\d{3}/.test(part) || !pronunciation.test(part));
@@ -65,7 +69,7 @@ export function chunksOf(lead: string, body = ''): TextChunk[] {
     else if (line.length > 24) sections.at(-1)?.sentences.push(...sentencesOf(line));
   }
   return [
-    ...gather('', sentencesOf(lead), leadChars),
+    ...gather('', sentencesOf(lead.replace(caption, '')), leadChars),
     ...sections.flatMap(({ heading, sentences }) => gather(heading, sentences, chunkChars)),
   ];
 }

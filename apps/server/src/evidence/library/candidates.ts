@@ -11,6 +11,7 @@ import {
 import { bareTitle } from './classify.ts';
 import type { Link } from './link.ts';
 import { loadDocument, newestCopy, type Chunk, type Shelf, type StoredDocument } from './shelf.ts';
+import type { WantedWord } from './word-index.ts';
 
 export interface CandidateSentence {
   text: string;
@@ -24,7 +25,7 @@ export interface CandidateChunk {
   id: number;
   heading: string;
   isLead: boolean;
-  /** BM25, as a share of the best on its shelf; 0 when the index did not return it. */
+  /** Its score in the word index, as a share of the best; 0 when the index did not return it. */
   searchScore: number;
   headingMatch: Match;
   /** Title, heading and text together. */
@@ -53,58 +54,21 @@ interface Nomination {
   scores: Map<number, number>;
 }
 
-// Ranking costs about a microsecond for each chunk that matches, so common terms only count beside a rarer one.
-const matchBudget = 2_500;
-const maxLinks = 12;
+const maxHits = 20;
+const hitsPerDocument = 4;
+const maxLinks = 10;
 const sectionsPerArticle = 6;
 
-function searchShelf(shelf: Shelf, query: Query, limit: number) {
-  const size = shelf.chunkCount();
-  const wanted = query.terms.filter(({ frames }) => !frames);
-  const counts = new Map(
-    shelf.usage(wanted.flatMap((term) => [term.stem, ...term.synonyms])).map((usage) => [usage.term, usage.chunks]),
-  );
-  const groupOf = (term: QueryTerm) => {
-    const forms = [term.stem, ...term.synonyms].filter(
-      (form, at) => counts.has(form) && (at === 0 || (counts.get(form) ?? 0) < Math.max(200, size / 30)),
-    );
-    return {
-      forms: forms.map((form) => `"${form}"`).join(' OR '),
-      count: forms.reduce((sum, form) => sum + (counts.get(form) ?? 0), 0),
-    };
-  };
-  const groups = wanted
-    .map(groupOf)
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => a.count - b.count)
-    .slice(0, 7);
-  const [rarest, ...others] = groups;
-  if (!rarest) return [];
-  const anyOf = (some: typeof groups) => `(${some.map(({ forms }) => forms).join(' OR ')})`;
-
-  let spent = 0;
-  const rare = groups.filter(({ count }) => (spent += count) <= matchBudget);
-  const common = groups.slice(rare.length);
-  const expressions =
-    rare.length > 0
-      ? [anyOf(rare), ...(common.length > 0 ? [`${anyOf(rare)} AND ${anyOf(common)}`] : [])]
-      : [[rarest, ...others.slice(0, 1)].map((group) => anyOf([group])).join(' AND ')];
-  if (common.length > 1 && groups.length > 2)
-    expressions.push(
-      common
-        .slice(0, 3)
-        .map((group) => anyOf([group]))
-        .join(' AND '),
-    );
-  const found = [...new Set(expressions)].map((expression) => shelf.matches(expression, limit));
-  const hits = found.flatMap((list, at) =>
-    at === 0 && found.length > 1 && rare.length > 0 ? list.slice(0, limit / 3) : list,
-  );
-  const best = Math.max(...hits.map(({ score }) => score));
-  return hits
-    .sort((a, b) => b.score - a.score)
-    .slice(0, limit)
-    .map(({ chunk, score }) => ({ chunk, score: score / best }));
+/** The chunks of all shelves that the word index scores best. */
+function searchShelves(shelves: Shelf[], query: Query) {
+  const words = query.terms.map(({ stem, weight, nameness, synonyms }): WantedWord => {
+    const full = weight * (1 + 0.7 * nameness);
+    return new Map([...synonyms.map((form) => [form, full * 0.8] as const), [stem, full]]);
+  });
+  const hits = shelves
+    .flatMap((shelf) => shelf.matches(words, maxHits * 2).map((hit) => ({ ...hit, shelf })))
+    .sort((a, b) => b.score - a.score);
+  return hits.map((hit) => ({ ...hit, score: hit.score / (hits[0]?.score ?? 1) }));
 }
 
 /** The documents worth reading closely: those that the question names, and those that the index finds. */
@@ -134,17 +98,15 @@ export function findCandidates(
     const nomination = nominate(loadDocument(link.shelf, link.document));
     if (nomination) nomination.link ??= link;
   }
-  const loaded = new Map<Shelf, Map<number, Chunk>>();
-  for (const [at, shelf] of shelves.entries()) {
-    const chunks = new Map<number, Chunk>();
-    loaded.set(shelf, chunks);
-    for (const { chunk: id, score } of searchShelf(shelf, query, at === 0 ? 10 : 36)) {
-      const chunk = shelf.chunk(id);
-      const nomination = nominate(loadDocument(shelf, chunk?.document));
-      if (!chunk || nomination?.document.shelf !== shelf || nomination.scores.has(id)) continue;
-      chunks.set(id, chunk);
-      nomination.scores.set(id, score);
-    }
+  const loaded = new Map(shelves.map((shelf) => [shelf, new Map<number, Chunk>()]));
+  let room = maxHits;
+  for (const { shelf, chunk: id, score } of searchShelves(shelves, query)) {
+    const chunk = shelf.chunk(id);
+    const nomination = nominate(loadDocument(shelf, chunk?.document));
+    if (!chunk || nomination?.document.shelf !== shelf || nomination.scores.size >= hitsPerDocument) continue;
+    loaded.get(shelf)?.set(id, chunk);
+    nomination.scores.set(id, score);
+    if ((room -= 1) === 0) break;
   }
 
   function bestSections({ document, link, foundAt }: Nomination, titleMatch: Match): number[] {
@@ -176,7 +138,7 @@ export function findCandidates(
     const titleMatch = inTitle.map((strength, index) => (link?.mention.terms.includes(index) ? 1 : strength));
     const ids = new Set([
       ...(link || foundAt !== undefined ? [document.firstChunk] : []),
-      ...[...scores.keys()].slice(0, 4),
+      ...scores.keys(),
       ...bestSections(nomination, titleMatch),
     ]);
     const chunks = [...ids]
@@ -194,6 +156,8 @@ export function findCandidates(
           (all, sentence) => either(all, sentence.match),
           either(titleMatch, headingMatch),
         );
+        // Every section of an article has its title's words.
+        if (id !== document.firstChunk && match.every((strength, at) => strength === titleMatch[at])) return [];
         return [
           {
             id,

@@ -11,7 +11,9 @@ export interface ShelfFiles {
 export function openShelves({ built, live }: ShelfFiles) {
   const liveDb = new Sqlite(live);
   liveDb.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; ${schema}`);
-  const databases = [...built.map((file) => new Sqlite(file, { readonly: true })), liveDb];
+  // A built file never changes, so its read lock is taken once and not for each statement.
+  const openBuilt = (file: string) => new Sqlite(file, { readonly: true }).exec('PRAGMA locking_mode = EXCLUSIVE');
+  const databases = [...built.map(openBuilt), liveDb];
   // The system's file cache is shared between threads and does not count against the server's memory.
   for (const db of databases) db.pragma('cache_size = -768');
   return { shelves: databases.map(readShelf), liveDb };

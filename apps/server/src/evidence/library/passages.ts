@@ -15,7 +15,7 @@ export interface Excerpt {
 
 export interface Reading {
   candidate: Candidate;
-  /** The chance that it holds the answer. */
+  /** Its share of the chance that any candidate holds the answer. */
   chance: number;
   excerpts: Excerpt[];
 }
@@ -36,7 +36,8 @@ export function readCandidates(query: Query, chunks: DescribedChunk[], chances: 
     const reading = readings.get(candidate) ?? { candidate, chance: 0, excerpts: [] };
     readings.set(candidate, reading);
     const chunkChance = chances[at]?.reduce((sum, chance) => sum + chance, 0) ?? 0;
-    reading.chance += chunkChance;
+    // Flatter than the ranker's own odds, so that several fair sentences outweigh one that may be a fluke.
+    reading.chance += chances[at]?.reduce((sum, chance) => sum + chance ** 0.6, 0) ?? 0;
     for (const { text, index, match } of chunk.sentences) {
       // The ranker learned from short answers, so it undervalues what a reader needs around them.
       const context =
@@ -45,7 +46,10 @@ export function readCandidates(query: Query, chunks: DescribedChunk[], chances: 
       reading.excerpts.push({ text, position: chunk.id * 1_000 + index, worth });
     }
   });
-  return [...readings.values()].sort((a, b) => b.chance - a.chance);
+  const total = [...readings.values()].reduce((sum, { chance }) => sum + chance, 0);
+  return [...readings.values()]
+    .map((reading) => ({ ...reading, chance: reading.chance / total }))
+    .sort((a, b) => b.chance - a.chance);
 }
 
 function join(excerpts: Excerpt[]): string {

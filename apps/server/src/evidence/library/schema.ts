@@ -1,5 +1,5 @@
 /** Raise it when the tables, the way text is analysed or the built-in entries change: every shelf is then rebuilt. */
-export const formatVersion = 2;
+export const formatVersion = 7;
 
 // Text is stemmed before it is indexed, so that the index and the ranker see the same terms.
 export const schema = `
@@ -11,9 +11,7 @@ export const schema = `
   CREATE TABLE IF NOT EXISTS chunks (
     id INTEGER PRIMARY KEY, document INTEGER NOT NULL, heading TEXT NOT NULL, terms TEXT NOT NULL, text TEXT NOT NULL
   );
-  CREATE VIRTUAL TABLE IF NOT EXISTS chunk_index USING fts5 (
-    title, body, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '.,'"
-  );
+  CREATE TABLE IF NOT EXISTS word_index (term TEXT, block INTEGER, entries BLOB NOT NULL, UNIQUE (term, block));
   CREATE TABLE IF NOT EXISTS names (
     key TEXT, document INTEGER, strength REAL NOT NULL, PRIMARY KEY (key, document)
   ) WITHOUT ROWID;

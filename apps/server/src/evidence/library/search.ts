@@ -2,9 +2,10 @@ import { terms } from '../../text/words.ts';
 import { isComparison, withImpliedScope } from '../question/intent.ts';
 import { describeChunks } from '../ranking/features.ts';
 import { findLead } from '../ranking/lead.ts';
-import { coverage, either, isSureMatch, type Match, type Query } from '../ranking/query.ts';
+import { isSureMatch, type Query } from '../ranking/query.ts';
 import { answerChances } from '../ranking/ranker.ts';
 import { recordLead } from '../ranking/record-lead.ts';
+import { isSmallTown, onlyRelevant } from '../ranking/relevance.ts';
 import weights from '../ranking/weights.json' with { type: 'json' };
 import type { Subject } from '../types.ts';
 import { findCandidates, type Candidate } from './candidates.ts';
@@ -38,42 +39,6 @@ const maxPassages = 5;
 const maxExcerpts = 30;
 const maxSubjects = 3;
 
-/** Many share their name with something far better known. */
-function isSmallTown({ form, publisher, importance }: Candidate['document']): boolean {
-  return form === 'record' && publisher === 'GeoNames' && importance < 0.3;
-}
-
-function isRelevant(
-  { link, foundAt, coverage, nameCoverage, document }: Candidate,
-  query: Query,
-  language: string,
-): boolean {
-  if (foundAt !== undefined) return coverage > 0.3 || language !== 'en';
-  const mention = link && !link.mention.nested ? link.mention : undefined;
-  // An English library cannot match the other words of a question in another language.
-  if (language !== document.language)
-    return (
-      mention !== undefined &&
-      mention.nameness > 0.7 &&
-      link?.rank === 0 &&
-      !isSmallTown(document) &&
-      (document.form !== 'definition' || mention.terms.length > 1)
-    );
-  if (mention && isComparison(query.text) && mention.share >= 0.15 && link?.rank === 0) return true;
-  // One word of a question does not call for its dictionary entry.
-  const leastShare = document.form === 'definition' && document.kind === 'other' ? 0.6 : 0.25;
-  if (mention && mention.nameness > 0.5 && mention.share >= leastShare && nameCoverage >= 0.5) return true;
-  // A dictionary says what a word means, never why.
-  if (document.form === 'definition' && query.wanted === 'explanation') return false;
-  return coverage >= (document.form === 'article' ? 0.5 : 0.7) && nameCoverage >= 0.5;
-}
-
-/** A text that the question does not name must have most of it in one sentence, not strewn about. */
-function isAboutIt(query: Query, { link, foundAt, chunks, titleMatch }: Candidate): boolean {
-  const holdsMost = ({ match }: { match: Match }) => coverage(query, either(match, titleMatch)) >= 0.5;
-  return link !== undefined || foundAt !== undefined || chunks.some(({ sentences }) => sentences.some(holdsMost));
-}
-
 /** Everything up to the ranking, which is also what the ranker is fitted on. */
 export function shortlist(shelves: Shelf[], { text, language, found = [], asTyped }: SearchRequest) {
   const { query, words } = readQuestion(shelves, withImpliedScope(text), language, !asTyped);
@@ -81,9 +46,7 @@ export function shortlist(shelves: Shelf[], { text, language, found = [], asType
   const foundDocuments = found.flatMap(
     (identity) => shelves.map((shelf) => loadDocument(shelf, shelf.idOf(identity))).findLast(Boolean) ?? [],
   );
-  const candidates = findCandidates(shelves, query, links, foundDocuments, language).filter((candidate) =>
-    isRelevant(candidate, query, language),
-  );
+  const candidates = onlyRelevant(query, findCandidates(shelves, query, links, foundDocuments, language), language);
   return { query, chunks: describeChunks(query, candidates) };
 }
 
@@ -160,8 +123,10 @@ function leadOf(query: Query, readings: Reading[], named: Reading[]) {
     if (link && !isOwn && named.some(({ candidate }) => candidate.link?.mention === link.mention)) continue;
     const sentence = findLead(query, {
       title: document.title,
-      // What is not named can only be the answer itself, which its first sentence would say.
-      sentences: introduction(reading).slice(0, isOwn ? undefined : 1),
+      sentences: introduction(reading),
+      deeper: reading.candidate.chunks.flatMap(({ isLead, sentences }) =>
+        isLead ? [] : sentences.map(({ text }) => text),
+      ),
       namedBy: isOwn ? (link?.mention.terms ?? []) : [],
       defines: !isOwn || isNamed,
       isPlace: document.kind === 'place' || document.kind === 'country',
@@ -170,6 +135,10 @@ function leadOf(query: Query, readings: Reading[], named: Reading[]) {
     if (sentence) return { reading, sentence };
   }
   return undefined;
+}
+
+function openingOf({ candidate }: Reading): string | undefined {
+  return candidate.chunks[0]?.sentences[0]?.text;
 }
 
 export function searchLibrary(shelves: Shelf[], request: SearchRequest): LibraryFindings {
@@ -188,7 +157,10 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
       ({ candidate: chosen }) =>
         chosen.link?.mention === reading.candidate.link?.mention && chosen.coverage > reading.candidate.coverage + 0.15,
     );
-  const ranked = readings.filter((reading) => !isNamesake(reading) && isAboutIt(query, reading.candidate));
+  // A pack can hold one article under several titles.
+  const isCopy = (reading: Reading, at: number) =>
+    readings.slice(0, at).some((other) => openingOf(other) === openingOf(reading));
+  const ranked = readings.filter((reading, at) => !isNamesake(reading) && !isCopy(reading, at));
   const chosen = [
     ...new Set([
       ...(lead ? [lead.reading] : []),
@@ -214,7 +186,7 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
     };
   });
 
-  const opensItsDocument = lead && lead.reading.candidate.chunks[0]?.sentences[0]?.text === lead.sentence;
+  const opensItsDocument = lead && openingOf(lead.reading) === lead.sentence;
   const ledTo = opensItsDocument && !lead.reading.candidate.link ? [lead.reading] : [];
   return {
     query,

@@ -3,6 +3,7 @@ import { isStopWord, plainWord, stem, terms, writtenWords } from '../../text/wor
 import { chunksOf } from './article-text.ts';
 import { classify, namesOf } from './classify.ts';
 import { identityOf, type DocumentDetails, type LibraryDocument } from './document.ts';
+import { createIndexWriter } from './word-index.ts';
 
 /** `upper` and `lower` count a term's uses inside a sentence by their first letter, which tells names from words. */
 interface Usage {
@@ -13,13 +14,16 @@ interface Usage {
   lastChunk: number;
 }
 
+/** In an introduction, a word of the title counts as this many of the text. */
+const titleWeight = 3;
+
 export type ShelfWriter = ReturnType<typeof createShelfWriter>;
 
 /** Adds documents to a shelf. Call `finish` before the surrounding transaction ends. */
 export function createShelfWriter(db: Database) {
   const insertDocument = db.prepare('INSERT INTO documents VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
   const insertChunk = db.prepare('INSERT INTO chunks VALUES (?, ?, ?, ?, ?)');
-  const indexChunk = db.prepare('INSERT INTO chunk_index (rowid, title, body) VALUES (?, ?, ?)');
+  const index = createIndexWriter(db);
   const insertName = db.prepare('INSERT INTO names VALUES (?, ?, ?)');
   const countTerm = db.prepare(`INSERT INTO vocabulary VALUES (@term, @chunks, @upper, @lower) ON CONFLICT DO UPDATE
     SET chunks = chunks + @chunks, upper = upper + @upper, lower = lower + @lower`);
@@ -43,14 +47,14 @@ export function createShelfWriter(db: Database) {
 
   function analyse(sentence: string): string {
     const found: string[] = [];
-    writtenWords(sentence).forEach((written, index) => {
+    writtenWords(sentence).forEach((written, at) => {
       const { usage, isUpper } = readings.get(written) ?? read(written);
       if (!usage) return;
       found.push(usage.term);
       if (usage.lastChunk !== chunkId) usage.chunks += 1;
       usage.lastChunk = chunkId;
       if (!isUpper) usage.lower += 1;
-      else if (index > 0) usage.upper += 1;
+      else if (at > 0) usage.upper += 1;
     });
     return found.join(' ');
   }
@@ -88,19 +92,21 @@ export function createShelfWriter(db: Database) {
       }
       // The many records of small towns would drown every search; they are found by name.
       const isSearchable = form !== 'record' || kind !== 'place';
-      const titleTerms = terms(title).join(' ');
+      const titleTerms = terms(title);
       for (const { heading, sentences } of chunks) {
         chunkId += 1;
         const lines = sentences.map(isSearchable ? analyse : (sentence) => terms(sentence).join(' ')).join('\n');
         insertChunk.run(chunkId, documentId, heading, lines, sentences.join('\n'));
         if (!isSearchable) continue;
-        if (heading) indexChunk.run(chunkId, '', `${titleTerms} ${terms(heading).join(' ')} ${lines}`);
-        else indexChunk.run(chunkId, titleTerms, lines);
+        const counts = new Map(titleTerms.map((term) => [term, heading ? 1 : titleWeight]));
+        for (const term of [...terms(heading), ...lines.split(/\s/)]) counts.set(term, (counts.get(term) ?? 0) + 1);
+        index.add({ id: chunkId, counts, prior: (1 + 0.4 * importance + (heading ? 0 : 0.4)) / 1.8 });
       }
       if (!isSearchable) analyse(`in ${title}`);
     },
 
     finish() {
+      index.flush();
       for (const term of [...usages.keys()].sort()) countTerm.run(usages.get(term));
     },
   };

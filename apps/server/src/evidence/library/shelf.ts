@@ -2,6 +2,7 @@ import type { Point } from '@visual-ai-answer/contract';
 import type { Database } from 'better-sqlite3';
 import type { Picture } from '../../features/media/picture.ts';
 import type { DocumentDetails } from './document.ts';
+import { createIndexReader } from './word-index.ts';
 
 export interface StoredDocument extends DocumentDetails {
   shelf: Shelf;
@@ -55,9 +56,6 @@ export function readShelf(db: Database) {
   const selectUsage = db.prepare<[string], TermUsage>(
     'SELECT vocabulary.* FROM json_each(?) AS asked CROSS JOIN vocabulary ON term = asked.value',
   );
-  const selectMatches = db.prepare<[string, number], { chunk: number; score: number }>(`
-    SELECT rowid AS chunk, -bm25(chunk_index, 3, 1) AS score FROM chunk_index WHERE chunk_index MATCH ?
-    ORDER BY score DESC LIMIT ?`);
   const selectSize = db.prepare<[], number>('SELECT max(id) FROM chunks').pluck();
   const selectRelated = db.prepare<[string], string>('SELECT others FROM related WHERE term = ?').pluck();
   const selectPoint = db.prepare<[string], Point>('SELECT lat, lon FROM points WHERE key = ?');
@@ -73,7 +71,7 @@ export function readShelf(db: Database) {
       selectTerms.all(document.firstChunk, document.lastChunk),
     names: (keys: string[], language: string) => selectNames.all(JSON.stringify(keys), language),
     usage: (terms: string[]) => selectUsage.all(JSON.stringify(terms)),
-    matches: (expression: string, limit: number) => selectMatches.all(expression, limit),
+    matches: createIndexReader(db),
     related: (term: string) => selectRelated.get(term)?.split(' ') ?? [],
     point: (key: string) => selectPoint.get(key),
     photos: (key: string) =>

@@ -33,8 +33,18 @@ function sharedPairs(query: Query, { terms, match }: CandidateSentence): number 
   }).length;
 }
 
+function bestSentence(query: Query, { titleMatch }: Candidate, { sentences }: CandidateChunk): number {
+  return Math.max(...sentences.map(({ match }) => coverage(query, either(match, titleMatch))));
+}
+
+/** The most of the question that any chunk covers, and any sentence with its title. */
+interface Best {
+  chunk: number;
+  sentence: number;
+}
+
 /** What the ranker knows of a question, of a document, and of each of its chunks. */
-function chunkFeatures(query: Query, candidate: Candidate, chunk: CandidateChunk, bestCoverage: number): number[] {
+function chunkFeatures(query: Query, candidate: Candidate, chunk: CandidateChunk, best: Best): number[] {
   const { document, link, titleMatch } = candidate;
   const mention = link?.mention;
   const chunkCoverage = coverage(query, chunk.match);
@@ -62,7 +72,12 @@ function chunkFeatures(query: Query, candidate: Candidate, chunk: CandidateChunk
     flag(chunk.isLead),
     chunk.searchScore,
     chunkCoverage,
-    chunkCoverage - bestCoverage,
+    chunkCoverage - best.chunk,
+    bestSentence(query, candidate, chunk) - best.sentence,
+    best.sentence,
+    chunk.searchScore ** 4,
+    log(chunk.sentences.length) / 2,
+    Math.max(0, ...query.terms.map(({ weight }, at) => weight * (1 - (chunk.match[at] ?? 0)))),
     coverage(query, chunk.match, ({ nameness }) => nameness + 0.02),
     coverage(query, chunk.headingMatch),
     log(chunk.sentences.filter(({ match }) => coverage(query, match) > 0.3).length),
@@ -116,12 +131,15 @@ export interface DescribedChunk {
 }
 
 export function describeChunks(query: Query, candidates: Candidate[]): DescribedChunk[] {
-  const bestCoverage = Math.max(...candidates.map((candidate) => candidate.coverage));
+  const best = {
+    chunk: Math.max(...candidates.map((candidate) => candidate.coverage)),
+    sentence: Math.max(...candidates.flatMap((one) => one.chunks.map((chunk) => bestSentence(query, one, chunk)))),
+  };
   return candidates.flatMap((candidate) =>
     candidate.chunks.map((chunk) => ({
       candidate,
       chunk,
-      features: chunkFeatures(query, candidate, chunk, bestCoverage),
+      features: chunkFeatures(query, candidate, chunk, best),
       sentenceFeatures: chunk.sentences.map((sentence) => sentenceFeatures(query, candidate, chunk, sentence)),
     })),
   );

@@ -1,12 +1,15 @@
 import { terms, writtenWords } from '../../text/words.ts';
 import { year } from './features.ts';
 import { isSureMatch, matcherFor, type Query } from './query.ts';
-import { stockQuestions } from './stock-questions.ts';
+import { answerWordings } from './relations.ts';
+import { synonymsOf } from './synonyms.ts';
 
 /** A text to quote from, with what is known of its subject. */
 export interface Quotable {
   title: string;
   sentences: string[];
+  /** Sentences from its sections, where "it" may be anything. */
+  deeper?: string[];
   /** The indexes of the query's terms that name this very subject. */
   namedBy: number[];
   /** Whether the first sentence says what the subject is. */
@@ -20,13 +23,14 @@ const maxWords = 50;
 const leansOnContext =
   /^(?:This|That|These|Those|They|Their|However|But|And|Also|Such|Other|Another|Both|Then|There(?:fore|after)|Thus|As a result|Here|You|We|I)\b/;
 const refersToSubject =
-  /^(?:He|She|It|Its|His|Her|Born|The (?:city|country|town|river|mountain|tower|bridge|building|island|lake|film|novel|company))\b/;
+  /^(?:He|She|It|Its|His|Her|Born|The (?:city|country|town|river|mountain|tower|bridge|building|island|lake|film|novel|company|(?:current )?(?:official )?(?:elevation|height) of \d+))\b/;
+const turnsToAnother = /\b(?:beside|next to|opposite|behind|than|while|whereas|until)\b.*/;
 const hedges =
   /\b(?:not|never|no longer|myth|allegedly|rumou?red|whether|if|would|unlike|find out|click|learn (?:more|how|about)|read on)\b|n't\b/i;
 const asksWhatItIs =
   /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:most |best )?(?:famous|known) for| about| exactly| and what (?:did|does) s?he do)?|what (?:things )?(?:did|does) X (?:mean|become famous for|do(?: for a living| in (?:his|her) life| to become famous)?)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X)$/;
 const asksWhereItIs =
-  /^(?:wheres?|(?:in )?(?:what|which) (?:part of the (?:world|country)|country|state)) (?:is |are )?(?:the )?X(?: is)?(?: located| situated| based)?(?: at| in| in the world| on (?:a |the )?(?:world )?map)?$/;
+  /^(?:wheres?|(?:in )?(?:what|which) (?:part of the (?:world|country)|country|state|province)) (?:is |are |was )?(?:the )?X(?: is)?(?: located| situated| based| location)?(?: at| in| in the world| on (?:a |the )?(?:world )?map)?$/;
 const length = /\d[\d,.]*\s?(?:\w+ )?(?:k?m|cm|ft|mi|met(?:er|re)s?|kilomet(?:er|re)s?|feet|foot|miles?|inches)\b/i;
 const measures: [asked: RegExp, stated: RegExp][] = [
   [/\b(?:tall|high|height|elevation|deep|depth|wide|far|distance|length)\b/, length],
@@ -49,6 +53,10 @@ function isQuotable(sentence: string): boolean {
   return isWhole && wordCount >= 4 && wordCount <= maxWords && !leansOnContext.test(sentence) && !hedges.test(sentence);
 }
 
+function opensWithTitle({ title }: Quotable, sentence: string): boolean {
+  return sentence.replace(/^The /, '').startsWith(`${title} is `);
+}
+
 /** The question with the words that name the subject replaced by one X. */
 function frameOf(query: Query, namedBy: number[]): string {
   const naming = new Set(namedBy.map((index) => query.terms[index]?.stem));
@@ -68,15 +76,18 @@ function relationPattern(query: Query, sentence: string, namedBy: number[]): str
   const asked = query.terms.filter((term, index) => !term.frames && !namedBy.includes(index));
   const ordinary = asked.filter(({ nameness }) => nameness < 0.7);
   const stems = new Set((ordinary.length > 0 ? ordinary : asked).flatMap((term) => [term.stem, ...term.synonyms]));
-  const written = writtenWords(sentence).filter((word) => /^\p{L}+$/u.test(word) && stems.has(terms(word)[0] ?? ''));
+  // The "Building" of another name is not the "built" of the question.
+  const isRelation = (word: string, at: number) =>
+    (at === 0 ? /^\p{L}+$/u : /^\p{Ll}+$/u).test(word) && stems.has(terms(word)[0] ?? '');
+  const written = writtenWords(sentence).filter(isRelation);
   return written.length > 0 ? `\\b(?:${written.join('|')})\\b` : undefined;
 }
 
 /** Whether the sentence puts the kind of thing that was asked for next to the relation that was asked about. */
-function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: string): boolean {
+function statesAnswer(query: Query, { title, namedBy }: Quotable, whole: string): boolean {
+  const sentence = whole.replace(turnsToAnother, '');
   const measure = measures.find(([asked]) => asked.test(query.text))?.[1];
-  if (query.wanted === 'quantity' && measure)
-    return measure.test(sentence.replace(/\b(?:beside|near|next to|opposite|behind|than|while|whereas)\b.*/, ''));
+  if (query.wanted === 'quantity' && measure) return measure.test(sentence.replace(/\bnear\b.*/, ''));
   const relation = relationPattern(query, sentence, namedBy);
   if (!relation) return false;
   const near = (before: string) => hasNewName(query, '', sentence, new RegExp(before));
@@ -86,7 +97,7 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, sentence: stri
       `^(?:The )?[A-Z][^ ]*(?: [A-Z][^ ]*){0,3}(?: \\([^)]*\\))?(?::| is| was)(?: now)? (?:the |Earth's |an? [^;]*; the )?(?:[\\w']+ ){0,3}${relation}`,
     ).test(sentence) &&
     !refersToSubject.test(sentence) &&
-    hasNewName(query, '', sentence, /^(?:The |Mount )?/);
+    hasNewName(query, '', sentence, /^(?:The |Mount |Lake )?/);
   switch (query.wanted) {
     case 'date':
       return new RegExp(
@@ -135,6 +146,22 @@ function hasPhrase(query: Query, sentence: string): boolean {
   );
 }
 
+/** "The highest mountain in Africa" and "the second highest" do not answer "the highest mountain". */
+function holdsRecord(query: Query, sentence: string, isScoped: boolean): boolean {
+  const phrase = /\b(?:\w{3,}est|most \w+|first) \w+/.exec(query.text)?.[0] ?? superlative.exec(query.text)?.[0];
+  const forms = terms(phrase ?? '').map((term) => [term, ...synonymsOf(term)]);
+  const asked = new Set(query.terms.flatMap(({ stem, synonyms }) => [stem, ...synonyms]));
+  const qualified = isScoped ? /\b(?:second|third|fourth|fifth|\d+th)[ -]/ : qualifiedSuperlative;
+  return sentence.split(/ and |[,;] /).some((clause) => {
+    const held = terms(clause.replace(/\b(?:in|of) (?:the )?\p{Lu}.*/u, ''));
+    const hasPhrase = forms.every((spellings) => held.some((term) => spellings.includes(term)));
+    const scope = terms(/\b(?:in|of) (?:the )?(\p{Lu}.*)/u.exec(clause)?.[1] ?? '');
+    return (
+      hasPhrase && scope.every((term) => asked.has(term)) && !/\bone of the\b/.test(clause) && !qualified.test(clause)
+    );
+  });
+}
+
 /** The sentence of a text that clearly answers the question. It errs towards none: a wrong quote is worse. */
 export function findLead(query: Query, source: Quotable): string | undefined {
   const { sentences, namedBy } = source;
@@ -142,14 +169,23 @@ export function findLead(query: Query, source: Quotable): string | undefined {
   const frame = frameOf(query, namedBy);
   if (source.defines && namedBy.length > 0) {
     const meansAnother = /^who.* the X|^what did/.test(frame) && (source.isPlace || /^who/.test(frame));
-    const locates = source.isPlace && /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening);
+    const namesDivision = /\b(?:[Ss]tate|[Pp]rovinc\w+)\b|\bin \p{Lu}[\p{L} ]+, \p{Lu}/u.test(opening);
+    const locates =
+      source.isPlace &&
+      /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening) &&
+      (namesDivision || !/\b(?:state|province)\b/.test(frame));
     const isAsked = (asksWhatItIs.test(frame) && !meansAnother) || (asksWhereItIs.test(frame) && locates);
-    if (isAsked) return isQuotable(opening) ? opening : undefined;
+    // "What is the speed of light" asks for the figure, not for what the words mean.
+    const answer = query.wanted === 'quantity' ? sentences.slice(0, 2).find((one) => /\d \p{L}/u.test(one)) : opening;
+    if (isAsked) return answer && isQuotable(answer) ? answer : undefined;
   }
-  const stock = source.defines ? stockQuestions.filter(([asked]) => asked.test(frame)) : [];
-  if (stock.length > 0)
-    return sentences.find((sentence) => isQuotable(sentence) && stock.some(([, stated]) => stated.test(sentence)));
-  if (namedBy.length > 0 && asksWhereItIs.test(frame)) return undefined;
+  const wordings = source.defines && namedBy.length > 0 ? answerWordings(query, frame, namedBy) : [];
+  const worded = [...sentences, ...(source.deeper ?? []).filter((sentence) => opensWithTitle(source, sentence))].find(
+    (sentence) => wordings.some((wording) => wording.test(sentence)) && isQuotable(sentence),
+  );
+  if (wordings.length > 0) return worded;
+  if (namedBy.length > 0 && (asksWhereItIs.test(frame) || /^where is (?:the )?X \w+(?<!ed|en|rn)$/.test(frame)))
+    return undefined;
   const isYesOrNo = /^(?:is|are|was|were|do|does|did|can|should|will|has|have) /.test(query.text);
   if (isYesOrNo || / (?:not|never|or|than|before|after|and) /.test(frame)) return undefined;
 
@@ -157,7 +193,12 @@ export function findLead(query: Query, source: Quotable): string | undefined {
   const titleTerms = new Set(terms(source.title));
   const hasNames = query.terms.some(({ nameness }) => nameness > 0.7);
   if (!hasNames && namedBy.length === 0 && !superlative.test(query.text) && query.terms.length < 3) return undefined;
-  return sentences.find((sentence, index) => {
+  // What is not named can only be the answer itself, which its first sentence would say, or the text on its kind.
+  const namesRecordHolder = (sentence: string) => /^The (?:world's )?\w{3,}est /.test(sentence);
+  const eligible = source.isUnasked
+    ? [opening, ...[...sentences, ...(source.deeper ?? [])].filter(namesRecordHolder)]
+    : sentences;
+  return eligible.find((sentence, index) => {
     if (!isQuotable(sentence)) return false;
     const match = matchOf(terms(sentence));
     const opensWithSubject = terms(sentence.split(' ', 3).join(' ')).some((term) => titleTerms.has(term));
@@ -179,10 +220,8 @@ export function findLead(query: Query, source: Quotable): string | undefined {
       !(namesTheAnswer && isNamed && isPhrased && /\b(?:the \w+|capital|\w{3,}est)\b/.test(frame))
     )
       return false;
-    if (superlative.test(frame) && /\bone of the\b/.test(sentence)) return false;
-    // "The highest mountain in Africa" and "the second highest" do not answer "the highest mountain".
-    if (superlative.test(frame) && (hasNames ? /\b(?:second|third|\d+th)[ -]/ : qualifiedSuperlative).test(sentence))
-      return false;
+    if (superlative.test(frame) && !holdsRecord(query, sentence, hasNames)) return false;
+    if (/^who (?:is|are)\b/.test(frame) && !/\b(?:is|are)\b/.test(sentence)) return false;
     return statesAnswer(query, source, sentence);
   });
 }

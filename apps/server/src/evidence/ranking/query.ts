@@ -40,7 +40,7 @@ export function matcherFor({ terms }: Query): (textTerms: string[]) => Match {
     for (const other of term.related) add(other, relatedMatch);
   });
   return (textTerms) => {
-    const match = terms.map(() => 0);
+    const match = new Array<number>(terms.length).fill(0);
     for (const term of textTerms) {
       const found = meanings.get(term);
       if (found) for (const [index, strength] of found) match[index] = Math.max(match[index] ?? 0, strength);

@@ -6,7 +6,7 @@ export interface RankerWeights {
   output: number[];
 }
 
-function dot(weights: number[], offset: number, values: number[]): number {
+export function dot(weights: number[], offset: number, values: number[]): number {
   let sum = 0;
   for (let at = 0; at < values.length; at += 1) sum += (weights[offset + at] as number) * (values[at] as number);
   return sum;

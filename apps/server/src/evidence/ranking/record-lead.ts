@@ -6,10 +6,11 @@ const relations = (
   [
     ['language speak', 'official national primary dominant common mostly', /^The official languages? of/],
     ['currency money', 'form accept bring need local official', /^The currenc(?:y|ies) of/],
-    ['capital', 'city modern', /^The capitals? of/],
+    ['capital capitol', 'city modern', /^The capitals? of/],
     ['border neighbour neighbor', 'country share land surround', / borders /],
     ['zone timezone', 'time standard', /^The time zone of/],
     ['continent', 'lie', / is a (?:landlocked )?(?:country|territory) in /],
+    ['population live inhabitants', 'total city', /\bpopulation of\b|\binhabitants\b/],
     ['boil', 'point temperature', /\bboil/],
     ['melt', 'point temperature', /\bmelt/],
   ] as const
@@ -17,8 +18,9 @@ const relations = (
 
 /** A record's sentence for a question that names its subject and asks one of those things, as it is now, and no more. */
 export function recordLead(query: Query, sentences: string[], namedBy: number[]): string | undefined {
-  if (/\b(?:was|were|did|before|not|where|why|when|many)\b|^(?:is|are|do|does|can)\b/.test(query.text))
-    return undefined;
+  const text = query.text.replace(/^how many (?:people|inhabitants)\b/, '');
+  if (/\b(?:was|were|did|before|not|where|why|when|many)\b|^(?:is|are|do|does|can)\b/.test(text)) return undefined;
+  if (/\blives?\b/.test(text) && query.wanted !== 'quantity') return undefined;
   const asked = query.terms.filter(({ frames }, index) => !frames && !namedBy.includes(index)).map(({ stem }) => stem);
   const relation = relations.find(
     ({ cues, allowed }) => asked.some((term) => cues.includes(term)) && asked.every((term) => allowed.includes(term)),

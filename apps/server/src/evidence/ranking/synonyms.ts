@@ -9,7 +9,7 @@ child son daughter kid|father dad|mother mom|write author writer|invent inventor
 founded founder establish|start begin commence|end finish conclude|build construct erect|create creator|
 paint painter|compose composer|direct director|sing singer|movie film|college university|study educate graduate attend|
 border neighbour neighbor bound surround|lead leader head|cost price|religion religious faith|job occupation profession|
-car automobile|colour color|centre center|metre meter|us usa america american|uk britain british`;
+car automobile|colour color|centre center|metre meter|2 ii|3 iii|4 iv|us usa america american|uk britain british`;
 
 const synonyms = new Map<string, string[]>();
 for (const group of groups.split('|').map(terms)) {

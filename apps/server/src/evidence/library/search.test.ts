@@ -1,0 +1,67 @@
+import Sqlite from 'better-sqlite3';
+import { expect, test } from 'vitest';
+import { keepArticles } from './live-shelf.ts';
+import { schema } from './schema.ts';
+import { searchLibrary } from './search.ts';
+import { readShelf } from './shelf.ts';
+
+const leads = {
+  'Ilse Brandt':
+    'Ilse Brandt (2 May 1901 – 9 June 1980) was an Austrian engineer. Born in Graz, Brandt attended Varn University. She married Otto Keel in 1930.',
+  'Varn Tower':
+    'The Varn Tower is a tower in Exampleland. It was the tallest in the land until the Keel Spire was built in 1931.',
+  'Lake Orm': 'Lake Orm is the second deepest lake in the world.',
+  'Lake Tull': 'Lake Tull is the largest lake in Exampleland and the deepest lake in the world.',
+  'Dana Frey': 'Dana Frey (born 3 May 1990) is a footballer. She plays for Sky Blue.',
+  Scattering: 'Scattering turns light aside, and makes the sky look blue.',
+  'Scattered light': 'Scattering turns light aside, and makes the sky look blue.',
+  Borscht: 'Borscht is a soup that is served with a boiled egg.',
+};
+const article = ([title, lead]) => ({
+  title,
+  lead,
+  url: `https://example.org/${encodeURIComponent(title)}`,
+  publisher: 'Example',
+  date: '2020',
+  importance: 0.5,
+});
+
+function library() {
+  const db = new Sqlite(':memory:').exec(schema);
+  keepArticles(db, Object.entries(leads).map(article), Infinity);
+  return { db, search: (text) => searchLibrary([readShelf(db)], { text, language: 'en' }) };
+}
+const { search } = library();
+const titles = ({ drafts }) => drafts.map(({ title }) => title);
+
+test.each([
+  ['Where did Ilse Brandt go to college?', 'Born in Graz, Brandt attended Varn University.'],
+  ['who did ilse brandt marry', 'She married Otto Keel in 1930.'],
+  ['What is the deepest lake?', leads['Lake Tull']],
+])('"%s" gets its lead quote', (question, sentence) => {
+  expect(search(question).lead).toBe(sentence);
+});
+
+test.each(['When was the Varn Tower built?', 'Where did the husband of Ilse Brandt go to college?'])(
+  '"%s" gets no quote about something else',
+  (question) => {
+    const findings = search(question);
+    expect(findings.drafts).not.toEqual([]);
+    expect(findings.lead).toBeUndefined();
+  },
+);
+
+test('a name made of the question’s words is no source, and neither is a second copy of a text', () => {
+  expect(titles(search('why is the sky blue'))).toEqual([expect.stringMatching(/^Scatter/)]);
+});
+
+test('a passing mention is no source for a how-to', () => {
+  expect(titles(search('how to boil an egg'))).toEqual([]);
+});
+
+test('a newer copy of an article replaces what the old one said', () => {
+  const { db, search } = library();
+  keepArticles(db, [{ ...article(['Borscht', 'Borscht is a sour soup of beetroot.']), date: '2026' }], Infinity);
+  expect(titles(search('boiled egg'))).toEqual([]);
+  expect(titles(search('sour beetroot soup'))).toEqual(['Borscht']);
+});
