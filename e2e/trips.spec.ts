@@ -178,7 +178,7 @@ test('the loading state moves, unless the phone asks for less motion', async ({ 
   };
   await expect.poll(movesWithinFrames).toBe(true);
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await expect(trail.locator('div').last()).toHaveCSS('opacity', '1');
+  await expect(trail.locator('> div').last()).toHaveCSS('opacity', '1');
   await expect.poll(movesWithinFrames).toBe(false);
 });
 

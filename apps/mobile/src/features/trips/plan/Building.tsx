@@ -1,7 +1,7 @@
 import { shortName, tripStages, type TripRequest } from '@visual-ai-answer/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, View } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { Icon, makeStyles, radius, space, Text, usePulse, useReducedMotion } from '../../../ui';
 import { capitalized, counted, dotted, formatDay } from '../wording';
 
@@ -13,12 +13,17 @@ const LAP_MS = 1_800;
 const trail = Array.from({ length: DOTS }, (_, index) => {
   const along = index / (DOTS - 1);
   return {
-    along,
     left: along * WIDTH,
     top: (HEIGHT / 2) * (1 + Math.sin(along * 2 * Math.PI) * -0.6 + (0.5 - along) * 0.8),
     stop: index % 5 === 0,
   };
 });
+
+/** Each stop with the dots that lead to it. They light up together, as every animated view costs work on the web. */
+const stretches = [0, 5, 10, 15, 20].map((last) => ({
+  along: last / (DOTS - 1),
+  dots: trail.slice(Math.max(0, last - 4), last + 1),
+}));
 
 /** The route lights up from stop to stop. For someone who asks for less motion it is simply lit. */
 function Trail() {
@@ -33,15 +38,16 @@ function Trail() {
     return () => loop.stop();
   }, [lap, still]);
   const glow = (along: number) =>
-    lap.interpolate({ inputRange: [0, along * 0.7, along * 0.7 + 0.08, 0.9, 1], outputRange: [0.2, 0.2, 1, 1, 0.2] });
+    lap.interpolate({ inputRange: [0, along * 0.7, along * 0.7 + 0.15, 0.9, 1], outputRange: [0.2, 0.2, 1, 1, 0.2] });
   return (
     <View aria-hidden style={styles.ground}>
       <View testID="trail" style={styles.trail}>
-        {trail.map(({ along, left, top, stop }) => (
-          <Animated.View
-            key={along}
-            style={[styles.dot, stop && styles.stop, { left, top, opacity: still ? 1 : glow(along) }]}
-          />
+        {stretches.map(({ along, dots }) => (
+          <Animated.View key={along} style={[StyleSheet.absoluteFill, { opacity: still ? 1 : glow(along) }]}>
+            {dots.map(({ left, top, stop }) => (
+              <View key={left} style={[styles.dot, stop && styles.stop, { left, top }]} />
+            ))}
+          </Animated.View>
         ))}
       </View>
     </View>
