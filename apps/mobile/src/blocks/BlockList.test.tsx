@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { applyEvent, type Answer, type Block, type BlockOf, type Source } from '@visual-ai-answer/contract';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Dimensions, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createTestData, sampleAnswer, TestData } from '../data/testing/TestData';
 import { BlockList } from './BlockList';
 import { answerInWords } from './words';
@@ -121,7 +121,6 @@ it('stacks a table whose cells are too long for their columns, naming the column
     const rows = ['Orbit', 'Air'].map((label) => ({ label, cells: [{ text }, { text: 'Thin' }] }));
     return { ...plain, type: 'comparison', id: 'table', payload: { columns: ['Earth', 'Mars'], rows } };
   };
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   await render(<BlockList answer={answerOf([tableOf('Thick')])} />);
   expect(screen.getAllByText('Earth')).toHaveLength(1);
   await screen.rerender(<BlockList answer={answerOf([tableOf('Mostly nitrogen and oxygen. '.repeat(4))])} />);

@@ -10,3 +10,10 @@ jest.mock('react-native-maps', () => ({
 }));
 // jest-expo's own mock lacks this function of the Android module.
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
+
+// The default second is too short for a whole screen on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// The presets' own screen has text at twice its size.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phone, screen: phone });
