@@ -24,16 +24,21 @@ test('a small store is rewritten straight after a deletion', async () => {
   expect(await rewrites()).toBe(1);
 });
 
-test('a large store is rewritten once after several deletions, even if the app is killed first', async () => {
-  const { database, timers, start, rewrites } = await storeOf(9_000_000);
+test('a large store is rewritten once for several deletions, when the app leaves the screen', async () => {
+  const { database, start, rewrites } = await storeOf(9_000_000);
   const scrubber = await start();
   for (let count = 0; count < 3; count++) await database.write((sql) => scrubber.afterDeleting(sql, 'some'));
-  expect([await rewrites(), timers.size]).toEqual([0, 1]);
-
-  timers.clear();
-  const restarted = await start();
-  timers.forEach((task) => task());
+  expect(await rewrites()).toBe(0);
+  await scrubber.now();
+  await scrubber.now();
   expect(await rewrites()).toBe(1);
-  await restarted.now();
+});
+
+test('a rewrite that was still owed when the app was killed follows the next start', async () => {
+  const { database, timers, start, rewrites } = await storeOf(9_000_000);
+  const scrubber = await start();
+  await database.write((sql) => scrubber.afterDeleting(sql, 'some'));
+  await start();
+  timers.forEach((task) => task());
   expect(await rewrites()).toBe(1);
 });
