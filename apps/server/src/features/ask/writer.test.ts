@@ -293,6 +293,12 @@ describe('visuals come from data, whatever the model writes', () => {
     expect(asked.final.status).toBe('incomplete');
   });
 
+  test('steps from numbered headings', async () => {
+    model.play({ reply: '## 1. Wet\n- Use warm water.\n\n## 2. Wipe\n- Go in circles.\n\n## 3. Dry\n- Use paper.' });
+    const { steps } = blockOf(await ana.ask('how do I clean a table'), 'steps').payload;
+    expect(steps.map(({ text }) => text)).toEqual(['Wet: Use warm water.', 'Wipe: Go in circles.', 'Dry: Use paper.']);
+  });
+
   test('steps from a reply in prose', async () => {
     model.play({ reply: 'It takes a minute. First, wet the cloth.\n\nThen wipe the glass. Finally, dry it.' });
     expect((await ana.ask('how do I clean a mirror')).answer.blocks.map(({ payload }) => payload)).toMatchObject([

@@ -1,26 +1,10 @@
 import { geoNamesTowns } from '../../../features/places/build/geonames.ts';
 import type { LibraryDocument } from '../document.ts';
-import { countries, countryInSentence, namesOfCountry } from './countries.ts';
+import { countries, countryInSentence, namesOfCountry, zoneName } from './countries.ts';
+import { usStates } from './us-states.ts';
 
 const minPopulation = 15_000;
 const minPopulationForOtherNames = 200_000;
-
-// The United States reuses town names so often that only the state tells them apart.
-const usStates = new Map(
-  `AL Alabama,AK Alaska,AZ Arizona,AR Arkansas,CA California,CO Colorado,CT Connecticut,DE Delaware,FL Florida,
-  GA Georgia,HI Hawaii,ID Idaho,IL Illinois,IN Indiana,IA Iowa,KS Kansas,KY Kentucky,LA Louisiana,ME Maine,MD Maryland,
-  MA Massachusetts,MI Michigan,MN Minnesota,MS Mississippi,MO Missouri,MT Montana,NE Nebraska,NV Nevada,
-  NH New Hampshire,NJ New Jersey,NM New Mexico,NY New York,NC North Carolina,ND North Dakota,OH Ohio,OK Oklahoma,
-  OR Oregon,PA Pennsylvania,RI Rhode Island,SC South Carolina,SD South Dakota,TN Tennessee,TX Texas,UT Utah,VT Vermont,
-  VA Virginia,WA Washington,WV West Virginia,WI Wisconsin,WY Wyoming`
-    .split(/,\s*/)
-    .map((entry) => [entry.slice(0, 2), entry.slice(3)]),
-);
-
-function zoneName(timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
-  return `${parts.find(({ type }) => type === 'timeZoneName')?.value} (${timeZone})`;
-}
 
 /** GeoNames' capitals and larger towns. */
 export function* cityDocuments(): Generator<LibraryDocument> {
@@ -32,8 +16,9 @@ export function* cityDocuments(): Generator<LibraryDocument> {
     const isCapital = city.featureCode === 'PPLC';
     const isDistrict = city.featureCode === 'PPLX';
     if (!country || isDistrict || (population < minPopulation && !isCapital)) continue;
-    if (!zoneNames.has(timeZone)) zoneNames.set(timeZone, zoneName(timeZone));
+    if (!zoneNames.has(timeZone)) zoneNames.set(timeZone, `${zoneName(timeZone)} (${timeZone})`);
 
+    // The United States reuses town names so often that only the state tells them apart.
     const state = city.country === 'US' ? usStates.get(city.regionCode) : undefined;
     const where = state ? `${state}, United States` : countryInSentence(country);
     const role = isCapital ? 'the capital of' : `a ${population < 50_000 ? 'town' : 'city'} in`;

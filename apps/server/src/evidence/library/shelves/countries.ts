@@ -1,9 +1,12 @@
 import { createRequire } from 'node:module';
+import countryToCurrency from 'country-to-currency';
 import type { Country } from 'world-countries';
 import type { LibraryDocument } from '../document.ts';
 
 export const countries = createRequire(import.meta.url)('world-countries') as Country[];
 const list = new Intl.ListFormat('en');
+const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
+const withdrawnCubanPeso = 'CUC';
 
 /** "the Netherlands", but "France". */
 export function countryInSentence({ name }: Country): string {
@@ -15,18 +18,37 @@ export function namesOfCountry(country: Country): string[] {
   return [country.name.common, country.name.official, ...country.altSpellings.filter((name) => name !== country.cca2)];
 }
 
+export function zoneName(timeZone: string): string {
+  const parts = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+}
+
+/** Nothing for a country of several zones, whose names would need a map. */
+function onlyZoneOf({ cca2 }: Country): string[] {
+  const zones = new Intl.Locale('en', { region: cca2 }).getTimeZones() ?? [];
+  return zones.length === 1 ? zones.map((zone) => `${zoneName(zone)} (${zone})`) : [];
+}
+
 /** "The capital of Peru is Lima.", in the plural for several, and nothing for none. */
-function statement([one, several]: [string, string], of: string, values: string[]): string {
+export function statement([one, several]: [string, string], of: string, values: string[]): string {
   if (values.length === 0) return '';
   return values.length === 1
     ? `The ${one} of ${of} is ${values[0]}.`
     : `The ${several} of ${of} are ${list.format(values)}.`;
 }
 
+/** `world-countries` lags behind changes of currency, such as Bulgaria's to the euro. */
+function currenciesOf({ cca2, currencies }: Country): string[] {
+  const current = (countryToCurrency as Partial<Record<string, string>>)[cca2];
+  const listed = Object.keys(currencies).filter((code) => code !== withdrawnCubanPeso);
+  const codes = current && listed.length > 0 && !listed.includes(current) ? [current] : listed;
+  return codes.map((code) => `${currencies[code]?.name ?? currencyNames.of(code)} (${code})`);
+}
+
 function toDocument(country: Country): LibraryDocument {
   const name = countryInSentence(country);
   const opening = name.replace(/^the/, 'The');
-  const currencies = Object.entries(country.currencies).map(([code, currency]) => `${currency.name} (${code})`);
+  const currencies = currenciesOf(country);
   const languages = Object.values(country.languages);
   const neighbours = countries.filter(({ cca3 }) => country.borders.includes(cca3));
   const area = `${country.area.toLocaleString('en')} km²`;
@@ -37,6 +59,7 @@ function toDocument(country: Country): LibraryDocument {
         : 'North America'
       : country.region;
   const region = (country.subregion || continent).replace('Caribbean', 'the Caribbean');
+  const demonym = country.demonyms.eng?.m;
   const { root, suffixes } = country.idd;
   const sentences = [
     `${opening} is a ${country.landlocked ? 'landlocked ' : ''}${country.independent ? 'country' : 'territory'} in ${region}${region.includes(continent) ? '' : `, in ${continent}`}.`,
@@ -50,6 +73,7 @@ function toDocument(country: Country): LibraryDocument {
     statement(['official language', 'official languages'], name, languages),
     neighbours.length > 0 ? `${opening} borders ${list.format(neighbours.map(countryInSentence))}.` : '',
     country.area > 0 ? `${opening} has an area of ${area}.` : '',
+    statement(['time zone', ''], name, onlyZoneOf(country)),
     statement(['calling code', ''], name, root ? [suffixes.length === 1 ? root + suffixes[0] : root] : []),
   ];
   const facts = [
@@ -61,7 +85,13 @@ function toDocument(country: Country): LibraryDocument {
   ];
   return {
     title: country.name.common,
-    aliases: [...namesOfCountry(country), ...Object.values(country.translations).map(({ common }) => common)],
+    aliases: [
+      ...namesOfCountry(country),
+      ...Object.values(country.translations).map(({ common }) => common),
+      ...(demonym && country.independent
+        ? ['people', 'money', 'currency', 'capital'].map((noun) => `${demonym} ${noun}`)
+        : []),
+    ],
     url: `https://github.com/mledoze/countries/blob/master/countries.json#${country.cca3}`,
     publisher: 'World Countries',
     date: '2025',

@@ -59,7 +59,12 @@ export function stepsFrom({ shape }: Scene, passages: Passage[]): Detail | undef
 function asSteps(blocks: Block[], language: string): BlockEvent[] {
   if (blocks[0]?.type === 'steps' && language === 'en') return [textBlock(STEPS_FOLLOW)];
   const texts = blocks.filter((block) => block.type === 'text');
-  const whole = texts.map(({ payload }) => payload.text).join('\n');
+  // A section under a numbered heading is one step.
+  const whole = texts
+    .map(({ title = '', payload: { text } }) =>
+      /^(?:step )?\d/i.test(title) ? `${title}: ${text.replace(/(?:^|\n)- /g, ' ').trim()}` : text,
+    )
+    .join('\n');
   const found = texts.length === blocks.length && !whole.includes('```') ? stepsIn(whole) : undefined;
   if (!found) return [];
   return [
