@@ -133,7 +133,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
 
       <CurrencyPicker
         visible={picking}
-        onClose={() => setPicking(false)}
+        onClose={() => startTransition(() => setPicking(false))}
         selected={prices.wanted}
         onSelect={prices.pick}
       />
