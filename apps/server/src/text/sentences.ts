@@ -6,7 +6,7 @@ export interface SentenceSpan {
 
 const abbreviations = new Set(
   `mr mrs ms dr prof st mt ft jr sr gen gov sen rep rev lt col sgt capt adm hon pres vs v no nos vol approx ca cf inc ltd
-  co corp bros jan feb aug sept sep oct nov dec lit pl est fl op pp trans`.split(/\s+/),
+  co corp bros jan feb aug sept sep oct nov dec lit pl est fl op pp trans bapt`.split(/\s+/),
 );
 // A citation such as [2] after the full stop belongs to the sentence before it.
 const boundary = /[.!?…]["'”’)*]{0,3}(?: ?\[\d{1,3}\]){0,9}(?=\s)|[。！？।؟]|\n/g;

@@ -45,6 +45,9 @@ const otherName = new RegExp(
 );
 const openingName = new RegExp(`^(?:The |Sir )?(${properName})(?: \\(|,| is | was )`, 'u');
 
+export const surnameStrength = 0.4;
+const workOfArt = /\b(?:film|musical|album|song|series|band|game|opera)\)$/;
+
 /** The names that a question may use for a document, each with how surely it means that document. */
 export function namesOf(
   title: string,
@@ -59,11 +62,15 @@ export function namesOf(
   };
   const bare = bareTitle(title);
   add(title, 1);
-  add(bare, 0.8);
+  // A work is often named after something better known.
+  add(bare, workOfArt.test(title) ? 0.5 : 0.8);
+  add(/^(?:RMS|HMS|USS|SS) (.+)/.exec(bare)?.[1], 0.7);
   for (const alias of aliases) add(alias, 0.8);
   if (opening) {
     const naming = opening.slice(0, copula.exec(opening)?.index ?? 0);
-    add(openingName.exec(opening)?.[1], 0.7);
+    // "Geography of Peru" opens with "Peru", and is not what that name means.
+    const opensWith = openingName.exec(opening)?.[1];
+    if (![' of ', ' of the ', ' in '].some((link) => bare.endsWith(link + opensWith))) add(opensWith, 0.7);
     for (const [, name] of naming.matchAll(otherName)) add(name, 0.7);
     for (const [, acronym] of naming.matchAll(/[(,;] ?([A-Z]{2,6})(?=[),;])/g)) add(acronym, 0.6);
   }
@@ -71,7 +78,7 @@ export function namesOf(
     const parts = bare.replace(/ (?:Jr\.?|of .*|the .*)$/, '').split(' ');
     add(parts.join(' '), 0.7);
     if (parts.length > 2) add(`${parts[0]} ${parts.at(-1)}`, 0.6);
-    if (!/^[IVX]+$/.test(parts.at(-1) ?? '')) add(parts.at(-1), 0.4);
+    if (!/^[IVX]+$/.test(parts.at(-1) ?? '')) add(parts.at(-1), surnameStrength);
   }
   return names;
 }

@@ -67,7 +67,8 @@ function throughOtherNames(shelves: Shelf[], meanings: Meaning[], language: stri
   const entry = meanings.filter(({ form }) => form === 'definition').sort((a, b) => likelihood(b) - likelihood(a))[0];
   const document = entry && loadDocument(entry.shelf, entry.document);
   if (!document || !/^\p{Lu}/u.test(document.title)) return [];
-  const keys = [document.title, ...(document.aliases ?? [])]
+  // Louisiana is "LA", and so is Los Angeles.
+  const keys = [document.title, ...(document.aliases ?? []).filter((alias) => !/^[A-Z][A-Za-z.]{0,3}$/.test(alias))]
     .map(nameKey)
     .filter((key) => key !== entry.key && (key.includes(' ') || document.kind !== 'person'));
   return meaningsOf(shelves, keys, language)
@@ -96,7 +97,7 @@ export function linkNames(shelves: Shelf[], query: Query, words: QuestionWord[],
           isName ||
           (strength > 0.5 &&
             (form === 'article' ||
-              (form === 'record' && strength === 1 && importance >= 0.45) ||
+              (form === 'record' && importance >= (strength === 1 ? 0.45 : 0.7)) ||
               isWholeQuestion ||
               mention.terms.length > 1)),
       )

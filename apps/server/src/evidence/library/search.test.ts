@@ -55,6 +55,11 @@ test('a name made of the question’s words is no source, and neither is a secon
   expect(titles(search('why is the sky blue'))).toEqual([expect.stringMatching(/^Scatter/)]);
 });
 
+test('a surname does not make a stranger the subject', () => {
+  expect(search('who did brandt marry').subjects.map(({ title }) => title)).toEqual(['Ilse Brandt']);
+  expect(search('who is Kurt Brandt').subjects).toEqual([]);
+});
+
 test('a passing mention is no source for a how-to', () => {
   expect(titles(search('how to boil an egg'))).toEqual([]);
 });

@@ -61,9 +61,13 @@ export function isComparison(question: string): boolean {
   return /\b(?:or|vs|versus|compared?|comparison|differences?|differ|than)\b/i.test(question);
 }
 
-/** "The tallest mountain", with no "in" or "of" after it, means the tallest in the world. */
-export function withImpliedScope(question: string): string {
-  const unscoped =
-    /(?:^|\bthe )(?:tall|high|larg|bigg|long|deep|small|fast|old|heavi|hott|cold|dri|wett)est (?!planet|star|moon|galaxy|number)\p{L}+(?: ever)?\W*$/iu;
-  return unscoped.test(question) ? `${question.replace(/\W+$/, '')} in the world` : question;
+const sightseeing =
+  /^(?:what(?:'?s| is| are)? (?:there |some |the )?(?:(?:fun|good|best|top|main) )?(?:things |places |activities |sights |attractions )?(?:are there )?|what (?:should|can) (?:i|we|you) |where |(?:(?:fun|best|top) )?(?:things|places) )(?:to )?(?:see|do|visit|see and do)(?: for fun)? in /i;
+const unscopedRecord =
+  /(?:^|\bthe )(?:tall|high|larg|bigg|long|deep|small|fast|old|heavi|hott|cold|dri|wett)est (?!planet|star|moon|galaxy|number)\p{L}+(?: ever)?\W*$/iu;
+
+/** Sightseeing is worded as guides word it, and "the tallest mountain" means the tallest in the world. */
+export function inUsualWording(question: string): string {
+  if (unscopedRecord.test(question)) return `${question.replace(/\W+$/, '')} in the world`;
+  return question.replace(sightseeing, 'things to do in ');
 }

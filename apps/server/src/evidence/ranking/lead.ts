@@ -1,4 +1,5 @@
 import { terms, writtenWords } from '../../text/words.ts';
+import type { Subject } from '../types.ts';
 import { year } from './features.ts';
 import { isSureMatch, matcherFor, type Query } from './query.ts';
 import { answerWordings } from './relations.ts';
@@ -14,7 +15,7 @@ export interface Quotable {
   namedBy: number[];
   /** Whether the first sentence says what the subject is. */
   defines: boolean;
-  isPlace?: boolean;
+  kind?: Subject['kind'];
   /** Neither the question nor a search engine chose this text, so it must have the question's own phrase. */
   isUnasked?: boolean;
 }
@@ -28,9 +29,11 @@ const turnsToAnother = /\b(?:beside|next to|opposite|behind|than|while|whereas|u
 const hedges =
   /\b(?:not|never|no longer|myth|allegedly|rumou?red|whether|if|would|unlike|find out|click|learn (?:more|how|about)|read on)\b|n't\b/i;
 const asksWhatItIs =
-  /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:most |best )?(?:famous|known) for| about| exactly| and what (?:did|does) s?he do)?|what (?:things )?(?:did|does) X (?:mean|become famous for|do(?: for a living| in (?:his|her) life| to become famous)?)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X)$/;
+  /^(?:(?:who|what)s? (?:is |was |are |were )?(?:an? |the )?X(?: (?:most |best )?(?:famous|known) for| about| exactly| and what (?:did|does) s?he do)?|what (?:things )?(?:did|does) X (?:mean|become famous for|do(?: for a living| in (?:his|her) life| for the world| in history| to become famous)?)|(?:define|explain|tell me about|meaning of|definition of) (?:an? |the )?X|what is the (?:meaning|definition) of (?:the word )?X|(?:the )?X(?: city)?)$/;
 const asksWhereItIs =
-  /^(?:wheres?|(?:in )?(?:what|which) (?:part of the (?:world|country)|country|state|province)) (?:is |are |was )?(?:the )?X(?: is)?(?: located| situated| based| location)?(?: at| in| in the world| on (?:a |the )?(?:world )?map)?$/;
+  /^(?:wheres?|(?:in )?(?:what|which) (?:part of the (?:world|country)|city(?: and state)?|country|state|province)) (?:is |are |was )?(?:the )?X(?: is)?(?: located| situated| based| location)?(?: at| in| in the world| on (?:a |the )?(?:world )?map)?$/;
+const hasSeat =
+  /\b(?:is|was) (?:an?|the) [^,.;]{0,70}\b(?:university|college|school|institute|team|club|company|conflict|entity|empire|kingdom|civili[sz]ation|hospital|base)(?: \w+ed)? in (?:the )?\p{Lu}/u;
 const length = /\d[\d,.]*\s?(?:\w+ )?(?:k?m|cm|ft|mi|met(?:er|re)s?|kilomet(?:er|re)s?|feet|foot|miles?|inches)\b/i;
 const measures: [asked: RegExp, stated: RegExp][] = [
   [/\b(?:tall|high|height|elevation|deep|depth|wide|far|distance|length)\b/, length],
@@ -166,13 +169,18 @@ function holdsRecord(query: Query, sentence: string, isScoped: boolean): boolean
 export function findLead(query: Query, source: Quotable): string | undefined {
   const { sentences, namedBy } = source;
   const [opening = ''] = sentences;
-  const frame = frameOf(query, namedBy);
+  const isPlace = source.kind === 'place' || source.kind === 'country';
+  // "Where is Nineveh city" adds only what the text says that Nineveh is.
+  const frame = frameOf(query, namedBy).replace(/(?<=^where (?:is|was) (?:the )?X) (\w+)/, (whole, kind: string) =>
+    new RegExp(`\\b(?:is|was) (?:an?|the) (?:\\w+ ){0,3}\\w*${kind}\\b`).test(opening) ? '' : whole,
+  );
   if (source.defines && namedBy.length > 0) {
-    const meansAnother = /^who.* the X|^what did/.test(frame) && (source.isPlace || /^who/.test(frame));
+    const meansAnother = /^who.* the X|^what did/.test(frame) && (isPlace || /^who/.test(frame));
     const namesDivision = /\b(?:[Ss]tate|[Pp]rovinc\w+)\b|\bin \p{Lu}[\p{L} ]+, \p{Lu}/u.test(opening);
     const locates =
-      source.isPlace &&
-      /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening) &&
+      (isPlace
+        ? /\b(?:in|of|on) (?:\w+ ){0,3}\p{Lu}/u.test(opening)
+        : source.kind === 'other' && hasSeat.test(opening)) &&
       (namesDivision || !/\b(?:state|province)\b/.test(frame));
     const isAsked = (asksWhatItIs.test(frame) && !meansAnother) || (asksWhereItIs.test(frame) && locates);
     // "What is the speed of light" asks for the figure, not for what the words mean.
@@ -180,11 +188,13 @@ export function findLead(query: Query, source: Quotable): string | undefined {
     if (isAsked) return answer && isQuotable(answer) ? answer : undefined;
   }
   const wordings = source.defines && namedBy.length > 0 ? answerWordings(query, frame, namedBy) : [];
-  const worded = [...sentences, ...(source.deeper ?? []).filter((sentence) => opensWithTitle(source, sentence))].find(
-    (sentence) => wordings.some((wording) => wording.test(sentence)) && isQuotable(sentence),
-  );
-  if (wordings.length > 0) return worded;
-  if (namedBy.length > 0 && (asksWhereItIs.test(frame) || /^where is (?:the )?X \w+(?<!ed|en|rn)$/.test(frame)))
+  const own = [...sentences, ...(source.deeper ?? []).filter((sentence) => opensWithTitle(source, sentence))];
+  if (wordings.length > 0)
+    return wordings.map((wording) => own.find((one) => wording.test(one) && isQuotable(one))).find(Boolean);
+  if (
+    namedBy.length > 0 &&
+    (asksWhereItIs.test(frame) || /^where (?:is|are) (?!.*\b(?:buried|born|made|held|grown|played)\b)/.test(frame))
+  )
     return undefined;
   const isYesOrNo = /^(?:is|are|was|were|do|does|did|can|should|will|has|have) /.test(query.text);
   if (isYesOrNo || / (?:not|never|or|than|before|after|and) /.test(frame)) return undefined;

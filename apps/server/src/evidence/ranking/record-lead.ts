@@ -5,10 +5,10 @@ import type { Query } from './query.ts';
 const relations = (
   [
     ['language speak', 'official national primary dominant common mostly', /^The official languages? of/],
-    ['currency money', 'form accept bring need local official', /^The currenc(?:y|ies) of/],
-    ['capital capitol', 'city modern', /^The capitals? of/],
+    ['currency money', 'form accept bring need local official best', /^The currenc(?:y|ies) of/],
+    ['capital capitol', 'city modern state', /^The capitals? of/],
     ['border neighbour neighbor', 'country share land surround', / borders /],
-    ['zone timezone', 'time standard', /^The time zone of/],
+    ['zone timezone', 'time standard state', /^The time zones? of/],
     ['continent', 'lie', / is a (?:landlocked )?(?:country|territory) in /],
     ['population live inhabitants', 'total city', /\bpopulation of\b|\binhabitants\b/],
     ['boil', 'point temperature', /\bboil/],
@@ -21,9 +21,14 @@ export function recordLead(query: Query, sentences: string[], namedBy: number[])
   const text = query.text.replace(/^how many (?:people|inhabitants)\b/, '');
   if (/\b(?:was|were|did|before|not|where|why|when|many)\b|^(?:is|are|do|does|can)\b/.test(text)) return undefined;
   if (/\blives?\b/.test(text) && query.wanted !== 'quantity') return undefined;
-  const asked = query.terms.filter(({ frames }, index) => !frames && !namedBy.includes(index)).map(({ stem }) => stem);
+  // The first sentence says where the subject is, as "in Colombia, South America" does.
+  const whereabouts = terms(sentences[0]?.match(/\p{Lu}\S+/gu)?.join(' ') ?? '');
+  const asked = query.terms.filter(
+    ({ stem, frames }, index) => !frames && !namedBy.includes(index) && !whereabouts.includes(stem),
+  );
   const relation = relations.find(
-    ({ cues, allowed }) => asked.some((term) => cues.includes(term)) && asked.every((term) => allowed.includes(term)),
+    ({ cues, allowed }) =>
+      query.terms.some(({ stem }) => cues.includes(stem)) && asked.every(({ stem }) => allowed.includes(stem)),
   );
   return relation && sentences.find((sentence) => relation.sentence.test(sentence));
 }

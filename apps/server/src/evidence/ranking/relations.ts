@@ -145,10 +145,15 @@ const ofPeople: Relation[] = [
 
 const ofPlaces: Relation[] = [
   {
+    asks: /^(?:things|X) to do in X$/,
+    allows: 'things',
+    states: pattern(r`\b(?:sights|attractions|landmarks)\b[^.;]{0,80}\b(?:are|include) NAME`),
+  },
+  {
     asks: /^(?:what|which)\b.*\b(?:government|political system|democracy|monarchy)\b/,
     allows: 'government political system form style democracy monarchy run follow practice under',
     states: pattern(
-      r`(?:\b(?:is|governed as|has maintained) an?|^An?) (?:[a-z-]+,? ){1,6}(?:republic|monarchy|democracy|federation)\b|\bis an? (?:[a-z-]+,? ){0,4}(?:one-party|unitary|socialist) state\b`,
+      r`(?:\b(?:is|(?:governed|organi[sz]ed) as|has maintained) an?|^An?) (?:[a-z-]+,? ){1,6}(?:republic|monarchy|democracy|federation)\b|\bis an? (?:[a-z-]+,? ){0,4}(?:one-party|unitary|socialist) state\b`,
     ),
   },
   {
@@ -193,7 +198,7 @@ const ofPlaces: Relation[] = [
     asks: /^(?:where|(?:in )?(?:what|which) countr\w+)\b.*\b(?:speak|speaks|spoken)\b.*\bX\b|^where is X spoken/,
     allows: 'country speak language world official mostly',
     states: pattern(
-      r`\b(?:spoken|speakers)\b…\b(?:mainly|mostly|primarily|principally|chiefly) in NAME|\bofficial language (?:of|in) …\p{Lu}\p{L}+, `,
+      r`\b(?:spoken|speakers)\b…\b(?:mainly|mostly|primarily|principally|chiefly) in NAME|\blanguage spoken in NAME|\bofficial language (?:of|in) …\p{Lu}\p{L}+, `,
     ),
   },
   {
@@ -237,7 +242,7 @@ const relations = [...ofPeople, ...ofPlaces, ...ofEventsAndGroups].map((relation
   allowed: new Set(terms(relation.allows)),
 }));
 
-/** The wordings that would answer the question. `frame` is the question with X for the terms in `namedBy`. */
+/** The wordings that would answer the question, best first. `frame` is the question with X for the terms in `namedBy`. */
 export function answerWordings(query: Query, frame: string, namedBy: number[]): RegExp[] {
   const asked = query.terms.filter(({ frames }, index) => !frames && !namedBy.includes(index));
   return relations

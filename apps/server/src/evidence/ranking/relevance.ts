@@ -1,7 +1,7 @@
 import { terms } from '../../text/words.ts';
 import type { Candidate } from '../library/candidates.ts';
 import { isComparison } from '../question/intent.ts';
-import { coverage, either, isSureMatch, matcherFor, type Query } from './query.ts';
+import { coverage, either, isSureMatch, matcherFor, type Query, type QueryTerm } from './query.ts';
 
 const asksHowTo = /^how (?:to|(?:do|can|should) (?:i|you|we|one)) /;
 const nameInsideSentence = /(?<= )\p{Lu}\S*/gu;
@@ -15,6 +15,12 @@ export function isSmallTown({ form, publisher, importance }: Candidate['document
 function isNamedAbroad({ link, document }: Candidate): boolean {
   if (!link || link.mention.nested || link.rank > 0 || isSmallTown(document)) return false;
   return link.mention.nameness > 0.7 && (document.form !== 'definition' || link.mention.terms.length > 1);
+}
+
+/** "How to cook a turkey" names no country. */
+function followsIndefiniteArticle({ text }: Query, { link }: Candidate): boolean {
+  const words = text.split(' ');
+  return link?.mention.end === words.length && /^an?$/.test(words[link.mention.start - 1] ?? '');
 }
 
 function isNamed(query: Query, { link, document, nameCoverage }: Candidate): boolean {
@@ -59,6 +65,8 @@ function isRelevant(query: Query, candidate: Candidate, language: string, hasNam
   const { document, foundAt } = candidate;
   if (foundAt !== undefined) return candidate.coverage > 0.3 || language !== 'en';
   if (language !== document.language) return isNamedAbroad(candidate);
+  if (document.kind !== 'other' && document.kind !== 'element' && followsIndefiniteArticle(query, candidate))
+    return false;
   if (isNamed(query, candidate)) return true;
   // A dictionary says what a word means, never why.
   if (document.form === 'definition' && query.wanted === 'explanation') return false;
@@ -73,6 +81,9 @@ function isTitleOfWords({ link, document }: Candidate): boolean {
 
 /** The texts that are worth citing at all. No source is better than a wrong one. */
 export function onlyRelevant(query: Query, candidates: Candidate[], language: string): Candidate[] {
-  const hasNames = query.terms.some(({ nameness }) => nameness > 0.6) || candidates.some(isTitleOfWords);
+  const isName = ({ nameness }: QueryTerm) => nameness > 0.6;
+  const endsInCommonNoun = /\ban? \S+$/.test(query.text);
+  const hasNames =
+    query.terms.slice(0, endsInCommonNoun ? -1 : undefined).some(isName) || candidates.some(isTitleOfWords);
   return candidates.filter((candidate) => isRelevant(query, candidate, language, hasNames));
 }

@@ -87,7 +87,7 @@ export function rankResults(question: Question, query: Query, lists: Passage[][]
       sentences,
       namedBy: termsNaming(title, query),
       defines,
-      isPlace: /\b(?:located|situated|capital|city|town|island)\b/.test(sentences[0] ?? ''),
+      kind: /\b(?:located|situated|capital|city|town|island)\b/.test(sentences[0] ?? '') ? 'place' : undefined,
     });
     hasLead = lead !== undefined;
     return { draft, lead };

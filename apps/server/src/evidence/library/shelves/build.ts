@@ -12,6 +12,7 @@ const loaders = {
     const { readWordNet } = await import('./wordnet.ts');
     const { countryDocuments } = await import('./countries.ts');
     const { cityDocuments } = await import('./cities.ts');
+    const { stateDocuments } = await import('./us-states.ts');
     const { elementDocuments } = await import('./elements.ts');
     const { planetDocuments } = await import('./planets.ts');
     const { guideDocuments } = await import('../../../features/trips/guide/documents.ts');
@@ -19,6 +20,7 @@ const loaders = {
     for (const documents of [
       wordNet.documents,
       countryDocuments(),
+      stateDocuments(),
       cityDocuments(),
       elementDocuments(),
       planetDocuments(),

@@ -1,0 +1,60 @@
+import { terms } from '../../text/words.ts';
+import { isComparison } from '../question/intent.ts';
+import { isSureMatch, type Query } from '../ranking/query.ts';
+import { isSmallTown } from '../ranking/relevance.ts';
+import type { Candidate } from './candidates.ts';
+import type { Link } from './link.ts';
+import type { Reading } from './passages.ts';
+
+/** "Fukushima" in "Fukushima Daiichi" and "Gibson" in "Tyrese Gibson" are parts of names that their texts lack. */
+function standsAlone(query: Query, { link, chunks, document }: Candidate): boolean {
+  if (!link || isComparison(query.text) || document.kind === 'country') return true;
+  const strangerAt = (position: number) => {
+    const [stem] = terms(query.text.split(' ')[position] ?? '');
+    const at = query.terms.findIndex((term) => term.stem === stem && !term.frames);
+    return chunks.some(({ isLead, match }) => isLead && isSureMatch(match[at])) ? 0 : (query.terms[at]?.nameness ?? 0);
+  };
+  const { start, end } = link.mention;
+  if (document.kind === 'person' && link.mention.terms.length === 1)
+    return (
+      Math.max(strangerAt(start - 1), strangerAt(end)) < (/^who (?:is|was) \S+ \S+$/.test(query.text) ? 0.001 : 0.25)
+    );
+  return strangerAt(end) < (document.kind === 'place' ? 0.35 : 0.7);
+}
+
+/** For each name in the question, the meaning that fits the rest of it best. */
+export function namedReadings(query: Query, readings: Reading[]): Reading[] {
+  const ownWeight = query.terms.reduce((sum, term) => sum + (term.frames ? 0 : term.weight), 0);
+  const minShare = ownWeight * (isComparison(query.text) ? 0.2 : 0.55);
+  // Neither "planet" in "the largest planet" nor "bigger" in "bigger than" is a subject.
+  const words = query.text.split(' ');
+  const isRanked = ({ mention: { start, end, key } }: Link) =>
+    /\w{3,}est$/.test(words[start - 1] ?? '') || (key.endsWith('er') && words[end] === 'than');
+  const isSubject = (link?: Link) =>
+    link && !link.mention.nested && !isRanked(link) && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
+  const isElement = ({ link, document }: Candidate) =>
+    link && document.kind === 'element' && /\b(?:point|atomic|symbol|density)\b/.test(query.text);
+  const fit = ({ candidate: { link, coverage, document } }: Reading) =>
+    coverage + 0.3 / (1 + (link?.rank ?? 0)) + (document.form === 'article' ? 0.1 : 0);
+  const byMention = Map.groupBy(
+    readings.filter(
+      ({ candidate }) => (isSubject(candidate.link) || isElement(candidate)) && standsAlone(query, candidate),
+    ),
+    ({ candidate }) => candidate.link?.mention.start ?? 0,
+  );
+  // "Fuji" is a city too, and a pin on the wrong one is worse than none.
+  const isContested = ({ candidate: { document, link, coverage } }: Reading) =>
+    isSmallTown(document) &&
+    (coverage < 1 || query.terms.length === 1) &&
+    readings.some(
+      ({ candidate: rival }) =>
+        rival.link?.mention === link?.mention &&
+        rival.document.kind === 'place' &&
+        rival.document.title !== document.title &&
+        !isSmallTown(rival.document),
+    );
+  return [...byMention]
+    .sort(([a], [b]) => a - b)
+    .map(([, meanings]) => meanings.reduce((best, reading) => (fit(reading) > fit(best) ? reading : best)))
+    .filter((reading) => !isContested(reading));
+}
