@@ -1,8 +1,25 @@
-import { openModel, promptOf } from '../apps/server/testing/open-model.ts';
+import { randomUUID } from 'node:crypto';
+import { promptFor as askPrompt } from '../apps/server/src/features/ask/prompt.ts';
+import { jobOf, promptFor as skillPrompt } from '../apps/server/src/features/skills/job.ts';
+import type { Prompt } from '../apps/server/src/model/answer-model.ts';
+import { openModel } from '../apps/server/testing/open-model.ts';
 import { median, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import { readLines } from './support/data.ts';
 
-/** Times the model that the `MODEL_` settings name, on as much news text as it asks for as evidence. */
+const TIMED_TOKENS = 40;
+
+function questionAbout(passage: string, text: string): Prompt {
+  return askPrompt({
+    request: { id: randomUUID(), kind: 'ask', text },
+    question: { asked: text, text, keywords: [], language: 'en', aboutNow: false },
+    sources: [{ n: 1, title: 'Report', publisher: 'News', url: '', date: null, passage }],
+    earlier: [],
+    shape: 'plain',
+    today: '1 May 2025',
+  });
+}
+
+/** Times the model that the `MODEL_` settings name, with the server's prompts and as much evidence as it asks for. */
 export async function run(options: RunOptions): Promise<Figure[]> {
   const { MODEL_URL, MODEL_FILE } = process.env;
   if (!MODEL_URL && !MODEL_FILE)
@@ -11,36 +28,50 @@ export async function run(options: RunOptions): Promise<Figure[]> {
   const articles = [...new Set(rows.map(({ article }) => article))].filter((article) => article.length > 4_000);
   await using opened = openModel({ MODEL_STALL_MS: '120000', ...process.env });
   const { model } = opened;
-  await opened.reply(promptOf('Say hello.', 4));
 
-  async function time(question: string) {
+  async function time(prompt: Prompt, tokens = TIMED_TOKENS) {
     const start = performance.now();
     const times: number[] = [];
-    for await (const piece of model.text(promptOf(question, 400), new AbortController().signal)) {
-      if (piece && times.push(performance.now() - start) === 40) break;
+    for await (const piece of model.text(prompt, new AbortController().signal)) {
+      if (piece && times.push(performance.now() - start) === tokens) break;
     }
     const [first = NaN, last = NaN] = [times[0], times.at(-1)];
     return { first, rate: ((times.length - 1) / (last - first)) * 1000 };
   }
+  const proofreading = (text: string) => skillPrompt(jobOf({ skill: 'proofread', text }), text, 200);
 
-  const evidenceChars = model.evidenceChars;
+  // Each kind of prompt has been seen once, as on a server that has been used before.
+  for (const prompt of [proofreading('Hello.'), questionAbout('', 'Hello?')])
+    await opened.reply({ ...prompt, maxTokens: 1 });
+  const { evidenceChars } = model;
   const runs = [];
-  for (const [index, article] of articles.slice(0, options.size ?? 3).entries()) {
+  for (const article of articles.slice(0, options.size ?? 3)) {
     const evidence = article.slice(0, evidenceChars);
     runs.push({
-      short: await time(`${index + 1}. Explain how tides work.`),
-      fresh: await time(`${evidence}\n\nRetell this in five sentences.`),
-      reused: await time(`${evidence}\n\nWho is this about, and why?`),
+      proofread: await time(proofreading(article.slice(-250))),
+      fresh: await time(questionAbout(evidence, 'What happened, and why?')),
+      reused: await time(questionAbout(evidence, 'Who is this about?'), 1),
     });
   }
+  const wait = (name: string, times: { first: number }[]) => ({
+    name: `First word, ${name}`,
+    value: median(times.map(({ first }) => first)),
+    unit: 'ms',
+  });
   return [
-    { name: 'First word, short prompt', value: median(runs.map(({ short }) => short.first)), unit: 'ms' },
-    {
-      name: `First word, ${evidenceChars} characters of evidence`,
-      value: median(runs.map(({ fresh }) => fresh.first)),
-      unit: 'ms',
-    },
-    { name: 'First word, the same evidence again', value: median(runs.map(({ reused }) => reused.first)), unit: 'ms' },
-    { name: 'Tokens a second', value: median(runs.map(({ fresh }) => fresh.rate)) },
+    wait(
+      `a question with ${evidenceChars} characters of evidence, after a skill`,
+      runs.map(({ fresh }) => fresh),
+    ),
+    wait(
+      'the same evidence again',
+      runs.map(({ reused }) => reused),
+    ),
+    wait(
+      'proofreading 250 characters, after a question',
+      runs.map(({ proofread }) => proofread),
+    ),
+    { name: 'Tokens a second, answering', value: median(runs.map(({ fresh }) => fresh.rate)) },
+    { name: 'Tokens a second, proofreading', value: median(runs.map(({ proofread }) => proofread.rate)) },
   ];
 }

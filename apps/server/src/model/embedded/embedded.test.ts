@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -39,6 +39,18 @@ describe('inference', () => {
     await expect(Array.fromAsync({ [Symbol.asyncIterator]: () => pieces })).rejects.toThrow(BrokenStream);
     await opened.logged(/process ended/);
     expect((await opened.reply(promptOf('Go', 2))).text).toBe('On and');
+  });
+
+  it('saves its reading of each system prompt once, without the user’s text, and gets over a damaged one', async () => {
+    const DATA_DIR = join(folder, 'data');
+    const saved = () => readdirSync(join(DATA_DIR, 'models/saved-prompts'), { withFileTypes: true });
+    await using opened = openModel({ ...patient, MODEL_FILE: brief, DATA_DIR });
+    const reply = (system: string, text: string) => opened.reply({ ...promptOf(text), system });
+    for (const text of ['One', 'Two']) for (const system of ['Be brief.', 'Translate.']) await reply(system, text);
+    expect(saved()).toHaveLength(2);
+
+    for (const { parentPath, name } of saved()) writeFileSync(join(parentPath, name), 'Damaged');
+    expect(await reply('Be brief.', 'Three')).toEqual({ text: 'Tea is hot.' });
   });
 
   it('explains a file that is no model, and goes on without one', async () => {

@@ -1,5 +1,5 @@
 import { EventEmitter, on } from 'node:events';
-import { basename } from 'node:path';
+import { basename, join } from 'node:path';
 import PQueue from 'p-queue';
 import {
   BrokenStream,
@@ -26,6 +26,7 @@ const WITHOUT_MODEL =
 export function embeddedModel(name: string, platform: ModelPlatform): AnswerModel {
   const { config, log } = platform;
   const contextTokens = config.MODEL_CONTEXT_TOKENS ?? CONTEXT_TOKENS;
+  const promptsFolder = join(config.DATA_DIR, 'models', 'saved-prompts');
   const closing = new AbortController();
   const queue = new PQueue({ concurrency: 1 });
   let path: string | undefined;
@@ -35,7 +36,7 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
 
   function start(modelPath: string): ModelProcess {
     closing.signal.throwIfAborted();
-    const started = startModelProcess(modelPath, contextTokens, (speed) => {
+    const started = startModelProcess({ modelPath, contextTokens, promptsFolder }, (speed) => {
       charsPerSecond = charsPerSecond ? (charsPerSecond + speed) / 2 : speed;
     });
     path = modelPath;

@@ -1,57 +1,80 @@
-// The entry point of the model's own process: `node inference.ts MODEL_PATH CONTEXT_TOKENS`.
+// The entry point of the model's own process: `node inference.ts MODEL_PATH CONTEXT_TOKENS PROMPTS_FOLDER`.
 import { availableParallelism } from 'node:os';
-import { getLlama, LlamaChat, LlamaLogLevel, type ChatHistoryItem } from 'node-llama-cpp';
+import { getLlama, InputLookupTokenPredictor, LlamaChat, LlamaLogLevel } from 'node-llama-cpp';
+import type { ChatHistoryItem, Token } from 'node-llama-cpp';
 import type { Prompt } from '../answer-model.ts';
 import type { Ending, Order, Report } from './messages.ts';
+import { savedPrompts } from './saved-prompts.ts';
 
 /** The prompt is read in steps of this size, between which a Stop is heard. */
 const STEP_TOKENS = 128;
 const LEAST_REPLY_TOKENS = 32;
+/** For the guessed tokens and the end of the turn. */
+const SPARE_TOKENS = 6;
 
+const [modelPath = '', contextTokens, promptsFolder = ''] = process.argv.slice(2);
 const report = (message: Report) => process.send?.(message);
 
-async function load(modelPath: string, contextSize: number): Promise<LlamaChat> {
+async function load(): Promise<LlamaChat> {
   const llama = await getLlama({ build: 'never', progressLogs: false, logLevel: LlamaLogLevel.disabled });
   const model = await llama.loadModel({ modelPath });
   // llama.cpp's threads wait for each other, so one that shares a core with the server slows them all.
   const threads = Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1));
-  const context = await model.createContext({ contextSize, threads });
-  return new LlamaChat({ contextSequence: context.getSequence() });
+  const context = await model.createContext({ contextSize: Number(contextTokens), threads });
+  // Replies copy much from their prompt, and checking several guessed tokens costs little more than writing one.
+  const tokenPredictor = new InputLookupTokenPredictor({ patternLength: { min: 3 }, predictionLength: { max: 3 } });
+  return new LlamaChat({ contextSequence: context.getSequence({ tokenPredictor }) });
 }
 
-function historyOf({ system, messages }: Prompt): ChatHistoryItem[] {
+function historyOf({ system, messages }: Pick<Prompt, 'system' | 'messages'>): ChatHistoryItem[] {
   const turns = messages.map(({ role, content }): ChatHistoryItem =>
     role === 'user' ? { type: 'user', text: content } : { type: 'model', response: [content] },
   );
   return [{ type: 'system', text: system }, ...turns, { type: 'model', response: [] }];
 }
 
-/** Reads what this prompt does not share with the last one, and gives the room that is left for a reply, if any. */
-async function read({ chatWrapper, model, sequence }: LlamaChat, chatHistory: ChatHistoryItem[], signal: AbortSignal) {
-  const { contextText } = chatWrapper.generateContextState({ chatHistory });
-  const tokens = contextText.tokenize(model.tokenizer);
-  const room = sequence.contextSize - tokens.length - 2;
-  if (room < LEAST_REPLY_TOKENS) return undefined;
+function tokensOf({ chatWrapper, model }: LlamaChat, chatHistory: ChatHistoryItem[]): Token[] {
+  return chatWrapper.generateContextState({ chatHistory }).contextText.tokenize(model.tokenizer);
+}
 
-  const allButLast = tokens.slice(0, -1);
-  await sequence.adaptStateToTokens(allButLast, false);
-  const unread = allButLast.slice(sequence.nextTokenIndex);
+/** Reads what these tokens do not share with those that the model holds, and says how many that were. */
+async function read({ model, sequence }: LlamaChat, tokens: Token[], signal?: AbortSignal): Promise<number> {
+  await sequence.adaptStateToTokens(tokens, false);
+  const unread = tokens.slice(sequence.nextTokenIndex);
   const start = performance.now();
   for (let at = 0; at < unread.length; at += STEP_TOKENS) {
-    signal.throwIfAborted();
+    signal?.throwIfAborted();
     await sequence.evaluateWithoutGeneratingNewTokens(unread.slice(at, at + STEP_TOKENS));
     report({ type: 'piece', text: '' });
   }
   if (unread.length >= STEP_TOKENS / 2) {
     report({ type: 'speed', charsPerSecond: (model.detokenize(unread).length / (performance.now() - start)) * 1000 });
   }
-  return room;
+  return unread.length;
+}
+
+async function readSystemPrompt(chat: LlamaChat, system: string, tokens: Token[], signal: AbortSignal) {
+  const alone = tokensOf(chat, historyOf({ system, messages: [{ role: 'user', content: '' }] }));
+  const fixed = tokens.slice(
+    0,
+    Math.max(
+      0,
+      tokens.findIndex((token, at) => token !== alone[at]),
+    ),
+  );
+  if (chat.sequence.compareContextTokens(fixed).firstDifferentIndex >= fixed.length) return;
+  const saved = savedPrompts(promptsFolder, modelPath, chat.sequence);
+  await saved.restore(fixed);
+  if ((await read(chat, fixed, signal)) > 0) await saved.save();
 }
 
 async function write(chat: LlamaChat, prompt: Prompt, signal: AbortSignal): Promise<Ending> {
   const history = historyOf(prompt);
-  const room = await read(chat, history, signal);
-  if (!room) return 'prompt-too-long';
+  const tokens = tokensOf(chat, history);
+  const room = chat.sequence.contextSize - tokens.length - SPARE_TOKENS;
+  if (room < LEAST_REPLY_TOKENS) return 'prompt-too-long';
+  await readSystemPrompt(chat, prompt.system, tokens, signal);
+  await read(chat, tokens.slice(0, -1), signal);
   const { metadata } = await chat.generateResponse(history, {
     signal,
     maxTokens: Math.min(prompt.maxTokens, room),
@@ -69,14 +92,9 @@ process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
 process.on('SIGINT', () => undefined);
 
 try {
-  const chat = await load(process.argv[2] ?? '', Number(process.argv[3]));
+  const chat = await load();
   // A first reading pages the weights in and measures the machine.
-  const warmUp = historyOf({
-    system: 'Answer the question from the passages. '.repeat(12),
-    messages: [],
-    maxTokens: 1,
-  });
-  await read(chat, warmUp, new AbortController().signal);
+  await read(chat, chat.model.tokenize('Answer the question from the passages. '.repeat(12)));
 
   let job = new AbortController();
   process.on('message', async (order: Order) => {

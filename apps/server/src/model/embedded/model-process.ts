@@ -6,11 +6,20 @@ import type { Ending, Order, Report } from './messages.ts';
 /** A process that has not obeyed a Stop by then is stuck. */
 const STOP_MS = 30_000;
 
+interface Setup {
+  modelPath: string;
+  contextTokens: number;
+  promptsFolder: string;
+}
+
 export type ModelProcess = ReturnType<typeof startModelProcess>;
 
 /** Runs the model in a child process, where neither its work nor a crash can hold up the server. */
-export function startModelProcess(path: string, contextTokens: number, onSpeed: (charsPerSecond: number) => void) {
-  const child = fork(join(import.meta.dirname, 'inference.ts'), [path, `${contextTokens}`], {
+export function startModelProcess(
+  { modelPath, contextTokens, promptsFolder }: Setup,
+  onSpeed: (charsPerSecond: number) => void,
+) {
+  const child = fork(join(import.meta.dirname, 'inference.ts'), [modelPath, `${contextTokens}`, promptsFolder], {
     execArgv: [],
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
