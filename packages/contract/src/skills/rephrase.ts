@@ -15,7 +15,7 @@ export const rephrase: Skill = {
     },
   },
   view: 'plain',
-  role: 'You reword texts. Keep the meaning, the language, the point of view, and all names and amounts. A question stays a question.',
+  role: 'You reword texts. Keep the meaning, every fact and reason, the language, the point of view, and all names and amounts. A question stays a question.',
   task: () => 'Rewrite this text in different words.',
   example: {
     text: 'Can you tell me when the 3 boxes are going to get to Leeds?',

@@ -21,6 +21,15 @@ export const write: Skill = {
   view: 'markdown',
   role: 'You write drafts that are ready to send, in the language of the brief. Invent no facts: put a missing name or date in [square brackets].',
   task: () => 'Write the piece that this brief describes.',
+  example: {
+    text: 'a note asking my neighbour to water my plants while I am away',
+    result: [
+      'Hi [Name],',
+      'I will be away from [first day] to [last day], and I wondered whether you could water my plants while I am gone.',
+      'If that suits you, I will drop off a key before I leave. I would gladly return the favour.',
+      'Many thanks,\n[Your name]',
+    ].join('\n\n'),
+  },
   temperature: 0.7,
   size: 1_200,
 };

@@ -65,7 +65,8 @@ async function condense({ model, job, emit, signal }: Work, text: string, room: 
   emit({ type: 'stage', stage: 'Reading your text' });
   const noteTokens = Math.floor(room / (Math.ceil(tokensIn(text) / room) + 1));
   const instruction = `Shorten this text to its main points, in ${Math.ceil(noteTokens / 3)} words at most.`;
-  const skill = { ...job.skill, role: 'You take exact notes, in the language of the text.', temperature: 0 };
+  const role = 'You take exact notes, in the language of the text.';
+  const skill = { ...job.skill, role, example: undefined, temperature: 0 };
   let notes = '';
   for (let remaining = text; remaining; notes += '\n\n') {
     const { part, rest } = cutPart(remaining, room);
