@@ -24,7 +24,7 @@ import type { App } from './routes.ts';
 import type { Services } from './services.ts';
 import { SECOND } from './time.ts';
 
-const features: ((app: App, services: Services) => Promise<void> | void)[] = [
+const allFeatures: ((app: App, services: Services) => Promise<void> | void)[] = [
   operationRoutes,
   authRoutes,
   accountRoutes,
@@ -62,7 +62,7 @@ function serveOpenApi(app: App): void {
   app.addHook('onRoute', (route) => void routes.push(route));
 }
 
-export async function createApp(services: Services): Promise<App> {
+export async function createApp(services: Services, features = allFeatures): Promise<App> {
   const { config, log, metrics } = services.platform;
   const app: App = Fastify({
     // Fastify's own lines hold the URL, and with it what a user typed. The hook below logs the route instead.

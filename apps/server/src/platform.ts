@@ -40,13 +40,15 @@ export interface Platform {
 export interface Surroundings {
   logTo?: DestinationStream;
   now?: () => Date;
+  /** In place of the one that the settings name. */
+  db?: Database;
 }
 
-async function prepareDatabase(config: Config, log: Logger): Promise<Database> {
+async function prepareDatabase(config: Config, log: Logger, given?: Database): Promise<Database> {
   await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
     throw new SettingsError([`DATA_DIR cannot be created (${error.message}). Name a folder that you can write to.`]);
   });
-  const db = await openDatabase(config, log);
+  const db = given ?? (await openDatabase(config, log));
   try {
     await migrate(db);
     return db;
@@ -63,7 +65,7 @@ async function prepareDatabase(config: Config, log: Logger): Promise<Database> {
 export async function openPlatform(config: Config, surroundings: Surroundings = {}): Promise<Platform> {
   const { logTo, now = () => new Date() } = surroundings;
   const log = createLog(config.LOG_LEVEL, logTo);
-  const db = await prepareDatabase(config, log);
+  const db = await prepareDatabase(config, log, surroundings.db);
   const signingKey = config.SIGNING_KEY ?? (await storedSigningKey(db));
 
   const releases: (() => unknown)[] = [() => db.destroy()];

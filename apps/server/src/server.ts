@@ -44,6 +44,7 @@ export async function serve(config: Config, { prepare, ...surroundings }: ServeO
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
+    platform.metrics.watchProcess();
     if (!config.DATABASE_URL) await releaseStaleClaims(platform);
     const services = await createServices(platform);
     const app = await createApp(services);

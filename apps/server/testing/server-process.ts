@@ -8,7 +8,8 @@ import { createInterface } from 'node:readline';
 const repository = join(import.meta.dirname, '../../..');
 
 type Command = readonly [program: string, ...args: string[]];
-const fromSource: Command = [process.execPath, join(repository, 'apps/server/src/main.ts')];
+/** As `npm run server` starts it. */
+const fromSource: Command = [process.execPath, '--max-semi-space-size=8', join(repository, 'apps/server/src/main.ts')];
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 

@@ -26,7 +26,7 @@ class AtomicSqliteDialect extends SqliteDialect {
 
 function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 250 }); // Waiting for a lock blocks the whole process.
-  chmodSync(file, 0o600);
+  if (!sqlite.memory) chmodSync(file, 0o600);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -61,4 +61,8 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
 export async function openDatabase({ DATA_DIR, DATABASE_URL }: Location, log: Logger): Promise<Database> {
   const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL, log) : sqliteDialect(sqliteFile(DATA_DIR));
   return new Kysely({ dialect });
+}
+
+export function openScratchDatabase(): Database {
+  return new Kysely({ dialect: sqliteDialect(':memory:') });
 }

@@ -67,7 +67,7 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
       ...open,
       schema: { summary: 'Exchange a code for a token', body: verifyBody, response: { 200: signedInSchema } },
     },
-    async ({ body, ip }, reply) => {
+    async ({ body, ip }) => {
       const address = await addressIn(body);
       await codes.redeem(address, body.code, clientOf(ip));
       const user = await findOrCreateUser(

@@ -11,7 +11,6 @@ export type ServerMetrics = ReturnType<typeof createMetrics>;
 export function createMetrics() {
   const registry = new Registry();
   const registers = [registry];
-  collectDefaultMetrics({ register: registry, eventLoopMonitoringPrecision: 100 });
 
   const counter = (name: string, help: string, ...labelNames: string[]) =>
     new Counter({ name, help, labelNames, registers });
@@ -31,6 +30,7 @@ export function createMetrics() {
 
   return {
     registry,
+    watchProcess: () => collectDefaultMetrics({ register: registry, eventLoopMonitoringPrecision: 100 }),
     blockDropped: () => dropped.inc(),
     claimWithdrawn: () => withdrawn.inc(),
     sourceFailed: (source: string) => failures.inc({ source }),

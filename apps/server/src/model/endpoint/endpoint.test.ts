@@ -1,9 +1,12 @@
 import { json } from 'node:stream/consumers';
+import { PassThrough } from 'node:stream';
+import * as fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { listenOnLoopback } from '../../../testing/loopback.ts';
 import { startModelStandIn, type Script } from '../../../testing/model-stand-in.ts';
 import { openModel, promptOf } from '../../../testing/open-model.ts';
 import { BrokenStream } from '../answer-model.ts';
+import { chunksOf } from './chunks.ts';
 
 function connect(url: string, settings = {}) {
   const opened = openModel({ MODEL_URL: url, ...settings });
@@ -74,6 +77,22 @@ describe('the ways in which services write a stream', () => {
     const { reply } = await raw(() => delta({ content: 'Half' }) + fault + hello);
     expect(await reply()).toEqual({ text: 'Half', error: broken });
   });
+});
+
+it('reads the same text up to any junk, wherever the bytes are cut', async () => {
+  const texts = fc.array(fc.string({ unit: 'grapheme' }), { maxLength: 8 });
+  const readsAll = async (pieces: string[], junk: string, size: number) => {
+    const bytes = Buffer.from(`${pieces.map((content) => delta({ content })).join('')}data: {x${junk}\n\n${hello}`);
+    const response = Object.assign(new PassThrough(), { headers: {} });
+    for (let at = 0; at < bytes.length; at += size) response.write(bytes.subarray(at, at + size));
+    let text = '';
+    const read = async () => {
+      for await (const chunk of chunksOf(response.end() as never)) text += chunk.text;
+    };
+    await expect(read()).rejects.toThrow(SyntaxError);
+    expect(text).toBe(pieces.join(''));
+  };
+  await fc.assert(fc.asyncProperty(texts, fc.string(), fc.integer({ min: 1, max: 60 }), readsAll), { seed: 1 });
 });
 
 describe('what an endpoint refuses is learnt once', () => {
