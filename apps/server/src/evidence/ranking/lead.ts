@@ -60,6 +60,13 @@ function opensWithTitle({ title }: Quotable, sentence: string): boolean {
   return sentence.replace(/^The /, '').startsWith(`${title} is `);
 }
 
+/** "Canada" in "Montreal Canada" is part of the name, if the text's first sentence has it too. */
+function withWhereabouts(query: Query, { namedBy, kind, sentences: [opening = ''] }: Quotable): number[] {
+  const next = Math.max(...namedBy) + 1;
+  const { stem = '', nameness = 0 } = query.terms[next] ?? {};
+  return kind === 'place' && nameness > 0.7 && terms(opening).includes(stem) ? [...namedBy, next] : namedBy;
+}
+
 /** The question with the words that name the subject replaced by one X. */
 function frameOf(query: Query, namedBy: number[]): string {
   const naming = new Set(namedBy.map((index) => query.terms[index]?.stem));
@@ -83,7 +90,7 @@ function relationPattern(query: Query, sentence: string, namedBy: number[]): str
   const isRelation = (word: string, at: number) =>
     (at === 0 ? /^\p{L}+$/u : /^\p{Ll}+$/u).test(word) && stems.has(terms(word)[0] ?? '');
   const written = writtenWords(sentence).filter(isRelation);
-  return written.length > 0 ? `\\b(?:${written.join('|')})\\b` : undefined;
+  return written.length > 0 ? `(?<!re-)\\b(?:${written.join('|')})\\b` : undefined;
 }
 
 /** Whether the sentence puts the kind of thing that was asked for next to the relation that was asked about. */
@@ -104,7 +111,7 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, whole: string)
   switch (query.wanted) {
     case 'date':
       return new RegExp(
-        `${relation}(?: [^ ;]+){0,5}? (?:(?:in|on) )?(?:\\d{1,2} )?(?:[A-Z][a-z]+ (?:\\d{1,2}, )?)?${year.source}`,
+        `(?<!^The )${relation}(?: [^ ;]+){0,5}? (?:(?:in|on) )?(?:\\d{1,2} )?(?:[A-Z][a-z]+ (?:\\d{1,2}, )?)?${year.source}`,
       ).test(sentence);
     case 'quantity':
       return new RegExp(
@@ -167,8 +174,9 @@ function holdsRecord(query: Query, sentence: string, isScoped: boolean): boolean
 
 /** The sentence of a text that clearly answers the question. It errs towards none: a wrong quote is worse. */
 export function findLead(query: Query, source: Quotable): string | undefined {
-  const { sentences, namedBy } = source;
+  const { sentences } = source;
   const [opening = ''] = sentences;
+  const namedBy = withWhereabouts(query, source);
   const isPlace = source.kind === 'place' || source.kind === 'country';
   // "Where is Nineveh city" adds only what the text says that Nineveh is.
   const frame = frameOf(query, namedBy).replace(/(?<=^where (?:is|was) (?:the )?X) (\w+)/, (whole, kind: string) =>

@@ -43,12 +43,12 @@ const ofPeople: Relation[] = [
     asks: /^(?:where|what(?! did)|which)\b.*\b(?:school|college|universit\w+|educat\w+)\b/,
     allows: 'school college university education educated attend graduate study play',
     states: pattern(
-      r`\b(?:attended|[Gg]raduat\w+ (?:from|of)|stud\w+ (?:[a-z ]+ )?at|educated at|degrees? [a-z ]*(?:from|at)|college \w+ (?:at|for)) (?:the )?(?:\p{Lu}\p{L}+ ){0,3}(?:University|College)`,
+      r`\b(?:attended|[Gg]raduat\w+ (?:from|of)|stud\w+ (?:[a-z ]+ )?at|educated at|(?:degrees?|earned an?) [^.;]{0,40}(?:from|at)|college \w+ (?:at|for)) (?:the )?(?:\p{Lu}\p{L}+ ){0,3}(?:University|College)`,
     ),
   },
   {
     asks: /^how (?:did|was) X (?:die|killed)|^what\b.*\b(?:died? (?:of|from)|killed X|cause of)/,
-    allows: 'die killed cause death',
+    allows: 'die killed cause death disease illness',
     states: pattern(
       r`\b(?:died (?:… )?(?:of|from) [a-z]|was (?:assassinated|executed|shot and killed)|committed suicide)`,
     ),
@@ -117,6 +117,11 @@ const ofPeople: Relation[] = [
     states: /\b(?:is|was) an? [^.]*\b(?:trumpeter|(?:pian|guitar|violin|cell|saxophon|bass|organ)ist|drummer)\b/,
   },
   {
+    asks: /^who drafted X$|\b(?:drafted by|first team)$/,
+    allows: 'draft first team',
+    states: pattern(r`\b(?:was (?:drafted|selected)… by|joined) the \p{Lu}\p{Ll}+ \p{Lu}[^.]*\b(?:draft|pick)\b`),
+  },
+  {
     asks: /^(?:what|which) position\b/,
     allows: 'position play',
     states:
@@ -154,6 +159,20 @@ const ofPlaces: Relation[] = [
     allows: 'government political system form style democracy monarchy run follow practice under',
     states: pattern(
       r`(?:\b(?:is|(?:governed|organi[sz]ed) as|has maintained) an?|^An?) (?:[a-z-]+,? ){1,6}(?:republic|monarchy|democracy|federation)\b|\bis an? (?:[a-z-]+,? ){0,4}(?:one-party|unitary|socialist) state\b`,
+    ),
+  },
+  {
+    asks: /^(?:what|which) country\b.*\b(?:belongs? to|part of|owns X)$/,
+    allows: 'country belong own',
+    states: pattern(
+      r`\bis an? (?:[a-z-]+ ){0,3}(?:territory|region|island|province|country) (?:of|within) (?:the )?(?:Kingdom|United|Republic|\p{Lu}\p{Ll}+[,.])`,
+    ),
+  },
+  {
+    asks: /^(?:in )?(?:what|which) (?:province|state) (?:is|does) X\b(?!.*\b(?:from|born|live)\b)/,
+    allows: 'province state belong',
+    states: pattern(
+      r`\bis (?:an?|the) [^.;]{0,40}\b(?:city|town|capital)\b[^.;]{0,30} (?:state|province) of \p{Lu}|\bis the (?:provincial|state) capital of \p{Lu}`,
     ),
   },
   {
@@ -211,6 +230,21 @@ const ofPlaces: Relation[] = [
 
 const ofEventsAndGroups: Relation[] = [
   {
+    asks: /^who (?:founded|started|(?:is|was|are|were) the founders? of) (?:the )?X$/,
+    allows: 'founded founder start',
+    states: pattern(r`\b(?:[Ff]ounded|established) (?:(?:in|on) [^;]{4,30} )?by \p{Lu}`),
+  },
+  {
+    asks: /^what\b.*\b(?:first|debut) album\b/,
+    allows: 'first debut album',
+    states: pattern(r`\bdebut (?:studio )?album,? \p{Lu}`),
+  },
+  {
+    asks: /^(?:what|which) (?:industry|business)\b/,
+    allows: 'industry business operate',
+    states: /^[^.]*(?:Inc\.)?[^.]* is an? [^.]*\b(?:corporation|company|manufacturer) (?:that|which|of)\b/,
+  },
+  {
     asks: /^(?:where|(?:in )?(?:what|which) (?:country|state|city))\b.*\b(?:take place|occur|happen|fought)/,
     allows: 'occur happen fought country state city',
     states: pattern(r`\b(?:fought|took place|occurred)\b…\b(?:in|near|at) ${notMonth}NAME|\bwas a conflict in \p{Lu}`),
@@ -237,14 +271,29 @@ const ofEventsAndGroups: Relation[] = [
   },
 ];
 
-const relations = [...ofPeople, ...ofPlaces, ...ofEventsAndGroups].map((relation) => ({
+const ofWorks: Relation[] = [
+  {
+    asks: /^who (?:wrote|composed|is the (?:author|composer) of) (?:the )?(?:\w+ )?X$/,
+    allows: 'write compose author composer book novel play poem opera',
+    states: pattern(
+      r`^(?!.*\bfilm\b).*\b(?:novel|novella|book|play|tragedy|comedy|poem|opera|ballet|symphony|written|composed(?: and \w+)?) by (?:the )?(?:(?:\p{Lu}\p{Ll}+ )?[a-z]+ )?\p{Lu}`,
+    ),
+  },
+  {
+    asks: /^who (?:directed|is the director of) (?:the )?(?:\w+ )?X$/,
+    allows: 'direct director film movie',
+    states: pattern(r`\bdirected(?:(?:,| and|, and) [a-z-]+){0,3} by \p{Lu}`),
+  },
+];
+
+const relations = [...ofPeople, ...ofPlaces, ...ofEventsAndGroups, ...ofWorks].map((relation) => ({
   ...relation,
   allowed: new Set(terms(relation.allows)),
 }));
 
-/** The wordings that would answer the question, best first. `frame` is the question with X for the terms in `namedBy`. */
-export function answerWordings(query: Query, frame: string, namedBy: number[]): RegExp[] {
-  const asked = query.terms.filter(({ frames }, index) => !frames && !namedBy.includes(index));
+/** The wordings that would answer the question, best first. `frame` is the question with X for its subject. */
+export function answerWordings(query: Query, frame: string, subjectTerms: number[]): RegExp[] {
+  const asked = query.terms.filter(({ frames }, index) => !frames && !subjectTerms.includes(index));
   return relations
     .filter(({ asks, allowed }) => asks.test(frame) && asked.every(({ stem }) => allowed.has(stem)))
     .map(({ states }) => states);
