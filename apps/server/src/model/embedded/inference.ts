@@ -1,7 +1,6 @@
 // The entry point of the model's own process: `node inference.ts MODEL_PATH CONTEXT_TOKENS PROMPTS_FOLDER`.
 import { availableParallelism } from 'node:os';
-import { getLlama, InputLookupTokenPredictor, LlamaChat, LlamaLogLevel } from 'node-llama-cpp';
-import type { ChatHistoryItem, Token } from 'node-llama-cpp';
+import { getLlama, LlamaChat, LlamaLogLevel, type ChatHistoryItem, type Token } from 'node-llama-cpp';
 import type { Prompt } from '../answer-model.ts';
 import type { Ending, Order, Report } from './messages.ts';
 import { savedPrompts } from './saved-prompts.ts';
@@ -9,8 +8,8 @@ import { savedPrompts } from './saved-prompts.ts';
 /** The prompt is read in steps of this size, between which a Stop is heard. */
 const STEP_TOKENS = 128;
 const LEAST_REPLY_TOKENS = 32;
-/** For the guessed tokens and the end of the turn. */
-const SPARE_TOKENS = 6;
+/** For the end of the turn. */
+const SPARE_TOKENS = 2;
 
 const [modelPath = '', contextTokens, promptsFolder = ''] = process.argv.slice(2);
 const report = (message: Report) => process.send?.(message);
@@ -21,9 +20,7 @@ async function load(): Promise<LlamaChat> {
   // llama.cpp's threads wait for each other, so one that shares a core with the server slows them all.
   const threads = Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1));
   const context = await model.createContext({ contextSize: Number(contextTokens), threads });
-  // Replies copy much from their prompt, and checking several guessed tokens costs little more than writing one.
-  const tokenPredictor = new InputLookupTokenPredictor({ patternLength: { min: 3 }, predictionLength: { max: 3 } });
-  return new LlamaChat({ contextSequence: context.getSequence({ tokenPredictor }) });
+  return new LlamaChat({ contextSequence: context.getSequence() });
 }
 
 function historyOf({ system, messages }: Pick<Prompt, 'system' | 'messages'>): ChatHistoryItem[] {
