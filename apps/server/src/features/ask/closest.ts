@@ -91,6 +91,11 @@ export function closestSentences(found: Research): Closest[] {
   const { question, scene, medical, lead } = found;
   const { wanted, shareIn, isFit } = readAsking(question);
   const person = wanted === 'person' ? undefined : scene.subjects.find(({ kind }) => kind === 'person');
+  // Whoever has a source of their own among the findings is likelier to be the one asked for.
+  const likelyNames =
+    wanted === 'person'
+      ? found.sources.all.map(({ title }) => title).filter((title) => title.includes(' ') && shareIn(title) === 0)
+      : [];
 
   const scored = sentencesOf(found).flatMap(({ from, rank, position, isOwn, isIntroduction }) => {
     const { title, text, url, licence, publisher } = from;
@@ -107,7 +112,14 @@ export function closestSentences(found: Research): Closest[] {
 
     const defines = isIntroduction && position === 0 && shareIn(title) === 1;
     const merit = 0.5 * Number(defines) + 0.4 * Number(fits) + 0.3 * Number(isOwn) + 0.2 * Number(isIntroduction);
-    return [{ ...from, score: coverage + merit - 0.4 * Number(isDictionary) - 0.12 * rank - 0.01 * position }];
+    const namesLikely = namesIn(text).some((name) => likelyNames.includes(name));
+    return [
+      {
+        ...from,
+        score:
+          coverage + merit + 0.6 * Number(namesLikely) - 0.4 * Number(isDictionary) - 0.12 * rank - 0.01 * position,
+      },
+    ];
   });
   return scored.sort((a, b) => b.score - a.score);
 }
