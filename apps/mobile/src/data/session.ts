@@ -18,7 +18,8 @@ const TOKEN = 'token';
 
 export async function loadAccess(env: Environment) {
   const state = createStore<Access>(() => ({ token: null }));
-  state.setState({ token: await env.secrets.read(TOKEN) });
+  // Android's keystore can fail to decrypt. That asks for a new sign-in, and must not lock what is saved.
+  await env.secrets.read(TOKEN).then((token) => state.setState({ token }), env.monitor.error);
   const credentials: Credentials = {
     token: () => state.getState().token,
     rejected: (code) => state.setState({ rejectedAs: code }),
