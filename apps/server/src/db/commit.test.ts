@@ -12,11 +12,11 @@ it.each(['durably', 'provisionally'] as const)('%s keeps the work of all but the
     return key;
   };
 
-  const outcomes = await Promise.allSettled(['a', 'b', 'c'].map((key) => commit[mode](add(key))));
+  const more = Array.from({ length: 30 }, (_, index) => `d${index}`);
 
-  expect(outcomes).toMatchObject([{ value: 'a' }, { reason: { message: 'Refused' } }, { value: 'c' }]);
-  expect(await db.selectFrom('rate_limits').select('key').orderBy('key').execute()).toEqual([
-    { key: 'a' },
-    { key: 'c' },
-  ]);
+  const outcomes = await Promise.allSettled(['a', 'b', 'c', ...more].map((key) => commit[mode](add(key))));
+
+  expect(outcomes.slice(0, 3)).toMatchObject([{ value: 'a' }, { reason: { message: 'Refused' } }, { value: 'c' }]);
+  const stored = await db.selectFrom('rate_limits').select('key').execute();
+  expect(stored.map(({ key }) => key).sort()).toEqual(['a', 'c', ...more].sort());
 });

@@ -17,19 +17,24 @@ export interface Commits {
   provisionally: Commit;
 }
 
-/** An SQLite commit blocks the process, so all that come up in one turn of the event loop share one. */
+/** Were a whole burst taken in at once, its first search would leave no sooner than its last. */
+const GROUP_SIZE = 12;
+
+/** An SQLite commit blocks the process, so transactions share one: a group in each turn of the event loop. */
 function grouped(commit: Commit): Commit {
   let group: { steps: Work<void>[]; committed: Promise<void> } | undefined;
+  let lastTurn = Promise.resolve();
 
   async function commitSoon(steps: Work<void>[]): Promise<void> {
-    await nextTurn();
-    group = undefined;
+    await (lastTurn = lastTurn.then(() => nextTurn()));
+    if (group?.steps === steps) group = undefined;
     await commit(async (trx) => {
       for (const step of steps) await step(trx);
     });
   }
 
   return async <Result>(work: Work<Result>) => {
+    if (group?.steps.length === GROUP_SIZE) group = undefined;
     const steps = group?.steps ?? [];
     group ??= { steps, committed: commitSoon(steps) };
     let outcome!: Promise<Result>;
