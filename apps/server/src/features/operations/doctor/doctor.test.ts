@@ -45,7 +45,12 @@ const replies: Record<string, unknown> = {
     current: { time: '2027-01-06T09:00', temperature_2m: 12, weather_code: 1 },
     daily: { time: ['2027-01-06'], weather_code: [1], temperature_2m_max: [15], temperature_2m_min: [8] },
   },
-  '/v2/rates': Object.entries(bundledRates.rates).map(([quote, rate]) => ({ base: 'USD', quote, rate })),
+  '/v2/rates': Object.entries(bundledRates.rates).map(([quote, rate]) => ({
+    date: '2027-01-06',
+    base: 'USD',
+    quote,
+    rate,
+  })),
   '/style': { version: 8, layers: [{ id: 'land' }] },
   '/feed': `<rss version="2.0"><channel><title>Harbour Times</title><item>${item}</item></channel></rss>`,
   '/page': '<!doctype html><title>Welcome</title>',
