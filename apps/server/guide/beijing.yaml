@@ -65,7 +65,7 @@ foodAreas:
   - { name: Xiyuan, at: [39.997, 116.286], note: "Noodle shops and chains between the two summer palaces." }
   - { name: Ciqikou, at: [39.8905, 116.413], note: "Noodles and sour mung-bean milk north of the Temple of Heaven." }
 dayTrips:
-  - { name: Great Wall at Mutianyu, wiki: Mutianyu, at: [40.438, 116.562], mode: bus, travelMinutes: 100, minutes: 270, fare: 80, fee: 200, closed: [], note: "Restored towers on a wooded ridge; the price includes shuttle and cable car." }
+  - { name: Great Wall at Mutianyu, wiki: Mutianyu, at: [40.438, 116.562], mode: bus, travelMinutes: 100, minutes: 270, fare: 80, fee: 200, closed: [], essential: true, note: "Restored towers on a wooded ridge; the price includes shuttle and cable car." }
   - { name: Great Wall at Badaling, wiki: Badaling, at: [40.354, 116.007], mode: rail, travelMinutes: 70, minutes: 210, fare: 60, fee: 40, closed: [], note: "The busiest section, but the easiest to reach by high-speed train." }
   - { name: Ming Tombs, wiki: Ming tombs, at: [40.253, 116.2175], mode: car, travelMinutes: 70, minutes: 240, fare: 180, fee: 130, closed: [], note: "The Sacred Way's stone animals and Dingling's underground vault." }
   - { name: Tianjin, wiki: Tianjin, at: [39.13, 117.195], mode: rail, travelMinutes: 60, minutes: 330, fare: 120, fee: 0, closed: [], note: "Streets of European concession houses along the Hai River." }

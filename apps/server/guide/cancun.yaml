@@ -36,7 +36,7 @@ foodAreas:
   - { name: La Isla, at: [21.111, -86.7625], note: "Lagoon terraces facing the sunset." }
   - { name: Isla Mujeres, at: [21.257, -86.748], note: "Achiote-grilled fish around Avenida Hidalgo." }
 dayTrips:
-  - { name: Chichén Itzá, wiki: Chichen Itza, at: [20.6843, -88.5678], mode: bus, travelMinutes: 170, minutes: 210, fare: 900, fee: 700, closed: [], note: "El Castillo and the great ball court; arrive before the coaches." }
+  - { name: Chichén Itzá, wiki: Chichen Itza, at: [20.6843, -88.5678], mode: bus, travelMinutes: 170, minutes: 210, fare: 900, fee: 700, closed: [], essential: true, note: "El Castillo and the great ball court; arrive before the coaches." }
   - { name: Tulum Ruins, wiki: Tulum, at: [20.2147, -87.429], mode: bus, travelMinutes: 140, minutes: 210, fare: 700, fee: 515, closed: [], note: "A walled Maya port on a cliff above the sea." }
   - { name: Puerto Morelos, wiki: Puerto Morelos, at: [20.8478, -86.8755], mode: bus, travelMinutes: 55, minutes: 270, fare: 200, fee: 0, closed: [], note: "A fishing town with guided snorkelling on a protected reef." }
   - { name: Xcaret, wiki: Xcaret Park, at: [20.58, -87.1197], mode: bus, travelMinutes: 90, minutes: 450, fare: 500, fee: 2400, closed: [], note: "Float through underground rivers and stay for the folk show." }

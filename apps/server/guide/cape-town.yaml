@@ -66,18 +66,18 @@ foodAreas:
   - { name: Woodstock, at: [-33.9275, 18.456], only: lunch, note: "Roasteries and small kitchens along Albert Road." }
   - { name: Newlands, at: [-33.975, 18.458], note: "Pubs and bistros a short ride from Kirstenbosch." }
 dayTrips:
-  - { name: Cape of Good Hope and Boulders Beach, wiki: Cape of Good Hope, at: [-34.3568, 18.474], mode: car, travelMinutes: 90, minutes: 330, fare: 700, fee: 760, closed: [], note: "Cape Point's lighthouse and cliffs, with the Boulders penguins on the way." }
+  - { name: Cape of Good Hope and Boulders Beach, wiki: Cape of Good Hope, at: [-34.3568, 18.474], mode: car, travelMinutes: 90, minutes: 330, fare: 700, fee: 760, closed: [], essential: true, note: "Cape Point's lighthouse and cliffs, with the Boulders penguins on the way." }
   - { name: Stellenbosch, wiki: Stellenbosch, at: [-33.9367, 18.8614], mode: car, travelMinutes: 50, minutes: 330, fare: 550, fee: 0, closed: [], note: "Oak-lined Dorp Street and wine estates; arrange a driver if you are tasting." }
   - { name: Franschhoek, wiki: Franschhoek, at: [-33.91, 19.12], mode: car, travelMinutes: 70, minutes: 330, fare: 700, fee: 0, closed: [], note: "A Huguenot wine valley where a hop-on tram links the estates." }
   - { name: Hermanus, wiki: Hermanus, at: [-34.4187, 19.241], mode: car, travelMinutes: 105, minutes: 270, fare: 900, fee: 0, closed: [], note: "Southern right whales pass close to the cliff path from June to November." }
 tips:
-  - "Check the cableway's status each morning, and note that it shuts for maintenance for a spell in winter."
+  - "Check the Table Mountain Cableway's status each morning, and note that it shuts for maintenance for a spell in winter."
   - "Book Robben Island early in your stay so that there is time to rebook if swell cancels the ferry."
   - "Use a ride-hailing app after dark, even for short distances in the centre."
   - "Hike in a group on busy trails, with water and a warm layer, as muggings and sudden cloud both occur."
   - "Cards work almost everywhere, so refuse anyone who offers to lead you to a cash machine or says that you need a street permit."
   - "False Bay is several degrees warmer for swimming than the Atlantic beaches."
-  - "Keep food hidden and car windows shut near baboons on the peninsula."
+  - "At the Cape of Good Hope, keep food hidden and car windows shut near the baboons."
   - "Tip 10 to 15% in restaurants and a few rand to the attendants who watch parked cars."
   - "Drive on the left, stay on main roads to and from the airport, and leave nothing visible in the car."
   - "Many central galleries stay open into the evening on the first Thursday of the month."

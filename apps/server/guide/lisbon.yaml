@@ -64,7 +64,7 @@ foodAreas:
   - { name: Parque das Nações, at: [38.767, -9.096], note: "Riverside terraces with room for families." }
   - { name: São Sebastião, at: [38.7345, -9.151], note: "Office workers' lunch rooms and pastry shops near the Gulbenkian." }
 dayTrips:
-  - { name: Sintra, wiki: Sintra, at: [38.7975, -9.3905], mode: rail, travelMinutes: 45, minutes: 360, fare: 5, fee: 20, closed: [], note: "Book Pena Palace for the morning, then walk down by the Moorish castle." }
+  - { name: Sintra, wiki: Sintra, at: [38.7975, -9.3905], mode: rail, travelMinutes: 45, minutes: 360, fare: 5, fee: 20, closed: [], essential: true, note: "Book Pena Palace for the morning, then walk down by the Moorish castle." }
   - { name: Cascais, wiki: Cascais, at: [38.697, -9.4215], mode: rail, travelMinutes: 40, minutes: 300, fare: 5, fee: 0, closed: [], note: "Town beaches and a cliff path to Boca do Inferno at the end of the coast line." }
   - { name: Évora, wiki: Évora, at: [38.5725, -7.9073], mode: bus, travelMinutes: 100, minutes: 300, fare: 25, fee: 7, closed: [], note: "Walled Alentejo town with a Roman temple and a chapel lined with bones." }
   - { name: Óbidos, wiki: Óbidos, at: [39.3606, -9.1572], mode: bus, travelMinutes: 65, minutes: 210, fare: 19, fee: 0, closed: [], note: "Whitewashed village inside walls you can circle on top; there are no railings." }

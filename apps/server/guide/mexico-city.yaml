@@ -64,7 +64,7 @@ foodAreas:
   - { name: Santa María la Ribera, at: [19.4496, -99.1569], note: "Set lunches and Oaxacan food around the kiosk." }
   - { name: Mercado de San Juan, at: [19.43, -99.1446], only: lunch, note: "Seafood counters and cheese sandwiches." }
 dayTrips:
-  - { name: Teotihuacan, wiki: Teotihuacan, at: [19.6925, -98.8438], mode: bus, travelMinutes: 75, minutes: 240, fare: 140, fee: 210, closed: [], note: "Walk the Avenue of the Dead between the pyramids; arrive at opening, with a hat." }
+  - { name: Teotihuacan, wiki: Teotihuacan, at: [19.6925, -98.8438], mode: bus, travelMinutes: 75, minutes: 240, fare: 140, fee: 210, closed: [], essential: true, note: "Walk the Avenue of the Dead between the pyramids; arrive at opening, with a hat." }
   - { name: Puebla, wiki: "Puebla (city)", at: [19.0433, -98.1983], mode: bus, travelMinutes: 140, minutes: 330, fare: 560, fee: 0, closed: [], note: "Tiled streets, the gilded Rosary Chapel and mole poblano." }
   - { name: Tepoztlán, wiki: Tepoztlán, at: [18.9853, -99.0997], mode: bus, travelMinutes: 90, minutes: 300, fare: 380, fee: 0, closed: [], note: "A market town under cliffs, with a steep climb to a small pyramid." }
   - { name: Taxco, wiki: Taxco, at: [18.5564, -99.605], mode: bus, travelMinutes: 165, minutes: 270, fare: 700, fee: 0, closed: [], note: "A white hillside town of silver workshops around Santa Prisca church." }

@@ -34,7 +34,7 @@ foodAreas:
   - { name: Vomero, at: [40.844, 14.232], note: "Fry shops and calm pedestrian streets." }
   - { name: Sanità, at: [40.858, 14.25], note: "Pizza, taralli and cream buns." }
 dayTrips:
-  - { name: Pompeii, wiki: Pompeii, at: [40.75, 14.4861], mode: rail, travelMinutes: 40, minutes: 300, fare: 7, fee: 20, closed: [], note: "Streets, baths and villas buried in AD 79; bring a hat and water." }
+  - { name: Pompeii, wiki: Pompeii, at: [40.75, 14.4861], mode: rail, travelMinutes: 40, minutes: 300, fare: 7, fee: 20, closed: [], essential: true, note: "Streets, baths and villas buried in AD 79; bring a hat and water." }
   - { name: Capri, wiki: Capri, at: [40.551, 14.243], mode: ferry, travelMinutes: 55, minutes: 390, fare: 50, fee: 0, closed: [], note: "Take the chairlift up Monte Solaro and a boat past the Faraglioni." }
   - { name: Herculaneum, wiki: Herculaneum, at: [40.806, 14.3475], mode: rail, travelMinutes: 25, minutes: 180, fare: 6, fee: 16, closed: [], note: "Smaller than Pompeii, with upper floors and woodwork surviving." }
   - { name: Caserta, wiki: Royal Palace of Caserta, at: [41.0732, 14.327], mode: rail, travelMinutes: 45, minutes: 270, fare: 9, fee: 18, closed: [tue], note: "A vast Bourbon palace with three kilometres of cascades." }

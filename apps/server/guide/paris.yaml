@@ -64,7 +64,7 @@ foodAreas:
   - { name: Montparnasse, at: [48.841, 2.325], note: "Breton crêperies and 1920s brasseries." }
   - { name: Bastille, at: [48.853, 2.376], note: "Young chefs' bistros along Rue de Charonne." }
 dayTrips:
-  - { name: Versailles, wiki: Palace of Versailles, at: [48.8048, 2.1203], mode: rail, travelMinutes: 45, minutes: 330, fare: 5.1, fee: 35, closed: [mon], note: "Book the Hall of Mirrors early, then walk the gardens to the Queen's Hamlet." }
+  - { name: Versailles, wiki: Palace of Versailles, at: [48.8048, 2.1203], mode: rail, travelMinutes: 45, minutes: 330, fare: 5.1, fee: 35, closed: [mon], essential: true, note: "Book the Hall of Mirrors early, then walk the gardens to the Queen's Hamlet." }
   - { name: Disneyland Paris, wiki: Disneyland Paris, at: [48.8687, 2.7818], mode: rail, travelMinutes: 45, minutes: 480, fare: 5.1, fee: 90, closed: [], note: "RER A stops at the gates; dated tickets must be bought ahead." }
   - { name: Fontainebleau, wiki: Palace of Fontainebleau, at: [48.4022, 2.7006], mode: rail, travelMinutes: 65, minutes: 240, fare: 9, fee: 17, closed: [tue], note: "Renaissance galleries and Napoleon's throne room, with few queues." }
   - { name: Chartres, wiki: Chartres Cathedral, at: [48.4478, 1.4878], mode: rail, travelMinutes: 75, minutes: 240, fare: 40, fee: 0, closed: [], note: "The cathedral keeps most of its medieval glass; the old town lies below." }

@@ -35,7 +35,7 @@ foodAreas:
   - { name: Arthurs Point, at: [-44.985, 168.675], note: "Brewery and pub meals by the river." }
   - { name: Frankton, at: [-45.018, 168.718], note: "Marina cafés on the way to the airport." }
 dayTrips:
-  - { name: Milford Sound, wiki: Milford Sound, at: [-44.6717, 167.9256], mode: bus, travelMinutes: 270, minutes: 150, fare: 250, fee: 0, closed: [], note: "A 12-hour coach and cruise day beneath cliffs and waterfalls." }
+  - { name: Milford Sound, wiki: Milford Sound, at: [-44.6717, 167.9256], mode: bus, travelMinutes: 270, minutes: 150, fare: 250, fee: 0, closed: [], essential: true, note: "A 12-hour coach and cruise day beneath cliffs and waterfalls." }
   - { name: Glenorchy, wiki: "Glenorchy, New Zealand", at: [-44.85, 168.385], mode: car, travelMinutes: 50, minutes: 240, fare: 25, fee: 0, closed: [], note: "A lakeside drive to a lagoon boardwalk and the start of the Routeburn." }
   - { name: Wānaka, wiki: Wānaka, at: [-44.697, 169.136], mode: car, travelMinutes: 70, minutes: 300, fare: 35, fee: 0, closed: [], note: "Cross the Crown Range to a quieter lake, stopping at Cardrona." }
 tips:

@@ -33,7 +33,7 @@ foodAreas:
   - { name: Hlemmur, at: [64.1433, -21.915], note: "Food counters in the former bus station." }
   - { name: Kvosin, at: [64.1475, -21.939], note: "Hot dogs and seafood restaurants in the oldest streets." }
 dayTrips:
-  - { name: Golden Circle, wiki: Geysir, at: [64.3137, -20.2995], mode: bus, travelMinutes: 100, minutes: 300, fare: 12000, fee: 0, closed: [], note: "Þingvellir's rift, the Strokkur geyser and Gullfoss in one loop." }
+  - { name: Golden Circle, wiki: Geysir, at: [64.3137, -20.2995], mode: bus, travelMinutes: 100, minutes: 300, fare: 12000, fee: 0, closed: [], essential: true, note: "Þingvellir's rift, the Strokkur geyser and Gullfoss in one loop." }
   - { name: Blue Lagoon, wiki: "Blue Lagoon (geothermal spa)", at: [63.88, -22.449], mode: bus, travelMinutes: 50, minutes: 210, fare: 8000, fee: 13000, closed: [], note: "Milky geothermal pool in lava; book, and check for volcanic closures." }
   - { name: South Coast, wiki: Skógafoss, at: [63.5321, -19.5113], mode: bus, travelMinutes: 140, minutes: 300, fare: 17000, fee: 0, closed: [], note: "Seljalandsfoss, Skógafoss and black beaches; stay far back from the waves." }
 tips:

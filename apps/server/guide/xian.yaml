@@ -34,7 +34,7 @@ foodAreas:
   - { name: the Big Goose Pagoda area, at: [34.218, 108.962], note: "Biangbiang noodles and gourd chicken." }
   - { name: the South Gate area, at: [34.256, 108.9405], note: "Pork roujiamo and dumpling houses." }
 dayTrips:
-  - { name: Terracotta Army, wiki: Terracotta Army, at: [34.385, 109.2731], mode: bus, travelMinutes: 75, minutes: 240, fare: 30, fee: 120, closed: [], note: "Three pits of life-size soldiers; book with your passport and start at Pit 1." }
+  - { name: Terracotta Army, wiki: Terracotta Army, at: [34.385, 109.2731], mode: bus, travelMinutes: 75, minutes: 240, fare: 30, fee: 120, closed: [], essential: true, note: "Three pits of life-size soldiers; book with your passport and start at Pit 1." }
   - { name: Mount Hua, wiki: Mount Hua, at: [34.478, 110.082], mode: rail, travelMinutes: 90, minutes: 390, fare: 130, fee: 480, closed: [], note: "Granite peaks and cliff stairs; the price includes shuttles and two cable cars." }
   - { name: Famen Temple, wiki: Famen Temple, at: [34.438, 107.901], mode: bus, travelMinutes: 120, minutes: 210, fare: 80, fee: 100, closed: [], note: "Tang gold and glass found in a crypt with a relic of the Buddha." }
 tips:

@@ -26,6 +26,8 @@ export interface Sight extends Spot {
   ferry?: boolean;
   /** For an excursion: the way there from the base, and its return fare for one. */
   reach?: { mode: Leg['mode']; minutes: number; fare: number };
+  /** An excursion that many come for, so that even a short trip makes room for it. */
+  essential?: boolean;
   note: string;
   /** Its English Wikipedia title. */
   wiki?: string;

@@ -63,6 +63,7 @@ const dayTrip = z.strictObject({
   fee: amount.optional(),
   closed,
   months: sight.shape.months,
+  essential: z.boolean().optional(),
   note: text,
 });
 

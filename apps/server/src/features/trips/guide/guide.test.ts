@@ -13,7 +13,7 @@ test('the guide has 120 destinations, 30 of them with 40 sights', () => {
   expect(guide.filter(({ sights }) => sights.length >= 40).length).toBeGreaterThanOrEqual(30);
 });
 
-test.for(guide)('$name is complete, is found first, and can be planned', async (entry) => {
+test.for(guide)('$name is complete, is found first, and is planned with its best sight', async (entry) => {
   const { name, center, sights, dayTrips, foodAreas, tips } = entry;
   expect([sights.length >= 15, foodAreas.length >= 5, dayTrips.length >= 2, tips.length >= 6]).not.toContain(false);
   expect(new Set([...sights, ...dayTrips].map((sight) => sightId(sight.name))).size).toBe(
@@ -26,7 +26,9 @@ test.for(guide)('$name is complete, is found first, and can be planned', async (
 
   const request = requestFor(name, name, { days: 4 });
   expect(destinationAt(request.destination).name).toBe(name);
-  expect(sightNames((await solveFor(request)).days).length).toBeGreaterThanOrEqual(4);
+  const seen = sightNames((await solveFor(request)).days);
+  expect(seen.length).toBeGreaterThanOrEqual(4);
+  expect(seen).toContain(sights[0]?.name);
 });
 
 test.for(readTownEntries())('the town of $name is suggested, and its best sight is planned', async (entry) => {

@@ -1,4 +1,4 @@
-import { formatDuration, type Leg, type TripDay } from '@visual-ai-answer/contract';
+import { formatDuration, minutesOf, type Leg, type Stop, type TripDay } from '@visual-ai-answer/contract';
 import type { Sight } from '../destination/types.ts';
 import { journeyStops } from '../journey/stops.ts';
 import type { Frame, Setting } from './frame.ts';
@@ -7,7 +7,8 @@ import type { Timeline } from './timeline.ts';
 
 /** The areas where most of the day is spent, or else its best sight. */
 function titleOf(sights: Sight[]): string {
-  const weightOf = (members: Sight[]) => members.reduce((sum, { minutes, rank }) => sum + minutes / (1 + rank / 10), 0);
+  const weightOf = (members: Sight[]) =>
+    members.reduce((sum, { minutes, rank, area }) => sum + (area ? minutes / (1 + rank / 10) : 1 / (1 + rank) ** 2), 0);
   const areas = [...Map.groupBy(sights, ({ area, name }) => area ?? name)]
     .map(([name, members]) => ({ name, weight: weightOf(members) }))
     .sort((a, b) => b.weight - a.weight);
@@ -16,6 +17,16 @@ function titleOf(sights: Sight[]): string {
   const namesBoth =
     main && second && second.weight > main.weight / 3 && both.length <= 40 && both.split(/ and |&/).length === 2;
   return namesBoth ? both : (main?.name ?? '');
+}
+
+/** A second day in an area is named after its longest visit instead. */
+export function withOwnTitles(days: TripDay[]): TripDay[] {
+  const minutesAt = ({ start, end, sight }: Stop) => minutesOf(sight?.resumes?.end ?? end) - minutesOf(start);
+  return days.map((day) => {
+    const [longest] = day.stops.filter(({ sight }) => sight).sort((a, b) => minutesAt(b) - minutesAt(a));
+    const isTaken = days.slice(0, day.index).some(({ title }) => title === day.title);
+    return isTaken && longest ? { ...day, title: longest.title } : day;
+  });
 }
 
 function headingOf(

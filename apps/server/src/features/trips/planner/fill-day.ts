@@ -26,6 +26,8 @@ const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
 const MOST_MISSES = 12;
 const isCollection = ({ category }: Sight) => category === 'museum' || category === 'gallery';
+const isObservationDeck = ({ category, fee, hours }: Sight) =>
+  category === 'viewpoint' && hours !== undefined && fee !== 0;
 
 /** What a sight is worth on this day rather than on another. */
 function worthToday(sight: Sight, { frame, left, later }: DayToFill, { request, rhythm }: Setting): number {
@@ -79,6 +81,7 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     const mayRunOver = sight.best === 'evening' || chosen.some((other) => ticketOf(other) === ticketOf(sight));
     if (spent + minutes > day.minutes * 1.1 && !mayRunOver) return 0;
     if (sight.best === 'evening' && chosen.some(({ best }) => best === 'evening')) return 0;
+    if (isObservationDeck(sight) && chosen.some(isObservationDeck)) return 0;
     const km = kmTo(sight);
     if (km > nearKm) {
       const isWorthMoving = hasFullDayLater ? isFull(frame) && spent < day.minutes * 0.65 : true;

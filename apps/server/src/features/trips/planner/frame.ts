@@ -34,6 +34,8 @@ export interface Frame {
   index: number;
   date: string;
   holiday?: string;
+  /** Christmas Day, where it shuts nearly everything. In Asia it is a day for outings. */
+  isChristmas: boolean;
   /** The part of the day at the destination, from reaching the base to leaving it; absent on a day of travel. */
   stay?: Span;
   arrives: boolean;
@@ -54,7 +56,7 @@ const TIRING_MINUTES = 6 * 60;
 export const LAST_MINUTE = DAY_MINUTES - 1;
 const polarDay = { from: 0, until: LAST_MINUTE };
 /** Even without a sunrise there is twilight around noon. */
-const polarNight = { from: 10 * 60, until: 14.5 * 60 };
+export const polarNight = { from: 10 * 60, until: 14.5 * 60 };
 
 function sunOn(date: string, { center, timeZone }: Destination): Pick<Frame, 'daylight' | 'light'> {
   const { sunrise, sunset, alwaysDown } = getTimes(
@@ -92,15 +94,16 @@ export function frameOf(index: number, setting: Setting): Frame {
   const settling = request.days > 1 ? SETTLING_IN_MINUTES : 5;
   // After a night of travel that ends in the small hours, the morning is for sleep.
   const rested = arrives && from < 5 * 60 ? 11 * 60 : 0;
+  const holiday = setting.holidayOn(date);
   const free = {
     from: Math.max(rhythm.setsOut, arrives ? from + settling : 0, rested),
     until: leaves ? until - AT_BASE_MINUTES : LAST_MINUTE - AT_BASE_MINUTES,
   };
   return {
-    ...{ index, date, arrives, leaves, free },
+    ...{ index, date, arrives, leaves, free, holiday },
     ...sunOn(date, destination),
     isTired: (arrives && (journey?.route.minutesOut ?? 0) >= TIRING_MINUTES) || isNewToAltitude,
-    holiday: setting.holidayOn(date),
+    isChristmas: holiday !== undefined && date.endsWith('-12-25') && !destination.timeZone.startsWith('Asia/'),
     stay: stay.from < stay.until ? stay : undefined,
     meals: mealsWithin(free, setting),
   };

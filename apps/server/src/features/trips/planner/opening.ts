@@ -22,12 +22,14 @@ export function visitMinutes({ minutes, ferry, category }: Sight, { linger }: Rh
   return category === 'excursion' ? there : Math.max(15, Math.round((there * linger) / 5) * 5);
 }
 
-function isClosed(sight: Sight, { date, holiday }: Frame): boolean {
+function isClosed(sight: Sight, { date, holiday, isChristmas }: Frame): boolean {
   const weekday = weekdayOf(date);
   if (sight.closedOn.includes(weekday) || sight.months?.includes(Number(date.slice(5, 7))) === false) return true;
+  const hasStaff = sight.indoor || sight.hours !== undefined || Boolean(sight.fee) || gated.has(sight.category);
+  if (isChristmas && hasStaff && sight.category !== 'amusement') return true;
   if (!closedOnFeasts.has(sight.category)) return false;
   const mayKeepMondays = sight.origin !== 'guide' && sight.indoor && weekday === 'mon';
-  return mayKeepMondays || (holiday !== undefined && /-(?:12-25|01-01)$/.test(date));
+  return mayKeepMondays || (holiday !== undefined && date.endsWith('-01-01'));
 }
 
 function doorsOf(sight: Sight): Span {

@@ -7,6 +7,8 @@ import { worthOf } from './worth.ts';
 
 /** Out of every so many whole days, one leaves town even if sights remain. */
 const DAYS_PER_EXCURSION = { small: 3, large: 4.5 };
+/** With room for this many days, a trip gives one to an essential excursion. */
+const DAYS_FOR_ESSENTIAL = { small: 1.8, large: 3.1 };
 /** A city with this many sights is left less often. */
 const LARGE_CITY_SIGHTS = 30;
 /** Rather than make days lighter than this share of their pace, a long trip gets free days. */
@@ -40,11 +42,12 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
   const excursions = destination.excursions
     .filter((place) => place.wanted || distanceKm(place, request.origin) > HOME_KM)
     .sort((a, b) => worthOf(b, request) - worthOf(a, request));
-  const usual = Math.floor(
-    whole.length /
-      (destination.sights.length >= LARGE_CITY_SIGHTS ? DAYS_PER_EXCURSION.large : DAYS_PER_EXCURSION.small),
+  const size = destination.sights.length >= LARGE_CITY_SIGHTS ? 'large' : 'small';
+  const usual = Math.floor(whole.length / DAYS_PER_EXCURSION[size]);
+  const hasOneToMake = excursions.some(
+    ({ wanted, essential }) => wanted ?? (essential && daysOfRoom >= DAYS_FOR_ESSENTIAL[size]),
   );
-  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), excursions[0]?.wanted ? 1 : 0);
+  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), hasOneToMake ? 1 : 0);
 
   const plan = new Map<Frame, Sight | 'free'>();
   /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */

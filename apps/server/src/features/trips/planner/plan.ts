@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { formatDuration, sumMoney, type Rates, type Trip, type TripDay } from '@visual-ai-answer/contract';
 import { dayOf } from '../journey/timetable.ts';
-import { dayFrom } from './day.ts';
+import { dayFrom, withOwnTitles } from './day.ts';
 import { fillDay } from './fill-day.ts';
-import { frameOf, type Setting } from './frame.ts';
+import { frameOf, polarNight, type Setting } from './frame.ts';
 import { lightness, outline, roomIn } from './outline.ts';
 import { priceNotesOf, withPrices } from './prices.ts';
 import { scheduleDay } from './schedule.ts';
@@ -45,7 +45,8 @@ export async function timeDays(tripId: string, setting: Setting): Promise<TripDa
   return days;
 }
 
-function warningsOf(days: TripDay[], { destination, journey, request }: Setting): string[] {
+function warningsOf(days: TripDay[], setting: Setting): string[] {
+  const { destination, journey, request } = setting;
   const freeDays = days.filter(
     ({ kind, stops }) => kind === 'free' && stops.every((stop) => stop.kind !== 'transfer'),
   ).length;
@@ -61,6 +62,8 @@ function warningsOf(days: TripDay[], { destination, journey, request }: Setting)
     journey &&
       journey.out.arrives < 0 &&
       'You cross the date line and arrive the day before day 1. That night is not in the plan.',
+    frameOf(0, setting).light === polarNight &&
+      'The sun does not rise at this time of year, so sights outdoors are planned for the twilight around noon.',
     daysLate > 0 && `You get home ${daysLate === 1 ? 'the day' : `${daysLate} days`} after the last day.`,
     travelMinutes > request.days * 6 * 60 &&
       `The journey takes about ${formatDuration(travelMinutes)} in all, much of this trip.`,
@@ -72,7 +75,7 @@ function warningsOf(days: TripDay[], { destination, journey, request }: Setting)
 /** Adds what depends on the whole trip: tips, prices and warnings. */
 export function completePlan(id: string, timedDays: TripDay[], setting: Setting, rates: Rates): Plan {
   const { request, destination } = setting;
-  const days = withPrices(withTips(timedDays, setting), setting, rates);
+  const days = withPrices(withTips(withOwnTitles(timedDays), setting), setting, rates);
   const prices = days.flatMap(({ stops }) => stops.map(({ priceBase }) => priceBase ?? 0));
   const trip: Trip = {
     ...request,

@@ -133,6 +133,40 @@ describe('the days', () => {
     expect(days.map(({ warnings }) => /public holiday/.test(warnings.join()))).toEqual([false, true, false]);
   });
 
+  test('Christmas Day in London is spent outdoors, and in Agra it shuts nothing', async () => {
+    const christmas = { startDate: '2030-12-25', days: 1 };
+    const london = stopsOfKind('sight', (await plan('London', 'London', christmas)).days);
+    expect(new Set(london.map(({ priceBase }) => priceBase))).toEqual(new Set([0]));
+    expect(sightNames((await plan('Agra', 'Agra', christmas)).days)).toContain('Agra Fort');
+  });
+
+  test('the polar night is told of', async () => {
+    const warningsOn = async (startDate: string) =>
+      (await plan('Tromso', 'Tromso', { startDate })).trip.warnings.join();
+    expect(await warningsOn('2030-12-18')).toMatch(/sun does not rise/);
+    expect(await warningsOn('2030-06-18')).not.toMatch(/sun does not rise/);
+  });
+
+  test.for([
+    ['Lima', 'Cusco', 3, 'Machu Picchu'],
+    ['Paris', 'Lisbon', 4, 'Sintra'],
+    ['Amsterdam', 'Cape Town', 6, 'Cape of Good Hope'],
+  ] as const)(
+    'from %s to %s, %i days make room for %s, and its tip goes with it',
+    async ([from, to, length, outing]) => {
+      const { days } = await plan(from, to, { days: length });
+      const withTip = days.filter(({ tips }) => tips.some((tip) => tip.slice(0, 40).includes(outing)));
+      expect(withTip).toMatchObject([{ kind: 'excursion', title: expect.stringContaining(outing) }]);
+    },
+  );
+
+  test('no day has two observation decks, or the title of another', async () => {
+    const { days } = await plan('London', 'New York', { days: 5 });
+    const decksOn = (day: TripDay) => sightNames([day]).filter((name) => /Empire State|Top of the Rock/.test(name));
+    expect(Math.max(...days.map((day) => decksOn(day).length))).toBe(1);
+    expect(new Set(days.map(({ title }) => title)).size).toBe(5);
+  });
+
   test('a long trip gets day trips and free days once the sights run out', async () => {
     const { trip, days } = await plan('Cusco', 'Cusco', { days: 14 });
     expect(days.filter(({ kind }) => kind === 'excursion')).toHaveLength(5);

@@ -107,7 +107,9 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
       before?.ferry && !after?.ferry && !unfinished && arrivalAt(after ?? base) + 10 <= window.until;
     const from = (restsFirst && meal === 'dinner') || sailsBackFirst ? undefined : before;
     const between = [from ?? (sailsBackFirst ? after : undefined), after];
-    const at = unfinished && before ? tableBeside(meal, before, setting) : tableFor(meal, between, eaten, setting);
+    const liked = tableFor(meal, between, eaten, setting);
+    const staysPut = unfinished ?? (meal === 'lunch' && arrivalAt(liked) > window.until);
+    const at = staysPut && before ? tableBeside(meal, before, setting) : liked;
     const latest = Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, at)));
     const wish = after || from ? window.from : window.usual;
     const start = Math.max(arrivalAt(at), window.from, Math.min(wish, latest));

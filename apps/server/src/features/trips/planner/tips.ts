@@ -1,5 +1,6 @@
 import type { TripDay } from '@visual-ai-answer/contract';
 import { fold } from '../../../text/words.ts';
+import type { Sight } from '../destination/types.ts';
 import type { Setting } from './frame.ts';
 
 const TIPS_PER_DAY = 2;
@@ -15,8 +16,8 @@ function isInSeason(tip: string, date: string): boolean {
   return (month - first + 12) % 12 <= (last - first + 12) % 12;
 }
 
-/** People say "St. Peter's" for the basilica. */
-const everydayName = (name: string) => name.replace(/(?<=['’]s) (?:Basilica|Cathedral|Church)$/, '');
+/** People say "St. Peter's" for the basilica, and "Statue of Liberty" for it and Ellis Island. */
+const everydayName = (name: string) => name.replace(/(?<=['’]s) (?:Basilica|Cathedral|Church)$|(?<=\S \S+) and .*/, '');
 
 /** What can be said of any day from the plan itself. */
 function plainTips({ index, kind, daylight, walkKm, stops, legs }: TripDay, { destination }: Setting): string[] {
@@ -53,7 +54,9 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
     // What a tip is about comes early in it.
     const subject = text.slice(0, text.length * 0.65);
     const names = (words?: string) => words !== undefined && !name.includes(words) && subject.includes(fold(words));
-    const named = [...excursions, ...sights].filter((sight) => names(everydayName(sight.name)));
+    const isNamed = (sight: Sight) => names(everydayName(sight.name));
+    // A tip for a day out may also name the square that its train leaves from.
+    const named = excursions.some(isNamed) ? excursions.filter(isNamed) : sights.filter(isNamed);
     const ids = (named.length > 0 ? named : sights.filter(({ area }) => names(area))).map(({ id }) => id);
     const inSeason = days.filter((day) => isInSeason(tip, day.date));
     if (/\bairport\b/.test(text) && named.length === 0) {

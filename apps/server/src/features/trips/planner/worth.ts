@@ -12,11 +12,11 @@ const categoriesOf: Record<Interest, SightCategory[]> = {
 const mainlyForChildren = new Set<SightCategory>(['zoo', 'aquarium', 'amusement']);
 /** The sight of this rank is worth half of the best. */
 const HALF_WORTH_RANK = 6;
-/** A family sees this many of the best sights even if they are not for children. */
+/** This many of the best sights are seen with children or without, whoever they are meant for. */
 const NOT_TO_MISS = 3;
 
 function suitability({ kids, indoor, best, category, rank }: Sight, withChildren = false): number {
-  if (!withChildren) return mainlyForChildren.has(category) ? 0.7 : 1;
+  if (!withChildren) return mainlyForChildren.has(category) && rank >= NOT_TO_MISS ? 0.7 : 1;
   if (best === 'evening') return 0.3;
   if (mainlyForChildren.has(category)) return 3;
   return kids ? 1.6 : rank < NOT_TO_MISS ? 1.4 : indoor ? 0.55 : 0.9;
