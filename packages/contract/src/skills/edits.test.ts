@@ -13,6 +13,16 @@ it.each([
   ['Pay fifteen euros', 'Pay fifty dollars', ['fifteen|fifty|amount', 'euros|dollars|amount']],
   ['Take 5 mg now', 'Take 5 g now', ['mg|g|amount']],
   ['Ask Dr. Okafor now.', 'Ask Dr. Okafur now.', ['Okafor|Okafur|name']],
+  ['It is -5 outside', 'It is 5 outside', ['-||amount']],
+  ['Due in 3 days, 5 miles off', 'Due in 3 weeks, 5 km off', ['days|weeks|amount', 'miles|km|amount']],
+  ['We owe 50 usd', 'We owe 50 EUR', ['usd|EUR|amount']],
+  ['Pay $5 now', 'Pay 5 dollars now', ['$||amount', '|dollars |amount']],
+  ['Just one seat', 'Just two seat', ['one|two|amount']],
+  ['In 3 day at 5pm for 50 usd', 'In 3 days at 5 p.m. for 50 USD', ['day|days|', 'pm | p.m. |', 'usd|USD|']],
+  ['See you on Wensday', 'See you on Wednesday', ['Wensday|Wednesday|']],
+  ['See you on Tuesday', 'See you on Thursday', ['Tuesday|Thursday|name']],
+  ['Ask smtih@a.example, https://a.example/recieve', 'Ask smith@a.example, https://a.example/receive', []],
+  ['It’s “fine”', `It's "fine"`, []],
   ['我门去学校', '我们去学校', ['门|们|']],
 ])('%s → %s', (original, corrected, edits) => expect(summary(original, corrected)).toEqual(edits));
 

@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
+import { touchedBy } from './touches.ts';
 
 /** Replaces `before`, which stands at `start` in the original, by `after`. */
 export interface Edit {
@@ -14,28 +15,11 @@ const MOST_CHANGES = 1_000;
 
 const UNSPACED = '\\u3040-\\u30ff\\u3400-\\u9fff\\u0e00-\\u0e7f';
 const token = new RegExp(`\\s+|\\d+(?:[.,:]\\d+)*|(?:(?![${UNSPACED}])[\\p{L}\\p{M}]|['’](?=\\p{L}))+|[^]`, 'gu');
-const amountWord =
-  /\d+(?:[.,:]\d+)*|[$€£¥₹%]|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|for|fif|six|seven|eigh|nine|twen)(?:teen|ty)|hundred|thousand|[mb]illion|euro|dollar|pound|cent)(?=s?\b)/gi;
 
 const isSpace = (text: string) => text.trim() === '';
+/** Phones type curly quotation marks and models write straight ones, which is no correction. */
+const straight = (text: string) => text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 const lineBreaksIn = (text: string) => text.match(/\n\s*/g)?.length ?? 0;
-const amountsIn = (text: string) =>
-  text.match(amountWord)?.map((word) => word.toLowerCase().replace(/,(?=\d{3})/g, '')) ?? [];
-
-function touchedBy({ start, before, after }: Edit, original: string): Edit['touches'] {
-  const lead = original.slice(Math.max(0, start - 12), start);
-  const amounts = amountsIn(before);
-  if ((amounts.length > 0 || /\d/.test(after)) && amounts.join() !== amountsIn(after).join()) return 'amount';
-  if (/\d ?$/.test(lead) && /^(?:[kmµ]?[glm]|[kmMG][WB])$/.test(before)) return 'amount';
-
-  const kept = after.toLowerCase().split(/[^\p{L}\p{M}]+/u);
-  for (const { 0: word, index } of before.matchAll(/\p{Lu}[\p{L}\p{M}]+/gu)) {
-    const earlier = (start <= 12 ? '\n' : '') + lead + before.slice(0, index);
-    const opensSentence = /(?:\n|(?<!\b(?:Mr|Ms|Mrs|Dr|Prof|St))[.!?:])[^\p{L}]*$/u.test(earlier);
-    if (!opensSentence && !kept.includes(word.toLowerCase())) return 'name';
-  }
-  return undefined;
-}
 
 function keepsLayout({ start, before, after }: Edit, original: string): boolean {
   const lineStart = original.lastIndexOf('\n', start - 1) + 1;
@@ -43,30 +27,42 @@ function keepsLayout({ start, before, after }: Edit, original: string): boolean 
   return start >= lineStart + mark.length && lineBreaksIn(before) === lineBreaksIn(after);
 }
 
+const address = /\b(?:https?:\/\/|www\.|[\w.+-]{1,64}@)\S*[\w/]/g;
+
+/** A corrected link or email address leads nowhere. */
+function sparesAddresses({ start, before }: Edit, addresses: RegExpExecArray[]): boolean {
+  return addresses.every(({ 0: text, index }) => start + before.length <= index || start >= index + text.length);
+}
+
 const swapsOneWord = ({ before, after }: Edit) => /^\S+$/.test(before) && /^\S+$/.test(after);
+/** Taking only one of a removal and the insertion beside it would give "5pm p.m.". */
+const replaces = (first: Edit, second: Edit) => (!first.after && !second.before) || (!first.before && !second.after);
 
 /** Changes that are only a space apart belong together, unless each swaps one word for another. */
-function joined(edits: Edit[], original: string): Edit[] {
+function joined(edits: Edit[], original: string, names: readonly string[]): Edit[] {
   const result: Edit[] = [];
   for (const edit of edits) {
     const last = result.at(-1);
     const adjoins = last && original.slice(last.start + last.before.length, edit.start) === ' ';
-    if (adjoins && !edit.touches && !last.touches && !(swapsOneWord(last) && swapsOneWord(edit))) {
+    if (adjoins && (replaces(last, edit) || !(edit.touches || last.touches || [last, edit].every(swapsOneWord)))) {
       last.before += ` ${edit.before}`;
       last.after += ` ${edit.after}`;
+      last.touches = touchedBy(last, original, names);
     } else result.push(edit);
   }
   return result;
 }
 
 /**
- * The edits that lead from a text to its corrected form, leaving out those that would change its line breaks or
- * list marks. Undefined when the two have too little in common to be the same text.
+ * The edits that lead from a text to its corrected form, leaving out those that would change its line breaks, list
+ * marks or links. Undefined when the two have too little in common to be the same text.
+ * @param names Words to take for names, besides those that are capitalised inside a sentence.
  */
-export function findEdits(original: string, corrected: string): Edit[] | undefined {
+export function findEdits(original: string, corrected: string, names: readonly string[] = []): Edit[] | undefined {
   const tokens = original.trim().match(token) ?? [];
   const changes = diffArrays<string>(tokens, corrected.trim().match(token) ?? [], {
-    comparator: (a, b) => a === b || (isSpace(a) && isSpace(b)),
+    comparator: (a, b) =>
+      a === b || (isSpace(a) && isSpace(b)) || (a.length === b.length && straight(a) === straight(b)),
     maxEditLength: MOST_CHANGES,
   });
   if (!changes) return undefined;
@@ -90,10 +86,12 @@ export function findEdits(original: string, corrected: string): Edit[] | undefin
   const words = Math.max(...[original, corrected].map((text) => text.split(/\s+/).length));
   if (words > 8 && keptWords < words * 0.3) return undefined;
 
-  const allowed = edits.filter((edit) => keepsLayout(edit, original));
+  const addresses = [...original.matchAll(address)];
+  const allowed = edits.filter((edit) => keepsLayout(edit, original) && sparesAddresses(edit, addresses));
   return joined(
-    allowed.map((edit) => ({ ...edit, touches: touchedBy(edit, original) })),
+    allowed.map((edit) => ({ ...edit, touches: touchedBy(edit, original, names) })),
     original,
+    names,
   );
 }
 

@@ -23,7 +23,9 @@ export function useResult(answer: LocalAnswer | undefined) {
   const original = request?.text ?? '';
 
   const found =
-    view === 'edits' && answer?.status === 'complete' ? findEdits(original, payload?.proposed ?? text) : undefined;
+    view === 'edits' && answer?.status === 'complete'
+      ? findEdits(original, payload?.proposed ?? text, payload?.names)
+      : undefined;
   const edits = found?.map((edit): ReviewedEdit => ({
     ...edit,
     accepted: !edit.touches !== turned.includes(edit.start),

@@ -1,4 +1,5 @@
 import { prefixesOf } from '../../model/rewriter.ts';
+import { tokensIn } from './parts.ts';
 
 const COURTESIES = ['sure', 'certainly', 'of course', 'okay', 'absolutely', 'claro', 'por supuesto', 'bien sûr'];
 const PRESENTERS = [
@@ -48,11 +49,30 @@ export function withoutPreamble(reply: string, text: string, ended: boolean): st
   return found ? '' : reply;
 }
 
-const afterword =
-  /\n *(?:-{3,9}\s{1,9})?[(*_]{0,2}(?:(?:notes?|nota|explanation|corrections|changes(?: made)?)\**:|(?:I )?hope (?:this|that) helps|let me know if|feel free to|would you like|I(?: have|'ve)? (?:made|corrected|changed|kept|translated)|espero que (?:esto|te))[^]*$/i;
+const NOTES =
+  "(?:notes?|nota|explanation|corrections|changes(?: made)?)\\**:|I(?: have|'ve)? (?:made|corrected|changed|kept|translated)";
+const OFFERS = '(?:I )?hope (?:this|that) helps|let me know if|feel free to|would you like|espero que (?:esto|te)';
+const afterword = new RegExp(`\\n *(?:-{3,9}\\s{1,9})?[(*_]{0,2}(?:${NOTES}|${OFFERS})[^]*$`, 'i');
+/** What a model says when it speaks of its own work. */
+const aboutTheWork =
+  /transl|tradu|übersetz|correct|proofread|rephras|rewrit|reword|versi[oó]n|original|\btone\b|formal|casual/i;
 const quoted = /^["“«]([^"“”«»]*)["”»]$/;
 
 export const linesOf = (text: string) => text.split('\n').filter((line) => line.trim());
+
+const stretchesIn = (text: string) => text.split(/[\n:：]/).filter((stretch) => /[\p{L}\d]/u.test(stretch)).length;
+
+/**
+ * For a reply that follows its text. "Summary:" or "Here is the draft:" may be the text's own opening in other words,
+ * and stays when the reply has the text's lines and colons only with it.
+ */
+export function withOwnOpening(reply: string, text: string): string {
+  const opening = preamble.test(text) ? undefined : preamble.exec(reply)?.[0];
+  if (!opening) return reply;
+  const isChatter = /^[<`]/.test(opening) || (aboutTheWork.test(opening) && !aboutTheWork.test(linesOf(text)[0] ?? ''));
+  const isOwn = !isChatter && stretchesIn(reply) === stretchesIn(text);
+  return isOwn ? reply : withOwnOpening(reply.slice(opening.length), text);
+}
 
 /** Takes off a closing tag or fence, and quotation marks around the whole, unless the text has them too. */
 export function unwrapped(reply: string, text: string): string {
@@ -63,10 +83,16 @@ export function unwrapped(reply: string, text: string): string {
 }
 
 /** For a reply that follows its text: takes off what goes on after the text has ended. */
-export function withoutAfterword(reply: string, text: string): string {
+export function withoutAfterword(reply: string, text: string, follows: 'line by line' | 'freely'): string {
   const cut = reply.replace(afterword, '');
-  const result = linesOf(cut).length >= linesOf(text).length ? cut : reply;
+  // A rewording may give the writer's own "let me know" a line to itself.
+  const isChatter = follows === 'line by line' || aboutTheWork.test(reply.slice(cut.length));
+  const result = isChatter && linesOf(cut).length >= linesOf(text).length ? cut : reply;
   const questionsIn = (words: string) => words.match(/[?？؟]+/g)?.length ?? 0;
   const oneQuestion = /^[^.!?\n]+\?$/.test(text) && questionsIn(result) === 1;
-  return oneQuestion ? result.replace(/(?<=[?？؟]["”»]?)\s[^]*$/, '') : result;
+  const question = result.replace(/(?<=[?？؟]["”»]?)\s[^]*$/, '');
+  // What follows is the model's answer, unless it has split a run-on sentence in two.
+  return oneQuestion && tokensIn(result) > tokensIn(text) * 1.25 && tokensIn(question) > tokensIn(text) * 0.7
+    ? question
+    : result;
 }

@@ -28,21 +28,17 @@ export function openPage(emit: Writing['emit']) {
       if (text.startsWith(shown)) append(text.slice(shown.length));
       else replace({ text });
     },
-    /** Adds the reply to `text` as it comes, without its preamble, and returns what it added. */
+    /** Shows the reply to `text` as it comes, without its preamble, and returns it whole. */
     async stream(pieces: AsyncIterable<string>, text: string): Promise<string> {
-      const from = shown.length;
-      let held: string | undefined = '';
+      let reply = '';
+      let begun = false;
       for await (const piece of pieces) {
-        if (held === undefined) append(piece);
-        else {
-          const start = withoutPreamble((held += piece), text, false);
-          if (start === undefined) continue;
-          held = undefined;
-          append(start);
-        }
+        reply += piece;
+        const next: string | undefined = begun ? piece : withoutPreamble(reply, text, false);
+        begun = next !== undefined;
+        append(next ?? '');
       }
-      if (held) append(withoutPreamble(held, text, true) ?? '');
-      return shown.slice(from);
+      return reply;
     },
   };
 }

@@ -1,17 +1,19 @@
 import { applyEdits, findEdits, readIdeas, writeIdeas, type Notice } from '@visual-ai-answer/contract';
 import { findFigures } from '../../quantities/figures.ts';
-import { linesOf, unwrapped, withoutAfterword } from './chatter.ts';
+import { linesOf, unwrapped, withOwnOpening, withoutAfterword, withoutPreamble } from './chatter.ts';
 import type { Job } from './job.ts';
+import { respelledNames } from './names.ts';
 import { tokensIn } from './parts.ts';
 
 const MOST_NAMED = 5;
 
 /** A finished reply to `text`, without what the model put around it. */
 export function resultOf({ skill }: Job, reply: string, text: string): string {
-  const bare = unwrapped(reply.trim(), text);
-  if (typeof skill.size === 'number') return bare;
+  if (typeof skill.size === 'number') return unwrapped((withoutPreamble(reply, text, true) ?? '').trim(), text);
+  const bare = unwrapped(withOwnOpening(reply, text).trim(), text);
   const echoedFirst = skill.translates && bare.startsWith(`${text}\n`);
-  return unwrapped(withoutAfterword(echoedFirst ? bare.slice(text.length).trim() : bare, text).trim(), text);
+  const own = echoedFirst ? bare.slice(text.length).trim() : bare;
+  return unwrapped(withoutAfterword(own, text, skill.size).trim(), text);
 }
 
 function missingFigures(text: string, result: string): string[] {
@@ -45,13 +47,14 @@ function listed(items: string[]): string {
 }
 
 interface Review {
-  payload: { text: string; proposed?: string };
+  payload: { text: string; proposed?: string; names?: string[] };
   notice?: Notice;
 }
 
 /** The text keeps the writer's names and amounts; the model's changes to them are only proposed. */
 function reviewCorrections(text: string, result: string): Review {
-  const edits = findEdits(text, result);
+  const names = respelledNames(text, findEdits(text, result) ?? []);
+  const edits = findEdits(text, result, names);
   if (!edits) {
     const message = 'The model rewrote the text instead of correcting it. Check names and amounts, or try again.';
     return { payload: { text: result }, notice: { code: 'rewritten', message } };
@@ -65,7 +68,7 @@ function reviewCorrections(text: string, result: string): Review {
     .map(({ before, after }) => `“${before.trim()}” to “${after.trim()}”`);
   if (held.length === 0) return { payload: { text: safe } };
   const message = `Your names and amounts are kept. The model would change ${listed(held)}.`;
-  return { payload: { text: safe, proposed: applyEdits(text, edits) }, notice: { code: 'edits_held', message } };
+  return { payload: { text: safe, proposed: applyEdits(text, edits), names }, notice: { code: 'edits_held', message } };
 }
 
 /** The last look at a whole result: its final form, and what the user should check. */

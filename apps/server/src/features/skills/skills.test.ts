@@ -98,6 +98,9 @@ describe('translate', () => {
   it.each([
     ['Here is the text of the law:\nBe kind.', 'Aquí está el texto de la ley:\nSé amable.'],
     ['Sure, I will come.', 'Claro, iré.'],
+    ['Resumen: las ventas suben.', 'Summary: sales are up.'],
+    ['Te mando el borrador:\nRevísalo hoy.', 'Here is the draft:\nCheck it today.'],
+    ['Klar!\nBis morgen.', 'Sure!\nSee you tomorrow.'],
     ['Thanks.\nNote: see [1] at https://a.example', 'Gracias.\nNota: ver [1] en https://a.example'],
   ])('keeps what only looks like chatter in %j', async (text, reply) => {
     expect(await run('translate', text, reply)).toMatchObject({ text: reply, status: 'complete' });
@@ -165,6 +168,13 @@ describe('7,900 characters in twelve numbered paragraphs, on a small context', (
   });
 });
 
+it.each([
+  ['Monday suits me.\n\nLet me know if that works.', 'Monday suits me.\n\nLet me know if that works.'],
+  ['Does Monday work?\n\nLet me know if you want a more formal version.', 'Does Monday work?'],
+])('rephrase tells the writer’s closing words from the model’s in %j', async (reply, text) => {
+  expect(await run('rephrase', 'i can do monday tell me if that works', reply)).toMatchObject({ text });
+});
+
 describe('proofread', () => {
   const text = 'We recieved 1,450 euros from Ms Okafor.';
 
@@ -172,6 +182,19 @@ describe('proofread', () => {
     const result = await run('proofread', text, 'We received 1,450 euros from Ms Okafor.');
     expect(findEdits(text, result.text)).toEqual([{ start: 3, before: 'recieved', after: 'received' }]);
     expect(result.notices).toEqual([]);
+  });
+
+  it('keeps both halves of a run-on question', async () => {
+    const reply = 'Can you send the report? I need it today.';
+    expect(await run('proofread', 'can you send the report i need it today?', reply)).toMatchObject({ text: reply });
+  });
+
+  it('holds back names that open a line or lack their capital, as the app then does', async () => {
+    const typed = 'Katy met siobhan. Teh rest dosnt matter.\nMikael';
+    const result = await run('proofread', typed, "Katie met Shivon. The rest doesn't matter.\nMichael");
+    expect(result.text).toBe("Katy met siobhan. The rest doesn't matter.\nMikael");
+    const held = findEdits(typed, result.proposed ?? '', result.names)?.filter(({ touches }) => touches);
+    expect(held?.map(({ after }) => after)).toEqual(['Katie', 'Shivon', 'Michael']);
   });
 
   it('only proposes a change to an amount or a name', async () => {

@@ -9,6 +9,8 @@ export const text = defineBlock({
     quote: z.boolean().optional(),
     /** A proofread text with the changes to names and amounts that `text` holds back. */
     proposed: z.string().optional(),
+    /** The held names that the app could not tell from ordinary words. */
+    names: z.array(z.string()).optional(),
   }),
   icon: 'sparkles',
   parts: ({ text, quote }) => [{ type: 'text', text, quote }],
