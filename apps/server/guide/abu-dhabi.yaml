@@ -4,6 +4,7 @@ center: [24.4539, 54.3773]
 timeZone: Asia/Dubai
 currency: AED
 airports: [AUH]
+hotMonths: [5, 6, 7, 8, 9]
 getAround: taxi
 base: { name: Corniche, at: [24.487, 54.356] }
 costs: { lunch: 55, dinner: 140, transitRide: 3, taxiKm: 2, room: 520 }

@@ -4,6 +4,7 @@ center: [27.1767, 78.0081]
 timeZone: Asia/Kolkata
 currency: INR
 airports: [DEL, AGR]
+hotMonths: [4, 5, 6]
 getAround: taxi
 base: { name: Taj Ganj, at: [27.164, 78.045] }
 costs: { lunch: 450, dinner: 950, transitRide: 30, taxiKm: 20, room: 4500 }

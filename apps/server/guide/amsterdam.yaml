@@ -69,7 +69,7 @@ tips:
   - "Anne Frank House tickets are released on Tuesdays for dates six weeks later."
   - "Red asphalt is for bicycles; look both ways before stepping onto it."
   - "Tap a bank card both in and out on trams, metro and trains."
-  - "Trains from Schiphol reach Centraal in under 20 minutes."
+  - "Trains from Schiphol airport reach Centraal in under 20 minutes."
   - "Ferries to Noord from behind Centraal are free."
   - "Many shops and cafés take cards only."
   - "Never photograph workers in the red-light district, where street drinking and cannabis smoking are fined."

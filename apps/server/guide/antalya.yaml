@@ -4,6 +4,7 @@ center: [36.886, 30.705]
 timeZone: Europe/Istanbul
 currency: USD
 airports: [AYT]
+hotMonths: [7, 8]
 getAround: transit
 base: { name: Kaleiçi, at: [36.884, 30.706] }
 costs: { lunch: 12, dinner: 24, transitRide: 0.9, taxiKm: 1, room: 90 }

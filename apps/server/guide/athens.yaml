@@ -5,12 +5,13 @@ center: [37.978, 23.728]
 timeZone: Europe/Athens
 currency: EUR
 airports: [ATH]
+hotMonths: [7, 8]
 getAround: transit
 base: { name: Plaka, at: [37.9745, 23.7305] }
 costs: { lunch: 15, dinner: 28, transitRide: 1.2, taxiKm: 1, room: 130 }
 meals: { lunch: "14:00", dinner: "21:00" }
 sights:
-  - { name: Acropolis, wiki: Acropolis of Athens, at: [37.9715, 23.7262], area: Acropolis, kind: ruins, minutes: 130, hours: "08:00-17:00", fee: 30, indoor: false, kids: true, best: morning, note: "Parthenon, Erechtheion and the Theatre of Dionysus on one timed ticket." }
+  - { name: Acropolis, wiki: Acropolis of Athens, at: [37.9715, 23.7262], area: Acropolis, kind: ruins, minutes: 130, hours: "08:00-17:00", fee: 30, indoor: false, kids: true, best: morning, closedDates: ["01-01", "03-25", "05-01", "12-26"], note: "Parthenon, Erechtheion and the Theatre of Dionysus on one timed ticket." }
   - { name: Acropolis Museum, wiki: Acropolis Museum, at: [37.9684, 23.7285], area: Acropolis, kind: museum, minutes: 110, hours: "09:00-17:00", fee: 20, indoor: true, kids: true, note: "The original Caryatids, and the frieze laid out in sight of the Parthenon." }
   - { name: Ancient Agora, wiki: Ancient Agora of Athens, at: [37.975, 23.7225], area: Monastiraki, kind: ruins, minutes: 100, hours: "08:00-17:00", fee: 20, indoor: false, kids: true, note: "The civic heart of the democracy, with the nearly whole Temple of Hephaestus." }
   - { name: Plaka, wiki: Plaka, at: [37.9725, 23.7305], area: Plaka, kind: neighbourhood, minutes: 60, fee: 0, indoor: false, kids: true, note: "Neoclassical lanes and stepped cafés around the Lysicrates monument." }

@@ -5,6 +5,7 @@ center: [30.0444, 31.2357]
 timeZone: Africa/Cairo
 currency: USD
 airports: [CAI, SPX]
+hotMonths: [6, 7, 8]
 getAround: taxi
 base: { name: Downtown, at: [30.047, 31.238] }
 costs: { lunch: 8, dinner: 16, transitRide: 0.25, taxiKm: 0.4, room: 90 }

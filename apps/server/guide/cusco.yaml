@@ -37,7 +37,7 @@ foodAreas:
   - { name: Calle Plateros, at: [-13.5158, -71.9805], note: "Set menus, quinoa soup and wood-fired pizza." }
 dayTrips:
   - { name: Machu Picchu, wiki: Machu Picchu, at: [-13.1633, -72.5456], mode: rail, travelMinutes: 240, minutes: 210, fare: 620, fee: 152, closed: [], essential: true, note: "A very early start: train, then shuttle bus; book a timed circuit before the train." }
-  - { name: Pisac, wiki: Písac, at: [-13.422, -71.848], mode: bus, travelMinutes: 55, minutes: 300, fare: 14, fee: 70, closed: [], note: "Taxi up to the terraced citadel and walk down to the craft market." }
+  - { name: Pisac, wiki: Písac, at: [-13.422, -71.848], mode: bus, travelMinutes: 55, minutes: 300, fare: 14, fee: 70, closed: [], essential: true, note: "Taxi up to the terraced citadel and walk down to the craft market." }
   - { name: Ollantaytambo, wiki: Ollantaytambo, at: [-13.2581, -72.2633], mode: bus, travelMinutes: 105, minutes: 240, fare: 30, fee: 70, closed: [], note: "A temple fortress above streets and water channels laid out by the Incas." }
   - { name: Moray and Maras, wiki: "Moray (Inca ruin)", at: [-13.3293, -72.1965], mode: car, travelMinutes: 80, minutes: 240, fare: 110, fee: 90, closed: [], note: "Circular farming terraces and thousands of hillside salt pans." }
   - { name: Rainbow Mountain, wiki: Vinicunca, at: [-13.8695, -71.303], mode: bus, travelMinutes: 210, minutes: 210, fare: 90, fee: 25, closed: [], note: "Striped slopes at over 5,000 m; attempt it only after several days at altitude." }

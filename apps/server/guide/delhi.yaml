@@ -5,6 +5,7 @@ center: [28.6139, 77.209]
 timeZone: Asia/Kolkata
 currency: INR
 airports: [DEL]
+hotMonths: [4, 5, 6]
 getAround: taxi
 base: { name: Connaught Place, at: [28.6315, 77.2167] }
 costs: { lunch: 550, dinner: 1200, transitRide: 40, taxiKm: 22, room: 7000 }

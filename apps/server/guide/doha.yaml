@@ -4,6 +4,7 @@ center: [25.2854, 51.531]
 timeZone: Asia/Qatar
 currency: QAR
 airports: [DOH]
+hotMonths: [5, 6, 7, 8, 9]
 getAround: transit
 base: { name: Msheireb, at: [25.2865, 51.527] }
 costs: { lunch: 50, dinner: 130, transitRide: 2, taxiKm: 2, room: 480 }

@@ -4,6 +4,7 @@ center: [25.2048, 55.2708]
 timeZone: Asia/Dubai
 currency: AED
 airports: [DXB, DWC]
+hotMonths: [5, 6, 7, 8, 9]
 getAround: taxi
 base: { name: Downtown Dubai, at: [25.1972, 55.2744] }
 costs: { lunch: 65, dinner: 150, transitRide: 5, taxiKm: 2.6, room: 600 }

@@ -5,6 +5,7 @@ center: [34.062, -4.979]
 timeZone: Africa/Casablanca
 currency: MAD
 airports: [FEZ]
+hotMonths: [7, 8]
 getAround: taxi
 base: { name: Fes el-Bali, at: [34.0615, -4.9815] }
 costs: { lunch: 80, dinner: 170, transitRide: 4, taxiKm: 7, room: 700 }

@@ -4,6 +4,7 @@ center: [26.9124, 75.7873]
 timeZone: Asia/Kolkata
 currency: INR
 airports: [JAI]
+hotMonths: [4, 5, 6]
 getAround: taxi
 base: { name: MI Road, at: [26.9165, 75.811] }
 costs: { lunch: 450, dinner: 1100, transitRide: 25, taxiKm: 18, room: 5000 }

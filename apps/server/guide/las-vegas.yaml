@@ -5,6 +5,7 @@ center: [36.1147, -115.1728]
 timeZone: America/Los_Angeles
 currency: USD
 airports: [LAS]
+hotMonths: [6, 7, 8]
 getAround: taxi
 base: { name: The Strip, at: [36.1147, -115.1728] }
 costs: { lunch: 28, dinner: 65, transitRide: 4, taxiKm: 2.5, room: 200 }

@@ -5,6 +5,7 @@ center: [25.6989, 32.6421]
 timeZone: Africa/Cairo
 currency: USD
 airports: [LXR]
+hotMonths: [5, 6, 7, 8, 9]
 getAround: taxi
 base: { name: East Bank, at: [25.698, 32.64] }
 costs: { lunch: 7, dinner: 13, transitRide: 0.2, taxiKm: 0.7, room: 65 }

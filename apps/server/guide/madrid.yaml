@@ -9,7 +9,7 @@ base: { name: Barrio de las Letras, at: [40.4148, -3.7] }
 costs: { lunch: 17, dinner: 33, transitRide: 1.5, taxiKm: 1.4, room: 155 }
 meals: { lunch: "14:00", dinner: "21:30" }
 sights:
-  - { name: Prado Museum, wiki: Museo del Prado, at: [40.4138, -3.6921], area: Paseo del Prado, kind: gallery, minutes: 180, hours: "10:00-19:00", fee: 15, indoor: true, kids: false, note: "Las Meninas, Goya's Black Paintings and Bosch's Garden of Earthly Delights." }
+  - { name: Prado Museum, wiki: Museo del Prado, at: [40.4138, -3.6921], area: Paseo del Prado, kind: gallery, minutes: 180, hours: "10:00-19:00", fee: 15, indoor: true, kids: false, closedDates: ["05-01"], note: "Las Meninas, Goya's Black Paintings and Bosch's Garden of Earthly Delights." }
   - { name: Royal Palace, wiki: Royal Palace of Madrid, at: [40.418, -3.7143], area: Palacio, kind: palace, minutes: 110, hours: "10:00-16:00", fee: 18, indoor: true, kids: false, best: morning, note: "Tiepolo's throne room ceiling and a banquet hall still in use." }
   - { name: Retiro Park, wiki: "Parque del Buen Retiro, Madrid", at: [40.4153, -3.6839], area: Retiro, kind: park, minutes: 90, hours: "06:00-22:00", fee: 0, indoor: false, kids: true, note: "Row below the Alfonso XII colonnade, then walk on to the rose garden." }
   - { name: Reina Sofía Museum, wiki: Museo Nacional Centro de Arte Reina Sofía, at: [40.4083, -3.6944], area: Paseo del Prado, kind: gallery, minutes: 120, hours: "10:00-14:30", closed: [tue], fee: 12, indoor: true, kids: false, note: "Guernica and its studies, with Dalí and Miró; open until 21:00 except Sunday." }
@@ -61,7 +61,7 @@ foodAreas:
   - { name: Chamberí, at: [40.441, -3.699], note: "Stand-up seafood and beer on Calle Ponzano." }
   - { name: Conde Duque, at: [40.427, -3.7105], note: "Quiet terraces near Plaza de España." }
 dayTrips:
-  - { name: Toledo, wiki: "Toledo, Spain", at: [39.857, -4.024], mode: rail, travelMinutes: 35, minutes: 390, fare: 28, fee: 12, closed: [], note: "Cathedral, synagogues and El Greco on a rock above the Tagus." }
+  - { name: Toledo, wiki: "Toledo, Spain", at: [39.857, -4.024], mode: rail, travelMinutes: 35, minutes: 390, fare: 28, fee: 12, closed: [], essential: true, note: "Cathedral, synagogues and El Greco on a rock above the Tagus." }
   - { name: Segovia, wiki: Segovia, at: [40.9481, -4.1184], mode: rail, travelMinutes: 55, minutes: 330, fare: 28, fee: 10, closed: [], note: "Walk from the Roman aqueduct to the Alcázar, with roast pig between." }
   - { name: El Escorial, wiki: El Escorial, at: [40.589, -4.1478], mode: bus, travelMinutes: 60, minutes: 240, fare: 9, fee: 14, closed: [mon], note: "Philip II's granite monastery, with a frescoed library and royal crypt." }
   - { name: Aranjuez, wiki: Royal Palace of Aranjuez, at: [40.0365, -3.6089], mode: rail, travelMinutes: 50, minutes: 270, fare: 9, fee: 9, closed: [mon], note: "Spring palace with a porcelain room and riverside gardens." }

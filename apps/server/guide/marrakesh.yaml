@@ -5,6 +5,7 @@ center: [31.6258, -7.9891]
 timeZone: Africa/Casablanca
 currency: MAD
 airports: [RAK]
+hotMonths: [7, 8]
 getAround: taxi
 base: { name: Medina, at: [31.627, -7.988] }
 costs: { lunch: 100, dinner: 200, transitRide: 4, taxiKm: 8, room: 900 }

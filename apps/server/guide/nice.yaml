@@ -33,7 +33,7 @@ foodAreas:
   - { name: the Carré d'Or, at: [43.697, 7.265], note: "Brasseries and fresh pasta." }
   - { name: Villefranche, at: [43.704, 7.312], note: "Seafood on the quay." }
 dayTrips:
-  - { name: Monaco, wiki: Monaco, at: [43.7311, 7.42], mode: rail, travelMinutes: 25, minutes: 330, fare: 13, fee: 22, closed: [], note: "The palace rock, the Oceanographic Museum and the casino square." }
+  - { name: Monaco, wiki: Monaco, at: [43.7311, 7.42], mode: rail, travelMinutes: 25, minutes: 330, fare: 13, fee: 22, closed: [], essential: true, note: "The palace rock, the Oceanographic Museum and the casino square." }
   - { name: Èze, wiki: Èze, at: [43.728, 7.3617], mode: bus, travelMinutes: 35, minutes: 180, fare: 5, fee: 10, closed: [], note: "A perched village topped by a cactus garden." }
   - { name: Antibes, wiki: Antibes, at: [43.5808, 7.1283], mode: rail, travelMinutes: 25, minutes: 300, fare: 12, fee: 12, closed: [mon], note: "Ramparts, a covered market and Picasso's castle studio." }
   - { name: Menton, wiki: Menton, at: [43.775, 7.505], mode: rail, travelMinutes: 40, minutes: 270, fare: 14, fee: 0, closed: [], note: "Lemon-coloured old town and gardens by the Italian border." }

@@ -34,7 +34,7 @@ foodAreas:
   - { name: Chalong, at: [7.823, 98.342], note: "Southern curries and fish near the pier." }
   - { name: Bang Tao, at: [7.983, 98.293], note: "Roti, chicken biryani and beach restaurants." }
 dayTrips:
-  - { name: Phang Nga Bay, wiki: Phang Nga Bay, at: [8.2745, 98.501], mode: ferry, travelMinutes: 110, minutes: 270, fare: 2000, fee: 300, closed: [], note: "Canoe into limestone lagoons and stop at James Bond Island." }
+  - { name: Phang Nga Bay, wiki: Phang Nga Bay, at: [8.2745, 98.501], mode: ferry, travelMinutes: 110, minutes: 270, fare: 2000, fee: 300, closed: [], essential: true, note: "Canoe into limestone lagoons and stop at James Bond Island." }
   - { name: Phi Phi Islands, wiki: Phi Phi Islands, at: [7.74, 98.77], mode: ferry, travelMinutes: 110, minutes: 270, fare: 1800, fee: 400, closed: [], note: "Cliffs and snorkelling; Maya Bay usually closes in August and September." }
   - { name: Racha Yai, at: [7.606, 98.366], mode: ferry, travelMinutes: 50, minutes: 300, fare: 1500, fee: 0, closed: [], note: "Clear bays for snorkelling, by speedboat from Chalong." }
 tips:

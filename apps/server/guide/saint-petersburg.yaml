@@ -33,7 +33,7 @@ foodAreas:
   - { name: Petrogradskaya, at: [59.957, 30.318], note: "Georgian cafés behind the fortress." }
   - { name: Vasilyevsky Island, at: [59.941, 30.282], note: "Market stalls and canteens on the pedestrian lines." }
 dayTrips:
-  - { name: Peterhof, wiki: Peterhof Palace, at: [59.8845, 29.9089], mode: rail, travelMinutes: 70, minutes: 300, fare: 300, closed: [mon], note: "Gilded cascades run to the gulf from late April to mid-October." }
+  - { name: Peterhof, wiki: Peterhof Palace, at: [59.8845, 29.9089], mode: rail, travelMinutes: 70, minutes: 300, fare: 300, closed: [mon], essential: true, note: "Gilded cascades run to the gulf from late April to mid-October." }
   - { name: Tsarskoye Selo, wiki: Catherine Palace, at: [59.7161, 30.3956], mode: rail, travelMinutes: 55, minutes: 270, fare: 250, closed: [tue], note: "The Catherine Palace and its recreated Amber Room." }
   - { name: Kronstadt, wiki: Kronstadt, at: [59.9917, 29.7778], mode: bus, travelMinutes: 70, minutes: 240, fare: 200, fee: 0, closed: [], note: "Island naval town with a huge sailors' cathedral." }
 tips:

@@ -5,6 +5,7 @@ center: [37.3886, -5.993]
 timeZone: Europe/Madrid
 currency: EUR
 airports: [SVQ]
+hotMonths: [7, 8]
 getAround: transit
 base: { name: Santa Cruz, at: [37.387, -5.9905] }
 costs: { lunch: 16, dinner: 28, transitRide: 1.4, taxiKm: 1.1, room: 130 }

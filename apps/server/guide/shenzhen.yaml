@@ -42,4 +42,4 @@ tips:
   - "Google and WhatsApp stop working on local networks once you cross from Hong Kong."
   - "The city runs 40 km from east to west, so keep each day to one or two districts."
   - "Branded goods at very low prices in Huaqiangbei and Luohu are copies."
-  - "Parks and metro lines can close for typhoons between July and September."
+  - "Parks and metro lines can close for typhoons from July to September."

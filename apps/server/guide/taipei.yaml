@@ -78,5 +78,5 @@ tips:
   - "In small restaurants, tick dishes on the paper menu and take it to the counter."
   - "Enter a temple by the right-hand door and leave by the left, stepping over the threshold."
   - "Public hot springs either require swimwear or forbid it, so check before you go."
-  - "Typhoons between July and September can close sights and trains for a day."
+  - "Typhoons from July to September can close sights and trains for a day."
   - "Bringing in pork products or e-cigarettes carries heavy fines."

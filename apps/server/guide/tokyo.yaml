@@ -81,7 +81,7 @@ tips:
   - "Note the exit number before you arrive, as big stations such as Shinjuku have dozens."
   - "Ghibli Museum tickets go on sale on the 10th for the following month and sell out quickly."
   - "When Monday is a public holiday, museums usually open and close on Tuesday instead."
-  - "Haneda is about 30 minutes from the centre by train, while Narita takes an hour or more."
+  - "Haneda airport is about 30 minutes from the centre by train, while Narita takes an hour or more."
   - "Street bins are rare, so keep a small bag for rubbish."
   - "Nobody tips, but izakaya add a seat charge that comes with a small starter."
   - "Many ramen shops take orders through a ticket machine at the door, often cash only."

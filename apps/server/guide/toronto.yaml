@@ -33,7 +33,7 @@ foodAreas:
   - { name: Chinatown, at: [43.653, -79.398], note: "Dumplings and noodles on Spadina." }
   - { name: Roncesvalles, at: [43.6465, -79.449], note: "Polish delis and cafés near High Park." }
 dayTrips:
-  - { name: Niagara Falls, wiki: Niagara Falls, at: [43.0799, -79.0747], mode: rail, travelMinutes: 135, minutes: 300, fare: 40, fee: 0, closed: [], note: "Stand at the brink at Table Rock; boats run from spring to late autumn." }
+  - { name: Niagara Falls, wiki: Niagara Falls, at: [43.0799, -79.0747], mode: rail, travelMinutes: 135, minutes: 300, fare: 40, fee: 0, closed: [], essential: true, note: "Stand at the brink at Table Rock; boats run from spring to late autumn." }
   - { name: Niagara-on-the-Lake, wiki: Niagara-on-the-Lake, at: [43.255, -79.0717], mode: car, travelMinutes: 95, minutes: 300, fare: 45, fee: 0, closed: [], note: "A 19th-century main street, Fort George and icewine estates." }
   - { name: McMichael Canadian Art Collection, wiki: McMichael Canadian Art Collection, at: [43.841, -79.625], mode: car, travelMinutes: 45, minutes: 180, fare: 20, fee: 20, closed: [mon, tue], note: "Canadian and Indigenous art in log galleries above a wooded valley." }
 tips:

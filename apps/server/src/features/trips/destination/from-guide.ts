@@ -82,6 +82,7 @@ export function fromGuide(entry: GuideEntry, asked: Place): Destination {
     ...{ name, center, country, timeZone, currency, getAround, costs, meals, tips, sights, excursions },
     inGuide: true,
     highAltitude: entry.highAltitude,
+    hotMonths: entry.hotMonths,
     base: { name: base.name, ...base.at },
     foodAreas: entry.foodAreas.map(({ at, ...area }) => ({ ...area, ...at, ferry: nearestTo(at, sights)?.ferry })),
     warnings: !isTheCity && km > IN_TOWN_KM ? [`The plan is based in ${name}, ${km} km from ${shortName(asked)}.`] : [],

@@ -14,6 +14,8 @@ export interface Sight extends Spot {
   minutes: number;
   hours?: { opens: string; closes: string };
   closedOn: Weekday[];
+  /** Days of each year, as MM-DD. */
+  closedDates?: string[];
   months?: number[];
   /** For one adult; absent when it is not known. */
   fee?: number;
@@ -63,6 +65,7 @@ export interface Destination {
   inGuide: boolean;
   /** The first days have to be gentle. */
   highAltitude?: boolean;
+  hotMonths?: number[];
   getAround: 'transit' | 'taxi' | 'car';
   base: Spot;
   costs: { lunch: number; dinner: number; transitRide: number; taxiKm: number; room: number };

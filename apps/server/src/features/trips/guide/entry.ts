@@ -24,6 +24,7 @@ const text = z.coerce.string().trim().min(1);
 const amount = z.number().nonnegative();
 const point = z.tuple([latitude, longitude]).transform(([lat, lon]) => ({ lat, lon }));
 const closed = z.array(z.enum(weekdays)).max(6).default([]);
+const months = z.array(z.int().min(1).max(12)).optional();
 const time = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 const clock = z.string().regex(new RegExp(`^${time}$`), 'expected a time such as "13:00"');
 
@@ -42,12 +43,13 @@ const sight = z.strictObject({
   minutes: z.int().min(10).max(600),
   hours: hours.optional(),
   closed,
+  closedDates: z.array(z.string().regex(/^\d\d-\d\d$/, 'expected a month and day such as "12-26"')).optional(),
   fee: amount.optional(),
   ticketWith: text.optional(),
   indoor: z.boolean(),
   kids: z.boolean(),
   best: z.enum(['morning', 'sunset', 'evening']).optional(),
-  months: z.array(z.int().min(1).max(12)).optional(),
+  months,
   ferry: z.boolean().optional(),
   note: text,
 });
@@ -62,7 +64,7 @@ const dayTrip = z.strictObject({
   fare: amount.optional(),
   fee: amount.optional(),
   closed,
-  months: sight.shape.months,
+  months,
   essential: z.boolean().optional(),
   note: text,
 });
@@ -77,6 +79,7 @@ export const guideEntrySchema = z
     currency: currencyCode,
     airports: z.array(z.string().regex(/^[A-Z]{3}$/)),
     highAltitude: z.boolean().optional(),
+    hotMonths: months,
     getAround: z.enum(['transit', 'taxi', 'car']),
     base: z.strictObject({ name: text, at: point }),
     costs: z.strictObject({ lunch: amount, dinner: amount, transitRide: amount, taxiKm: amount, room: amount }),

@@ -29,8 +29,8 @@ const CHANGE_MINUTES = 150;
 const railSpeeds = Object.entries({
   165: 'JP CN FR ES TW KR IT',
   110: 'DE GB BE NL AT SE MA',
-  80: 'CH PT DK PL CZ HU FI IE LU SK RU UZ IL EG',
-  60: 'IN NO UA',
+  80: 'CH PT DK PL CZ HU FI IE LU SK RU UZ IL',
+  60: 'IN NO UA EG',
 }).flatMap(([speed, countries]) => countries.split(' ').map((country) => [country, Number(speed)] as const));
 const railSpeedIn = new Map(railSpeeds);
 const isInNortheastCorridor = ({ lat, lon }: Point) =>

@@ -96,9 +96,10 @@ export function timeJourney(route: Route, request: TripRequest, destination: Des
 
   function bestOut(): Crossing {
     if (!route.flight) return outAt(route.minutesOut < 60 ? 9 * 60 - route.minutesOut : 8 * 60);
+    const leavesHomeHour = days > 2 && (request.pace === 'relaxed' || request.withChildren) ? 7 : 5;
     const earliestHour = Math.min(
       16,
-      Math.max(8, Math.ceil(5 + (route.flight.minutesToAirport + CHECK_IN_MINUTES.air) / 60)),
+      Math.ceil(leavesHomeHour + (route.flight.minutesToAirport + CHECK_IN_MINUTES.air) / 60),
     );
     return leastBy(everyHour(earliestHour, 23).map(outAt), ({ leaves, arrives }) => {
       const daytimeLost = daytimeUpTo(Math.max(0, arrives + exitMinutes + baseLeg.minutes));

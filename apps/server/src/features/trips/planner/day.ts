@@ -42,9 +42,12 @@ function headingOf(
   return { kind: 'free', title: `A free day in ${destination.name}` };
 }
 
-function warningsOf(sights: Sight[], { holiday }: Frame): string[] {
+function warningsOf(sights: Sight[], { holiday, isChristmas }: Frame): string[] {
+  const advice = isChristmas
+    ? 'Most sights close and little transport runs, so the day is spent outdoors. Book meals ahead.'
+    : 'Check what is open, and expect crowds or less transport.';
   return [
-    holiday && `${holiday} is a public holiday. Check what is open, and expect crowds or less transport.`,
+    holiday && `${holiday} is a public holiday. ${advice}`,
     sights.some(({ origin }) => origin === 'model') &&
       'Places marked unconfirmed were suggested by AI. Check that they exist before you go.',
   ].filter((warning) => typeof warning === 'string');

@@ -1,5 +1,5 @@
 import { distanceKm } from '@visual-ai-answer/contract';
-import { ticketOf, type Sight } from '../destination/types.ts';
+import { ticketOf, type Destination, type Sight, type Spot } from '../destination/types.ts';
 import { daytimeOf, type Frame, type Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
 import { fitsDay } from './schedule.ts';
@@ -22,9 +22,13 @@ const areaKm = { transit: 2, taxi: 2.5, car: 5 };
 const NEXT_AREA = 3;
 /** A look at a square or a view counts as this share of a sight. */
 const SHORT_STOP = { minutes: 30, share: 0.5 };
+const NEXT_DOOR_KM = 0.3;
 const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
 const MOST_MISSES = 12;
+/** How far from the base a day without transport goes. */
+const ON_FOOT_KM = 3;
+const isLongOuting = ({ category, minutes }: Sight) => minutes >= 150 && ['nature', 'viewpoint'].includes(category);
 const isCollection = ({ category }: Sight) => category === 'museum' || category === 'gallery';
 const isObservationDeck = ({ category, fee, hours }: Sight) =>
   category === 'viewpoint' && hours !== undefined && fee !== 0;
@@ -55,11 +59,20 @@ function fitWith(sight: Sight, chosen: Sight[], left: Sight[]): number {
   );
 }
 
+/** Piers are not in the data, so the boat to an island is taken to leave from the last sight on the way to it. */
+function shoreOf(island: Sight, { base, sights }: Destination): Spot {
+  const effort = (shore: Spot) => distanceKm(base, shore) / 2 + distanceKm(shore, island);
+  return [base, ...sights.filter(({ ferry }) => !ferry)].reduce((best, next) =>
+    effort(next) < effort(best) ? next : best,
+  );
+}
+
 /** Starts from the best sight that is left, and adds the best of those around it for as long as the day holds. */
 export function fillDay(day: DayToFill, setting: Setting): Sight[] {
   const { frame, left, later, eatenAt } = day;
-  const { rhythm, destination, leg } = setting;
-  const open = left.filter((sight) => openingOf(sight, frame, rhythm));
+  const { rhythm, destination } = setting;
+  const isInReach = (sight: Sight) => !frame.isOnFoot || distanceKm(destination.base, sight) <= ON_FOOT_KM;
+  const open = left.filter((sight) => isInReach(sight) && openingOf(sight, frame, rhythm));
   const worth = new Map(open.map((sight) => [sight, worthToday(sight, day, setting)]));
   const isFull = (other: Frame) => !other.isTired && daytimeOf(other, rhythm) >= FULL_DAY_MINUTES;
   const hasFullDayLater = later.some(isFull);
@@ -67,7 +80,10 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
   const chosen: Sight[] = [];
   let [spent, areas, count] = [0, 1, 0];
 
-  const kmTo = (sight: Sight) => Math.min(...chosen.map((other) => distanceKm(other, sight)));
+  const shores = new Map(open.filter(({ ferry }) => ferry).map((island) => [island, shoreOf(island, destination)]));
+  const kmBetween = (from: Sight, to: Sight) =>
+    Math.min(distanceKm(from, to), distanceKm(shores.get(from) ?? from, to));
+  const kmTo = (sight: Sight) => Math.min(...chosen.map((other) => kmBetween(other, sight)));
 
   function score(sight: Sight): number {
     const value = (worth.get(sight) ?? 0) * fitWith(sight, chosen, left);
@@ -75,20 +91,23 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     if (chosen.length === 0) {
       // A short day stays near the base, and leaves the long visits to a full one.
       if (!isFull(frame) && hasFullDayLater)
-        return value / (1 + (leg(destination.base, sight).minutes / 12) ** 2 + minutes / 90);
+        return value / (1 + (frame.leg(destination.base, sight).minutes / 12) ** 2 + minutes / 90);
       return sight.best === 'evening' ? value * 0.6 : value;
     }
     const mayRunOver = sight.best === 'evening' || chosen.some((other) => ticketOf(other) === ticketOf(sight));
     if (spent + minutes > day.minutes * 1.1 && !mayRunOver) return 0;
     if (sight.best === 'evening' && chosen.some(({ best }) => best === 'evening')) return 0;
-    if (isObservationDeck(sight) && chosen.some(isObservationDeck)) return 0;
+    if ([isObservationDeck, isLongOuting].some((isOnePerDay) => isOnePerDay(sight) && chosen.some(isOnePerDay)))
+      return 0;
     const km = kmTo(sight);
     if (km > nearKm) {
       const isWorthMoving = hasFullDayLater ? isFull(frame) && spent < day.minutes * 0.65 : true;
-      if (!isWorthMoving || areas > 1 || km > nearKm * NEXT_AREA) return 0;
+      const isOnTheWayLater =
+        later.length > 0 && left.some((other) => other.rank < sight.rank && distanceKm(other, sight) < NEXT_DOOR_KM);
+      if (!isWorthMoving || isOnTheWayLater || areas > 1 || km > nearKm * NEXT_AREA) return 0;
     }
     // The distance from the first sight keeps the day from creeping across town.
-    const spread = (km * 2 + distanceKm(chosen[0] as Sight, sight)) / 3;
+    const spread = (km * 2 + kmBetween(chosen[0] as Sight, sight)) / 3;
     const reluctance = hasFullDayLater ? (spread / (nearKm * 0.45)) ** 2 : spread / nearKm;
     return value / (1 + reluctance + minutes / 400);
   }

@@ -1,18 +1,16 @@
 import {
   dateAfter,
   DAY_MINUTES,
-  localTimeAt,
   minutesOf,
-  instantOf,
   type Leg,
   type TripDay,
   type TripRequest,
 } from '@visual-ai-answer/contract';
-import { getTimes } from 'suncalc';
 import type { Destination, MealName } from '../destination/types.ts';
 import type { Journey } from '../journey/timetable.ts';
 import type { Rhythm } from './pace.ts';
-import type { Waypoint } from './travel.ts';
+import { sunOn } from './sun.ts';
+import { legBetween, type Waypoint } from './travel.ts';
 
 /** What every step of planning works from. */
 export interface Setting {
@@ -20,7 +18,6 @@ export interface Setting {
   destination: Destination;
   journey?: Journey;
   rhythm: Rhythm;
-  leg: (from: Waypoint, to: Waypoint) => Leg;
   holidayOn: (date: string) => string | undefined;
 }
 
@@ -46,6 +43,13 @@ export interface Frame {
   free: Span;
   daylight?: TripDay['daylight'];
   light: Span;
+  /** The polar night, or nearly: `light` is the twilight around noon. */
+  isDark: boolean;
+  /** Too hot to be outdoors in the early afternoon. */
+  isHot: boolean;
+  /** Public transport cannot be counted on. */
+  isOnFoot: boolean;
+  leg: (from: Waypoint, to: Waypoint) => Leg;
   /** When each meal that falls within the stay may start, and when it usually does. */
   meals: Partial<Record<MealName, Span & { usual: number }>>;
 }
@@ -54,20 +58,12 @@ export const AT_BASE_MINUTES = 15;
 const SETTLING_IN_MINUTES = 30;
 const TIRING_MINUTES = 6 * 60;
 export const LAST_MINUTE = DAY_MINUTES - 1;
-const polarDay = { from: 0, until: LAST_MINUTE };
-/** Even without a sunrise there is twilight around noon. */
-export const polarNight = { from: 10 * 60, until: 14.5 * 60 };
+/** The earliest and latest that a meal may start, on a day when the journey takes its usual time. */
+const widestMeals = { lunch: { from: 11.5 * 60, until: 14.5 * 60 }, dinner: { from: 17.5 * 60, until: 21.5 * 60 } };
+const WALK_IN_HEAT_KM = 0.7;
 
-function sunOn(date: string, { center, timeZone }: Destination): Pick<Frame, 'daylight' | 'light'> {
-  const { sunrise, sunset, alwaysDown } = getTimes(
-    new Date(instantOf(date, '12:00', timeZone)),
-    center.lat,
-    center.lon,
-  );
-  const [rises, sets] = [sunrise, sunset].map((instant) => instant && localTimeAt(instant.getTime(), timeZone).time);
-  if (!rises || !sets || sets < rises) return { light: alwaysDown ? polarNight : polarDay };
-  return { daylight: { sunrise: rises, sunset: sets }, light: { from: minutesOf(rises), until: minutesOf(sets) } };
-}
+/** From 1. */
+export const monthOf = (date: string) => Number(date.slice(5, 7));
 
 function mealsWithin(free: Span, { destination, rhythm }: Setting): Frame['meals'] {
   const lunch = Math.max(12 * 60, Math.min(minutesOf(destination.meals.lunch), 13.5 * 60));
@@ -77,10 +73,12 @@ function mealsWithin(free: Span, { destination, rhythm }: Setting): Frame['meals
     dinner: { usual: dinner, from: Math.max(18 * 60, dinner - 60), until: Math.min(21.25 * 60, dinner + 75) },
   };
   const walkThere = 20;
-  const fits = (name: MealName) =>
-    Math.max(windows[name].from, free.from + walkThere) <=
-    Math.min(windows[name].until, free.until - rhythm[name] - walkThere);
-  return { lunch: fits('lunch') ? windows.lunch : undefined, dinner: fits('dinner') ? windows.dinner : undefined };
+  const windowFor = (name: MealName) =>
+    [windows[name], { ...windows[name], ...widestMeals[name] }].find(
+      ({ from, until }) =>
+        Math.max(from, free.from + walkThere) <= Math.min(until, free.until - rhythm[name] - walkThere),
+    );
+  return { lunch: windowFor('lunch'), dinner: windowFor('dinner') };
 }
 
 export function frameOf(index: number, setting: Setting): Frame {
@@ -95,15 +93,23 @@ export function frameOf(index: number, setting: Setting): Frame {
   // After a night of travel that ends in the small hours, the morning is for sleep.
   const rested = arrives && from < 5 * 60 ? 11 * 60 : 0;
   const holiday = setting.holidayOn(date);
+  const isChristmas = holiday !== undefined && date.endsWith('-12-25') && !destination.timeZone.startsWith('Asia/');
+  const isOnFoot = isChristmas && destination.getAround === 'transit';
+  const isHot = destination.hotMonths?.includes(monthOf(date)) ?? false;
+  const longestWalkKm = isOnFoot ? Infinity : isHot ? WALK_IN_HEAT_KM : rhythm.longestWalkKm;
   const free = {
-    from: Math.max(rhythm.setsOut, arrives ? from + settling : 0, rested),
+    from: Math.max(
+      isHot ? Math.max(8 * 60, rhythm.setsOut - 60) : rhythm.setsOut,
+      arrives ? from + settling : 0,
+      rested,
+    ),
     until: leaves ? until - AT_BASE_MINUTES : LAST_MINUTE - AT_BASE_MINUTES,
   };
   return {
-    ...{ index, date, arrives, leaves, free, holiday },
+    ...{ index, date, arrives, leaves, free, holiday, isChristmas, isOnFoot, isHot },
     ...sunOn(date, destination),
     isTired: (arrives && (journey?.route.minutesOut ?? 0) >= TIRING_MINUTES) || isNewToAltitude,
-    isChristmas: holiday !== undefined && date.endsWith('-12-25') && !destination.timeZone.startsWith('Asia/'),
+    leg: (start, end) => legBetween(start, end, destination.getAround, longestWalkKm),
     stay: stay.from < stay.until ? stay : undefined,
     meals: mealsWithin(free, setting),
   };

@@ -1,6 +1,6 @@
 import { minutesOf, weekdayOf, type SightCategory } from '@visual-ai-answer/contract';
 import type { Sight } from '../destination/types.ts';
-import type { Frame, Span } from './frame.ts';
+import { monthOf, type Frame, type Span } from './frame.ts';
 import type { Rhythm } from './pace.ts';
 
 const litAtNight = new Set<SightCategory>(['square', 'street', 'neighbourhood', 'market']);
@@ -22,11 +22,16 @@ export function visitMinutes({ minutes, ferry, category }: Sight, { linger }: Rh
   return category === 'excursion' ? there : Math.max(15, Math.round((there * linger) / 5) * 5);
 }
 
-function isClosed(sight: Sight, { date, holiday, isChristmas }: Frame): boolean {
+function needsStaff({ indoor, hours, fee, category }: Sight): boolean {
+  if (indoor || fee || category === 'market' || category === 'theatre') return true;
+  return fee === undefined && (hours !== undefined || gated.has(category));
+}
+
+function isClosed(sight: Sight, { date, holiday, isChristmas, isOnFoot }: Frame): boolean {
   const weekday = weekdayOf(date);
-  if (sight.closedOn.includes(weekday) || sight.months?.includes(Number(date.slice(5, 7))) === false) return true;
-  const hasStaff = sight.indoor || sight.hours !== undefined || Boolean(sight.fee) || gated.has(sight.category);
-  if (isChristmas && hasStaff && sight.category !== 'amusement') return true;
+  if (sight.closedOn.includes(weekday) || sight.months?.includes(monthOf(date)) === false) return true;
+  if (sight.closedDates?.includes(date.slice(5)) || (isOnFoot && (sight.reach ?? sight.ferry))) return true;
+  if (isChristmas && needsStaff(sight) && sight.category !== 'amusement') return true;
   if (!closedOnFeasts.has(sight.category)) return false;
   const mayKeepMondays = sight.origin !== 'guide' && sight.indoor && weekday === 'mon';
   return mayKeepMondays || (holiday !== undefined && date.endsWith('-01-01'));

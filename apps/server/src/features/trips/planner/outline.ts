@@ -7,8 +7,8 @@ import { worthOf } from './worth.ts';
 
 /** Out of every so many whole days, one leaves town even if sights remain. */
 const DAYS_PER_EXCURSION = { small: 3, large: 4.5 };
-/** With room for this many days, a trip gives one to an essential excursion. */
-const DAYS_FOR_ESSENTIAL = { small: 1.8, large: 3.1 };
+/** With room for this many days, a trip gives one to an essential excursion, and `each` more for every other. */
+const DAYS_FOR_ESSENTIAL = { small: 1.8, large: 3.1, each: 1.3 };
 /** A city with this many sights is left less often. */
 const LARGE_CITY_SIGHTS = 30;
 /** Rather than make days lighter than this share of their pace, a long trip gets free days. */
@@ -39,15 +39,17 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
   const whole = frames.filter(({ stay, arrives, leaves }) => stay && !arrives && !leaves);
   const daysOfRoom = frames.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / rhythm.sightMinutes;
   const needed = daysToSee(destination.sights, setting);
+  const appealOf = (place: Sight) => worthOf(place, request) * (place.essential ? 2 : 1);
   const excursions = destination.excursions
     .filter((place) => place.wanted || distanceKm(place, request.origin) > HOME_KM)
-    .sort((a, b) => worthOf(b, request) - worthOf(a, request));
+    .sort((a, b) => appealOf(b) - appealOf(a));
   const size = destination.sights.length >= LARGE_CITY_SIGHTS ? 'large' : 'small';
   const usual = Math.floor(whole.length / DAYS_PER_EXCURSION[size]);
-  const hasOneToMake = excursions.some(
-    ({ wanted, essential }) => wanted ?? (essential && daysOfRoom >= DAYS_FOR_ESSENTIAL[size]),
+  const notToMiss = excursions.filter(
+    ({ wanted, essential }, nth) =>
+      wanted ?? (essential && daysOfRoom >= DAYS_FOR_ESSENTIAL[size] + nth * DAYS_FOR_ESSENTIAL.each),
   );
-  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), hasOneToMake ? 1 : 0);
+  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), notToMiss.length);
 
   const plan = new Map<Frame, Sight | 'free'>();
   /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */

@@ -3,7 +3,7 @@ import { formatDuration, sumMoney, type Rates, type Trip, type TripDay } from '@
 import { dayOf } from '../journey/timetable.ts';
 import { dayFrom, withOwnTitles } from './day.ts';
 import { fillDay } from './fill-day.ts';
-import { frameOf, polarNight, type Setting } from './frame.ts';
+import { frameOf, type Setting } from './frame.ts';
 import { lightness, outline, roomIn } from './outline.ts';
 import { priceNotesOf, withPrices } from './prices.ts';
 import { scheduleDay } from './schedule.ts';
@@ -52,6 +52,7 @@ function warningsOf(days: TripDay[], setting: Setting): string[] {
   ).length;
   const daysLate = journey ? dayOf(journey.back.arrives) - (request.days - 1) : 0;
   const travelMinutes = journey ? journey.route.minutesOut + journey.route.minutesBack : 0;
+  const frames = days.map(({ index }) => frameOf(index, setting));
   const stopIds = new Set(days.flatMap(({ stops }) => stops.map(({ id }) => id)));
   const missed = [...destination.sights, ...destination.excursions].find(
     ({ wanted, id }) => wanted && !stopIds.has(id),
@@ -62,8 +63,10 @@ function warningsOf(days: TripDay[], setting: Setting): string[] {
     journey &&
       journey.out.arrives < 0 &&
       'You cross the date line and arrive the day before day 1. That night is not in the plan.',
-    frameOf(0, setting).light === polarNight &&
-      'The sun does not rise at this time of year, so sights outdoors are planned for the twilight around noon.',
+    frames.some(({ isDark }) => isDark) &&
+      'The sun barely rises at this time of year, if at all, so sights outdoors are planned for the hours around noon.',
+    frames.some(({ isHot }) => isHot) &&
+      'It is usually very hot at this time of year, so walks are short and sights outdoors come early or late where they can.',
     daysLate > 0 && `You get home ${daysLate === 1 ? 'the day' : `${daysLate} days`} after the last day.`,
     travelMinutes > request.days * 6 * 60 &&
       `The journey takes about ${formatDuration(travelMinutes)} in all, much of this trip.`,

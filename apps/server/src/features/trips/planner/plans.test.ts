@@ -38,6 +38,15 @@ describe('the journey', () => {
     expect(ends[0]?.kind).toBe('lodging');
   });
 
+  test('a town on an island uses its own airport', async () => {
+    expect((await plan('Oslo', 'Tromso')).days[0]?.stops[0]?.place.name).toContain('TOS');
+  });
+
+  test('with children, no flight means leaving home before seven', async () => {
+    const { days } = await plan('Chicago', 'Orlando', { days: 5, withChildren: true });
+    expect(days[0]?.stops[0]?.note).toMatch(/Set off by 07:/);
+  });
+
   test('a flight stays off the route of the city', async () => {
     const { trip, days } = await plan('London', 'Osaka', { days: 5 });
     const stops = days.flatMap((day) => day.stops);
@@ -133,18 +142,60 @@ describe('the days', () => {
     expect(days.map(({ warnings }) => /public holiday/.test(warnings.join()))).toEqual([false, true, false]);
   });
 
-  test('Christmas Day in London is spent outdoors, and in Agra it shuts nothing', async () => {
+  test('Christmas Day in London is spent outdoors and on foot, and in Agra it shuts nothing', async () => {
     const christmas = { startDate: '2030-12-25', days: 1 };
-    const london = stopsOfKind('sight', (await plan('London', 'London', christmas)).days);
-    expect(new Set(london.map(({ priceBase }) => priceBase))).toEqual(new Set([0]));
+    const { days } = await plan('London', 'London', christmas);
+    expect(new Set(stopsOfKind('sight', days).map(({ priceBase }) => priceBase))).toEqual(new Set([0]));
+    expect(new Set(days[0]?.legs.map(({ mode }) => mode))).toEqual(new Set(['walk']));
     expect(sightNames((await plan('Agra', 'Agra', christmas)).days)).toContain('Agra Fort');
   });
 
-  test('the polar night is told of', async () => {
-    const warningsOn = async (startDate: string) =>
-      (await plan('Tromso', 'Tromso', { startDate })).trip.warnings.join();
-    expect(await warningsOn('2030-12-18')).toMatch(/sun does not rise/);
-    expect(await warningsOn('2030-06-18')).not.toMatch(/sun does not rise/);
+  test('a sight is left out on the dates that it closes each year', async () => {
+    const seenFrom = async (startDate: string) => sightNames((await plan('London', 'London', { startDate })).days);
+    expect(await seenFrom('2030-12-17')).toContain('Tower of London');
+    expect(await seenFrom('2030-12-24')).not.toContain('Tower of London');
+  });
+
+  test.for([
+    ['the polar night', '2030-12-18', true],
+    ['a day with an hour of sun', '2030-11-26', true],
+    ['the midnight sun', '2030-06-18', false],
+  ] as const)('%s has sights outdoors, and darkness is told of', async ([, startDate, isDark]) => {
+    const { trip, days } = await plan('Tromso', 'Tromso', { startDate, days: 1 });
+    expect(sightNames(days)).toContain('Fjellheisen');
+    expect(trip.warnings.join().includes('sun barely rises')).toBe(isDark);
+  });
+
+  test('in the hottest months the day starts earlier and less of it is walked', async () => {
+    const [winter, summer] = await Promise.all(
+      ['2030-02-06', '2030-07-10'].map((startDate) => plan('Marrakesh', 'Marrakesh', { startDate })),
+    );
+    const longestWalk = (days: TripDay[] = []) =>
+      Math.max(...days.flatMap(({ legs }) => legs.map(({ mode, minutes }) => (mode === 'walk' ? minutes : 0))));
+    expect([longestWalk(winter?.days) > 12, longestWalk(summer?.days) > 12]).toEqual([true, false]);
+    expect(summer?.days.some(({ stops }) => `${stops[0]?.end}` < '09:00')).toBe(true);
+    expect(summer?.trip.warnings.join()).toMatch(/very hot/);
+  });
+
+  test('someone who reaches town at half past one still has lunch', async () => {
+    const { days } = await plan('Los Angeles', 'Las Vegas', { arrivalTime: '13:25' });
+    expect(stopsOfKind('meal', [days[0]]).map(({ id }) => id)).toEqual(['day1-lunch', 'day1-dinner']);
+  });
+
+  test('a tip comes on the day and in the season that it is for', async () => {
+    const tipsOf = async (...trip: Parameters<typeof plan>) =>
+      (await plan(...trip)).days.map(({ tips }) => tips.join());
+    expect((await tipsOf('London', 'New York', { days: 5 }))[0]).toContain('From JFK');
+    expect((await tipsOf('Kyoto', 'Kyoto', { days: 9 })).join()).not.toContain('cherry blossom');
+    expect((await tipsOf('Kyoto', 'Kyoto', { days: 9, startDate: '2030-04-01' })).join()).toContain('cherry blossom');
+    expect((await tipsOf('New York', 'Lisbon', { days: 5 }))[0]).toContain('Set your watch');
+    expect((await tipsOf('Amsterdam', 'Cape Town', { days: 5 }))[0]).not.toContain('Set your watch');
+  });
+
+  test('no day climbs two mountains', async () => {
+    const { days } = await plan('Cape Town', 'Cape Town', { days: 5, pace: 'packed' });
+    const climbsOn = (day: TripDay) => sightNames([day]).filter((name) => /Table Mountain|Lion's Head/.test(name));
+    expect(Math.max(...days.map((day) => climbsOn(day).length))).toBe(1);
   });
 
   test.for([
@@ -179,10 +230,11 @@ describe('the days', () => {
     expect(sightNames((await plan('Tokyo', 'Mount Fuji')).days)).toContain('Mount Fuji');
   });
 
-  test('an island is reached by boat', async () => {
+  test('an island is reached by boat, on a day with the sights of its shore', async () => {
     const { days } = await plan('Cape Town', 'Cape Town', { days: 4 });
     const day = days.find((other) => sightNames([other]).includes('Robben Island'));
     expect(day?.legs.filter(({ mode }) => mode === 'ferry')).toHaveLength(2);
+    expect(sightNames([day])).toContain('V&A Waterfront');
   });
 
   test('prices cover the whole party and every kind of cost, and a shared ticket is paid once', async () => {

@@ -127,7 +127,7 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
   ];
   const legs = path.slice(1).map((to, at): Leg => {
     const from = path[at] as (typeof path)[number];
-    const leg = setting.leg(from.at, to.at);
+    const leg = frame.leg(from.at, to.at);
     const spare = Math.floor((to.start - from.end - leg.minutes) / 5) * 5;
     if (from.visitLeft) return { ...leg, note: `leave at ${clockOf(from.end + from.visitLeft)}` };
     return { ...leg, note: spare >= FREE_MINUTES ? `${formatDuration(spare)} free` : undefined };

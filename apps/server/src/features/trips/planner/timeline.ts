@@ -27,6 +27,7 @@ const LONG_VISIT_MINUTES = 180;
 /** How awkward it is to eat in the middle of a visit, or between two on one ticket. */
 const BROKEN_VISIT_MINUTES = 60;
 const EARLIEST_START = 5.5 * 60;
+const HEAT = { from: 12 * 60, until: 16 * 60, bearable: 60 };
 const EXCURSION = { thereBy: 10.5 * 60, backBy: 19 * 60 };
 
 const upToFive = (minutes: number) => Math.ceil(minutes / 5) * 5;
@@ -46,7 +47,7 @@ function earliestStart([first]: Step[], frame: Frame, { rhythm }: Setting): numb
 
 /** Gives times to steps in their order, or nothing if hours, daylight or meal times rule the order out. */
 export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], setting: Setting): Timeline | undefined {
-  const { rhythm, leg, destination } = setting;
+  const { rhythm, destination } = setting;
   const { base } = destination;
   const slots: Slot[] = [];
   const eaten = [...eatenAt];
@@ -56,7 +57,7 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
   let awkwardness = 0;
   let unfinished: { minutes: number; closes: number } | undefined;
 
-  const minutesTo = (to: Waypoint, from = here) => leg(from, to).minutes;
+  const minutesTo = (to: Waypoint, from = here) => frame.leg(from, to).minutes;
   const arrivalAt = (to: Waypoint) => upToFive(now + minutesTo(to));
 
   /** A long wait is spent at the base. */
@@ -83,7 +84,9 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
     const atSunset = downToFive(Math.min(frame.light.until + 10, lastEnd) - minutes);
     const waitsForSunset =
       sight.best === 'sunset' && (next ?? 'dinner') === 'dinner' && atSunset + minutes > frame.light.until - 45;
-    const start = waitsForSunset && atSunset - earliest <= 75 ? Math.max(earliest, atSunset) : earliest;
+    const isExposed = frame.isHot && !sight.indoor && !sight.reach && minutes >= HEAT.bearable;
+    const afterHeat = isExposed && earliest >= HEAT.from ? downToFive(Math.min(HEAT.until, lastEnd - minutes)) : 0;
+    const start = Math.max(earliest, afterHeat, waitsForSunset && atSunset - earliest <= 75 ? atSunset : 0);
     let end = start + minutes;
 
     const { lunch } = frame.meals;
@@ -92,6 +95,7 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
       unfinished = { minutes: start + minutes - end, closes: open.until };
     }
     if (end > open.until) return false;
+    if (isExposed) awkwardness += Math.max(0, Math.min(end, HEAT.until) - Math.max(start, HEAT.from));
     if (sight.best === 'morning') awkwardness += Math.max(0, start - 10.5 * 60) * 0.15;
     if (sight.best === 'sunset') awkwardness += Math.min(30, Math.max(0, frame.light.until - end) * 0.1);
     awkwardness += ((start - frame.free.from) * 0.08) / (1 + sight.rank);

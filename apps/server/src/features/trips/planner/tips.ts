@@ -1,30 +1,43 @@
-import type { TripDay } from '@visual-ai-answer/contract';
+import { instantOf, type TripDay } from '@visual-ai-answer/contract';
 import { fold } from '../../../text/words.ts';
+import { HOUR } from '../../../time.ts';
 import type { Sight } from '../destination/types.ts';
-import type { Setting } from './frame.ts';
+import { monthOf, type Setting } from './frame.ts';
 
 const TIPS_PER_DAY = 2;
 const monthNames = 'January February March April May June July August September October November December'.split(' ');
-const anyMonth = new RegExp(`\\b(?:${monthNames.join('|')})\\b`, 'g');
+const anyMonth = new RegExp(`\\b(${monthNames.join('|')})\\b`, 'g');
+const anySeason = new RegExp(`${anyMonth.source}(?: (?:to|through|until) [\\w -]{0,12}?${anyMonth.source})?`, 'g');
+const JET_LAG_HOURS = 3;
 
-/** A tip that names months is for those months, or for the season that they span. */
+/** A tip that names months is for those months, or for the season from one to another. */
 function isInSeason(tip: string, date: string): boolean {
-  const months = (tip.match(anyMonth) ?? []).map((name) => monthNames.indexOf(name));
-  const [first, last] = [months[0], months.at(-1)];
-  if (first === undefined || last === undefined) return true;
-  const month = Number(date.slice(5, 7)) - 1;
-  return (month - first + 12) % 12 <= (last - first + 12) % 12;
+  const seasons = [...tip.matchAll(anySeason)];
+  const monthsAfter = (name: string, month: number) => (month - monthNames.indexOf(name) + 12) % 12;
+  return (
+    seasons.length === 0 ||
+    seasons.some(
+      ([, first = '', last = first]) =>
+        monthsAfter(first, monthOf(date) - 1) <= monthsAfter(first, monthNames.indexOf(last)),
+    )
+  );
 }
 
 /** People say "St. Peter's" for the basilica, and "Statue of Liberty" for it and Ellis Island. */
 const everydayName = (name: string) => name.replace(/(?<=['’]s) (?:Basilica|Cathedral|Church)$|(?<=\S \S+) and .*/, '');
 
 /** What can be said of any day from the plan itself. */
-function plainTips({ index, kind, daylight, walkKm, stops, legs }: TripDay, { destination }: Setting): string[] {
+function plainTips(day: TripDay, { destination, journey }: Setting): string[] {
+  const { index, date, kind, daylight, walkKm, stops, legs } = day;
+  const noonIn = (zone = destination.timeZone) => instantOf(date, '12:00', zone);
+  const hasJetLag = Math.abs(noonIn() - noonIn(journey?.route.homeZone)) >= JET_LAG_HOURS * HOUR;
   const sights = stops.flatMap(({ sight }) => sight ?? []);
   const isFlying = stops.some(({ transfer }) => transfer?.mode === 'air');
   return [
-    kind === 'travel' && `Set your watch to ${destination.name} time when you set off, and sleep by it.`,
+    kind === 'travel' &&
+      index === 0 &&
+      hasJetLag &&
+      `Set your watch to ${destination.name} time when you set off, and sleep by it.`,
     kind === 'excursion' &&
       legs.some(({ mode }) => mode !== 'car' && mode !== 'walk') &&
       'Check the last way back before you set out.',
@@ -41,7 +54,7 @@ function plainTips({ index, kind, daylight, walkKm, stops, legs }: TripDay, { de
   ].filter((tip) => typeof tip === 'string');
 }
 
-/** A tip about a place goes to the day that visits it, or nowhere. The others are dealt out from the first day on. */
+/** A tip about a place goes to the day that visits it, or nowhere. The others are dealt out to the days in town. */
 export function withTips(days: TripDay[], setting: Setting): TripDay[] {
   const { destination, journey } = setting;
   const { sights, excursions, name } = destination;
@@ -59,9 +72,10 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
     const named = excursions.some(isNamed) ? excursions.filter(isNamed) : sights.filter(isNamed);
     const ids = (named.length > 0 ? named : sights.filter(({ area }) => names(area))).map(({ id }) => id);
     const inSeason = days.filter((day) => isInSeason(tip, day.date));
-    if (/\bairport\b/.test(text) && named.length === 0) {
+    const airport = journey?.route.flight?.away;
+    if ((/\bairport\b/.test(text) || (airport && tip.includes(airport.code))) && named.length === 0) {
       const arrival = inSeason.find(({ kind }) => kind !== 'travel');
-      if (arrival && journey?.route.flight) tips[arrival.index]?.push(tip);
+      if (arrival && airport) tips[arrival.index]?.push(tip);
     } else if (ids.length > 0) {
       const isDated = tip.match(anyMonth)?.length === 1;
       const day = (isDated ? inSeason : days).find((other) => isVisited(other, ids));
@@ -69,7 +83,9 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
     } else if (inSeason.length > 0) general.push(tip);
   }
 
-  const there = days.filter(({ kind }) => kind !== 'travel').map(({ index }) => tips[index] as string[]);
+  const there = days
+    .filter(({ kind }) => kind === 'sights' || kind === 'free')
+    .map(({ index }) => tips[index] as string[]);
   // The first general tip is the one to know on arrival.
   there[0]?.unshift(...general.splice(0, 1));
   for (let round = 1; round <= TIPS_PER_DAY; round++) {
