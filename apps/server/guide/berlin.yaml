@@ -64,6 +64,11 @@ dayTrips:
   - { name: Potsdam, wiki: Sanssouci, at: [52.4042, 13.0385], mode: rail, travelMinutes: 45, minutes: 360, fare: 10, fee: 22, closed: [mon], note: "Frederick the Great's vineyard palace, its park and the Dutch Quarter." }
   - { name: Sachsenhausen Memorial, wiki: Sachsenhausen concentration camp, at: [52.7658, 13.2642], mode: rail, travelMinutes: 60, minutes: 210, fare: 10, fee: 0, closed: [], note: "The concentration camp's grounds and barracks; not for young children." }
   - { name: Lübbenau, wiki: Lübbenau, at: [51.8667, 13.9667], mode: rail, travelMinutes: 70, minutes: 300, fare: 32, fee: 18, closed: [], note: "Punt or paddle the Spreewald's forest channels, best from April to October." }
+dayTripSights:
+  - { name: Sanssouci Palace, wiki: "Sanssouci", at: [52.4042, 13.0385], area: Potsdam, kind: palace, minutes: 60, hours: "10:00-16:30", closed: [mon], fee: 22, best: morning, indoor: true, kids: false, note: "A dozen rococo rooms above vine terraces; entry is timed." }
+  - { name: Sanssouci Park, wiki: "Sanssouci Park", at: [52.4018, 13.0335], area: Potsdam, kind: park, minutes: 75, fee: 0, indoor: false, kids: true, note: "Follow the main avenue past the gilded Chinese House." }
+  - { name: Dutch Quarter, wiki: "Dutch Quarter", at: [52.4027, 13.06], area: Potsdam, kind: neighbourhood, minutes: 50, fee: 0, indoor: false, kids: true, note: "Four blocks of red gabled houses, now cafés and workshops." }
+  - { name: New Palace, wiki: "New Palace, Potsdam", at: [52.4013, 13.016], area: Potsdam, kind: palace, minutes: 70, hours: "10:00-16:30", closed: [tue], ticketWith: Sanssouci Palace, indoor: true, kids: false, note: "Built to impress, with a hall lined in shells and minerals." }
 tips:
   - "Stamp paper tickets before boarding; inspectors wear plain clothes."
   - "The airport and Potsdam need an ABC ticket."

@@ -70,6 +70,11 @@ dayTrips:
   - { name: Stellenbosch, wiki: Stellenbosch, at: [-33.9367, 18.8614], mode: car, travelMinutes: 50, minutes: 330, fare: 550, fee: 0, closed: [], note: "Oak-lined Dorp Street and wine estates; arrange a driver if you are tasting." }
   - { name: Franschhoek, wiki: Franschhoek, at: [-33.91, 19.12], mode: car, travelMinutes: 70, minutes: 330, fare: 700, fee: 0, closed: [], note: "A Huguenot wine valley where a hop-on tram links the estates." }
   - { name: Hermanus, wiki: Hermanus, at: [-34.4187, 19.241], mode: car, travelMinutes: 105, minutes: 270, fare: 900, fee: 0, closed: [], note: "Southern right whales pass close to the cliff path from June to November." }
+dayTripSights:
+  - { name: Cape Point, wiki: "Cape Point", at: [-34.3538, 18.4904], area: Cape of Good Hope and Boulders Beach, kind: viewpoint, minutes: 100, hours: "07:00-17:00", fee: 515, indoor: false, kids: true, note: "Walk or ride the funicular to the old lighthouse, high above two coasts." }
+  - { name: Boulders Beach, wiki: "Boulders Beach", at: [-34.1972, 18.4513], area: Cape of Good Hope and Boulders Beach, kind: beach, minutes: 75, hours: "08:00-17:00", fee: 245, best: morning, indoor: false, kids: true, note: "Boardwalks through a colony of African penguins; come before the coaches." }
+  - { name: Cape of Good Hope, wiki: "Cape of Good Hope", at: [-34.3568, 18.474], area: Cape of Good Hope and Boulders Beach, kind: nature, minutes: 45, hours: "07:00-17:00", ticketWith: Cape Point, indoor: false, kids: true, note: "The signpost on the rocks, with ostriches grazing by the shore road." }
+  - { name: Simon's Town, wiki: "Simon's Town", at: [-34.1931, 18.4333], area: Cape of Good Hope and Boulders Beach, kind: neighbourhood, minutes: 40, fee: 0, indoor: false, kids: true, note: "A naval harbour with a Victorian main street." }
 tips:
   - "Check the Table Mountain Cableway's status each morning, and note that it shuts for maintenance for a spell in winter."
   - "Book Robben Island early in your stay so that there is time to rebook if swell cancels the ferry."

@@ -41,6 +41,15 @@ dayTrips:
   - { name: Ollantaytambo, wiki: Ollantaytambo, at: [-13.2581, -72.2633], mode: bus, travelMinutes: 105, minutes: 240, fare: 30, fee: 70, closed: [], note: "A temple fortress above streets and water channels laid out by the Incas." }
   - { name: Moray and Maras, wiki: "Moray (Inca ruin)", at: [-13.3293, -72.1965], mode: car, travelMinutes: 80, minutes: 240, fare: 110, fee: 90, closed: [], note: "Circular farming terraces and thousands of hillside salt pans." }
   - { name: Rainbow Mountain, wiki: Vinicunca, at: [-13.8695, -71.303], mode: bus, travelMinutes: 210, minutes: 210, fare: 90, fee: 25, closed: [], note: "Striped slopes at over 5,000 m; attempt it only after several days at altitude." }
+dayTripSights:
+  - { name: Pisac Ruins, wiki: "Inca complex at Písac", at: [-13.4106, -71.8436], area: Pisac, kind: ruins, minutes: 150, hours: "07:00-17:00", fee: 70, best: morning, indoor: false, kids: true, note: "Take a taxi to the top gate, then follow the terraces to the sun temple." }
+  - { name: Pisac Market, wiki: "Písac", at: [-13.4207, -71.8503], area: Pisac, kind: market, minutes: 75, hours: "09:00-17:00", fee: 0, indoor: false, kids: true, note: "Weavings and silver, and empanadas from clay ovens; Sunday is busiest." }
+  - { name: Ollantaytambo Fortress, wiki: "Ollantaytambo", at: [-13.2571, -72.2667], area: Ollantaytambo, kind: ruins, minutes: 120, hours: "07:00-17:00", fee: 70, best: morning, indoor: false, kids: true, note: "Steep terraces lead to six monoliths hauled from across the river." }
+  - { name: Ollantaytambo Old Town, at: [-13.2577, -72.2628], area: Ollantaytambo, kind: neighbourhood, minutes: 50, fee: 0, indoor: false, kids: true, note: "Inca house blocks, still lived in, with water running down each lane." }
+  - { name: Pinkuylluna, at: [-13.2562, -72.2615], area: Ollantaytambo, kind: viewpoint, minutes: 60, hours: "08:00-16:00", fee: 0, indoor: false, kids: false, note: "A rough path up to granaries that face the fortress." }
+  - { name: Maras Salt Pans, at: [-13.3036, -72.1544], area: Moray and Maras, kind: landmark, minutes: 60, hours: "08:00-17:00", fee: 20, indoor: false, kids: true, note: "Thousands of white pools fed by one salty spring, seen from platforms." }
+  - { name: Moray, wiki: "Moray (Inca ruin)", at: [-13.3293, -72.1965], area: Moray and Maras, kind: ruins, minutes: 70, hours: "07:00-17:00", fee: 70, indoor: false, kids: true, note: "Rings of terraces sunk into the plateau, each with its own climate." }
+  - { name: Chinchero, at: [-13.3907, -72.0478], area: Moray and Maras, kind: ruins, minutes: 75, hours: "07:00-17:00", ticketWith: Moray, indoor: false, kids: true, note: "A painted church on Inca walls, in a village of weavers." }
 tips:
   - "Cusco lies at 3,400 m, so keep the first day gentle, drink water and skip alcohol."
   - "Machu Picchu tickets are timed and tied to one circuit, and sell out months ahead for June to August."

@@ -72,6 +72,10 @@ dayTrips:
   - { name: Kurama and Kibune, wiki: Kurama-dera, at: [35.1179, 135.7707], mode: rail, travelMinutes: 50, minutes: 270, fare: 1400, fee: 500, closed: [], note: "Hike over a cedar ridge from a mountain temple to a riverside shrine." }
   - { name: Himeji Castle, wiki: Himeji Castle, at: [34.8394, 134.6939], mode: rail, travelMinutes: 100, minutes: 240, fare: 4620, fee: 2500, closed: [], note: "Climb the six floors of Japan's largest surviving castle keep." }
   - { name: Ohara, wiki: Sanzen-in, at: [35.1197, 135.8344], mode: bus, travelMinutes: 60, minutes: 210, fare: 1260, fee: 700, closed: [], note: "Moss gardens at Sanzen-in, in a farming valley north of the city." }
+dayTripSights:
+  - { name: Byodo-in, wiki: "Byōdō-in", at: [34.8893, 135.8077], area: Uji, kind: worship, minutes: 90, hours: "09:00-17:00", fee: 700, best: morning, indoor: false, kids: false, note: "The Phoenix Hall of 1053, which is on the ten-yen coin." }
+  - { name: Byodo-in Omotesando, at: [34.8915, 135.8068], area: Uji, kind: street, minutes: 50, fee: 0, indoor: false, kids: true, note: "A lane of old tea merchants, with matcha in everything." }
+  - { name: Ujigami Shrine, wiki: "Ujigami Shrine", at: [34.8921, 135.8114], area: Uji, kind: worship, minutes: 35, hours: "09:00-16:00", fee: 0, indoor: false, kids: false, note: "Japan's oldest shrine building, in woods across the river." }
 tips:
   - "An ICOCA or Suica card pays for buses, the subway and nearly every local train."
   - "Buses to Kiyomizu-dera and Kinkaku-ji fill up, so go as far as you can by train and walk or take a taxi from there."

@@ -68,6 +68,15 @@ dayTrips:
   - { name: Cascais, wiki: Cascais, at: [38.697, -9.4215], mode: rail, travelMinutes: 40, minutes: 300, fare: 5, fee: 0, closed: [], note: "Town beaches and a cliff path to Boca do Inferno at the end of the coast line." }
   - { name: Évora, wiki: Évora, at: [38.5725, -7.9073], mode: bus, travelMinutes: 100, minutes: 300, fare: 25, fee: 7, closed: [], note: "Walled Alentejo town with a Roman temple and a chapel lined with bones." }
   - { name: Óbidos, wiki: Óbidos, at: [39.3606, -9.1572], mode: bus, travelMinutes: 65, minutes: 210, fare: 19, fee: 0, closed: [], note: "Whitewashed village inside walls you can circle on top; there are no railings." }
+dayTripSights:
+  - { name: Pena Palace, wiki: "Pena Palace", at: [38.7876, -9.3906], area: Sintra, kind: palace, minutes: 120, hours: "09:30-18:30", fee: 20, best: morning, indoor: true, kids: true, note: "Red and yellow turrets on the summit; the timed ticket is for the door, half an hour above the gate." }
+  - { name: Quinta da Regaleira, wiki: "Quinta da Regaleira", at: [38.7963, -9.396], area: Sintra, kind: garden, minutes: 90, hours: "10:00-18:00", indoor: false, kids: true, note: "Go down the spiral well and come out through tunnels behind a waterfall." }
+  - { name: Castle of the Moors, wiki: "Castle of the Moors", at: [38.7925, -9.3893], area: Sintra, kind: castle, minutes: 60, hours: "09:30-18:00", fee: 12, indoor: false, kids: true, note: "Battlements along a granite ridge, with the Atlantic in view." }
+  - { name: Sintra National Palace, wiki: "Sintra National Palace", at: [38.7977, -9.3907], area: Sintra, kind: palace, minutes: 60, hours: "09:30-18:30", fee: 13, indoor: true, kids: false, note: "Two giant kitchen chimneys, and ceilings painted with swans and magpies." }
+  - { name: Cascais Old Town, wiki: "Cascais", at: [38.6972, -9.4207], area: Cascais, kind: neighbourhood, minutes: 60, fee: 0, indoor: false, kids: true, note: "Wave-patterned pavements between the station and the fishermen's beach." }
+  - { name: Boca do Inferno, wiki: "Boca do Inferno", at: [38.6913, -9.4306], area: Cascais, kind: viewpoint, minutes: 35, fee: 0, indoor: false, kids: true, note: "A collapsed sea cave that booms when the swell is up." }
+  - { name: Marechal Carmona Park, at: [38.6935, -9.4228], area: Cascais, kind: park, minutes: 45, fee: 0, indoor: false, kids: true, note: "Peacocks and shade beside a turreted villa and the striped lighthouse." }
+  - { name: Praia da Conceição, at: [38.7003, -9.4155], area: Cascais, kind: beach, minutes: 90, fee: 0, indoor: false, kids: true, note: "Calm water two minutes from the train, where the promenade to Estoril starts." }
 tips:
   - "Load a Navegante card with zapping credit to use the metro, trams, ferries and the Sintra train."
   - "Board tram 28 before 09:00 at either terminus for a seat, and watch for pickpockets."

@@ -65,6 +65,10 @@ dayTrips:
   - { name: Segovia, wiki: Segovia, at: [40.9481, -4.1184], mode: rail, travelMinutes: 55, minutes: 330, fare: 28, fee: 10, closed: [], note: "Walk from the Roman aqueduct to the Alcázar, with roast pig between." }
   - { name: El Escorial, wiki: El Escorial, at: [40.589, -4.1478], mode: bus, travelMinutes: 60, minutes: 240, fare: 9, fee: 14, closed: [mon], note: "Philip II's granite monastery, with a frescoed library and royal crypt." }
   - { name: Aranjuez, wiki: Royal Palace of Aranjuez, at: [40.0365, -3.6089], mode: rail, travelMinutes: 50, minutes: 270, fare: 9, fee: 9, closed: [mon], note: "Spring palace with a porcelain room and riverside gardens." }
+dayTripSights:
+  - { name: Aqueduct of Segovia, wiki: "Aqueduct of Segovia", at: [40.9481, -4.1184], area: Segovia, kind: landmark, minutes: 35, fee: 0, best: morning, indoor: false, kids: true, note: "Two tiers of Roman arches without mortar; climb the steps at the wall." }
+  - { name: Alcázar of Segovia, wiki: "Alcázar of Segovia", at: [40.9525, -4.1325], area: Segovia, kind: castle, minutes: 90, hours: "10:00-18:00", fee: 10, indoor: true, kids: true, note: "Slate spires on a rock shaped like a prow." }
+  - { name: Segovia Cathedral, wiki: "Segovia Cathedral", at: [40.9503, -4.1254], area: Segovia, kind: worship, minutes: 50, indoor: true, kids: false, note: "Spain's last great Gothic church, on the Plaza Mayor." }
 tips:
   - "Lunch starts around 14:00 and dinner seldom before 21:00."
   - "The Prado is free for its last two hours, but the queue is long."

@@ -68,6 +68,10 @@ dayTrips:
   - { name: Disneyland Paris, wiki: Disneyland Paris, at: [48.8687, 2.7818], mode: rail, travelMinutes: 45, minutes: 480, fare: 5.1, fee: 90, closed: [], note: "RER A stops at the gates; dated tickets must be bought ahead." }
   - { name: Fontainebleau, wiki: Palace of Fontainebleau, at: [48.4022, 2.7006], mode: rail, travelMinutes: 65, minutes: 240, fare: 9, fee: 17, closed: [tue], note: "Renaissance galleries and Napoleon's throne room, with few queues." }
   - { name: Chartres, wiki: Chartres Cathedral, at: [48.4478, 1.4878], mode: rail, travelMinutes: 75, minutes: 240, fare: 40, fee: 0, closed: [], note: "The cathedral keeps most of its medieval glass; the old town lies below." }
+dayTripSights:
+  - { name: Palace of Versailles, wiki: "Palace of Versailles", at: [48.8048, 2.1203], area: Versailles, kind: palace, minutes: 135, hours: "09:00-17:30", closed: [mon], closedDates: ["05-01"], fee: 35, best: morning, indoor: true, kids: false, note: "Book an early slot, and go to the Hall of Mirrors before it fills." }
+  - { name: Gardens of Versailles, wiki: "Gardens of Versailles", at: [48.8075, 2.1105], area: Versailles, kind: garden, minutes: 80, hours: "08:00-18:00", ticketWith: Palace of Versailles, indoor: false, kids: true, note: "Groves and fountains down to the Grand Canal, where boats are for hire." }
+  - { name: Trianon and the Queen's Hamlet, wiki: "Petit Trianon", at: [48.8156, 2.1097], area: Versailles, kind: palace, minutes: 95, hours: "12:00-17:30", closed: [mon], closedDates: ["05-01"], ticketWith: Palace of Versailles, indoor: false, kids: true, note: "Marie Antoinette's retreat and her make-believe farm." }
 tips:
   - "Say bonjour on entering any shop or café before you ask for anything."
   - "Load metro tickets onto a phone or Navigo Easy card; the airports need a separate ticket."

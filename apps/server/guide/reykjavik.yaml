@@ -36,6 +36,13 @@ dayTrips:
   - { name: Golden Circle, wiki: Geysir, at: [64.3137, -20.2995], mode: bus, travelMinutes: 100, minutes: 300, fare: 12000, fee: 0, closed: [], essential: true, note: "Þingvellir's rift, the Strokkur geyser and Gullfoss in one loop." }
   - { name: Blue Lagoon, wiki: "Blue Lagoon (geothermal spa)", at: [63.88, -22.449], mode: bus, travelMinutes: 50, minutes: 210, fare: 8000, fee: 13000, closed: [], note: "Milky geothermal pool in lava; book, and check for volcanic closures." }
   - { name: South Coast, wiki: Skógafoss, at: [63.5321, -19.5113], mode: bus, travelMinutes: 140, minutes: 300, fare: 17000, fee: 0, closed: [], note: "Seljalandsfoss, Skógafoss and black beaches; stay far back from the waves." }
+dayTripSights:
+  - { name: Gullfoss, wiki: "Gullfoss", at: [64.3271, -20.1199], area: Golden Circle, kind: nature, minutes: 50, fee: 0, indoor: false, kids: true, note: "A glacial river drops in two steps into a gorge; the spray ices the path in winter." }
+  - { name: Geysir, wiki: "Geysir", at: [64.3137, -20.2995], area: Golden Circle, kind: landmark, minutes: 45, fee: 0, indoor: false, kids: true, note: "Strokkur erupts every few minutes; stand upwind." }
+  - { name: Þingvellir, wiki: "Þingvellir", at: [64.2559, -21.1299], area: Golden Circle, kind: nature, minutes: 75, fee: 0, best: morning, indoor: false, kids: true, note: "Walk down the rift to the rock where the old parliament met." }
+  - { name: Skógafoss, wiki: "Skógafoss", at: [63.5321, -19.5113], area: South Coast, kind: landmark, minutes: 55, fee: 0, indoor: false, kids: true, note: "A sixty-metre curtain of water, with stairs to the top." }
+  - { name: Seljalandsfoss, wiki: "Seljalandsfoss", at: [63.6156, -19.9886], area: South Coast, kind: nature, minutes: 40, fee: 0, best: morning, indoor: false, kids: true, note: "A path goes behind the fall, unless it is iced; wear waterproofs." }
+  - { name: Reynisfjara, wiki: "Reynisfjara", at: [63.4044, -19.0445], area: South Coast, kind: beach, minutes: 45, fee: 0, indoor: false, kids: false, note: "Black sand and basalt columns; obey the warning lights, as sudden waves kill." }
 tips:
   - "Keflavík airport is 45 minutes away, and coaches cost far less than taxis."
   - "Wash without a swimsuit before entering any pool."

@@ -67,6 +67,9 @@ dayTrips:
   - { name: Tivoli, wiki: "Tivoli, Lazio", at: [41.9633, 12.7958], mode: rail, travelMinutes: 60, minutes: 330, fare: 6, fee: 27, closed: [mon], note: "The fountains of Villa d'Este, then a local bus to Hadrian's Villa." }
   - { name: Orvieto, wiki: Orvieto, at: [42.717, 12.1133], mode: rail, travelMinutes: 80, minutes: 300, fare: 20, fee: 8, closed: [], note: "A funicular climbs to the striped cathedral, Etruscan caves and a double-stair well." }
   - { name: Castel Gandolfo, wiki: Castel Gandolfo, at: [41.7469, 12.6503], mode: rail, travelMinutes: 45, minutes: 240, fare: 5, closed: [sun], note: "The popes' summer palace and gardens above a crater lake you can swim in." }
+dayTripSights:
+  - { name: Villa d'Este, wiki: "Villa d'Este", at: [41.9633, 12.7958], area: Tivoli, kind: garden, minutes: 110, hours: "09:00-17:00", closed: [mon], fee: 15, indoor: false, kids: true, note: "Hundreds of fountains down a hillside, all worked by gravity." }
+  - { name: Hadrian's Villa, wiki: "Hadrian's Villa", at: [41.9431, 12.7746], area: Tivoli, kind: ruins, minutes: 150, hours: "09:00-17:00", fee: 12, best: morning, indoor: false, kids: true, note: "An emperor's estate the size of a town; make for the Canopus pool." }
 tips:
   - "Colosseum tickets go on sale 30 days ahead on the official site and sell out quickly."
   - "Cover shoulders and knees for St. Peter's, the Sistine Chapel and other churches."

@@ -74,6 +74,12 @@ dayTrips:
   - { name: Hakone, wiki: Hakone, at: [35.2324, 139.1069], mode: rail, travelMinutes: 110, minutes: 360, fare: 9500, closed: [], note: "A loop by mountain train, ropeway and lake boat, with hot springs on the way." }
   - { name: Lake Kawaguchi, wiki: Lake Kawaguchi, at: [35.515, 138.7567], mode: bus, travelMinutes: 120, minutes: 330, fare: 4400, fee: 0, closed: [], note: "Close views of Mount Fuji; check the cloud forecast before booking." }
   - { name: Mount Takao, wiki: Mount Takao, at: [35.6252, 139.2436], mode: rail, travelMinutes: 75, minutes: 240, fare: 1300, fee: 0, closed: [], note: "Forest trails or a funicular to a temple and a 599 m summit." }
+dayTripSights:
+  - { name: Great Buddha of Kamakura, wiki: "Kōtoku-in", at: [35.3167, 139.5357], area: Kamakura, kind: worship, minutes: 40, hours: "08:00-17:00", fee: 300, indoor: false, kids: true, note: "A bronze of the 1250s that has sat in the open since its hall was swept away." }
+  - { name: Hase-dera, wiki: "Hase-dera (Kamakura)", at: [35.3125, 139.533], area: Kamakura, kind: worship, minutes: 60, hours: "08:00-16:30", fee: 400, indoor: false, kids: true, note: "A tall gilded Kannon, a cave of carvings and a terrace over the bay." }
+  - { name: Tsurugaoka Hachimangu, wiki: "Tsurugaoka Hachimangū", at: [35.326, 139.5564], area: Kamakura, kind: worship, minutes: 50, fee: 0, indoor: false, kids: true, note: "The first shoguns' shrine, at the head of a long avenue from the sea." }
+  - { name: Komachi Street, at: [35.3212, 139.5523], area: Kamakura, kind: street, minutes: 45, fee: 0, indoor: false, kids: true, note: "Rice crackers, whitebait and sweet shops between the shrine and the station." }
+  - { name: Hokoku-ji, wiki: "Hōkoku-ji", at: [35.3199, 139.5692], area: Kamakura, kind: garden, minutes: 50, hours: "09:00-16:00", fee: 400, indoor: false, kids: false, note: "Green tea is served at the back of a small bamboo grove." }
 tips:
   - "A Suica or Pasmo card works on JR, both subway companies and buses, and in convenience stores."
   - "Trains stop around midnight and taxis add a late-night surcharge."

@@ -10,7 +10,7 @@ import {
 import { Refusal } from '../../refusal.ts';
 import type { Places } from '../places/places.ts';
 import { sightOf } from './destination/usual-sight.ts';
-import type { Destination, Sight } from './destination/types.ts';
+import { everySight, withParts, type Destination, type Sight } from './destination/types.ts';
 import { dayFrom } from './planner/day.ts';
 import { frameOf } from './planner/frame.ts';
 import { visitMinutes } from './planner/opening.ts';
@@ -35,10 +35,11 @@ function sightIn({ id, place, note, sight, start, end }: Stop): Sight {
 /** Changes one day of a plan and leaves the others as they are. */
 export function editorOf({ trip, days }: Plan, found: Destination, places: Places) {
   const planned = days.flatMap(({ stops }) => stops.filter(({ kind }) => kind === 'sight'));
-  const listed = [...found.sights, ...found.excursions];
+  const listed = everySight(found);
   const unlisted = planned.filter((stop) => listed.every(({ id }) => id !== stop.id)).map(sightIn);
   const setting = settingOf(trip, { ...found, sights: [...found.sights, ...unlisted] }, places);
-  const unused = listed.filter((sight) => planned.every(({ id }) => id !== sight.id));
+  const isPlanned = (sight: Sight) => planned.some(({ id }) => id === sight.id);
+  const unused = listed.filter((sight) => !withParts(sight).some(isPlanned));
 
   /** A day without one of its stops. */
   function opened(index: number, stopId?: string) {
@@ -53,14 +54,15 @@ export function editorOf({ trip, days }: Plan, found: Destination, places: Place
 
   /** An excursion takes a day to itself. */
   const canJoin = (sight: Sight, kept: Sight[]) =>
-    kept.length < MOST_SIGHTS_IN_DAY && (kept.length === 0 || ![sight, ...kept].some(({ reach }) => reach));
+    kept.length < MOST_SIGHTS_IN_DAY &&
+    kept.every((other) => (other.partOf ? other.partOf === sight.partOf : !other.reach && !sight.reach));
 
   function alternatives(index: number, replacing?: string): Alternative[] {
     const { removed, kept, frame, eatenAt } = opened(index, replacing);
     const anchors = removed ? [removed] : kept.length > 0 ? kept : [found.base];
     const fitting: Alternative[] = [];
     const candidates = (frame.stay ? unused : [])
-      .filter((sight) => canJoin(sight, kept))
+      .filter((sight) => canJoin(sight, kept) && [undefined, (removed ?? kept[0])?.partOf].includes(sight.partOf))
       .map((sight) => ({ sight, km: Math.min(...anchors.map((anchor) => distanceKm(anchor, sight))) }))
       .map((entry) => ({ ...entry, appeal: worthOf(entry.sight, trip) / (kept.length === 0 ? 1 : 1 + entry.km) }))
       .sort((a, b) => b.appeal - a.appeal);

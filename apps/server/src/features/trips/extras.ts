@@ -7,7 +7,7 @@ import { inGroupsOf, pagesReply } from '../../evidence/wikimedia/pages.ts';
 import type { Platform } from '../../platform.ts';
 import { DAY, SECOND } from '../../time.ts';
 import type { Media, Picture } from '../media/picture.ts';
-import type { Destination, Sight } from './destination/types.ts';
+import { everySight, type Destination, type Sight } from './destination/types.ts';
 
 export interface ExtrasParts {
   platform: Pick<Platform, 'now' | 'log'>;
@@ -51,15 +51,15 @@ async function commonsPhotos(sights: Sight[], wikimedia: Wikimedia, signal: Abor
 /** Gives each day that lacks one a photo of the best of its own sights that has any: the pack's, or else from Commons. */
 export async function withPhotos(days: TripDay[], destination: Destination, parts: ExtrasParts, signal: AbortSignal) {
   const { library, wikimedia, media } = parts;
-  const known = [...destination.sights, ...destination.excursions].filter(({ origin }) => origin !== 'model');
+  const known = everySight(destination).filter(({ origin }) => origin !== 'model');
   const sightsOf = ({ stops, photo }: TripDay) =>
     photo ? [] : known.filter((sight) => stops.some(({ id }) => id === sight.id));
 
   const pictures = new Map<Sight, Picture>();
   for (const sight of days.flatMap(sightsOf)) {
+    const town = (sight.partOf && sight.area) ?? destination.name;
     const picture =
-      (await library.photoOf(sight.wiki ?? sight.name, destination.name)) ??
-      (await library.photoOf(sight.name, destination.name));
+      (await library.photoOf(sight.wiki ?? sight.name, town)) ?? (await library.photoOf(sight.name, town));
     if (picture) pictures.set(sight, picture);
   }
   const wanted = days.map(sightsOf).filter((sights) => !sights.some((sight) => pictures.has(sight)));

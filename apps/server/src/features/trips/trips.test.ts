@@ -156,3 +156,13 @@ test('a stop can be swapped, removed and put back; its day re-times and the othe
     (await (await server.signIn()).post(`/answers/${id}/edits`, { type: 'remove', stopId: other?.sightId })).status,
   ).toBe(404);
 });
+
+test('a stop of a day trip is swapped only for another of the same place', async () => {
+  const { id, answer } = await ana.answer(await tripTo('Lisbon', { days: 4, pace: 'relaxed' }));
+  const day = answer.days?.find(({ title }) => title === 'Sintra');
+  const query = `day=${day?.index}&replacing=sight-pena-palace`;
+  const others = await ana.json<Alternative[]>(`/answers/${id}/alternatives?${query}`);
+  expect(others.map(({ place }) => place.name).sort()).toEqual(['Castle of the Moors', 'Sintra National Palace']);
+  const inTown = await ana.post(`/answers/${id}/edits`, { type: 'add', day: 0, sightId: others[0]?.sightId });
+  expect(await inTown.json()).toMatchObject({ code: 'bad_edit' });
+});

@@ -3,7 +3,7 @@ import type { Places } from '../../places/places.ts';
 import { distinctSights } from '../../places/sights/known-sight.ts';
 import { roughly } from '../planner/prices.ts';
 import { roadMinutes } from '../planner/travel.ts';
-import { sightId } from './from-guide.ts';
+import { sightId } from './guide-sights.ts';
 import type { Sight, Spot } from './types.ts';
 
 const REACH_KM = 110;
@@ -58,13 +58,16 @@ export function excursionsAround(
     .sort((a, b) => b.fame - a.fame)
     .slice(0, 40);
 
-  const candidates = [
+  const candidates: (Spot & { note: string; renown: number; known?: Partial<Sight> })[] = [
     ...guides.map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideCity })),
     ...places
       .townEntriesAround(base, REACH_KM)
       .map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideTown })),
-    ...guides.flatMap(({ dayTrips }) =>
-      dayTrips.map(({ name, at }) => ({ name, ...at, note: 'A well-known day out.', renown: renownOf.landmark })),
+    ...guides.flatMap((city) =>
+      city.dayTrips.map(({ name, at, minutes, closed, months, wiki }) => ({
+        ...{ name, ...at, note: `Often visited from ${city.name}.`, renown: renownOf.landmark },
+        known: { minutes, closedOn: closed, months, wiki },
+      })),
     ),
     ...towns.flatMap(({ name, lat, lon, population }) => {
       const sights = distinctSights(
@@ -92,7 +95,7 @@ export function excursionsAround(
     if (kept.length === MOST_EXCURSIONS || (isSuburb && !isGuideCity) || hasPlainTown) continue;
     const outing = outingTo(place, base, places, lunchPrice);
     if (outing.reach?.mode !== 'car' || outing.reach.minutes > LONGEST_RIDE_MINUTES) continue;
-    kept.push({ ...outing, note: place.note, rank: kept.length });
+    kept.push({ ...outing, ...place.known, note: place.note, rank: kept.length });
   }
   return kept;
 }

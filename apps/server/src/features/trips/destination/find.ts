@@ -94,6 +94,6 @@ export async function findDestination(
 ): Promise<{ destination: Destination; missing: string[] }> {
   const entry = guideFor(sources.places, asked);
   return entry
-    ? { destination: fromGuide(entry, asked), missing: [] }
+    ? { destination: fromGuide(entry, asked, sources.places), missing: [] }
     : outsideGuide(asked, rates, sources, signal, asksModel);
 }

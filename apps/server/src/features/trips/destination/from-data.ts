@@ -4,12 +4,12 @@ import { placeKey } from '../../places/names.ts';
 import type { Places } from '../../places/places.ts';
 import { classifySight } from '../../places/sights/classify.ts';
 import { distinctSights, type KnownSight } from '../../places/sights/known-sight.ts';
-import type { TownEntry } from '../guide/entry.ts';
 import { guideSource } from '../guide/source.ts';
 import { roughly } from '../planner/prices.ts';
+import { withExcursionSights } from './excursion-sights.ts';
 import { excursionsAround, landmarkOuting } from './excursions.ts';
 import { Unplannable, type Destination } from './types.ts';
-import { sightOf, type Candidate } from './usual-sight.ts';
+import { highlightsOf, sightOf, type Candidate } from './usual-sight.ts';
 
 export type Surroundings = ReturnType<typeof surroundingsOf>;
 
@@ -74,16 +74,6 @@ export function worthVisiting(candidates: Candidate[], { base }: Surroundings, p
     .map(({ sight }) => sight);
 }
 
-function highlightsOf(entry?: TownEntry): Candidate[] {
-  return (entry?.sights ?? []).map(({ note, wiki = null, ...sight }) => ({
-    ...sight,
-    renown: Infinity,
-    description: note,
-    wiki,
-    image: null,
-  }));
-}
-
 /** A place without a full entry in the guide. `found` adds to the sights of its short entry and of the pack. */
 export function fromData(around: Surroundings, found: Candidate[], places: Places, rates: Rates): Destination {
   const { asked, name, base, entry, country, timeZone, people, radiusKm } = around;
@@ -124,7 +114,7 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
   const drives = ['US', 'CA', 'AU', 'NZ'].includes(country) && people < 500_000;
   const unique = distinctSights([...sights, ...excursions], Infinity);
   const stay = { ...base, name: `central ${base.name}` };
-  return {
+  const destination: Destination = {
     ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, costs },
     base: stay,
     currency: rate ? local : 'USD',
@@ -142,4 +132,5 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
     ],
     sources: entry ? [{ source: guideSource(entry, 'Main sights and tips') }] : [],
   };
+  return withExcursionSights(destination, places);
 }

@@ -1,8 +1,10 @@
 import { distanceKm, shortName, type Place, type Point } from '@visual-ai-answer/contract';
-import { placeKey, placeWords } from '../../places/names.ts';
+import { placeKey } from '../../places/names.ts';
 import type { Places } from '../../places/places.ts';
 import type { GuideEntry } from '../guide/entry.ts';
 import { guideSource } from '../guide/source.ts';
+import { withExcursionSights } from './excursion-sights.ts';
+import { sightId, sightsOf } from './guide-sights.ts';
 import type { Destination, Sight } from './types.ts';
 
 const SUBURB_KM = 22;
@@ -11,10 +13,6 @@ const BESIDE_SIGHT_KM = 4;
 const FARTHEST_SIGHT_KM = 60;
 /** Closer to the centre than this, a place is the city itself and needs no explaining. */
 const IN_TOWN_KM = 8;
-
-export function sightId(name: string): string {
-  return `sight-${placeWords(name).join('-')}`;
-}
 
 /** The guide that covers a place: its own, or that of the city whose suburb or landmark it is. */
 export function guideFor(places: Places, place: Point): GuideEntry | undefined {
@@ -27,19 +25,6 @@ export function guideFor(places: Places, place: Point): GuideEntry | undefined {
     const isClose = km < SUBURB_KM || entry.sights.some(({ at }) => distanceKm(at, place) < BESIDE_SIGHT_KM);
     return isClose && entry.country === country && places.landmassAt(place) === places.landmassAt(entry.center);
   });
-}
-
-function sightsOf({ sights }: GuideEntry): Sight[] {
-  return sights.map(({ at, kind, closed, ticketWith, ...sight }, rank) => ({
-    ...sight,
-    ...at,
-    id: sightId(sight.name),
-    category: kind,
-    rank,
-    closedOn: closed,
-    ticketWith: ticketWith && sightId(ticketWith),
-    origin: 'guide',
-  }));
 }
 
 function excursionsOf({ dayTrips, costs }: GuideEntry): Sight[] {
@@ -71,14 +56,14 @@ function markWanted(sights: Sight[], asked: Place, isOutOfTown: boolean): void {
   if (wanted) wanted.wanted = true;
 }
 
-export function fromGuide(entry: GuideEntry, asked: Place): Destination {
+export function fromGuide(entry: GuideEntry, asked: Place, places: Places): Destination {
   const { name, center, country, timeZone, currency, getAround, base, costs, meals, tips } = entry;
-  const [sights, excursions] = [sightsOf(entry), excursionsOf(entry)];
+  const [sights, excursions] = [sightsOf(entry.sights), excursionsOf(entry)];
   const km = Math.round(distanceKm(center, asked));
   const isTheCity = [name, ...entry.aliases].some((known) => placeKey(known) === placeKey(shortName(asked)));
   if (!isTheCity && km > 0) markWanted([...sights, ...excursions], asked, km > IN_TOWN_KM);
 
-  return {
+  const destination: Destination = {
     ...{ name, center, country, timeZone, currency, getAround, costs, meals, tips, sights, excursions },
     inGuide: true,
     highAltitude: entry.highAltitude,
@@ -88,4 +73,5 @@ export function fromGuide(entry: GuideEntry, asked: Place): Destination {
     warnings: !isTheCity && km > IN_TOWN_KM ? [`The plan is based in ${name}, ${km} km from ${shortName(asked)}.`] : [],
     sources: [{ source: guideSource(entry, 'Sights, usual hours, fees, costs and tips') }],
   };
+  return withExcursionSights(destination, places, sightsOf(entry.dayTripSights));
 }

@@ -4,6 +4,13 @@ export interface Spot extends Point {
   name: string;
 }
 
+/** The way from the base to a place out of town, and its return fare for one. */
+export interface Reach {
+  mode: Leg['mode'];
+  minutes: number;
+  fare: number;
+}
+
 export interface Sight extends Spot {
   id: string;
   category: SightCategory;
@@ -26,8 +33,14 @@ export interface Sight extends Spot {
   best?: 'morning' | 'sunset' | 'evening';
   /** Reached only by boat. */
   ferry?: boolean;
-  /** For an excursion: the way there from the base, and its return fare for one. */
-  reach?: { mode: Leg['mode']; minutes: number; fare: number };
+  /** For an excursion and its parts. */
+  reach?: Reach;
+  /** The sights that an excursion is made of, best first. */
+  parts?: Sight[];
+  /** The id of the excursion that it is a part of. */
+  partOf?: string;
+  /** For the day of an excursion. */
+  tip?: string;
   /** An excursion that many come for, so that even a short trip makes room for it. */
   essential?: boolean;
   note: string;
@@ -77,6 +90,15 @@ export interface Destination {
   warnings: string[];
   /** Each is listed if the trip visits one of its `stopIds`, or always if it has none. */
   sources: { source: Omit<Source, 'n'>; stopIds?: string[] }[];
+}
+
+/** The stops that can stand for a sight or an excursion. */
+export function withParts(sight: Sight): Sight[] {
+  return [sight, ...(sight.parts ?? [])];
+}
+
+export function everySight({ sights, excursions }: Destination): Sight[] {
+  return [...sights, ...excursions.flatMap(withParts)];
 }
 
 /** A trip that cannot be planned. The message tells the traveller why, and what to change. */

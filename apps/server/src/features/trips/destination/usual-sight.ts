@@ -1,6 +1,7 @@
 import type { SightCategory } from '@visual-ai-answer/contract';
 import type { KnownSight } from '../../places/sights/known-sight.ts';
-import { sightId } from './from-guide.ts';
+import type { TownEntry } from '../guide/entry.ts';
+import { sightId } from './guide-sights.ts';
 import type { Sight } from './types.ts';
 
 export type Candidate = KnownSight & { minutes?: number; unconfirmed?: boolean };
@@ -37,6 +38,16 @@ const forChildren = new Set<SightCategory>([
   'amusement',
 ]);
 const freeToEnter = new Set<SightCategory>(['park', 'square', 'street', 'neighbourhood', 'market', 'beach']);
+
+export function highlightsOf(entry?: TownEntry): Candidate[] {
+  return (entry?.sights ?? []).map(({ note, wiki = null, ...sight }) => ({
+    ...sight,
+    renown: Infinity,
+    description: note,
+    wiki,
+    image: null,
+  }));
+}
 
 /** A sight of which little is known is taken to be like most of its kind. */
 export function sightOf(candidate: Candidate, rank: number): Sight {

@@ -89,8 +89,14 @@ export const guideEntrySchema = z
       z.strictObject({ name: text, at: point, only: z.enum(['lunch', 'dinner']).optional(), note: text }),
     ),
     dayTrips: z.array(dayTrip),
+    /** Each has the name of its day trip as its area. */
+    dayTripSights: z.array(sight).default([]),
     tips: z.array(text),
   })
+  .refine(
+    ({ dayTrips, dayTripSights }) => dayTripSights.every(({ area }) => dayTrips.some(({ name }) => name === area)),
+    'the area of each of dayTripSights must be the name of a day trip',
+  )
   .refine(
     ({ sights }) => sights.every(({ ticketWith }) => !ticketWith || sights.some(({ name }) => name === ticketWith)),
     'ticketWith must be the name of another sight',

@@ -1,6 +1,6 @@
 import { currencyNames, distanceKm } from '@visual-ai-answer/contract';
 import { expect, test } from 'vitest';
-import { sightId } from '../destination/from-guide.ts';
+import { sightId } from '../destination/guide-sights.ts';
 import { openPlanner, sightNames } from '../testing/planning.ts';
 import { guideDocuments } from './documents.ts';
 import { readGuide, readTownEntries } from './read.ts';

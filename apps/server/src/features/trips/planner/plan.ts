@@ -1,8 +1,10 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { formatDuration, sumMoney, type Rates, type Trip, type TripDay } from '@visual-ai-answer/contract';
+import { withParts } from '../destination/types.ts';
 import { dayOf } from '../journey/timetable.ts';
 import { dayFrom, withOwnTitles } from './day.ts';
 import { fillDay } from './fill-day.ts';
+import { fillExcursion } from './fill-excursion.ts';
 import { frameOf, type Setting } from './frame.ts';
 import { lightness, outline, roomIn } from './outline.ts';
 import { priceNotesOf, withPrices } from './prices.ts';
@@ -35,7 +37,7 @@ export async function timeDays(tripId: string, setting: Setting): Promise<TripDa
     const later = forSights.filter(({ index }) => index > frame.index);
     const minutes = roomIn(frame, setting) * lightness(left, [frame, ...later], setting);
     const excursion = setAside.get(frame) ?? 'free';
-    const outing = excursion === 'free' ? [] : [excursion];
+    const outing = excursion === 'free' ? [] : fillExcursion(excursion, frame, eatenAt, setting);
     const sights = forSights.includes(frame) ? fillDay({ frame, left, later, minutes, eatenAt }, setting) : outing;
     left = left.filter((sight) => !sights.includes(sight));
     const timeline =
@@ -55,7 +57,7 @@ function warningsOf(days: TripDay[], setting: Setting): string[] {
   const frames = days.map(({ index }) => frameOf(index, setting));
   const stopIds = new Set(days.flatMap(({ stops }) => stops.map(({ id }) => id)));
   const missed = [...destination.sights, ...destination.excursions].find(
-    ({ wanted, id }) => wanted && !stopIds.has(id),
+    (sight) => sight.wanted && !withParts(sight).some(({ id }) => stopIds.has(id)),
   );
   return [
     ...destination.warnings,

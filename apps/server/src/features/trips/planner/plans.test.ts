@@ -211,6 +211,18 @@ describe('the days', () => {
     },
   );
 
+  test('a day trip is timed sight by sight, and its fare is paid once', async () => {
+    const day = (await plan('Paris', 'Lisbon', { days: 4 })).days.find(({ title }) => title === 'Sintra');
+    expect(sightNames([day])).toEqual(expect.arrayContaining(['Pena Palace', 'Quinta da Regaleira']));
+    expect(day?.legs.filter(({ mode }) => mode === 'rail')).toHaveLength(2);
+    expect(day?.stops[0]?.priceBase).toBe(10);
+  });
+
+  test('a day out from a small town takes its sights from the entry of the place that it goes to', async () => {
+    const day = (await plan('Munich', 'Bad Tolz')).days.find(({ title }) => title === 'Innsbruck');
+    expect(sightNames([day])).toContain('Golden Roof');
+  });
+
   test('no day has two observation decks, or the title of another', async () => {
     const { days } = await plan('London', 'New York', { days: 5 });
     const decksOn = (day: TripDay) => sightNames([day]).filter((name) => /Empire State|Top of the Rock/.test(name));

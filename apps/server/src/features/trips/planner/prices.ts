@@ -7,7 +7,7 @@ import {
   type Stop,
   type TripDay,
 } from '@visual-ai-answer/contract';
-import type { Sight } from '../destination/types.ts';
+import { everySight, type Sight } from '../destination/types.ts';
 import type { Setting } from './frame.ts';
 
 type Price = Pick<Stop, 'priceBase' | 'cost'>;
@@ -45,7 +45,7 @@ export function withPrices(days: TripDay[], setting: Setting, rates: Rates): Tri
   const { travelers } = request;
   const cars = Math.ceil(travelers / SEATS_IN_CAR);
   const rooms = Math.ceil(travelers / 2);
-  const sights = new Map([...destination.sights, ...destination.excursions].map((sight) => [sight.id, sight]));
+  const sights = new Map(everySight(destination).map((sight) => [sight.id, sight]));
   const ticketsHeld = new Set<string>();
 
   function price(category: CostCategory, amount: number, basis: string): Price {
@@ -71,9 +71,8 @@ export function withPrices(days: TripDay[], setting: Setting, rates: Rates): Tri
   }
 
   function faresOf({ stops, legs }: TripDay): number {
-    const reachAt = (at: number) => sights.get(stops[at]?.id ?? '')?.reach;
-    const reach = stops.map((_, at) => reachAt(at)).find(Boolean);
-    const inTown = legs.filter(({ mode, minutes }) => mode !== reach?.mode || minutes !== reach.minutes);
+    const reach = stops.map(({ id }) => sights.get(id)?.reach).find(Boolean);
+    const inTown = legs.filter(({ mode }) => mode !== reach?.mode);
     const hire = inTown.some(({ mode }) => mode === 'car') ? costs.room * CAR_HIRE_SHARE * cars : 0;
     return roughly(inTown.reduce((sum, leg) => sum + fareOf(leg), hire) + (reach?.fare ?? 0) * travelers);
   }

@@ -5,6 +5,8 @@ import { shortestTours } from './tours.ts';
 
 /** A day's route may be this much longer than the shortest, to meet hours and meal times. */
 const ROUTE_SLACK = 0.035;
+/** Most of a day out is the way there and back. About this share of its route lies between its sights. */
+const EXCURSION_SHARE = 0.25;
 const MOST_TOURS = 14;
 /** One percent of extra distance is as bad as this many minutes of waiting. */
 const MINUTES_PER_PERCENT = 8;
@@ -27,10 +29,12 @@ function withMeals(order: Sight[], { meals }: Frame): Step[][] {
 
 function* timelinesOf(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting, slack: number) {
   const limit = slack > ROUTE_SLACK ? MOST_TOURS * 10 : MOST_TOURS;
-  for (const { order, excess } of shortestTours(setting.destination.base, sights, slack, limit)) {
+  const share = sights.some(({ reach }) => reach) ? EXCURSION_SHARE : 1;
+  for (const { order, excess } of shortestTours(setting.destination.base, sights, slack * share, limit)) {
     for (const steps of withMeals(order, frame)) {
       const timeline = timeSteps(steps, frame, eatenAt, setting);
-      if (timeline) yield { ...timeline, awkwardness: timeline.awkwardness + excess * 100 * MINUTES_PER_PERCENT };
+      if (timeline)
+        yield { ...timeline, awkwardness: timeline.awkwardness + (excess / share) * 100 * MINUTES_PER_PERCENT };
     }
   }
 }

@@ -32,7 +32,9 @@ export async function solve({ id, request, destination, places, rates, onStage }
     const sound = {
       ...destination,
       sights: destination.sights.filter(isSound),
-      excursions: destination.excursions.filter(isSound),
+      excursions: destination.excursions
+        .filter(isSound)
+        .map((excursion) => ({ ...excursion, parts: excursion.parts?.filter(isSound) })),
     };
     onStage?.('timing days');
     const setting = settingOf(

@@ -24,7 +24,7 @@ export function tableBeside(meal: MealName, sight: Sight, { destination }: Setti
   const note =
     isRemote && farFromKitchens.has(category) ? 'There may be few places to eat here, so bring something.' : '';
   const word = category === 'neighbourhood' ? 'in' : minutes >= 180 ? 'at' : 'near';
-  const title = reach ? `A break for ${meal}` : `${mealTitles[meal]} ${word} ${name}`;
+  const title = category === 'excursion' ? `A break for ${meal}` : `${mealTitles[meal]} ${word} ${name}`;
   return { name, lat, lon, ferry, reach, area, note, title };
 }
 

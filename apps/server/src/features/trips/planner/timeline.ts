@@ -34,14 +34,12 @@ const upToFive = (minutes: number) => Math.ceil(minutes / 5) * 5;
 const downToFive = (minutes: number) => Math.floor(minutes / 5) * 5;
 const sightIn = (step?: Step) => (typeof step === 'string' ? undefined : step);
 
-function earliestStart([first]: Step[], frame: Frame, { rhythm }: Setting): number {
-  const excursion = sightIn(first);
+function earliestStart(steps: Step[], frame: Frame, { rhythm }: Setting): number {
+  const excursion = sightIn(steps[0]);
   if (!excursion?.reach || frame.arrives) return frame.free.from;
   const { minutes } = excursion.reach;
-  const needed = Math.min(
-    EXCURSION.thereBy - minutes,
-    EXCURSION.backBy - 2 * minutes - excursion.minutes - rhythm.lunch,
-  );
+  const visiting = steps.reduce((sum, step) => sum + (sightIn(step)?.minutes ?? 0), 0);
+  const needed = Math.min(EXCURSION.thereBy - minutes, EXCURSION.backBy - 2 * minutes - visiting - rhythm.lunch);
   return Math.max(EARLIEST_START, Math.min(frame.free.from, downToFive(needed)));
 }
 

@@ -1,7 +1,7 @@
 import { instantOf, type TripDay } from '@visual-ai-answer/contract';
 import { fold } from '../../../text/words.ts';
 import { HOUR } from '../../../time.ts';
-import type { Sight } from '../destination/types.ts';
+import { withParts, type Sight } from '../destination/types.ts';
 import { monthOf, type Setting } from './frame.ts';
 
 const TIPS_PER_DAY = 2;
@@ -25,6 +25,8 @@ function isInSeason(tip: string, date: string): boolean {
 
 /** People say "St. Peter's" for the basilica, and "Statue of Liberty" for it and Ellis Island. */
 const everydayName = (name: string) => name.replace(/(?<=['’]s) (?:Basilica|Cathedral|Church)$|(?<=\S \S+) and .*/, '');
+
+const idsOf = (sight: Sight) => withParts(sight).map(({ id }) => id);
 
 /** What can be said of any day from the plan itself. */
 function plainTips(day: TripDay, { destination, journey }: Setting): string[] {
@@ -62,6 +64,10 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
   const general: string[] = [];
   const isVisited = (day: TripDay, ids: string[]) => day.stops.some(({ id }) => ids.includes(id));
 
+  for (const excursion of excursions) {
+    const day = days.find((other) => isVisited(other, idsOf(excursion)));
+    if (day && excursion.tip && isInSeason(excursion.tip, day.date)) tips[day.index]?.push(excursion.tip);
+  }
   for (const tip of destination.tips) {
     const text = fold(tip);
     // What a tip is about comes early in it.
@@ -70,7 +76,7 @@ export function withTips(days: TripDay[], setting: Setting): TripDay[] {
     const isNamed = (sight: Sight) => names(everydayName(sight.name));
     // A tip for a day out may also name the square that its train leaves from.
     const named = excursions.some(isNamed) ? excursions.filter(isNamed) : sights.filter(isNamed);
-    const ids = (named.length > 0 ? named : sights.filter(({ area }) => names(area))).map(({ id }) => id);
+    const ids = (named.length > 0 ? named : sights.filter(({ area }) => names(area))).flatMap(idsOf);
     const inSeason = days.filter((day) => isInSeason(tip, day.date));
     const airport = journey?.route.flight?.away;
     if ((/\bairport\b/.test(text) || (airport && tip.includes(airport.code))) && named.length === 0) {

@@ -8,6 +8,7 @@ const SHORTEST_LEG_MINUTES = 5;
 /** Streets against the straight line. */
 const DETOUR = { walk: 1.2, road: 1.4 };
 const SAME_ISLAND_KM = 0.9;
+export const SAME_TOWN_KM = 6;
 const BOARDING_MINUTES = 10;
 
 /** Door to door, from the straight distance. Fitted to one half of the Helsinki Region Travel Time Matrix. */
@@ -37,7 +38,9 @@ export function legBetween(
   const km = distanceKm(from, to);
   const walk = leg('walk', minutesBy.walk(km), km * DETOUR.walk);
   const reach = from.reach ?? to.reach;
-  if (reach) return from.reach === to.reach ? walk : leg(reach.mode, reach.minutes, km * DETOUR.walk);
+  if (reach && !(from.reach && to.reach)) return leg(reach.mode, reach.minutes, km * DETOUR.walk);
+  const staysAboard = reach?.mode === 'car' ? km > longestWalkKm : reach?.mode === 'bus' && km > SAME_TOWN_KM;
+  if (reach && staysAboard) return leg(reach.mode, roadMinutes(km), km * DETOUR.road);
   if (from.ferry || to.ferry) {
     const isSameIsland = from.ferry === to.ferry && from.area === to.area && km < SAME_ISLAND_KM;
     return isSameIsland ? walk : leg('ferry', minutesBy.transit(km) + BOARDING_MINUTES, km);

@@ -22,7 +22,7 @@ export async function openPlanner() {
 
   function destinationAt(asked: Place): Destination {
     const entry = guideFor(places, asked);
-    return entry ? fromGuide(entry, asked) : fromData(surroundingsOf(places, asked), [], places, bundledRates);
+    return entry ? fromGuide(entry, asked, places) : fromData(surroundingsOf(places, asked), [], places, bundledRates);
   }
 
   /** Three balanced days for two from Tuesday 14 May 2030, unless changed. */
