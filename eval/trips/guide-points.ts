@@ -29,8 +29,8 @@ function fromGeohash(hash: string): Point {
 
 /** Each of the guide's sights that the data has by name, with the distance to the data's nearest point of that name. */
 export function guidePointErrors(options: RunOptions) {
-  const full = readGuide().flatMap(({ name: city, sights }) =>
-    sights.map((sight) => ({ ...sight, city, km: Infinity })),
+  const full = readGuide().flatMap(({ name: city, sights, dayTripSights }) =>
+    [...sights, ...dayTripSights].map((sight) => ({ ...sight, city, km: Infinity })),
   );
   const short = readTownEntries().flatMap(({ name: city, sights }) =>
     sights.map(({ lat, lon, category: kind, ...sight }) => ({ ...sight, kind, at: { lat, lon }, city, km: Infinity })),

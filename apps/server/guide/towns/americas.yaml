@@ -290,3 +290,40 @@
     - [Beacon Hill Park, 48.412, -123.363, park, 60, "Peacocks and a shore facing the Olympic Mountains.", "Beacon_Hill_Park"]
     - [Fisherman's Wharf, 48.423, -123.383, neighbourhood, 40, "Floating homes and food stands."]
     - [Fan Tan Alley, 48.429, -123.368, street, 25, "A very narrow lane in Canada's oldest Chinatown.", "Fan_Tan_Alley"]
+- name: Houston
+  country: US
+  center: [29.758, -95.365]
+  food: "Tex-Mex, brisket and Viet-Cajun crawfish."
+  tip: "The Red Line tram links downtown with the Museum District; the rest needs a car."
+  sights:
+    - [Museum of Fine Arts Houston, 29.7256, -95.3905, gallery, 150, "Three buildings joined by tunnels of light.", "Museum of Fine Arts, Houston"]
+    - [Houston Museum of Natural Science, 29.722, -95.3895, museum, 140, "Dinosaurs, gems and a butterfly house.", "Houston Museum of Natural Science"]
+    - [Menil Collection, 29.7373, -95.3985, gallery, 90, "Surrealists in daylight, near the Rothko Chapel; shut Mondays and Tuesdays.", "Menil Collection"]
+    - [Buffalo Bayou Park, 29.7615, -95.385, park, 70, "Waterside trails under the skyline."]
+    - [Hermann Park, 29.718, -95.39, park, 60, "A Japanese garden and a miniature railway.", "Hermann Park"]
+    - [Waterwall Park, 29.736, -95.461, landmark, 25, "A horseshoe of falling water six storeys high."]
+- name: Dallas
+  country: US
+  center: [32.782, -96.8]
+  food: "Smoked brisket, tacos and frozen margaritas."
+  tip: "The old M-Line trolley runs from the Arts District through Uptown."
+  sights:
+    - [Sixth Floor Museum, 32.7798, -96.8085, museum, 110, "The Kennedy assassination, told at the window over Dealey Plaza.", "Sixth Floor Museum at Dealey Plaza"]
+    - [Dallas Museum of Art, 32.7877, -96.801, gallery, 110, "Five thousand years, with much ancient American gold.", "Dallas Museum of Art"]
+    - [Dallas Arboretum, 32.8225, -96.717, garden, 130, "Massed flowers on White Rock Lake.", "Dallas Arboretum and Botanical Garden"]
+    - [Perot Museum, 32.7869, -96.8066, museum, 130, "Hands-on science in a concrete cube.", "Perot Museum of Nature and Science"]
+    - [Reunion Tower, 32.7755, -96.809, viewpoint, 50, "A deck inside the lit ball.", "Reunion Tower"]
+    - [Klyde Warren Park, 32.7894, -96.8017, park, 35, "Lawns and food trucks on top of a freeway.", "Klyde Warren Park"]
+    - [Bishop Arts District, 32.749, -96.828, neighbourhood, 70, "Small shops and pie in Oak Cliff."]
+- name: La Paz
+  country: BO
+  center: [-16.498, -68.137]
+  food: "Salteñas in the morning, and peanut soup at lunch."
+  tip: "The city lies at 3,600 m and its airport higher, so do little on the first day."
+  sights:
+    - [Mi Teleférico, -16.4915, -68.1445, viewpoint, 80, "Ride the red cable car from the old station to the rim at El Alto.", "Mi Teleférico"]
+    - [Witches' Market, -16.4975, -68.1385, market, 45, "Herbs, charms and offerings for Pachamama.", "The Witches' Market"]
+    - [Basilica of San Francisco, -16.4963, -68.1372, worship, 50, "Andean faces and birds are carved into its baroque front."]
+    - [Plaza Murillo, -16.4957, -68.1336, square, 30, "The congress clock runs anticlockwise.", "Plaza Murillo"]
+    - [Valle de la Luna, -16.5675, -68.094, nature, 70, "Paths among spires of eroded clay.", "Valle de la Luna (Bolivia)"]
+    - [Calle Jaén, -16.492, -68.136, street, 50, "A cobbled colonial lane of small museums."]

@@ -368,3 +368,67 @@
     - [Malioboro, -7.793, 110.366, street, 70, "Batik stalls down to Beringharjo market."]
     - [Sonobudoyo Museum, -7.802, 110.364, museum, 60, "Shadow puppets, masks and krises.", "Sonobudoyo_Museum"]
     - [Kotagede, -7.828, 110.399, neighbourhood, 70, "Silversmiths in the old capital.", Kotagede]
+- name: Baku
+  country: AZ
+  center: [40.371, 49.838]
+  food: "Saffron plov, stuffed qutab flatbreads and tea with jam."
+  tip: "One rechargeable card pays for the metro, the buses and the airport express."
+  sights:
+    - [Icherisheher, 40.3663, 49.8352, neighbourhood, 80, "The walled town of caravanserais and wooden balconies.", "Old City (Baku)"]
+    - [Palace of the Shirvanshahs, 40.3661, 49.8335, palace, 70, "Sandstone courts, tombs and a bath of the 1400s.", "Palace of the Shirvanshahs"]
+    - [Heydar Aliyev Center, 40.3959, 49.8678, gallery, 90, "Zaha Hadid's building without a straight line.", "Heydar Aliyev Center"]
+    - [Maiden Tower, 40.3661, 49.8372, castle, 40, "No one is sure what it was built for.", "Maiden Tower (Baku)"]
+    - [Highland Park, 40.3575, 49.829, viewpoint, 50, "A terrace over the bay, under the Flame Towers."]
+    - [Carpet Museum, 40.36, 49.8355, museum, 70, "Shaped like a rug being unrolled.", "Azerbaijan Carpet Museum"]
+    - [Baku Boulevard, 40.368, 49.845, street, 60, "The long promenade by the Caspian.", "Baku Boulevard"]
+- name: Yerevan
+  country: AM
+  center: [40.181, 44.514]
+  food: "Khorovats barbecue, dolma and lavash."
+  tip: "The street fountains, called pulpulaks, run with cold drinking water."
+  sights:
+    - [Cascade, 40.191, 44.5155, viewpoint, 75, "A giant stairway of sculpture, with Ararat on clear mornings.", "Yerevan Cascade"]
+    - [Republic Square, 40.1777, 44.5126, square, 30, "Curved fronts of pink and yellow tuff.", "Republic Square, Yerevan"]
+    - [Tsitsernakaberd, 40.1858, 44.4906, museum, 100, "The memorial and museum of the Armenian genocide.", "Tsitsernakaberd"]
+    - [Matenadaran, 40.192, 44.521, museum, 70, "Illuminated manuscripts from fifteen centuries.", "Matenadaran"]
+    - [Temple of Garni, 40.1123, 44.7302, ruins, 90, "A classical colonnade above a gorge of basalt pipes.", "Garni Temple"]
+    - [History Museum of Armenia, 40.1787, 44.5142, museum, 80, "Bronze Age wagons and the oldest known leather shoe.", "History Museum of Armenia"]
+    - [Vernissage, 40.175, 44.518, market, 50, "Carpets, chess sets and duduks.", "Yerevan Vernissage"]
+- name: Kolkata
+  country: IN
+  center: [22.556, 88.352]
+  food: "Kathi rolls, fish in mustard and sweet curd."
+  tip: "The metro is the quickest way north and south; most museums close on Mondays."
+  sights:
+    - [Victoria Memorial, 22.5448, 88.3426, museum, 110, "A white marble hall of the Raj in wide gardens.", "Victoria Memorial, Kolkata"]
+    - [Howrah Bridge, 22.5851, 88.3469, landmark, 50, "See it from the flower market at its foot.", "Howrah Bridge"]
+    - [Indian Museum, 22.558, 88.351, museum, 110, "Buddhist railings from Bharhut, fossils and a mummy.", "Indian Museum, Kolkata"]
+    - [Dakshineswar Kali Temple, 22.655, 88.3577, worship, 70, "Nine spires by the Hooghly; phones stay outside.", "Dakshineswar Kali Temple"]
+    - [Kumartuli, 22.6, 88.3615, neighbourhood, 60, "Lanes where gods are modelled from straw and river clay.", "Kumortuli"]
+    - [Belur Math, 22.6325, 88.3564, worship, 60, "Ramakrishna's order has its calm home here; it shuts at midday.", "Belur Math"]
+    - [College Street, 22.5755, 88.3635, street, 50, "A mile of bookstalls, and the old Coffee House.", "College Street (Kolkata)"]
+- name: Colombo
+  country: LK
+  center: [6.928, 79.846]
+  food: "Hoppers, kottu and crab curry."
+  tip: "Cover shoulders and knees at temples, and do not pose with your back to a Buddha."
+  sights:
+    - [Gangaramaya Temple, 6.9167, 79.8566, worship, 70, "A temple crammed with gifts, with a shrine on the lake.", "Gangaramaya Temple"]
+    - [Galle Face Green, 6.925, 79.8445, park, 50, "Kites and prawn fritters by the ocean.", "Galle Face Green"]
+    - [Colombo National Museum, 6.91, 79.861, museum, 100, "The throne and crown of the kings of Kandy.", "National Museum of Colombo"]
+    - [Pettah, 6.937, 79.851, market, 80, "Each street has a trade, around a red-striped mosque."]
+    - [Dutch Hospital, 6.9335, 79.8437, landmark, 35, "Low tiled courtyards, now cafés.", "Old Colombo Dutch Hospital"]
+    - [Lotus Tower, 6.927, 79.8583, viewpoint, 60, "A deck in the bud, far above the city.", "Lotus Tower"]
+    - [Independence Memorial Hall, 6.904, 79.869, landmark, 30, "An open pavilion guarded by stone lions.", "Independence Memorial Hall"]
+- name: Casablanca
+  country: MA
+  center: [33.595, -7.618]
+  food: "Fried fish at the central market, and couscous on Fridays."
+  tip: "Non-Muslims see the great mosque only on its tours, most of which are in the morning."
+  sights:
+    - [Hassan II Mosque, 33.6083, -7.6325, worship, 100, "Built out over the Atlantic, with a roof that slides open.", "Hassan II Mosque"]
+    - [Habous Quarter, 33.577, -7.606, neighbourhood, 80, "Arcades of booksellers, olives and pastries."]
+    - [Mohammed V Square, 33.5915, -7.6195, square, 35, "Moorish and Art Deco offices around a fountain.", "Mohammed V Square"]
+    - [Old Medina, 33.6, -7.619, neighbourhood, 60, "Workaday lanes that lead to a sea bastion."]
+    - [Ain Diab Corniche, 33.5945, -7.677, street, 70, "Where the city strolls by the surf.", "Ain Diab"]
+    - [Central Market, 33.5945, -7.6115, market, 40, "Pick oysters or fish, and a stall will serve them."]

@@ -19,6 +19,7 @@ const FILLER_SHARE = 0.1;
 /** Where the guide names a town's sights, another must be this well known to join them. */
 const RENOWN_BESIDE_GUIDE = 12_000;
 const FARTHEST_TOWN_KM = 120;
+const AREA_KM = 25;
 /** A place this close to a town of the guide's short entries is in that town. */
 const IN_TOWN_KM = 4;
 /** Closer than this to a sight of the guide, another of its kind is the same one by another name. */
@@ -42,14 +43,19 @@ export function surroundingsOf(places: Places, asked: Place) {
   const centre = staysThere
     ? { name, lat: asked.lat, lon: asked.lon }
     : { name: town.name, lat: town.lat, lon: town.lon };
-  const [entry] = [asked, centre].flatMap((point) => places.townEntriesAround(point, IN_TOWN_KM));
-  const base = entry ? { name: entry.name, ...entry.center } : centre;
-  const radiusKm = isArea ? 25 : Math.min(14, 4 + Math.sqrt(town.population) / 100);
+  const [own] = [asked, centre].flatMap((point) => places.townEntriesAround(point, IN_TOWN_KM));
+  // A village that is a sight of its neighbour, as Positano is of Amalfi, shares that entry.
+  const entry =
+    own ??
+    places.townEntriesAround(asked, AREA_KM).find(({ sights }) => sights.some((sight) => distanceKm(sight, asked) < 1));
+  const base = own ? { name: own.name, ...own.center } : centre;
+  const radiusKm = isArea ? AREA_KM : Math.min(14, 4 + Math.sqrt(town.population) / 100);
   const { country, timeZone } = staysThere && listed ? listed : town;
   return {
     asked,
     name,
     base,
+    stayName: own?.stay ?? `central ${base.name}`,
     entry,
     country,
     timeZone,
@@ -107,19 +113,20 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
     !highlights.some((other) => other.category === sight.category && distanceKm(other, sight) < SAME_SIGHT_KM);
   const others = [...highlights, ...worthVisiting([...around.known, ...found], around, places).filter(addsSomething)];
   const sights = distinctSights(isLandmark && isInTown ? [itself, ...others] : others, MOST_SIGHTS).map(sightOf);
-  const excursions = excursionsAround(places, base, radiusKm, people, costs.lunch);
+  // From a place with sights of its own, no town is worth a day for its size alone.
+  const excursions = excursionsAround(places, base, radiusKm, entry ? Infinity : people, costs.lunch);
   if (isLandmark && isInTown) Object.assign(sights[0] ?? {}, { wanted: true, minutes: 150 });
   if (isLandmark && !isInTown) excursions.unshift(landmarkOuting(itself, base, places, costs.lunch));
 
   const drives = ['US', 'CA', 'AU', 'NZ'].includes(country) && people < 500_000;
   const unique = distinctSights([...sights, ...excursions], Infinity);
-  const stay = { ...base, name: `central ${base.name}` };
+  const stay = { ...base, name: around.stayName };
   const destination: Destination = {
     ...{ name: isLandmark ? base.name : name, center: base, country, timeZone, costs },
     base: stay,
     currency: rate ? local : 'USD',
     inGuide: false,
-    getAround: drives ? 'car' : people >= 150_000 && level >= 0.45 ? 'transit' : 'taxi',
+    getAround: entry?.getAround ?? (drives ? 'car' : people >= 150_000 && level >= 0.45 ? 'transit' : 'taxi'),
     meals: lateDiners.has(country) ? { lunch: '13:30', dinner: '20:30' } : { lunch: '12:30', dinner: '19:00' },
     sights: unique.filter(({ reach }) => !reach),
     excursions: unique.filter(({ reach }) => reach),

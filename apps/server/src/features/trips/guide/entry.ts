@@ -24,6 +24,7 @@ const text = z.coerce.string().trim().min(1);
 const amount = z.number().nonnegative();
 const point = z.tuple([latitude, longitude]).transform(([lat, lon]) => ({ lat, lon }));
 const closed = z.array(z.enum(weekdays)).max(6).default([]);
+const getAround = z.enum(['transit', 'taxi', 'car']);
 const months = z.array(z.int().min(1).max(12)).optional();
 const time = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 const clock = z.string().regex(new RegExp(`^${time}$`), 'expected a time such as "13:00"');
@@ -80,7 +81,7 @@ export const guideEntrySchema = z
     airports: z.array(z.string().regex(/^[A-Z]{3}$/)),
     highAltitude: z.boolean().optional(),
     hotMonths: months,
-    getAround: z.enum(['transit', 'taxi', 'car']),
+    getAround,
     base: z.strictObject({ name: text, at: point }),
     costs: z.strictObject({ lunch: amount, dinner: amount, transitRide: amount, taxiKm: amount, room: amount }),
     meals: z.strictObject({ lunch: clock, dinner: clock }),
@@ -113,6 +114,10 @@ export const townEntrySchema = z.strictObject({
   aliases: z.array(text).default([]),
   country: z.string().regex(/^[A-Z]{2}$/),
   center: point,
+  /** Where to sleep, if not in the centre of a town of this name. */
+  stay: text.optional(),
+  /** With `transit`, the journey there may be by train however small the town is. */
+  getAround: getAround.optional(),
   food: text,
   tip: text,
   sights: z.array(highlight).min(5),

@@ -54,7 +54,8 @@ function endAt(places: Places, point: Point) {
   const town = places.townAt(point);
   if (!town) return undefined;
   const { country, timeZone } = guide ?? places.townsAround(point, 5, 0)[0] ?? town;
-  const hasStation = Boolean(guide) || (town.population >= 20_000 && town.km < 10);
+  const hasTransit = places.townEntriesAround(point, 1)[0]?.getAround === 'transit';
+  const hasStation = Boolean(guide) || hasTransit || (town.population >= 20_000 && town.km < 10);
   const railSpeed = country === 'US' && isInNortheastCorridor(point) ? 95 : (railSpeedIn.get(country) ?? 0);
   return {
     lat: point.lat,

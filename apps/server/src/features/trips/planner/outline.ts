@@ -49,7 +49,9 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
     ({ wanted, essential }, nth) =>
       wanted ?? (essential && daysOfRoom >= DAYS_FOR_ESSENTIAL[size] + nth * DAYS_FOR_ESSENTIAL.each),
   );
-  const count = Math.max(usual, Math.floor(daysOfRoom - needed + SPARE_DAY), notToMiss.length);
+  // A place with a day's worth of sights keeps a whole day for them.
+  const spare = Math.min(Math.floor(daysOfRoom - needed + SPARE_DAY), whole.length - (needed >= 1 ? 1 : 0));
+  const count = Math.max(usual, spare, notToMiss.length);
 
   const plan = new Map<Frame, Sight | 'free'>();
   /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */

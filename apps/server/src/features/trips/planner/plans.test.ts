@@ -15,6 +15,7 @@ describe('the journey', () => {
   test.for([
     ['Lisbon', 'Porto', 'rail'],
     ['London', 'Paris', 'rail'],
+    ['Zurich', 'Interlaken', 'rail'],
     ['Dallas', 'Paris TX', 'road'],
     ['Helsinki', 'Tallinn', 'ferry'],
     ['Naples', 'Capri', 'ferry'],
@@ -221,6 +222,17 @@ describe('the days', () => {
   test('a day out from a small town takes its sights from the entry of the place that it goes to', async () => {
     const day = (await plan('Munich', 'Bad Tolz')).days.find(({ title }) => title === 'Innsbruck');
     expect(sightNames([day])).toContain('Golden Roof');
+  });
+
+  test('a weekend at the Grand Canyon or in the Cinque Terre is spent there', async () => {
+    const plans = await Promise.all([plan('Las Vegas', 'Grand Canyon'), plan('Milan', 'Cinque Terre')]);
+    expect(plans.map(({ days }) => days[1]?.kind)).toEqual(['sights', 'sights']);
+  });
+
+  test('a village shares the sights of the entry that lists it, and is still the place to sleep', async () => {
+    const { days } = await plan('Rome', 'Positano', { days: 4 });
+    expect(sightNames(days)).toContain('Amalfi Cathedral');
+    expect(stopsOfKind('lodging', days)[0]?.place.name).toBe('central Positano');
   });
 
   test('no day has two observation decks, or the title of another', async () => {
