@@ -111,7 +111,9 @@ describe('as evidence', () => {
     ]) {
       expect((await search(text))[0], text).toMatchObject({ story: crash, date: expect.stringMatching(/Z$/) });
     }
-    expect(await search('What’s in the news today?')).toHaveLength(2);
+    for (const text of ['What’s in the news today?', 'top stories', 'whats going on in the world', 'current events']) {
+      expect(await search(text), text).toHaveLength(2);
+    }
     for (const text of ['how tall is the tallest mountain', 'what is a ferry', 'latest on the ferry crash in Norway']) {
       expect(await search(text), text).toEqual([]);
     }

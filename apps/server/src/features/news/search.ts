@@ -4,12 +4,13 @@ import { splitTerms, termsOf, type Article } from './article.ts';
 
 /** These ask for news without saying about what. */
 const newsWords = new Set(splitTerms(termsOf('news headlines happening happened', 'en')));
+const newsPhrase = /\b(?:going on|(?:top|main|biggest|today['’]?s) stories|current events|what['’]?s new)\b/i;
 const fillers = newsWords.union(
   new Set(
     splitTerms(
       termsOf(
         `latest today yesterday tonight now right current currently recent recently week update going top story tell show
-        give please know far new big biggest main situation people explain`,
+        give please know far new big biggest main situation people explain event`,
         'en',
       ),
     ),
@@ -39,7 +40,7 @@ export function topicOf({ text, keywords, language, aboutNow }: Question) {
   const names = splitTerms(termsOf(capitalised.join(' '), language))
     .map(searchable)
     .filter((term) => !fillers.has(term));
-  const asksForNews = asked.some((term) => newsWords.has(term));
+  const asksForNews = asked.some((term) => newsWords.has(term)) || newsPhrase.test(text);
   return { terms, names, asksForNews, aboutNow: aboutNow || asksForNews };
 }
 export type Topic = ReturnType<typeof topicOf>;

@@ -9,6 +9,7 @@ import type { Difference } from './differences.ts';
 
 const EXTRACT_CHARS = 180;
 const BACKGROUND_CHARS = 320;
+const BACKGROUND_SENTENCES = 3;
 const MOST_OUTLETS = 40;
 const ARTICLES_AN_OUTLET = 10;
 /** Feeds seldom give a picture's size, so it is shown cropped to this. */
@@ -102,9 +103,17 @@ export function coverageBlock({ articles, reports }: Story, sources: SourceList)
   };
 }
 
+/** Of a country's bare facts, its capital and neighbours place a story. These do not. */
+const formality = /^The (?:official name|official languages?|currenc(?:y|ies)|time zone|calling code) of /;
+
 function openingOf(text: string): string {
-  const [first = '', second = ''] = splitSentences(text);
-  return first.length + second.length < BACKGROUND_CHARS ? `${first} ${second}`.trim() : first;
+  const [first = '', ...rest] = splitSentences(text).filter((sentence) => !formality.test(sentence));
+  let opening = first;
+  for (const sentence of rest.slice(0, BACKGROUND_SENTENCES - 1)) {
+    if (opening.length + sentence.length >= BACKGROUND_CHARS) break;
+    opening += ` ${sentence}`;
+  }
+  return opening;
 }
 
 /** Adds the passages to the sources. */

@@ -4,6 +4,7 @@ import { terms } from '../../../text/words.ts';
 import type { SourceList } from '../../ask/source-list.ts';
 import type { Article } from '../article.ts';
 import { literal } from './blocks.ts';
+import { outletsInTurn } from './selection.ts';
 
 const MOST_QUOTES = 4;
 const SENTENCES_AN_ARTICLE = 3;
@@ -13,7 +14,7 @@ const NEW_SHARE = 0.4;
 /** Out of their place, these would refer to nothing or speak for us. */
 const leansOnContext = /^(?:he|she|it|they|this|that|these|those|his|her|their|but|and|we|our|i|here)\b|\byour?\b|\?$/i;
 
-/** Whether a point says little that `said` lacks. If not, its terms are added to `said`. */
+/** Whether a point says enough that `said` lacks. If so, its terms are added to `said`. */
 export function addsTo(said: Set<string>, point: string): boolean {
   const own = new Set(terms(point));
   if (own.difference(said).size < own.size * NEW_SHARE) return false;
@@ -42,7 +43,7 @@ export function quotedPoints(articles: Article[], inTimeline: Article[], sources
   const ranked = articles.length > 1 ? candidates.sort((a, b) => b.score - a.score) : candidates;
 
   const said = new Set<string>();
-  return (ranked.length > 0 ? ranked : headlines)
+  return outletsInTurn(ranked.length > 0 ? ranked : headlines, ({ article }) => article.publisher)
     .filter(({ sentence }) => addsTo(said, sentence))
     .slice(0, MOST_QUOTES)
     .flatMap(({ article, sentence }) => {

@@ -13,6 +13,12 @@ function plainReports({ reports }: Story): Article[] {
   return plain.length > 0 ? plain : reports;
 }
 
+/** Takes the best first, and puts every outlet's best before any outlet's second. */
+export function outletsInTurn<Item>(ranked: Item[], publisherOf: (item: Item) => string): Item[] {
+  const bestOfEach = [...Map.groupBy(ranked, publisherOf).values()].flatMap((own) => own.slice(0, 1));
+  return [...new Set([...bestOfEach, ...ranked])];
+}
+
 /** The first and the latest report, and between them the best of each stretch of time. */
 export function turningPoints(story: Story): Article[] {
   const reports = plainReports(story);
@@ -26,11 +32,9 @@ export function turningPoints(story: Story): Article[] {
   return [...new Set([first, last, ...bestOfEach, ...between])].slice(0, MOST_MOMENTS).sort(oldestFirst);
 }
 
-/** The reports that key points are drawn from: every outlet's best before any outlet's second. */
+/** The reports that key points are drawn from. */
 export function reading(story: Story): Article[] {
-  const ranked = byProminence(plainReports(story));
-  const bestOfEach = [...Map.groupBy(ranked, ({ publisher }) => publisher).values()].flatMap((own) => own.slice(0, 1));
-  return [...new Set([...bestOfEach, ...ranked])].slice(0, MOST_READ);
+  return outletsInTurn(byProminence(plainReports(story)), ({ publisher }) => publisher).slice(0, MOST_READ);
 }
 
 /** The reports with most of a follow-up's terms. None when it names something that the story does not. */
