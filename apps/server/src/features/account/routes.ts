@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { currencyCode, userSchema } from '@visual-ai-answer/contract';
 import { z } from 'zod';
+import { contentOfType, noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { exportOf } from './export.ts';
@@ -21,16 +22,24 @@ export function accountRoutes(app: App, { platform: { db, now }, answers }: Serv
     },
   );
 
-  app.get('/me/export', { schema: { summary: 'Everything stored about the user' } }, async ({ userId }, reply) => {
-    const document = Readable.from(exportOf(db, await profileOf(db, userId), now()), { objectMode: false });
-    return reply
-      .type('application/json; charset=utf-8')
-      .header('content-disposition', 'attachment; filename="visual-ai-answer.json"')
-      .send(document);
-  });
+  app.get(
+    '/me/export',
+    { schema: { summary: 'Everything stored about the user', replies: contentOfType('application/json') } },
+    async ({ userId }, reply) => {
+      const document = Readable.from(exportOf(db, await profileOf(db, userId), now()), { objectMode: false });
+      return reply
+        .type('application/json; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="visual-ai-answer.json"')
+        .send(document);
+    },
+  );
 
-  app.delete('/me', { schema: { summary: 'Delete the account and all its data' } }, async ({ userId }, reply) => {
-    await answers.eraseUser(userId);
-    return reply.status(204).send();
-  });
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account and all its data', replies: noContent } },
+    async ({ userId }, reply) => {
+      await answers.eraseUser(userId);
+      return reply.status(204).send();
+    },
+  );
 }

@@ -1,7 +1,8 @@
-import { answerEventSchema, answerIdSchema, answerRequestSchema } from '@visual-ai-answer/contract';
+import { answerEventSchema, answerIdSchema, answerRequestSchema, answerSchema } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../../refusal.ts';
+import { noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { notFound } from './admission.ts';
@@ -26,11 +27,15 @@ export function answerRoutes(app: App, { answers }: Services): void {
       sendEvents(reply, await answers.start(request.userId, request.body, lastEventId(request))),
   );
 
-  app.get('/answers/:id', { schema: { summary: 'The stored answer', params } }, async (request) => {
-    const answer = await answers.get(request.userId, request.params.id);
-    if (!answer) throw notFound();
-    return answer;
-  });
+  app.get(
+    '/answers/:id',
+    { schema: { summary: 'The stored answer', replies: { 200: answerSchema }, params } },
+    async (request) => {
+      const answer = await answers.get(request.userId, request.params.id);
+      if (!answer) throw notFound();
+      return answer;
+    },
+  );
 
   app.get(
     '/answers/:id/events',
@@ -41,7 +46,7 @@ export function answerRoutes(app: App, { answers }: Services): void {
 
   app.post(
     '/answers/:id/stop',
-    { schema: { summary: 'Stop an answer and keep what it has', params } },
+    { schema: { summary: 'Stop an answer and keep what it has', replies: noContent, params } },
     async (request, reply) => {
       await answers.stop(request.userId, request.params.id);
       return reply.status(204).send();

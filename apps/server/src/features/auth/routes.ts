@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { clientOf } from '../../net/addresses.ts';
 import { Refusal } from '../../refusal.ts';
+import { noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import type { Sessions } from './sessions.ts';
@@ -54,7 +55,7 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
 
   app.post(
     '/auth/code',
-    { ...open, schema: { summary: 'Send a sign-in code', body: addressBody } },
+    { ...open, schema: { summary: 'Send a sign-in code', replies: noContent, body: addressBody } },
     async (request, reply) => {
       await codes.send(await addressIn(request.body), clientOf(request.ip));
       return reply.status(204).send();
@@ -83,14 +84,17 @@ export function authRoutes(app: App, { platform, codes, sessions }: Services): v
   // A device that signs out offline forgets its token, and keeps only this id, which is good for nothing else.
   app.post(
     '/auth/revoke',
-    { ...open, schema: { summary: 'End a session by its id', body: z.object({ sessionId: z.uuid() }) } },
+    {
+      ...open,
+      schema: { summary: 'End a session by its id', replies: noContent, body: z.object({ sessionId: z.uuid() }) },
+    },
     async (request, reply) => {
       await sessions.end(request.body.sessionId);
       return reply.status(204).send();
     },
   );
 
-  app.post('/auth/signout', { schema: { summary: 'End this session' } }, async (request, reply) => {
+  app.post('/auth/signout', { schema: { summary: 'End this session', replies: noContent } }, async (request, reply) => {
     await sessions.end(request.sessionId);
     return reply.removeHeader(renewedTokenHeader).status(204).send();
   });

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { Refusal } from '../../refusal.ts';
+import { contentOfType } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 
 export function mediaRoutes(app: App, { media }: Services): void {
-  const schema = { summary: 'A picture that evidence named, as a JPEG', params: z.object({ id: z.string() }) };
+  const schema = {
+    summary: 'A picture that evidence named, as a JPEG',
+    replies: contentOfType('image/jpeg'),
+    params: z.object({ id: z.string() }),
+  };
 
   app.get('/media/:id', { config: { public: true }, schema }, async ({ params: { id } }, reply) => {
     const served = /^[\w-]+$/.test(id) ? await media.serve(id) : {};

@@ -1,6 +1,9 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type RouteOptions } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+const refusal = z.object({ code: z.string(), message: z.string() }).describe('An error. Show its message to the user.');
 
 /** The OpenAPI document of the given routes. They are put on an app of their own, which serves nothing. */
 export async function describeApi(routes: RouteOptions[]): Promise<object> {
@@ -17,7 +20,8 @@ export async function describeApi(routes: RouteOptions[]): Promise<object> {
     },
   });
   for (const { method, url, schema, config, handler } of routes) {
-    if (method !== 'HEAD') app.route({ method, url, schema, config, handler });
+    const response = { ...(schema?.replies ?? (schema?.response as object | undefined)), default: refusal };
+    if (method !== 'HEAD') app.route({ method, url, schema: { ...schema, response }, config, handler });
   }
   await app.ready();
   return app.swagger();

@@ -75,6 +75,19 @@ test('OpenAPI describes the routes, and each that it marks as guarded refuses a 
   }
 });
 
+test('OpenAPI gives each route its real status, the type of its reply and the shape of an error', async () => {
+  type Paths = Record<string, Record<string, { responses: Record<string, { content?: object }> }>>;
+  const { paths } = await server.anonymous.json<{ paths: Paths }>('/openapi.json');
+  for (const [path, operations] of Object.entries(paths)) {
+    for (const { responses } of Object.values(operations)) {
+      expect(responses[204] ?? responses[200]?.content, path).toBeDefined();
+      expect(JSON.stringify(responses.default), path).toContain('"message"');
+    }
+  }
+  const { status } = await (await server.signIn()).delete('/history');
+  expect(paths['/history']?.delete?.responses[status]).toEqual({ description: 'Done' });
+});
+
 test('a body that is not JSON is refused in the usual shape, with the security headers', async () => {
   for (const type of ['application/json', 'text/plain']) {
     const reply = await fetch(`${server.url}/auth/code`, {

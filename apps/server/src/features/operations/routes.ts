@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { isLoopback } from '../../net/addresses.ts';
 import { Refusal } from '../../refusal.ts';
+import { contentOfType } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { thirdParties } from './third-parties.ts';
@@ -21,11 +22,18 @@ export function operationRoutes(app: App, { platform, answers, codes, model }: S
     return !proxied && isLoopback(socket.remoteAddress ?? '');
   }
 
-  app.get('/health', { config: open, schema: { summary: '200 while the server can answer' } }, async () => {
-    if (answers.draining) throw new Refusal(503, 'draining', 'The server is shutting down.');
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
-  });
+  app.get(
+    '/health',
+    {
+      config: open,
+      schema: { summary: '200 while the server can answer', replies: contentOfType('application/json') },
+    },
+    async () => {
+      if (answers.draining) throw new Refusal(503, 'draining', 'The server is shutting down.');
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    },
+  );
 
   app.get(
     '/config',
@@ -45,14 +53,18 @@ export function operationRoutes(app: App, { platform, answers, codes, model }: S
     }),
   );
 
-  app.get('/metrics', { config: open, schema: { summary: 'Prometheus metrics' } }, async (request, reply) => {
-    if (!mayReadMetrics(request)) {
-      throw new Refusal(
-        401,
-        'signed_out',
-        'Read metrics on the server’s own machine, or with METRICS_TOKEN as the bearer token.',
-      );
-    }
-    return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
-  });
+  app.get(
+    '/metrics',
+    { config: open, schema: { summary: 'Prometheus metrics', replies: contentOfType('text/plain') } },
+    async (request, reply) => {
+      if (!mayReadMetrics(request)) {
+        throw new Refusal(
+          401,
+          'signed_out',
+          'Read metrics on the server’s own machine, or with METRICS_TOKEN as the bearer token.',
+        );
+      }
+      return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
+    },
+  );
 }

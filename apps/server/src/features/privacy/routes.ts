@@ -1,4 +1,5 @@
 import { privacyNotice } from '@visual-ai-answer/contract';
+import { contentOfType } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { thirdParties } from '../operations/third-parties.ts';
@@ -38,8 +39,10 @@ export function privacyRoutes(app: App, { platform: { config } }: Services): voi
     ['/privacy', 'Privacy', privacy],
     ['/delete-account', 'Delete your account', deletion],
   ] as const) {
-    app.get(path, { config: { public: true }, schema: { summary: `The page “${title}”` } }, (_request, reply) =>
-      reply.headers(pageHeaders).send(page(`${title} · Visual Ai Answer`, html``, main)),
+    app.get(
+      path,
+      { config: { public: true }, schema: { summary: `The page “${title}”`, replies: contentOfType('text/html') } },
+      (_request, reply) => reply.headers(pageHeaders).send(page(`${title} · Visual Ai Answer`, html``, main)),
     );
   }
 }

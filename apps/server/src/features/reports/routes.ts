@@ -1,4 +1,5 @@
 import { reportSchema } from '@visual-ai-answer/contract';
+import { noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { addReport } from './reports.ts';
@@ -6,7 +7,7 @@ import { addReport } from './reports.ts';
 export function reportRoutes(app: App, { platform: { db, log, now } }: Services): void {
   app.post(
     '/reports',
-    { schema: { summary: 'Report an answer to the operator', body: reportSchema } },
+    { schema: { summary: 'Report an answer to the operator', replies: noContent, body: reportSchema } },
     async ({ userId, body: { answerId, reason } }, reply) => {
       await addReport(db, userId, answerId, reason, now());
       log.warn({ reason }, 'An answer was reported. The reports command shows it.');

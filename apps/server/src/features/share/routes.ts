@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { answerIdSchema, shareLinkSchema } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { contentOfType, noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { pageHeaders } from './frame.ts';
@@ -44,21 +45,29 @@ export function shareRoutes(app: App, services: Services): void {
     async (request) => (await links.list(request.userId)).map((link) => ({ ...link, url: urlOf(link.id, request) })),
   );
 
-  app.delete('/shares/:id', { schema: { summary: 'Withdraw a link', params } }, async (request, reply) => {
-    await links.withdraw(request.userId, request.params.id);
-    return reply.status(204).send();
-  });
+  app.delete(
+    '/shares/:id',
+    { schema: { summary: 'Withdraw a link', replies: noContent, params } },
+    async (request, reply) => {
+      await links.withdraw(request.userId, request.params.id);
+      return reply.status(204).send();
+    },
+  );
 
-  app.get('/s/:id', { config, schema: { summary: 'The page behind a link', params } }, async (request, reply) => {
-    const { answerPage, gonePage } = await import('./page.ts');
-    const { id } = request.params;
-    const answer = await links.open(id);
-    const page = answer ? answerPage(answer, new URL(urlOf(id, request))) : gonePage;
-    return reply
-      .status(answer ? 200 : 404)
-      .headers(pageHeaders)
-      .send(page);
-  });
+  app.get(
+    '/s/:id',
+    { config, schema: { summary: 'The page behind a link', replies: contentOfType('text/html'), params } },
+    async (request, reply) => {
+      const { answerPage, gonePage } = await import('./page.ts');
+      const { id } = request.params;
+      const answer = await links.open(id);
+      const page = answer ? answerPage(answer, new URL(urlOf(id, request))) : gonePage;
+      return reply
+        .status(answer ? 200 : 404)
+        .headers(pageHeaders)
+        .send(page);
+    },
+  );
 
   for (const [name, { type, module }] of Object.entries(assets)) {
     app.get(`/s/assets/${name}`, { config, schema: { hide: true } }, async (_request, reply) => {

@@ -4,7 +4,7 @@ import type { Database } from '../../db/tables.ts';
 import { parseAnswer } from '../answers/store.ts';
 
 /** The first page is small because a screen waits for it. Deletions carry no content, so many fit. */
-const pageLimits = { latest: 24, older: 60, changes: 1_000, chars: 1_000_000 };
+const pageLimits = { latest: 24, older: 120, changes: 1_000, chars: 1_000_000 };
 
 interface Content {
   json: string | null;
@@ -13,15 +13,17 @@ interface Content {
 
 async function contentOf(db: Database, userId: string, list: SyncList, ids: string[]): Promise<Map<string, Content>> {
   if (ids.length === 0) return new Map();
+  // Given the user as well, SQLite would walk that user's whole history instead of looking up the ids.
   const query =
     list === 'history'
-      ? db.selectFrom('answers').select(['id', 'body as json']).where('id', 'in', ids).where('user_id', '=', userId)
+      ? db.selectFrom('answers').select(['id', 'user_id', 'body as json']).where('id', 'in', ids)
       : db
           .selectFrom('bookmarks')
-          .select(['answer_id as id', 'snapshot as json', 'saved_at as savedAt'])
+          .select(['answer_id as id', 'user_id', 'snapshot as json', 'saved_at as savedAt'])
           .where('answer_id', 'in', ids)
           .where('user_id', '=', userId);
-  return new Map((await query.execute()).map((row) => [row.id, row]));
+  const owned = (await query.execute()).filter((row) => row.user_id === userId);
+  return new Map(owned.map((row) => [row.id, row]));
 }
 
 /**

@@ -1,7 +1,14 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import { answerIdSchema, syncLimits, syncRequestSchema, type SyncReply } from '@visual-ai-answer/contract';
+import { constants, gzip } from 'node:zlib';
+import {
+  answerIdSchema,
+  syncLimits,
+  syncReplySchema,
+  syncRequestSchema,
+  type SyncReply,
+} from '@visual-ai-answer/contract';
 import { z } from 'zod';
+import { noContent } from '../../replies.ts';
 import type { App } from '../../routes.ts';
 import type { Services } from '../../services.ts';
 import { profileOf } from '../account/profile.ts';
@@ -10,25 +17,36 @@ import { findBookmark, findSnapshot, listBookmarks, removeBookmark, saveBookmark
 import { lockUser } from './changes.ts';
 import { readFeed } from './feed.ts';
 import { listHistory, turnIds, withdrawLinks } from './history.ts';
+import { bookmarkSchema, pageSchema, threadSchema } from './listed.ts';
 import { applyOperations } from './operations.ts';
 import { pageQuery } from './paging.ts';
 
 const params = z.object({ answerId: answerIdSchema });
 const COMPRESS_FROM_CHARS = 8_000;
+/** The default level takes several times as long, to save a sixth. */
+const GZIP = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
 
 function historyRoutes(app: App, { platform: { db, now }, answers }: Services): void {
-  app.get('/history', { schema: { summary: 'Threads, newest first', querystring: pageQuery } }, (request) =>
-    listHistory(db, request.userId, request.query),
+  app.get(
+    '/history',
+    {
+      schema: { summary: 'Threads, newest first', replies: { 200: pageSchema(threadSchema) }, querystring: pageQuery },
+    },
+    (request) => listHistory(db, request.userId, request.query),
   );
 
-  app.delete('/history', { schema: { summary: 'Clear the history; bookmarks stay' } }, async ({ userId }, reply) => {
-    await answers.erase(userId, undefined, (trx) => withdrawLinks(trx, userId, now()));
-    return reply.status(204).send();
-  });
+  app.delete(
+    '/history',
+    { schema: { summary: 'Clear the history; bookmarks stay', replies: noContent } },
+    async ({ userId }, reply) => {
+      await answers.erase(userId, undefined, (trx) => withdrawLinks(trx, userId, now()));
+      return reply.status(204).send();
+    },
+  );
 
   app.delete(
     '/history/:answerId',
-    { schema: { summary: 'Delete the thread of this answer', params } },
+    { schema: { summary: 'Delete the thread of this answer', replies: noContent, params } },
     async ({ userId, params: { answerId } }, reply) => {
       const answer = await answers.get(userId, answerId);
       if (!answer) throw notFound();
@@ -39,13 +57,21 @@ function historyRoutes(app: App, { platform: { db, now }, answers }: Services): 
 }
 
 function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Services): void {
-  app.get('/bookmarks', { schema: { summary: 'Bookmarks, newest first', querystring: pageQuery } }, (request) =>
-    listBookmarks(db, request.userId, request.query),
+  app.get(
+    '/bookmarks',
+    {
+      schema: {
+        summary: 'Bookmarks, newest first',
+        replies: { 200: pageSchema(bookmarkSchema) },
+        querystring: pageQuery,
+      },
+    },
+    (request) => listBookmarks(db, request.userId, request.query),
   );
 
   app.put(
     '/bookmarks/:answerId',
-    { schema: { summary: 'Bookmark an answer', params } },
+    { schema: { summary: 'Bookmark an answer', replies: noContent, params } },
     async ({ userId, params: { answerId } }, reply) => {
       await db.transaction().execute(async (trx) => {
         await lockUser(trx, userId);
@@ -59,7 +85,7 @@ function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Ser
 
   app.delete(
     '/bookmarks/:answerId',
-    { schema: { summary: 'Remove a bookmark and its snapshot', params } },
+    { schema: { summary: 'Remove a bookmark and its snapshot', replies: noContent, params } },
     async ({ userId, params: { answerId } }, reply) => {
       await db.transaction().execute(async (trx) => {
         await lockUser(trx, userId);
@@ -82,7 +108,11 @@ export function syncRoutes(app: App, services: Services): void {
     '/sync',
     {
       bodyLimit: syncLimits.bodyBytes,
-      schema: { summary: "Apply a device's operations, then read a page of changes", body: syncRequestSchema },
+      schema: {
+        summary: "Apply a device's operations, then read a page of changes",
+        replies: { 200: syncReplySchema },
+        body: syncRequestSchema,
+      },
     },
     async ({ userId, body, headers }, reply) => {
       await applyOperations(services, userId, body);
@@ -95,7 +125,7 @@ export function syncRoutes(app: App, services: Services): void {
 
       reply.type('application/json');
       if (json.length < COMPRESS_FROM_CHARS || !headers['accept-encoding']?.includes('gzip')) return json;
-      return reply.header('content-encoding', 'gzip').send(await promisify(gzip)(json));
+      return reply.header('content-encoding', 'gzip').send(await promisify(gzip)(json, GZIP));
     },
   );
 }

@@ -1,4 +1,10 @@
-import { alternativeSchema, answerIdSchema, dayIndexSchema, tripEditSchema } from '@visual-ai-answer/contract';
+import {
+  alternativeSchema,
+  answerIdSchema,
+  answerSchema,
+  dayIndexSchema,
+  tripEditSchema,
+} from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { Refusal } from '../../refusal.ts';
 import type { App } from '../../routes.ts';
@@ -18,7 +24,12 @@ const alternatives = {
   querystring: z.object({ day: z.coerce.number().pipe(dayIndexSchema), replacing: z.string().max(300).optional() }),
   response: { 200: z.array(alternativeSchema) },
 };
-const edits = { summary: 'Remove, swap or add a sight, and re-time its day', params, body: tripEditSchema };
+const edits = {
+  summary: 'Remove, swap or add a sight, and re-time its day',
+  replies: { 200: answerSchema },
+  params,
+  body: tripEditSchema,
+};
 
 export function tripRoutes(app: App, services: Services): void {
   const { answers, places } = services;
