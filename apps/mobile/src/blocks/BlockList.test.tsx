@@ -44,6 +44,15 @@ it('opens a citation on its passage, with the supporting words and what was chec
   expect(openBrowserAsync).toHaveBeenCalledWith(source.url);
 });
 
+it('offers a citation to VoiceOver as an action of its text, and keeps a figure with its unit', async () => {
+  await render(<BlockList answer={answerOf([opening({ text: 'It is 420 m long, on 3 masts [1].' })])} />);
+  const text = screen.getByText(/^It is 420\u00a0m long, on 3 masts/, { normalizer: (words) => words });
+  if (Platform.OS !== 'ios') return expect(text).not.toHaveProp('accessibilityActions');
+  expect(text).toHaveProp('accessibilityActions', [{ name: '0', label: 'Source 1: Long Bridge' }]);
+  await fireEvent(text, 'accessibilityAction', { nativeEvent: { actionName: '0' } });
+  expect(screen.getByText(source.passage)).toBeOnTheScreen();
+});
+
 it('marks an unsourced claim, and shows no number for a source that does not exist', async () => {
   const claims = [{ text: 'It is **red**.', support: [] }];
   await render(<BlockList answer={answerOf([opening({ text: 'It is **red**. It is old [7].' }, { claims })])} />);

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useLiveRole } from './announce';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -24,6 +25,7 @@ interface Props {
 /** A tinted line: a tip, a warning, or an error with its remedy. */
 export function Notice({ message, icon = Info, tone = 'neutral', action, role }: Props) {
   const { ink, ground } = tones[tone];
+  useLiveRole(role, message);
   return (
     <View role={role} style={[styles.notice, { backgroundColor: useColors()[ground] }]}>
       <Icon icon={icon} size={17} color={ink} />

@@ -28,7 +28,8 @@ export function Sheet({ visible, onClose, title, header, scroll = true, children
   const { height } = useWindowDimensions();
   const [drag] = useState(() => new Animated.Value(0));
   const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dy }) => dy > 4,
+    // A phone's Modal takes every touch that nothing claims as it starts, and its children then hear of no moves.
+    onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_, { dy }) => drag.setValue(Math.max(0, dy)),
     onPanResponderRelease: (_, { dy, vy }) => {
       if (dy > DISMISS_DISTANCE || vy > 1) onClose();
@@ -48,7 +49,7 @@ export function Sheet({ visible, onClose, title, header, scroll = true, children
             { paddingBottom: bottom, transform: [{ translateY: offset(shown) }] },
           ]}
         >
-          <View {...panHandlers}>
+          <View testID="sheet-handle" {...panHandlers}>
             <View style={styles.grabber} />
             <View style={styles.header}>
               <View style={styles.title}>

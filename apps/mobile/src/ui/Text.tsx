@@ -1,16 +1,20 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { faces, textUnits } from './fonts';
+import { useLiveRole } from './announce';
+import { faces, fontUnits } from './fonts';
 import { makeStyles } from './theme';
 import type { ColorName } from './tokens';
 
-function font(face: keyof typeof faces, size: number, lineHeight: number, letterSpacing = 0) {
-  return { ...faces[face], fontSize: textUnits(size), lineHeight: textUnits(lineHeight), letterSpacing };
+/** Titles grow less than other text, as in the phones' own apps, or they would push it off the screen. */
+const mostScale: Record<string, number | undefined> = { display: 1.4, title: 1.5, subtitle: 1.65 };
+
+function font(face: keyof typeof faces, size: number, lineHeight: number, letterSpacing = 0, most?: number) {
+  return { ...faces[face], fontSize: fontUnits(size, most), lineHeight: fontUnits(lineHeight, most), letterSpacing };
 }
 
 export const typography = StyleSheet.create({
-  display: font('serifBold', 32, 37, -0.4),
-  title: font('serifBold', 27, 32, -0.3),
-  subtitle: font('serifBold', 22, 27, -0.2),
+  display: font('serifBold', 32, 37, -0.4, mostScale.display),
+  title: font('serifBold', 27, 32, -0.3, mostScale.title),
+  subtitle: font('serifBold', 22, 27, -0.2, mostScale.subtitle),
   passage: font('serif', 17, 26),
   lead: font('regular', 18, 27),
   heading: font('semibold', 17, 23),
@@ -40,9 +44,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', weight, heading, style, ...props }: TextProps) {
   const inks = useInks();
+  useLiveRole(props.role, props.children);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostScale[variant] ?? 2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       style={[typography[variant], weight && weights[weight], inks[color], style]}

@@ -1,3 +1,5 @@
+import type * as native from './announce';
+
 // react-native-web's announceForAccessibility does nothing. A live region must exist before it changes.
 const region = document.createElement('div');
 region.role = 'status';
@@ -7,3 +9,5 @@ document.body.append(region);
 export function announce(message: string): void {
   region.replaceChildren(message);
 }
+
+export const useLiveRole: typeof native.useLiveRole = () => undefined;

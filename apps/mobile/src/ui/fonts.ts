@@ -5,7 +5,7 @@ import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Ita
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
-import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const faces = {
   regular: { fontFamily: 'Inter_400Regular' },
@@ -17,9 +17,14 @@ export const faces = {
   mono: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 } satisfies Record<string, TextStyle>;
 
-/** A length that grows with the user's text size. The phone scales text by itself. */
-export function textUnits(points: number): number {
+/** A font size or line height. The phone scales these by itself, up to the text's `maxFontSizeMultiplier`. */
+export function fontUnits(points: number, _mostScale?: number): number {
   return points;
+}
+
+/** The length of a box that holds text, grown with the text size that the user had when the app started. */
+export function textUnits(points: number): number {
+  return points * Math.min(PixelRatio.getFontScale(), 2);
 }
 
 /** How many times larger than usual the user's text is, for choosing a layout. */

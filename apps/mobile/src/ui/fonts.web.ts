@@ -29,6 +29,10 @@ export function textUnits(points: number): string {
   return `${points / 16}rem`;
 }
 
+export function fontUnits(points: number, mostScale?: number): string {
+  return mostScale ? `min(${textUnits(points)}, ${points * mostScale}px)` : textUnits(points);
+}
+
 let scale: number | undefined;
 
 export const useTextScale: typeof native.useTextScale = () => textScale();

@@ -8,7 +8,7 @@ export { confirm, ConfirmHost, Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';
-export { faces, loadFonts, textUnits, useTextScale } from './fonts';
+export { faces, fontUnits, loadFonts, textUnits, useTextScale } from './fonts';
 export { FullScreen } from './FullScreen';
 export { haptics } from './haptics';
 export { Header } from './Header';

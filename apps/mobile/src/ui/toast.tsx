@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useLiveRole } from './announce';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -24,6 +25,7 @@ export function toast(message: string, options: Options = {}): void {
 
 function Bubble({ text1, isVisible, hide, props: { tone = 'info', action } }: ToastConfigParams<Options>) {
   const styles = useStyles();
+  useLiveRole('alert', isVisible && text1);
   if (!isVisible) return null;
   return (
     <View role="alert" style={styles.bubble}>

@@ -1,7 +1,8 @@
 import { use } from 'react';
 import { Platform, Pressable, Text as Run, View, type TextStyle } from 'react-native';
-import { faces, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
+import { faces, fontUnits, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
 import { CitingContext, type Evidence } from './context';
+import { evidenceName } from './wording';
 
 const DOT = 18;
 const GAP = 3;
@@ -31,12 +32,7 @@ export function Superscript({ source, claim, follows = false }: Evidence & { fol
   return (
     <Run style={unbroken}>
       {WORD_JOINER}
-      <Pressable
-        role="button"
-        aria-label={source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim'}
-        onPress={open}
-        {...hitArea(follows)}
-      >
+      <Pressable role="button" aria-label={evidenceName(source)} onPress={open} {...hitArea(follows)}>
         {({ pressed }) => (
           <Text
             variant="micro"
@@ -71,7 +67,7 @@ const useStyles = makeStyles((colors) => ({
   dot: {
     ...faces.semibold,
     minWidth: textUnits(DOT),
-    lineHeight: textUnits(DOT),
+    lineHeight: fontUnits(DOT),
     top: Platform.OS === 'web' ? -5 : 0,
     overflow: 'hidden',
     textAlign: 'center',

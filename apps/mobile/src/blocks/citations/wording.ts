@@ -19,6 +19,10 @@ export function dateAndLicence({ date, licence }: Source): string {
   return [date ? readableDate(date) : 'Undated', licence && `Extract, ${licence}`].filter(Boolean).join(' · ');
 }
 
+export function evidenceName(source?: Source): string {
+  return source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim';
+}
+
 /** Says what was compared and no more: a passage can match a claim and still be wrong. */
 export function checksMade({ found }: Support): string[] {
   const facts = (['figures', 'names'] as const).filter((kind) => found.includes(kind)).join(' and ');

@@ -1,66 +1,52 @@
-import type { Claim } from '@visual-ai-answer/contract';
 import { use } from 'react';
-import { StyleSheet, Text as Run } from 'react-native';
+import { Platform, StyleSheet, Text as Run } from 'react-native';
 import { faces, Text, type TextProps } from '../../ui';
-import { CitingContext } from '../citations/context';
-import { placeClaims, uncitedSentenceEnds } from '../citations/place-claims';
+import { CitingContext, type Citing } from '../citations/context';
 import { PendingSuperscript, Superscript } from '../citations/Superscript';
-import { parseInline, type Span } from './parse';
+import { evidenceName } from '../citations/wording';
+import { piecesOf, type Piece } from './pieces';
 
-/** Cuts runs of words at these offsets, so that a mark can stand there. */
-function cutAt(spans: Span[], offsets: number[]): Span[] {
-  return spans.flatMap((span): Span[] => {
-    if (!('text' in span)) return [span];
-    const inside = offsets.map((at) => at - span.start).filter((at) => at > 0 && at < span.text.length);
-    const starts = [0, ...inside.sort((a, b) => a - b)];
-    return starts.map((at, index) => ({
-      ...span,
-      start: span.start + at,
-      text: span.text.slice(at, starts[index + 1]),
-    }));
-  });
+const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
+
+function drawn(piece: Piece, index: number) {
+  if (piece.kind === 'pending') return <PendingSuperscript key={index} />;
+  if (piece.kind === 'superscript') return <Superscript key={index} {...piece} />;
+  // A figure stays on the line of its unit.
+  const words = piece.text.replace(beforeUnit, '$1\u00a0');
+  const style = piece.code ? styles.code : piece.bold ? styles.bold : piece.italic && styles.italic;
+  if (!style) return words;
+  return (
+    <Run key={index} style={style}>
+      {words}
+    </Run>
+  );
 }
 
-/** One run of inline Markdown, with a superscript for each citation and for each unsourced claim. */
+/** VoiceOver cannot reach a view inside a text, so the text offers its superscripts as actions. */
+function voiceOverActions(pieces: Piece[], citing?: Citing): TextProps | undefined {
+  const marks = pieces.filter((piece) => piece.kind === 'superscript');
+  if (Platform.OS !== 'ios' || !citing || marks.length === 0) return undefined;
+  // iOS tells actions apart by their labels.
+  const place = (index: number) => (marks.length > 1 ? `, ${index + 1} of ${marks.length}` : '');
+  return {
+    accessibilityActions: marks.map(({ source }, index) => ({
+      name: String(index),
+      label: evidenceName(source) + place(index),
+    })),
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      citing.open({ ...marks[Number(actionName)], quoted: citing.quoted }),
+  };
+}
+
+/** One run of inline Markdown, with its superscripts. */
 export function Inline({ text, ...props }: TextProps & { text: string }) {
   const citing = use(CitingContext);
-  const claims = placeClaims(text, citing?.sources.length ? citing.claims : []);
-  const unsourced: { end: number; claim?: Claim }[] = citing?.checking
-    ? uncitedSentenceEnds(text).map((end) => ({ end }))
-    : claims.filter(({ claim }) => claim.support.length === 0);
-  const spans = cutAt(
-    parseInline(text, Boolean(citing)),
-    unsourced.map(({ end }) => end),
+  const pieces = piecesOf(text, citing);
+  return (
+    <Text {...voiceOverActions(pieces, citing)} {...props}>
+      {pieces.map(drawn)}
+    </Text>
   );
-
-  const pieces = spans.flatMap((span, index) => {
-    const next = spans[index + 1]?.start ?? Infinity;
-    const marks = unsourced
-      .filter(({ end }) => span.start < end && end <= next)
-      .map(({ claim, end }) =>
-        claim ? <Superscript key={`mark${end}`} claim={claim} /> : <PendingSuperscript key={`mark${end}`} />,
-      );
-    if ('text' in span) {
-      const style = span.code ? styles.code : span.bold ? styles.bold : span.italic && styles.italic;
-      return [
-        style ? (
-          <Run key={index} style={style}>
-            {span.text}
-          </Run>
-        ) : (
-          span.text
-        ),
-        ...marks,
-      ];
-    }
-    const source = citing?.sources.find(({ n }) => n === span.cites);
-    if (!source) return marks;
-    const claim = claims.find(({ start, end }) => start <= span.start && span.start < end)?.claim;
-    const follows = 'cites' in (spans[index - 1] ?? {});
-    return [<Superscript key={index} source={source} claim={claim} follows={follows} />, ...marks];
-  });
-
-  return <Text {...props}>{pieces}</Text>;
 }
 
 const styles = StyleSheet.create({ bold: faces.semibold, italic: faces.italic, code: faces.mono });

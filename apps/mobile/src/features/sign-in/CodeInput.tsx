@@ -57,5 +57,6 @@ const useStyles = makeStyles((colors) => ({
   },
   next: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  input: { color: 'transparent' },
+  // Android takes `transparent` for no colour at all, and draws black digits over the boxes.
+  input: { color: 'rgba(255, 255, 255, 0)' },
 }));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { processColor, StyleSheet } from 'react-native';
 import { jsonReply, testUser } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
 
@@ -31,6 +32,10 @@ it('shows a wrong code’s error, and goes Home with a pasted right one', async 
   await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '000000');
   expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Resend code in/ })).toBeDisabled();
+
+  // The typed digits are unseen, by a colour that Android can tell from none, which is 0.
+  const style = StyleSheet.flatten<{ color: string }>(screen.getByLabelText('6-digit code').props.style);
+  expect(processColor(style?.color)).toBe(0x00ffffff);
 
   await fireEvent.changeText(screen.getByLabelText('6-digit code'), '123 456');
   expect(await screen.findByText('What would you like to know?')).toBeOnTheScreen();

@@ -1,0 +1,48 @@
+import type { Claim } from '@visual-ai-answer/contract';
+import type { Citing, Evidence } from '../citations/context';
+import { placeClaims, uncitedSentenceEnds } from '../citations/place-claims';
+import { parseInline, type Marks, type Span } from './parse';
+
+export type Piece =
+  | ({ kind: 'words'; text: string } & Marks)
+  | ({ kind: 'superscript'; follows?: boolean } & Evidence)
+  /** The room of a superscript whose sentence is still to be checked. */
+  | { kind: 'pending' };
+
+/** Cuts runs of words at these offsets, so that a mark can stand there. */
+function cutAt(spans: Span[], offsets: number[]): Span[] {
+  return spans.flatMap((span): Span[] => {
+    if (!('text' in span)) return [span];
+    const inside = offsets.map((at) => at - span.start).filter((at) => at > 0 && at < span.text.length);
+    const starts = [0, ...inside.sort((a, b) => a - b)];
+    return starts.map((at, index) => ({
+      ...span,
+      start: span.start + at,
+      text: span.text.slice(at, starts[index + 1]),
+    }));
+  });
+}
+
+/** Inline Markdown as words, with a superscript for each citation and for each unsourced claim. */
+export function piecesOf(text: string, citing?: Citing): Piece[] {
+  const claims = placeClaims(text, citing?.sources.length ? citing.claims : []);
+  const unsourced: { end: number; claim?: Claim }[] = citing?.checking
+    ? uncitedSentenceEnds(text).map((end) => ({ end }))
+    : claims.filter(({ claim }) => claim.support.length === 0);
+  const spans = cutAt(
+    parseInline(text, Boolean(citing)),
+    unsourced.map(({ end }) => end),
+  );
+
+  return spans.flatMap((span, index): Piece[] => {
+    const next = spans[index + 1]?.start ?? Infinity;
+    const marks = unsourced
+      .filter(({ end }) => span.start < end && end <= next)
+      .map(({ claim }): Piece => (claim ? { kind: 'superscript', claim } : { kind: 'pending' }));
+    if ('text' in span) return [{ kind: 'words', ...span }, ...marks];
+    const source = citing?.sources.find(({ n }) => n === span.cites);
+    if (!source) return marks;
+    const claim = claims.find(({ start, end }) => start <= span.start && span.start < end)?.claim;
+    return [{ kind: 'superscript', source, claim, follows: 'cites' in (spans[index - 1] ?? {}) }, ...marks];
+  });
+}
