@@ -101,7 +101,7 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
         quote = chooseQuote(question, held, results, platform.now());
       }
       return {
-        question,
+        question: held.query.mended.length > 0 ? { ...question, text: held.query.text } : question,
         ...mergeEvidence({ question, held, results, maxChars, quote, shown }),
         subjects: held.subjects,
         failed,

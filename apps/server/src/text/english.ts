@@ -23,3 +23,14 @@ export const irregularForms = new Map(
     return forms.map((form) => [form, base] as const);
   }),
 );
+
+const lookAlikes = `university universities, universal universally, organization organizations organisation organisations,
+  organism organisms, organic, animation animations animated, anime, experiment experiments, engineer engineers engineering,
+  capitalism, socialism, nationalism, modernism, international, empirical, liberation, civilization civilizations civilisation,
+  publication publications, personality, reformation, relativity, emergency emergencies, authority authorities, physics,
+  equator, electronic electronics, memorial memorials, severe, informal, positive, officer officers, conservative conservatives`;
+
+/** Words that a stemmer would confuse with unrelated ones, such as "university" with "universe". Each is its own stem. */
+export const ownStems = new Map(
+  lookAlikes.split(/,\s*/).flatMap((group) => group.split(' ').map((form, _, [base = '']) => [form, base] as const)),
+);

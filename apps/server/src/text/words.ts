@@ -1,5 +1,5 @@
 import { stem as porterStem } from 'porter2';
-import { irregularForms, stopWords } from './english.ts';
+import { irregularForms, ownStems, stopWords } from './english.ts';
 
 const plainLetters: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd', ð: 'd', ı: 'i' };
 const nonAscii = /[^\p{ASCII}]/u;
@@ -47,7 +47,7 @@ export function isStopWord(plain: string): boolean {
 
 /** Takes a folded word. "wrote", "written" and "writing" share a stem. */
 export function stem(plain: string): string {
-  return porterStem(irregularForms.get(plain) ?? plain);
+  return ownStems.get(plain) ?? porterStem(irregularForms.get(plain) ?? plain);
 }
 
 /** Most words of a text have been met before, and looking one up costs a tenth of stemming it. */

@@ -59,6 +59,14 @@ const hitsPerDocument = 4;
 const maxLinks = 10;
 const sectionsPerArticle = 6;
 
+export function measured(query: Query, candidate: Omit<Candidate, 'coverage' | 'nameCoverage'>): Candidate {
+  return {
+    ...candidate,
+    coverage: Math.max(0, ...candidate.chunks.map(({ match }) => coverage(query, match))),
+    nameCoverage: Math.max(0, ...candidate.chunks.map(({ match }) => nameCoverage(query, match))),
+  };
+}
+
 /** The chunks of all shelves that the word index scores best. */
 function searchShelves(shelves: Shelf[], query: Query) {
   const words = query.terms.map(({ stem, weight, nameness, synonyms }): WantedWord => {
@@ -170,7 +178,7 @@ export function findCandidates(
           },
         ];
       });
-    return {
+    return measured(query, {
       document,
       link,
       foundAt,
@@ -178,8 +186,6 @@ export function findCandidates(
       titleShare:
         titleTerms.filter((term) => query.terms.some(({ stem }) => stem === term)).length / (titleTerms.length || 1),
       chunks,
-      coverage: Math.max(0, ...chunks.map(({ match }) => coverage(query, match))),
-      nameCoverage: Math.max(0, ...chunks.map(({ match }) => nameCoverage(query, match))),
-    };
+    });
   });
 }

@@ -9,7 +9,10 @@ const placeNouns =
   basilica|abbey|monastery|mosque|mausoleum|tomb|monument|memorial|statue|sculpture|museum|stadium|amphitheatre|airport|
   port|site|neighbou?rhood|metropolis|resort|settlement|landmark|pyramid`.replace(/\s/g, '');
 // The noun must head the phrase: "a city in Peru" is a place, "a state university" is not.
-const placeHead = new RegExp(`(?:${placeNouns})s?(?:,|\\.|;|$| (?:and|above|lying|built|that|which|\\w+ed)\\b)`, 'i');
+const placeHead = new RegExp(
+  `(?:${placeNouns})s?(?:,|\\.|;|$| (?:and|above|lying|comprising|spanning|consisting|built|that|which|whose|\\w+ed)\\b)`,
+  'i',
+);
 const copula = /\b(?:is|was|are|were) (?:one of )?/;
 const phraseEnd = / (?:of|in|on|at|by|for|from|between|near|with|who|to|off|along|within) /;
 const lifeDates = /\((?:[^()]*\bborn\b|[^()]*\d[^()]*[-–—][^()]*\d)/;
@@ -26,7 +29,7 @@ export function classify(sentences: string[]): { kind: Subject['kind']; living?:
   if (placeHead.test(head) && /^\p{Lu}/u.test(naming) && !/^An? /.test(naming)) return { kind: 'place' };
   const hasPronoun = sentences.slice(1, 5).some((sentence) => personalPronoun.test(sentence));
   // Ships are "she" too.
-  const isThing = /^The /.test(naming) || /(?:ship|liner|vessel|carrier|cruiser|submarine)\b/.test(head);
+  const isThing = /^(?:The|It|This) /.test(naming) || /(?:ship|liner|vessel|carrier|cruiser|submarine)\b/.test(head);
   if (!isThing && (lifeDates.test(naming) ? verb[0].startsWith('was') : hasPronoun && !/^An? /.test(naming))) {
     return { kind: 'person' };
   }
@@ -39,11 +42,16 @@ export function bareTitle(title: string): string {
 }
 
 const properName = /\p{Lu}[\p{L}.'’-]*(?: (?:of |the |de |van |von |da )?\p{Lu}[\p{L}.'’-]*){0,5}/u.source;
+// "Hansen's disease" does not make "Hansen" a name of leprosy, nor does "or UK:" open anything but a pronunciation.
+const nameEnds = /(?= ?[",;()]| (?:or|and|in|by|to|for|from|until)\b| ?$)/.source;
 const otherName = new RegExp(
-  `(?:known (?:\\w+ )?as|called|officially|nicknamed|abbreviated(?: as)?|or) (?:the )?"? ?(${properName})`,
+  `(?:known (?:\\w+ )?as|called|officially|nicknamed|abbreviated(?: as)?|or) (?:the )?"? ?(${properName})${nameEnds}`,
   'gu',
 );
-const openingName = new RegExp(`^(?:The |Sir )?(${properName})(?: \\(|,| is | was )`, 'u');
+const openingName = new RegExp(
+  `^(?!(?:In|Under|Within|Since|During|On|At|For) )(?:The |Sir )?(${properName})(?: \\(|,(?! \\p{Lu}\\p{Ll})| is | was )`,
+  'u',
+);
 
 export const surnameStrength = 0.4;
 const workOfArt = /\b(?:film|musical|album|song|series|band|game|opera)\)$/;
@@ -72,6 +80,7 @@ export function namesOf(
     const opensWith = openingName.exec(opening)?.[1];
     if (![' of ', ' of the ', ' in '].some((link) => bare.endsWith(link + opensWith))) add(opensWith, 0.7);
     for (const [, name] of naming.matchAll(otherName)) add(name, 0.7);
+    add(/\b(?:published|styled|styli[sz]ed) as (\w+),/.exec(naming)?.[1], 0.7);
     for (const [, acronym] of naming.matchAll(/[(,;] ?([A-Z]{2,6})(?=[),;])/g)) add(acronym, 0.6);
   }
   if (kind === 'person') {

@@ -1,6 +1,6 @@
 import { findLead } from '../ranking/lead.ts';
 import type { Query } from '../ranking/query.ts';
-import { recordLead } from '../ranking/record-lead.ts';
+import { extremeLead, recordLead } from '../ranking/record-lead.ts';
 import { surnameStrength } from './classify.ts';
 import type { Reading } from './passages.ts';
 
@@ -24,6 +24,10 @@ export function leadOf(query: Query, readings: Reading[], named: Reading[]) {
   const countries = readings.filter(({ candidate }) => candidate.link && candidate.document.kind === 'country');
   for (const reading of new Set([...records, ...countries])) {
     const sentence = recordLead(query, introduction(reading), reading.candidate.link?.mention.terms ?? []);
+    if (sentence) return { reading, sentence };
+  }
+  for (const reading of readings.filter(({ candidate }) => candidate.document.form === 'record')) {
+    const sentence = extremeLead(query, introduction(reading));
     if (sentence) return { reading, sentence };
   }
 

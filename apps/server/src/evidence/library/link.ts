@@ -62,15 +62,16 @@ export function likelihood({ strength, importance, form }: NameEntry): number {
   return strength * (0.2 + importance) * (form === 'article' ? 1.3 : 1);
 }
 
-/** The dictionary knows other names of famous things ("Holland", "JFK"), which lead on to articles. */
+/** The dictionary knows other names of famous things ("Holland", "JFK", "northern lights"), which lead on to articles. */
 function throughOtherNames(shelves: Shelf[], meanings: Meaning[], language: string): Meaning[] {
   const entry = meanings.filter(({ form }) => form === 'definition').sort((a, b) => likelihood(b) - likelihood(a))[0];
   const document = entry && loadDocument(entry.shelf, entry.document);
-  if (!document || !/^\p{Lu}/u.test(document.title)) return [];
+  const isName = /^\p{Lu}/u.test(document?.title ?? '');
+  if (!document || !(isName || entry.key.includes(' '))) return [];
   // Louisiana is "LA", and so is Los Angeles.
-  const keys = [document.title, ...(document.aliases ?? []).filter((alias) => !/^[A-Z][A-Za-z.]{0,3}$/.test(alias))]
+  const keys = [document.title, ...(document.aliases ?? []).filter((alias) => alias.length > 4)]
     .map(nameKey)
-    .filter((key) => key !== entry.key && (key.includes(' ') || document.kind !== 'person'));
+    .filter((key) => key !== entry.key && (key.includes(' ') || (isName && document.kind !== 'person')));
   return meaningsOf(shelves, keys, language)
     .filter(({ form, strength }) => form !== 'definition' && strength >= 0.8)
     .map((meaning) => ({ ...meaning, strength: 0.6 }));
@@ -90,7 +91,8 @@ export function linkNames(shelves: Shelf[], query: Query, words: QuestionWord[],
     const direct = byKey.get(mention.key) ?? [];
     const isName = mention.nameness > 0.5;
     const isWholeQuestion = mention.share >= ownWeight * 0.45;
-    const meanings = [...direct, ...(isName && !mention.nested ? throughOtherNames(shelves, direct, language) : [])];
+    const mayHaveOthers = !mention.nested && (isName || mention.terms.length > 1);
+    const meanings = [...direct, ...(mayHaveOthers ? throughOtherNames(shelves, direct, language) : [])];
     return meanings
       .filter(
         ({ form, strength, importance }) =>

@@ -8,13 +8,17 @@ import type { Reading } from './passages.ts';
 
 /** "Fukushima" in "Fukushima Daiichi" and "Gibson" in "Tyrese Gibson" are parts of names that their texts lack. */
 function standsAlone(query: Query, { link, chunks, document }: Candidate): boolean {
-  if (!link || isComparison(query.text) || document.kind === 'country') return true;
+  if (!link || isComparison(query.text)) return true;
+  const asked = query.text.split(' ');
   const strangerAt = (position: number) => {
-    const [stem] = terms(query.text.split(' ')[position] ?? '');
+    const [stem] = terms(asked[position] ?? '');
     const at = query.terms.findIndex((term) => term.stem === stem && !term.frames);
     return chunks.some(({ isLead, match }) => isLead && isSureMatch(match[at])) ? 0 : (query.terms[at]?.nameness ?? 0);
   };
   const { start, end } = link.mention;
+  const followsInitial = /^[b-z]$/.test(asked[start - 1] ?? '');
+  if (link.mention.terms.length === 1 && strangerAt(start - (followsInitial ? 2 : 1)) > 0.9) return false;
+  if (document.kind === 'country') return true;
   if (document.kind === 'person' && link.mention.terms.length === 1)
     return (
       Math.max(strangerAt(start - 1), strangerAt(end)) < (/^who (?:is|was) \S+ \S+$/.test(query.text) ? 0.001 : 0.25)
@@ -27,9 +31,9 @@ export function namedReadings(query: Query, readings: Reading[]): Reading[] {
   const ownWeight = query.terms.reduce((sum, term) => sum + (term.frames ? 0 : term.weight), 0);
   const minShare = ownWeight * (isComparison(query.text) ? 0.2 : 0.55);
   // Neither "planet" in "the largest planet" nor "bigger" in "bigger than" is a subject.
-  const words = query.text.split(' ');
+  const asked = query.text.split(' ');
   const isRanked = ({ mention: { start, end, key } }: Link) =>
-    /\w{3,}est$/.test(words[start - 1] ?? '') || (key.endsWith('er') && words[end] === 'than');
+    /\w{3,}est$/.test(asked[start - 1] ?? '') || (key.endsWith('er') && asked[end] === 'than');
   const isSubject = (link?: Link) =>
     link && !link.mention.nested && !isRanked(link) && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
   const isElement = ({ link, document }: Candidate) =>

@@ -29,6 +29,10 @@ export function citationOf({ title, url, publisher, date, licence }: DocumentDet
   return { title, url, publisher, date, ...(licence && { licence }) };
 }
 
+export function openingOf({ candidate }: Reading): string | undefined {
+  return candidate.chunks[0]?.sentences[0]?.text;
+}
+
 /** The candidates, likeliest first. */
 export function readCandidates(query: Query, chunks: DescribedChunk[], chances: number[][]): Reading[] {
   const readings = new Map<Candidate, Reading>();

@@ -15,6 +15,15 @@ const leads = {
   'Dana Frey': 'Dana Frey (born 3 May 1990) is a footballer. She plays for Sky Blue.',
   Scattering: 'Scattering turns light aside, and makes the sky look blue.',
   'Scattered light': 'Scattering turns light aside, and makes the sky look blue.',
+  'Otto Keel': 'Otto Keel (born 4 June 1950) is a painter. He met Rolf Brandt in Graz.',
+  'Kurt Weller': 'Kurt Weller (born 5 June 1960) is an actor. He toured with Rolf Sand, Jo Fell and Mia Brandt.',
+  Exampleland: 'Exampleland is a sovereign country comprising nine islands.',
+  'Parish council': 'In Exampleland, a parish council is the lowest tier of government.',
+  'Grey fever': 'Grey fever, also known as Hollin’s disease, is an infection.',
+  'Jules Varin': 'Jules Varin ( or ZK: ; 1 May 1596 – 2 May 1650) was a philosopher.',
+  Dunmere: 'Dunmere is a town in Exampleland.',
+  'Varn University': 'Varn University is an old school.',
+  Universe: 'The universe is 13.8 billion years old.',
   Borscht: 'Borscht is a soup that is served with a boiled egg.',
 };
 const article = ([title, lead]) => ({
@@ -58,6 +67,24 @@ test('a name made of the question’s words is no source, and neither is a secon
 test('a surname does not make a stranger the subject', () => {
   expect(search('who did brandt marry').subjects.map(({ title }) => title)).toEqual(['Ilse Brandt']);
   expect(search('who is Kurt Brandt').subjects).toEqual([]);
+});
+
+test('a text that has only the parts of a name is no source for it', () => {
+  expect(titles(search('who is rolf brandt'))).toEqual(['Otto Keel']);
+});
+
+test.each([
+  ['how many islands are in exampleland', ['Exampleland']],
+  ['where does the surname hollin come from', []],
+  ['what is the zk', []],
+  ['where is dunmere', ['Dunmere']],
+  ['who voices the talking cat dunmere', []],
+])('"%s" is pictured with %j', (question, subjects) => {
+  expect(search(question).subjects.map(({ title }) => title)).toEqual(subjects);
+});
+
+test('a university is not the universe', () => {
+  expect(titles(search('how old is the universe'))).toEqual(['Universe']);
 });
 
 test('a passing mention is no source for a how-to', () => {

@@ -1,18 +1,20 @@
 import { isComparison, inUsualWording } from '../question/intent.ts';
 import { describeChunks } from '../ranking/features.ts';
+import { withWholePhrases } from '../ranking/phrases.ts';
 import type { Query } from '../ranking/query.ts';
 import { answerChances } from '../ranking/ranker.ts';
 import { onlyRelevant } from '../ranking/relevance.ts';
 import weights from '../ranking/weights.json' with { type: 'json' };
 import type { Subject } from '../types.ts';
+import { subjectsOf } from './answer-subjects.ts';
 import { findCandidates } from './candidates.ts';
+import { bareTitle } from './classify.ts';
 import { leadOf } from './lead-reading.ts';
 import { linkNames } from './link.ts';
 import { namedReadings } from './named-readings.ts';
-import { citationOf, readCandidates, type Draft, type Reading } from './passages.ts';
+import { citationOf, openingOf, readCandidates, type Draft, type Reading } from './passages.ts';
 import { readQuestion } from './read-question.ts';
 import { loadDocument, type Shelf } from './shelf.ts';
-import { describeSubject } from './subjects.ts';
 
 export interface SearchRequest {
   /** The part of the question that asks. */
@@ -37,6 +39,7 @@ export interface LibraryFindings {
 const maxPassages = 5;
 const maxExcerpts = 30;
 const maxSubjects = 3;
+const leastChanceBesideLead = 0.1;
 
 /** Everything up to the ranking, which is also what the ranker is fitted on. */
 export function shortlist(shelves: Shelf[], { text, language, found = [], asTyped }: SearchRequest) {
@@ -45,12 +48,14 @@ export function shortlist(shelves: Shelf[], { text, language, found = [], asType
   const foundDocuments = found.flatMap(
     (identity) => shelves.map((shelf) => loadDocument(shelf, shelf.idOf(identity))).findLast(Boolean) ?? [],
   );
-  const candidates = onlyRelevant(query, findCandidates(shelves, query, links, foundDocuments, language), language);
-  return { query, chunks: describeChunks(query, candidates) };
+  const candidates = withWholePhrases(query, findCandidates(shelves, query, links, foundDocuments, language));
+  return { query, chunks: describeChunks(query, onlyRelevant(query, candidates, language)) };
 }
 
-function openingOf({ candidate }: Reading): string | undefined {
-  return candidate.chunks[0]?.sentences[0]?.text;
+/** "Persian" names the article "Persian language" too. */
+function isNamedIn(sentence: string, { candidate }: Reading): boolean {
+  const name = bareTitle(candidate.document.title).replace(/ language$/, '');
+  return new RegExp(`(?<!^|\\p{Lu}\\p{Ll}+ )\\b${RegExp.escape(name)}(?!\\p{L}| \\p{Lu}|['’]s)`, 'u').test(sentence);
 }
 
 export function searchLibrary(shelves: Shelf[], request: SearchRequest): LibraryFindings {
@@ -72,7 +77,13 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
   // A pack can hold one article under several titles.
   const isCopy = (reading: Reading, at: number) =>
     readings.slice(0, at).some((other) => openingOf(other) === openingOf(reading));
-  const ranked = readings.filter((reading, at) => !isNamesake(reading) && !isCopy(reading, at));
+  // Beside a sentence that answers, a text that merely shares the question's words is noise.
+  const isNoise = (reading: Reading) =>
+    lead &&
+    reading.chance < leastChanceBesideLead &&
+    !named.some(({ candidate }) => candidate.link?.mention === reading.candidate.link?.mention) &&
+    !isNamedIn(lead.sentence, reading);
+  const ranked = readings.filter((reading, at) => !isNamesake(reading) && !isCopy(reading, at) && !isNoise(reading));
   const chosen = [
     ...new Set([
       ...(lead ? [lead.reading] : []),
@@ -98,17 +109,11 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
     };
   });
 
-  const opensItsDocument = lead && openingOf(lead.reading) === lead.sentence;
-  const ledTo = opensItsDocument && !lead.reading.candidate.link ? [lead.reading] : [];
-  // "The capital of Georgia" is also a name of Atlanta, which must not be pictured beside the country's answer.
-  const quoted = lead?.reading.candidate;
-  const isAnotherMeaning = quoted?.document.kind === 'country' && quoted.link?.mention.nested;
-  const subjects = lead && isAnotherMeaning ? [lead.reading] : [...named, ...ledTo];
   return {
     query,
     drafts,
     lead: lead?.sentence,
-    subjects: subjects.map((reading) => describeSubject(shelves, reading.candidate.document, !ledTo.includes(reading))),
+    subjects: subjectsOf(shelves, { query, language: request.language, named, lead }),
     namesLivingPerson: named.some(({ candidate }) => candidate.document.living),
   };
 }

@@ -26,7 +26,7 @@ const aspects = new Set(
   chart record review critic reaction response reception result outcome effect impact cause reason purpose benefit risk
   advantage disadvantage pros cons symptom treatment side dose cost price fee process step example alternative option rule
   law case war battle election campaign career family parent child wife husband death success problem issue ingredient
-  food sight attraction time year date location release role job sale legacy controversy influence style`),
+  food sight attraction time year date location release role job sale legacy controversy influence style win winner lose survive`),
 );
 
 function referentOf(word: string, topic: Topic): string {

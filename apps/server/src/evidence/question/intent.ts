@@ -30,7 +30,7 @@ const present =
 const office =
   /\b(?:presidente?|prime minister|minister|chancellor|premier|king|queen|monarch|emperor|pope|mayor|governor|senators?|ceo|chair(?:man|woman)?|leader|head|chief|secretary|speaker|coach|manager|captain|owner|champions?|ruler|richest)\b/;
 const changingRole =
-  /\bwho (?:leads|runs|rules|governs|owns|heads|holds|coaches|manages|represents)\b|\b(?:plays?|playing) for\b|\b(?:is|are)\b.*\b(?:married|dating|alive|in charge)\b|\bhow old is\b|\b(?:does|do)\b.*\blive\b(?<!people live)|\bwon the last\b/;
+  /\bwho (?:leads|runs|rules|governs|owns|heads|holds|coaches|manages|represents)\b|\b(?:plays?|playing) for\b|\b(?:is|are)\b.*\b(?:married|dating|alive|in charge)\b|\bhow old is (?!the )|\bwhere does (?!an? |the ).*\blive\b|\bwon the last\b/;
 const changingFigure =
   /\b(?:population|inhabitants|how many people|gdp|record|(?:tall|high|larg|bigg|fast|long|old|young|small|deep|best-sell)(?:est|ing)|most)\b/;
 const pastTense = /\b(?:was|were|did|had|first)\b/;
@@ -62,12 +62,13 @@ export function isComparison(question: string): boolean {
 }
 
 const sightseeing =
-  /^(?:what(?:'?s| is| are)? (?:there |some |the )?(?:(?:fun|good|best|top|main) )?(?:things |places |activities |sights |attractions )?(?:are there )?|what (?:should|can) (?:i|we|you) |where |(?:(?:fun|best|top) )?(?:things|places) )(?:to )?(?:see|do|visit|see and do)(?: for fun)? in /i;
+  /^(?:what(?:'?s| is| are)? (?:there |some |the )?(?:(?:fun|good|best|top|main) )?(?:things |places |activities |sights |attractions )?(?:are there )?|what (?:should|can) (?:i|we|you) |where |(?:(?:fun|best|top) )?(?:things|places) )(?:to )?(?:see|do|visit|see and do)(?: for fun| today| tonight| this weekend)? in /i;
 const unscopedRecord =
   /(?:^|\bthe )(?:tall|high|larg|bigg|long|deep|small|fast|old|heavi|hott|cold|dri|wett)est (?!planet|star|moon|galaxy|number)\p{L}+(?: ever)?\W*$/iu;
 
 /** Sightseeing is worded as guides word it, and "the tallest mountain" means the tallest in the world. */
-export function inUsualWording(question: string): string {
+export function inUsualWording(asked: string): string {
+  const question = asked.replace(/\bww ?(?:2|ii)\b/gi, 'World War II').replace(/\bww ?[1i]\b/gi, 'World War I');
   if (unscopedRecord.test(question)) return `${question.replace(/\W+$/, '')} in the world`;
   return question.replace(sightseeing, 'things to do in ');
 }

@@ -1,4 +1,5 @@
 import { splitSentences } from '../../text/sentences.ts';
+import { commonness, countryNamed } from '../../text/vocabulary.ts';
 import { isStopWord, plainWord, terms, words, writtenWords } from '../../text/words.ts';
 import { sidesOf } from './sides.ts';
 
@@ -94,8 +95,12 @@ export function topicAfter({ asked, resolved, answer }: Turn, before?: Topic): T
   const unasked = inAnswer.filter(
     (name) => (!isAsked(name) || isRelative(name)) && !/^(?:As|According|In)\b/.test(name),
   );
+  const isDoer = (name: string) =>
+    (opening.startsWith(name) || opening.includes(` by ${name}`)) &&
+    !commonness(name.toLowerCase()) &&
+    !countryNamed(name);
   // "The English writer Jane Austen" names her second.
-  const found = unasked.find((name) => name.includes(' ')) ?? unasked[0];
+  const found = unasked.find(isDoer) ?? unasked.find((name) => name.includes(' ')) ?? unasked[0];
 
   const kept = before && staysOn(before, { asked, resolved, answer: opening }, named) ? before : undefined;
   const subject = kept?.thing ?? named ?? mainPhrase(resolved);
@@ -103,7 +108,8 @@ export function topicAfter({ asked, resolved, answer }: Turn, before?: Topic): T
   const asksWho = /^(?:and )?who(?! (?:is|was|are|were) (?!the |his |her |its |\S+['’]s )| did )/i.test(asked);
   const asksWhere =
     /^where\b.*\b(?:born|die|live|held|happen)|\b(?:which|what) (?:city|country|town|island|state)\b/i.test(asked);
-  const asksWhich = /\bcapital\b/i.test(resolved) || (!kept && /\bthe (?:\w{3,}est|most)\b|^which\b/i.test(asked));
+  const asksWhich =
+    /\bcapital\b/i.test(resolved) || (!kept && /(?:^|\bthe )(?:\w{3,}est|most)\b|^which\b/i.test(asked));
   const sides = sidesOf(resolved);
   const thing = (asksWhich && !asksWho && sides.length === 0 && found) || subject || before?.thing || '';
 

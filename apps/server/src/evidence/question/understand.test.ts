@@ -48,6 +48,13 @@ describe('a follow-up', () => {
     ['Where did Austen live?', author, 'Where did Jane Austen live?'],
     ['and which is colder?', { question: 'Earth vs Mars', answer: '' }, 'which is colder, Earth or Mars?'],
     ['and in 2014?', { question: 'who won the 2018 world cup', answer: '' }, 'who won the 2014 world cup'],
+    ['who won', { question: 'When did the Boer War end?', answer: 'In 1902.' }, 'who won (Boer War)'],
+    ['how long is it', { question: 'longest river in Asia', answer: 'It is the Yangtze.' }, 'how long is Yangtze'],
+    [
+      'When was he born?',
+      { question: 'Who painted Danae?', answer: 'Titian painted it for King Philip.' },
+      'When was Titian born?',
+    ],
     ['why is the sky blue', tower, 'why is the sky blue'],
     ['how many seasons of Columbo are there', tower, 'how many seasons of Columbo are there'],
     ['How do vaccines work?', tower, 'How do vaccines work?'],
@@ -86,6 +93,8 @@ test.each([
   ['What is the population of Lagos?', true],
   ['Who was the president of Kenya in 1970?', false],
   ['Why is the sky blue?', false],
+  ['Where do penguins live?', false],
+  ['How old is the universe?', false],
 ])('"%s" is about now: %s', (text, aboutNow) => {
   expect(read(text).aboutNow).toBe(aboutNow);
 });

@@ -12,6 +12,9 @@ const maxKeywords = 16;
 const maxKeywordChars = 220;
 const negations = new Set(['no', 'not', 'nor']);
 const asksSomething = /[?？؟]$|^(?:what|who|when|where|why|how|which|explain|tell me)\b/i;
+/** "…and I had no idea, why is the sky blue?" */
+const beforeQuestion =
+  /, (?=(?:what|who|when|where|why|how) (?:\w+ )?(?:is|are|was|were|do|does|did|can|should)\b[^,]*\?$)/;
 
 /** Spans of years and grouped amounts have as many digits as a phone number. */
 function isPhoneNumber(digits: string): boolean {
@@ -34,7 +37,7 @@ function withoutContactDetails(text: string): string {
 export function focusOf(text: string): string {
   const safe = withoutContactDetails(text);
   if (safe.length <= shortQuestionChars) return safe;
-  const sentences = splitSentences(safe);
+  const sentences = splitSentences(safe).flatMap((sentence) => sentence.split(beforeQuestion));
   const asking = sentences.flatMap((sentence, index) => (asksSomething.test(sentence) ? index : []));
   const at =
     asking.findLast((index) => terms(sentences[index] ?? '').length > 1) ?? asking.at(-1) ?? sentences.length - 1;

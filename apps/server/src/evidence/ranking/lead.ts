@@ -136,7 +136,7 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, whole: string)
       );
     case 'thing':
       return (
-        /^(?:what|which|the|name|capital)/.test(query.text) &&
+        /^(?:what|which|the|name|capital|\w{3,}est )/.test(query.text) &&
         (near(isIdentified) ||
           opensWithAnswer() ||
           near(`${relation} (?<=(?:borders|symbol) )(?:the )?`) ||
@@ -212,7 +212,8 @@ export function findLead(query: Query, source: Quotable): string | undefined {
   const hasNames = query.terms.some(({ nameness }) => nameness > 0.7);
   if (!hasNames && namedBy.length === 0 && !superlative.test(query.text) && query.terms.length < 3) return undefined;
   // What is not named can only be the answer itself, which its first sentence would say, or the text on its kind.
-  const namesRecordHolder = (sentence: string) => /^The (?:world's )?\w{3,}est /.test(sentence);
+  const namesRecordHolder = (sentence: string) =>
+    /^The (?:world's )?\w{3,}est /.test(sentence) || (opensWithTitle(source, sentence) && /\w{3,}est /.test(frame));
   const eligible = source.isUnasked
     ? [opening, ...[...sentences, ...(source.deeper ?? [])].filter(namesRecordHolder)]
     : sentences;
@@ -224,7 +225,7 @@ export function findLead(query: Query, source: Quotable): string | undefined {
     const isImplied = (stem: string) =>
       query.wanted === 'quantity' &&
       ['tall', 'high', 'long'].includes(stem) &&
-      /\b(?:stands|rises|spans|(?:est|summit)\b.*\bat)\b/.test(sentence);
+      /\b(?:stands|rises|spans|(?:\w+est|summit)\b.*\bat)\b/.test(sentence);
     const holdsEveryTerm = query.terms.every(
       (term, at) =>
         term.frames || isSureMatch(match[at]) || (isAboutSubject && namedBy.includes(at)) || isImplied(term.stem),

@@ -16,6 +16,8 @@ const relations = (
   ] as const
 ).map(([cues, extras, sentence]) => ({ cues: terms(cues), allowed: terms(`${cues} ${extras}`), sentence }));
 
+const goesWithoutSaying = terms('solar system area');
+
 /** A record's sentence for a question that names its subject and asks one of those things, as it is now, and no more. */
 export function recordLead(query: Query, sentences: string[], namedBy: number[]): string | undefined {
   const text = query.text.replace(/^how many (?:people|inhabitants)\b/, '');
@@ -31,4 +33,18 @@ export function recordLead(query: Query, sentences: string[], namedBy: number[])
       query.terms.some(({ stem }) => cues.includes(stem)) && asked.every(({ stem }) => allowed.includes(stem)),
   );
   return relation && sentences.find((sentence) => relation.sentence.test(sentence));
+}
+
+/** A record's sentence on the largest or smallest of a kind, for a question that asks just that. */
+export function extremeLead(query: Query, sentences: string[]): string | undefined {
+  if (/^(?:is|are|was|how|why|when|who)\b|\b(?:was|were|not|after)\b/.test(query.text)) return undefined;
+  const asked = query.terms.filter(({ frames }) => !frames).map(({ stem, synonyms }) => [stem, ...synonyms]);
+  return sentences.find((sentence) => {
+    const stated = terms(/^The (\w+est .*) is /.exec(sentence)?.[1] ?? '');
+    return (
+      stated.length > 0 &&
+      asked.every((forms) => forms.some((form) => stated.includes(form))) &&
+      stated.every((term) => goesWithoutSaying.includes(term) || asked.flat().includes(term))
+    );
+  });
 }

@@ -276,7 +276,7 @@ const ofWorks: Relation[] = [
     asks: /^who (?:wrote|composed|is the (?:author|composer) of) (?:the )?(?:\w+ )?X$/,
     allows: 'write compose author composer book novel play poem opera',
     states: pattern(
-      r`^(?!.*\bfilm\b).*\b(?:novel|novella|book|play|tragedy|comedy|poem|opera|ballet|symphony|written|composed(?: and \w+)?) by (?:the )?(?:(?:\p{Lu}\p{Ll}+ )?[a-z]+ )?\p{Lu}`,
+      r`^(?!.*\bfilm\b).*\b(?:novel(?: of \w+)?|novella|book|play|tragedy|comedy|poem|opera|ballet|symphony|written|composed(?: and \w+)?) by (?:the )?(?:(?:\p{Lu}\p{Ll}+ )?[a-z]+ )?\p{Lu}`,
     ),
   },
   {
@@ -286,7 +286,26 @@ const ofWorks: Relation[] = [
   },
 ];
 
-const relations = [...ofPeople, ...ofPlaces, ...ofEventsAndGroups, ...ofWorks].map((relation) => ({
+const ofThings: Relation[] = [
+  {
+    asks: /^what (?:does|do) (?:the )?X stands? for$/,
+    allows: 'stand',
+    states: /^(?:The )?\p{Lu}\p{Ll}+(?: [\p{L}-]+){1,7} \(\p{Lu}{2,7}[);,]/u,
+  },
+  {
+    asks: /^how long (?:do|does|can) (?:an? |the )?X live(?: for)?$|\blife ?span\b/,
+    allows: 'long live lifespan life span average',
+    states: pattern(r`\b(?:live|lifespan|life span|life expectancy)\b…\b\d+ years\b(?! ago)`),
+  },
+  {
+    asks: /^what (?:do|does) (?:an? |the )?X eat$/,
+    allows: 'eat',
+    states:
+      /\b(?:[Ii]ts|[Tt]heir|'s) diet (?:is|consists)\b|^(?:It|\w+s) (?:feeds?|eats?) (?:mainly|mostly|primarily)\b/,
+  },
+];
+
+const relations = [...ofPeople, ...ofPlaces, ...ofEventsAndGroups, ...ofWorks, ...ofThings].map((relation) => ({
   ...relation,
   allowed: new Set(terms(relation.allows)),
 }));

@@ -20,8 +20,7 @@ export function sayAsOf({ claims = [] }: Block, { question, sources }: Research,
 
 function quoteOf(sentence: Passage, { sources }: Research): BlockOf<'text'> | undefined {
   sources.add(sentence);
-  const claim = sources.cite(sentence.url, sentence.text);
-  return claim && quoteBlock(claim);
+  return quoteBlock(sentence, sentence.text, sources);
 }
 
 function quotesOf(found: Research): BlockOf<'text'>[] {

@@ -43,8 +43,7 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   function showLead({ passage, sentence }: NonNullable<Findings['lead']>): void {
     if (lead || (medical && !mayQuote(passage.url, sentence))) return;
     sources.add(passage);
-    const claim = sources.cite(passage.url, sentence);
-    lead = claim && quoteBlock(claim);
+    lead = quoteBlock(passage, sentence, sources);
     emit({ type: 'sources', sources: sources.all });
     if (lead) emit(lead);
   }

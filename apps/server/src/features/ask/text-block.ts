@@ -1,4 +1,7 @@
 import { openingBlockId, sourceRefsOf, type BlockOf, type Claim } from '@visual-ai-answer/contract';
+import { bareTitle } from '../../evidence/library/classify.ts';
+import type { Passage } from '../../evidence/types.ts';
+import type { SourceList } from './source-list.ts';
 
 export function textBlock(text: string, id = openingBlockId): BlockOf<'text'> {
   return { type: 'text', id, icon: 'sparkles', payload: { text }, sourceRefs: [] };
@@ -9,7 +12,17 @@ export function claimBlock(claim: Claim, id = openingBlockId): BlockOf<'text'> {
   return { ...textBlock(claim.text, id), sourceRefs: sourceRefsOf([claim]), claims: [claim] };
 }
 
-/** A source's own words. */
-export function quoteBlock(claim: Claim, id = openingBlockId): BlockOf<'text'> {
-  return { ...claimBlock(claim, id), icon: 'quote', payload: { text: claim.text, quote: true } };
+const opensWithPronoun = /^(?:It|Its|He|His|She|Her)\b|^[^,]{0,90}(?:, \p{Lu}\p{L}+)?, s?he /u;
+
+/** A source's own words. Those that call their subject "he" or "it" come after the source's title. */
+export function quoteBlock(
+  { title, url }: Passage,
+  sentence: string,
+  sources: SourceList,
+): BlockOf<'text'> | undefined {
+  const claim = sources.cite(url, sentence);
+  if (!claim) return undefined;
+  const name = bareTitle(sources.at(url)?.title ?? title).replace(/ [-–|] .*/, '');
+  const text = opensWithPronoun.test(sentence) && !sentence.includes(name) ? `${name}: ${claim.text}` : claim.text;
+  return { ...claimBlock({ ...claim, text }), icon: 'quote', payload: { text, quote: true } };
 }

@@ -363,6 +363,29 @@ describe('with no pack and no model', () => {
     expect(lifetimeOf(asked)).toBeLessThan(11 * MINUTE);
   });
 
+  test.each([
+    ['what is the biggest planet', 'Jupiter'],
+    ['Which planet is farthest from the Sun?', 'Neptune'],
+    ['smallest country in south america', 'Suriname'],
+    ['what currency do they use in krakow', 'PLN'],
+  ])('tables of data answer "%s"', async (question, name) => {
+    const { answer } = await bo.ask(question);
+    expect(answer.blocks[0]).toMatchObject({ payload: { text: expect.stringContaining(name) } });
+    expect(answer.blocks[0].title).toBeUndefined();
+  });
+
+  test('the holder of a record is not pinned for the runner-up, nor a country for a surname', async () => {
+    for (const question of ['what is the second largest country in the world', 'who is michael b jordan'])
+      expect(blockOf(await bo.ask(question), 'map')).toBeUndefined();
+  });
+
+  test('the sights that an answer lists are pinned', async () => {
+    const asked = await bo.ask('what should I see in Kyoto');
+    const { markers } = blockOf(asked, 'map').payload;
+    expect(markers.length).toBeGreaterThan(5);
+    for (const { label } of markers) expect(opening(asked)).toContain(label);
+  });
+
   test('the closest sentence opens the answer, marked as no more than that', async () => {
     const content = 'Opened in spring. The Kessel Bridge sways because the wind lifts its deck.';
     search.set({ results: [{ ...bridge, content }] });

@@ -1,6 +1,6 @@
 import { geoNamesTowns } from '../../../features/places/build/geonames.ts';
 import type { LibraryDocument } from '../document.ts';
-import { countries, countryInSentence, namesOfCountry, zoneName } from './countries.ts';
+import { countries, countryInSentence, moneyAndLanguageOf, namesOfCountry, zoneName } from './countries.ts';
 import { usStates } from './us-states.ts';
 
 const minPopulation = 15_000;
@@ -41,6 +41,7 @@ export function* cityDocuments(): Generator<LibraryDocument> {
         `${name} is ${role} ${where}.`,
         `${name} has a population of ${people}.`,
         `The time zone of ${name} is ${zoneNames.get(timeZone)}.`,
+        ...moneyAndLanguageOf(country),
       ].join('\n'),
       importance: Math.max(0.05, (Math.log10(population + 1) - 4) / 6) + (isCapital ? 0.15 : 0),
       kind: 'place',

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import countryToCurrency from 'country-to-currency';
 import type { Country } from 'world-countries';
 import type { LibraryDocument } from '../document.ts';
+import { extremesOf, titlesIn } from './extremes.ts';
 
 export const countries = createRequire(import.meta.url)('world-countries') as Country[];
 const list = new Intl.ListFormat('en');
@@ -45,6 +46,36 @@ function currenciesOf({ cca2, currencies }: Country): string[] {
   return codes.map((code) => `${currencies[code]?.name ?? currencyNames.of(code)} (${code})`);
 }
 
+/** What also holds for each of its cities. */
+export function moneyAndLanguageOf(country: Country): string[] {
+  const name = countryInSentence(country);
+  const currencies = currenciesOf(country).map((currency) => `the ${currency}`);
+  return [
+    statement(['currency', 'currencies'], name, currencies),
+    statement(['official language', 'official languages'], name, Object.values(country.languages)),
+  ].filter(Boolean);
+}
+
+function continentOf({ region, subregion }: Country): string {
+  if (region !== 'Americas') return region;
+  return subregion === 'South America' ? subregion : 'North America';
+}
+
+function areaRecordsOf(country: Country): string[] {
+  const states = countries.filter(({ independent }) => independent);
+  const continent = continentOf(country);
+  const groups = { 'the world': states, [continent]: states.filter((state) => continentOf(state) === continent) };
+  return Object.entries(groups).flatMap(([scope, group]) =>
+    extremesOf(
+      country,
+      group,
+      ({ area }) => area,
+      [`smallest country in ${scope}, by area,`, `largest country in ${scope}, by area,`],
+      countryInSentence(country),
+    ),
+  );
+}
+
 function toDocument(country: Country): LibraryDocument {
   const name = countryInSentence(country);
   const opening = name.replace(/^the/, 'The');
@@ -52,12 +83,7 @@ function toDocument(country: Country): LibraryDocument {
   const languages = Object.values(country.languages);
   const neighbours = countries.filter(({ cca3 }) => country.borders.includes(cca3));
   const area = `${country.area.toLocaleString('en')} km²`;
-  const continent =
-    country.region === 'Americas'
-      ? country.subregion === 'South America'
-        ? 'South America'
-        : 'North America'
-      : country.region;
+  const continent = continentOf(country);
   const region = (country.subregion || continent).replace('Caribbean', 'the Caribbean');
   const demonym = country.demonyms.eng?.m;
   const { root, suffixes } = country.idd;
@@ -65,16 +91,12 @@ function toDocument(country: Country): LibraryDocument {
     `${opening} is a ${country.landlocked ? 'landlocked ' : ''}${country.independent ? 'country' : 'territory'} in ${region}${region.includes(continent) ? '' : `, in ${continent}`}.`,
     country.name.official === country.name.common ? '' : `The official name of ${name} is ${country.name.official}.`,
     statement(['capital', 'capitals'], name, country.capital),
-    statement(
-      ['currency', 'currencies'],
-      name,
-      currencies.map((currency) => `the ${currency}`),
-    ),
-    statement(['official language', 'official languages'], name, languages),
+    ...moneyAndLanguageOf(country),
     neighbours.length > 0 ? `${opening} borders ${list.format(neighbours.map(countryInSentence))}.` : '',
     country.area > 0 ? `${opening} has an area of ${area}.` : '',
     statement(['time zone', ''], name, onlyZoneOf(country)),
     statement(['calling code', ''], name, root ? [suffixes.length === 1 ? root + suffixes[0] : root] : []),
+    ...areaRecordsOf(country),
   ];
   const facts = [
     { label: 'Capital', value: country.capital.join(', ') },
@@ -87,6 +109,7 @@ function toDocument(country: Country): LibraryDocument {
     title: country.name.common,
     aliases: [
       ...namesOfCountry(country),
+      ...areaRecordsOf(country).flatMap(titlesIn),
       ...Object.values(country.translations).map(({ common }) => common),
       ...(demonym && country.independent
         ? ['people', 'money', 'currency', 'capital'].map((noun) => `${demonym} ${noun}`)

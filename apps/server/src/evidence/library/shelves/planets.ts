@@ -1,4 +1,5 @@
 import type { LibraryDocument } from '../document.ts';
+import { extremesOf, titlesIn } from './extremes.ts';
 
 type Planet = [name: string, km: number, earths: number, gravity: number, sun: number, days: number, celsius: number];
 
@@ -15,7 +16,14 @@ const planets: Planet[] = [
 ];
 const ordinals = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
 
-function toDocument([name, km, earths, gravity, sun, days, celsius]: Planet, index: number): LibraryDocument {
+const extremes: [column: 1 | 4 | 6, least: string, most: string][] = [
+  [1, 'smallest planet in the Solar System', 'largest planet in the Solar System'],
+  [4, 'closest planet to the Sun', 'farthest planet from the Sun'],
+  [6, 'coldest planet in the Solar System, on average,', 'hottest planet in the Solar System'],
+];
+
+function toDocument(planet: Planet, index: number): LibraryDocument {
+  const [name, km, earths, gravity, sun, days, celsius] = planet;
   const facts = [
     { label: 'Diameter', value: `${km.toLocaleString('en')} km` },
     { label: 'Distance from the Sun', value: `${sun.toLocaleString('en')} million km` },
@@ -24,15 +32,19 @@ function toDocument([name, km, earths, gravity, sun, days, celsius]: Planet, ind
     { label: 'Gravity', value: `${gravity} N/kg` },
     { label: 'Orbital period', value: `${days.toLocaleString('en')} days` },
   ];
+  const records = extremes.flatMap(([column, ...ends]) =>
+    extremesOf(planet, planets, (each) => each[column], ends, name),
+  );
   return {
     title: name,
-    aliases: [`${name} planet`, `planet ${name}`],
+    aliases: [`${name} planet`, `planet ${name}`, ...records.flatMap(titlesIn)],
     url: `https://nssdc.gsfc.nasa.gov/planetary/factsheet/${name.toLowerCase()}fact.html`,
     publisher: 'NASA',
     date: null,
     lead: [
       `${name} is the ${ordinals[index]} planet from the Sun.`,
       ...facts.map(({ label, value }) => `${name}'s ${label.charAt(0).toLowerCase()}${label.slice(1)} is ${value}.`),
+      ...records,
     ].join('\n'),
     importance: 0.5,
     kind: 'other',

@@ -106,7 +106,7 @@ export const arithmeticCard: Card = async ({ text, request: { locale } }) => {
   if (bill && /tip|tax|vat/.test(written)) return billOf(expression, Number(bill), result.toNumber(), locale);
   const { digits, isExact } = formatResult(result, groupsWithDots(locale));
   return {
-    sentence: `${expression} ${isExact ? '=' : '≈'} **${digits}${unit}**`,
+    sentence: `${bill ? expression.replace('×', 'of') : expression} ${isExact ? '=' : '≈'} **${digits}${unit}**`,
     blocks: [resultBlock('calculator', expression, digits + unit)],
     lifetimeMs: lifetimes.lasting,
   };

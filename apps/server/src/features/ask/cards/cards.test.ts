@@ -207,7 +207,8 @@ test('money is converted at the dated rate, and a shared name is asked about', a
   for (const question of ['$1,000 to yen', 'how much is 1000 usd in JPY', 'how many japanese yen is 1k dollars']) {
     const [block] = (await exact(question)).blocks;
     expect(block.payload.value).toBe(`¥${Math.round(1000 * rates.JPY).toLocaleString('en')}`);
-    expect(block.payload.detail).toContain(fetchedAt.slice(0, 10));
+    const [, date] = /Rates as of (\d+ \w+ \d{4})/.exec(block.payload.detail);
+    expect(Date.parse(`${date} UTC`)).toBe(Date.parse(fetchedAt.slice(0, 10)));
   }
   expect((await exact('20 pesos in euros')).sentence).toMatch(/^Which currency.*MXN/);
 });

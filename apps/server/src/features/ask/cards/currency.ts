@@ -83,7 +83,7 @@ export const currencyCard: Card = async ({ text, earlier, request: { locale } },
     const rates = await rateService.tableFor(from, to);
     const rate = rateBetween(rates, from, to);
     if (!rate) return { sentence: `There is no rate between ${from} and ${to}.` };
-    const date = rates.fetchedAt.slice(0, 10);
+    const date = new Date(rates.fetchedAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
     const [given, value] = [formatMoney(amount, from, locale), formatMoney(convertMoney(amount, rate, to), to, locale)];
     const unitRate = `1 ${from} = ${formatAmount(rate, locale)} ${to}`;
     return {

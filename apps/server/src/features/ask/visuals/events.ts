@@ -25,7 +25,7 @@ const datePattern = new RegExp(
 );
 /** Dates a count, or a scholar's opinion, not an event. */
 const noEvent =
-  /\b(?:as of|population|census|estimated?|ranked|per capita|GDP|historians?|scholars?|proponents|argue[sd]|according to|production of|produced)\b/i;
+  /\b(?:as of|population|census|estimated?|ranked|per capita|GDP|historians?|scholars?|proponents|argue[sd]|according to|production of|produced|^the (?:work|book))\b/i;
 
 export function yearOf(date: string): number {
   const number = Number(

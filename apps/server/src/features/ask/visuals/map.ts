@@ -5,6 +5,7 @@ import { splitSentences } from '../../../text/sentences.ts';
 import { countryNamed } from '../../../text/vocabulary.ts';
 import { nameKey } from '../../../text/words.ts';
 import type { Places } from '../../places/places.ts';
+import { guidePublisher } from '../../trips/guide/source.ts';
 import { nameInSentence } from '../names.ts';
 import type { Scene } from './scene.ts';
 
@@ -17,6 +18,7 @@ export interface Pin extends Point {
 
 const EQUATOR_KM = 40_075;
 const MOST_PINS = 10;
+const CITY_KM = 15;
 const METROPOLIS = 1_000_000;
 const NAME = String.raw`\p{Lu}[\p{L}'’-]+(?: (?:de |del |of |am |upon )?\p{Lu}[\p{L}'’-]+){0,3}`;
 const anyName = new RegExp(NAME, 'gu');
@@ -59,7 +61,7 @@ function ownPin(subject: Subject, places: Places): Pin[] {
 function pinSaidIn(sentence: string, context: string, url: string, places: Places): Pin[] {
   for (const [, name = '', area] of sentence.matchAll(nameOfPlace)) {
     const likeliest = area ? undefined : places.named(name);
-    const town = likeliest && places.townAt(likeliest, 15);
+    const town = likeliest && places.townAt(likeliest, CITY_KM);
     const isMetropolis = town?.name === name && town.population >= METROPOLIS;
     const place =
       (area && placeIn(context, `${name}, ${area}`, places)) ||
@@ -104,15 +106,27 @@ function pinsAround({ findings }: Scene, country: Subject, places: Places): Pin[
   return names.flatMap((name) => places.named(name) ?? []).map((place) => pinAt(place, country.factsFrom?.url));
 }
 
+/** The guide's sights of a city that the lead quote lists. */
+function sightsInLead({ findings: { lead } }: Scene, { point }: Subject, places: Places): Pin[] {
+  if (!point || lead?.passage.publisher !== guidePublisher) return [];
+  return (places.guideAround(point, CITY_KM)[0]?.sights ?? [])
+    .filter(({ name }) => lead.sentence.includes(name))
+    .map(({ name, at }) => ({ label: name, ...at, isCountry: false, url: lead.passage.url }));
+}
+
 /** The places that an answer is about, or that it gives as where its subject is. */
 export function pinsOf(scene: Scene, places: Places): Pin[] {
   const { subjects, shape, findings } = scene;
   const [main] = subjects;
   const placed = () => subjects.filter(isPlace).flatMap((subject) => ownPin(subject, places));
+  const sights = main ? sightsInLead(scene, main, places) : [];
+  if (sights.length > 1) return sights;
   if (shape !== 'map') return main && isPlace(main) && (shape === 'plain' || shape === 'comparison') ? placed() : [];
 
   if (main?.kind === 'person') return pinOfLife(scene, main, places);
-  const pins = [...(main?.kind === 'country' ? pinsAround(scene, main, places) : []), ...placed()];
+  const around = main?.kind === 'country' ? pinsAround(scene, main, places) : [];
+  // Beside a capital, a pin in the middle of its country would pass for another city.
+  const pins = around.some(({ isCountry }) => !isCountry) ? around : [...around, ...placed()];
   if (pins.length > 0) return pins.slice(0, MOST_PINS);
   const own = main && /^\p{Lu}/u.test(main.title) ? ownPin(main, places) : [];
   if (own.length > 0) return own;
@@ -127,7 +141,7 @@ export function mapOf(pins: Pin[], sourceRefs: number[] = []): Block | undefined
   const [first] = pins;
   if (!first) return undefined;
   const spreadKm = Math.max(...pins.map((pin) => distanceKm(first, pin)));
-  const closest = pins.some(({ isCountry }) => isCountry) ? 3 : 6;
+  const closest = pins.some(({ isCountry }) => isCountry) ? 3 : pins.length > 2 ? 13 : 6;
   const zoom = Math.max(0, Math.min(closest, Math.floor(Math.log2(EQUATOR_KM / (spreadKm * 3)))));
   const markers = pins.map(({ label, lat, lon }) => ({ label, lat, lon }));
   return {

@@ -28,9 +28,6 @@ export interface Detail {
 /** "Roast a turkey" and "is it nice" name no place, as "in turkey" and "Nice" do. */
 function isPlainWord({ title, kind }: Subject, { text }: Question, shape: Shape): boolean {
   const word = title.toLowerCase().replace(/, .*/, '');
-  // Names are matched without a final s, but "the queen" is not Queens.
-  const asked = words(text);
-  if (kind === 'place' && word.endsWith('s') && asked.includes(word.slice(0, -1)) && !asked.includes(word)) return true;
   // "The history of chess" is not that of the musical.
   const [, work] = /^(\S+) \(.*(?:film|musical|album|song|band|series|novel)\)$/.exec(word) ?? [];
   if (work)
@@ -68,7 +65,8 @@ export async function sceneOf(findings: Findings, library: Library): Promise<Sce
   const { question, lead } = findings;
   const asking = focusOf(question.text);
   const shape = shapeOf(asking);
-  const isLead = ({ url }: Subject) => url === lead?.passage.url;
+  const isLead = ({ url, title, named }: Subject) =>
+    url === lead?.passage.url || (!named && lead?.sentence.includes(title));
   const named = findings.subjects.filter((subject) => subject.named && !isPlainWord(subject, question, shape));
   if (shape !== 'comparison') {
     const subjects = [...new Set([...findings.subjects.filter(isLead), ...named])];

@@ -60,8 +60,10 @@ async function candidatesFor(
   const [born, died] = life;
   const isInLife = ({ year }: Entry) => year >= (born?.year ?? -Infinity) && year <= (died?.year ?? Infinity);
   const name = nameInSentence(subject).replace(/^the /, '');
+  // The Holy Roman Empire is not the Roman Empire.
+  const wholeName = new RegExp(`(?<!\\b(?!The |In )\\p{Lu}\\p{Ll}+ )${RegExp.escape(name)}`, 'u');
   const namesIt = ({ label, from }: Entry) =>
-    from.url !== subject.url && /^\p{Lu}/u.test(name) && label.slice(0, NAMED_WITHIN).includes(name);
+    from.url !== subject.url && /^\p{Lu}/u.test(name) && wholeName.test(label.slice(0, NAMED_WITHIN));
   const sections = entriesIn(await library.chronicle(from.title));
   // A sentence that opens with its date tells an event; one that has it further on may only mention it.
   const told = sections.filter(({ sentence }) => /^(?:In|On|By|Around) /.test(sentence));
