@@ -23,6 +23,7 @@ test('outside services that get users’ words are named, without their keys', (
   expect(thirdParties(config)).toEqual([
     { name: 'models.example', purpose: 'model' },
     { name: 'wikipedia.org', purpose: 'search' },
+    { name: 'Web search engines, through SearXNG', purpose: 'search' },
   ]);
 });
 

@@ -11,11 +11,18 @@ function outsideHost(address: string | undefined): string | undefined {
     : hostname.replace(/^www\./, '');
 }
 
+/** SearXNG passes the keywords on even from this machine. Only a development server that stays offline has none to name. */
+function webSearch({ SEARXNG_URL, PUBLIC_SOURCES, NODE_ENV }: Config): string | undefined {
+  const host = outsideHost(SEARXNG_URL);
+  if (host) return `${host} and the search engines it asks`;
+  const staysOffline = PUBLIC_SOURCES === 'off' && NODE_ENV !== 'production';
+  return SEARXNG_URL && !staysOffline ? 'Web search engines, through SearXNG' : undefined;
+}
+
 /** The outside services that are sent a user's words, for the app to name when it asks for consent. */
 export function thirdParties(config: Config): ServerConfig['thirdParties'] {
   const model = outsideHost(config.MODEL_URL);
-  const searxng = outsideHost(config.SEARXNG_URL);
-  const searches = [outsideHost(config.WIKIPEDIA_URL), searxng && `${searxng} and the search engines it asks`];
+  const searches = [outsideHost(config.WIKIPEDIA_URL), webSearch(config)];
   return [
     ...(model ? [{ name: model, purpose: 'model' as const }] : []),
     ...searches.flatMap((name) => (name ? [{ name, purpose: 'search' as const }] : [])),
