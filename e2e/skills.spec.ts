@@ -69,8 +69,14 @@ test('Proofread shows edits that can be rejected, holds back an amount, and copi
   await expect(page.getByText('2 of 3 applied')).toBeVisible();
   await expect(button(page, 'Accept: “1,450” to “1,540”')).toBeVisible();
   await button(page, 'Reject: “teh” to “the”').click();
-  expect(await copied(page)).toBe('We received 1,450 euros from Ms Okafor.\n\n* Send teh receipt\n* Thank her');
+  const asLeft = 'We received 1,450 euros from Ms Okafor.\n\n* Send teh receipt\n* Thank her';
+  expect(await copied(page)).toBe(asLeft);
   await expectAccessible(page);
+
+  await button(page, 'Share').click();
+  await button(page, 'Copy as text').click();
+  await expect(page.getByText('Text copied').first()).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(asLeft);
 });
 
 test('Stop keeps the words so far, and "Try again" asks the model anew', async ({ page }) => {

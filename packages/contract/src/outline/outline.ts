@@ -16,6 +16,18 @@ export interface Outline {
   cited: boolean;
 }
 
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** In UTC, since the reader's zone is unknown and the sharer's would say where they are. */
+function withReadableTimes(part: Part): Part {
+  if (part.type !== 'timeline') return part;
+  const events = part.events.map((event) => {
+    const [, year, month, day, time] = /^(\d{4})-(\d\d)-(\d\d)T(\d\d:\d\d)[\d:.]*Z$/.exec(event.date) ?? [];
+    return time ? { ...event, date: `${Number(day)} ${MONTHS[Number(month) - 1]} ${year}, ${time} UTC` } : event;
+  });
+  return { ...part, events };
+}
+
 export function outlineOf(answer: Answer): Outline {
   const { request, sources, status } = answer;
   const unfinished = status === 'complete' ? [] : ['This answer is incomplete.'];
@@ -25,7 +37,7 @@ export function outlineOf(answer: Answer): Outline {
   }
 
   const parts = answer.blocks.filter(hasContent).flatMap((block): Part[] => {
-    const content = partsOf(block);
+    const content = partsOf(block).map(withReadableTimes);
     return block.title && content.length > 0 ? [{ type: 'heading', text: block.title }, ...content] : content;
   });
   if (request.kind === 'skill') {

@@ -1,4 +1,4 @@
-import { outlineOf, outlineText, shareLinkSchema, type ShareLink } from '@visual-ai-answer/contract';
+import { outlineOf, outlineText, shareLinkSchema, skills, type ShareLink } from '@visual-ai-answer/contract';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import TextIcon from 'lucide-react-native/icons/file-text';
@@ -8,7 +8,13 @@ import { canShareText, shareText } from '../../platform/sharing';
 import { Button, Card, copy, Notice, Text, toast } from '../../ui';
 import { useWithdrawLink } from './use-withdraw-link';
 
-export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: () => void }) {
+export interface Shared {
+  answerId: string;
+  /** Sent in place of the answer's outline: a skill's result, as the user has left it. */
+  text?: string;
+}
+
+export function ShareOptions({ answerId, text: ownText, onDone }: Shared & { onDone: () => void }) {
   const { api, sync } = useData();
   const answer = useAnswer(answerId);
   const { withdraw, problem } = useWithdrawLink();
@@ -58,10 +64,14 @@ export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: (
 
   const leftOut = { ask: 'your earlier questions', trip: 'where you start from', skill: 'your own text', news: '' };
   const omission = leftOut[answer.request.kind];
+  const hasEdits = answer.request.kind === 'skill' && skills[answer.request.skill].view === 'edits';
   return (
     <>
       <Text variant="callout" color="muted">
-        {`Anyone with the link can read this${omission && `, without ${omission}`}. You can withdraw it in Settings.`}
+        {hasEdits
+          ? 'Anyone with the link can read your text as it was first corrected, whichever edits you reject.'
+          : `Anyone with the link can read this${omission && `, without ${omission}`}.`}{' '}
+        You can withdraw it in Settings.
       </Text>
       {error && <Notice role="alert" tone="warning" message={error} />}
       <Button icon={Link} label="Create a link" busy={busy} onPress={createLink} />
@@ -69,7 +79,7 @@ export function ShareOptions({ answerId, onDone }: { answerId: string; onDone: (
         variant="secondary"
         icon={TextIcon}
         label={canShareText ? 'Share as text' : 'Copy as text'}
-        onPress={() => send(outlineText(outlineOf(answer)), 'Text copied')}
+        onPress={() => send(ownText ?? outlineText(outlineOf(answer)), 'Text copied')}
       />
     </>
   );

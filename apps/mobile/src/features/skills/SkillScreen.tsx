@@ -96,7 +96,7 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
             onPress={() => void copy(result.forClipboard)}
           />
           <BookmarkButton answerId={answer.id} />
-          <ShareButton answerId={answer.id} />
+          <ShareButton answerId={answer.id} text={result.forClipboard} />
         </View>
       ) : null}
     </>

@@ -33,10 +33,10 @@ test("the preview card shows the answer's photo, which is credited on the page",
 test('a news page has its timeline and coverage', () => {
   const article = { title: 'Ferries go electric', url: 'https://example.org/ferries', publishedAt: '', extract: '' };
   const page = pageWith([
-    block('timeline', { events: [{ date: '2027-01-05', label: 'First crossing [1]', detail: '' }] }),
+    block('timeline', { events: [{ date: '2027-01-05T09:30:12.000Z', label: 'First crossing [1]', detail: '' }] }),
     block('coverage', { outlets: [{ publisher: 'Harbour Post', articles: [article] }] }),
   ]);
-  expect(page).toMatch(/2027-01-05.*First crossing.*href="https:\/\/example.org\/ferries".*Harbour Post/s);
+  expect(page).toMatch(/5 Jan 2027, 09:30 UTC.*First crossing.*href="https:\/\/example.org\/ferries".*Harbour Post/s);
 });
 
 test('says when an answer is incomplete or has no sources', () => {

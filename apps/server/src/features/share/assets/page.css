@@ -101,9 +101,9 @@ blockquote {
   font-size: 1.0625rem;
 }
 .cite {
-  display: inline-block;
   min-width: 18px;
   margin-left: 3px;
+  padding: 2px 6px;
   border-radius: 9px;
   background: var(--tint);
   color: var(--accent);
@@ -114,10 +114,14 @@ blockquote {
   text-decoration: none;
   vertical-align: super;
 }
+.text li + li {
+  margin-top: 8px;
+}
 figure {
   position: relative;
 }
 img {
+  position: relative;
   display: block;
   width: 100%;
   height: auto;
@@ -125,6 +129,13 @@ img {
   border-radius: 20px;
   background: var(--line);
   object-fit: cover;
+}
+/* Only a picture that failed to load has this, and it covers the browser's broken-image mark. */
+img::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: var(--line);
 }
 figcaption {
   position: absolute;
@@ -267,6 +278,7 @@ th[scope='row'] {
 .sources .cite {
   flex: none;
   margin: 0;
+  padding: 0;
 }
 .sources li:target a {
   background: var(--tint);
