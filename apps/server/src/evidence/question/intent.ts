@@ -26,7 +26,7 @@ export function wantedAnswer(question: string): Wanted {
 }
 
 const present =
-  /\b(?:now|nowadays|today|tonight|tomorrow|yesterday|current(?:ly)?|latest|newest|recent(?:ly)?|news|still|upcoming|next|so far|these days|(?:this|last) (?:week|month|year|season|night)|ranked|prices?|costs?|worth|stock|exchange rate|weather|forecast|score|hoy|ahora|actual|aujourd|actuel(?:le)?|heute|aktuelle?r?|hoje|atual|oggi|attuale)\b/;
+  /\b(?:now|nowadays|today|tonight|tomorrow|yesterday|current(?:ly)?|latest|newest|recent(?:ly)?|news|headlines|going on|happening|still|upcoming|next|so far|these days|(?:this|last) (?:week|month|year|season|night)|ranked|prices?|costs?|worth|stock|exchange rate|weather|forecast|score|hoy|ahora|actual|aujourd|actuel(?:le)?|heute|aktuelle?r?|hoje|atual|oggi|attuale)\b/;
 const office =
   /\b(?:presidente?|prime minister|minister|chancellor|premier|king|queen|monarch|emperor|pope|mayor|governor|senators?|ceo|chair(?:man|woman)?|leader|head|chief|secretary|speaker|coach|manager|captain|owner|champions?|ruler|richest)\b/;
 const changingRole =

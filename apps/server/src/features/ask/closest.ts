@@ -51,6 +51,7 @@ export function closestSentences(found: Research): Closest[] {
     wanted === 'person'
       ? found.sources.all.map(({ title }) => title).filter((title) => title.includes(' ') && shareIn(title) === 0)
       : [];
+  const reportUrls = found.passages.filter(({ story }) => story).map(({ url }) => url);
 
   const scored = sentencesOf(found).flatMap(({ from, rank, position, isOwn, isIntroduction }) => {
     const { title, text, url, licence, publisher } = from;
@@ -63,7 +64,9 @@ export function closestSentences(found: Research): Closest[] {
     const isWelcome = isOwn || (!lead && !isDictionary && (!licence || (coverage === 1 && fits)));
     // A question in another language shares only its names with the text.
     const isForeign = question.language !== 'en' && (isOwn || rank === 0);
-    if (!isForeign && !(isClose && isWelcome)) return [];
+    // The news desk has matched the whole story, and a report opens with what happened.
+    const opensReport = position === 0 && !lead && reportUrls.includes(url);
+    if (!isForeign && !opensReport && !(isClose && isWelcome)) return [];
 
     const merits = [
       coverage,
@@ -71,6 +74,7 @@ export function closestSentences(found: Research): Closest[] {
       0.5 * Number(isIntroduction && position === 0 && shareIn(title) === 1),
       0.4 * Number(fits && !lead),
       0.3 * Number(isOwn),
+      Number(opensReport && (question.aboutNow || scene.subjects.length === 0)),
       0.3 * Number(text.startsWith(title)),
       0.2 * Number(isIntroduction),
       0.6 * Number(namesIn(text).some((name) => likelyNames.includes(name))),

@@ -3,6 +3,7 @@ import { isMedical } from '../../evidence/question/intent.ts';
 import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Findings } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
+import { topicOf } from '../news/search.ts';
 import { mayQuote } from './medicine.ts';
 import type { AskParts } from './parts.ts';
 import { roomForEvidence, turnsOf } from './prompt.ts';
@@ -22,6 +23,16 @@ async function withStoryReports(findings: Findings, storyId: string, { news }: A
   return reports.length === 0
     ? findings
     : { ...findings, lead: undefined, subjects: [], passages: [...reports, ...findings.passages] };
+}
+
+/** "What happened in Chile", while Chile is in the news, asks for the reports and not for the country's history. */
+function withNewsFirst(findings: Findings): Findings {
+  const reports = findings.passages.filter(({ story }) => story);
+  const topic = reports.length > 0 ? topicOf(findings.question) : undefined;
+  if (!topic?.asksForNews) return findings;
+  if (topic.terms.every((term) => term === 'world')) return { ...findings, subjects: [], passages: reports };
+  const subjects = findings.subjects.filter(({ kind }) => kind !== 'country');
+  return { ...findings, subjects, passages: [...new Set([...reports, ...findings.passages])] };
 }
 
 /** On medicine, only a health authority may give steps or a dose. */
@@ -65,7 +76,7 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
     signal,
     onLead: storyId ? undefined : showLead,
   });
-  const findings = storyId ? await withStoryReports(found, storyId, parts) : found;
+  const findings = storyId ? await withStoryReports(found, storyId, parts) : withNewsFirst(found);
   if (findings.lead) showLead(findings.lead);
 
   const scene = await sceneOf(findings, parts.library);
