@@ -14,6 +14,8 @@ export interface Outline {
   notes: string[];
   /** False for a skill's result, in which `[1]` is the writer's own text. */
   cited: boolean;
+  /** Its text is not Markdown, as in a translation. */
+  plain?: boolean;
 }
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -42,7 +44,8 @@ export function outlineOf(answer: Answer): Outline {
   });
   if (request.kind === 'skill') {
     const notes = [...unfinished, 'Written by AI'];
-    return { title: skills[request.skill].resultTitle, parts, sources, notes, cited: false };
+    const { resultTitle: title, view } = skills[request.skill];
+    return { title, parts, sources, notes, cited: false, plain: view === 'plain' || view === 'edits' };
   }
   const computed = answer.blocks.some((block) => block.type === 'result');
   const unsourced = sources.length === 0 && !computed ? ['Written by AI, no sources found'] : [];

@@ -22,7 +22,7 @@ const marked = new Marked({
 export type Markdown = ReturnType<typeof markdownOf>;
 
 /** Renders the outline's texts. A citation becomes a link to its source, or nothing when there is no such source. */
-export function markdownOf({ sources, cited }: Outline) {
+export function markdownOf({ sources, cited, plain }: Outline) {
   const citation = new RegExp(` ?${citationPattern.source}`, 'g');
 
   function withCitations(markup: string): Html {
@@ -37,7 +37,8 @@ export function markdownOf({ sources, cited }: Outline) {
   }
 
   return {
-    block: (text: string) => withCitations(marked.parse(text, { async: false })),
+    block: (text: string) =>
+      plain ? html`<p class="plain">${text}</p>` : withCitations(marked.parse(text, { async: false })),
     inline: (text: string) => withCitations(marked.parseInline(text, { async: false })),
   };
 }

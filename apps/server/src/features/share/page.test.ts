@@ -39,6 +39,12 @@ test('a news page has its timeline and coverage', () => {
   expect(page).toMatch(/5 Jan 2027, 09:30 UTC.*First crossing.*href="https:\/\/example.org\/ferries".*Harbour Post/s);
 });
 
+test('a translation is shown as it was written, and not read as Markdown', () => {
+  const text = '# 1 fan\n  2*3*4';
+  const request = { id: randomUUID(), kind: 'skill', skill: 'translate', text: 'Hola' } as const;
+  expect(pageWith([block('text', { text })], { request })).toContain(`<p class="plain">${text}</p>`);
+});
+
 test('says when an answer is incomplete or has no sources', () => {
   expect(pageWith([], { status: 'incomplete', sources: [] })).toMatch(/incomplete.*Written by AI, no sources found/s);
 });

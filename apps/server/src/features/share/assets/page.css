@@ -91,7 +91,8 @@ dt {
   font-size: 0.8125rem;
   font-weight: 400;
 }
-pre {
+pre,
+.plain {
   white-space: pre-wrap;
 }
 .quote,
