@@ -1,5 +1,8 @@
-import { newAnswer, type Answer } from '@visual-ai-answer/contract';
+import { randomUUID } from 'node:crypto';
+import { newAnswer, settled, type Answer } from '@visual-ai-answer/contract';
 import { describe, expect, test, vi } from 'vitest';
+import { insertAnswer } from '../apps/server/src/features/answers/store.ts';
+import { recordAnswer } from '../apps/server/src/features/sync/changes.ts';
 import { DAY, MINUTE } from '../apps/server/src/time.ts';
 import { eventually } from './support/phone.ts';
 import { setUp } from './support/set-up.ts';
@@ -208,6 +211,28 @@ describe('history', () => {
     await ana.answer({ kind: 'skill', skill: 'write', text: 'One more' });
     await phone.sync();
     expect(pages.at(-1)?.changes).toHaveLength(1);
+  });
+
+  test('is not brought back by a page that was read ahead before Clear all', async () => {
+    const { user } = await server.signIn(email());
+    await server.services.platform.db.transaction().execute(async (trx) => {
+      for (let count = 0; count < 400; count++) {
+        const answer = settled(newAnswer({ id: randomUUID(), kind: 'ask', text: `No. ${count}` }, new Date(count)));
+        await insertAnswer(trx, user.id, answer);
+        await recordAnswer(trx, user.id, answer);
+      }
+    });
+    const whole = await newPhone();
+    expect(await whole.titles('history')).toHaveLength(400);
+
+    await whole.data.session.signOut();
+    server.skipTime(60_000);
+    let pagesStored = 0;
+    whole.data.store.versions.subscribe(() => void (++pagesStored === 3 && whole.data.history.clear()));
+    await whole.signIn(email());
+    await whole.sync();
+    expect(pagesStored).toBeGreaterThan(3);
+    expect(await whole.titles('history')).toEqual([]);
   });
 });
 

@@ -18,7 +18,7 @@ export async function openConnection(onWait: () => void): Promise<SqlConnection>
   tabs.onmessage = () => location.reload();
   const connection = await openAsync({ name: NAME });
   // A browser's file access costs by the call rather than by the byte, so: large pages, kept between statements.
-  const settings = ['page_size = 32768', 'locking_mode = EXCLUSIVE', 'cache_size = -32000'];
+  const settings = ['page_size = 65536', 'locking_mode = EXCLUSIVE', 'cache_size = -32000'];
   await Promise.all(settings.map((setting) => connection.execute(`PRAGMA ${setting}`)));
   return connection;
 }

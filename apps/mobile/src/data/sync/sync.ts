@@ -33,6 +33,13 @@ export type Sync = Awaited<ReturnType<typeof createSync>>;
 const RETRY_MS = [1_000, 3_000, 10_000, 30_000];
 const PAGE_TIMEOUT_MS = 60_000;
 
+function positionAfter({ revision, gaps }: Position, request: SyncRequest, reply: SyncReply): Position {
+  // The lists take turns, so that Saved does not wait for years of History.
+  return request.gap
+    ? { revision, gaps: [...gaps.slice(1), ...reply.gaps] }
+    : { revision: reply.revision, gaps: [...reply.gaps, ...gaps] };
+}
+
 /** Sends the outbox and reads the server's feed, newest first. docs/sync.md explains the rules. */
 export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   const { env, api, store } = parts;
@@ -77,23 +84,31 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     if (!reply || state.getState().unsent > 0) return;
 
     await applyPage(parts, sql, reply.changes);
-    const { revision, gaps } = position();
-    // The lists take turns, so that Saved does not wait for years of History.
-    const next: Position = request.gap
-      ? { revision, gaps: [...gaps.slice(1), ...reply.gaps] }
-      : { revision: reply.revision, gaps: [...reply.gaps, ...gaps] };
+    const next = positionAfter(position(), request, reply);
     await values.setIn(sql, 'sync:position', next);
     await values.setIn(sql, 'user', reply.user);
     await store.setClock(sql, Date.parse(reply.now));
     state.setState({ arriving: next.gaps.length > 0 });
   }
 
+  const post = (body: SyncRequest) =>
+    api.request('/sync', { method: 'POST', body, schema: syncReplySchema, timeoutMs: PAGE_TIMEOUT_MS });
+
+  /** Fetches the next of the older pages while this one is stored. */
+  function readAhead(request: SyncRequest, reply: SyncReply) {
+    const [gap] = positionAfter(position(), request, reply).gaps;
+    if (!request.gap || !gap) return undefined;
+    return { request: JSON.stringify({ ...request, gap }), reply: post({ ...request, gap }) };
+  }
+
   async function exchange(): Promise<Result<void>> {
+    let ahead: ReturnType<typeof readAhead>;
     for (;;) {
       const request = await store.run(nextRequest);
       if (!request) return succeed(undefined);
-      const options = { method: 'POST', body: request, schema: syncReplySchema, timeoutMs: PAGE_TIMEOUT_MS } as const;
-      const reply = await api.request('/sync', options);
+      // Anything that the user did meanwhile makes another request, and the page read ahead is thrown away.
+      const reply = await (ahead?.request === JSON.stringify(request) ? ahead.reply : post(request));
+      ahead = reply.ok ? readAhead(request, reply.value) : undefined;
       if (reply.ok) {
         await store.write((sql) => receive(sql, request, reply.value));
         continue;
