@@ -52,8 +52,12 @@ async function commonsPhotos(sights: Sight[], wikimedia: Wikimedia, signal: Abor
 export async function withPhotos(days: TripDay[], destination: Destination, parts: ExtrasParts, signal: AbortSignal) {
   const { library, wikimedia, media } = parts;
   const known = everySight(destination).filter(({ origin }) => origin !== 'model');
-  const sightsOf = ({ stops, photo }: TripDay) =>
-    photo ? [] : known.filter((sight) => stops.some(({ id }) => id === sight.id));
+  /** Those that the day is named after come first, as its title stands on the photo. */
+  function sightsOf({ stops, photo, title }: TripDay): Sight[] {
+    const inTitle = ({ area, name }: Sight) => Number(title.includes(name) || title.includes(area ?? name));
+    const own = photo ? [] : known.filter((sight) => stops.some(({ id }) => id === sight.id));
+    return own.sort((a, b) => inTitle(b) - inTitle(a));
+  }
 
   const pictures = new Map<Sight, Picture>();
   for (const sight of days.flatMap(sightsOf)) {

@@ -81,6 +81,20 @@ test('the plan is sent before its photos and forecast, and a photo shows a stop 
   expect(answer.days?.map(({ forecast }) => forecast?.sky)).toEqual(['rain', undefined, undefined, undefined]);
 });
 
+test('a day’s photo shows the area in its title, rather than a better sight outside it', async () => {
+  const credit = { artist: 'A photographer', licence: 'CC BY 4.0' };
+  wikimedia.set({
+    pages: [
+      { title: 'Pantheon, Rome', extract: 'A temple.', image: 'Pantheon.jpg' },
+      { title: 'Roman Forum', extract: 'Ruins.', image: 'Forum.jpg' },
+    ],
+    files: { 'Pantheon.jpg': credit, 'Forum.jpg': credit },
+  });
+  const [day] = (await ana.answer(await tripTo('Rome', { days: 2 }))).answer.days ?? [];
+  expect(sightNames([day])).toContain('Pantheon');
+  expect(day).toMatchObject({ title: 'Ancient Rome', photoStopId: 'sight-roman-forum' });
+});
+
 test('a past date is refused, and a journey that does not fit fails with the reason', async () => {
   const past = await ana.post('/answers', {
     id: crypto.randomUUID(),

@@ -59,6 +59,12 @@ function fitWith(sight: Sight, chosen: Sight[], left: Sight[]): number {
   );
 }
 
+/** A sight is best seen on the day of another that shares its ticket, or of a better one next door. */
+function belongsWith(sight: Sight, other: Sight): boolean {
+  if (other === sight) return false;
+  return ticketOf(other) === ticketOf(sight) || (other.rank < sight.rank && distanceKm(other, sight) < NEXT_DOOR_KM);
+}
+
 /** Piers are not in the data, so the boat to an island is taken to leave from the last sight on the way to it. */
 function shoreOf(island: Sight, { base, sights }: Destination): Spot {
   const effort = (shore: Spot) => distanceKm(base, shore) / 2 + distanceKm(shore, island);
@@ -102,9 +108,8 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     const km = kmTo(sight);
     if (km > nearKm) {
       const isWorthMoving = hasFullDayLater ? isFull(frame) && spent < day.minutes * 0.65 : true;
-      const isOnTheWayLater =
-        later.length > 0 && left.some((other) => other.rank < sight.rank && distanceKm(other, sight) < NEXT_DOOR_KM);
-      if (!isWorthMoving || isOnTheWayLater || areas > 1 || km > nearKm * NEXT_AREA) return 0;
+      const isBetterLater = later.length > 0 && left.some((other) => belongsWith(sight, other));
+      if (!isWorthMoving || isBetterLater || areas > 1 || km > nearKm * NEXT_AREA) return 0;
     }
     // The distance from the first sight keeps the day from creeping across town.
     const spread = (km * 2 + kmBetween(chosen[0] as Sight, sight)) / 3;

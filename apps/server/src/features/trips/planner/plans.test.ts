@@ -235,6 +235,11 @@ describe('the days', () => {
     expect(stopsOfKind('lodging', days)[0]?.place.name).toBe('central Positano');
   });
 
+  test('a long weekend in Rome keeps the Colosseum with the Forum, whose ticket it shares', async () => {
+    const { days } = await plan('London', 'Rome', { startDate: '2030-01-11' });
+    expect(days.map((day) => sightNames([day])).find((names) => names.includes('Colosseum'))).toContain('Roman Forum');
+  });
+
   test('no day has two observation decks, or the title of another', async () => {
     const { days } = await plan('London', 'New York', { days: 5 });
     const decksOn = (day: TripDay) => sightNames([day]).filter((name) => /Empire State|Top of the Rock/.test(name));
