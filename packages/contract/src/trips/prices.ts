@@ -25,11 +25,12 @@ export function priceTrip(trip: Trip, days: TripDay[], wanted: string, now: Date
   const convert = (amountBase: number) => convertMoney(amountBase, rate ?? 1, currency);
   const totalOf = (stops: Stop[]) =>
     sumMoney(
-      stops.map((stop) => convert(stop.priceBase ?? 0)),
+      stops.flatMap(({ priceBase }) => (priceBase ? convert(priceBase) : [])),
       currency,
     );
   const stops = days.flatMap((day) => day.stops);
-  const total = totalOf(stops);
+  const dayTotals = days.map((day) => totalOf(day.stops));
+  const total = sumMoney(dayTotals, currency);
   const stale = now.getTime() - Date.parse(rates.fetchedAt) > FRESH_RATES_MS;
 
   return {
@@ -37,7 +38,7 @@ export function priceTrip(trip: Trip, days: TripDay[], wanted: string, now: Date
     hasRate: rate !== undefined,
     ratesAsOf: stale ? rates.fetchedAt.slice(0, 10) : undefined,
     convert,
-    dayTotals: days.map((day) => totalOf(day.stops)),
+    dayTotals,
     byCategory: costCategories
       .map((category) => ({ category, amount: totalOf(stops.filter((stop) => stop.cost?.category === category)) }))
       .filter(({ amount }) => amount > 0),

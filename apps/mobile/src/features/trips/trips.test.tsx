@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { reportReasons, type AnswerEvent } from '@visual-ai-answer/contract';
+import { dateAfter, reportReasons, type AnswerEvent } from '@visual-ai-answer/contract';
+import { format } from 'date-fns/format';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { eventReply, jsonReply } from '../../data/testing/TestData';
@@ -62,11 +63,20 @@ describe('Trip setup', () => {
     expect(screen.getByRole('button', { name: 'Build plan' })).toBeEnabled();
   });
 
-  test('sends a picked place, the best match for a typed one, and the user’s currency', async () => {
+  test('sends a picked place, the best match for a typed one, the user’s currency and tomorrow’s date', async () => {
     const sent = await build();
     await screen.findByText('Alfama');
+    const startDate = dateAfter(format(Date.now(), 'yyyy-MM-dd'), 1);
     expect(sent.find(({ path }) => path === '/answers')?.body).toMatchObject({
-      trip: { origin: boston, destination: lisbon, days: 3, travelers: 2, pace: 'balanced', currency: 'GBP' },
+      trip: {
+        origin: boston,
+        destination: lisbon,
+        startDate,
+        days: 3,
+        travelers: 2,
+        pace: 'balanced',
+        currency: 'GBP',
+      },
     });
   });
 

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData, type Result } from '../../../data';
 import { Divider, Notice, Skeleton, space, Text, Touchable } from '../../../ui';
-import { capitalized, dotted, formatKm } from '../wording';
+import { dotted, formatKm } from '../wording';
+import { kindInWords } from './stop-words';
 import type { Prices } from './use-prices';
 
 const alternatives = alternativeSchema.array();
@@ -67,7 +68,7 @@ export function Alternatives({ answerId, day, replacing, prices, disabled, onPic
               <Text variant="control">{prices.tag(sight.priceBase)}</Text>
             </View>
             <Text variant="caption" weight="medium" color="accent">
-              {dotted(capitalized(sight.category), formatDuration(sight.minutes), `${formatKm(sight.km)} away`)}
+              {dotted(kindInWords(sight.category), formatDuration(sight.minutes), `${formatKm(sight.km)} away`)}
             </Text>
             {sight.note ? (
               <Text variant="caption" color="muted">

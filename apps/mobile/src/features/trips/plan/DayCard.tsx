@@ -1,6 +1,5 @@
 import type { ForecastDay, Photo, Stop, TripDay } from '@visual-ai-answer/contract';
 import { getLocales } from 'expo-localization';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -15,10 +14,12 @@ import { dotted, formatDay, formatKm } from '../wording';
 import { mapOfDay } from './route';
 import { RouteArt } from './RouteArt';
 import { Timeline } from './Timeline';
+import { Tips } from './Tips';
 import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
 
 /** Each costs about as much to draw as this many stops. */
+const HEADER_ROWS = 2;
 const MAP_ROWS = 4;
 const ENDING_ROWS = 3;
 const HEADER_PX = 150;
@@ -70,7 +71,7 @@ export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
   const height = Math.round(Math.max(HEADER_PX, day.photo ? width * 0.38 : 0) * textScale);
   const header = { title, caption, artwork: <RouteArt day={day} />, height };
   const map = mapOfDay(day);
-  const drawn = useGrowing(stops.length + MAP_ROWS + ENDING_ROWS);
+  const drawn = useGrowing(HEADER_ROWS + stops.length + MAP_ROWS + ENDING_ROWS) - HEADER_ROWS;
   const afterStops = drawn - stops.length;
   return (
     <View role="group" aria-label={`${name}, ${formatDay(day.date, 'EEEE d MMMM')}`} style={styles.card}>
@@ -97,13 +98,7 @@ export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
           </Text>
         </View>
       )}
-      {tips.length > 0 && afterStops > 0 && (
-        <View style={styles.tips}>
-          {tips.map((tip) => (
-            <Notice key={tip} tone="warning" icon={Lightbulb} message={tip} />
-          ))}
-        </View>
-      )}
+      {tips.length > 0 && afterStops > 0 && <Tips tips={tips} />}
       {map.markers.length > 1 && afterStops >= MAP_ROWS && (
         <MapCard label={`Route of day ${index + 1}`} height={240} {...map} />
       )}
@@ -124,5 +119,4 @@ const styles = StyleSheet.create({
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  tips: { gap: space.sm },
 });

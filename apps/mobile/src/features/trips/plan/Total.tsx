@@ -59,18 +59,20 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
         <Text variant="title" testID="trip-total">
           {about(total)}
         </Text>
-        <View style={styles.covers}>
-          <Text variant="caption" color="muted">
-            for {trip.travelers} · estimated
-          </Text>
-          <Icon icon={Info} size={14} color="muted" />
+        <View>
+          <View style={styles.covers}>
+            <Text variant="caption" color="muted">
+              for {trip.travelers} · estimated
+            </Text>
+            <Icon icon={Info} size={14} color="muted" />
+          </View>
+          {hasRate && ratesAsOf ? (
+            <Text variant="micro" weight="regular" color="muted">
+              Rates as of {formatDay(ratesAsOf, 'd MMM yyyy')}
+            </Text>
+          ) : null}
         </View>
       </Touchable>
-      {hasRate && ratesAsOf ? (
-        <Text variant="caption" color="muted" style={styles.rates}>
-          Rates as of {formatDay(ratesAsOf, 'd MMM yyyy')}
-        </Text>
-      ) : null}
       {!hasRate && (
         <Notice role="status" message={`There is no exchange rate for ${wanted}, so prices stay in ${currency}.`} />
       )}
@@ -83,8 +85,7 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
 
 const useStyles = makeStyles((colors) => ({
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 10 },
-  covers: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: space.xs },
-  rates: { marginTop: -6 },
+  covers: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   category: { gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   bar: { minWidth: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },

@@ -16,8 +16,13 @@ const samePoint = (a: Point, b: Point) => a.lat === b.lat && a.lon === b.lon;
 
 /** The day on the ground at the destination: the journey there and back is left off. */
 export function mapOfDay(day: TripDay): { markers: Marker[]; route: Point[] } {
-  const stops = day.stops.filter(({ kind }) => kind !== 'transfer');
   const sights = sightsOf(day);
+  const kinds = day.stops.map(({ kind }) => kind);
+  // With the base in view, the sights of a day out would shrink to one pin.
+  const stops =
+    day.kind === 'excursion' && sights.length > 1
+      ? day.stops.slice(kinds.indexOf('sight'), kinds.lastIndexOf('sight') + 1)
+      : day.stops.filter(({ kind }) => kind !== 'transfer');
   const base = stops.find(({ kind }) => kind === 'lodging');
   const markers: Marker[] = sights.map((stop, index) => ({ ...pointOf(stop), label: stop.title, number: index + 1 }));
   if (base) markers.unshift({ ...pointOf(base), label: base.place.name });

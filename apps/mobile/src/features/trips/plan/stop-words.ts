@@ -1,4 +1,5 @@
-import { formatDuration, shortName, type Leg, type Stop } from '@visual-ai-answer/contract';
+import { formatDuration, shortName, type Leg, type SightCategory, type Stop } from '@visual-ai-answer/contract';
+import { capitalized } from '../wording';
 
 const legWords: Record<Leg['mode'], string> = {
   walk: 'walk',
@@ -9,6 +10,14 @@ const legWords: Record<Leg['mode'], string> = {
   rail: 'by train',
   ferry: 'by ferry',
 };
+
+const kindWords: Partial<Record<SightCategory, string>> = {
+  worship: 'Place of worship',
+  amusement: 'Attraction',
+  excursion: 'Day trip',
+};
+
+export const kindInWords = (category: SightCategory) => kindWords[category] ?? capitalized(category);
 
 export const legInWords = ({ minutes, mode }: Leg) => `${formatDuration(minutes)} ${legWords[mode]}`;
 

@@ -8,10 +8,13 @@ import {
 } from '@visual-ai-answer/contract';
 import { getLocales } from 'expo-localization';
 import { useDeferredValue, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useResource, useStoredValue } from '../../../data';
 import { useNow } from '../../../ui';
 
 const HOUR_MS = 3_600_000;
+// The web's fonts lack ≈, and the browser stalls to find a system font for it at each size and weight.
+const ABOUT = Platform.OS === 'web' ? '~' : '≈\u00a0';
 
 export interface Prices extends TripPrices {
   /** The currency that was picked, which differs from `currency` when there is no rate for it. */
@@ -31,7 +34,7 @@ export function usePrices(trip: Trip, days: TripDay[]): Prices {
   const now = useNow(HOUR_MS);
   const prices = useMemo(() => priceTrip(trip, days, wanted, new Date(now), latest), [trip, days, wanted, now, latest]);
   const locale = getLocales()[0].languageTag;
-  const about = (amount: number) => `≈\u00a0${formatMoney(amount, prices.currency, locale)}`;
+  const about = (amount: number) => ABOUT + formatMoney(amount, prices.currency, locale);
   const tag = (priceBase: number | null, included?: boolean) => {
     if (priceBase === null) return undefined;
     if (priceBase === 0) return included ? 'incl.' : 'Free';

@@ -6,7 +6,7 @@ export interface PlaceEntry {
   place?: Place;
 }
 
-/** The form as it was typed. A date or currency that is left out follows today and the user's setting. */
+/** The form as it was typed. A date or currency that is left out is tomorrow, or the user's setting. */
 export interface Draft {
   origin: PlaceEntry;
   destination: PlaceEntry;

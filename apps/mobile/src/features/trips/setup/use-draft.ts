@@ -1,3 +1,4 @@
+import { dateAfter } from '@visual-ai-answer/contract';
 import { format } from 'date-fns/format';
 import { useData, useStoredValue, useUser } from '../../../data';
 import { useNow } from '../../../ui';
@@ -16,7 +17,8 @@ export function useDraft() {
   const today = format(useNow(60_000), 'yyyy-MM-dd');
   const draft: Required<Draft> = {
     ...stored,
-    startDate: stored.startDate && stored.startDate > today ? stored.startDate : today,
+    // A plan sets off in the morning, which today is mostly past.
+    startDate: stored.startDate && stored.startDate >= today ? stored.startDate : dateAfter(today, 1),
     currency: stored.currency && stored.pickedOver === currency ? stored.currency : currency,
   };
   // Reads the store again, because a change may arrive after a wait, over what was typed meanwhile.
