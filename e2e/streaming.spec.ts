@@ -27,6 +27,8 @@ test('first words show before their paragraph ends, stay in place, and the end i
   const words = Array.from({ length: 200 }, (_, index) => `word${index}`);
   model.play({ reply: `${words.join(' ')}.` });
   const gate = model.hold(20);
+  // The screen must not still be sliding in when the place is taken.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await ask(page, question);
 
   const paragraph = shown(page, /^word0 word1/);

@@ -1,6 +1,6 @@
 import type { Answer, Block } from '@visual-ai-answer/contract';
 import { memo, useDeferredValue, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from '../ui';
 import { BlockView } from './BlockView';
 import type { Evidence } from './citations/context';
@@ -13,7 +13,7 @@ const FIRST_FRAME_BLOCKS = 2;
 
 const LiveBlock = memo(function LiveBlock({ above, ...props }: ComponentProps<typeof BlockView> & { above: number }) {
   return (
-    <Glide above={above}>
+    <Glide above={above} fadeIn={!props.growing}>
       <BlockView {...props} />
     </Glide>
   );
@@ -57,7 +57,7 @@ export function BlockList({ answer, blocks, children }: Props) {
   const above = bulkBefore(opening ? [opening, ...rest] : rest).slice(opening ? 1 : 0);
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, !children && styles.flush]}>
       {(opening || !written) && (
         <OpeningSlot written={written} propped={propped}>
           {opening && <BlockView {...propsOf(opening, !written)} />}
@@ -68,10 +68,16 @@ export function BlockList({ answer, blocks, children }: Props) {
         if (!live) return <BlockView key={block.id} {...props} />;
         return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
       })}
-      {whole && children}
+      {whole && children ? <View style={styles.under}>{children}</View> : null}
       {sheet && <EvidenceSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.md } });
+const styles = StyleSheet.create({
+  // When one child of a flex column grows, a browser lays them all out again. Normal flow does not, but it knows no
+  // gap, so each block brings the margin under it.
+  list: Platform.select({ web: { display: 'block' } as unknown as ViewStyle, default: {} }),
+  flush: { marginBottom: -space.md },
+  under: { gap: space.md },
+});

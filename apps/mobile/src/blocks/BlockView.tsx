@@ -53,6 +53,12 @@ function Section({ block, growing, sources }: Props) {
   );
 }
 
+const unshown = () => (
+  <View style={styles.section}>
+    <Notice message="This part of the answer could not be shown." />
+  </View>
+);
+
 // Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
 export const BlockView = memo(function BlockView(props: Props) {
   const { block, sources, open, checking } = props;
@@ -60,7 +66,7 @@ export const BlockView = memo(function BlockView(props: Props) {
   const quoted = block.type === 'text' && block.payload.quote;
   const citing = open && { sources, claims, quoted, checking, open };
   return (
-    <ErrorBoundary resetKey={block} fallback={() => <Notice message="This part of the answer could not be shown." />}>
+    <ErrorBoundary resetKey={block} fallback={unshown}>
       <CitingContext value={citing}>
         <Section {...props} />
       </CitingContext>
@@ -69,7 +75,7 @@ export const BlockView = memo(function BlockView(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  section: { gap: 10 },
+  section: { gap: 10, marginBottom: space.md },
   titled: { marginTop: space.sm },
   headingSources: { marginTop: 6 },
 });

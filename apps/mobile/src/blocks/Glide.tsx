@@ -5,17 +5,19 @@ import { ease } from '../ui';
 interface Props {
   /** Changes whenever something above may have changed height. Measuring at other times would only cost a layout. */
   above: number;
+  /** Text that arrives word by word needs no fade. */
+  fadeIn: boolean;
   children: ReactNode;
 }
 
 /** Fades a live answer's block in, and eases it to its new place when one above it changes height. */
-export function Glide({ above, children }: Props) {
+export function Glide({ above, fadeIn, children }: Props) {
   const view = useRef<ComponentRef<typeof View>>(null);
   const top = useRef<number>(undefined);
   const [offset] = useState(() => new Animated.Value(0));
-  const [opacity] = useState(() => new Animated.Value(0.3));
+  const [opacity] = useState(() => (fadeIn ? new Animated.Value(0.3) : undefined));
 
-  useLayoutEffect(() => ease(opacity, 1).start(), [opacity]);
+  useLayoutEffect(() => opacity && ease(opacity, 1).start(), [opacity]);
 
   useLayoutEffect(() => {
     const previous = top.current;

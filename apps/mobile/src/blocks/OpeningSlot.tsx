@@ -34,6 +34,6 @@ export function OpeningSlot({ written, propped, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  threeLines: { minHeight: textUnits(81) },
+  threeLines: { minHeight: textUnits(81 + space.md) },
   skeleton: { gap: space.md, paddingTop: 6 },
 });

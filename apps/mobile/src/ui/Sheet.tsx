@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible, onClose, title, header, scroll = true, children }: Props) {
+function Panel({ shown, onClose, title, header, scroll = true, children }: Props & { shown: Animated.Value }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -36,41 +36,40 @@ export function Sheet({ visible, onClose, title, header, scroll = true, children
       ease(drag, 0, 300).start();
     },
   });
-  const offset = (shown: Animated.Value) =>
-    Animated.add(drag, shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }));
+  const offset = Animated.add(drag, shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }));
 
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} align="flex-end">
-      {(shown) => (
-        <Animated.View
-          style={[
-            styles.sheet,
-            !scroll && styles.tall,
-            { paddingBottom: bottom, transform: [{ translateY: offset(shown) }] },
-          ]}
-        >
-          <View testID="sheet-handle" {...panHandlers}>
-            <View style={styles.grabber} />
-            <View style={styles.header}>
-              <View style={styles.title}>
-                {header ?? (
-                  <Text heading={2} variant="subtitle">
-                    {title}
-                  </Text>
-                )}
-              </View>
-              <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
-            </View>
+    <Animated.View
+      style={[styles.sheet, !scroll && styles.tall, { paddingBottom: bottom, transform: [{ translateY: offset }] }]}
+    >
+      <View testID="sheet-handle" {...panHandlers}>
+        <View style={styles.grabber} />
+        <View style={styles.header}>
+          <View style={styles.title}>
+            {header ?? (
+              <Text heading={2} variant="subtitle">
+                {title}
+              </Text>
+            )}
           </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </Animated.View>
+          <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+        </View>
+      </View>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
       )}
+    </Animated.View>
+  );
+}
+
+export function Sheet(props: Props) {
+  return (
+    <Overlay visible={props.visible} label={props.title} onClose={props.onClose} align="flex-end">
+      {(shown) => <Panel {...props} shown={shown} />}
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
-import { Animated, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import { usePulse } from './motion';
+import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import { Pulse } from './Pulse';
 import { useColors } from './theme';
 
 interface Props {
@@ -11,5 +11,5 @@ interface Props {
 
 export function Skeleton({ width = '100%', height = 14, radius = 7, style }: Props) {
   const shape = { width, height, borderRadius: radius, backgroundColor: useColors().skeleton };
-  return <Animated.View aria-hidden style={[shape, { opacity: usePulse() }, style]} />;
+  return <Pulse style={[shape, style]} />;
 }

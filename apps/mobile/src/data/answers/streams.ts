@@ -20,12 +20,17 @@ interface Stream {
   failures: number;
   cancelRetry?: () => void;
   cancelCheckpoint?: () => void;
+  /** Whether the last event only added words to a block. */
+  growing?: boolean;
+  cancelPause?: () => void;
   release: () => void;
 }
 
 export type Streams = ReturnType<typeof createStreams>;
 
 const CHECKPOINT_MS = 2_000;
+/** Growing text is drawn at most this often. A fast model would otherwise cost a layout in every frame. */
+const PAUSE_MS = 50;
 /** The server sends a heartbeat more often than this, so a longer silence means a dead connection. */
 const SILENCE_MS = 35_000;
 const RETRY_MS = [0, 500, 1_500, 4_000, 10_000];
@@ -58,7 +63,25 @@ export function createStreams({
     streams.delete(stream.answer.id);
     stream.cancelRetry?.();
     stream.cancelCheckpoint?.();
+    stream.cancelPause?.();
     stream.release();
+  }
+
+  function endPause(stream: Stream): void {
+    stream.cancelPause?.();
+    stream.cancelPause = undefined;
+  }
+
+  /** Only words that follow other words wait, so first words and new blocks show at once. */
+  function showPaced(stream: Stream): void {
+    if (stream.cancelPause) return;
+    const shown = stream.answer;
+    open.show(shown);
+    if (!stream.growing) return;
+    stream.cancelPause = env.later(PAUSE_MS, () => {
+      endPause(stream);
+      if (stream.answer !== shown) showPaced(stream);
+    });
   }
 
   function keep(answer: Answer, lastEventId?: string): Promise<void> {
@@ -105,6 +128,8 @@ export function createStreams({
     const event = checkedEvent(message.data, env.monitor);
     if (event) stream.answer = timed(stream, applyEvent(stream.answer, event));
     else stream.dropped = true;
+    stream.growing = event?.type === 'delta';
+    if (!stream.growing) endPause(stream);
     stream.lastEventId = message.id;
     stream.failures = 0;
   }
@@ -124,7 +149,7 @@ export function createStreams({
       if (stream.answer.status !== 'streaming') {
         return finish(stream, stream.dropped ? afterDrop(stream.answer) : stream.answer);
       }
-      open.show(stream.answer);
+      showPaced(stream);
       stream.cancelCheckpoint ??= env.later(CHECKPOINT_MS, () => checkpoint(stream));
     }
   }
@@ -133,7 +158,10 @@ export function createStreams({
     const delay = RETRY_MS[Math.min(stream.failures++, RETRY_MS.length - 1)] ?? 0;
     // These two end with an event, a network or a sign-in, which resumes every stream.
     const waitsForEvent = problem.kind === 'offline' || problem.kind === 'signedOut';
-    if (waitsForEvent || stream.failures >= FAILURES_BEFORE_TELLING) open.show({ ...settled(stream.answer), problem });
+    if (waitsForEvent || stream.failures >= FAILURES_BEFORE_TELLING) {
+      endPause(stream);
+      open.show({ ...settled(stream.answer), problem });
+    }
     if (!waitsForEvent) stream.cancelRetry = env.later(delay, () => void resume(stream));
   }
 

@@ -1,25 +1,26 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import Square from 'lucide-react-native/icons/square';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { useData } from '../../data';
-import { Icon, makeStyles, radius, space, Text, Touchable, usePulse } from '../../ui';
+import { Icon, makeStyles, Pulse, radius, space, Text, Touchable, useTextScale } from '../../ui';
 
 function progressOf({ blocks, sources, stage }: Answer): string {
   const writing = blocks.some((block) => block.type === 'text' && block.payload.text && !block.payload.quote);
   if (writing) return 'Writing';
-  if (sources.length > 0) return 'Reading sources';
-  return stage === 'writing' ? 'Thinking' : 'Finding sources';
+  if (sources.length > 0) return 'Reading';
+  return stage === 'writing' ? 'Thinking' : 'Searching';
 }
 
 /** Progress shows here rather than under the answer, where the growing text would push it along. */
 export function StopBar({ answer }: { answer: Answer }) {
   const styles = useStyles();
   const { answers } = useData();
+  const roomForWords = useTextScale() < 1.5;
   return (
     <View style={styles.bar}>
-      <Animated.View style={[styles.dot, { opacity: usePulse() }]} />
+      <Pulse style={styles.dot} />
       <Text variant="control" color="muted" numberOfLines={1} style={styles.progress}>
-        {progressOf(answer)}
+        {roomForWords && progressOf(answer)}
       </Text>
       <Touchable onPress={() => answers.stop(answer.id)} style={styles.stop}>
         <Icon icon={Square} size={12} color="background" filled />
