@@ -7,7 +7,7 @@ import { Tiles } from './Tiles.web';
 import type { Camera, MapProps, Size } from './types';
 
 /** Without tiles, one marker says nothing until coasts and borders are in view. */
-const COUNTRY_ZOOM = 3.2;
+const COUNTRY_ZOOM = 3.6;
 
 /** Three layers under one camera: the bundled outline, MapLibre's tiles when they load, and the markers. */
 function Layers({ size, ...props }: MapProps & { size: Size }) {
@@ -21,7 +21,7 @@ function Layers({ size, ...props }: MapProps & { size: Size }) {
   const camera = moved ?? fitted;
   return (
     <>
-      <Outline camera={camera} size={size} />
+      <Outline camera={camera} size={size} markers={markers} />
       {(styleUrl || interactive) && (
         <Tiles {...fitted} styleUrl={styleUrl} onFailed={setFailed} onMove={interactive ? setMoved : undefined} />
       )}

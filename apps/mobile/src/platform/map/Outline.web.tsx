@@ -1,21 +1,36 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useColors, type Colors } from '../../ui';
 import { loadLand, type Ring } from './land.web';
-import { toWorld, worldWidth } from './projection';
-import type { Camera, Size } from './types';
+import { boxAround, nameSpot, type Box } from './name-spot';
+import { toScreen, toWorld, worldWidth } from './projection';
+import type { Camera, Marker, Size } from './types';
 
 /** Closer than this, the outline's coasts are too coarse and would put harbours at sea. */
 const MAX_ZOOM = 8;
 const GRID_PX = 32;
-/** The room that a marker and its label take. */
-const MARKER_PX = 48;
 
-function inView(from: number, to: number, length: number) {
-  const [first, last] = [Math.max(0, from), Math.min(length, to)];
-  return { middle: (first + last) / 2, length: last - first };
+interface Props {
+  camera: Camera;
+  size: Size;
+  markers: Marker[];
 }
 
-function drawLand(context: CanvasRenderingContext2D, land: Ring[], camera: Camera, size: Size, colors: Colors) {
+/** Where no name may stand: off the sides, and under the markers, a lone marker's label and the corner's button. */
+function covered({ camera, size, markers }: Props): Box[] {
+  const { width, height } = size;
+  const pins = markers.flatMap(({ label, ...point }) => {
+    const { x, y } = toScreen(point, camera, size);
+    return [
+      boxAround(x, y, 28, 28),
+      ...(markers.length === 1 ? [boxAround(x, y - 32, 24 + label.length * 8, 30)] : []),
+    ];
+  });
+  const sides = [0, width].map((x) => boxAround(x, height / 2, 8, height));
+  return [...pins, ...sides, boxAround(width, 0, 110, 110)];
+}
+
+function drawLand(context: CanvasRenderingContext2D, land: Ring[], props: Props, colors: Colors) {
+  const { camera, size } = props;
   const scale = worldWidth(camera);
   const centre = toWorld(camera);
   const top = centre.y - size.height / 2 / scale;
@@ -24,31 +39,30 @@ function drawLand(context: CanvasRenderingContext2D, land: Ring[], camera: Camer
   context.fillStyle = colors.land;
   context.strokeStyle = colors.border;
   context.font = '500 11px Inter, sans-serif';
-  const names: { name: string; x: number; y: number }[] = [];
+  const holds = (x: number, y: number) => context.isPointInPath(x * devicePixelRatio, y * devicePixelRatio);
+  const taken = covered(props);
+  const names: (Box & { name: string })[] = [];
   for (const turn of [-1, 0, 1]) {
     const left = centre.x - size.width / 2 / scale + turn;
     for (const ring of land) {
-      const beside = ring.right < left || ring.left > left + size.width / scale;
-      if (beside || ring.bottom < top || ring.top > top + size.height / scale) continue;
+      const shown = {
+        left: Math.max(0, (ring.left - left) * scale),
+        right: Math.min(size.width, (ring.right - left) * scale),
+        top: Math.max(0, (ring.top - top) * scale),
+        bottom: Math.min(size.height, (ring.bottom - top) * scale),
+      };
+      if (shown.left > shown.right || shown.top > shown.bottom) continue;
       context.beginPath();
       for (const { x, y } of ring.points) context.lineTo((x - left) * scale, (y - top) * scale);
       context.fill();
       context.stroke();
       if (!ring.name) continue;
-      // The middle of what shows of it, or a little lower where the marker is. A name that is not on its land is left out.
-      const across = inView((ring.left - left) * scale, (ring.right - left) * scale, size.width);
-      const down = inView((ring.top - top) * scale, (ring.bottom - top) * scale, size.height);
-      const isByMarker =
-        Math.abs(down.middle - size.height / 2) < MARKER_PX && Math.abs(across.middle - size.width / 2) < 2 * MARKER_PX;
-      const [x, y] = [across.middle, isByMarker ? size.height / 2 + MARKER_PX / 2 : down.middle];
-      const fits = context.measureText(ring.name).width < across.length * 0.8 && down.length > MARKER_PX / 2;
-      if (fits && context.isPointInPath(x * devicePixelRatio, y * devicePixelRatio))
-        names.push({ name: ring.name, x, y });
+      const spot = nameSpot({ shown, holds }, context.measureText(ring.name).width, [...taken, ...names]);
+      if (spot) names.push({ ...spot, name: ring.name });
     }
   }
   context.fillStyle = colors.muted;
-  context.textAlign = 'center';
-  for (const { name, x, y } of names) context.fillText(name, x, y + 4);
+  for (const { name, left, bottom } of names) context.fillText(name, left, bottom - 3);
 }
 
 /** A grid that moves with the map, so that panning shows. */
@@ -61,7 +75,7 @@ function drawGrid(context: CanvasRenderingContext2D, camera: Camera, { width, he
   for (let top = first(y); top < height; top += GRID_PX) context.fillRect(0, top, width, 1);
 }
 
-export function Outline({ camera, size }: { camera: Camera; size: Size }) {
+export function Outline({ camera, size, markers }: Props) {
   const canvas = useRef<HTMLCanvasElement>(null);
   const colors = useColors();
   const [land, setLand] = useState<Ring[]>();
@@ -76,9 +90,9 @@ export function Outline({ camera, size }: { camera: Camera; size: Size }) {
     if (!context) return;
     context.reset();
     context.scale(devicePixelRatio, devicePixelRatio);
-    if (land && farEnough) drawLand(context, land, camera, size, colors);
+    if (land && farEnough) drawLand(context, land, { camera, size, markers }, colors);
     else drawGrid(context, camera, size, colors);
-  }, [camera, colors, farEnough, land, size]);
+  }, [camera, colors, farEnough, land, markers, size]);
 
   return (
     <canvas
