@@ -50,7 +50,7 @@ export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<Comp
 }
 
 const useStyles = makeStyles((colors) => ({
-  target: { maxWidth: '100%', justifyContent: 'center', borderRadius: radius.pill },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.pill },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ComponentRef, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { typography, type TextVariant } from './Text';
 import { useColors, useScheme } from './theme';
 
@@ -20,9 +20,21 @@ export function Input({ variant = 'body', style, ...props }: InputProps) {
       cursorColor={colors.accent}
       keyboardAppearance={useScheme()}
       {...props}
-      style={[typography[variant], styles.input, { color: colors.ink }, style]}
+      style={[
+        typography[variant],
+        styles.input,
+        props.multiline ? styles.growing : styles.oneLine,
+        { color: colors.ink },
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 } });
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  // A phone's input grows with its text by itself.
+  growing: Platform.select({ web: { fieldSizing: 'content' } as TextStyle, default: {} }),
+  // iOS adds a line's extra height above the text, which sets it low in its frame.
+  oneLine: Platform.select({ ios: { lineHeight: undefined }, default: {} }),
+});

@@ -1,6 +1,6 @@
 import type { PartOf } from '@visual-ai-answer/contract';
 import { View } from 'react-native';
-import { makeStyles, space, Text } from '../../ui';
+import { makeStyles, space, Text, textUnits } from '../../ui';
 import { readableMoment } from '../citations/wording';
 import { Inline } from '../markdown/Inline';
 
@@ -10,7 +10,7 @@ export function Timeline({ events }: PartOf<'timeline'>) {
     <View role="list">
       {events.map(({ date, label, detail }, index) => (
         <View key={index} role="listitem" style={[styles.event, index === events.length - 1 && styles.last]}>
-          <View style={styles.rail} />
+          {index < events.length - 1 && <View style={styles.rail} />}
           <View style={styles.dot} />
           <Text variant="caption" weight="semibold" color="accent">
             {readableMoment(date)}
@@ -26,11 +26,18 @@ export function Timeline({ events }: PartOf<'timeline'>) {
 const useStyles = makeStyles((colors) => ({
   event: { paddingLeft: 36, paddingBottom: space.md },
   last: { paddingBottom: 0 },
-  rail: { position: 'absolute', left: 13, top: 8, bottom: -6, width: 2, backgroundColor: colors.line },
+  rail: {
+    position: 'absolute',
+    left: 13,
+    top: textUnits(8),
+    bottom: textUnits(-8),
+    width: 2,
+    backgroundColor: colors.line,
+  },
   dot: {
     position: 'absolute',
     left: 9,
-    top: 4,
+    top: textUnits(5),
     width: 10,
     height: 10,
     borderRadius: 5,

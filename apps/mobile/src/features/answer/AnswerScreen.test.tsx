@@ -39,6 +39,14 @@ it('says when an answer has no sources, and reads it aloud', async () => {
   expect(Speech.speak).toHaveBeenCalledWith('Because it is.', expect.anything());
 });
 
+it('does not call the help in an emergency written by AI', async () => {
+  const payload = { text: 'Help is on the line.', contacts: [{ label: 'Emergency', phone: '112' }] };
+  const help: AnswerEvent = { type: 'help', id: 'help', icon: '', payload, sourceRefs: [] };
+  await ask('She is not breathing', eventReply([says('Call now.'), help, complete]));
+  expect(await screen.findByRole('button', { name: 'Read aloud' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Written by AI/)).toBeNull();
+});
+
 it('announces the end of an answer', async () => {
   const stream = new PassThrough();
   await ask('Why?', new Response(stream as unknown as ReadableStream, { headers: eventReply([]).headers }));

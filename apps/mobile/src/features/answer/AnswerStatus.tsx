@@ -7,7 +7,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData, type LocalAnswer } from '../../data';
 import { waitToAsk } from '../../data/api/failure';
-import { announce, EmptyState, haptics, Notice, space, useNow } from '../../ui';
+import { announce, EmptyState, Footnote, haptics, Notice, space, useNow } from '../../ui';
 import { CachedLine } from './CachedLine';
 import { useAskAgain } from './use-ask-again';
 
@@ -42,10 +42,12 @@ function Wait({ retryAt, onRetry }: { retryAt: number; onRetry: () => void }) {
   return <Notice tone="info" message="You can ask again now." action={{ label: 'Retry', onPress: onRetry }} />;
 }
 
-/** No AI wrote a computed card, nor an answer made without a model. */
+const saysNoModel = ({ code }: { code: string }) => code === 'computed' || code === 'no-model';
+
+/** No AI wrote a computed card, an answer made without a model, or the help that opens one in an emergency. */
 function lacksSources({ request, sources, blocks, notices }: LocalAnswer): boolean {
-  const byModel = !notices.some(({ code }) => code === 'computed' || code === 'no-model');
-  return request.kind === 'ask' && sources.length === 0 && byModel && blocks.some(hasContent);
+  const afterHelp = blocks.slice(blocks.findIndex(({ type }) => type === 'help') + 1);
+  return request.kind === 'ask' && sources.length === 0 && !notices.some(saysNoModel) && afterHelp.some(hasContent);
 }
 
 interface Props {
@@ -82,9 +84,13 @@ export function AnswerStatus({ answer, onReplaced, hideAge }: Props) {
         <Notice tone={status === 'failed' ? 'danger' : 'warning'} icon={icon} message={trouble} action={remedy} />
       ) : null}
       {lacksSources(answer) && <Notice icon={Sparkles} message="Written by AI, no sources found" />}
-      {notices.map(({ code, message }) => (
-        <Notice key={code} message={message} />
-      ))}
+      {notices.map(({ code, message }) =>
+        request.kind === 'ask' && saysNoModel({ code }) ? (
+          <Footnote key={code} text={message} />
+        ) : (
+          <Notice key={code} message={message} />
+        ),
+      )}
       {aged ? <CachedLine id={id} cachedAt={aged} onReplaced={onReplaced} /> : null}
     </View>
   );

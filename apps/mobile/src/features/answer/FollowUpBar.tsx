@@ -8,7 +8,7 @@ import { ShareButton } from '../share/ShareButton';
 import { StopBar } from './StopBar';
 import { sendOnEnter, useAskField } from './use-ask';
 
-/** A phone's input grows with its text. A browser's needs to be told its rows. */
+/** For a browser that cannot size a field by its content. */
 function rowsFor(text: string) {
   return Platform.OS === 'web' ? { rows: Math.min(4, Math.floor(text.length / 24) + 1) } : undefined;
 }

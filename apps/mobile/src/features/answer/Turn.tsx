@@ -1,28 +1,32 @@
 import { hasContent } from '@visual-ai-answer/contract';
 import { isToday } from 'date-fns/isToday';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BlockList } from '../../blocks/BlockList';
 import { useAnswer, type LocalAnswer } from '../../data';
-import { Button, Notice, space, Text } from '../../ui';
+import { Button, column, Notice, space, Text, useTextScale } from '../../ui';
 import { dateOf, timeOf } from '../history/dates';
 import { AnswerActions } from './AnswerActions';
 import { AnswerStatus } from './AnswerStatus';
 import { CachedLine } from './CachedLine';
 import { Suggestions } from './Suggestions';
 
+// For a phone of this width at the usual text size.
+const PHONE_WIDTH = 390;
 const TITLE_CHARS = 60;
 const FOLDED_CHARS = 160;
 
 /** A long question is set smaller and folded, so that the answer still starts on the first screen. */
 function Question({ text, first }: { text: string; first: boolean }) {
   const [unfolded, setUnfolded] = useState(false);
-  const folded = text.length > FOLDED_CHARS && !unfolded;
+  const width = Math.min(useWindowDimensions().width, column.maxWidth);
+  const length = (text.length * useTextScale() * PHONE_WIDTH) / width;
+  const folded = length > FOLDED_CHARS && !unfolded;
   return (
     <View>
       <Text
         heading={first ? 1 : 2}
-        variant={text.length > TITLE_CHARS ? 'subtitle' : 'title'}
+        variant={length > TITLE_CHARS ? 'subtitle' : 'title'}
         numberOfLines={folded ? 3 : undefined}
       >
         {text}
@@ -30,7 +34,8 @@ function Question({ text, first }: { text: string; first: boolean }) {
       {folded && (
         <Button
           variant="plain"
-          label="Show the whole question"
+          label="Show all"
+          aria-label="Show all of the question"
           onPress={() => setUnfolded(true)}
           style={styles.unfold}
         />

@@ -23,7 +23,7 @@ export function AskBar() {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...sendOnEnter(send)}
-        style={[styles.input, text.length > 60 && styles.roomy]}
+        style={styles.input}
       />
       <View style={styles.controls}>
         {offline && <Icon icon={WifiOff} size={16} color="muted" />}
@@ -51,13 +51,12 @@ const useStyles = makeStyles((colors) => ({
   },
   focused: { borderColor: colors.accent },
   input: {
-    minHeight: textUnits(68),
-    maxHeight: 220,
-    paddingTop: 14,
+    minHeight: textUnits(54),
+    maxHeight: 216,
+    marginTop: 14,
     paddingHorizontal: space.lg,
     textAlignVertical: 'top',
   },
-  roomy: { minHeight: 150 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,8 +30,8 @@ export function HomeScreen() {
       )}
       <SkillChips onPick={(skill) => navigation.navigate('Skill', { skill })} />
       <PlanTripTile />
-      <TodayStories today={today} />
       <FirstQuestions />
+      <TodayStories today={today} />
     </Screen>
   );
 }

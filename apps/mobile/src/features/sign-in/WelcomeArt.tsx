@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Quote from 'lucide-react-native/icons/quote';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { Icon, makeStyles, radius, space, Text, useScheme, type Glyph } from '../../ui';
+import { Icon, makeStyles, radius, space, Text, useScheme, useTextScale, type Glyph } from '../../ui';
 
 const scenes = {
   light: { sky: ['#CFE6E2', '#FBE9CB'], sun: '#F0B15F', ridges: ['#9CC7BF', '#4E9C91', '#0B6E66', '#08463F'] },
@@ -30,6 +30,7 @@ function Tag({ icon, label }: { icon: Glyph; label: string }) {
 export function WelcomeArt() {
   const styles = useStyles();
   const scene = scenes[useScheme()];
+  const roomForTags = useWindowDimensions().width / useTextScale() >= 360;
   return (
     <View aria-hidden style={styles.frame}>
       <Svg
@@ -61,9 +62,13 @@ export function WelcomeArt() {
         />
         <Circle cx="262" cy="338" r="6" fill="#F0B15F" stroke="#FAF8F4" strokeWidth="2.5" />
       </Svg>
-      <Tag icon={MapPin} label="Maps" />
-      <Tag icon={Clock} label="Timelines" />
-      <Tag icon={Quote} label="Sources" />
+      {roomForTags && (
+        <>
+          <Tag icon={MapPin} label="Maps" />
+          <Tag icon={Clock} label="Timelines" />
+          <Tag icon={Quote} label="Sources" />
+        </>
+      )}
     </View>
   );
 }
