@@ -4,7 +4,7 @@ import { irregularForms, ownStems, stopWords } from './english.ts';
 const plainLetters: Record<string, string> = { ß: 'ss', ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd', ð: 'd', ı: 'i' };
 const nonAscii = /[^\p{ASCII}]/u;
 const unspacedScript = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー]+/gu;
-const word = /\d+(?:[.,]\d+)+|\p{L}(?:\.\p{L}(?!\p{L}))+|[\p{L}\p{N}\p{M}]+(?:['’]\p{L}+)?/gu;
+const word = /\d+(?:[.,]\d+)+|[CcFf](?:\+\+|#)|\p{L}(?:\.\p{L}(?!\p{L}))+|[\p{L}\p{N}\p{M}]+(?:['’]\p{L}+)?/gu;
 
 /** Lower case, without accents. */
 export function fold(text: string): string {

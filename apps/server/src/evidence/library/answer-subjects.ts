@@ -1,8 +1,8 @@
-import { words } from '../../text/words.ts';
 import { isComparison } from '../question/intent.ts';
 import { namesIn } from '../question/topic.ts';
 import type { Query } from '../ranking/query.ts';
 import type { Subject } from '../types.ts';
+import { isPluralOfName } from './named-readings.ts';
 import { openingOf, type Reading } from './passages.ts';
 import type { Shelf, StoredDocument } from './shelf.ts';
 import { describeSubject, documentsNamed } from './subjects.ts';
@@ -18,10 +18,8 @@ interface Lead {
  */
 function isSurelyMeant(query: Query, { candidate }: Reading, named: Reading[]): boolean {
   const { link, document, coverage } = candidate;
-  if (!link) return false;
-  const { terms: own, nameness, share, end } = link.mention;
-  // Names are matched without a final s, but "the queen" is not Queens.
-  if (own.length === 1 && words(document.title).includes(`${query.text.split(' ')[end - 1]}s`)) return false;
+  if (!link || isPluralOfName(query, candidate)) return false;
+  const { terms: own, nameness, share } = link.mention;
   // The largest country is not meant by "the second largest country"; when it is meant, the lead quote says so.
   if (document.form === 'record' && /^\w{3,}est (?:country|planet)/.test(link.mention.key)) return false;
   if (own.length > 1 && (nameness > 0.6 || link.strength >= 0.8)) return true;
@@ -48,9 +46,8 @@ export function subjectsOf(
   { query, language, named, lead }: { query: Query; language: string; named: Reading[]; lead?: Lead },
 ): Subject[] {
   const quoted = lead?.reading.candidate;
-  // "The capital of Georgia" is also a name of Atlanta, which must not be pictured beside the country's answer.
-  if (quoted?.document.kind === 'country' && quoted.link?.mention.nested)
-    return [describeSubject(shelves, quoted.document, true)];
+  // "The capital of Georgia" is also a name of Atlanta, and "Congo" of two countries: the one that answers is pictured.
+  if (quoted?.document.kind === 'country' && quoted.link) return [describeSubject(shelves, quoted.document, true)];
   const meant = named.filter(
     (reading) =>
       // Words of another language cannot bear a name out.

@@ -23,7 +23,7 @@ export function tidy(text: string): string {
   return text
     .replace(/ ?\[(?:[a-z]|\d{1,3}|(?:note|nb|n|spelling) \d+|update|citation needed)\]/gi, '')
     .replace(pageMarks, ' ')
-    .replace(/(?<=(?:[a-z)]{2}|\d{4})[.]"?)(?=[A-Z](?:[a-z]| [a-z]))/g, ' ')
+    .replace(/(?<=(?:[a-z)]{2}|\d{4}|\ds| [A-Z]{2,4})[.]"?)(?=[A-Z](?:[a-z]| [a-z]))/g, ' ')
     .replace(brackets, (whole, inside: string) => {
       const parts = inside.split(';');
       const kept = parts.filter((part) => /\d{3}/.test(part) || !pronunciation.test(part));

@@ -45,7 +45,7 @@ const properName = /\p{Lu}[\p{L}.'’-]*(?: (?:of |the |de |van |von |da )?\p{Lu
 // "Hansen's disease" does not make "Hansen" a name of leprosy, nor does "or UK:" open anything but a pronunciation.
 const nameEnds = /(?= ?[",;()]| (?:or|and|in|by|to|for|from|until)\b| ?$)/.source;
 const otherName = new RegExp(
-  `(?:known (?:\\w+ )?as|called|officially|nicknamed|abbreviated(?: as)?|or) (?:the )?"? ?(${properName})${nameEnds}`,
+  `(?:known (?:\\w+ )?as|called|officially|nicknamed|initials|abbreviated(?: as)?|or) (?:the )?"? ?(${properName})${nameEnds}`,
   'gu',
 );
 const openingName = new RegExp(
@@ -79,7 +79,7 @@ export function namesOf(
     // "Geography of Peru" opens with "Peru", and is not what that name means.
     const opensWith = openingName.exec(opening)?.[1];
     if (![' of ', ' of the ', ' in '].some((link) => bare.endsWith(link + opensWith))) add(opensWith, 0.7);
-    for (const [, name] of naming.matchAll(otherName)) add(name, 0.7);
+    for (const [, name] of naming.matchAll(otherName)) add(name, /^[A-Z]+$/.test(name ?? '') ? 0.6 : 0.7);
     add(/\b(?:published|styled|styli[sz]ed) as (\w+),/.exec(naming)?.[1], 0.7);
     for (const [, acronym] of naming.matchAll(/[(,;] ?([A-Z]{2,6})(?=[),;])/g)) add(acronym, 0.6);
   }

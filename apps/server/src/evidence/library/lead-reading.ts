@@ -42,6 +42,8 @@ export function leadOf(query: Query, readings: Reading[], named: Reading[]) {
   for (const reading of new Set([...named, ...records, ...readings])) {
     const { document, link } = reading.candidate;
     const isNamed = named.includes(reading) && ((link?.strength ?? 0) > surnameStrength || hasNoRival(reading));
+    // Two letters stand for too many things.
+    if (link && link.mention.key.length < 3 && link.strength < 0.8 && document.importance < 0.6) continue;
     const isOwn = isNamed || records.includes(reading);
     if (link && !isOwn && named.some(({ candidate }) => candidate.link?.mention === link.mention)) continue;
     const sentence = findLead(query, {

@@ -64,14 +64,19 @@ export function likelihood({ strength, importance, form }: NameEntry): number {
 
 /** The dictionary knows other names of famous things ("Holland", "JFK", "northern lights"), which lead on to articles. */
 function throughOtherNames(shelves: Shelf[], meanings: Meaning[], language: string): Meaning[] {
+  // Iguazu is called Victoria Falls too, but another has that as its own name.
+  if (meanings.some(({ form, strength, key }) => form !== 'definition' && strength === 1 && key.includes(' ')))
+    return [];
   const entry = meanings.filter(({ form }) => form === 'definition').sort((a, b) => likelihood(b) - likelihood(a))[0];
   const document = entry && loadDocument(entry.shelf, entry.document);
   const isName = /^\p{Lu}/u.test(document?.title ?? '');
   if (!document || !(isName || entry.key.includes(' '))) return [];
-  // Louisiana is "LA", and so is Los Angeles.
-  const keys = [document.title, ...(document.aliases ?? []).filter((alias) => alias.length > 4)]
+  // A short other name mostly belongs to something else: "Europe" for the European Union.
+  const keys = [document.title, ...(document.aliases ?? [])]
     .map(nameKey)
-    .filter((key) => key !== entry.key && (key.includes(' ') || (isName && document.kind !== 'person')));
+    .filter(
+      (key, at) => key !== entry.key && (key.includes(' ') || (at === 0 && isName && document.kind !== 'person')),
+    );
   return meaningsOf(shelves, keys, language)
     .filter(({ form, strength }) => form !== 'definition' && strength >= 0.8)
     .map((meaning) => ({ ...meaning, strength: 0.6 }));
@@ -108,7 +113,7 @@ export function linkNames(shelves: Shelf[], query: Query, words: QuestionWord[],
         (meaning, at, all) =>
           all.findIndex(({ shelf, document }) => shelf === meaning.shelf && document === meaning.document) === at,
       )
-      .slice(0, mention.nested ? 2 : meaningsPerMention)
+      .slice(0, mention.nested ? 2 : meaningsPerMention * (query.terms.length === 1 ? 2 : 1))
       .map(({ shelf, document, strength }, rank) => ({ mention, shelf, document, strength, rank }));
   });
 }

@@ -1,4 +1,4 @@
-import { terms } from '../../text/words.ts';
+import { terms, words } from '../../text/words.ts';
 import { isComparison } from '../question/intent.ts';
 import { isSureMatch, type Query } from '../ranking/query.ts';
 import { isSmallTown } from '../ranking/relevance.ts';
@@ -26,6 +26,14 @@ function standsAlone(query: Query, { link, chunks, document }: Candidate): boole
   return strangerAt(end) < (document.kind === 'place' ? 0.35 : 0.7);
 }
 
+/** Names are matched without a final s, but "the queen" is not Queens. */
+export function isPluralOfName(query: Query, { link, document }: Candidate): boolean {
+  return (
+    link?.mention.terms.length === 1 &&
+    words(document.title).includes(`${query.text.split(' ')[link.mention.end - 1]}s`)
+  );
+}
+
 /** For each name in the question, the meaning that fits the rest of it best. */
 export function namedReadings(query: Query, readings: Reading[]): Reading[] {
   const ownWeight = query.terms.reduce((sum, term) => sum + (term.frames ? 0 : term.weight), 0);
@@ -38,8 +46,12 @@ export function namedReadings(query: Query, readings: Reading[]): Reading[] {
     link && !link.mention.nested && !isRanked(link) && (link.mention.nameness > 0.6 || link.mention.share >= minShare);
   const isElement = ({ link, document }: Candidate) =>
     link && document.kind === 'element' && /\b(?:point|atomic|symbol|density)\b/.test(query.text);
-  const fit = ({ candidate: { link, coverage, document } }: Reading) =>
-    coverage + 0.3 / (1 + (link?.rank ?? 0)) + (document.form === 'article' ? 0.1 : 0);
+  const personhood = /^who (?:is|was) \S+$/.test(query.text) ? 0.3 : /^what is \S+$/.test(query.text) ? -0.3 : 0;
+  const fit = ({ candidate, candidate: { link, coverage, document } }: Reading) =>
+    coverage +
+    0.3 / (1 + (link?.rank ?? 0)) +
+    (document.form === 'article' ? 0.1 + (document.kind === 'person' ? personhood : 0) : 0) -
+    (isPluralOfName(query, candidate) ? 0.25 : 0);
   const byMention = Map.groupBy(
     readings.filter(
       ({ candidate }) => (isSubject(candidate.link) || isElement(candidate)) && standsAlone(query, candidate),

@@ -1,5 +1,5 @@
 /** Raise it when the tables, the way text is analysed or the built-in entries change: every shelf is then rebuilt. */
-export const formatVersion = 12;
+export const formatVersion = 14;
 
 // Text is stemmed before it is indexed, so that the index and the ranker see the same terms.
 export const schema = `

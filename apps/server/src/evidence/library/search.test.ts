@@ -21,6 +21,11 @@ const leads = {
   'Parish council': 'In Exampleland, a parish council is the lowest tier of government.',
   'Grey fever': 'Grey fever, also known as Hollin’s disease, is an infection.',
   'Jules Varin': 'Jules Varin ( or ZK: ; 1 May 1596 – 2 May 1650) was a philosopher.',
+  'Mount Sarn': 'Mount Sarn is the highest mountain of both Norland and the Tull Alps and is the pride of Exampleland.',
+  Ostwick: "Ostwick is among the world's largest cities.",
+  'Keel (film)': 'Keel is a 1991 film about a painter.',
+  'C++': 'C++ is a programming language.',
+  'C#': 'C# is another programming language.',
   Dunmere: 'Dunmere is a town in Exampleland.',
   'Varn University': 'Varn University is an old school.',
   Universe: 'The universe is 13.8 billion years old.',
@@ -82,6 +87,17 @@ test.each([
 ])('"%s" is pictured with %j', (question, subjects) => {
   expect(search(question).subjects.map(({ title }) => title)).toEqual(subjects);
 });
+
+test.each(['what is the largest city in the world', 'what is the highest mountain in Exampleland'])(
+  'a lesser record does not answer "%s"',
+  (question) => expect(search(question).lead).toBeUndefined(),
+);
+
+test.each([
+  ['who is keel', 'Otto Keel'],
+  ['what is c#', 'C#'],
+  ['timeline of the varn tower', 'Varn Tower'],
+])('"%s" means %s', (question, title) => expect(search(question).subjects).toMatchObject([{ title }]));
 
 test('a university is not the universe', () => {
   expect(titles(search('how old is the universe'))).toEqual(['Universe']);

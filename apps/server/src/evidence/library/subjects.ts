@@ -23,7 +23,7 @@ export function documentsNamed(shelves: Shelf[], name: string, minStrength = 0.6
 
 /** Without a picture's caption, or the stray half of a pronunciation, before the sentence that says what it is. */
 function fromDefinition(introduction: string[]): string[] {
-  const at = introduction.slice(0, 3).findIndex((sentence) => /\b(?:is|was|are|were)\b/.test(sentence));
+  const at = introduction.slice(0, 3).findIndex((sentence) => /\b(?:is|was|are|were|refers|means)\b/.test(sentence));
   return introduction.slice(Math.max(0, at));
 }
 

@@ -16,11 +16,11 @@ const scripts: [language: string, letters: RegExp][] = [
   ['el', /\p{sc=Greek}/gu],
 ];
 
-// Questions are too short for letter statistics, but nearly all hold a question word, which counts double.
+// Questions are too short for letter statistics, but nearly all hold a question word, which counts double, as "the" does.
 const smallWords: Record<string, [asking: string, other: string]> = {
   en: [
-    'what whats who when where why how which does did',
-    'the is are was were of in to a an and or do has have for on with it i me my about can',
+    'what whats who when where why how which does did the',
+    'is are was were of in to a an and or do has have for on with it i me my about can',
   ],
   es: [
     'que quien quienes cuando donde cual cuales cuanto cuanta cuantos cuantas como',

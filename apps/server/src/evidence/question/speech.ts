@@ -96,6 +96,7 @@ export function withoutDisfluencies(text: string): string {
   const spoken = said
     .map((token) => token.text)
     .join(' ')
-    .replace(/, (?:you know|like),/gi, '');
+    .replace(/, (?:you know|like),/gi, '')
+    .replace(/^(?:wat|wht|waht)\b/i, 'what');
   return spoken.replace(opener, '').trim() || text;
 }

@@ -48,7 +48,7 @@ const measures: [asked: RegExp, stated: RegExp][] = [
 ];
 const superlative = /\b(?:\w{3,}est|most|first)\b/;
 const qualifiedSuperlative =
-  /\b(?:second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:st|nd|rd|th)|one of the|among the|\w+['’]s(?<!(?:world|earth)['’]s))[ -](?:\w{3,}est|most|first)\b|\b(?:\w{3,}est|most \w+) (?:\w+ ){0,3}(?:in|of|outside|on) (?!the world|world|earth|all)\w/i;
+  /\b(?:second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:st|nd|rd|th)|one of the|among the|\w+['’]s(?<!(?:world|earth)['’]s))[ -](?:\w{3,}est|most|first)\b|\b(?:\w{3,}est|most \w+) (?:\w+ ){0,4}(?:in|of|outside|on) (?!the world|world|earth|all)\w/i;
 
 function isQuotable(sentence: string): boolean {
   const wordCount = sentence.split(/\s+/).length;
@@ -132,7 +132,7 @@ function statesAnswer(query: Query, { title, namedBy }: Quotable, whole: string)
       return (
         near(`${relation}(?: and \\w+)?(?: in \\d{4})? by (?:(?:the )?(?:[A-Z]\\w+ )?[a-z]+ )?`) ||
         near(isIdentified) ||
-        opensWithAnswer()
+        (opensWithAnswer() && !new RegExp(`\\b(?:is|was) ${relation}`).test(sentence))
       );
     case 'thing':
       return (
@@ -165,10 +165,12 @@ function holdsRecord(query: Query, sentence: string, isScoped: boolean): boolean
   return sentence.split(/ and |[,;] /).some((clause) => {
     const held = terms(clause.replace(/\b(?:in|of) (?:the )?\p{Lu}.*/u, ''));
     const hasPhrase = forms.every((spellings) => held.some((term) => spellings.includes(term)));
-    const scope = terms(/\b(?:in|of) (?:the )?(\p{Lu}.*)/u.exec(clause)?.[1] ?? '');
-    return (
-      hasPhrase && scope.every((term) => asked.has(term)) && !/\bone of the\b/.test(clause) && !qualified.test(clause)
-    );
+    const scope = terms(/\b(?:in|of|on) (?:the )?(\p{Lu}.*)/u.exec(clause)?.[1] ?? '');
+    const hasScope = query.terms.every(({ stem, nameness }) => nameness <= 0.7 || terms(clause).includes(stem));
+    // "The largest archipelagic state" is not the largest state.
+    const next = held[held.findIndex((term) => forms[0]?.includes(term)) + 1];
+    const isNarrowed = /\b(?:one of|among) the\b/.test(clause) || qualified.test(clause) || (next && !asked.has(next));
+    return hasPhrase && (hasScope || /\bits\b/i.test(clause)) && scope.every((term) => asked.has(term)) && !isNarrowed;
   });
 }
 

@@ -47,8 +47,8 @@ function phrasesOf(query: Query, candidates: Candidate[]): Phrase[] {
       (isTitle ||
         (isGivenName(first) && !parts.some(isNameByItself)) ||
         candidates.some((candidate) => sentencesWith(candidate, parts).some(isWrittenAsName)));
-    const isCompound =
-      (isTitle || /\w{3,}est$/.test(query.terms[first]?.stem ?? '')) && Math.max(opening, closing) < 0.6;
+    const isWorldRecord = /\w{3,}est$/.test(query.terms[first]?.stem ?? '') && query.text.endsWith(' in the world');
+    const isCompound = (isTitle || isWorldRecord) && Math.max(opening, closing) < 0.6;
     return isName || isCompound ? [{ parts, isName }] : [];
   });
 }

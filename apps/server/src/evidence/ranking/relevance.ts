@@ -23,13 +23,14 @@ function followsIndefiniteArticle({ text }: Query, { link }: Candidate): boolean
   return link?.mention.end === words.length && /^an?$/.test(words[link.mention.start - 1] ?? '');
 }
 
-function isNamed(query: Query, { link, document, nameCoverage }: Candidate): boolean {
+function isNamed(query: Query, candidate: Candidate): boolean {
+  const { link, document, nameCoverage } = candidate;
   if (!link || link.mention.nested) return false;
   const { share, nameness } = link.mention;
-  if (isComparison(query.text) && share >= 0.15 && link.rank === 0) return true;
+  if (isComparison(query.text) && share >= 0.15 && link.rank === 0) return !/^\p{Ll}+er$/u.test(document.title);
   // One word of a question does not call for its dictionary entry.
   const leastShare = document.form === 'definition' && document.kind === 'other' ? 0.6 : 0.25;
-  return nameness > 0.5 && share >= leastShare && nameCoverage >= 0.5;
+  return (nameness > 0.5 || isTitleOfWords(candidate)) && share >= leastShare && nameCoverage >= 0.5;
 }
 
 /** A question without names is about ordinary things: a sentence on the club Sky Blue says nothing of the sky. */

@@ -108,7 +108,7 @@ function toDocument(country: Country): LibraryDocument {
   return {
     title: country.name.common,
     aliases: [
-      ...namesOfCountry(country),
+      ...namesOfCountry(country).flatMap((each) => [each, each.replace(/^Republic of /, '')]),
       ...areaRecordsOf(country).flatMap(titlesIn),
       ...Object.values(country.translations).map(({ common }) => common),
       ...(demonym && country.independent

@@ -31,6 +31,7 @@ function bare(text: string): string {
 function writtenOut(text: string, earlier: Turn[]): string[] {
   if (earlier.length === 0) return [];
   if (/\bthere\b/i.test(text)) return [text.replace(/\bthere\b/i, () => resolveFollowUp('there', earlier))];
+  if (/^how far is it from (?!.* to )/i.test(text)) return [resolveFollowUp(text, earlier)];
   const [, changed] = ellipsis.exec(text) ?? [];
   const whole = earlier.map(({ question }) => bare(question)).findLast((question) => !ellipsis.test(question));
   if (!changed || !whole || whole.length > LONGEST_CARD_QUESTION) return [];

@@ -84,7 +84,9 @@ export function comparisonFrom({ shape, subjects, findings: { question } }: Scen
         const cells = cite(row, sources);
         return cells ? [{ label: row[0]?.label ?? '', cells }] : [];
       });
-      const header = names.map((name) => name.replace(/^(?:the |an? )?(.)/, (_, first: string) => first.toUpperCase()));
+      const header = names.map((name) =>
+        name.replace(/^(?:the |an? )?(.)(?![A-Z])/, (_, first: string) => first.toUpperCase()),
+      );
       const lines = cited.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
       const payload = comparisonOf([['', ...header], ...lines], false);
       const claims = cited.flatMap(({ cells }) => cells);

@@ -31,6 +31,7 @@ const lifeEvents: [asked: RegExp, told: RegExp][] = [
   [/\bdied?\b/i, /\bdied\b/i],
   [/\bburied\b/i, /\b(?:buried|interred|entombed)\b/i],
 ];
+const ofRelative = /\b(?:father|mother|parents|son|daughter|child|children|wife|husband|brother|sister)s?\b/;
 
 const isPlace = ({ kind }: Subject) => kind === 'place' || kind === 'country';
 
@@ -45,7 +46,7 @@ function placeIn(text: string, name: string, places: Places): FoundPlace | undef
   if (found?.kind === 'country') return found;
   const isInArea = () =>
     areas.some((area) => text.includes(area)) ||
-    text.match(anyName)?.some((other) => countryNamed(other) === found?.country);
+    text.match(anyName)?.some((other) => countryNamed(other.replace(/-born$/, '')) === found?.country);
   return nameKey(own) === nameKey(bareTitle(name)) && isInArea() ? found : undefined;
 }
 
@@ -77,21 +78,18 @@ function pinSaidIn(sentence: string, context: string, url: string, places: Place
 function pinOfLife({ findings }: Scene, person: Subject, places: Places): Pin[] {
   const [, told] = lifeEvents.find(([asked]) => asked.test(findings.question.text)) ?? [];
   const passages = findings.passages.filter(({ title }) => title === person.title);
-  for (const { url, text } of [...passages, { ...person.citation, text: person.lead }]) {
-    const sentence = splitSentences(text).find((each) => told?.test(each) && /\b(?:in|at) \p{Lu}/u.test(each));
-    const [before = '', after = ''] = (told && sentence?.split(told)) ?? [];
-    const clause = /, where \w+ (?:was )?$/.test(before)
-      ? before.replace(/.*\b(?:to|of) (?=\p{Lu})/u, 'in ')
-      : after.split(/[;)]| and (?:later|then|died|moved)| but /)[0];
-    const pins = pinSaidIn(
-      clause ?? '',
-      `${sentence} ${person.description?.replace(/English|Scottish|Welsh/, 'British')}`,
-      url,
-      places,
-    );
-    if (pins.length > 0) return pins;
-  }
-  return [];
+  const nationality = person.description?.replace(/English|Scottish|Welsh/, 'British');
+  const pins = [...passages, { ...person.citation, text: person.lead }].flatMap(({ url, text }) =>
+    splitSentences(text).flatMap((sentence) => {
+      const [before = '', after] = told ? sentence.split(told) : [];
+      if (after === undefined || ofRelative.test(before)) return [];
+      const clause = /, where \w+ (?:was )?$/.test(before)
+        ? before.replace(/.*\b(?:to|of) (?=\p{Lu})/u, 'in ')
+        : after.split(/[;)]| and (?:later|then|died|moved)| but /)[0];
+      return pinSaidIn(clause ?? '', `${sentence} ${nationality}`, url, places);
+    }),
+  );
+  return pins.sort((a, b) => Number(a.isCountry) - Number(b.isCountry)).slice(0, 1);
 }
 
 /** A country's capital or neighbours, when they are what is asked. */
@@ -128,7 +126,7 @@ export function pinsOf(scene: Scene, places: Places): Pin[] {
   // Beside a capital, a pin in the middle of its country would pass for another city.
   const pins = around.some(({ isCountry }) => !isCountry) ? around : [...around, ...placed()];
   if (pins.length > 0) return pins.slice(0, MOST_PINS);
-  const own = main && /^\p{Lu}/u.test(main.title) ? ownPin(main, places) : [];
+  const own = main?.point && /^\p{Lu}/u.test(main.title) ? ownPin(main, places) : [];
   if (own.length > 0) return own;
   const { lead } = findings;
   const said = lead ? pinSaidIn(lead.sentence, lead.passage.text, lead.passage.url, places) : [];

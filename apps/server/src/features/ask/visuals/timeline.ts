@@ -2,6 +2,7 @@ import { sourceRefsOf } from '@visual-ai-answer/contract';
 import type { Library } from '../../../evidence/library/library.ts';
 import type { Passage } from '../../../evidence/types.ts';
 import { splitSentences } from '../../../text/sentences.ts';
+import { terms } from '../../../text/words.ts';
 import { nameInSentence } from '../names.ts';
 import { eventIn, lifeEvents, type Event } from './events.ts';
 import type { Detail, Scene } from './scene.ts';
@@ -43,17 +44,17 @@ function gathered(lists: Entry[][], periodOf: (year: number) => number): Entry[]
 
 /** The introduction picks the events that matter; the article's sections and other sources only fill it up. */
 async function candidatesFor(
-  { subjects: [subject], findings: { passages } }: Scene,
+  { subjects: [subject], findings: { passages, question } }: Scene,
   library: Library,
 ): Promise<Entry[][]> {
+  const isAskedHistory = (title: string) => {
+    const [, topic] = /^(?:History|Timeline) of (.+)/.exec(title) ?? [];
+    return topic && terms(topic).every((term) => terms(question.text).includes(term));
+  };
   // An article that is no subject is on something else, but a web page may well be a history.
   if (!subject)
     return [
-      entriesIn(
-        passages
-          .slice(0, 1)
-          .filter((page) => page.publisher !== 'Wikipedia' || /^(?:History|Timeline) of/.test(page.title)),
-      ),
+      entriesIn(passages.slice(0, 1).filter((page) => page.publisher !== 'Wikipedia' || isAskedHistory(page.title))),
     ];
   const from = { ...subject.citation, text: subject.lead };
   const life = lifeEvents(subject.description ?? '').map((event) => ({ ...event, from }));
