@@ -76,7 +76,7 @@
     - [Bright Angel Trail, 36.0573, -112.1436, nature, 160, "Go down as far as the first resthouse, and carry water.", "Bright Angel Trail"]
     - [Hopi Point, 36.0745, -112.155, viewpoint, 50, "A wide view west, reached by the free shuttle for most of the year."]
     - [Yavapai Geology Museum, 36.066, -112.1176, museum, 45, "Its windows name each layer of rock."]
-    - [South Kaibab Trail, 36.053, -112.0837, nature, 110, "An open ridge path to Ooh Aah Point, with no water on it.", "South Kaibab Trail"]
+    - [South Kaibab Trail, 36.053, -112.0837, nature, 150, "An open path down to Cedar Ridge, with no water on it.", "South Kaibab Trail"]
     - [Hermits Rest, 36.062, -112.211, landmark, 40, "A stone shelter of 1914 at the end of the rim road.", "Hermit's Rest"]
     - [Grandview Point, 35.9984, -111.9877, viewpoint, 35, "A high, quiet lookout on the road east."]
 - name: Yosemite National Park

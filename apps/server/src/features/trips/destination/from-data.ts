@@ -26,6 +26,10 @@ const IN_TOWN_KM = 4;
 const SAME_SIGHT_KM = 0.15;
 /** In dollars, where the price level is 1. */
 const typicalCosts = { lunch: 20, dinner: 38, transitRide: 2.5, taxiKm: 2, room: 150 };
+const MOST_MINOR_BUILDINGS = 2;
+/** Many a listed palace or church is a private house or a locked chapel. */
+const isMinorBuilding = ({ category, renown }: Candidate) =>
+  (category === 'palace' || category === 'worship') && renown < RENOWN_BESIDE_GUIDE;
 const lateDiners = new Set(['ES', 'AR', 'UY', 'GR', 'PT', 'IT', 'CL']);
 
 /** The town that a trip to this place is based in, how far its sights spread, and those that the pack has. */
@@ -49,7 +53,8 @@ export function surroundingsOf(places: Places, asked: Place) {
     own ??
     places.townEntriesAround(asked, AREA_KM).find(({ sights }) => sights.some((sight) => distanceKm(sight, asked) < 1));
   const base = own ? { name: own.name, ...own.center } : centre;
-  const radiusKm = isArea ? AREA_KM : Math.min(14, 4 + Math.sqrt(town.population) / 100);
+  const townKm = Math.min(14, 4 + Math.sqrt(town.population) / 100);
+  const radiusKm = isArea ? AREA_KM : townKm;
   const { country, timeZone } = staysThere && listed ? listed : town;
   return {
     asked,
@@ -61,7 +66,7 @@ export function surroundingsOf(places: Places, asked: Place) {
     timeZone,
     radiusKm,
     people: town.population,
-    known: places.packSightsAround(base, radiusKm) as KnownSight[],
+    known: places.packSightsAround(base, own ? townKm : radiusKm) as KnownSight[],
   };
 }
 
@@ -73,6 +78,7 @@ export function worthVisiting(candidates: Candidate[], { base }: Surroundings, p
   const reachable = distinctSights(ranked, MOST_SIGHTS * 2).filter((sight) => places.landmassAt(sight) === landmass);
   const least = reachable[2] ? appeal(reachable[2]) * FILLER_SHARE : 0;
   return [...Map.groupBy(reachable, ({ category }) => category).values()]
+    .map((alike) => alike.filter((sight, nth) => nth < MOST_MINOR_BUILDINGS || !isMinorBuilding(sight)))
     .flatMap((alike) => alike.map((sight, nth) => ({ sight, appeal: appeal(sight) * 0.88 ** nth })))
     .filter((entry) => entry.appeal >= least || entry.sight.unconfirmed)
     .sort((a, b) => b.appeal - a.appeal)
@@ -109,7 +115,7 @@ export function fromData(around: Surroundings, found: Candidate[], places: Place
   const isInTown = distanceKm(base, asked) <= radiusKm / 2;
   const highlights = highlightsOf(entry);
   const addsSomething = (sight: Candidate) =>
-    (!entry || sight.renown >= RENOWN_BESIDE_GUIDE) &&
+    (!entry || (sight.renown >= RENOWN_BESIDE_GUIDE && sight.name !== `${entry.name} National Park`)) &&
     !highlights.some((other) => other.category === sight.category && distanceKm(other, sight) < SAME_SIGHT_KM);
   const others = [...highlights, ...worthVisiting([...around.known, ...found], around, places).filter(addsSomething)];
   const sights = distinctSights(isLandmark && isInTown ? [itself, ...others] : others, MOST_SIGHTS).map(sightOf);
