@@ -29,7 +29,16 @@ export function cutPart(text: string, maxTokens: number): Cut {
   if (fits === text.length) return { part: text, gap: '', rest: '' };
 
   const lastSeams = seams.map((seam) => [...text.slice(0, fits).matchAll(seam)].at(-1)?.index ?? 0);
-  const at = lastSeams.find((index) => index > fits / 4) ?? fits;
+  return cutAt(text, lastSeams.find((index) => index > fits / 4) ?? fits);
+}
+
+/** Like `cutPart`, but never takes more than one line. */
+export function cutLine(text: string, maxTokens: number): Cut {
+  const cut = cutPart(text, maxTokens);
+  return cut.part.includes('\n') ? cutAt(text, text.indexOf('\n')) : cut;
+}
+
+function cutAt(text: string, at: number): Cut {
   const part = text.slice(0, at).trimEnd();
   const rest = text.slice(at).trimStart();
   return { part, gap: text.slice(part.length, text.length - rest.length), rest };

@@ -7,13 +7,22 @@ import { tokensIn } from './parts.ts';
 
 const MOST_NAMED = 5;
 
+/** Small models run a list into one line. When no word is lost by it, the correction is put back on the text's lines. */
+function onItsLines(corrected: string, text: string): string {
+  if (linesOf(corrected).length >= linesOf(text).length) return corrected;
+  const lettersOf = (words: string) => words.toLowerCase().replace(/\P{L}/gu, '');
+  const laidOut = applyEdits(text, findEdits(text, corrected) ?? []);
+  return lettersOf(laidOut) === lettersOf(corrected) ? laidOut : corrected;
+}
+
 /** A finished reply to `text`, without what the model put around it. */
 export function resultOf({ skill }: Job, reply: string, text: string): string {
   if (typeof skill.size === 'number') return unwrapped((withoutPreamble(reply, text, true) ?? '').trim(), text);
   const bare = unwrapped(withOwnOpening(reply, text).trim(), text);
   const echoedFirst = skill.translates && bare.startsWith(`${text}\n`);
   const own = echoedFirst ? bare.slice(text.length).trim() : bare;
-  return unwrapped(withoutAfterword(own, text, skill.size).trim(), text);
+  const result = unwrapped(withoutAfterword(own, text, skill.size).trim(), text);
+  return skill.view === 'edits' ? onItsLines(result, text) : result;
 }
 
 function missingFigures(text: string, result: string): string[] {

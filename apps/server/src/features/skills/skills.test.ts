@@ -113,6 +113,20 @@ describe('translate', () => {
     expect(await run('translate', 'What is two plus two?', reply)).toMatchObject({ status, notices: [notice] });
   });
 
+  it('goes line by line when the model runs a short list together', async () => {
+    const flattened = (request: ModelRequest) => materialOf(request).toUpperCase().replaceAll('\n', ' ');
+    const result = await run('translate', 'Buy:\n\n- milk\n- eggs', flattened);
+    expect(result).toMatchObject({ text: 'BUY:\n\n- MILK\n- EGGS', status: 'complete' });
+  });
+
+  it('leaves the model room for other words on a second try', async () => {
+    model.play({ reply: 'Hola' });
+    const user = await server.signIn();
+    const request = { kind: 'skill', skill: 'translate', text: 'Hi', targetLang: 'es' };
+    await user.answer({ ...request, refresh: true, retryOf: (await user.answer(request)).id });
+    expect(model.requests.slice(-2).map(({ body }) => body.temperature)).toEqual([0.1, 0.5]);
+  });
+
   it('points out a changed figure, but not one in local spelling', async () => {
     const { answer } = await run('translate', 'Pay 1,450.50 euros in 30 days.', 'Paga 1.450,50 euros en 13 días.');
     expect(answer.notices).toMatchObject([{ message: expect.stringMatching(/: 30 days\.$|: 30\.$/) }]);
@@ -182,6 +196,15 @@ describe('proofread', () => {
     const result = await run('proofread', text, 'We received 1,450 euros from Ms Okafor.');
     expect(findEdits(text, result.text)).toEqual([{ start: 3, before: 'recieved', after: 'received' }]);
     expect(result.notices).toEqual([]);
+  });
+
+  it('puts a list that the model ran together back on its lines', async () => {
+    const result = await run('proofread', 'To do\n- send teh bill\n- pay', 'To do - send the bill - pay');
+    expect(result).toMatchObject({
+      text: 'To do\n- send the bill\n- pay',
+      status: 'complete',
+      requests: { length: 1 },
+    });
   });
 
   it('keeps both halves of a run-on question', async () => {

@@ -5,7 +5,7 @@ import { DAY } from '../../time.ts';
 import { AnswerFailure, type Writer, type Writing } from '../answers/writer.ts';
 import { jobOf, promptFor, type Job } from './job.ts';
 import { openPage, type Page } from './page.ts';
-import { cutPart, tokensIn } from './parts.ts';
+import { cutLine, cutPart, tokensIn } from './parts.ts';
 import { dropsContent, isUntranslated, resultOf, review } from './review.ts';
 
 const CACHED_MS = 7 * DAY;
@@ -27,15 +27,16 @@ interface Work extends Writing {
 const outOfRoom = (error: unknown) => error instanceof TokenLimit || error instanceof PromptTooLong;
 
 /**
- * Goes through a text in parts that the model can return whole. A part that comes back short is done again in halves.
- * Gives the reason if the result is still not whole.
+ * Goes through a text in parts that the model can return whole. A part that comes back short is done again in halves,
+ * and at last a line at a time. Gives the reason if the result is still not whole.
  */
 async function follow({ model, job, page, signal }: Work, text: string): Promise<Notice | undefined> {
   const room = model.contextTokens - FRAME_TOKENS;
   let partTokens = room / (1 + GROWTH);
+  let cut = cutPart;
   let flaw: Notice | undefined;
   for (let remaining = text; remaining;) {
-    const { part, gap, rest } = cutPart(remaining, partTokens);
+    const { part, gap, rest } = cut(remaining, partTokens);
     const size = tokensIn(part);
     const canHalve = size > SMALLEST_PART_TOKENS;
     const before = page.text;
@@ -45,8 +46,9 @@ async function follow({ model, job, page, signal }: Work, text: string): Promise
       (error: unknown) => (canHalve && outOfRoom(error) ? '' : Promise.reject(error)),
     );
     const short = !result || (job.skill.size === 'line by line' && dropsContent(part, result));
-    if (short && canHalve) {
-      partTokens = size / 2;
+    if (short && (canHalve || part.includes('\n'))) {
+      if (canHalve) partTokens = size / 2;
+      else cut = cutLine;
       page.show(before);
       continue;
     }
@@ -119,13 +121,13 @@ export function skillWriter({ model }: { model: AnswerModel }): Writer<'skill'> 
         throw error;
       }
       if (!page.text.trim()) throw modelFailed();
+
+      const { payload, notice } = review(job, request.text, page.text);
+      page.replace(payload);
       if (flaw) {
         writing.emit({ type: 'notice', ...flaw });
         return { status: 'incomplete' };
       }
-
-      const { payload, notice } = review(job, request.text, page.text);
-      page.replace(payload);
       if (notice) writing.emit({ type: 'notice', ...notice });
       return { status: 'complete', expiresAt: new Date(writing.now.getTime() + CACHED_MS) };
     },
