@@ -20,6 +20,7 @@ it.each([
   ['A: Fire kills two, injures 9', 'B: Three dead and 9 wounded in fire', 'Killed: A two, B three'],
   ['A: Fire leaves 3 dead 9 injured', 'B: 14 injured in fire', 'Injured: A 9, B 14'],
   ['A: 12 ferry passengers hurt', 'B: Ferry crash hurts 20 on Monday', 'Injured: A 12, B 20'],
+  ['A: Quake, the worst since 1999, kills 50', 'B: 70 dead', 'Killed: A 50, B 70'],
   ['A: At least 20 dead', 'B: 25 killed', 'Killed: A at least 20, B 25'],
   ['A: Magnitude 6.8 quake strikes', 'B: A 7.1-magnitude quake', 'Magnitude: A 6.8, B 7.1'],
   ['A: 300 homes flooded', 'B: River floods 450 homes', 'Homes: A 300, B 450'],
@@ -33,6 +34,8 @@ it.each([
   ['ages', 'A: Crash kills 32-year-old', 'B: Crash kills 4'],
   ['durations', 'A: Woman rescued 36 hours after quake', 'B: 90 rescued'],
   ['a part of the toll', 'A: 4 children killed', 'B: 12 killed'],
+  ['an earlier disaster', 'A: Quake kills 181', 'B: In 2019, a quake there killed 50'],
+  ['last year’s toll', 'A: Storm kills 5', 'B: Last year a storm killed 200'],
   ['unrelated counts', 'A: 300 homes flooded', 'B: Council plans 40 homes'],
   ['one outlet’s own update', 'A: 12 hurt', 'A: 20 hurt'],
 ])('sees no difference in %s', (_, first, second) => expect(differences(first, second)).toEqual([]));

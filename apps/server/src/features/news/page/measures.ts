@@ -43,6 +43,9 @@ const notCounts =
   children women men january february march april may june july august september october november december`);
 
 const hedge = /(?:\b(?:at least|more than|over|about|around|nearly|almost|up to|some) )?(?:[$€£] ?)?$/i;
+/** Reports of a disaster recall earlier ones, whose figures contradict nobody. */
+const looksBack =
+  /\b(?:(?:in|the|a) (?:\w+ )?(?:19|20)\d\d|last (?:year|month)|(?:month|year|decade)s? ago)\b(?<!since \d{4})/i;
 const clauseBreak = /[,;:.–—()]| (?:and|but|while) /i;
 
 /** "12 ferry passengers" */
@@ -104,5 +107,7 @@ function measuresInSentence(sentence: string): Measure[] {
 
 /** English only. */
 export function measuresIn(text: string): Measure[] {
-  return splitSentences(text).flatMap(measuresInSentence);
+  return splitSentences(text)
+    .filter((sentence) => !looksBack.test(sentence))
+    .flatMap(measuresInSentence);
 }
