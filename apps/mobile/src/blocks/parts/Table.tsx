@@ -1,6 +1,9 @@
 import { linesOf, type PartOf } from '@visual-ai-answer/contract';
+import { use } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Card, column, makeStyles, space, useColors, useTextScale } from '../../ui';
+import { citeColumns } from '../citations/cite-columns';
+import { CitingContext } from '../citations/context';
 import { Inline } from '../markdown/Inline';
 import { plainText } from '../markdown/parse';
 
@@ -55,6 +58,17 @@ function Grid({ name, ...table }: Props) {
   );
 }
 
+function CitedGrid(props: Props) {
+  const citing = use(CitingContext);
+  if (!citing) return <Grid {...props} />;
+  const { claims, ...table } = citeColumns(props, citing.claims);
+  return (
+    <CitingContext value={{ ...citing, claims }}>
+      <Grid {...props} {...table} />
+    </CitingContext>
+  );
+}
+
 /** Each row as a group, with its cells under one another. */
 function Stack({ name, columns, rows }: Props) {
   const styles = useStyles();
@@ -87,7 +101,7 @@ export function Table(props: Props) {
   const longest = Math.max(...props.rows.flatMap(({ cells }) => cells.map(({ text }) => plainText(text).length)));
   const breaksLabel = props.rows.some(({ label }) => label.split(' ').some((word) => word.length > cellChars - 2));
   const cramped = cellChars < LEAST_CHARS || breaksLabel || longest > MOST_LINES * cellChars;
-  return <Card padded={false}>{cramped ? <Stack {...props} /> : <Grid {...props} />}</Card>;
+  return <Card padded={false}>{cramped ? <Stack {...props} /> : <CitedGrid {...props} />}</Card>;
 }
 
 const useStyles = makeStyles((colors) => ({
