@@ -31,6 +31,19 @@ describe('inline Markdown', () => {
     expect(plainText(text)).toBe(text);
   });
 
+  it.each([
+    ['$E = mc^2$', 'E = mc²'],
+    ['$$\nx = \\frac{-b \\pm \\sqrt{b^2 - 4ac}}{2a}\n$$', 'x = (-b ± √(b² - 4ac))/(2a)'],
+    ['\\( 6\\text{CO}_2 \\rightarrow C_6H_{12}O_6 \\)', '6CO₂ → C₆H₁₂O₆'],
+    ['\\[ \\frac{1}{2}mv^2 \\] where $m$ is mass', '1/2 mv² where m is mass'],
+    ['$2\\frac{1}{2} \\times 10^{1.5}$', '2 1/2 × 10^(1.5)'],
+    ['$\\vec{F} = ma$', '\\vec{F} = ma'],
+    ['$5 + $10 = $15, or 1 US$=2 NZ$3', '$5 + $10 = $15, or 1 US$=2 NZ$3'],
+    ['\\[sic\\] one<br>two', '[sic] one\ntwo'],
+  ])('reads %s', (text, read) => {
+    expect(plainText(text)).toBe(read);
+  });
+
   it('leaves numbers in brackets alone where nothing is cited', () => {
     expect(plainText('See note [1].', false)).toBe('See note [1].');
   });

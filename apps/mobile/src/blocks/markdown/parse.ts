@@ -1,4 +1,5 @@
 // The part of Markdown that answers use.
+import { readableFormula } from './formula';
 
 export interface Line {
   kind: 'paragraph' | 'heading' | 'item' | 'quote' | 'code' | 'row';
@@ -51,6 +52,10 @@ export type Span = ({ text: string; start: number } & Marks) | { cites: number; 
 // The groups have no names because Babel strips them from `source` in the phone's build.
 const inlinePattern = new RegExp(
   [
+    // Between single dollar signs, only a letter or something with a formula's marks is one. Prices are not.
+    /(\$\$[^$]{1,500}\$\$|\\\([^\n]{1,300}?\\\)|\\\[(?=[^\]]{0,100}[\\^_=][^\]])[^]{1,500}?\\\])/,
+    /(\$(?:[a-zA-Z]|(?=[^$\n]{0,300}[\\^_=])[^\s$][^$\n]{0,300}[^\s$])\$(?!\d))/,
+    /(<br ?\/?>)/,
     /\\([!-/:-@[-`{-~])/,
     /`([^`\n]{1,500})`/,
     /!\[[^\]\n]{0,300}\]\([^)\n]{0,2000}\)/,
@@ -65,7 +70,7 @@ const inlinePattern = new RegExp(
   'g',
 );
 
-/** A link is reduced to its words and a picture to nothing. With `citing` off, "[1]" is ordinary text. */
+/** A link is reduced to its words and a picture to nothing. With `citing` off, "[1]" and TeX are ordinary text. */
 export function parseInline(text: string, citing: boolean, offset = 0, marks: Marks = {}): Span[] {
   const spans: Span[] = [];
   const add = (words: string, at: number, extra?: Marks) => {
@@ -76,17 +81,21 @@ export function parseInline(text: string, citing: boolean, offset = 0, marks: Ma
 
   let position = 0;
   for (const match of text.matchAll(inlinePattern)) {
-    const [whole, escaped, code, label, citations, stop = '', both, bold, italic] = match;
+    const [whole, formula, shortFormula, lineBreak, escaped, code, label, citations, stop = '', both, bold, italic] =
+      match;
     const { index } = match;
     add(text.slice(position, index), position);
     position = index + whole.length;
-    if (escaped) add(escaped, index + 1);
+    if (!citing && (formula || shortFormula || lineBreak || citations)) add(whole, index);
+    else if (formula) add(readableFormula(formula.slice(2, -2)), index);
+    else if (shortFormula) add(readableFormula(shortFormula.slice(1, -1)), index);
+    else if (lineBreak) add('\n', index);
+    else if (escaped) add(escaped, index + 1);
     else if (code) add(code, index + 1, { code: true });
     else if (label) nest(label, index + 1);
     else if (both) nest(both, index + 3, { bold: true, italic: true });
     else if (bold) nest(bold, index + 2, { bold: true });
     else if (italic) nest(italic, index + 1, { italic: true });
-    else if (citations && !citing) add(whole, index);
     else if (citations) {
       // Superscripts follow the punctuation.
       add(stop, index);
