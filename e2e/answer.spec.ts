@@ -145,6 +145,21 @@ test('a screen slides in, unless the phone asks for less motion', async ({ page,
   await expect.poll(animations).toBe(0);
 });
 
+test('the ask bar grows with its text, and a long question is folded only where it would fill the screen', async ({
+  page,
+  serve,
+}) => {
+  await signIn(page, await serve());
+  const field = page.getByRole('textbox', { name: 'Ask anything' });
+  await field.fill(`what is a comet, ${'and why does it have a tail, '.repeat(6)}`);
+  expect(await field.evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(0);
+  await field.press('Enter');
+  const unfold = page.getByRole('button', { name: 'Show all of the question' });
+  await expect(unfold).toBeVisible();
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(unfold).toBeHidden();
+});
+
 test('offline, the ask bar says so and keeps the question', async ({ page, context, serve }) => {
   await signIn(page, await serve());
   await context.setOffline(true);

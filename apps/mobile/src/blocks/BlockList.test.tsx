@@ -136,6 +136,14 @@ it('stacks a table whose cells are too long for their columns, naming the column
   expect(screen.getAllByText('Earth')).toHaveLength(2);
 });
 
+it('lays a block out from the right when its words run that way', async () => {
+  const steps: Block = { ...plain, type: 'steps', id: 'steps', payload: { steps: [{ text: 'اركب المترو' }] } };
+  await render(<BlockList answer={answerOf([steps, facts])} />);
+  const [arabic, english] = screen.container.queryAll(({ props }) => props.role === 'list');
+  expect(arabic?.parent).toHaveStyle({ direction: 'rtl' });
+  expect(english?.parent).toHaveStyle({ direction: 'ltr' });
+});
+
 it('puts a table into words', () => {
   const rows = [{ label: 'Moons', cells: [{ text: '**1** [1]' }, { text: '2' }] }];
   const table: Block = { ...plain, type: 'comparison', id: 'table', payload: { columns: ['Earth', 'Mars'], rows } };

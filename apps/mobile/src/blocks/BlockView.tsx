@@ -9,17 +9,20 @@ import {
 } from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { directionOf } from '../features/skills/direction';
 import { ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
 import { Inline } from './markdown/Inline';
 import { sectionGlyph } from './section-icons';
 import { BlockBody } from './views';
 
+const wordsOf = (block: Block) => partsOf(block).flatMap(linesOf).join('\n');
+
 /** The sources of a block that cites none in its own words, such as one built from data. */
 function uncitedSources(block: Block, sources: Source[]): Source[] {
   // These name their sources themselves, and checked claims carry their own.
   if (block.type === 'photo' || block.type === 'coverage' || block.claims?.length) return [];
-  const inline = citedNumbers(partsOf(block).flatMap(linesOf).join('\n'));
+  const inline = citedNumbers(wordsOf(block));
   return inline.length > 0 ? [] : sources.filter(({ n }) => block.sourceRefs.includes(n));
 }
 
@@ -40,8 +43,10 @@ function Section({ block, growing, sources }: Props) {
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
   const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');
+  // A map's markers are placed from the left, whatever their labels say.
+  const direction = directionOf(block.type === 'map' ? '' : wordsOf(block));
   return (
-    <View style={[styles.section, Boolean(title) && styles.titled]}>
+    <View {...direction} style={[direction.style, styles.section, Boolean(title) && styles.titled]}>
       {title ? (
         <SectionHeading icon={sectionGlyph(block.icon, icon)} title={title}>
           {citations ? <Inline text={citations} style={styles.headingSources} /> : null}

@@ -68,10 +68,10 @@ const useStyles = makeStyles((colors) => ({
   lines: { gap: 10 },
   heading: { marginTop: space.xs },
   item: { flexDirection: 'row', gap: 6 },
-  nested: { paddingLeft: space.gutter },
+  nested: { paddingStart: space.gutter },
   marker: { minWidth: 14 },
   fill: { flex: 1 },
-  quote: { paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
+  quote: { paddingStart: 14, borderStartWidth: 3, borderColor: colors.accent },
   code: { ...faces.mono, padding: space.md, borderRadius: radius.sm, backgroundColor: colors.skeleton },
   row: { flexDirection: 'row', gap: space.md, paddingBottom: 10, borderBottomWidth: 1, borderColor: colors.line },
 }));

@@ -113,5 +113,5 @@ const useStyles = makeStyles((colors) => ({
   group: { gap: 10, padding: space.lg, paddingTop: space.md },
   pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   words: { maxWidth: '100%' },
-  entry: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3 },
+  entry: { gap: 2, paddingStart: space.md, borderStartWidth: 3 },
 }));

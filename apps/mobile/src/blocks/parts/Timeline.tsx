@@ -12,7 +12,7 @@ export function Timeline({ events }: PartOf<'timeline'>) {
         <View key={index} role="listitem" style={[styles.event, index === events.length - 1 && styles.last]}>
           {index < events.length - 1 && <View style={styles.rail} />}
           <View style={styles.dot} />
-          <Text variant="caption" weight="semibold" color="accent">
+          <Text variant="caption" weight="semibold" color="accent" style={styles.date}>
             {readableMoment(date)}
           </Text>
           <Inline text={label} variant="callout" />
@@ -24,11 +24,12 @@ export function Timeline({ events }: PartOf<'timeline'>) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  event: { paddingLeft: 36, paddingBottom: space.md },
+  event: { paddingStart: 36, paddingBottom: space.md },
+  date: { alignSelf: 'flex-start' },
   last: { paddingBottom: 0 },
   rail: {
     position: 'absolute',
-    left: 13,
+    start: 13,
     top: textUnits(8),
     bottom: textUnits(-8),
     width: 2,
@@ -36,7 +37,7 @@ const useStyles = makeStyles((colors) => ({
   },
   dot: {
     position: 'absolute',
-    left: 9,
+    start: 9,
     top: textUnits(5),
     width: 10,
     height: 10,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { AnswerEvent, AnswerRequest } from '@visual-ai-answer/contract';
 import * as Speech from 'expo-speech';
 import { PassThrough } from 'node:stream';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Keyboard, Linking } from 'react-native';
 import { eventReply, jsonReply, sampleAnswer } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
 
@@ -45,6 +45,13 @@ it('does not call the help in an emergency written by AI', async () => {
   await ask('She is not breathing', eventReply([says('Call now.'), help, complete]));
   expect(await screen.findByRole('button', { name: 'Read aloud' })).toBeOnTheScreen();
   expect(screen.queryByText(/Written by AI/)).toBeNull();
+});
+
+it('puts the keyboard away when the button sends a question', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await ask('Why?', eventReply([says('Because.'), complete]));
+  await screen.findByText('Because.');
+  expect(dismiss).toHaveBeenCalled();
 });
 
 it('announces the end of an answer', async () => {

@@ -6,6 +6,7 @@ import { BlockList } from '../../blocks/BlockList';
 import { useAnswer, type LocalAnswer } from '../../data';
 import { Button, column, Notice, space, Text, useTextScale } from '../../ui';
 import { dateOf, timeOf } from '../history/dates';
+import { directionOf } from '../skills/direction';
 import { AnswerActions } from './AnswerActions';
 import { AnswerStatus } from './AnswerStatus';
 import { CachedLine } from './CachedLine';
@@ -23,7 +24,7 @@ function Question({ text, first }: { text: string; first: boolean }) {
   const length = (text.length * useTextScale() * PHONE_WIDTH) / width;
   const folded = length > FOLDED_CHARS && !unfolded;
   return (
-    <View>
+    <View {...directionOf(text)}>
       <Text
         heading={first ? 1 : 2}
         variant={length > TITLE_CHARS ? 'subtitle' : 'title'}

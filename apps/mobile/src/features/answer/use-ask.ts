@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useConnection, useData, type RequestFailure } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
 import { haptics } from '../../ui';
@@ -13,8 +14,11 @@ export function useAsk(parentId?: string) {
   async function ask(text: string): Promise<RequestFailure | undefined> {
     const started = await answers.start({ kind: 'ask', text, parentId });
     haptics[started.ok ? 'tap' : 'error']();
-    if (started.ok) navigation.navigate('Answer', { id: started.value });
-    return started.ok ? undefined : started.failure;
+    if (!started.ok) return started.failure;
+    // The send button leaves the field focused, and its keyboard would cover the answer.
+    Keyboard.dismiss();
+    navigation.navigate('Answer', { id: started.value });
+    return undefined;
   }
 
   // A double tap asks once.
