@@ -24,6 +24,8 @@ export interface AnswerModel {
   readonly contextTokens: number;
   /** How many characters of evidence it can read and still start soon. */
   readonly evidenceChars: number;
+  /** It takes many seconds for a table, so what data can show does not wait for it. */
+  readonly isSlow?: boolean;
   /**
    * The reply as blocks, word by word. The first paragraph has the id `openingBlockId`. A block is
    * finished once another id appears or the stream ends, and is sent whole once more just before that.

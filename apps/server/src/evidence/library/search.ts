@@ -1,9 +1,10 @@
 import { isComparison, inUsualWording } from '../question/intent.ts';
 import { describeChunks } from '../ranking/features.ts';
 import { withWholePhrases } from '../ranking/phrases.ts';
-import type { Query } from '../ranking/query.ts';
+import { coverage, type Query } from '../ranking/query.ts';
 import { answerChances } from '../ranking/ranker.ts';
 import { onlyRelevant } from '../ranking/relevance.ts';
+import { recordTestFor } from '../ranking/superlatives.ts';
 import weights from '../ranking/weights.json' with { type: 'json' };
 import type { Subject } from '../types.ts';
 import { subjectsOf } from './answer-subjects.ts';
@@ -58,6 +59,17 @@ function isNamedIn(sentence: string, { candidate }: Reading): boolean {
   return new RegExp(`(?<!^|\\p{Lu}\\p{Ll}+ )\\b${RegExp.escape(name)}(?!\\p{L}| \\p{Lu}|['’]s)`, 'u').test(sentence);
 }
 
+/** Many texts tell of a record that was, or of the runners-up, and they outnumber the one on its holder. */
+function recordHolders(query: Query, readings: Reading[]): Reading[] {
+  const statesRecord = recordTestFor(query.text);
+  if (!statesRecord) return [];
+  return readings.filter(({ candidate }) =>
+    candidate.chunks.some(({ sentences }) =>
+      sentences.some(({ text, match }) => coverage(query, match) > 0.85 && statesRecord(text)),
+    ),
+  );
+}
+
 export function searchLibrary(shelves: Shelf[], request: SearchRequest): LibraryFindings {
   const { query, chunks } = shortlist(shelves, request);
   const readings = readCandidates(query, chunks, answerChances(weights, chunks));
@@ -88,6 +100,7 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
     ...new Set([
       ...(lead ? [lead.reading] : []),
       ...sides,
+      ...recordHolders(query, ranked).slice(0, 2),
       ...named.filter(({ candidate }) => (candidate.link?.mention.share ?? 0) > 0.5),
       ...(request.language === 'en' ? ranked.slice(0, 2) : []),
       ...liveFirst,

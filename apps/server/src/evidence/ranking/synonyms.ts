@@ -25,6 +25,10 @@ export function synonymsOf(term: string): string[] {
   return synonyms.get(term) ?? [];
 }
 
+export function formsOf(term: string): string[] {
+  return [term, ...synonymsOf(term)];
+}
+
 /** Words that frame a question and that its answer need not repeat. */
 export const framingTerms = new Set(
   terms(`name called kind type sort located location situated use main tell explain describe define definition mean

@@ -37,16 +37,21 @@ export async function sendEvents(reply: FastifyReply, stream: EventStream): Prom
   response.flushHeaders();
   process.nextTick(() => socket?.uncork());
   const keepAlive = setInterval(() => response.write(': keep-alive\n\n'), KEEP_ALIVE_MS);
+  const closed = new AbortController();
+  response.once('close', () => closed.abort());
   try {
     for await (const batch of stream) {
       for (const chunk of chunksOf(batch)) {
         if (response.destroyed) return;
-        if (!response.write(chunk)) await once(response, 'drain', { signal: AbortSignal.timeout(SLOW_READER_MS) });
+        if (!response.write(chunk))
+          await once(response, 'drain', {
+            signal: AbortSignal.any([closed.signal, AbortSignal.timeout(SLOW_READER_MS)]),
+          });
       }
     }
     response.end();
   } catch (err) {
-    reply.log.warn({ err }, 'An event stream was cut off');
+    if (!closed.signal.aborted) reply.log.warn({ err }, 'An event stream was cut off');
     response.destroy();
   } finally {
     clearInterval(keepAlive);

@@ -1,7 +1,8 @@
 import { inUsualWording, wantedAnswer, type Wanted } from '../../evidence/question/intent.ts';
 import { namesIn } from '../../evidence/question/topic.ts';
 import { focusOf } from '../../evidence/question/understand.ts';
-import { framingTerms, synonymsOf } from '../../evidence/ranking/synonyms.ts';
+import { recordTestFor } from '../../evidence/ranking/superlatives.ts';
+import { formsOf, framingTerms } from '../../evidence/ranking/synonyms.ts';
 import type { Question } from '../../evidence/types.ts';
 import { findFigures, type Figure } from '../../quantities/figures.ts';
 import { commonness, countryNamed } from '../../text/vocabulary.ts';
@@ -18,28 +19,13 @@ const marksOf: Partial<Record<Wanted, RegExp>> = {
   place: /\b(?:in|at|near) (?:the )?\p{Lu}/u,
 };
 
-const formsOf = (term: string) => [term, ...synonymsOf(term)];
-const askedRecord =
-  /(?:^|\b(?:the|world['’]?s) )((?:\w{3,}(?<!for|inter|prot|cont|qu|harv|midw|northw|southw)est|best|first|most) \w+)/i;
-const lesserRecord =
-  /\b(?:second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:nd|rd|th)|(?:one|some) of the|among the)[ -]\w+|\w+ of (?:these|those|them)\b/gi;
-
-/** "The third-smallest country" and "the first Americans" are not "the smallest country" and "the first person". */
-function statesRecord(sentence: string, [degree = [], kind]: string[][]): boolean {
-  const held = terms(sentence.replace(lesserRecord, ''));
-  return held.some(
-    (term, at) => degree.includes(term) && (!kind || held.slice(at + 1, at + 3).some((next) => kind.includes(next))),
-  );
-}
-
 /** What a question asks, as far as its words tell. */
 export function readAsking({ text: whole, aboutNow }: Question) {
   const text = inUsualWording(focusOf(whole));
   const wanted = wantedAnswer(text);
   const asked = [...new Set(terms(text))].filter((term) => !framingTerms.has(term) && !vagueTerms.has(term));
   const [counted] = terms(/\bhow many (?!people)([a-z]+)/i.exec(text)?.[1] ?? '');
-  const [rank] = /\b(?:second|third|fourth|fifth)[ -]\w{3,}est \w+/i.exec(text) ?? [];
-  const record = terms(askedRecord.exec(text)?.[1] ?? '').map(formsOf);
+  const statesRecord = recordTestFor(text);
   const isNewPerson = (name: string, sentence: string) =>
     !new RegExp(`\\b(?:the|in|at|from|of) ${RegExp.escape(name)}`).test(sentence) &&
     name
@@ -68,9 +54,7 @@ export function readAsking({ text: whole, aboutNow }: Question) {
         terms(sentence.slice(start))
           .slice(0, 4)
           .includes(counted ?? '');
-      if (rank && !terms(sentence).join(' ').includes(terms(rank).join(' '))) return false;
-      if (record.length > 0 && !statesRecord(sentence, record)) return false;
-      if (record.length > 0 && aboutNow && /\b(?:was|stood|until|formerly)\b/.test(sentence)) return false;
+      if (statesRecord && !statesRecord(sentence)) return false;
       if (counted) return findFigures(sentence).some(counts);
       if (wanted !== 'person') return marksOf[wanted]?.test(sentence) ?? true;
       return (

@@ -13,6 +13,7 @@ import type { AskParts } from './parts.ts';
 import { promptFor } from './prompt.ts';
 import { sayAsOf } from './quoted-answer.ts';
 import type { Research } from './research.ts';
+import type { Shape } from './shape.ts';
 import { withSteps } from './visuals/steps.ts';
 
 /** The model's checked opening takes the lead quote's place, unless it turned out to rest on nothing. */
@@ -32,6 +33,8 @@ function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Researc
 }
 
 interface Page {
+  /** The form that the model is asked for. */
+  shape: Shape;
   /** Resolves once the pictures are shown. */
   pictures: Promise<unknown>;
   /** Is kept up to date with the model's blocks that stand, by id. */
@@ -42,13 +45,12 @@ interface Page {
 export async function writeWithModel(
   request: RequestOf<'ask'>,
   found: Research,
-  { pictures, written }: Page,
+  { pictures, written, shape }: Page,
   writing: Writing,
   { model, claims }: AskParts,
 ): Promise<void> {
   const { question, earlier } = found;
   const sources = found.sources.all;
-  const { shape } = found.scene;
   const today = localTimeAt(writing.now.getTime(), request.timeZone ?? 'UTC').date;
   const prompt = promptFor({ request, question, sources, earlier, shape, today, verdict: found.verdict?.payload.text });
   const grounds = {

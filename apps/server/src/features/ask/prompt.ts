@@ -75,10 +75,15 @@ export function promptFor({ request, question, sources, earlier, shape, today, v
   const content = [
     // Next to the question, small models repeat it.
     `Today is ${today} in ${request.timeZone ?? 'UTC'}.`,
-    ...(sources.length > 0 ? [fencedSources(sources)] : shape === 'steps' ? [] : ['No sources were found.']),
+    ...(sources.length > 0 ? [fencedSources(sources)] : []),
     ...(verdict ? [`Worked out from the sources: ${verdict}`] : []),
     `Question: ${request.text}`,
-    [`Answer in ${languageNames.of(question.language)}.`, shapeHints[shape]].filter(Boolean).join(' '),
+    [
+      `Answer in ${languageNames.of(question.language)}.`,
+      shapeHints[shape] ?? (sources.length === 0 && 'Use your own knowledge.'),
+    ]
+      .filter(Boolean)
+      .join(' '),
   ].join('\n\n');
   return {
     system,

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startSearchStandIn } from '../../../testing/search-stand-in.ts';
 import { startServer } from '../../../testing/server.ts';
@@ -283,6 +283,18 @@ describe('visuals come from data, whatever the model writes', () => {
     const verdict = '**Varn Tower** has the greater height: 112 metres [2], against 56 metres [1] for Oster Tower.';
     expect(events.find(({ payload }) => payload?.text).payload.text).toBe(verdict);
     expect(model.requests[0].prompt).toContain(verdict);
+  });
+
+  test('a slow model is not waited for, nor asked for the table that data gives', async () => {
+    server.services.model.isSlow = true;
+    onTestFinished(() => void delete server.services.model.isSlow);
+    model.play({ reply: 'Varn Tower is taller [1].', firstTokenMs: 60_000 });
+    const stream = await ana.open({ kind: 'ask', text: 'Varn Tower or Oster Tower: which is taller?' });
+    await stream.until(({ type }) => type === 'comparison');
+    await expect.poll(() => model.requests).toHaveLength(1);
+    expect((await ana.json(`/answers/${stream.id}`)).status).toBe('streaming');
+    expect(JSON.stringify(model.requests)).not.toContain('compare them in a table');
+    await ana.post(`/answers/${stream.id}/stop`);
   });
 
   test('steps that go round in circles are cut short', async () => {

@@ -13,6 +13,8 @@ import { suggestFollowUps } from './suggestions.ts';
 import { textBlock } from './text-block.ts';
 import { showPictures } from './visuals/pictures.ts';
 
+const standsAlone = (detail: Block) => detail.type !== 'comparison' || detail.payload.rows.length > 1;
+
 /** Evidence first, model second: find passages, show them, call the model once, and check what it writes. */
 async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, parts: AskParts): Promise<Outcome> {
   const { emit, now } = writing;
@@ -27,14 +29,26 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
 
   const detail = found.detail?.build(sources);
   const quotes = hasModel ? [] : openWithoutModel(found, detail, writing);
-  const pictures = showPictures(found.scene, sources, writing, parts);
+  const shownFirst = hasModel && parts.model.isSlow && detail && standsAlone(detail) ? detail : undefined;
+  const pictures = showPictures(found.scene, sources, writing, parts).then((closing) => {
+    if (!hasModel || !parts.model.isSlow) return closing;
+    [shownFirst ?? [], closing].flat().forEach(emit);
+    return [];
+  });
   const written = new Map<string, Block['type']>();
   try {
-    if (hasModel) await writeWithModel(request, found, { pictures, written }, writing, parts);
+    if (hasModel)
+      await writeWithModel(
+        request,
+        found,
+        { pictures, written, shape: shownFirst ? 'plain' : found.scene.shape },
+        writing,
+        parts,
+      );
   } finally {
     // What comes from data stands even when the model breaks off.
     const closing = await pictures;
-    if (detail && ![...written.values()].includes(detail.type)) emit(detail);
+    if (detail && !shownFirst && ![...written.values()].includes(detail.type)) emit(detail);
     [...quotes, ...closing].forEach(emit);
     emit({ type: 'suggestions', suggestions: suggestFollowUps(found.scene, found.earlier, hasModel) });
   }

@@ -104,6 +104,7 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
       return path !== undefined;
     },
     contextTokens,
+    isSlow: true,
     get evidenceChars() {
       const readable = Math.max(LEAST_EVIDENCE_CHARS, Math.round(charsPerSecond * READING_SECONDS));
       return Math.min(readable, evidenceCharsFor(contextTokens));
