@@ -8,15 +8,15 @@ import { piecesOf, type Piece } from './pieces';
 
 const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
 
-function drawn(piece: Piece, index: number) {
-  if (piece.kind === 'pending') return <PendingSuperscript key={index} />;
-  if (piece.kind === 'superscript') return <Superscript key={index} {...piece} />;
+function drawn(piece: Piece) {
+  if (piece.kind === 'pending') return <PendingSuperscript key={piece.id} />;
+  if (piece.kind === 'superscript') return <Superscript key={piece.id} {...piece} />;
   // A figure stays on the line of its unit.
   const words = piece.text.replace(beforeUnit, '$1\u00a0');
   const style = piece.code ? styles.code : piece.bold ? styles.bold : piece.italic && styles.italic;
   if (!style) return words;
   return (
-    <Run key={index} style={style}>
+    <Run key={piece.id} style={style}>
       {words}
     </Run>
   );

@@ -3,11 +3,14 @@ import type { Citing, Evidence } from '../citations/context';
 import { placeClaims, uncitedSentenceEnds } from '../citations/place-claims';
 import { parseInline, type Marks, type Span } from './parse';
 
-export type Piece =
+type Content =
   | ({ kind: 'words'; text: string } & Marks)
   | ({ kind: 'superscript'; follows?: boolean } & Evidence)
   /** The room of a superscript whose sentence is still to be checked. */
   | { kind: 'pending' };
+
+/** A piece keeps its id when marks come or go before it. */
+export type Piece = Content & { id: number | string };
 
 /** Cuts runs of words at these offsets, so that a mark can stand there. */
 function cutAt(spans: Span[], offsets: number[]): Span[] {
@@ -38,11 +41,11 @@ export function piecesOf(text: string, citing?: Citing): Piece[] {
     const next = spans[index + 1]?.start ?? Infinity;
     const marks = unsourced
       .filter(({ end }) => span.start < end && end <= next)
-      .map(({ claim }): Piece => (claim ? { kind: 'superscript', claim } : { kind: 'pending' }));
-    if ('text' in span) return [{ kind: 'words', ...span }, ...marks];
+      .map(({ claim, end }): Piece => ({ id: `mark${end}`, kind: claim ? 'superscript' : 'pending', claim }));
+    if ('text' in span) return [{ id: index, kind: 'words', ...span }, ...marks];
     const source = citing?.sources.find(({ n }) => n === span.cites);
     if (!source) return marks;
     const claim = claims.find(({ start, end }) => start <= span.start && span.start < end)?.claim;
-    return [{ kind: 'superscript', source, claim, follows: 'cites' in (spans[index - 1] ?? {}) }, ...marks];
+    return [{ id: index, kind: 'superscript', source, claim, follows: 'cites' in (spans[index - 1] ?? {}) }, ...marks];
   });
 }
