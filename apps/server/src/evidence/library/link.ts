@@ -91,7 +91,11 @@ export function linkNames(shelves: Shelf[], query: Query, words: QuestionWord[],
 
   return mentions.flatMap((mention) => {
     mention.nested = mentions.some(
-      ({ start, end, terms }) => start <= mention.start && end >= mention.end && terms.length > mention.terms.length,
+      ({ start, end, terms, key }) =>
+        // The numeral of "Elizabeth I" is no term.
+        start <= mention.start &&
+        end >= mention.end &&
+        (terms.length > mention.terms.length || key === `${mention.key} i`),
     );
     const direct = byKey.get(mention.key) ?? [];
     const isName = mention.nameness > 0.5;

@@ -18,7 +18,7 @@ function standsAlone(query: Query, { link, chunks, document }: Candidate): boole
   const { start, end } = link.mention;
   const followsInitial = /^[b-z]$/.test(asked[start - 1] ?? '');
   if (link.mention.terms.length === 1 && strangerAt(start - (followsInitial ? 2 : 1)) > 0.9) return false;
-  if (document.kind === 'country') return true;
+  if (document.kind === 'country') return asked[end] !== 'river';
   if (document.kind === 'person' && link.mention.terms.length === 1)
     return (
       Math.max(strangerAt(start - 1), strangerAt(end)) < (/^who (?:is|was) \S+ \S+$/.test(query.text) ? 0.001 : 0.25)

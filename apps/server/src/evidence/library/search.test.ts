@@ -26,6 +26,8 @@ const leads = {
   'Keel (film)': 'Keel is a 1991 film about a painter.',
   'C++': 'C++ is a programming language.',
   'C#': 'C# is another programming language.',
+  'World War I': 'World War I was a war.',
+  'World War II': 'World War II was a greater war.',
   Dunmere: 'Dunmere is a town in Exampleland.',
   'Varn University': 'Varn University is an old school.',
   Universe: 'The universe is 13.8 billion years old.',
@@ -96,6 +98,8 @@ test.each(['what is the largest city in the world', 'what is the highest mountai
 test.each([
   ['who is keel', 'Otto Keel'],
   ['what is c#', 'C#'],
+  ['What was World War I?', 'World War I'],
+  ['what was ww2', 'World War II'],
   ['timeline of the varn tower', 'Varn Tower'],
 ])('"%s" means %s', (question, title) => expect(search(question).subjects).toMatchObject([{ title }]));
 

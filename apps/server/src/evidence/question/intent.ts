@@ -68,7 +68,9 @@ const unscopedRecord =
 
 /** Sightseeing is worded as guides word it, and "the tallest mountain" means the tallest in the world. */
 export function inUsualWording(asked: string): string {
-  const question = asked.replace(/\bww ?(?:2|ii)\b/gi, 'World War II').replace(/\bww ?[1i]\b/gi, 'World War I');
+  const question = asked
+    .replace(/\b(?:ww ?(?:2|ii)|world war two)\b/gi, 'World War II')
+    .replace(/\b(?:ww ?[1i]|world war (?:i|one))\b/gi, 'World War 1');
   if (unscopedRecord.test(question)) return `${question.replace(/\W+$/, '')} in the world`;
   return question.replace(sightseeing, 'things to do in ');
 }

@@ -252,7 +252,7 @@ const ofEventsAndGroups: Relation[] = [
   {
     asks: /^(?:when|what years?) (?:did|was|were) (?:the )?X(?: take place| occur| happen| fought| start| begin| end)?$/,
     allows: 'year occur happen fought start begin end',
-    states: /\b(?:from|between) [^.]{0,25}\d{4},? (?:to|and|until) [^.]{0,25}\d{4}|^The [^()]*\(\d{4}[-–]\d+\)/,
+    states: /\b(?:from|between|began) [^.]{0,25}\d{4},? (?:to|and|until) [^.]{0,25}\d{4}|^The [^()]*\(\d{4}[-–]\d+\)/,
   },
   {
     asks: /^where\b.*\b(?:headquarter\w+|based)\b/,
