@@ -92,7 +92,7 @@ export function describeSubject(shelves: Shelf[], found: StoredDocument, named: 
       )?.point
     : undefined;
   return {
-    title: document.title,
+    title: document.form === 'definition' && record?.kind === 'country' ? record.title : document.title,
     url: found.url,
     citation: citationOf(text ?? document),
     named,

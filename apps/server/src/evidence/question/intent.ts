@@ -5,7 +5,7 @@ const wantedBy: [Wanted, RegExp][] = [
   ['date', /^(?:since |until )?when\b|\b(?:what|which) (?:year|date|day|month|century|decade)s?\b/],
   [
     'quantity',
-    /\bhow (?:many|much|tall|high|long|far|big|large|old|deep|wide|heavy|fast|hot|cold|often)\b|\b(?:what|whats|what's) (?:is |was )?the (?:population|height|length|area|size|distance|depth|speed|temperature|elevation|mass|weight|(?:melting|boiling) point)\b|^(?:population|height) of\b|\bwhat (?:percent|age|temperature)/,
+    /\bhow (?:many|much|tall|high|long|far|big|large|old|deep|wide|heavy|fast|hot|cold|often)\b|\b(?:what|whats|what's) (?:is |was )?the (?:population|height|length|area|size|distance|depth|speed|temperature|elevation|mass|weight|(?:melting|boiling|freezing) point)\b|^(?:population|height) of\b|\bwhat (?:percent|age|temperature)/,
   ],
   ['explanation', /^(?:why|how|explain|describe)\b|\bwhat (?:causes|caused|happen)/],
   ['person', /\bwho(?:m|se|'s)?\b/],

@@ -2,7 +2,7 @@ import type { Candidate, CandidateChunk, CandidateSentence } from '../library/ca
 import { coverage, either, type Query, type QueryTerm } from './query.ts';
 
 export const year = /\b(?:1\d{3}|20\d\d|\d{1,4} (?:BCE?|AD|CE)|AD \d{1,4})\b/;
-const month = /\b(?:January|February|March|April|May|June|July|August|September|October|November|December)\b/;
+export const month = /\b(?:January|February|March|April|May|June|July|August|September|October|November|December)\b/;
 const number = /\d|\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|million)\b/;
 const placeName = /\b(?:in|at|near|from) (?:the )?[A-Z]/;
 const fullName = / [A-Z][a-z]+ (?:[A-Z]\. )?[A-Z][a-z]/;

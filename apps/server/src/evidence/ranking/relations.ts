@@ -252,7 +252,8 @@ const ofEventsAndGroups: Relation[] = [
   {
     asks: /^(?:when|what years?) (?:did|was|were) (?:the )?X(?: take place| occur| happen| fought| start| begin| end)?$/,
     allows: 'year occur happen fought start begin end',
-    states: /\b(?:from|between|began) [^.]{0,25}\d{4},? (?:to|and|until) [^.]{0,25}\d{4}|^The [^()]*\(\d{4}[-–]\d+\)/,
+    states:
+      /\b(?:from|between|began) [^.]{0,25}\d{4},? (?:to|and|until) [^.]{0,25}\d{4}|^(?:The |[^:]+: the )[^()]*\(\d{4}[-–]\d+\)/,
   },
   {
     asks: /^where\b.*\b(?:headquarter\w+|based)\b/,
@@ -290,7 +291,7 @@ const ofThings: Relation[] = [
   {
     asks: /^what (?:does|do) (?:the )?X stands? for$/,
     allows: 'stand',
-    states: /^(?:The )?\p{Lu}\p{Ll}+(?: [\p{L}-]+){1,7} \(\p{Lu}{2,7}[);,]/u,
+    states: /^(?:The )?\p{Lu}\p{Ll}+(?: [\p{L}-]+){1,7} \((?:also (?:[^()]*, )?)?\p{Lu}{2,7}[);,]/u,
   },
   {
     asks: /^how long (?:do|does|can) (?:an? |the )?X live(?: for)?$|\blife ?span\b/,

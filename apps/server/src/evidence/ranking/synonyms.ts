@@ -1,7 +1,7 @@
 import { terms } from '../../text/words.ts';
 
 // How questions put a relation, and how reference works state it.
-const groups = `tall high height elevation altitude|tallest highest|big large size area|biggest largest|closest nearest|farthest furthest|eat diet feed|person human|capital capitol|old age|long length|
+const groups = `tall high height elevation altitude|tallest highest|big large size area|biggest largest|closest nearest|farthest furthest|eat diet feed|person human|first 1st|capital capitol|old age|long length|
 deep depth|wide width|heavy weigh weight mass|far distance|fast speed|mountain peak mount summit|world earth|
 population inhabitants residents|money currency|speak language|timezone zone|born birth birthplace|die death dead|
 kill assassinate assassination murder shot|bury burial tomb interred|marry wife husband spouse marriage wed|
@@ -33,5 +33,5 @@ export function formsOf(term: string): string[] {
 export const framingTerms = new Set(
   terms(`name called kind type sort located location situated use main tell explain describe define definition mean
   meaning know famous exactly please get go take place find wikipedia wiki map list info information facts people like
-  today now currently current really part come give show one timeline chronology biography overview summary`),
+  today now currently current really part come give show one timeline chronology biography overview summary stand`),
 );

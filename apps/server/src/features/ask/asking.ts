@@ -1,6 +1,7 @@
 import { inUsualWording, wantedAnswer, type Wanted } from '../../evidence/question/intent.ts';
 import { namesIn } from '../../evidence/question/topic.ts';
 import { focusOf } from '../../evidence/question/understand.ts';
+import { month, year } from '../../evidence/ranking/features.ts';
 import { recordTestFor } from '../../evidence/ranking/superlatives.ts';
 import { formsOf, framingTerms } from '../../evidence/ranking/synonyms.ts';
 import type { Question } from '../../evidence/types.ts';
@@ -12,7 +13,7 @@ const vagueTerms = new Set(terms('work important'));
 
 /** What a sentence needs in order to be that kind of answer. */
 const marksOf: Partial<Record<Wanted, RegExp>> = {
-  date: /\b\d{3,4}\b|\bcentury\b/,
+  date: new RegExp(`${year.source}|${month.source}|\\b(?:in \\d{3}|century)\\b`),
   quantity:
     /(?<![\d,.])(?!(?:1\d|20)\d\ds?\b)\d[\d,.]* ?(?:[a-z%°]|\.?$)|\b(?:two|three|four|five|six|seven|eight|nine|ten|hundred|thousand|million)\b/,
   explanation: /\b(?:because|caused? (?:\w+ )?by|due to|results? (?:from|of)|by \w+ing|so that|why|when)\b/,
@@ -34,6 +35,7 @@ export function readAsking({ text: whole, aboutNow }: Question) {
 
   return {
     wanted,
+    termCount: asked.length,
     /** The share of the question that a text holds. One without the year that was asked for holds none. */
     shareIn(other: string): number {
       const held = new Set(terms(other));

@@ -44,7 +44,7 @@ function sentencesOf({ scene: { subjects }, sources }: Research) {
 /** The sentences that share most with the question, best first. Shared words are no proof of an answer. */
 export function closestSentences(found: Research): Closest[] {
   const { question, scene, medical, lead } = found;
-  const { wanted, shareIn, runIn, isFit } = readAsking(question);
+  const { wanted, termCount, shareIn, runIn, isFit } = readAsking(question);
   const person = wanted === 'person' ? undefined : scene.subjects.find(({ kind }) => kind === 'person');
   // Whoever has a source of their own among the findings is likelier to be the one asked for.
   const likelyNames =
@@ -61,7 +61,9 @@ export function closestSentences(found: Research): Closest[] {
     const [coverage, fits, isDictionary] = [shareIn(`${title} ${text}`), isFit(text), publisher === 'WordNet'];
     const isClose = coverage >= LEAST_COVERAGE && (fits || wanted === 'explanation' || wanted === 'place');
     // An article on something else must match in full, and adds nothing to a lead quote.
-    const isWelcome = isOwn || (!lead && !isDictionary && (!licence || (coverage === 1 && fits)));
+    const namesDoer = wanted === 'person' && /^\p{Lu}/u.test(title) && (termCount < 4 || runIn(text) === 1);
+    const matchesInFull = coverage === 1 && fits && (!isDictionary || namesDoer);
+    const isWelcome = isOwn || (!lead && (!(licence ?? isDictionary) || matchesInFull));
     // A question in another language shares only its names with the text.
     const isForeign = question.language !== 'en' && (isOwn || rank === 0);
     // The news desk has matched the whole story, and a report opens with what happened.

@@ -398,6 +398,10 @@ describe('with no pack and no model', () => {
     for (const { label } of markers) expect(opening(asked)).toContain(label);
   });
 
+  test('the dictionary says who did something', async () => {
+    expect(opening(await bo.ask('who discovered penicillin'))).toContain('Fleming');
+  });
+
   test('the closest sentence opens the answer, marked as no more than that', async () => {
     const content = 'Opened in spring. The Kessel Bridge sways because the wind lifts its deck.';
     search.set({ results: [{ ...bridge, content }] });

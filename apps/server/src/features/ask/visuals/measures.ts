@@ -18,7 +18,7 @@ const SENTENCES_READ = 8;
 /** A measure counts only where its word stands right before or right after a figure of its dimension. */
 const cues: [label: string, dimension: string | undefined, before: RegExp, after: RegExp][] = [
   ['Height', 'length', /\b(?:height|elevation|altitude)\b[^.,;\d]{0,30}$/i, /^ (?:tall|high|above sea level)/],
-  ['Length', 'length', /\blength\b[^.,;\d]{0,30}$/i, /^[ -](?:long|in length)/],
+  ['Length', 'length', /\blength\b[^.,;\d]{0,30}$|\blongest \w+ \($/i, /^[ -](?:long|in length)/],
   ['Diameter', 'length', /\bdiameter\b[^.,;\d]{0,30}$/i, /^ (?:across|in diameter)/],
   ['Depth', 'length', /\bdepth\b[^.,;\d]{0,30}$/i, /^ deep/],
   ['Area', 'area', /\b(?:area|covers?|covering)\b[^.,;\d]{0,30}$/i, /^ in area/],
