@@ -160,6 +160,17 @@ test('the ask bar grows with its text, and a long question is folded only where 
   await expect(unfold).toBeHidden();
 });
 
+test('a follow-up has the whole footer while it is typed', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  await ask(page, 'what is a comet');
+  await followUpField(page).fill('what is an asteroid');
+  const bookmark = page.getByRole('button', { name: 'Bookmark' });
+  await expect(bookmark).toBeHidden();
+  await page.getByRole('button', { name: 'Send follow-up' }).click({ delay: 100 });
+  await expect(page.getByRole('heading', { name: 'what is an asteroid' })).toBeVisible();
+  await expect(bookmark).toBeVisible();
+});
+
 test('offline, the ask bar says so and keeps the question', async ({ page, context, serve }) => {
   await signIn(page, await serve());
   await context.setOffline(true);

@@ -20,13 +20,16 @@ interface Props {
   shownId?: string;
 }
 
-/** A screen's footer: Stop while the answer streams, then the follow-up field; bookmark and share throughout. */
+/** A footer: Stop while the answer streams, then the follow-up field; bookmark and share unless typing. */
 export function FollowUpBar({ answer, shownId }: Props) {
   const styles = useStyles();
-  const [focused, setFocused] = useState(false);
+  // A browser focuses the button as it is pressed, and it must not then move from under the finger.
+  const [focus, setFocus] = useState<'field' | 'button'>();
+  const focusOf = (part: typeof focus) => ({ onFocus: () => setFocus(part), onBlur: () => setFocus(undefined) });
   const { text, setText, send, problem, offline } = useAskField(`draft:thread:${answer.threadId}`, answer.id);
   const largeText = useTextScale() > 1.3;
   const streaming = answer.status === 'streaming';
+  const typing = Boolean(text && focus) && !streaming;
   return (
     <>
       <View style={styles.main}>
@@ -38,24 +41,31 @@ export function FollowUpBar({ answer, shownId }: Props) {
         {streaming ? (
           <StopBar answer={answer} />
         ) : (
-          <View style={[styles.field, focused && styles.focused]}>
+          <View style={[styles.field, focus === 'field' && styles.focused]}>
             <Input
               aria-label="Ask a follow-up"
               placeholder={largeText ? 'Follow up' : 'Ask a follow-up'}
               value={text}
               onChangeText={setText}
-              onFocus={() => setFocused(true)}
-              onBlur={() => setFocused(false)}
+              {...focusOf('field')}
               {...sendOnEnter(send)}
               {...rowsFor(text)}
               style={styles.input}
             />
-            {text ? <IconButton variant="primary" icon={ArrowUp} label="Send follow-up" onPress={send} /> : null}
+            {text ? (
+              <IconButton
+                variant="primary"
+                icon={ArrowUp}
+                label="Send follow-up"
+                onPress={send}
+                {...focusOf('button')}
+              />
+            ) : null}
           </View>
         )}
       </View>
 
-      <View style={styles.keep}>
+      <View style={[styles.keep, typing && styles.aside]}>
         <BookmarkButton answerId={shownId ?? answer.id} />
         <ShareButton answerId={shownId ?? answer.id} />
       </View>
@@ -78,5 +88,6 @@ const useStyles = makeStyles((colors) => ({
   },
   focused: { borderColor: colors.accent },
   input: { flex: 1, maxHeight: 132, paddingVertical: 10, paddingLeft: space.lg, paddingRight: space.xs },
+  aside: { display: 'none' },
   keep: { flexDirection: 'row', marginBottom: 2, marginLeft: space.xs, marginRight: -space.xs },
 }));
