@@ -8,6 +8,7 @@ import type { Camera, Marker, Size } from './types';
 /** Closer than this, the outline's coasts are too coarse and would put harbours at sea. */
 const MAX_ZOOM = 8;
 const GRID_PX = 32;
+const NAME_GAP_PX = 6;
 
 interface Props {
   camera: Camera;
@@ -57,8 +58,10 @@ function drawLand(context: CanvasRenderingContext2D, land: Ring[], props: Props,
       context.fill();
       context.stroke();
       if (!ring.name) continue;
-      const spot = nameSpot({ shown, holds }, context.measureText(ring.name).width, [...taken, ...names]);
-      if (spot) names.push({ ...spot, name: ring.name });
+      const spot = nameSpot({ shown, holds }, context.measureText(ring.name).width, taken);
+      if (!spot) continue;
+      names.push({ ...spot, name: ring.name });
+      taken.push({ ...spot, left: spot.left - NAME_GAP_PX, right: spot.right + NAME_GAP_PX });
     }
   }
   context.fillStyle = colors.muted;

@@ -15,7 +15,6 @@ export const boxAround = (x: number, y: number, width: number, height: number): 
 export const overlap = (a: Box, b: Box) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
 const NAME_HEIGHT = 14;
-const GAP = 5;
 /** A name may run over a border by this share of its width at each end. */
 const OVERHANG = 0.15;
 
@@ -38,7 +37,7 @@ export function nameSpot({ shown, holds }: Country, width: number, taken: Box[])
     const x = shown.left + across * (shown.right - shown.left);
     const y = shown.top + down * (shown.bottom - shown.top);
     const box = boxAround(x, y, width, NAME_HEIGHT);
-    if (taken.some((other) => overlap(boxAround(x, y, width + 2 * GAP, NAME_HEIGHT), other))) continue;
+    if (taken.some((other) => overlap(box, other))) continue;
     if (holds(x - reach, y) && holds(x + reach, y) && holds(x, y - rise) && holds(x, y + rise)) return box;
   }
   return undefined;
