@@ -45,7 +45,7 @@ async function checkEntry(block: Block, [date, heading, body]: [string, string, 
 }
 
 async function checkText(block: BlockOf<'text'>, judge: Judge, language: string) {
-  const checked = await checkProse(block.payload.text, block.sourceRefs, judge);
+  const checked = await checkProse(block.payload.text, block.sourceRefs, judge, language);
   const preface = block.id === openingBlockId && checked.firstWithdrawn ? (unanswered[language] ?? unanswered.en) : '';
   const text = [preface, checked.text].filter(Boolean).join(' ');
   return text === '' && block.id !== openingBlockId
@@ -75,6 +75,23 @@ async function checkSteps(block: BlockOf<'steps'>, judge: Judge) {
   return steps.length === 0 ? undefined : withClaims(block, { steps }, claims);
 }
 
+/** The unit that a heading gives for its cells, as in "Distance (million km)". */
+function unitIn(heading: string): string | undefined {
+  const unit = /\((?:in )?([^()]+)\)$/.exec(withoutCitations(heading).trim())?.[1];
+  const sample = `1 ${unit}`;
+  return unit && findFigures(sample)[0]?.end === sample.length ? unit : undefined;
+}
+
+/** A figure is looked for beside its row's label; the label alone proves nothing. */
+function claimOfCell(cell: string, label: string, column: string): string {
+  const plain = withoutCitations(cell).replaceAll('*', '').trim();
+  if (findFigures(plain).length === 0) return cell;
+  const unit = /\p{L}/u.test(plain) ? undefined : (unitIn(label) ?? unitIn(column));
+  // "(Earth = 1)" explains the scale and claims nothing.
+  const measure = label.replace(unit && unitIn(label) ? / ?\([^()]*\)/ : / ?\([^()]*= ?1\)/, '');
+  return `${measure}: ${unit ? `${plain} ${unit}` : cell}`;
+}
+
 async function checkComparison(block: BlockOf<'comparison'>, judge: Judge) {
   const { columns } = block.payload;
   const [rows, claims]: [typeof block.payload.rows, Claim[]] = [[], []];
@@ -82,8 +99,7 @@ async function checkComparison(block: BlockOf<'comparison'>, judge: Judge) {
     const kept: typeof cells = [];
     for (const [index, cell] of cells.entries()) {
       const about = { column: columns[index] ?? '', neighbours: columns.toSpliced(index, 1) };
-      // A bare figure is looked for beside its row's label; the label alone proves nothing.
-      const text = findFigures(withoutCitations(cell.text)).length > 0 ? `${label}: ${cell.text}` : cell.text;
+      const text = claimOfCell(cell.text, label, about.column);
       const cited = citedBy(block, about.column, label, ...cells.map((each) => each.text));
       const own = citedNumbers(cell.text);
       const blank = !/[\p{L}\d]/u.test(withoutCitations(cell.text));

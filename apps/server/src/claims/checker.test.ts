@@ -167,7 +167,70 @@ describe('sentences', () => {
   });
 });
 
+describe('a withdrawal leaves no loose end', () => {
+  const [kept, invented] = ['It opened in 1998 [1].', 'It cost 40 euros [1].'];
+
+  test.each([
+    [`- ${kept}\n- **The cost.** ${invented}`, `- ${kept}`],
+    [`*${kept} ${invented}*`, `*${kept}*`],
+    [`**${kept} ${invented}** ${kept}`, `**${kept}** ${kept}`],
+    [`${kept} **${invented} ${kept}**`, `${kept} **${kept}**`],
+    [`${kept} Ilse Baker praised it [1]. She called it graceful [1].`, kept],
+  ])('in %j', async (written, left) => {
+    expect((await check(`Yes.\n\n${written}`)).blocks[1].payload.text).toBe(left);
+  });
+
+  test.each([
+    [`## Costs\nThey were:\n\n- ${invented}`, []],
+    [`## Costs\n${kept} They were:\n\n- ${invented}`, [['Costs', kept]]],
+    [`## History\n${invented}\n\n${kept}`, [['History', kept]]],
+    [
+      `## Costs\n${invented}\n\n## History\n${kept}\n\n${kept}`,
+      [
+        ['History', kept],
+        [undefined, kept],
+      ],
+    ],
+  ])('among the headings and lead-ins of %j', async (written, left) => {
+    const { blocks } = await check(`Yes.\n\n${written}`);
+    expect(blocks.slice(1).map(({ title, payload }) => [title, payload.text])).toEqual(left);
+  });
+
+  test.each([
+    ['de', 'Sie wurde 1998 eröffnet bzw. Besuchern freigegeben [1].', ' Sie brannte am 3. Oktober 1933 [1].'],
+    ['ja', '長さは1,991メートルです。[1]', '開通は1853年です。[1]'],
+  ])('where sentences end otherwise than in English (%s)', async (language, right, wrong) => {
+    expect((await check(right + wrong, { language })).text).toBe(right);
+  });
+});
+
 describe('other blocks', () => {
+  test('a cell takes its unit from its label, and may be written in short', async () => {
+    const planets = [
+      source(1, 'Mars', 'Distance: 227.9 million km. Mass: 0.107 × Earth’s. Gravity: 3.7 N/kg.'),
+      source(2, 'Venus', 'Distance: 108.2 million km. Mass: 0.815 × Earth’s. Gravity: 8.9 N/kg.'),
+    ];
+    const rows = {
+      'Distance (million km)': ['227.9 [1]', '108 [2]'],
+      Distance: ['~228M km [1]', '108.2M km [2]'],
+      'Mass (Earth = 1)': ['0.107 [1]', '0.815 [2]'],
+      Mass: ['About 11% of Earth’s [1]', '81.5% of Earth’s [2]'],
+      Gravity: ['3.7 m/s² [1]', '8.9 m/s² [2]'],
+    };
+    const lines = Object.entries(rows).map(([label, cells]) => `| ${label} | ${cells.join(' | ')} |`);
+    const table = ['| | Mars | Venus |', '|-|-|-|', ...lines, '| Distance (billion km) | 227.9 [1] | 108 [2] |'];
+    const { blocks } = await check(table.join('\n'), { sources: planets });
+    expect(blocks[0].payload.rows.map(({ cells }) => cells.map(({ text }) => text))).toEqual(Object.values(rows));
+  });
+
+  test('an article on one column does not back that column with the other’s figure', async () => {
+    const rivers = [source(1, 'Orla', 'The Orla rivals the Brenn. It is 410 km long. The Brenn is 520 km long.')];
+    const table =
+      '| | Orla | Brenn |\n|-|-|-|\n| Length | 520 km [1] | 410 km [1] |\n| Long | 410 km [1] | 520 km [1] |';
+    const { blocks } = await check(table, { sources: rivers });
+    expect(blocks[0].claims.map(({ support }) => support.length)).toEqual([0, 0, 1, 1]);
+  });
+
   test('table cells are checked against their own column', async () => {
     const table =
       '| | Earth | Mars |\n|-|-|-|\n| Diameter | 12,756 km [3] | 12,756 km [2] |\n| Moons | 17 [2] | 40 [3] |\n| Gravity | 9.8 m/s² [2] | 4.4 m/s² [3] |';

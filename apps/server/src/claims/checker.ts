@@ -3,6 +3,7 @@ import { applyToBlocks, blockSchema, type Block, type BlockEvent } from '@visual
 import type { ModelPlatform } from '../model/answer-model.ts';
 import type { Metrics } from '../platform.ts';
 import { checkBlock } from './blocks.ts';
+import { createGapCloser } from './gaps.ts';
 import { createJudge, type Judge } from './judge.ts';
 import { createMeaningComparer } from './meaning/meaning.ts';
 import type { ClaimChecker, Grounds } from './types.ts';
@@ -31,6 +32,7 @@ export function createClaimChecker(
     const judge = judgeOn(grounds);
     const showsDrafts = grounds.doseSources === undefined;
     const results: BlockEvent[] = [];
+    const closeGap = createGapCloser();
     let drafts: Block[] = [];
     let checking = Promise.resolve();
     let openId: string | undefined;
@@ -40,8 +42,8 @@ export function createClaimChecker(
       if (!draft) return;
       checking = checking.then(async () => {
         const checked = await checkBlock(draft, judge, grounds.language);
-        const stale = draftOf(draft.id) !== draft;
-        if (!stale && (checked !== draft || !showsDrafts)) results.push(checked ?? { type: 'remove', id: draft.id });
+        if (draftOf(draft.id) !== draft) return;
+        results.push(...closeGap(draft, checked).filter((event) => event !== draft || !showsDrafts));
       });
       // A failure is thrown where `checking` is awaited.
       checking.catch(() => undefined);

@@ -1,3 +1,4 @@
+import { clausesOf } from './clauses.ts';
 import type { Match } from './match.ts';
 import type { Sentence, Stretch } from './passage.ts';
 import { has, type Element, type Statement } from './statement.ts';
@@ -9,7 +10,7 @@ export interface Column {
 }
 
 /** Whether the matched sentences speak of this column and not of its neighbour. */
-export function isAbout({ own, neighbours }: Column, { sentences }: Match): boolean {
+export function isAbout({ own, neighbours }: Column, cell: Statement, { sentences, passages }: Match): boolean {
   const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
   const [named, others] = [namesOf(own), neighbours.flatMap(namesOf)];
   const names = (stretch: Stretch, elements: Element[]) => elements.some((element) => has(stretch, element));
@@ -17,6 +18,17 @@ export function isAbout({ own, neighbours }: Column, { sentences }: Match): bool
   const mentions = (sentence: Sentence) =>
     names(sentence, named) ||
     names(sentence.passage.heading, named) ||
-    (!names(sentence, others) && sentence.passage.sentences.slice(0, 1).some((opening) => names(opening, named)));
-  return named.length === 0 || sentences.some(mentions);
+    (!names(sentence, others) &&
+      !names(sentence.passage.heading, others) &&
+      sentence.passage.sentences.slice(0, 1).some((opening) => names(opening, named)));
+  if (named.length === 0) return true;
+
+  const figure = cell.elements.findLast((element) => element.kind === 'figure');
+  if (!figure) return sentences.some(mentions);
+  // One sentence may give a figure for each column.
+  const isNeighbours = (clause: Stretch) => names(clause, others) && !names(clause, named);
+  return passages
+    .flatMap((passage) => passage.sentences.filter((sentence) => has(sentence, figure) && mentions(sentence)))
+    .flatMap(clausesOf)
+    .some((clause) => has(clause, figure) && !isNeighbours(clause));
 }

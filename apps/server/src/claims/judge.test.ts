@@ -3,7 +3,7 @@ import { createJudge } from './judge.ts';
 
 const passages = {
   'Edda Lorne':
-    'Edda Lorne (12 October 1871 – 3 March 1940) was a chemist from Geneva. She won the Halden Medal in 1903. She won another in 1911. Tom Aske wrote her biography and Rita Vane reviewed it. She married Piet Moss in 1895.',
+    'Edda Lorne (12 October 1871 – 3 March 1940) was a chemist from Geneva. She won the Halden Medal in 1903. She won another in 1911. Tom Aske wrote her biography and Rita Vane reviewed it. She married Piet Moss in 1895. She drove an ambulance in World War I.',
   'Salt War':
     'The Salt War began in 1702 and ended in 1714. Tessia invaded Morland. The treaty was drafted by Ana Reyes. The siege came before the flood.',
   Crossings:
@@ -55,6 +55,8 @@ describe('a claim made of a passage’s own words', () => {
     'The ferry is slower than the train [3].',
     'The train takes 40 minutes and the ferry 90 minutes [3].',
     'The bridge is 35 m wide [4].',
+    'She drove an ambulance during WWI [1].',
+    'She drove an ambulance during WW1 [1].',
     'The Salt War lasted from 1702 to 1714 [2].',
   ])('keeps it: %s', async (text) => {
     expect(await verdictOn(text)).toEqual(cited);
@@ -71,6 +73,11 @@ describe('a figure that is worked out', () => {
     'The ferry takes 50 minutes longer than the train [3].',
     'Together the ferry and the train cost €42 [3].',
     'Earth is about 6,000 km wider than Mars [5][6].',
+    'Earth is about 1.9 times as wide as Mars [5][6].',
+    'Earth is nearly twice as wide as Mars [5][6].',
+    'Mars is about half the size of Earth [5][6].',
+    'Earth is 88% wider than Mars [5][6].',
+    'Mars is 47% smaller than Earth [5][6].',
   ])('stands: %s', async (text) => {
     expect(await verdictOn(text)).toContainEqual(
       expect.objectContaining({ found: expect.arrayContaining(['calculation']) }),
@@ -85,6 +92,10 @@ describe('a figure that is worked out', () => {
     'The ferry costs €18 more than the train [3].',
     'The train costs €42 [3].',
     'Mars is 5,964 km wider than Earth [5][6].',
+    'Mars is 1.9 times as wide as Earth [5][6].',
+    'Earth is 1.9 times as heavy as Mars [5][6].',
+    'Earth is 12 times as wide as Mars [5][6].',
+    'Earth is 47% wider than Mars [5][6].',
   ])('is withdrawn: %s', async (text) => {
     expect(await verdictOn(text)).toBe('withdrawn');
   });

@@ -1,11 +1,12 @@
 import type { Support } from '@visual-ai-answer/contract';
+import { findFiguresAndRatios } from '../quantities/figures.ts';
 import { words } from '../text/words.ts';
 import { isAbout, type Column } from './column.ts';
 import { hasInventedName } from './foreign-names.ts';
 import { matchIn, passageHas } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
 import { indexPassage, stretchOf, type IndexedPassage, type Sentence } from './passage.ts';
-import { has, readStatement, type Statement } from './statement.ts';
+import { FIGURE_WEIGHT, has, readStatement, type Statement } from './statement.ts';
 import { bearsOut, supportFrom } from './support.ts';
 import type { Grounds } from './types.ts';
 import { workedOut } from './worked-out.ts';
@@ -57,7 +58,7 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     about?: Column,
   ): Promise<Support[] | undefined> {
     const match = matchIn(statement, candidates);
-    if (about && !isAbout(about, match)) return undefined;
+    if (about && !isAbout(about, statement, match)) return undefined;
     if (picksOne.test(statement.text) && !match.sentences.some(weighsTheChoice)) return undefined;
     const found = await bearsOut(statement, match, question, compare);
     return found && supportFrom(statement, match, found);
@@ -106,8 +107,13 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     return undefined;
   }
 
-  return async ({ text, cited, about }) => {
-    const statement = grounded(readStatement(text, language), cited);
+  /** "Twice as far" is too loose to be withdrawn, yet where two figures bear it out, those are its support. */
+  function withRoughRatio(statement: Statement): Statement | undefined {
+    const figure = findFiguresAndRatios(statement.text).find(({ unit, vague }) => vague && unit?.dimension === 'ratio');
+    return figure && workedOut(statement, { kind: 'figure', figure, weight: FIGURE_WEIGHT }, passages);
+  }
+
+  async function verdictOn(statement: Statement | undefined, { text, cited, about }: Assertion): Promise<Verdict> {
     const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
     const needsSource = isDose || (confidential.size > 0 && runsOf(text).some((run) => confidential.has(run)));
     // A dose is never worked out.
@@ -133,5 +139,12 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
     // Arithmetic that holds only by chance leaves a figure that no passage has.
     const mustGo = needsSource || (statement.isWorkedOut && cited.length > 0);
     return support?.sort((a, b) => a.n - b.n) ?? (mustGo ? 'withdrawn' : []);
+  }
+
+  return async (assertion) => {
+    const statement = grounded(readStatement(assertion.text, language), assertion.cited);
+    const calculated = statement && withRoughRatio(statement);
+    const verdict = calculated && (await verdictOn(calculated, assertion));
+    return Array.isArray(verdict) && verdict.length > 0 ? verdict : verdictOn(statement, assertion);
   };
 }

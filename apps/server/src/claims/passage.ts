@@ -1,6 +1,6 @@
 import type { Source } from '@visual-ai-answer/contract';
 import { LRUCache } from 'lru-cache';
-import { findFigures, type Figure } from '../quantities/figures.ts';
+import { findFiguresAndRatios, type Figure } from '../quantities/figures.ts';
 import { sentenceSpans } from '../text/sentences.ts';
 import { isStopWord } from '../text/words.ts';
 import { tokenize, type Token } from './tokens.ts';
@@ -31,7 +31,7 @@ export interface IndexedPassage {
 
 const monthName = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
 
-/** Keys that no single word gives: "NASA" for its long form, "May" for 2024-05-01, "August" for "Aug". */
+/** Keys that no single word gives: "NASA" or "WWI" for its long form, "May" for 2024-05-01, "August" for "Aug". */
 function impliedKeys(text: string, tokens: Token[]): string[] {
   const initials = tokens
     .map((token) => (token.keys.length === 0 ? '' : token.capital ? token.plain[0] : ' '))
@@ -46,7 +46,11 @@ function impliedKeys(text: string, tokens: Token[]): string[] {
   const shortMonths = [...months, ...tokens.filter((token) => token.capital).map((token) => token.plain)].flatMap(
     (word) => monthKey(word) ?? [],
   );
-  return [...acronyms, ...shortMonths];
+  const numbered = Array.from(text.matchAll(/\b([A-Z])[a-z]+ ([A-Z])[a-z]+ (I{1,3})\b/g)).flatMap(
+    ([, first, second, numeral = '']) =>
+      [numeral, numeral.length].map((number) => `=${first}${second}${number}`.toLowerCase()),
+  );
+  return [...acronyms, ...numbered, ...shortMonths];
 }
 
 export function monthKey(word: string): string | undefined {
@@ -59,7 +63,7 @@ export function stretchOf(text: string, english: boolean): Stretch {
   const tokens = tokenize(text);
   const keys = new Set(impliedKeys(text, tokens));
   for (const token of tokens) for (const key of token.keys) keys.add(key);
-  return { text, tokens, keys, figures: findFigures(text, english) };
+  return { text, tokens, keys, figures: findFiguresAndRatios(text, english) };
 }
 
 function looksEnglish(text: string): boolean {

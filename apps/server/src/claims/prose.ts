@@ -1,6 +1,6 @@
 import { citedNumbers, withoutCitations, type Claim } from '@visual-ai-answer/contract';
-import { sentenceSpans } from '../text/sentences.ts';
 import type { Assertion, Judge } from './judge.ts';
+import { claimSpans } from './spans.ts';
 
 export interface CheckedText {
   text: string;
@@ -32,10 +32,19 @@ function assertsSomething(sentence: string): boolean {
   return /\p{L}{2}/u.test(words) && !aside && !/^(?:yes|no)\W*$/i.test(words) && !admitsIgnorance.test(words);
 }
 
-/** What is left of a withdrawn sentence: half of a bold pair that reaches into its neighbour. */
+/** What is left of a withdrawn sentence: half of a bold or italic pair that reaches into its neighbour. */
 function remnantOf(sentence: string): string {
-  return sentence.split('**').length % 2 === 0 ? '**' : '';
+  const italics = sentence.replaceAll('**', '').match(/\*(?=\S)|(?<=\S)\*/g) ?? [];
+  return (sentence.split('**').length % 2 === 0 ? '**' : '') + '*'.repeat(italics.length % 2);
 }
+
+/** Marks must touch their words, so a remnant that closes a pair joins the sentence before it. */
+function withRemnant(text: string, remnant: string): string {
+  return (remnant && remnantOf(text) ? text.trimEnd() : text) + remnant;
+}
+
+/** Without the sentence before it, such a one would seem to speak of something else. */
+const leansOnTheLast = /^(?:He|She|They|His|Her|Their|This|That|These|Those)\b/;
 
 function closeGaps(text: string): string {
   return text
@@ -51,6 +60,7 @@ export async function checkProse(
   markdown: string,
   blockCited: number[],
   judge: Judge,
+  language: string,
 ): Promise<CheckedText & { firstWithdrawn: boolean }> {
   const code = Array.from(
     markdown.matchAll(/```[^]*?(?:```|$)/g),
@@ -62,22 +72,28 @@ export async function checkProse(
   let from = 0;
   let withdrawn = 0;
   let firstWithdrawn = false;
+  let followsWithdrawn = false;
 
-  for (const span of sentenceSpans(markdown)) {
+  for (const span of claimSpans(markdown, language)) {
     if (code.some(([start, end]) => span.start >= start && span.start < end)) continue;
     const sentence = span.text.replace(listMarker, '');
-    text += markdown.slice(from, span.end - sentence.length);
+    const gap = markdown.slice(from, span.end - sentence.length);
+    const opensPair = followsWithdrawn && gap === ' ' && /(?:^|\s)\*+$/.test(text);
+    if (!opensPair) text += gap;
     from = span.end;
     if (!assertsSomething(sentence)) {
       text += withoutCitations(sentence);
       continue;
     }
-    const claim = await checkClaim(
+    const checked = await checkClaim(
       sentence,
       { text: sentence, cited: [...citedNumbers(sentence), ...fallback] },
       judge,
     );
-    text += claim?.text ?? remnantOf(sentence);
+    const isOrphan: boolean = followsWithdrawn && !gap.includes('\n') && leansOnTheLast.test(sentence);
+    const claim: Claim | undefined = isOrphan && checked?.support.length === 0 ? undefined : checked;
+    followsWithdrawn = !claim;
+    text = claim ? text + claim.text : withRemnant(text, remnantOf(sentence));
     if (claim) claims.push(claim);
     else withdrawn++;
     firstWithdrawn ||= !claim && claims.length === 0;

@@ -1,7 +1,7 @@
 import { withoutCitations } from '@visual-ai-answer/contract';
 import { distance } from 'fastest-levenshtein';
 import { agrees } from '../quantities/agreement.ts';
-import { findFigures, type Figure } from '../quantities/figures.ts';
+import { findFiguresAndRatios, type Figure } from '../quantities/figures.ts';
 import { monthKey, type Stretch } from './passage.ts';
 import { tokenize, type Token } from './tokens.ts';
 import { commonness } from '../text/vocabulary.ts';
@@ -18,6 +18,8 @@ export interface Statement {
   /** Two of its figures stand for a result that the text gives. */
   isWorkedOut?: boolean;
 }
+
+export const FIGURE_WEIGHT = 1.3;
 
 /** Capitalised, yet no more a name than the words around them. */
 const titles = new Set(
@@ -68,7 +70,7 @@ function isName(token: Token, text: string, labelEndsAt: number, language: strin
 
 /** The long form in a passage bears out an acronym, and the other way round. */
 function acronymKeys(token: Token, tokens: Token[]): string[] {
-  if (/^\p{Lu}{2,5}s?$/u.test(token.written.replaceAll('.', '')))
+  if (/^\p{Lu}{2,5}[s\d]?$/u.test(token.written.replaceAll('.', '')))
     return [`=${token.plain}`, `=${token.plain.replace(/s$/, '')}`, `^${token.plain.replace(/s$/, '')}`];
   const content = tokens.filter((each) => each.keys.length > 0);
   let [from, to] = [content.indexOf(token), content.indexOf(token)];
@@ -100,11 +102,11 @@ function isCoined(token: Token, text: string, tokens: Token[]): boolean {
 export function readStatement(markdown: string, language: string): Statement {
   const text = plainProse(markdown);
   const english = language === 'en';
-  const figures = findFigures(text, english).filter((figure) => !figure.vague);
+  const figures = findFiguresAndRatios(text, english).filter((figure) => !figure.vague);
   const tokens = tokenize(text);
   const labelEndsAt = labelEnd(text, tokens);
 
-  const elements: Element[] = figures.map((figure) => ({ kind: 'figure', figure, weight: 1.3 }));
+  const elements: Element[] = figures.map((figure) => ({ kind: 'figure', figure, weight: FIGURE_WEIGHT }));
   const seen = new Set<string>();
   for (const token of tokens) {
     const month = token.capital && token.start > 0 ? monthKey(token.plain) : undefined;

@@ -3,6 +3,7 @@ import type { Figure } from '../quantities/figures.ts';
 import { convert } from '../quantities/units.ts';
 import { weightOf } from './match.ts';
 import type { IndexedPassage, Sentence } from './passage.ts';
+import { termsOfRatio } from './ratio.ts';
 import { has, readStatement, type Element, type Statement } from './statement.ts';
 
 /** A figure of a passage, with how much of the claim its sentence has. */
@@ -106,15 +107,18 @@ function pairBehind(claimed: Figure, text: string, rest: Element[], passages: In
 }
 
 /**
- * A claim may give an age, a span of years, a difference or a sum that no passage states. Gives the claim with the two
- * figures behind it in that figure's place, if its words say that it is such a result and the arithmetic holds.
+ * A claim may give an age, a span of years, a difference, a sum or a ratio that no passage states. Gives the claim with
+ * the two figures behind it in that figure's place, if its words say that it is such a result and the arithmetic holds.
  */
 export function workedOut(statement: Statement, unstated: Element, passages: IndexedPassage[]): Statement | undefined {
   if (!statement.english || unstated.kind !== 'figure' || unstated.figure.form !== 'amount') return undefined;
   const rest = statement.elements.filter(
     (element) => element !== unstated && !(element.kind === 'word' && arithmeticWords.test(element.token.plain)),
   );
-  const pair = pairBehind(unstated.figure, statement.text, rest, passages);
+  const { figure: claimed } = unstated;
+  const pair =
+    termsOfRatio(claimed, statement.text, passages) ??
+    (claimed.unit?.dimension === 'ratio' ? undefined : pairBehind(claimed, statement.text, rest, passages));
   const operands = pair?.map(({ figure }) => ({ ...unstated, figure }));
   return operands && { ...statement, elements: [...rest, ...operands], isWorkedOut: true };
 }

@@ -35,6 +35,12 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
   if (claimed.form === 'year' || stated.form === 'year') {
     return actual === value || (claimed.hedge === 'about' && reading.step > 1 && Math.abs(actual - value) <= 5);
   }
+  if (claimed.unit?.dimension === 'share' && stated.unit?.dimension === 'ratio')
+    return roundsTo(reading, actual * 100, claimed.hedge, true);
+  // "One of the longest" is no measure, "half" is 50% and not 1, and a count of five is not "5 times as wide".
+  if (stated.vague && actual < 1 && !stated.unit) return value === (claimed.unit?.dimension === 'share' ? 50 : actual);
+  if (claimed.unit?.dimension === 'share' && !stated.unit && stated.vague) return false;
+  if (claimed.unit?.dimension === 'ratio' && !stated.unit && !stated.isTimes) return false;
   if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)
     return roundsTo(reading, actual, claimed.hedge, false);
   if (claimed.unit.dimension !== stated.unit.dimension) return false;

@@ -66,6 +66,7 @@ const table: Record<string, Row[]> = {
     ['mi/s', 1609.344, 'miles per second'],
     ['kn', 1852 / 3600, 'knot'],
   ],
+  acceleration: [['m/s²', 1, 'm/s2, N/kg']],
   temperature: [
     ['°C', 1, 'ºC, ° C, celsius, degrees celsius, degrees c, centigrade', 273.15],
     ['°F', 5 / 9, 'ºF, ° F, fahrenheit, degrees fahrenheit, degrees f', 459.67],

@@ -1,0 +1,65 @@
+import { agrees, sameKind } from '../quantities/agreement.ts';
+import type { Figure } from '../quantities/figures.ts';
+import type { IndexedPassage, Sentence } from './passage.ts';
+import { sharesKey, tokenize, type Token } from './tokens.ts';
+
+interface Term {
+  figure: Figure;
+  sentence: Sentence;
+}
+
+/** How a claim names a measure, and how a passage does. */
+const measures: [claimed: RegExp, stated: RegExp][] = [
+  [/\b(?:wid|narrow|diameter)/, /\b(?:wide|width|diameter|radius|across)\b/i],
+  [/\b(?:far|further|closer|distan)/, /\b(?:distance|away)\b/i],
+  [/\b(?:long|short|length)/, /\b(?:long|length|period|takes|lasts)\b/i],
+  [/\b(?:tall|high|height)/, /\b(?:tall|high|height|elevation)\b/i],
+  [/\b(?:deep|depth)/, /\b(?:deep|depth)\b/i],
+  [/\b(?:heav|lighter|mass|weigh)/, /\b(?:mass|weigh\w*)\b/i],
+  [/\b(?:big|large|small|size|area)/, /\b(?:area|covers|diameter|size)\b/i],
+  [/\b(?:popul|people|inhabitants)/, /\b(?:population|people|inhabitants|residents)\b/i],
+  [/\b(?:expensive|cheap|cost|price)/, /\b(?:costs?|price)\b/i],
+  [/\b(?:fast|slow|speed)/, /\b(?:speed|velocity)\b/i],
+  [/\bgravity/, /\bgravity\b/i],
+];
+const lesser = /^ (?:less|fewer|smaller|shorter|lower|lighter|cheaper|narrower|shallower|slower|closer)\b/;
+const greater = /^ (?:more|\w{3,}er)\b/;
+/** With more, some pair would give almost any ratio. */
+const MOST_TERMS = 6;
+
+const sizeOf = ({ readings, unit }: Figure) => (readings[0]?.value ?? NaN) * (unit?.factor ?? 1);
+
+/** The number that a claim would give for this ratio, by the words after it: 1.5 times as long is 50% longer. */
+function asWritten(ratio: number, claimed: Figure, after: string): number {
+  if (claimed.unit?.dimension === 'ratio') return lesser.test(after) ? 1 / ratio : ratio;
+  return 100 * (lesser.test(after) ? 1 - ratio : greater.test(after) ? ratio - 1 : ratio);
+}
+
+/** The two figures behind "3 times as long as" or "20% longer than": one measure, said of each of the two things. */
+export function termsOfRatio(claimed: Figure, text: string, passages: IndexedPassage[]): [Term, Term] | undefined {
+  if (claimed.unit?.dimension !== 'ratio' && claimed.unit?.dimension !== 'share') return undefined;
+  const [before, after] = [text.slice(0, claimed.start), text.slice(claimed.end)];
+  const measureIn = (words: string) => measures.find(([named]) => named.test(words.toLowerCase()))?.[1];
+  const stated = measureIn(after.split(' ', 4).join(' ')) ?? measureIn(before);
+  if (!stated) return undefined;
+
+  const names = tokenize(text).filter(({ capital, keys }) => capital && keys.length > 0);
+  const subject = names.findLast(({ start }) => start < claimed.start);
+  const standard = names.find(({ start }) => start > claimed.start);
+  const isOf = ({ sentence }: Term, name?: Token) =>
+    Number(!!name && (sharesKey(sentence, name) || sharesKey(sentence.passage.heading, name)));
+  const fit = (above: Term, below: Term) => isOf(above, subject) + isOf(below, standard);
+
+  const terms = passages
+    .flatMap(({ sentences }) => sentences.filter((sentence) => stated.test(sentence.text)))
+    .flatMap((sentence) => sentence.figures.map((figure) => ({ figure, sentence })))
+    .filter(({ figure }) => figure.form === 'amount' && !figure.vague)
+    .slice(0, MOST_TERMS);
+  return terms
+    .flatMap((above) => terms.map((below): [Term, Term] => [above, below]))
+    .filter(([above, below]) => sameKind(above.figure, below.figure) && fit(above, below) > fit(below, above))
+    .find(([above, below]) => {
+      const value = asWritten(sizeOf(above.figure) / sizeOf(below.figure), claimed, after);
+      return agrees(claimed, { ...claimed, readings: [{ value, step: 1 }] });
+    });
+}
