@@ -108,6 +108,16 @@ describe('a stream', () => {
     expect(calls).toHaveLength(1);
   });
 
+  test('ends when its Stop arrives before it', async () => {
+    const { release } = holdAsks(server);
+    const id = randomUUID();
+    const stopping = server.services.answers.stop(ana.user.id, id);
+    const stream = await ana.open({ ...question, id });
+    await stopping;
+    expect((await stream.all()).at(-1)).toEqual({ type: 'done', status: 'incomplete' });
+    release();
+  });
+
   test('keeps its blocks after Stop, and is then not cached', async () => {
     const { calls, release } = holdAsks(server);
     const stream = await ana.open(question);

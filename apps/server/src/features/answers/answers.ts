@@ -15,6 +15,7 @@ import type { Writers } from './writer.ts';
 
 const busy: FinalEvent = { type: 'error', code: 'busy', message: 'The server is busy. Try again in a moment.' };
 const STOP_WAIT_MS = 3 * SECOND;
+const ADMISSION_WAIT_MS = SECOND / 2;
 
 export type EventStream = AsyncIterable<Batch> | Batch[];
 export type Answers = Awaited<ReturnType<typeof createAnswers>>;
@@ -42,6 +43,14 @@ export async function createAnswers(platform: Platform, writers: Writers) {
     return live ? live.follow(lastSeen) : followStored(db, id, lastSeen);
   }
 
+  /** Another server may be admitting the answer just now, so it is given a moment to appear. */
+  async function awaitAdmission(userId: string, id: string): Promise<void> {
+    for (let waited = 0; (await findAnswer(db, id))?.userId !== userId; waited += CHECKPOINT_MS) {
+      if (waited >= ADMISSION_WAIT_MS) throw notFound();
+      await sleep(CHECKPOINT_MS);
+    }
+  }
+
   return {
     get,
     follow,
@@ -67,7 +76,7 @@ export async function createAnswers(platform: Platform, writers: Writers) {
         live.stop();
         return live.ended;
       }
-      if ((await findAnswer(db, id))?.userId !== userId) throw notFound();
+      await awaitAdmission(userId, id);
       const ask = db.updateTable('running_answers').set({ stop_requested: 1 }).where('answer_id', '=', id);
       for (let waited = 0; waited < STOP_WAIT_MS; waited += CHECKPOINT_MS) {
         if ((await ask.executeTakeFirst()).numUpdatedRows === 0n) return;

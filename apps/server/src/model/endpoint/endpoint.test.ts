@@ -132,6 +132,30 @@ describe('what an endpoint refuses is learnt once', () => {
     expect(bodies[2]).not.toHaveProperty('max_tokens');
   });
 
+  it('a stream, where the account may have only whole replies', async () => {
+    const { reply, bodies } = await raw(({ stream }) =>
+      stream
+        ? [400, { error: { message: 'Your organization must be verified to stream this model.', param: 'stream' } }]
+        : [200, { choices: [{ message: { content: 'Hello' }, finish_reason: 'stop' }] }],
+    );
+    expect([await reply(), await reply()]).toEqual([{ text: 'Hello' }, { text: 'Hello' }]);
+    expect(bodies.map(({ stream }) => stream)).toEqual([true, false, false]);
+  });
+
+  it.each([
+    ['all', '', { text: 'Hello' }],
+    ['most', 'Hel', { text: 'Hel', error: broken }],
+  ])('a cap of which unseen thinking takes %s', async (_, content, first) => {
+    const { reply } = await raw(({ max_tokens }) => (max_tokens > 2000 ? hello : delta({ content }, 'length')));
+    expect([await reply(), await reply()]).toEqual([first, { text: 'Hello' }]);
+  });
+
+  it('but a model that thinks past any cap is asked only twice', async () => {
+    const { reply, bodies } = await raw(() => delta({}, 'length'));
+    expect(await reply()).toMatchObject({ error: { code: 'failed' } });
+    expect(bodies).toHaveLength(2);
+  });
+
   it('the parameters that reasoning models do not take', async () => {
     const { reply, bodies } = await raw(({ max_tokens, temperature }) => {
       if (max_tokens)
@@ -150,6 +174,15 @@ it('does not call a lack of credit busy, and logs nothing that the endpoint quot
   expect(await reply()).toMatchObject({ error: { code: 'failed' } });
   expect(logs.join()).toContain('no credit');
   expect(logs.join()).not.toContain('secret');
+});
+
+it.each([
+  ['API key not valid.', 'Check MODEL_KEY'],
+  ['Your credit balance is too low.', 'no credit'],
+])('names the fix for a 400 that says: %s', async (message, advice) => {
+  const { reply, logs } = await raw(() => [400, { error: { message } }]);
+  await reply();
+  expect(logs.join()).toContain(advice);
 });
 
 it('takes a reply of reasoning alone for a stall', async () => {

@@ -18,6 +18,8 @@ import { createClient, readBody } from './client.ts';
 /** What Ollama gives a model unless told otherwise. It cuts a longer prompt without a word. */
 const ASSUMED_CONTEXT_TOKENS = 4_096;
 const REASONING_TOKENS = 2_048;
+/** A reply that reaches its cap with less text than this has spent the rest on thinking that is not shown. */
+const FEWEST_CHARS_A_TOKEN = 2;
 /** The first words are passed on as they come. Later ones are gathered, since each piece costs more than its words. */
 const OPENING_CHARS = 20;
 const GATHER_MS = 50;
@@ -32,8 +34,10 @@ const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) }
 
 /** The reply's own words stay out of the log, since endpoints quote the prompt. */
 function adviceFor(status: number, body: string): string {
-  if (status === 402 || body.includes('insufficient_quota')) return 'The account of MODEL_KEY has no credit left.';
-  if (status === 401 || status === 403) return 'Check MODEL_KEY.';
+  // Anthropic refuses an empty account, and Google a wrong key, with status 400.
+  if (status === 402 || /insufficient_quota|credit balance/.test(body))
+    return 'The account of MODEL_KEY has no credit left.';
+  if (status === 401 || status === 403 || /API.key/i.test(body)) return 'Check MODEL_KEY.';
   if (tooLong.test(body)) return 'Set MODEL_CONTEXT_TOKENS to the size of the model’s context.';
   return status >= 500 ? 'See the endpoint’s own log.' : 'Check MODEL_NAME, and that MODEL_URL ends in /v1.';
 }
@@ -42,12 +46,13 @@ function adviceFor(status: number, body: string): string {
 export function endpointModel(url: string, { config, log, onClose }: ModelPlatform): AnswerModel {
   const client = createClient(url, config.MODEL_KEY);
   onClose(client.close);
-  // What the endpoint has shown of itself. Only a refused parameter makes a request go out again.
+  // What the endpoint has shown of itself. A request goes out again only when this has changed.
   const known = {
     model: config.MODEL_NAME,
     capName: 'max_tokens',
     takesTemperature: true,
     takesSystem: true,
+    streams: true,
     reasons: false,
     capped: true,
   };
@@ -56,7 +61,7 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
   function bodyOf({ system, messages, maxTokens, temperature }: Prompt, dialect: Dialect) {
     return {
       model: dialect.model,
-      stream: true,
+      stream: dialect.streams,
       messages: dialect.takesSystem
         ? [{ role: 'system', content: system }, ...messages]
         : messages.map((message, at) =>
@@ -87,6 +92,10 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
     }
     if (sent.takesSystem && /system role not supported|roles must alternate/i.test(refusal))
       return { takesSystem: false };
+    if (sent.streams && /verified to stream/i.test(refusal)) {
+      log.warn('OpenAI streams this model only to verified organisations, so each reply appears whole.');
+      return { streams: false };
+    }
     // vLLM refuses a cap that the context has no room for. Without one, it gives the room that there is.
     if (sent.capped && sent.reasons && /maximum context length/i.test(refusal)) return { capped: false };
     const model = sent.model === undefined && !tooLong.test(refusal) && (await onlyModel(signal));
@@ -117,7 +126,8 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
   const wordless = new Set<AbortSignal>();
   const gather = () => sleep(Math.min(GATHER_MS + GIVE_WAY_MS * wordless.size, LONGEST_GATHER_MS)).then(spareTime);
 
-  async function* complete(prompt: Prompt, signal: AbortSignal) {
+  async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string> {
+    const hadRoomToThink = known.reasons;
     let finishReason;
     let written = 0;
     wordless.add(signal);
@@ -135,7 +145,11 @@ export function endpointModel(url: string, { config, log, onClose }: ModelPlatfo
     } finally {
       wordless.delete(signal);
     }
-    if (finishReason?.endsWith('length')) throw new TokenLimit();
+    if (finishReason?.endsWith('length')) {
+      known.reasons ||= written < prompt.maxTokens * FEWEST_CHARS_A_TOKEN;
+      if (written === 0 && !hadRoomToThink) return yield* complete(prompt, signal);
+      throw new TokenLimit();
+    }
     if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');
   }
 
