@@ -137,6 +137,12 @@ describe('sentences', () => {
     expect(text).toBe('Mars is the bigger planet.');
   });
 
+  test('a chemical formula is no invented name', async () => {
+    const leaves = [source(1, 'Leaf', 'A leaf turns carbon dioxide and water into sugar and oxygen.')];
+    const sentence = 'A leaf turns CO₂ and H2O into sugar and O₂ [1].';
+    expect((await check(sentence, { sources: leaves })).text).toBe(sentence);
+  });
+
   test('a citation moves to the right passage, and a dangling one goes', async () => {
     expect((await check('Mars has a diameter of 6,792 km [1].')).text).toBe('Mars has a diameter of 6,792 km.[3]');
     expect((await check('It opened in 1998 [1][7].')).text).toBe('It opened in 1998.[1]');
@@ -172,6 +178,7 @@ describe('a withdrawal leaves no loose end', () => {
 
   test.each([
     [`- ${kept}\n- **The cost.** ${invented}`, `- ${kept}`],
+    [`- **Costs**\n  - ${invented}\n- Dates:\n  - ${kept}`, `- Dates:\n  - ${kept}`],
     [`*${kept} ${invented}*`, `*${kept}*`],
     [`**${kept} ${invented}** ${kept}`, `**${kept}** ${kept}`],
     [`${kept} **${invented} ${kept}**`, `${kept} **${kept}**`],
@@ -221,6 +228,19 @@ describe('other blocks', () => {
     const table = ['| | Mars | Venus |', '|-|-|-|', ...lines, '| Distance (billion km) | 227.9 [1] | 108 [2] |'];
     const { blocks } = await check(table.join('\n'), { sources: planets });
     expect(blocks[0].payload.rows.map(({ cells }) => cells.map(({ text }) => text))).toEqual(Object.values(rows));
+  });
+
+  test.each([
+    ['en', 'Japan | Germany'],
+    ['es', 'Japón | Alemania'],
+  ])('swapped cells lose their citations to lists of facts (%s)', async (language, columns) => {
+    const countries = [
+      source(1, 'Japan', 'Capital: Tokyo. Area: 377,930 km². Currency: Yen.'),
+      source(2, 'Germany', 'Capital: Berlin. Area: 357,114 km². Currency: Euro.'),
+    ];
+    const rows = '| Area | 377,930 km² [1] | 357,114 km² [2] |\n| Area | 357,114 km² [2] | 377,930 km² [1] |';
+    const { blocks } = await check(`| | ${columns} |\n|-|-|-|\n${rows}`, { sources: countries, language });
+    expect(blocks[0].claims.map(({ support }) => support.length)).toEqual([1, 1, 0, 0]);
   });
 
   test('an article on one column does not back that column with the other’s figure', async () => {

@@ -1,6 +1,6 @@
 import { clausesOf } from './clauses.ts';
-import type { Match } from './match.ts';
-import type { Sentence, Stretch } from './passage.ts';
+import { passageHas, type Match } from './match.ts';
+import type { IndexedPassage, Sentence, Stretch } from './passage.ts';
 import { has, type Element, type Statement } from './statement.ts';
 
 /** The column of a table cell, and those beside it. */
@@ -9,9 +9,18 @@ export interface Column {
   neighbours: Statement[];
 }
 
+const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
+
+/** Whether a passage is titled after a neighbouring column and never names this one, which shows in any language. */
+export function belongsToNeighbour({ own, neighbours }: Column, passage: IndexedPassage): boolean {
+  return (
+    neighbours.flatMap(namesOf).some((name) => has(passage.heading, name)) &&
+    !namesOf(own).some((name) => passageHas(passage, name))
+  );
+}
+
 /** Whether the matched sentences speak of this column and not of its neighbour. */
 export function isAbout({ own, neighbours }: Column, cell: Statement, { sentences, passages }: Match): boolean {
-  const namesOf = ({ elements }: Statement) => elements.filter((element) => element.kind !== 'figure');
   const [named, others] = [namesOf(own), neighbours.flatMap(namesOf)];
   const names = (stretch: Stretch, elements: Element[]) => elements.some((element) => has(stretch, element));
   // A sentence that names no column speaks of its passage's subject.

@@ -1,7 +1,7 @@
 import type { Support } from '@visual-ai-answer/contract';
-import { findFiguresAndRatios } from '../quantities/figures.ts';
+import { findClaimFigures } from '../quantities/notations.ts';
 import { words } from '../text/words.ts';
-import { isAbout, type Column } from './column.ts';
+import { belongsToNeighbour, isAbout, type Column } from './column.ts';
 import { hasInventedName } from './foreign-names.ts';
 import { matchIn, passageHas } from './match.ts';
 import type { CompareMeaning } from './meaning/meaning.ts';
@@ -109,7 +109,7 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
 
   /** "Twice as far" is too loose to be withdrawn, yet where two figures bear it out, those are its support. */
   function withRoughRatio(statement: Statement): Statement | undefined {
-    const figure = findFiguresAndRatios(statement.text).find(({ unit, vague }) => vague && unit?.dimension === 'ratio');
+    const figure = findClaimFigures(statement.text).find(({ unit, vague }) => vague && unit?.dimension === 'ratio');
     return figure && workedOut(statement, { kind: 'figure', figure, weight: FIGURE_WEIGHT }, passages);
   }
 
@@ -135,7 +135,8 @@ export function createJudge(grounds: Grounds, compare: CompareMeaning): Judge {
       }
     }
     if (own.length < comparable.length) support ??= await supportIn(statement, comparable, column);
-    support ??= translatedSupport(statement, allowed.filter(isTranslated), cited);
+    const foreign = allowed.filter((each) => isTranslated(each) && !(column && belongsToNeighbour(column, each)));
+    support ??= translatedSupport(statement, foreign, cited);
     // Arithmetic that holds only by chance leaves a figure that no passage has.
     const mustGo = needsSource || (statement.isWorkedOut && cited.length > 0);
     return support?.sort((a, b) => a.n - b.n) ?? (mustGo ? 'withdrawn' : []);

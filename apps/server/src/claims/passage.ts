@@ -1,6 +1,7 @@
 import type { Source } from '@visual-ai-answer/contract';
 import { LRUCache } from 'lru-cache';
-import { findFiguresAndRatios, type Figure } from '../quantities/figures.ts';
+import type { Figure } from '../quantities/figures.ts';
+import { findClaimFigures } from '../quantities/notations.ts';
 import { sentenceSpans } from '../text/sentences.ts';
 import { isStopWord } from '../text/words.ts';
 import { tokenize, type Token } from './tokens.ts';
@@ -63,13 +64,16 @@ export function stretchOf(text: string, english: boolean): Stretch {
   const tokens = tokenize(text);
   const keys = new Set(impliedKeys(text, tokens));
   for (const token of tokens) for (const key of token.keys) keys.add(key);
-  return { text, tokens, keys, figures: findFiguresAndRatios(text, english) };
+  return { text, tokens, keys, figures: findClaimFigures(text, english) };
 }
 
 function looksEnglish(text: string): boolean {
   const lowerCase = text.slice(0, 1500).match(/(?<!\p{L})[\p{Ll}\p{Lo}]{2,}/gu) ?? [];
+  // A list of facts, such as "Capital: Berlin. Area: 357,114 km²", shows its language only in its labels.
+  const labels = text.slice(0, 1500).match(/\p{L}{2,}(?=: )/gu) ?? [];
+  const sample = lowerCase.length < labels.length ? labels.map((label) => label.toLowerCase()) : lowerCase;
   const reaches = (share: number, test: (word: string) => boolean) =>
-    lowerCase.filter(test).length >= lowerCase.length * share;
+    sample.filter(test).length >= sample.length * share;
   return reaches(0.3, isStopWord) || reaches(0.6, (word) => commonness(word) !== undefined);
 }
 

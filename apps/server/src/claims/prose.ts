@@ -46,9 +46,21 @@ function withRemnant(text: string, remnant: string): string {
 /** Without the sentence before it, such a one would seem to speak of something else. */
 const leansOnTheLast = /^(?:He|She|They|His|Her|Their|This|That|These|Those)\b/;
 
-function closeGaps(text: string): string {
+const labelItem = /^ *[-*+] +(?:\*\*[^*]+\*\*:?|[^\d]+:)$/;
+const indentOf = (line = '') => line.search(/\S/);
+const hasItemsUnder = (at: number, lines: string[]) => indentOf(lines[at + 1]) > indentOf(lines[at]);
+
+/** A list item that only labelled the items under it goes with the last of them. */
+function withoutEmptiedLabels(text: string, original: string): string {
+  const labels = original.split('\n').filter((line, at, lines) => labelItem.test(line) && hasItemsUnder(at, lines));
   return text
-    .replace(/^ *(?:[-*+>]|\d+\.) *(?:\n|$)/gm, '')
+    .split('\n')
+    .filter((line, at, lines) => hasItemsUnder(at, lines) || !labels.includes(withoutCitations(line)))
+    .join('\n');
+}
+
+function closeGaps(text: string, original: string): string {
+  return withoutEmptiedLabels(text.replace(/^ *(?:[-*+>]|\d+\.) *(?:\n|$)/gm, ''), original)
     .replace(/(?<=\S) {2,}/g, ' ')
     .replace(/^ (?=\S)| +$/gm, '')
     .replace(/\n{3,}/g, '\n\n')
@@ -100,5 +112,7 @@ export async function checkProse(
   }
   text += markdown.slice(from);
   if (withdrawn === 0) return { text, claims, firstWithdrawn };
-  return { text: claims.length === 0 ? '' : closeGaps(text), claims, firstWithdrawn };
+  const closed = closeGaps(text, markdown);
+  const standing = claims.filter((claim) => closed.includes(claim.text));
+  return { text: standing.length === 0 ? '' : closed, claims: standing, firstWithdrawn };
 }

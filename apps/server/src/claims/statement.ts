@@ -1,9 +1,10 @@
 import { withoutCitations } from '@visual-ai-answer/contract';
 import { distance } from 'fastest-levenshtein';
 import { agrees } from '../quantities/agreement.ts';
-import { findFiguresAndRatios, type Figure } from '../quantities/figures.ts';
+import type { Figure } from '../quantities/figures.ts';
+import { findClaimFigures } from '../quantities/notations.ts';
 import { monthKey, type Stretch } from './passage.ts';
-import { tokenize, type Token } from './tokens.ts';
+import { isFormula, tokenize, type Token } from './tokens.ts';
 import { commonness } from '../text/vocabulary.ts';
 
 /** One thing that a claim says, and that a passage must therefore have. */
@@ -38,6 +39,7 @@ function plainProse(markdown: string): string {
   return withoutCitations(markdown)
     .replace(/^\s*(?:[-*+>]|\d+\.)\s+/, '')
     .replace(/[*`]|\b_|_\b/g, '')
+    .replace(/(?<=\bsource) \d\d?\b(?![.,]\d|%)/gi, '')
     .trim();
 }
 
@@ -58,6 +60,7 @@ function labelEnd(text: string, tokens: Token[]): number {
 
 function isName(token: Token, text: string, labelEndsAt: number, language: string): boolean {
   if (!token.capital || titles.has(token.plain) || token.plain.length < 2) return false;
+  if (isFormula(token)) return false;
   // German capitalises every noun.
   if (language === 'de') return false;
   const before = text.slice(0, token.start);
@@ -102,7 +105,7 @@ function isCoined(token: Token, text: string, tokens: Token[]): boolean {
 export function readStatement(markdown: string, language: string): Statement {
   const text = plainProse(markdown);
   const english = language === 'en';
-  const figures = findFiguresAndRatios(text, english).filter((figure) => !figure.vague);
+  const figures = findClaimFigures(text, english).filter((figure) => !figure.vague);
   const tokens = tokenize(text);
   const labelEndsAt = labelEnd(text, tokens);
 

@@ -11,7 +11,7 @@ const groups = `tall high height elevation altitude, tallest highest, big large 
   show display, live reside inhabit, big major, main chief principal primary, near close, world earth, mountain peak,
   speak language, use employ, help assist aid, need require, famous renowned, fast quick rapid speed, cost price,
   invent inventor invention, discover discovery discoverer, paint painter, convert turn transform change, old age,
-  win won, toxic poisonous`;
+  win won, toxic poisonous, h2o water, co2 dioxide, o2 oxygen, n2 nitrogen, h2 hydrogen, ch4 methane, o3 ozone`;
 
 const groupKeys = new Map<string, string[]>();
 for (const [index, group] of groups.split(/,\s*/).entries()) {

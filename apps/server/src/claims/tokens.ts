@@ -60,6 +60,11 @@ export function negationsIn(text: string): number[] {
   return Array.from(text.matchAll(negation), (match) => match.index + match[0].length);
 }
 
+/** A chemical formula is a word for its substance, though it has capitals. */
+export function isFormula({ written }: Token): boolean {
+  return /[₀-₉]|^(?=.*\d)(?:[CHON]\d{0,2})+$/.test(written);
+}
+
 export function sharesKey(stretch: { keys: Set<string> }, { keys }: Token): boolean {
   return keys.some((key) => stretch.keys.has(key));
 }

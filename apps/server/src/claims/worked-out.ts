@@ -3,7 +3,7 @@ import type { Figure } from '../quantities/figures.ts';
 import { convert } from '../quantities/units.ts';
 import { weightOf } from './match.ts';
 import type { IndexedPassage, Sentence } from './passage.ts';
-import { termsOfRatio } from './ratio.ts';
+import { comparedTerms } from './compared.ts';
 import { has, readStatement, type Element, type Statement } from './statement.ts';
 
 /** A figure of a passage, with how much of the claim its sentence has. */
@@ -117,7 +117,7 @@ export function workedOut(statement: Statement, unstated: Element, passages: Ind
   );
   const { figure: claimed } = unstated;
   const pair =
-    termsOfRatio(claimed, statement.text, passages) ??
+    comparedTerms(claimed, statement.text, passages) ??
     (claimed.unit?.dimension === 'ratio' ? undefined : pairBehind(claimed, statement.text, rest, passages));
   const operands = pair?.map(({ figure }) => ({ ...unstated, figure }));
   return operands && { ...statement, elements: [...rest, ...operands], isWorkedOut: true };

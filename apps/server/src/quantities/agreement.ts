@@ -32,13 +32,14 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
     if (stated.form === 'century') return (actual - 1) * 100 === value;
     return actual >= value && actual < value + (value % 100 === 0 ? 100 : 10);
   }
-  if (claimed.form === 'year' || stated.form === 'year') {
+  if (claimed.form === 'year' || (stated.form === 'year' && !(claimed.era && claimed.hedge))) {
     return actual === value || (claimed.hedge === 'about' && reading.step > 1 && Math.abs(actual - value) <= 5);
   }
   if (claimed.unit?.dimension === 'share' && stated.unit?.dimension === 'ratio')
     return roundsTo(reading, actual * 100, claimed.hedge, true);
-  // "One of the longest" is no measure, "half" is 50% and not 1, and a count of five is not "5 times as wide".
-  if (stated.vague && actual < 1 && !stated.unit) return value === (claimed.unit?.dimension === 'share' ? 50 : actual);
+  // "Half" is 50% and not 1, "one of the longest" is not 1%, and a count of five is not "5 times as wide".
+  if (stated.vague && actual < 1 && (!stated.unit || !claimed.unit))
+    return value === (claimed.unit?.dimension === 'share' ? 50 : actual);
   if (claimed.unit?.dimension === 'share' && !stated.unit && stated.vague) return false;
   if (claimed.unit?.dimension === 'ratio' && !stated.unit && !stated.isTimes) return false;
   if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)
@@ -49,6 +50,7 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
 
 /** Whether `claimed` says what `stated` says, allowing for rounding and a change of unit. */
 export function agrees(claimed: Figure, stated: Figure): boolean {
+  if (claimed.era && stated.era && claimed.era !== stated.era) return false;
   return claimed.readings.some((reading) =>
     stated.readings.some(({ value }) => readingAgrees(claimed, reading, stated, value)),
   );

@@ -13,6 +13,7 @@ export interface Figure {
   vague: boolean;
   /** Followed by "times" or "-fold", so it may be a ratio. */
   isTimes?: boolean;
+  era?: 'BC' | 'AD';
 }
 
 export interface Reading {
@@ -29,14 +30,11 @@ const ordinals = new Map([
   ...numbered('first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth', (i) => i + 1),
   ...numbered('thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth', (i) => i + 13),
 ]);
-/** They bear out a figure, but are too loose to be held to one. */
-const looseWords = new Map(Object.entries({ half: 0.5, twice: 2, centennial: 100, centenary: 100 }));
 const numberWords = new Map([
   ...numbered('one two three four five six seven eight nine ten eleven twelve', (i) => i + 1),
   ...numbered('thirteen fourteen fifteen sixteen seventeen eighteen nineteen', (i) => i + 13),
   ...numbered('twenty thirty forty fifty sixty seventy eighty ninety', (i) => (i + 2) * 10),
   ['dozen', 12],
-  ...looseWords,
   ...ordinals,
 ]);
 
@@ -50,8 +48,8 @@ const scales: [RegExp, number][] = [
   [/^ ?万/, 1e4],
   [/^(?:[ -](?:thousand|mil)\b|k\b)/, 1e3],
   [/^[ -]hundred\b/i, 100],
-  [/^M(?= (?:km|mi|miles|people|years|visitors)\b)/, 1e6],
-  [/^B(?= (?:km|mi|miles|people|years|visitors)\b)/, 1e9],
+  [/^M(?= (?:km|mi|miles|years)\b)/, 1e6],
+  [/^B(?= (?:km|mi|miles|years)\b)/, 1e9],
 ];
 
 const currencies: [before: RegExp, after: RegExp, unit: Unit][] = (
@@ -61,16 +59,6 @@ const currencies: [before: RegExp, after: RegExp, unit: Unit][] = (
     ['£', /(?:£|GBP) ?$/, /^ ?(?:GBP|£)/],
   ] as const
 ).map(([symbol, before, after]) => [before, after, { symbol, dimension: symbol, factor: 1, offset: 0 }]);
-
-/** "3 times as long" is a ratio, where "won 3 times" is a count. */
-const ratio: Unit = { symbol: '×', dimension: 'ratio', factor: 1, offset: 0 };
-const timesAsMuch = /^(?: times(?= (?:as|the|that|more|less|(?!after|over|under)\w{3,}er)\b)| ?×(?! ?\d))/;
-
-function ratioAt(written: string, after: string): [Unit, number] | undefined {
-  if (/^(?:twice|half)$/i.test(written)) return /^ (?:as|the|that)\b/.test(after) ? [ratio, 0] : undefined;
-  const times = timesAsMuch.exec(after)?.[0];
-  return times ? [ratio, times.length] : undefined;
-}
 
 const hedges: [RegExp, NonNullable<Figure['hedge']>][] = [
   [/\b(?:over|more than|above|at least|exceed\w*|más de|plus de|mehr als|mais de) \W{0,3}$/i, 'over'],
@@ -82,13 +70,12 @@ const hedges: [RegExp, NonNullable<Figure['hedge']>][] = [
 ];
 
 const digits = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*`;
-const anyWord = [...numberWords.keys()].filter((word) => !looseWords.has(word)).join('|');
+const anyWord = [...numberWords.keys()].join('|');
 // Digits that follow a Latin letter (K2, H2O) belong to a name.
 const numberPattern = new RegExp(
   String.raw`(?<![a-z\d])(?:${digits})|\b(?:${anyWord})(?:(?<=ty)[- ](?:${anyWord}))?\b`,
   'gi',
 );
-const loosePattern = new RegExp(String.raw`${numberPattern.source}|\b(?:${[...looseWords.keys()].join('|')})\b`, 'gi');
 
 function reading(whole: string, decimals = ''): Reading {
   const trailingZeros = /[1-9](0*)$/.exec(whole)?.[1]?.length ?? 0;
@@ -146,17 +133,7 @@ function otherReadings(written: string, form: Figure['form'], after: string): Re
   return [hour, minute, String(Number(hour) + (/p/i.test(half) ? 12 : 0))].map((part) => reading(part));
 }
 
-interface Manner {
-  english: boolean;
-  ratios: boolean;
-}
-
-function readFigure(
-  text: string,
-  start: number,
-  written: string,
-  { english, ratios }: Manner,
-): Figure & { scale: number } {
+function readFigure(text: string, start: number, written: string, english: boolean): Figure & { scale: number } {
   const before = text.slice(Math.max(0, start - 20), start);
   let end = start + written.length;
   const ahead = () => text.slice(end, end + 40);
@@ -171,7 +148,7 @@ function readFigure(
     break;
   }
   unit ??= currencies.find(([, name]) => name.test(ahead()))?.[2];
-  const [named, length = 0] = (unit ? undefined : (ratios && ratioAt(written, ahead())) || unitAt(ahead())) ?? [];
+  const [named, length = 0] = (unit ? undefined : unitAt(ahead())) ?? [];
   unit ??= named;
 
   const spelled = !/\d/.test(written);
@@ -180,13 +157,12 @@ function readFigure(
   const readings = scaled(spelled ? readWords(written) : readDigits(written, english), scale * sign);
   const form = formOf(written, ahead(), !unit && scale === 1);
   const isFiller = spelled
-    ? ordinals.has(written.toLowerCase()) || looseWords.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written)
+    ? ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written)
     : /^(?:[12][\u3040-\u9fff]|\d+月)/.test(written + ahead());
   const vague = isFiller && form === 'amount' && scale === 1;
   readings.push(...otherReadings(written, form, ahead()));
   const hedge = hedges.find(([pattern]) => pattern.test(before))?.[1];
-  const isTimes = /^[ -]?(?:times|fold|x)\b/.test(ahead());
-  return { start, end: end + length, readings, unit, form, hedge, vague, isTimes, scale };
+  return { start, end: end + length, readings, unit, form, hedge, vague, scale };
 }
 
 /** Arabic-Indic, Persian, Devanagari and full-width digits become ASCII, one for one, so offsets hold. */
@@ -196,11 +172,9 @@ function asciiDigits(text: string): string {
     .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x966));
 }
 
-function figuresIn(original: string, manner: Manner): Figure[] {
+export function findFigures(original: string, english = true): Figure[] {
   const text = asciiDigits(original).replace(/[\u00a0\u2009\u202f]/g, ' ');
-  const figures = Array.from(text.matchAll(manner.ratios ? loosePattern : numberPattern), (match) =>
-    readFigure(text, match.index, match[0], manner),
-  );
+  const figures = Array.from(text.matchAll(numberPattern), (match) => readFigure(text, match.index, match[0], english));
 
   for (const [index, first] of figures.entries()) {
     const second = figures[index + 1];
@@ -224,8 +198,3 @@ function figuresIn(original: string, manner: Manner): Figure[] {
   }
   return figures;
 }
-
-export const findFigures = (text: string, english = true) => figuresIn(text, { english, ratios: false });
-
-/** Also reads "half", "twice" and "3 times as long". */
-export const findFiguresAndRatios = (text: string, english = true) => figuresIn(text, { english, ratios: true });

@@ -29,16 +29,23 @@ const MOST_TERMS = 6;
 
 const sizeOf = ({ readings, unit }: Figure) => (readings[0]?.value ?? NaN) * (unit?.factor ?? 1);
 
-/** The number that a claim would give for this ratio, by the words after it: 1.5 times as long is 50% longer. */
-function asWritten(ratio: number, claimed: Figure, after: string): number {
+const isRelative = ({ unit }: Figure) => unit?.dimension === 'ratio' || unit?.dimension === 'share';
+
+/** The number that a claim would give, by the words after it: 3 km is 1.5 times as long as 2 km, or 50% or 1 km longer. */
+function asWritten(above: Figure, below: Figure, claimed: Figure, after: string): number {
+  if (!isRelative(claimed)) {
+    const difference = (sizeOf(above) - sizeOf(below)) / (claimed.unit?.factor ?? 1);
+    return sameKind(above, claimed) ? difference * (lesser.test(after) ? -1 : 1) : NaN;
+  }
+  const ratio = sizeOf(above) / sizeOf(below);
   if (claimed.unit?.dimension === 'ratio') return lesser.test(after) ? 1 / ratio : ratio;
   return 100 * (lesser.test(after) ? 1 - ratio : greater.test(after) ? ratio - 1 : ratio);
 }
 
-/** The two figures behind "3 times as long as" or "20% longer than": one measure, said of each of the two things. */
-export function termsOfRatio(claimed: Figure, text: string, passages: IndexedPassage[]): [Term, Term] | undefined {
-  if (claimed.unit?.dimension !== 'ratio' && claimed.unit?.dimension !== 'share') return undefined;
+/** The two figures behind "3 times as long", "20% longer" or "2 million more people": one measure of two things. */
+export function comparedTerms(claimed: Figure, text: string, passages: IndexedPassage[]): [Term, Term] | undefined {
   const [before, after] = [text.slice(0, claimed.start), text.slice(claimed.end)];
+  if (!isRelative(claimed) && !lesser.test(after) && !greater.test(after)) return undefined;
   const measureIn = (words: string) => measures.find(([named]) => named.test(words.toLowerCase()))?.[1];
   const stated = measureIn(after.split(' ', 4).join(' ')) ?? measureIn(before);
   if (!stated) return undefined;
@@ -59,7 +66,7 @@ export function termsOfRatio(claimed: Figure, text: string, passages: IndexedPas
     .flatMap((above) => terms.map((below): [Term, Term] => [above, below]))
     .filter(([above, below]) => sameKind(above.figure, below.figure) && fit(above, below) > fit(below, above))
     .find(([above, below]) => {
-      const value = asWritten(sizeOf(above.figure) / sizeOf(below.figure), claimed, after);
+      const value = asWritten(above.figure, below.figure, claimed, after);
       return agrees(claimed, { ...claimed, readings: [{ value, step: 1 }] });
     });
 }
