@@ -49,7 +49,7 @@ const common = {
 const questionSchema = z
   .string()
   .trim()
-  .min(1, 'Type a question')
+  .refine((text) => /[^\s\p{Cf}]/u.test(text), 'Type a question')
   .max(limits.questionChars, `A question can be up to ${limits.questionChars} characters long`);
 
 export const answerRequestSchema = z.discriminatedUnion('kind', [

@@ -39,7 +39,7 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
     return roundsTo(reading, actual * 100, claimed.hedge, true);
   // "Half" is 50% and not 1, "one of the longest" is not 1%, and a count of five is not "5 times as wide".
   if (stated.vague && actual < 1 && (!stated.unit || !claimed.unit))
-    return value === (claimed.unit?.dimension === 'share' ? 50 : actual);
+    return claimed.unit?.dimension === 'share' ? Math.abs(value - actual * 100) < 1 : value === actual;
   if (claimed.unit?.dimension === 'share' && !stated.unit && stated.vague) return false;
   if (claimed.unit?.dimension === 'ratio' && !stated.unit && !stated.isTimes) return false;
   if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)

@@ -42,6 +42,17 @@ function looseFigures(text: string, taken: Figure[]): Figure[] {
   });
 }
 
+const numerators = ['one', 'two', 'three', 'four'];
+const denominators: Record<string, number> = { third: 3, quarter: 4, fourth: 4, fifth: 5 };
+const fractionInWords = /\b(one|two|three|four)[ -](third|quarter|fourth|fifth)s?\b/gi;
+
+function fractionsIn(text: string): Figure[] {
+  return Array.from(text.matchAll(fractionInWords), ({ 0: whole, 1: count = '', 2: part = '', index: start }) => {
+    const value = (numerators.indexOf(count.toLowerCase()) + 1) / (denominators[part.toLowerCase()] ?? NaN);
+    return { start, end: start + whole.length, readings: [{ value, step: 0.01 }], form: 'amount', vague: true };
+  });
+}
+
 /** "3 × 10⁸ m/s" is one figure. */
 function withPowers(text: string, figures: Figure[]): Figure[] {
   return Array.from(text.matchAll(powerOfTen)).reduce((all, { 0: power, 1: plain, 2: raised, index }) => {
@@ -83,6 +94,9 @@ function refined(figure: Figure, text: string): Figure {
 
 /** The figures of a claim or its passage: also ratios, powers of ten, years before 1000 and words such as "half". */
 export function findClaimFigures(text: string, english = true): Figure[] {
-  const figures = withPowers(text, findFigures(text, english)).map((figure) => refined(figure, text));
-  return [...figures, ...looseFigures(text, figures)].sort((a, b) => a.start - b.start);
+  const fractions = fractionsIn(text);
+  const figures = withPowers(text, findFigures(text, english))
+    .filter(({ start }) => !fractions.some((fraction) => fraction.start <= start && start < fraction.end))
+    .map((figure) => refined(figure, text));
+  return [...figures, ...fractions, ...looseFigures(text, figures)].sort((a, b) => a.start - b.start);
 }

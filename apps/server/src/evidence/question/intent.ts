@@ -72,5 +72,5 @@ export function inUsualWording(asked: string): string {
     .replace(/\b(?:ww ?(?:2|ii)|world war two)\b/gi, 'World War II')
     .replace(/\b(?:ww ?[1i]|world war (?:i|one))\b/gi, 'World War 1');
   if (unscopedRecord.test(question)) return `${question.replace(/\W+$/, '')} in the world`;
-  return question.replace(sightseeing, 'things to do in ');
+  return question.replace(sightseeing, 'things to do in ').replace(/^compare (.+?) (?:and|with|to) /i, '$1 or ');
 }

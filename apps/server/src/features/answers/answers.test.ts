@@ -299,6 +299,7 @@ describe('limits', () => {
     [413, { kind: 'ask', text: 'é'.repeat(200_000) }, 'too large'],
     [413, { kind: 'skill', skill: 'rephrase', text: 'x'.repeat(8001) }, '8000 characters'],
     [400, { kind: 'ask', text: '  ' }, 'Type a question'],
+    [400, { kind: 'ask', text: '\u200b' }, 'Type a question'],
     [400, { kind: 'ask', text: 'hi', id: 'seven' }, 'id: '],
     [400, { kind: 'ask', text: 'hi', timeZone: 'Mars/Olympus' }, 'time zone'],
     [400, { kind: 'poem' }, 'kind: '],
