@@ -3,6 +3,7 @@ import { isMedical } from '../../evidence/question/intent.ts';
 import { isHealthAuthority } from '../../evidence/ranking/web.ts';
 import type { Findings } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
+import { asksAboutBackground, withStoryReports } from '../news/follow-up.ts';
 import { topicOf } from '../news/search.ts';
 import { mayQuote } from './medicine.ts';
 import type { AskParts } from './parts.ts';
@@ -16,14 +17,6 @@ import { timelineOf } from './visuals/timeline.ts';
 import { tripOfferFor } from './visuals/trip-offer.ts';
 
 export type Research = Awaited<ReturnType<typeof research>>;
-
-/** A question from a news page seldom names its story, so a search alone would miss the story's reports. */
-async function withStoryReports(findings: Findings, storyId: string, { news }: AskParts): Promise<Findings> {
-  const reports = await news.followUp(storyId, findings.question);
-  return reports.length === 0
-    ? findings
-    : { ...findings, lead: undefined, subjects: [], passages: [...reports, ...findings.passages] };
-}
 
 /** "What happened in Chile", while Chile is in the news, asks for the reports and not for the country's history. */
 function withNewsFirst(findings: Findings): Findings {
@@ -60,8 +53,9 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   }
 
   emit({ type: 'stage', stage: 'searching' });
-  const first = thread[0]?.request;
-  const storyId = first?.kind === 'news' ? first.storyId : undefined;
+  const [first] = thread;
+  const leavesStory = first?.request.kind === 'news' && asksAboutBackground(request.text, first);
+  const storyId = first?.request.kind === 'news' && !leavesStory ? first.request.storyId : undefined;
   const maxChars = Math.min(room, parts.model.evidenceChars);
   const offer = tripOfferFor(request.text, parts.places);
   if (offer) emit(offer);
@@ -70,13 +64,15 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   const { locale } = request;
   const found = await parts.evidence.gather({
     text,
-    earlier,
+    earlier: leavesStory ? [] : earlier,
     locale,
     maxChars,
     signal,
     onLead: storyId ? undefined : showLead,
   });
-  const findings = storyId ? await withStoryReports(found, storyId, parts) : withNewsFirst(found);
+  const findings = storyId
+    ? withStoryReports(found, await parts.news.followUp(storyId, found.question))
+    : withNewsFirst(found);
   if (findings.lead) showLead(findings.lead);
 
   const scene = await sceneOf(findings, parts.library);

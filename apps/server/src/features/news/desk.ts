@@ -7,10 +7,10 @@ import type { Media } from '../media/picture.ts';
 import { repeat } from '../operations/repeat.ts';
 import { TODAY_MS } from './article.ts';
 import { feedsToPoll } from './feeds/publishers.ts';
-import { bearingOn } from './page/selection.ts';
+import { bearingOn, turningPoints } from './page/selection.ts';
 import { passageOf } from './passage.ts';
 import { createPoller } from './poll.ts';
-import { ArticleIndex, topicOf } from './search.ts';
+import { ArticleIndex, asksForLatest, topicOf } from './search.ts';
 import { allArticles, editionVersion, findArticles, findStory, frontStories } from './store.ts';
 import { withOwnPicture } from './stories/story.ts';
 
@@ -93,7 +93,9 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
     /** The story's reports that bear on a question asked from its page, which seldom names what it is about. */
     async followUp(storyId: string, question: Question): Promise<Passage[]> {
       const story = await findStory(db, storyId);
-      return story ? bearingOn(topicOf(question), story).map(passageOf) : [];
+      if (!story) return [];
+      const reports = asksForLatest(question) ? turningPoints(story).toReversed() : bearingOn(topicOf(question), story);
+      return reports.map(passageOf);
     },
     source: { name: 'News', search } satisfies EvidenceSource,
   };

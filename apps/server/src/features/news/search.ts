@@ -45,6 +45,16 @@ export function topicOf({ text, keywords, language, aboutNow }: Question) {
 }
 export type Topic = ReturnType<typeof topicOf>;
 
+/** In the user's own words, without what was put in for "it" or "this". */
+function askedTerms({ asked, language }: Question): string[] {
+  return splitTerms(termsOf(asked, language)).filter((term) => !fillers.has(term));
+}
+
+/** "What is the latest on this?", as against the latest on one part of a story. */
+export function asksForLatest(question: Question): boolean {
+  return askedTerms(question).length === 0 && /\b(?:latest|updates?|news?)\b/i.test(question.asked);
+}
+
 interface Entry {
   id: string;
   storyId: string;

@@ -187,4 +187,28 @@ describe('a story page with a model', () => {
     expect(answer.sources[0]?.passage).toMatch(/hurt|injur/);
     expect(model.requests.at(-1)?.prompt).toContain('20 injured');
   });
+
+  it('answers its own suggestion, "What is the latest on this?", with the newest report', async () => {
+    model.play({ reply: `${closed} [1]` });
+    const { id, answer: page } = await build();
+    const { answer, events } = await news.user.ask(page.suggestions[0] ?? '', { parentId: id });
+    expect(answer.sources[0]?.publisher).toBe('Daily Beacon');
+    expect(JSON.stringify(events.filter(({ type }) => type === 'text'))).toContain('leaves 20 injured');
+    expect(blockOf(answer, 'story')).toBeUndefined();
+  });
+});
+
+describe('a follow-up without a model', () => {
+  const news = useNews();
+
+  it.each([
+    ['ferry', 'how many were hurt?', 'leaves 20 injured'],
+    ['ferry', 'how many children were hurt?', 'None of the sources'],
+    ['volcano', 'Tell me about Iceland', 'Iceland is a country'],
+  ])('on the %s answers %j', async (subject, question, opening) => {
+    const storyId = news.stories.find(({ title }) => title.toLowerCase().includes(subject))?.id;
+    const { id } = await news.user.answer({ kind: 'news', storyId });
+    const { answer } = await news.user.ask(question, { parentId: id });
+    expect(blockOf(answer, 'text')?.payload.text).toContain(opening);
+  });
 });

@@ -105,6 +105,14 @@ function measuresInSentence(sentence: string): Measure[] {
   });
 }
 
+/** The label of the toll that a question such as "how many were hurt?" asks for, if it asks nothing narrower. */
+export function tollAskedIn(question: string): string | undefined {
+  const [how, many, ...rest] = words(question);
+  const [word = '', ...more] = rest.filter((each) => !links.has(each));
+  if (how !== 'how' || many !== 'many' || more.length > 0) return undefined;
+  return tolls.find(({ after }) => after.includes(word))?.label;
+}
+
 /** English only. */
 export function measuresIn(text: string): Measure[] {
   return splitSentences(text)
