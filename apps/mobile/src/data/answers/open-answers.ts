@@ -13,14 +13,19 @@ export type OpenAnswers = ReturnType<typeof createOpenAnswers>;
 
 const KEPT_OFF_SCREEN = 30;
 
-/** Equal blocks keep their identity, so an answer that is read again is not redrawn. */
+function keptIfEqual<Value>(before: Value | undefined, value: Value): Value {
+  return before && JSON.stringify(before) === JSON.stringify(value) ? before : value;
+}
+
+/** Equal blocks and sources keep their identity, so an answer that is read again is not redrawn. */
 function mergedInto(shown: LocalAnswer | null | undefined, answer: Answer): Answer {
   if (!shown) return answer;
   const blocks = answer.blocks.map((block) => {
     const before = shown.blocks.find(({ id }) => id === block.id);
-    return before && JSON.stringify(before) === JSON.stringify(block) ? before : block;
+    return keptIfEqual(before, block);
   });
-  return { ...answer, blocks, cachedAt: answer.cachedAt ?? shown.cachedAt };
+  const sources = keptIfEqual(shown.sources, answer.sources);
+  return { ...answer, blocks, sources, cachedAt: answer.cachedAt ?? shown.cachedAt };
 }
 
 /** The answers in memory: those on screen, those streaming and a few recent ones. Null marks one that is gone. */

@@ -1,6 +1,6 @@
 import { hasContent } from '@visual-ai-answer/contract';
 import { isToday } from 'date-fns/isToday';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BlockList } from '../../blocks/BlockList';
 import { useAnswer, type LocalAnswer } from '../../data';
@@ -59,9 +59,11 @@ interface Props {
 /** One question and its answer. It reads its own answer, so earlier turns rest while a new one streams. */
 export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
   const answer = useAnswer(id);
+  // What stands under a finished answer is drawn after its last words, not in one long task with them.
+  const wasStreaming = useDeferredValue(answer?.status === 'streaming');
   if (!answer) return null;
   const { title, createdAt, cachedAt, status, blocks } = answer;
-  const ended = status !== 'streaming';
+  const ended = status !== 'streaming' && !wasStreaming;
   return (
     <View style={styles.turn}>
       {!(first && isToday(createdAt)) && (
