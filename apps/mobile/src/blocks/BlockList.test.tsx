@@ -96,6 +96,15 @@ it('keeps the lead quote until the model’s first word, and pictures until the 
   expect(screen.getByText('1932')).toBeOnTheScreen();
 });
 
+it('draws blocks that arrive together one after another', async () => {
+  jest.useFakeTimers();
+  await render(<BlockList answer={answerOf([], 'streaming')} />);
+  await screen.rerender(<BlockList answer={answerOf([facts, { ...facts, id: 'more' }])} />);
+  expect(screen.getAllByText('1932')).toHaveLength(1);
+  await act(() => jest.advanceTimersByTime(1));
+  expect(screen.getAllByText('1932')).toHaveLength(2);
+});
+
 it('does not keep pictures waiting for a slow model', async () => {
   jest.useFakeTimers();
   await render(<BlockList answer={answerOf([opening({ text: '' }), facts], 'streaming')} />);

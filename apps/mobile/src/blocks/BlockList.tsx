@@ -7,6 +7,7 @@ import type { Evidence } from './citations/context';
 import { EvidenceSheet } from './citations/EvidenceSheet';
 import { Glide } from './Glide';
 import { OpeningSlot } from './OpeningSlot';
+import { useOneByOne } from './use-one-by-one';
 import { useOpening } from './use-opening';
 
 const FIRST_FRAME_BLOCKS = 2;
@@ -44,7 +45,9 @@ export function BlockList({ answer, blocks, children }: Props) {
   const [sheet, setSheet] = useState<{ evidence: Evidence; visible: boolean }>();
   const [show] = useState(() => (evidence: Evidence) => setSheet({ evidence, visible: true }));
   // A stored answer shows its top a frame before the rest.
-  const whole = useDeferredValue(true, live);
+  const pastFirstFrame = useDeferredValue(true, live);
+  const count = useOneByOne(rest.length);
+  const whole = pastFirstFrame && count === rest.length;
 
   const checked = streaming && answer.request.kind === 'ask' && answer.sources.length > 0;
   const propsOf = (block: Block, growing: boolean) => ({
@@ -63,12 +66,12 @@ export function BlockList({ answer, blocks, children }: Props) {
           {opening && <BlockView {...propsOf(opening, !written)} />}
         </OpeningSlot>
       )}
-      {(whole ? rest : rest.slice(0, FIRST_FRAME_BLOCKS)).map((block, index) => {
+      {rest.slice(0, pastFirstFrame ? count : FIRST_FRAME_BLOCKS).map((block, index) => {
         const props = propsOf(block, streaming && block === rest.at(-1) && block.type === 'text');
         if (!live) return <BlockView key={block.id} {...props} />;
         return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
       })}
-      {whole && children ? <View style={styles.under}>{children}</View> : null}
+      {pastFirstFrame && children ? <View style={[styles.under, !whole && styles.waiting]}>{children}</View> : null}
       {sheet && <EvidenceSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
     </View>
   );
@@ -79,5 +82,6 @@ const styles = StyleSheet.create({
   // gap, so each block brings the margin under it.
   list: Platform.select({ web: { display: 'block' } as unknown as ViewStyle, default: {} }),
   flush: { marginBottom: -space.md },
+  waiting: { display: 'none' },
   under: { gap: space.md },
 });
