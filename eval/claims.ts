@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
 import { createJudge, type Verdict } from '../apps/server/src/claims/judge.ts';
 import { createMeaningComparer, type CompareMeaning } from '../apps/server/src/claims/meaning/meaning.ts';
@@ -147,11 +148,12 @@ export async function run(options: RunOptions): Promise<Figure[]> {
   const compare = createMeaningComparer({ config, log: pino(), onClose: (release) => void releases.push(release) });
   // The server goes by wording when the models are late, which would blur this figure.
   const insist: CompareMeaning = async (comparison) => {
-    for (let tries = 0; tries < 8; tries++) {
+    for (let tries = 0; tries < 120; tries++) {
       const meaning = await compare(comparison);
       if (meaning) return meaning;
+      await sleep(5000);
     }
-    throw new Error('The models did not answer. Let the server download them, or name their folders.');
+    throw new Error('The models did not download or answer in time. Run it again, or name their folders.');
   };
   try {
     return [...figures, ...(await measure('models', cases, insist))];

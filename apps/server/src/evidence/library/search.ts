@@ -84,9 +84,7 @@ export function searchLibrary(shelves: Shelf[], request: SearchRequest): Library
     !named.includes(reading) &&
     named.some(
       ({ candidate: chosen }) =>
-        chosen.link?.mention === reading.candidate.link?.mention &&
-        (chosen.coverage > reading.candidate.coverage + 0.15 ||
-          (sides.length > 0 && reading.candidate.document.form === chosen.document.form)),
+        chosen.link?.mention === reading.candidate.link?.mention && chosen.coverage > reading.candidate.coverage + 0.15,
     );
   // A pack can hold one article under several titles.
   const isCopy = (reading: Reading, at: number) =>

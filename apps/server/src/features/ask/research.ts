@@ -1,7 +1,8 @@
 import { shortName, type BlockOf, type RequestOf } from '@visual-ai-answer/contract';
+import { bareTitle } from '../../evidence/library/classify.ts';
 import { isMedical } from '../../evidence/question/intent.ts';
 import { isHealthAuthority } from '../../evidence/ranking/web.ts';
-import type { Findings } from '../../evidence/types.ts';
+import type { Findings, Passage, Subject } from '../../evidence/types.ts';
 import type { Writing } from '../answers/writer.ts';
 import { asksAboutBackground, withStoryReports } from '../news/follow-up.ts';
 import { topicOf } from '../news/search.ts';
@@ -26,6 +27,15 @@ function withNewsFirst(findings: Findings): Findings {
   if (topic.terms.every((term) => term === 'world')) return { ...findings, subjects: [], passages: reports };
   const subjects = findings.subjects.filter(({ kind }) => kind !== 'country');
   return { ...findings, subjects, passages: [...new Set([...reports, ...findings.passages])] };
+}
+
+function suitsScene(passage: Passage, scene: Scene): boolean {
+  const { shape, subjects } = scene;
+  if (shape === 'steps') return bearsOnTask(passage, scene);
+  // Beside the Nile, the Amazon is not "Amazon (company)".
+  const isNamesake = ({ title, citation }: Subject) =>
+    passage.title.startsWith(`${bareTitle(title)} (`) && passage.url !== citation.url;
+  return shape !== 'comparison' || !subjects.some(isNamesake);
 }
 
 /** On medicine, only a health authority may give steps or a dose. */
@@ -78,7 +88,7 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   const scene = await sceneOf(findings, parts.library);
   const detail = await detailOf(scene, medical, parts);
   const detailAt = scene.shape === 'comparison' ? 0 : 1;
-  const passages = findings.passages.filter((passage) => scene.shape !== 'steps' || bearsOnTask(passage, scene));
+  const passages = findings.passages.filter((passage) => suitsScene(passage, scene));
   for (const passage of passages.toSpliced(detailAt, 0, ...(detail?.passages ?? []))) {
     sources.add(passage, room - sources.size);
   }
