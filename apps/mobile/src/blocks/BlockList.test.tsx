@@ -105,6 +105,12 @@ it('draws blocks that arrive together one after another', async () => {
   expect(screen.getAllByText('1932')).toHaveLength(2);
 });
 
+it('draws a stored answer without such pauses', async () => {
+  jest.useFakeTimers();
+  await render(<BlockList answer={answerOf([facts, { ...facts, id: 'more' }])} />);
+  expect(screen.getAllByText('1932')).toHaveLength(2);
+});
+
 it('does not keep pictures waiting for a slow model', async () => {
   jest.useFakeTimers();
   await render(<BlockList answer={answerOf([opening({ text: '' }), facts], 'streaming')} />);

@@ -24,8 +24,8 @@ export function useOpening(answer: Answer, blocks: Block[]) {
   const movedOn = begun && (first.claims !== undefined || rest.some(({ type }) => type === 'text'));
   const written = !streaming || movedOn || (!first && rest.length > 0);
 
-  const [released, setReleased] = useState(false);
   const urgent = answer.request.kind !== 'ask' || rest.some(({ type }) => type === 'help');
+  const [released, setReleased] = useState(written || urgent);
   if (!released && (written || urgent)) setReleased(true);
 
   const progress = begun ? first.payload.text.length : 0;
