@@ -90,3 +90,7 @@ test.for([
 ] as const)('no road leads from %s to %s', async ([from, to]) => {
   expect(await overlandKm(from, to)).toBeUndefined();
 });
+
+test('a place that has only a short entry has points of interest', async () => {
+  expect((await sights('lat=36.41&lon=25.43&r=15000')).join()).toContain('Akrotiri');
+});

@@ -8,8 +8,9 @@ const GUIDE_REACH_KM = 60;
 
 /** The guide's sights by rank, then the pack's. */
 export function pointsOfInterest(places: Places, point: Point, km: number) {
-  const fromGuide = places
-    .guideAround(point, km + GUIDE_REACH_KM)
+  const fromGuide = [places.guideAround, places.townEntriesAround]
+    .map((around) => around(point, km + GUIDE_REACH_KM))
+    .flat()
     .flatMap(({ sights }) => sights.map(({ name, at, kind }, rank) => ({ name, ...at, category: kind, rank })))
     .filter((sight) => distanceKm(point, sight) <= km)
     .sort((a, b) => a.rank - b.rank);
