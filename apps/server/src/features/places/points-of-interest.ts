@@ -8,13 +8,13 @@ const GUIDE_REACH_KM = 60;
 
 /** The guide's sights by rank, then the pack's. */
 export function pointsOfInterest(places: Places, point: Point, km: number) {
-  const fromGuide = [places.guideAround, places.townEntriesAround]
-    .map((around) => around(point, km + GUIDE_REACH_KM))
-    .flat()
+  const fromGuide = places
+    .guideAround(point, km + GUIDE_REACH_KM)
     .flatMap(({ sights }) => sights.map(({ name, at, kind }, rank) => ({ name, ...at, category: kind, rank })))
-    .filter((sight) => distanceKm(point, sight) <= km)
     .sort((a, b) => a.rank - b.rank);
-  return distinctSights([...fromGuide, ...places.packSightsAround(point, km)], MOST_POINTS).map(
+  const fromTowns = places.townEntriesAround(point, km + GUIDE_REACH_KM).flatMap(({ sights }) => sights);
+  const guided = [...fromGuide, ...fromTowns].filter((sight) => distanceKm(point, sight) <= km);
+  return distinctSights([...guided, ...places.packSightsAround(point, km)], MOST_POINTS).map(
     ({ name, lat, lon, category }) => ({ osmId: null, name, lat, lon, category }),
   );
 }
