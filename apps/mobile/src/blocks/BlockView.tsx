@@ -9,8 +9,7 @@ import {
 } from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { directionOf } from '../features/skills/direction';
-import { ErrorBoundary, Notice, SectionHeading, space } from '../ui';
+import { directionOf, ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
 import { Inline } from './markdown/Inline';
 import { sectionGlyph } from './section-icons';

@@ -1,12 +1,13 @@
 import type { PartOf } from '@visual-ai-answer/contract';
 import { Image } from 'expo-image';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useRef, useState, type ComponentRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePictureUrl } from '../../data';
 import { openPage } from '../../platform/browser';
-import { Button, column, EmptyState, FullScreen, PhotoCard, space, Text, ThemeProvider } from '../../ui';
+import { Button, column, EmptyState, FullScreen, Icon, PhotoCard, space, Text, ThemeProvider } from '../../ui';
 
 interface ViewerProps {
   uri: string;
@@ -61,6 +62,11 @@ export function Photo({ photo, title, caption }: PartOf<'photo'>) {
     <>
       <PhotoCard
         {...{ uri, credit, title, caption }}
+        artwork={
+          <View style={styles.missing}>
+            <Icon icon={ImageIcon} size={36} color="onPhoto" />
+          </View>
+        }
         height={Math.round(cardWidth / ratio)}
         label="Open the photo full screen"
         onPress={() => setOpen(true)}
@@ -86,4 +92,8 @@ export function Photo({ photo, title, caption }: PartOf<'photo'>) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, words: { ...column, gap: space.sm, padding: space.gutter } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  missing: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.4 },
+  words: { ...column, gap: space.sm, padding: space.gutter },
+});

@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment } from 'react';
 import { Text as Run, View } from 'react-native';
-import { Button, Card, Divider, haptics, makeStyles, Notice, space, Text } from '../../ui';
-import { directionOf } from './direction';
+import { Button, Card, directionOf, Divider, haptics, makeStyles, Notice, space, Text } from '../../ui';
 import type { ReviewedEdit } from './use-result';
 
 interface Props {

@@ -1,8 +1,7 @@
 import type { Idea } from '@visual-ai-answer/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
-import { Card, copy, IconButton, NumberBadge, space, Text } from '../../ui';
-import { directionOf } from './direction';
+import { Card, copy, directionOf, IconButton, NumberBadge, space, Text } from '../../ui';
 
 export function Ideas({ ideas }: { ideas: Idea[] }) {
   return ideas.map(({ title, detail }, index) => (
