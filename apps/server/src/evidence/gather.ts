@@ -7,7 +7,7 @@ import type { LibraryFindings } from './library/search.ts';
 import { chooseQuote, fixQuote, mergeEvidence } from './merge.ts';
 import { isMedical } from './question/intent.ts';
 import { focusOf, understand } from './question/understand.ts';
-import { rankResults } from './ranking/web.ts';
+import type { RankedResult } from './ranking/web.ts';
 import { createSourceHealth } from './source-health.ts';
 import type { ArticleSource, Evidence, EvidenceSource, Findings, Passage, Question } from './types.ts';
 
@@ -67,7 +67,7 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
       let held = await library.search({ text: focusOf(asked.text), language: asked.language });
       const question = { ...asked, aboutNow: asked.aboutNow || held.namesLivingPerson };
       const lists: Passage[][] = [];
-      let results = rankResults(question, held.query, lists, platform.now());
+      let results: RankedResult[] = [];
       let quote = chooseQuote(question, held, results, platform.now());
       let shown: Findings['lead'];
       // A guess at a misspelt word may be wrong, and on medicine an authority is worth the wait.
@@ -97,7 +97,7 @@ export function createGather({ platform, library, sources, deadlineMs = 2_500 }:
           lists.flat().some(({ title, text }) => words(`${title} ${text}`).includes(typed));
         if (held.query.mended.some(isKnown))
           held = await library.search({ text: focusOf(asked.text), language: asked.language, asTyped: true });
-        results = rankResults(question, held.query, lists, platform.now());
+        if (lists.length > 0) results = await library.rankResults(question, held.query, lists, platform.now());
         quote = chooseQuote(question, held, results, platform.now());
       }
       return {

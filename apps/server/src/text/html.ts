@@ -1,8 +1,9 @@
 import { decodeHTML } from 'entities';
+import { onOneLine } from './sentences.ts';
 
 /** The text of a fragment of HTML, on one line. */
 export function plainText(html: string): string {
-  return decodeHTML(html.replace(/<(?:br|\/p|\/li|\/div)\b[^<>]*>/gi, ' ').replace(/<\/?[a-z][^<>]*>/gi, ''))
-    .replace(/\s+/g, ' ')
-    .trim();
+  return onOneLine(
+    decodeHTML(html.replace(/<(?:br|\/p|\/li|\/div)\b[^<>]*>/gi, ' ').replace(/<\/?[a-z][^<>]*>/gi, '')),
+  );
 }

@@ -53,3 +53,8 @@ export function shorten(text: string, maxChars: number): string {
   const lastSpace = text.lastIndexOf(' ', maxChars - 1);
   return `${text.slice(0, lastSpace > maxChars / 2 ? lastSpace : maxChars - 1).toWellFormed()}…`;
 }
+
+/** Leaves single spaces alone: replacing each of them takes several times as long. */
+export function onOneLine(text: string): string {
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+}

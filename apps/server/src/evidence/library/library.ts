@@ -25,6 +25,7 @@ export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
 
   return {
     search: call('search'),
+    rankResults: call('rankResults'),
     keep: call('keep'),
     subjectNamed: call('subjectNamed'),
     photoOf: call('photoOf'),

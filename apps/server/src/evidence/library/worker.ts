@@ -1,5 +1,6 @@
 import { workerData } from 'node:worker_threads';
 import { releaseMemory } from '../../memory.ts';
+import { rankResults } from '../ranking/web.ts';
 import type { LibraryDocument } from './document.ts';
 import { keepArticles } from './live-shelf.ts';
 import { backgroundFor, chronicleOf, documentNamed } from './look-up.ts';
@@ -13,6 +14,8 @@ const { shelves, liveDb } = openShelves((workerData as [unknown, ShelfFiles])[1]
 
 const tasks = {
   search: (request: SearchRequest) => searchLibrary(shelves, request),
+  /** Here rather than on the main thread, which in a burst has every first word to send. */
+  rankResults,
   /** Stores articles that were loaded live. Nothing of the question that led to them is stored. */
   keep: (articles: LibraryDocument[]) => keepArticles(liveDb, articles, maxLiveBytes),
   /** `context` tells namesakes apart. */

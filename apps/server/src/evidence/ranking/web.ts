@@ -17,6 +17,8 @@ const forum =
   /(?:^|[./-])(?:reddit|quora|mumsnet|netmums|facebook|tiktok|instagram|youtube|twitter|stackexchange|forums?|community|boards?|threads?)(?:[./-]|$)/;
 const yearMs = 365 * 86_400_000;
 const sentenceChars = 700;
+/** Six can be used, and the library may have a better copy of some. */
+const maxResults = 8;
 
 export function isHealthAuthority(url: string): boolean {
   return healthAuthority.test(new URL(url).hostname);
@@ -71,7 +73,8 @@ export function rankResults(question: Question, query: Query, lists: Passage[][]
 
   const best = scored
     .sort((a, b) => b.score - a.score)
-    .filter(({ draft }, at) => scored.findIndex((other) => other.draft.url === draft.url) === at);
+    .filter(({ draft }, at) => scored.findIndex((other) => other.draft.url === draft.url) === at)
+    .slice(0, maxResults);
   let hasLead = false;
   return best.map(({ draft, sentences, mayQuote }, at) => {
     // About now, a lead from further down could be one that a newer result has overtaken.

@@ -1,10 +1,10 @@
 import { sourceRefsOf, withoutCitations, type Claim, type Source } from '@visual-ai-answer/contract';
 import type { Passage } from '../../evidence/types.ts';
-import { splitSentences } from '../../text/sentences.ts';
+import { onOneLine, splitSentences } from '../../text/sentences.ts';
 
 /** On one line and without footnote marks, a passage cannot pass for another source in the prompt. */
 function flatten(text: string): string {
-  return withoutCitations(text).replace(/\s+/g, ' ').trim();
+  return onOneLine(withoutCitations(text));
 }
 
 /** The numbered sources of one answer, one for each address. A number never changes and a passage only grows. */
