@@ -1,3 +1,4 @@
+import { recordTestFor } from '../evidence/ranking/superlatives.ts';
 import { agrees, sameKind } from '../quantities/agreement.ts';
 import { findFigures } from '../quantities/figures.ts';
 import { misattaches } from './attachment.ts';
@@ -97,6 +98,16 @@ function changesRank(claim: Stretch, { sentences }: Match): boolean {
   });
 }
 
+const worldRecord = /\b(?:is|are) the (\w{3,}est \w+) in the world\b|^The (\w{3,}est \w+) in the world is\b/;
+
+/** The tallest in a country, or once the tallest, is not the tallest in the world. */
+function widensRecord({ text }: Stretch, { sentences }: Match): boolean {
+  const record = worldRecord.exec(text)?.slice(1).join('');
+  const statesRecord = record ? recordTestFor(`the ${record} in the world`) : undefined;
+  if (!record || !statesRecord || !sentences.some((sentence) => sentence.text.includes(record))) return false;
+  return !sentences.some((sentence) => statesRecord(sentence.text));
+}
+
 /** Whether a passage has a claim's words and yet says something else with them. */
 export function conflicts(statement: Statement, match: Match): boolean {
   const [closest] = match.sentences;
@@ -105,6 +116,7 @@ export function conflicts(statement: Statement, match: Match): boolean {
   // A loose paraphrase shares too little with its passage for one word to turn it round.
   const isClose = match.unsaid.length <= 1;
   if (isClose && reverses(match, claim, closest)) return true;
+  if (widensRecord(claim, match)) return true;
   if (changesRank(claim, match) || (match.unsaid.length <= 2 && swapsRoles(claim, match.sentences))) return true;
   if (
     misattaches(

@@ -11,6 +11,8 @@ const passages = {
   'Varn Bridge': 'The bridge is 1,991 m long and 35 m wide. It links the town of Orla with the Grey Islands in Sweden.',
   Earth: 'Earth has a diameter of 12,756 km. Owls hunt mice.',
   Mars: 'Mars has a diameter of 6,792 km.',
+  Spires: 'Keel Spire is the tallest building in Tessia, and the seventh-tallest in the world.',
+  Needles: 'Orm Needle, which was opened in 2010, is the tallest building in the world.',
 };
 const sources = Object.entries(passages).map(([title, passage], at) => ({
   n: at + 1,
@@ -124,4 +126,9 @@ describe('names in another language', () => {
   ])('may not be invented (%s): %s', async (language, text) => {
     expect(await verdictOn(text, language)).toBe('withdrawn');
   });
+});
+
+test('a national record does not bear out a world record', async () => {
+  expect(await verdictOn('The tallest building in the world is Keel Spire [7].')).not.toEqual(cited);
+  expect(await verdictOn('The tallest building in the world is Orm Needle [8].')).toEqual(cited);
 });

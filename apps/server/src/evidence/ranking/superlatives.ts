@@ -7,6 +7,7 @@ const askedRank = /\b(?:second|third|fourth|fifth)[ -]\w{3,}est \w+/i;
 const lesserRecord =
   /\b(?:second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d+(?:st|nd|rd|th)|(?:one|some) of the|among the)[ -][^,;]+|\w+ of (?:these|those|them)\b/gi;
 const neutral = new Set(['and', 'of', 'known', 'living', 'total', 'successful'].map(stem));
+const standingRecord = /\b(?:is|are|remains|has been) (?:\w+ )?(?:the )?(?:\w+['’]s )?\w{3,}est\b/;
 const pastRecord = /\b(?:was|were|stood|became|until|formerly|once|when|surpass\w+)\b/i;
 
 /**
@@ -20,7 +21,7 @@ export function recordTestFor(question: string): ((sentence: string) => boolean)
   if (!degree) return undefined;
   const isOfNow = !/\b(?:was|were|did|first|ever|\d{4})\b/i.test(question);
   return (sentence) => {
-    if (isOfNow && pastRecord.test(sentence)) return false;
+    if (isOfNow && pastRecord.test(sentence) && !standingRecord.test(sentence)) return false;
     const stated = sentence.replace(lesserRecord, '');
     if (/\bworld\b/i.test(question) && !/\b(?:world|earth)\b/i.test(stated)) return false;
     const held = words(stated).map(stem);

@@ -1,6 +1,7 @@
 import {
   localTimeAt,
   openingBlockId,
+  withoutCitations,
   type Block,
   type BlockOf,
   type Claim,
@@ -26,6 +27,8 @@ function settleOpening(opening: BlockOf<'text'>, claims: Claim[], found: Researc
     emit(claims.length > 0 ? { ...lead, id: 'lead' } : lead);
     return sayAsOf(lead, found, writing);
   }
+  // A bare "Earth" says less than the verdict that it would replace.
+  if (found.verdict && !withoutCitations(opening.payload.text).trim().includes(' ')) return emit(found.verdict);
   const answerRestsOn = sources.citedBy(claims.filter(({ support }) => support.length > 0).slice(0, 1));
   const needsDate = claims.length > 0 && !/\bas of \d{4}/i.test(opening.payload.text);
   const asOf = needsDate && asOfSentence(question, answerRestsOn.length > 0 ? answerRestsOn : sources.all, now);

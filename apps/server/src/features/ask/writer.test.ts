@@ -285,6 +285,11 @@ describe('visuals come from data, whatever the model writes', () => {
     expect(model.requests[0].prompt).toContain(verdict);
   });
 
+  test('a one-word reply does not replace the figures that settle it', async () => {
+    model.play({ reply: 'Varn' });
+    expect(opening(await ana.ask('Varn Tower or Oster Tower: which is taller?'))).toContain('112 metres');
+  });
+
   test('a slow model is not waited for, nor asked for the table that data gives', async () => {
     server.services.model.isSlow = true;
     onTestFinished(() => void delete server.services.model.isSlow);
