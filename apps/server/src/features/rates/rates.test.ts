@@ -29,9 +29,11 @@ test('rates are refreshed once a day, and a bad reply keeps the old ones with th
   const fresh = await afterRefresh();
   expect(fresh.rates).toMatchObject({ EUR: 2, ZAR: bundledRates.rates.ZAR });
   expect(fresh.fetchedAt > bundledRates.fetchedAt).toBe(true);
+  const dayOf = ({ fetchedAt }) =>
+    new Date(fetchedAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
   const saidOf = async (question: string) => (await ana.ask(question)).answer.blocks[0].payload.text;
-  expect(await saidOf('5 dollars in euros')).toContain(`€10**, at the rate of ${fresh.fetchedAt.slice(0, 10)}`);
-  expect(await saidOf('5 dollars in rand')).toContain(bundledRates.fetchedAt.slice(0, 10));
+  expect(await saidOf('5 dollars in euros')).toContain(`€10**, at the rate of ${dayOf(fresh)}`);
+  expect(await saidOf('5 dollars in rand')).toContain(dayOf(bundledRates));
   reply = quotesAt(3);
   expect(await afterRefresh()).toEqual(fresh);
   server.skipTime(DAY);
