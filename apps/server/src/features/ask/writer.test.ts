@@ -29,6 +29,7 @@ const articles = [
   article('Ida Marr', painter, {
     text: `${painter}\n== Career ==\nIn 1862, she opened a studio of her own.\n== Legacy ==\nIn 1890, a fan named a rose after her.`,
   }),
+  article('BT Mast', 'The BT Mast is a steel tower in Exampleland. It is 80 metres tall.'),
   article('Exampleland', 'Exampleland is a country in the mountains. The president of Exampleland is Ada Quill.'),
 ];
 const page = (host, title, content, publishedDate?) => ({ url: `https://${host}/page`, title, content, publishedDate });
@@ -283,6 +284,12 @@ describe('visuals come from data, whatever the model writes', () => {
     const verdict = '**Varn Tower** has the greater height: 112 metres [2], against 56 metres [1] for Oster Tower.';
     expect(events.find(({ payload }) => payload?.text).payload.text).toBe(verdict);
     expect(model.requests[0].prompt).toContain(verdict);
+  });
+
+  test('a column is headed by the bare name, also one that opens with initials', async () => {
+    model.play({ reply: 'Varn Tower is taller [1].' });
+    const asked = await ana.ask('Varn Tower or the BT Mast: which is taller?');
+    expect(blockOf(asked, 'comparison').payload.columns).toEqual(['Varn Tower', 'BT Mast']);
   });
 
   test('a one-word reply does not replace the figures that settle it', async () => {

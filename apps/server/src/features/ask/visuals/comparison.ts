@@ -85,7 +85,7 @@ export function comparisonFrom({ shape, subjects, findings: { question } }: Scen
         return cells ? [{ label: row[0]?.label ?? '', cells }] : [];
       });
       const header = names.map((name) =>
-        name.replace(/^(?:the |an? )?(.)(?![A-Z])/, (_, first: string) => first.toUpperCase()),
+        name.replace(/^(?:the|an?) /, '').replace(/^.(?![A-Z])/, (first) => first.toUpperCase()),
       );
       const lines = cited.map(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
       const payload = comparisonOf([['', ...header], ...lines], false);
