@@ -66,8 +66,15 @@ test('sights come best first and within the radius', async () => {
 test('a pack’s firms, parish churches, lost buildings and duplicates are left out', async () => {
   const fromPack = server.services.places.packSightsAround({ lat: 46.05, lon: 14.5 }, 8);
   expect(distinctSights(fromPack, 10).map(({ name }) => name)).toEqual(['Ljubljana Castle', 'Dragon Bridge']);
-  const served = await sights('lat=46.05&lon=14.5&r=8000');
-  expect(served.filter((name) => /Castle|Dragon/.test(name))).toEqual(['Ljubljana Castle', 'Dragon Bridge']);
+  expect(await sights('lat=46.05&lon=14.5&r=8000')).toEqual([
+    'Ljubljana Castle',
+    'Triple Bridge',
+    'Ljubljana Central Market',
+    'Dragon Bridge',
+    'Tivoli City Park',
+    'Ljubljana Cathedral',
+    'Metelkova',
+  ]);
 });
 
 test.for(['/poi?lat=&lon=1', '/poi?lat=91&lon=1', '/poi?lat=1&lon=1&r=9999999', `/places?q=${'a'.repeat(201)}`])(
