@@ -22,6 +22,8 @@ const timesAsMuch = /^(?: times(?= (?:as|the|that|more|less|\w+['’]s|(?!after|
 const times = (figure: Figure, factor: number) =>
   figure.readings.map(({ value, step }) => ({ value: value * factor, step: step * factor }));
 
+const isWithin = (figures: Figure[], index: number) => figures.some(({ start, end }) => start <= index && index < end);
+
 /** The hedge and unit that a figure would have in the place of these characters. */
 function figureInPlaceOf(text: string, start: number, end: number): Figure | undefined {
   const from = Math.max(0, start - 20);
@@ -33,7 +35,7 @@ function figureInPlaceOf(text: string, start: number, end: number): Figure | und
 function looseFigures(text: string, taken: Figure[]): Figure[] {
   return Array.from(text.matchAll(loosePattern)).flatMap(({ 0: word, index }) => {
     const end = index + word.length;
-    const figure = !taken.some((each) => each.start <= index && index < each.end) && figureInPlaceOf(text, index, end);
+    const figure = !isWithin(taken, index) && figureInPlaceOf(text, index, end);
     if (!figure) return [];
     const value = looseWords[word.toLowerCase()] ?? NaN;
     const readings = times(figure, value).map((each) => ({ ...each, step: value === 2 ? 1 : each.step }));
@@ -96,7 +98,7 @@ function refined(figure: Figure, text: string): Figure {
 export function findClaimFigures(text: string, english = true): Figure[] {
   const fractions = fractionsIn(text);
   const figures = withPowers(text, findFigures(text, english))
-    .filter(({ start }) => !fractions.some((fraction) => fraction.start <= start && start < fraction.end))
+    .filter(({ start }) => !isWithin(fractions, start))
     .map((figure) => refined(figure, text));
   return [...figures, ...fractions, ...looseFigures(text, figures)].sort((a, b) => a.start - b.start);
 }

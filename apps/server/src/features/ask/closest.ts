@@ -60,9 +60,9 @@ export function closestSentences(found: Research): Closest[] {
 
     const [coverage, fits, isDictionary] = [shareIn(`${title} ${text}`), isFit(text), publisher === 'WordNet'];
     const isClose = coverage >= LEAST_COVERAGE && (fits || wanted === 'explanation' || wanted === 'place');
+    const namesDoer = () => wanted === 'person' && /^\p{Lu}/u.test(title) && (termCount < 4 || runIn(text) === 1);
+    const matchesInFull = coverage === 1 && fits && (!isDictionary || namesDoer());
     // An article on something else must match in full, and adds nothing to a lead quote.
-    const namesDoer = wanted === 'person' && /^\p{Lu}/u.test(title) && (termCount < 4 || runIn(text) === 1);
-    const matchesInFull = coverage === 1 && fits && (!isDictionary || namesDoer);
     const isWelcome = isOwn || (!lead && (!(licence ?? isDictionary) || matchesInFull));
     // A question in another language shares only its names with the text.
     const isForeign = question.language !== 'en' && (isOwn || rank === 0);

@@ -20,7 +20,7 @@ export function sayAsOf({ claims = [] }: Block, { question, sources }: Research,
 
 function quoteOf(sentence: Passage, { sources }: Research): BlockOf<'text'> | undefined {
   sources.add(sentence);
-  return quoteBlock(sentence, sentence.text, sources);
+  return quoteBlock(sentence.url, sentence.text, sources);
 }
 
 function quotesOf(found: Research): BlockOf<'text'>[] {

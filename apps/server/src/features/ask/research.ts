@@ -24,7 +24,7 @@ function withNewsFirst(findings: Findings): Findings {
   const reports = findings.passages.filter(({ story }) => story);
   const topic = reports.length > 0 ? topicOf(findings.question) : undefined;
   if (!topic?.asksForNews) return findings;
-  if (topic.terms.every((term) => term === 'world')) return { ...findings, subjects: [], passages: reports };
+  if (topic.asksForHeadlines) return { ...findings, subjects: [], passages: reports };
   const subjects = findings.subjects.filter(({ kind }) => kind !== 'country');
   return { ...findings, subjects, passages: [...new Set([...reports, ...findings.passages])] };
 }
@@ -57,7 +57,7 @@ export async function research(request: RequestOf<'ask'>, { emit, signal, thread
   function showLead({ passage, sentence }: NonNullable<Findings['lead']>): void {
     if (lead || (medical && !mayQuote(passage.url, sentence))) return;
     sources.add(passage);
-    lead = quoteBlock(passage, sentence, sources);
+    lead = quoteBlock(passage.url, sentence, sources);
     emit({ type: 'sources', sources: sources.all });
     if (lead) emit(lead);
   }

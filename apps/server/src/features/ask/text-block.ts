@@ -1,6 +1,5 @@
 import { openingBlockId, sourceRefsOf, type BlockOf, type Claim } from '@visual-ai-answer/contract';
 import { bareTitle } from '../../evidence/library/classify.ts';
-import type { Passage } from '../../evidence/types.ts';
 import type { SourceList } from './source-list.ts';
 
 export function textBlock(text: string, id = openingBlockId): BlockOf<'text'> {
@@ -15,14 +14,11 @@ export function claimBlock(claim: Claim, id = openingBlockId): BlockOf<'text'> {
 const opensWithPronoun = /^(?:It|Its|He|His|She|Her)\b|^[^,]{0,90}(?:, \p{Lu}\p{L}+)?, s?he /u;
 
 /** A source's own words. Those that call their subject "he" or "it" come after the source's title. */
-export function quoteBlock(
-  { title, url }: Passage,
-  sentence: string,
-  sources: SourceList,
-): BlockOf<'text'> | undefined {
+export function quoteBlock(url: string, sentence: string, sources: SourceList): BlockOf<'text'> | undefined {
   const claim = sources.cite(url, sentence);
-  if (!claim) return undefined;
-  const name = bareTitle(sources.at(url)?.title ?? title).replace(/ [-–|] .*/, '');
+  const source = sources.at(url);
+  if (!claim || !source) return undefined;
+  const name = bareTitle(source.title).replace(/ [-–|] .*/, '');
   const text = opensWithPronoun.test(sentence) && !sentence.includes(name) ? `${name}: ${claim.text}` : claim.text;
   return { ...claimBlock({ ...claim, text }), icon: 'quote', payload: { text, quote: true } };
 }

@@ -29,22 +29,17 @@ async function answerFromEvidence(request: RequestOf<'ask'>, writing: Writing, p
 
   const detail = found.detail?.build(sources);
   const quotes = hasModel ? [] : openWithoutModel(found, detail, writing);
-  const shownFirst = hasModel && parts.model.isSlow && detail && standsAlone(detail) ? detail : undefined;
+  const dataGoesFirst = hasModel && parts.model.isSlow;
+  const shownFirst = dataGoesFirst && detail && standsAlone(detail) ? detail : undefined;
   const pictures = showPictures(found.scene, sources, writing, parts).then((closing) => {
-    if (!hasModel || !parts.model.isSlow) return closing;
+    if (!dataGoesFirst) return closing;
     [shownFirst ?? [], closing].flat().forEach(emit);
     return [];
   });
   const written = new Map<string, Block['type']>();
+  const shape = shownFirst ? 'plain' : found.scene.shape;
   try {
-    if (hasModel)
-      await writeWithModel(
-        request,
-        found,
-        { pictures, written, shape: shownFirst ? 'plain' : found.scene.shape },
-        writing,
-        parts,
-      );
+    if (hasModel) await writeWithModel(request, found, { pictures, written, shape }, writing, parts);
   } finally {
     // What comes from data stands even when the model breaks off.
     const closing = await pictures;

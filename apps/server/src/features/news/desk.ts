@@ -63,7 +63,7 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
 
   async function search(question: Question): Promise<Passage[]> {
     const topic = topicOf(question);
-    if (topic.asksForNews && topic.terms.every((term) => term === 'world')) return headlines();
+    if (topic.asksForHeadlines) return headlines();
     const ids = index.search(topic, now().getTime());
     if (ids.length === 0) return [];
 

@@ -41,7 +41,8 @@ export function topicOf({ text, keywords, language, aboutNow }: Question) {
     .map(searchable)
     .filter((term) => !fillers.has(term));
   const asksForNews = asked.some((term) => newsWords.has(term)) || newsPhrase.test(text);
-  return { terms, names, asksForNews, aboutNow: aboutNow || asksForNews };
+  const asksForHeadlines = asksForNews && terms.every((term) => term === 'world');
+  return { terms, names, asksForNews, asksForHeadlines, aboutNow: aboutNow || asksForNews };
 }
 export type Topic = ReturnType<typeof topicOf>;
 

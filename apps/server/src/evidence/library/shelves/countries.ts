@@ -86,6 +86,7 @@ function toDocument(country: Country): LibraryDocument {
   const continent = continentOf(country);
   const region = (country.subregion || continent).replace('Caribbean', 'the Caribbean');
   const demonym = country.demonyms.eng?.m;
+  const records = areaRecordsOf(country);
   const { root, suffixes } = country.idd;
   const sentences = [
     `${opening} is a ${country.landlocked ? 'landlocked ' : ''}${country.independent ? 'country' : 'territory'} in ${region}${region.includes(continent) ? '' : `, in ${continent}`}.`,
@@ -96,7 +97,7 @@ function toDocument(country: Country): LibraryDocument {
     country.area > 0 ? `${opening} has an area of ${area}.` : '',
     statement(['time zone', ''], name, onlyZoneOf(country)),
     statement(['calling code', ''], name, root ? [suffixes.length === 1 ? root + suffixes[0] : root] : []),
-    ...areaRecordsOf(country),
+    ...records,
   ];
   const facts = [
     { label: 'Capital', value: country.capital.join(', ') },
@@ -109,7 +110,7 @@ function toDocument(country: Country): LibraryDocument {
     title: country.name.common,
     aliases: [
       ...namesOfCountry(country).flatMap((each) => [each, each.replace(/^Republic of /, '')]),
-      ...areaRecordsOf(country).flatMap(titlesIn),
+      ...records.flatMap(titlesIn),
       ...Object.values(country.translations).map(({ common }) => common),
       ...(demonym && country.independent
         ? ['people', 'money', 'currency', 'capital'].map((noun) => `${demonym} ${noun}`)

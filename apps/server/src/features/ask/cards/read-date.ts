@@ -1,4 +1,5 @@
 import { localTimeAt } from '@visual-ai-answer/contract';
+import { onOneLine } from '../../../text/sentences.ts';
 import { regionOf, type Asked } from './card.ts';
 
 const namedDays: [RegExp, string][] = [
@@ -36,5 +37,5 @@ export async function readDate(
   if (!found) return undefined;
   const [year, month, day] = (['year', 'month', 'day'] as const).map((part) => found.start.get(part) ?? 1);
   const date = [String(year).padStart(4, '0'), ...[month, day].map((part) => String(part).padStart(2, '0'))].join('-');
-  return { date, rest: said.replace(found.text, ' ').replace(/\s+/g, ' ').trim() };
+  return { date, rest: onOneLine(said.replace(found.text, ' ')) };
 }
