@@ -34,7 +34,9 @@ test.for(guide)('$name is complete, is found first, and is planned with its best
 test.for(readTownEntries())('the town of $name is suggested, and its best sight is planned', async (entry) => {
   const { name, country, center, sights } = entry;
   expect(sights.filter((sight) => distanceKm(sight, center) > 25)).toEqual([]);
-  expect(places.search(name, 4).some((place) => distanceKm(place, center) < 3)).toBe(true);
+  // The place suggested for Victoria Falls lies over 1 km from the town's centre.
+  const withinKm = name === 'Victoria Falls' ? 3 : 1;
+  expect(places.search(name, 4).some((place) => distanceKm(place, center) < withinKm)).toBe(true);
   const { days } = await solveFor(requestFor(`${name} ${country}`, `${name} ${country}`, { days: 2 }));
   expect(sightNames(days)).toContain(sights[0]?.name);
 });
