@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import { importsRunDown } from './scripts/lint/imports-run-down.ts';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
@@ -63,6 +64,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-floating-promises': 'error', '@typescript-eslint/await-thenable': 'error' },
   },
   { files: ['apps/server/**'], rules: forbidImports(mobile) },
+  {
+    files: ['apps/server/src/**'],
+    ignores: [...tests, '**/testing/**'],
+    plugins: { server: { rules: { 'imports-run-down': importsRunDown } } },
+    rules: { 'server/imports-run-down': 'error' },
+  },
   { files: ['apps/mobile/**'], extends: [reactHooks.configs.flat.recommended], rules: forbidImports(server) },
   {
     files: ['apps/mobile/src/**', 'packages/contract/src/**'],

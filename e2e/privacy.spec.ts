@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { listReports } from '../apps/server/src/features/reports/command.ts';
-import { readConfig } from '../apps/server/src/config.ts';
+import { readConfig } from '../apps/server/src/base/settings/config.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
-import { createJudge, type Verdict } from '../apps/server/src/claims/judge.ts';
-import { createMeaningComparer, type CompareMeaning } from '../apps/server/src/claims/meaning/meaning.ts';
-import { readConfig } from '../apps/server/src/config.ts';
-import { splitSentences } from '../apps/server/src/text/sentences.ts';
+import { createJudge, type Verdict } from '../apps/server/src/engine/verify/judge.ts';
+import { createMeaningComparer, type CompareMeaning } from '../apps/server/src/engine/verify/meaning/meaning.ts';
+import { readConfig } from '../apps/server/src/base/settings/config.ts';
+import { splitSentences } from '../apps/server/src/base/language/sentences.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { plantFault } from './support/plant-fault.ts';
 import { halves, readLines } from './support/data.ts';

@@ -1,6 +1,6 @@
-import { understand } from '../apps/server/src/evidence/question/understand.ts';
-import type { Inquiry } from '../apps/server/src/evidence/types.ts';
-import { terms } from '../apps/server/src/text/words.ts';
+import { understand } from '../apps/server/src/engine/retrieve/question/understand.ts';
+import type { Inquiry } from '../apps/server/src/engine/retrieve/types.ts';
+import { terms } from '../apps/server/src/base/language/words.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { halves, readLines, readText } from './support/data.ts';
 

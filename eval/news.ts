@@ -5,7 +5,7 @@ import { termsOf } from '../apps/server/src/features/news/article.ts';
 import { readFeed } from '../apps/server/src/features/news/feeds/read-feed.ts';
 import { summaryOf } from '../apps/server/src/features/news/feeds/wording.ts';
 import { cluster } from '../apps/server/src/features/news/stories/cluster.ts';
-import { DAY } from '../apps/server/src/time.ts';
+import { DAY } from '../apps/server/src/base/time.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { dataPath, halves, readLines, readText } from './support/data.ts';
 

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { articleParams, articlesReply, toArticle } from '../apps/server/src/evidence/wikimedia/articles.ts';
-import { createWikimedia } from '../apps/server/src/evidence/wikimedia/client.ts';
-import { commonsPictures } from '../apps/server/src/evidence/wikimedia/commons.ts';
-import { wikidataFacts } from '../apps/server/src/evidence/wikimedia/facts.ts';
-import { openMeteoReply, reportOf } from '../apps/server/src/features/weather/weather.ts';
-import { OutsideError } from '../apps/server/src/net/download.ts';
-import { membersReply } from '../apps/server/src/pack/build/pages.ts';
+import { articleParams, articlesReply, toArticle } from '../apps/server/src/engine/wikimedia/articles.ts';
+import { createWikimedia } from '../apps/server/src/engine/wikimedia/client.ts';
+import { commonsPictures } from '../apps/server/src/engine/wikimedia/commons.ts';
+import { wikidataFacts } from '../apps/server/src/engine/wikimedia/facts.ts';
+import { openMeteoReply, reportOf } from '../apps/server/src/engine/exact/forecasts.ts';
+import { OutsideError } from '../apps/server/src/base/net/download.ts';
+import { membersReply } from '../apps/server/src/features/pack/pages.ts';
 import { listenOnLoopback } from '../apps/server/testing/loopback.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { readLines } from './support/data.ts';

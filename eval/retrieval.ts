@@ -1,8 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createGather } from '../apps/server/src/evidence/gather.ts';
-import { openLibrary } from '../apps/server/src/evidence/library/library.ts';
-import type { Findings } from '../apps/server/src/evidence/types.ts';
+import { createGather } from '../apps/server/src/engine/retrieve/gather.ts';
+import { openLibrary } from '../apps/server/src/engine/retrieve/library/library.ts';
+import type { Findings } from '../apps/server/src/engine/retrieve/types.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { packPlatform } from './evidence/library.ts';
 import { holdsAnswer, questionSets, type Sample } from './evidence/questions.ts';

@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import type { SkillInput } from '@visual-ai-answer/contract';
-import { splitSentences } from '../apps/server/src/text/sentences.ts';
+import { splitSentences } from '../apps/server/src/base/language/sentences.ts';
 import { clientOf } from '../apps/server/testing/client.ts';
 import { spawnServer } from '../apps/server/testing/server-process.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';

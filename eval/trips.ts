@@ -1,5 +1,5 @@
 import { paces } from '@visual-ai-answer/contract';
-import { readGuide } from '../apps/server/src/features/trips/guide/read.ts';
+import { readGuide } from '../apps/server/src/engine/places/guide/read.ts';
 import { minutesBy } from '../apps/server/src/features/trips/planner/travel.ts';
 import { excessOverBest } from '../apps/server/src/features/trips/testing/brute-force.ts';
 import { openPlanner, stopsOfKind } from '../apps/server/src/features/trips/testing/planning.ts';

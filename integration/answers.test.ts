@@ -1,6 +1,6 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import { describe, expect, test, vi } from 'vitest';
-import { DAY } from '../apps/server/src/time.ts';
+import { DAY } from '../apps/server/src/base/time.ts';
 import { eventually, type Phone } from './support/phone.ts';
 import { REPLY, setUp } from './support/set-up.ts';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { newAnswer, settled, type Answer } from '@visual-ai-answer/contract';
 import { describe, expect, test, vi } from 'vitest';
-import { insertAnswer } from '../apps/server/src/features/answers/store.ts';
-import { recordAnswer } from '../apps/server/src/features/sync/changes.ts';
-import { DAY, MINUTE } from '../apps/server/src/time.ts';
+import { insertAnswer } from '../apps/server/src/engine/answers/store.ts';
+import { recordAnswer } from '../apps/server/src/engine/answers/changes.ts';
+import { DAY, MINUTE } from '../apps/server/src/base/time.ts';
 import { eventually } from './support/phone.ts';
 import { setUp } from './support/set-up.ts';
 

@@ -1,9 +1,9 @@
 // Fits the sentence ranker on the tuning halves and writes its weights: node eval/evidence/fit-ranker.ts DATA_FOLDER
 import { writeFileSync } from 'node:fs';
-import { openShelves } from '../../apps/server/src/evidence/library/open-shelves.ts';
-import { shortlist } from '../../apps/server/src/evidence/library/search.ts';
-import { stockShelves } from '../../apps/server/src/evidence/library/stock.ts';
-import { answerChances, dot, type RankerWeights } from '../../apps/server/src/evidence/ranking/ranker.ts';
+import { openShelves } from '../../apps/server/src/engine/retrieve/library/open-shelves.ts';
+import { shortlist } from '../../apps/server/src/engine/retrieve/library/search.ts';
+import { stockShelves } from '../../apps/server/src/engine/retrieve/library/stock.ts';
+import { answerChances, dot, type RankerWeights } from '../../apps/server/src/engine/retrieve/ranking/ranker.ts';
 import { packPlatform } from './library.ts';
 import { holdsAnswer, questionSets } from './questions.ts';
 
@@ -89,4 +89,4 @@ for (let epoch = 0; epoch < epochs; epoch += 1) {
 const rounded = JSON.stringify(weights, (_, value: unknown) =>
   typeof value === 'number' ? Number(value.toFixed(3)) : value,
 );
-writeFileSync(new URL('../../apps/server/src/evidence/ranking/weights.json', import.meta.url), rounded);
+writeFileSync(new URL('../../apps/server/src/engine/retrieve/ranking/weights.json', import.meta.url), rounded);

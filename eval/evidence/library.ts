@@ -1,6 +1,6 @@
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import type { LibraryPlatform } from '../../apps/server/src/evidence/library/stock.ts';
+import type { LibraryPlatform } from '../../apps/server/src/engine/retrieve/library/stock.ts';
 import type { RunOptions } from '../../bench/support/figure.ts';
 import { dataPath } from '../support/data.ts';
 

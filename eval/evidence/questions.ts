@@ -1,4 +1,4 @@
-import { fold } from '../../apps/server/src/text/words.ts';
+import { fold } from '../../apps/server/src/base/language/words.ts';
 import type { RunOptions } from '../../bench/support/figure.ts';
 import { halves, readLines } from '../support/data.ts';
 

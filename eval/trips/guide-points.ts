@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
-import { placeKey, withoutQualifier } from '../../apps/server/src/features/places/names.ts';
-import { readGuide, readTownEntries } from '../../apps/server/src/features/trips/guide/read.ts';
+import { placeKey, withoutQualifier } from '../../apps/server/src/engine/places/names.ts';
+import { readGuide, readTownEntries } from '../../apps/server/src/engine/places/guide/read.ts';
 import type { RunOptions } from '../../bench/support/figure.ts';
 import { dataPath, readText } from '../support/data.ts';
 

@@ -2,7 +2,7 @@ import type { User } from '@visual-ai-answer/contract';
 import { createData } from '../../apps/mobile/src/data/create-data.ts';
 import { shelves } from '../../apps/mobile/src/data/store/shelf.ts';
 import { nodeEnvironment, sqliteAt } from '../../apps/mobile/src/data/testing/environment.ts';
-import { DAY } from '../../apps/server/src/time.ts';
+import { DAY } from '../../apps/server/src/base/time.ts';
 import type { Random } from './random.ts';
 import { responseOf, type Call, type Reply, type World } from './world.ts';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { MINUTE, SECOND } from '../../apps/server/src/time.ts';
+import { MINUTE, SECOND } from '../../apps/server/src/base/time.ts';
 import { createDevice, type Device, type Packet } from './device.ts';
 import { createLedger } from './ledger.ts';
 import { seededRandom } from './random.ts';

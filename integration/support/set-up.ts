@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach } from 'vitest';
 import type { Environment } from '../../apps/mobile/src/data/environment.ts';
-import { MINUTE } from '../../apps/server/src/time.ts';
+import { MINUTE } from '../../apps/server/src/base/time.ts';
 import { startModelStandIn } from '../../apps/server/testing/model-stand-in.ts';
 import { startServer } from '../../apps/server/testing/server.ts';
 import { phoneOf } from './phone.ts';

@@ -17,12 +17,12 @@ import { shareRoutes } from './features/share/routes.ts';
 import { syncRoutes } from './features/sync/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
 import { webRoutes } from './features/web/routes.ts';
-import { acceptFirst } from './net/accept-first.ts';
-import { sendProblem } from './problems.ts';
-import { Refusal } from './refusal.ts';
-import type { App } from './routes.ts';
+import { acceptFirst } from './base/http/accept-first.ts';
+import { sendProblem } from './base/http/problems.ts';
+import { Refusal } from './base/http/refusal.ts';
+import type { App } from './base/http/app.ts';
 import type { Services } from './services.ts';
-import { SECOND } from './time.ts';
+import { SECOND } from './base/time.ts';
 
 const allFeatures: ((app: App, services: Services) => Promise<void> | void)[] = [
   operationRoutes,

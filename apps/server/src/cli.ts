@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { readConfig, SettingsError } from './config.ts';
+import { readConfig, SettingsError } from './base/settings/config.ts';
 
 interface Command {
   usage: string;
@@ -23,7 +23,7 @@ const commands: Record<string, Command> = {
   pack: {
     usage: 'pack FOLDER',
     summary: 'Build a current pack from Wikipedia, Wikivoyage and Commons',
-    run: async (args) => (await import('./pack/build/command.ts')).runPackCommand(args, readConfig(process.env)),
+    run: async (args) => (await import('./features/pack/command.ts')).runPackCommand(args, readConfig(process.env)),
   },
   backup: {
     usage: 'backup FILE',

@@ -9,7 +9,7 @@ import { startFeedStandIn } from '../testing/feed-stand-in.ts';
 import { sampleNews } from '../testing/sample-news.ts';
 import { holdAsks, scriptAsks } from '../testing/scripted-writer.ts';
 import { startServer } from '../testing/server.ts';
-import { MINUTE } from './time.ts';
+import { MINUTE } from './base/time.ts';
 
 const database = await createTestDatabase();
 const settings = { DATABASE_URL: database.url, ASKS_PER_10_MIN: '2' };

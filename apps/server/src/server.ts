@@ -1,8 +1,8 @@
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
-import { idleSettings, SettingsError, type Config } from './config.ts';
-import { openPlatform, type Platform, type Surroundings } from './platform.ts';
-import type { App } from './routes.ts';
+import { idleSettings, SettingsError, type Config } from './base/settings/config.ts';
+import { openPlatform, type Platform, type Surroundings } from './base/platform.ts';
+import type { App } from './base/http/app.ts';
 import { createServices, type Services } from './services.ts';
 
 /** Room for a burst of connections to wait, where the default would have them resend after a second. */

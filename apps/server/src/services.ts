@@ -1,25 +1,26 @@
-import { createClaimChecker } from './claims/checker.ts';
-import { createEvidence } from './evidence/evidence.ts';
-import { openLibrary } from './evidence/library/library.ts';
-import { createWikimedia } from './evidence/wikimedia/client.ts';
-import { sharedQuota } from './evidence/wikimedia/quota.ts';
-import { createAnswers } from './features/answers/answers.ts';
-import type { Writers } from './features/answers/writer.ts';
-import { askWriter } from './features/ask/writer.ts';
+import { createClaimChecker } from './engine/verify/checker.ts';
+import { createComposer } from './engine/compose/composer.ts';
+import { createRetrieval } from './engine/retrieve/retrieval.ts';
+import { openLibrary } from './engine/retrieve/library/library.ts';
+import { createWikimedia } from './engine/wikimedia/client.ts';
+import { sharedQuota } from './engine/wikimedia/quota.ts';
+import { createAnswers } from './engine/answers/answers.ts';
+import type { Writers } from './engine/writing.ts';
+import { askWriter } from './engine/converse/writer.ts';
 import { createCodes } from './features/auth/codes.ts';
 import { createSessions } from './features/auth/sessions.ts';
-import { createMedia } from './features/media/media.ts';
+import { createMedia } from './engine/media/media.ts';
 import { createNewsDesk } from './features/news/desk.ts';
 import { newsWriter } from './features/news/writer.ts';
-import { forgetLapsedLimits } from './features/operations/rate-limit.ts';
-import { openPlaces } from './features/places/places.ts';
-import { createRates } from './features/rates/rates.ts';
+import { forgetLapsedLimits } from './base/rate-limit.ts';
+import { openPlaces } from './engine/places/places.ts';
+import { createRates } from './engine/exact/rates.ts';
 import { skillWriter } from './features/skills/writer.ts';
 import { tripWriter } from './features/trips/writer.ts';
-import { createWeather } from './features/weather/weather.ts';
-import { createAnswerModel } from './model/choose-model.ts';
-import type { Platform } from './platform.ts';
-import { HOUR } from './time.ts';
+import { createWeather } from './engine/exact/forecasts.ts';
+import { createAnswerModel } from './engine/model/choose-model.ts';
+import type { Platform } from './base/platform.ts';
+import { HOUR } from './base/time.ts';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -33,9 +34,23 @@ export async function createServices(platform: Platform) {
   const rates = await createRates(platform);
   const weather = createWeather(platform);
   const news = createNewsDesk({ platform, media });
-  const evidence = createEvidence({ platform, library, wikimedia, news: news.source });
+  const retrieval = createRetrieval({ platform, library, wikimedia, news: news.source });
+  const compose = createComposer();
 
-  const parts = { platform, library, places, media, model, claims, wikimedia, rates, weather, news, evidence };
+  const parts = {
+    platform,
+    library,
+    places,
+    media,
+    model,
+    claims,
+    wikimedia,
+    rates,
+    weather,
+    news,
+    retrieval,
+    compose,
+  };
   const writers: Writers = {
     ask: askWriter(parts),
     skill: skillWriter(parts),

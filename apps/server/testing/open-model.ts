@@ -3,9 +3,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { readConfig } from '../src/config.ts';
-import type { Prompt } from '../src/model/answer-model.ts';
-import { createAnswerModel } from '../src/model/choose-model.ts';
+import { readConfig } from '../src/base/settings/config.ts';
+import type { Prompt } from '../src/engine/model/answer-model.ts';
+import { createAnswerModel } from '../src/engine/model/choose-model.ts';
 
 export const promptOf = (content: string, maxTokens = 100): Prompt => ({
   system: 'Answer briefly.',

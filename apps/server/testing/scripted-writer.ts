@@ -1,6 +1,6 @@
 import { openingBlockId, type ContentEvent } from '@visual-ai-answer/contract';
-import type { Writing } from '../src/features/answers/writer.ts';
-import { DAY } from '../src/time.ts';
+import type { Writing } from '../src/engine/writing.ts';
+import { DAY } from '../src/base/time.ts';
 import type { TestServer } from './server.ts';
 
 export function delta(text: string): ContentEvent {

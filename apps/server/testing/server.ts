@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signedInSchema } from '@visual-ai-answer/contract';
-import { readConfig } from '../src/config.ts';
+import { readConfig } from '../src/base/settings/config.ts';
 import { serve } from '../src/server.ts';
 import { clientOf } from './client.ts';
 import { createTestDatabase } from './database.ts';

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { terms } from '../src/text/words.ts';
+import { terms } from '../src/base/language/words.ts';
 import { listenOnLoopback } from './loopback.ts';
 
 export interface WikiPage {

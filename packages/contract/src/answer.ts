@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { blockSchema, type Block } from './blocks/block.ts';
-import { failureSchema, noticeSchema, type AnswerEvent, type BlockEvent } from './events.ts';
+import { failureSchema, stepSchema, type AnswerEvent, type BlockEvent } from './events.ts';
+import { noticeSchema } from './notices.ts';
 import { instant } from './primitives.ts';
 import { answerRequestSchema, type AnswerRequest } from './request.ts';
 import { sourceSchema } from './source.ts';
@@ -15,6 +16,7 @@ export const answerSchema = z.object({
   title: z.string(),
   status: z.enum(['streaming', 'complete', 'incomplete', 'failed']),
   stage: z.string().optional(),
+  steps: z.array(stepSchema).optional(),
   failure: failureSchema.optional(),
   blocks: z.array(blockSchema),
   sources: z.array(sourceSchema),
@@ -66,6 +68,12 @@ export function hasContent(block: Block): boolean {
   return block.type !== 'text' || block.payload.text.trim() !== '';
 }
 
+function withItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+  return items.some(({ id }) => id === item.id)
+    ? items.map((other) => (other.id === item.id ? item : other))
+    : [...items, item];
+}
+
 /** Blocks that an event leaves alone keep their identity, so a screen redraws only the one that changed. */
 export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
   switch (event.type) {
@@ -78,9 +86,7 @@ export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
     case 'remove':
       return blocks.filter((block) => block.id !== event.id);
     default:
-      return blocks.some((block) => block.id === event.id)
-        ? blocks.map((block) => (block.id === event.id ? event : block))
-        : [...blocks, event];
+      return withItem(blocks, event);
   }
 }
 
@@ -90,7 +96,7 @@ export function applyEvent(answer: Answer, event: AnswerEvent): Answer {
     case 'sources':
       return { ...answer, sources: event.sources };
     case 'stage':
-      return { ...answer, stage: event.stage };
+      return { ...answer, stage: event.stage, ...(event.step && { steps: withItem(answer.steps ?? [], event.step) }) };
     case 'title':
       return { ...answer, title: event.title };
     case 'notice': {

@@ -22,8 +22,11 @@ function sortedKeys(_key: string, value: unknown): unknown {
 
 function inputsOf(request: AnswerRequest): unknown[] {
   switch (request.kind) {
-    case 'ask':
-      return [normalizeQuestion(request.text), request.parentId, request.locale?.toLowerCase(), request.timeZone];
+    case 'ask': {
+      const { id, kind, refresh, retryOf, text, parentId, locale, timeZone, ...scope } = request;
+      const narrowed = Object.values(scope).some((value) => value !== undefined) ? [scope] : [];
+      return [normalizeQuestion(text), parentId, locale?.toLowerCase(), timeZone, ...narrowed];
+    }
     case 'skill':
       return [request.skill, request.text, request.targetLang?.toLowerCase(), request.options ?? {}];
     case 'trip':

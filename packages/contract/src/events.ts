@@ -1,12 +1,22 @@
 import { z } from 'zod';
 import { blockSchema, type Block } from './blocks/block.ts';
+import { noticeSchema } from './notices.ts';
 import { instant } from './primitives.ts';
 import { sourceSchema } from './source.ts';
 import { tripDaySchema, tripSchema } from './trips/plan.ts';
 
-/** Says what an answer lacks or why it looks as it does. The app shows `message` as it is. */
-export const noticeSchema = z.object({ code: z.string(), message: z.string() });
-export type Notice = z.infer<typeof noticeSchema>;
+/** One piece of work on the way to an answer, such as a search. The same `id` again replaces it. */
+export const stepSchema = z.object({
+  id: z.string(),
+  /** The name of the tool that does it. */
+  tool: z.string(),
+  /** What it works on: a query, a page's title, a sum. */
+  label: z.string(),
+  status: z.enum(['planned', 'running', 'done', 'failed']),
+  /** How many pages it found or read. */
+  pages: z.int().nonnegative().optional(),
+});
+export type Step = z.infer<typeof stepSchema>;
 
 export const failureSchema = z.object({ code: z.enum(['busy', 'failed']), message: z.string().optional() });
 export type Failure = z.infer<typeof failureSchema>;
@@ -29,7 +39,7 @@ export const answerEventSchema = z.discriminatedUnion('type', [
   deltaEvent,
   removeEvent,
   z.object({ type: z.literal('sources'), sources: z.array(sourceSchema) }),
-  z.object({ type: z.literal('stage'), stage: z.string() }),
+  z.object({ type: z.literal('stage'), stage: z.string(), step: stepSchema.optional() }),
   z.object({ type: z.literal('title'), title: z.string() }),
   noticeSchema.extend({ type: z.literal('notice') }),
   z.object({ type: z.literal('suggestions'), suggestions: z.array(z.string()) }),

@@ -1,6 +1,8 @@
 export const limits = {
   questionChars: 2_000,
   skillChars: 8_000,
+  chosenSites: 10,
+  blockedSites: 200,
   tripDays: 14,
   travelers: 9,
   codeDigits: 6,

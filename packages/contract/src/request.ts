@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { siteSchema } from './preferences.ts';
 import { skillInputSchema } from './skills.ts';
 import { tripRequestSchema } from './trips/request.ts';
 
@@ -53,7 +54,17 @@ const questionSchema = z
   .max(limits.questionChars, `A question can be up to ${limits.questionChars} characters long`);
 
 export const answerRequestSchema = z.discriminatedUnion('kind', [
-  z.object({ ...common, kind: z.literal('ask'), text: questionSchema, parentId: answerIdSchema.nullish() }),
+  z.object({
+    ...common,
+    kind: z.literal('ask'),
+    text: questionSchema,
+    parentId: answerIdSchema.nullish(),
+    depth: z.enum(['quick', 'deep']).optional(),
+    /** Keeps the question to these sites. */
+    sites: z.array(siteSchema).max(limits.chosenSites).optional(),
+    /** The town that "near me" means, once the user has agreed to name it. */
+    near: z.string().trim().min(1).max(200).optional(),
+  }),
   skillInputSchema.safeExtend({ ...common, kind: z.literal('skill') }),
   z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),
   z.object({ ...common, kind: z.literal('news'), storyId: z.string().min(1).max(100) }),

@@ -12,5 +12,7 @@ export const sourceSchema = z.object({
   date: z.string().nullable().default(null),
   /** Set when the passage is an extract under a licence that asks for notice. */
   licence: z.string().optional(),
+  /** An attachment has a source for each page that is used. */
+  page: z.int().positive().optional(),
 });
 export type Source = z.infer<typeof sourceSchema>;

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer } from '../../../testing/server.ts';
-import { DAY } from '../../time.ts';
+import { DAY } from '../../base/time.ts';
 
 const model = await startModelStandIn({ reply: 'A short reply.' });
 const server = await startServer({ MODEL_URL: model.url, ASKS_PER_10_MIN: '1000' });

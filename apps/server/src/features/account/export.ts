@@ -1,6 +1,6 @@
 import type { User } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { parseAnswer } from '../answers/store.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { parseAnswer } from '../../engine/answers/store.ts';
 import { reportRows } from '../reports/reports.ts';
 import { linkRows } from '../share/links.ts';
 import { listBookmarks } from '../sync/bookmarks.ts';

@@ -3,7 +3,7 @@ import { shareLinkSchema, type Operation } from '@visual-ai-answer/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer } from '../../../testing/server.ts';
-import { DAY, isoAfter } from '../../time.ts';
+import { DAY, isoAfter } from '../../base/time.ts';
 
 const SECRET = 'marmalade';
 const model = await startModelStandIn({ reply: `All about ${SECRET}.` });

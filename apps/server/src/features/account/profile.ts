@@ -1,6 +1,6 @@
 import type { User } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { Refusal } from '../../refusal.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { Refusal } from '../../base/http/refusal.ts';
 import { findUser } from '../auth/users.ts';
 
 export async function profileOf(db: Database, userId: string): Promise<User> {

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { currencyCode, userSchema } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { contentOfType, noContent } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { contentOfType, noContent } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 import { exportOf } from './export.ts';
 import { profileOf, setCurrency } from './profile.ts';

@@ -14,9 +14,9 @@ import * as fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { delta, holdAsks, paragraph, scriptAsks } from '../../../testing/scripted-writer.ts';
 import { startServer, type SignedIn, type TestServer } from '../../../testing/server.ts';
-import { DAY, MINUTE } from '../../time.ts';
-import { dropLogsBefore } from './event-log.ts';
-import { AnswerFailure } from './writer.ts';
+import { DAY, MINUTE } from '../../base/time.ts';
+import { dropLogsBefore } from '../../engine/answers/event-log.ts';
+import { AnswerFailure } from '../../engine/writing.ts';
 
 const question = { kind: 'ask', text: 'how tall is it' };
 const isDelta = (event: AnswerEvent) => event.type === 'delta';

@@ -1,11 +1,11 @@
 import { answerEventSchema, answerIdSchema, answerRequestSchema, answerSchema } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { Refusal } from '../../refusal.ts';
-import { noContent } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { noContent } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
-import { notFound } from './admission.ts';
+import { notFound } from '../../engine/answers/admission.ts';
 import { sendEvents } from './sse.ts';
 
 const params = z.object({ id: answerIdSchema });

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply } from 'fastify';
-import { SECOND } from '../../time.ts';
-import type { EventStream } from './answers.ts';
-import type { Batch } from './event-log.ts';
+import { SECOND } from '../../base/time.ts';
+import type { EventStream } from '../../engine/answers/answers.ts';
+import type { Batch } from '../../engine/answers/event-log.ts';
 
 /** Proxies and phones drop a connection that stays silent for long. */
 const KEEP_ALIVE_MS = 10 * SECOND;

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import type { Config } from '../../config.ts';
-import { Refusal } from '../../refusal.ts';
+import type { Config } from '../../base/settings/config.ts';
+import { Refusal } from '../../base/http/refusal.ts';
 
 const TIMEOUT_MS = 10_000;
 

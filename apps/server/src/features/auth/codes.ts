@@ -1,14 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { limits, type Address } from '@visual-ai-answer/contract';
 import { sql } from 'kysely';
-import type { Platform } from '../../platform.ts';
-import { Refusal } from '../../refusal.ts';
-import { DAY, HOUR, isoAfter, MINUTE } from '../../time.ts';
-import { createRateLimit } from '../operations/rate-limit.ts';
+import type { Platform } from '../../base/platform.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { DAY, HOUR, isoAfter, MINUTE } from '../../base/time.ts';
+import { createRateLimit } from '../../base/rate-limit.ts';
 import { chooseSenders } from './code-senders.ts';
 import { textOf } from './users.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     sign_in_codes: { address_hash: string; code_hash: string; tries: number; expires_at: string };
   }

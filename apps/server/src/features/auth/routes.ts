@@ -7,10 +7,10 @@ import {
   type Address,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { clientOf } from '../../net/addresses.ts';
-import { Refusal } from '../../refusal.ts';
-import { noContent } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { clientOf } from '../../base/net/addresses.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { noContent } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 import type { Sessions } from './sessions.ts';
 import { currencyOf, findOrCreateUser } from './users.ts';

@@ -3,12 +3,12 @@ import { JWTExpired } from 'jose/errors';
 import { SignJWT } from 'jose/jwt/sign';
 import { jwtVerify } from 'jose/jwt/verify';
 import { LRUCache } from 'lru-cache';
-import type { Platform } from '../../platform.ts';
-import { Refusal } from '../../refusal.ts';
-import { DAY, isoAfter, SECOND } from '../../time.ts';
+import type { Platform } from '../../base/platform.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { DAY, isoAfter, SECOND } from '../../base/time.ts';
 import { findUser } from './users.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     sessions: { id: string; user_id: string; expires_at: string };
   }

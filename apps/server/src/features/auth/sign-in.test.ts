@@ -4,8 +4,8 @@ import { renewedTokenHeader, signedInSchema } from '@visual-ai-answer/contract';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { clientOf } from '../../../testing/client.ts';
 import { startServer, type TestServer } from '../../../testing/server.ts';
-import { sqliteFile } from '../../db/database.ts';
-import { DAY, HOUR, MINUTE } from '../../time.ts';
+import { sqliteFile } from '../../base/db/database.ts';
+import { DAY, HOUR, MINUTE } from '../../base/time.ts';
 import { findOrCreateUser } from './users.ts';
 
 let server: TestServer;

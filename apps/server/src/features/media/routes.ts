@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { Refusal } from '../../refusal.ts';
-import { contentOfType } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { contentOfType } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 
 export function mediaRoutes(app: App, { media }: Services): void {

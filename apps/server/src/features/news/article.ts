@@ -1,6 +1,6 @@
-import { carriesMeaning } from '../../evidence/question/understand.ts';
-import { stem, words } from '../../text/words.ts';
-import { DAY, HOUR } from '../../time.ts';
+import { carriesMeaning } from '../../engine/retrieve/question/understand.ts';
+import { stem, words } from '../../base/language/words.ts';
+import { DAY, HOUR } from '../../base/time.ts';
 
 /** A story is one of today's while its latest report is younger than this. */
 export const TODAY_MS = 36 * HOUR;

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { NewsStory } from '@visual-ai-answer/contract';
-import type { EvidenceSource, Passage, Question } from '../../evidence/types.ts';
-import type { Platform } from '../../platform.ts';
-import { isoAfter, SECOND } from '../../time.ts';
-import type { Media } from '../media/picture.ts';
-import { repeat } from '../operations/repeat.ts';
+import type { EvidenceSource, Passage, Question } from '../../engine/retrieve/types.ts';
+import type { Platform } from '../../base/platform.ts';
+import { isoAfter, SECOND } from '../../base/time.ts';
+import type { Media } from '../../engine/media/picture.ts';
+import { repeat } from '../../base/repeat.ts';
 import { TODAY_MS } from './article.ts';
 import { feedsToPoll } from './feeds/publishers.ts';
 import { bearingOn, turningPoints } from './page/selection.ts';

@@ -3,8 +3,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startFeedStandIn, type Script } from '../../../testing/feed-stand-in.ts';
 import { sampleNews } from '../../../testing/sample-news.ts';
 import { startServer } from '../../../testing/server.ts';
-import { understand } from '../../evidence/question/understand.ts';
-import { DAY } from '../../time.ts';
+import { understand } from '../../engine/retrieve/question/understand.ts';
+import { DAY } from '../../base/time.ts';
 
 const patiently = { timeout: 30_000 };
 

@@ -1,4 +1,4 @@
-import type { Passage } from '../../evidence/types.ts';
+import type { Passage } from '../../engine/retrieve/types.ts';
 import type { Report } from './article.ts';
 
 /** The headline is part of the passage, as it is often all that a feed gives. */

@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
-import { download, OutsideError } from '../../net/download.ts';
-import { userAgent } from '../../net/user-agent.ts';
-import type { Platform } from '../../platform.ts';
-import { DAY, isoAfter, SECOND } from '../../time.ts';
-import type { Media } from '../media/picture.ts';
+import { download, OutsideError } from '../../base/net/download.ts';
+import { userAgent } from '../../base/net/user-agent.ts';
+import type { Platform } from '../../base/platform.ts';
+import { DAY, isoAfter, SECOND } from '../../base/time.ts';
+import type { Media } from '../../engine/media/picture.ts';
 import { KEEP_MS, type Report } from './article.ts';
 import { feedId } from './feeds/links.ts';
 import { allArticles, feedStates, hasArticlesToDrop, saveEdition, saveFeedState, type FeedState } from './store.ts';

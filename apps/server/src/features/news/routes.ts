@@ -1,5 +1,5 @@
 import { newsStoriesSchema } from '@visual-ai-answer/contract';
-import type { App } from '../../routes.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 
 export function newsRoutes(app: App, { news }: Services): void {

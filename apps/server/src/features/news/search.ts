@@ -1,5 +1,5 @@
-import type { Question } from '../../evidence/types.ts';
-import { DAY } from '../../time.ts';
+import type { Question } from '../../engine/retrieve/types.ts';
+import { DAY } from '../../base/time.ts';
 import { splitTerms, termsOf, type Article } from './article.ts';
 
 /** These ask for news without saying about what. */

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { NewsStory } from '@visual-ai-answer/contract';
-import type { Database, Tables } from '../../db/tables.ts';
+import type { Database, Tables } from '../../base/db/tables.ts';
 import { oldestFirst, type Article } from './article.ts';
 import type { Edition } from './stories/edition.ts';
 import { storyOf, type Story } from './stories/story.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     /** What the last good reply of a feed was. `undated` is JSON. The id is a hash, as an address may hold a key. */
     news_feeds: {

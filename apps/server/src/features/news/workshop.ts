@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import type { Tinypool } from 'tinypool';
-import { SECOND } from '../../time.ts';
+import { SECOND } from '../../base/time.ts';
 import type * as tasks from './worker.ts';
 
 type Tasks = typeof tasks;

@@ -11,7 +11,7 @@ import { startFeedStandIn } from '../../../testing/feed-stand-in.ts';
 import { startModelStandIn, type ModelStandIn } from '../../../testing/model-stand-in.ts';
 import { sampleNews } from '../../../testing/sample-news.ts';
 import { startServer, type SignedIn, type TestServer } from '../../../testing/server.ts';
-import { HOUR, MINUTE } from '../../time.ts';
+import { HOUR, MINUTE } from '../../base/time.ts';
 
 const eruption = {
   title: 'Volcano erupts in Iceland',

@@ -6,8 +6,8 @@ import { clientOf } from '../../../testing/client.ts';
 import { createTestDatabase } from '../../../testing/database.ts';
 import { scriptAsks } from '../../../testing/scripted-writer.ts';
 import { startServer } from '../../../testing/server.ts';
-import { readConfig } from '../../config.ts';
-import { pictureStoreOf } from '../media/media.ts';
+import { readConfig } from '../../base/settings/config.ts';
+import { pictureStoreOf } from '../../engine/media/media.ts';
 import { backUp, restore } from './backup.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'answer-backup-'));

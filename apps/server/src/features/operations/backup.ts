@@ -5,13 +5,13 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { sql, type Kysely } from 'kysely';
 import { z } from 'zod';
-import { SettingsError, type Config } from '../../config.ts';
-import { isPostgres, openDatabase, sqliteFile } from '../../db/database.ts';
-import { readTable, tableNames, type Row } from '../../db/dump.ts';
-import { listMigrations, migrate } from '../../db/migrate.ts';
-import type { Database } from '../../db/tables.ts';
-import { pictureStoreOf } from '../media/media.ts';
-import { createLog } from './log.ts';
+import { SettingsError, type Config } from '../../base/settings/config.ts';
+import { isPostgres, openDatabase, sqliteFile } from '../../base/db/database.ts';
+import { readTable, tableNames, type Row } from '../../base/db/dump.ts';
+import { listMigrations, migrate } from '../../base/db/migrate.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { pictureStoreOf } from '../../engine/media/media.ts';
+import { createLog } from '../../base/log.ts';
 
 // A backup is gzipped JSON lines that either database can take: a header, batches of rows, then pictures.
 const FORMAT = 'visual-ai-answer backup 1';

@@ -3,8 +3,8 @@ import { decodeJwt } from 'jose';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { scriptAsks } from '../../../testing/scripted-writer.ts';
 import { startServer } from '../../../testing/server.ts';
-import { readConfig } from '../../config.ts';
-import { thirdParties } from './third-parties.ts';
+import { readConfig } from '../../base/settings/config.ts';
+import { thirdParties } from '../../base/settings/third-parties.ts';
 
 const server = await startServer({ LOG_LEVEL: 'trace' });
 afterAll(server.close);

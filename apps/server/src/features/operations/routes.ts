@@ -1,12 +1,12 @@
 import { serverConfigSchema } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { isLoopback } from '../../net/addresses.ts';
-import { Refusal } from '../../refusal.ts';
-import { contentOfType } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { isLoopback } from '../../base/net/addresses.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { contentOfType } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
-import { thirdParties } from './third-parties.ts';
+import { thirdParties } from '../../base/settings/third-parties.ts';
 
 export function operationRoutes(app: App, { platform, answers, codes, model }: Services): void {
   const { config, db, metrics, fingerprint } = platform;

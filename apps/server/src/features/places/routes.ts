@@ -1,10 +1,10 @@
 import { foundPlaceSchema, placeSchema, sightCategories } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { cell } from '../../pack/cells.ts';
-import { Refusal } from '../../refusal.ts';
-import type { App } from '../../routes.ts';
+import { cell } from '../../engine/pack/cells.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
-import { pointsOfInterest } from './points-of-interest.ts';
+import { pointsOfInterest } from '../../engine/places/points-of-interest.ts';
 
 const LONGEST_SEARCH = 200;
 const WIDEST_METRES = 100_000;

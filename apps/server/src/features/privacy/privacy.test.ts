@@ -1,8 +1,8 @@
 import { privacyNotice } from '@visual-ai-answer/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../../testing/server.ts';
-import { readConfig } from '../../config.ts';
-import { thirdParties } from '../operations/third-parties.ts';
+import { readConfig } from '../../base/settings/config.ts';
+import { thirdParties } from '../../base/settings/third-parties.ts';
 
 test('the privacy and deletion pages need no sign-in, and show the operator’s contact as text', async () => {
   const server = await startServer({ OPERATOR_CONTACT: 'Answers <privacy@example.com>' });

@@ -1,8 +1,8 @@
 import { privacyNotice } from '@visual-ai-answer/contract';
-import { contentOfType } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { contentOfType } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
-import { thirdParties } from '../operations/third-parties.ts';
+import { thirdParties } from '../../base/settings/third-parties.ts';
 import { page, pageHeaders } from '../share/frame.ts';
 import { html } from '../share/html.ts';
 

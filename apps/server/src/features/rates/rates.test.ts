@@ -2,8 +2,8 @@ import { currencyNames, type Rates } from '@visual-ai-answer/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { listenOnLoopback } from '../../../testing/loopback.ts';
 import { startServer } from '../../../testing/server.ts';
-import { DAY } from '../../time.ts';
-import { bundledRates } from './rates.ts';
+import { DAY } from '../../base/time.ts';
+import { bundledRates } from '../../engine/exact/rates.ts';
 
 test('the bundled table has every currency that can be picked', () => {
   expect(Object.keys(bundledRates.rates).sort()).toEqual(Object.keys(currencyNames).sort());

@@ -1,5 +1,5 @@
 import { ratesSchema } from '@visual-ai-answer/contract';
-import type { App } from '../../routes.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 
 export function rateRoutes(app: App, { rates }: Services): void {

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { outlineOf, outlineText, reportReasons, type Answer } from '@visual-ai-answer/contract';
-import { SettingsError, type Config } from '../../config.ts';
-import { openDatabase, sqliteFile } from '../../db/database.ts';
-import { createLog } from '../operations/log.ts';
+import { SettingsError, type Config } from '../../base/settings/config.ts';
+import { openDatabase, sqliteFile } from '../../base/db/database.ts';
+import { createLog } from '../../base/log.ts';
 import { reportedAnswer, reportRows } from './reports.ts';
 
 /** Indented, and without control characters, so that no answer can pose as a report or steer the terminal. */

@@ -1,10 +1,10 @@
 import type { Answer, ReportReason } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { notFound } from '../answers/admission.ts';
-import { findAnswer } from '../answers/store.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { notFound } from '../../engine/answers/admission.ts';
+import { findAnswer } from '../../engine/answers/store.ts';
 import { findSnapshot } from '../sync/bookmarks.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     /** A report keeps no copy of its answer, so deleting the answer leaves only the reason and the date. */
     reports: { user_id: string; answer_id: string; reason: ReportReason; created_at: string };

@@ -1,6 +1,6 @@
 import { reportSchema } from '@visual-ai-answer/contract';
-import { noContent } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { noContent } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 import { addReport } from './reports.ts';
 

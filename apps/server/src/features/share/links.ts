@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { hasContent, type Answer } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { Refusal } from '../../refusal.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { Refusal } from '../../base/http/refusal.ts';
 import type { Services } from '../../services.ts';
-import { notFound } from '../answers/admission.ts';
+import { notFound } from '../../engine/answers/admission.ts';
 import { findSnapshot } from '../sync/bookmarks.ts';
-import { lockUser } from '../sync/changes.ts';
+import { lockUser } from '../../engine/answers/changes.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     /** A link keeps no copy of its answer, so deleting the answer leaves nothing behind it. */
     shares: { id: string; user_id: string; answer_id: string; created_at: string };

@@ -1,5 +1,5 @@
 import { outlineOf, outlineText, withoutCitations, type Answer, type Outline } from '@visual-ai-answer/contract';
-import { shorten } from '../../text/sentences.ts';
+import { shorten } from '../../base/language/sentences.ts';
 import { page, PRODUCT } from './frame.ts';
 import { html, type Html } from './html.ts';
 import { markdownOf } from './markdown.ts';

@@ -2,7 +2,7 @@ import { shareLinkSchema, type ShareLink } from '@visual-ai-answer/contract';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer, type SignedIn } from '../../../testing/server.ts';
-import { DAY, HOUR, isoAfter } from '../../time.ts';
+import { DAY, HOUR, isoAfter } from '../../base/time.ts';
 
 const model = await startModelStandIn({ reply: 'A short reply.' });
 const server = await startServer({ MODEL_URL: model.url });

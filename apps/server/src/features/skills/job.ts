@@ -1,8 +1,8 @@
 import { earlierIdeasOption, languages, readIdeas, skills } from '@visual-ai-answer/contract';
 import type { AnswerRequest, Idea, Skill, SkillInput } from '@visual-ai-answer/contract';
-import type { Prompt } from '../../model/answer-model.ts';
-import { Refusal } from '../../refusal.ts';
-import { fold } from '../../text/words.ts';
+import type { Prompt } from '../../engine/model/answer-model.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { fold } from '../../base/language/words.ts';
 
 /** A request with its options read. */
 export interface Job {

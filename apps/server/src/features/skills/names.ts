@@ -1,6 +1,6 @@
 import type { Edit } from '@visual-ai-answer/contract';
-import { detectLanguage } from '../../evidence/question/language.ts';
-import { commonness } from '../../text/vocabulary.ts';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { commonness } from '../../base/language/vocabulary.ts';
 
 const wordsIn = (text: string): string[] => text.replace(/n['’]t\b/g, '').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
 /** The larger word lists hold many names as rare words, such as "john" and "smith". */

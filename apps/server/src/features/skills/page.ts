@@ -1,5 +1,5 @@
 import { openingBlockId, type BlockOf } from '@visual-ai-answer/contract';
-import type { Writing } from '../answers/writer.ts';
+import type { Writing } from '../../engine/writing.ts';
 import { withoutPreamble } from './chatter.ts';
 
 export type Page = ReturnType<typeof openPage>;

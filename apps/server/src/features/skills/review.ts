@@ -1,5 +1,5 @@
 import { applyEdits, findEdits, readIdeas, writeIdeas, type Notice } from '@visual-ai-answer/contract';
-import { findFigures } from '../../quantities/figures.ts';
+import { findFigures } from '../../base/language/figures/figures.ts';
 import { linesOf, unwrapped, withOwnOpening, withoutAfterword, withoutPreamble } from './chatter.ts';
 import type { Job } from './job.ts';
 import { respelledNames } from './names.ts';

@@ -1,8 +1,8 @@
 import { writeIdeas, type Notice } from '@visual-ai-answer/contract';
-import { PromptTooLong, TokenLimit, type AnswerModel } from '../../model/answer-model.ts';
-import { modelFailed } from '../../model/text-model.ts';
-import { DAY } from '../../time.ts';
-import { AnswerFailure, type Writer, type Writing } from '../answers/writer.ts';
+import { PromptTooLong, TokenLimit, type AnswerModel } from '../../engine/model/answer-model.ts';
+import { modelFailed } from '../../engine/model/text-model.ts';
+import { DAY } from '../../base/time.ts';
+import { AnswerFailure, type Writer, type Writing } from '../../engine/writing.ts';
 import { jobOf, promptFor, type Job } from './job.ts';
 import { openPage, type Page } from './page.ts';
 import { cutLine, cutPart, tokensIn } from './parts.ts';

@@ -1,11 +1,11 @@
 import { settled, type Answer } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { Refusal } from '../../refusal.ts';
-import { parseAnswer } from '../answers/store.ts';
-import { recordChanges } from './changes.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { parseAnswer } from '../../engine/answers/store.ts';
+import { recordChanges } from '../../engine/answers/changes.ts';
 import { olderThan, pageOf, type PageQuery } from './paging.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     bookmarks: {
       user_id: string;

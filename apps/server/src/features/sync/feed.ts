@@ -1,7 +1,7 @@
 import type { Change, SyncList, SyncReply, SyncRequest } from '@visual-ai-answer/contract';
 import { syncListSchema } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
-import { parseAnswer } from '../answers/store.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { parseAnswer } from '../../engine/answers/store.ts';
 
 /** The first page is small because a screen waits for it. Deletions carry no content, so many fit. */
 const pageLimits = { latest: 24, older: 120, changes: 1_000, chars: 1_000_000 };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Database } from '../../db/tables.ts';
-import { parseAnswer } from '../answers/store.ts';
+import type { Database } from '../../base/db/tables.ts';
+import { parseAnswer } from '../../engine/answers/store.ts';
 import { olderThan, pageOf, type PageQuery } from './paging.ts';
 
 function ownedBy(db: Database, userId: string) {

@@ -1,12 +1,12 @@
 import type { Operation, SentOperation, SyncRequest } from '@visual-ai-answer/contract';
-import type { Database } from '../../db/tables.ts';
+import type { Database } from '../../base/db/tables.ts';
 import type { Services } from '../../services.ts';
 import { setCurrency } from '../account/profile.ts';
 import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from './bookmarks.ts';
-import { lockUser, recordErased } from './changes.ts';
+import { lockUser, recordErased } from '../../engine/answers/changes.ts';
 import { idsKnownAt, turnIds, withdrawLinks } from './history.ts';
 
-declare module '../../db/tables.ts' {
+declare module '../../base/db/tables.ts' {
   interface Tables {
     /** The last operation applied from each device. */
     devices: { user_id: string; id: string; sequence: number };

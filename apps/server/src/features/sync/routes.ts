@@ -8,13 +8,13 @@ import {
   type SyncReply,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { noContent } from '../../replies.ts';
-import type { App } from '../../routes.ts';
+import { noContent } from '../../base/http/replies.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 import { profileOf } from '../account/profile.ts';
-import { notFound } from '../answers/admission.ts';
+import { notFound } from '../../engine/answers/admission.ts';
 import { findBookmark, findSnapshot, listBookmarks, removeBookmark, saveBookmark } from './bookmarks.ts';
-import { lockUser } from './changes.ts';
+import { lockUser } from '../../engine/answers/changes.ts';
 import { readFeed } from './feed.ts';
 import { listHistory, turnIds, withdrawLinks } from './history.ts';
 import { bookmarkSchema, pageSchema, threadSchema } from './listed.ts';

@@ -3,7 +3,7 @@ import { syncReplySchema, type Operation, type SyncRequest } from '@visual-ai-an
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer, type SignedIn } from '../../../testing/server.ts';
-import { HOUR } from '../../time.ts';
+import { HOUR } from '../../base/time.ts';
 import type { Page } from './paging.ts';
 
 const model = await startModelStandIn({ reply: 'A short reply.' });

@@ -7,8 +7,8 @@ import {
   type TripDay,
   type TripEdit,
 } from '@visual-ai-answer/contract';
-import { Refusal } from '../../refusal.ts';
-import type { Places } from '../places/places.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import type { Places } from '../../engine/places/places.ts';
 import { sightOf } from './destination/usual-sight.ts';
 import { everySight, withParts, type Destination, type Sight } from './destination/types.ts';
 import { dayFrom } from './planner/day.ts';

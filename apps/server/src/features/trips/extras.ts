@@ -1,12 +1,12 @@
 import type { ForecastDay, Point, TripDay } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import type { Library } from '../../evidence/library/library.ts';
-import type { Wikimedia } from '../../evidence/wikimedia/client.ts';
-import { commonsPictures } from '../../evidence/wikimedia/commons.ts';
-import { inGroupsOf, pagesReply } from '../../evidence/wikimedia/pages.ts';
-import type { Platform } from '../../platform.ts';
-import { DAY, SECOND } from '../../time.ts';
-import type { Media, Picture } from '../media/picture.ts';
+import type { Library } from '../../engine/retrieve/library/library.ts';
+import type { Wikimedia } from '../../engine/wikimedia/client.ts';
+import { commonsPictures } from '../../engine/wikimedia/commons.ts';
+import { inGroupsOf, pagesReply } from '../../engine/wikimedia/pages.ts';
+import type { Platform } from '../../base/platform.ts';
+import { DAY, SECOND } from '../../base/time.ts';
+import type { Media, Picture } from '../../engine/media/picture.ts';
 import { everySight, type Destination, type Sight } from './destination/types.ts';
 
 export interface ExtrasParts {

@@ -6,11 +6,11 @@ import {
   tripEditSchema,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { Refusal } from '../../refusal.ts';
-import type { App } from '../../routes.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
-import { SECOND } from '../../time.ts';
-import { notFound } from '../answers/admission.ts';
+import { SECOND } from '../../base/time.ts';
+import { notFound } from '../../engine/answers/admission.ts';
 import { findDestination } from './destination/find.ts';
 import { editorOf } from './editing.ts';
 import { withPhotos } from './extras.ts';

@@ -1,12 +1,12 @@
 import { localTimeAt, shortName, type Source, type TripDay, type TripStage } from '@visual-ai-answer/contract';
-import { Refusal } from '../../refusal.ts';
-import { DAY, HOUR, MINUTE } from '../../time.ts';
-import { AnswerFailure, type Writer } from '../answers/writer.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { DAY, HOUR, MINUTE } from '../../base/time.ts';
+import { AnswerFailure, type Writer } from '../../engine/writing.ts';
 import { findDestination, type Sources } from './destination/find.ts';
 import { Unplannable, type Destination } from './destination/types.ts';
 import { withExtras, type ExtrasParts } from './extras.ts';
 import { InvalidPlan, solve } from './planner/solve.ts';
-import type { RateService } from '../rates/rates.ts';
+import type { RateService } from '../../engine/exact/rates.ts';
 
 type TripParts = Sources & ExtrasParts & { rates: RateService };
 

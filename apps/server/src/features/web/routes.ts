@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { Config } from '../../config.ts';
-import { Refusal } from '../../refusal.ts';
-import type { App } from '../../routes.ts';
+import type { Config } from '../../base/settings/config.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import type { App } from '../../base/http/app.ts';
 import type { Services } from '../../services.ts';
 
 /** The bundler puts a hash of the content in the name, so such a file never changes. */

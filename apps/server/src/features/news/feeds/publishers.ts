@@ -1,6 +1,6 @@
-import type { Config } from '../../../config.ts';
-import { shorten } from '../../../text/sentences.ts';
-import { words } from '../../../text/words.ts';
+import type { Config } from '../../../base/settings/config.ts';
+import { shorten } from '../../../base/language/sentences.ts';
+import { words } from '../../../base/language/words.ts';
 
 /** Each publisher's name, the domains of its site and its feeds. */
 const publishers: [name: string, domains: string[], ...feeds: string[]][] = [

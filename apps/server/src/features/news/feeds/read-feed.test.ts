@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { rssOf } from '../../../../testing/feed-stand-in.ts';
-import { readConfig } from '../../../config.ts';
+import { readConfig } from '../../../base/settings/config.ts';
 import { feedsToPoll, publisherName } from './publishers.ts';
 import { readFeed, type FetchedFeed } from './read-feed.ts';
 

@@ -1,5 +1,5 @@
-import { detectLanguage } from '../../../evidence/question/language.ts';
-import { DAY } from '../../../time.ts';
+import { detectLanguage } from '../../../base/language/detect.ts';
+import { DAY } from '../../../base/time.ts';
 import { KEEP_MS, MOST_ARTICLES, termsOf, type Report } from '../article.ts';
 import { instantIn } from './dates.ts';
 import { decodeFeed } from './decode.ts';

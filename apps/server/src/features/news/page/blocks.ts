@@ -1,8 +1,8 @@
 import { sourceRefsOf, type BlockOf, type Claim } from '@visual-ai-answer/contract';
 import { LRUCache } from 'lru-cache';
-import type { Passage } from '../../../evidence/types.ts';
-import { shorten, splitSentences } from '../../../text/sentences.ts';
-import type { SourceList } from '../../ask/source-list.ts';
+import type { Passage } from '../../../engine/retrieve/types.ts';
+import { shorten, splitSentences } from '../../../base/language/sentences.ts';
+import type { SourceList } from './report-list.ts';
 import type { Article } from '../article.ts';
 import type { Story } from '../stories/story.ts';
 import type { Difference } from './differences.ts';

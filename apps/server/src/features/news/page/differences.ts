@@ -1,4 +1,4 @@
-import { agrees } from '../../../quantities/agreement.ts';
+import { agrees } from '../../../base/language/figures/agreement.ts';
 import type { Article } from '../article.ts';
 import { passageOf } from '../passage.ts';
 import { measuresIn, type Measure } from './measures.ts';

@@ -1,6 +1,6 @@
-import { findFigures, type Figure } from '../../../quantities/figures.ts';
-import { splitSentences } from '../../../text/sentences.ts';
-import { isStopWord, stem, words } from '../../../text/words.ts';
+import { findFigures, type Figure } from '../../../base/language/figures/figures.ts';
+import { splitSentences } from '../../../base/language/sentences.ts';
+import { isStopWord, stem, words } from '../../../base/language/words.ts';
 
 /** A figure with what it counts. Two figures can be compared when they share a key. */
 export interface Measure {

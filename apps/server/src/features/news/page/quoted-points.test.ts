@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { rssOf } from '../../../../testing/feed-stand-in.ts';
-import { SourceList } from '../../ask/source-list.ts';
+import { SourceList } from './report-list.ts';
 import { readFeed } from '../feeds/read-feed.ts';
 import { passageOf } from '../passage.ts';
 import { withRoles } from '../stories/roles.ts';

@@ -1,7 +1,7 @@
 import type { Claim } from '@visual-ai-answer/contract';
-import { splitSentences } from '../../../text/sentences.ts';
-import { terms } from '../../../text/words.ts';
-import type { SourceList } from '../../ask/source-list.ts';
+import { splitSentences } from '../../../base/language/sentences.ts';
+import { terms } from '../../../base/language/words.ts';
+import type { SourceList } from './report-list.ts';
 import type { Article } from '../article.ts';
 import { literal } from './blocks.ts';
 import { outletsInTurn } from './selection.ts';

@@ -1,5 +1,5 @@
-import { bareTitle } from '../../../evidence/library/classify.ts';
-import type { Passage } from '../../../evidence/types.ts';
+import { bareTitle } from '../../../engine/retrieve/library/classify.ts';
+import type { Passage } from '../../../engine/retrieve/types.ts';
 import type { Story } from '../stories/story.ts';
 
 /** Follow-ups that the story's own reports or the library can answer. */

@@ -1,10 +1,10 @@
 import { applyToBlocks, type Block, type BlockEvent, type Claim, type Source } from '@visual-ai-answer/contract';
-import type { ClaimChecker } from '../../../claims/types.ts';
-import { detectLanguage } from '../../../evidence/question/language.ts';
-import type { AnswerModel, Prompt } from '../../../model/answer-model.ts';
-import { splitSentences } from '../../../text/sentences.ts';
-import { fencedSources } from '../../ask/prompt.ts';
-import { textBlock } from '../../ask/text-block.ts';
+import type { ClaimChecker } from '../../../engine/verify/types.ts';
+import type { AnswerModel, Prompt } from '../../../engine/model/answer-model.ts';
+import { splitSentences } from '../../../base/language/sentences.ts';
+import { fencedSources } from '../../../engine/retrieve/fenced-sources.ts';
+import { markdownBlocks } from '../../../engine/compose/markdown/blocks.ts';
+import { textBlock } from '../../../engine/compose/text-block.ts';
 import { addsTo } from './quoted-points.ts';
 
 const system = `You write the key points of a news story from numbered reports.
@@ -75,11 +75,10 @@ export async function* writtenPoints(
   { model, claims }: Parts,
   signal: AbortSignal,
 ): AsyncGenerator<Claim> {
-  const reply = model.blocks(promptFor(sources, model.evidenceChars), signal);
-  const language = detectLanguage(sources[0]?.passage ?? '');
+  const reply = markdownBlocks(model.text(promptFor(sources, model.evidenceChars), signal));
   const said = new Set<string>();
   let given = 0;
-  for await (const event of claims.check(bySentence(reply), { sources, question: '', language })) {
+  for await (const event of claims.check(bySentence(reply), { sources: { known: sources }, question: '', signal })) {
     const [claim] = (event.type === 'text' && event.claims) || [];
     if (!claim?.support.length || !addsTo(said, claim.text)) continue;
     yield claim;

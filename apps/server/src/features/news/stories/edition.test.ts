@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { rssOf, type FeedItem } from '../../../../testing/feed-stand-in.ts';
 import { sampleNews } from '../../../../testing/sample-news.ts';
-import { DAY } from '../../../time.ts';
+import { DAY } from '../../../base/time.ts';
 import { MOST_ARTICLES, type Article, type Report } from '../article.ts';
 import { readFeed } from '../feeds/read-feed.ts';
 import { compileEdition } from './edition.ts';

@@ -1,4 +1,4 @@
-import { DAY } from '../../../time.ts';
+import { DAY } from '../../../base/time.ts';
 import { overlapOf, type Vector } from './vectors.ts';
 
 /** Articles that are taken to tell one story. */

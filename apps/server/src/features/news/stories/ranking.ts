@@ -1,5 +1,5 @@
 import type { NewsStory } from '@visual-ai-answer/contract';
-import { HOUR } from '../../../time.ts';
+import { HOUR } from '../../../base/time.ts';
 import type { Story } from './story.ts';
 
 /** Breadth is counted in hours of freshness, so that the order does not change as the clock runs on. */

@@ -1,4 +1,4 @@
-import { HOUR } from '../../../time.ts';
+import { HOUR } from '../../../base/time.ts';
 import { splitTerms, type Article, type Report } from '../article.ts';
 
 /** A copy shares this much of the shorter summary's pairs of words; under the same headline, less will do. */

@@ -1,5 +1,5 @@
 import type { NewsStory } from '@visual-ai-answer/contract';
-import type { Media } from '../../media/picture.ts';
+import type { Media } from '../../../engine/media/picture.ts';
 import type { Article } from '../article.ts';
 
 export interface Story {

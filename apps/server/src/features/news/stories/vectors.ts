@@ -1,5 +1,5 @@
-import { wordList } from '../../../text/vocabulary.ts';
-import { stem } from '../../../text/words.ts';
+import { wordList } from '../../../base/language/vocabulary.ts';
+import { stem } from '../../../base/language/words.ts';
 import { splitTerms, type Report } from '../article.ts';
 
 /** From a term's number to its weight. */

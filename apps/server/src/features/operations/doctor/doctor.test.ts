@@ -11,9 +11,9 @@ import { startModelStandIn } from '../../../../testing/model-stand-in.ts';
 import { startSearchStandIn } from '../../../../testing/search-stand-in.ts';
 import { startServer } from '../../../../testing/server.ts';
 import { startWikimediaStandIn } from '../../../../testing/wikimedia-stand-in.ts';
-import { readConfig } from '../../../config.ts';
+import { readConfig } from '../../../base/settings/config.ts';
 import { twilioHeaders } from '../../auth/code-senders.ts';
-import { bundledRates } from '../../rates/rates.ts';
+import { bundledRates } from '../../../engine/exact/rates.ts';
 import { runDoctor } from './doctor.ts';
 
 const lisbon = { title: 'Lisbon', extract: 'Lisbon is the capital and largest city of Portugal, on the river Tagus.' };

@@ -1,5 +1,5 @@
-import { idleSettings, type Config } from '../../../config.ts';
-import { OutsideError } from '../../../net/download.ts';
+import { idleSettings, type Config } from '../../../base/settings/config.ts';
+import { OutsideError } from '../../../base/net/download.ts';
 import { Finding, type Check } from './check.ts';
 import { installationChecks } from './installation.ts';
 import { modelCheck } from './model.ts';

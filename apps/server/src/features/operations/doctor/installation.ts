@@ -3,12 +3,12 @@ import { constants, existsSync } from 'node:fs';
 import { access } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Config } from '../../../config.ts';
-import { openDatabase, sqliteFile } from '../../../db/database.ts';
-import { downloadJson } from '../../../net/download.ts';
+import type { Config } from '../../../base/settings/config.ts';
+import { openDatabase, sqliteFile } from '../../../base/db/database.ts';
+import { downloadJson } from '../../../base/net/download.ts';
 import { smtpTransport, twilioHeaders } from '../../auth/code-senders.ts';
-import { pictureStoreOf } from '../../media/media.ts';
-import { createLog } from '../log.ts';
+import { pictureStoreOf } from '../../../engine/media/media.ts';
+import { createLog } from '../../../base/log.ts';
 import { Finding, given, TIMEOUT_MS, type Check } from './check.ts';
 
 async function tryDatabase(config: Config): Promise<string> {

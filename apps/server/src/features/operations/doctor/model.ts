@@ -1,7 +1,7 @@
-import type { Config } from '../../../config.ts';
-import { DEFAULT_MODEL, locateModel } from '../../../model/embedded/model-file.ts';
-import { endpointModel } from '../../../model/endpoint/endpoint.ts';
-import { createLog } from '../log.ts';
+import type { Config } from '../../../base/settings/config.ts';
+import { DEFAULT_MODEL, locateModel } from '../../../engine/model/embedded/model-file.ts';
+import { endpointModel } from '../../../engine/model/endpoint/endpoint.ts';
+import { createLog } from '../../../base/log.ts';
 import { Finding, type Check } from './check.ts';
 
 async function tryEndpoint(config: Config, url: string): Promise<string> {

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import type { Config } from '../../../config.ts';
-import { searxng } from '../../../evidence/sources/searxng.ts';
-import { wikipedia } from '../../../evidence/sources/wikipedia.ts';
-import { createWikimedia } from '../../../evidence/wikimedia/client.ts';
-import { commonsPictures } from '../../../evidence/wikimedia/commons.ts';
-import { download, downloadJson } from '../../../net/download.ts';
-import { userAgent } from '../../../net/user-agent.ts';
+import type { Config } from '../../../base/settings/config.ts';
+import { searxng } from '../../../engine/retrieve/providers/searxng.ts';
+import { wikipedia } from '../../../engine/retrieve/providers/wikipedia.ts';
+import { createWikimedia } from '../../../engine/wikimedia/client.ts';
+import { commonsPictures } from '../../../engine/wikimedia/commons.ts';
+import { download, downloadJson } from '../../../base/net/download.ts';
+import { userAgent } from '../../../base/net/user-agent.ts';
 import { feedsToPoll } from '../../news/feeds/publishers.ts';
 import { readFeed } from '../../news/feeds/read-feed.ts';
-import { fetchQuotes } from '../../rates/rates.ts';
-import { createWeather } from '../../weather/weather.ts';
+import { fetchQuotes } from '../../../engine/exact/rates.ts';
+import { createWeather } from '../../../engine/exact/forecasts.ts';
 import { Finding, given, TIMEOUT_MS, type Check } from './check.ts';
 
 const question = { asked: 'Lisbon', text: 'Lisbon', keywords: ['Lisbon'], language: 'en', aboutNow: false };

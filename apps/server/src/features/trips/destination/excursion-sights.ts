@@ -1,5 +1,5 @@
 import { distanceKm } from '@visual-ai-answer/contract';
-import type { Places } from '../../places/places.ts';
+import type { Places } from '../../../engine/places/places.ts';
 import { inFives, minutesBy, SAME_TOWN_KM } from '../planner/travel.ts';
 import { sightsOf } from './guide-sights.ts';
 import type { Destination, Reach, Sight, Spot } from './types.ts';

@@ -1,6 +1,6 @@
 import { distanceKm } from '@visual-ai-answer/contract';
-import type { Places } from '../../places/places.ts';
-import { distinctSights } from '../../places/sights/known-sight.ts';
+import type { Places } from '../../../engine/places/places.ts';
+import { distinctSights } from '../../../engine/places/sights/known-sight.ts';
 import { roughly } from '../planner/prices.ts';
 import { roadMinutes } from '../planner/travel.ts';
 import { sightId } from './guide-sights.ts';

@@ -1,11 +1,11 @@
 import { distanceKm, type Place, type Rates } from '@visual-ai-answer/contract';
-import type { Library } from '../../../evidence/library/library.ts';
-import type { Wikimedia } from '../../../evidence/wikimedia/client.ts';
-import type { AnswerModel } from '../../../model/answer-model.ts';
-import { SECOND } from '../../../time.ts';
-import type { Places } from '../../places/places.ts';
-import { isWrittenOfAsGone } from '../../places/sights/classify.ts';
-import { isSameSight, type KnownSight } from '../../places/sights/known-sight.ts';
+import type { Library } from '../../../engine/retrieve/library/library.ts';
+import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
+import type { AnswerModel } from '../../../engine/model/answer-model.ts';
+import { SECOND } from '../../../base/time.ts';
+import type { Places } from '../../../engine/places/places.ts';
+import { isWrittenOfAsGone } from '../../../engine/places/sights/classify.ts';
+import { isSameSight, type KnownSight } from '../../../engine/places/sights/known-sight.ts';
 import { fromData, surroundingsOf, worthVisiting, type Surroundings } from './from-data.ts';
 import { fromGuide, guideFor } from './from-guide.ts';
 import { modelSights } from './from-model.ts';

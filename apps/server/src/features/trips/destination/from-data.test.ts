@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { bundledRates } from '../../rates/rates.ts';
+import { bundledRates } from '../../../engine/exact/rates.ts';
 import { openPlanner } from '../testing/planning.ts';
 import { fromData, surroundingsOf } from './from-data.ts';
 import type { Candidate } from './usual-sight.ts';

@@ -1,10 +1,10 @@
 import { distanceKm, rateBetween, shortName, type Place, type Rates } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
-import { placeKey } from '../../places/names.ts';
-import type { Places } from '../../places/places.ts';
-import { classifySight } from '../../places/sights/classify.ts';
-import { distinctSights, type KnownSight } from '../../places/sights/known-sight.ts';
-import { guideSource } from '../guide/source.ts';
+import { placeKey } from '../../../engine/places/names.ts';
+import type { Places } from '../../../engine/places/places.ts';
+import { classifySight } from '../../../engine/places/sights/classify.ts';
+import { distinctSights, type KnownSight } from '../../../engine/places/sights/known-sight.ts';
+import { guideSource } from '../../../engine/places/guide/source.ts';
 import { roughly } from '../planner/prices.ts';
 import { withExcursionSights } from './excursion-sights.ts';
 import { excursionsAround, landmarkOuting } from './excursions.ts';

@@ -1,8 +1,8 @@
 import { distanceKm, shortName, type Place, type Point } from '@visual-ai-answer/contract';
-import { placeKey } from '../../places/names.ts';
-import type { Places } from '../../places/places.ts';
-import type { GuideEntry } from '../guide/entry.ts';
-import { guideSource } from '../guide/source.ts';
+import { placeKey } from '../../../engine/places/names.ts';
+import type { Places } from '../../../engine/places/places.ts';
+import type { GuideEntry } from '../../../engine/places/guide/entry.ts';
+import { guideSource } from '../../../engine/places/guide/source.ts';
 import { withExcursionSights } from './excursion-sights.ts';
 import { sightId, sightsOf } from './guide-sights.ts';
 import type { Destination, Sight } from './types.ts';

@@ -1,8 +1,8 @@
 import { distanceKm, sightCategories } from '@visual-ai-answer/contract';
-import type { AnswerModel } from '../../../model/answer-model.ts';
-import { shorten } from '../../../text/sentences.ts';
-import { countryName } from '../../places/names.ts';
-import { classifySight } from '../../places/sights/classify.ts';
+import type { AnswerModel } from '../../../engine/model/answer-model.ts';
+import { shorten } from '../../../base/language/sentences.ts';
+import { countryName } from '../../../engine/places/names.ts';
+import { classifySight } from '../../../engine/places/sights/classify.ts';
 import type { Surroundings } from './from-data.ts';
 import type { Candidate } from './usual-sight.ts';
 

@@ -1,5 +1,5 @@
-import { placeWords } from '../../places/names.ts';
-import type { GuideEntry } from '../guide/entry.ts';
+import { placeWords } from '../../../engine/places/names.ts';
+import type { GuideEntry } from '../../../engine/places/guide/entry.ts';
 import type { Sight } from './types.ts';
 
 export function sightId(name: string): string {

@@ -1,6 +1,6 @@
 import type { SightCategory } from '@visual-ai-answer/contract';
-import type { KnownSight } from '../../places/sights/known-sight.ts';
-import type { TownEntry } from '../guide/entry.ts';
+import type { KnownSight } from '../../../engine/places/sights/known-sight.ts';
+import type { TownEntry } from '../../../engine/places/guide/entry.ts';
 import { sightId } from './guide-sights.ts';
 import type { Sight } from './types.ts';
 

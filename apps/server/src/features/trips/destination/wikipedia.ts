@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { Wikimedia } from '../../../evidence/wikimedia/client.ts';
-import { pagesReply } from '../../../evidence/wikimedia/pages.ts';
-import { withoutQualifier } from '../../places/names.ts';
-import { classifySight } from '../../places/sights/classify.ts';
-import { LEAST_RENOWN, renownOf, type KnownSight } from '../../places/sights/known-sight.ts';
+import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
+import { pagesReply } from '../../../engine/wikimedia/pages.ts';
+import { withoutQualifier } from '../../../engine/places/names.ts';
+import { classifySight } from '../../../engine/places/sights/classify.ts';
+import { LEAST_RENOWN, renownOf, type KnownSight } from '../../../engine/places/sights/known-sight.ts';
 import type { Surroundings } from './from-data.ts';
 
 /** The widest search that Wikipedia allows. */

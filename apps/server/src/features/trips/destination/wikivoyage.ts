@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { Wikimedia } from '../../../evidence/wikimedia/client.ts';
-import { pagesReply } from '../../../evidence/wikimedia/pages.ts';
-import { plainText } from '../../../text/html.ts';
-import { shorten, splitSentences } from '../../../text/sentences.ts';
-import { classifySight } from '../../places/sights/classify.ts';
-import type { KnownSight } from '../../places/sights/known-sight.ts';
+import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
+import { pagesReply } from '../../../engine/wikimedia/pages.ts';
+import { plainText } from '../../../base/language/html.ts';
+import { shorten, splitSentences } from '../../../base/language/sentences.ts';
+import { classifySight } from '../../../engine/places/sights/classify.ts';
+import type { KnownSight } from '../../../engine/places/sights/known-sight.ts';
 import type { Surroundings } from './from-data.ts';
 
 /** Travellers chose these, so a listing counts as much as a long article, and more if it has one. */

@@ -1,5 +1,5 @@
 import type { Point } from '@visual-ai-answer/contract';
-import type { Airport, Places } from '../../places/places.ts';
+import type { Airport, Places } from '../../../engine/places/places.ts';
 
 /** Airports with long-haul flights to many others. No package has routes, so this decides who has to change planes. */
 const hubs = new Set(

@@ -1,5 +1,5 @@
 import { distanceKm, type JourneyMode, type Place, type Point } from '@visual-ai-answer/contract';
-import type { Airport, Places } from '../../places/places.ts';
+import type { Airport, Places } from '../../../engine/places/places.ts';
 import { guideFor } from '../destination/from-guide.ts';
 import { Unplannable, type Destination } from '../destination/types.ts';
 import { inFives, minutesBy, roadMinutes } from '../planner/travel.ts';

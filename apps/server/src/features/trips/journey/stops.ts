@@ -6,7 +6,7 @@ import {
   type Stop,
   type TripRequest,
 } from '@visual-ai-answer/contract';
-import type { Airport } from '../../places/places.ts';
+import type { Airport } from '../../../engine/places/places.ts';
 import type { Destination } from '../destination/types.ts';
 import { placeOf } from '../planner/stops.ts';
 import type { Route } from './route.ts';

@@ -10,7 +10,7 @@ import {
   type Leg,
   type TripRequest,
 } from '@visual-ai-answer/contract';
-import { MINUTE } from '../../../time.ts';
+import { MINUTE } from '../../../base/time.ts';
 import { Unplannable, type Destination } from '../destination/types.ts';
 import { airportLeg } from '../planner/travel.ts';
 import type { Route } from './route.ts';

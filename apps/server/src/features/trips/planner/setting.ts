@@ -1,5 +1,5 @@
 import type { TripRequest } from '@visual-ai-answer/contract';
-import type { Places } from '../../places/places.ts';
+import type { Places } from '../../../engine/places/places.ts';
 import type { Destination } from '../destination/types.ts';
 import { chooseRoute } from '../journey/route.ts';
 import { timeJourney } from '../journey/timetable.ts';

@@ -1,5 +1,5 @@
 import { checkTrip, type Rates, type TripRequest, type TripStage, type Violation } from '@visual-ai-answer/contract';
-import type { Places } from '../../places/places.ts';
+import type { Places } from '../../../engine/places/places.ts';
 import type { Destination } from '../destination/types.ts';
 import { completePlan, timeDays, type Plan } from './plan.ts';
 import { settingOf } from './setting.ts';

@@ -1,6 +1,6 @@
 import { instantOf, type TripDay } from '@visual-ai-answer/contract';
-import { fold } from '../../../text/words.ts';
-import { HOUR } from '../../../time.ts';
+import { fold } from '../../../base/language/words.ts';
+import { HOUR } from '../../../base/time.ts';
 import { withParts, type Sight } from '../destination/types.ts';
 import { monthOf, type Setting } from './frame.ts';
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Place, Stop, TripDay, TripRequest } from '@visual-ai-answer/contract';
-import { openPlaces } from '../../places/places.ts';
-import { bundledRates } from '../../rates/rates.ts';
+import { openPlaces } from '../../../engine/places/places.ts';
+import { bundledRates } from '../../../engine/exact/rates.ts';
 import { fromData, surroundingsOf } from '../destination/from-data.ts';
 import { fromGuide, guideFor } from '../destination/from-guide.ts';
 import type { Destination } from '../destination/types.ts';

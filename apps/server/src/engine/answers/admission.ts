@@ -1,0 +1,97 @@
+import { cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import type { Database } from '../../base/db/tables.ts';
+import type { Platform } from '../../base/platform.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { MINUTE } from '../../base/time.ts';
+import { createRateLimit } from '../../base/rate-limit.ts';
+import { lockUser, recordAnswer, wasErased } from './changes.ts';
+import type { Runner } from './runner.ts';
+import { findAnswer, findCached, insertAnswer, supersede, threadUpTo } from './store.ts';
+import { writerOf } from './write.ts';
+import type { Writers } from '../writing.ts';
+
+/** A cached answer costs a row and no model call, so it counts against a far higher cap. */
+const REPEATS_PER_ASK = 20;
+
+export function notFound(message = 'That answer is not in your history.'): Refusal {
+  return new Refusal(404, 'not_found', message);
+}
+
+function copyOf(cached: Answer, blank: Answer, now: Date): Answer {
+  const { id, queryId, threadId, request, createdAt } = blank;
+  return {
+    ...cached,
+    ...{ id, queryId, threadId, request, createdAt },
+    title: request.kind === 'ask' ? blank.title : cached.title,
+    trip: cached.trip && { ...cached.trip, answerId: id },
+    cachedAt: cached.createdAt,
+    firstByteMs: Math.max(0, now.getTime() - Date.parse(createdAt)),
+  };
+}
+
+/** Takes a request in: once it resolves, the answer is stored under its id, whole from the cache or running. */
+export function createAdmission(platform: Platform, writers: Writers, runner: Runner) {
+  const { db, commit, now, config } = platform;
+  const rule = { windowMs: 10 * MINUTE, reason: 'You have asked a lot in a short time.' };
+  const quota = createRateLimit(platform, { ...rule, name: 'asks', allowed: config.ASKS_PER_10_MIN });
+  const repeatsAllowed = Math.max(600, config.ASKS_PER_10_MIN * REPEATS_PER_ASK);
+  const repeats = createRateLimit(platform, { ...rule, name: 'repeats', allowed: repeatsAllowed });
+
+  async function related(userId: string, id: string | null | undefined) {
+    const found = id ? await findAnswer(db, id) : undefined;
+    if (found && found.userId !== userId) throw notFound();
+    return found;
+  }
+
+  async function placeInThread(userId: string, request: AnswerRequest) {
+    const parentId = request.kind === 'ask' ? request.parentId : undefined;
+    const parent = await related(userId, parentId);
+    if (parentId && !parent)
+      throw notFound('The answer that this follows is no longer in your history. Ask it as a new question.');
+    // The answer to replace may never have been stored, as when the server was busy.
+    const replaced = await related(userId, request.retryOf);
+    const thread = parent ? await threadUpTo(db, parent) : [];
+    return { thread, threadId: (parent ?? replaced)?.answer.threadId, replacedId: replaced?.answer.id };
+  }
+
+  async function store(
+    userId: string,
+    answer: Answer,
+    replacedId: string | undefined,
+    charge: (trx: Database) => Promise<void>,
+  ) {
+    const work = async (trx: Database) => {
+      await lockUser(trx, userId);
+      if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
+      if (!(await insertAnswer(trx, userId, answer))) return false;
+      await charge(trx);
+      if (replacedId) await supersede(trx, userId, replacedId, answer.id);
+      if (answer.status !== 'streaming') await recordAnswer(trx, userId, answer);
+      return true;
+    };
+    const stored = await (answer.status === 'streaming' ? commit.provisionally(work) : commit.durably(work));
+    if (stored && replacedId) runner.abandon(replacedId);
+    return stored;
+  }
+
+  return async function admit(userId: string, request: AnswerRequest): Promise<void> {
+    const receivedAt = now();
+    if (await related(userId, request.id)) return;
+    const { thread, threadId, replacedId } = await placeInThread(userId, request);
+    const answer = newAnswer(request, receivedAt, threadId);
+    const key = platform.fingerprint('answer', userId + cacheKey(request));
+
+    const cached = request.refresh ? undefined : await findCached(db, key, receivedAt);
+    if (cached) {
+      await store(userId, copyOf(cached, answer, now()), replacedId, (trx) => repeats.take(userId, trx));
+      return platform.metrics.answerEnded(request.kind, 'cached');
+    }
+
+    await writerOf(writers, request).vet?.(request);
+    const stored = await store(userId, answer, replacedId, async (trx) => {
+      await quota.take(userId, trx);
+      await runner.claim(trx, answer.id);
+    });
+    if (stored) runner.start({ userId, answer, thread, cacheKey: key, refund: (trx) => quota.giveBack(userId, trx) });
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  citationPattern,
+  citedNumbers,
+  markdownOf,
+  outlineOf,
+  skills,
+  type Answer,
+  type Source,
+} from '@visual-ai-answer/contract';
+import type { SourceList } from '../retrieve/source-list.ts';
+
+export interface EarlierTurn {
+  question: string;
+  /** Markdown: all that the user saw. */
+  answer: string;
+  /** Under their numbers in the thread. */
+  cited: Source[];
+  uncited: Source[];
+}
+
+function questionOf({ request, title }: Answer): string {
+  switch (request.kind) {
+    case 'ask':
+      return request.text;
+    case 'skill':
+      return `${skills[request.skill].label}${request.targetLang ? ` into ${request.targetLang}` : ''}:\n\n${request.text}`;
+    case 'trip': {
+      const { origin, destination, startDate, days, travelers } = request.trip;
+      return `Plan ${days} days in ${destination.name} from ${startDate}, for ${travelers} coming from ${origin.name}.`;
+    }
+    case 'news':
+      return `Show me the news story "${title}".`;
+  }
+}
+
+function recall(turn: Answer, sources: SourceList): EarlierTurn {
+  const numbers = new Map(turn.sources.map((source) => [source.n, sources.recall(source)]));
+  const renumbered = turn.sources.map((source) => ({ ...source, n: numbers.get(source.n) ?? source.n }));
+  const shown = markdownOf(outlineOf(turn).parts).replace(
+    citationPattern,
+    (_, n: string) => `[${numbers.get(Number(n)) ?? n}]`,
+  );
+  const cited = new Set([
+    ...citedNumbers(shown),
+    ...turn.blocks.flatMap(({ sourceRefs }) => sourceRefs.map((n) => numbers.get(n))),
+  ]);
+  return {
+    question: questionOf(turn),
+    answer: shown || '…',
+    cited: renumbered.filter(({ n }) => cited.has(n)),
+    uncited: renumbered.filter(({ n }) => !cited.has(n)),
+  };
+}
+
+/** The thread as the user saw it, oldest first. Its sources become known to `sources`. */
+export function recallTurns(thread: Answer[], sources: SourceList): EarlierTurn[] {
+  return thread.map((turn) => recall(turn, sources));
+}

@@ -1,0 +1,32 @@
+import { shorten } from '../../base/language/sentences.ts';
+import { linksIn, withoutLinks } from './links.ts';
+import { readLinks } from './reading.ts';
+import { evidenceRoomOf } from './room.ts';
+import { searchFor } from './searching.ts';
+import type { Evidence } from './transcript.ts';
+import type { Turn } from './turn.ts';
+
+/** A longer text is no query: search engines refuse it, or find nothing. */
+const QUERY_CHARS = 300;
+/** A page that the user chose gets this many times the room of a search. */
+const LINK_ROOM = 3;
+
+/** The follow-up, after the thread's first question and as many of its latest ones as fit in a query. */
+function threadQuery({ request, writing }: Turn): string {
+  const followUp = shorten(request.text, QUERY_CHARS);
+  const [first, ...later] = writing.thread.map(({ title }) => withoutLinks(title));
+  let room = QUERY_CHARS - followUp.length;
+  const fits = (question: string) => question.length < room && (room -= question.length + 1) >= 0;
+  const opening = first && fits(first) ? [first] : [];
+  return [...opening, ...later.toReversed().filter(fits).toReversed(), followUp].join(' ');
+}
+
+/** What is fetched before the model's first call. A model with tools asks for the rest itself. */
+export async function firstEvidence(turn: Turn, modelSearches: boolean): Promise<Evidence> {
+  const { text, near } = turn.request;
+  const links = linksIn(text);
+  if (links.length > 0) return readLinks(links, turn, evidenceRoomOf(turn, LINK_ROOM));
+  const isQuery = turn.earlier.length === 0 && text.length <= QUERY_CHARS;
+  if (turn.isPrivate || (modelSearches && !isQuery)) return {};
+  return searchFor([[threadQuery(turn), near].filter(Boolean).join(' ')], turn, evidenceRoomOf(turn));
+}

@@ -1,0 +1,12 @@
+import type { Composer } from '../compose/composer.ts';
+import type { ExactParts } from '../exact/parts.ts';
+import type { AnswerModel } from '../model/answer-model.ts';
+import type { Retrieval } from '../retrieve/retrieval.ts';
+import type { ClaimChecker } from '../verify/types.ts';
+
+export interface AskParts extends ExactParts {
+  retrieval: Retrieval;
+  model: AnswerModel;
+  compose: Composer;
+  claims: ClaimChecker;
+}

@@ -1,0 +1,63 @@
+import { citedNumbers, openingBlockId, type BlockEvent } from '@visual-ai-answer/contract';
+import type { Composition } from '../compose/composer.ts';
+import { textBlock } from '../compose/text-block.ts';
+import { Aside, type Dialogue } from './dialogue.ts';
+import type { Turn } from './turn.ts';
+
+const SUGGESTIONS = 3;
+/** Enough of a text's end to hold a citation that is split over two deltas. */
+const CITATION_CHARS = 5;
+
+function compositionOf(turn: Turn): Composition {
+  const { emit, thread, signal } = turn.writing;
+  const suggestions = new Set<string>();
+  return {
+    question: turn.request.text,
+    sources: turn.sources,
+    thread,
+    isPrivate: turn.isPrivate,
+    signal,
+    suggest(question) {
+      if (suggestions.size < SUGGESTIONS) emit({ type: 'suggestions', suggestions: [...suggestions.add(question)] });
+    },
+    raiseHelp() {},
+    markAboutNow: () => void (turn.aboutNow = true),
+    offerLocation() {},
+  };
+}
+
+/** Sends the blocks on. A source of an earlier turn is listed just before the first block that cites it. */
+async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Turn, sentIds = new Set<string>()) {
+  let written = '';
+  for await (const event of events) {
+    if (event.type === 'delta') written = written.slice(-CITATION_CHARS) + event.text;
+    else if (event.type === 'text') written = event.payload.text;
+    else if (event.type !== 'remove') written = JSON.stringify(event.payload);
+    sources.cite([...citedNumbers(written), ...('sourceRefs' in event ? event.sourceRefs : [])]);
+    sentIds.add(event.id);
+    writing.emit(event);
+  }
+}
+
+/** Shows the model's answer as it is written: composed into blocks, and checked against the sources. */
+export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<void> {
+  const { model, compose, claims } = turn.parts;
+  const { emit, signal } = turn.writing;
+  const { sources, results, earlier, request } = turn;
+  const blocks =
+    model.recordedBlocks?.(dialogue.prompt, signal) ?? compose.blocks(dialogue.words(), compositionOf(turn));
+  const usersWords = earlier.map(({ question }) => question);
+  const sentIds = new Set<string>();
+  try {
+    await send(claims.check(blocks, { sources, question: request.text, usersWords, results, signal }), turn, sentIds);
+  } catch (error) {
+    if (!(error instanceof Aside)) throw error;
+    for (const id of sentIds) emit(id === openingBlockId ? textBlock('') : { type: 'remove', id });
+    await presentAnswer(dialogue, turn);
+  }
+}
+
+/** With no model the sources stand as search results, and no passage poses as the answer. */
+export function presentResults(turn: Turn): Promise<void> {
+  return send(turn.parts.compose.withoutModel(compositionOf(turn)), turn);
+}

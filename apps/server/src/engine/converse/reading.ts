@@ -1,0 +1,61 @@
+import type { Source } from '@visual-ai-answer/contract';
+import { lifetimes } from '../lifetimes.ts';
+import type { Document } from '../retrieve/document.ts';
+import { Unreadable } from '../retrieve/retrieval.ts';
+import { linksIn, withoutLinks } from './links.ts';
+import type { Evidence } from './transcript.ts';
+import type { Turn } from './turn.ts';
+
+interface Page {
+  label: string;
+  load: () => Promise<Document>;
+}
+
+function fetchPage(url: string, turn: Turn): Promise<Document> {
+  if (turn.pagesFetched >= turn.budget.pages) throw new Unreadable('this answer has read all the pages that it may');
+  turn.pagesFetched++;
+  const namedByUser = turn.asks.some(({ text }) => linksIn(text).includes(url));
+  return turn.parts.retrieval.read(url, { namedByUser, signal: turn.writing.signal });
+}
+
+/** Reads pages side by side, each as a step of the answer. The note says which could not be read, and why. */
+async function readPages(pages: Page[], about: string, turn: Turn, maxChars: number): Promise<Evidence> {
+  const problems: string[] = [];
+  const read = pages.map(async ({ label, load }) => {
+    const endStep = turn.startStep('read', label, 'reading');
+    try {
+      const document = await load();
+      endStep({ status: 'done' });
+      return [document];
+    } catch (error) {
+      endStep({ status: 'failed' });
+      if (!(error instanceof Unreadable)) throw error;
+      problems.push(`${label} could not be read: ${error.message}.`);
+      return [];
+    }
+  });
+  const documents = (await Promise.all(read)).flat();
+  const findings = await turn.parts.retrieval.excerpts(documents, { queries: [about], maxChars });
+  return { sources: turn.sources.add(findings), note: problems.join(' ') };
+}
+
+export function readSources(sources: Source[], about: string, turn: Turn, maxChars: number): Promise<Evidence> {
+  const pages = sources.map(({ n, title, url }) => ({
+    label: title,
+    async load() {
+      const held = await turn.sources.wholeDocumentOf(n);
+      return held?.text ? held : fetchPage(url, turn);
+    },
+  }));
+  return readPages(pages, about, turn, maxChars);
+}
+
+/** Reads the links in the question, and tells the user of any that cannot be read. */
+export async function readLinks(links: string[], turn: Turn, maxChars: number): Promise<Evidence> {
+  const pages = links.map((url) => ({ label: new URL(url).host, load: () => fetchPage(url, turn) }));
+  const evidence = await readPages(pages, withoutLinks(turn.request.text), turn, maxChars);
+  if (!evidence.note) return evidence;
+  turn.writing.emit({ type: 'notice', code: 'link-unread', message: evidence.note });
+  turn.limitLifetime(lifetimes.degraded);
+  return { ...evidence, note: `${evidence.note} Do not guess what it says.` };
+}

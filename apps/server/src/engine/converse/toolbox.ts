@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { ToolCall, ToolOffer } from '../model/answer-model.ts';
+import { evidenceRoomOf } from './room.ts';
+import * as allTools from './tools/all.ts';
+import type { Tool } from './tools/tool.ts';
+import type { Evidence, Round } from './transcript.ts';
+import type { Turn } from './turn.ts';
+
+const tools = (Object.values(allTools) as Tool[]).map((tool) => {
+  const { $schema, ...parameters } = z.toJSONSchema(tool.input, { io: 'input' });
+  return { tool, offer: { name: tool.name, description: tool.description, parameters } };
+});
+
+const toolsOf = (turn: Turn) => tools.filter(({ tool }) => tool.isOffered?.(turn) ?? true);
+
+export function offersFor(turn: Turn): ToolOffer[] {
+  return toolsOf(turn).map(({ offer }) => offer);
+}
+
+function inputOf(call: ToolCall): unknown {
+  try {
+    return JSON.parse(call.input || '{}');
+  } catch {
+    return call.input;
+  }
+}
+
+/** A call that is wrong or fails gets a result that says so, and the answer goes on. */
+async function run(call: ToolCall, turn: Turn, maxChars: number): Promise<Evidence> {
+  const tool = toolsOf(turn).find(({ offer }) => offer.name === call.name)?.tool;
+  if (!tool) return { note: 'There is no such tool.' };
+  const { data: input, error } = tool.input.safeParse(inputOf(call));
+  if (error) return { note: `The arguments are wrong:\n${z.prettifyError(error)}` };
+  try {
+    return await tool.run(input, turn, maxChars);
+  } catch (err) {
+    turn.writing.signal.throwIfAborted();
+    turn.parts.platform.log.error({ err, tool: tool.name }, 'A tool failed');
+    return { note: 'The tool failed. Answer without it.' };
+  }
+}
+
+/** Runs one round's calls side by side. Together they get at most twice the room of one. */
+export function runCalls(calls: ToolCall[], turn: Turn): Promise<Round['calls']> {
+  const allowed = calls.slice(0, turn.budget.callsPerRound);
+  const maxChars = Math.floor(evidenceRoomOf(turn, Math.min(2, allowed.length)) / allowed.length);
+  return Promise.all(allowed.map(async (call) => ({ call, result: await run(call, turn, maxChars) })));
+}

@@ -1,0 +1,58 @@
+import type { Answer, RequestOf, Step } from '@visual-ai-answer/contract';
+import { lifetimes } from '../lifetimes.ts';
+import { SourceList } from '../retrieve/source-list.ts';
+import type { Writing } from '../writing.ts';
+import { quickBudget, type Budget } from './budget.ts';
+import { recallTurns, type EarlierTurn } from './earlier-turns.ts';
+import type { AskParts } from './parts.ts';
+
+const holdsOwnText = ({ request }: Pick<Answer, 'request'>) => request.kind === 'skill';
+
+/** One question being answered: what its tools work with, and what they have learnt and spent. */
+export class Turn {
+  readonly request: RequestOf<'ask'>;
+  readonly writing: Writing;
+  readonly parts: AskParts;
+  readonly budget: Budget = quickBudget;
+  readonly sources: SourceList;
+  readonly earlier: EarlierTurn[];
+  /** The thread holds a draft or a file of the user's. Nothing is then searched, since a query could quote it. */
+  readonly isPrivate: boolean;
+  /** What tools worked out, which bears out the figures that the model repeats. */
+  readonly results: string[] = [];
+  readonly failedProviders = new Set<string>();
+  pagesFetched = 0;
+  aboutNow = false;
+  #lifetimeMs = lifetimes.lasting;
+  #steps = 0;
+
+  constructor(request: RequestOf<'ask'>, writing: Writing, parts: AskParts) {
+    this.request = request;
+    this.writing = writing;
+    this.parts = parts;
+    this.sources = new SourceList((sources) => writing.emit({ type: 'sources', sources }));
+    this.earlier = recallTurns(writing.thread, this.sources);
+    this.isPrivate = [...writing.thread, { request }].some(holdsOwnText);
+  }
+
+  /** The thread's questions, oldest first, ending with this one. */
+  get asks(): RequestOf<'ask'>[] {
+    return [...this.writing.thread.map(({ request }) => request), this.request].filter((each) => each.kind === 'ask');
+  }
+
+  /** How long the answer may be served from the cache. */
+  get lifetimeMs(): number {
+    return Math.min(this.#lifetimeMs, this.aboutNow ? lifetimes.aboutNow : Infinity);
+  }
+
+  limitLifetime(ms: number): void {
+    this.#lifetimeMs = Math.min(this.#lifetimeMs, ms);
+  }
+
+  /** Shows a step as running, and returns the function that ends it. */
+  startStep(tool: string, label: string, stage = 'working'): (ending: Pick<Step, 'status' | 'pages'>) => void {
+    const step = { id: `step-${++this.#steps}`, tool, label };
+    this.writing.emit({ type: 'stage', stage, step: { ...step, status: 'running' } });
+    return (ending) => this.writing.emit({ type: 'stage', stage, step: { ...step, ...ending } });
+  }
+}

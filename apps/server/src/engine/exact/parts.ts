@@ -1,0 +1,18 @@
+import type { Platform } from '../../base/platform.ts';
+import type { Places } from '../places/places.ts';
+import type { Library } from '../retrieve/library/library.ts';
+import type { createWeather } from './forecasts.ts';
+import type { RateService } from './rates.ts';
+
+export interface Turn {
+  question: string;
+  answer: string;
+}
+
+export interface ExactParts {
+  platform: Platform;
+  places: Places;
+  library: Library;
+  rates: RateService;
+  weather: ReturnType<typeof createWeather>;
+}

@@ -1,0 +1,68 @@
+import timeZoneAt from '@photostructure/tz-lookup';
+import type { Point } from '@visual-ai-answer/contract';
+import type { Database } from 'better-sqlite3';
+import { z } from 'zod';
+import { cell } from '../../pack/cells.ts';
+import { readCsv } from '../../pack/rows.ts';
+import { guideTable, type GuideEntry } from '../guide/entry.ts';
+import { readGuide, readTownEntries } from '../guide/read.ts';
+import { withoutQualifier } from '../names.ts';
+import { writePlaces, type NewPlace } from './place-table.ts';
+
+const landmarkRow = z.object({
+  name: cell.text,
+  aliases: cell.text.optional(),
+  kind: z.enum(['landmark', 'island', 'region']),
+  country: cell.text,
+  lat: cell.latitude,
+  lon: cell.longitude,
+});
+const priceLevelRow = z.object({ country: cell.text, level: z.coerce.number().positive() });
+
+/** On the scale of cities, where 6 is one of a million people. */
+const LANDMARK_FAME = 6.4;
+const TOP_SIGHT_FAME = 5.8;
+/** A destination adds to the fame of the city of its name, so this is for one that is no city. */
+const DESTINATION_FAME = 6.8;
+/** Enough for a town that is visited to come before a namesake that is only larger. */
+const TOWN_FAME = 5.8;
+
+function placesOf(entry: GuideEntry): NewPlace[] {
+  const { name, aliases, country, timeZone } = entry;
+  return [
+    { ...entry.center, name, aliases, country, timeZone, kind: 'city', fame: DESTINATION_FAME },
+    ...entry.sights.map((sight, rank): NewPlace => {
+      const otherNames = sight.wiki ? [withoutQualifier(sight.wiki)] : [];
+      const fame = TOP_SIGHT_FAME - Math.log2(1 + rank) / 2.5;
+      return { ...sight.at, name: sight.name, within: name, otherNames, country, timeZone, kind: 'landmark', fame };
+    }),
+  ];
+}
+
+function writeEntries(db: Database, table: 'guide' | 'towns', entries: { center: Point }[]): void {
+  db.exec(`CREATE TABLE ${table} (lat REAL, lon REAL, entry); CREATE INDEX ${table}_by_point ON ${table} (lat, lon)`);
+  const add = db.prepare(`INSERT INTO ${table} VALUES (?, ?, ?)`);
+  for (const entry of entries) add.run(entry.center.lat, entry.center.lon, JSON.stringify(entry));
+}
+
+/** The guide, its table of landmarks and the price levels. */
+export async function build(db: Database): Promise<void> {
+  const guide = readGuide();
+  const places = guide.flatMap(placesOf);
+  for await (const row of readCsv(guideTable('landmarks'), landmarkRow)) {
+    const aliases = row.aliases?.split(';');
+    places.push({ ...row, aliases, timeZone: timeZoneAt(row.lat, row.lon), fame: LANDMARK_FAME });
+  }
+  const towns = readTownEntries();
+  for (const { name, aliases, country, center } of towns) {
+    const timeZone = timeZoneAt(center.lat, center.lon);
+    places.push({ ...center, name, aliases, country, timeZone, kind: 'city', fame: TOWN_FAME });
+  }
+  writePlaces(db, places);
+
+  writeEntries(db, 'guide', guide);
+  writeEntries(db, 'towns', towns);
+  db.exec('CREATE TABLE price_levels (country PRIMARY KEY, level)');
+  const addLevel = db.prepare('INSERT INTO price_levels VALUES (@country, @level)');
+  for await (const row of readCsv(guideTable('price-levels'), priceLevelRow)) addLevel.run(row);
+}

@@ -1,0 +1,22 @@
+import { join } from 'node:path';
+import Sqlite, { type Database } from 'better-sqlite3';
+import { builtFile, lastBuiltFile } from '../../base/built-file.ts';
+import type { ReferenceName } from './build/main.ts';
+
+const builder = { script: join(import.meta.dirname, 'build/main.ts'), format: 5 };
+
+function open(file: string): Database {
+  const db = new Sqlite(file, { readonly: true, fileMustExist: true });
+  db.pragma('cache_size = -1024');
+  return db;
+}
+
+/** Opens a table of public data, after building it if its inputs have changed. */
+export async function openReference(folder: string, name: ReferenceName, inputs: string[], argument?: string) {
+  return open(await builtFile({ ...builder, folder, name, inputs, argument }));
+}
+
+export async function openLastBuilt(folder: string, name: ReferenceName): Promise<Database | undefined> {
+  const file = await lastBuiltFile({ ...builder, folder, name, inputs: [] });
+  return file === undefined ? undefined : open(file);
+}

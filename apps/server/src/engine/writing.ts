@@ -1,0 +1,36 @@
+import type { Answer, AnswerKind, ContentEvent, Failure, Preferences, RequestOf } from '@visual-ai-answer/contract';
+
+export interface Writing {
+  /** Checks the event, logs it and sends it on. An invalid one is dropped and makes the answer incomplete. */
+  emit: (event: ContentEvent) => void;
+  /** Aborts on Stop, on deletion and at shutdown, but not when the phone disconnects. */
+  signal: AbortSignal;
+  /** The earlier turns of this thread, oldest first. */
+  thread: Answer[];
+  now: Date;
+  userId: string;
+  preferences: Preferences;
+}
+
+/** A complete answer is served from the cache until `expiresAt`; without one it is never cached. */
+export type Outcome = { status: 'complete'; expiresAt?: Date } | { status: 'incomplete' };
+
+/** Makes the content of one kind of answer. The final event, storage, cache and quota are not its concern. */
+export interface Writer<Kind extends AnswerKind> {
+  /** Throws a `Refusal` for a request that cannot be served, before anything is stored or counted. */
+  vet?: (request: RequestOf<Kind>) => Promise<void> | void;
+  write: (request: RequestOf<Kind>, writing: Writing) => Promise<Outcome>;
+}
+
+export type Writers = { [Kind in AnswerKind]: Writer<Kind> };
+
+/** Ends the stream with an `error` event, keeps the blocks so far and gives the ask back to the user's quota. */
+export class AnswerFailure extends Error {
+  readonly code: Failure['code'];
+
+  /** @param message Shown to the user. */
+  constructor(code: Failure['code'], message: string) {
+    super(message);
+    this.code = code;
+  }
+}

@@ -1,0 +1,31 @@
+import type { Part } from './part.ts';
+import { linesOf } from './text.ts';
+
+const tableRow = (cells: string[]) =>
+  `| ${cells.map((cell) => cell.replaceAll('|', '\\|').replaceAll('\n', '<br>')).join(' | ')} |`;
+
+function markdownLines(part: Part): string[] {
+  switch (part.type) {
+    case 'heading':
+      return linesOf(part).map((line) => `## ${line}`);
+    case 'table':
+      return [
+        tableRow(['', ...part.columns]),
+        tableRow(['---', ...part.columns.map(() => '---')]),
+        ...part.rows.map(({ label, cells }) => tableRow([label, ...cells.map(({ text }) => text)])),
+      ];
+    case 'text':
+    case 'steps':
+      return linesOf(part);
+    default:
+      return linesOf(part).map((line) => `- ${line}`);
+  }
+}
+
+/** An answer's parts as one Markdown text. */
+export function markdownOf(parts: Part[]): string {
+  return parts
+    .map((part) => markdownLines(part).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
