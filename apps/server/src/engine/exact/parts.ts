@@ -1,6 +1,5 @@
 import type { Platform } from '../../base/platform.ts';
 import type { Places } from '../places/places.ts';
-import type { Library } from '../retrieve/library/library.ts';
 import type { createWeather } from './forecasts.ts';
 import type { RateService } from './rates.ts';
 
@@ -12,7 +11,6 @@ export interface Turn {
 export interface ExactParts {
   platform: Platform;
   places: Places;
-  library: Library;
   rates: RateService;
   weather: ReturnType<typeof createWeather>;
 }

@@ -1,5 +1,5 @@
 import type { Block, RequestOf } from '@visual-ai-answer/contract';
-import type { Passage } from '../../retrieve/types.ts';
+import type { Document } from '../../retrieve/document.ts';
 import type { ExactParts } from '../parts.ts';
 import type { Turn } from '../parts.ts';
 
@@ -16,7 +16,7 @@ export interface Exact {
   /** Markdown. */
   sentence: string;
   blocks?: Block[];
-  source?: Omit<Passage, 'text'>;
+  source?: Pick<Document, 'url' | 'title' | 'publisher' | 'date' | 'licence'>;
   suggestions?: string[];
   /** Left out, it is not cached. */
   lifetimeMs?: number;

@@ -1,6 +1,4 @@
 import { withoutCitations, type RequestOf } from '@visual-ai-answer/contract';
-import { resolveFollowUp } from '../../retrieve/question/follow-up.ts';
-import { withoutDisfluencies } from '../../retrieve/question/speech.ts';
 import type { Outcome, Writing } from '../../writing.ts';
 import { expiryOf } from '../../lifetimes.ts';
 import type { ExactParts } from '../parts.ts';
@@ -30,8 +28,6 @@ function bare(text: string): string {
 /** "And in yen?" after "$20 in euros", "what about 50?", and "what time is it there". */
 function writtenOut(text: string, earlier: Turn[]): string[] {
   if (earlier.length === 0) return [];
-  if (/\bthere\b/i.test(text)) return [text.replace(/\bthere\b/i, () => resolveFollowUp('there', earlier))];
-  if (/^how far is it from (?!.* to )/i.test(text)) return [resolveFollowUp(text, earlier)];
   const [, changed] = ellipsis.exec(text) ?? [];
   const whole = earlier.map(({ question }) => bare(question)).findLast((question) => !ellipsis.test(question));
   if (!changed || !whole || whole.length > LONGEST_CARD_QUESTION) return [];
@@ -48,7 +44,7 @@ export async function findExact(
 ): Promise<Exact | undefined> {
   const earlier = thread.map(({ title }) => ({ question: title, answer: '' }));
   if (request.text.length > LONGEST_CARD_QUESTION) return undefined;
-  const meant = bare(withoutDisfluencies(request.text));
+  const meant = bare(request.text);
   // As typed first: "12 in in cm" is no stammer.
   for (const text of new Set([bare(request.text), meant, ...writtenOut(meant, earlier)])) {
     for (const card of cards) {

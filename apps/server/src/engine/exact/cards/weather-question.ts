@@ -1,5 +1,4 @@
 import type { FoundPlace } from '@visual-ai-answer/contract';
-import { resolveFollowUp } from '../../retrieve/question/follow-up.ts';
 import type { ExactParts } from '../parts.ts';
 import { firstMatch, type Asked } from './card.ts';
 import { placeMeant } from './place-meant.ts';
@@ -58,9 +57,7 @@ export async function placeAsked(asked: Asked, parts: ExactParts): Promise<Found
   if (!name) return /^what is (?:weather|temperature)$/i.test(text) ? undefined : (before ?? 'unknown');
   if (/^(?:here|near me|my area)$/i.test(name)) return 'unknown';
   if (/^there$/i.test(name)) {
-    return (
-      before ?? parts.places.named(resolveFollowUp('there', asked.earlier).replace(/^in |^there$/, '')) ?? 'unknown'
-    );
+    return before ?? 'unknown';
   }
   const asksDegrees = /\btemp(?:erature)?\b/i.test(text);
   const place = await placeMeant(name, loose ? 'loose' : asksDegrees ? 'likely' : 'sure', parts);
