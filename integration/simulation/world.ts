@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { createApp } from '../../apps/server/src/app.ts';
-import { findOrCreateUser } from '../../apps/server/src/features/auth/users.ts';
+import { findOrCreateUser } from '../../apps/server/src/base/accounts/users.ts';
 import { delta, scriptAsks } from '../../apps/server/testing/scripted-writer.ts';
 import { startServer } from '../../apps/server/testing/server.ts';
 

@@ -3,7 +3,7 @@ import { newAnswer } from '@visual-ai-answer/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../../testing/server.ts';
 import { insertAnswer, storeEnding } from '../../engine/answers/store.ts';
-import { saveBookmark } from '../../features/sync/bookmarks.ts';
+import { saveBookmark } from '../../engine/answers/bookmarks.ts';
 import { sqliteFile } from './database.ts';
 
 const ANSWERS = 1_500;

@@ -3,7 +3,7 @@ import type { Answer, AnswerRequest, FinalEvent } from '@visual-ai-answer/contra
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { SECOND } from '../../base/time.ts';
-import { removeUser } from '../../features/auth/users.ts';
+import { removeUser } from '../../base/accounts/users.ts';
 import { lockUser } from './changes.ts';
 import { createAdmission, notFound } from './admission.ts';
 import type { Batch } from './event-log.ts';
@@ -19,6 +19,12 @@ const ADMISSION_WAIT_MS = SECOND / 2;
 
 export type EventStream = AsyncIterable<Batch> | Batch[];
 export type Answers = Awaited<ReturnType<typeof createAnswers>>;
+
+/** What a feature that keeps or shows stored answers is handed. */
+export interface AnswerParts {
+  platform: Platform;
+  answers: Answers;
+}
 
 /** Answers by id, whichever server writes them. A user reaches only their own. */
 export async function createAnswers(platform: Platform, writers: Writers) {

@@ -1,10 +1,9 @@
 import type { User } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
-import { reportRows } from '../reports/reports.ts';
-import { linkRows } from '../share/links.ts';
-import { listBookmarks } from '../sync/bookmarks.ts';
-import { everyItem, olderThan, pageOf, type PageQuery } from '../sync/paging.ts';
+import { linkRows } from '../../engine/answers/share-links.ts';
+import { listBookmarks } from '../../engine/answers/bookmarks.ts';
+import { everyItem, olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
 async function listAnswers(db: Database, userId: string, { limit, cursor }: PageQuery) {
   const rows = await db
@@ -20,6 +19,11 @@ async function listAnswers(db: Database, userId: string, { limit, cursor }: Page
     rows.map((row) => parseAnswer(row.body)),
     limit,
   );
+}
+
+function listReports(db: Database, userId: string) {
+  const own = db.selectFrom('reports').where('user_id', '=', userId).orderBy('created_at', 'desc');
+  return own.select(['answer_id as answerId', 'reason', 'created_at as createdAt']).execute();
 }
 
 async function* field(name: string, items: AsyncIterable<unknown> | Iterable<unknown>): AsyncGenerator<string> {
@@ -44,6 +48,6 @@ export async function* exportOf(db: Database, user: User, now: Date): AsyncGener
     everyItem((query) => listBookmarks(db, user.id, query)),
   );
   yield* field('sharedLinks', await linkRows(db, user.id).execute());
-  yield* field('reports', await reportRows(db).where('user_id', '=', user.id).execute());
+  yield* field('reports', await listReports(db, user.id));
   yield '}\n';
 }

@@ -3,14 +3,14 @@ import { currencyCode, userSchema } from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { contentOfType, noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { exportOf } from './export.ts';
-import { profileOf, setCurrency } from './profile.ts';
+import { profileOf, setCurrency } from '../../base/accounts/profile.ts';
 
 const response = { 200: userSchema };
 const preferences = z.object({ currency: z.string().trim().toUpperCase().pipe(currencyCode) });
 
-export function accountRoutes(app: App, { platform: { db, now }, answers }: Services): void {
+export function accountRoutes(app: App, { platform: { db, now }, answers }: AnswerParts): void {
   app.get('/me', { schema: { summary: 'The signed-in user', response } }, ({ userId }) => profileOf(db, userId));
 
   app.patch(

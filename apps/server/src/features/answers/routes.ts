@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Refusal } from '../../base/http/refusal.ts';
 import { noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Answers } from '../../engine/answers/answers.ts';
 import { notFound } from '../../engine/answers/admission.ts';
 import { sendEvents } from './sse.ts';
 
@@ -19,7 +19,7 @@ function lastEventId({ headers }: FastifyRequest): number {
   return Number(id);
 }
 
-export function answerRoutes(app: App, { answers }: Services): void {
+export function answerRoutes(app: App, { answers }: { answers: Answers }): void {
   app.post(
     '/answers',
     { schema: { summary: 'Start an answer, or attach to the one with this id', body: answerRequestSchema, response } },

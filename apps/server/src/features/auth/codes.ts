@@ -6,7 +6,7 @@ import { Refusal } from '../../base/http/refusal.ts';
 import { DAY, HOUR, isoAfter, MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
 import { chooseSenders } from './code-senders.ts';
-import { textOf } from './users.ts';
+import { textOf } from '../../base/accounts/users.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {

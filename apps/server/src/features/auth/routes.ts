@@ -11,9 +11,10 @@ import { clientOf } from '../../base/net/addresses.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Platform } from '../../base/platform.ts';
+import type { createCodes } from './codes.ts';
 import type { Sessions } from './sessions.ts';
-import { currencyOf, findOrCreateUser } from './users.ts';
+import { currencyOf, findOrCreateUser } from '../../base/accounts/users.ts';
 
 const addressBody = z.object({ email: emailSchema.nullish(), phone: z.string().nullish() });
 
@@ -50,7 +51,13 @@ export function requireSession(app: App, sessions: Sessions): void {
   });
 }
 
-export function authRoutes(app: App, { platform, codes, sessions }: Services): void {
+interface AuthParts {
+  platform: Platform;
+  codes: ReturnType<typeof createCodes>;
+  sessions: Sessions;
+}
+
+export function authRoutes(app: App, { platform, codes, sessions }: AuthParts): void {
   const open = { config: { public: true }, bodyLimit: 4096 };
 
   app.post(

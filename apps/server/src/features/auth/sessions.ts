@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../base/platform.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { DAY, isoAfter, SECOND } from '../../base/time.ts';
-import { findUser } from './users.ts';
+import { findUser } from '../../base/accounts/users.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {

@@ -6,7 +6,7 @@ import { clientOf } from '../../../testing/client.ts';
 import { startServer, type TestServer } from '../../../testing/server.ts';
 import { sqliteFile } from '../../base/db/database.ts';
 import { DAY, HOUR, MINUTE } from '../../base/time.ts';
-import { findOrCreateUser } from './users.ts';
+import { findOrCreateUser } from '../../base/accounts/users.ts';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { Refusal } from '../../base/http/refusal.ts';
 import { contentOfType } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { createMedia } from '../../engine/media/media.ts';
 
-export function mediaRoutes(app: App, { media }: Services): void {
+export function mediaRoutes(app: App, { media }: { media: Pick<ReturnType<typeof createMedia>, 'serve'> }): void {
   const schema = {
     summary: 'A picture that evidence named, as a JPEG',
     replies: contentOfType('image/jpeg'),

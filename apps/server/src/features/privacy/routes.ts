@@ -1,10 +1,10 @@
 import { privacyNotice } from '@visual-ai-answer/contract';
 import { contentOfType } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Platform } from '../../base/platform.ts';
 import { thirdParties } from '../../base/settings/third-parties.ts';
-import { page, pageHeaders } from '../share/frame.ts';
-import { html } from '../share/html.ts';
+import { page, pageHeaders } from '../../base/http/page-frame.ts';
+import { html } from '../../base/http/html.ts';
 
 const deletion = html`<h1>Delete your account</h1>
   <p>You can delete your Visual Ai Answer account in this browser. You do not need the app.</p>
@@ -22,7 +22,7 @@ const deletion = html`<h1>Delete your account</h1>
   <p><a href="/privacy">Privacy</a></p>`;
 
 /** The two public pages that the app stores ask for. */
-export function privacyRoutes(app: App, { platform: { config } }: Services): void {
+export function privacyRoutes(app: App, { platform: { config } }: { platform: Platform }): void {
   const notice = privacyNotice({
     thirdParties: thirdParties(config),
     operatorContact: config.OPERATOR_CONTACT ?? null,

@@ -1,7 +1,7 @@
 import { ratesSchema } from '@visual-ai-answer/contract';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { RateService } from '../../engine/exact/rates.ts';
 
-export function rateRoutes(app: App, { rates }: Services): void {
+export function rateRoutes(app: App, { rates }: { rates: RateService }): void {
   app.get('/rates', { schema: { summary: 'Exchange rates', response: { 200: ratesSchema } } }, () => rates.current());
 }

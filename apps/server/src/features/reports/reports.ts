@@ -2,7 +2,7 @@ import type { Answer, ReportReason } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import { notFound } from '../../engine/answers/admission.ts';
 import { findAnswer } from '../../engine/answers/store.ts';
-import { findSnapshot } from '../sync/bookmarks.ts';
+import { findSnapshot } from '../../engine/answers/bookmarks.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {

@@ -1,10 +1,10 @@
 import { reportSchema } from '@visual-ai-answer/contract';
 import { noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Platform } from '../../base/platform.ts';
 import { addReport } from './reports.ts';
 
-export function reportRoutes(app: App, { platform: { db, log, now } }: Services): void {
+export function reportRoutes(app: App, { platform: { db, log, now } }: { platform: Platform }): void {
   app.post(
     '/reports',
     { schema: { summary: 'Report an answer to the operator', replies: noContent, body: reportSchema } },

@@ -1,34 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { hasContent, type Answer } from '@visual-ai-answer/contract';
-import type { Database } from '../../base/db/tables.ts';
 import { Refusal } from '../../base/http/refusal.ts';
-import type { Services } from '../../services.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { linkRows, type Link } from '../../engine/answers/share-links.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import { findSnapshot } from '../sync/bookmarks.ts';
+import { findSnapshot } from '../../engine/answers/bookmarks.ts';
 import { lockUser } from '../../engine/answers/changes.ts';
 
-declare module '../../base/db/tables.ts' {
-  interface Tables {
-    /** A link keeps no copy of its answer, so deleting the answer leaves nothing behind it. */
-    shares: { id: string; user_id: string; answer_id: string; created_at: string };
-  }
-}
-
-export interface Link {
-  id: string;
-  answerId: string;
-  createdAt: string;
-}
-
-export function linkRows(db: Database, userId: string) {
-  return db
-    .selectFrom('shares')
-    .select(['id', 'answer_id as answerId', 'created_at as createdAt'])
-    .where('user_id', '=', userId)
-    .orderBy('created_at', 'desc');
-}
-
-export function createLinks({ platform: { db, now }, answers }: Pick<Services, 'platform' | 'answers'>) {
+export function createLinks({ platform: { db, now }, answers }: AnswerParts) {
   async function answerOf(userId: string, id: string, within = db): Promise<Answer | undefined> {
     return (await answers.get(userId, id, within)) ?? findSnapshot(within, userId, id);
   }

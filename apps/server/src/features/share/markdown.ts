@@ -1,6 +1,6 @@
 import { citationPattern, type Outline } from '@visual-ai-answer/contract';
 import { Marked } from 'marked';
-import { Html, html } from './html.ts';
+import { Html, html } from '../../base/http/html.ts';
 
 // Text from a model or a source can format itself, but never add a tag, a link or a picture.
 const marked = new Marked({

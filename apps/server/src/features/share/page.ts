@@ -1,7 +1,7 @@
 import { outlineOf, outlineText, withoutCitations, type Answer, type Outline } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
-import { page, PRODUCT } from './frame.ts';
-import { html, type Html } from './html.ts';
+import { page, PRODUCT } from '../../base/http/page-frame.ts';
+import { html, type Html } from '../../base/http/html.ts';
 import { markdownOf } from './markdown.ts';
 import { outsideLink, partHtml } from './parts.ts';
 

@@ -1,5 +1,5 @@
 import type { Part } from '@visual-ai-answer/contract';
-import { html, type Html } from './html.ts';
+import { html, type Html } from '../../base/http/html.ts';
 import type { Markdown } from './markdown.ts';
 
 export function outsideLink(url: string, label: string): Html {

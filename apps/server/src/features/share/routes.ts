@@ -4,8 +4,8 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { contentOfType, noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
-import { pageHeaders } from './frame.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { pageHeaders } from '../../base/http/page-frame.ts';
 import { createLinks } from './links.ts';
 
 const params = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
@@ -19,7 +19,7 @@ const assets = {
   'bold.woff2': { type: 'font/woff2', module: '@fontsource/inter/files/inter-latin-600-normal.woff2' },
 };
 
-export function shareRoutes(app: App, services: Services): void {
+export function shareRoutes(app: App, services: AnswerParts): void {
   const links = createLinks(services);
   const urlOf = (id: string, { protocol, host }: FastifyRequest) =>
     `${services.platform.config.PUBLIC_URL ?? `${protocol}://${host}`}/s/${id}`;

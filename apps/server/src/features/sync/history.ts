@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../base/db/tables.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
-import { olderThan, pageOf, type PageQuery } from './paging.ts';
+import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
 function ownedBy(db: Database, userId: string) {
   return db.selectFrom('answers').where('answers.user_id', '=', userId);

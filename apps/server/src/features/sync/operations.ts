@@ -1,8 +1,8 @@
 import type { Operation, SentOperation, SyncRequest } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
-import type { Services } from '../../services.ts';
-import { setCurrency } from '../account/profile.ts';
-import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from './bookmarks.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { setCurrency } from '../../base/accounts/profile.ts';
+import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
 import { lockUser, recordErased } from '../../engine/answers/changes.ts';
 import { idsKnownAt, turnIds, withdrawLinks } from './history.ts';
 
@@ -17,7 +17,7 @@ type Erasure = Extract<Operation, { type: 'erase' | 'clear' }>;
 
 /** Applies a device's outbox in order, each operation once. */
 export async function applyOperations(
-  { platform, answers }: Pick<Services, 'platform' | 'answers'>,
+  { platform, answers }: AnswerParts,
   userId: string,
   { deviceId, revision, operations }: SyncRequest,
 ): Promise<void> {

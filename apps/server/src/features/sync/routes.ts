@@ -10,23 +10,29 @@ import {
 import { z } from 'zod';
 import { noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
-import { profileOf } from '../account/profile.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { profileOf } from '../../base/accounts/profile.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import { findBookmark, findSnapshot, listBookmarks, removeBookmark, saveBookmark } from './bookmarks.ts';
+import {
+  findBookmark,
+  findSnapshot,
+  listBookmarks,
+  removeBookmark,
+  saveBookmark,
+} from '../../engine/answers/bookmarks.ts';
 import { lockUser } from '../../engine/answers/changes.ts';
 import { readFeed } from './feed.ts';
 import { listHistory, turnIds, withdrawLinks } from './history.ts';
 import { bookmarkSchema, pageSchema, threadSchema } from './listed.ts';
 import { applyOperations } from './operations.ts';
-import { pageQuery } from './paging.ts';
+import { pageQuery } from '../../base/db/paging.ts';
 
 const params = z.object({ answerId: answerIdSchema });
 const COMPRESS_FROM_CHARS = 8_000;
 /** The default level takes several times as long, to save a sixth. */
 const GZIP = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
 
-function historyRoutes(app: App, { platform: { db, now }, answers }: Services): void {
+function historyRoutes(app: App, { platform: { db, now }, answers }: AnswerParts): void {
   app.get(
     '/history',
     {
@@ -56,7 +62,7 @@ function historyRoutes(app: App, { platform: { db, now }, answers }: Services): 
   );
 }
 
-function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Services): void {
+function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: AnswerParts): void {
   app.get(
     '/bookmarks',
     {
@@ -99,7 +105,7 @@ function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Ser
   );
 }
 
-export function syncRoutes(app: App, services: Services): void {
+export function syncRoutes(app: App, services: AnswerParts): void {
   const { db, now } = services.platform;
   historyRoutes(app, services);
   bookmarkRoutes(app, services);

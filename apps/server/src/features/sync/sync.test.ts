@@ -4,7 +4,7 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer, type SignedIn } from '../../../testing/server.ts';
 import { HOUR } from '../../base/time.ts';
-import type { Page } from './paging.ts';
+import type { Page } from '../../base/db/paging.ts';
 
 const model = await startModelStandIn({ reply: 'A short reply.' });
 const server = await startServer({ MODEL_URL: model.url, ASKS_PER_10_MIN: '1000' });

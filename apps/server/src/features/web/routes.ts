@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import type { Config } from '../../base/settings/config.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Platform } from '../../base/platform.ts';
 
 /** The bundler puts a hash of the content in the name, so such a file never changes. */
 const hashedName = /[.-][0-9a-f]{32}[.@]/;
@@ -29,7 +29,7 @@ function policyOf({ MAP_STYLE_URL }: Config): string {
 }
 
 /** Serves the web build under /app, with the .br and .gz files that its export wrote. */
-export async function webRoutes(app: App, { platform: { config } }: Services): Promise<void> {
+export async function webRoutes(app: App, { platform: { config } }: { platform: Platform }): Promise<void> {
   const root = config.WEB_DIR;
   const policy = policyOf(config);
   const options = { config: { public: true }, schema: { hide: true } };

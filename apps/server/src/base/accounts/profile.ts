@@ -1,7 +1,7 @@
 import type { User } from '@visual-ai-answer/contract';
-import type { Database } from '../../base/db/tables.ts';
-import { Refusal } from '../../base/http/refusal.ts';
-import { findUser } from '../auth/users.ts';
+import type { Database } from '../db/tables.ts';
+import { Refusal } from '../http/refusal.ts';
+import { findUser } from './users.ts';
 
 export async function profileOf(db: Database, userId: string): Promise<User> {
   const user = await findUser(db, userId);

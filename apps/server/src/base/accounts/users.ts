@@ -1,9 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Address, User } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
-import type { Database } from '../../base/db/tables.ts';
+import type { Database } from '../db/tables.ts';
 
-declare module '../../base/db/tables.ts' {
+declare module '../db/tables.ts' {
   interface Tables {
     users: {
       id: string;

@@ -1,9 +1,9 @@
 import { settled, type Answer } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import { Refusal } from '../../base/http/refusal.ts';
-import { parseAnswer } from '../../engine/answers/store.ts';
-import { recordChanges } from '../../engine/answers/changes.ts';
-import { olderThan, pageOf, type PageQuery } from './paging.ts';
+import { parseAnswer } from './store.ts';
+import { recordChanges } from './changes.ts';
+import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
