@@ -4,12 +4,26 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+export interface WireMessage {
+  role: string;
+  content: string | { type: string; text?: string; image_url?: { url: string } }[] | null;
+  tool_calls?: { id: string; function: { name: string; arguments: string } }[];
+  tool_call_id?: string;
+}
+
 export interface ModelRequest {
-  body: { model: string; messages: { role: string; content: string }[] } & Record<string, unknown>;
+  body: { model: string; messages: WireMessage[]; tools?: { function: { name: string } }[] } & Record<string, unknown>;
   authorization: string | undefined;
-  /** All messages, joined. */
+  userAgent: string | undefined;
+  /** The text of all messages, joined. */
   prompt: string;
   lastMessage: string;
+  /** The names of the tools that may be called now. */
+  tools: string[];
+  /** What the tools have answered so far, oldest first. */
+  toolResults: string[];
+  /** As `data:` addresses. */
+  pictures: string[];
   /** `performance.now()` when the request arrived, and when the first token left. */
   receivedAt: number;
   firstTokenAt?: number;
@@ -20,9 +34,16 @@ export interface ModelRequest {
 /** The first three refuse the request. The others strike after `faultAfterTokens`. */
 export type Fault = 429 | 500 | 401 | 'stall' | 'reset' | 'early-end' | 'error-event' | 'length' | 'control-tokens';
 
+/** A string is sent a word at a time; an array gives the exact tokens. */
+type Words = string | string[];
+
+/** A call's `input` is sent as JSON, or as it is if it is a string. */
+export type Reply = Words | { text?: Words; reasoning?: Words; toolCalls?: { name: string; input: unknown }[] };
+
 export interface Script {
-  /** A string is sent a word at a time; an array gives the exact tokens. */
-  reply?: string | string[] | ((request: ModelRequest) => string | string[]);
+  reply?: Reply | ((request: ModelRequest) => Reply);
+  /** A request with one of these gets status 400. */
+  refuses?: (keyof typeof refusals)[];
   firstTokenMs?: number;
   tokensPerSecond?: number;
   fault?: Fault;
@@ -42,9 +63,46 @@ export type ModelStandIn = Awaited<ReturnType<typeof startModelStandIn>>;
 
 const CONTROL_TOKENS = ['<|im_start|>', 'assistant', '\n', '<|im_', 'end|>', '<|endoftext|>'];
 
-function tokensOf(reply: Script['reply'] = 'This is the reply.', request: ModelRequest): string[] {
+/** In the words of Ollama, vLLM, llama.cpp, Kimi and OpenAI. */
+const refusals = {
+  tools: ({ body }) => 'tools' in body && 'stand-in does not support tools',
+  tool_choice: ({ body }) => 'tool_choice' in body && 'tool_choice: Extra inputs are not permitted',
+  pictures: ({ pictures }) => pictures.length > 0 && 'image input is not supported',
+  temperature: ({ body }) => 'temperature' in body && 'invalid temperature: only 1 is allowed for this model',
+  max_tokens: ({ body }) => 'max_tokens' in body && "Unsupported parameter: 'max_tokens'",
+} satisfies Record<string, (request: ModelRequest) => string | false>;
+
+/** Every real endpoint refuses a call that has no result, and a result that has no call. */
+function unpairedCall({ body: { messages } }: ModelRequest): string | false {
+  const calls = new Set(messages.flatMap(({ tool_calls = [] }) => tool_calls.map(({ id }) => id)));
+  const results = new Set(messages.flatMap(({ tool_call_id }) => tool_call_id ?? []));
+  return calls.symmetricDifference(results).size > 0 && 'Each tool_call_id needs one tool message';
+}
+
+const tokensOf = (words: Words = []) => (typeof words === 'string' ? words.split(/(?<=\S)(?=\s)/) : words);
+const partsOf = ({ content }: WireMessage) =>
+  Array.isArray(content) ? content : [{ type: 'text', text: content ?? '' }];
+
+function deltasOf(reply: Script['reply'] = 'This is the reply.', request: ModelRequest): object[] {
   const given = typeof reply === 'function' ? reply(request) : reply;
-  return typeof given === 'string' ? given.split(/(?<=\S)(?=\s)/) : given;
+  const {
+    text,
+    reasoning,
+    toolCalls = [],
+  } = typeof given === 'string' || Array.isArray(given) ? { text: given } : given;
+  const callDeltas = toolCalls.flatMap(({ name, input }, index) => {
+    const fragments = (typeof input === 'string' ? input : JSON.stringify(input)).match(/[^]{1,8}/gu) ?? [];
+    const id = `call_${request.toolResults.length + index + 1}`;
+    return [
+      { index, id, type: 'function', function: { name, arguments: '' } },
+      ...fragments.map((fragment) => ({ index, function: { arguments: fragment } })),
+    ];
+  });
+  return [
+    ...tokensOf(reasoning).map((reasoning_content) => ({ reasoning_content })),
+    ...tokensOf(text).map((content) => ({ content })),
+    ...callDeltas.map((call) => ({ tool_calls: [call] })),
+  ];
 }
 
 function sendJson(response: ServerResponse, status: number, body: object) {
@@ -57,7 +115,7 @@ function chunk(delta: object, finishReason: string | null = null) {
   return `data: ${JSON.stringify({ id: 'chatcmpl-1', object: 'chat.completion.chunk', created: 0, model: 'stand-in', choices })}\n\n`;
 }
 
-function finish(response: ServerResponse, fault: Fault | undefined) {
+function finish(response: ServerResponse, fault: Fault | undefined, reason: string) {
   switch (fault) {
     case 'stall':
       return response.write(': ping\n\n');
@@ -68,7 +126,7 @@ function finish(response: ServerResponse, fault: Fault | undefined) {
     case 'error-event':
       return response.end('data: {"error":{"message":"The provider went away","code":502}}\n\n');
     default:
-      return response.end(`${chunk({}, fault === 'length' ? 'length' : 'stop')}data: [DONE]\n\n`);
+      return response.end(`${chunk({}, fault === 'length' ? 'length' : reason)}data: [DONE]\n\n`);
   }
 }
 
@@ -81,10 +139,10 @@ export async function startModelStandIn(initial: Script = {}) {
 
   async function stream(response: ServerResponse, request: ModelRequest, playing: Script) {
     const { fault, firstTokenMs = 0, tokensPerSecond = Infinity } = playing;
-    const whole = tokensOf(playing.reply, request);
+    const whole = deltasOf(playing.reply, request);
     const usualCut = fault === 'stall' || fault === 'control-tokens' ? 0 : Math.ceil(whole.length / 2);
     const tokens = fault ? whole.slice(0, playing.faultAfterTokens ?? usualCut) : whole;
-    if (fault === 'control-tokens') tokens.push(...CONTROL_TOKENS);
+    if (fault === 'control-tokens') tokens.push(...CONTROL_TOKENS.map((content) => ({ content })));
 
     response.writeHead(200, { 'content-type': 'text/event-stream' });
     response.write(chunk({ role: 'assistant', content: null }));
@@ -93,14 +151,15 @@ export async function startModelStandIn(initial: Script = {}) {
         gate.reach();
         await gate.released;
       }
-      if (index === tokens.length) break;
+      const delta = tokens[index];
+      if (!delta) break;
       // Each token is due at a fixed time after the request, so a late timer does not delay the rest.
       const wait = request.receivedAt + firstTokenMs + (index * 1000) / tokensPerSecond - performance.now();
       if (wait > 0) await sleep(Math.ceil(wait));
       request.firstTokenAt ??= performance.now();
-      response.write(chunk({ content: tokens[index] }));
+      response.write(chunk(delta));
     }
-    finish(response, fault);
+    finish(response, fault, whole.some((delta) => 'tool_calls' in delta) ? 'tool_calls' : 'stop');
   }
 
   async function serve(incoming: IncomingMessage, response: ServerResponse) {
@@ -112,16 +171,27 @@ export async function startModelStandIn(initial: Script = {}) {
     const receivedAt = performance.now();
     const cutOff = new Promise<boolean>((resolve) => response.once('close', () => resolve(!response.writableEnded)));
     const body = (await json(incoming)) as ModelRequest['body'];
-    const contents = body.messages.map((message) => message.content);
+    const contents = body.messages.map((message) =>
+      partsOf(message)
+        .flatMap(({ text }) => text ?? [])
+        .join('\n'),
+    );
     const request: ModelRequest = {
       body,
       authorization: incoming.headers.authorization,
+      userAgent: incoming.headers['user-agent'],
       prompt: contents.join('\n'),
       lastMessage: contents.at(-1) ?? '',
+      tools: body.tool_choice === 'none' ? [] : (body.tools ?? []).map((tool) => tool.function.name),
+      toolResults: contents.filter((_, at) => body.messages[at]?.role === 'tool'),
+      pictures: body.messages.flatMap(partsOf).flatMap(({ image_url }) => image_url?.url ?? []),
       receivedAt,
       cutOff,
     };
     requests.push(request);
+    const checks = [unpairedCall, ...(script.refuses ?? []).map((part) => refusals[part])];
+    const message = checks.map((check) => check(request)).find(Boolean);
+    if (message) return sendJson(response, 400, { error: { message, type: 'invalid_request_error' } });
     if (typeof script.fault !== 'number') return stream(response, request, script);
     sendJson(response, script.fault, { error: { message: `Refused with ${script.fault}`, type: 'stand_in' } });
   }
