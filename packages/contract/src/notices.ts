@@ -6,6 +6,7 @@ export type NoticeCode =
   | 'no-model'
   | 'unchecked'
   | 'link-unread'
+  | 'needs-location'
   | 'computed'
   // Trips
   | 'source_failed'
