@@ -4,7 +4,9 @@ const supportSchema = z.object({
   n: z.int().positive(),
   /** The supporting words, as [start, end) offsets into the source's passage. */
   marks: z.array(z.tuple([z.int(), z.int()])),
-  /** What was compared with the passage and found there. */
+  /** The supporting words themselves, where they stand in the page but outside the passage. */
+  quote: z.string().optional(),
+  /** What was compared with the source and found there. Empty when nothing could be, as between two languages. */
   found: z.array(z.enum(['figures', 'names', 'calculation', 'wording', 'meaning'])),
 });
 export type Support = z.infer<typeof supportSchema>;
@@ -12,8 +14,14 @@ export type Support = z.infer<typeof supportSchema>;
 export const claimSchema = z.object({
   /** The sentence, cell, entry or step exactly as it stands in the block, citations included. */
   text: z.string(),
-  /** Empty when no passage bears the claim out: it then shows as unsourced. */
+  /** Empty when no source bears the claim out. It then has no citation. */
   support: z.array(supportSchema),
+  /** Other texts of the block that say what it is about: a cell's row and column, an event's date. */
+  labels: z.array(z.string()).optional(),
+  /** The figures and names that no source has for this, as they are written in the text or a label. */
+  unfound: z.array(z.string()).optional(),
+  /** A source that says something else, and its words. */
+  conflict: z.object({ n: z.int().positive(), quote: z.string() }).optional(),
 });
 export type Claim = z.infer<typeof claimSchema>;
 
