@@ -8,6 +8,7 @@ const transformed = [
   '@legendapp',
   'lucide-react-native',
   'eventsource-parser',
+  'marked',
   'ofetch',
 ];
 

@@ -80,7 +80,11 @@ export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
     case 'delta':
       return blocks.map((block) =>
         block.id === event.id && block.type === 'text'
-          ? { ...block, payload: { ...block.payload, text: block.payload.text + event.text } }
+          ? {
+              ...block,
+              payload: { ...block.payload, text: block.payload.text + event.text },
+              ...(event.formulas && { formulas: { ...block.formulas, ...event.formulas } }),
+            }
           : block,
       );
     case 'remove':

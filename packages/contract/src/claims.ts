@@ -25,18 +25,6 @@ export const claimSchema = z.object({
 });
 export type Claim = z.infer<typeof claimSchema>;
 
-export const citationPattern = /\[(\d{1,3})\]/g;
-
-export function citedNumbers(text: string): number[] {
-  const prose = text.replace(/`[^`\n]*`/g, '');
-  return [...new Set(Array.from(prose.matchAll(citationPattern), (match) => Number(match[1])))];
-}
-
-/** Brackets in inline code, as in `list[0]`, are no citations. */
-export function withoutCitations(text: string): string {
-  return text.replace(/(`[^`\n]*`)| ?\[\d{1,3}\]/g, '$1');
-}
-
 export function sourceRefsOf(claims: Claim[]): number[] {
   return [...new Set(claims.flatMap(({ support }) => support.map(({ n }) => n)))].sort((a, b) => a - b);
 }

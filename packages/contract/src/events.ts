@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { blockSchema, type Block } from './blocks/block.ts';
+import { typesetSchema } from './markdown/typeset.ts';
 import { noticeSchema } from './notices.ts';
 import { instant } from './primitives.ts';
 import { sourceSchema } from './source.ts';
@@ -21,7 +22,13 @@ export type Step = z.infer<typeof stepSchema>;
 export const failureSchema = z.object({ code: z.enum(['busy', 'failed']), message: z.string().optional() });
 export type Failure = z.infer<typeof failureSchema>;
 
-const deltaEvent = z.object({ type: z.literal('delta'), id: z.string(), text: z.string() });
+const deltaEvent = z.object({
+  type: z.literal('delta'),
+  id: z.string(),
+  text: z.string(),
+  /** Added to the block's own. */
+  formulas: typesetSchema.shape.formulas,
+});
 const removeEvent = z.object({ type: z.literal('remove'), id: z.string() });
 
 const doneEvent = z.object({

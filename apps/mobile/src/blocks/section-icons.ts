@@ -1,9 +1,12 @@
 import type { SectionIcon } from '@visual-ai-answer/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calculator from 'lucide-react-native/icons/calculator';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Code from 'lucide-react-native/icons/code';
 import Coins from 'lucide-react-native/icons/coins';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -32,6 +35,9 @@ const glyphs: Record<SectionIcon, Glyph> = {
   clock: Clock,
   'map-pin': MapPin,
   'columns-2': Columns2,
+  'chart-line': ChartLine,
+  'chart-bar': ChartBar,
+  code: Code,
   'list-ordered': ListOrdered,
   list: List,
   image: Image,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { claimSchema } from '../claims.ts';
+import { typesetSchema } from '../markdown/typeset.ts';
 import type { BlockPart } from '../outline/part.ts';
 import type { BlockDefinition } from './define.ts';
 import * as definitions from './types/index.ts';
@@ -17,6 +18,9 @@ function schemaOf<Type extends BlockType>(type: Type) {
     sourceRefs: z.array(z.int().positive()),
     /** Present once the block's claims have been checked against the sources. */
     claims: z.array(claimSchema).optional(),
+    /** The model is still writing it. It is sent once more, whole and without this. */
+    growing: z.boolean().optional(),
+    ...typesetSchema.shape,
   });
 }
 type Schema = { [Type in BlockType]: ReturnType<typeof schemaOf<Type>> }[BlockType];

@@ -10,7 +10,7 @@ function markdownLines(part: Part): string[] {
       return linesOf(part).map((line) => `## ${line}`);
     case 'table':
       return [
-        tableRow(['', ...part.columns]),
+        tableRow([part.corner ?? '', ...part.columns]),
         tableRow(['---', ...part.columns.map(() => '---')]),
         ...part.rows.map(({ label, cells }) => tableRow([label, ...cells.map(({ text }) => text)])),
       ];

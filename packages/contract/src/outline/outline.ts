@@ -1,12 +1,13 @@
 import { hasContent, type Answer } from '../answer.ts';
 import { partsOf } from '../blocks/block.ts';
+import type { Typeset } from '../markdown/typeset.ts';
 import { skills } from '../skills.ts';
 import type { Source } from '../source.ts';
 import type { Part } from './part.ts';
 import { tripOutline } from './trip.ts';
 
 /** What may be shown to someone else: one turn, without a skill's input or a trip's origin. */
-export interface Outline {
+export interface Outline extends Typeset {
   title: string;
   parts: Part[];
   sources: Source[];
@@ -42,13 +43,17 @@ export function outlineOf(answer: Answer): Outline {
     const content = partsOf(block).map(withReadableTimes);
     return block.title && content.length > 0 ? [{ type: 'heading', text: block.title }, ...content] : content;
   });
+  const typeset = {
+    formulas: Object.fromEntries(answer.blocks.flatMap((block) => Object.entries(block.formulas ?? {}))),
+    highlights: Object.fromEntries(answer.blocks.flatMap((block) => Object.entries(block.highlights ?? {}))),
+  };
   if (request.kind === 'skill') {
     const notes = [...unfinished, 'Written by AI'];
     const { resultTitle: title, view } = skills[request.skill];
-    return { title, parts, sources, notes, cited: false, plain: view === 'plain' || view === 'edits' };
+    return { ...typeset, title, parts, sources, notes, cited: false, plain: view === 'plain' || view === 'edits' };
   }
   const computed = answer.blocks.some((block) => block.type === 'result');
   const unsourced = sources.length === 0 && !computed ? ['Written by AI, no sources found'] : [];
   const notes = [...unfinished, ...unsourced, ...answer.notices.map((notice) => notice.message)];
-  return { title: answer.title, parts, sources, notes, cited: true };
+  return { ...typeset, title: answer.title, parts, sources, notes, cited: true };
 }

@@ -1,3 +1,4 @@
+import type { Chart } from '../chart.ts';
 import type { Photo } from '../primitives.ts';
 
 /** The few shapes that every block is reduced to. Texts are Markdown. */
@@ -6,8 +7,14 @@ export type BlockPart =
   | { type: 'photo'; photo: Photo; title?: string; caption?: string }
   | { type: 'facts'; facts: { label: string; value: string }[] }
   | { type: 'timeline'; events: { date: string; label: string; detail: string; aside?: string }[] }
-  | { type: 'table'; columns: string[]; rows: { label: string; cells: { text: string; bar?: number }[] }[] }
-  | { type: 'steps'; steps: { title?: string; text: string }[] }
+  | {
+      type: 'table';
+      corner?: string;
+      columns: string[];
+      rows: { label: string; cells: { text: string; bar?: number }[] }[];
+      chart?: Chart;
+    }
+  | { type: 'steps'; steps: { number?: number; title?: string; text: string; photo?: Photo }[] }
   | { type: 'links'; links: { label: string; url: string; detail: string }[] };
 
 export type PartOf<Type extends BlockPart['type']> = Extract<BlockPart, { type: Type }>;

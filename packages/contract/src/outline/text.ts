@@ -1,8 +1,15 @@
-import { citationPattern } from '../claims.ts';
+import { citingOnly } from '../markdown/citations.ts';
+import { plainText } from '../markdown/plain-text.ts';
 import type { Outline } from './outline.ts';
-import type { Part } from './part.ts';
+import type { Part, PartOf } from './part.ts';
 
 const joined = (separator: string, ...texts: (string | undefined)[]) => texts.filter(Boolean).join(separator);
+
+function stepLine({ number, title, text }: PartOf<'steps'>['steps'][number], index: number): string {
+  const marker = `${number ?? index + 1}. `;
+  const opensWithBlock = /^(?:```|~~~|[-*+] |\d+[.)] |[|>])/.test(text);
+  return marker + joined(opensWithBlock ? '\n' : ': ', title, text).replaceAll('\n', `\n${' '.repeat(marker.length)}`);
+}
 
 /** A part as lines of Markdown. */
 export function linesOf(part: Part): string[] {
@@ -16,14 +23,14 @@ export function linesOf(part: Part): string[] {
     case 'facts':
       return part.facts.map(({ label, value }) => `${label}: ${value}`);
     case 'timeline':
-      return part.events.map(({ date, label, detail, aside }) => `${date}  ${joined(' · ', label, detail, aside)}`);
+      return part.events.map(({ date, label, detail, aside }) => `${date}: ${joined(' · ', label, detail, aside)}`);
     case 'table':
       return part.rows.map(
         ({ label, cells }) =>
-          `${label}: ${cells.map((cell, index) => joined(' ', part.columns[index], cell.text)).join('; ')}`,
+          `${joined(' ', part.corner, label)}: ${cells.map((cell, index) => joined(' ', part.columns[index], cell.text)).join('; ')}`,
       );
     case 'steps':
-      return part.steps.map(({ title, text }, index) => `${index + 1}. ${joined(': ', title, text)}`);
+      return part.steps.map(stepLine);
     case 'links':
       return part.links.map(({ label, detail, url }) => `${label} (${detail}) ${url}`);
     case 'tips':
@@ -32,13 +39,15 @@ export function linesOf(part: Part): string[] {
 }
 
 /** The outline as a message for a share sheet. */
-export function outlineText({ title, parts, sources, notes, cited }: Outline): string {
-  const listed = (n: string) => sources.some((source) => source.n === Number(n));
-  const body = joined('\n\n', ...parts.map((part) => linesOf(part).join('\n'))).replace(/\*\*|^#{1,6} /gm, '');
+export function outlineText({ title, parts, sources, notes, cited, plain }: Outline): string {
+  const body = parts
+    .map((part) => linesOf(part).join('\n'))
+    .map((text) => (cited ? citingOnly(text, sources) : text))
+    .map((text) => (plain ? text : plainText(text, { cited: false, sources })));
   return joined(
     '\n\n',
     title,
-    cited ? body.replace(citationPattern, (citation, n: string) => (listed(n) ? citation : '')) : body,
+    ...body,
     sources.map(({ n, title: name, publisher, url }) => `[${n}] ${name} (${publisher}) ${url}`).join('\n'),
     notes.join('\n'),
   );

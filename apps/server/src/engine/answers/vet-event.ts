@@ -1,12 +1,18 @@
-import { answerEventSchema, isFinal, type Answer, type Block, type ContentEvent } from '@visual-ai-answer/contract';
+import {
+  answerEventSchema,
+  citingOnly,
+  isFinal,
+  type Answer,
+  type Block,
+  type ContentEvent,
+  type Source,
+} from '@visual-ai-answer/contract';
 
-/** Code, even if still open, is matched first so that it is passed over: `items[7]` in it cites nothing. */
-const codeOrCitation = /```[^]*?(?:```|$)|`[^`\n]*(?:`|$)| ?\[(\d{1,3})\]/g;
+/** Enough of a text's end to hold the start of a citation. */
+const OPEN_CITATION_CHARS = 4;
 
-function withoutDangling<Value>(value: Value, known: Set<number>): Value {
-  if (typeof value === 'string') {
-    return value.replace(codeOrCitation, (match, n?: string) => (n && !known.has(Number(n)) ? '' : match)) as Value;
-  }
+function withoutDangling<Value>(value: Value, known: Source[]): Value {
+  if (typeof value === 'string') return citingOnly(value, known) as Value;
   if (Array.isArray(value)) return value.map((item: unknown) => withoutDangling(item, known)) as Value;
   if (value === null || typeof value !== 'object') return value;
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, withoutDangling(item, known)])) as Value;
@@ -23,7 +29,7 @@ function numbersOf(answer: Answer): Set<number> {
 
 function withKnownSourcesOnly(block: Block, answer: Answer): Block {
   const known = numbersOf(answer);
-  const cleaned = citesSources(answer) ? withoutDangling(block, known) : block;
+  const cleaned = citesSources(answer) ? withoutDangling(block, answer.sources) : block;
   return {
     ...cleaned,
     sourceRefs: block.sourceRefs.filter((n) => known.has(n)),
@@ -40,10 +46,11 @@ export function vetEvent(candidate: unknown, answer: Answer): ContentEvent | und
 
   const block = answer.blocks.find(({ id }) => id === event.id);
   if (block?.type !== 'text') return undefined;
-  if (!event.text.includes(']') || !citesSources(answer)) return event;
   // A citation can be split over deltas, so it is judged in the text that they add up to.
   const before = block.payload.text;
-  const text = withoutDangling(before + event.text, numbersOf(answer));
+  const brackets = (before.slice(-OPEN_CITATION_CHARS) + event.text).matchAll(/\[([1-9]\d{0,2})\]/g);
+  if (!citesSources(answer) || brackets.every(([, n]) => numbersOf(answer).has(Number(n)))) return event;
+  const text = citingOnly(before + event.text, answer.sources);
   return text.startsWith(before)
     ? { ...event, text: text.slice(before.length) }
     : { ...block, payload: { ...block.payload, text } };

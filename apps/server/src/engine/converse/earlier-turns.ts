@@ -1,8 +1,8 @@
 import {
-  citationPattern,
   citedNumbers,
   markdownOf,
   outlineOf,
+  renumberCitations,
   skills,
   type Answer,
   type Source,
@@ -36,10 +36,7 @@ function questionOf({ request, title }: Answer): string {
 function recall(turn: Answer, sources: SourceList): EarlierTurn {
   const numbers = new Map(turn.sources.map((source) => [source.n, sources.recall(source)]));
   const renumbered = turn.sources.map((source) => ({ ...source, n: numbers.get(source.n) ?? source.n }));
-  const shown = markdownOf(outlineOf(turn).parts).replace(
-    citationPattern,
-    (_, n: string) => `[${numbers.get(Number(n)) ?? n}]`,
-  );
+  const shown = renumberCitations(markdownOf(outlineOf(turn).parts), (n) => numbers.get(n) ?? n, turn);
   const cited = new Set([
     ...citedNumbers(shown),
     ...turn.blocks.flatMap(({ sourceRefs }) => sourceRefs.map((n) => numbers.get(n))),

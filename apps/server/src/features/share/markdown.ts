@@ -1,4 +1,4 @@
-import { citationPattern, type Outline } from '@visual-ai-answer/contract';
+import { type Outline } from '@visual-ai-answer/contract';
 import { Marked } from 'marked';
 import { Html, html } from '../../base/http/html.ts';
 
@@ -23,7 +23,7 @@ export type Markdown = ReturnType<typeof markdownOf>;
 
 /** Renders the outline's texts. A citation becomes a link to its source, or nothing when there is no such source. */
 export function markdownOf({ sources, cited, plain }: Outline) {
-  const citation = new RegExp(` ?${citationPattern.source}`, 'g');
+  const citation = / ?\[(\d{1,3})\]/g;
 
   function withCitations(markup: string): Html {
     if (!cited) return new Html(markup);

@@ -1,10 +1,19 @@
 import { z } from 'zod';
+import { photoSchema } from '../../primitives.ts';
 import { defineBlock } from '../define.ts';
 
+const step = z.object({
+  /** Given where it is not the step's place in the list. */
+  number: z.int().nonnegative().optional(),
+  /** Inline Markdown with [n] citations. */
+  title: z.string().optional(),
+  /** Markdown, which may hold lists and code. */
+  text: z.string(),
+  photo: photoSchema.optional(),
+});
+
 export const steps = defineBlock({
-  /** Titles and texts are inline Markdown with [n] citations. */
-  payload: z.object({ steps: z.array(z.object({ title: z.string().optional(), text: z.string() })).min(1) }),
+  payload: z.object({ steps: z.array(step).min(1) }),
   icon: 'list-ordered',
-  heading: 'Step by step',
   parts: ({ steps }) => [{ type: 'steps', steps }],
 });

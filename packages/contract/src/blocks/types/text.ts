@@ -3,7 +3,7 @@ import { defineBlock } from '../define.ts';
 
 export const text = defineBlock({
   payload: z.object({
-    /** Markdown with [n] citations. Links and pictures in it are never rendered. */
+    /** Markdown with [n] citations. Only a listed source is ever linked, and no picture is loaded. */
     text: z.string(),
     /** Marks a source's own words. */
     quote: z.boolean().optional(),

@@ -7,6 +7,5 @@ const event = z.object({ date: z.string(), label: z.string(), detail: z.string()
 export const timeline = defineBlock({
   payload: z.object({ events: z.array(event).min(1) }),
   icon: 'clock',
-  heading: 'How it unfolded',
   parts: ({ events }) => [{ type: 'timeline', events }],
 });

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+export const MOST_CHART_SERIES = 4;
+export const MOST_CHART_ROWS = 120;
+
+export const chartSchema = z.object({
+  kind: z.enum(['line', 'bar']),
+  /** Each is a column of the table, with a value for each row, or null for a gap. */
+  series: z
+    .array(z.object({ column: z.int().nonnegative(), values: z.array(z.number().nullable()).max(MOST_CHART_ROWS) }))
+    .min(1)
+    .max(MOST_CHART_SERIES),
+  /** For a line: where each row lies in time, or along whatever its labels measure. */
+  positions: z.array(z.number()).max(MOST_CHART_ROWS).optional(),
+  /** What the cells write around their figures, such as `$` or `km`. */
+  unit: z.string().optional(),
+});
+export type Chart = z.infer<typeof chartSchema>;
+
+/** A line whose values all lie within this share of the largest would look flat on an axis from zero. */
+const NARROW_RANGE = 0.25;
+const INTERVALS = 4;
+const magnitudes = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'k'],
+] as const;
+
+function tickLabel(value: number, step: number): string {
+  const [size, suffix] = (step >= 1e3 && magnitudes.find(([least]) => Math.abs(value) >= least)) || [1, ''];
+  return `${Number((value / size).toPrecision(10))}${suffix}`.replace('-', '−');
+}
+
+/** An axis of round steps. Shares run from 0 at its low end to 1. Bars always start at zero; a line says when it does not. */
+export function valueAxis({ kind, series }: Chart) {
+  const values = series.flatMap((each) => each.values).filter((value) => value !== null);
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  const isCut = kind === 'line' && least < most && least > most * (1 - NARROW_RANGE);
+  const [from, to] = isCut && least > 0 ? [least, most] : [Math.min(least, 0), Math.max(most, 0)];
+  const rough = (to - from || 1) / INTERVALS;
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = power * ([1, 2, 2.5, 5].find((factor) => factor * power >= rough) ?? 10);
+  const first = Math.floor(from / step);
+  const count = Math.min(Math.max(Math.ceil(to / step) - first, 1), INTERVALS + 1);
+  const ticks = Array.from({ length: count + 1 }, (_, at) => ({
+    share: at / count,
+    label: tickLabel((first + at) * step, step),
+  }));
+  return {
+    ticks,
+    shareOf: (value: number) => (value / step - first) / count,
+    caveat: first > 0 ? `Axis starts at ${tickLabel(first * step, step)}` : undefined,
+  };
+}
+
+/** A line's rows from left to right, each with its true share of the way. */
+export function rowPlaces({ positions = [] }: Chart): { row: number; share: number }[] {
+  const [first, last] = [Math.min(...positions), Math.max(...positions)];
+  return positions
+    .map((position, row) => ({ row, share: (position - first) / (last - first || 1) }))
+    .sort((a, b) => a.share - b.share);
+}
+
+/** The places that have room for a label of this share of the width. The two ends come first. */
+export function labelledPlaces<Place extends { share: number }>(places: Place[], room: number): Place[] {
+  let free = 0;
+  return places.filter(({ share }, index) => {
+    // The labels at the ends lie wholly inside the chart, and the others are centred on their points.
+    const fits = index === 0 || index === places.length - 1 || (share - room / 2 >= free && share + 1.5 * room <= 1);
+    if (fits) free = index === 0 ? room : share + room / 2;
+    return fits;
+  });
+}
+
+/** A series as SVG paths. The line breaks at a gap, and its area reaches to `floor`. */
+export function linePaths(points: ({ x: number; y: number } | undefined)[], floor: number) {
+  let [line, area] = ['', ''];
+  for (const [index, point] of points.entries()) {
+    if (!point) continue;
+    const [x, y] = [point.x.toFixed(1), point.y.toFixed(1)];
+    line += `${points[index - 1] ? 'L' : 'M'}${x} ${y}`;
+    area += `${points[index - 1] ? '' : `M${x} ${floor}`}L${x} ${y}${points[index + 1] ? '' : `V${floor}Z`}`;
+  }
+  return { line, area };
+}
