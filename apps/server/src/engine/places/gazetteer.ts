@@ -3,6 +3,7 @@ import { placeWords } from './names.ts';
 import type { Match, PlaceIndex, PlaceRow } from './place-index.ts';
 
 const MOST_WORDS = 8;
+const MOST_NAMESAKES = 12;
 const SAME_PLACE_KM = 30;
 /** What being in the guide adds to a city's fame. */
 const GUIDE_BONUS = 0.6;
@@ -17,10 +18,10 @@ function isSame(a: PlaceRow, b: PlaceRow): boolean {
   return distanceKm(a, b) < SAME_PLACE_KM && a.keys.split(' ').some((key) => keys.includes(key));
 }
 
-function bestFirst(matches: Match[], limit: number): PlaceRow[] {
-  const kept: PlaceRow[] = [];
-  for (const { place } of matches.sort((a, b) => b.score - a.score)) {
-    if (kept.length < limit && !kept.some((other) => isSame(place, other))) kept.push(place);
+function bestFirst(matches: Match[], limit: number): Match[] {
+  const kept: Match[] = [];
+  for (const match of matches.sort((a, b) => b.score - a.score)) {
+    if (kept.length < limit && !kept.some(({ place }) => isSame(match.place, place))) kept.push(match);
   }
   return kept;
 }
@@ -42,11 +43,13 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     return { ...match, place: { ...entry, label }, score: score - place.fame + fame };
   }
 
-  function find(text: string, limit: number, match: (index: PlaceIndex, words: string[]) => Match[]) {
+  function rank(text: string, limit: number, match: (index: PlaceIndex, words: string[]) => Match[]) {
     const words = placeWords(text);
     if (words.length === 0 || words.length > MOST_WORDS) return [];
-    return bestFirst(indexes.flatMap((index) => match(index, words)).map(withGuide), limit).map(found);
+    return bestFirst(indexes.flatMap((index) => match(index, words)).map(withGuide), limit);
   }
+
+  const find = (...query: Parameters<typeof rank>) => rank(...query).map(({ place }) => found(place));
 
   /** A town reaches farther the more people it has, so a point in a suburb belongs to its city. */
   function townAt(point: Point, withinKm = 400): (PlaceRow & { km: number }) | undefined {
@@ -65,6 +68,13 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
 
     /** The best-known place that the text names in full: "rome", "paris tx", "NYC". */
     named: (text: string): FoundPlace | undefined => find(text, 1, (index, words) => index.named(words))[0],
+
+    /** The places of that name, best first. A point of `score` is about ten times the people. */
+    namesakes: (text: string) =>
+      rank(text, MOST_NAMESAKES, (index, words) => index.named(words)).map(({ place, score }) => ({
+        ...found(place),
+        score,
+      })),
 
     nearest(point: Point): FoundPlace | undefined {
       const town = townAt(point);

@@ -13,10 +13,15 @@ const contact = z.object({
 
 /** Whom to call in an emergency or a crisis. */
 export const help = defineBlock({
-  payload: z.object({ text: z.string(), contacts: z.array(contact) }),
+  payload: z.object({
+    kind: z.enum(['crisis', 'emergency', 'poison']).optional(),
+    headline: z.string().optional(),
+    text: z.string(),
+    contacts: z.array(contact),
+  }),
   icon: 'life-buoy',
-  parts: ({ text, contacts }) => [
-    { type: 'text', text },
+  parts: ({ headline, text, contacts }) => [
+    { type: 'text', text: headline ? `**${headline}** ${text}` : text },
     { type: 'facts', facts: contacts.map(({ label, phone, url }) => ({ label, value: phone ?? url ?? '' })) },
   ],
 });
