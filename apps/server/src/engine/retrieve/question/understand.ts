@@ -3,7 +3,8 @@ import { isStopWord, plainWord, terms, writtenWords } from '../../../base/langua
 import type { Inquiry, Question } from '../types.ts';
 import { appendTopic, resolveFollowUp } from './follow-up.ts';
 import { timeliness } from './intent.ts';
-import { detectLanguage, isSmallWord } from '../../../base/language/detect.ts';
+import { detectLanguage } from '../../../base/language/detect.ts';
+import { isStopWordIn } from '../../../base/language/stop-words.ts';
 import { withoutDisfluencies } from './speech.ts';
 
 const shortQuestionChars = 160;
@@ -52,7 +53,7 @@ export function focusOf(text: string): string {
 }
 
 export function carriesMeaning(plain: string, language: string): boolean {
-  return !isStopWord(plain) && (language === 'en' || !isSmallWord(plain, language));
+  return !isStopWord(plain) && (language === 'en' || !isStopWordIn(language, plain));
 }
 
 function keywordsOf(text: string, language: string): string[] {
