@@ -1,6 +1,6 @@
 import type { Answer } from '@visual-ai-answer/contract';
-import { describe, expect, test, vi } from 'vitest';
-import { DAY } from '../apps/server/src/base/time.ts';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { DAY, MINUTE } from '../apps/server/src/base/time.ts';
 import { eventually, type Phone } from './support/phone.ts';
 import { REPLY, setUp } from './support/set-up.ts';
 
@@ -92,6 +92,24 @@ describe('a stream', () => {
     expect(textOf(await phone.shown(id))).toContain('first paragraph');
   });
 
+  test('passes over events and blocks of a later version, and is still complete', async () => {
+    const later = 'data: {"type":"hologram","id":"h","payload":{}}\n\ndata: {"type":"delta","id":"h","text":"x"}\n\n';
+    const phone = await newPhone({
+      async fetch(url, init) {
+        const response = await fetch(url, init);
+        if (String(url).endsWith('/answers')) return new Response(later + (await response.text()));
+        if (!String(url).endsWith('/sync')) return response;
+        const page = (await response.text()).replaceAll('"blocks":[', '"blocks":[{"type":"hologram"},');
+        return new Response(page, { headers: { 'content-type': 'application/json' } });
+      },
+    });
+    const id = await phone.start(skill);
+    expect(await phone.ended(id)).toMatchObject({ status: 'complete' });
+    await phone.sync();
+    expect(textOf(await phone.shown(id))).toBe(REPLY);
+    expect(await phone.start(skill)).toBe(id);
+  });
+
   test('loses only an invalid block, reports it, and is not cached', async () => {
     const monitor = { droppedBlock: vi.fn(), firstContent: vi.fn(), error: vi.fn() };
     const broken =
@@ -110,6 +128,59 @@ describe('a stream', () => {
     expect(monitor.droppedBlock.mock.calls).toEqual([['photo']]);
     expect(monitor.firstContent.mock.calls).toEqual([[answer?.firstByteMs, 'skill']]);
     expect(await phone.start(skill)).not.toBe(id);
+  });
+});
+
+describe('a retry', () => {
+  const rows = async (phone: Phone) => (await phone.data.lists.read('history', 10)).entries;
+
+  test.for(['fails', 'is stopped', 'fails while the app is closed'])(
+    'that %s leaves the good draft, on every device',
+    async (fault) => {
+      const phone = await newPhone();
+      const good = await phone.start(skill);
+      await phone.ended(good);
+      if (fault === 'is stopped') onTestFinished(model.hold(8).release);
+      else model.play({ fault: 429 });
+      const retry = await phone.start({ ...skill, retryOf: good, refresh: true });
+      if (fault === 'is stopped') {
+        await eventually(async () => expect(textOf(await phone.shown(retry))).toContain('first paragraph'));
+        await phone.data.streams.stop(retry);
+      }
+      if (fault === 'fails while the app is closed') await phone.restart();
+      await phone.ended(retry);
+      await phone.sync();
+
+      expect(phone.data.open.successors.getState()).toEqual({ [retry]: good });
+      expect((await phone.shown(good))?.setback?.request.id).toBe(retry);
+      for (const device of [phone, await newPhone()]) {
+        expect(await rows(device)).toMatchObject([{ id: good, status: 'complete', turns: 1 }]);
+        expect(textOf(await device.shown(good))).toBe(REPLY);
+      }
+    },
+  );
+
+  test('or an edit keeps its place in the thread, after a restart and on a device that shows the old turn', async () => {
+    const phone = await newPhone();
+    const first = await phone.ask('What is a lighthouse?');
+    const second = await phone.ask('Who keeps it?', first);
+    const third = await phone.ask('Why?', second);
+    const tablet = await newPhone();
+    await tablet.shown(second);
+    server.skipTime(10 * MINUTE);
+
+    const edit = async (text: string, retryOf: string, parentId?: string) =>
+      (await phone.ended(await phone.start({ kind: 'ask', text, retryOf, parentId })))?.id ?? '';
+    const newSecond = await edit('Who built it?', second, first);
+    const newFirst = await edit('What is a beacon?', await edit('What is a buoy?', first));
+    expect(await phone.data.answers.thread(third)).toEqual([newFirst, newSecond, third]);
+    await phone.restart({ online: false });
+    await tablet.sync();
+    for (const device of [phone, tablet]) {
+      expect(await device.data.answers.thread(third)).toEqual([newFirst, newSecond, third]);
+      expect(await rows(device)).toMatchObject([{ title: 'What is a beacon?', turns: 3 }]);
+    }
+    expect(tablet.data.open.successors.getState()).toEqual({ [second]: newSecond });
   });
 });
 

@@ -59,6 +59,19 @@ export type BlockEvent = Block | z.infer<typeof deltaEvent> | z.infer<typeof rem
 export type FinalEvent = z.infer<typeof doneEvent> | z.infer<typeof errorEvent>;
 export type ContentEvent = Exclude<AnswerEvent, FinalEvent>;
 
+const knownTypes = new Set<string>(
+  answerEventSchema.options.flatMap((schema) =>
+    'options' in schema ? schema.options.map(({ shape }) => shape.type.value) : schema.shape.type.value,
+  ),
+);
+const typed = z.object({ type: z.string() });
+
+/** An event or block of a type that this version lacks. A reader passes over it, and the answer is still whole. */
+export function isFromLaterVersion(value: unknown): boolean {
+  const type = typed.safeParse(value).data?.type;
+  return type !== undefined && !knownTypes.has(type);
+}
+
 export function isFinal(event: AnswerEvent): event is FinalEvent {
   return event.type === 'done' || event.type === 'error';
 }

@@ -25,4 +25,5 @@ export * from './request.ts';
 export * from './skills.ts';
 export * from './source.ts';
 export * from './sync.ts';
+export * from './thread.ts';
 export * from './trips/index.ts';

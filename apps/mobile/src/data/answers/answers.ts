@@ -1,4 +1,13 @@
-import { answerRequestSchema, cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import {
+  answerRequestSchema,
+  cacheKey,
+  inThreadOrder,
+  linkOf,
+  newAnswer,
+  type Answer,
+  type AnswerRequest,
+  type TurnLink,
+} from '@visual-ai-answer/contract';
 import { fail, invalid, offline, succeed, waitToAsk, type Result } from '../api/failure.ts';
 import type { Parts } from '../parts.ts';
 import { shelves } from '../store/shelf.ts';
@@ -8,6 +17,8 @@ type WithoutDeviceFields<Request> = Request extends unknown ? Omit<Request, 'id'
 export type AnswerInput = WithoutDeviceFields<AnswerRequest>;
 
 const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer.problem !== undefined;
+
+const isNotRetried = ({ id }: TurnLink, _: number, turns: TurnLink[]) => !turns.some(({ retryOf }) => retryOf === id);
 
 export function createAnswers({ env, connection, store, open, streams, sync, consent }: Parts) {
   let waitUntil = 0;
@@ -25,7 +36,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     return store.run(async (sql) => {
       const find = async (id?: string | null) => (id ? (await shelves.history.get(sql, id))?.answer : undefined);
       const replaced = await find(request.retryOf);
-      const parent = request.kind === 'ask' ? await find(request.parentId) : undefined;
+      const parent = await find(linkOf(replaced ?? { id: request.id, request }).parentId);
       const placed: AnswerRequest = {
         ...request,
         retryOf: replaced?.id,
@@ -36,26 +47,15 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     });
   }
 
-  async function send(answer: Answer, startedAt: number): Promise<Result<string>> {
+  async function send(answer: Answer, startedAt: number): Promise<void> {
     // A Clear all that is still in the outbox must reach the server before the next question does.
     const accepted = await streams.begin(answer, startedAt, sync.flush());
-    if (!accepted.ok) {
-      if (accepted.failure.kind === 'rateLimited') waitUntil = accepted.failure.retryAt;
-      return accepted;
-    }
-    const { retryOf } = answer.request;
-    if (retryOf) {
-      streams.drop([retryOf]);
-      // An overloaded server replies without replacing anything, so only the feed removes what the server holds.
-      streams.discard(retryOf);
-      void sync.run();
-    }
-    return succeed(answer.id);
+    if (!accepted.ok && accepted.failure.kind === 'rateLimited') waitUntil = accepted.failure.retryAt;
   }
 
-  async function launch(input: AnswerInput, options: { id?: string; untilAccepted?: boolean } = {}) {
+  async function launch(input: AnswerInput, id?: string): Promise<Result<string>> {
     const startedAt = env.now();
-    const checked = requestOf(input, options.id);
+    const checked = requestOf(input, id);
     if (!checked.ok) return checked;
     const { request, threadId, cached } = await placeInHistory(checked.value);
     if (cached && !request.retryOf) {
@@ -69,17 +69,16 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
 
     // Time spent reading the consent question is not the answer's.
     const answer = newAnswer(request, new Date(store.now()), threadId);
-    const accepted = send(answer, allowed.value.wasAsked ? env.now() : startedAt);
-    return options.untilAccepted ? accepted : succeed(request.id);
+    void send(answer, allowed.value.wasAsked ? env.now() : startedAt);
+    return succeed(request.id);
   }
 
   async function askAgain(id: string, refresh?: boolean): Promise<Result<string>> {
     const answer = await load(id);
     if (!answer) return fail(invalid('This answer has been deleted'));
     // With no reply, the request may still have arrived. Its id attaches to that answer instead of making a second.
-    if (wasRefused(answer)) return launch(answer.request, { id: answer.problem?.kind === 'refused' ? undefined : id });
-    // What is on screen stays until the server has taken the new request.
-    return launch({ ...answer.request, retryOf: id, refresh }, { untilAccepted: true });
+    if (wasRefused(answer)) return launch(answer.request, answer.problem?.kind === 'refused' ? undefined : id);
+    return launch({ ...answer.request, retryOf: id, refresh });
   }
 
   return {
@@ -96,12 +95,14 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
       await store.write((sql) => store.update(sql, { answer }));
     },
 
-    /** The ids of every turn in this answer's thread, oldest first. */
+    /** The ids of every turn in this answer's thread, in order. A retry that is under way stands for the earlier answer. */
     thread(id: string): Promise<string[]> {
       return store.run(async (sql) => {
         const answer = await open.load(sql, id);
-        const ids = answer ? await shelves.history.turnIds(sql, answer.threadId) : [];
-        if (ids.includes(id)) return ids.filter((turn) => open.get(turn)?.request.retryOf !== id);
+        const turns = answer ? await shelves.history.turnLinks(sql, answer.threadId) : [];
+        const shown = inThreadOrder(turns.filter(({ retryOf }) => retryOf !== id).filter(isNotRetried));
+        const ids = shown.map((turn) => turn.id);
+        if (ids.includes(id)) return ids;
         return answer && wasRefused(answer) ? [...ids, id] : [id];
       });
     },

@@ -2,6 +2,7 @@ import {
   answerEventSchema,
   answerSchema,
   blockSchema,
+  isFromLaterVersion,
   type Answer,
   type AnswerEvent,
 } from '@visual-ai-answer/contract';
@@ -19,8 +20,9 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown, monitor: Monit
   return result.data;
 }
 
-export function checkedEvent(data: string, monitor: Monitor): AnswerEvent | undefined {
-  return checked(answerEventSchema, parseJson(data), monitor);
+export function checkedEvent(data: string, monitor: Monitor): AnswerEvent | 'unknown' | 'invalid' {
+  const value = parseJson(data);
+  return isFromLaterVersion(value) ? 'unknown' : (checked(answerEventSchema, value, monitor) ?? 'invalid');
 }
 
 /** An answer that lost a block is not complete, and so is never served from the cache. */
@@ -28,10 +30,11 @@ export function afterDrop(answer: Answer): Answer {
   return answer.status === 'complete' ? { ...answer, status: 'incomplete', expiresAt: undefined } : answer;
 }
 
-/** Drops the blocks that this version of the app cannot read, and keeps the rest. */
+/** Passes over blocks of unknown types, drops those that are invalid, and keeps the rest. */
 export function checkedAnswer(value: unknown, monitor: Monitor): Answer | undefined {
   const read = checked(withAnyBlocks, value, monitor);
   if (!read) return undefined;
-  const answer = { ...read, blocks: read.blocks.flatMap((block) => checked(blockSchema, block, monitor) ?? []) };
-  return answer.blocks.length === read.blocks.length ? answer : afterDrop(answer);
+  const known = read.blocks.filter((block) => !isFromLaterVersion(block));
+  const answer = { ...read, blocks: known.flatMap((block) => checked(blockSchema, block, monitor) ?? []) };
+  return answer.blocks.length === known.length ? answer : afterDrop(answer);
 }

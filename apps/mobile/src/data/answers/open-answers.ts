@@ -7,7 +7,11 @@ import { shelves } from '../store/shelf.ts';
 export interface LocalAnswer extends Answer {
   /** Why the server did not take the request, or why its stream cannot be resumed just now. */
   problem?: RequestFailure;
+  /** The retry that failed to replace this answer. It is forgotten once the answer has been on screen. */
+  setback?: Setback;
 }
+
+export type Setback = Pick<LocalAnswer, 'request' | 'status' | 'failure' | 'problem'>;
 
 export type OpenAnswers = ReturnType<typeof createOpenAnswers>;
 
@@ -18,19 +22,21 @@ function keptIfEqual<Value>(before: Value | undefined, value: Value): Value {
 }
 
 /** Equal blocks and sources keep their identity, so an answer that is read again is not redrawn. */
-function mergedInto(shown: LocalAnswer | null | undefined, answer: Answer): Answer {
+function mergedInto(shown: LocalAnswer | null | undefined, answer: Answer): LocalAnswer {
   if (!shown) return answer;
   const blocks = answer.blocks.map((block) => {
     const before = shown.blocks.find(({ id }) => id === block.id);
     return keptIfEqual(before, block);
   });
   const sources = keptIfEqual(shown.sources, answer.sources);
-  return { ...answer, blocks, sources, cachedAt: answer.cachedAt ?? shown.cachedAt };
+  return { ...answer, blocks, sources, cachedAt: answer.cachedAt ?? shown.cachedAt, setback: shown.setback };
 }
 
 /** The answers in memory: those on screen, those streaming and a few recent ones. Null marks one that is gone. */
 export function createOpenAnswers() {
   const state = createStore<Record<string, LocalAnswer | null>>(() => ({}));
+  /** For an answer that is gone, the one that stands in its place. */
+  const successors = createStore<Record<string, string>>(() => ({}));
   const holders = new Map<string, number>();
   const get = (id: string) => state.getState()[id];
 
@@ -45,25 +51,51 @@ export function createOpenAnswers() {
     return ((await shelves.history.get(sql, id)) ?? (await shelves.saved.get(sql, id)))?.answer ?? null;
   }
 
+  function giveWay(goneId: string, successorId: string): void {
+    const earlier = Object.entries(successors.getState())
+      .filter(([from]) => from !== successorId)
+      .map(([from, to]) => [from, to === goneId ? successorId : to] as const);
+    successors.setState({ ...Object.fromEntries(earlier), [goneId]: successorId }, true);
+    state.setState({ [goneId]: null });
+  }
+
+  async function load(sql: Sql, id: string): Promise<LocalAnswer | null> {
+    const stored = get(id) ?? (await find(sql, id));
+    const answer = get(id) ?? stored;
+    state.setState({ [id]: answer });
+    return answer;
+  }
+
+  async function forget(sql: Sql, id: string): Promise<void> {
+    const threadId = get(id)?.threadId;
+    const turns = threadId ? await shelves.history.turnLinks(sql, threadId) : [];
+    const retry = turns.find(({ retryOf }) => retryOf === id);
+    if (retry && (await load(sql, retry.id))) giveWay(id, retry.id);
+    else state.setState({ [id]: null });
+  }
+
   async function reload(sql: Sql, ids: string[]): Promise<void> {
     for (const id of ids.filter((each) => get(each) !== undefined)) {
       const answer = await find(sql, id);
-      state.setState({ [id]: answer && mergedInto(get(id), answer) });
+      if (answer) state.setState({ [id]: mergedInto(get(id), answer) });
+      else await forget(sql, id);
     }
+  }
+
+  function release(id: string): void {
+    holders.delete(id);
+    const answer = get(id);
+    if (answer?.setback) state.setState({ [id]: { ...answer, setback: undefined } });
   }
 
   return {
     state,
+    successors,
+    giveWay,
     get,
+    load,
     reload,
     show: (answer: LocalAnswer) => state.setState({ [answer.id]: answer }),
-
-    async load(sql: Sql, id: string): Promise<LocalAnswer | null> {
-      const stored = get(id) ?? (await find(sql, id));
-      const answer = get(id) ?? stored;
-      state.setState({ [id]: answer });
-      return answer;
-    },
 
     reloadAll(sql: Sql): Promise<void> {
       evict(0);
@@ -76,7 +108,7 @@ export function createOpenAnswers() {
       return () => {
         const count = (holders.get(id) ?? 0) - 1;
         if (count > 0) holders.set(id, count);
-        else holders.delete(id);
+        else release(id);
         evict(KEPT_OFF_SCREEN);
       };
     },

@@ -6,7 +6,8 @@ import type { Environment } from '../environment.ts';
 import type { Shelved } from '../store/shelf.ts';
 import type { Store } from '../store/store.ts';
 import { afterDrop, checkedEvent } from './checked.ts';
-import type { OpenAnswers } from './open-answers.ts';
+import type { LocalAnswer, OpenAnswers } from './open-answers.ts';
+import { settleRetry } from './retries.ts';
 
 interface Stream {
   answer: Answer;
@@ -35,6 +36,9 @@ const PAUSE_MS = 50;
 const SILENCE_MS = 35_000;
 const RETRY_MS = [0, 500, 1_500, 4_000, 10_000];
 const FAILURES_BEFORE_TELLING = 3;
+
+/** An overloaded server sends this one event and stores nothing. */
+const wasShed = ({ answer, lastEventId }: Stream) => answer.failure?.code === 'busy' && lastEventId === '1';
 
 /** Follows answers while the server writes them, across dropped connections and restarts of the app. */
 export function createStreams({
@@ -92,22 +96,31 @@ export function createStreams({
     store.run((sql) => store.remove(sql, 'history', [id], 'unlessSynced')).catch(env.monitor.error);
   }
 
+  /** Whether this was a retry that leaves the earlier answer in its place. */
+  async function givesWay(answer: LocalAnswer, wasStored: boolean): Promise<boolean> {
+    if (!answer.request.retryOf) return false;
+    const settling = store.run((sql) => settleRetry({ store, open }, sql, answer, wasStored));
+    return (await settling.catch(env.monitor.error)) ?? false;
+  }
+
   /** An answer shows as finished only once it is on the disk, so it then opens offline whenever the app is killed. */
-  async function finish(stream: Stream, answer: Answer): Promise<void> {
+  async function finish(stream: Stream): Promise<void> {
+    const answer = stream.dropped ? afterDrop(stream.answer) : stream.answer;
     stream.cancelCheckpoint?.();
-    const kept = keep(answer);
+    const stored = Promise.all([givesWay(stream.answer, !wasShed(stream)), keep(answer)]);
     open.show({ ...answer, status: 'streaming' });
-    await kept;
+    const [gaveWay] = await stored;
     if (!isLive(stream)) return;
-    open.show(answer);
+    if (!gaveWay) open.show(answer);
     close(stream);
   }
 
   /** The server has no such answer, so neither has the history. The screen keeps it, with the reason. */
-  function abandon(stream: Stream, problem: RequestFailure): void {
-    open.show({ ...stream.answer, status: 'failed', stage: undefined, problem });
-    close(stream);
-    discard(stream.answer.id);
+  async function abandon(stream: Stream, problem: RequestFailure): Promise<void> {
+    const answer: LocalAnswer = { ...stream.answer, status: 'failed', stage: undefined, problem };
+    if (!(await givesWay(answer, false))) open.show(answer);
+    if (isLive(stream)) close(stream);
+    discard(answer.id);
   }
 
   function checkpoint(stream: Stream): void {
@@ -126,9 +139,9 @@ export function createStreams({
   function receive(stream: Stream, message: EventSourceMessage): void {
     if (stream.answer.status !== 'streaming') return;
     const event = checkedEvent(message.data, env.monitor);
-    if (event) stream.answer = timed(stream, applyEvent(stream.answer, event));
-    else stream.dropped = true;
-    stream.growing = event?.type === 'delta';
+    if (event === 'invalid') stream.dropped = true;
+    else if (event !== 'unknown') stream.answer = timed(stream, applyEvent(stream.answer, event));
+    stream.growing = typeof event === 'object' && event.type === 'delta';
     if (!stream.growing) endPause(stream);
     stream.lastEventId = message.id;
     stream.failures = 0;
@@ -146,9 +159,7 @@ export function createStreams({
       if (!chunk || chunk.done) return retryLater(stream, unreachable);
 
       parser.feed(decoder.decode(chunk.value, { stream: true }));
-      if (stream.answer.status !== 'streaming') {
-        return finish(stream, stream.dropped ? afterDrop(stream.answer) : stream.answer);
-      }
+      if (stream.answer.status !== 'streaming') return finish(stream);
       showPaced(stream);
       stream.cancelCheckpoint ??= env.later(CHECKPOINT_MS, () => checkpoint(stream));
     }
@@ -180,7 +191,7 @@ export function createStreams({
       open.show(stream.answer);
       await read(stream, reply.value, connection);
     } else if (isTemporary(reply.failure)) retryLater(stream, reply.failure);
-    else abandon(stream, reply.failure);
+    else await abandon(stream, reply.failure);
   }
 
   async function post(stream: Stream, after: Promise<unknown>): Promise<Result<unknown>> {
@@ -189,7 +200,7 @@ export function createStreams({
     const reply = await api.stream('/answers', { method: 'POST', body: answer.request, signal: connection.signal });
     if (!isLive(stream)) return reply;
     if (reply.ok) void read(stream, reply.value, connection);
-    else abandon(stream, reply.failure);
+    else await abandon(stream, reply.failure);
     return reply;
   }
 
@@ -219,7 +230,9 @@ export function createStreams({
       const accepted = await stream.accepted;
       stream.connection.abort();
       // If the server has it after all, the feed brings it back.
-      if (accepted?.ok || stream.lastEventId) void keep(answer);
+      const wasStored = Boolean(accepted?.ok || stream.lastEventId);
+      void givesWay(answer, wasStored);
+      if (wasStored) void keep(answer);
       else discard(id);
       await api.request(`/answers/${id}/stop`, { method: 'POST' });
     },

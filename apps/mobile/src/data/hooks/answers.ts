@@ -5,9 +5,15 @@ import type { LocalAnswer } from '../answers/open-answers.ts';
 import { absoluteUrl } from '../saved-photos.ts';
 import { useData } from './context.ts';
 
+/** This id, or that of the answer in its place: a retry that replaced it, or the answer that it failed to replace. */
+export function useCurrentId<Id extends string | undefined>(id: Id): string | Id {
+  return useStore(useData().open.successors, (successors) => (id && successors[id]) || id);
+}
+
 /** Undefined while it is read from the device, and null when it is in neither History nor Saved. */
-export function useAnswer(id: string | undefined): LocalAnswer | null | undefined {
+export function useAnswer(askedId: string | undefined): LocalAnswer | null | undefined {
   const { env, answers, open } = useData();
+  const id = useCurrentId(askedId);
   useEffect(() => {
     if (id === undefined) return;
     const release = open.hold(id);
@@ -17,17 +23,19 @@ export function useAnswer(id: string | undefined): LocalAnswer | null | undefine
   return useStore(open.state, (all) => (id === undefined ? undefined : all[id]));
 }
 
-/** The ids of the turns in this answer's thread, oldest first. */
+/** The ids of the turns in this answer's thread, in order. */
 export function useThread(id: string): string[] {
   const { env, store, open, answers } = useData();
   const version = useStore(store.versions, (versions) => versions.history);
   const request = useStore(open.state, (all) => all[id]?.request);
-  const [ids, setIds] = useState([id]);
+  const successors = useStore(open.successors);
+  const [stored, setStored] = useState([id]);
+  const ids = stored.map((turn) => successors[turn] ?? turn);
 
   useEffect(() => {
     let current = true;
     answers.thread(id).then((read) => {
-      if (current) setIds((shown) => (shown.join() === read.join() ? shown : read));
+      if (current) setStored((shown) => (shown.join() === read.join() ? shown : read));
     }, env.monitor.error);
     return () => void (current = false);
   }, [env, answers, id, version]);

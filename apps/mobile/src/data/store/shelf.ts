@@ -1,4 +1,4 @@
-import { cacheKey, type Answer, type SyncList } from '@visual-ai-answer/contract';
+import { cacheKey, type Answer, type SyncList, type TurnLink } from '@visual-ai-answer/contract';
 import type { SqlValue } from '../environment.ts';
 import type { Sql } from './database.ts';
 import { photosOf, searchQuery, summaryOf, wordsOf, type Summary } from './entry.ts';
@@ -96,14 +96,17 @@ function shelfOf(list: SyncList) {
   async function entries(sql: Sql, limit: number, typed = ''): Promise<Entry[]> {
     const query = searchQuery(typed);
     const inThread = `FROM ${list} turn WHERE turn.thread_id = thread`;
-    const turn = (column: string, order: string) => `(SELECT ${column} ${inThread} ORDER BY ${order} LIMIT 1)`;
+    // A first turn has the thread's id, unless it was retried: it is then the one that follows no other.
+    const firstSummary = `coalesce((SELECT summary FROM ${list} WHERE id = thread), (
+      SELECT summary FROM ${list} JOIN ${bodies} USING (key) WHERE thread_id = thread
+      ORDER BY answer ->> '$.request.parentId' IS NOT NULL, at, key LIMIT 1))`;
     // Along the index by time, SQLite can stop at the limit however many rows match.
     const matching = query ? `WHERE +key IN (SELECT rowid FROM ${search}(?))` : '';
     const rows = await sql<Omit<Entry, keyof Summary> & { summary: string }>(
       `SELECT id, thread_id AS threadId, at, status,
-         (SELECT count(*) ${inThread}) AS turns, ${turn('summary', 'at, key')} AS summary
+         (SELECT count(*) ${inThread}) AS turns, ${firstSummary} AS summary
        FROM (SELECT DISTINCT thread_id AS thread FROM ${list} INDEXED BY ${list}_by_time ${matching} ORDER BY at DESC LIMIT ?)
-       JOIN ${list} ON key = ${turn('key', 'at DESC, key DESC')}
+       JOIN ${list} ON key = (SELECT key ${inThread} ORDER BY at DESC, key DESC LIMIT 1)
        ORDER BY at DESC`,
       ...(query ? [query] : []),
       limit,
@@ -123,6 +126,12 @@ function shelfOf(list: SyncList) {
     ids: (sql: Sql) => selectIds(sql, 'TRUE'),
     unsyncedIds: (sql: Sql) => selectIds(sql, 'NOT synced'),
     turnIds: (sql: Sql, threadId: string) => selectIds(sql, 'thread_id = ?', threadId),
+    turnLinks: (sql: Sql, threadId: string) =>
+      sql<TurnLink>(
+        `SELECT id, answer ->> '$.request.parentId' AS parentId, answer ->> '$.request.retryOf' AS retryOf
+         FROM ${list} JOIN ${bodies} USING (key) WHERE thread_id = ? ORDER BY at, key`,
+        threadId,
+      ),
 
     async countBesides(sql: Sql, answerIds: string[]): Promise<number> {
       const [row] = await sql<{ count: number }>(

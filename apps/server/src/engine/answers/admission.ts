@@ -4,9 +4,10 @@ import type { Platform } from '../../base/platform.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
-import { lockUser, recordAnswer, wasErased } from './changes.ts';
+import { lockUser, wasErased } from './changes.ts';
+import { earlierIdOf, enterHistory, noteRetry } from './retries.ts';
 import type { Runner } from './runner.ts';
-import { findAnswer, findCached, insertAnswer, supersede, threadUpTo } from './store.ts';
+import { findAnswer, findCached, insertAnswer, threadUpTo } from './store.ts';
 import { writerOf } from './write.ts';
 import type { Writers } from '../writing.ts';
 
@@ -43,21 +44,27 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     return found;
   }
 
-  async function placeInThread(userId: string, request: AnswerRequest) {
-    const parentId = request.kind === 'ask' ? request.parentId : undefined;
-    const parent = await related(userId, parentId);
-    if (parentId && !parent)
-      throw notFound('The answer that this follows is no longer in your history. Ask it as a new question.');
-    // The answer to replace may never have been stored, as when the server was busy.
-    const replaced = await related(userId, request.retryOf);
-    const thread = parent ? await threadUpTo(db, parent) : [];
-    return { thread, threadId: (parent ?? replaced)?.answer.threadId, replacedId: replaced?.answer.id };
+  /** The answer to replace may never have been stored, as when the server was busy. */
+  async function earlierOf(userId: string, { retryOf }: AnswerRequest) {
+    return retryOf ? related(userId, (await earlierIdOf(db, retryOf)) ?? retryOf) : undefined;
   }
 
-  async function store(
+  /** A retry follows the turn that the earlier answer follows now, whichever its sender knew. */
+  async function placeInThread(userId: string, sent: AnswerRequest) {
+    const earlier = await earlierOf(userId, sent);
+    const request = sent.kind === 'ask' && earlier ? { ...sent, parentId: earlier.parentId ?? undefined } : sent;
+    const parentId = request.kind === 'ask' ? request.parentId : undefined;
+    const parent = await related(userId, parentId);
+    if (parentId && !parent && !earlier)
+      throw notFound('The answer that this follows is no longer in your history. Ask it as a new question.');
+    const thread = parent ? await threadUpTo(db, parent) : [];
+    return { request, thread, threadId: (earlier ?? parent)?.answer.threadId, earlierId: earlier?.answer.id };
+  }
+
+  function store(
     userId: string,
     answer: Answer,
-    replacedId: string | undefined,
+    earlierId: string | undefined,
     charge: (trx: Database) => Promise<void>,
   ) {
     const work = async (trx: Database) => {
@@ -65,30 +72,29 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
       if (!(await insertAnswer(trx, userId, answer))) return false;
       await charge(trx);
-      if (replacedId) await supersede(trx, userId, replacedId, answer.id);
-      if (answer.status !== 'streaming') await recordAnswer(trx, userId, answer);
+      if (earlierId) await noteRetry(trx, answer.id, earlierId);
+      if (answer.status !== 'streaming') await enterHistory(trx, userId, answer);
       return true;
     };
-    const stored = await (answer.status === 'streaming' ? commit.provisionally(work) : commit.durably(work));
-    if (stored && replacedId) runner.abandon(replacedId);
-    return stored;
+    return answer.status === 'streaming' ? commit.provisionally(work) : commit.durably(work);
   }
 
-  return async function admit(userId: string, request: AnswerRequest): Promise<void> {
+  return async function admit(userId: string, sent: AnswerRequest): Promise<void> {
     const receivedAt = now();
-    if (await related(userId, request.id)) return;
-    const { thread, threadId, replacedId } = await placeInThread(userId, request);
+    if (await related(userId, sent.id)) return;
+    const { request, thread, threadId, earlierId } = await placeInThread(userId, sent);
     const answer = newAnswer(request, receivedAt, threadId);
     const key = platform.fingerprint('answer', userId + cacheKey(request));
 
     const cached = request.refresh ? undefined : await findCached(db, key, receivedAt);
     if (cached) {
-      await store(userId, copyOf(cached, answer, now()), replacedId, (trx) => repeats.take(userId, trx));
+      await store(userId, copyOf(cached, answer, now()), earlierId, (trx) => repeats.take(userId, trx));
+      if (earlierId) await platform.scrub();
       return platform.metrics.answerEnded(request.kind, 'cached');
     }
 
     await writerOf(writers, request).vet?.(request);
-    const stored = await store(userId, answer, replacedId, async (trx) => {
+    const stored = await store(userId, answer, earlierId, async (trx) => {
       await quota.take(userId, trx);
       await runner.claim(trx, answer.id);
     });

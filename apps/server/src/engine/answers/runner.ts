@@ -8,6 +8,7 @@ import { repeat } from '../../base/repeat.ts';
 import { lockUser } from './changes.ts';
 import { appendEvents, compactLog } from './event-log.ts';
 import { LiveAnswer } from './live-answer.ts';
+import { enterHistory } from './retries.ts';
 import { storeEnding } from './store.ts';
 import { incomplete, write } from './write.ts';
 import type { Writers } from '../writing.ts';
@@ -63,6 +64,7 @@ export function createRunner(platform: Platform, writers: Writers) {
       const answer = applyEvent(live.answer, final);
       if (!(await storeEnding(trx, { ...job, answer, lastEventId: whole.lastId, withdrawn: live.withdrawn })))
         return false;
+      await enterHistory(trx, job.userId, answer);
       await compactLog(trx, whole, now());
       if (final.type === 'error') await job.refund(trx);
       return true;
@@ -88,6 +90,7 @@ export function createRunner(platform: Platform, writers: Writers) {
   async function run(live: LiveAnswer, job: Job): Promise<void> {
     const { id, request } = job.answer;
     const final = await finish(live, job, await write(platform, writers, live, job.thread));
+    if (request.retryOf) await platform.scrub().catch((err: unknown) => log.warn({ err }, 'A scrub was put off'));
     running.delete(id);
     live.end(final);
     const outcome = final.type === 'done' ? final.status : final.code;

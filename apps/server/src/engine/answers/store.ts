@@ -120,7 +120,6 @@ export async function storeEnding(trx: Database, ending: Ending): Promise<boolea
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return false;
   await trx.deleteFrom('running_answers').where('answer_id', '=', answer.id).execute();
-  await recordAnswer(trx, ending.userId, answer);
   return true;
 }
 
@@ -149,15 +148,4 @@ export async function deleteAnswers(trx: Database, userId: string, ids?: string[
   const deleted = rows.map(({ id }) => id);
   await recordErased(trx, userId, deleted);
   return deleted;
-}
-
-/** A retry takes the place of the answer it repeats, in the history and in its thread. */
-export async function supersede(trx: Database, userId: string, oldId: string, newId: string): Promise<void> {
-  await trx
-    .updateTable('answers')
-    .set({ parent_id: newId })
-    .where('parent_id', '=', oldId)
-    .where('id', '!=', newId)
-    .execute();
-  await deleteAnswers(trx, userId, [oldId]);
 }

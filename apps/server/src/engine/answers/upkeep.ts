@@ -5,6 +5,7 @@ import { repeat } from '../../base/repeat.ts';
 import { lockUser } from './changes.ts';
 import { appendEvents, dropLogsBefore } from './event-log.ts';
 import { MAX_EVENTS } from './live-answer.ts';
+import { dropRetriesBefore, enterHistory } from './retries.ts';
 import type { Runner } from './runner.ts';
 import { findAnswer, storeEnding } from './store.ts';
 import { replayLog } from './stored-stream.ts';
@@ -13,7 +14,7 @@ import { incomplete } from './write.ts';
 /** Longer than any answer may run. After it, a stream is retold from the stored answer. */
 const LOG_LIFETIME_MS = 30 * MINUTE;
 
-async function finishFromLog({ db, now }: Platform, id: string): Promise<void> {
+async function finishFromLog({ db, now, scrub }: Platform, id: string): Promise<void> {
   const stored = await findAnswer(db, id);
   if (!stored) return;
   const answer = applyEvent(await replayLog(db, stored.answer), incomplete);
@@ -22,8 +23,10 @@ async function finishFromLog({ db, now }: Platform, id: string): Promise<void> {
   await db.transaction().execute(async (trx) => {
     await lockUser(trx, stored.userId);
     if (!(await storeEnding(trx, { ...stored, answer, lastEventId }))) return;
+    await enterHistory(trx, stored.userId, answer);
     await appendEvents(trx, [{ answerId: id, lastId: lastEventId, lines: [JSON.stringify(incomplete)] }], now());
   });
+  if (answer.request.retryOf) await scrub();
 }
 
 /** Finishes the answers of servers that died, and keeps the event log short. */
@@ -46,4 +49,7 @@ export async function startUpkeep(platform: Platform, runner: Runner): Promise<v
   await finishOrphans();
   platform.onClose(repeat(log, 'unfinished answers', 2 * SECOND, finishOrphans));
   platform.schedule('old event logs', MINUTE, () => dropLogsBefore(db, isoAfter(now(), -LOG_LIFETIME_MS)));
+  platform.schedule('failed retries', MINUTE, async () => {
+    if (await dropRetriesBefore(db, isoAfter(now(), -LOG_LIFETIME_MS))) await platform.scrub();
+  });
 }

@@ -16,6 +16,7 @@ import { delta, holdAsks, paragraph, scriptAsks } from '../../../testing/scripte
 import { startServer, type SignedIn, type TestServer } from '../../../testing/server.ts';
 import { DAY, MINUTE } from '../../base/time.ts';
 import { dropLogsBefore } from '../../engine/answers/event-log.ts';
+import { dropRetriesBefore } from '../../engine/answers/retries.ts';
 import { AnswerFailure } from '../../engine/writing.ts';
 
 const question = { kind: 'ask', text: 'how tall is it' };
@@ -41,6 +42,11 @@ beforeEach(async () => {
   ana = await server.signIn();
 });
 afterAll(() => server.close());
+
+const filesHolding = (text: string) =>
+  readdirSync(server.dataDir, { recursive: true, withFileTypes: true }).filter(
+    (file) => file.isFile() && readFileSync(join(file.parentPath, file.name)).includes(text),
+  );
 
 describe('a stream', () => {
   test('opens with an empty text block, numbers its events and ends with one final event', async () => {
@@ -236,13 +242,47 @@ describe('the history', () => {
     expect(third.answer.threadId).toBe(first.id);
   });
 
-  test('keeps a thread whole when an earlier turn is replaced', async () => {
+  test('keeps a turn in its place however often it is replaced', async () => {
     const calls = scriptAsks(server);
     const first = await ana.ask('one');
     const second = await ana.ask('two', { parentId: first.id });
     const redone = await ana.ask('one', { retryOf: first.id, refresh: true });
-    await ana.ask('three', { parentId: second.id });
-    expect(calls.at(-1)?.thread.map(({ id }) => id)).toEqual([redone.id, second.id]);
+    const edited = await ana.ask('uno', { retryOf: redone.id });
+    expect(await ana.json(`/answers/${second.id}`)).toMatchObject({ request: { parentId: edited.id } });
+    await ana.ask('dos', { parentId: first.id, retryOf: second.id });
+    expect(calls.at(-1)?.thread.map(({ id }) => id)).toEqual([edited.id]);
+    const turns = [{ title: 'uno' }, { title: 'dos' }];
+    expect(await ana.json('/history')).toMatchObject({ items: [{ title: 'uno', turns }] });
+  });
+
+  test('keeps a good answer while its retry runs, and after that is stopped or fails', async () => {
+    scriptAsks(server);
+    const good = await ana.ask('anything');
+    const unchanged = { items: [{ id: good.id, status: 'complete', turns: [{ id: good.id }] }] };
+    holdAsks(server);
+    const stopped = await ana.open({ kind: 'ask', text: 'anything', retryOf: good.id, refresh: true });
+    await stopped.until(isDelta);
+    expect(await ana.json('/history')).toMatchObject(unchanged);
+    await ana.post(`/answers/${stopped.id}/stop`);
+
+    scriptAsks(server, () => Promise.reject(new AnswerFailure('busy', 'Busy.')));
+    const failed = await ana.ask('anything', { retryOf: good.id, refresh: true });
+    expect(failed.answer.status).toBe('failed');
+    expect(await ana.json('/history')).toMatchObject(unchanged);
+    expect(await ana.json(`/answers/${good.id}`)).toEqual(good.answer);
+
+    await dropRetriesBefore(server.services.platform.db, failed.answer.createdAt);
+    expect((await ana.get(`/answers/${stopped.id}`)).status).toBe(404);
+    scriptAsks(server);
+    const better = await ana.ask('anything', { retryOf: failed.id, refresh: true });
+    expect(await ana.json('/history')).toMatchObject({ items: [{ turns: [{ id: better.id }] }] });
+  });
+
+  test('leaves the text of a replaced question in no file', async () => {
+    scriptAsks(server);
+    const { id } = await ana.ask('timbuktu secret');
+    await ana.ask('something else', { retryOf: id });
+    expect(filesHolding('timbuktu')).toEqual([]);
   });
 
   test('is closed to other users', async () => {
@@ -270,8 +310,7 @@ describe('the history', () => {
     expect((await ana.get(`/answers/${stream.id}`)).status).toBe(404);
     expect((await ana.post('/answers', { id: stream.id, kind: 'ask', text: 'zanzibar secret' })).status).toBe(404);
 
-    const files = readdirSync(server.dataDir, { recursive: true, withFileTypes: true }).filter((file) => file.isFile());
-    expect(files.filter((file) => readFileSync(join(file.parentPath, file.name)).includes('zanzibar'))).toEqual([]);
+    expect(filesHolding('zanzibar')).toEqual([]);
   });
 });
 

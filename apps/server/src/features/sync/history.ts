@@ -1,5 +1,7 @@
+import { inThreadOrder, linkOf } from '@visual-ai-answer/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../base/db/tables.ts';
+import { unlistedIds } from '../../engine/answers/retries.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
 import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
@@ -11,6 +13,7 @@ function ownedBy(db: Database, userId: string) {
 export async function listHistory(db: Database, userId: string, { limit, cursor }: PageQuery) {
   const latest = await ownedBy(db, userId)
     .select(['id', 'thread_id', 'status', 'created_at'])
+    .where('id', 'not in', unlistedIds(db))
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -18,6 +21,7 @@ export async function listHistory(db: Database, userId: string, { limit, cursor 
             .select('later.id')
             .whereRef('later.user_id', '=', 'answers.user_id')
             .whereRef('later.thread_id', '=', 'answers.thread_id')
+            .where('later.id', 'not in', unlistedIds(db))
             .where(sql<boolean>`(later.created_at, later.id) > (answers.created_at, answers.id)`),
         ),
       ),
@@ -30,11 +34,15 @@ export async function listHistory(db: Database, userId: string, { limit, cursor 
   if (latest.length === 0) return pageOf([], limit);
 
   const threadIds = latest.map((row) => row.thread_id);
-  const rows = await ownedBy(db, userId).select('body').where('thread_id', 'in', threadIds).execute();
+  const rows = await ownedBy(db, userId)
+    .select('body')
+    .where('thread_id', 'in', threadIds)
+    .where('id', 'not in', unlistedIds(db))
+    .execute();
   const answers = rows.map((row) => parseAnswer(row.body)).toSorted((a, b) => a.createdAt.localeCompare(b.createdAt));
   const threads = Map.groupBy(answers, (answer) => answer.threadId);
   const items = latest.map(({ id, thread_id: threadId, status, created_at: createdAt }) => {
-    const thread = threads.get(threadId) ?? [];
+    const thread = inThreadOrder((threads.get(threadId) ?? []).map((turn) => ({ ...turn, ...linkOf(turn) })));
     const turns = thread.map((turn) => ({ id: turn.id, title: turn.title, status: turn.status }));
     return {
       id,
