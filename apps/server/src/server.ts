@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
 import { idleSettings, SettingsError, type Config } from './base/settings/config.ts';
+import { claimDataDir } from './base/data-dir.ts';
 import { openPlatform, type Platform, type Surroundings } from './base/platform.ts';
 import type { App } from './base/http/app.ts';
 import { createServices, type Services } from './services.ts';
@@ -40,7 +41,7 @@ interface ServeOptions extends Surroundings {
 }
 
 /** Opens the port only once the data is loaded, so that a server that replies at all can answer. */
-export async function serve(config: Config, { prepare, ...surroundings }: ServeOptions = {}) {
+async function start(config: Config, { prepare, ...surroundings }: ServeOptions) {
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
@@ -62,6 +63,18 @@ export async function serve(config: Config, { prepare, ...surroundings }: ServeO
     return { url, services, close: platform.close };
   } catch (error) {
     await platform.close();
+    throw error;
+  }
+}
+
+/** Refuses before it touches anything if another server has the data. */
+export async function serve(config: Config, options: ServeOptions = {}) {
+  const release = claimDataDir(config);
+  try {
+    const server = await start(config, options);
+    return { ...server, close: () => server.close().finally(release) };
+  } catch (error) {
+    release();
     throw error;
   }
 }

@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
 import type { DestinationStream, Logger } from 'pino';
 import { SettingsError, type Config } from './settings/config.ts';
+import { createDataDir } from './data-dir.ts';
 import { createCommits, type Commits } from './db/commit.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
@@ -45,9 +45,7 @@ export interface Surroundings {
 }
 
 async function prepareDatabase(config: Config, log: Logger, given?: Database): Promise<Database> {
-  await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
-    throw new SettingsError([`DATA_DIR cannot be created (${error.message}). Name a folder that you can write to.`]);
-  });
+  createDataDir(config);
   const db = given ?? (await openDatabase(config, log));
   try {
     await migrate(db);

@@ -14,6 +14,8 @@ declare module '../db/tables.ts' {
       currency: string;
       created_at: string;
     };
+    /** Tells an account that was deleted from one that the server has lost. */
+    deleted_users: { id: string };
   }
 }
 
@@ -49,7 +51,13 @@ export async function findOrCreateUser(db: Database, address: Address, now: Date
   return selectUsers(db).where('address_hash', '=', address_hash).executeTakeFirstOrThrow();
 }
 
-/** Every row that references the user goes too: sessions end at once, and a streaming answer is never stored. */
-export async function removeUser(db: Database, id: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', id).execute();
+/** Ends the user's sessions and frees their address. What else they stored can then go at leisure. */
+export async function closeAccount(trx: Database, id: string): Promise<void> {
+  await trx
+    .insertInto('deleted_users')
+    .values({ id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await trx.deleteFrom('sessions').where('user_id', '=', id).execute();
+  await trx.updateTable('users').set({ address_hash: id, email: null, phone: null }).where('id', '=', id).execute();
 }

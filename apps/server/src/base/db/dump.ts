@@ -16,18 +16,26 @@ export async function tableNames(db: Database): Promise<string[]> {
   return rows.map(({ name }) => name).filter((name) => !/^(sqlite|kysely)_/.test(name));
 }
 
+async function holdsFiles(db: Database, table: string): Promise<boolean> {
+  const query = isPostgres(db)
+    ? sql`select 1 from pg_attribute where attrelid = ${table}::regclass and atttypid = 'bytea'::regtype`
+    : sql`select 1 from pragma_table_info(${table}) where lower(type) in ('blob', 'bytea')`;
+  return (await query.execute(db)).rows.length > 0;
+}
+
 /** A whole table in small batches, so that its size does not matter. Call it inside a transaction. */
 export async function* readTable(trx: Database, table: string): AsyncGenerator<Row[]> {
+  const size = (await holdsFiles(trx, table)) ? 1 : ROWS_PER_BATCH;
   if (isPostgres(trx)) {
     await sql`declare dump cursor for select * from ${sql.table(table)}`.execute(trx);
-    const next = async () => (await sql<Row>`fetch ${sql.lit(ROWS_PER_BATCH)} from dump`.execute(trx)).rows;
+    const next = async () => (await sql<Row>`fetch ${sql.lit(size)} from dump`.execute(trx)).rows;
     for (let rows = await next(); rows.length > 0; rows = await next()) yield rows;
     await sql`close dump`.execute(trx);
     return;
   }
   for (let last: unknown = 0; ;) {
     const { rows } = await sql<Row>`select rowid as dump_position, * from ${sql.table(table)}
-      where rowid > ${last} order by rowid limit ${ROWS_PER_BATCH}`.execute(trx);
+      where rowid > ${last} order by rowid limit ${size}`.execute(trx);
     if (rows.length === 0) return;
     last = rows.at(-1)?.dump_position;
     yield rows.map(({ dump_position, ...row }) => row);

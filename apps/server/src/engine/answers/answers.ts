@@ -3,7 +3,7 @@ import type { Answer, AnswerRequest, FinalEvent } from '@visual-ai-answer/contra
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { SECOND } from '../../base/time.ts';
-import { removeUser } from '../../base/accounts/users.ts';
+import { closeAccount } from '../../base/accounts/users.ts';
 import { lockUser } from './changes.ts';
 import { createAdmission, notFound } from './admission.ts';
 import type { Batch } from './event-log.ts';
@@ -117,7 +117,8 @@ export async function createAnswers(platform: Platform, writers: Writers) {
     async eraseUser(userId: string): Promise<void> {
       await db.transaction().execute(async (trx) => {
         await lockUser(trx, userId);
-        await removeUser(trx, userId);
+        await closeAccount(trx, userId);
+        await trx.deleteFrom('users').where('id', '=', userId).execute();
       });
       for (const [id, live] of runner.running) if (live.userId === userId) runner.abandon(id);
       await platform.scrub();

@@ -4,9 +4,8 @@ import { SignJWT } from 'jose/jwt/sign';
 import { jwtVerify } from 'jose/jwt/verify';
 import { LRUCache } from 'lru-cache';
 import type { Platform } from '../../base/platform.ts';
-import { Refusal } from '../../base/http/refusal.ts';
 import { DAY, isoAfter, SECOND } from '../../base/time.ts';
-import { findUser } from '../../base/accounts/users.ts';
+import { sessionEnded } from '../../base/accounts/profile.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -33,10 +32,6 @@ const secondsOf = (time: Date) => Math.floor(time.getTime() / SECOND);
 
 export type Sessions = Awaited<ReturnType<typeof createSessions>>;
 
-function signedOut(): Refusal {
-  return new Refusal(401, 'signed_out', 'Your session has ended. Sign in again.');
-}
-
 /** A token names a row, so that deleting the row ends the session before the token expires. */
 export async function createSessions({ db, now, fingerprint, schedule }: Platform) {
   const secret = Buffer.from(fingerprint('key', 'sessions'), 'base64url');
@@ -60,7 +55,7 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
     if (known && known.exp > secondsOf(now())) return known;
     const options = { algorithms: ['HS256'], currentDate: now() };
     const { payload } = await jwtVerify<Claims>(token, key, options).catch(async (error) => {
-      throw error instanceof JWTExpired ? await ended(error.payload.sub) : signedOut();
+      throw await sessionEnded(db, error instanceof JWTExpired ? error.payload.sub : undefined);
     });
     genuine.set(token, payload);
     return payload;
@@ -70,12 +65,6 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
     const expiresAt = isoAfter(now(), LIFETIME_MS);
     await db.updateTable('sessions').set({ expires_at: expiresAt }).where('id', '=', session.id).execute();
     return sign(session, expiresAt);
-  }
-
-  /** A device wipes its store when it learns that the account is gone, and keeps it when only the session is. */
-  async function ended(userId = ''): Promise<Refusal> {
-    if (await findUser(db, userId)) return signedOut();
-    return new Refusal(401, 'account_deleted', 'This account has been deleted.');
   }
 
   schedule('expired sessions', DAY, async () => {
@@ -97,7 +86,7 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
         .select(['id', 'user_id as userId'])
         .where('id', '=', payload.sid)
         .executeTakeFirst();
-      if (!session) throw await ended(payload.sub);
+      if (!session) throw await sessionEnded(db, payload.sub);
       const due = now().getTime() - payload.iat * SECOND > RENEW_AFTER_MS;
       // Renewal can wait for the next request, so a database that takes no writes does not block reading.
       return due ? { ...session, renewedToken: await renew(session).catch(() => undefined) } : session;

@@ -1,10 +1,5 @@
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { existsSync } from 'node:fs';
 import { sql, type Kysely } from 'kysely';
-import { z } from 'zod';
 import { SettingsError, type Config } from '../../base/settings/config.ts';
 import { isPostgres, openDatabase, sqliteFile } from '../../base/db/database.ts';
 import { readTable, tableNames, type Row } from '../../base/db/dump.ts';
@@ -12,14 +7,8 @@ import { listMigrations, migrate } from '../../base/db/migrate.ts';
 import type { Database } from '../../base/db/tables.ts';
 import { pictureStoreOf } from '../../engine/media/media.ts';
 import { createLog } from '../../base/log.ts';
-
-// A backup is gzipped JSON lines that either database can take: a header, batches of rows, then pictures.
-const FORMAT = 'visual-ai-answer backup 1';
-const headerSchema = z.object({ format: z.literal(FORMAT), migrations: z.array(z.string()) });
-const entrySchema = z.union([
-  z.object({ table: z.string(), rows: z.array(z.record(z.string(), z.unknown())) }),
-  z.object({ picture: z.string().regex(/^[\w-]+$/), base64: z.string() }),
-]);
+import { claimDataDir } from '../../base/data-dir.ts';
+import { FORMAT, readEntries, writeEntries } from './backup-file.ts';
 
 export interface Counts {
   rows: number;
@@ -47,7 +36,7 @@ async function* entriesOf(trx: Database, config: Config, counts: Counts) {
     const jpeg = id.endsWith('.part') ? undefined : await pictures.read(id);
     if (!jpeg) continue;
     counts.pictures++;
-    yield { picture: id, base64: jpeg.toString('base64') };
+    yield { picture: id, base64: jpeg };
   }
 }
 
@@ -60,39 +49,11 @@ export async function backUp(config: Config, file: string): Promise<Counts> {
   }
   if (existsSync(file)) throw new SettingsError([`${file} is there already. Name a new file.`]);
   const counts = { rows: 0, pictures: 0 };
-  const unfinished = `${file}.part`;
-  try {
-    await withDatabase(config, (db) => {
-      const snapshot = isPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction();
-      return snapshot.execute((trx) =>
-        pipeline(
-          async function* () {
-            for await (const entry of entriesOf(trx, config, counts)) yield `${JSON.stringify(entry)}\n`;
-          },
-          createGzip(),
-          createWriteStream(unfinished, { mode: 0o600, flush: true }),
-        ),
-      );
-    });
-    await rename(unfinished, file);
-    return counts;
-  } finally {
-    await rm(unfinished, { force: true });
-  }
-}
-
-async function* readEntries(file: string): AsyncGenerator<unknown> {
-  const input = createGunzip();
-  pipeline(createReadStream(file), input).catch(() => {}); // The loop below meets the same error.
-  try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
-  } catch (error) {
-    throw new SettingsError([
-      `${file} cannot be read as a backup (${(error as Error).message}). Nothing was restored.`,
-    ]);
-  } finally {
-    input.destroy();
-  }
+  await withDatabase(config, (db) => {
+    const snapshot = isPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction();
+    return snapshot.execute((trx) => writeEntries(file, entriesOf(trx, config, counts)));
+  });
+  return counts;
 }
 
 /** Brings the database to the backup's schema, so that later migrations also convert the restored rows. */
@@ -110,9 +71,9 @@ async function prepare(db: Database, wanted: string[]): Promise<void> {
 /** Fills an installation that has no accounts yet: with all of the backup's rows, or with none. */
 export async function restore(config: Config, file: string): Promise<Counts> {
   const entries = readEntries(file);
-  const { data: header } = headerSchema.safeParse((await entries.next()).value);
-  if (!header) throw new SettingsError([`${file} is not a backup of this product.`]);
-  await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  const { value: header } = await entries.next();
+  if (!header || !('format' in header)) throw new SettingsError([`${file} is not a backup of this product.`]);
+  const release = claimDataDir(config);
   const pictures = pictureStoreOf(config);
   const counts = { rows: 0, pictures: 0 };
 
@@ -120,18 +81,17 @@ export async function restore(config: Config, file: string): Promise<Counts> {
     await prepare(db, header.migrations);
     await db.transaction().execute(async (trx) => {
       for (const table of (await tableNames(trx)).toReversed()) await sql`delete from ${sql.table(table)}`.execute(trx);
-      for await (const line of entries) {
-        const entry = entrySchema.parse(line);
+      for await (const entry of entries) {
         if ('table' in entry) {
           await (trx as unknown as Kysely<Record<string, Row>>).insertInto(entry.table).values(entry.rows).execute();
           counts.rows += entry.rows.length;
-        } else {
-          await pictures.write(entry.picture, Buffer.from(entry.base64, 'base64'));
+        } else if ('picture' in entry) {
+          await pictures.write(entry.picture, entry.base64);
           counts.pictures++;
         }
       }
     });
     await migrate(db);
-  });
+  }).finally(release);
   return counts;
 }
