@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { readConfig, SettingsError } from './base/settings/config.ts';
+import { withEnvFile } from './base/settings/env-file.ts';
 
 interface Command {
   usage: string;
@@ -8,12 +9,14 @@ interface Command {
   run: (args: string[]) => Promise<unknown>;
 }
 
+const config = () => readConfig(withEnvFile(process.env));
+
 function copyCommand(name: 'backUp' | 'restore', done: string): Command['run'] {
   return async ([file, ...rest]) => {
     if (!file || file.startsWith('-') || rest.length > 0)
       throw new SettingsError(['Name one file, such as answers.backup.gz.']);
     const backup = await import('./features/operations/backup.ts');
-    const { rows, pictures } = await backup[name](readConfig(process.env), file);
+    const { rows, pictures } = await backup[name](config(), file);
     console.log(`${done} ${rows} rows and ${pictures} pictures.`);
   };
 }
@@ -23,7 +26,7 @@ const commands: Record<string, Command> = {
   pack: {
     usage: 'pack FOLDER',
     summary: 'Build a current pack from Wikipedia, Wikivoyage and Commons',
-    run: async (args) => (await import('./features/pack/command.ts')).runPackCommand(args, readConfig(process.env)),
+    run: async (args) => (await import('./features/pack/command.ts')).runPackCommand(args, config()),
   },
   backup: {
     usage: 'backup FILE',
@@ -40,7 +43,7 @@ const commands: Record<string, Command> = {
     summary: 'Try each outside service that is set, and say what is wrong',
     async run() {
       const { runDoctor } = await import('./features/operations/doctor/doctor.ts');
-      if (!(await runDoctor(readConfig(process.env), console.log))) process.exitCode = 1;
+      if (!(await runDoctor(config(), console.log))) process.exitCode = 1;
     },
   },
   reports: {
@@ -48,7 +51,7 @@ const commands: Record<string, Command> = {
     summary: 'Show the answers that users have reported, newest first',
     async run(args) {
       const { listReports } = await import('./features/reports/command.ts');
-      console.log(await listReports(readConfig(process.env), args));
+      console.log(await listReports(config(), args));
     },
   },
 };
@@ -58,7 +61,7 @@ const help = [
   '',
   ...Object.values(commands).map(({ usage, summary }) => `  ${usage.padEnd(18)}${summary}`),
   '',
-  'Settings come from the environment: see docs/configuration.md.',
+  'Settings come from the environment and from .env: see docs/configuration.md.',
 ].join('\n');
 
 const [name = 'serve', ...args] = process.argv.slice(2);

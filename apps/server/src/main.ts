@@ -1,6 +1,8 @@
 import { setFlagsFromString } from 'node:v8';
 import { readConfig, SettingsError } from './base/settings/config.ts';
 import { releaseMemory, releaseWhenIdle } from './base/memory.ts';
+import { withEnvFile } from './base/settings/env-file.ts';
+import { searchAdvice } from './engine/retrieve/providers/all.ts';
 import { serve } from './server.ts';
 import type { Services } from './services.ts';
 import { SECOND } from './base/time.ts';
@@ -12,6 +14,7 @@ async function prepare(services: Services): Promise<void> {
   async function release(): Promise<void> {
     releaseMemory();
     await services.library.releaseMemory();
+    await services.readers.releaseMemory();
   }
   await release();
   // What only the start needed has now gone. Code that is compiled from here on stays so through idle times.
@@ -22,7 +25,7 @@ async function prepare(services: Services): Promise<void> {
 }
 
 try {
-  const server = await serve(readConfig(process.env), { prepare });
+  const server = await serve(readConfig(withEnvFile(process.env)), { prepare });
   const { config, log } = server.services.platform;
   // One lost background promise must not end every user's answer, nor print what it was working on.
   process.on('unhandledRejection', (err) => log.error({ err }, 'A promise was rejected with no one waiting'));
@@ -38,6 +41,7 @@ try {
       void server.close().then(() => process.exit());
     });
   }
+  for (const line of searchAdvice(config)) console.log(line);
   console.log(`Listening on ${server.url}`);
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;

@@ -1,6 +1,8 @@
 import { createClaimChecker } from './engine/verify/checker.ts';
 import { createComposer } from './engine/compose/composer.ts';
 import { createRetrieval } from './engine/retrieve/retrieval.ts';
+import { searchEngines } from './engine/retrieve/providers/all.ts';
+import { openReaderPool } from './engine/retrieve/readers/pool.ts';
 import { openLibrary } from './engine/retrieve/library/library.ts';
 import { createWikimedia } from './engine/wikimedia/client.ts';
 import { sharedQuota } from './engine/wikimedia/quota.ts';
@@ -26,7 +28,11 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Builds the parts that make answers, and resolves once their data is loaded. */
 export async function createServices(platform: Platform) {
-  const [library, places] = await Promise.all([openLibrary(platform), openPlaces(platform)]);
+  const [library, places, readers] = await Promise.all([
+    openLibrary(platform),
+    openPlaces(platform),
+    openReaderPool(platform),
+  ]);
   const media = createMedia(platform);
   const model = createAnswerModel(platform);
   const claims = createClaimChecker(platform);
@@ -34,7 +40,8 @@ export async function createServices(platform: Platform) {
   const rates = await createRates(platform);
   const weather = createWeather(platform);
   const news = createNewsDesk({ platform, media });
-  const retrieval = createRetrieval({ platform, library, wikimedia, news: news.source });
+  const providers = [...searchEngines(platform.config), news.provider];
+  const retrieval = createRetrieval({ platform, providers, readers });
   const compose = createComposer();
 
   const parts = {
@@ -48,6 +55,7 @@ export async function createServices(platform: Platform) {
     rates,
     weather,
     news,
+    readers,
     retrieval,
     compose,
   };

@@ -27,6 +27,8 @@ export async function spawnServer(settings: Record<string, string> = {}, [progra
   };
   const child = spawn(program, args, {
     env: { ...defaults, ...settings, DATA_DIR: dataDir, PUBLIC_SOURCES: 'off' },
+    // Away from the developer's .env, which may hold real keys.
+    cwd: import.meta.dirname,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

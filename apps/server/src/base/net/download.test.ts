@@ -34,7 +34,7 @@ test('tries again when a kept connection was closed', async () => {
 });
 
 test.each([
-  ['/zipped?bytes=1000000', { message: 'sent more than 10000 bytes' }],
+  ['/zipped?bytes=1000000', { message: 'sent more than 10,000 bytes' }],
   ['/limited', { status: 429, retryAfterMs: 7000 }],
   ['/cut', { message: 'could not be reached' }],
 ])('%s fails with its cause', (path, cause) => expect(get(path)).rejects.toMatchObject(cause));

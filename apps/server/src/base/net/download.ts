@@ -3,6 +3,7 @@ import https from 'node:https';
 import { pipeline } from 'node:stream';
 import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import type { z } from 'zod';
+import { PRODUCT_NAME } from './user-agent.ts';
 
 const MAX_REDIRECTS = 8;
 
@@ -12,7 +13,13 @@ export interface DownloadOptions {
   signal?: AbortSignal;
   headers?: Record<string, string>;
   /** Called before each request, redirects included. It throws to refuse, or says how to connect. */
-  guard?: (url: URL) => RequestOptions;
+  guard?: (url: URL) => Promise<RequestOptions>;
+  /** Sent as the body of a POST. */
+  json?: object;
+  /** 0 for a request with a key, which must not be sent on to another host. */
+  maxRedirects?: number;
+  /** Called with the reply's headers. It throws to refuse, or gives a size at which the body is cut and not refused. */
+  cutAt?: (headers: Download['headers']) => number | undefined;
 }
 
 export interface Download {
@@ -37,30 +44,32 @@ export class OutsideError extends Error {
   }
 }
 
-export async function readUpTo(body: AsyncIterable<Uint8Array>, maxBytes: number): Promise<Buffer> {
+export async function readUpTo(body: AsyncIterable<Uint8Array>, maxBytes: number, cutAt = Infinity): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of body) {
     size += chunk.length;
-    if (size > maxBytes) throw new OutsideError(`sent more than ${maxBytes} bytes`);
     chunks.push(chunk);
+    if (size >= cutAt) return Buffer.concat(chunks, cutAt);
+    if (size > maxBytes) throw new OutsideError(`sent more than ${maxBytes.toLocaleString('en')} bytes`);
   }
   return Buffer.concat(chunks);
 }
 
 /** `node:http` rather than `fetch`, which takes several times the CPU on the way to an answer's first word. */
-function get(url: URL, options: RequestOptions): Promise<IncomingMessage> {
+function send(url: URL, options: RequestOptions, body?: string): Promise<IncomingMessage> {
   return new Promise((resolve, reject) => {
     let replied = false;
-    const request = (url.protocol === 'https:' ? https : http).get(url, options, (response) => {
+    const request = (url.protocol === 'https:' ? https : http).request(url, options, (response) => {
       replied = true;
       resolve(response);
     });
     request.on('error', (error: NodeJS.ErrnoException) => {
       // The other side may close a kept connection just as it is used again.
-      if (!replied && request.reusedSocket && error.code === 'ECONNRESET') resolve(get(url, options));
+      if (!replied && request.reusedSocket && error.code === 'ECONNRESET') resolve(send(url, options, body));
       else reject(error);
     });
+    request.end(body);
   });
 }
 
@@ -72,9 +81,17 @@ function decoded(response: IncomingMessage): AsyncIterable<Uint8Array> {
 }
 
 async function follow(first: URL, options: DownloadOptions, signal: AbortSignal): Promise<Download> {
-  const headers = { accept: '*/*', 'accept-encoding': 'gzip', 'user-agent': 'VisualAiAnswer', ...options.headers };
-  for (let url = first, hops = 0; hops <= MAX_REDIRECTS; hops++) {
-    const response = await get(url, { signal, headers, ...options.guard?.(url) });
+  const { json, maxBytes, maxRedirects = MAX_REDIRECTS } = options;
+  const headers = {
+    accept: '*/*',
+    'accept-encoding': 'gzip',
+    'user-agent': PRODUCT_NAME,
+    ...(json && { 'content-type': 'application/json' }),
+    ...options.headers,
+  };
+  const request = { method: json ? 'POST' : 'GET', signal, headers };
+  for (let url = first, hops = 0; hops <= maxRedirects; hops++) {
+    const response = await send(url, { ...request, ...(await options.guard?.(url)) }, JSON.stringify(json));
     const { statusCode: status = 0, headers: received } = response;
     const reply = {
       url: url.href,
@@ -82,8 +99,16 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
       headers: { get: (name: string) => received[name.toLowerCase()]?.toString() ?? null },
     };
     const location = status >= 300 ? received.location : undefined;
-    if (status < 400 && !location) return { ...reply, body: await readUpTo(decoded(response), options.maxBytes) };
-    response.destroy();
+    try {
+      if (status < 400 && !location) {
+        const cutAt = options.cutAt?.(reply.headers);
+        return { ...reply, body: await readUpTo(decoded(response), maxBytes, cutAt) };
+      }
+    } finally {
+      // A reply that has come whole leaves its connection fit for the next request.
+      if (response.complete) response.resume();
+      else response.destroy();
+    }
     if (status >= 400) throw new OutsideError(`replied with status ${status}`, reply);
     url = new URL(location ?? '', url);
   }

@@ -72,6 +72,12 @@ export const settings = z.object({
   SEARXNG_URL: webAddress('http://127.0.0.1:8888')
     .overwrite((address) => address.replace(/\/search$/, ''))
     .optional(),
+  BRAVE_KEY: text.optional(),
+  BRAVE_STORAGE_RIGHTS: onOrOff.prefault('off'),
+  BRAVE_URL: webAddress('https://api.search.brave.com').prefault('https://api.search.brave.com'),
+  TAVILY_KEY: text.optional(),
+  TAVILY_SAFE_SEARCH: onOrOff.prefault('off'),
+  TAVILY_URL: webAddress('https://api.tavily.com').prefault('https://api.tavily.com'),
   /** `{lang}` stands for the language edition. */
   WIKIPEDIA_URL: text
     .regex(/^https?:\/\/\S+$/i, 'must be a full address, such as https://{lang}.wikipedia.org')

@@ -11,7 +11,7 @@ function outsideHost(address: string | undefined): string | undefined {
     : hostname.replace(/^www\./, '');
 }
 
-/** SearXNG passes the keywords on even from this machine. Only a development server that stays offline has none to name. */
+/** SearXNG passes a query on even from this machine. Only a development server that stays offline has none to name. */
 function webSearch({ SEARXNG_URL, PUBLIC_SOURCES, NODE_ENV }: Config): string | undefined {
   const host = outsideHost(SEARXNG_URL);
   if (host) return `${host} and the search engines it asks`;
@@ -22,7 +22,12 @@ function webSearch({ SEARXNG_URL, PUBLIC_SOURCES, NODE_ENV }: Config): string | 
 /** The outside services that are sent a user's words, for the app to name when it asks for consent. */
 export function thirdParties(config: Config): ServerConfig['thirdParties'] {
   const model = outsideHost(config.MODEL_URL);
-  const searches = [outsideHost(config.WIKIPEDIA_URL), webSearch(config)];
+  const searches = [
+    outsideHost(config.WIKIPEDIA_URL),
+    webSearch(config),
+    config.BRAVE_KEY && outsideHost(config.BRAVE_URL),
+    config.TAVILY_KEY && outsideHost(config.TAVILY_URL),
+  ];
   return [
     ...(model ? [{ name: model, purpose: 'model' as const }] : []),
     ...searches.flatMap((name) => (name ? [{ name, purpose: 'search' as const }] : [])),

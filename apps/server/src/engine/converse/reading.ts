@@ -44,7 +44,7 @@ export function readSources(sources: Source[], about: string, turn: Turn, maxCha
     label: title,
     async load() {
       const held = await turn.sources.wholeDocumentOf(n);
-      return held?.text ? held : fetchPage(url, turn);
+      return held?.text && !held.isExcerpt ? held : fetchPage(url, turn);
     },
   }));
   return readPages(pages, about, turn, maxChars);

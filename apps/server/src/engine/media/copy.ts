@@ -3,9 +3,8 @@ import { realpath } from 'node:fs/promises';
 import { sep } from 'node:path';
 import PQueue from 'p-queue';
 import type { Config } from '../../base/settings/config.ts';
-import { downloadPublic, PrivateAddressError } from '../../base/net/download-public.ts';
+import { downloadPublic, PrivateAddressError, publicAccess } from '../../base/net/download-public.ts';
 import { OutsideError, readUpTo } from '../../base/net/download.ts';
-import { userAgent } from '../../base/net/user-agent.ts';
 
 const MAX_BYTES = 10 * 1024 * 1024;
 const MAX_PIXELS = 40_000_000;
@@ -32,14 +31,6 @@ async function reencode(original: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Host and port must both match: a search service on this machine does not open its other ports to links. */
-function trustedOrigins(config: Config): (url: URL) => boolean {
-  const { SEARXNG_URL, WIKIPEDIA_URL, WIKIDATA_URL, WIKIVOYAGE_URL, COMMONS_URL, NEWS_FEEDS = [] } = config;
-  const sources = [SEARXNG_URL, WIKIPEDIA_URL, WIKIDATA_URL, WIKIVOYAGE_URL, COMMONS_URL, ...NEWS_FEEDS];
-  const origins = new Set(sources.map((address) => URL.parse(address ?? '')?.origin));
-  return (url) => origins.has(url.origin);
-}
-
 async function readFromPack(url: URL, packDir: string | undefined): Promise<Buffer> {
   const file = await realpath(url);
   if (!packDir || !file.startsWith((await realpath(packDir)) + sep)) throw new PrivateAddressError();
@@ -47,13 +38,18 @@ async function readFromPack(url: URL, packDir: string | undefined): Promise<Buff
 }
 
 export function createCopier(config: Config, signal: AbortSignal): (url: URL) => Promise<Buffer> {
+  const access = publicAccess(config, [
+    config.WIKIPEDIA_URL,
+    config.WIKIDATA_URL,
+    config.WIKIVOYAGE_URL,
+    config.COMMONS_URL,
+  ]);
   const options = {
+    ...access,
     signal,
     timeoutMs: DOWNLOAD_MS,
     maxBytes: MAX_BYTES,
-    headers: { 'user-agent': userAgent(config), accept: 'image/jpeg,image/png,image/webp,image/*;q=0.5' },
-    isTrusted: trustedOrigins(config),
-    mayGoOutside: config.PUBLIC_SOURCES === 'on',
+    headers: { ...access.headers, accept: 'image/jpeg,image/png,image/webp,image/*;q=0.5' },
   };
   return async (url) => {
     const original =

@@ -33,6 +33,8 @@ export interface Document {
   snippet?: string;
   /** Its main text, a paragraph, table row or line of code to a line. Empty until it has been read. */
   text: string;
+  /** `text` is only a part of it, and `read` gets the rest. */
+  isExcerpt?: boolean;
   /** For a file with pages: where in `text` each of them starts. */
   pageStarts?: number[];
   pictures?: PagePicture[];
@@ -54,3 +56,8 @@ export interface Finding {
   /** Set while the page is still loading. It never rejects: a page that cannot be read stays as it was found. */
   loading?: Promise<Document>;
 }
+
+export const TITLE_CHARS = 200;
+
+/** A page's host, since the name that a site gives itself can be anyone's. */
+export const publisherOf = (url: string) => new URL(url).hostname.replace(/^www\./, '');

@@ -1,34 +1,14 @@
+import type { Platform } from '../../base/platform.ts';
+import { unlessAborted } from '../../base/wait.ts';
 import type { Document, Finding } from './document.ts';
-import { createEvidence } from './evidence.ts';
+import { createPages } from './pages/pages.ts';
+import type { Provider } from './providers/provider.ts';
+import { pickExcerpts } from './rank/excerpts.ts';
+import type { ReaderPool } from './readers/pool.ts';
+import { createSearch, type Findings, type Search } from './search.ts';
 
-export interface Search {
-  /** As the user or the model wrote them. They are searched side by side. */
-  queries: string[];
-  locale?: string;
-  sites?: { only?: string[]; blocked?: string[] };
-  /** For the passages together with their titles and publishers. */
-  maxChars: number;
-  /** How many of the best results are fetched. */
-  maxPages: number;
-  /** Pages are worth a few seconds' wait, as in deep research. Otherwise the first word matters more. */
-  patient?: boolean;
-  signal: AbortSignal;
-  /** Called as soon as there are results, before their pages are read. Each of them will be among the findings. */
-  onFound?: (documents: Document[]) => void;
-}
-
-export interface Findings {
-  /** Best first. */
-  findings: Finding[];
-  /** Names of the providers that failed or did not reply in time. */
-  failed: string[];
-  /** The answer changes from day to day. */
-  aboutNow: boolean;
-  pagesFetched: number;
-}
-
-/** The message ends the sentence "It could not be read: …". */
-export class Unreadable extends Error {}
+export { Unreadable } from './unreadable.ts';
+export type { Findings, Search };
 
 export interface Retrieval {
   /** Searches every provider and the library, reads the best results and picks the passages. */
@@ -42,16 +22,29 @@ export interface Retrieval {
   ) => Promise<Finding[]>;
 }
 
-export function createRetrieval(parts: Parameters<typeof createEvidence>[0]): Retrieval {
-  const evidence = createEvidence(parts);
+interface RetrievalParts {
+  platform: Pick<Platform, 'config' | 'now' | 'onClose'> & { metrics: Pick<Platform['metrics'], 'sourceFailed'> };
+  providers: Provider[];
+  readers: ReaderPool;
+}
+
+export function createRetrieval({ platform, providers, readers }: RetrievalParts): Retrieval {
+  const pages = createPages(platform, readers);
+
+  async function readFound(url: string, signal: AbortSignal): Promise<Document> {
+    for (const provider of providers) {
+      const own = await provider.read?.(url, signal).catch(() => undefined);
+      if (own) return own;
+    }
+    return unlessAborted(pages.result(url), signal);
+  }
+
   return {
-    async search({ queries, locale, maxChars, signal }) {
-      const found = await evidence.gather({ text: queries.join(' '), earlier: [], locale, maxChars, signal });
-      const findings = found.passages.map((document) => ({ document, passage: document.text }));
-      return { findings, failed: found.failed, aboutNow: found.question.aboutNow, pagesFetched: 0 };
+    search: createSearch({ providers, pages, readers, metrics: platform.metrics, now: platform.now }),
+    read: (url, { namedByUser, signal }) => (namedByUser ? pages.named : readFound)(url, signal),
+    async excerpts(documents, { queries, maxChars, byPage }) {
+      const chunked = documents.map(async (document) => ({ document, chunks: await readers.chunksOf(document) }));
+      return pickExcerpts(await Promise.all(chunked), queries, maxChars, byPage);
     },
-    read: () => Promise.reject(new Unreadable('this server reads no pages')),
-    excerpts: async (documents, { maxChars }) =>
-      documents.map((document) => ({ document, passage: document.text.slice(0, maxChars / documents.length) })),
   };
 }

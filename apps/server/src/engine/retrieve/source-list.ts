@@ -16,6 +16,16 @@ interface Entry {
 
 const keyOf = ({ url, page }: Pick<Source, 'url' | 'page'>) => `${page ?? ''} ${url}`;
 
+/** A line shorter than this, such as a closing brace, may rightly come again. */
+const DISTINCT_CHARS = 20;
+
+function newLines(passage: string, held: string): string[] {
+  let isNew = false;
+  return passage
+    .split('\n')
+    .filter((line) => (isNew = !held.includes(line) || (isNew && line.length < DISTINCT_CHARS)));
+}
+
 /**
  * The numbered sources of a thread. A source keeps its number from turn to turn, so an answer's numbers need not
  * start at 1 or follow each other. A passage only grows at its end, so marks in it stay true.
@@ -131,7 +141,7 @@ export class SourceList {
 
   #extend(entry: Entry, passage: string): void {
     const held = entry.isPreview ? '' : entry.source.passage;
-    const added = held ? passage.split('\n').filter((line) => !held.includes(line)) : [passage];
+    const added = held ? newLines(passage, held) : [passage];
     entry.source = { ...entry.source, passage: [held, ...added].filter(Boolean).join('\n') };
     entry.isPreview = false;
   }

@@ -1,16 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { NewsStory } from '@visual-ai-answer/contract';
-import type { EvidenceSource, Passage, Question } from '../../engine/retrieve/types.ts';
+import type { Document } from '../../engine/retrieve/document.ts';
+import type { Provider, Query } from '../../engine/retrieve/providers/provider.ts';
 import type { Platform } from '../../base/platform.ts';
 import { isoAfter, SECOND } from '../../base/time.ts';
 import type { Media } from '../../engine/media/picture.ts';
 import { repeat } from '../../base/repeat.ts';
 import { TODAY_MS } from './article.ts';
 import { feedsToPoll } from './feeds/publishers.ts';
-import { bearingOn, turningPoints } from './page/selection.ts';
 import { passageOf } from './passage.ts';
 import { createPoller } from './poll.ts';
-import { ArticleIndex, asksForLatest, topicOf } from './search.ts';
+import { ArticleIndex, topicOf } from './search.ts';
 import { allArticles, editionVersion, findArticles, findStory, frontStories } from './store.ts';
 import { withOwnPicture } from './stories/story.ts';
 
@@ -56,18 +56,18 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
     return story && { ...story, card: await withOwnPicture(story.card, media) };
   }
 
-  async function headlines(): Promise<Passage[]> {
+  async function headlines(): Promise<Document[]> {
     const stories = await Promise.all((await stored()).slice(0, HEADLINES_CITED).map(({ id }) => storyWith(id)));
     return stories.flatMap((story) => (story ? { ...passageOf(story.lead), story: story.card } : []));
   }
 
-  async function search(question: Question): Promise<Passage[]> {
-    const topic = topicOf(question);
+  async function search(query: Query): Promise<Document[]> {
+    const topic = topicOf(query);
     if (topic.asksForHeadlines) return headlines();
     const ids = index.search(topic, now().getTime());
     if (ids.length === 0) return [];
 
-    const passages: Passage[] = [];
+    const passages: Document[] = [];
     for (const [storyId, articles] of Map.groupBy(await findArticles(db, ids), (article) => article.storyId)) {
       const story = (await storyWith(storyId))?.card;
       passages.push(...articles.map((article) => ({ ...passageOf(article), story })));
@@ -90,13 +90,6 @@ export function createNewsDesk({ platform, media }: { platform: Platform; media:
       return stored();
     },
     story: storyWith,
-    /** The story's reports that bear on a question asked from its page, which seldom names what it is about. */
-    async followUp(storyId: string, question: Question): Promise<Passage[]> {
-      const story = await findStory(db, storyId);
-      if (!story) return [];
-      const reports = asksForLatest(question) ? turningPoints(story).toReversed() : bearingOn(topicOf(question), story);
-      return reports.map(passageOf);
-    },
-    source: { name: 'News', search } satisfies EvidenceSource,
+    provider: { name: 'News', kind: 'local', search } satisfies Provider,
   };
 }

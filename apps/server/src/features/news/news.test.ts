@@ -3,7 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startFeedStandIn, type Script } from '../../../testing/feed-stand-in.ts';
 import { sampleNews } from '../../../testing/sample-news.ts';
 import { startServer } from '../../../testing/server.ts';
-import { understand } from '../../engine/retrieve/question/understand.ts';
+import { queryOf } from '../../engine/retrieve/query.ts';
 import { DAY } from '../../base/time.ts';
 
 const patiently = { timeout: 30_000 };
@@ -86,8 +86,8 @@ describe('polling', () => {
     await server.stop();
     const other = await start({ ...server.settings, NEWS_FEEDS: undefined });
     expect(await other.stories()).toEqual(polled);
-    const question = understand({ text: 'Port Selwyn ferry', earlier: [] }, new Date());
-    await expect.poll(() => other.server.services.news.source.search(question), patiently).not.toEqual([]);
+    const question = queryOf('Port Selwyn ferry');
+    await expect.poll(() => other.server.services.news.provider.search(question), patiently).not.toEqual([]);
   });
 
   it('drops the articles of a feed that is no longer named', async () => {
@@ -102,7 +102,7 @@ describe('as evidence', () => {
   it('gives the reports that a question is about, and nothing for any other', async () => {
     const { server, stories } = await startWith(sampleNews);
     const [crash] = await stories();
-    const search = (text: string) => server.services.news.source.search(understand({ text, earlier: [] }, new Date()));
+    const search = (text: string) => server.services.news.provider.search(queryOf(text));
 
     for (const text of [
       'what happened to the ferry in port selwyn',

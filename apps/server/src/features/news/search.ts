@@ -1,4 +1,6 @@
-import type { Question } from '../../engine/retrieve/types.ts';
+import type { Query } from '../../engine/retrieve/providers/provider.ts';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { writtenWords } from '../../base/language/words.ts';
 import { DAY } from '../../base/time.ts';
 import { splitTerms, termsOf, type Article } from './article.ts';
 
@@ -28,15 +30,16 @@ const STORIES_WEIGHED = 150;
 const deathWords = new Set(splitTerms(termsOf('died dead death killed fatalities', 'en')));
 const searchable = (term: string) => (deathWords.has(term) ? 'death' : term);
 
-export function termsHeldBy({ titleTerms, summaryTerms }: Article): Set<string> {
+function termsHeldBy({ titleTerms, summaryTerms }: Article): Set<string> {
   return new Set([...splitTerms(titleTerms), ...splitTerms(summaryTerms)].map(searchable));
 }
 
 /** What a question asks the news about. Without terms, it asks for the headlines if it asks for news at all. */
-export function topicOf({ text, keywords, language, aboutNow }: Question) {
-  const asked = splitTerms(termsOf(keywords.join(' '), language));
+export function topicOf({ text, locale, aboutNow }: Query) {
+  const language = detectLanguage(text, locale);
+  const asked = splitTerms(termsOf(text, language));
   const terms = [...new Set(asked.map(searchable))].filter((term) => !fillers.has(term));
-  const capitalised = keywords.filter((word) => /^\p{Lu}/u.test(word) && text.indexOf(word) > 0);
+  const capitalised = writtenWords(text).filter((word) => /^\p{Lu}/u.test(word) && text.indexOf(word) > 0);
   const names = splitTerms(termsOf(capitalised.join(' '), language))
     .map(searchable)
     .filter((term) => !fillers.has(term));
@@ -45,16 +48,6 @@ export function topicOf({ text, keywords, language, aboutNow }: Question) {
   return { terms, names, asksForNews, asksForHeadlines, aboutNow: aboutNow || asksForNews };
 }
 export type Topic = ReturnType<typeof topicOf>;
-
-/** In the user's own words, without what was put in for "it" or "this". */
-function askedTerms({ asked, language }: Question): string[] {
-  return splitTerms(termsOf(asked, language)).filter((term) => !fillers.has(term));
-}
-
-/** "What is the latest on this?", as against the latest on one part of a story. */
-export function asksForLatest(question: Question): boolean {
-  return askedTerms(question).length === 0 && /\b(?:latest|updates?|news?)\b/i.test(question.asked);
-}
 
 interface Entry {
   id: string;

@@ -3,6 +3,8 @@ import type { Document } from '../document.ts';
 export interface Query {
   /** As it was written, quotes included, less email addresses, phone numbers and `site:` operators. */
   text: string;
+  /** For a search engine: `text` with its `site:` operators, or with those of the sites that the user chose. */
+  withOperators: string;
   /** The user's (BCP 47), which need not be the language of `text`. */
   locale?: string;
   /** Hosts, each with its subdomains. A provider passes them on if it can; results are held to them either way. */
@@ -23,4 +25,6 @@ export interface Provider {
   kind: 'web' | 'reference' | 'local';
   /** Best first. Throws when it fails, so that an empty list always means "no results". A result with `text` is not fetched. */
   search: (query: Query, signal: AbortSignal) => Promise<Document[]>;
+  /** The whole of a document of its own, which then need not be fetched as a page. */
+  read?: (url: string, signal: AbortSignal) => Promise<Document | undefined>;
 }

@@ -1,11 +1,9 @@
 import { oldestFirst, type Article } from '../article.ts';
-import { termsHeldBy, type Topic } from '../search.ts';
 import { byProminence, isSidePiece } from '../stories/roles.ts';
 import type { Story } from '../stories/story.ts';
 
 const MOST_MOMENTS = 5;
 const MOST_READ = 8;
-const MOST_FOR_FOLLOW_UP = 4;
 
 /** Side pieces stay in the coverage, but do not tell the story unless nothing else does. */
 function plainReports({ reports }: Story): Article[] {
@@ -35,18 +33,4 @@ export function turningPoints(story: Story): Article[] {
 /** The reports that key points are drawn from. */
 export function reading(story: Story): Article[] {
   return outletsInTurn(byProminence(plainReports(story)), ({ publisher }) => publisher).slice(0, MOST_READ);
-}
-
-/** The reports with most of a follow-up's terms. None when it names something that the story does not. */
-export function bearingOn({ terms, names }: Topic, { reports }: Story): Article[] {
-  const ranked = byProminence(reports).map((report) => ({
-    report,
-    held: termsHeldBy(report),
-  }));
-  if (names.length > 0 && !ranked.some(({ held }) => names.some((name) => held.has(name)))) return [];
-  const matches = (held: Set<string>) => terms.filter((term) => held.has(term)).length;
-  return ranked
-    .sort((a, b) => matches(b.held) - matches(a.held))
-    .slice(0, MOST_FOR_FOLLOW_UP)
-    .map(({ report }) => report);
 }

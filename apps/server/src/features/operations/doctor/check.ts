@@ -15,3 +15,10 @@ export class Finding extends Error {}
 export function given<Value>(setting: Value | undefined, run: (value: Value) => Promise<string>): Check['run'] {
   return setting === undefined ? undefined : () => run(setting);
 }
+
+export const reach = (setting: string) => `Check ${setting}, and that this machine can reach it.`;
+
+export function counted(count: number | undefined, things: string): string {
+  if (!count) throw new Finding(`It replied, but with no usable ${things}. Check that the address is that service’s.`);
+  return `${things[0]?.toUpperCase()}${things.slice(1)}: ${count}`;
+}

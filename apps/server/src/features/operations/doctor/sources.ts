@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { Config } from '../../../base/settings/config.ts';
-import { searxng } from '../../../engine/retrieve/providers/searxng.ts';
 import { wikipedia } from '../../../engine/retrieve/providers/wikipedia.ts';
 import { createWikimedia } from '../../../engine/wikimedia/client.ts';
 import { commonsPictures } from '../../../engine/wikimedia/commons.ts';
@@ -10,16 +9,11 @@ import { feedsToPoll } from '../../news/feeds/publishers.ts';
 import { readFeed } from '../../news/feeds/read-feed.ts';
 import { fetchQuotes } from '../../../engine/exact/rates.ts';
 import { createWeather } from '../../../engine/exact/forecasts.ts';
-import { Finding, given, TIMEOUT_MS, type Check } from './check.ts';
+import { counted, Finding, given, reach, TIMEOUT_MS, type Check } from './check.ts';
+import { searchChecks } from './search.ts';
 
 const question = { asked: 'Lisbon', text: 'Lisbon', keywords: ['Lisbon'], language: 'en', aboutNow: false };
 const signal = () => AbortSignal.timeout(TIMEOUT_MS);
-const reach = (setting: string) => `Check ${setting}, and that this machine can reach it.`;
-
-function counted(count: number | undefined, things: string): string {
-  if (!count) throw new Finding(`It replied, but with no usable ${things}. Check that the address is that service’s.`);
-  return `${things[0]?.toUpperCase()}${things.slice(1)}: ${count}`;
-}
 
 function wikimediaChecks(config: Config): Check[] {
   const now = () => new Date();
@@ -76,18 +70,7 @@ const mapStyle = z.object({ version: z.literal(8), layers: z.array(z.unknown()) 
 /** What answers, trips and news are made from. Each is asked one fixed question through the server's own client. */
 export function sourceChecks(config: Config): Check[] {
   return [
-    {
-      name: 'SearXNG',
-      run: given(config.SEARXNG_URL, async (url) =>
-        counted((await searxng(url).search(question, signal())).length, 'results'),
-      ),
-      fixes: {
-        403: 'JSON is switched off there. Add json to search.formats in its settings.yml.',
-        429: 'Its limiter refuses this server. Set server.limiter to false, or put this machine on its pass list.',
-        200: 'Check that SEARXNG_URL is a SearXNG, and see its /stats page for engines that are blocked.',
-        otherwise: reach('SEARXNG_URL'),
-      },
-    },
+    ...searchChecks(config),
     ...wikimediaChecks(config),
     {
       name: 'Weather',

@@ -1,0 +1,16 @@
+/** The searches under way at one time share this many pages. */
+const PAGES_SHARED = 96;
+
+/** Sheds reading in a burst, when it would hold back everyone's first word. The snippets then answer. */
+export function createCrowd() {
+  const searches = new Set<{ most: number }>();
+  return {
+    join() {
+      const own = { most: 0 };
+      searches.add(own);
+      // The greatest crowd that a search has been in counts, or the last of a burst would read and be later still.
+      for (const search of searches) search.most = Math.max(search.most, searches.size);
+      return { pagesAllowed: () => Math.floor(PAGES_SHARED / own.most), leave: () => void searches.delete(own) };
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import type { Metrics } from '../../../base/metrics.ts';
+import { OutsideError } from '../../../base/net/download.ts';
+import type { Document } from '../document.ts';
+import { isAllowed } from '../query.ts';
+import type { ProviderHealth } from './health.ts';
+import type { Provider, Query } from './provider.ts';
+import { RESULTS_PER_QUERY } from './web-result.ts';
+
+interface Request {
+  provider: Provider;
+  query: Query;
+  /** Set once it has replied or failed. */
+  results?: Document[];
+}
+
+interface InquiryParts {
+  providers: Provider[];
+  health: ProviderHealth;
+  metrics: Pick<Metrics, 'sourceFailed'>;
+}
+
+/** Asks every provider every query at once, and collects the replies as they come. */
+export class Inquiry {
+  /** The names of the providers that failed. */
+  readonly failed = new Set<string>();
+  readonly #parts: InquiryParts;
+  readonly #requests: Request[];
+  readonly #enough = Promise.withResolvers<undefined>();
+  readonly #ended = new AbortController();
+
+  constructor(queries: Query[], parts: InquiryParts) {
+    this.#parts = parts;
+    this.#requests = parts.providers.flatMap((provider) => queries.map((query) => ({ provider, query })));
+    for (const request of this.#requests) void this.#send(request);
+    this.#review();
+  }
+
+  /** Settles when each query has a search engine's results, or every reply that it will get. */
+  get enough(): Promise<unknown> {
+    return this.#enough.promise;
+  }
+
+  /** A list for each reply so far, from providers of these kinds and in their order. */
+  listsFrom(...kinds: Provider['kind'][]): Document[][] {
+    return kinds.flatMap((kind) =>
+      this.#requests.flatMap(({ provider, results }) => (provider.kind === kind && results ? [results] : [])),
+    );
+  }
+
+  /** Counts the providers that are still being waited for as failed. */
+  giveUp(): void {
+    const awaited = this.#awaited();
+    for (const request of awaited) request.results = [];
+    for (const name of new Set(awaited.map(({ provider }) => provider.name))) {
+      this.#fail(name);
+      this.#parts.health.wasSilent(name);
+    }
+  }
+
+  /** Cancels what is still under way, which is no failure. */
+  end(): void {
+    if (this.#requests.some(({ results }) => !results)) this.#ended.abort();
+  }
+
+  #awaited(): Request[] {
+    const delivered = this.#requests.filter(({ provider, results }) => provider.kind === 'web' && results?.length);
+    return this.#requests.filter(({ query, results }) => !results && !delivered.some((other) => other.query === query));
+  }
+
+  #review(): void {
+    if (this.#awaited().length === 0) this.#enough.resolve(undefined);
+  }
+
+  #fail(name: string): void {
+    if (!this.failed.has(name)) this.#parts.metrics.sourceFailed(name);
+    this.failed.add(name);
+  }
+
+  async #send(request: Request): Promise<void> {
+    const { provider, query } = request;
+    const { health } = this.#parts;
+    try {
+      if (health.isPaused(provider.name)) throw new OutsideError('is being left alone');
+      const found = await provider.search(query, this.#ended.signal);
+      request.results ??= found.filter(({ url }) => isAllowed(url, query.sites)).slice(0, RESULTS_PER_QUERY);
+      health.replied(provider.name);
+    } catch (error) {
+      if (this.#ended.signal.aborted) return;
+      request.results = [];
+      this.#fail(provider.name);
+      if (error instanceof OutsideError && error.retryAfterMs) health.pause(provider.name, error.retryAfterMs);
+    }
+    this.#review();
+  }
+}

@@ -1,0 +1,49 @@
+import { hashedTerms, type Chunks } from './chunks.ts';
+
+const SATURATION = 1.2;
+const LENGTH_WEIGHT = 0.5;
+/** An answer often stands just after or before the words that ask for it. */
+const NEIGHBOUR_WEIGHT = 0.2;
+
+function bm25(texts: Chunks[], query: string): Float32Array[] {
+  const holders = new Map(
+    hashedTerms(query).map((term) => [term, [] as { text: number; chunk: number; count: number }[]]),
+  );
+  let [chunkCount, termCount] = [0, 0];
+  for (const [text, { termStarts, terms, headings }] of texts.entries()) {
+    chunkCount += headings.length;
+    termCount += terms.length;
+    for (let at = 0, chunk = 0; at < terms.length; at++) {
+      const list = holders.get(terms[at] ?? 0);
+      if (!list) continue;
+      while ((termStarts[chunk + 1] ?? Infinity) <= at) chunk++;
+      const last = list.at(-1);
+      if (last?.text === text && last.chunk === chunk) last.count++;
+      else list.push({ text, chunk, count: 1 });
+    }
+  }
+
+  const scores = texts.map(({ headings }) => new Float32Array(headings.length));
+  let best = 0;
+  for (const list of holders.values()) {
+    const rarity = Math.log(1 + (chunkCount - list.length + 0.5) / (list.length + 0.5));
+    for (const { text, chunk, count } of list) {
+      const [row, { termStarts }] = [scores[text] as Float32Array, texts[text] as Chunks];
+      const length = (((termStarts[chunk + 1] ?? 0) - (termStarts[chunk] ?? 0)) * chunkCount) / termCount;
+      const gain = (rarity * count) / (count + SATURATION * (1 - LENGTH_WEIGHT + LENGTH_WEIGHT * length));
+      best = Math.max(best, (row[chunk] = (row[chunk] ?? 0) + gain));
+    }
+  }
+  return scores.map((row) => row.map((score) => score / (best || 1)));
+}
+
+/** How each chunk of each text bears on the query that it suits best. Every query's best chunk scores about 1. */
+export function relevance(texts: Chunks[], queries: string[]): Float32Array[] {
+  const byQuery = queries.map((query) => bm25(texts, query));
+  return texts.map(({ headings }, text) => {
+    const own = Float32Array.from(headings, (_, chunk) =>
+      Math.max(0, ...byQuery.map((scores) => scores[text]?.[chunk] ?? 0)),
+    );
+    return own.map((score, chunk) => score + NEIGHBOUR_WEIGHT * Math.max(own[chunk - 1] ?? 0, own[chunk + 1] ?? 0));
+  });
+}

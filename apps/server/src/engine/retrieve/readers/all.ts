@@ -1,0 +1,18 @@
+import type { Reader } from './reader.ts';
+
+/** The first that matches reads the file. */
+export const readers: Reader[] = [
+  { types: /^text\/html$|^application\/xhtml\+xml$/, isQuick: true, load: () => import('./html.ts') },
+  { types: /^application\/(?:x-)?pdf$/, load: () => import('./pdf.ts') },
+  {
+    types: /^text\/|^application\/(?:.+\+)?(?:json|xml|yaml|javascript)$/,
+    isQuick: true,
+    load: () => import('./text.ts'),
+  },
+];
+
+export const mediaTypeOf = (contentType: string) => (contentType.split(/[;,]/)[0] ?? '').trim().toLowerCase();
+
+export function readerFor(contentType: string): Reader | undefined {
+  return readers.find(({ types }) => types.test(mediaTypeOf(contentType)));
+}

@@ -1,0 +1,85 @@
+import { onOneLine, shorten } from '../../../base/language/sentences.ts';
+import type { Platform } from '../../../base/platform.ts';
+import { SECOND } from '../../../base/time.ts';
+import { TITLE_CHARS, type Document } from '../document.ts';
+import { chunksOf, type Chunks } from '../rank/chunks.ts';
+import { Unreadable } from '../unreadable.ts';
+import { readerFor } from './all.ts';
+import { openLane, type Lane } from './lane.ts';
+import type { RawFile } from './reader.ts';
+
+export type ReaderPool = Awaited<ReturnType<typeof openReaderPool>>;
+
+const MB = 1_000_000;
+const QUICK_FILE_BYTES = 0.7 * MB;
+/** Cutting this much into chunks takes less time than sending it to a worker. */
+export const INLINE_CHARS = 6_000;
+
+const paragraph = '<p>A paragraph, with <a href="/">a link</a>, that is long enough to count as prose.</p>';
+/** Read once at start, so that the first question does not wait for the reader to load and compile. */
+const samplePage = {
+  bytes: Buffer.from(`<title>A</title><nav>B</nav><div><h1>C</h1>${paragraph.repeat(40)}</div><div>${paragraph}</div>`),
+  type: 'text/html',
+  url: 'https://example.com/',
+};
+
+/**
+ * Reads files off the main thread. One thread stays ready for ordinary pages. Whatever is large, slow or more than
+ * that thread keeps up with goes to processes, which start on demand and give their memory back.
+ */
+export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
+  const quick = openLane({
+    minThreads: 1,
+    maxThreads: 1,
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
+    taskMs: 10 * SECOND,
+    maxBytes: 3 * MB,
+  });
+  const heavy = openLane({
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: ['--max-old-space-size=512'],
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 30 * SECOND,
+    taskMs: 40 * SECOND,
+    maxBytes: 100 * MB,
+  });
+  onClose(() => Promise.all([quick.close(), heavy.close()]));
+  const knownChunks = new WeakMap<Document, Chunks>();
+
+  function laneFor(bytes: number, isQuick = false): Lane {
+    if (isQuick && bytes <= QUICK_FILE_BYTES && !quick.isFull()) return quick;
+    if (heavy.isFull()) throw new Unreadable('the server has too much to read just now');
+    return heavy;
+  }
+
+  // On a machine too busy to do it in time, the first real page does it instead.
+  await quick.run('read', samplePage, 0).catch(() => {});
+
+  return {
+    /** Throws `Unreadable`. `about` stands for whatever the file does not say of itself. */
+    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>): Promise<Document> {
+      const reader = readerFor(file.type);
+      if (!reader) throw new Unreadable('it is a kind of file that this server does not read');
+      const reading = await laneFor(file.bytes.length, reader.isQuick).run('read', file, file.bytes.length);
+      if ('cause' in reading) throw new Unreadable(reading.cause);
+      const { title = '', date = null, ...content } = reading.content;
+      const document = { ...about, ...content, date, title: shorten(onOneLine(title), TITLE_CHARS) || about.title };
+      knownChunks.set(document, reading.chunks);
+      return document;
+    },
+    /** At no cost for a document that `read` returned. */
+    async chunksOf(document: Document): Promise<Chunks> {
+      const { text, pageStarts } = document;
+      const chunks =
+        knownChunks.get(document) ??
+        (text.length <= INLINE_CHARS
+          ? chunksOf(document)
+          : await quick.run('chunksOf', { text, pageStarts }, text.length));
+      knownChunks.set(document, chunks);
+      return chunks;
+    },
+    releaseMemory: () => quick.run('releaseMemory', undefined, 0),
+  };
+}

@@ -1,0 +1,138 @@
+import { shorten } from '../../base/language/sentences.ts';
+import type { Document, Finding } from './document.ts';
+import type { Inquiry } from './providers/inquiry.ts';
+import type { Query } from './providers/provider.ts';
+import { RESULTS_PER_QUERY } from './providers/web-result.ts';
+import { freshnessOf } from './rank/freshness.ts';
+import { mergeLists, pageKey } from './rank/merge-lists.ts';
+import { pickPassages } from './rank/passages.ts';
+import { INLINE_CHARS, type ReaderPool } from './readers/pool.ts';
+
+interface Entry {
+  /** As its provider gave it. */
+  found: Document;
+  /** From a search engine, as against the library, Wikipedia or the news. */
+  isFromWeb: boolean;
+  page?: Document;
+  loading?: Promise<Document>;
+}
+
+/** With less room than this each, fewer results say more. */
+const CHARS_PER_RESULT = 450;
+const FEWEST_RESULTS = 3;
+const RESULTS_PER_FURTHER_QUERY = 4;
+const OTHERS = { alone: 6, besideWeb: 2, weightBesideWeb: 0.5, snippetCharsBesideWeb: 500 };
+/** What each place further down a search engine's list costs a page. */
+const PLACE_COST = 0.03;
+
+function documentOf({ found, page }: Entry): Document {
+  if (!page) return found;
+  const pictures = [...(page.pictures ?? []), ...(found.pictures ?? [])];
+  return { ...page, ...found, text: page.text, date: found.date ?? page.date, pictures };
+}
+
+/** Short enough neither to crowd out the web's results nor to wait for a worker. */
+function abridged(document: Document): Document {
+  const snippet = document.snippet && shorten(document.snippet, OTHERS.snippetCharsBesideWeb);
+  return { ...document, snippet, text: document.text.slice(0, INLINE_CHARS) };
+}
+
+/** What one search has found, in the order in which it is numbered. Nothing that is admitted is dropped again. */
+export class Results {
+  readonly #entries = new Map<string, Entry>();
+  readonly #queries: Query[];
+  readonly #maxChars: number;
+  readonly #now: Date;
+
+  constructor(queries: Query[], maxChars: number, now: Date) {
+    this.#queries = queries;
+    this.#maxChars = maxChars;
+    this.#now = now;
+  }
+
+  get documents(): Document[] {
+    return Array.from(this.#entries.values(), documentOf);
+  }
+
+  get aboutNow(): boolean {
+    return this.#freshnessOf(this.documents).aboutNow;
+  }
+
+  /** Takes in what the providers have delivered since the last call, as far as there is room: the web's first. */
+  admit(inquiry: Pick<Inquiry, 'listsFrom'>): void {
+    const room = Math.max(FEWEST_RESULTS, Math.floor(this.#maxChars / CHARS_PER_RESULT));
+    const web = mergeLists(inquiry.listsFrom('web'));
+    const webRoom = Math.min(room, RESULTS_PER_QUERY + (this.#queries.length - 1) * RESULTS_PER_FURTHER_QUERY);
+    const chosen = new Set(
+      this.#freshnessOf(web)
+        .newFirst(web, (found) => found)
+        .slice(0, webRoom),
+    );
+    for (const found of web.filter((each) => chosen.has(each))) {
+      const key = pageKey(found);
+      if (this.#entries.size < room && !this.#entries.has(key)) this.#entries.set(key, { found, isFromWeb: true });
+    }
+
+    const othersRoom = web.length > 0 ? OTHERS.besideWeb : OTHERS.alone * this.#queries.length;
+    let others = [...this.#entries.values()].filter(({ isFromWeb }) => !isFromWeb).length;
+    for (const found of mergeLists(inquiry.listsFrom('reference', 'local'))) {
+      const { wiki, point, story, licence } = found;
+      const same = this.#entries.get(pageKey(found));
+      if (same) same.found = { wiki, point, story, licence, ...same.found };
+      else if (this.#entries.size < room && others++ < othersRoom)
+        this.#entries.set(pageKey(found), { found, isFromWeb: false });
+    }
+  }
+
+  /** Starts to read the best results that have no text yet. The promises never reject. */
+  load(maxPages: number, read: (url: string) => Promise<Document>): Promise<Document>[] {
+    const unread = [...this.#entries.values()].filter(({ found }) => !found.text);
+    return this.#freshnessOf(this.documents)
+      .newFirst(unread, documentOf)
+      .slice(0, maxPages)
+      .map((entry) => {
+        const end = (page?: Document) => documentOf(Object.assign(entry, { page, loading: undefined }));
+        return (entry.loading = read(entry.found.url).then(end, () => end()));
+      });
+  }
+
+  /** The passages of what has been read by now. */
+  async findings({ chunksOf }: Pick<ReaderPool, 'chunksOf'>): Promise<Finding[]> {
+    const entries = [...this.#entries.values()];
+    const freshness = this.#freshnessOf(this.documents);
+    const hasWeb = entries.some(({ isFromWeb }) => isFromWeb);
+    const results = await Promise.all(
+      entries.map(async (entry, place) => {
+        const [whole, isAside] = [documentOf(entry), hasWeb && !entry.isFromWeb];
+        const document = isAside ? abridged(whole) : whole;
+        const weight = (isAside ? OTHERS.weightBesideWeb : 1 / (1 + PLACE_COST * place)) * freshness.worthOf(whole);
+        return {
+          whole,
+          document,
+          weight,
+          loading: entry.loading,
+          chunks: await chunksOf((!isAside && entry.page) || document),
+        };
+      }),
+    );
+    const passages = pickPassages(
+      results,
+      this.#queries.map(({ text }) => text),
+      this.#maxChars,
+    );
+    const findings = results.map(({ whole, loading }, at) => ({
+      document: whole,
+      loading,
+      passage: passages[at] ?? '',
+    }));
+    return freshness.newFirst(findings, ({ document }) => document);
+  }
+
+  #freshnessOf(documents: Document[]) {
+    return freshnessOf(
+      documents,
+      this.#queries.some(({ aboutNow }) => aboutNow),
+      this.#now,
+    );
+  }
+}

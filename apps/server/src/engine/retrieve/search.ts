@@ -1,0 +1,98 @@
+import type { Metrics } from '../../base/metrics.ts';
+import { spareTime } from '../../base/spare-time.ts';
+import { MINUTE, SECOND } from '../../base/time.ts';
+import { settlesWithin } from '../../base/wait.ts';
+import type { Document, Finding } from './document.ts';
+import { createCrowd } from './pages/crowd.ts';
+import type { Pages } from './pages/pages.ts';
+import { createProviderHealth } from './providers/health.ts';
+import { Inquiry } from './providers/inquiry.ts';
+import type { Provider } from './providers/provider.ts';
+import { queryOf, type Sites } from './query.ts';
+import type { ReaderPool } from './readers/pool.ts';
+import { Results } from './results.ts';
+
+export interface Search {
+  /** As the user or the model wrote them. They are searched side by side. */
+  queries: string[];
+  locale?: string;
+  sites?: Partial<Sites>;
+  /** For the passages together with their titles and publishers. */
+  maxChars: number;
+  /** How many of the best results are fetched. */
+  maxPages: number;
+  /** Pages are worth a few seconds' wait, as in deep research. Otherwise the first word matters more. */
+  patient?: boolean;
+  signal: AbortSignal;
+  /** Called as soon as there are results, before their pages are read. Each of them will be among the findings. */
+  onFound?: (documents: Document[]) => void;
+}
+
+export interface Findings {
+  /** Best first. */
+  findings: Finding[];
+  /** Names of the providers that failed or did not reply in time. */
+  failed: string[];
+  /** The answer changes from day to day. */
+  aboutNow: boolean;
+  pagesFetched: number;
+}
+
+interface SearchParts {
+  providers: Provider[];
+  pages: Pick<Pages, 'result'>;
+  readers: Pick<ReaderPool, 'chunksOf'>;
+  metrics: Pick<Metrics, 'sourceFailed'>;
+  now: () => Date;
+}
+
+const PROVIDERS_MS = { quick: 4 * SECOND, patient: 10 * SECOND };
+const PAGES_MS = { least: 240, most: 1.2 * SECOND, withoutSnippets: 2.5 * SECOND, patient: 5 * SECOND };
+/** How old the copy of a page may be for a question about now. */
+const CURRENT_COPY_MS = MINUTE;
+
+/** The time that the search took tells how quick this network is, and how much more a wait will be noticed. */
+function waitForPagesMs({ patient }: Search, found: Document[], searchMs: number): number {
+  if (patient) return PAGES_MS.patient;
+  if (!found.some(({ snippet }) => snippet)) return PAGES_MS.withoutSnippets;
+  return Math.min(Math.max(PAGES_MS.least, searchMs * 0.75), PAGES_MS.most);
+}
+
+export function createSearch({ providers, pages, readers, metrics, now }: SearchParts) {
+  const health = createProviderHealth(now);
+  const crowd = createCrowd();
+
+  return async (search: Search): Promise<Findings> => {
+    const { signal, maxChars, patient } = search;
+    signal.throwIfAborted();
+    const startedAt = performance.now();
+    const queries = search.queries
+      .map((written) => queryOf(written, search))
+      .filter(({ withOperators }) => /[\p{L}\p{N}\p{So}]/u.test(withOperators));
+    const inquiry = new Inquiry(queries, { providers, health, metrics });
+    const place = crowd.join();
+    try {
+      if (!(await settlesWithin(inquiry.enough, PROVIDERS_MS[patient ? 'patient' : 'quick'], signal))) {
+        // On a crowded server a reply may be here and still unread, which is not the provider's fault.
+        await spareTime();
+        inquiry.giveUp();
+      }
+      const results = new Results(queries, maxChars, now());
+      results.admit(inquiry);
+      const found = results.documents;
+      if (found.length > 0) search.onFound?.(found);
+
+      const maxAgeMs = results.aboutNow ? CURRENT_COPY_MS : undefined;
+      const maxPages = patient ? search.maxPages : Math.min(search.maxPages, place.pagesAllowed());
+      const loads = results.load(maxPages, (url) => pages.result(url, maxAgeMs));
+      await settlesWithin(Promise.all(loads), waitForPagesMs(search, found, performance.now() - startedAt), signal);
+
+      results.admit(inquiry);
+      const findings = await results.findings(readers);
+      return { findings, failed: [...inquiry.failed], aboutNow: results.aboutNow, pagesFetched: loads.length };
+    } finally {
+      inquiry.end();
+      place.leave();
+    }
+  };
+}
