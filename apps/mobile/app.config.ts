@@ -72,7 +72,8 @@ export default {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your approximate location fills in the town that a trip starts from.',
+        locationWhenInUsePermission:
+          'Your approximate location names your town, for the start of a trip or a question about what is near you.',
         isIosReducedAccuracyByDefault: true,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,

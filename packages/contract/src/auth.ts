@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { preferencesSchema } from './preferences.ts';
 import { currencyCode, instant } from './primitives.ts';
 
 /** Full-width characters become plain ones, and the invisible marks that pasting brings along go. */
@@ -35,6 +36,7 @@ export const userSchema = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   currency: currencyCode,
+  preferences: preferencesSchema.optional(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;

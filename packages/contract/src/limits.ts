@@ -3,6 +3,8 @@ export const limits = {
   skillChars: 8_000,
   chosenSites: 10,
   blockedSites: 200,
+  townChars: 200,
+  styleChars: 500,
   tripDays: 14,
   travelers: 9,
   codeDigits: 6,

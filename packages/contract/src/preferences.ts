@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { instant } from './primitives.ts';
 
 /** A host name, however it was typed or pasted. It stands for its subdomains too. */
 export const siteSchema = z
@@ -10,14 +11,45 @@ export const siteSchema = z
   .overwrite((typed) => typed.replace(/^(?:site:)?(?:https?:\/\/)?(?:www\.|\*\.)?|\.?(?:[:/?#].*)?$/g, ''))
   .regex(/^[\p{L}\d-]+(?:\.[\p{L}\d-]+)+$/u, 'Name a site such as example.com');
 
-/** What a user has set for all their answers. */
-export const preferencesSchema = z.object({
-  blockedSites: z.array(siteSchema).max(limits.blockedSites).optional(),
-  /** BCP 47. */
-  language: z.string().max(35).optional(),
-  units: z.enum(['metric', 'imperial']).optional(),
-  homeTown: z.string().trim().max(200).optional(),
+/** The site that a page is on, as it would be blocked or chosen. */
+export function siteOf(url: string): string | undefined {
+  return siteSchema.safeParse(url).data;
+}
+
+const aboutMe = {
+  language: z.string().regex(/^[a-z]{2,3}(?:-[a-z]{4})?(?:-(?:[a-z]{2}|\d{3}))?$/i, 'Use a BCP 47 tag such as pt-BR'),
+  units: z.enum(['metric', 'imperial']),
+  homeTown: z.string().trim().max(limits.townChars, `A town's name can be up to ${limits.townChars} characters long`),
   /** How they like answers, in their own words. */
-  style: z.string().trim().max(500).optional(),
-});
+  style: z.string().trim().max(limits.styleChars, `Say how you like answers in up to ${limits.styleChars} characters`),
+};
+const blockedSites = z.array(siteSchema).max(limits.blockedSites, `You can block up to ${limits.blockedSites} sites`);
+
+/** What a user has set for all their answers. */
+export const preferencesSchema = z.object({ ...aboutMe, blockedSites, changedAt: instant }).partial();
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** What is left out stays as it is. Null or an empty text clears a field. */
+export const preferenceChangeSchema = z
+  .strictObject({
+    language: aboutMe.language.nullable(),
+    units: aboutMe.units.nullable(),
+    homeTown: aboutMe.homeTown.nullable(),
+    style: aboutMe.style.nullable(),
+    block: blockedSites,
+    unblock: blockedSites,
+  })
+  .partial();
+export type PreferenceChange = z.infer<typeof preferenceChangeSchema>;
+
+export function withPreferenceChange(before: Preferences, change: PreferenceChange, now: Date): Preferences {
+  const { block = [], unblock = [], ...fields } = change;
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  const after = {
+    ...before,
+    ...Object.fromEntries(given),
+    blockedSites: [...new Set([...(before.blockedSites ?? []), ...block])].filter((site) => !unblock.includes(site)),
+    changedAt: now.toISOString(),
+  };
+  return Object.fromEntries(Object.entries(after).filter(([, value]) => value?.length));
+}

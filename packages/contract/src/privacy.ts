@@ -7,8 +7,9 @@ export type ThirdParty = ServerConfig['thirdParties'][number];
 /** What each kind of outside service is sent. */
 export const sentTo: Record<ThirdParty['purpose'], string> = {
   model:
-    'An AI model that writes the answers. It gets your question with the earlier ones in its thread, or the text you give a skill.',
-  search: 'Finds sources. It gets the keywords of your question, without email addresses or phone numbers.',
+    'An AI model that writes the answers. It gets your question with its thread, or the text you give a skill, and what you wrote under About me.',
+  search:
+    'Finds sources. It gets your question, or searches written for it, without email addresses or phone numbers. It gets a town only when you choose one for a question.',
 };
 
 /** Report reasons are a fixed list, so that a report holds none of its user's words. */
@@ -45,7 +46,7 @@ export function privacyNotice({
       title: 'What is stored',
       icon: 'book-open',
       paragraphs: [
-        'The server keeps the email address or phone number that you sign in with, your currency, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
+        'The server keeps the email address or phone number that you sign in with, your currency, About me and blocked sites, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
         'There are no adverts and no tracking. Other users see an answer only if you share it.',
       ],
     },
@@ -56,7 +57,7 @@ export function privacyNotice({
       paragraphs: [
         'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked. So does the model, when a trip goes to a little-known place.',
         'Your device loads maps from Apple, Google or a tile service, and some pictures from their publishers. They see its network address.',
-        'Your approximate location is read only when you choose it as the start of a trip. The server turns it into the nearest town.',
+        'Your approximate location is read only when you choose it, for the start of a trip or a question about what is near you. The server turns it into the nearest town, and only that name goes any further.',
       ],
     },
     {

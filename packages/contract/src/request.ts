@@ -61,9 +61,9 @@ export const answerRequestSchema = z.discriminatedUnion('kind', [
     parentId: answerIdSchema.nullish(),
     depth: z.enum(['quick', 'deep']).optional(),
     /** Keeps the question to these sites. */
-    sites: z.array(siteSchema).max(limits.chosenSites).optional(),
+    sites: z.array(siteSchema).max(limits.chosenSites, `Choose up to ${limits.chosenSites} sites`).optional(),
     /** The town that "near me" means, once the user has agreed to name it. */
-    near: z.string().trim().min(1).max(200).optional(),
+    near: z.string().trim().min(1).max(limits.townChars).optional(),
   }),
   skillInputSchema.safeExtend({ ...common, kind: z.literal('skill') }),
   z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { answerSchema, type Answer } from './answer.ts';
 import { userSchema } from './auth.ts';
+import { preferenceChangeSchema } from './preferences.ts';
 import { currencyCode, instant } from './primitives.ts';
 import { answerIdSchema } from './request.ts';
 
@@ -27,6 +28,7 @@ const operationSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('clear') }),
   z.object({ type: z.literal('setCurrency'), currency: currencyCode }),
+  z.object({ type: z.literal('changePreferences'), change: preferenceChangeSchema }),
 ]);
 export type Operation = z.infer<typeof operationSchema>;
 

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { inThreadOrder } from './thread.ts';
 
-test('a thread has one order, whenever its turns were asked and whichever were retried', () => {
+test('a thread has one order, whenever its turns were asked and whichever were retried', async () => {
   const turn = fc.record({ at: fc.nat(), retried: fc.boolean(), namesOldParent: fc.boolean() });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(turn, { maxLength: 12 }), (made) => {
       const turns = made.map(({ at, retried, namesOldParent }, place) => ({
         at,

@@ -10,6 +10,7 @@ import type { Environment } from './environment.ts';
 import { createHistory } from './history.ts';
 import { createLists } from './lists.ts';
 import type { Parts } from './parts.ts';
+import { createPreferences } from './preferences.ts';
 import { createSavedPhotos } from './saved-photos.ts';
 import { createSession, loadAccess } from './session.ts';
 import { shelves } from './store/shelf.ts';
@@ -59,5 +60,6 @@ export async function createData(env: Environment) {
     bookmarks: await createBookmarks(parts),
     history: createHistory(parts),
     lists: createLists(parts),
+    preferences: createPreferences(parts),
   };
 }

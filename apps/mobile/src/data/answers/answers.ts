@@ -10,6 +10,7 @@ import {
 } from '@visual-ai-answer/contract';
 import { fail, invalid, offline, succeed, waitToAsk, type Result } from '../api/failure.ts';
 import type { Parts } from '../parts.ts';
+import { fitsPreferences } from '../preferences.ts';
 import { shelves } from '../store/shelf.ts';
 import type { LocalAnswer } from './open-answers.ts';
 
@@ -48,7 +49,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
   }
 
   async function send(answer: Answer, startedAt: number): Promise<void> {
-    // A Clear all that is still in the outbox must reach the server before the next question does.
+    // A Clear all or a preference that is still in the outbox must reach the server before the next question does.
     const accepted = await streams.begin(answer, startedAt, sync.flush());
     if (!accepted.ok && accepted.failure.kind === 'rateLimited') waitUntil = accepted.failure.retryAt;
   }
@@ -58,7 +59,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     const checked = requestOf(input, id);
     if (!checked.ok) return checked;
     const { request, threadId, cached } = await placeInHistory(checked.value);
-    if (cached && !request.retryOf) {
+    if (cached && !request.retryOf && fitsPreferences(store, cached)) {
       open.show({ ...cached, cachedAt: cached.cachedAt ?? cached.createdAt });
       return succeed(cached.id);
     }

@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { Address, User } from '@visual-ai-answer/contract';
+import type { Address, Preferences, User } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
 import type { Database } from '../db/tables.ts';
 
@@ -11,6 +11,8 @@ declare module '../db/tables.ts' {
       address_hash: string;
       email: string | null;
       phone: string | null;
+      /** JSON: the Preferences. */
+      preferences: string | null;
       currency: string;
       created_at: string;
     };
@@ -34,11 +36,16 @@ export function textOf(address: Address): string {
 }
 
 function selectUsers(db: Database) {
-  return db.selectFrom('users').select(['id', 'email', 'phone', 'currency', 'created_at as createdAt']);
+  return db.selectFrom('users').select(['id', 'email', 'phone', 'currency', 'preferences', 'created_at as createdAt']);
 }
 
-export function findUser(db: Database, id: string): Promise<User | undefined> {
-  return selectUsers(db).where('id', '=', id).executeTakeFirst();
+function userOf({ preferences, ...row }: Omit<User, 'preferences'> & { preferences: string | null }): User {
+  return preferences ? { ...row, preferences: JSON.parse(preferences) as Preferences } : row;
+}
+
+export async function findUser(db: Database, id: string): Promise<User | undefined> {
+  const row = await selectUsers(db).where('id', '=', id).executeTakeFirst();
+  return row && userOf(row);
 }
 
 export async function findOrCreateUser(db: Database, address: Address, now: Date, currency: string): Promise<User> {
@@ -48,7 +55,7 @@ export async function findOrCreateUser(db: Database, address: Address, now: Date
     .values({ id: randomUUID(), address_hash, ...address, currency, created_at: now.toISOString() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return selectUsers(db).where('address_hash', '=', address_hash).executeTakeFirstOrThrow();
+  return userOf(await selectUsers(db).where('address_hash', '=', address_hash).executeTakeFirstOrThrow());
 }
 
 /** Ends the user's sessions and frees their address. What else they stored can then go at leisure. */

@@ -1,4 +1,5 @@
 import { cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import { preferencesOf } from '../../base/accounts/preferences.ts';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { Refusal } from '../../base/http/refusal.ts';
@@ -81,10 +82,11 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
 
   return async function admit(userId: string, sent: AnswerRequest): Promise<void> {
     const receivedAt = now();
-    if (await related(userId, sent.id)) return;
+    const [admitted, preferences] = await Promise.all([related(userId, sent.id), preferencesOf(db, userId)]);
+    if (admitted) return;
     const { request, thread, threadId, earlierId } = await placeInThread(userId, sent);
     const answer = newAnswer(request, receivedAt, threadId);
-    const key = platform.fingerprint('answer', userId + cacheKey(request));
+    const key = platform.fingerprint('answer', userId + cacheKey(request) + (preferences.changedAt ?? ''));
 
     const cached = request.refresh ? undefined : await findCached(db, key, receivedAt);
     if (cached) {
@@ -98,6 +100,14 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       await quota.take(userId, trx);
       await runner.claim(trx, answer.id);
     });
-    if (stored) runner.start({ userId, answer, thread, cacheKey: key, refund: (trx) => quota.giveBack(userId, trx) });
+    if (stored)
+      runner.start({
+        userId,
+        answer,
+        thread,
+        preferences,
+        cacheKey: key,
+        refund: (trx) => quota.giveBack(userId, trx),
+      });
   };
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { applyEvent, type Answer, type FinalEvent } from '@visual-ai-answer/contract';
+import { applyEvent, type Answer, type FinalEvent, type Preferences } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { spareTime } from '../../base/spare-time.ts';
@@ -37,6 +37,7 @@ export interface Job {
   userId: string;
   answer: Answer;
   thread: Answer[];
+  preferences: Preferences;
   cacheKey: string;
   refund: (trx: Database) => Promise<void>;
 }
@@ -89,7 +90,7 @@ export function createRunner(platform: Platform, writers: Writers) {
 
   async function run(live: LiveAnswer, job: Job): Promise<void> {
     const { id, request } = job.answer;
-    const final = await finish(live, job, await write(platform, writers, live, job.thread));
+    const final = await finish(live, job, await write(platform, writers, live, job));
     if (request.retryOf) await platform.scrub().catch((err: unknown) => log.warn({ err }, 'A scrub was put off'));
     running.delete(id);
     live.end(final);

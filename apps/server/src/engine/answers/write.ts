@@ -5,12 +5,11 @@ import {
   type FinalEvent,
   type RequestOf,
 } from '@visual-ai-answer/contract';
-import type { Answer } from '@visual-ai-answer/contract';
 import { BrokenStream } from '../model/answer-model.ts';
 import type { Platform } from '../../base/platform.ts';
 import { MINUTE, SECOND } from '../../base/time.ts';
 import type { LiveAnswer } from './live-answer.ts';
-import { AnswerFailure, type Outcome, type Writer, type Writers } from '../writing.ts';
+import { AnswerFailure, type Outcome, type Writer, type Writers, type Writing } from '../writing.ts';
 
 const LONGEST_ANSWER_MS = 15 * MINUTE;
 /** After Stop, a writer has this long to check the claims that it has already sent. */
@@ -27,7 +26,7 @@ export async function write(
   platform: Platform,
   writers: Writers,
   live: LiveAnswer,
-  thread: Answer[],
+  { thread, preferences }: Pick<Writing, 'thread' | 'preferences'>,
 ): Promise<FinalEvent> {
   const { request, id: answerId } = live.answer;
   const { signal } = live;
@@ -41,7 +40,7 @@ export async function write(
   signal.addEventListener('abort', windDown);
   try {
     const emit = (event: unknown) => live.emit(event);
-    const writing = { emit, signal, thread, now: platform.now(), userId: live.userId, preferences: {} };
+    const writing = { emit, signal, thread, now: platform.now(), userId: live.userId, preferences };
     const outcome = await Promise.race([writerOf(writers, request).write(request, writing), abandoned.promise]);
     if (outcome.status === 'incomplete' || signal.aborted || live.damaged) return incomplete;
     return { type: 'done', status: 'complete', expiresAt: outcome.expiresAt?.toISOString() };

@@ -5,8 +5,15 @@ import type { Turn } from './turn.ts';
 const CURRENT_MS = 400 * DAY;
 const names = new Intl.ListFormat('en');
 
+/** Small models write no directions, so the plain words count too. In a follow-up, "nearby" is near its subject. */
+function lacksTown({ wantsTown, asks, earlier, request: { text } }: Turn): boolean {
+  const isAsked = wantsTown || /\bnear me\b/i.test(text) || (earlier.length === 0 && /\bnearby\b/i.test(text));
+  return isAsked && !asks.some(({ near }) => near);
+}
+
 /** What the user should know was missing when this answer was made. */
-export function noticesOf({ failedProviders, aboutNow, sources, results, writing }: Turn, hadModel: boolean): Notice[] {
+export function noticesOf(turn: Turn, hadModel: boolean): Notice[] {
+  const { failedProviders, aboutNow, sources, results, writing } = turn;
   // A search result without a date is the page as it stands today.
   const isCurrent = ({ date }: Source) => date === null || writing.now.getTime() - Date.parse(date) < CURRENT_MS;
   const notices: Notice[] = [];
@@ -22,5 +29,7 @@ export function noticesOf({ failedProviders, aboutNow, sources, results, writing
     const message = 'This can change over time, and it could not be checked against a current source.';
     notices.push({ code: 'unchecked', message });
   }
+  if (lacksTown(turn))
+    notices.push({ code: 'needs-location', message: 'Name your town for an answer about what is near you.' });
   return notices;
 }

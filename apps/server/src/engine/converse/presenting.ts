@@ -22,7 +22,7 @@ function compositionOf(turn: Turn): Composition {
     },
     raiseHelp() {},
     markAboutNow: () => void (turn.aboutNow = true),
-    offerLocation() {},
+    offerLocation: () => void (turn.wantsTown = true),
   };
 }
 

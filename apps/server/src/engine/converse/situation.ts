@@ -1,9 +1,10 @@
 import { localTimeAt } from '@visual-ai-answer/contract';
+import { aboutUser } from '../about-user.ts';
 import type { Turn } from './turn.ts';
 
 const weekday = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
-/** What the model cannot know: when and where the question is asked. */
+/** What the model cannot know: when, where and by whom the question is asked. */
 export function situationOf({ request, writing, asks }: Turn): string {
   const { timeZone = 'UTC', locale } = request;
   const { date, time } = localTimeAt(writing.now.getTime(), timeZone);
@@ -12,6 +13,7 @@ export function situationOf({ request, writing, asks }: Turn): string {
     `Today is ${date} in ${timeZone} (${weekday.format(new Date(date))}, ${time}).`,
     locale && `The phone is set to ${locale}.`,
     near && `The user is in or near ${near}.`,
+    aboutUser(writing.preferences),
   ]
     .filter(Boolean)
     .join(' ');

@@ -23,6 +23,7 @@ export class Turn {
   readonly failedProviders = new Set<string>();
   pagesFetched = 0;
   aboutNow = false;
+  wantsTown = false;
   #lifetimeMs = lifetimes.lasting;
   #steps = 0;
 

@@ -1,23 +1,33 @@
 import { Readable } from 'node:stream';
-import { currencyCode, userSchema } from '@visual-ai-answer/contract';
+import { currencyCode, preferenceChangeSchema, userSchema } from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { contentOfType, noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { lockUser } from '../../engine/answers/changes.ts';
+import { changePreferences } from '../../base/accounts/preferences.ts';
 import { exportOf } from './export.ts';
 import { profileOf, setCurrency } from '../../base/accounts/profile.ts';
 
 const response = { 200: userSchema };
-const preferences = z.object({ currency: z.string().trim().toUpperCase().pipe(currencyCode) });
+const changes = z
+  .object({ currency: z.string().trim().toUpperCase().pipe(currencyCode), preferences: preferenceChangeSchema })
+  .partial()
+  .refine(({ currency, preferences }) => currency ?? preferences, 'Give a currency or preferences to change');
 
-export function accountRoutes(app: App, { platform: { db, now }, answers }: AnswerParts): void {
+export function accountRoutes(app: App, { platform: { db, now, scrub }, answers }: AnswerParts): void {
   app.get('/me', { schema: { summary: 'The signed-in user', response } }, ({ userId }) => profileOf(db, userId));
 
   app.patch(
     '/me',
-    { schema: { summary: 'Set the default currency', body: preferences, response } },
-    async ({ userId, body }) => {
-      await setCurrency(db, userId, body.currency);
+    { schema: { summary: 'Change the default currency, About me or the blocked sites', body: changes, response } },
+    async ({ userId, body: { currency, preferences } }) => {
+      await db.transaction().execute(async (trx) => {
+        await lockUser(trx, userId);
+        if (currency) await setCurrency(trx, userId, currency);
+        if (preferences) await changePreferences(trx, userId, preferences, now());
+      });
+      if (preferences) await scrub();
       return profileOf(db, userId);
     },
   );

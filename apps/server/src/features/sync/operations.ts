@@ -1,6 +1,7 @@
 import type { Operation, SentOperation, SyncRequest } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { changePreferences } from '../../base/accounts/preferences.ts';
 import { setCurrency } from '../../base/accounts/profile.ts';
 import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
 import { lockUser, recordErased } from '../../engine/answers/changes.ts';
@@ -48,6 +49,7 @@ export async function applyOperations(
 
   async function change(trx: Database, operation: Exclude<Operation, Erasure>, sent: SentOperation): Promise<void> {
     if (operation.type === 'setCurrency') return setCurrency(trx, userId, operation.currency);
+    if (operation.type === 'changePreferences') return changePreferences(trx, userId, operation.change, platform.now());
     const answerId = operation.type === 'save' ? operation.answer.id : operation.answerId;
     if (sent.delayed && (await overtaken(trx, answerId))) return;
     if (operation.type === 'unsave') return removeBookmark(trx, author, answerId);
@@ -85,5 +87,6 @@ export async function applyOperations(
       await change(trx, operation, sent);
     });
   }
-  if (operations.some(({ operation }) => operation.type === 'unsave')) await platform.scrub();
+  if (operations.some(({ operation }) => ['unsave', 'changePreferences'].includes(operation.type)))
+    await platform.scrub();
 }

@@ -1,0 +1,31 @@
+import {
+  preferencesSchema,
+  withPreferenceChange,
+  type PreferenceChange,
+  type Preferences,
+} from '@visual-ai-answer/contract';
+import type { Database } from '../db/tables.ts';
+import { Refusal } from '../http/refusal.ts';
+import { findUser } from './users.ts';
+
+export async function preferencesOf(db: Database, userId: string): Promise<Preferences> {
+  return (await findUser(db, userId))?.preferences ?? {};
+}
+
+/** Call in a transaction that has locked the user, or one of two changes made at once could be lost. */
+export async function changePreferences(
+  trx: Database,
+  userId: string,
+  change: PreferenceChange,
+  now: Date,
+): Promise<void> {
+  const { data, error } = preferencesSchema.safeParse(
+    withPreferenceChange(await preferencesOf(trx, userId), change, now),
+  );
+  if (error) throw new Refusal(400, 'bad_input', error.issues.map(({ message }) => message).join('. '));
+  await trx
+    .updateTable('users')
+    .set({ preferences: JSON.stringify(data) })
+    .where('id', '=', userId)
+    .execute();
+}
