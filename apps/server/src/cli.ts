@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { allowSlowConnections } from './base/net/connections.ts';
 import { readConfig, SettingsError } from './base/settings/config.ts';
 import { withEnvFile } from './base/settings/env-file.ts';
 
@@ -65,6 +66,7 @@ const help = [
 ].join('\n');
 
 const [name = 'serve', ...args] = process.argv.slice(2);
+allowSlowConnections();
 try {
   if (['help', '--help', '-h'].includes(name)) console.log(help);
   else if (Object.hasOwn(commands, name)) await commands[name]?.run(args);

@@ -1,4 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
+import { allowSlowConnections } from './base/net/connections.ts';
 import { readConfig, SettingsError } from './base/settings/config.ts';
 import { releaseMemory, releaseWhenIdle } from './base/memory.ts';
 import { withEnvFile } from './base/settings/env-file.ts';
@@ -24,6 +25,7 @@ async function prepare(services: Services): Promise<void> {
   releaseWhenIdle(release);
 }
 
+allowSlowConnections();
 try {
   const server = await serve(readConfig(withEnvFile(process.env)), { prepare });
   const { config, log } = server.services.platform;

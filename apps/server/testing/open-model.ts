@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { readConfig } from '../src/base/settings/config.ts';
-import type { Prompt } from '../src/engine/model/answer-model.ts';
+import type { Message, Prompt, ToolCall } from '../src/engine/model/answer-model.ts';
 import { createAnswerModel } from '../src/engine/model/choose-model.ts';
 
 export const promptOf = (content: string, maxTokens = 100): Prompt => ({
@@ -12,6 +12,24 @@ export const promptOf = (content: string, maxTokens = 100): Prompt => ({
   messages: [{ role: 'user', content }],
   maxTokens,
 });
+
+const parameters = {
+  type: 'object',
+  properties: { queries: { type: 'array', items: { type: 'string' } }, site: { type: 'string' } },
+  required: ['queries'],
+};
+
+export const promptWithTools: Prompt = {
+  ...promptOf('Is tea hot?'),
+  tools: [{ name: 'search', description: 'Searches the web.', parameters }],
+};
+
+/** The prompt that asks for the answer once these calls have run. */
+export function afterCalls(toolCalls: ToolCall[]): Prompt {
+  const results = toolCalls.map((call): Message => ({ role: 'tool', call, content: 'Found.' }));
+  const messages: Message[] = [...promptWithTools.messages, { role: 'assistant', content: '', toolCalls }, ...results];
+  return { ...promptWithTools, messages, mustAnswer: true };
+}
 
 /** The model that these settings choose, without a server around it. Use it with `await using`. */
 export function openModel(settings: Record<string, string | undefined>) {
@@ -33,15 +51,18 @@ export function openModel(settings: Record<string, string | undefined>) {
         await once(logging, 'line');
       }
     },
-    /** The text that came, and the error that ended it, if one did. */
+    /** The text and the calls that came, and the error that ended them, if one did. */
     async reply(prompt = promptOf('Hello'), signal = new AbortController().signal) {
-      let text = '';
+      const outcome: { text: string; calls?: ToolCall[]; error?: unknown } = { text: '' };
       try {
-        for await (const piece of model.text(prompt, signal)) text += piece;
-        return { text };
+        for await (const piece of model.reply(prompt, signal)) {
+          if (typeof piece === 'string') outcome.text += piece;
+          else (outcome.calls ??= []).push(piece);
+        }
       } catch (error) {
-        return { text, error };
+        outcome.error = error;
       }
+      return outcome;
     },
     async [Symbol.asyncDispose]() {
       await Promise.all(releases.map((release) => release()));

@@ -9,7 +9,7 @@ import { offersFor, runCalls } from './toolbox.ts';
 import { messagesOf, type Evidence, type Transcript } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
-const TEMPERATURE = 0.2;
+export const TEMPERATURE = 0.2;
 const LONGEST_ASIDE_CHARS = 300;
 /** A prompt that the model finds too long is halved, down to this share of the room. */
 const SMALLEST_SHARE = 1 / 16;

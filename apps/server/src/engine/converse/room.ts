@@ -9,7 +9,10 @@ const RESULT_SHARE = 0.6;
 
 export const sizeOf = (text: string) => Buffer.byteLength(text);
 
-export function replyTokensOf({ budget, parts }: Turn): number {
+export function replyTokensOf({
+  budget,
+  parts,
+}: Pick<Turn, 'budget'> & { parts: Pick<Turn['parts'], 'model'> }): number {
   return Math.min(budget.replyTokens, Math.floor(parts.model.contextTokens * REPLY_SHARE));
 }
 

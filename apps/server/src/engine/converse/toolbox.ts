@@ -11,6 +11,8 @@ const tools = (Object.values(allTools) as Tool[]).map((tool) => {
   return { tool, offer: { name: tool.name, description: tool.description, parameters } };
 });
 
+export const allOffers: ToolOffer[] = tools.map(({ offer }) => offer);
+
 const toolsOf = (turn: Turn) => tools.filter(({ tool }) => tool.isOffered?.(turn) ?? true);
 
 export function offersFor(turn: Turn): ToolOffer[] {

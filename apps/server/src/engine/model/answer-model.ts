@@ -16,6 +16,8 @@ export interface ToolCall {
   name: string;
   /** As the model wrote it: JSON, if the model made no mistake. */
   input: string;
+  /** Reasoning and signatures that the provider wants back, as fields of the message and of the call. */
+  echo?: { message?: object; call?: object };
 }
 
 export interface PromptPicture {
@@ -37,6 +39,8 @@ export interface Prompt {
   mustAnswer?: boolean;
   maxTokens: number;
   temperature?: number;
+  /** Called before the first word if the model answers without the pictures. It is told that it lacks them. */
+  onPicturesUnseen?: () => void;
 }
 
 /**
@@ -47,6 +51,8 @@ export interface Prompt {
 export interface AnswerModel {
   /** False while there is no model, or it is still downloading. */
   readonly ready: boolean;
+  /** Settles once the model has loaded or told of itself. Until then its traits are guesses. */
+  readonly known?: Promise<unknown>;
   /** Prompt and reply together. */
   readonly contextTokens: number;
   /** How many characters of evidence it can read and still start soon. */
@@ -55,8 +61,10 @@ export interface AnswerModel {
   readonly isSlow?: boolean;
   /** It follows only a few short instructions. */
   readonly isSmall?: boolean;
-  /** False with `MODEL_TOOLS=off`, for a model that cannot use tools, and once an endpoint has refused them. */
+  /** False with `MODEL_TOOLS=off`, for a model that cannot use tools, and while an endpoint refuses them. */
   readonly callsTools?: boolean;
+  /** False for a model that takes no pictures, and while an endpoint refuses them. */
+  readonly sees?: boolean;
   /** The reply's words as they come, and the tools that it calls. Throws `ToolsRefused` before the first of them. */
   reply: (prompt: Prompt, signal: AbortSignal) => AsyncIterable<string | ToolCall>;
   /** Only a replayed model has this: the recorded blocks, in place of a reply. */
@@ -76,5 +84,5 @@ export class PromptTooLong extends AnswerFailure {
   }
 }
 
-/** The endpoint takes no tools. From here on `callsTools` is false. */
+/** The model takes no tools, or botched a call beyond reading. The same prompt without tools may be answered. */
 export class ToolsRefused extends Error {}

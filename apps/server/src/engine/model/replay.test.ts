@@ -32,7 +32,7 @@ it('gives ids to lines without, and sends a block whole after its deltas', async
   const steps = { type: 'steps', icon: 'list', payload: { steps: [{ text: 'Go' }] }, sourceRefs: [1] };
   const delta = { type: 'delta', id: 'opening', text: ' two' };
   const model = replaying({ 'x.jsonl': [paragraph('One'), delta, steps, { type: 'done', status: 'complete' }] });
-  expect(await Array.fromAsync(model.blocks(promptOf('Hi'), signal))).toEqual([
+  expect(await Array.fromAsync(model.recordedBlocks(promptOf('Hi'), signal))).toEqual([
     { ...paragraph('One'), id: 'opening' },
     delta,
     { ...paragraph('One two'), id: 'opening' },
@@ -42,7 +42,7 @@ it('gives ids to lines without, and sends a block whole after its deltas', async
 
 it('plays a recorded failure', async () => {
   const model = replaying({ 'x.jsonl': [{ type: 'error', code: 'busy' }] });
-  await expect(Array.fromAsync(model.blocks(promptOf('Hi'), signal))).rejects.toMatchObject({ code: 'busy' });
+  await expect(Array.fromAsync(model.recordedBlocks(promptOf('Hi'), signal))).rejects.toMatchObject({ code: 'busy' });
 });
 
 it('names the setting when the folder has no recordings', () => {

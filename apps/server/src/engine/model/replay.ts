@@ -4,7 +4,8 @@ import { join, parse } from 'node:path';
 import { answerEventSchema, applyToBlocks, openingBlockId } from '@visual-ai-answer/contract';
 import type { Block, BlockEvent } from '@visual-ai-answer/contract';
 import { BrokenStream, type AnswerModel, type Prompt } from './answer-model.ts';
-import { evidenceCharsFor, modelBusy, modelFailed } from './text-model.ts';
+import { modelBusy, modelFailed } from './text-model.ts';
+import { evidenceCharsFor } from './traits.ts';
 
 const CONTEXT_TOKENS = 128_000;
 /** Stands for a line that is no event. The runtime's validation drops it, as it would the line itself. */

@@ -137,7 +137,7 @@ describe('download', () => {
     const { settings } = await startHub();
     await using off = openModel({ ...settings, MODEL_FILE: undefined });
     await using on = openModel({ ...settings, MODEL_FILE: undefined, PUBLIC_SOURCES: 'on' });
-    await on.logged(/Qwen3-4B.*status 404/);
+    await on.logged(/Qwen3-.*status 404/);
     expect([off.model.ready, off.logs]).toEqual([false, []]);
   });
 });

@@ -8,47 +8,49 @@ import {
   type AnswerModel,
   type ModelPlatform,
   type Prompt,
+  type ToolCall,
 } from '../answer-model.ts';
-import { evidenceCharsFor, modelBusy, textModel } from '../text-model.ts';
-import type { Ending } from './messages.ts';
+import { ReadingSpeed } from '../reading-speed.ts';
+import { modelBusy, textModel } from '../text-model.ts';
+import { thisMachine } from './default-model.ts';
+import type { Ending, LoadedModel } from './messages.ts';
 import { locateModel } from './model-file.ts';
-import { startModelProcess, type ModelProcess } from './model-process.ts';
+import { startModelProcess, type ModelProcess, type OnPiece } from './model-process.ts';
 
-const CONTEXT_TOKENS = 4_096;
 const MAX_WAITING = 4;
-/** Evidence is cut to what this machine reads in that time, but never below two or three passages. */
-const READING_SECONDS = 4;
-const LEAST_EVIDENCE_CHARS = 1_500;
+/** Until a model has loaded, it gets prompts that any model can take. */
+const NOT_YET_LOADED: LoadedModel = { contextTokens: 4_096, parameters: 0, gpu: false };
 const WITHOUT_MODEL =
-  'Answers are quoted passages until there is a model: set MODEL_FILE to a GGUF file, or MODEL_URL.';
+  'Questions get only search results until there is a model: set MODEL_FILE to a GGUF file, or MODEL_URL.';
 
 /** A GGUF model that the server runs itself, one reply at a time. */
 export function embeddedModel(name: string, platform: ModelPlatform): AnswerModel {
   const { config, log } = platform;
-  const contextTokens = config.MODEL_CONTEXT_TOKENS ?? CONTEXT_TOKENS;
   const promptsFolder = join(config.DATA_DIR, 'models', 'saved-prompts');
   const closing = new AbortController();
   const queue = new PQueue({ concurrency: 1 });
+  const speed = new ReadingSpeed();
   let path: string | undefined;
   let running: ModelProcess | undefined;
-  let charsPerSecond = 0;
+  let loaded = NOT_YET_LOADED;
   let inLine = 0;
 
   function start(modelPath: string): ModelProcess {
     closing.signal.throwIfAborted();
-    const started = startModelProcess({ modelPath, contextTokens, promptsFolder }, (speed) => {
-      charsPerSecond = charsPerSecond ? (charsPerSecond + speed) / 2 : speed;
-    });
+    const started = startModelProcess({ modelPath, promptsFolder, contextTokens: config.MODEL_CONTEXT_TOKENS }, speed);
     path = modelPath;
     running = started;
-    void started.loadFailure.then(async (failure) => {
+    void started.loading.then(async (outcome) => {
       if (closing.signal.aborted) return;
-      if (failure) {
+      if (outcome.type === 'unusable') {
         path = undefined;
         started.kill();
-        return log.error(`${basename(modelPath)} could not be loaded. ${failure} ${WITHOUT_MODEL}`);
+        return log.error(`${basename(modelPath)} could not be loaded. ${outcome.reason} ${WITHOUT_MODEL}`);
       }
-      log.info({ modelPid: started.pid }, `${basename(modelPath)} is loaded`);
+      loaded = outcome.model;
+      log.info({ modelPid: started.pid, ...loaded }, `${basename(modelPath)} is loaded`);
+      if (!loaded.gpu && thisMachine().hasGpu)
+        log.warn('The model does not use this machine’s GPU. See docs/models.md.');
       await started.exited;
       running = undefined;
       if (!closing.signal.aborted) log.error('The model’s process ended. The next question starts it again.');
@@ -56,10 +58,10 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
     return started;
   }
 
-  async function write(prompt: Prompt, onPiece: (text: string) => void, signal: AbortSignal): Promise<Ending> {
+  async function write(prompt: Prompt, onPiece: OnPiece, signal: AbortSignal): Promise<Ending> {
     if (!path || signal.aborted) return 'broken';
     const model = running ?? start(path);
-    return (await model.loadFailure) ? 'broken' : model.write(prompt, onPiece, signal);
+    return (await model.loading).type === 'loaded' ? model.write(prompt, onPiece, signal) : 'broken';
   }
 
   async function* complete(prompt: Prompt, signal: AbortSignal) {
@@ -68,15 +70,15 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
     const reply = new EventEmitter();
     const pieces = on(reply, 'piece', { signal, close: ['end'] });
     const ended = queue
-      .add(() => write(prompt, (text) => reply.emit('piece', text), AbortSignal.any([signal, left.signal])))
+      .add(() => write(prompt, (piece) => reply.emit('piece', piece), AbortSignal.any([signal, left.signal])))
       .catch(() => 'broken')
       .finally(() => reply.emit('end'));
     inLine++;
     try {
-      for await (const [text] of pieces) yield text as string;
+      for await (const [piece] of pieces) yield piece as string | ToolCall;
       const ending = await ended;
       if (ending === 'prompt-too-long') throw new PromptTooLong();
-      if (ending === 'token-limit') throw new TokenLimit();
+      if (ending === 'token-limit') throw new TokenLimit('The reply reached its cap');
       if (ending !== 'finished') throw new BrokenStream('The model did not finish');
     } finally {
       inLine--;
@@ -99,16 +101,6 @@ export function embeddedModel(name: string, platform: ModelPlatform): AnswerMode
     return running?.exited;
   });
 
-  return {
-    get ready() {
-      return path !== undefined;
-    },
-    contextTokens,
-    isSlow: true,
-    get evidenceChars() {
-      const readable = Math.max(LEAST_EVIDENCE_CHARS, Math.round(charsPerSecond * READING_SECONDS));
-      return Math.min(readable, evidenceCharsFor(contextTokens));
-    },
-    ...textModel(complete, config.MODEL_STALL_MS),
-  };
+  const facts = () => ({ ...loaded, charsPerSecond: speed.charsPerSecond, sees: false, startsSilently: true });
+  return textModel({ isReady: () => path !== undefined, known: running?.loading, facts, complete }, platform);
 }

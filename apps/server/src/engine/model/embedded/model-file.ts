@@ -5,9 +5,6 @@ import { downloadJson } from '../../../base/net/download.ts';
 import type { ModelPlatform } from '../answer-model.ts';
 import { DownloadError, downloadFromHub, hubPath } from '../hub/download.ts';
 
-/** Apache 2.0, over 100 languages, 2.5 GB, and it answers without thinking aloud first. */
-export const DEFAULT_MODEL = 'unsloth/Qwen3-4B-Instruct-2507-GGUF/Qwen3-4B-Instruct-2507-Q4_K_M.gguf';
-
 const SEGMENT = '\\w[\\w.-]*';
 const hubName = new RegExp(
   `^(?:hf:|(?:https://)?(?:hf|huggingface)\\.co/)?(${SEGMENT}/${SEGMENT})` +
@@ -29,7 +26,7 @@ export function locateModel(
   if (existsSync(name)) return resolve(name);
   const [, repo, quantization, file] = hubName.exec(name) ?? [];
   if (!repo || isAbsolute(name) || repo.endsWith('.gguf')) {
-    throw new Error(`MODEL_FILE must be a GGUF file, or a hub name such as ${DEFAULT_MODEL}. There is no ${name}`);
+    throw new Error(`MODEL_FILE must be a GGUF file, or a hub name such as owner/repo/file.gguf. There is no ${name}`);
   }
 
   const folder = hubPath({ repo, file: '' }, platform);

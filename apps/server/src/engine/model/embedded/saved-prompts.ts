@@ -3,8 +3,8 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync } from
 import { join } from 'node:path';
 import type { LlamaContextSequence, Token } from 'node-llama-cpp';
 
-/** There is one system prompt for answers, one for news and one for each skill. A file is 10 to 40 MB. */
-const MOST_FILES = 12;
+/** A skill's file is 10 to 40 MB, and that of the answers' instructions with their tools about 250. */
+const MOST_BYTES = 1e9;
 
 /**
  * Keeps the model's reading of each system prompt on disk, so that it is read once and not again after every other
@@ -24,7 +24,8 @@ export function savedPrompts(folder: string, modelPath: string, sequence: LlamaC
   function dropOldest(): void {
     const files = readdirSync(folder).map((name) => join(folder, name));
     files.sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs);
-    for (const file of files.slice(MOST_FILES)) rmSync(file);
+    let bytes = 0;
+    for (const file of files) if ((bytes += statSync(file).size) > MOST_BYTES) rmSync(file);
   }
 
   return {

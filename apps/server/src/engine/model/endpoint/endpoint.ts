@@ -1,23 +1,25 @@
-import type { IncomingMessage } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { z } from 'zod';
-import { AnswerFailure } from '../../writing.ts';
 import { spareTime } from '../../../base/spare-time.ts';
 import {
   BrokenStream,
-  PromptTooLong,
   TokenLimit,
+  ToolsRefused,
   type AnswerModel,
   type ModelPlatform,
   type Prompt,
+  type ToolCall,
 } from '../answer-model.ts';
-import { evidenceCharsFor, modelBusy, textModel } from '../text-model.ts';
-import { chunksOf } from './chunks.ts';
-import { createClient, readBody } from './client.ts';
+import { ReadingSpeed } from '../reading-speed.ts';
+import { modelBusy, textModel } from '../text-model.ts';
+import type { ModelFacts } from '../traits.ts';
+import { createClient } from './client.ts';
+import { discover, type Discovery } from './discovery.ts';
+import { Negotiation } from './negotiation.ts';
+import { Refusal } from './refusal.ts';
+import { ask, type Reply } from './reply.ts';
+import { requestOf } from './request.ts';
 
-/** What Ollama gives a model unless told otherwise. It cuts a longer prompt without a word. */
-const ASSUMED_CONTEXT_TOKENS = 4_096;
-const REASONING_TOKENS = 2_048;
+const USUAL_CHARS_A_TOKEN = 3.5;
 /** A reply that reaches its cap with less text than this has spent the rest on thinking that is not shown. */
 const FEWEST_CHARS_A_TOKEN = 2;
 /** The first words are passed on as they come. Later ones are gathered, since each piece costs more than its words. */
@@ -26,138 +28,110 @@ const GATHER_MS = 50;
 /** In a burst they are gathered for longer, by this much for each reply whose first word is still to come. */
 const GIVE_WAY_MS = 4;
 const LONGEST_GATHER_MS = 600;
-const BUSY_STATUSES = [408, 429, 503, 504, 529];
-const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence'];
+const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence', 'tool_calls', 'tool_use'];
 
-const tooLong = /context.(?:length|size|window)|too long|too many tokens/i;
-const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
+const overloaded = /overload|rate.?limit|over.?capacity|"code":"?(?:429|503|529)/i;
 
-/** The reply's own words stay out of the log, since endpoints quote the prompt. */
-function adviceFor(status: number, body: string): string {
-  // Anthropic refuses an empty account, and Google a wrong key, with status 400.
-  if (status === 402 || /insufficient_quota|credit balance/.test(body))
-    return 'The account of MODEL_KEY has no credit left.';
-  if (status === 401 || status === 403 || /API.key/i.test(body)) return 'Check MODEL_KEY.';
-  if (tooLong.test(body)) return 'Set MODEL_CONTEXT_TOKENS to the size of the model’s context.';
-  return status >= 500 ? 'See the endpoint’s own log.' : 'Check MODEL_NAME, and that MODEL_URL ends in /v1.';
+/** The tools that a reply calls, or an error if it did not end well. */
+function endingOf({ message: { calls }, finishReason = '', sentError = '' }: Reply, prompt: Prompt): ToolCall[] {
+  const isCapped = finishReason.endsWith('length');
+  // A call that was cut short is answered as any wrong call is.
+  if (FINISHED.includes(finishReason) || (isCapped && calls.length > 0)) return calls;
+  if (isCapped) throw new TokenLimit('The reply reached its cap');
+  if (overloaded.test(sentError)) throw modelBusy();
+  // Groq and Gemini end a reply so when they cannot read the model's call.
+  if (prompt.tools?.length && /tool|function/i.test(finishReason + sentError)) throw new ToolsRefused();
+  throw new BrokenStream(sentError ? 'The endpoint sent an error' : 'The model did not finish');
 }
 
 /** A model behind an OpenAI-compatible address. */
-export function endpointModel(url: string, { config, log, onClose }: ModelPlatform): AnswerModel {
-  const client = createClient(url, config.MODEL_KEY);
-  onClose(client.close);
-  // What the endpoint has shown of itself. A request goes out again only when this has changed.
-  const known = {
-    model: config.MODEL_NAME,
-    capName: 'max_tokens',
-    takesTemperature: true,
-    takesSystem: true,
-    streams: true,
-    reasons: false,
-    capped: true,
-  };
-  type Dialect = typeof known;
+export function endpointModel(url: string, platform: ModelPlatform): AnswerModel {
+  const { config, log } = platform;
+  const client = createClient(url, platform);
+  const negotiation = new Negotiation(log);
+  const speed = new ReadingSpeed();
+  const wordless = new Set<AbortSignal>();
+  let told: Discovery = { isReached: false, name: config.MODEL_NAME, names: [], facts: {} };
+  let discovering: Promise<void> | undefined;
+  let thinks = false;
 
-  function bodyOf({ system, messages, maxTokens, temperature }: Prompt, dialect: Dialect) {
+  function rediscover(): Promise<void> {
+    return (discovering ??= discover(client, config.MODEL_NAME).then((found) => {
+      if (found.isReached || !told.isReached) told = found;
+      discovering = undefined;
+    }));
+  }
+
+  function facts(): ModelFacts {
     return {
-      model: dialect.model,
-      stream: dialect.streams,
-      messages: dialect.takesSystem
-        ? [{ role: 'system', content: system }, ...messages]
-        : messages.map((message, at) =>
-            at > 0 ? message : { ...message, content: `${system}\n\n${message.content}` },
-          ),
-      [dialect.capName]: dialect.capped ? maxTokens + (dialect.reasons ? REASONING_TOKENS : 0) : undefined,
-      temperature: dialect.takesTemperature ? temperature : undefined,
+      ...told.facts,
+      ...(told.facts.startsSilently && { charsPerSecond: speed.charsPerSecond }),
+      ...(negotiation.refuses('tools') && { takesTools: false }),
+      ...(negotiation.refuses('pictures') && { sees: false }),
     };
   }
 
-  async function onlyModel(signal: AbortSignal): Promise<string | undefined> {
-    const response = await client.send('/models', signal);
-    const body = await readBody(response);
-    if (response.statusCode !== 200) return undefined;
-    const names = modelListSchema.parse(JSON.parse(body)).data.map(({ id }) => id);
-    const chatModels = names.filter((name) => !/embed/i.test(name));
-    if (chatModels.length === 1) return chatModels[0];
-    log.error(`Set MODEL_NAME to one of the endpoint’s ${names.length} models: ${names.slice(0, 12).join(', ')}`);
-    return undefined;
+  async function open(prompt: Prompt, signal: AbortSignal, roomToThink = thinks): Promise<Reply> {
+    const looking = told.isReached ? undefined : rediscover();
+    if (!told.name) await looking;
+    const model = told.name;
+    const outcome = await negotiation.open(prompt, (without) =>
+      ask(client, requestOf(prompt, { model, thinks: roomToThink, without }), signal),
+    );
+    if (!(outcome instanceof Refusal)) return outcome;
+
+    // vLLM refuses a cap that the context has no room for.
+    if (outcome.kind === 'length' && roomToThink) return open(prompt, signal, false);
+    if (outcome.kind === 'request' && !config.MODEL_NAME) {
+      await rediscover();
+      if (told.name !== model) return open(prompt, signal);
+      const { names } = told;
+      if (names.length > 1)
+        log.error(`Set MODEL_NAME to one of ${names.length} models: ${names.slice(0, 12).join(', ')}`);
+    }
+    log.error(outcome.details, outcome.advice);
+    throw outcome.failure;
   }
 
-  async function remedyFor(refusal: string, sent: Dialect, signal: AbortSignal): Promise<Partial<Dialect> | undefined> {
-    if (sent.capName === 'max_tokens' && /use\W+max_completion_tokens/i.test(refusal)) {
-      return { capName: 'max_completion_tokens', reasons: true };
-    }
-    if (sent.takesTemperature && /unsupported.{0,20}temperature|temperature.{0,20}not support/i.test(refusal)) {
-      return { takesTemperature: false };
-    }
-    if (sent.takesSystem && /system role not supported|roles must alternate/i.test(refusal))
-      return { takesSystem: false };
-    if (sent.streams && /verified to stream/i.test(refusal)) {
-      log.warn('OpenAI streams this model only to verified organisations, so each reply appears whole.');
-      return { streams: false };
-    }
-    // vLLM refuses a cap that the context has no room for. Without one, it gives the room that there is.
-    if (sent.capped && sent.reasons && /maximum context length/i.test(refusal)) return { capped: false };
-    const model = sent.model === undefined && !tooLong.test(refusal) && (await onlyModel(signal));
-    return model ? { model } : undefined;
+  /** Without llama.cpp's timings, the last message stands for what was new to the model. */
+  function learnFrom({ timings }: Reply, prompt: Prompt, firstPieceMs: number): void {
+    if (timings) speed.record(timings.prompt_n * USUAL_CHARS_A_TOKEN, timings.prompt_ms);
+    else speed.record(prompt.messages.at(-1)?.content.length ?? 0, firstPieceMs);
+    // Ollama tells a model's context only while it is loaded.
+    void rediscover();
   }
 
-  async function open(prompt: Prompt, signal: AbortSignal): Promise<IncomingMessage> {
-    const sent = { ...known };
-    const response = await client.send('/chat/completions', signal, bodyOf(prompt, sent)).catch((error) => {
-      if (!signal.aborted) log.error({ code: error.code }, 'The model endpoint cannot be reached. Check MODEL_URL.');
-      throw new AnswerFailure('failed', 'The model cannot be reached. Try again.');
-    });
-    const status = response.statusCode ?? 0;
-    if (status === 200) return response;
-
-    const refusal = await readBody(response);
-    if (BUSY_STATUSES.includes(status) && !refusal.includes('insufficient_quota')) throw modelBusy();
-    const remedy = [400, 404, 422].includes(status) && (await remedyFor(refusal, sent, signal));
-    if (remedy) {
-      Object.assign(known, remedy);
-      return open(prompt, signal);
-    }
-    log.error({ status }, `The model endpoint refused a request. ${adviceFor(status, refusal)}`);
-    if (tooLong.test(refusal)) throw new PromptTooLong();
-    throw new AnswerFailure('failed', 'The model could not take this request. Try again later.');
-  }
-
-  const wordless = new Set<AbortSignal>();
   const gather = () => sleep(Math.min(GATHER_MS + GIVE_WAY_MS * wordless.size, LONGEST_GATHER_MS)).then(spareTime);
 
-  async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string> {
-    const hadRoomToThink = known.reasons;
-    let finishReason;
+  async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string | ToolCall> {
+    const hadRoomToThink = thinks;
+    const start = performance.now();
+    let firstPieceMs: number | undefined;
     let written = 0;
+    let reply: Reply | undefined;
     wordless.add(signal);
     try {
-      for await (const chunk of chunksOf(await open(prompt, signal))) {
-        known.reasons ||= chunk.reasons || chunk.text.includes('<think>');
-        finishReason = chunk.finishReason;
-        if (chunk.text) {
-          wordless.delete(signal);
-          yield chunk.text;
-        }
-        written += chunk.text.length;
-        if (written > OPENING_CHARS && !finishReason) await gather();
+      reply = await open(prompt, signal);
+      for (let isLast = false; !isLast;) {
+        await reply.news();
+        firstPieceMs ??= performance.now() - start;
+        wordless.delete(signal);
+        isLast = reply.isOver;
+        const words = reply.message.takeWords();
+        written += words.length;
+        yield words;
+        if (written > OPENING_CHARS && !reply.isOver) await gather();
       }
     } finally {
       wordless.delete(signal);
+      reply?.close();
     }
-    if (finishReason?.endsWith('length')) {
-      known.reasons ||= written < prompt.maxTokens * FEWEST_CHARS_A_TOKEN;
-      if (written === 0 && !hadRoomToThink) return yield* complete(prompt, signal);
-      throw new TokenLimit();
-    }
-    if (!FINISHED.includes(finishReason?.toLowerCase() ?? '')) throw new BrokenStream('The model did not finish');
+    signal.throwIfAborted();
+    if (told.facts.startsSilently && reply.finishReason && firstPieceMs) learnFrom(reply, prompt, firstPieceMs);
+    const isCapped = reply.finishReason?.endsWith('length') ?? false;
+    thinks ||= reply.message.hasThought || (isCapped && written < prompt.maxTokens * FEWEST_CHARS_A_TOKEN);
+    yield* isCapped && written === 0 && !hadRoomToThink ? complete(prompt, signal) : endingOf(reply, prompt);
   }
 
-  const contextTokens = config.MODEL_CONTEXT_TOKENS ?? ASSUMED_CONTEXT_TOKENS;
-  return {
-    ready: true,
-    contextTokens,
-    evidenceChars: evidenceCharsFor(contextTokens),
-    ...textModel(complete, config.MODEL_STALL_MS),
-  };
+  return textModel({ isReady: () => true, known: rediscover(), facts, complete }, platform);
 }
