@@ -65,7 +65,7 @@ export function newAnswer(request: AnswerRequest, createdAt: Date, threadId = re
 
 /** Whether a block has anything to show: the opening block starts out empty. */
 export function hasContent(block: Block): boolean {
-  return block.type !== 'text' || block.payload.text.trim() !== '';
+  return block.type !== 'text' || block.payload.text.trim() !== '' || Boolean(block.title);
 }
 
 function withItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {

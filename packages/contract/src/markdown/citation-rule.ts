@@ -10,14 +10,16 @@ export interface Reading {
 export const CITATION_CONTEXT_CHARS = 40;
 
 const opensValue = /(?:[=\]\\]|= )$/;
-const codeName = /(?:^|[^\w/°.'’ ]|(?:^|\D) )[a-z]$|\b(?:[a-z]{2,}[A-Z]|[a-z\d]+_)\w*[a-z]$/;
+const codeName = /(?:^|[\s(*+=,-])[a-z]$|\b(?:[a-z]{2,}[A-Z]|[a-z\d]+_)\w*[a-z]$/;
+const amount = /\d (?:[ghlmst]|[a-z]{2,})$/;
 const lowerCaseWord = /(?:^|[^\p{L}\d])[a-z]+$/u;
 const sentenceGoesOn = /^(?: *[\p{L}\d=+<>/[]|\.\w|\()/u;
 
 /** Tells a run such as `[1][2]` from an index or a value: `a[7]`, `grid[0][1]`, `x = [5]`, `items[2] is third`. */
 export function isCitation(numbers: number[], before: string, after: string, { sources }: Reading): boolean {
   if (numbers.includes(0) || opensValue.test(before)) return false;
-  if (codeName.test(before) && !/[^\0-~][a-z]$/.test(before)) return false;
-  if (!lowerCaseWord.test(before) || /\d [a-z]+$/.test(before)) return true;
+  if (amount.test(before)) return true;
+  if (codeName.test(before)) return false;
+  if (!lowerCaseWord.test(before)) return true;
   return !sentenceGoesOn.test(after) && (sources?.some(({ n }) => numbers.includes(n)) ?? true);
 }

@@ -1,6 +1,9 @@
 import type { Answer, BlockEvent } from '@visual-ai-answer/contract';
 import type { SourceList } from '../retrieve/source-list.ts';
+import { allDirections } from './directions/all.ts';
 import { markdownBlocks } from './markdown/blocks.ts';
+import { typesetBlocks } from './typeset/typeset-blocks.ts';
+import { createTypesetter } from './typeset/typesetter.ts';
 
 /** The answer that a reply is composed for. */
 export interface Composition {
@@ -32,5 +35,10 @@ export interface Composer {
 }
 
 export function createComposer(): Composer {
-  return { blocks: (markdown) => markdownBlocks(markdown), withoutModel: () => markdownBlocks([]) };
+  const directions = allDirections();
+  const typeset = createTypesetter();
+  return {
+    blocks: (markdown, composition) => typesetBlocks(markdownBlocks(markdown, { directions, composition }), typeset),
+    withoutModel: () => markdownBlocks([]),
+  };
 }

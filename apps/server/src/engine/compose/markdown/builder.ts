@@ -1,174 +1,160 @@
-import { openingBlockId, withoutCitations, type BlockEvent } from '@visual-ai-answer/contract';
-import { withoutRepeats } from '../../model/repetition.ts';
-import { blockOf, isText, withoutListMark, type Draft } from './draft.ts';
-import { tidy, withoutEmphasis } from './inline.ts';
-import { bulletMark, kindOf, tableRule, type LineKind } from './lines.ts';
+import { parseInline, plainInline } from '@visual-ai-answer/contract';
+import type { DraftSender } from './draft-sender.ts';
+import { isList, type Draft } from './draft.ts';
+import {
+  fenceAfter,
+  indentOf,
+  kindOf,
+  kindSoFar,
+  listMark,
+  opensAtOnce,
+  readHeading,
+  writtenNumber,
+  type LineKind,
+} from './lines.ts';
+import { continuesTimeline, startsTimeline } from './timeline.ts';
 
-/** A list is sent again with each new item up to here, then ever more rarely, so that the cost stays linear. */
-const EAGER_ITEMS = 16;
-const needlessHeading = /^(?:#\s|[#*\s]*(?:(?:short |direct )?answer|summary|overview|introduction)[*:\s]*$)/i;
-
-/** Is written clean Markdown, and returns the events that each piece leads to. */
+/** Decides which block each line of a reply belongs to, as soon as that can be told. */
 export class BlockBuilder {
-  private events: BlockEvent[] = [];
-  private draft?: Draft;
-  private finished: Draft[] = [];
-  private title?: string;
-  /** The current line, until its kind is known or it is whole. Once it is `flowing`, it goes straight on. */
-  private line = '';
-  private flowing = false;
-  private afterBlank = false;
-  private inSources = false;
+  readonly #out: DraftSender;
+  #line = '';
+  /** The line has its place, and the rest of it goes straight there. */
+  #placed = false;
+  #afterBlank = false;
+  #afterRule = false;
+  #fence?: string;
+  #sectionDepth = Infinity;
 
-  write(text: string): BlockEvent[] {
-    text
-      .replaceAll('\r', '')
-      .split('\n')
-      .forEach((part, index) => {
-        if (index > 0) this.endLine();
-        if (this.flowing) this.append(part);
-        else if (part) this.readOn(part);
-      });
-    return this.events.splice(0);
+  constructor(out: DraftSender) {
+    this.#out = out;
   }
 
-  /** A reply that ran on to its limit may have been going round in circles, so its repeats are taken back. */
-  end(ranOn: boolean): BlockEvent[] {
-    this.endLine();
-    if (ranOn && this.draft && this.draft.kind !== 'fence') {
-      const { items } = this.draft;
-      const firsts = items.filter((item, at) => items.findIndex((other) => sameItem(item, other)) === at);
-      this.draft.items = isText(this.draft) ? [withoutRepeats(items.join('\n'))] : firsts;
-    }
-    this.finish();
-    if (ranOn) this.removeRepeatedBlocks();
-    return this.events.splice(0);
+  /** Within a block of code or a formula. */
+  get isVerbatim(): boolean {
+    return this.#fence !== undefined;
   }
 
-  private removeRepeatedBlocks() {
-    const seen = new Set<string>();
-    for (const { id, items } of this.finished) {
-      const content = items.join('\n').trim();
-      if (seen.has(content)) this.events.push({ type: 'remove', id });
-      seen.add(content);
-    }
+  /** More of the current line. */
+  write(text: string): void {
+    this.#line += text;
+    if (this.#placed) return this.#out.append(text);
+    if (!this.#out.hasWords && !this.#out.title && opensAtOnce(this.#line)) return this.#start('prose');
+    // Only its end tells whether a line under a table is another row.
+    if (this.#out.draft?.kind === 'table') return;
+    const kind = this.#fence ? 'prose' : kindSoFar(this.#line);
+    if (kind) this.#place(kind);
   }
 
-  private get opensReply() {
-    return !this.draft && this.finished.length === 0 && !this.inSources;
+  endLine(): void {
+    if (!this.#placed) this.#place(kindOf(this.#line));
+    this.#afterBlank = !this.#fence && !this.#line.trim();
+    this.#fence = fenceAfter(this.#fence, this.#line);
+    if (this.#out.draft?.kind === 'fence' && !this.#fence) this.#out.finish();
+    this.#out.endLine();
+    this.dropLine();
   }
 
-  /** Whether the line can only be placed once it is whole, whatever its kind. */
-  private waitsForEnd(kind: LineKind) {
-    const open = this.draft?.kind;
-    return this.inSources || open === 'fence' || (open === 'row' && !this.afterBlank) || this.continuesItem(kind);
+  /** For a line that held only directions. */
+  dropLine(): void {
+    this.#line = '';
+    this.#placed = false;
   }
 
-  private continuesItem(kind: LineKind) {
-    const open = this.draft?.kind;
-    if ((open !== 'numbered' && open !== 'dated') || kind === 'blank' || kind === 'fence') return false;
-    if (/^(?: {2}|\t)/.test(this.line)) return !(kind === open && /^\s/.test(this.draft?.items[0] ?? ''));
-    const lastItem = this.draft?.items.at(-1) ?? '';
-    if (open === 'dated') return kind === 'bullet' && !this.afterBlank && !bulletMark.test(lastItem);
-    return !this.afterBlank && (kind === 'bullet' || (kind === 'prose' && /(?:\*\*|:)\s*$/.test(lastItem)));
-  }
+  #place(kind: LineKind): void {
+    const out = this.#out;
+    const open = out.draft?.kind;
+    this.#placed = true;
+    if (this.#fence) return out.append(`\n${this.#line}`);
+    if (kind === 'blank') return open === 'prose' || open === 'table' ? out.finish() : undefined;
+    if (kind === 'bullet') this.#line = this.#line.replace(/^(\s*)•/, '$1-');
+    if (this.#continuesItem(kind)) return out.append(`${this.#afterBlank ? '\n' : ''}\n${this.#line}`);
 
-  private readOn(part: string) {
-    this.line += part;
-    const kind = kindOf(this.line, false, this.opensReply);
-    if ((kind === 'prose' || kind === 'bullet') && !this.waitsForEnd(kind)) this.startText(kind);
-  }
-
-  private startText(kind: 'prose' | 'bullet' | 'fence') {
-    const open = this.draft?.kind;
-    const staysInList = open === 'bullet' && (kind === 'bullet' || (kind === 'prose' && /^\s/.test(this.line)));
-    const goesOn = staysInList || (open === kind && (kind === 'fence' || !this.afterBlank));
-    const draft = goesOn && this.draft ? this.draft : this.open(kind);
-    const line = kind === 'bullet' ? this.line.replace('•', '-') : this.line;
-    draft.items.push(line);
-    if (draft.shown) this.events.push({ type: 'delta', id: draft.id, text: `\n${line}` });
-    else this.show(draft);
-    this.line = '';
-    this.flowing = true;
-  }
-
-  private append(text: string) {
-    if (!this.draft || !text) return;
-    this.draft.items.push(`${this.draft.items.pop()}${text}`);
-    this.events.push({ type: 'delta', id: this.draft.id, text });
-  }
-
-  private endLine() {
-    const kind = this.flowing ? 'prose' : (kindOf(this.line, true, this.opensReply) ?? 'prose');
-    if (!this.flowing) this.place(kind);
-    this.afterBlank = kind === 'blank';
-    this.line = '';
-    this.flowing = false;
-  }
-
-  private place(kind: LineKind) {
-    const { line, draft } = this;
-    if (draft?.kind === 'fence') {
-      this.startText('fence');
-      if (kind === 'fence') this.finish();
-    } else if (kind === 'heading' || kind === 'sources') {
-      const needless = this.opensReply && needlessHeading.test(line);
-      this.finish();
-      this.inSources = kind === 'sources';
-      const title = tidy(withoutEmphasis(withoutCitations(line).replace(/^\s*#+/, ''))).replace(/:$/, '');
-      this.title = needless || this.inSources ? undefined : title;
-    } else if (this.inSources || kind === 'dropped' || kind === 'blank') {
-      if (draft?.kind === 'prose' || draft?.kind === 'row') this.finish();
-    } else if (draft && this.continuesItem(kind)) {
-      draft.items.push(`${draft.items.pop()}\n${line.trim()}`);
-    } else if (kind === 'row' && tableRule.test(line)) {
-      this.takeHeaderFromProse();
-    } else if (draft?.kind === 'row' && line.includes('|')) {
-      this.addItem('row');
-    } else if (kind === 'prose' || kind === 'bullet' || kind === 'fence') {
-      this.startText(kind);
-    } else {
-      this.addItem(kind === 'dated' && draft?.kind === 'numbered' && /^\d{1,2}[.)]/.test(line) ? 'numbered' : kind);
+    switch (kind) {
+      case 'rule':
+        this.#afterRule = out.hasWords;
+        return out.finish();
+      case 'heading':
+        return this.#placeHeading();
+      case 'fence':
+        return this.#start('fence');
+      case 'tableRule':
+        return this.#placeTableRule();
+      case 'row':
+        return this.#add('table');
+      default:
+        return this.#placeWords(kind);
     }
   }
 
-  /** A table's header without a leading bar has gone out as prose by the time that its rule shows what it is. */
-  private takeHeaderFromProse() {
-    const { draft } = this;
-    if (draft?.kind !== 'prose' || !draft.items.at(-1)?.includes('|')) return;
-    const header = draft.items.splice(-1);
-    if (draft.items.length === 0) this.title = draft.title;
-    this.open('row').items.push(...header);
+  /** Models often leave out the indentation that Markdown asks for under a step. */
+  #continuesItem(kind: LineKind): boolean {
+    const { draft } = this.#out;
+    if (!draft || !isList(draft)) return false;
+    const item = draft.items.at(-1) ?? '';
+    if (indentOf(this.#line.replace(/^\t/, '  ')) >= indentOf(item) + 2) return true;
+    if (draft.kind === 'timeline') return kind === 'bullet' && !this.#afterBlank && !listMark.test(item);
+    if (draft.kind !== 'steps') return false;
+    if (kind === 'bullet') return !this.#afterBlank || /(?:\*\*|[:：]) *$/.test(item.slice(-8));
+    return kind === 'fence' || (kind === 'prose' && !this.#afterBlank);
   }
 
-  private addItem(kind: 'numbered' | 'dated' | 'row') {
-    const draft = this.draft?.kind === kind ? this.draft : this.open(kind);
-    const count = draft.items.push(this.line);
-    if (count <= EAGER_ITEMS || Number.isInteger(Math.log2(count))) this.show(draft);
+  /** A heading stays in the text if it lies within a section, or holds more than words. */
+  #placeHeading(): void {
+    const { depth, text } = readHeading(this.#line);
+    const isWords = parseInline(text).every(({ kind }) => kind === 'words' || kind === 'code');
+    if (depth > this.#sectionDepth || !isWords) return this.#start('prose');
+    this.#out.finishSection();
+    this.#out.title = plainInline(text)
+      .trim()
+      .replace(/[:：]$/, '');
+    this.#sectionDepth = depth === 1 ? Infinity : depth;
   }
 
-  private open(kind: Draft['kind']): Draft {
-    this.finish();
-    const count = this.finished.length;
-    const id = count === 0 && kind === 'prose' ? openingBlockId : `model-${count}`;
-    this.draft = { kind, id, title: this.title, items: [], shown: false };
-    this.title = undefined;
-    return this.draft;
+  /** A header without a leading bar has gone out as prose by the time that its rule shows what it is. */
+  #placeTableRule(): void {
+    const out = this.#out;
+    const { draft } = out;
+    if (draft?.kind === 'prose' && draft.items.at(-1)?.includes('|')) {
+      const header = draft.items.pop() ?? '';
+      out.open('table');
+      out.addItem(header);
+    }
+    this.#add('table');
   }
 
-  private show(draft: Draft, finished = false) {
-    const block = blockOf(draft, finished);
-    if (block) this.events.push(block);
-    else if (draft.shown) this.events.push({ type: 'remove', id: draft.id });
-    draft.shown = block !== undefined;
+  #placeWords(kind: 'prose' | 'bullet' | 'numbered'): void {
+    const { draft } = this.#out;
+    const line = this.#line;
+    if (draft?.kind === 'table' && line.includes('|')) return this.#add('table');
+
+    const items = draft?.items ?? [];
+    // A timeline shows no list numbers, so it takes only those that merely count its lines.
+    const countsAs = (place: number) => kind !== 'numbered' || writtenNumber(line) === place;
+    const isSibling = kindOf(items[0]?.split('\n', 1)[0] ?? '') === kind;
+    if (draft?.kind === 'timeline' && isSibling && countsAs(items.length + 1) && continuesTimeline(line)) {
+      return this.#add('timeline');
+    }
+    const usual = ({ prose: 'prose', bullet: 'bullets', numbered: 'steps' } as const)[kind];
+    const startsAgain = writtenNumber(line) === 1 && writtenNumber(items.at(-1)) > 2;
+    if (draft?.kind === usual && !startsAgain) return this.#add(usual);
+    this.#start(countsAs(1) && startsTimeline(line) ? 'timeline' : usual);
   }
 
-  private finish() {
-    if (!this.draft) return;
-    this.show(this.draft, true);
-    this.finished.push(this.draft);
-    this.draft = undefined;
+  #add(kind: Draft['kind']): void {
+    if (this.#out.draft?.kind === kind) this.#out.addItem(this.#line);
+    else this.#start(kind);
+  }
+
+  #start(kind: Draft['kind']): void {
+    const out = this.#out;
+    // A section's heading divides well enough without a rule.
+    if (this.#afterRule && !out.title) {
+      out.open('prose');
+      out.addItem('---');
+    }
+    this.#afterRule = false;
+    this.#placed = true;
+    out.open(kind);
+    out.addItem(this.#line);
   }
 }
-
-const sameItem = (a: string, b: string) => withoutListMark(a) === withoutListMark(b);

@@ -1,78 +1,79 @@
-import { citedNumbers, type Block, type SectionIcon } from '@visual-ai-answer/contract';
-import { cellsOf, comparisonOf } from './comparison.ts';
-import { readDatedLine, splitLead } from './dated-line.ts';
-import { iconOfHeading } from './icons.ts';
-import { tidy } from './inline.ts';
-import { bulletMark, numberMark } from './lines.ts';
+import { citedNumbers, type Block, type Photo, type SectionIcon } from '@visual-ai-answer/contract';
+import type { Content } from '../content.ts';
+import { comparisonOf } from '../tables/comparison.ts';
+import { listMark, writtenNumber } from './lines.ts';
+import { stepsOf } from './steps.ts';
+import { eventsOf } from './timeline.ts';
 
-/** The block that is being written. */
+/** Gives the next table or list another shape. Items are its rows, or its items with the lines under them. */
+export interface Reshaper {
+  takes: 'table' | 'list';
+  /** Called again as the items grow. Undefined leaves them their usual shape. */
+  contentOf: (items: string[], finished: boolean) => Content | undefined;
+  /** Replaces the finished block once its data has come. */
+  complete?: (items: string[]) => Promise<Content | undefined>;
+}
+
+/** A block as the model is writing it. */
 export interface Draft {
-  kind: 'prose' | 'bullet' | 'fence' | 'numbered' | 'dated' | 'row';
+  kind: 'prose' | 'fence' | 'bullets' | 'steps' | 'timeline' | 'table';
   id: string;
   title?: string;
+  icon?: string;
   /** Lines of text, rows of a table, or the items of a list, each with the lines that belong to it. */
   items: string[];
-  shown: boolean;
+  finished: boolean;
+  reshaper?: Reshaper;
+  /** What the reshaper completed. */
+  content?: Content;
+  /** By the place of their steps. */
+  photos: Photo[];
 }
 
-type Content = { [Type in Block['type']]: Pick<Extract<Block, { type: Type }>, 'type' | 'payload'> }[Block['type']];
+export const isList = ({ kind }: Pick<Draft, 'kind'>) => kind === 'bullets' || kind === 'steps' || kind === 'timeline';
 
-const usualIcons: Record<Draft['kind'], SectionIcon> = {
-  prose: 'sparkles',
-  bullet: 'list',
-  fence: 'book-open',
-  numbered: 'list-ordered',
-  dated: 'clock',
-  row: 'columns-2',
-};
+/** Text grows by deltas. Any other block is sent anew. */
+export const isText = ({ kind, reshaper }: Draft) =>
+  !reshaper && (kind === 'prose' || kind === 'fence' || kind === 'bullets');
 
-export function withoutListMark(item: string): string {
-  return item.replace(bulletMark, '').replace(numberMark, (mark) => (mark.split('**').length === 2 ? '**' : ''));
-}
-
-function stepOf(item: string) {
-  const [first = '', ...more] = withoutListMark(item).split('\n').map(tidy);
-  const { lead, rest } = splitLead(first);
-  const text = [rest, ...more].filter(Boolean).join('\n');
-  return lead && text ? { title: lead, text } : { text: lead ?? text };
-}
-
-function eventsOf(item: string) {
-  const [first = '', ...more] = item.split('\n').map((line) => tidy(withoutListMark(line)));
-  const event = readDatedLine(first);
-  if (!event) return [];
-  const [label, ...details] = [event.label, event.detail, ...more].filter(Boolean);
-  return label ? [{ date: event.date, label, detail: details.join(' ') }] : [];
-}
-
-function structureOf({ kind, items }: Draft, finished: boolean): Content | undefined {
-  if (kind === 'row') {
-    const payload = comparisonOf(items.map(cellsOf), finished);
-    return payload && { type: 'comparison', payload };
+function structureOf({ kind, items, finished, photos }: Draft): Content | undefined {
+  if (kind === 'table') {
+    const payload = comparisonOf(items);
+    return payload && { type: 'comparison', icon: 'columns-2', payload };
   }
-  if (kind === 'dated') {
-    const events = items.flatMap(eventsOf);
-    return events.length > 1 ? { type: 'timeline', payload: { events } } : undefined;
+  if (kind === 'timeline' && (items.length > 1 || (!finished && listMark.test(items[0] ?? '')))) {
+    return { type: 'timeline', icon: 'clock', payload: { events: eventsOf(items) } };
   }
-  const steps = items.map(stepOf).filter(({ text }) => text);
-  return steps.length > 0 ? { type: 'steps', payload: { steps } } : undefined;
+  if (!isList({ kind }) || Number.isNaN(writtenNumber(items[0]))) return undefined;
+  const steps = stepsOf(items).map((step, at) => (photos[at] ? { ...step, photo: photos[at] } : step));
+  return { type: 'steps', icon: 'list-ordered', payload: { steps } };
 }
 
-function textOf({ kind, items }: Draft, finished: boolean): Content | undefined {
-  const written = items.map((item) => (kind === 'row' ? cellsOf(item).join(' · ') : item)).join('\n');
-  const text = finished && kind !== 'fence' ? tidy(written) : written;
-  return text.trim() ? { type: 'text', payload: { text } } : undefined;
+function textOf({ kind, items, finished, title }: Draft): Content {
+  const written = items.join('\n');
+  const icons: Partial<Record<Draft['kind'], SectionIcon>> = {
+    prose: title ? 'book-open' : 'sparkles',
+    fence: /^\s*[`~]/.test(written) ? 'code' : 'calculator',
+  };
+  return { type: 'text', icon: icons[kind] ?? 'list', payload: { text: finished ? written.trimEnd() : written } };
 }
-
-export const isText = ({ kind }: Draft) => kind === 'prose' || kind === 'bullet' || kind === 'fence';
 
 /** Undefined while there is nothing to show. A list or table that ends too short to be one is text. */
-export function blockOf(draft: Draft, finished: boolean): Block | undefined {
-  const structure = isText(draft) ? undefined : structureOf(draft, finished);
-  const content = structure ?? (isText(draft) || finished ? textOf(draft, finished) : undefined);
+export function blockOf(draft: Draft): Block | undefined {
+  const { id, title, icon, items, finished } = draft;
+  const content =
+    draft.content ??
+    draft.reshaper?.contentOf(items, finished) ??
+    structureOf(draft) ??
+    (finished || (draft.kind !== 'table' && draft.kind !== 'timeline') ? textOf(draft) : undefined);
   if (!content) return undefined;
-  const { id, title, kind, items } = draft;
-  const icon = (title && iconOfHeading(title)) || usualIcons[kind];
-  const sourceRefs = kind === 'fence' ? [] : citedNumbers(items.join('\n')).filter((n) => n > 0);
-  return { ...content, id, icon, ...(title && { title }), sourceRefs };
+  const sourceRefs = citedNumbers(items.join('\n'));
+  return {
+    sourceRefs,
+    ...content,
+    id,
+    ...(title && { title }),
+    ...(icon && { icon }),
+    ...(!finished && { growing: true }),
+  };
 }

@@ -1,0 +1,39 @@
+import type { Block, Photo } from '@visual-ai-answer/contract';
+import type { Composition } from '../composer.ts';
+import type { Content } from '../content.ts';
+import type { Reshaper } from '../markdown/draft.ts';
+
+/** What a direction can do to the answer. The model's words never wait for any of it. */
+export interface Layout {
+  /** The model's blocks that are whole. */
+  blocks: readonly Block[];
+  /** The names of the directions so far. */
+  followed: ReadonlySet<string>;
+  /**
+   * Holds a place here, and fills it when the content comes. With none, or on a failure, the place is given up.
+   * `standIn` shows meanwhile: give one of the content's size, or the words under it will be pushed down.
+   */
+  show: (content: Promise<Content | undefined>, standIn?: Content) => void;
+  /** Present when the direction stands within a step. */
+  illustrateStep?: (photo: Promise<Photo | undefined>) => void;
+  reshapeNext: (reshaper: Reshaper) => void;
+  setNextIcon: (icon: string) => void;
+}
+
+export interface Direction {
+  /** It has no brackets, so words after it are the model's own. */
+  takesNothing?: boolean;
+  /** `argument` is what the model wrote in the brackets. */
+  follow: (argument: string, composition: Composition, layout: Layout) => void;
+}
+
+/** Runs whatever the model wrote, for what an answer shows by default. */
+export type Default = (composition: Composition, layout: Layout) => void;
+
+export interface Directions {
+  named: Record<string, Direction>;
+  /** After the first block and the directions that stand under it. */
+  afterOpening?: Default;
+  /** After the last block of a reply that ended well. */
+  atEnd?: Default;
+}

@@ -1,0 +1,61 @@
+import { cellsOf, fitCells, tablePart, type BlockOf } from '@visual-ai-answer/contract';
+import { kindOf } from '../markdown/lines.ts';
+import { amountsOf, type Amount } from './amounts.ts';
+
+export type Comparison = BlockOf<'comparison'>['payload'];
+type Grid<Cell> = (Cell | undefined)[][];
+
+export const amountsIn = ({ columns, rows }: Comparison) =>
+  amountsOf(rows.map(({ cells }) => columns.map((_, at) => cells[at]?.text ?? '')));
+
+/** The unit that a heading gives for bare figures, as in "Area (km²)". */
+export const unitInHeading = (heading = '') => /[(（]([^()]+)[)）]\W*$/.exec(heading)?.[1] ?? '';
+
+const transposed = <Cell>(grid: Grid<Cell>) => (grid[0] ?? []).map((_, column) => grid.map((row) => row[column]));
+const countOf = (bars: Grid<number>) => bars.flat().filter((bar) => bar !== undefined).length;
+
+/** Each amount's share of the largest, if most of the cells have one and all are of one kind. */
+function sharesOf(cells: (Amount | undefined)[], headings: string[] = []): (number | undefined)[] {
+  const amounts = cells.filter((amount) => amount !== undefined);
+  const kinds = new Set(cells.flatMap((amount, at) => (amount ? amount.kind || unitInHeading(headings[at]) : [])));
+  const largest = amounts.reduce((most, { value, factor }) => Math.max(most, value * factor), 0);
+  const isMost = amounts.length > Math.max(1, cells.length / 2);
+  const comparable = isMost && kinds.size === 1 && largest > 0 && amounts.every(({ isSize }) => isSize);
+  return cells.map((amount) =>
+    comparable && amount ? Math.round(((amount.value * amount.factor) / largest) * 1000) / 1000 : undefined,
+  );
+}
+
+/** Bars run along the rows or down the columns, whichever share a unit. Where that cannot be told there are none. */
+function barsOf(table: Comparison): Grid<number> {
+  const { corner, columns, rows } = table;
+  const amounts = amountsIn(table);
+  const labels = rows.map(({ label }) => label);
+  const along = amounts.map((cells) => sharesOf(cells, columns));
+  const down = transposed(transposed(amounts).map((cells) => sharesOf(cells, labels)));
+  if (countOf(along) !== countOf(down)) return countOf(along) > countOf(down) ? along : down;
+  if (!corner) return along;
+  if (!amounts.flat().every((amount) => !amount || amount.kind)) return [];
+  const onOneScale = sharesOf(amounts.flat());
+  return rows.map((_, row) => onOneScale.slice(row * columns.length, (row + 1) * columns.length));
+}
+
+/** A table as it was written. Undefined until it has a header, two columns and a row. */
+export function comparisonOf(lines: string[]): Comparison | undefined {
+  const [header = [], ...body] = lines.filter((line) => kindOf(line) !== 'tableRule').map(cellsOf);
+  if (header.length < 2 || body.length === 0) return undefined;
+  const { corner, columns, rows } = tablePart(
+    header,
+    body.map((cells) => fitCells(cells, header.length)),
+  );
+  const bars = barsOf({ corner, columns, rows });
+  const withBar = (text: string, bar?: number) => (bar === undefined ? { text } : { text, bar });
+  return {
+    ...(corner && { corner }),
+    columns,
+    rows: rows.map(({ label, cells }, row) => ({
+      label,
+      cells: cells.map(({ text }, at) => withBar(text, bars[row]?.[at])),
+    })),
+  };
+}
