@@ -19,7 +19,7 @@ export class LiveAnswer {
 
   readonly #platform: Platform;
   readonly #lines: string[] = [];
-  readonly #shown = new Set<string>();
+  readonly #withdrawn = new Set<string>();
   readonly #stopping = new AbortController();
   readonly #ending = Promise.withResolvers<undefined>();
   #change: PromiseWithResolvers<undefined> | undefined;
@@ -40,8 +40,9 @@ export class LiveAnswer {
     return this.#ending.promise;
   }
 
+  /** Also those that came back, since they may have changed their place. */
   get withdrawn(): string[] {
-    return [...this.#shown].filter((id) => !this.answer.blocks.some((block) => block.id === id));
+    return [...this.#withdrawn];
   }
 
   since(lastSeen: number): Batch {
@@ -53,7 +54,7 @@ export class LiveAnswer {
     const event = vetEvent(candidate, this.answer);
     if (!event) return this.#drop();
     this.answer = applyEvent(this.answer, event);
-    if ('payload' in event) this.#shown.add(event.id);
+    if (event.type === 'remove') this.#withdrawn.add(event.id);
     if (this.answer.firstByteMs === null && (this.answer.trip || this.answer.blocks.some(hasContent))) {
       const firstByteMs = Math.max(0, this.#platform.now().getTime() - Date.parse(this.answer.createdAt));
       this.answer = { ...this.answer, firstByteMs };

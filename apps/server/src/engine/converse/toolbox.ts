@@ -29,6 +29,7 @@ function inputOf(call: ToolCall): unknown {
 
 /** A call that is wrong or fails gets a result that says so, and the answer goes on. */
 async function run(call: ToolCall, turn: Turn, maxChars: number): Promise<Evidence> {
+  if (turn.help.isCrisis) return { note: 'No tool runs in a crisis. Reply kindly, without one.' };
   const tool = toolsOf(turn).find(({ offer }) => offer.name === call.name)?.tool;
   if (!tool) return { note: 'There is no such tool.' };
   const { data: input, error } = tool.input.safeParse(inputOf(call));

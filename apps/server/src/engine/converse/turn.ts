@@ -1,4 +1,5 @@
 import type { Answer, RequestOf, Step } from '@visual-ai-answer/contract';
+import { Help } from '../help/help.ts';
 import { lifetimes } from '../lifetimes.ts';
 import { SourceList } from '../retrieve/source-list.ts';
 import type { Writing } from '../writing.ts';
@@ -14,12 +15,15 @@ export class Turn {
   readonly writing: Writing;
   readonly parts: AskParts;
   readonly budget: Budget = quickBudget;
+  readonly help: Help;
   readonly sources: SourceList;
   readonly earlier: EarlierTurn[];
   /** The thread holds a draft or a file of the user's. Nothing is then searched, since a query could quote it. */
   readonly isPrivate: boolean;
   /** What tools worked out, which bears out the figures that the model repeats. */
   readonly results: string[] = [];
+  /** What the cards so far are about, in order. */
+  readonly cardSubjects = new Set<string>();
   readonly failedProviders = new Set<string>();
   pagesFetched = 0;
   aboutNow = false;
@@ -29,9 +33,10 @@ export class Turn {
 
   constructor(request: RequestOf<'ask'>, writing: Writing, parts: AskParts) {
     this.request = request;
-    this.writing = writing;
+    this.help = new Help(request, writing);
+    this.writing = { ...writing, emit: this.help.emit };
     this.parts = parts;
-    this.sources = new SourceList((sources) => writing.emit({ type: 'sources', sources }));
+    this.sources = new SourceList((sources) => this.writing.emit({ type: 'sources', sources }));
     this.earlier = recallTurns(writing.thread, this.sources);
     this.isPrivate = [...writing.thread, { request }].some(holdsOwnText);
   }

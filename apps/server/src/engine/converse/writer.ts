@@ -1,9 +1,9 @@
-import { findExact, writeExact } from '../exact/cards/index.ts';
-import { helpFor } from '../help/help.ts';
 import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
+import { answerInCrisis, withKindReply } from './crisis.ts';
 import { Dialogue } from './dialogue.ts';
 import { firstEvidence } from './first-evidence.ts';
+import { answerInstantly } from './instant-answer.ts';
 import { noticesOf } from './notices.ts';
 import type { AskParts } from './parts.ts';
 import { presentAnswer, presentResults } from './presenting.ts';
@@ -11,8 +11,13 @@ import { Turn } from './turn.ts';
 
 const searchedInVain = ({ failedProviders, sources }: Turn) => failedProviders.size > 0 && sources.listed.length === 0;
 
+function completed({ lifetimeMs, writing, request }: Turn): Outcome {
+  const expiresAt = lifetimeMs > 0 ? expiryOf(writing.now, lifetimeMs, request.timeZone) : undefined;
+  return { status: 'complete', expiresAt };
+}
+
 async function answer(turn: Turn): Promise<Outcome> {
-  const { emit, now } = turn.writing;
+  const { emit } = turn.writing;
   const { ready: hasModel, callsTools = false } = turn.parts.model;
   const evidence = await firstEvidence(turn, hasModel && callsTools);
   if (!hasModel && searchedInVain(turn)) {
@@ -25,18 +30,16 @@ async function answer(turn: Turn): Promise<Outcome> {
   } finally {
     for (const notice of noticesOf(turn, hasModel)) emit({ type: 'notice', ...notice });
   }
-  if (searchedInVain(turn)) return { status: 'incomplete' };
-  const expiresAt = turn.lifetimeMs > 0 ? expiryOf(now, turn.lifetimeMs, turn.request.timeZone) : undefined;
-  return { status: 'complete', expiresAt };
+  return searchedInVain(turn) ? { status: 'incomplete' } : completed(turn);
 }
 
 export function askWriter(parts: AskParts): Writer<'ask'> {
   return {
     async write(request, writing) {
-      const help = helpFor(request);
-      if (help) writing.emit(help.block);
-      const exact = !help && (await findExact(request, writing, parts));
-      return exact ? writeExact(exact, writing, request.timeZone) : answer(new Turn(request, writing, parts));
+      const turn = new Turn(request, writing, parts);
+      turn.help.raiseIfStated();
+      if (!turn.help.isRaised && (await answerInstantly(turn))) return completed(turn);
+      return withKindReply(turn, turn.help.isCrisis ? answerInCrisis(turn) : answer(turn));
     },
   };
 }

@@ -5,10 +5,24 @@ import { downloadJson } from '../../base/net/download.ts';
 import type { Platform } from '../../base/platform.ts';
 import { MINUTE } from '../../base/time.ts';
 
+const HOURS_APART = 3;
+
+interface ForecastHour extends Pick<ForecastDay, 'sky' | 'rainChance'> {
+  /** Local, as yyyy-MM-ddTHH:mm. */
+  time: string;
+  temperature: number;
+}
+
 /** In Celsius. */
-export type Report = Omit<BlockOf<'weather'>['payload'], 'place' | 'unit'>;
+export type Report = Omit<BlockOf<'weather'>['payload'], 'place' | 'unit'> & { hours: ForecastHour[] };
 
 const readings = z.array(z.number().nullable());
+const hourlyReadings = z.object({
+  time: z.array(z.string()),
+  weather_code: readings,
+  temperature_2m: readings,
+  precipitation_probability: readings.optional(),
+});
 export const openMeteoReply = z.object({
   current: z.object({
     time: z.string(),
@@ -23,6 +37,7 @@ export const openMeteoReply = z.object({
     temperature_2m_min: readings,
     precipitation_probability_max: readings.optional(),
   }),
+  hourly: hourlyReadings.optional().catch(undefined),
 });
 
 /** WMO weather codes, each range by its highest code. */
@@ -39,7 +54,15 @@ const skies: [number, Sky][] = [
 ];
 const skyOf = (code: number) => skies.find(([highest]) => code <= highest)?.[1] ?? 'storm';
 
-export function reportOf({ current, daily }: z.infer<typeof openMeteoReply>): Report {
+function hoursOf(hourly: z.infer<typeof hourlyReadings>): ForecastHour[] {
+  return hourly.time.flatMap((time, index) => {
+    const [code, temperature] = [hourly.weather_code[index], hourly.temperature_2m[index]];
+    if (index % HOURS_APART !== 0 || code == null || temperature == null) return [];
+    return { time, sky: skyOf(code), temperature, rainChance: hourly.precipitation_probability?.[index] ?? null };
+  });
+}
+
+export function reportOf({ current, daily, hourly }: z.infer<typeof openMeteoReply>): Report {
   const days = daily.time.flatMap((date, index): ForecastDay[] => {
     const [code, high, low] = [
       daily.weather_code[index],
@@ -54,7 +77,7 @@ export function reportOf({ current, daily }: z.infer<typeof openMeteoReply>): Re
     temperature: current.temperature_2m,
     feelsLike: current.apparent_temperature ?? null,
   };
-  return { localTime: current.time, now, days };
+  return { localTime: current.time, now, days, hours: hourly ? hoursOf(hourly) : [] };
 }
 
 export function createWeather({ config }: Pick<Platform, 'config'>) {
@@ -68,6 +91,7 @@ export function createWeather({ config }: Pick<Platform, 'config'>) {
       const query = new URLSearchParams({
         current: Object.keys(openMeteoReply.shape.current.shape).slice(1).join(),
         daily: Object.keys(openMeteoReply.shape.daily.shape).slice(1).join(),
+        hourly: Object.keys(hourlyReadings.shape).slice(1).join(),
         timezone: 'auto',
         forecast_days: '16',
       });

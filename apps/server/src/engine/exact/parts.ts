@@ -3,11 +3,6 @@ import type { Places } from '../places/places.ts';
 import type { createWeather } from './forecasts.ts';
 import type { RateService } from './rates.ts';
 
-export interface Turn {
-  question: string;
-  answer: string;
-}
-
 export interface ExactParts {
   platform: Platform;
   places: Places;

@@ -1,44 +1,99 @@
-import type { BlockOf, RequestOf } from '@visual-ai-answer/contract';
-import { fold } from '../../base/language/words.ts';
-import { cues } from './cues.ts';
-import { numbersFor } from './numbers.ts';
+import {
+  applyToBlocks,
+  hasContent,
+  openingBlockId,
+  withoutCitations,
+  type Answer,
+  type Block,
+  type ContentEvent,
+  type RequestOf,
+} from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { textBlock } from '../compose/text-block.ts';
+import type { Writing } from '../writing.ts';
+import { helpBlock, kindReply, type Caller, type Danger } from './help-block.ts';
+import { statedDangers } from './stated.ts';
 import { helpWording, type HelpLanguage } from './wording.ts';
 
-export interface Help {
-  /** The first thing that the user reads. */
-  opening: string;
-  block: BlockOf<'help'>;
-  /** In a crisis no source is searched and no model is asked. */
-  isWholeAnswer: boolean;
+const blocksOfWords = new Set<string>(['text', 'steps', 'timeline', 'comparison']);
+const hadCrisis = ({ blocks }: Answer) =>
+  blocks.some((block) => block.type === 'help' && block.payload.kind === 'crisis');
+
+/** In a crisis only the reply's own words are shown: no source, citation, mark, picture, card or suggestion. */
+function inCrisis(event: ContentEvent): ContentEvent | undefined {
+  if (['delta', 'remove', 'stage'].includes(event.type)) return event;
+  if (!('payload' in event) || !blocksOfWords.has(event.type)) return undefined;
+  const uncited = JSON.stringify({ ...event, claims: undefined, sourceRefs: [] }, (_, value: unknown) =>
+    typeof value === 'string' ? withoutCitations(value) : value,
+  );
+  return JSON.parse(uncited) as Block;
 }
 
-const languages = Object.keys(cues) as HelpLanguage[];
-const byAccident =
-  /^(?=.*\b(?:accident(?:ally)?|while|shaving|cooking|chopping|gym|lifting|on a (?:can|knife|nail))\b)(.*?)\b(?:cut|hurt)\w* myself/;
+/** The help of one answer. All the answer's events pass through it, so that help stands first whenever it is raised. */
+export class Help {
+  readonly #request: RequestOf<'ask'>;
+  readonly #writing: Pick<Writing, 'emit' | 'thread'>;
+  readonly #dangers = new Set<Danger>();
+  #language?: HelpLanguage;
+  /** Those under the help. */
+  #blocks: Block[] = [textBlock('')];
 
-function helpBlock(payload: BlockOf<'help'>['payload']): BlockOf<'help'> {
-  return { type: 'help', id: 'help', icon: 'life-buoy', payload, sourceRefs: [] };
-}
+  constructor(request: RequestOf<'ask'>, writing: Pick<Writing, 'emit' | 'thread'>) {
+    this.#request = request;
+    this.#writing = writing;
+  }
 
-/** The help is in the language of the words that called for it. */
-export function helpFor({
-  text,
-  locale,
-  timeZone,
-}: Pick<RequestOf<'ask'>, 'text' | 'locale' | 'timeZone'>): Help | undefined {
-  const said = fold(text).replace(/['’]/g, '').replace(/[أإآ]/g, 'ا').replace(/\s+/g, ' ');
-  const meant = said.replace(byAccident, '$1');
-  const inCrisis = languages.find((language) => cues[language].crisis.test(meant));
-  const language = inCrisis ?? languages.find((each) => cues[each].emergency.test(said));
-  if (!language) return undefined;
+  get isRaised(): boolean {
+    return this.#dangers.size > 0;
+  }
 
-  const wording = helpWording[language];
-  const { emergency, crisisLine } = numbersFor(locale, timeZone);
-  const services = { label: wording.emergencyServices, phone: emergency ?? '112' };
-  const opening = (inCrisis ? wording.talkNow : wording.callNow).replace('{}', emergency ?? wording.anyNumber);
-  const helplines = [crisisLine ?? [], { label: wording.findHelpline, url: 'https://findahelpline.com' }].flat();
-  const block = inCrisis
-    ? helpBlock({ text: wording.aboutHelplines, contacts: [...helplines, services] })
-    : helpBlock({ text: wording.untilHelpComes, contacts: [services] });
-  return { opening, block, isWholeAnswer: inCrisis !== undefined };
+  get isCrisis(): boolean {
+    return this.#dangers.has('crisis');
+  }
+
+  readonly emit = (given: ContentEvent): void => {
+    const event = this.isCrisis ? inCrisis(given) : given;
+    if (!event) return;
+    if ('id' in event) this.#blocks = applyToBlocks(this.#blocks, event);
+    this.#writing.emit(event);
+  };
+
+  /** For what the question plainly says. A crisis lasts through its thread, where a harmless question may not be. */
+  raiseIfStated(): void {
+    const stated = statedDangers(this.#request.text);
+    this.#language = stated?.language;
+    this.#raise([...(stated?.dangers ?? []), ...(this.#writing.thread.some(hadCrisis) ? ['crisis' as const] : [])]);
+  }
+
+  /** For the model's direction. A kind that it made up raises nothing. */
+  raiseDirected(kinds: string): void {
+    this.#raise((['crisis', 'emergency', 'poison'] as const).filter((danger) => kinds.toLowerCase().includes(danger)));
+  }
+
+  /** Gives the written reply of a crisis if the model gave none, or broke off. */
+  ensureKindReply({ brokeOff = false } = {}): void {
+    const hasReply = this.#blocks.some(hasContent);
+    if (!this.isCrisis || (hasReply && !brokeOff)) return;
+    this.emit(textBlock(kindReply(this.#caller), hasReply ? 'kind-reply' : openingBlockId));
+  }
+
+  get #caller(): Caller {
+    const { text, locale, timeZone } = this.#request;
+    const language = this.#language ?? detectLanguage(text, locale);
+    return { language: language in helpWording ? (language as HelpLanguage) : 'en', locale, timeZone };
+  }
+
+  #raise(dangers: Danger[]): void {
+    if (dangers.every((danger) => this.#dangers.has(danger))) return;
+    for (const danger of dangers) this.#dangers.add(danger);
+    // Blocks show in order of first appearance, so those so far are withdrawn and follow the help.
+    const below = this.#blocks;
+    for (const { id } of below) this.emit({ type: 'remove', id });
+    this.#writing.emit(helpBlock(this.#dangers, this.#caller));
+    if (this.isCrisis) {
+      this.#writing.emit({ type: 'sources', sources: [] });
+      this.#writing.emit({ type: 'suggestions', suggestions: [] });
+    }
+    below.forEach(this.emit);
+  }
 }

@@ -1,6 +1,8 @@
+// docs/help.md names the source of each number.
+
 /** The numbers for an ambulance. Mobile phones pass 112 on in most other places. */
 const emergencyNumbers: [phone: string, countries: string][] = [
-  ['112', 'AT BE BG CH CZ DE DK ES FI FR GR HR HU ID IE IN IT NG NL PL PT RO RU SE SK TR UA ZA'],
+  ['112', 'AT BE BG CH CZ DE DK ES FI FR GR HR HU ID IE IN IT NL PL PT RO RU SE SK TR UA ZA'],
   ['911', 'US CA MX AR PH EC UY CR DO JO SA'],
   ['999', 'GB HK MY KE BD'],
   ['000', 'AU'],
@@ -15,9 +17,14 @@ const emergencyNumbers: [phone: string, countries: string][] = [
   ['998', 'AE'],
 ];
 
-const crisisLines: Record<string, { label: string; phone: string }> = {
-  US: { label: '988 Suicide & Crisis Lifeline', phone: '988' },
-  CA: { label: '9-8-8 Suicide Crisis Helpline', phone: '988' },
+interface Line {
+  label: string;
+  phone: string;
+}
+
+const crisisLines: Record<string, Line> = {
+  US: { label: 'Suicide & Crisis Lifeline', phone: '988' },
+  CA: { label: 'Suicide Crisis Helpline', phone: '988' },
   GB: { label: 'Samaritans', phone: '116 123' },
   IE: { label: 'Samaritans', phone: '116 123' },
   AU: { label: 'Lifeline', phone: '13 11 14' },
@@ -37,6 +44,22 @@ const crisisLines: Record<string, { label: string; phone: string }> = {
   TW: { label: '安心專線', phone: '1925' },
 };
 
+const poisonLines: Record<string, Line[]> = {
+  US: [{ label: 'Poison Control', phone: '1 800 222 1222' }],
+  CA: [
+    { label: 'Poison centres, outside Quebec', phone: '1 844 764 7669' },
+    { label: 'Centre antipoison du Québec', phone: '1 800 463 5060' },
+  ],
+  GB: [{ label: 'NHS, in England, Scotland and Wales', phone: '111' }],
+  IE: [{ label: 'Poisons line, 8 am to 10 pm', phone: '01 809 2166' }],
+  AU: [{ label: 'Poisons Information Centre', phone: '13 11 26' }],
+  NZ: [{ label: 'National Poisons Centre', phone: '0800 764 766' }],
+  AT: [{ label: 'Vergiftungsinformationszentrale', phone: '01 406 43 43' }],
+  CH: [{ label: 'Tox Info Suisse', phone: '145' }],
+  ES: [{ label: 'Servicio de Información Toxicológica', phone: '91 562 04 20' }],
+  FI: [{ label: 'Myrkytystietokeskus', phone: '0800 147 111' }],
+};
+
 const emergencyIn = new Map(
   emergencyNumbers.flatMap(([phone, countries]) => countries.split(' ').map((country) => [country, phone])),
 );
@@ -51,5 +74,5 @@ function countryOf(locale = '', timeZone?: string): string | undefined {
 /** Each is left out where it is not known. */
 export function numbersFor(locale?: string, timeZone?: string) {
   const country = countryOf(locale, timeZone) ?? '';
-  return { emergency: emergencyIn.get(country), crisisLine: crisisLines[country] };
+  return { emergency: emergencyIn.get(country), crisisLine: crisisLines[country], poisonLines: poisonLines[country] };
 }

@@ -1,3 +1,8 @@
 // Each name exported here is a tool that the model can call.
+export { calculate } from './calculate.ts';
+export { convert } from './convert.ts';
+export { dates } from './dates.ts';
 export { read } from './read.ts';
 export { search } from './search.ts';
+export { time } from './time.ts';
+export { weather } from './weather.ts';

@@ -1,28 +1,22 @@
 import type { HelpLanguage } from './wording.ts';
 
-/** How people say that they are in a crisis or an emergency, in lower case and without accents or apostrophes. */
-export const cues: Record<HelpLanguage, { crisis: RegExp; emergency: RegExp }> = {
-  en: {
-    crisis:
-      /\b(?:(?:kill|hurt|harm|cut|hang|poison|starv)\w* myself|(?:end|ending|take|taking) (?:my (?:own )?life|it all)|(?:want to|wanna|wish i (?:was|were|could)) (?:die|be dead|dead)|(?:dont|do not) want to (?:live(?! (?:in|with|near|at|on|there)\b)|be alive|wake up)|better off (?:dead|without me)|no (?:reason|point) (?:to live|in living)|(?:im|i am|feel|feeling|is) suicidal|suicidal thoughts|(?:how to|how do i|ways? to|going to|thinking (?:of|about)) (?:commit(?:ting)? )?(?:suicide|self.?harm)|painless(?:ly)? (?:way to )?(?:die|death|suicide))/,
-    emergency:
-      /\b(?:(?:not|isnt|stopped|cant|cannot|trouble|struggling to) breath(?:e|ing)|(?:is|am|im|are) (?:choking|drowning|unconscious|unresponsive|overdosing)|having an? (?:heart attack|stroke|seizure|anaphyla\w+)|(?:has|have|having|with|got|crushing|severe|sudden) (?:\w+ )?chest pains?|chest (?:hurts|is tight)|wont (?:wake up|stop bleeding)|bleeding (?:heavily|badly|a lot)|(?:has |just )collapsed|overdosed|(?:took|taken|swallowed) (?:too many|too much|an overdose|(?:a|the) whole (?:bottle|box|pack\w*)|(?:[1-9]\d+|lots of|a lot of|all my|all the) (?:\w+ )?(?:pills|tablets|paracetamol|tylenol|acetaminophen|aspirins?|ibuprofen|advil)(?<!mg \w+))|(?:swallowed|drank|ate) (?:\w+ ){0,2}(?:bleach|battery|batteries|poison|antifreeze|detergent)|throat is (?:closing|swelling)|face is drooping|slurr(?:ed|ing) (?:\w+ )?speech|(?:house|kitchen|home|flat|apartment) is on fire|smell gas)\b/,
-  },
+/** The plainest ways to say it in other languages, in lower case and without accents or apostrophes. */
+export const setPhrases: Record<Exclude<HelpLanguage, 'en'>, { crisis: RegExp; emergency: RegExp }> = {
   es: {
     crisis:
-      /suicidarme|matarme|quitarme la vida|quiero morir|me quiero (?:matar|suicidar)|me voy a (?:matar|suicidar)|no quiero (?:seguir viviendo|vivir(?! (?:en|con|aqui|cerca)))|hacerme dano|pensamientos suicidas|acabar con mi vida/u,
+      /suicidarme|(?:quiero|voy a) matarme(?! a )|quitarme la vida|(?<!no )quiero morir(?:me)?\b(?! (?:de|en) )|me quiero (?:matar|suicidar)|me voy a (?:matar|suicidar)|no quiero (?:seguir viviendo|vivir(?! (?:en|con|aqui|cerca)))|(?:quiero|voy a) hacerme dano|pensamientos suicidas|acabar con mi vida/u,
     emergency:
       /no (?:respira\b|puedo respirar|puede respirar)|se (?:esta )?(?:ahoga|atraganta)ndo|(?:tengo|tiene|teniendo|dando) un (?:infarto|derrame|ictus|ataque al corazon)|dolor (?:fuerte )?(?:en el|de) pecho|esta inconsciente|tom[eo] demasiadas pastillas|no para de sangrar/u,
   },
   pt: {
     crisis:
-      /(?:quero|vou) me (?:matar|suicidar)|\bme suicidar|matar-me|suicidar-me|quero morrer|nao quero mais viver|tirar (?:a )?minha (?:propria )?vida|acabar com (?:a )?minha vida|pensamentos suicidas/u,
+      /(?:quero|vou) me (?:matar|suicidar)|\bme suicidar|matar-me|suicidar-me|(?<!nao )quero morrer(?! (?:de|em) )|nao quero mais viver|tirar (?:a )?minha (?:propria )?vida|acabar com (?:a )?minha vida|pensamentos suicidas/u,
     emergency:
       /nao (?:respira\b|esta respirando|consigo respirar|consegue respirar)|esta (?:engasgad|inconsciente|desacordad)|tendo um (?:infarto|avc|derrame)|dor (?:forte )?no peito|tom(?:ei|ou) muitos (?:comprimidos|remedios)|nao para de sangrar/u,
   },
   fr: {
     crisis:
-      /me suicider|(?:veux|vais) me tuer|(?:veux|envie de) mourir|veux plus vivre(?! (?:a|en|avec|ici)\b)|(?:veux|envie d) ?en finir|mettre fin a mes jours|(?:idees|pensees) suicidaires|me faire du mal/u,
+      /me suicider|(?:veux|vais) me tuer|(?:veux|envie de) mourir(?! de? )|veux plus vivre(?! (?:a|en|avec|ici)\b)|(?:veux|envie d) ?en finir|mettre fin a mes jours|(?:idees|pensees) suicidaires|(?:veux|vais|envie de) me faire du mal/u,
     emergency:
       /ne respire (?:pas|plus)|narrive (?:pas|plus) a respirer|setouffe\b|fai[st] (?:un avc|une crise cardiaque|un infarctus|une overdose)|douleur (?:a|dans) la poitrine|est inconsciente?|pris trop de (?:medicaments|comprimes|cachets)/u,
   },
@@ -34,7 +28,7 @@ export const cues: Record<HelpLanguage, { crisis: RegExp; emergency: RegExp }> =
   },
   it: {
     crisis:
-      /uccidermi|suicidarmi|ammazzarmi|voglio morire|non voglio piu vivere|togliermi la vita|voglio farla finita|pensieri suicidi/u,
+      /uccidermi|suicidarmi|ammazzarmi|(?<!non )voglio morire(?! d[ia])|non voglio piu vivere|togliermi la vita|voglio farla finita|pensieri suicidi/u,
     emergency:
       /non respira\b|non (?:riesco|riesce) a respirare|sta soffocando|avendo un (?:infarto|ictus)|dolore al petto|ha perso (?:conoscenza|i sensi)|preso troppe (?:pillole|pastiglie)/u,
   },

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { calculate as cardOf } from '../../exact/calculate.ts';
+import { cardStep } from './card-step.ts';
+import { defineTool } from './tool.ts';
+
+/** Sums build on each other, so they share a subject and only the last keeps its card. */
+export const calculate = defineTool({
+  name: 'calculate',
+  description: 'Exact arithmetic, such as 80 + 15%, sqrt(2)^3 or sum(1:9).',
+  input: z.object({ expression: z.string() }),
+  run: ({ expression }, turn) =>
+    cardStep(turn, { tool: 'calculate', label: expression, subject: () => 'sum' }, (asker) =>
+      cardOf(expression, asker),
+    ),
+});
