@@ -12,6 +12,8 @@ services:
       PORT: 8080
       DATA_DIR: /data
       DATABASE_URL: postgres://answers:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/answers
+      # A blank SEARXNG_URL in .env turns this search off.
+      SEARXNG_URL: ${SEARXNG_URL-http://search:8080}
     ports:
       - 127.0.0.1:8080:8080
     volumes:
@@ -19,6 +21,15 @@ services:
     depends_on:
       database:
         condition: service_healthy
+      search:
+        condition: service_started
+
+  search:
+    # Not pinned: search engines change, and an old SearXNG stops getting results from them.
+    image: searxng/searxng
+    restart: unless-stopped
+    volumes:
+      - ./searxng.yml:/etc/searxng/settings.yml:ro
 
   database:
     image: postgres:17

@@ -9,6 +9,8 @@ export interface RecordedPage {
   type: string;
   title: string;
   html: string;
+  /** Before its scripts and styles were removed. */
+  originalChars: number;
   text: string;
 }
 

@@ -5,8 +5,11 @@ import type { Parts } from './parts.ts';
 
 export type Consent = ReturnType<typeof createConsent>;
 
-/** The stored value that lists the services this user has agreed to. Sign-out erases it. */
-export const consentKey = 'consent';
+/**
+ * The stored value that lists the services this user has agreed to. Sign-out erases it.
+ * Its number goes up when a service is to get more than before, so that everyone is asked again.
+ */
+export const consentKey = 'consent:2';
 
 /** Trips and stories send none of the user's words. */
 const reachedBy: Record<AnswerKind, ThirdParty['purpose'][]> = {

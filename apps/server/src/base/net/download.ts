@@ -6,6 +6,8 @@ import type { z } from 'zod';
 import { PRODUCT_NAME } from './user-agent.ts';
 
 const MAX_REDIRECTS = 8;
+/** Some sites' cookies and policies pass Node's default of 16 KiB. */
+const MAX_HEADER_BYTES = 65_536;
 
 export interface DownloadOptions {
   timeoutMs: number;
@@ -89,7 +91,7 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
     ...(json && { 'content-type': 'application/json' }),
     ...options.headers,
   };
-  const request = { method: json ? 'POST' : 'GET', signal, headers };
+  const request = { method: json ? 'POST' : 'GET', signal, headers, maxHeaderSize: MAX_HEADER_BYTES };
   for (let url = first, hops = 0; hops <= maxRedirects; hops++) {
     const response = await send(url, { ...request, ...(await options.guard?.(url)) }, JSON.stringify(json));
     const { statusCode: status = 0, headers: received } = response;

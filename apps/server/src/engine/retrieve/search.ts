@@ -51,11 +51,21 @@ const PAGES_MS = { least: 240, most: 1.2 * SECOND, withoutSnippets: 2.5 * SECOND
 /** How old the copy of a page may be for a question about now. */
 const CURRENT_COPY_MS = MINUTE;
 
-/** The time that the search took tells how quick this network is, and how much more a wait will be noticed. */
-function waitForPagesMs({ patient }: Search, found: Document[], searchMs: number): number {
-  if (patient) return PAGES_MS.patient;
-  if (!found.some(({ snippet }) => snippet)) return PAGES_MS.withoutSnippets;
-  return Math.min(Math.max(PAGES_MS.least, searchMs * 0.75), PAGES_MS.most);
+async function waitForPages(
+  loads: Promise<Document>[],
+  found: Document[],
+  search: Search,
+  startedAt: number,
+): Promise<void> {
+  const { patient, signal } = search;
+  const all = Promise.all(loads);
+  if (!patient && !found.some(({ snippet, text }) => snippet && !text)) {
+    const firstText = loads.map(async (load) => (await load).text || all);
+    await settlesWithin(Promise.race([all, ...firstText]), PAGES_MS.withoutSnippets, signal);
+  }
+  // The time taken so far tells how quick this network is, and how much more of a wait will be noticed.
+  const ms = Math.min(Math.max(PAGES_MS.least, (performance.now() - startedAt) * 0.75), PAGES_MS.most);
+  await settlesWithin(all, patient ? PAGES_MS.patient : ms, signal);
 }
 
 export function createSearch({ providers, pages, readers, metrics, now }: SearchParts) {
@@ -85,7 +95,7 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
       const maxAgeMs = results.aboutNow ? CURRENT_COPY_MS : undefined;
       const maxPages = patient ? search.maxPages : Math.min(search.maxPages, place.pagesAllowed());
       const loads = results.load(maxPages, (url) => pages.result(url, maxAgeMs));
-      await settlesWithin(Promise.all(loads), waitForPagesMs(search, found, performance.now() - startedAt), signal);
+      await waitForPages(loads, found, search, startedAt);
 
       results.admit(inquiry);
       const findings = await results.findings(readers);

@@ -1,18 +1,17 @@
 import { hashedTerms, type Chunks } from './chunks.ts';
 
 const SATURATION = 1.2;
-const LENGTH_WEIGHT = 0.5;
 /** An answer often stands just after or before the words that ask for it. */
 const NEIGHBOUR_WEIGHT = 0.2;
 
+/** Without the correction for length, as chunks are of about one size. */
 function bm25(texts: Chunks[], query: string): Float32Array[] {
   const holders = new Map(
     hashedTerms(query).map((term) => [term, [] as { text: number; chunk: number; count: number }[]]),
   );
-  let [chunkCount, termCount] = [0, 0];
+  let chunkCount = 0;
   for (const [text, { termStarts, terms, headings }] of texts.entries()) {
     chunkCount += headings.length;
-    termCount += terms.length;
     for (let at = 0, chunk = 0; at < terms.length; at++) {
       const list = holders.get(terms[at] ?? 0);
       if (!list) continue;
@@ -28,9 +27,8 @@ function bm25(texts: Chunks[], query: string): Float32Array[] {
   for (const list of holders.values()) {
     const rarity = Math.log(1 + (chunkCount - list.length + 0.5) / (list.length + 0.5));
     for (const { text, chunk, count } of list) {
-      const [row, { termStarts }] = [scores[text] as Float32Array, texts[text] as Chunks];
-      const length = (((termStarts[chunk + 1] ?? 0) - (termStarts[chunk] ?? 0)) * chunkCount) / termCount;
-      const gain = (rarity * count) / (count + SATURATION * (1 - LENGTH_WEIGHT + LENGTH_WEIGHT * length));
+      const row = scores[text] as Float32Array;
+      const gain = (rarity * count) / (count + SATURATION);
       best = Math.max(best, (row[chunk] = (row[chunk] ?? 0) + gain));
     }
   }

@@ -23,9 +23,8 @@ const isCell = ({ name }: Tag) => name === 'td' || name === 'th';
 
 function inline(node: Tag | Words, line: Line, inLink = false): string {
   if (!isTag(node)) {
-    const { length } = node.text.trim();
-    if (length > 0) line.words.push(node);
-    if (inLink) line.linkChars += length;
+    if (node.text.trim()) line.words.push(node);
+    if (inLink) line.linkChars += onOneLine(node.text).length;
     return node.text;
   }
   const { name, attributes, children } = node;

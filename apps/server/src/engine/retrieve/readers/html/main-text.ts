@@ -11,9 +11,13 @@ const WRAPPER_SHARE = 0.4;
 /** With less text than this, there is nothing to choose between. */
 const SHORT_PAGE_CHARS = 1_200;
 /** An article with less of the page's prose is one part of a forum thread, a listing or a page of sections. */
-const ARTICLE_SHARE = 0.5;
+const ARTICLE_SHARE = 0.7;
+/** A longer link is a headline or a product's name. */
+const MENU_ITEM_CHARS = 30;
 
 const proseOf = (lines: Line[]) => lines.reduce((sum, { text, linkChars }) => sum + text.length - linkChars, 0);
+const isMenuItem = ({ text, kind, linkChars, words }: Line) =>
+  kind === 'prose' && linkChars > text.length / 2 && text.length < MENU_ITEM_CHARS * words.length;
 
 function measure(tag: Tag, sizes: Map<Tag, number>): number {
   const size = tag.children.reduce(
@@ -50,7 +54,7 @@ function articleIn(lines: Line[], content: Tag): Line[] {
 
 export function mainLines(content: Tag): Line[] {
   const lines = linesOf(content);
-  const plain = lines.filter(({ text, kind, linkChars }) => kind !== 'prose' || linkChars < text.length * 0.6);
+  const plain = lines.filter((line) => !isMenuItem(line));
   if (proseOf(plain) < SHORT_PAGE_CHARS) return plain;
   const article = articleIn(lines, content);
   return proseOf(article) >= proseOf(plain) * ARTICLE_SHARE ? article : plain;

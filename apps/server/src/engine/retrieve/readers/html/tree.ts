@@ -23,7 +23,7 @@ export interface ParsedPage {
 
 /** The page ends for us where it passes either, so that no markup can make a reading slow. */
 const MAX_TAGS = 60_000;
-const MAX_DEPTH = 400;
+const MAX_DEPTH = 512;
 
 const showsNoText = new Set(
   `script style title template noscript svg canvas iframe object video audio select textarea datalist dialog rt rp meta
