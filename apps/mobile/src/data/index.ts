@@ -3,7 +3,15 @@ export type { LocalAnswer, Setback } from './answers/open-answers.ts';
 export type { RequestFailure, Result } from './api/failure.ts';
 export { consentKey } from './consent.ts';
 export { DataProvider } from './DataProvider';
-export { useAnswer, useCanKeep, useCurrentId, useIsSaved, usePictureUrl, useThread } from './hooks/answers.ts';
+export {
+  useAnswer,
+  useCanKeep,
+  useCurrentId,
+  useIsSaved,
+  usePictureUrl,
+  useStreamingId,
+  useThread,
+} from './hooks/answers.ts';
 export { useData } from './hooks/context.ts';
 export { useEntries } from './hooks/entries.ts';
 export { useResource } from './hooks/resource.ts';

@@ -10,13 +10,16 @@ interface Props extends Omit<TouchableProps, 'children'> {
   variant?: 'plain' | 'primary' | 'secondary';
   color?: ColorName;
   filled?: boolean;
+  /** Smaller and muted, for a lesser action beside content. */
+  quiet?: boolean;
 }
 
-export function IconButton({ icon, label, variant = 'plain', color, filled, style, ...props }: Props) {
+export function IconButton({ icon, label, variant = 'plain', color, filled, quiet, style, ...props }: Props) {
   const styles = useStyles();
+  const ink = variant === 'primary' ? 'onAccent' : quiet ? 'muted' : 'ink';
   return (
     <Touchable aria-label={label} {...props} style={[styles.plain, styles[variant], style]}>
-      <Icon icon={icon} size={22} color={color ?? (variant === 'primary' ? 'onAccent' : 'ink')} filled={filled} />
+      <Icon icon={icon} size={quiet ? 19 : 22} color={color ?? ink} filled={filled} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from '../platform/keyboard';
-import { ease } from './motion';
+import { usePresence } from './motion';
 import { useColors } from './theme';
 
 interface Props {
@@ -16,17 +16,7 @@ interface Props {
 /** A dimmed layer over the app. A tap outside, Escape and Android's back button all close it. */
 export function Overlay({ visible, label, onClose, align, children }: Props) {
   const colors = useColors();
-  const [shown] = useState(() => new Animated.Value(0));
-  const [mounted, setMounted] = useState(visible);
-  if (visible && !mounted) setMounted(true);
-
-  useEffect(() => {
-    if (!mounted) return;
-    ease(shown, visible ? 1 : 0, visible ? 260 : 160).start(({ finished }) => {
-      if (finished && !visible) setMounted(false);
-    });
-  }, [mounted, shown, visible]);
-
+  const { shown, mounted } = usePresence(visible, 260, 160);
   if (!mounted) return null;
   return (
     <Modal

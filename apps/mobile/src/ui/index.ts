@@ -17,7 +17,7 @@ export { Header } from './Header';
 export { Icon, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { Input, type InputHandle } from './Input';
-export { ease, usePulse, useReducedMotion } from './motion';
+export { ease, usePresence, usePulse, useReducedMotion } from './motion';
 export { Notice } from './Notice';
 export { NumberBadge } from './NumberBadge';
 export { PhotoCard } from './PhotoCard';

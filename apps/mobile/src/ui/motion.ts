@@ -30,3 +30,18 @@ export function usePulse(): Animated.Value {
   }, [opacity, still]);
   return opacity;
 }
+
+/** Keeps a part mounted while it eases out. `shown` runs from 0 to 1 as it comes in. */
+export function usePresence(visible: boolean, inMs: number, outMs: number) {
+  const [shown] = useState(() => new Animated.Value(0));
+  const [mounted, setMounted] = useState(visible);
+  if (visible && !mounted) setMounted(true);
+
+  useEffect(() => {
+    if (!mounted) return;
+    ease(shown, visible ? 1 : 0, visible ? inMs : outMs).start(({ finished }) => {
+      if (finished && !visible) setMounted(false);
+    });
+  }, [mounted, shown, visible, inMs, outMs]);
+  return { shown, mounted };
+}

@@ -2,12 +2,13 @@ import type { Source, Support } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { Text as Run, View } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { Button, Icon, makeStyles, Notice, NumberBadge, Sheet, space, Text } from '../../ui';
 import { plainText } from '../markdown/parse';
 import type { Evidence } from './context';
+import { SourceActionsContext } from './source-actions';
 import { checksMade, dateAndLicence, markPassage } from './wording';
 
 const CONTEXT_CHARS = 140;
@@ -70,6 +71,7 @@ interface Props {
 
 export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, onClose }: Props) {
   const styles = useStyles();
+  const actionsFor = use(SourceActionsContext);
   if (!source) {
     return (
       <Sheet visible={visible} onClose={onClose} title="No source for this">
@@ -108,6 +110,7 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, on
         trailingIcon={ArrowUpRight}
         onPress={() => openPage(source.url)}
       />
+      {actionsFor?.(source, onClose)}
     </Sheet>
   );
 }

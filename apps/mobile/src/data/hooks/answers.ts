@@ -48,6 +48,10 @@ export function useThread(id: string): string[] {
   return [...ids.slice(0, parent + 1), id];
 }
 
+export function useStreamingId(ids: string[]): string | undefined {
+  return useStore(useData().open.state, (all) => ids.find((id) => all[id]?.status === 'streaming'));
+}
+
 export function useIsSaved(id: string): boolean {
   return useStore(useData().bookmarks.ids, (ids) => ids.has(id));
 }

@@ -1,24 +1,52 @@
-import type { Answer } from '@visual-ai-answer/contract';
+import { hasContent, type Answer } from '@visual-ai-answer/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { answerInWords } from '../../blocks/words';
-import { Chip, copy, space } from '../../ui';
+import { Card, copy, Icon, IconButton, space, Text, Touchable } from '../../ui';
 import { ReportButton } from '../privacy/ReportButton';
 import { ReadAloud } from './ReadAloud';
+import { StepList } from './steps/StepList';
+import { counted } from './steps/wording';
 
 function withSources(answer: Answer): string {
   const sources = answer.sources.map(({ title, url }) => `${title}: ${url}`);
   return [answerInWords(answer), '', ...sources].join('\n').trim();
 }
 
-export function AnswerActions({ answer }: { answer: Answer }) {
+/** One quiet row under a finished answer. `children` are further buttons. */
+export function AnswerActions({ answer, children }: { answer: Answer; children?: ReactNode }) {
+  const [showsSteps, setShowsSteps] = useState(false);
+  const { id, blocks, steps = [] } = answer;
+  const isWritten = blocks.some(hasContent);
   return (
-    <View style={styles.actions}>
-      <ReadAloud wordsOf={() => answerInWords(answer)} />
-      <Chip icon={Copy} label="Copy" onPress={() => void copy(withSources(answer))} />
-      <ReportButton answerId={answer.id} />
+    <View>
+      <View style={styles.actions}>
+        {isWritten && <IconButton quiet icon={Copy} label="Copy" onPress={() => void copy(withSources(answer))} />}
+        {isWritten && <ReadAloud wordsOf={() => answerInWords(answer)} />}
+        {children}
+        {isWritten && <ReportButton answerId={id} />}
+        {steps.length > 0 && (
+          <Touchable aria-expanded={showsSteps} onPress={() => setShowsSteps(!showsSteps)} style={styles.steps}>
+            <Text variant="caption" color="muted">
+              {counted(steps.length, 'step')}
+            </Text>
+            <Icon icon={showsSteps ? ChevronUp : ChevronDown} size={15} color="muted" />
+          </Touchable>
+        )}
+      </View>
+      {showsSteps && (
+        <Card>
+          <StepList steps={steps} />
+        </Card>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.md },
+  steps: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: 'auto' },
+});

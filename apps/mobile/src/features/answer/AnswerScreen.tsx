@@ -2,25 +2,28 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useAnswer, useThread } from '../../data';
+import { useAnswer, useCurrentId, useStreamingId, useThread } from '../../data';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Button, EmptyState, Header, makeStyles, Screen, space, useReducedMotion, type ScrollHandle } from '../../ui';
 import { FollowUpBar } from './FollowUpBar';
-import { SourcesButton } from './SourcesButton';
+import { SourcesButton } from './sources/SourcesButton';
 import { Turn } from './Turn';
+import { useAskAgain } from './use-ask-again';
 
-function ThreadHeader({ id }: { id: string }) {
+function ThreadHeader({ id, onReplaced }: { id: string; onReplaced: (newId: string) => void }) {
   const answer = useAnswer(id);
+  const { refresh } = useAskAgain(id, onReplaced);
   return (
     <Header>
-      <SourcesButton sources={answer?.sources ?? []} />
+      {answer && <SourcesButton answer={answer} onAnswerAgain={answer.request.kind === 'ask' ? refresh : undefined} />}
     </Header>
   );
 }
 
-function ThreadFooter({ lastId, shownId }: { lastId: string; shownId: string }) {
-  const last = useAnswer(lastId);
-  return last ? <FollowUpBar answer={last} shownId={shownId} /> : null;
+/** Stop is for whichever turn is being written, and a follow-up waits for it. */
+function ThreadFooter({ ids, shownId }: { ids: string[]; shownId: string }) {
+  const answer = useAnswer(useStreamingId(ids) ?? ids.at(-1));
+  return answer ? <FollowUpBar answer={answer} shownId={shownId} /> : null;
 }
 
 /** How long earlier turns may take to load and find their heights. */
@@ -34,8 +37,9 @@ function Thread({ id }: { id: string }) {
   const navigation = useAppNavigation();
   const thread = useThread(id);
   const [opened] = useState(id);
+  const openedTurn = useCurrentId(opened);
   const [earlier, setEarlier] = useState(EARLIER_TURNS);
-  const folded = Math.max(0, thread.indexOf(thread.includes(opened) ? opened : id) - earlier);
+  const folded = Math.max(0, thread.indexOf(thread.includes(openedTurn) ? openedTurn : id) - earlier);
   const ids = thread.slice(folded);
   const still = useReducedMotion();
   const scroller = useRef<ScrollHandle>(null);
@@ -52,14 +56,17 @@ function Thread({ id }: { id: string }) {
   // The turn that was opened starts at the top, and one that was just asked scrolls there.
   const target = topOf(id);
   const alone = ids.length === 1 && id === opened;
+  const measured = id in heights;
   const placing = useRef<{ id: string; until: number; animated: boolean }>(undefined);
   useEffect(() => {
     if (placing.current?.id !== id) {
-      placing.current = { id, until: Date.now() + PLACING_MS, animated: !still && placing.current !== undefined };
+      placing.current = { id, until: Infinity, animated: !still && placing.current !== undefined };
     }
+    // A slow device may lay the turn out late, so the time counts from then.
+    if (measured) placing.current.until = Math.min(placing.current.until, Date.now() + PLACING_MS);
     const { until, animated } = placing.current;
     if (Date.now() < until && !alone) scroller.current?.scrollTo({ y: target && target + 1, animated });
-  }, [still, id, target, viewport, alone]);
+  }, [still, id, target, viewport, alone, measured]);
 
   function unfold() {
     placing.current = { id, until: 0, animated: false };
@@ -68,8 +75,8 @@ function Thread({ id }: { id: string }) {
 
   return (
     <Screen
-      header={<ThreadHeader id={shownId} />}
-      footer={<ThreadFooter lastId={lastId} shownId={shownId} />}
+      header={<ThreadHeader id={shownId} onReplaced={show} />}
+      footer={<ThreadFooter ids={ids} shownId={shownId} />}
       contentStyle={styles.content}
       scrollProps={{
         ref: scroller,
@@ -101,7 +108,7 @@ function Thread({ id }: { id: string }) {
 }
 
 export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>) {
-  const { id } = route.params;
+  const id = useCurrentId(route.params.id);
   if (useAnswer(id) !== null) return <Thread id={id} />;
   return (
     <Screen header={<Header title="Answer" />}>

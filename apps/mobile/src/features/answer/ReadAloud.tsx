@@ -3,7 +3,7 @@ import * as Speech from 'expo-speech';
 import Square from 'lucide-react-native/icons/square';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { useEffect, useState } from 'react';
-import { Chip, toast } from '../../ui';
+import { IconButton, toast } from '../../ui';
 
 interface Props {
   wordsOf: () => string;
@@ -41,7 +41,8 @@ export function ReadAloud({ wordsOf, language }: Props) {
   }, [words, language]);
 
   return (
-    <Chip
+    <IconButton
+      quiet
       icon={speaking ? Square : Volume}
       label={speaking ? 'Stop reading' : 'Read aloud'}
       onPress={() => setSpeaking(!speaking)}

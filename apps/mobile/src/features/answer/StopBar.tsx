@@ -1,24 +1,25 @@
-import type { Answer } from '@visual-ai-answer/contract';
+import { hasContent, type Answer } from '@visual-ai-answer/contract';
 import Square from 'lucide-react-native/icons/square';
 import { View } from 'react-native';
 import { useData } from '../../data';
-import { Icon, makeStyles, Pulse, radius, space, Text, Touchable, useTextScale } from '../../ui';
+import { Icon, makeStyles, radius, space, Text, Touchable, useTextScale } from '../../ui';
+import { BusyDot } from './steps/BusyDot';
+import { activityOf } from './steps/wording';
 
-function progressOf({ blocks, sources, stage }: Answer): string {
-  const writing = blocks.some((block) => block.type === 'text' && block.payload.text && !block.payload.quote);
-  if (writing) return 'Writing';
-  if (sources.length > 0) return 'Reading';
-  return stage === 'writing' ? 'Thinking' : 'Searching';
+function progressOf(answer: Answer): string {
+  const hasWords = answer.blocks.some((block) => block.type === 'text' && hasContent(block));
+  const usesTool = answer.steps?.some(({ status }) => status === 'running');
+  return !hasWords ? 'Answering' : usesTool ? activityOf(answer).verb : 'Writing';
 }
 
-/** Progress shows here rather than under the answer, where the growing text would push it along. */
+/** Once there are words, progress shows here rather than under the answer, where the growing text would push it along. */
 export function StopBar({ answer }: { answer: Answer }) {
   const styles = useStyles();
   const { answers } = useData();
   const roomForWords = useTextScale() < 1.5;
   return (
     <View style={styles.bar}>
-      <Pulse style={styles.dot} />
+      <BusyDot />
       <Text variant="control" color="muted" numberOfLines={1} style={styles.progress}>
         {roomForWords && progressOf(answer)}
       </Text>
@@ -44,7 +45,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accent },
   progress: { flex: 1 },
   stop: {
     flexDirection: 'row',

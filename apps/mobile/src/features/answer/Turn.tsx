@@ -1,51 +1,34 @@
-import { hasContent } from '@visual-ai-answer/contract';
+import type { RequestOf } from '@visual-ai-answer/contract';
 import { isToday } from 'date-fns/isToday';
-import { memo, useDeferredValue, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BlockList } from '../../blocks/BlockList';
-import { useAnswer, type LocalAnswer } from '../../data';
-import { Button, column, directionOf, Notice, space, Text, useTextScale } from '../../ui';
+import Globe from 'lucide-react-native/icons/globe';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SourceActionsContext, type SourceActions } from '../../blocks/citations/source-actions';
+import { useAnswer } from '../../data';
+import { Footnote, IconButton, space, Text } from '../../ui';
 import { dateOf, timeOf } from '../history/dates';
 import { AnswerActions } from './AnswerActions';
+import { AnswerBody } from './AnswerBody';
 import { AnswerStatus } from './AnswerStatus';
 import { CachedLine } from './CachedLine';
+import { EditQuestion } from './EditQuestion';
+import { Question } from './Question';
+import { SetbackNotice } from './SetbackNotice';
+import { BlockedSiteNotice, BlockSiteButton } from './sources/BlockSite';
 import { Suggestions } from './Suggestions';
+import { useAnnouncedEnd } from './use-announced-end';
+import { useAskAgain } from './use-ask-again';
 
-// For a phone of this width at the usual text size.
-const PHONE_WIDTH = 390;
-const TITLE_CHARS = 60;
-const FOLDED_CHARS = 160;
-
-/** A long question is set smaller and folded, so that the answer still starts on the first screen. */
-function Question({ text, first }: { text: string; first: boolean }) {
-  const [unfolded, setUnfolded] = useState(false);
-  const width = Math.min(useWindowDimensions().width, column.maxWidth);
-  const length = (text.length * useTextScale() * PHONE_WIDTH) / width;
-  const folded = length > FOLDED_CHARS && !unfolded;
+function Scope({ request: { sites = [], near } }: { request: RequestOf<'ask'> }) {
+  if (sites.length === 0 && !near) return null;
   return (
-    <View {...directionOf(text)}>
-      <Text
-        heading={first ? 1 : 2}
-        variant={length > TITLE_CHARS ? 'subtitle' : 'title'}
-        numberOfLines={folded ? 3 : undefined}
-      >
-        {text}
-      </Text>
-      {folded && (
-        <Button
-          variant="plain"
-          label="Show all"
-          aria-label="Show all of the question"
-          onPress={() => setUnfolded(true)}
-          style={styles.unfold}
-        />
-      )}
+    <View style={styles.scope}>
+      {sites.length > 0 && <Footnote icon={Globe} text={`Only ${sites.join(', ')}`} />}
+      {near ? <Footnote icon={MapPin} text={`Near ${near}`} /> : null}
     </View>
   );
-}
-
-function hasUnsourcedClaims({ sources, blocks }: LocalAnswer): boolean {
-  return sources.length > 0 && blocks.some(({ claims }) => claims?.some(({ support }) => support.length === 0));
 }
 
 interface Props {
@@ -58,11 +41,26 @@ interface Props {
 /** One question and its answer. It reads its own answer, so earlier turns rest while a new one streams. */
 export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
   const answer = useAnswer(id);
+  const { refresh, repeat } = useAskAgain(id, onReplaced);
   // What stands under a finished answer is drawn after its last words, not in one long task with them.
   const wasStreaming = useDeferredValue(answer?.status === 'streaming');
+  useAnnouncedEnd(answer?.request.kind === 'ask' ? answer : undefined);
   if (!answer) return null;
-  const { title, createdAt, cachedAt, status, blocks } = answer;
+  const { title, request, createdAt, cachedAt, status } = answer;
   const ended = status !== 'streaming' && !wasStreaming;
+
+  const sourceActions: SourceActions = (source, closeSheet) => (
+    <>
+      <BlockSiteButton source={source} />
+      <BlockedSiteNotice
+        source={source}
+        onAnswerAgain={() => {
+          closeSheet();
+          refresh();
+        }}
+      />
+    </>
+  );
   return (
     <View style={styles.turn}>
       {!(first && isToday(createdAt)) && (
@@ -71,15 +69,20 @@ export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
         </Text>
       )}
       <Question text={title} first={first} />
+      {request.kind === 'ask' && <Scope request={request} />}
       {cachedAt && <CachedLine id={id} cachedAt={cachedAt} onReplaced={onReplaced} />}
-      <BlockList answer={answer}>
-        {ended && hasUnsourcedClaims(answer) && (
-          <Notice tone="warning" message="Claims marked ? are unsourced: none of the sources was found to say them." />
-        )}
-        <AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />
-        {ended && blocks.some(hasContent) && <AnswerActions answer={answer} />}
-        {ended && last && <Suggestions title="Keep exploring" questions={answer.suggestions} parentId={id} />}
-      </BlockList>
+      {request.kind === 'ask' && <SetbackNotice answer={answer} onReplaced={onReplaced} />}
+      <SourceActionsContext value={request.kind === 'ask' ? sourceActions : undefined}>
+        <AnswerBody answer={answer} status={<AnswerStatus answer={answer} onReplaced={onReplaced} hideAge />}>
+          {ended && (
+            <AnswerActions answer={answer}>
+              {status === 'complete' && <IconButton quiet icon={RefreshCw} label="Another answer" onPress={refresh} />}
+              {request.kind === 'ask' && <EditQuestion request={request} onAsk={repeat} />}
+            </AnswerActions>
+          )}
+          {ended && last && <Suggestions title="Keep exploring" questions={answer.suggestions} parentId={id} />}
+        </AnswerBody>
+      </SourceActionsContext>
     </View>
   );
 });
@@ -87,5 +90,5 @@ export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
 const styles = StyleSheet.create({
   turn: { gap: space.md },
   date: { marginBottom: -space.sm },
-  unfold: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.md },
+  scope: { marginTop: -space.xs },
 });

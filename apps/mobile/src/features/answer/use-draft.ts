@@ -4,8 +4,8 @@ import { useStoredValue } from '../../data';
 const PAUSE_MS = 500;
 
 /** Unsent text, stored when typing pauses: a write for each key would stand in the way of the cache lookup. */
-export function useDraft(key: `draft:${string}`): [string, (text: string) => void] {
-  const [stored, store] = useStoredValue(key, '');
+export function useDraft(key: `draft:${string}`, initial = ''): [string, (text: string) => void] {
+  const [stored, store] = useStoredValue(key, initial);
   const [typed, setTyped] = useState<string>();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 

@@ -5,13 +5,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, IconButton, Input, makeStyles, radius, space, Text, textUnits } from '../../ui';
 import { sendOnEnter, useAskField } from '../answer/use-ask';
+import { ChosenSites } from '../sites/ChosenSites';
 
 const COUNT_FROM = limits.questionChars * 0.9;
 
 export function AskBar() {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const { text, setText, send, problem, offline } = useAskField('draft:ask');
+  const { text, setText, sites, setSites, send, problem, offline } = useAskField('draft:ask');
   return (
     <View style={[styles.bar, focused && styles.focused]}>
       <Input
@@ -26,6 +27,7 @@ export function AskBar() {
         style={styles.input}
       />
       <View style={styles.controls}>
+        <ChosenSites sites={sites} onChange={setSites} />
         {offline && <Icon icon={WifiOff} size={16} color="muted" />}
         <Text role="status" variant="caption" color={problem && !offline ? 'danger' : 'muted'} style={styles.status}>
           {problem}
@@ -63,7 +65,6 @@ const useStyles = makeStyles((colors) => ({
     gap: 6,
     padding: space.md,
     paddingTop: 0,
-    paddingLeft: space.lg,
   },
   status: { flex: 1 },
 }));

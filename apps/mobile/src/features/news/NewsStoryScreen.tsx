@@ -10,7 +10,7 @@ import { AnswerActions } from '../answer/AnswerActions';
 import { AnswerStatus } from '../answer/AnswerStatus';
 import { CachedLine } from '../answer/CachedLine';
 import { FollowUpBar } from '../answer/FollowUpBar';
-import { SourcesButton } from '../answer/SourcesButton';
+import { SourcesButton } from '../answer/sources/SourcesButton';
 import { Suggestions } from '../answer/Suggestions';
 import { StoryHeading, StorySkeleton } from './StoryHeading';
 
@@ -70,11 +70,7 @@ export function NewsStoryScreen({ route, navigation }: ScreenProps<'NewsStory'>)
   const gone = answer === null || (answer?.problem?.kind === 'refused' && answer.problem.status === 404);
   return (
     <Screen
-      header={
-        <Header title={begun ? undefined : 'News story'}>
-          <SourcesButton sources={answer?.sources ?? []} />
-        </Header>
-      }
+      header={<Header title={begun ? undefined : 'News story'}>{answer && <SourcesButton answer={answer} />}</Header>}
       footer={begun && <FollowUpBar answer={answer} />}
       contentStyle={styles.page}
       scrollProps={{ tabIndex: 0, keyboardDismissMode: 'interactive' }}

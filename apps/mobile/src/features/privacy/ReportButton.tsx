@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData } from '../../data';
-import { Button, Chip, Notice, Sheet, space, Text, toast } from '../../ui';
+import { Button, Chip, IconButton, Notice, Sheet, space, Text, toast } from '../../ui';
 
 export function ReportButton({ answerId }: { answerId: string }) {
   const { api } = useData();
@@ -23,7 +23,7 @@ export function ReportButton({ answerId }: { answerId: string }) {
   }
   return (
     <>
-      <Chip icon={Flag} label="Report" onPress={() => setOpen(true)} />
+      <IconButton quiet icon={Flag} label="Report" onPress={() => setOpen(true)} />
       <Sheet visible={open} onClose={() => setOpen(false)} title="What is wrong with this?">
         <View style={styles.reasons}>
           {(Object.keys(reportReasons) as ReportReason[]).map((name) => (

@@ -1,61 +1,59 @@
+import { limits } from '@visual-ai-answer/contract';
+import Ban from 'lucide-react-native/icons/ban';
 import Coins from 'lucide-react-native/icons/coins';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAppearance, useData, useUser, type Appearance } from '../../data';
-import { Chip, Icon, space, Text } from '../../ui';
 import { storing } from '../history/storing';
+import { SitesSheet } from '../sites/SitesSheet';
+import { ChoiceRow } from './ChoiceRow';
 import { CurrencyPicker } from './CurrencyPicker';
 import { Row, Section } from './Section';
+import { usePreferences } from './use-preferences';
 
 const appearances: Record<Appearance, string> = { system: 'System', light: 'Light', dark: 'Dark' };
-
-function AppearanceRow() {
-  const [appearance, setAppearance] = useAppearance();
-  return (
-    <View style={styles.appearance}>
-      <View style={styles.line}>
-        <Icon icon={SunMoon} size={20} color="accent" />
-        <Text>Appearance</Text>
-      </View>
-      <View role="group" aria-label="Appearance" style={styles.choices}>
-        {(Object.keys(appearances) as Appearance[]).map((choice) => (
-          <Chip
-            key={choice}
-            label={appearances[choice]}
-            selected={choice === appearance}
-            onPress={() => setAppearance(choice)}
-            style={styles.choice}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 export function PreferencesSection() {
   const { session } = useData();
   const { currency } = useUser();
-  const [picking, setPicking] = useState(false);
+  const [appearance, setAppearance] = useAppearance();
+  const [{ blockedSites = [] }, change] = usePreferences();
+  const [sheet, setSheet] = useState<'currency' | 'sites'>();
+  const close = () => setSheet(undefined);
   return (
     <>
       <Section title="Preferences">
-        <Row icon={Coins} label="Default currency" value={currency} onPress={() => setPicking(true)} />
-        <AppearanceRow />
+        <Row icon={Coins} label="Default currency" value={currency} onPress={() => setSheet('currency')} />
+        <Row
+          icon={Ban}
+          label="Blocked sites"
+          value={String(blockedSites.length || 'None')}
+          onPress={() => setSheet('sites')}
+        />
+        <ChoiceRow
+          icon={SunMoon}
+          label="Appearance"
+          choices={appearances}
+          chosen={appearance}
+          onChoose={setAppearance}
+        />
       </Section>
       <CurrencyPicker
-        visible={picking}
-        onClose={() => setPicking(false)}
+        visible={sheet === 'currency'}
+        onClose={close}
         selected={currency}
         onSelect={(code) => storing(session.setCurrency(code))}
+      />
+      <SitesSheet
+        visible={sheet === 'sites'}
+        onClose={close}
+        title="Blocked sites"
+        purpose="Searches for your answers leave out these sites and their subdomains."
+        sites={blockedSites}
+        limit={limits.blockedSites}
+        onAdd={(block) => change({ block })}
+        onRemove={(site) => change({ unblock: [site] })}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  appearance: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 14, paddingBottom: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  choice: { flexGrow: 1 },
-});

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Card, Divider, Icon, space, Text, Touchable, useColors, type Glyph } from '../../ui';
+import { Card, Divider, Footnote, Icon, space, Text, Touchable, useColors, type Glyph } from '../../ui';
 
 /** A titled card of settings rows. */
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+export function Section({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
       <Text heading={2} variant="control" weight="semibold" color="muted">
@@ -18,6 +18,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
           </Fragment>
         ))}
       </Card>
+      {note ? <Footnote text={note} /> : null}
     </View>
   );
 }
@@ -40,7 +41,7 @@ export function Row({ icon, label, value, danger, busy, onPress }: RowProps) {
       <View style={styles.words}>
         <Text color={danger ? 'danger' : 'ink'}>{label}</Text>
         {value ? (
-          <Text variant="callout" color="muted">
+          <Text variant="callout" color="muted" numberOfLines={2} style={styles.value}>
             {value}
           </Text>
         ) : null}
@@ -69,4 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  value: { maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSyncOnFocus, useUser } from '../../data';
 import { Card, Header, Icon, makeStyles, radius, Screen, space, Text } from '../../ui';
 import { PrivacySection } from '../privacy/PrivacySection';
+import { AboutMeSection } from './AboutMeSection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PreferencesSection } from './PreferencesSection';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
     <Screen header={<Header large title="Settings" />}>
       <SyncNotice />
       <Identity />
+      <AboutMeSection />
       <PreferencesSection />
       <DataSection />
       <PrivacySection />

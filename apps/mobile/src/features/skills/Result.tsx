@@ -87,5 +87,5 @@ export function Result({ answer, request, result, onReplaced, onMore, onLayout }
 const styles = StyleSheet.create({
   result: { gap: space.md },
   waiting: { gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  actions: { flexDirection: 'row', marginLeft: -space.md },
 });

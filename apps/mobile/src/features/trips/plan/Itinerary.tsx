@@ -9,7 +9,7 @@ import type { LocalAnswer } from '../../../data';
 import { openFile } from '../../../platform/sharing';
 import { Button, Chip, Header, Notice, Screen, space, Text, toast, useTextScale, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
-import { SourcesButton } from '../../answer/SourcesButton';
+import { SourcesButton } from '../../answer/sources/SourcesButton';
 import { ReportButton } from '../../privacy/ReportButton';
 import { BookmarkButton } from '../../saved/BookmarkButton';
 import { CurrencyPicker } from '../../settings/CurrencyPicker';
@@ -74,7 +74,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
       </Text>
       <View style={styles.more}>
         <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
-        <SourcesButton sources={answer.sources} />
+        <SourcesButton answer={answer} />
         <ReportButton answerId={answer.id} />
       </View>
       <AnswerStatus answer={answer} onReplaced={onReplaced} />

@@ -2,7 +2,7 @@ import { foundPlaceSchema, type FoundPlace } from '@visual-ai-answer/contract';
 import { useEffect, useState } from 'react';
 import { useData, type Result } from '../../../data';
 import type { Api } from '../../../data/api/client';
-import { locateDevice } from '../../../platform/location';
+import { nearestTown } from '../../../data/nearest-town';
 import { entryOf, type PlaceEntry } from './draft';
 
 const TYPING_PAUSE_MS = 120;
@@ -47,14 +47,7 @@ export async function resolveEntry(api: Api, entry: PlaceEntry, whenEmpty: strin
   return found.value[0] ? { entry: entryOf(found.value[0]) } : { problem: NO_SUCH_PLACE };
 }
 
-const TYPE_INSTEAD = 'Type where you start instead.';
-
 export async function entryForDevice(api: Api): Promise<Outcome> {
-  const point = await locateDevice();
-  if (point === 'refused') return { problem: `Location access is off. ${TYPE_INSTEAD}` };
-  if (point === 'unavailable') return { problem: `Your location could not be found. ${TYPE_INSTEAD}` };
-  // To about a kilometre: the server need not learn the street.
-  const query = { lat: point.lat.toFixed(2), lon: point.lon.toFixed(2) };
-  const nearest = await api.request('/places/nearest', { query, schema: foundPlaceSchema });
+  const nearest = await nearestTown(api, 'Type where you start instead.');
   return nearest.ok ? { entry: entryOf(nearest.value) } : { problem: nearest.failure.message };
 }

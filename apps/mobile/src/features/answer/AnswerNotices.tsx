@@ -1,0 +1,40 @@
+import { hasContent, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ComponentProps } from 'react';
+import { Footnote, Notice } from '../../ui';
+import { LocationOffer } from './LocationOffer';
+
+/** Any other code, known or not, is a plain notice with its message. */
+const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'icon' | 'tone'>>> = {
+  'no-model': { icon: Search },
+  'source-failed': { icon: CloudOff },
+  'link-unread': { icon: Unlink, tone: 'warning' },
+  unchecked: { icon: Clock, tone: 'warning' },
+};
+
+/**
+ * No AI wrote a computed card, search results or the help that opens an emergency. A follow-up that looked nothing up,
+ * such as "shorter", was in no need of sources.
+ */
+export function lacksSources({ request, sources, steps, blocks, notices }: Answer): boolean {
+  if (request.kind !== 'ask' || sources.length > 0 || (request.parentId && !steps?.length)) return false;
+  const afterHelp = blocks.slice(blocks.findIndex(({ type }) => type === 'help') + 1);
+  return !notices.some(({ code }) => code === 'computed' || code === 'no-model') && afterHelp.some(hasContent);
+}
+
+export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (town: string) => void }) {
+  return (
+    <>
+      {answer.notices.map(({ code, message }) => {
+        if (code === 'needs-location') return <LocationOffer key={code} onChosen={onTown} />;
+        if (code === 'computed') return <Footnote key={code} text={message} />;
+        return <Notice key={code} message={message} {...looks[code]} />;
+      })}
+      {lacksSources(answer) && <Footnote icon={Sparkles} text="Written by AI, no sources found" />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Answer } from '@visual-ai-answer/contract';
+import { View } from 'react-native';
+import { makeStyles, space, Text, textUnits } from '../../../ui';
+import { BusyDot } from './BusyDot';
+import { activityOf } from './wording';
+
+export const LIVE_LINE_HEIGHT = 36;
+
+/** Stands where the first word will, so that it leaves no gap and moves nothing when it goes. */
+export function LiveStep({ answer }: { answer: Answer }) {
+  const styles = useStyles();
+  const { verb, object } = activityOf(answer);
+  return (
+    <View role="progressbar" aria-label={[verb, object].join(' ').trim()} accessible style={styles.line}>
+      <BusyDot />
+      <Text variant="control" weight="regular" color="muted" numberOfLines={1} style={styles.words}>
+        <Text variant="control">{verb}</Text> {object}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  line: {
+    height: textUnits(LIVE_LINE_HEIGHT),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingBottom: space.sm,
+  },
+  words: { flex: 1 },
+}));
