@@ -27,17 +27,19 @@ const magnitudes = [
   [1e3, 'k'],
 ] as const;
 
+const valuesOf = ({ series }: Chart) => series.flatMap(({ values }) => values).filter((value) => value !== null);
+
 function tickLabel(value: number, step: number): string {
   const [size, suffix] = (step >= 1e3 && magnitudes.find(([least]) => Math.abs(value) >= least)) || [1, ''];
   return `${Number((value / size).toPrecision(10))}${suffix}`.replace('-', '−');
 }
 
 /** An axis of round steps. Shares run from 0 at its low end to 1. Bars always start at zero; a line says when it does not. */
-export function valueAxis({ kind, series }: Chart) {
-  const values = series.flatMap((each) => each.values).filter((value) => value !== null);
+export function valueAxis(chart: Chart) {
+  const values = valuesOf(chart);
   const [least, most] = [Math.min(...values), Math.max(...values)];
-  const isCut = kind === 'line' && least < most && least > most * (1 - NARROW_RANGE);
-  const [from, to] = isCut && least > 0 ? [least, most] : [Math.min(least, 0), Math.max(most, 0)];
+  const isCut = chart.kind === 'line' && least < most && least > most * (1 - NARROW_RANGE);
+  const [from, to] = isCut ? [least, most] : [Math.min(least, 0), Math.max(most, 0)];
   const rough = (to - from || 1) / INTERVALS;
   const power = 10 ** Math.floor(Math.log10(rough));
   const step = power * ([1, 2, 2.5, 5].find((factor) => factor * power >= rough) ?? 10);
@@ -54,33 +56,9 @@ export function valueAxis({ kind, series }: Chart) {
   };
 }
 
-/** A line's rows from left to right, each with its true share of the way. */
-export function rowPlaces({ positions = [] }: Chart): { row: number; share: number }[] {
-  const [first, last] = [Math.min(...positions), Math.max(...positions)];
-  return positions
-    .map((position, row) => ({ row, share: (position - first) / (last - first || 1) }))
-    .sort((a, b) => a.share - b.share);
-}
-
-/** The places that have room for a label of this share of the width. The two ends come first. */
-export function labelledPlaces<Place extends { share: number }>(places: Place[], room: number): Place[] {
-  let free = 0;
-  return places.filter(({ share }, index) => {
-    // The labels at the ends lie wholly inside the chart, and the others are centred on their points.
-    const fits = index === 0 || index === places.length - 1 || (share - room / 2 >= free && share + 1.5 * room <= 1);
-    if (fits) free = index === 0 ? room : share + room / 2;
-    return fits;
-  });
-}
-
-/** A series as SVG paths. The line breaks at a gap, and its area reaches to `floor`. */
-export function linePaths(points: ({ x: number; y: number } | undefined)[], floor: number) {
-  let [line, area] = ['', ''];
-  for (const [index, point] of points.entries()) {
-    if (!point) continue;
-    const [x, y] = [point.x.toFixed(1), point.y.toFixed(1)];
-    line += `${points[index - 1] ? 'L' : 'M'}${x} ${y}`;
-    area += `${points[index - 1] ? '' : `M${x} ${floor}`}L${x} ${y}${points[index + 1] ? '' : `V${floor}Z`}`;
-  }
-  return { line, area };
+/** Where a value's bar lies in its track. The track spans zero and all the values. */
+export function barSpanner(chart: Chart): (value: number) => { x: string; width: string } {
+  const [least, most] = [Math.min(0, ...valuesOf(chart)), Math.max(0, ...valuesOf(chart))];
+  const percent = (length: number) => `${((100 * length) / (most - least || 1)).toFixed(2)}%`;
+  return (value) => ({ x: percent(Math.min(value, 0) - least), width: percent(Math.abs(value)) });
 }

@@ -9,6 +9,7 @@ export * from './currencies.ts';
 export * from './events.ts';
 export * from './forecast.ts';
 export * from './limits.ts';
+export * from './line-layout.ts';
 export * from './markdown/index.ts';
 export * from './money.ts';
 export * from './news.ts';

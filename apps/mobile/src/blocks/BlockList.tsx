@@ -54,6 +54,7 @@ export function BlockList({ answer, blocks, children }: Props) {
     block,
     growing,
     checking: checked && block.type === 'text' && !block.claims,
+    storageKey: `draft:block:${answer.id}:${block.id}:${answer.threadId}`,
     sources: answer.sources,
     open: answer.request.kind === 'skill' ? undefined : show,
   });
@@ -67,7 +68,7 @@ export function BlockList({ answer, blocks, children }: Props) {
         </OpeningSlot>
       )}
       {rest.slice(0, pastFirstFrame ? count : FIRST_FRAME_BLOCKS).map((block, index) => {
-        const props = propsOf(block, streaming && block === rest.at(-1) && block.type === 'text');
+        const props = propsOf(block, streaming && (block.growing ?? (block === rest.at(-1) && block.type === 'text')));
         if (!live) return <BlockView key={block.id} {...props} />;
         return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
       })}

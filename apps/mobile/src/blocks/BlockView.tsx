@@ -11,6 +11,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directionOf, ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
+import { BlockContext } from './context';
 import { Inline } from './markdown/Inline';
 import { sectionGlyph } from './section-icons';
 import { BlockBody } from './views';
@@ -29,6 +30,7 @@ interface Props {
   block: Block;
   growing: boolean;
   checking: boolean;
+  storageKey: string;
   sources: Source[];
   /** Left out where text cites nothing, as in a skill's output. */
   open?: Citing['open'];
@@ -65,14 +67,16 @@ const unshown = () => (
 
 // Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
 export const BlockView = memo(function BlockView(props: Props) {
-  const { block, sources, open, checking } = props;
-  const { claims } = block;
+  const { block, sources, open, checking, growing, storageKey } = props;
+  const { claims, formulas, highlights } = block;
   const quoted = block.type === 'text' && block.payload.quote;
   const citing = open && { sources, claims, quoted, checking, open };
   return (
     <ErrorBoundary resetKey={block} fallback={unshown}>
       <CitingContext value={citing}>
-        <Section {...props} />
+        <BlockContext value={{ formulas, highlights, growing, storageKey }}>
+          <Section {...props} />
+        </BlockContext>
       </CitingContext>
     </ErrorBoundary>
   );

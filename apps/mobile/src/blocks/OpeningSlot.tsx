@@ -12,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Until the opening is written, this only ever grows: a long lead quote leaves its room to the answer. */
+/** Until the opening is written, this only ever grows. */
 export function OpeningSlot({ written, propped, children }: Props) {
   const [{ tallest, height }, setSize] = useState({ tallest: 0, height: 0 });
   const keepsRoom = !written || (propped && tallest - height <= SPARE_ROOM);

@@ -6,6 +6,8 @@ const PATIENCE_MS = 800;
 /** Blocks that have stood this long under an unwritten opening have been seen there, and should stay. */
 const SETTLED_MS = 500;
 
+const writtenTypes: Block['type'][] = ['text', 'steps', 'timeline', 'comparison'];
+
 /**
  * The opening paragraph grows above pictures that arrive before it. They wait until it is written, so that it does not
  * push them down the screen; a slow model forfeits that, and its opening gets a few lines of room instead.
@@ -15,20 +17,20 @@ export function useOpening(answer: Answer, blocks: Block[]) {
   const rest = (first ? blocks.slice(1) : blocks).filter(hasContent);
   const streaming = answer.status === 'streaming';
 
-  // A lead quote stays until the model's first word, even when the server clears it earlier.
-  const [quote, setQuote] = useState<Block>();
-  if (first?.payload.quote && first !== quote) setQuote(first);
-  const opening = first && hasContent(first) ? first : streaming ? quote : undefined;
+  const opening = first && hasContent(first) ? first : undefined;
 
-  const begun = first !== undefined && hasContent(first) && !first.payload.quote;
-  const movedOn = begun && (first.claims !== undefined || rest.some(({ type }) => type === 'text'));
+  // A reply may start with a list or a table, and then has no opening to wait for.
+  const hasLaterWords = rest.some(({ type }) => writtenTypes.includes(type));
+  const movedOn = opening
+    ? opening.claims !== undefined || hasLaterWords
+    : hasLaterWords && answer.request.kind === 'ask';
   const written = !streaming || movedOn || (!first && rest.length > 0);
 
   const urgent = answer.request.kind !== 'ask' || rest.some(({ type }) => type === 'help');
   const [released, setReleased] = useState(written || urgent);
   if (!released && (written || urgent)) setReleased(true);
 
-  const progress = begun ? first.payload.text.length : 0;
+  const progress = opening?.payload.text.length ?? 0;
   useEffect(() => {
     if (released) return;
     const timer = setTimeout(() => setReleased(true), PATIENCE_MS);

@@ -1,6 +1,5 @@
-import { definitionOf, linesOf, partsOf, type Answer, type BlockPart } from '@visual-ai-answer/contract';
+import { definitionOf, linesOf, partsOf, plainText, type Answer, type BlockPart } from '@visual-ai-answer/contract';
 import { readableMoment } from './citations/wording';
-import { plainText } from './markdown/parse';
 
 /** Addresses and timestamps are not for the ear. */
 function spokenLines(part: BlockPart): string[] {
@@ -14,8 +13,8 @@ function spokenLines(part: BlockPart): string[] {
 export function answerInWords({ blocks, request }: Answer): string {
   return blocks
     .map((block) => {
-      const text = plainText(partsOf(block).flatMap(spokenLines).join('\n'), request.kind !== 'skill');
-      return text && [block.title ?? definitionOf(block).heading, text].filter(Boolean).join('\n');
+      const text = plainText(partsOf(block).flatMap(spokenLines).join('\n'), { cited: request.kind !== 'skill' });
+      return [block.title ?? (text && definitionOf(block).heading), text].filter(Boolean).join('\n');
     })
     .filter(Boolean)
     .join('\n\n');

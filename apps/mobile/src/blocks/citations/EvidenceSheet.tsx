@@ -6,7 +6,7 @@ import { use, useState } from 'react';
 import { Text as Run, View } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { Button, Icon, makeStyles, Notice, NumberBadge, Sheet, space, Text } from '../../ui';
-import { plainText } from '../markdown/parse';
+import { plainText } from '@visual-ai-answer/contract';
 import type { Evidence } from './context';
 import { SourceActionsContext } from './source-actions';
 import { checksMade, dateAndLicence, markPassage } from './wording';

@@ -1,25 +1,18 @@
+import { plainInline } from '@visual-ai-answer/contract';
 import { use } from 'react';
-import { Platform, StyleSheet, Text as Run } from 'react-native';
-import { faces, Text, type TextProps } from '../../ui';
+import { Platform } from 'react-native';
+import { Text, type TextProps } from '../../ui';
 import { CitingContext, type Citing } from '../citations/context';
 import { PendingSuperscript, Superscript } from '../citations/Superscript';
 import { evidenceName } from '../citations/wording';
+import { InlineFormula } from './Formula';
 import { piecesOf, type Piece } from './pieces';
-
-const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
+import { Words } from './Words';
 
 function drawn(piece: Piece) {
   if (piece.kind === 'pending') return <PendingSuperscript key={piece.id} />;
   if (piece.kind === 'superscript') return <Superscript key={piece.id} {...piece} />;
-  // A figure stays on the line of its unit.
-  const words = piece.text.replace(beforeUnit, '$1\u00a0');
-  const style = piece.code ? styles.code : piece.bold ? styles.bold : piece.italic && styles.italic;
-  if (!style) return words;
-  return (
-    <Run key={piece.id} style={style}>
-      {words}
-    </Run>
-  );
+  return piece.kind === 'math' ? <InlineFormula key={piece.id} {...piece} /> : <Words key={piece.id} {...piece} />;
 }
 
 /** VoiceOver cannot reach a view inside a text, so the text offers its superscripts as actions. */
@@ -42,11 +35,11 @@ function voiceOverActions(pieces: Piece[], citing?: Citing): TextProps | undefin
 export function Inline({ text, ...props }: TextProps & { text: string }) {
   const citing = use(CitingContext);
   const pieces = piecesOf(text, citing);
+  // A phone's screen reader passes over a drawing inside a text.
+  const isDrawn = Platform.OS !== 'web' && pieces.some(({ kind }) => kind === 'math');
   return (
-    <Text {...voiceOverActions(pieces, citing)} {...props}>
+    <Text aria-label={isDrawn ? plainInline(text) : undefined} {...voiceOverActions(pieces, citing)} {...props}>
       {pieces.map(drawn)}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ bold: faces.semibold, italic: faces.italic, code: faces.mono });

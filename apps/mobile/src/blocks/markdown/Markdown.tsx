@@ -1,77 +1,80 @@
+import { parseMarkdown, tablePart, type MarkdownNode } from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { faces, makeStyles, radius, space, Text, type TextVariant } from '../../ui';
+import { Divider, makeStyles, space, Text, type TextProps } from '../../ui';
+import { Table } from '../parts/Table';
+import { Code } from './Code';
+import { DisplayFormula } from './Formula';
 import { Inline } from './Inline';
-import { mendTail, parseLines, type Line } from './parse';
+import { mendTail } from './mend-tail';
 
-// Its props are plain values, so the lines above a growing one are not drawn again.
-const MarkdownLine = memo(function MarkdownLine(props: Line & { variant: TextVariant }) {
-  const { kind, text, marker, nested, variant } = props;
+type Look = Pick<TextProps, 'variant' | 'color'>;
+
+// Its props are plain values, so the paragraphs above a growing one are not drawn again.
+const Paragraph = memo(Inline);
+
+function Nodes({ nodes, ...look }: Look & { nodes: MarkdownNode[] }) {
   const styles = useStyles();
-  switch (kind) {
-    case 'heading':
-      return <Inline text={text} variant="heading" heading={2} style={styles.heading} />;
-    case 'item':
-      return (
-        <View style={[styles.item, nested && styles.nested]}>
-          <Text variant={variant} color="accent" style={styles.marker}>
-            {marker}
-          </Text>
-          <Inline text={text} variant={variant} style={styles.fill} />
-        </View>
-      );
-    case 'quote':
-      return <Inline text={text} variant="passage" style={styles.quote} />;
-    case 'code':
-      return (
-        <Text selectable variant="caption" style={styles.code}>
-          {text}
-        </Text>
-      );
-    case 'row':
-      return (
-        <View style={styles.row}>
-          {text
-            .trim()
-            .replace(/^\||\|$/g, '')
-            .split('|')
-            .map((cell, index) => (
-              <Inline key={index} text={cell.trim()} variant="callout" style={styles.fill} />
+  return nodes.map((node, index) => {
+    switch (node.kind) {
+      case 'paragraph':
+        return <Paragraph key={index} text={node.text} {...look} />;
+      case 'heading':
+        return <Inline key={index} text={node.text} variant="heading" heading={2} style={styles.heading} />;
+      case 'list':
+        return (
+          <View key={index} role="list" style={styles.list}>
+            {node.items.map((item, place) => (
+              <View key={place} role="listitem" style={styles.item}>
+                <Text variant={look.variant} color="accent" aria-hidden={item.marker === '•'} style={styles.marker}>
+                  {item.marker}
+                </Text>
+                <View style={[styles.list, styles.fill]}>
+                  <Nodes nodes={item.nodes} {...look} />
+                </View>
+              </View>
             ))}
-        </View>
-      );
-    case 'paragraph':
-      return <Inline text={text} variant={variant} />;
-  }
-});
+          </View>
+        );
+      case 'quote':
+        return (
+          <View key={index} style={[styles.nodes, styles.quote]}>
+            <Nodes nodes={node.nodes} variant="passage" />
+          </View>
+        );
+      case 'table':
+        return <Table key={index} {...tablePart(node.header, node.rows)} name="Table" />;
+      case 'code':
+        return <Code key={index} {...node} />;
+      case 'math':
+        return <DisplayFormula key={index} {...node} />;
+      case 'rule':
+        return <Divider key={index} />;
+    }
+  });
+}
 
-interface Props {
+interface Props extends Look {
   text: string;
-  variant?: TextVariant;
   /** More text is on its way, so markup that is still open at the end is hidden. */
   growing?: boolean;
 }
 
-/** Never draws a link or loads a picture, whatever the text says. */
-export function Markdown({ text, variant = 'body', growing }: Props) {
-  const styles = useStyles();
+/** Links only to the answer's sources and loads no picture, whatever the text says. */
+export function Markdown({ text, growing, ...look }: Props) {
   return (
-    <View style={styles.lines}>
-      {parseLines(growing ? mendTail(text) : text).map((line, index) => (
-        <MarkdownLine key={index} {...line} variant={variant} />
-      ))}
+    <View style={useStyles().nodes}>
+      <Nodes nodes={parseMarkdown(growing ? mendTail(text) : text)} {...look} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  lines: { gap: 10 },
+  nodes: { gap: 10 },
   heading: { marginTop: space.xs },
+  list: { gap: space.sm },
   item: { flexDirection: 'row', gap: 6 },
-  nested: { paddingStart: space.gutter },
   marker: { minWidth: 14 },
   fill: { flex: 1 },
   quote: { paddingStart: 14, borderStartWidth: 3, borderColor: colors.accent },
-  code: { ...faces.mono, padding: space.md, borderRadius: radius.sm, backgroundColor: colors.skeleton },
-  row: { flexDirection: 'row', gap: space.md, paddingBottom: 10, borderBottomWidth: 1, borderColor: colors.line },
 }));

@@ -1,10 +1,9 @@
-import type { Claim } from '@visual-ai-answer/contract';
+import { parseInline, withRaisedCitations, type Claim, type Span } from '@visual-ai-answer/contract';
 import type { Citing, Evidence } from '../citations/context';
 import { placeClaims, uncitedSentenceEnds } from '../citations/place-claims';
-import { parseInline, type Marks, type Span } from './parse';
 
 type Content =
-  | ({ kind: 'words'; text: string } & Marks)
+  | Exclude<Span, { kind: 'citation' }>
   | ({ kind: 'superscript'; follows?: boolean } & Evidence)
   /** The room of a superscript whose sentence is still to be checked. */
   | { kind: 'pending' };
@@ -15,7 +14,7 @@ export type Piece = Content & { id: number | string };
 /** Cuts runs of words at these offsets, so that a mark can stand there. */
 function cutAt(spans: Span[], offsets: number[]): Span[] {
   return spans.flatMap((span): Span[] => {
-    if (!('text' in span)) return [span];
+    if (span.kind !== 'words') return [span];
     const inside = offsets.map((at) => at - span.start).filter((at) => at > 0 && at < span.text.length);
     const starts = [0, ...inside.sort((a, b) => a - b)];
     return starts.map((at, index) => ({
@@ -33,7 +32,7 @@ export function piecesOf(text: string, citing?: Citing): Piece[] {
     ? uncitedSentenceEnds(text).map((end) => ({ end }))
     : claims.filter(({ claim }) => claim.support.length === 0);
   const spans = cutAt(
-    parseInline(text, Boolean(citing)),
+    withRaisedCitations(parseInline(text, { cited: Boolean(citing), sources: citing?.sources })),
     unsourced.map(({ end }) => end),
   );
 
@@ -42,10 +41,13 @@ export function piecesOf(text: string, citing?: Citing): Piece[] {
     const marks = unsourced
       .filter(({ end }) => span.start < end && end <= next)
       .map(({ claim, end }): Piece => ({ id: `mark${end}`, kind: claim ? 'superscript' : 'pending', claim }));
-    if ('text' in span) return [{ id: index, kind: 'words', ...span }, ...marks];
-    const source = citing?.sources.find(({ n }) => n === span.cites);
+    if (span.kind !== 'citation') return [{ id: index, ...span }, ...marks];
+    const source = citing?.sources.find(({ n }) => n === span.n);
     if (!source) return marks;
     const claim = claims.find(({ start, end }) => start <= span.start && span.start < end)?.claim;
-    return [{ id: index, kind: 'superscript', source, claim, follows: 'cites' in (spans[index - 1] ?? {}) }, ...marks];
+    return [
+      { id: index, kind: 'superscript', source, claim, follows: spans[index - 1]?.kind === 'citation' },
+      ...marks,
+    ];
   });
 }

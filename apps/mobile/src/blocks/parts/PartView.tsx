@@ -2,6 +2,7 @@ import type { BlockPart } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { openPage } from '../../platform/browser';
 import { Button } from '../../ui';
+import { ChartCard } from '../chart/ChartCard';
 import { Markdown } from '../markdown/Markdown';
 import { Facts } from './Facts';
 import { Photo } from './Photo';
@@ -20,6 +21,7 @@ export function PartView({ part, title }: { part: BlockPart; title?: string }) {
     case 'timeline':
       return <Timeline {...part} />;
     case 'table':
+      if (part.chart) return <ChartCard {...part} chart={part.chart} name={title ?? 'Chart'} />;
       return <Table {...part} name={title ?? 'Comparison'} />;
     case 'steps':
       return <Steps {...part} />;

@@ -19,6 +19,7 @@ function Credit({ block }: Pick<BlockProps<'text'>, 'block'>) {
 export function TextBlock({ block, growing }: BlockProps<'text'>) {
   const { text, quote } = block.payload;
   const opens = block.id === openingBlockId;
+  if (!text) return null;
   if (quote && !opens) {
     return (
       <Card style={styles.quote}>
@@ -27,10 +28,9 @@ export function TextBlock({ block, growing }: BlockProps<'text'>) {
       </Card>
     );
   }
-  // A lead quote is set like the answer that will take its place, so that nothing jumps.
   return (
     <View style={styles.block}>
-      <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing && !quote} />
+      <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing} />
       {quote && <Credit block={block} />}
     </View>
   );

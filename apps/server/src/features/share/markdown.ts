@@ -1,44 +1,71 @@
-import { type Outline } from '@visual-ai-answer/contract';
-import { Marked } from 'marked';
-import { Html, html } from '../../base/http/html.ts';
-
-// Text from a model or a source can format itself, but never add a tag, a link or a picture.
-const marked = new Marked({
-  breaks: true,
-  tokenizer: { html: () => undefined, tag: () => undefined, def: () => undefined, url: () => undefined },
-  renderer: {
-    link({ tokens }) {
-      return this.parser.parseInline(tokens);
-    },
-    image: ({ text }) => html`${text}`.markup,
-    code: ({ text }) => html`<pre>${text}</pre>`.markup,
-    checkbox: ({ checked }) => (checked ? '☑ ' : '☐ '),
-    heading({ tokens }) {
-      return `<h2>${this.parser.parseInline(tokens)}</h2>`;
-    },
-  },
-});
+import {
+  parseInline,
+  parseMarkdown,
+  tablePart,
+  withRaisedCitations,
+  type MarkdownNode,
+  type Outline,
+  type Span,
+} from '@visual-ai-answer/contract';
+import { html, type Html } from '../../base/http/html.ts';
+import { outsideLink } from './parts.ts';
+import { tableHtml } from './table.ts';
+import { codeHtml, formulaDrawer } from './typeset.ts';
 
 export type Markdown = ReturnType<typeof markdownOf>;
 
-/** Renders the outline's texts. A citation becomes a link to its source, or nothing when there is no such source. */
-export function markdownOf({ sources, cited, plain }: Outline) {
-  const citation = / ?\[(\d{1,3})\]/g;
+/** Renders the outline's texts. They can format themselves, but add no tag, no picture, and no link but to a source. */
+export function markdownOf(outline: Outline) {
+  const formulaHtml = formulaDrawer(outline);
 
-  function withCitations(markup: string): Html {
-    if (!cited) return new Html(markup);
-    return new Html(
-      markup.replace(citation, (_, n: string) =>
-        sources.some((source) => source.n === Number(n))
-          ? html`<a class="cite" href="#source-${n}" aria-label="Source ${n}">${n}</a>`.markup
-          : '',
-      ),
-    );
+  function spanHtml(span: Span): Html | false {
+    if (span.kind === 'math') return formulaHtml(span);
+    if (span.kind === 'citation') {
+      const { n } = span;
+      const isListed = outline.sources.some((source) => source.n === n);
+      return isListed && html`<a class="cite" href="#source-${n}" aria-label="Source ${n}">${n}</a>`;
+    }
+    let words = span.href
+      ? outsideLink(span.href, span.text)
+      : html`${span.text.split('\n').map((line, at) => [at > 0 && html`<br />`, line])}`;
+    if (span.kind === 'code') words = html`<code>${words}</code>`;
+    if (span.struck) words = html`<s>${words}</s>`;
+    if (span.italic) words = html`<em>${words}</em>`;
+    return span.bold ? html`<strong>${words}</strong>` : words;
   }
 
-  return {
-    block: (text: string) =>
-      plain ? html`<p class="plain">${text}</p>` : withCitations(marked.parse(text, { async: false })),
-    inline: (text: string) => withCitations(marked.parseInline(text, { async: false })),
-  };
+  const inline = (text: string): Html => html`${withRaisedCitations(parseInline(text, outline)).map(spanHtml)}`;
+
+  function nodeHtml(node: MarkdownNode): Html {
+    switch (node.kind) {
+      case 'paragraph':
+        return html`<p>${inline(node.text)}</p>`;
+      case 'heading':
+        return html`<h2>${inline(node.text)}</h2>`;
+      case 'list':
+        return html`<ul class="list">
+          ${node.items.map(
+            ({ marker, nodes }) =>
+              html`<li>
+                <span>${marker}</span>
+                <div>${nodes.map(nodeHtml)}</div>
+              </li>`,
+          )}
+        </ul>`;
+      case 'quote':
+        return html`<blockquote>${node.nodes.map(nodeHtml)}</blockquote>`;
+      case 'table':
+        return tableHtml(tablePart(node.header, node.rows), inline);
+      case 'code':
+        return codeHtml(node.code, outline);
+      case 'math':
+        return html`<div class="display" tabindex="0">${formulaHtml(node)}</div>`;
+      case 'rule':
+        return html`<hr />`;
+    }
+  }
+
+  const block = (text: string) =>
+    outline.plain ? html`<p class="plain">${text}</p>` : html`${parseMarkdown(text).map(nodeHtml)}`;
+  return { block, inline };
 }

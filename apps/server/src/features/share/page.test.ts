@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { newAnswer, type Answer, type Block } from '@visual-ai-answer/contract';
+import { formulaKey, newAnswer, type Answer, type Block } from '@visual-ai-answer/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { answerPage } from './page.ts';
@@ -18,7 +18,7 @@ function pageWith(blocks: Block[], more: Partial<Answer> = {}): string {
 
 test('a citation links to its source, and one without a source is left out', () => {
   const page = pageWith([block('text', { text: 'It is **2 km** long [1][7].' })]);
-  expect(page).toMatch(/<strong>2 km<\/strong> long<a class="cite" href="#source-1"[^>]*>1<\/a>\./);
+  expect(page).toMatch(/<strong>2 km<\/strong> long\.<a class="cite" href="#source-1"[^>]*>1<\/a>/);
   expect(page).toContain('<meta property="og:description" content="It is 2 km long."');
   expect(page).not.toMatch(/\[7]|source-7/);
 });
@@ -45,6 +45,28 @@ test('a translation is shown as it was written, and not read as Markdown', () =>
   expect(pageWith([block('text', { text })], { request })).toContain(`<p class="plain">${text}</p>`);
 });
 
+test('code, formulas and step numbers are shown as they were written', () => {
+  const formula = {
+    width: 500,
+    ascent: 250,
+    descent: 0,
+    path: 'M0 0h9',
+    labels: [{ text: '<b>', x: 0, y: 0, size: 9 }],
+  };
+  const text = 'Solve \\(x^2\\)\n```\nkill <PID> [1]\n```';
+  const formulas = { [formulaKey({ tex: 'x^2', display: false })]: formula };
+  const page = pageWith([{ ...block('steps', { steps: [{ number: 4, text }] }), formulas }]);
+  expect(page).toMatch(/<li value="4">.*aria-label="x²".*d="M0 0h9".*&lt;b&gt;.*>kill &lt;PID&gt; \[1]<\/pre>/s);
+});
+
+test.each(['line', 'bar'])('a %s chart has its table, with the citations', (kind) => {
+  const rows = ['2013', '2024'].map((label) => ({ label, cells: [{ text: '$5 [1]' }] }));
+  const chart = { kind, positions: [2013, 2024], series: [{ column: 0, values: [5, 5] }] };
+  const page = pageWith([block('comparison', { corner: 'Year', columns: ['Price'], rows, chart })]);
+  expect(page).toMatch(/<svg.*Show as table.*Year.*2013.*\$5<a class="cite"/s);
+  expect(page).not.toContain('NaN');
+});
+
 test('says when an answer is incomplete or has no sources', () => {
   expect(pageWith([], { status: 'incomplete', sources: [] })).toMatch(/incomplete.*Written by AI, no sources found/s);
 });
@@ -53,11 +75,12 @@ test('no text can add a tag, a link or a picture', () => {
   const pieces = ['<script>', '<img src=//evil.test>', '](//evil.test)', '![', '[', '[1]', '<https://evil.test>', '"'];
   const more = ['\n\n', '\n', '```', '`', '[1]: //evil.test', '<!--', '<pre>', '|', '-|-', '# ', '**', '&lt;', '\\'];
   const hostile = fc.array(fc.constantFrom(...pieces, ...more), { maxLength: 10 }).map((parts) => parts.join(''));
-  fc.assert(
+  return fc.assert(
     fc.property(hostile, (text) => {
       const page = pageWith(
         [
           { ...block('text', { text }), title: text },
+          block('steps', { steps: [{ title: text, text }] }),
           block('timeline', { events: [{ date: text, label: text, detail: text }] }),
           block('comparison', { columns: [text], rows: [{ label: text, cells: [{ text }] }] }),
           block('facts', { facts: [{ label: text, value: text }] }),

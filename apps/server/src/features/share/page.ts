@@ -1,4 +1,4 @@
-import { outlineOf, outlineText, withoutCitations, type Answer, type Outline } from '@visual-ai-answer/contract';
+import { outlineOf, plainText, type Answer, type Outline } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
 import { page, PRODUCT } from '../../base/http/page-frame.ts';
 import { html, type Html } from '../../base/http/html.ts';
@@ -10,10 +10,10 @@ const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'U
 
 /** The opening words, or for a trip, which has none, the titles of its days. */
 function descriptionOf(outline: Outline): string {
-  const texts = outline.parts.filter((part) => part.type === 'text');
+  const texts = outline.parts.flatMap((part) => (part.type === 'text' ? part.text : []));
   const headings = outline.parts.flatMap((part) => (part.type === 'heading' ? part.text : []));
-  const opening = outlineText({ ...outline, title: '', parts: texts, notes: [], sources: [], cited: false });
-  const words = withoutCitations(opening.slice(0, 4 * DESCRIPTION_CHARS)).replace(/\s+/g, ' ');
+  const opening = texts.join('\n\n').slice(0, 4 * DESCRIPTION_CHARS);
+  const words = (outline.plain ? opening : plainText(opening, outline)).replace(/\s+/g, ' ');
   return shorten(words || headings.join(' · '), DESCRIPTION_CHARS);
 }
 

@@ -1,6 +1,8 @@
 import type { Part } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
+import { chartHtml } from './chart.ts';
 import type { Markdown } from './markdown.ts';
+import { tableHtml } from './table.ts';
 
 export function outsideLink(url: string, label: string): Html {
   return html`<a href="${url}" rel="noopener noreferrer nofollow ugc">${label}</a>`;
@@ -34,31 +36,23 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
         ${part.events.map(
           ({ date, label, detail, aside }) =>
             html`<li>
-              <p class="when">${date} ${aside && html`<span>${aside}</span>`}</p>
+              <p class="when">${inline(date)} ${aside && html`<span>${aside}</span>`}</p>
               <p>${inline(label)}</p>
-              ${detail && html`<small>${inline(detail)}</small>`}
+              ${detail && html`<div class="detail">${block(detail)}</div>`}
             </li>`,
         )}
       </ol>`;
     case 'table':
-      return html`<div class="table" tabindex="0">
-        <table>
-          <tr>
-            <td></td>
-            ${part.columns.map((column) => html`<th scope="col">${inline(column)}</th>`)}
-          </tr>
-          ${part.rows.map(
-            ({ label, cells }) =>
-              html`<tr>
-                <th scope="row">${inline(label)}</th>
-                ${cells.map(({ text, bar }) => html`<td>${inline(text)}${bar !== undefined && barHtml(bar)}</td>`)}
-              </tr>`,
-          )}
-        </table>
-      </div>`;
+      return part.chart ? chartHtml(part.chart, part, inline) : tableHtml(part, inline);
     case 'steps':
       return html`<ol class="steps">
-        ${part.steps.map(({ title, text }) => html`<li>${title && html`<b>${inline(title)}</b>`}${inline(text)}</li>`)}
+        ${part.steps.map(
+          ({ number, title, text, photo }, index) =>
+            html`<li value="${number ?? index + 1}">
+              ${title && html`<b>${inline(title)}</b>`} ${block(text)}
+              ${photo && partHtml({ type: 'photo', photo }, { block, inline })}
+            </li>`,
+        )}
       </ol>`;
     case 'links':
       return html`<ul class="links">
@@ -67,10 +61,4 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
     case 'tips':
       return html`${part.tips.map((tip) => html`<p class="tip">${tip}</p>`)}`;
   }
-}
-
-function barHtml(share: number): Html {
-  return html`<svg class="bar" aria-hidden="true">
-    <rect width="${Math.round(share * 100)}%" height="5" rx="2.5" />
-  </svg>`;
 }

@@ -25,6 +25,8 @@
   --muted: light-dark(#6b675f, #a3a097);
   --accent: light-dark(#0b6e66, #5fd0c2);
   --tint: light-dark(#e1f0ed, #173330);
+  --amber: light-dark(#c8772e, #e5a15c);
+  --violet: light-dark(#6c63b5, #a9a1f0);
   --serif: Fraunces, Georgia, serif;
 }
 * {
@@ -85,13 +87,13 @@ a {
   text-underline-offset: 3px;
 }
 small,
+.detail,
 dt {
   display: block;
   color: var(--muted);
   font-size: 0.8125rem;
   font-weight: 400;
 }
-pre,
 .plain {
   white-space: pre-wrap;
 }
@@ -115,8 +117,145 @@ blockquote {
   text-decoration: none;
   vertical-align: super;
 }
-.text li + li {
+.list {
+  padding: 0;
+}
+.list > li {
+  display: grid;
+  grid-template-columns: minmax(14px, auto) minmax(0, 1fr);
+  gap: 6px;
+}
+.list > li > span {
+  color: var(--accent);
+  white-space: nowrap;
+}
+.list > * + *,
+.list > li > div > * + *,
+.steps > li > :not(b) + *,
+blockquote > * + * {
   margin-top: 8px;
+}
+hr {
+  border: 0;
+  border-top: 1px solid var(--line);
+}
+code,
+pre {
+  font-family: ui-monospace, monospace;
+  font-size: 0.875em;
+}
+pre {
+  padding: 12px 14px;
+  overflow-x: auto;
+}
+pre .keyword {
+  color: var(--violet);
+}
+pre .string {
+  color: var(--accent);
+}
+pre .number {
+  color: light-dark(#b3261e, #f5a099);
+}
+pre .name {
+  color: light-dark(#6e4a00, #f0ce8a);
+}
+pre .comment {
+  color: var(--muted);
+}
+.formula {
+  max-width: 100%;
+  overflow: visible;
+  font: 1.15em serif;
+  fill: currentColor;
+}
+.display {
+  padding: 4px 0;
+  overflow-x: auto;
+  text-align: center;
+}
+.display .formula {
+  max-width: none;
+}
+.chart {
+  padding: 14px 16px 0;
+}
+.chart summary {
+  padding: 12px 0;
+  color: var(--accent);
+  font-size: 0.8125rem;
+  cursor: pointer;
+}
+.chart .table {
+  margin-bottom: 16px;
+}
+.series-0 {
+  --series: var(--accent);
+}
+.series-1 {
+  --series: var(--amber);
+  stroke-dasharray: 7 5;
+}
+.series-2 {
+  --series: var(--violet);
+  stroke-dasharray: 1 5;
+}
+.series-3 {
+  --series: var(--muted);
+  stroke-dasharray: 9 5 1 5;
+}
+.legend {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 12px;
+  margin-bottom: 8px;
+  color: var(--muted);
+  font-size: 0.8125rem;
+}
+.legend > span::before {
+  color: var(--series);
+  content: '● ' / '';
+}
+.lines {
+  display: block;
+  max-width: 460px;
+  margin: auto;
+  font-size: 12px;
+  fill: var(--muted);
+}
+.lines line {
+  stroke: var(--line);
+}
+.lines g,
+.bars svg {
+  fill: var(--series);
+}
+.lines .area {
+  opacity: 0.13;
+}
+.lines .line {
+  fill: none;
+  stroke: var(--series);
+  stroke-width: 2.25;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.bars {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 7.5em;
+  align-items: center;
+  padding: 4px 0;
+  font-size: 0.875rem;
+}
+.bars b {
+  grid-column: 1 / -1;
+}
+.bars svg {
+  width: 100%;
+  height: 14px;
+}
+.bars > span {
+  text-align: end;
 }
 figure {
   position: relative;
@@ -158,8 +297,10 @@ dl {
   gap: 8px;
 }
 dl div,
+pre,
+.chart,
 .table,
-.steps li {
+.steps > li {
   border: 1px solid var(--line);
   border-radius: 14px;
   background: var(--card);
@@ -179,17 +320,17 @@ dd {
   padding: 0;
   list-style: none;
 }
-.timeline li {
+.timeline > li {
   position: relative;
   margin-left: 4px;
   padding: 0 0 16px 20px;
   border-left: 2px solid var(--line);
 }
-.timeline li:last-child {
+.timeline > li:last-child {
   padding-bottom: 0;
   border-color: transparent;
 }
-.timeline li::before {
+.timeline > li::before {
   position: absolute;
   top: 4px;
   left: -6px;
@@ -243,14 +384,13 @@ th[scope='row'] {
 .steps {
   display: grid;
   gap: 8px;
-  counter-reset: step;
+  grid-template-columns: minmax(0, 1fr);
 }
-.steps li {
+.steps > li {
   position: relative;
   padding: 12px 14px 12px 50px;
-  counter-increment: step;
 }
-.steps li::before {
+.steps > li::before {
   position: absolute;
   left: 14px;
   width: 24px;
@@ -261,7 +401,7 @@ th[scope='row'] {
     600 0.8125rem/24px Inter,
     sans-serif;
   text-align: center;
-  content: counter(step);
+  content: attr(value);
 }
 .steps b {
   display: block;

@@ -1,0 +1,43 @@
+import type { PartOf } from '@visual-ai-answer/contract';
+
+type Table = Pick<PartOf<'table'>, 'corner' | 'columns' | 'rows'>;
+
+const CHAR_WIDTH = 8.6;
+/** A cell of more lines than this is easier to read across the whole card. */
+const MOST_LINES = 4;
+/** A cell of no more characters than this stays on one line. */
+const SHORT_CHARS = 9;
+const WIDEST_CHARS = 22;
+
+/** Markup and citations aside, which come and go with the check. An East Asian character is as wide as two. */
+const shapeOf = (text: string) => text.replace(/ ?\[\d+\]|[*`]|\\[a-z]*/g, '').replace(/[\u2e80-\ud7ff]/g, 'x ');
+
+function leastChars(text: string): number {
+  const shape = shapeOf(text);
+  if (shape.length <= SHORT_CHARS) return shape.length;
+  const longestWord = Math.max(...shape.split(/[\s-]/).map(({ length }) => length));
+  return Math.min(WIDEST_CHARS, Math.max(longestWord, shape.length / MOST_LINES));
+}
+
+function widthsBy(charsOf: (text: string) => number, { corner = '', columns, rows }: Table, textScale: number) {
+  return [corner, ...columns].map((heading, index) => {
+    const texts = rows.map(({ label, cells }) => (index === 0 ? label : (cells[index - 1]?.text ?? '')));
+    const headingChars = Math.max(...heading.split(' ').map(leastChars));
+    return (Math.max(3, headingChars, ...texts.map(charsOf)) + 0.5) * CHAR_WIDTH * textScale;
+  });
+}
+
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+
+/** The least that each column needs. Where there is room, they grow in proportion. */
+export const columnWidths = (table: Table, textScale: number) => widthsBy(leastChars, table, textScale);
+
+/**
+ * A wide table of figures scrolls sideways, and one of sentences is stacked.
+ * The first row decides, so that a table keeps its form while it is written.
+ */
+export function isBetterStacked(table: Table, room: number, textScale: number): boolean {
+  const rows = table.rows.slice(0, 1);
+  const isWordy = rows[0]?.cells.some(({ text }) => shapeOf(text).length > 2 * SHORT_CHARS) ?? false;
+  return isWordy && sum(columnWidths({ ...table, rows }, textScale)) > room;
+}
