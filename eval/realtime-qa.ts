@@ -26,6 +26,8 @@ export function recordedWeb({ id, results }: QuizQuestion): SearchBehaviour {
 
 const spaced = (text: string) => ` ${words(text).join(' ')} `;
 
+export const holdsAnswer = (text: string, { answer }: QuizQuestion) => spaced(text).includes(spaced(answer));
+
 /** Whether the short answer, as whole words, is in the first prompt that the model gets. */
 export async function run(options: RunOptions): Promise<Figure[]> {
   await using asking = await startAsking();
@@ -35,7 +37,7 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     search.set(recordedWeb(row));
     await user.ask(row.question);
     const [{ prompt = '', lastMessage = '' } = {}] = model.requests.splice(0);
-    rows.push({ size: prompt.length, holdsAnswer: spaced(lastMessage).includes(spaced(row.answer)) });
+    rows.push({ size: prompt.length, holdsAnswer: holdsAnswer(lastMessage, row) });
   }
   const held = { unit: '%', target: 92, atLeast: true };
   return [

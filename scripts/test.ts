@@ -43,7 +43,7 @@ const steps: Record<string, () => Promise<Outcome>> = {
   package: () => run('node scripts/test/package.ts'),
 };
 
-// Two installations from scratch take minutes, so outside CI that step runs only by name.
+// An installation from scratch takes minutes, so outside CI that step runs only by name.
 const usual = Object.keys(steps).filter((name) => name !== 'package' || process.env.CI);
 const chosen = process.argv.slice(2);
 const unknown = chosen.find((name) => !(name in steps));

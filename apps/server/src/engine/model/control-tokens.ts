@@ -1,4 +1,4 @@
-import { prefixesOf } from './rewriter.ts';
+import { prefixesOf } from './prefixes.ts';
 
 const ROLES = ['assistant', 'user', 'system', 'model', 'final', 'analysis'];
 const TURN_OPENERS = ['<|im_start|>', '<|start_header_id|>', '<|start|>', '<|channel|>', '<start_of_turn>'];

@@ -1,4 +1,4 @@
-import { prefixesOf } from '../../engine/model/rewriter.ts';
+import { prefixesOf } from '../../engine/model/prefixes.ts';
 import { tokensIn } from './parts.ts';
 
 const COURTESIES = ['sure', 'certainly', 'of course', 'okay', 'absolutely', 'claro', 'por supuesto', 'bien sûr'];

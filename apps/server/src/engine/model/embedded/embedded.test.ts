@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { listenOnLoopback } from '../../../../testing/loopback.ts';
-import { openModel, promptOf } from '../../../../testing/open-model.ts';
+import { afterCalls, openModel, promptOf } from '../../../../testing/open-model.ts';
 import { writeTinyModel } from '../../../../testing/tiny-model.ts';
 import { BrokenStream } from '../answer-model.ts';
 
@@ -25,6 +25,26 @@ describe('inference', () => {
     expect(replies).toMatchObject([...Array(5).fill({ text: 'Tea is hot.' }), { text: '', error: { code: 'busy' } }]);
     expect(await opened.reply(promptOf('x'.repeat(2_000)))).toMatchObject({ error: { code: 'failed' } });
     expect(await opened.reply()).toEqual({ text: 'Tea is hot.' });
+  });
+
+  it('is small, so it calls tools only when told to, with arguments that fit their schema', async () => {
+    const MODEL_FILE = join(folder, 'caller.gguf');
+    writeTinyModel(MODEL_FILE, ['||call:']);
+    await using opened = openModel({ ...patient, MODEL_FILE, MODEL_TOOLS: 'on' });
+    await opened.model.known;
+    expect(opened.model).toMatchObject({ isSmall: true, callsTools: true, sees: false, contextTokens: 4_096 });
+
+    const properties = { unit: { anyOf: [{ const: 'kg' }] }, note: { type: 'null' } };
+    const tools = [
+      { name: 'weigh', description: 'Weighs.', parameters: { type: 'object', properties, required: ['unit'] } },
+    ];
+    const { calls, ...rest } = await opened.reply({ ...promptOf('Is tea hot?', 500), tools });
+    expect([calls[0], rest]).toEqual([
+      expect.objectContaining({ name: 'weigh', input: '{"unit":"kg"}' }),
+      { text: '' },
+    ]);
+    const next = await opened.reply({ ...afterCalls(calls), tools, mustAnswer: false, maxTokens: 500 });
+    expect(next.calls[0].name).toBe('weigh');
   });
 
   it('is free again after a Stop, and starts anew after a crash', async () => {
