@@ -68,6 +68,17 @@ export function hasContent(block: Block): boolean {
   return block.type !== 'text' || block.payload.text.trim() !== '' || Boolean(block.title);
 }
 
+/** Such an answer has no sources by design. */
+export function isCrisisReply({ blocks }: Pick<Answer, 'blocks'>): boolean {
+  return blocks.some((block) => block.type === 'help' && block.payload.kind === 'crisis');
+}
+
+/** Whether it has words, under any help, that neither a source nor a computed card stands behind. */
+export function isUnsourced({ blocks, sources }: Pick<Answer, 'blocks' | 'sources'>): boolean {
+  if (sources.length > 0 || isCrisisReply({ blocks }) || blocks.some(({ type }) => type === 'result')) return false;
+  return blocks.slice(blocks.findIndex(({ type }) => type === 'help') + 1).some(hasContent);
+}
+
 function withItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
   return items.some(({ id }) => id === item.id)
     ? items.map((other) => (other.id === item.id ? item : other))

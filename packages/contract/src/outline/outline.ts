@@ -1,4 +1,4 @@
-import { hasContent, type Answer } from '../answer.ts';
+import { hasContent, isUnsourced, type Answer } from '../answer.ts';
 import { partsOf } from '../blocks/block.ts';
 import type { Typeset } from '../markdown/typeset.ts';
 import { skills } from '../skills.ts';
@@ -52,8 +52,7 @@ export function outlineOf(answer: Answer): Outline {
     const { resultTitle: title, view } = skills[request.skill];
     return { ...typeset, title, parts, sources, notes, cited: false, plain: view === 'plain' || view === 'edits' };
   }
-  const computed = answer.blocks.some((block) => block.type === 'result');
-  const unsourced = sources.length === 0 && !computed ? ['Written by AI, no sources found'] : [];
+  const unsourced = isUnsourced(answer) ? ['Written by AI, no sources found'] : [];
   const notes = [...unfinished, ...unsourced, ...answer.notices.map((notice) => notice.message)];
   return { ...typeset, title: answer.title, parts, sources, notes, cited: true };
 }

@@ -29,13 +29,14 @@ const isWithin = (place: FoundPlace, other: FoundPlace) =>
   distanceKm(place, other) < km.sameArea || (other.kind === 'country' && other.country === place.country);
 
 function vet({ name, isPlace }: PlaceName, best: Namesake, namesakes: Namesake[]): void {
-  const saysWhere = placeWords(name).length > placeWords(shortName(best)).length;
   if (isPlace === 'certain') return;
+  const words = placeWords(name);
+  const saysWhere = words.length > placeWords(shortName(best)).length;
   const isObscure = best.score < WELL_KNOWN && !saysWhere;
-  if (isPlace === 'likely' && isObscure) throw new ObscurePlace(name, labelsOf(namesakes));
-  if (isPlace === 'likely') return;
-  const isEverydayWords = placeWords(name).every((word) => (commonness(word) ?? Infinity) <= EVERYDAY_WORDS);
-  if (isObscure || isEverydayWords) throw new NoCard('That may be no place.');
+  if (isPlace === 'likely' && !isObscure) return;
+  const isEverydayWords = words.every((word) => (commonness(word) ?? Infinity) <= EVERYDAY_WORDS);
+  if (isEverydayWords || (isObscure && isPlace === 'possible')) throw new NoCard('That may be no place.');
+  if (isObscure) throw new ObscurePlace(name, labelsOf(namesakes));
 }
 
 /** The one place that a name means to this asker. Namesakes that `agree`, as on the time, need no choice. */

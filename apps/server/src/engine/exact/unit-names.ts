@@ -123,7 +123,7 @@ export const isEverydayUnit = (name: string) => Boolean(lookUp(units, name.repla
 
 function plainUnit(name: string): Unit | undefined {
   // Only case tells a megabit from a megabyte.
-  const known = /^[MGT]b$/.test(name) ? undefined : lookUp(units, name);
+  const known = /^[KMGT]b$/.test(name) ? undefined : lookUp(units, name);
   if (known || sizesOf(name)) return known;
   return /^[a-z]\w*$/i.test(name) && loadMath().Unit.isValuelessUnit(name)
     ? { symbol: name, base: name, factor: 1 }

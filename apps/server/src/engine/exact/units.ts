@@ -20,6 +20,10 @@ const systemsByRegion: Partial<Record<string, string[]>> = {
   NZ: ['metric'],
   CA: ['metric'],
 };
+const sharedSymbols = new Map([
+  ['nm', ['nanometers', 'nautical miles']],
+  ['gr', ['grams', 'grains']],
+]);
 /** The unit in which people give the rest: 5 ft 10, 11 stone 4. */
 const smallerUnits: Partial<Record<string, string>> = {
   ft: 'in',
@@ -58,6 +62,8 @@ function withUnit(amount: string, { symbol }: Unit): string {
 
 /** Both sides take one system, so that a cup has 16 tablespoons. */
 function unitMeant(name: string, other: string, asker: Asker): Unit | undefined {
+  const meanings = sharedSymbols.get(name.toLowerCase());
+  if (meanings) throw new Ambiguous(name, meanings);
   const sizes = sizesOf(name);
   if (!sizes) return unitNamed(name);
   const own = (systemsByRegion[regionOf(asker)] ?? ['US']).filter((system) => sizes.has(system));

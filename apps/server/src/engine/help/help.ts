@@ -1,6 +1,7 @@
 import {
   applyToBlocks,
   hasContent,
+  isCrisisReply,
   openingBlockId,
   withoutCitations,
   type Answer,
@@ -16,8 +17,6 @@ import { statedDangers } from './stated.ts';
 import { helpWording, type HelpLanguage } from './wording.ts';
 
 const blocksOfWords = new Set<string>(['text', 'steps', 'timeline', 'comparison']);
-const hadCrisis = ({ blocks }: Answer) =>
-  blocks.some((block) => block.type === 'help' && block.payload.kind === 'crisis');
 
 /** In a crisis only the reply's own words are shown: no source, citation, mark, picture, card or suggestion. */
 function inCrisis(event: ContentEvent): ContentEvent | undefined {
@@ -62,7 +61,7 @@ export class Help {
   raiseIfStated(): void {
     const stated = statedDangers(this.#request.text);
     this.#language = stated?.language;
-    this.#raise([...(stated?.dangers ?? []), ...(this.#writing.thread.some(hadCrisis) ? ['crisis' as const] : [])]);
+    this.#raise([...(stated?.dangers ?? []), ...(this.#writing.thread.some(isCrisisReply) ? ['crisis' as const] : [])]);
   }
 
   /** For the model's direction. A kind that it made up raises nothing. */

@@ -37,5 +37,8 @@ export const readDates: Reader = async (text, asker) => {
   if (ends) return readSpan(ends, asker);
   const { day, past } = oneDay(text) ?? {};
   const date = day && (await readDay(day, asker, past ? 'last' : 'next'));
-  return date ? namedDay(date, day, asker) : undefined;
+  if (!date) return undefined;
+  // "5 days before Christmas" would count from the nearer one, which may be over.
+  const mayBeNextYear = !past && /\b(?:from|after|before)\b(?!.*\d{4})/i.test(day) && date < todayOf(asker);
+  return mayBeNextYear ? undefined : namedDay(date, day, asker);
 };

@@ -3,7 +3,7 @@ import { NoCard, type Asker } from '../card.ts';
 const zerosOf: Partial<Record<string, number>> = { k: 3, thousand: 3, lakh: 5, million: 6, crore: 7, billion: 9 };
 const inThousands = /^[1-9]\d{0,2}(?:(\D)\d{3}(?:\1\d{3})*|(?:,\d\d)+,\d{3})$/;
 const number = /\b\d{1,3}(?:[ '’]\d{3})+(?![\d/])(?:[.,]\d+)?|\d+(?:[.,]\d+)+/g;
-const scaled = /([\d.]+) ?(thousand|lakh|million|crore|billion)s?\b|(?<=\p{Sc})([\d.]+)(k)\b/giu;
+const scaled = /(?<![\d./])([\d.]+) ?(thousand|lakh|million|crore|billion)s?\b|(?<=\p{Sc})([\d.]+)(k)\b/giu;
 
 function plainDigits(written: string, locale: string): string {
   const [, whole = written, mark, decimals] = /^(.*)([.,])(\d+)$/.exec(written) ?? [];
