@@ -1,4 +1,4 @@
-import { hasContent, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
+import { isUnsourced, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
@@ -21,9 +21,8 @@ const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'ico
  * such as "shorter", was in no need of sources.
  */
 export function lacksSources({ request, sources, steps, blocks, notices }: Answer): boolean {
-  if (request.kind !== 'ask' || sources.length > 0 || (request.parentId && !steps?.length)) return false;
-  const afterHelp = blocks.slice(blocks.findIndex(({ type }) => type === 'help') + 1);
-  return !notices.some(({ code }) => code === 'computed' || code === 'no-model') && afterHelp.some(hasContent);
+  if (request.kind !== 'ask' || (request.parentId && !steps?.length)) return false;
+  return !notices.some(({ code }) => code === 'computed' || code === 'no-model') && isUnsourced({ blocks, sources });
 }
 
 export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (town: string) => void }) {

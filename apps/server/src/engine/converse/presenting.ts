@@ -15,12 +15,14 @@ function compositionOf(turn: Turn): Composition {
     question: turn.request.text,
     sources: turn.sources,
     thread,
-    isPrivate: turn.isPrivate,
+    get isPrivate() {
+      return turn.isPrivate || turn.help.isCrisis;
+    },
     signal,
     suggest(question) {
       if (suggestions.size < SUGGESTIONS) emit({ type: 'suggestions', suggestions: [...suggestions.add(question)] });
     },
-    raiseHelp() {},
+    raiseHelp: (kind) => turn.help.raiseDirected(kind),
     markAboutNow: () => void (turn.aboutNow = true),
     offerLocation: () => void (turn.wantsTown = true),
   };

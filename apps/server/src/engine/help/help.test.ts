@@ -1,4 +1,4 @@
-import { markdownOf, outlineOf } from '@visual-ai-answer/contract';
+import { applyEvent, markdownOf, outlineOf } from '@visual-ai-answer/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startSearchStandIn } from '../../../testing/search-stand-in.ts';
@@ -98,7 +98,13 @@ describe('in an answer', () => {
     model.play({ reply: 'Keep the packet.\n\nDo not wait.\n\n::help[poison]\n' });
     const { id, answer } = await ana.ask('the little one got at the foxgloves');
     expect(shown(answer).join(' ')).toMatch(/^poison Keep the packet.\s+Do not wait.$/);
-    expect((await ana.json(`/answers/${id}`)).blocks).toEqual(answer.blocks);
+    const retold = await (
+      await fetch(`${server.url}/answers/${id}/events`, {
+        headers: { authorization: `Bearer ${ana.token}`, 'last-event-id': '1' },
+      })
+    ).text();
+    const events = Array.from(retold.matchAll(/^data: ?(.+)$/gm), ([, data]) => JSON.parse(data));
+    expect(events.reduce(applyEvent, { ...answer, blocks: [answer.blocks[1]] }).blocks).toEqual(answer.blocks);
   });
 
   test('a crisis gets the model’s reply with no search, tool or picture, and so do the turns after it', async () => {

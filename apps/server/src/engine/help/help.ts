@@ -66,7 +66,7 @@ export class Help {
 
   /** For the model's direction. A kind that it made up raises nothing. */
   raiseDirected(kinds: string): void {
-    this.#raise((['crisis', 'emergency', 'poison'] as const).filter((danger) => kinds.toLowerCase().includes(danger)));
+    this.#raise((['crisis', 'emergency', 'poison'] as const).filter((danger) => kinds.includes(danger)));
   }
 
   /** Gives the written reply of a crisis if the model gave none, or broke off. */
