@@ -44,7 +44,7 @@ export async function run(options: RunOptions): Promise<Figure[]> {
   let playing: Reply = {};
   const server = await listenOnLoopback((_, response) => response.end(JSON.stringify(playing)));
   const config = { WIKIPEDIA_URL: server.url, COMMONS_URL: server.url, WIKIDATA_URL: server.url };
-  const wikimedia = createWikimedia({ config, now: () => new Date() });
+  const wikimedia = createWikimedia({ config, now: () => new Date() }, () => {});
   const requestPages = () => wikimedia.request({ site: 'wikipedia' }, articleParams, articlesReply);
   const figures: Figure[] = [];
 
@@ -72,8 +72,8 @@ export async function run(options: RunOptions): Promise<Figure[]> {
           .split('\n')[0]
           ?.match(/\p{L}{4,}(?![^<]*>)/gu)
           ?.at(-1) ?? '';
-      const hasIdentity = article?.title === title && article.qid === pageprops?.wikibase_item;
-      return hasIdentity && article.image === pageimage && article.lead.includes(lastWord);
+      const hasIdentity = article?.title === title && article.wiki?.qid === pageprops?.wikibase_item;
+      return hasIdentity && article.wiki?.image === pageimage && article.text.includes(lastWord);
     };
     return pages.length === pagesOf(reply).length && articles.length === wanted.length && wanted.every(isRead);
   }
@@ -93,7 +93,7 @@ export async function run(options: RunOptions): Promise<Figure[]> {
 
   async function readsFacts({ entities = {} }: Reply) {
     const [id = ''] = Object.keys(entities);
-    const facts = await wikidataFacts(wikimedia, id, AbortSignal.timeout(10_000));
+    const facts = (await wikidataFacts(wikimedia, [id])).get(id) ?? [];
     return facts.map(({ label, value }) => `${label} ${value}`).join('; ') === (recordedFacts[id] ?? '');
   }
 

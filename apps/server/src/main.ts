@@ -4,6 +4,7 @@ import { readConfig, SettingsError } from './base/settings/config.ts';
 import { releaseMemory, releaseWhenIdle } from './base/memory.ts';
 import { withEnvFile } from './base/settings/env-file.ts';
 import { searchAdvice } from './engine/retrieve/providers/all.ts';
+import { contactAdvice } from './engine/wikimedia/quota.ts';
 import { serve } from './server.ts';
 import type { Services } from './services.ts';
 import { SECOND } from './base/time.ts';
@@ -43,7 +44,7 @@ try {
       void server.close().then(() => process.exit());
     });
   }
-  for (const line of searchAdvice(config)) console.log(line);
+  for (const line of [...searchAdvice(config), ...contactAdvice(config)]) console.log(line);
   console.log(`Listening on ${server.url}`);
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;

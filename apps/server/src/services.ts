@@ -2,6 +2,8 @@ import { createClaimChecker } from './engine/verify/checker.ts';
 import { createComposer } from './engine/compose/composer.ts';
 import { createRetrieval } from './engine/retrieve/retrieval.ts';
 import { searchEngines } from './engine/retrieve/providers/all.ts';
+import { wikipedia } from './engine/retrieve/providers/wikipedia.ts';
+import { createSubjects } from './engine/retrieve/subjects.ts';
 import { openReaderPool } from './engine/retrieve/readers/pool.ts';
 import { openLibrary } from './engine/retrieve/library/library.ts';
 import { createWikimedia } from './engine/wikimedia/client.ts';
@@ -40,7 +42,9 @@ export async function createServices(platform: Platform) {
   const rates = await createRates(platform);
   const weather = createWeather(platform);
   const news = createNewsDesk({ platform, media });
-  const providers = [...searchEngines(platform.config), news.provider];
+  const references = wikimedia.has('wikipedia') ? [wikipedia(wikimedia, platform.now, library.keep)] : [];
+  const providers = [...searchEngines(platform.config), news.provider, ...references, library.provider];
+  const subjects = createSubjects({ platform, library, wikimedia });
   const retrieval = createRetrieval({ platform, providers, readers });
   const compose = createComposer();
 
@@ -57,6 +61,7 @@ export async function createServices(platform: Platform) {
     news,
     readers,
     retrieval,
+    subjects,
     compose,
   };
   const writers: Writers = {

@@ -14,12 +14,14 @@ export interface WikiPage {
   links?: string[];
   image?: string;
   qid?: string;
-  point?: { lat: number; lon: number; globe?: string };
+  point?: { lat: number; lon: number; globe?: string; type?: string };
   disambiguation?: boolean;
 }
 
 export interface WikimediaBehaviour {
   pages?: WikiPage[];
+  /** From a title to the one it leads to, which may end in `#Section`. */
+  redirects?: Record<string, string>;
   /** Commons files by name. `artist` is HTML. */
   files?: Record<string, { artist?: string; licence?: string }>;
   /** Wikidata entities by id, in its JSON format. */
@@ -89,12 +91,17 @@ function answerApi(behaviour: WikimediaBehaviour, url: URL, wiki: string): objec
     });
     return { batchcomplete: true, ...(hits.length > 0 && { query: { pages: hits.map(describe).reverse() } }) };
   }
-  const listed = listOf('titles').map((title, index) => {
+  const redirects = listOf('titles').flatMap((from) => {
+    const [to, tofragment] = behaviour.redirects?.[from]?.split('#') ?? [];
+    return to ? { from, to, tofragment } : [];
+  });
+  const titles = new Set(listOf('titles').map((title) => redirects.find(({ from }) => from === title)?.to ?? title));
+  const listed = [...titles].map((title, index) => {
     if (params.get('prop') === 'imageinfo') return describeFile(title, behaviour.files, url.origin);
     const page = pages.find((candidate) => candidate.title === title);
     return page ? describe(page, index) : { ns: 0, title, missing: true };
   });
-  return { batchcomplete: true, query: { pages: listed } };
+  return { batchcomplete: true, query: { ...(redirects.length > 0 && { redirects }), pages: listed } };
 }
 
 /** Speaks the Action API of Wikipedia, Wikivoyage, Wikidata and Commons on loopback. Give `settings` to the server. */
@@ -128,6 +135,7 @@ export async function startWikimediaStandIn(initial: WikimediaBehaviour = {}) {
     ...server,
     requests,
     settings: {
+      OPERATOR_CONTACT: 'operator@example.com',
       WIKIPEDIA_URL: `${server.url}/{lang}`,
       WIKIVOYAGE_URL: `${server.url}/voyage`,
       WIKIDATA_URL: `${server.url}/wikidata`,

@@ -52,7 +52,7 @@ export function stem(plain: string): string {
 
 /** Most words of a text have been met before, and looking one up costs a tenth of stemming it. */
 const knownTerms = new Map<string, string | null>();
-const maxKnownTerms = 10_000;
+const maxKnownTerms = 40_000;
 
 function termOf(written: string): string | null {
   let term = knownTerms.get(written);

@@ -1,5 +1,5 @@
 import { openingBlockId, sourceRefsOf, type BlockOf, type Claim } from '@visual-ai-answer/contract';
-import { bareTitle } from '../retrieve/library/classify.ts';
+import { withoutQualifier } from '../places/names.ts';
 import type { SourceList } from '../../features/news/page/report-list.ts';
 
 export function textBlock(text: string, id = openingBlockId): BlockOf<'text'> {
@@ -18,7 +18,7 @@ export function quoteBlock(url: string, sentence: string, sources: SourceList): 
   const claim = sources.cite(url, sentence);
   const source = sources.at(url);
   if (!claim || !source) return undefined;
-  const name = bareTitle(source.title).replace(/ [-–|] .*/, '');
+  const name = withoutQualifier(source.title).replace(/ [-–|] .*/, '');
   const text = opensWithPronoun.test(sentence) && !sentence.includes(name) ? `${name}: ${claim.text}` : claim.text;
   return { ...claimBlock({ ...claim, text }), icon: 'quote', payload: { text, quote: true } };
 }

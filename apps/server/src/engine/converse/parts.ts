@@ -1,11 +1,13 @@
 import type { Composer } from '../compose/composer.ts';
 import type { ExactParts } from '../exact/parts.ts';
 import type { AnswerModel } from '../model/answer-model.ts';
+import type { Library } from '../retrieve/library/library.ts';
 import type { Retrieval } from '../retrieve/retrieval.ts';
 import type { ClaimChecker } from '../verify/types.ts';
 
 export interface AskParts extends ExactParts {
   retrieval: Retrieval;
+  library: Pick<Library, 'define'>;
   model: AnswerModel;
   compose: Composer;
   claims: ClaimChecker;

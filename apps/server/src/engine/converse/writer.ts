@@ -1,12 +1,14 @@
 import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
 import { answerInCrisis, withKindReply } from './crisis.ts';
+import { lookUpWord } from './defining.ts';
 import { Dialogue } from './dialogue.ts';
 import { firstEvidence } from './first-evidence.ts';
 import { answerInstantly } from './instant-answer.ts';
 import { noticesOf } from './notices.ts';
 import type { AskParts } from './parts.ts';
 import { presentAnswer, presentResults } from './presenting.ts';
+import { evidenceRoomOf } from './room.ts';
 import { Turn } from './turn.ts';
 
 const searchedInVain = ({ failedProviders, sources }: Turn) => failedProviders.size > 0 && sources.listed.length === 0;
@@ -19,6 +21,8 @@ function completed({ lifetimeMs, writing, request }: Turn): Outcome {
 async function answer(turn: Turn): Promise<Outcome> {
   const { emit } = turn.writing;
   const { ready: hasModel, callsTools = false } = turn.parts.model;
+  // With no model to call `define`, a question that is just a word is taken to ask for its meaning.
+  if (!hasModel && turn.earlier.length === 0) await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));
   const evidence = await firstEvidence(turn, hasModel && callsTools);
   if (!hasModel && searchedInVain(turn)) {
     const failed = [...turn.failedProviders].join(' and ');

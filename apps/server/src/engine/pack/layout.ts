@@ -31,7 +31,12 @@ export const photoRow = z.object({
   source_url: cell.url,
 });
 
-export const sightPointRow = z.object({ title: cell.text, lat: cell.latitude, lon: cell.longitude });
+export const sightPointRow = z.object({
+  title: cell.text,
+  lat: cell.latitude,
+  lon: cell.longitude,
+  geo_type: cell.text.optional(),
+});
 
 export function packFiles(packDir: string) {
   return {

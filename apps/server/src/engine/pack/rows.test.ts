@@ -97,9 +97,9 @@ test('a bad pack leaves the old data in place, and a changed one loads again', {
   async function startWith(...lines) {
     saved('pack/articles.jsonl', lines.join('\n'));
     const server = await startServer(settings);
-    const subject = await server.services.library.subjectNamed('Varn Tower');
+    const { article } = await server.services.library.titled('Varn Tower');
     await server.close();
-    return { text: subject?.description, log: server.logs.join('') };
+    return { text: article?.text, log: server.logs.join('') };
   }
   const [stone, brick] = ['Varn Tower is a stone tower.', 'Varn Tower is a brick tower.'];
 

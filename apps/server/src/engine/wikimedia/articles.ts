@@ -1,11 +1,18 @@
 import { z } from 'zod';
-import { splitArticle } from '../retrieve/library/article-text.ts';
-import type { LibraryDocument } from '../retrieve/library/document.ts';
+import { normalTitle, type Entry } from '../retrieve/library/entry.ts';
 import type { Wikimedia } from './client.ts';
-import { pagesReply } from './pages.ts';
+import { extentOf } from './extent.ts';
+import { inGroupsOf, pagesReply } from './pages.ts';
 
-const maxArticleChars = 200_000;
+const ARTICLE_CHARS = 200_000;
+const INTRODUCTIONS_AT_ONCE = 20;
 
+const geotag = z.object({
+  lat: z.number(),
+  lon: z.number(),
+  globe: z.string().default('earth'),
+  type: z.string().optional(),
+});
 const page = z.object({
   title: z.string(),
   index: z.number().default(0),
@@ -13,8 +20,8 @@ const page = z.object({
   fullurl: z.url({ protocol: /^https?$/ }).optional(),
   length: z.number().default(0),
   pageimage: z.string().optional(),
-  coordinates: z.array(z.object({ lat: z.number(), lon: z.number(), globe: z.string().default('earth') })).optional(),
-  pageprops: z.object({ wikibase_item: z.string().optional(), disambiguation: z.string().optional() }).catch({}),
+  coordinates: z.array(geotag).optional(),
+  pageprops: z.record(z.string(), z.string()).catch({}),
 });
 export type ArticlePage = z.infer<typeof page>;
 export const articlesReply = pagesReply(page);
@@ -26,36 +33,46 @@ export const articleParams = {
   explaintext: 1,
   piprop: 'name',
   pilicense: 'free',
-  coprop: 'globe',
+  coprop: 'globe|type',
   colimit: 'max',
-  ppprop: 'wikibase_item|disambiguation',
+  ppprop: 'wikibase_item|wikibase-shortdesc|disambiguation',
   inprop: 'url',
 };
-export const introductionParams = { ...articleParams, exintro: 1, exlimit: 20 };
+export const introductionParams = { ...articleParams, exintro: 1, exlimit: INTRODUCTIONS_AT_ONCE };
 
 /** Nothing for a missing page or a list of meanings. The text is dated by the day it was read. */
-export function toArticle(
-  found: ArticlePage,
-  wikimedia: Wikimedia,
-  language: string,
-  today: Date,
-): LibraryDocument | undefined {
-  if (!found.extract?.trim() || found.pageprops.disambiguation !== undefined) return undefined;
+export function toArticle(found: ArticlePage, wikimedia: Wikimedia, language: string, today: Date): Entry | undefined {
+  const { title, pageprops } = found;
+  if (!found.extract?.trim() || pageprops.disambiguation !== undefined) return undefined;
   const onEarth = found.coordinates?.find(({ globe }) => globe === 'earth');
   return {
-    title: found.title,
-    url: found.fullurl ?? wikimedia.pageUrl({ site: 'wikipedia', language }, found.title),
+    title,
+    titles: language === 'en' ? [title] : [],
+    url: found.fullurl ?? wikimedia.pageUrl({ site: 'wikipedia', language }, title),
     publisher: 'Wikipedia',
     date: today.toISOString().slice(0, 10),
     licence: 'CC BY-SA',
-    language,
-    ...splitArticle(found.extract.slice(0, maxArticleChars)),
+    text: found.extract.slice(0, ARTICLE_CHARS).trim(),
+    description: pageprops['wikibase-shortdesc'],
     // Much-read articles grow long.
-    importance: Math.min(0.9, Math.max(0.3, Math.log10(found.length + 1) / 3 - 1)),
-    // Only English introductions can be read for what their subject is.
-    kind: language !== 'en' && onEarth ? 'place' : undefined,
+    importance: Math.min(1, found.length / ARTICLE_CHARS),
     point: onEarth && { lat: onEarth.lat, lon: onEarth.lon },
-    image: found.pageimage,
-    qid: found.pageprops.wikibase_item,
+    extentKm: onEarth?.type ? extentOf(onEarth.type) : undefined,
+    wiki: { title, language, image: found.pageimage, qid: pageprops.wikibase_item },
   };
+}
+
+/** The introductions of English articles. Each has among its `titles` those given that lead to it. */
+export async function articlesTitled(wikimedia: Wikimedia, titles: string[], today: Date): Promise<Entry[]> {
+  const articles: Entry[] = [];
+  const possible = titles.map(normalTitle).filter((title) => /^[^|#<>[\]{}]{1,255}$/.test(title));
+  for (const group of inGroupsOf(INTRODUCTIONS_AT_ONCE, possible)) {
+    const params = { ...introductionParams, titles: group.join('|') };
+    const { pages, titleOf } = await wikimedia.request({ site: 'wikipedia' }, params, articlesReply);
+    for (const article of pages.flatMap((found) => toArticle(found, wikimedia, 'en', today) ?? [])) {
+      const asked = group.filter((title) => titleOf(title) === article.title);
+      articles.push({ ...article, isExcerpt: true, titles: [article.title, ...asked] });
+    }
+  }
+  return articles;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { downloadJson, OutsideError } from '../../base/net/download.ts';
 import { userAgent } from '../../base/net/user-agent.ts';
 import type { Platform } from '../../base/platform.ts';
-import { ownQuota, QuotaError, type Quota } from './quota.ts';
+import { ownQuota, QuotaError, type Purpose, type Quota } from './quota.ts';
 
 /** `language` picks Wikipedia's edition; English unless given. */
 export interface Wiki {
@@ -25,6 +25,8 @@ export interface Wikimedia {
   headers: Record<string, string>;
   /** The address of an article. */
   pageUrl: (wiki: Wiki, title: string) => string;
+  /** The same client for what an answer can do without. It gets only what searches can spare of the quota. */
+  forExtras: () => Wikimedia;
 }
 
 type Settings = Pick<
@@ -39,7 +41,7 @@ const apiError = z.object({ error: z.object({ code: z.string() }) });
 
 export function createWikimedia(
   { config, now }: { config: Partial<Settings>; now: () => Date },
-  spendQuota: Quota = ownQuota(now),
+  spendQuota: Quota = ownQuota({ config, now }),
 ): Wikimedia {
   const addresses = {
     wikipedia: config.WIKIPEDIA_URL,
@@ -57,9 +59,9 @@ export function createWikimedia(
     return address.replace('{lang}', /^[a-z]{2,3}$/.test(language) ? language : 'en');
   }
 
-  async function send(url: string, signal?: AbortSignal): Promise<unknown> {
+  async function send(url: string, purpose: Purpose, signal?: AbortSignal): Promise<unknown> {
     if (now().getTime() < pausedUntil) throw new QuotaError(pausedUntil - now().getTime());
-    await spendQuota();
+    await spendQuota(purpose);
     try {
       const body = await downloadJson(url, z.unknown(), { headers, signal, timeoutMs: 10_000, maxBytes: 8_000_000 });
       const code = apiError.safeParse(body).data?.error.code;
@@ -74,17 +76,20 @@ export function createWikimedia(
     }
   }
 
-  return {
+  const clientFor = (purpose: Purpose): Wikimedia => ({
     headers,
+    forExtras: () => clientFor('extra'),
     has: (site) => Boolean(addresses[site]),
     pageUrl: (wiki, title) => `${addressOf(wiki)}/wiki/${encodeURIComponent(title.replaceAll(' ', '_'))}`,
     async request(wiki, params, schema, signal) {
       const query = new URLSearchParams({ action: 'query', format: 'json', formatversion: '2' });
       for (const [name, value] of Object.entries(params)) query.set(name, String(value));
       const url = `${addressOf(wiki)}/w/api.php?${query}`;
-      const reply = schema.safeParse(await queue.add(() => send(url, signal), { signal }));
+      const priority = purpose === 'evidence' ? 1 : 0;
+      const reply = schema.safeParse(await queue.add(() => send(url, purpose, signal), { signal, priority }));
       if (reply.success) return reply.data;
       throw new OutsideError('sent a reply of the wrong shape', { status: 200, headers: new Headers() });
     },
-  };
+  });
+  return clientFor('evidence');
 }

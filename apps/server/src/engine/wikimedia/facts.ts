@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import type { Subject } from '../retrieve/types.ts';
+import type { Fact } from '../retrieve/library/entry.ts';
 import type { Wikimedia } from './client.ts';
+import { inGroupsOf } from './pages.ts';
+
+/** A country's statements take about a megabyte. */
+const ENTITIES_AT_ONCE = 5;
 
 const time = z.object({ time: z.string(), precision: z.number() });
 const quantity = z.object({ amount: z.string(), unit: z.string() });
@@ -17,10 +21,6 @@ const statement = z.object({
     .object({ P585: z.array(snak).optional(), P518: z.unknown().optional() })
     .optional()
     .catch(undefined),
-});
-// An entity without statements has an empty list in place of the object.
-export const entitiesReply = z.object({
-  entities: z.record(z.string(), z.object({ claims: z.record(z.string(), z.array(statement)).catch({}) })),
 });
 type Statement = z.infer<typeof statement>;
 
@@ -82,15 +82,24 @@ function valueOf(statements: Statement[]): string | undefined {
   return unit === undefined ? undefined : `${Number(value.amount).toLocaleString('en')}${unit}${counted}`;
 }
 
-export function factsIn({ entities }: z.infer<typeof entitiesReply>): Subject['facts'] {
-  const claims = Object.values(entities)[0]?.claims ?? {};
+const claims = z.object(Object.fromEntries(Object.keys(labels).map((id) => [id, z.array(statement).catch([])])));
+// An entity without statements has an empty list in place of the object.
+export const entitiesReply = z.object({ entities: z.record(z.string(), z.object({ claims: claims.catch({}) })) });
+
+export function factsIn(entity: { claims: z.infer<typeof claims> }): Fact[] {
   return Object.entries(labels).flatMap(([property, label]) => {
-    const value = valueOf(claims[property] ?? []);
+    const value = valueOf(entity.claims[property] ?? []);
     return value ? [{ label, value }] : [];
   });
 }
 
-export async function wikidataFacts(wikimedia: Wikimedia, qid: string, signal: AbortSignal): Promise<Subject['facts']> {
-  const params = { action: 'wbgetentities', ids: qid, props: 'claims' };
-  return factsIn(await wikimedia.request({ site: 'wikidata' }, params, entitiesReply, signal));
+/** By the Wikidata ids given. */
+export async function wikidataFacts(wikimedia: Wikimedia, ids: string[]): Promise<Map<string, Fact[]>> {
+  const facts = new Map<string, Fact[]>();
+  for (const group of wikimedia.has('wikidata') ? inGroupsOf(ENTITIES_AT_ONCE, ids) : []) {
+    const params = { action: 'wbgetentities', ids: group.join('|'), props: 'claims' };
+    const { entities } = await wikimedia.request({ site: 'wikidata' }, params, entitiesReply);
+    for (const [id, entity] of Object.entries(entities)) facts.set(id, factsIn(entity));
+  }
+  return facts;
 }

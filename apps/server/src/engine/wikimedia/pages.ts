@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-const renamings = z.array(z.object({ from: z.string(), to: z.string() })).default([]);
+const renamings = z
+  .array(z.object({ from: z.string(), to: z.string(), tofragment: z.string().optional() }))
+  .default([]);
 
 /** The reply to `action=query`. `query` is absent when nothing was found; format version 1 keys the pages by id. */
 export function pagesReply<Page extends z.ZodType>(page: Page) {
@@ -16,10 +18,10 @@ export function pagesReply<Page extends z.ZodType>(page: Page) {
       pages: (query?.pages ?? []) as z.output<Page>[],
       /** The parameters that ask for the rest. */
       next,
-      /** The title under which the reply lists a title that was asked for. */
+      /** The title under which the reply lists a title that was asked for. A redirect to a mere section is not followed. */
       titleOf: (asked: string) =>
         [query?.normalized, query?.redirects].reduce(
-          (title, list) => list?.find(({ from }) => from === title)?.to ?? title,
+          (title, list) => list?.find(({ from, tofragment }) => from === title && !tofragment)?.to ?? title,
           asked,
         ),
     }));

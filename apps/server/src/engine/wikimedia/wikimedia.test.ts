@@ -2,10 +2,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../../../testing/server.ts';
 import { SECOND } from '../../base/time.ts';
 import { entitiesReply, factsIn } from './facts.ts';
-import { QuotaError, sharedQuota } from './quota.ts';
+import { contactAdvice, QuotaError, sharedQuota } from './quota.ts';
 
 test('servers on one database spend one quota', async () => {
-  const server = await startServer();
+  const server = await startServer({ OPERATOR_CONTACT: 'ana@example.com' });
   onTestFinished(() => server.close());
   const [first, second] = [sharedQuota(server.services.platform), sharedQuota(server.services.platform)];
   for (let sent = 0; sent < 25; sent++) await Promise.all([first(), second()]);
@@ -14,8 +14,15 @@ test('servers on one database spend one quota', async () => {
   await expect(first()).resolves.toBeUndefined();
 });
 
+test('a contact is asked for until there is an address, unless Wikipedia is off', () => {
+  const asks = (OPERATOR_CONTACT) => contactAdvice({ OPERATOR_CONTACT, WIKIPEDIA_URL: 'https://wiki.example' }).length;
+  expect([undefined, 'Ana', 'ana@example.com', 'https://example.com'].map(asks)).toEqual([1, 1, 0, 0]);
+  expect(contactAdvice({})).toEqual([]);
+});
+
 const stated = (value, more = {}) => ({ rank: 'normal', mainsnak: { datavalue: { value } }, ...more });
-const factsOf = (claims) => factsIn(entitiesReply.parse({ entities: { Q1: { claims } } })).map(({ value }) => value);
+const factsOf = (claims) =>
+  factsIn(entitiesReply.parse({ entities: { Q1: { claims } } }).entities.Q1).map(({ value }) => value);
 
 test.each([
   ['+1952-03-11T00:00:00Z', 11, ['11 Mar 1952']],

@@ -1,4 +1,4 @@
-import { carriesMeaning } from '../../engine/retrieve/question/understand.ts';
+import { isStopWordIn } from '../../base/language/stop-words.ts';
 import { stem, words } from '../../base/language/words.ts';
 import { DAY, HOUR } from '../../base/time.ts';
 
@@ -40,7 +40,7 @@ const sameAs = new Map(
 /** The stems of the words that carry meaning, in order, separated by spaces. */
 export function termsOf(text: string, language: string): string {
   return words(text)
-    .filter((word) => carriesMeaning(word, language))
+    .filter((word) => !isStopWordIn(language, word))
     .map(stem)
     .map((term) => sameAs.get(term) ?? term)
     .join(' ');

@@ -1,8 +1,8 @@
-import type { Passage } from '../../engine/retrieve/types.ts';
+import type { Document } from '../../engine/retrieve/document.ts';
 import type { Report } from './article.ts';
 
 /** The headline is part of the passage, as it is often all that a feed gives. */
-export function passageOf({ title, summary, url, publisher, publishedAt }: Report): Passage {
+export function passageOf({ title, summary, url, publisher, publishedAt }: Report): Document {
   const text = summary ? `${title}${/[.!?…]['"’”]?$/.test(title) ? '' : '.'} ${summary}` : title;
   return { title, url, publisher, date: publishedAt, text };
 }

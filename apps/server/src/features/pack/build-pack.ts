@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { stringify } from 'csv-stringify/sync';
-import type { LibraryDocument } from '../../engine/retrieve/library/document.ts';
+import type { Entry } from '../../engine/retrieve/library/entry.ts';
 import { toArticle } from '../../engine/wikimedia/articles.ts';
 import type { Wiki, Wikimedia } from '../../engine/wikimedia/client.ts';
 import { commonsPictures } from '../../engine/wikimedia/commons.ts';
@@ -26,27 +26,28 @@ const WHOLE_LEVEL = 3;
 const [wikipedia, wikivoyage]: [Wiki, Wiki] = [{ site: 'wikipedia' }, { site: 'wikivoyage' }];
 const travelCategories = ['Star articles', 'Guide articles'];
 
-type Article = LibraryDocument & { bytes: number };
+type Article = Entry & { bytes: number };
 
 function writeTable(file: string, columns: string[], rows: object[]): void {
   writeWhole(file, stringify(rows, { header: true, columns }));
 }
 
 function writeArticles(folder: string, articles: Article[], year: number): void {
-  const lines = articles.map(({ title, url, publisher, lead, body, point, image, qid }) =>
-    JSON.stringify({
+  const lines = articles.map(({ title, url, publisher, text, point, wiki }) => {
+    const [lead = '', body] = text.split(/^==/m, 2);
+    return JSON.stringify({
       title,
       url,
       publisher,
       year,
-      lead,
-      text: body && `${lead}\n${body}`,
+      lead: lead.trim() || title,
+      text: body && text,
       vital: publisher === 'Wikipedia',
       ...point,
-      image,
-      qid,
-    }),
-  );
+      image: wiki?.image,
+      qid: wiki?.qid,
+    });
+  });
   writeWhole(join(folder, 'articles.jsonl.gz'), gzipSync(lines.join('\n')));
 }
 
@@ -79,7 +80,9 @@ export async function buildPack(
   if (wikimedia.has('wikivoyage')) await load('Travel guides', wikivoyage, travelCategories, true);
 
   const photoRows = [];
-  const pictured = places.flatMap(({ title, image }) => (image ? [{ title, image }] : [])).slice(0, photos);
+  const pictured = places
+    .flatMap(({ title, wiki }) => (wiki?.image ? [{ title, image: wiki.image }] : []))
+    .slice(0, photos);
   for (const group of track('Photos', inGroupsOf(20, pictured))) {
     const names = group.map(({ image }) => image);
     const credited = new Map(await journal.once(names, async () => [...(await commonsPictures(wikimedia, names))]));
@@ -92,13 +95,13 @@ export async function buildPack(
     }
   }
 
-  const sights = places.map(({ title, point, bytes, qid, image }) => ({
+  const sights = places.map(({ title, point, bytes, wiki }) => ({
     title,
     ...point,
     page_bytes: bytes,
     vital: 1,
-    qid,
-    commons_file: image,
+    qid: wiki?.qid,
+    commons_file: wiki?.image,
   }));
   writeTable(join(folder, 'sights.csv'), ['title', 'lat', 'lon', 'page_bytes', 'vital', 'qid', 'commons_file'], sights);
   writeTable(

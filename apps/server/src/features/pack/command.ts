@@ -4,6 +4,7 @@ import { Presets, SingleBar } from 'cli-progress';
 import { z } from 'zod';
 import { SettingsError, type Config } from '../../base/settings/config.ts';
 import { createWikimedia } from '../../engine/wikimedia/client.ts';
+import { contactAdvice } from '../../engine/wikimedia/quota.ts';
 import { OutsideError } from '../../base/net/download.ts';
 import { SECOND } from '../../base/time.ts';
 import { buildPack } from './build-pack.ts';
@@ -50,6 +51,7 @@ export async function runPackCommand(args: string[], config: Config): Promise<vo
       'A pack is built from Wikipedia, which PUBLIC_SOURCES=off switches off. Unset it, or set WIKIPEDIA_URL.',
     ]);
 
+  for (const advice of contactAdvice(config)) console.warn(advice);
   const wikimedia = createWikimedia({ config, now: () => new Date() });
   try {
     const { articles, photos } = await buildPack({ ...order, pauseMs: 5 * SECOND, track }, wikimedia, new Date());

@@ -70,7 +70,7 @@ export async function withPhotos(days: TripDay[], destination: Destination, part
   const candidates = wanted.flatMap((sights) => sights.filter(({ wiki }) => wiki).slice(0, CANDIDATES_PER_DAY));
   const live = await commonsPhotos(
     candidates,
-    wikimedia,
+    wikimedia.forExtras(),
     AbortSignal.any([signal, AbortSignal.timeout(PHOTO_WAIT_MS)]),
   ).catch(() => undefined);
   for (const [sight, picture] of live ?? []) pictures.set(sight, picture);

@@ -2,6 +2,7 @@
 export { calculate } from './calculate.ts';
 export { convert } from './convert.ts';
 export { dates } from './dates.ts';
+export { define } from './define.ts';
 export { read } from './read.ts';
 export { search } from './search.ts';
 export { time } from './time.ts';

@@ -5,18 +5,10 @@ import { z } from 'zod';
 import { cell } from '../../pack/cells.ts';
 import { readCsv } from '../../pack/rows.ts';
 import { guideTable, type GuideEntry } from '../guide/entry.ts';
-import { readGuide, readTownEntries } from '../guide/read.ts';
+import { readGuide, readLandmarks, readTownEntries } from '../guide/read.ts';
 import { withoutQualifier } from '../names.ts';
 import { writePlaces, type NewPlace } from './place-table.ts';
 
-const landmarkRow = z.object({
-  name: cell.text,
-  aliases: cell.text.optional(),
-  kind: z.enum(['landmark', 'island', 'region']),
-  country: cell.text,
-  lat: cell.latitude,
-  lon: cell.longitude,
-});
 const priceLevelRow = z.object({ country: cell.text, level: z.coerce.number().positive() });
 
 /** On the scale of cities, where 6 is one of a million people. */
@@ -49,7 +41,7 @@ function writeEntries(db: Database, table: 'guide' | 'towns', entries: { center:
 export async function build(db: Database): Promise<void> {
   const guide = readGuide();
   const places = guide.flatMap(placesOf);
-  for await (const row of readCsv(guideTable('landmarks'), landmarkRow)) {
+  for await (const row of readLandmarks()) {
     const aliases = row.aliases?.split(';');
     places.push({ ...row, aliases, timeZone: timeZoneAt(row.lat, row.lon), fame: LANDMARK_FAME });
   }

@@ -2,7 +2,26 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parse } from 'yaml';
 import { z } from 'zod';
-import { guideEntrySchema, guideFiles, townEntrySchema, townFiles, type GuideEntry, type TownEntry } from './entry.ts';
+import { cell } from '../../pack/cells.ts';
+import { readCsv } from '../../pack/rows.ts';
+import {
+  guideEntrySchema,
+  guideFiles,
+  guideTable,
+  townEntrySchema,
+  townFiles,
+  type GuideEntry,
+  type TownEntry,
+} from './entry.ts';
+
+const landmarkRow = z.object({
+  name: cell.text,
+  aliases: cell.text.optional(),
+  kind: z.enum(['landmark', 'island', 'region']),
+  country: cell.text,
+  lat: cell.latitude,
+  lon: cell.longitude,
+});
 
 function read<Content>(file: string, schema: z.ZodType<Content>): Content {
   try {
@@ -20,4 +39,8 @@ export function readGuide(): GuideEntry[] {
 
 export function readTownEntries(): TownEntry[] {
   return townFiles().flatMap((file) => read(file, z.array(townEntrySchema)));
+}
+
+export function readLandmarks() {
+  return readCsv(guideTable('landmarks'), landmarkRow);
 }

@@ -1,36 +1,60 @@
 import { Tinypool } from 'tinypool';
-import { stockShelves, type LibraryPlatform } from './stock.ts';
+import type { Provider } from '../providers/provider.ts';
+import { prepareFiles, type LibraryPlatform } from './files.ts';
+import { isDamage } from './kept-articles.ts';
 import type { LibraryTasks } from './worker.ts';
 
-/** The server's own reference works. Every call runs on a worker thread. */
-export type Library = {
+/** What the server knows without a network. Every call runs on a worker thread. */
+export type Library = { provider: Provider } & {
   [Task in keyof LibraryTasks]: (...args: Parameters<LibraryTasks[Task]>) => Promise<ReturnType<LibraryTasks[Task]>>;
 };
 
-export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
-  const pool = new Tinypool({
+async function startWorker(platform: LibraryPlatform): Promise<Tinypool> {
+  return new Tinypool({
     filename: new URL('worker.ts', import.meta.url).href,
-    workerData: await stockShelves(platform),
+    workerData: await prepareFiles(platform),
     // A second thread would take longer to start than a burst lasts, or 25 MiB to keep.
     minThreads: 1,
     maxThreads: 1,
     concurrentTasksPerWorker: 1000,
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
-  platform.onClose(() => pool.destroy());
+}
+
+export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
+  let worker = startWorker(platform);
+  await worker;
+  platform.onClose(async () => (await worker).destroy());
+
+  /** A file that is damaged while the server runs is built again, as it would be at a start. */
+  async function run(request: { task: keyof LibraryTasks; args: unknown[] }) {
+    const used = worker;
+    try {
+      return await (await used).run(request);
+    } catch (error) {
+      if (used === worker) {
+        if (!isDamage(error)) throw error;
+        platform.log.error('A file of the library is damaged, and is being built again');
+        worker = used.then((pool) => pool.destroy()).then(() => startWorker(platform));
+      }
+      return (await worker).run(request);
+    }
+  }
   const call =
     <Task extends keyof LibraryTasks>(task: Task) =>
     (...args: Parameters<LibraryTasks[Task]>): Promise<ReturnType<LibraryTasks[Task]>> =>
-      pool.run({ task, args });
+      run({ task, args });
 
+  const [search, wholeAt] = [call('search'), call('wholeAt')];
   return {
-    search: call('search'),
-    rankResults: call('rankResults'),
+    provider: { name: 'The library', kind: 'local', search: ({ text }) => search(text), read: (url) => wholeAt(url) },
+    search,
+    wholeAt,
     keep: call('keep'),
-    subjectNamed: call('subjectNamed'),
+    titled: call('titled'),
     photoOf: call('photoOf'),
-    chronicle: call('chronicle'),
     background: call('background'),
+    define: call('define'),
     releaseMemory: call('releaseMemory'),
   };
 }

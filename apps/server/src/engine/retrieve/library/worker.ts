@@ -1,34 +1,41 @@
 import { workerData } from 'node:worker_threads';
+import Sqlite from 'better-sqlite3';
 import { releaseMemory } from '../../../base/memory.ts';
-import { rankResults } from '../ranking/web.ts';
-import type { LibraryDocument } from './document.ts';
-import { keepArticles } from './live-shelf.ts';
-import { backgroundFor, chronicleOf, documentNamed } from './look-up.ts';
-import { openShelves, type ShelfFiles } from './open-shelves.ts';
-import { searchLibrary, type SearchRequest } from './search.ts';
-import { describeSubject, photoOf } from './subjects.ts';
+import { backgroundFor } from './background.ts';
+import { byTitle } from './by-title.ts';
+import { definitionOf } from './dictionary.ts';
+import type { LibraryFiles } from './files.ts';
+import { indexReader } from './index-file.ts';
+import { openKeptArticles } from './kept-articles.ts';
+import { photoReader } from './photos.ts';
+import { searchLibrary } from './search.ts';
 
-const maxLiveBytes = 256 * 1024 * 1024;
+// A built file never changes, so its lock is taken once. The system's file cache holds its pages.
+const openBuilt = (file: string) =>
+  new Sqlite(file, { readonly: true }).exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -768');
+
 // Tinypool passes its own data first.
-const { shelves, liveDb } = openShelves((workerData as [unknown, ShelfFiles])[1]);
+const [, files] = workerData as [unknown, LibraryFiles];
+const kept = openKeptArticles(files.kept);
+const pack = files.pack ? openBuilt(files.pack) : undefined;
+const indexes = {
+  articles: pack ? [kept.index, indexReader(pack)] : [kept.index],
+  tables: indexReader(openBuilt(files.reference)),
+};
+const photoOf: ReturnType<typeof photoReader> = pack ? photoReader(pack) : () => undefined;
 
 const tasks = {
-  search: (request: SearchRequest) => searchLibrary(shelves, request),
-  /** Here rather than on the main thread, which in a burst has every first word to send. */
-  rankResults,
-  /** Stores articles that were loaded live. Nothing of the question that led to them is stored. */
-  keep: (articles: LibraryDocument[]) => keepArticles(liveDb, articles, maxLiveBytes),
-  /** `context` tells namesakes apart. */
-  subjectNamed(name: string, context?: string) {
-    const document = documentNamed(shelves, name, context);
-    return document && describeSubject(shelves, document, true);
+  search: (query: string) => searchLibrary(indexes, query),
+  wholeAt: (url: string) => [...indexes.articles, indexes.tables].map((index) => index.wholeAt(url)).find(Boolean),
+  keep: kept.keep,
+  /** By exact English Wikipedia title. */
+  titled(title: string) {
+    const held = byTitle(indexes, title);
+    return { ...held, picture: photoOf(title, [held.article?.text, held.row?.text].join(' ')) };
   },
-  /** The pack's photo of exactly that thing. Give the city of a sight as `place`. */
-  photoOf: (name: string, place?: string) => photoOf(shelves, name, place),
-  /** The dated sentences of the article of that title. */
-  chronicle: (title: string) => chronicleOf(shelves, title),
-  /** Introductions to what a headline or story names. */
-  background: (text: string, limit: number) => backgroundFor(shelves, text, limit),
+  photoOf,
+  background: (text: string, limit: number) => backgroundFor(indexes, text, limit),
+  define: definitionOf,
   releaseMemory,
 };
 

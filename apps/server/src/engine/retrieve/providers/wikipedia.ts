@@ -1,42 +1,63 @@
-import { terms } from '../../../base/language/words.ts';
-import type { LibraryDocument } from '../library/document.ts';
-import { synonymsOf } from '../ranking/synonyms.ts';
-import type { ArticleSource, Question } from '../types.ts';
+import { detectLanguage } from '../../../base/language/detect.ts';
+import { contentWords } from '../../../base/language/stop-words.ts';
+import { writtenWords } from '../../../base/language/words.ts';
 import { articleParams, articlesReply, introductionParams, toArticle } from '../../wikimedia/articles.ts';
 import type { Wikimedia } from '../../wikimedia/client.ts';
+import type { Entry } from '../library/entry.ts';
+import { isAllowed } from '../query.ts';
+import type { Provider } from './provider.ts';
 
-const maxHits = 6;
-const wholeArticleMs = 1_200;
+const RESULTS = 5;
+/** Wikipedia refuses a longer search. */
+const SEARCH_CHARS = 300;
+const quotedPhrase = /["“„«]([^"“”«»]+)["”“»]/;
+const operators = /^(?:AND|OR|NOT)$/;
 
-function introductionCovers({ title, lead }: LibraryDocument, { keywords }: Question): boolean {
-  const held = new Set(terms(`${title} ${lead}`));
-  return terms(keywords.join(' ')).every((term) => [term, ...synonymsOf(term)].some((form) => held.has(form)));
+/** Its search wants every word to match, so it gets those that carry meaning, and quoted phrases whole. */
+function searchTextOf(text: string, language: string): string {
+  const parts = text.split(quotedPhrase).flatMap((part, at) => (at % 2 ? `"${part}"` : contentWords(part, language)));
+  const words = (parts.length > 0 ? parts : writtenWords(text)).filter((word) => !operators.test(word));
+  let size = 0;
+  return words.filter((word) => (size += word.length + 1) <= SEARCH_CHARS).join(' ');
 }
 
-export function wikipedia(wikimedia: Wikimedia, now: () => Date): ArticleSource {
+/** A search is one request. `keep` is given every article that arrives. */
+export function wikipedia(
+  wikimedia: Wikimedia,
+  now: () => Date,
+  keep?: (articles: Entry[]) => Promise<void>,
+): Provider {
+  const articleUrl = (language: string, title = '') => wikimedia.pageUrl({ site: 'wikipedia', language }, title);
+
   async function load(language: string, params: Record<string, string | number>, signal: AbortSignal) {
     const { pages } = await wikimedia.request({ site: 'wikipedia', language }, params, articlesReply, signal);
-    return pages.sort((a, b) => a.index - b.index).flatMap((page) => toArticle(page, wikimedia, language, now()) ?? []);
+    const articles = pages
+      .sort((a, b) => a.index - b.index)
+      .flatMap((page) => toArticle(page, wikimedia, language, now()) ?? [])
+      .map((article) => ({ ...article, isExcerpt: 'exintro' in params }));
+    // The answer neither waits for the copy nor needs it.
+    keep?.(articles).catch(() => {});
+    return articles;
   }
 
   return {
     name: 'Wikipedia',
-    async articles(question, signal) {
-      const { language } = question;
-      // In capitals, these would be operators.
-      const keywords = question.keywords.filter((word) => !/^(?:AND|OR|NOT)$/.test(word));
-      const search = (gsrsearch: string) =>
-        load(language, { ...introductionParams, generator: 'search', gsrsearch, gsrlimit: maxHits }, signal);
-      let hits = await search(keywords.join(' '));
-      // The search wants every word, which a spoken question rarely offers.
-      if (hits.length === 0 && keywords.length > 2) hits = await search(keywords.join(' OR '));
+    kind: 'reference',
 
-      const [best, ...others] = hits;
-      if (!best || introductionCovers(best, question)) return hits;
-      const inTime = AbortSignal.any([signal, AbortSignal.timeout(wholeArticleMs)]);
-      // The introductions are evidence already, so they are not lost to a failure here.
-      const [whole = best] = await load(language, { ...articleParams, titles: best.title }, inTime).catch(() => []);
-      return [whole, ...others];
+    async search({ text, locale, sites }, signal) {
+      const language = detectLanguage(text, locale);
+      const gsrsearch = searchTextOf(text, language);
+      if (!gsrsearch || !isAllowed(articleUrl(language), sites)) return [];
+      return load(language, { ...introductionParams, generator: 'search', gsrsearch, gsrlimit: RESULTS }, signal);
+    },
+
+    async read(url, signal) {
+      const language = ['en', ...url.split(/\W+/)].find((code) => url.startsWith(articleUrl(code)));
+      if (!language) return undefined;
+      const titles = decodeURIComponent(url.slice(articleUrl(language).length)).replaceAll('_', ' ');
+      const [article] = await load(language, { ...articleParams, titles }, signal);
+      // It stays the same source, also where its title has become a redirect.
+      return article && { ...article, url };
     },
   };
 }

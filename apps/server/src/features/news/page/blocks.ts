@@ -1,6 +1,6 @@
 import { sourceRefsOf, type BlockOf, type Claim } from '@visual-ai-answer/contract';
 import { LRUCache } from 'lru-cache';
-import type { Passage } from '../../../engine/retrieve/types.ts';
+import type { Document } from '../../../engine/retrieve/document.ts';
 import { shorten, splitSentences } from '../../../base/language/sentences.ts';
 import type { SourceList } from './report-list.ts';
 import type { Article } from '../article.ts';
@@ -117,7 +117,7 @@ function openingOf(text: string): string {
 }
 
 /** Adds the passages to the sources. */
-export function backgroundBlocks(passages: Passage[], sources: SourceList): BlockOf<'text'>[] {
+export function backgroundBlocks(passages: Document[], sources: SourceList): BlockOf<'text'>[] {
   const claims = passages.flatMap((passage) => {
     sources.add({ ...passage, text: openingOf(passage.text) });
     const quote = sources.at(passage.url)?.passage;

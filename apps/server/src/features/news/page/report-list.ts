@@ -1,5 +1,5 @@
 import { sourceRefsOf, withoutCitations, type Claim, type Source } from '@visual-ai-answer/contract';
-import type { Passage } from '../../../engine/retrieve/types.ts';
+import type { Document } from '../../../engine/retrieve/document.ts';
 import { onOneLine, splitSentences } from '../../../base/language/sentences.ts';
 
 /** On one line and without footnote marks, a passage cannot pass for another source in the prompt. */
@@ -36,7 +36,7 @@ export class SourceList {
   }
 
   /** Adds the passage unless that would take more than `roomChars`. */
-  add({ title, url, publisher, date, licence, text }: Passage, roomChars = Infinity): void {
+  add({ title, url, publisher, date, licence, text }: Document, roomChars = Infinity): void {
     const known = this.at(url);
     const whole = flatten(text);
     const added = known ? splitSentences(whole).filter((sentence) => !known.passage.includes(sentence)) : [whole];

@@ -1,6 +1,7 @@
 import { idleSettings, type Config } from '../../../base/settings/config.ts';
 import { OutsideError } from '../../../base/net/download.ts';
 import { searchAdvice } from '../../../engine/retrieve/providers/all.ts';
+import { contactAdvice } from '../../../engine/wikimedia/quota.ts';
 import { Finding, type Check } from './check.ts';
 import { installationChecks } from './installation.ts';
 import { modelCheck } from './model.ts';
@@ -33,7 +34,8 @@ export async function runDoctor(config: Config, print: (line: string) => void): 
     if (verdict === 'FAIL') failures += 1;
     print(`${verdict.padEnd(6)}${name.padEnd(14)}  ${detail}`);
   }
-  for (const note of [...idleSettings(config), ...searchAdvice(config)]) print(`note  ${note}`);
+  for (const note of [...idleSettings(config), ...searchAdvice(config), ...contactAdvice(config)])
+    print(`note  ${note}`);
   print(failures === 0 ? '\nNo fault was found.' : `\n${failures} to put right. See docs/configuration.md.`);
   return failures === 0;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Config } from '../../../base/settings/config.ts';
 import { wikipedia } from '../../../engine/retrieve/providers/wikipedia.ts';
+import { queryOf } from '../../../engine/retrieve/query.ts';
 import { createWikimedia } from '../../../engine/wikimedia/client.ts';
 import { commonsPictures } from '../../../engine/wikimedia/commons.ts';
 import { download, downloadJson } from '../../../base/net/download.ts';
@@ -12,7 +13,6 @@ import { createWeather } from '../../../engine/exact/forecasts.ts';
 import { counted, Finding, given, reach, TIMEOUT_MS, type Check } from './check.ts';
 import { searchChecks } from './search.ts';
 
-const question = { asked: 'Lisbon', text: 'Lisbon', keywords: ['Lisbon'], language: 'en', aboutNow: false };
 const signal = () => AbortSignal.timeout(TIMEOUT_MS);
 
 function wikimediaChecks(config: Config): Check[] {
@@ -30,7 +30,7 @@ function wikimediaChecks(config: Config): Check[] {
   const wikitext = z.object({ parse: z.object({ wikitext: z.string() }) });
   return [
     check('Wikipedia', 'WIKIPEDIA_URL', async () =>
-      counted((await wikipedia(wikimedia, now).articles(question, signal())).length, 'articles'),
+      counted((await wikipedia(wikimedia, now).search(queryOf('Lisbon'), signal())).length, 'articles'),
     ),
     check('Commons', 'COMMONS_URL', async () =>
       counted((await commonsPictures(wikimedia, ['The Earth seen from Apollo 17.jpg'])).size, 'pictures'),

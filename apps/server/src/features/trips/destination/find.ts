@@ -16,7 +16,7 @@ import { wikivoyageSights } from './wikivoyage.ts';
 
 export interface Sources {
   places: Places;
-  library: Pick<Library, 'subjectNamed'>;
+  library: Pick<Library, 'titled'>;
   wikimedia: Wikimedia;
   model: AnswerModel;
 }
@@ -36,8 +36,8 @@ const within = (signal: AbortSignal, ms: number) => AbortSignal.any([signal, Abo
 async function stillStanding(sights: KnownSight[], around: Surroundings, { library }: Sources): Promise<KnownSight[]> {
   const standing: KnownSight[] = [];
   for (const sight of sights) {
-    const subject = await library.subjectNamed(sight.wiki ?? sight.name, around.base.name);
-    const isGone = subject?.title === sight.wiki && sight.category !== 'ruins' && isWrittenOfAsGone(subject.lead);
+    const { article } = sight.wiki ? await library.titled(sight.wiki) : {};
+    const isGone = article && sight.category !== 'ruins' && isWrittenOfAsGone(article.text);
     if (!isGone) standing.push(sight);
   }
   return standing;
