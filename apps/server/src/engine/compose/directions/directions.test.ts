@@ -2,7 +2,7 @@ import type { BlockEvent } from '@visual-ai-answer/contract';
 import { describe, expect, it } from 'vitest';
 import type { Content } from '../content.ts';
 import { markdownBlocks } from '../markdown/blocks.ts';
-import { blocksOf, eventsOf, payloadsOf, shownBlocks, testComposition } from '../testing.ts';
+import { blocksOf, eventsOf, payloadsOf, shownBlocks, testComposition } from '../../../../testing/composing.ts';
 import type { Direction, Directions } from './direction.ts';
 
 describe('reading', () => {

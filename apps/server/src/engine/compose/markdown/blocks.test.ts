@@ -1,8 +1,15 @@
-import { blockSchema, partsOf, plainInline, plainText, type Block, type BlockEvent } from '@visual-ai-answer/contract';
+import { blockSchema, type BlockEvent } from '@visual-ai-answer/contract';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { TokenLimit } from '../../model/answer-model.ts';
-import { blocksOf, eventsOf, payloadsOf, shownBlocks, testComposition } from '../testing.ts';
+import {
+  blocksOf,
+  eventsOf,
+  onScreen,
+  payloadsOf,
+  shownBlocks,
+  testComposition,
+} from '../../../../testing/composing.ts';
 import { markdownBlocks } from './blocks.ts';
 
 describe('structure', () => {
@@ -136,21 +143,6 @@ it.each([
 describe('however a reply is cut', () => {
   const cut = (text: string, size: number) => text.match(new RegExp(`.{1,${size}}`, 'gs')) ?? [];
   const sizes = fc.integer({ min: 1, max: 9 });
-
-  /** What the app and the share page draw: they read each text with these same two parsers. */
-  function onScreen(block: Block): string[] {
-    const inline = (text = '') => plainInline(text);
-    const texts = partsOf(block).flatMap((part) => {
-      if (part.type === 'steps')
-        return part.steps.flatMap(({ number, title, text }) => [`${number}`, inline(title), plainText(text)]);
-      if (part.type === 'timeline')
-        return part.events.flatMap(({ date, label, detail }) => [inline(date), inline(label), plainText(detail)]);
-      if (part.type !== 'table') return part.type === 'text' ? plainText(part.text) : [];
-      const rows = part.rows.flatMap(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
-      return [part.corner, ...part.columns, ...rows].map(inline);
-    });
-    return [block.title ?? '', ...texts];
-  }
 
   it('every word and number reaches the screen, in order', () => {
     // Each W becomes a word of its own, and each N a number.

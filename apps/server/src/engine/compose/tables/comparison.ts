@@ -1,4 +1,4 @@
-import { cellsOf, fitCells, tablePart, type BlockOf } from '@visual-ai-answer/contract';
+import { cellsOf, fitCells, MOST_CHART_ROWS, tablePart, type BlockOf } from '@visual-ai-answer/contract';
 import { kindOf } from '../markdown/lines.ts';
 import { amountsOf, type Amount } from './amounts.ts';
 
@@ -29,6 +29,7 @@ function sharesOf(cells: (Amount | undefined)[], headings: string[] = []): (numb
 /** Bars run along the rows or down the columns, whichever share a unit. Where that cannot be told there are none. */
 function barsOf(table: Comparison): Grid<number> {
   const { corner, columns, rows } = table;
+  if (rows.length > MOST_CHART_ROWS) return [];
   const amounts = amountsIn(table);
   const labels = rows.map(({ label }) => label);
   const along = amounts.map((cells) => sharesOf(cells, columns));

@@ -1,6 +1,6 @@
 import { rowPlaces, valueAxis } from '@visual-ai-answer/contract';
 import { describe, expect, it } from 'vitest';
-import { blocksOf } from '../testing.ts';
+import { blocksOf } from '../../../../testing/composing.ts';
 
 async function tableOf(rows: string[], direction = '') {
   const [header, ...body] = rows;

@@ -1,7 +1,7 @@
 import { blockSchema, formulaKey, tonedCode } from '@visual-ai-answer/contract';
 import { expect, it } from 'vitest';
 import { createComposer } from '../composer.ts';
-import { shownBlocks, testComposition } from '../testing.ts';
+import { shownBlocks, testComposition } from '../../../../testing/composing.ts';
 
 const composer = createComposer();
 const eventsOf = (...pieces: string[]) =>

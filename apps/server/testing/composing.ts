@@ -1,8 +1,16 @@
-import { applyToBlocks, hasContent, type Block, type BlockEvent } from '@visual-ai-answer/contract';
-import { SourceList } from '../retrieve/source-list.ts';
-import type { Composition } from './composer.ts';
-import { allDirections } from './directions/all.ts';
-import { markdownBlocks } from './markdown/blocks.ts';
+import {
+  applyToBlocks,
+  hasContent,
+  partsOf,
+  plainInline,
+  plainText,
+  type Block,
+  type BlockEvent,
+} from '@visual-ai-answer/contract';
+import { SourceList } from '../src/engine/retrieve/source-list.ts';
+import type { Composition } from '../src/engine/compose/composer.ts';
+import { allDirections } from '../src/engine/compose/directions/all.ts';
+import { markdownBlocks } from '../src/engine/compose/markdown/blocks.ts';
 
 /** An answer with three sources, which notes what its directions ask for. */
 export function testComposition(more: Partial<Composition> = {}): Composition & { asked: string[] } {
@@ -43,3 +51,18 @@ export const blocksOf = async (...given: Parameters<typeof eventsOf>) => shownBl
 
 export const payloadsOf = async (...given: Parameters<typeof eventsOf>) =>
   (await blocksOf(...given)).map(({ payload }) => payload);
+
+/** What the app and the share page draw: they read each text with these same two parsers. */
+export function onScreen(block: Block): string[] {
+  const inline = (text = '') => plainInline(text);
+  const texts = partsOf(block).flatMap((part) => {
+    if (part.type === 'steps')
+      return part.steps.flatMap(({ number, title, text }) => [`${number}`, inline(title), plainText(text)]);
+    if (part.type === 'timeline')
+      return part.events.flatMap(({ date, label, detail }) => [inline(date), inline(label), plainText(detail)]);
+    if (part.type !== 'table') return part.type === 'text' ? plainText(part.text) : [];
+    const rows = part.rows.flatMap(({ label, cells }) => [label, ...cells.map(({ text }) => text)]);
+    return [part.corner, ...part.columns, ...rows].map(inline);
+  });
+  return [block.title ?? '', ...texts];
+}

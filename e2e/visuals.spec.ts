@@ -1,0 +1,55 @@
+import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
+import { startSearchStandIn } from '../apps/server/testing/search-stand-in.ts';
+import { ask, followUpField } from './answer/actions.ts';
+import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
+
+const content = 'The battery pack price was $780 in 2013, $258 in 2017 and $115 in 2024.';
+const reply = [
+  'The battery pack price was **$115** in 2024 [1].',
+  '::chart[line]\n| Year | Pack price |\n|---|---|\n| 2013 | $780 [1] |\n| 2017 | $258 [1] |\n| 2024 | $115 [1] |',
+  String.raw`Payback takes \(t = \frac{C}{S}\) years.`,
+  '1. Find the meter’s process.\n\n```sh\nkill -9 <PID>\n```\n\n1. Start it again.',
+  '| Model | Capacity | Power | Weight | Warranty |\n|-|-|-|-|-|\n| Small | 13.5 kWh | 11.5 kW | 130 kg | 10 years |',
+  '::next[How long do they last?]',
+].join('\n\n');
+
+test('a chart, a formula, steps with code and a wide table can all be used at 320 px', async ({
+  page,
+  context,
+  serve,
+}) => {
+  const model = await startModelStandIn({ reply });
+  const search = await startSearchStandIn({
+    results: [{ url: 'https://example.org/packs', title: 'Battery pack prices', content }],
+  });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.setViewportSize({ width: 320, height: 700 });
+  await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
+  await ask(page, 'battery pack price');
+  await expect(page.getByRole('button', { name: 'How long do they last?' })).toBeVisible({ timeout: 20_000 });
+  await expect(followUpField(page)).toBeVisible();
+  await Promise.all([model.close(), search.close()]);
+
+  await expect(page.getByRole('img', { name: 't = C/S' })).toBeVisible();
+  await expect(page.getByText('::')).toHaveCount(0);
+  await expectAccessible(page);
+
+  const chart = page.getByRole('group', { name: 'Chart' });
+  await chart.getByRole('button', { name: '2017: Pack price $258' }).click();
+  await expect(chart.getByRole('button', { name: /^Source 1/ })).toBeVisible();
+  await chart.getByRole('button', { name: 'Show as table' }).click();
+  await expect(chart.getByRole('row')).toHaveText([/Year/, /2013\$780/, /2017\$258/, /2024\$115/]);
+
+  const lastCell = page.getByRole('cell', { name: '10 years' });
+  await lastCell.scrollIntoViewIfNeeded();
+  await expect(lastCell).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Copy the code' }).click();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('kill -9 <PID>');
+
+  await page.getByRole('checkbox', { name: 'Step 2' }).check();
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'Step 2' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Step 1' })).not.toBeChecked();
+  await expect(page.getByRole('img', { name: 't = C/S' })).toBeVisible();
+});
