@@ -96,3 +96,25 @@ test('deleting the account erases everything, and the other device wipes itself 
   await a.signIn(email());
   expect([await a.titles('history'), await a.titles('saved')]).toEqual([[], []]);
 });
+
+test.for(['signOut', 'deleteAccount'] as const)(
+  'a wipe by %s that is cut short is finished at the next start, offline too',
+  async (leave) => {
+    const marker = newMarker();
+    const a = await newPhone();
+    await a.data.bookmarks.save(await a.ask(`What is ${marker}?`));
+    await a.sync();
+    a.disk.killAt = /DELETE FROM saved/;
+    void a.data.session[leave]();
+    await eventually(() => expect(a.disk.killAt).toBeUndefined());
+    expect(filesHolding(a.folder, marker)).not.toEqual([]);
+
+    await a.restart({ online: false });
+    expect(a.data.store.values.get('user')).toBeUndefined();
+    expect([await a.titles('history'), await a.secrets.read('token'), filesHolding(a.folder, marker)]).toEqual([
+      [],
+      null,
+      [],
+    ]);
+  },
+);

@@ -31,6 +31,18 @@ describe('a bookmark', () => {
     expect(await b.shown(id)).toMatchObject({ blocks, sources });
   });
 
+  test('is followed up as itself after Clear all', async () => {
+    const a = await newPhone();
+    const id = await a.ask(QUESTION);
+    await a.data.bookmarks.save(id);
+    await a.data.history.clear();
+    const followUp = await a.ask('How tall is it?', id);
+    expect(model.requests.at(-1)?.prompt).toContain(QUESTION);
+    await a.sync();
+    for (const phone of [a, await newPhone()])
+      expect(await phone.data.answers.thread(followUp)).toEqual([id, followUp]);
+  });
+
   test('stays deleted when a device with a clock a day ahead comes back', async () => {
     const { a, b, id } = await bookmarkedOnTwoPhones({ now: () => Date.now() + DAY });
     b.setOnline(false);
@@ -56,6 +68,7 @@ describe('a bookmark', () => {
     await b.sync();
     await a.sync();
     expect(await a.titles('saved')).toEqual([QUESTION]);
+    expect(await a.data.api.request('/shares', { method: 'POST', body: { answerId: id } })).toMatchObject({ ok: true });
   });
 
   test('made while the answer streams holds the whole answer in the end', async () => {
@@ -160,6 +173,42 @@ describe('history', () => {
     a.setOnline(true);
     await a.sync();
     expect(await a.titles('history')).toEqual(['Asked after']);
+  });
+
+  test('gives a deleted thread back on Undo, and otherwise deletes it even if the app closes first', async () => {
+    const a = await newPhone();
+    const id = await a.ask(QUESTION);
+    const undo = await a.data.history.removeThreadSoon(id);
+    await a.sync();
+    expect(await a.titles('history')).toEqual([]);
+    await undo();
+    expect(await a.titles('history')).toEqual([QUESTION]);
+
+    await a.data.history.removeThreadSoon(id);
+    await a.restart();
+    await a.sync();
+    expect([await a.shown(id), await (await newPhone()).titles('history')]).toEqual([null, []]);
+  });
+
+  test('cleared elsewhere leaves a device that stays in view, which then asks anew', async () => {
+    const timers = new Set<{ ms: number; task: () => void }>();
+    const a = await newPhone({
+      later(ms, task) {
+        const timer = { ms, task };
+        timers.add(timer);
+        return () => timers.delete(timer);
+      },
+    });
+    const id = await a.ask(QUESTION);
+    a.data.sync.setInView(true);
+    await a.sync();
+    const b = await newPhone();
+    await b.data.history.clear();
+    await b.sync();
+
+    for (const { ms, task } of [...timers]) if (ms <= 15_000) task();
+    await eventually(async () => expect(await a.titles('history')).toEqual([]));
+    expect(await a.ask(QUESTION)).not.toBe(id);
   });
 
   test('once cleared, sends the same question to the model again', async () => {
@@ -306,8 +355,8 @@ describe('the session', () => {
     a.setOnline(true);
     expect(await a.data.session.signOut()).toBe(0);
     expect([await a.titles('history'), await a.titles('saved'), await a.secrets.read('token')]).toEqual([[], [], null]);
-    const reply = await fetch(`${server.url}/me`, { headers: { authorization: `Bearer ${token}` } });
-    expect(reply.status).toBe(401);
+    const headers = { authorization: `Bearer ${token}` };
+    await eventually(async () => expect((await fetch(`${server.url}/me`, { headers })).status).toBe(401));
     expect(await (await newPhone()).titles('saved')).toEqual([QUESTION]);
   });
 

@@ -12,6 +12,8 @@ interface Act {
   offline: boolean;
   /** The server had it by this step. */
   confirmed?: number;
+  /** A restore at this step may have undone it, so devices that synced later need not know of it. */
+  undone?: number;
 }
 
 /**
@@ -27,7 +29,9 @@ export function createLedger() {
   const of = (kind: Kind, id?: string) => acts.filter((act) => act.kind === kind && (!id || act.ids.includes(id)));
   const idsOf = (some: Act[]) => [...new Set(some.flatMap((act) => act.ids))];
   const before = (first: Act, second: Act) =>
-    first.device === second.device ? first.step < second.step : (first.confirmed ?? Infinity) < second.knew;
+    first.device === second.device
+      ? first.step < second.step
+      : (first.confirmed ?? Infinity) < second.knew && second.step < (first.undone ?? Infinity);
 
   /** The answers for which one act of `kind` came after every act of the opposite kind. */
   const lastWord = (kind: Kind, opposite: Kind) =>
@@ -41,6 +45,15 @@ export function createLedger() {
 
     record(kind: Kind, device: Device, ids: string[]): void {
       acts.push({ kind, ids, device, step, knew: knows.get(device) ?? 0, offline: !device.online });
+    },
+
+    /** Returns what to call when the server is put back to this step. */
+    backUp(): () => void {
+      const backedUp = step;
+      return () => {
+        for (const act of acts) if ((act.confirmed ?? Infinity) >= backedUp) act.undone ??= step;
+        removedOnServer.clear();
+      };
     },
 
     sync(device: Device): void {

@@ -10,7 +10,10 @@ const STEPS = 60;
 /** More than fit on a first page, so that devices fill gaps while everything else goes on. */
 const OLD_ANSWERS = 30;
 
-/** Three devices of one user act at random through faults, then the network heals. Throws if a rule is broken. */
+/**
+ * Three devices of one user act at random through faults, then the network heals. With an odd seed the server is also
+ * put back to a backup. Throws if a rule is broken.
+ */
 export async function simulate(world: World, seed: number) {
   const random = seededRandom(seed);
   const account = await world.newAccount(`user${seed}`);
@@ -25,7 +28,7 @@ export async function simulate(world: World, seed: number) {
   async function serve(device: Device, call: Call): Promise<Reply> {
     const earlier = onServer;
     const reply = await world.serve(call);
-    if (call.path === '/sync' && call.body?.includes('"operations":[]')) return reply;
+    if (call.path === '/sync' && call.body?.includes('"operations":[],"recovered":[]')) return reply;
     onServer = await world.stateOf(account.user.id);
     assert.deepEqual(ledger.revivedBy(device, earlier.saved, onServer.saved), [], 'a stale device revived a bookmark');
     onServer.history.forEach((id) => everStored.add(id));
@@ -124,9 +127,28 @@ export async function simulate(world: World, seed: number) {
   const [first] = devices as [Device];
   for (let count = seed % 20 === 0 ? OLD_ANSWERS : 2; count > 0; count--) await ask(first).then(() => drain(first));
 
+  async function backUp(): Promise<() => Promise<void>> {
+    const [restoreRows, noteRestore] = [await world.backUp(account.user.id), ledger.backUp()];
+    return async () => {
+      await restoreRows();
+      noteRestore();
+      onServer = await world.stateOf(account.user.id);
+      served.length = 0;
+      // What no device has whole is gone for good.
+      const held = (await Promise.all(devices.map((device) => device.answers('history')))).flat();
+      const whole = held.flatMap(({ answer, synced }) => (synced ? answer.id : []));
+      for (const id of everStored) if (![...onServer.history, ...whole].includes(id)) everStored.delete(id);
+    };
+  }
+  const backupStep = seed % 2 === 1 ? random.below(STEPS / 2) : Infinity;
+  const restoreSteps = [0, 1].map(() => backupStep + 1 + random.below(STEPS / 2));
+  let restore: (() => Promise<void>) | undefined;
+
   for (let step = 0; step < STEPS; step++) {
     ledger.nextStep();
     world.skipTime(10 * SECOND);
+    if (step === backupStep) restore = await backUp();
+    if (restoreSteps.includes(step)) await restore?.();
     const device = random.pick(devices) ?? first;
     await random.pick(weighted)?.(device, await device.state());
     await setImmediate();

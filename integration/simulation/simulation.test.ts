@@ -3,7 +3,8 @@ import { simulate } from './run.ts';
 import { createWorld, type World } from './world.ts';
 
 const RUNS_PER_TEST = 100;
-const firstSeeds = Array.from({ length: 10 }, (_, index) => index * RUNS_PER_TEST);
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? RUNS_PER_TEST);
+const firstSeeds = Array.from({ length: Math.ceil(SEEDS / RUNS_PER_TEST) }, (_, index) => index * RUNS_PER_TEST);
 
 let world: World;
 beforeAll(async () => void (world = await createWorld()));

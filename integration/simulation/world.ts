@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { createApp } from '../../apps/server/src/app.ts';
 import { findOrCreateUser } from '../../apps/server/src/base/accounts/users.ts';
+import { beginTimeline } from '../../apps/server/src/engine/answers/timeline.ts';
 import { delta, scriptAsks } from '../../apps/server/testing/scripted-writer.ts';
 import { startServer } from '../../apps/server/testing/server.ts';
 
@@ -21,6 +22,8 @@ export function responseOf({ status, type, body }: Reply): Response {
   return new Response(status === 204 ? null : body, { status, headers: { 'content-type': type } });
 }
 
+const syncedTables = ['answers', 'bookmarks', 'changes', 'revisions', 'timelines', 'devices', 'erasures'] as const;
+
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** The real server, called without a socket. Its answers repeat the question, since only their fate matters here. */
@@ -40,6 +43,24 @@ export async function createWorld() {
     async newAccount(name: string) {
       const user = await findOrCreateUser(platform.db, { email: `${name}@example.com` }, platform.now(), 'GBP');
       return { user, token: await sessions.open(user.id), remove: () => server.services.answers.eraseUser(user.id) };
+    },
+
+    /** Resolves to a function that puts the user's rows back as they are now, and starts the server anew. */
+    async backUp(userId: string): Promise<() => Promise<void>> {
+      const { db } = platform;
+      const tables = await Promise.all(
+        syncedTables.map(async (name) => ({
+          name,
+          rows: await db.selectFrom(name).selectAll().where('user_id', '=', userId).execute(),
+        })),
+      );
+      return async () => {
+        for (const { name, rows } of tables) {
+          await db.deleteFrom(name).where('user_id', '=', userId).execute();
+          if (rows.length > 0) await db.insertInto(name).values(rows).execute();
+        }
+        await beginTimeline(db);
+      };
     },
 
     async serve({ method, path, headers, body }: Call): Promise<Reply> {

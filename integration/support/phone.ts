@@ -25,7 +25,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
   const folder = mkdtempSync(join(tmpdir(), 'answer-phone-'));
   const requests: string[] = [];
   const shared = nodeEnvironment({ serverUrl: server.url, ...overrides });
-  const disk = { full: false };
+  const disk: { full: boolean; killAt?: RegExp } = { full: false };
   let link = new AbortController();
 
   async function boot(online: boolean) {
@@ -37,6 +37,10 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
       database: {
         async execute(sql, values) {
           if (disk.full && sql === 'COMMIT') throw new Error('database or disk is full');
+          if (alive && disk.killAt?.test(sql)) {
+            disk.killAt = undefined;
+            alive = false;
+          }
           return alive ? database.execute(sql, values) : never;
         },
       },
@@ -48,7 +52,7 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     });
     data.connection.setNetwork(online);
     data.wake();
-    return { data, kill: () => void ((alive = false), database.close()) };
+    return { data, isAlive: () => alive, kill: () => void ((alive = false), database.close()) };
   }
 
   let running = await boot(true);
@@ -80,7 +84,8 @@ export async function phoneOf(server: TestServer, email: string, overrides: Part
     },
 
     async restart({ online = true } = {}): Promise<void> {
-      await running.data.store.run(async () => running.kill());
+      if (running.isAlive()) await running.data.store.run(async () => running.kill());
+      else running.kill();
       phone.cut();
       running = await boot(online);
     },

@@ -28,6 +28,12 @@ export const answerSchema = z.object({
   createdAt: instant,
   cachedAt: instant.optional(),
   expiresAt: instant.optional(),
+  /** When its user last changed it. */
+  editedAt: instant.optional(),
+  /** Comes with the sync feed, and lets the server know its own work when a device sends it back. */
+  seal: z.string().max(100).optional(),
+  /** A device's copy that the server cannot tell is its own. It is kept for its owner and never published. */
+  unverified: z.boolean().optional(),
 });
 export type Answer = z.infer<typeof answerSchema>;
 

@@ -12,11 +12,15 @@ export type SyncList = z.infer<typeof syncListSchema>;
 
 const revision = z.int32().nonnegative();
 
+const sentAnswer = answerSchema.extend({ id: answerIdSchema, threadId: answerIdSchema });
+/** The server's time in milliseconds when a bookmark was last saved or removed. */
+const changedAt = z.int().nonnegative().max(1e14);
+
 const operationSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('save'),
     /** Used when the server's own copy is gone, as after clearing history. */
-    answer: answerSchema.extend({ id: answerIdSchema }),
+    answer: sentAnswer,
     /** Set by Undo, so that the bookmark returns to its place in the list. */
     savedAt: instant.optional(),
   }),
@@ -47,11 +51,31 @@ export type SentOperation = z.infer<typeof sentOperation>;
 const gapSchema = z.object({ list: syncListSchema, after: revision, before: revision });
 export type Gap = z.infer<typeof gapSchema>;
 
+/** A point in the server's past. Each start begins a timeline, so a revision that is reused after a restore differs. */
+const checkpointSchema = z.object({ timeline: z.string().regex(/^[\w-]{1,40}$/), revision });
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+/** Holds the revisions from before there were timelines, and sorts first. */
+export const firstTimeline = '0';
+
+/** A device's state of an item that the server has lost. */
+const recoveredSchema = z.object({
+  list: syncListSchema,
+  id: answerIdSchema,
+  /** Null if it was deleted. */
+  answer: sentAnswer.nullable(),
+  savedAt: instant.optional(),
+  changedAt,
+});
+export type Recovered = z.infer<typeof recoveredSchema>;
+
 export const syncRequestSchema = z.object({
   deviceId: z.uuid(),
   /** The newest revision that the device has seen. */
   revision,
   operations: z.array(sentOperation).max(syncLimits.operations).default([]),
+  /** The timeline and revision of the last reply. */
+  checkpoint: checkpointSchema.optional(),
+  recovered: z.array(recoveredSchema).max(syncLimits.operations).optional(),
   /** Asks for older changes that earlier pages left out, instead of those after `revision`. */
   gap: gapSchema.optional(),
 });
@@ -63,11 +87,13 @@ const changeSchema = z.object({
   /** Null once deleted. The app checks it block by block, so one bad block cannot stop a sync. */
   answer: z.unknown(),
   savedAt: instant.optional(),
+  changedAt: changedAt.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 
-export const syncReplySchema = z.object({
-  revision,
+export const syncReplySchema = checkpointSchema.extend({
+  /** The server has lost what followed this reply's checkpoint. It has applied nothing of the request. */
+  restored: z.boolean().optional(),
   /** Newest first. */
   changes: z.array(changeSchema),
   /** What this page left out. */

@@ -46,7 +46,7 @@ export async function createBookmarks({ env, store, open, sync }: Parts) {
       return change(id, true, async (sql) => {
         const shown = await open.load(sql, id);
         if (!shown) return [];
-        const { problem, ...content } = shown;
+        const { problem, setback, ...content } = shown;
         const answer = settled(content);
         await store.put(sql, 'saved', [{ answer, at: store.now() }]);
         return [{ type: 'save', answer }];

@@ -19,7 +19,7 @@ import { createSync } from './sync/sync.ts';
 
 export type Data = Awaited<ReturnType<typeof createData>>;
 
-/** The app's whole data layer, free of React. It makes no request until `wake` is called. */
+/** The app's whole data layer, free of React. Call `wake` to let it catch up with the server. */
 export async function createData(env: Environment) {
   const [store, access] = await Promise.all([openStore(env), loadAccess(env)]);
   const connection = createConnection();
@@ -30,7 +30,8 @@ export async function createData(env: Environment) {
   const sync = await createSync(base);
   const parts: Parts = { ...base, sync, consent: createConsent(base) };
   const photos = createSavedPhotos(parts);
-  const session = createSession(parts, access.state, wake);
+  const history = createHistory(parts);
+  const session = createSession({ ...parts, history }, access.state, wake);
   const wakings = createStore(() => 0);
 
   /** Catches up with the server: at app open, in the foreground, on reconnect and after sign-in. */
@@ -42,6 +43,8 @@ export async function createData(env: Environment) {
     wakings.setState((count) => count + 1);
   }
 
+  await session.finishWipe();
+  await history.removeHidden().catch(env.monitor.error);
   streams.adopt(await store.run(shelves.history.streaming));
   connection.state.subscribe((state, before) => {
     if (state === 'offline') streams.resumeAll();
@@ -58,7 +61,7 @@ export async function createData(env: Environment) {
     session,
     answers: createAnswers(parts),
     bookmarks: await createBookmarks(parts),
-    history: createHistory(parts),
+    history,
     lists: createLists(parts),
     preferences: createPreferences(parts),
   };

@@ -49,9 +49,11 @@ async function open(): Promise<Opening> {
   addNetworkStateListener(follow);
   follow(await getNetworkStateAsync());
   AppState.addEventListener('change', (state) => {
+    data.sync.setInView(state === 'active');
     if (state === 'active') data.wake();
-    if (state === 'background') void data.store.scrub();
+    if (state === 'background') void data.history.removeHidden().then(data.store.scrub, recordCrash);
   });
+  data.sync.setInView(AppState.currentState !== 'background');
   data.wake();
   keepAppOffline().catch(recordCrash);
   return { status: 'open', data };

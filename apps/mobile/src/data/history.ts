@@ -12,16 +12,43 @@ function eraseOperations(ids: string[], threadId?: string): Operation[] {
   }));
 }
 
-export function createHistory({ store, open, streams, sync }: Parts) {
+/** A little longer than Undo is offered. */
+const UNDO_MS = 6_000;
+
+export function createHistory({ env, store, open, streams, sync }: Parts) {
+  function removeThread(threadId: string): Promise<void> {
+    return sync.submit(async (sql) => {
+      const ids = await shelves.history.turnIds(sql, threadId);
+      streams.drop(ids);
+      await store.remove(sql, 'history', ids);
+      await sql('DELETE FROM hidden_threads WHERE id = ?', threadId);
+      await open.reload(sql, ids);
+      return eraseOperations(ids, threadId);
+    });
+  }
+
+  async function changeHidden(statement: string, threadId: string): Promise<void> {
+    await store.run((sql) => sql(statement, threadId));
+    store.changed('history');
+  }
+
   return {
-    removeThread(threadId: string): Promise<void> {
-      return sync.submit(async (sql) => {
-        const ids = await shelves.history.turnIds(sql, threadId);
-        streams.drop(ids);
-        await store.remove(sql, 'history', ids);
-        await open.reload(sql, ids);
-        return eraseOperations(ids, threadId);
-      });
+    removeThread,
+
+    /** Deleting is final, so the thread is only hidden at first. Resolves to a function that undoes it. */
+    async removeThreadSoon(threadId: string): Promise<() => Promise<void>> {
+      await changeHidden('REPLACE INTO hidden_threads VALUES (?)', threadId);
+      const cancel = env.later(UNDO_MS, () => void removeThread(threadId).catch(env.monitor.error));
+      return () => {
+        cancel();
+        return changeHidden('DELETE FROM hidden_threads WHERE id = ?', threadId);
+      };
+    },
+
+    /** Ends the wait for Undo: when the app leaves the screen, starts again or signs out. */
+    async removeHidden(): Promise<void> {
+      const hidden = await store.run((sql) => sql<{ id: string }>('SELECT id FROM hidden_threads'));
+      for (const { id } of hidden) await removeThread(id);
     },
 
     /** Bookmarks stay. */

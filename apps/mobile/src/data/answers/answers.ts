@@ -6,11 +6,13 @@ import {
   newAnswer,
   type Answer,
   type AnswerRequest,
+  type SyncList,
   type TurnLink,
 } from '@visual-ai-answer/contract';
 import { fail, invalid, offline, succeed, waitToAsk, type Result } from '../api/failure.ts';
 import type { Parts } from '../parts.ts';
 import { fitsPreferences } from '../preferences.ts';
+import type { Sql } from '../store/database.ts';
 import { shelves } from '../store/shelf.ts';
 import type { LocalAnswer } from './open-answers.ts';
 
@@ -20,6 +22,16 @@ export type AnswerInput = WithoutDeviceFields<AnswerRequest>;
 const wasRefused = (answer: LocalAnswer) => answer.status === 'failed' && answer.problem !== undefined;
 
 const isNotRetried = ({ id }: TurnLink, _: number, turns: TurnLink[]) => !turns.some(({ retryOf }) => retryOf === id);
+
+/** A thread's turns in History, after those that they follow and that only Saved still holds. */
+async function turnsOf(sql: Sql, threadId: string): Promise<TurnLink[]> {
+  const turns = await shelves.history.turnLinks(sql, threadId);
+  for (const { parentId } of [...turns]) {
+    if (!parentId || turns.some(({ id }) => id === parentId)) continue;
+    if (await shelves.saved.get(sql, parentId)) turns.unshift({ id: parentId });
+  }
+  return turns;
+}
 
 export function createAnswers({ env, connection, store, open, streams, sync, consent }: Parts) {
   let waitUntil = 0;
@@ -32,12 +44,14 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     return data ? succeed(data) : fail(invalid(error.issues[0]?.message ?? 'That request is not valid'));
   }
 
-  /** A turn that has left the history, such as a saved answer after Clear all, can be neither followed nor replaced. */
+  /** A turn that has left the history, such as a saved answer after Clear all, can be followed but not replaced. */
   function placeInHistory(request: AnswerRequest) {
     return store.run(async (sql) => {
-      const find = async (id?: string | null) => (id ? (await shelves.history.get(sql, id))?.answer : undefined);
-      const replaced = await find(request.retryOf);
-      const parent = await find(linkOf(replaced ?? { id: request.id, request }).parentId);
+      const find = async (list: SyncList, id?: string | null) =>
+        id ? (await shelves[list].get(sql, id))?.answer : undefined;
+      const replaced = await find('history', request.retryOf);
+      const { parentId } = linkOf(replaced ?? { id: request.id, request });
+      const parent = (await find('history', parentId)) ?? (await find('saved', parentId));
       const placed: AnswerRequest = {
         ...request,
         retryOf: replaced?.id,
@@ -100,7 +114,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     thread(id: string): Promise<string[]> {
       return store.run(async (sql) => {
         const answer = await open.load(sql, id);
-        const turns = answer ? await shelves.history.turnLinks(sql, answer.threadId) : [];
+        const turns = answer ? await turnsOf(sql, answer.threadId) : [];
         const shown = inThreadOrder(turns.filter(({ retryOf }) => retryOf !== id).filter(isNotRetried));
         const ids = shown.map((turn) => turn.id);
         if (ids.includes(id)) return ids;

@@ -60,4 +60,27 @@ export const migrations: string[][] = [
       operation TEXT NOT NULL
     )`,
   ],
+  [
+    `CREATE TABLE feed_items (
+      list TEXT NOT NULL,
+      id TEXT NOT NULL,
+      revision INTEGER,
+      deleted INTEGER NOT NULL DEFAULT 0,
+      changed_at INTEGER NOT NULL DEFAULT 0,
+      lost INTEGER NOT NULL DEFAULT 0,
+      PRIMARY KEY (list, id)
+    ) WITHOUT ROWID`,
+    'CREATE INDEX feed_items_lost ON feed_items (deleted) WHERE lost',
+    'CREATE INDEX history_unsynced ON history (id, status) WHERE NOT synced',
+    ...['history', 'saved'].map(
+      (list) => `INSERT INTO feed_items (list, id, revision)
+        SELECT '${list}', id, (SELECT value ->> 'revision' FROM stored_values WHERE stored_values.key = 'sync:position')
+        FROM ${list} WHERE synced`,
+    ),
+    // Saved is read again, to get its seals.
+    `UPDATE stored_values
+      SET value = json_insert(value, '$.gaps[#]', json_object('list', 'saved', 'after', 0, 'before', (value ->> 'revision') + 1))
+      WHERE key = 'sync:position'`,
+    'CREATE TABLE hidden_threads (id TEXT PRIMARY KEY)',
+  ],
 ];

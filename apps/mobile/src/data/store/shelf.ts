@@ -33,6 +33,7 @@ const marksFor = (values: unknown[]) => values.map(() => '?').join();
 /** The queries behind one list of whole answers with its search index. */
 function shelfOf(list: SyncList) {
   const [bodies, search] = [`${list}_bodies`, `${list}_search`];
+  const shown = list === 'history' ? 'thread_id NOT IN hidden_threads' : 'TRUE';
 
   /** The columns of the view that stores answers, after `at` and `synced`. */
   function columnsOf({ answer, lastEventId }: Content): SqlValue[] {
@@ -101,7 +102,7 @@ function shelfOf(list: SyncList) {
       SELECT summary FROM ${list} JOIN ${bodies} USING (key) WHERE thread_id = thread
       ORDER BY answer ->> '$.request.parentId' IS NOT NULL, at, key LIMIT 1))`;
     // Along the index by time, SQLite can stop at the limit however many rows match.
-    const matching = query ? `WHERE +key IN (SELECT rowid FROM ${search}(?))` : '';
+    const matching = `WHERE ${shown} ${query ? `AND +key IN (SELECT rowid FROM ${search}(?))` : ''}`;
     const rows = await sql<Omit<Entry, keyof Summary> & { summary: string }>(
       `SELECT id, thread_id AS threadId, at, status,
          (SELECT count(*) ${inThread}) AS turns, ${firstSummary} AS summary
@@ -122,7 +123,7 @@ function shelfOf(list: SyncList) {
     get: async (sql: Sql, id: string) => (await select(sql, 'id = ?', id))[0],
     streaming: (sql: Sql) => select(sql, "status = 'streaming'"),
     cached: async (sql: Sql, key: string, now: number) =>
-      (await select(sql, 'cache_key = ? AND expires_at > ? ORDER BY at DESC LIMIT 1', key, now))[0],
+      (await select(sql, `cache_key = ? AND expires_at > ? AND ${shown} ORDER BY at DESC LIMIT 1`, key, now))[0],
     ids: (sql: Sql) => selectIds(sql, 'TRUE'),
     unsyncedIds: (sql: Sql) => selectIds(sql, 'NOT synced'),
     turnIds: (sql: Sql, threadId: string) => selectIds(sql, 'thread_id = ?', threadId),

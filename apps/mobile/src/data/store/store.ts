@@ -45,6 +45,7 @@ export async function openStore(env: Environment) {
     ...database,
     values,
     versions,
+    changed,
     put,
     clear,
     now,
@@ -71,7 +72,7 @@ export async function openStore(env: Environment) {
     async wipe(sql: Sql): Promise<void> {
       await clear(sql, 'history');
       await clear(sql, 'saved');
-      await sql('DELETE FROM outbox');
+      for (const table of ['outbox', 'feed_items', 'hidden_threads']) await sql(`DELETE FROM ${table}`);
       await values.removeIn(sql, (key) => !key.startsWith('device:'));
     },
   };

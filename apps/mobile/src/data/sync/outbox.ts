@@ -5,6 +5,11 @@ import type { Sql } from '../store/database.ts';
 /** UTF-8 takes up to three bytes for each of a string's units. */
 const BATCH_CHARS = syncLimits.bodyBytes / 4;
 
+export function fittingOneRequest<Item>(items: Item[], jsonOf: (item: Item) => string): Item[] {
+  let chars = 0;
+  return items.filter((item, index) => (chars += jsonOf(item).length) <= BATCH_CHARS || index === 0);
+}
+
 /** What the user did on this device and the server has not confirmed yet, in order. */
 export function createOutbox(env: Environment) {
   /** Operations that no attempt to send has failed for. */
@@ -26,15 +31,12 @@ export function createOutbox(env: Environment) {
         'SELECT * FROM outbox ORDER BY sequence LIMIT ?',
         limit,
       );
-      let chars = 0;
-      return rows
-        .filter((row, index) => (chars += row.operation.length) <= BATCH_CHARS || index === 0)
-        .map(({ sequence, at, operation }) => ({
-          sequence,
-          ageMs: Math.min(1e12, Math.max(0, Math.round(env.now() - at))),
-          delayed: !prompt.has(sequence),
-          operation: JSON.parse(operation) as Operation,
-        }));
+      return fittingOneRequest(rows, (row) => row.operation).map(({ sequence, at, operation }) => ({
+        sequence,
+        ageMs: Math.min(1e12, Math.max(0, Math.round(env.now() - at))),
+        delayed: !prompt.has(sequence),
+        operation: JSON.parse(operation) as Operation,
+      }));
     },
 
     async confirm(sql: Sql, sent: SentOperation[]): Promise<void> {

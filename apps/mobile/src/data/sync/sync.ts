@@ -1,6 +1,9 @@
 import {
+  firstTimeline,
   syncLimits,
+  syncListSchema,
   syncReplySchema,
+  type Checkpoint,
   type Gap,
   type Operation,
   type SyncReply,
@@ -11,6 +14,7 @@ import { fail, isTemporary, signedOut, succeed, type RequestFailure, type Result
 import type { Parts } from '../parts.ts';
 import type { Sql } from '../store/database.ts';
 import { applyPage } from './apply-page.ts';
+import { feedItems } from './feed-items.ts';
 import { createOutbox } from './outbox.ts';
 
 /** The device has every change up to `revision`, except those in `gaps`. */
@@ -26,12 +30,18 @@ export interface SyncState {
   /** Changes that the server has not confirmed. */
   unsent: number;
   failure?: RequestFailure;
+  /** Why the server would not take the last change, which is then on this device only. */
+  refusal?: string;
 }
 
 export type Sync = Awaited<ReturnType<typeof createSync>>;
 
 const RETRY_MS = [1_000, 3_000, 10_000, 30_000];
 const PAGE_TIMEOUT_MS = 60_000;
+const IN_VIEW_EVERY_MS = 15_000;
+
+const checkpointOf = ({ timeline, revision }: SyncReply): Checkpoint => ({ timeline, revision });
+const countSent = ({ operations, recovered = [] }: SyncRequest) => operations.length + recovered.length;
 
 function positionAfter({ revision, gaps }: Position, request: SyncRequest, reply: SyncReply): Position {
   // The lists take turns, so that Saved does not wait for years of History.
@@ -54,7 +64,8 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   let wantsLatest = false;
   let batchSize: number = syncLimits.operations;
   let failures = 0;
-  let cancelRetry: (() => void) | undefined;
+  let inView = false;
+  let cancelNextRun: (() => void) | undefined;
 
   await store.run(countUnsent);
   // The id need only last until the outbox is empty. A fresh one keeps two phones that were restored from one
@@ -66,25 +77,46 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     // A count that was taken inside a transaction is wrong if that was rolled back.
     if (operations.length === 0) state.setState({ unsent: 0 });
     else await countUnsent(sql);
+    const recovered = operations.length > 0 ? [] : await feedItems.nextLost(sql, batchSize);
     const { revision, gaps } = position();
-    const latest = wantsLatest || operations.length > 0;
+    const checkpoint = values.get<Checkpoint>('sync:checkpoint') ?? { timeline: firstTimeline, revision };
+    const latest = wantsLatest || operations.length + recovered.length > 0;
     wantsLatest = false;
     if (!values.get('user') || (!latest && gaps.length === 0)) return undefined;
-    return { deviceId, revision, operations, gap: latest ? undefined : gaps[0] };
+    return { deviceId, revision, checkpoint, operations, recovered, gap: latest ? undefined : gaps[0] };
+  }
+
+  /** The server has lost what followed this checkpoint. The device gives that back, then reads everything again. */
+  async function rewind(sql: Sql, shared: Checkpoint = { timeline: firstTimeline, revision: 0 }): Promise<void> {
+    const revision = Math.min(position().revision, shared.revision);
+    const gaps = syncListSchema.options.map((list) => ({ list, after: 0, before: revision + 1 }));
+    await feedItems.loseAfter(sql, shared.revision);
+    await values.setIn(sql, 'sync:position', { revision, gaps });
+    await values.setIn(sql, 'sync:checkpoint', shared);
+    wantsLatest = true;
   }
 
   async function receive(sql: Sql, request: SyncRequest, reply?: SyncReply): Promise<void> {
     const wipedMeanwhile = request.deviceId !== deviceId;
     if (wipedMeanwhile) return;
+    if (reply?.restored) return rewind(sql, checkpointOf(reply));
     if (request.operations.length > 0) {
       await outbox.confirm(sql, request.operations);
       await countUnsent(sql);
     }
-    // The page knows nothing of what is still in the outbox and would undo it. The next reply replaces it.
-    if (!reply || state.getState().unsent > 0) return;
+    await feedItems.confirm(sql, request.recovered ?? []);
+    if (!reply) return;
+    await values.setIn(sql, 'sync:checkpoint', checkpointOf(reply));
+    // The page knows nothing of what is still to be sent and would undo it. The next reply replaces it.
+    if (state.getState().unsent > 0 || (await feedItems.anyLost(sql))) {
+      wantsLatest = true;
+      return;
+    }
 
     await applyPage(parts, sql, reply.changes);
+    await feedItems.record(sql, reply.changes, reply.revision);
     const next = positionAfter(position(), request, reply);
+    if (next.gaps.length === 0) await feedItems.loseUnreported(sql);
     await values.setIn(sql, 'sync:position', next);
     await values.setIn(sql, 'user', reply.user);
     await store.setClock(sql, Date.parse(reply.now));
@@ -97,8 +129,9 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   /** Fetches the next of the older pages while this one is stored. */
   function readAhead(request: SyncRequest, reply: SyncReply) {
     const [gap] = positionAfter(position(), request, reply).gaps;
-    if (!request.gap || !gap) return undefined;
-    return { request: JSON.stringify({ ...request, gap }), reply: post({ ...request, gap }) };
+    if (!request.gap || !gap || reply.restored) return undefined;
+    const next = { ...request, checkpoint: checkpointOf(reply), gap };
+    return { request: JSON.stringify(next), reply: post(next) };
   }
 
   async function exchange(): Promise<Result<void>> {
@@ -113,14 +146,17 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
         await store.write((sql) => receive(sql, request, reply.value));
         continue;
       }
-      if (isTemporary(reply.failure) || request.operations.length === 0) return reply;
+      if (isTemporary(reply.failure) || countSent(request) === 0) return reply;
       // One operation that the server will never take must not hold up the rest: find it, and let it go.
-      if (request.operations.length === 1) {
-        env.monitor.error(new Error(`Sync refused an operation of type ${request.operations[0]?.operation.type}`));
+      if (countSent(request) === 1) {
+        env.monitor.error(
+          new Error(`Sync refused an operation of type ${request.operations[0]?.operation.type ?? 'recovery'}`),
+        );
+        state.setState({ refusal: reply.failure.message });
         await store.write((sql) => receive(sql, request));
         wantsLatest = true;
       }
-      batchSize = request.operations.length === 1 ? syncLimits.operations : 1;
+      batchSize = countSent(request) === 1 ? syncLimits.operations : 1;
     }
   }
 
@@ -137,8 +173,8 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     if (!failure) failures = 0;
     else outbox.markDelayed();
     if (failure && failure.kind !== 'offline' && failure.kind !== 'signedOut') {
-      cancelRetry = env.later(RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)] ?? 0, () => void run());
-    }
+      cancelNextRun = env.later(RETRY_MS[Math.min(failures++, RETRY_MS.length - 1)] ?? 0, () => void run());
+    } else if (!failure && inView) cancelNextRun = env.later(IN_VIEW_EVERY_MS, () => void (inView && run()));
     return result;
   }
 
@@ -146,7 +182,7 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   function run(): Promise<Result<void>> {
     if (!values.get('user')) return Promise.resolve(fail(signedOut));
     wantsLatest = true;
-    cancelRetry?.();
+    cancelNextRun?.();
     state.setState({ running: true });
     running ??= exchange().catch(storeFailure).then(ended);
     return running;
@@ -155,14 +191,22 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
   return {
     state,
     run,
+    rewind,
+
+    /** While the app is in view, it keeps up with the user's other devices. */
+    setInView: (shown: boolean) => void (inView = shown),
 
     /** Changes the device and tells the server, or does neither. `change` returns what to tell. */
     async submit(change: (sql: Sql) => Promise<Operation[]>): Promise<void> {
       await store.write(async (sql) => {
-        for (const operation of await change(sql)) await outbox.add(sql, operation);
+        for (const operation of await change(sql)) {
+          await outbox.add(sql, operation);
+          await feedItems.recordOwn(sql, operation);
+        }
         await values.setIn(sql, 'sync:deviceId', deviceId);
         await countUnsent(sql);
       });
+      state.setState({ refusal: undefined });
       void run();
     },
 
@@ -182,8 +226,8 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     /** After a wipe, replies that are still on their way are ignored. */
     reset(): void {
       deviceId = env.newId();
-      cancelRetry?.();
-      state.setState({ arriving: true, unsent: 0, failure: undefined });
+      cancelNextRun?.();
+      state.setState({ arriving: true, unsent: 0, failure: undefined, refusal: undefined });
     },
   };
 }

@@ -1,10 +1,11 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { SyncList } from '@visual-ai-answer/contract';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useEntries, useSyncOnFocus, useSyncState, type Entry } from '../../data';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useData, useEntries, useSyncOnFocus, useSyncState, type Entry } from '../../data';
+import { PullToRefresh } from '../../platform/PullToRefresh';
+import { RefreshableList } from '../../platform/RefreshableList';
 import { EmptyState, Field, Header, Icon, IconButton, Screen, Skeleton, space, Text } from '../../ui';
 import { SyncNotice } from '../settings/SyncNotice';
 import { EntryRow, type Removal } from './EntryRow';
@@ -41,16 +42,41 @@ function Loading() {
   );
 }
 
+function useRefresh() {
+  const { sync } = useData();
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh(): void {
+    setRefreshing(true);
+    void sync.run().finally(() => setRefreshing(false));
+  }
+  return { refreshing, onRefresh };
+}
+
+const DOUBLE_TAP_MS = 500;
+
+/** The next row moves under the finger as one goes, and would take the second half of a double tap. */
+function useOncePerTap(remove: Removal['onRemove']): Removal['onRemove'] {
+  const lastAt = useRef(-Infinity);
+  return (entry) => {
+    if (performance.now() - lastAt.current < DOUBLE_TAP_MS) return;
+    lastAt.current = performance.now();
+    remove(entry);
+  };
+}
+
 /** The searchable screen behind History and Saved. */
 export function EntryList({ list, title, actions, empty, headingOf, whenOf, removal }: Props) {
   const [search, setSearch] = useState('');
   const { entries, showMore } = useEntries(list, search);
   const arriving = useSyncState((state) => state.arriving && !state.failure);
   useSyncOnFocus();
+  const refresh = useRefresh();
+  const onRemove = useOncePerTap(removal.onRemove);
   const hasEntries = Boolean(entries?.length);
 
   function renderItem({ item }: { item: Item }) {
-    if (typeof item !== 'string') return <EntryRow entry={item} when={whenOf(item)} removal={removal} />;
+    if (typeof item !== 'string')
+      return <EntryRow entry={item} when={whenOf(item)} removal={{ ...removal, onRemove }} />;
     return (
       <Text heading={2} variant="control" weight="semibold" color="muted" style={styles.heading}>
         {item}
@@ -100,7 +126,8 @@ export function EntryList({ list, title, actions, empty, headingOf, whenOf, remo
         )}
       </View>
       {entries && hasEntries ? (
-        <LegendList
+        <RefreshableList
+          {...refresh}
           testID="entries"
           data={withHeadings(entries, headingOf)}
           renderItem={renderItem}
@@ -115,7 +142,13 @@ export function EntryList({ list, title, actions, empty, headingOf, whenOf, remo
           style={styles.list}
         />
       ) : (
-        withoutEntries()
+        <ScrollView
+          refreshControl={<PullToRefresh {...refresh} />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.empty}
+        >
+          {withoutEntries()}
+        </ScrollView>
       )}
     </Screen>
   );
@@ -125,5 +158,6 @@ const styles = StyleSheet.create({
   top: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.xs },
   reset: { marginRight: -space.md },
   list: { flex: 1 },
+  empty: { flexGrow: 1 },
   heading: { paddingHorizontal: space.gutter, paddingTop: space.gutter, paddingBottom: space.xs },
 });

@@ -4,7 +4,7 @@ import { useData } from '../../data';
 import { Button, EmptyState } from '../../ui';
 import { dayOf, timeOf } from './dates';
 import { EntryList } from './EntryList';
-import { storing } from './storing';
+import { storingWithUndo } from './storing';
 import { useClearHistory } from './useClearHistory';
 
 export function HistoryScreen() {
@@ -21,7 +21,7 @@ export function HistoryScreen() {
       removal={{
         icon: Trash,
         label: 'Delete',
-        onRemove: (entry) => storing(history.removeThread(entry.threadId), 'Deleted from History'),
+        onRemove: (entry) => storingWithUndo(history.removeThreadSoon(entry.threadId), 'Deleted from History'),
       }}
     />
   );

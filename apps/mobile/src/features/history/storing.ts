@@ -11,3 +11,8 @@ export function storing(change: Promise<unknown>, done?: string): void {
     },
   );
 }
+
+/** As `storing`, for a change that resolves to a function which undoes it. */
+export function storingWithUndo(change: Promise<() => Promise<void>>, done: string): void {
+  storing(change.then((undo) => toast(done, { action: { label: 'Undo', onPress: () => storing(undo()) } })));
+}

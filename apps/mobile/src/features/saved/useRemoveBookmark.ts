@@ -1,11 +1,11 @@
 import { useData } from '../../data';
-import { toast } from '../../ui';
-import { storing } from '../history/storing';
+import { storingWithUndo } from '../history/storing';
 
 /** Removes a bookmark and offers Undo. */
 export function useRemoveBookmark(): (answerId: string) => void {
   const { bookmarks } = useData();
-  const offerUndo = (undo: () => Promise<void>) =>
-    toast('Removed from Saved', { action: { label: 'Undo', onPress: () => storing(undo()) } });
-  return (answerId) => storing(bookmarks.remove(answerId).then(offerUndo));
+  return (answerId) => {
+    // Removing it twice would replace the Undo with one that has nothing to put back.
+    if (bookmarks.ids.getState().has(answerId)) storingWithUndo(bookmarks.remove(answerId), 'Removed from Saved');
+  };
 }

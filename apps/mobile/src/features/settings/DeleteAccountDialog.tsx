@@ -12,12 +12,15 @@ export function DeleteAccountDialog({ visible, onClose }: { visible: boolean; on
   const confirmed = typed.trim() === CONFIRMATION;
 
   function close() {
+    // A request that has left cannot be called back, so the dialog stays until it knows the outcome.
+    if (busy) return;
     setTyped('');
     setError(undefined);
     onClose();
   }
 
   async function deleteAccount() {
+    if (busy) return;
     if (!confirmed) return setError(`Type ${CONFIRMATION} in capital letters.`);
     setBusy(true);
     const result = await session.deleteAccount();
@@ -47,7 +50,7 @@ export function DeleteAccountDialog({ visible, onClose }: { visible: boolean; on
         autoCorrect={false}
       />
       <Button variant="danger" label="Delete my account" disabled={!confirmed} busy={busy} onPress={deleteAccount} />
-      <Button variant="secondary" label="Cancel" onPress={close} />
+      <Button variant="secondary" label="Cancel" disabled={busy} onPress={close} />
     </Dialog>
   );
 }

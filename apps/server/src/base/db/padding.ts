@@ -1,6 +1,6 @@
 import type { CreateTableBuilder } from 'kysely';
 
-const PAGE_BYTES = 4096;
+export const PAGE_BYTES = 4096;
 
 /**
  * Use as `.$call(padding)` just before a table's columns of users' text.

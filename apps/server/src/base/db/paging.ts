@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -35,5 +36,7 @@ export async function* everyItem<Item>(list: (query: PageQuery) => Promise<Page<
     const page: Page<Item> = await list(pageQuery.parse({ cursor }));
     yield* page.items;
     cursor = page.next;
+    // SQLite never waits, so without this no other request would be served until the last page.
+    await nextTurn();
   }
 }

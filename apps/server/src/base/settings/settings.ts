@@ -55,6 +55,7 @@ export const settings = z.object({
   CODES_PER_CLIENT: wholeNumber(1).prefault('60'),
   ANSWERS_AT_ONCE: wholeNumber(1).prefault('400'),
   DRAIN_SECONDS: wholeNumber(0, 3600).prefault('20'),
+  ACCOUNT_MAX_MB: wholeNumber(1).prefault('500'),
   MEDIA_MAX_MB: wholeNumber(1).prefault('1024'),
 
   MODEL_URL: modelAddress.optional(),

@@ -6,9 +6,11 @@ import { Refusal } from '../../base/http/refusal.ts';
 import { MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
 import { lockUser, wasErased } from './changes.ts';
+import { threadUpTo } from './kept.ts';
+import { requireRoom } from './quota.ts';
 import { earlierIdOf, enterHistory, noteRetry } from './retries.ts';
 import type { Runner } from './runner.ts';
-import { findAnswer, findCached, insertAnswer, threadUpTo } from './store.ts';
+import { findAnswer, findCached, insertAnswer } from './store.ts';
 import { writerOf } from './write.ts';
 import type { Writers } from '../writing.ts';
 
@@ -55,11 +57,11 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     const earlier = await earlierOf(userId, sent);
     const request = sent.kind === 'ask' && earlier ? { ...sent, parentId: earlier.parentId ?? undefined } : sent;
     const parentId = request.kind === 'ask' ? request.parentId : undefined;
-    const parent = await related(userId, parentId);
+    const thread = parentId ? await threadUpTo(db, userId, parentId) : [];
+    const parent = thread.at(-1);
     if (parentId && !parent && !earlier)
       throw notFound('The answer that this follows is no longer in your history. Ask it as a new question.');
-    const thread = parent ? await threadUpTo(db, parent) : [];
-    return { request, thread, threadId: (earlier ?? parent)?.answer.threadId, earlierId: earlier?.answer.id };
+    return { request, thread, threadId: (earlier?.answer ?? parent)?.threadId, earlierId: earlier?.answer.id };
   }
 
   function store(
@@ -71,6 +73,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     const work = async (trx: Database) => {
       await lockUser(trx, userId);
       if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
+      await requireRoom(trx, config, userId);
       if (!(await insertAnswer(trx, userId, answer))) return false;
       await charge(trx);
       if (earlierId) await noteRetry(trx, answer.id, earlierId);

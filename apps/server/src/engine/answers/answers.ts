@@ -1,15 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Answer, AnswerRequest, FinalEvent } from '@visual-ai-answer/contract';
+import { isDeepStrictEqual } from 'node:util';
+import { answerSchema, type Answer, type AnswerRequest, type FinalEvent } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { SECOND } from '../../base/time.ts';
-import { closeAccount } from '../../base/accounts/users.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { findSnapshot } from './bookmarks.ts';
 import { lockUser } from './changes.ts';
 import { createAdmission, notFound } from './admission.ts';
 import type { Batch } from './event-log.ts';
 import { CHECKPOINT_MS, createRunner } from './runner.ts';
-import { deleteAnswers, findAnswer, storeEdit } from './store.ts';
+import { createErasure } from './erasure.ts';
+import { findKept, storeKept } from './kept.ts';
+import { findAnswer } from './store.ts';
 import { followStored, replayLog } from './stored-stream.ts';
+import { beginTimeline } from './timeline.ts';
 import { startUpkeep } from './upkeep.ts';
 import type { Writers } from '../writing.ts';
 
@@ -33,6 +38,7 @@ export async function createAnswers(platform: Platform, writers: Writers) {
   const admit = createAdmission(platform, writers, runner);
   const admitting = new Set<Promise<void>>();
   let draining = false;
+  await beginTimeline(db);
   await startUpkeep(platform, runner);
 
   /** With what has been written so far, if it is still streaming. Inside a transaction, pass that as `within`. */
@@ -60,6 +66,12 @@ export async function createAnswers(platform: Platform, writers: Writers) {
   return {
     get,
     follow,
+    ...createErasure(platform, runner),
+
+    /** As `get`, but also an answer that only Saved still holds. */
+    async find(userId: string, id: string, within: Database = db): Promise<Answer | undefined> {
+      return (await get(userId, id, within)) ?? findSnapshot(within, userId, id);
+    },
 
     async start(userId: string, request: AnswerRequest, lastSeen: number): Promise<EventStream> {
       if (draining || runner.running.size + admitting.size >= config.ANSWERS_AT_ONCE) {
@@ -90,38 +102,29 @@ export async function createAnswers(platform: Platform, writers: Writers) {
       }
     },
 
-    /** Stores an edit of a finished answer, such as a changed trip. False when there is none to replace. */
-    replace(userId: string, answer: Answer): Promise<boolean> {
-      return db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
-        return storeEdit(trx, userId, answer);
-      });
-    },
-
     /**
-     * Erases the given answers, or all the user's, and leaves their text in no file. One that is streaming
-     * stops, on any server, and is never written back. `also` runs in the same transaction.
+     * Stores a user's change to a finished answer in History and Saved, and marks it as theirs. `change` may take
+     * its time, as it holds no lock. If another edit lands meanwhile, it runs again on that one's result.
      */
-    async erase(userId: string, ids?: string[], also?: (trx: Database) => Promise<void>): Promise<string[]> {
-      const erased = await db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
-        await also?.(trx);
-        return deleteAnswers(trx, userId, ids);
-      });
-      erased.forEach(runner.abandon);
-      await platform.scrub();
-      return erased;
-    },
-
-    /** Deletes the account with every row that references it, as thoroughly as `erase`. */
-    async eraseUser(userId: string): Promise<void> {
-      await db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
-        await closeAccount(trx, userId);
-        await trx.deleteFrom('users').where('id', '=', userId).execute();
-      });
-      for (const [id, live] of runner.running) if (live.userId === userId) runner.abandon(id);
-      await platform.scrub();
+    async edit(userId: string, id: string, change: (answer: Answer) => Answer | Promise<Answer>): Promise<Answer> {
+      for (;;) {
+        const before = await findKept(db, userId, id);
+        if (!before) throw notFound();
+        if (before.status === 'streaming')
+          throw new Refusal(409, 'still_building', 'This is still being finished. Try again in a moment.');
+        const edited = answerSchema.parse({
+          ...before,
+          ...(await change(structuredClone(before))),
+          editedAt: platform.now().toISOString(),
+        });
+        const stored = await platform.commit.durably(async (trx) => {
+          await lockUser(trx, userId);
+          if (!isDeepStrictEqual(await findKept(trx, userId, id), before)) return false;
+          await storeKept(trx, userId, edited);
+          return true;
+        });
+        if (stored) return edited;
+      }
     },
 
     get draining() {

@@ -1,7 +1,8 @@
 import { settled, type Answer } from '@visual-ai-answer/contract';
-import type { Database } from '../../base/db/tables.ts';
+import type { Database, Tables } from '../../base/db/tables.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { parseAnswer } from './store.ts';
+import { releaseBelongings } from './belongings.ts';
 import { recordChanges } from './changes.ts';
 import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
@@ -13,6 +14,8 @@ declare module '../../base/db/tables.ts' {
       /** When, and on which device, it was last saved or removed. Newer content alone changes neither. */
       revision: number;
       device_id: string | null;
+      /** In milliseconds, and always rising. Unlike a revision, it still orders two changes after a restore. */
+      changed_at: number;
       /** Null once the bookmark is removed, as is the snapshot. */
       saved_at: string | null;
       /** JSON: the Answer. */
@@ -26,6 +29,8 @@ const BOOKMARKS_PER_USER = 20_000;
 export interface Author {
   userId: string;
   deviceId?: string;
+  /** For a change that the server had lost: when it was first made. */
+  changedAt?: number;
 }
 
 function ownedBy(db: Database, userId: string) {
@@ -34,7 +39,7 @@ function ownedBy(db: Database, userId: string) {
 
 export function findBookmark(db: Database, userId: string, answerId: string) {
   return ownedBy(db, userId)
-    .select(['revision', 'device_id', 'saved_at', 'snapshot'])
+    .select(['revision', 'device_id', 'changed_at', 'saved_at', 'snapshot'])
     .where('answer_id', '=', answerId)
     .executeTakeFirst();
 }
@@ -56,41 +61,51 @@ async function refuseWhenFull(trx: Database, userId: string): Promise<void> {
   }
 }
 
-/** Saving again keeps the bookmark's place in the list. */
-export async function saveBookmark(trx: Database, { userId, deviceId }: Author, answer: Answer, at: Date) {
-  const before = await findBookmark(trx, userId, answer.id);
-  if (!before?.snapshot) await refuseWhenFull(trx, userId);
-  const values = {
-    revision: await recordChanges(trx, userId, { list: 'saved', ids: [answer.id], deleted: false }),
-    device_id: deviceId ?? null,
-    saved_at: before?.saved_at ?? at.toISOString(),
-    snapshot: JSON.stringify(settled(answer)),
-  };
+type Content = Pick<Tables['bookmarks'], 'saved_at' | 'snapshot'>;
+
+async function storeBookmark(
+  trx: Database,
+  { userId, deviceId, changedAt }: Author,
+  answerId: string,
+  content: Content,
+) {
+  const before = await findBookmark(trx, userId, answerId);
+  const revision = await recordChanges(trx, userId, { list: 'saved', ids: [answerId], deleted: !content.snapshot });
+  // A recovered change is an old one, so it overtakes nothing that waits in an outbox.
+  const values =
+    changedAt === undefined
+      ? {
+          ...content,
+          revision,
+          device_id: deviceId ?? null,
+          changed_at: Math.max(Date.now(), (before?.changed_at ?? 0) + 1),
+        }
+      : { ...content, revision: before?.revision ?? 0, changed_at: changedAt };
   await trx
     .insertInto('bookmarks')
-    .values({ user_id: userId, answer_id: answer.id, ...values })
+    .values({ user_id: userId, answer_id: answerId, ...values })
     .onConflict((conflict) => conflict.columns(['user_id', 'answer_id']).doUpdateSet(values))
     .execute();
 }
 
+/** Saving again keeps the bookmark's place in the list. */
+export async function saveBookmark(trx: Database, author: Author, answer: Answer, at: Date): Promise<void> {
+  const savedAt = (await findBookmark(trx, author.userId, answer.id))?.saved_at;
+  if (!savedAt) await refuseWhenFull(trx, author.userId);
+  await storeBookmark(trx, author, answer.id, {
+    saved_at: savedAt ?? at.toISOString(),
+    snapshot: JSON.stringify(settled(answer)),
+  });
+}
+
 /** The row stays, without content, so that a device which comes back later cannot revive it. */
-export async function removeBookmark(trx: Database, { userId, deviceId }: Author, answerId: string): Promise<void> {
-  if (!(await findBookmark(trx, userId, answerId))?.snapshot) return;
-  const revision = await recordChanges(trx, userId, { list: 'saved', ids: [answerId], deleted: true });
-  await trx
-    .updateTable('bookmarks')
-    .set({ revision, device_id: deviceId ?? null, saved_at: null, snapshot: null })
-    .where('user_id', '=', userId)
-    .where('answer_id', '=', answerId)
-    .execute();
-  await trx
-    .deleteFrom('shares')
-    .where('user_id', '=', userId)
-    .where('answer_id', '=', answerId)
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('answers').select('id').where('id', '=', answerId).where('answers.user_id', '=', userId))),
-    )
-    .execute();
+export async function markRemoved(trx: Database, author: Author, answerId: string): Promise<void> {
+  await storeBookmark(trx, author, answerId, { saved_at: null, snapshot: null });
+  await releaseBelongings(trx, author.userId, [answerId]);
+}
+
+export async function removeBookmark(trx: Database, author: Author, answerId: string): Promise<void> {
+  if ((await findBookmark(trx, author.userId, answerId))?.snapshot) await markRemoved(trx, author, answerId);
 }
 
 export async function listBookmarks(db: Database, userId: string, { limit, cursor }: PageQuery) {

@@ -1,5 +1,6 @@
 import type { Answer, SyncList } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
+import { advanceTimeline } from './timeline.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -39,6 +40,7 @@ export async function recordChanges(
   { list, ids, deleted }: { list: SyncList; ids: string[]; deleted: boolean },
 ): Promise<number> {
   const last = await reserveRevisions(trx, userId, ids.length);
+  await advanceTimeline(trx, userId, last);
   const rows = ids.map((id, index) => ({
     user_id: userId,
     list,
@@ -64,6 +66,10 @@ export async function recordChanges(
 /** Call in the transaction that stores a finished or edited answer. Its bookmark follows it. */
 export async function recordAnswer(trx: Database, userId: string, answer: Answer): Promise<void> {
   await recordChanges(trx, userId, { list: 'history', ids: [answer.id], deleted: false });
+  await updateSnapshot(trx, userId, answer);
+}
+
+export async function updateSnapshot(trx: Database, userId: string, answer: Answer): Promise<void> {
   const { numUpdatedRows } = await trx
     .updateTable('bookmarks')
     .set({ snapshot: JSON.stringify(answer) })
@@ -74,16 +80,8 @@ export async function recordAnswer(trx: Database, userId: string, answer: Answer
   if (numUpdatedRows > 0) await recordChanges(trx, userId, { list: 'saved', ids: [answer.id], deleted: false });
 }
 
-/** Call in the transaction that erases answers. Their share links go with them; their bookmarks stay. */
 export async function recordErased(trx: Database, userId: string, ids: string[]): Promise<void> {
-  await recordChanges(trx, userId, { list: 'history', ids: [...new Set(ids)], deleted: true });
-  for (let start = 0; start < ids.length; start += ROWS_PER_INSERT) {
-    await trx
-      .deleteFrom('shares')
-      .where('user_id', '=', userId)
-      .where('answer_id', 'in', ids.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  if (ids.length > 0) await recordChanges(trx, userId, { list: 'history', ids: [...new Set(ids)], deleted: true });
 }
 
 /** An erased id is never used again, so a request that arrives late cannot bring its answer back. */

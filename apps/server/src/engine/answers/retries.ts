@@ -1,5 +1,6 @@
 import { takesPlaceOf, type Answer } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
+import { releaseBelongings } from './belongings.ts';
 import { recordAnswer } from './changes.ts';
 import { deleteAnswers, findAnswer, parseAnswer } from './store.ts';
 
@@ -56,11 +57,13 @@ export async function enterHistory(trx: Database, userId: string, answer: Answer
 
 /** A retry that replaced nothing is kept only for a reader who has yet to learn how it ended. */
 export async function dropRetriesBefore(db: Database, instant: string): Promise<boolean> {
-  const { numDeletedRows } = await db
+  const dropped = await db
     .deleteFrom('answers')
     .where('id', 'in', unlistedIds(db))
     .where('status', '!=', 'streaming')
     .where('created_at', '<', instant)
-    .executeTakeFirst();
-  return numDeletedRows > 0n;
+    .returning(['id', 'user_id'])
+    .execute();
+  for (const { id, user_id } of dropped) await releaseBelongings(db, user_id, [id]);
+  return dropped.length > 0;
 }

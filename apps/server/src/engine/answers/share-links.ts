@@ -20,3 +20,7 @@ export function linkRows(db: Database, userId: string) {
     .where('user_id', '=', userId)
     .orderBy('created_at', 'desc');
 }
+
+export async function deleteLinks(trx: Database, userId: string, answerIds: string[]): Promise<void> {
+  await trx.deleteFrom('shares').where('user_id', '=', userId).where('answer_id', 'in', answerIds).execute();
+}

@@ -1,6 +1,7 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
-import { recordAnswer, recordErased } from './changes.ts';
+import { releaseBelongings } from './belongings.ts';
+import { recordErased } from './changes.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -22,9 +23,6 @@ declare module '../../base/db/tables.ts' {
     };
   }
 }
-
-const THREAD_TURNS = 100;
-const IDS_PER_QUERY = 500;
 
 export interface StoredAnswer {
   userId: string;
@@ -65,16 +63,6 @@ export async function findCached(db: Database, cacheKey: string, now: Date): Pro
     .limit(1)
     .executeTakeFirst();
   return row && parseAnswer(row.body);
-}
-
-/** The latest turns up to and including `last`, oldest first. */
-export async function threadUpTo(db: Database, last: StoredAnswer): Promise<Answer[]> {
-  const turns: Answer[] = [];
-  let turn: StoredAnswer | undefined = last;
-  while (turn?.userId === last.userId && turns.unshift(turn.answer) < THREAD_TURNS) {
-    turn = turn.parentId ? await findAnswer(db, turn.parentId) : undefined;
-  }
-  return turns;
 }
 
 /** False when the id is taken, as when two servers get the same request at once. */
@@ -123,29 +111,13 @@ export async function storeEnding(trx: Database, ending: Ending): Promise<boolea
   return true;
 }
 
-/** Stores a user's edit of a finished answer, which then no longer answers its request from the cache. */
-export async function storeEdit(trx: Database, userId: string, answer: Answer): Promise<boolean> {
-  const { numUpdatedRows } = await trx
-    .updateTable('answers')
-    .set({ cache_key: null, body: JSON.stringify(answer) })
-    .where('id', '=', answer.id)
-    .where('user_id', '=', userId)
-    .where('status', '!=', 'streaming')
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) return false;
-  await trx.deleteFrom('answer_events').where('answer_id', '=', answer.id).execute();
-  await recordAnswer(trx, userId, answer);
-  return true;
-}
-
-/** Deletes the given answers of a user, or all of them, with their event logs. Returns the ids that were there. */
-export async function deleteAnswers(trx: Database, userId: string, ids?: string[]): Promise<string[]> {
-  const owned = trx.deleteFrom('answers').where('user_id', '=', userId).returning('id');
-  const rows = ids ? [] : await owned.execute();
-  for (let start = 0; ids && start < ids.length; start += IDS_PER_QUERY) {
-    rows.push(...(await owned.where('id', 'in', ids.slice(start, start + IDS_PER_QUERY)).execute()));
-  }
-  const deleted = rows.map(({ id }) => id);
-  await recordErased(trx, userId, deleted);
-  return deleted;
+/** Deletes those of the answers that are the user's, with their event logs. Their bookmarks stay. */
+export async function deleteAnswers(trx: Database, userId: string, ids: string[]): Promise<void> {
+  // Given the user as well, SQLite would walk that user's whole history instead of looking up the ids.
+  const rows = await trx.selectFrom('answers').select(['id', 'user_id']).where('id', 'in', ids).execute();
+  const owned = rows.filter((row) => row.user_id === userId).map((row) => row.id);
+  if (owned.length === 0) return;
+  await trx.deleteFrom('answers').where('id', 'in', owned).execute();
+  await recordErased(trx, userId, owned);
+  await releaseBelongings(trx, userId, owned);
 }

@@ -3,12 +3,14 @@ import { outlineOf, outlineText, reportReasons, type Answer } from '@visual-ai-a
 import { SettingsError, type Config } from '../../base/settings/config.ts';
 import { openDatabase, sqliteFile } from '../../base/db/database.ts';
 import { createLog } from '../../base/log.ts';
-import { reportedAnswer, reportRows } from './reports.ts';
+import { findKept } from '../../engine/answers/kept.ts';
+import { reportRows } from './reports.ts';
 
 /** Indented, and without control characters, so that no answer can pose as a report or steer the terminal. */
 function quoted(answer: Answer): string {
   const { request } = answer;
-  const title = 'text' in request ? request.text : answer.title;
+  const origin = answer.unverified ? '(A copy from its user’s device, which this server may not have written.)\n' : '';
+  const title = origin + ('text' in request ? request.text : answer.title);
   return outlineText({ ...outlineOf(answer), title })
     .replace(/[^\P{Cc}\n]/gu, ' ')
     .replace(/^(?=.)/gm, '    ');
@@ -24,7 +26,7 @@ export async function listReports(config: Config, [count = '50', ...rest]: strin
   try {
     const entries = [];
     for (const report of await reportRows(db).select('user_id').limit(Number(count)).execute()) {
-      const answer = await reportedAnswer(db, report.user_id, report.answerId);
+      const answer = await findKept(db, report.user_id, report.answerId);
       const content = answer ? quoted(answer) : '    Its user has since deleted or replaced this answer.';
       entries.push(`${report.createdAt}  ${reportReasons[report.reason]}\n${content}`);
     }

@@ -1,8 +1,7 @@
-import type { Answer, ReportReason } from '@visual-ai-answer/contract';
+import type { ReportReason } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import { findAnswer } from '../../engine/answers/store.ts';
-import { findSnapshot } from '../../engine/answers/bookmarks.ts';
+import { findKept } from '../../engine/answers/kept.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -11,14 +10,9 @@ declare module '../../base/db/tables.ts' {
   }
 }
 
-export async function reportedAnswer(db: Database, userId: string, answerId: string): Promise<Answer | undefined> {
-  const stored = await findAnswer(db, answerId);
-  return stored?.userId === userId ? stored.answer : findSnapshot(db, userId, answerId);
-}
-
 /** A second report of one answer takes the place of the first. */
 export async function addReport(db: Database, userId: string, answerId: string, reason: ReportReason, now: Date) {
-  if (!(await reportedAnswer(db, userId, answerId))) throw notFound();
+  if (!(await findKept(db, userId, answerId))) throw notFound();
   const report = { reason, created_at: now.toISOString() };
   await db
     .insertInto('reports')

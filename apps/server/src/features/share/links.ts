@@ -4,21 +4,23 @@ import { Refusal } from '../../base/http/refusal.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { linkRows, type Link } from '../../engine/answers/share-links.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import { findSnapshot } from '../../engine/answers/bookmarks.ts';
 import { lockUser } from '../../engine/answers/changes.ts';
 
 export function createLinks({ platform: { db, now }, answers }: AnswerParts) {
-  async function answerOf(userId: string, id: string, within = db): Promise<Answer | undefined> {
-    return (await answers.get(userId, id, within)) ?? findSnapshot(within, userId, id);
-  }
-
   return {
     /** An answer has one link, until that is withdrawn. */
     create(userId: string, answerId: string): Promise<Link & { title: string }> {
       return db.transaction().execute(async (trx) => {
         await lockUser(trx, userId);
-        const answer = await answerOf(userId, answerId, trx);
+        const answer = await answers.find(userId, answerId, trx);
         if (!answer) throw notFound();
+        if (answer.unverified) {
+          throw new Refusal(
+            400,
+            'unverified',
+            'The server no longer has the original of this answer. Share it as text, or ask again to get a link.',
+          );
+        }
         if (!answer.trip && !answer.blocks.some(hasContent)) {
           throw new Refusal(400, 'empty', 'There is nothing in this answer to share yet.');
         }
@@ -36,7 +38,7 @@ export function createLinks({ platform: { db, now }, answers }: AnswerParts) {
     async list(userId: string): Promise<(Link & { title: string })[]> {
       const links = [];
       for (const link of await linkRows(db, userId).execute()) {
-        const answer = await answerOf(userId, link.answerId);
+        const answer = await answers.find(userId, link.answerId);
         if (answer) links.push({ ...link, title: answer.title });
       }
       return links;
@@ -51,7 +53,8 @@ export function createLinks({ platform: { db, now }, answers }: AnswerParts) {
 
     async open(id: string): Promise<Answer | undefined> {
       const link = await db.selectFrom('shares').selectAll().where('id', '=', id).executeTakeFirst();
-      return link && answerOf(link.user_id, link.answer_id);
+      const answer = link && (await answers.find(link.user_id, link.answer_id));
+      return answer?.unverified ? undefined : answer;
     },
   };
 }

@@ -58,6 +58,7 @@ export function answerPage(answer: Answer, url: URL): string {
     outline.title,
     previewCard(outline, url),
     html`<h1 dir="auto">${outline.title}</h1>
+      ${answer.editedAt && html`<p><small>Changed by the person who shared it, after it was made.</small></p>`}
       ${outline.parts.map((part) => partHtml(part, markdown))} ${sourceList(outline)}
       <div class="notes">${[...outline.notes, made].map((note) => html`<small>${note}</small>`)}</div>`,
   );

@@ -1,7 +1,10 @@
 import type { Change, SyncList, SyncReply, SyncRequest } from '@visual-ai-answer/contract';
 import { syncListSchema } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
+import type { Platform } from '../../base/platform.ts';
+import { sealed } from '../../engine/answers/seal.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
+import { lastCheckpoint } from '../../engine/answers/timeline.ts';
 
 /** The first page is small because a screen waits for it. Deletions carry no content, so many fit. */
 const pageLimits = { latest: 24, older: 120, changes: 1_000, chars: 1_000_000 };
@@ -9,6 +12,7 @@ const pageLimits = { latest: 24, older: 120, changes: 1_000, chars: 1_000_000 };
 interface Content {
   json: string | null;
   savedAt?: string | null;
+  changedAt?: number;
 }
 
 async function contentOf(db: Database, userId: string, list: SyncList, ids: string[]): Promise<Map<string, Content>> {
@@ -19,7 +23,7 @@ async function contentOf(db: Database, userId: string, list: SyncList, ids: stri
       ? db.selectFrom('answers').select(['id', 'user_id', 'body as json']).where('id', 'in', ids)
       : db
           .selectFrom('bookmarks')
-          .select(['answer_id as id', 'user_id', 'snapshot as json', 'saved_at as savedAt'])
+          .select(['answer_id as id', 'user_id', 'snapshot as json', 'saved_at as savedAt', 'changed_at as changedAt'])
           .where('answer_id', 'in', ids)
           .where('user_id', '=', userId);
   const owned = (await query.execute()).filter((row) => row.user_id === userId);
@@ -31,12 +35,12 @@ async function contentOf(db: Database, userId: string, list: SyncList, ids: stri
  * changes while a device fills a gap leaves that gap and comes with the device's next latest page.
  */
 export async function readFeed(
-  db: Database,
+  platform: Pick<Platform, 'db' | 'fingerprint'>,
   userId: string,
   { revision: seen, gap }: SyncRequest,
-): Promise<Pick<SyncReply, 'revision' | 'changes' | 'gaps'>> {
-  const counter = await db.selectFrom('revisions').select('revision').where('user_id', '=', userId).executeTakeFirst();
-  const revision = counter?.revision ?? 0;
+): Promise<Pick<SyncReply, 'timeline' | 'revision' | 'changes' | 'gaps'>> {
+  const { db } = platform;
+  const { timeline, revision } = await lastCheckpoint(db, userId);
   // A device that is ahead of the server knew it before a backup was restored, and reads everything again.
   const after = gap?.after ?? (seen > revision ? 0 : seen);
   const lists = gap ? [gap.list] : syncListSchema.options;
@@ -65,16 +69,17 @@ export async function readFeed(
   let chars = 0;
   for (const row of rows) {
     if (changes.length === pageLimits.changes || chars > pageLimits.chars || !(row.deleted || wanted.includes(row))) {
-      return { revision, changes, gaps: lists.map((list) => ({ list, after, before: row.revision + 1 })) };
+      return { timeline, revision, changes, gaps: lists.map((list) => ({ list, after, before: row.revision + 1 })) };
     }
-    const { json, savedAt } = content[row.list].get(row.id) ?? {};
+    const { json, savedAt, changedAt } = content[row.list].get(row.id) ?? {};
     chars += json?.length ?? 0;
     changes.push({
       list: row.list,
       id: row.id,
-      answer: json ? parseAnswer(json) : null,
+      answer: json ? sealed(platform, parseAnswer(json)) : null,
       savedAt: savedAt ?? undefined,
+      changedAt,
     });
   }
-  return { revision, changes, gaps: [] };
+  return { timeline, revision, changes, gaps: [] };
 }

@@ -1,9 +1,18 @@
-import { inThreadOrder, linkOf } from '@visual-ai-answer/contract';
+import { inThreadOrder, linkOf, type Answer } from '@visual-ai-answer/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../base/db/tables.ts';
 import { unlistedIds } from '../../engine/answers/retries.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
 import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
+
+declare module '../../base/db/tables.ts' {
+  interface Tables {
+    /** When a thread, or all history, was last deleted. It covers answers that only a device still holds. */
+    erasures: { user_id: string; scope: string; erased_at: string };
+  }
+}
+
+const ALL_HISTORY = 'all';
 
 function ownedBy(db: Database, userId: string) {
   return db.selectFrom('answers').where('answers.user_id', '=', userId);
@@ -58,31 +67,52 @@ export async function listHistory(db: Database, userId: string, { limit, cursor 
   return pageOf(items, limit);
 }
 
-export async function turnIds(db: Database, userId: string, threadId: string): Promise<string[]> {
-  const rows = await ownedBy(db, userId).select('id').where('thread_id', '=', threadId).execute();
-  return rows.map((row) => row.id);
-}
-
-/** What a device meant by "all" when it cleared: every answer asked until then, and every one it had seen. */
-export async function idsKnownAt(db: Database, userId: string, at: Date, revision: number): Promise<string[]> {
-  const seen = db
-    .selectFrom('changes')
-    .select('item_id')
-    .where('changes.user_id', '=', userId)
-    .where('list', '=', 'history')
-    .where('revision', '<=', revision);
-  const rows = await ownedBy(db, userId)
-    .select('id')
-    .where((eb) => eb('created_at', '<=', at.toISOString()).or('id', 'in', seen))
-    .execute();
-  return rows.map((row) => row.id);
-}
-
-/** Clearing history also withdraws the links to answers that only a bookmark still holds. */
-export async function withdrawLinks(trx: Database, userId: string, madeUntil: Date): Promise<void> {
+async function recordErasure(trx: Database, userId: string, scope: string, at: Date): Promise<void> {
+  const erased_at = at.toISOString();
   await trx
-    .deleteFrom('shares')
-    .where('user_id', '=', userId)
-    .where('created_at', '<=', madeUntil.toISOString())
+    .insertInto('erasures')
+    .values({ user_id: userId, scope, erased_at })
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'scope']).doUpdateSet({ erased_at }).where('erasures.erased_at', '<', erased_at),
+    )
     .execute();
+}
+
+/** Whether its thread or all history has been deleted since this answer was asked. */
+export async function wasCleared(db: Database, userId: string, { threadId, createdAt }: Answer): Promise<boolean> {
+  const erasure = db
+    .selectFrom('erasures')
+    .select('scope')
+    .where('user_id', '=', userId)
+    .where('scope', 'in', [ALL_HISTORY, threadId])
+    .where('erased_at', '>=', createdAt);
+  return (await erasure.executeTakeFirst()) !== undefined;
+}
+
+/** Begins to delete a thread, and returns the turns to erase. */
+export async function closeThread(trx: Database, userId: string, threadId: string, at: Date): Promise<string[]> {
+  const rows = await ownedBy(trx, userId).select('id').where('thread_id', '=', threadId).execute();
+  if (rows.length > 0) await recordErasure(trx, userId, threadId, at);
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Begins a Clear all, and returns the answers to erase: every one asked until then, and every one up to the revision
+ * that the device had seen. It withdraws all links, also those to saved answers.
+ */
+export async function closeHistory(trx: Database, userId: string, at: Date, seenRevision?: number): Promise<string[]> {
+  const until = at.toISOString();
+  await recordErasure(trx, userId, ALL_HISTORY, at);
+  await trx.deleteFrom('shares').where('user_id', '=', userId).where('created_at', '<=', until).execute();
+  let known = ownedBy(trx, userId).select('id').orderBy('created_at', 'desc');
+  if (seenRevision !== undefined) {
+    const seen = trx
+      .selectFrom('changes')
+      .select('item_id')
+      .where('changes.user_id', '=', userId)
+      .where('list', '=', 'history')
+      .where('revision', '<=', seenRevision);
+    known = known.where((eb) => eb('created_at', '<=', until).or('id', 'in', seen));
+  }
+  return (await known.execute()).map((row) => row.id);
 }

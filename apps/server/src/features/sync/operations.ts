@@ -3,9 +3,11 @@ import type { Database } from '../../base/db/tables.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { changePreferences } from '../../base/accounts/preferences.ts';
 import { setCurrency } from '../../base/accounts/profile.ts';
-import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
+import { findBookmark, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
 import { lockUser, recordErased } from '../../engine/answers/changes.ts';
-import { idsKnownAt, turnIds, withdrawLinks } from './history.ts';
+import { hasRoom, requireRoom } from '../../engine/answers/quota.ts';
+import { copyToKeep } from '../../engine/answers/seal.ts';
+import { closeHistory, closeThread } from './history.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -22,7 +24,7 @@ export async function applyOperations(
   userId: string,
   { deviceId, revision, operations }: SyncRequest,
 ): Promise<void> {
-  const { db } = platform;
+  const { db, commit, config } = platform;
   const author = { userId, deviceId };
   const receivedAt = platform.now().getTime();
 
@@ -54,24 +56,24 @@ export async function applyOperations(
     if (sent.delayed && (await overtaken(trx, answerId))) return;
     if (operation.type === 'unsave') return removeBookmark(trx, author, answerId);
 
-    const known = (await answers.get(userId, answerId, trx)) ?? (await findSnapshot(trx, userId, answerId));
+    const answer = copyToKeep(platform, operation.answer, await answers.find(userId, answerId, trx));
+    await requireRoom(trx, config, userId, answer.unverified);
     const savedAt = Math.min(receivedAt - sent.ageMs, operation.savedAt ? Date.parse(operation.savedAt) : Infinity);
-    await saveBookmark(trx, author, known ?? operation.answer, new Date(savedAt));
+    await saveBookmark(trx, author, answer, new Date(savedAt));
   }
 
   async function erase(operation: Erasure, { sequence, ageMs }: SentOperation): Promise<void> {
     if (await wasApplied(db, sequence)) return;
     const at = new Date(receivedAt - ageMs);
-    const ids =
-      operation.type === 'clear'
-        ? await idsKnownAt(db, userId, at, revision)
-        : [...operation.answerIds, ...(operation.threadId ? await turnIds(db, userId, operation.threadId) : [])];
-    await answers.erase(userId, ids, async (trx) => {
-      await markApplied(trx, sequence);
-      if (operation.type === 'clear') await withdrawLinks(trx, userId, at);
+    await answers.erase(userId, async (trx) => {
+      if (operation.type === 'clear') return closeHistory(trx, userId, at, revision);
+      const { answerIds, threadId } = operation;
       // An answer whose request has not arrived yet is erased in advance.
-      else await recordErased(trx, userId, operation.answerIds);
+      if (await hasRoom(trx, config, userId)) await recordErased(trx, userId, answerIds);
+      return [...answerIds, ...(threadId ? await closeThread(trx, userId, threadId, at) : [])];
     });
+    // Only now, so that an erasure which was cut short is finished when the device sends it again.
+    await markApplied(db, sequence);
   }
 
   for (const sent of operations) {
@@ -80,7 +82,7 @@ export async function applyOperations(
       await erase(operation, sent);
       continue;
     }
-    await db.transaction().execute(async (trx) => {
+    await commit.durably(async (trx) => {
       await lockUser(trx, userId);
       if (await wasApplied(trx, sequence)) return;
       await markApplied(trx, sequence);

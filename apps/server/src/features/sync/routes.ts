@@ -6,6 +6,7 @@ import {
   syncReplySchema,
   syncRequestSchema,
   type SyncReply,
+  type SyncRequest,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { noContent } from '../../base/http/replies.ts';
@@ -13,18 +14,14 @@ import type { App } from '../../base/http/app.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { profileOf } from '../../base/accounts/profile.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import {
-  findBookmark,
-  findSnapshot,
-  listBookmarks,
-  removeBookmark,
-  saveBookmark,
-} from '../../engine/answers/bookmarks.ts';
+import { findBookmark, listBookmarks, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
 import { lockUser } from '../../engine/answers/changes.ts';
+import { requireRoom } from '../../engine/answers/quota.ts';
 import { readFeed } from './feed.ts';
-import { listHistory, turnIds, withdrawLinks } from './history.ts';
+import { closeHistory, closeThread, listHistory } from './history.ts';
 import { bookmarkSchema, pageSchema, threadSchema } from './listed.ts';
 import { applyOperations } from './operations.ts';
+import { recover, restoredTo } from './recovery.ts';
 import { pageQuery } from '../../base/db/paging.ts';
 
 const params = z.object({ answerId: answerIdSchema });
@@ -45,7 +42,7 @@ function historyRoutes(app: App, { platform: { db, now }, answers }: AnswerParts
     '/history',
     { schema: { summary: 'Clear the history; bookmarks stay', replies: noContent } },
     async ({ userId }, reply) => {
-      await answers.erase(userId, undefined, (trx) => withdrawLinks(trx, userId, now()));
+      await answers.erase(userId, (trx) => closeHistory(trx, userId, now()));
       return reply.status(204).send();
     },
   );
@@ -56,13 +53,13 @@ function historyRoutes(app: App, { platform: { db, now }, answers }: AnswerParts
     async ({ userId, params: { answerId } }, reply) => {
       const answer = await answers.get(userId, answerId);
       if (!answer) throw notFound();
-      await answers.erase(userId, await turnIds(db, userId, answer.threadId));
+      await answers.erase(userId, (trx) => closeThread(trx, userId, answer.threadId, now()));
       return reply.status(204).send();
     },
   );
 }
 
-function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: AnswerParts): void {
+function bookmarkRoutes(app: App, { platform: { config, db, now, scrub }, answers }: AnswerParts): void {
   app.get(
     '/bookmarks',
     {
@@ -81,8 +78,9 @@ function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Ans
     async ({ userId, params: { answerId } }, reply) => {
       await db.transaction().execute(async (trx) => {
         await lockUser(trx, userId);
-        const answer = (await answers.get(userId, answerId, trx)) ?? (await findSnapshot(trx, userId, answerId));
+        const answer = await answers.find(userId, answerId, trx);
         if (!answer) throw notFound();
+        await requireRoom(trx, config, userId);
         await saveBookmark(trx, { userId }, answer, now());
       });
       return reply.status(204).send();
@@ -105,6 +103,16 @@ function bookmarkRoutes(app: App, { platform: { db, now, scrub }, answers }: Ans
   );
 }
 
+async function exchange(parts: AnswerParts, userId: string, request: SyncRequest) {
+  const { platform } = parts;
+  const shared = request.checkpoint && (await restoredTo(platform.db, userId, request.checkpoint));
+  // The request's revisions mean something else by now, so the device must go back before any of it counts.
+  if (shared) return { ...shared, restored: true, changes: [], gaps: [] };
+  await recover(platform, userId, request.recovered ?? []);
+  await applyOperations(parts, userId, request);
+  return readFeed(platform, userId, request);
+}
+
 export function syncRoutes(app: App, services: AnswerParts): void {
   const { db, now } = services.platform;
   historyRoutes(app, services);
@@ -121,10 +129,8 @@ export function syncRoutes(app: App, services: AnswerParts): void {
       },
     },
     async ({ userId, body, headers }, reply) => {
-      await applyOperations(services, userId, body);
-      const page = await readFeed(db, userId, body);
       const json = JSON.stringify({
-        ...page,
+        ...(await exchange(services, userId, body)),
         user: await profileOf(db, userId),
         now: now().toISOString(),
       } satisfies SyncReply);

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { syncReplySchema, type Operation, type SyncRequest } from '@visual-ai-answer/contract';
+import {
+  answerSchema,
+  syncReplySchema,
+  type Answer,
+  type Operation,
+  type SyncRequest,
+} from '@visual-ai-answer/contract';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startServer, type SignedIn } from '../../../testing/server.ts';
@@ -7,7 +13,7 @@ import { HOUR } from '../../base/time.ts';
 import type { Page } from '../../base/db/paging.ts';
 
 const model = await startModelStandIn({ reply: 'A short reply.' });
-const server = await startServer({ MODEL_URL: model.url, ASKS_PER_10_MIN: '1000' });
+const server = await startServer({ MODEL_URL: model.url, ASKS_PER_10_MIN: '1000', ACCOUNT_MAX_MB: '1' });
 afterAll(() => server.close().then(model.close));
 
 let ana: SignedIn;
@@ -132,5 +138,69 @@ describe('POST /sync', () => {
     while (!done) await read();
     await read();
     expect([...seen].toSorted()).toEqual((await writing).map(({ id }) => id).toSorted());
+  });
+});
+
+describe('an answer that a device sends', () => {
+  const source = {
+    n: 1,
+    title: 'Lighthouse',
+    url: 'https://forged.example/',
+    publisher: 'Wikipedia',
+    passage: 'A short reply.',
+    date: null,
+  };
+  const save = (answer: Answer) =>
+    ana.post('/sync', { deviceId: randomUUID(), revision: 0, operations: [sent({ type: 'save', answer })] });
+  const shareStatus = async (answerId: string) => (await ana.post('/shares', { answerId })).status;
+
+  /** As the app holds it, once the server has no copy. */
+  async function onlyOnDevice(): Promise<Answer> {
+    await write(ana, 'Genuine');
+    const { changes } = await sync(ana);
+    await ana.delete('/history');
+    return answerSchema.parse(changes[0]?.answer);
+  }
+
+  test('is published if its seal holds, in any order of keys and with empty fields of a later version', async () => {
+    const answer = await onlyOnDevice();
+    await save({ ...(Object.fromEntries(Object.entries(answer).reverse()) as Answer), steps: [], firstByteMs: 7 });
+    expect(await shareStatus(answer.id)).toBe(200);
+  });
+
+  test.for([{ sources: [source] }, { title: 'Forged' }, { id: randomUUID() }, { seal: undefined }])(
+    'is kept for its owner but never published with %o',
+    async (change) => {
+      const forged = { ...(await onlyOnDevice()), ...change, unverified: false };
+      await save(forged);
+      expect([await idsOf(ana, '/bookmarks'), await shareStatus(forged.id)]).toEqual([[forged.id], 400]);
+      expect((await sync(ana)).changes[0]?.answer).not.toHaveProperty('seal');
+    },
+  );
+
+  test('cannot replace the server’s copy, or pass its sources to a follow-up', async () => {
+    const { id, answer } = await write(ana, 'Genuine');
+    const forged = [id, randomUUID()].map((each) => ({
+      ...answer,
+      id: each,
+      sources: [source],
+      editedAt: answer.createdAt,
+    }));
+    await sync(ana, {
+      recovered: forged.map((each) => ({ list: 'history', id: each.id, answer: each, changedAt: 0 })),
+    });
+    expect(await ana.json(`/answers/${id}`)).toEqual(answer);
+    const followUp = await ana.ask('Is that so?', { parentId: forged[1]?.id });
+    expect(JSON.stringify([followUp.events, model.requests.at(-1)?.prompt])).not.toMatch(/forged|Lighthouse/);
+  });
+
+  test('is refused once the account is full, as is a question, until something is deleted', async () => {
+    const { answer } = await write(ana, 'Genuine');
+    const big = () => ({ ...answer, id: randomUUID(), title: 'x'.repeat(1e6) });
+    const first = big();
+    expect([(await save(first)).status, (await save(big())).status]).toEqual([200, 413]);
+    await expect(write(ana, 'One more')).rejects.toThrow('account is full');
+    await ana.delete(`/bookmarks/${first.id}`);
+    expect((await write(ana, 'One more')).answer.status).toBe('complete');
   });
 });

@@ -4,6 +4,7 @@ import {
   answerSchema,
   dayIndexSchema,
   tripEditSchema,
+  type Answer,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
 import { Refusal } from '../../base/http/refusal.ts';
@@ -34,32 +35,25 @@ const edits = {
 export function tripRoutes(app: App, services: Services): void {
   const { answers, places } = services;
 
-  async function open(userId: string, id: string, signal: AbortSignal) {
-    const first = await answers.get(userId, id);
-    if (!first) throw notFound();
-    if (!first.trip) throw new Refusal(400, 'bad_edit', 'Only a trip plan can be changed.');
-    const { destination } = await findDestination(first.trip.destination, first.trip.rates, services, signal, {
-      asksModel: false,
-    });
-    // Finding places can take a while, and another edit may have landed meanwhile.
-    const answer = await answers.get(userId, id);
-    if (!answer?.trip || !answer.days) throw notFound();
-    if (answer.status === 'streaming')
-      throw new Refusal(409, 'still_building', 'The plan is still being finished. Try again in a moment.');
-    return { answer, destination, editor: editorOf({ trip: answer.trip, days: answer.days }, destination, places) };
+  async function open({ trip, days }: Answer, signal: AbortSignal) {
+    if (!trip || !days) throw new Refusal(400, 'bad_edit', 'Only a trip plan can be changed.');
+    const { destination } = await findDestination(trip.destination, trip.rates, services, signal, { asksModel: false });
+    return { destination, editor: editorOf({ trip, days }, destination, places) };
   }
 
   app.get('/answers/:id/alternatives', { schema: alternatives }, async ({ userId, params, query }) => {
-    const { editor } = await open(userId, params.id, AbortSignal.timeout(EDIT_WAIT_MS));
+    const answer = await answers.find(userId, params.id);
+    if (!answer) throw notFound();
+    const { editor } = await open(answer, AbortSignal.timeout(EDIT_WAIT_MS));
     return editor.alternatives(query.day, query.replacing);
   });
 
-  app.post('/answers/:id/edits', { schema: edits }, async ({ userId, params, body }) => {
+  app.post('/answers/:id/edits', { schema: edits }, ({ userId, params, body }) => {
     const signal = AbortSignal.timeout(EDIT_WAIT_MS);
-    const { answer, destination, editor } = await open(userId, params.id, signal);
-    const { trip, days } = editor.apply(body);
-    const edited = { ...answer, trip, days: (await withPhotos(days, destination, services, signal)).days };
-    if (!(await answers.replace(userId, edited))) throw notFound();
-    return (await answers.get(userId, params.id)) ?? edited;
+    return answers.edit(userId, params.id, async (answer) => {
+      const { destination, editor } = await open(answer, signal);
+      const { trip, days } = editor.apply(body);
+      return { ...answer, trip, days: (await withPhotos(days, destination, services, signal)).days };
+    });
   });
 }

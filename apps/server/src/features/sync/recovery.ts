@@ -1,0 +1,58 @@
+import type { Answer, Checkpoint, Recovered } from '@visual-ai-answer/contract';
+import type { Database } from '../../base/db/tables.ts';
+import type { Platform } from '../../base/platform.ts';
+import { findBookmark, markRemoved, saveBookmark } from '../../engine/answers/bookmarks.ts';
+import { lockUser, recordAnswer, recordChanges, recordErased, wasErased } from '../../engine/answers/changes.ts';
+import { findKept, storeKept } from '../../engine/answers/kept.ts';
+import { hasRoom } from '../../engine/answers/quota.ts';
+import { copyToKeep } from '../../engine/answers/seal.ts';
+import { deleteAnswers, insertAnswer } from '../../engine/answers/store.ts';
+import { lastCheckpoint } from '../../engine/answers/timeline.ts';
+import { wasCleared } from './history.ts';
+
+/** If the server no longer has all that a device has seen, the last checkpoint that they share. */
+export async function restoredTo(db: Database, userId: string, seen: Checkpoint): Promise<Checkpoint | undefined> {
+  const shared = await lastCheckpoint(db, userId, seen.timeline);
+  return shared.revision < seen.revision ? shared : undefined;
+}
+
+/** Takes back from a device what the server has lost. Each item then goes on the feed, whichever side won. */
+export async function recover(platform: Platform, userId: string, items: Recovered[]): Promise<void> {
+  const roomFor = (trx: Database, answer?: Answer) => hasRoom(trx, platform.config, userId, answer?.unverified);
+
+  async function mergeContent(trx: Database, sent: Answer): Promise<Answer> {
+    const stored = await findKept(trx, userId, sent.id);
+    const kept = copyToKeep(platform, sent, stored);
+    if (stored && kept !== stored) await storeKept(trx, userId, kept);
+    return kept;
+  }
+
+  /** An id is never used again, so a deletion always stands. */
+  async function recoverTurn(trx: Database, id: string, answer?: Answer): Promise<void> {
+    if (!answer || (await wasErased(trx, userId, id)) || (await wasCleared(trx, userId, answer))) {
+      await deleteAnswers(trx, userId, [id]);
+      if (await roomFor(trx)) await recordErased(trx, userId, [id]);
+    } else if ((await roomFor(trx, answer)) && (await insertAnswer(trx, userId, answer))) {
+      await recordAnswer(trx, userId, answer);
+    }
+  }
+
+  async function recoverBookmark(trx: Database, { id, changedAt, savedAt }: Recovered, answer?: Answer): Promise<void> {
+    const stored = await findBookmark(trx, userId, id);
+    if (stored && stored.changed_at >= changedAt) {
+      await recordChanges(trx, userId, { list: 'saved', ids: [id], deleted: !stored.snapshot });
+    } else if (await roomFor(trx, answer)) {
+      const author = { userId, changedAt };
+      await (answer ? saveBookmark(trx, author, answer, new Date(savedAt ?? changedAt)) : markRemoved(trx, author, id));
+    }
+  }
+
+  for (const item of items) {
+    await platform.commit[item === items.at(-1) ? 'durably' : 'provisionally'](async (trx) => {
+      await lockUser(trx, userId);
+      const answer = item.answer ? await mergeContent(trx, { ...item.answer, id: item.id }) : undefined;
+      await (item.list === 'history' ? recoverTurn(trx, item.id, answer) : recoverBookmark(trx, item, answer));
+    });
+  }
+  if (items.some(({ answer }) => !answer)) await platform.scrub();
+}
