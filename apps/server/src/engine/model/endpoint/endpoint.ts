@@ -72,8 +72,7 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
   }
 
   async function open(prompt: Prompt, signal: AbortSignal, roomToThink = thinks): Promise<Reply> {
-    const looking = told.isReached ? undefined : rediscover();
-    if (!told.name) await looking;
+    if (!told.isReached) void rediscover();
     const model = told.name;
     const outcome = await negotiation.open(prompt, (without) =>
       ask(client, requestOf(prompt, { model, thinks: roomToThink, without }), signal),

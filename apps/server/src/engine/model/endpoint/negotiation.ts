@@ -19,6 +19,7 @@ export class Negotiation {
   readonly #log: ModelPlatform['log'];
   readonly #refusedAt = new Map<OptionalPart, number>();
   readonly #accepted = new Set<OptionalPart>();
+  readonly #suspected = new Set<OptionalPart>();
 
   constructor(log: ModelPlatform['log']) {
     this.#log = log;
@@ -37,13 +38,16 @@ export class Negotiation {
       const trial = await this.#leaveOut(parts, without, outcome, send);
       if (trial instanceof Refusal) return trial;
       const { culprit, reply, isOnlyLoss } = trial;
-      this.#blame(culprit);
+      this.#blame(culprit, outcome);
       without.add(culprit);
       if (culprit === 'tools' || !isOnlyLoss) reply.close();
       if (culprit === 'tools') throw new ToolsRefused();
       outcome = isOnlyLoss ? reply : await send(without);
     }
-    for (const part of parts) if (!without.has(part)) this.#accepted.add(part);
+    for (const part of new Set(parts).difference(without)) {
+      this.#accepted.add(part);
+      this.#suspected.delete(part);
+    }
     if (without.has('pictures')) prompt.onPicturesUnseen?.();
     return outcome;
   }
@@ -61,9 +65,11 @@ export class Negotiation {
     return latest;
   }
 
-  /** A part that has worked is given up only when refused twice in a row: one bad picture must not blind the model. */
-  #blame(part: OptionalPart): void {
-    if (this.#accepted.delete(part) || this.refuses(part)) return;
+  /** Where the cause may be one bad picture or a passing fault, a part is given up only the second time in a row. */
+  #blame(part: OptionalPart, { kind }: Refusal): void {
+    const isSure = this.#suspected.has(part) || (kind === 'request' && !this.#accepted.has(part));
+    this.#suspected.add(part);
+    if (!isSure || this.refuses(part)) return;
     this.#refusedAt.set(part, Date.now());
     this.#log.info(`The model endpoint takes no ${part}, so requests go without.`);
   }
