@@ -15,11 +15,24 @@ const amount = /\d (?:[ghlmst]|[a-z]{2,})$/;
 const lowerCaseWord = /(?:^|[^\p{L}\d])[a-z]+$/u;
 const sentenceGoesOn = /^(?: *[\p{L}\d=+<>/[]|\.\w|\()/u;
 
+/** A sentence seldom ends on these, so brackets after them hold what it speaks of. */
+const awaitsValue =
+  /(?:→|\b(?:is|are|be|as|of|in|to|and|or|like|get|gives|returns|prints|becomes|list|array|vector|interval|range))[ *]*$/i;
+
 /** Tells a run such as `[1][2]` from an index or a value: `a[7]`, `grid[0][1]`, `x = [5]`, `items[2] is third`. */
 export function isCitation(numbers: number[], before: string, after: string, { sources }: Reading): boolean {
   if (numbers.includes(0) || opensValue.test(before)) return false;
+  const isKnown = sources?.some(({ n }) => numbers.includes(n)) ?? true;
+  if (!isKnown && awaitsValue.test(before)) return false;
   if (amount.test(before)) return true;
   if (codeName.test(before)) return false;
   if (!lowerCaseWord.test(before)) return true;
-  return !sentenceGoesOn.test(after) && (sources?.some(({ n }) => numbers.includes(n)) ?? true);
+  return !sentenceGoesOn.test(after) && isKnown;
+}
+
+/** The same for `[1, 2]` or `[1-3]`. Taking a list for citations would lose it, so doubt leaves it be. */
+export function isCitationList(before: string, after: string): boolean {
+  if (/\p{L}{3}[.!?。] ?$/u.test(before)) return true;
+  if (!/[\p{L}\d]/u.test(before) || /[=:>|+,([][ *]*$/.test(before) || awaitsValue.test(before)) return false;
+  return /^(?:[.!?;。]| ?[|[]| ?$)/.test(after) || (/^[,，]/.test(after) && before.split(' ').length > 4);
 }

@@ -85,6 +85,7 @@ describe('a citation', () => {
 
   it('goes when there is no such source, unless it may be an index', () => {
     expect(citingOnly('Tall [7][1]. Wide [7]. Read items[7].', sources)).toBe('Tall [1]. Wide. Read items[7].');
+    expect(citingOnly('It returns [5].', sources)).toBe('It returns [5].');
   });
 });
 

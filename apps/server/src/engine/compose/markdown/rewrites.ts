@@ -1,4 +1,4 @@
-import { isAddress, parseInline, type Reading } from '@visual-ai-answer/contract';
+import { isAddress, isCitationList, parseInline, type Reading } from '@visual-ai-answer/contract';
 import type { Rewrite } from './line-scanner.ts';
 
 /** Inline code is passed over whole, so that nothing in it is rewritten. */
@@ -42,17 +42,6 @@ function numbersIn(list: string): number[] {
   });
 }
 
-/** No sentence ends on these, so what follows is what it speaks of. */
-const awaitsValue =
-  /(?:^\W*|[=:→>|+,([]|\b(?:is|are|be|as|of|in|to|and|or|like|get|gives|returns|prints|becomes|list|array|vector|interval|range))[ *]*$/i;
-
-/** Taking a list for citations would lose it, while citations left as a list still read, so doubt leaves it be. */
-function followsSentence(before: string, after: string): boolean {
-  if (/\p{L}{3}[.!?。] ?$/u.test(before)) return true;
-  if (awaitsValue.test(before.replace(/[^\0-~→]/g, 'x'))) return false;
-  return /^(?:[.!?;。]| ?[|[]| ?$)/.test(after) || (/^[,，]/.test(after) && before.split(' ').length > 4);
-}
-
 /** Spells `[1, 2]`, `[1-3]`, `【1】`, `[^1]` and `(Source 1)` as `[1][2]`, if there are such sources. */
 export function plainCitations(reading: Reading, question: string): Rewrite {
   const isAboutLists = /\[\d+, ?\d/.test(question);
@@ -67,7 +56,7 @@ export function plainCitations(reading: Reading, question: string): Rewrite {
     if (whole.startsWith('[') && list === inner) {
       const after = ahead.slice(whole.length);
       if (!ended && /^ ?$/.test(after)) return 'undecided';
-      if (isAboutLists || new Set(numbers).size < numbers.length || !followsSentence(before, after)) return undefined;
+      if (isAboutLists || new Set(numbers).size < numbers.length || !isCitationList(before, after)) return undefined;
     }
     return { length: whole.length, text: (/[a-z]$/.test(before) ? ' ' : '') + numbers.map((n) => `[${n}]`).join('') };
   };

@@ -1,17 +1,5 @@
-import '@mathjax/src/js/input/tex/ams/AmsConfiguration.js';
-import '@mathjax/src/js/input/tex/base/BaseConfiguration.js';
-import '@mathjax/src/js/input/tex/boldsymbol/BoldsymbolConfiguration.js';
-import '@mathjax/src/js/input/tex/cancel/CancelConfiguration.js';
-import '@mathjax/src/js/input/tex/gensymb/GensymbConfiguration.js';
-import '@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js';
-import { MathJaxTexFont } from '@mathjax/mathjax-tex-font/js/svg.js';
-import type { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
-import { liteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js';
-import { RegisterHTMLHandler } from '@mathjax/src/js/handlers/html.js';
-import { TeX } from '@mathjax/src/js/input/tex.js';
-import { mathjax } from '@mathjax/src/js/mathjax.js';
-import { SVG } from '@mathjax/src/js/output/svg.js';
 import { FORMULA_UNITS_PER_EM, type Formula, type Tex } from '@visual-ai-answer/contract';
+import mathjax, { type MathNode } from 'mathjax';
 import svgpath from 'svgpath';
 
 /** MathJax draws 1,000 units to the em. */
@@ -19,27 +7,24 @@ const SCALE = FORMULA_UNITS_PER_EM / 1_000;
 const RULE_WIDTH = 50;
 const LARGEST_SIDE = 100 * FORMULA_UNITS_PER_EM;
 
-const adaptor = liteAdaptor();
-RegisterHTMLHandler(adaptor);
+// None that defines macros, loads code, or adds links or styles.
+const packages = ['ams', 'boldsymbol', 'cancel', 'gensymb', 'mhchem', 'textmacros'];
 
-// No package that defines macros, loads code, or adds links or styles.
-const document = mathjax.document('', {
-  InputJax: new TeX({
-    packages: ['base', 'ams', 'boldsymbol', 'cancel', 'gensymb', 'textmacros'],
+const { tex2svg, startup } = await mathjax.init({
+  loader: { load: ['input/tex-base', 'output/svg', ...packages.map((name) => `[tex]/${name}`)] },
+  tex: {
+    packages: ['base', ...packages],
     formatError(_: unknown, error: Error) {
       throw error;
     },
-  }),
-  OutputJax: new SVG({ fontCache: 'none', fontData: MathJaxTexFont, linebreaks: { inline: false } }),
+  },
+  svg: { fontCache: 'none' },
 });
 
-const childrenOf = (node: LiteElement) => node.children.filter((child) => 'children' in child);
-const numberIn = (node: LiteElement, name: string) => parseFloat(adaptor.getAttribute(node, name) ?? '0');
+const numberIn = (node: MathNode, name: string) => parseFloat(node.attributes[name] ?? '0');
 
-function viewBoxOf(node: LiteElement) {
-  const [x = NaN, y = NaN, width = NaN, height = NaN] = String(adaptor.getAttribute(node, 'viewBox'))
-    .split(' ')
-    .map(Number);
+function viewBoxOf(node: MathNode) {
+  const [x = NaN, y = NaN, width = NaN, height = NaN] = String(node.attributes.viewBox).split(' ').map(Number);
   return { x, y, width, height };
 }
 
@@ -50,7 +35,7 @@ function stroke(x1: number, y1: number, x2: number, y2: number): string {
 }
 
 /** A long bar or bracket is a stretched piece, cut to a frame. Its sides are straight, so moving its points in cuts it. */
-function cropped(path: string, frame: LiteElement): string {
+function cropped(path: string, frame: MathNode): string {
   const { x, y, width, height } = viewBoxOf(frame);
   const within = (value: number, from: number, size: number) => Math.min(Math.max(value, from), from + size);
   let inside = '';
@@ -68,14 +53,14 @@ function cropped(path: string, frame: LiteElement): string {
     .toString();
 }
 
-function shapeOf(node: LiteElement): string {
+function shapeOf(node: MathNode): string {
   const at = (name: string) => numberIn(node, name);
-  if (node.kind === 'path') return adaptor.getAttribute(node, 'd') ?? '';
+  if (node.kind === 'path') return node.attributes.d ?? '';
   if (node.kind === 'line') return stroke(at('x1'), at('y1'), at('x2'), at('y2'));
   if (node.kind === 'svg') return cropped(flattened(node, '', []), node);
   if (node.kind !== 'rect') throw new Error(`Cannot draw ${node.kind}`);
   const [left, top, right, bottom] = [at('x'), at('y'), at('x') + at('width'), at('y') + at('height')];
-  if (adaptor.getAttribute(node, 'fill') !== 'none' && !adaptor.hasAttribute(node, 'data-frame')) {
+  if (node.attributes.fill !== 'none' && !node.attributes['data-frame']) {
     return `M${left} ${top}H${right}V${bottom}H${left}Z`;
   }
   return (
@@ -85,16 +70,17 @@ function shapeOf(node: LiteElement): string {
 }
 
 /** All that a node holds as one path. Text that has no outlines is added to `labels`. */
-function flattened(parent: LiteElement, outer: string, labels: Formula['labels']): string {
-  const paths = childrenOf(parent).map((node) => {
-    const transform = `${outer} ${adaptor.getAttribute(node, 'transform') ?? ''}`;
+function flattened(parent: MathNode, outer: string, labels: Formula['labels']): string {
+  const paths = parent.children.map((node) => {
+    const transform = `${outer} ${node.attributes.transform ?? ''}`;
     if (node.kind === 'g') return flattened(node, transform, labels);
     if (node.kind !== 'text') return svgpath(shapeOf(node)).abs().transform(transform).toString();
     svgpath(`M0 0L0 ${numberIn(node, 'font-size')}`)
       .transform(transform)
       .round(0)
       .iterate((segment, _, x, y) => {
-        if (segment[0] === 'L') labels.push({ text: adaptor.textContent(node), x, y, size: Math.abs(segment[2] - y) });
+        if (segment[0] === 'L')
+          labels.push({ text: startup.adaptor.textContent(node), x, y, size: Math.abs(segment[2] - y) });
       });
     return '';
   });
@@ -107,7 +93,9 @@ export function drawFormula({ tex, display }: Tex): Formula {
   if (/\\(?:Declare|newcolumntype|label)/.test(tex)) throw new Error('Declarations are not allowed');
   // An equation's number would ask for the whole width of a page.
   const untagged = tex.replace(/\\tag\*?\{([^{}]*)\}/g, String.raw`\qquad\text{($1)}`);
-  const [svg] = childrenOf(document.convert(untagged, { display }) as LiteElement);
+  // Lines break only within an environment.
+  const hasBareBreak = untagged.includes('\\\\') && !untagged.includes('\\begin');
+  const [svg] = tex2svg(hasBareBreak ? `\\begin{gathered}${untagged}\\end{gathered}` : untagged, { display }).children;
   if (!svg) throw new Error('Nothing was drawn');
   const { y, width, height } = viewBoxOf(svg);
   if (!(width > 0 && Math.max(width, height) * SCALE < LARGEST_SIDE)) throw new Error('No size that can be shown');
