@@ -1,4 +1,5 @@
 import { shorten } from '../../base/language/sentences.ts';
+import { words } from '../../base/language/words.ts';
 import type { Document, Finding } from './document.ts';
 import type { Inquiry } from './providers/inquiry.ts';
 import type { Query } from './providers/provider.ts';
@@ -24,6 +25,8 @@ const RESULTS_PER_FURTHER_QUERY = 4;
 const OTHERS = { alone: 6, besideWeb: 2, weightBesideWeb: 0.5, snippetCharsBesideWeb: 500 };
 /** What each place further down a search engine's list costs a page. */
 const PLACE_COST = 0.03;
+
+const phraseOf = (text: string) => ` ${words(text).join(' ')} `;
 
 function documentOf({ found, page }: Entry): Document {
   if (!page) return found;
@@ -60,27 +63,19 @@ export class Results {
 
   /** Takes in what the providers have delivered since the last call, as far as there is room: the web's first. */
   admit(inquiry: Pick<Inquiry, 'listsFrom'>): void {
-    const room = Math.max(FEWEST_RESULTS, Math.floor(this.#maxChars / CHARS_PER_RESULT));
     const web = mergeLists(inquiry.listsFrom('web'));
-    const webRoom = Math.min(room, RESULTS_PER_QUERY + (this.#queries.length - 1) * RESULTS_PER_FURTHER_QUERY);
-    const chosen = new Set(
-      this.#freshnessOf(web)
-        .newFirst(web, (found) => found)
-        .slice(0, webRoom),
-    );
-    for (const found of web.filter((each) => chosen.has(each))) {
-      const key = pageKey(found);
-      if (this.#entries.size < room && !this.#entries.has(key)) this.#entries.set(key, { found, isFromWeb: true });
-    }
+    const most = Math.min(this.#room, RESULTS_PER_QUERY + (this.#queries.length - 1) * RESULTS_PER_FURTHER_QUERY);
+    const best = this.#freshnessOf(web).newFirst(web, (found) => found);
+    for (const found of web) if (best.indexOf(found) < most) this.#add({ found, isFromWeb: true });
 
-    const othersRoom = web.length > 0 ? OTHERS.besideWeb : OTHERS.alone * this.#queries.length;
+    const references = inquiry.listsFrom('reference').map((list) => (web.length > 0 ? this.#namedBy(web, list) : list));
+    const mostOthers = web.length > 0 ? OTHERS.besideWeb : OTHERS.alone * this.#queries.length;
     let others = [...this.#entries.values()].filter(({ isFromWeb }) => !isFromWeb).length;
-    for (const found of mergeLists(inquiry.listsFrom('reference', 'local'))) {
+    for (const found of mergeLists([...references, ...inquiry.listsFrom('local')])) {
       const { wiki, point, story, licence } = found;
       const same = this.#entries.get(pageKey(found));
       if (same) same.found = { wiki, point, story, licence, ...same.found };
-      else if (this.#entries.size < room && others++ < othersRoom)
-        this.#entries.set(pageKey(found), { found, isFromWeb: false });
+      else if (others++ < mostOthers) this.#add({ found, isFromWeb: false });
     }
   }
 
@@ -126,6 +121,23 @@ export class Results {
       passage: passages[at] ?? '',
     }));
     return freshness.newFirst(findings, ({ document }) => document);
+  }
+
+  get #room(): number {
+    return Math.max(FEWEST_RESULTS, Math.floor(this.#maxChars / CHARS_PER_RESULT));
+  }
+
+  #add(entry: Entry): void {
+    const key = pageKey(entry.found);
+    if (this.#entries.size < this.#room && !this.#entries.has(key)) this.#entries.set(key, entry);
+  }
+
+  /** An encyclopaedia has some article with a question's words. It is on the topic if the question or the web names it. */
+  #namedBy(web: Document[], articles: Document[]): Document[] {
+    const said = phraseOf(
+      [...this.#queries.map(({ text }) => text), ...web.flatMap(({ title, snippet }) => [title, snippet])].join(' '),
+    );
+    return articles.filter(({ title }) => said.includes(phraseOf(title.replace(/ \(.*|,.*/, ''))));
   }
 
   #freshnessOf(documents: Document[]) {

@@ -1,5 +1,5 @@
-/** The searches under way at one time share this many pages. */
-const PAGES_SHARED = 96;
+/** The searches under way at one time share this many pages: about what one thread reads while they search. */
+const PAGES_SHARED = 48;
 
 /** Sheds reading in a burst, when it would hold back everyone's first word. The snippets then answer. */
 export function createCrowd() {

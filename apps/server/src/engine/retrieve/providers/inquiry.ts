@@ -40,11 +40,9 @@ export class Inquiry {
     return this.#enough.promise;
   }
 
-  /** A list for each reply so far, from providers of these kinds and in their order. */
-  listsFrom(...kinds: Provider['kind'][]): Document[][] {
-    return kinds.flatMap((kind) =>
-      this.#requests.flatMap(({ provider, results }) => (provider.kind === kind && results ? [results] : [])),
-    );
+  /** A list for each reply so far from a provider of this kind. */
+  listsFrom(kind: Provider['kind']): Document[][] {
+    return this.#requests.flatMap(({ provider, results }) => (provider.kind === kind && results ? [results] : []));
   }
 
   /** Counts the providers that are still being waited for as failed. */

@@ -11,7 +11,7 @@ const LEAST_WORTH = { aboutNow: 0.3, lasting: 0.85 };
 /** How the results' dates bear on a question. `isWordedAsNow` is the only thing known from its words. */
 export function freshnessOf(results: Document[], isWordedAsNow: boolean, now: Date) {
   const timeOf = ({ date }: Document) => {
-    const time = Date.parse(date ?? '');
+    const time = date ? Date.parse(date) : NaN;
     return time <= now.getTime() + DAY ? time : undefined;
   };
   const times = results.flatMap((result) => timeOf(result) ?? []);

@@ -6,7 +6,7 @@ const url = 'https://site.example/a/page';
 const readBytes = (bytes, type = 'text/html') => read({ bytes, type, url });
 const page = (html) => readBytes(Buffer.from(html));
 const data = (value) => `<script type="application/ld+json">${JSON.stringify(value)}</script>`;
-const prose = (name, count = 15) =>
+const prose = (name, count = 40) =>
   Array.from(
     { length: count },
     (_, at) =>
@@ -19,15 +19,15 @@ test('an article comes without what surrounds it', () => {
     <nav>Menu</nav><div class="cookie-banner">We use cookies</div>
     <div><article>${prose('the story')}</article><div class="comments"><p>First!</p></div></div><footer>Imprint</footer>`);
   expect([title, date]).toEqual(['Tides', '2026-02-03']);
-  expect(text.split('\n')).toHaveLength(15);
+  expect(text.split('\n')).toHaveLength(40);
 });
 
 test('a forum thread keeps every post', () => {
-  const posts = ['ana', 'ben', 'cy'].map((name) => `<div class="comment">${prose(name, 5)}</div>`);
+  const posts = ['ana', 'ben', 'cy'].map((name) => `<div class="comment">${prose(name, 10)}</div>`);
   const { text } = page(
-    `<main class="with-sidebar"><article>${prose('the question', 6)}</article><div id="replies">${posts.join('')}</div></main>`,
+    `<main class="with-sidebar"><article>${prose('the question', 12)}</article><div id="replies">${posts.join('')}</div></main>`,
   );
-  expect(text.split('\n')).toHaveLength(21);
+  expect(text.split('\n')).toHaveLength(42);
 });
 
 test('tables, lists, code and figures keep their shape', () => {

@@ -13,6 +13,8 @@ const TEASER_CHARS = 1_200;
 /** A page that stands in front of another says little else. */
 const NOTICE_CHARS = 400;
 const COMPARED_CHARS = 40;
+/** Each goes through the whole text. Data past this many is taken to repeat it. */
+const MAX_LOOK_UPS = 200;
 const paywall = 'it is behind a paywall or a sign-in';
 const notices: [RegExp, string][] = [
   [/(?:subscribe|sign in|log in)\b.{0,20}\bto (?:continue|read|keep reading)|subscribers only/i, paywall],
@@ -55,7 +57,8 @@ export function read(file: RawFile): Content {
   const shown = mainLines(content)
     .map(({ text }) => text)
     .join('\n');
-  const isShown = (text: string) => shown.includes(text.slice(-COMPARED_CHARS));
+  let lookUps = 0;
+  const isShown = (text: string) => ++lookUps > MAX_LOOK_UPS || shown.includes(text.slice(-COMPARED_CHARS));
   const text = [...itemLines(things, isShown), shown, ...answerLines(things, isShown)].join('\n').trim();
   refuseWalls(page.title, text, things);
 

@@ -18,7 +18,9 @@ export const INLINE_CHARS = 6_000;
 const paragraph = '<p>A paragraph, with <a href="/">a link</a>, that is long enough to count as prose.</p>';
 /** Read once at start, so that the first question does not wait for the reader to load and compile. */
 const samplePage = {
-  bytes: Buffer.from(`<title>A</title><nav>B</nav><div><h1>C</h1>${paragraph.repeat(40)}</div><div>${paragraph}</div>`),
+  bytes: Buffer.from(
+    `<title>A</title><nav>B</nav><div><h1>C</h1>${paragraph.repeat(200)}</div><div>${paragraph}</div>`,
+  ),
   type: 'text/html',
   url: 'https://example.com/',
 };

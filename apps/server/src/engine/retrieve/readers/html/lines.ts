@@ -17,9 +17,18 @@ const blocks = new Set(
 /** A row with more tags than this lays out the page, and holds no data. */
 const MAX_ROW_TAGS = 150;
 const MAX_CELL_CHARS = 600;
+const MARKED_CHARS = 200;
 const raised: Partial<Record<string, string>> = Object.fromEntries([...'⁰¹²³⁴⁵⁶⁷⁸⁹'].entries());
 
 const isCell = ({ name }: Tag) => name === 'td' || name === 'th';
+
+/** A footnote's number would pass for a citation, an exponent for one more digit, and an old price for the price. */
+function marked({ name, children }: Tag, text: string): string {
+  if (name === 'del' || name === 's') return text.trim() && `~~${text.trim()}~~ `;
+  if (name !== 'sup') return text;
+  if (/^\s*\[.*\]\s*$/.test(text) || children.some((child) => isTag(child) && child.name === 'a')) return '';
+  return /^[-−]?\d+$/.test(text) ? text.replace(/./g, (digit) => raised[digit] ?? '⁻') : text;
+}
 
 function inline(node: Tag | Words, line: Line, inLink = false): string {
   if (!isTag(node)) {
@@ -30,12 +39,7 @@ function inline(node: Tag | Words, line: Line, inLink = false): string {
   const { name, attributes, children } = node;
   if (name === 'math' && attributes.alttext) return ` ${attributes.alttext} `;
   const text = children.map((child) => inline(child, line, inLink || name === 'a')).join('');
-  // A footnote's number would pass for a citation, and an exponent for one more digit.
-  if (name === 'sup' && (/^\s*\[.*\]\s*$/.test(text) || children.some((child) => isTag(child) && child.name === 'a')))
-    return '';
-  if (name === 'sup' && /^[-−]?\d+$/.test(text)) return text.replace(/./g, (digit) => raised[digit] ?? '⁻');
-  if ((name === 'del' || name === 's') && text.trim()) return `~~${text.trim()}~~ `;
-  if (!blocks.has(name)) return text;
+  if (!blocks.has(name)) return text.length <= MARKED_CHARS ? marked(node, text) : text;
   return line.kind === 'code' ? `${text.replace(/\n$/, '')}\n` : ` ${text} `;
 }
 

@@ -8,8 +8,10 @@ const furnitureName =
   /(?:^|[\s_-])(?:nav|navbar|navigation|menu|breadcrumbs?|sidebar|footer|cookies?|consent|newsletter|share|sharing|social|related|popup|modal|advert|advertisement|ads?|pagination|signature)(?:$|[\s_-])/i;
 /** Whatever its name, a tag with this share of the page's prose wraps the content. */
 const WRAPPER_SHARE = 0.4;
-/** With less text than this, there is nothing to choose between. */
-const SHORT_PAGE_CHARS = 1_200;
+/** On a short page, a footer of this size may be most of the text and still wrap nothing. */
+const FOOTER_CHARS = 1_200;
+/** With less text than this, leaving some out is not worth Readability's time. */
+const SHORT_PAGE_CHARS = 3_000;
 /** An article with less of the page's prose is one part of a forum thread, a listing or a page of sections. */
 const ARTICLE_SHARE = 0.7;
 /** A longer link is a headline or a product's name. */
@@ -36,7 +38,7 @@ export function contentOf(body: Tag): Tag {
     const { role = '', id = '', class: classes = '' } = tag.attributes;
     const isFurniture =
       furnitureTags.has(tag.name) || furnitureRole.test(role) || furnitureName.test(`${id} ${classes}`);
-    return isFurniture && (sizes.get(tag) ?? 0) <= Math.max(most, furnitureTags.has(tag.name) ? SHORT_PAGE_CHARS : 0);
+    return isFurniture && (sizes.get(tag) ?? 0) <= Math.max(most, furnitureTags.has(tag.name) ? FOOTER_CHARS : 0);
   });
   const [main] = findTags(body, ({ name, attributes }) => name === 'main' || attributes.role === 'main');
   const least = measure(body, sizes) * WRAPPER_SHARE;
