@@ -1,14 +1,14 @@
 FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN ONNXRUNTIME_NODE_INSTALL=skip npm ci && mkdir /package && npm pack --pack-destination /package
+RUN npm ci && mkdir /package && npm pack --pack-destination /package
 
 FROM node:24-bookworm-slim
 # The embedded model's CPU build needs OpenMP.
 RUN apt-get update && apt-get install --yes --no-install-recommends libgomp1 && rm -rf /var/lib/apt/lists/*
 ARG INSTALL_GPU=none
 RUN --mount=from=build,source=/package,target=/package \
-  ONNXRUNTIME_NODE_INSTALL=skip npm install --global /package/*.tgz && npm cache clean --force \
+  npm install --global /package/*.tgz && npm cache clean --force \
   && install --directory --owner=node --group=node /data
 
 USER node

@@ -1,163 +1,169 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { Readable } from 'node:stream';
+import { applyToBlocks, withoutCitations, type Block, type BlockOf, type Claim } from '@visual-ai-answer/contract';
 import { pino } from 'pino';
-import { createJudge, type Verdict } from '../apps/server/src/engine/verify/judge.ts';
-import { createMeaningComparer, type CompareMeaning } from '../apps/server/src/engine/verify/meaning/meaning.ts';
-import { readConfig } from '../apps/server/src/base/settings/config.ts';
-import { splitSentences } from '../apps/server/src/base/language/sentences.ts';
+import { textBlock } from '../apps/server/src/engine/compose/text-block.ts';
+import { SourceList } from '../apps/server/src/engine/retrieve/source-list.ts';
+import { createClaimChecker } from '../apps/server/src/engine/verify/checker.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
-import { plantFault } from './support/plant-fault.ts';
-import { halves, readLines } from './support/data.ts';
+import { readLines, readText } from './support/data.ts';
+import { faultKinds, plantFaults } from './support/plant-fault.ts';
 
-/** A claim that cites all its passages. */
+/** An answer that cites one source. */
 interface Case {
-  claim: string;
-  passages: string[];
-  question?: string;
-  language?: string;
-  supported?: boolean;
+  question: string;
+  statement: string;
+  title?: string;
+  passage: string;
+  page?: string;
+  label?: string;
 }
 
-function loadCases(options: RunOptions) {
-  const rows = <Row>(file: string) =>
-    halves(readLines<Row>(options, `knowledge/${file}.jsonl.gz`))[
-      process.env.HALF === 'tuning' ? 'tuning' : 'reported'
-    ].slice(0, options.size);
+interface Result {
+  claims: Claim[];
+  isWhole: boolean;
+}
 
-  const wice = rows<{ claim: string; evidence: string[]; label: string }>('citations/wice-dev');
-  const expertQa = rows<{ claim: string; evidence: string[]; question: string; support: string }>(
-    'citations/expertqa-claims',
-  );
-  const paraphrases = rows<{ source: string; references: string[] }>('skills/asset-test').flatMap(
-    ({ source, references }) =>
-      references
-        .slice(0, 2)
-        .flatMap(splitSentences)
-        .map((claim) => ({ claim, passages: [source] })),
-  );
-  const languages = { spa: 'es', fra: 'fr', deu: 'de', jpn: 'ja' };
-  const translations = rows<Record<string, string>>('skills/ntrex')
-    .slice(0, 250)
-    .flatMap((row) =>
-      Object.entries(languages).map(([key, language]) => ({
-        claim: row[key] ?? '',
-        passages: [row.eng ?? ''],
-        language,
-      })),
-    );
-  const trueCases = [
-    ...paraphrases,
-    ...wice
-      .filter(({ label }) => label === 'supported')
-      .map(({ claim, evidence }) => ({ claim, passages: [evidence.join('\n')] })),
-  ];
+const checker = createClaimChecker({ log: pino(), metrics: { claimUnfound() {} } });
 
+async function check({ question, statement, title, passage, page = '' }: Case): Promise<Result> {
+  const sources = new SourceList(() => undefined);
+  sources.add([
+    { document: { url: 'https://example.org/', title: title ?? '', publisher: '', date: null, text: page }, passage },
+  ]);
+  const reply = statement.trim().replace(/[.。]?$/, ' [1]$&');
+  const events = checker.check(Readable.from([textBlock(reply)]), {
+    sources,
+    question,
+    signal: new AbortController().signal,
+  });
+  const [block] = (await Array.fromAsync(events)).reduce<Block[]>(applyToBlocks, []) as [BlockOf<'text'>];
+  return { claims: block.claims ?? [], isWhole: withoutCitations(block.payload.text) === withoutCitations(reply) };
+}
+
+async function checkAll(cases: Case[]): Promise<Result[]> {
+  const results = [];
+  for (const each of cases) results.push(await check(each));
+  return results;
+}
+
+const isCited = ({ claims }: Result) => claims.length > 0 && claims.every(({ support }) => support.length > 0);
+const isUncited = (result: Result) => !isCited(result);
+
+function percent(name: string, results: Result[], test: (result: Result) => boolean): Figure {
   return {
-    wice: wice.map(({ claim, evidence, label }) => ({
-      claim,
-      passages: [evidence.join('\n')],
-      supported: label === 'supported',
-    })),
-    expertQa: expertQa.map(({ claim, evidence, question, support }) => ({
-      claim,
-      question,
-      passages: evidence.map((text) => text.replace(/^\[\d+\] \S+\s*/, '')),
-      supported: support === 'Complete',
-    })),
-    paraphrases,
-    translations,
-    planted: trueCases.flatMap(({ claim, passages }, index) =>
-      plantFault(claim, passages.join(' '), index).map((wrong) => ({ claim: wrong, passages })),
-    ),
-    plantedInTranslations: translations.flatMap((each, index) =>
-      plantFault(each.claim, each.passages.join(' '), index)
-        .filter((wrong) => wrong.replace(/\d/g, '') !== each.claim.replace(/\d/g, ''))
-        .map((claim) => ({ ...each, claim })),
-    ),
+    name: `${name} (of ${results.length})`,
+    value: (100 * results.filter(test).length) / results.length,
+    unit: '%',
   };
 }
 
-async function judgeAll(cases: Case[], compare: CompareMeaning): Promise<Verdict[]> {
-  const verdicts: Verdict[] = [];
-  for (const { claim, passages, question = '', language = 'en' } of cases) {
-    const sources = passages.map((passage, index) => ({
-      n: index + 1,
-      title: '',
-      url: '',
-      publisher: '',
-      date: null,
-      passage,
-    }));
-    verdicts.push(
-      await createJudge({ sources, question, language }, compare)({ text: claim, cited: sources.map(({ n }) => n) }),
+async function onJudgedSentences(rows: Case[]): Promise<Figure[]> {
+  // A question's sentences are alike, so they stay in one half. The limits were set on the other.
+  const heldOut = new Set([...new Set(rows.map(({ question }) => question))].filter((_, at) => at % 2 === 1));
+  const figures: Figure[] = [];
+  const report = async (
+    name: string,
+    cases: Case[],
+    test: typeof isCited,
+    goal?: Pick<Figure, 'target' | 'atLeast'>,
+  ) => {
+    const results = await checkAll(cases);
+    const half = results.filter((_, at) => heldOut.has(cases[at]?.question ?? ''));
+    figures.push({ ...percent(name, results, test), ...goal }, percent('… in the held-out half', half, test));
+    return results;
+  };
+  const labelled = (label: string) => rows.filter((row) => row.label === label);
+  const unread = (cases: Case[]) => cases.map((each) => ({ ...each, page: '' }));
+
+  for (const [read, prepare] of [
+    ['passage', unread],
+    ['whole page', (cases: Case[]) => cases],
+  ] as const) {
+    const supported = await report(`${read}: supported, cited`, prepare(labelled('complete_support')), isCited, {
+      target: 90,
+      atLeast: true,
+    });
+    const partly = await report(`${read}: partly supported, cited`, prepare(labelled('partial_support')), isCited);
+    const unsupported = await report(`${read}: unsupported, cited`, prepare(labelled('no_support')), isCited, {
+      target: 15,
+    });
+    figures.push(
+      percent(`${read}: supported, yet said to be contradicted`, supported, ({ claims }) =>
+        claims.some(({ conflict }) => conflict),
+      ),
+      {
+        ...percent(`${read}: words lost`, [...supported, ...partly, ...unsupported], ({ isWhole }) => !isWhole),
+        target: 0,
+      },
     );
   }
-  return verdicts;
+  const planted = unread(labelled('complete_support')).flatMap((row, seed) =>
+    plantFaults(row.statement.replace(/^\d+\. /, ''), row.passage, seed).map(({ kind, claim }) => ({
+      ...row,
+      label: kind,
+      statement: claim,
+    })),
+  );
+  const caught = await report('planted faults, uncited', planted, isUncited, { target: 95, atLeast: true });
+  const ofKind = (kind: string) => caught.filter((_, at) => planted[at]?.label === kind);
+  return [...figures, ...faultKinds.map((kind) => percent(`… ${kind}`, ofKind(kind), isUncited))];
 }
 
-const isKept = (verdict?: Verdict) => verdict !== 'withdrawn' && Boolean(verdict?.length);
-const share = <Item>(items: Item[], test: (item: Item) => boolean) => items.filter(test).length / items.length;
-
-function balancedAccuracy(cases: Case[], verdicts: Verdict[]): number {
-  const recall = (supported: boolean) =>
-    share(
-      verdicts.filter((_, index) => cases[index]?.supported === supported),
-      (verdict) => isKept(verdict) === supported,
-    );
-  return (recall(true) + recall(false)) / 2;
+interface Squad {
+  data: {
+    title: string;
+    paragraphs: { context: string; qas: { question: string; answers: { text: string }[] }[] }[];
+  }[];
 }
 
-async function measure(label: string, cases: ReturnType<typeof loadCases>, compare: CompareMeaning): Promise<Figure[]> {
-  const planted = await judgeAll(cases.planted, compare);
-  const paraphrases = await judgeAll(cases.paraphrases, compare);
-  const translations = await judgeAll(cases.translations, compare);
-  const percent = (name: string, verdicts: Verdict[], test: (verdict: Verdict) => boolean) => ({
-    name: `${label}: ${name} (of ${verdicts.length})`,
-    value: 100 * share(verdicts, test),
-    unit: '%',
-  });
-  const accuracy = async (name: string, set: Case[], target: number) => ({
-    name: `${label}: balanced accuracy on ${name} (${set.length})`,
-    value: balancedAccuracy(set, await judgeAll(set, compare)),
-    target,
-    atLeast: true,
-  });
+/** A question with its answer of up to three words, and with another question's from the same paragraph. */
+async function onBareAnswers(options: RunOptions): Promise<Figure[]> {
+  const { data } = JSON.parse(readText(options, 'knowledge/questions/squad2-dev-half.json.gz')) as Squad;
+  const pairs = data
+    .filter((_, at) => at % 2 === 1)
+    .flatMap(({ title, paragraphs }) =>
+      paragraphs.flatMap(({ context, qas }) => {
+        const [first, ...rest] = qas.filter(({ answers: [answer] }) => answer && answer.text.split(' ').length <= 3);
+        const differs = (other: string) =>
+          !first?.answers.some(({ text }) => text.includes(other) || other.includes(text));
+        const wrong = rest.map(({ answers }) => answers[0]?.text ?? '').findLast(differs);
+        const right = {
+          question: first?.question ?? '',
+          statement: first?.answers[0]?.text ?? '',
+          title: title.replaceAll('_', ' '),
+          passage: context,
+        };
+        return wrong ? { right, wrong: { ...right, statement: wrong } } : [];
+      }),
+    )
+    .slice(0, options.size);
   return [
-    { ...percent('planted faults caught', planted, (verdict) => !isKept(verdict)), target: 98, atLeast: true },
-    percent('planted faults withdrawn', planted, (verdict) => verdict === 'withdrawn'),
-    { ...percent('paraphrases withdrawn or uncited', paraphrases, (verdict) => !isKept(verdict)), target: 5 },
-    percent('paraphrases withdrawn', paraphrases, (verdict) => verdict === 'withdrawn'),
-    percent('translations withdrawn or uncited', translations, (verdict) => !isKept(verdict)),
+    percent('right bare answers, cited', await checkAll(pairs.map(({ right }) => right)), isCited),
     percent(
-      'names planted in translations caught',
-      await judgeAll(cases.plantedInTranslations, compare),
-      (verdict) => !isKept(verdict),
+      'wrong bare answers from the same passage, cited',
+      await checkAll(pairs.map(({ wrong }) => wrong)),
+      isCited,
     ),
-    await accuracy('WiCE', cases.wice, 0.75),
-    await accuracy('ExpertQA', cases.expertQa, 0.62),
   ];
 }
 
-/** Measures the check by wording alone and, when CHECK_MODEL is set, with its models. HALF=tuning shows the other half. */
-export async function run(options: RunOptions): Promise<Figure[]> {
-  const cases = loadCases(options);
-  const figures = await measure('wording', cases, async () => undefined);
-  const config = readConfig(process.env);
-  if (!config.CHECK_MODEL) return [...figures, { name: 'models', value: 'set CHECK_MODEL to measure' }];
+async function onTranslations(options: RunOptions): Promise<Figure> {
+  const rows = readLines<Record<string, string>>(options, 'knowledge/skills/ntrex.jsonl.gz').slice(
+    0,
+    options.size ?? 100,
+  );
+  const cases = rows.flatMap((row) =>
+    ['spa', 'fra', 'deu', 'jpn'].map((language) => ({
+      question: '',
+      statement: row[language] ?? '',
+      passage: row.eng ?? '',
+    })),
+  );
+  return percent('translations of the source, cited', await checkAll(cases), isCited);
+}
 
-  const releases: (() => unknown)[] = [];
-  const compare = createMeaningComparer({ config, log: pino(), onClose: (release) => void releases.push(release) });
-  // The server goes by wording when the models are late, which would blur this figure.
-  const insist: CompareMeaning = async (comparison) => {
-    for (let tries = 0; tries < 120; tries++) {
-      const meaning = await compare(comparison);
-      if (meaning) return meaning;
-      await sleep(5000);
-    }
-    throw new Error('The models did not download or answer in time. Run it again, or name their folders.');
-  };
-  try {
-    return [...figures, ...(await measure('models', cases, insist))];
-  } finally {
-    await Promise.all(releases.map((release) => release()));
-  }
+/** Measures the check without the model's second opinion. */
+export async function run(options: RunOptions): Promise<Figure[]> {
+  const rows = readLines<Case>(options, 'web/verifiability-dev.jsonl.gz').slice(0, options.size);
+  return [...(await onJudgedSentences(rows)), ...(await onBareAnswers(options)), await onTranslations(options)];
 }

@@ -13,21 +13,31 @@ function wrongNumber(written: string, seed: number): string {
   return written.includes(',') ? wrong.toLocaleString('en') : String(wrong);
 }
 
+export const faultKinds = ['new figure', 'new name', 'figure from the passage', 'name from the passage'] as const;
+
+const figuresIn = (text: string) => [...text.matchAll(/\b\d+(?:,\d{3})*(?:\.\d+)?\b/g)];
+/** Whole runs of capitalised words in mid-sentence. */
+const namesIn = (text: string) => [...text.matchAll(/(?<=\b[a-z]+,? )[A-Z][a-z]{3,}(?: [A-Z][a-z]+)*\b(?![ -][A-Z])/g)];
+
 /**
- * Up to two false copies of a true claim: one with a figure changed, one with a name changed, each to one that the
- * passage lacks. Figures and names are picked here by plain patterns, not by the code that is being measured.
+ * False copies of a true claim, with one figure or name changed: to one that the passage lacks, or to one from
+ * elsewhere in it. They are picked here by plain patterns, not by the code that is being measured.
  */
-export function plantFault(claim: string, passage: string, seed: number): string[] {
+export function plantFaults(claim: string, passage: string, seed: number) {
   const pick = (matches: RegExpExecArray[]) => matches[seed % matches.length];
-  const isNew = (word: string) => !new RegExp(`\\b${word}\\b`).test(passage);
-  const figure = pick([...claim.matchAll(/\b\d+(?:,\d{3})*(?:\.\d+)?\b/g)]);
-  // A word is a name if the passage capitalises it in mid-sentence.
-  const name = pick(
-    [...claim.matchAll(/\b[A-Z][a-z]{3,}\b/g)].filter(([word]) => new RegExp(`[a-z,] ${word}\\b`).test(passage)),
+  const isIn = (text: string, words: string) => words.split(' ').some((word) => new RegExp(`\\b${word}\\b`).test(text));
+  const unless = (text: string, words = '') => (isIn(text, words) ? undefined : words);
+  const [figure, name] = [figuresIn, namesIn].map((find) => pick(find(claim).filter(([old]) => isIn(passage, old))));
+  const [otherFigure, otherName] = [figuresIn, namesIn].map(
+    (find) => pick(find(passage).filter(([other]) => !isIn(claim, other)))?.[0],
   );
-  const [newFigure, newName] = [wrongNumber(figure?.[0] ?? '0', seed), names[seed % names.length] ?? ''];
-  return [
-    ...(figure && isNew(newFigure) ? [replaceAt(claim, figure, newFigure)] : []),
-    ...(name && isNew(newName) ? [replaceAt(claim, name, newName)] : []),
-  ];
+  const changes = [
+    [figure, unless(passage, wrongNumber(figure?.[0] ?? '0', seed))],
+    [name, unless(passage, names[seed % names.length])],
+    [figure, otherFigure],
+    [name, otherName],
+  ] as const;
+  return changes.flatMap(([old, wrong], at) =>
+    old && wrong ? { kind: faultKinds[at], claim: replaceAt(claim, old, wrong) } : [],
+  );
 }

@@ -1,6 +1,7 @@
 export * from './answer.ts';
 export * from './auth.ts';
 export * from './blocks/block.ts';
+export type { TextPlace } from './blocks/define.ts';
 export type * from './blocks/icons.ts';
 export * from './cache-key.ts';
 export * from './chart.ts';

@@ -2,7 +2,7 @@ import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom
 
 export interface Metrics {
   blockDropped: () => void;
-  claimWithdrawn: () => void;
+  claimUnfound: () => void;
   sourceFailed: (source: string) => void;
 }
 
@@ -15,7 +15,7 @@ export function createMetrics() {
   const counter = (name: string, help: string, ...labelNames: string[]) =>
     new Counter({ name, help, labelNames, registers });
   const dropped = counter('answer_blocks_dropped_total', 'Blocks that failed validation');
-  const withdrawn = counter('answer_claims_withdrawn_total', 'Claims that the sources did not bear out');
+  const unfound = counter('answer_claims_unfound_total', 'Claims that the sources did not bear out');
   const failures = counter('source_failures_total', 'Failed or late replies of evidence sources', 'source');
   const answers = counter('answers_total', 'Answers by how they ended', 'kind', 'outcome');
   const requests = counter('http_requests_total', 'HTTP requests', 'method', 'route', 'status');
@@ -32,7 +32,7 @@ export function createMetrics() {
     registry,
     watchProcess: () => collectDefaultMetrics({ register: registry, eventLoopMonitoringPrecision: 100 }),
     blockDropped: () => dropped.inc(),
-    claimWithdrawn: () => withdrawn.inc(),
+    claimUnfound: () => unfound.inc(),
     sourceFailed: (source: string) => failures.inc({ source }),
     answerEnded: (kind: string, outcome: string) => answers.inc({ kind, outcome }),
     answersRunning: (count: number) => running.set(count),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { claimSchema } from '../claims.ts';
 import { typesetSchema } from '../markdown/typeset.ts';
 import type { BlockPart } from '../outline/part.ts';
-import type { BlockDefinition } from './define.ts';
+import type { BlockDefinition, EditText } from './define.ts';
 import * as definitions from './types/index.ts';
 
 export type BlockType = keyof typeof definitions;
@@ -37,6 +37,19 @@ export function definitionOf({ type }: Block) {
 
 export function partsOf(block: Block): BlockPart[] {
   return definitionOf(block).parts(block.payload);
+}
+
+/** The block with each text that a model wrote passed through `edit`. */
+export function reviseBlock(block: Block, edit: EditText): Block {
+  const { revise } = definitionOf(block);
+  return revise ? ({ ...block, payload: revise(block.payload, edit) } as Block) : block;
+}
+
+/** Whether a model wrote any of the block. */
+export function isWritten(block: Block): boolean {
+  let texts = 0;
+  reviseBlock(block, (text) => (texts++, text));
+  return texts > 0;
 }
 
 /** The text block that opens every answer and holds its place at the top. */

@@ -67,8 +67,6 @@ export const settings = z.object({
   MODEL_TOOLS: onOrOff.optional(),
   MODEL_STALL_MS: wholeNumber(1).prefault('20000'),
   MODEL_HUB_URL: webAddress('https://huggingface.co').prefault('https://huggingface.co'),
-  CHECK_MODEL: text.optional(),
-  SIMILARITY_MODEL: text.optional(),
 
   PACK_DIR: existingFolder.optional(),
   SEARXNG_URL: webAddress('http://127.0.0.1:8888')

@@ -1,6 +1,7 @@
 import { citedNumbers, openingBlockId, type BlockEvent } from '@visual-ai-answer/contract';
 import type { Composition } from '../compose/composer.ts';
 import { textBlock } from '../compose/text-block.ts';
+import { withoutUnbackedDoses } from '../verify/doses/guard.ts';
 import { Aside, type Dialogue } from './dialogue.ts';
 import type { Turn } from './turn.ts';
 
@@ -44,14 +45,16 @@ async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Tur
 /** Shows the model's answer as it is written: composed into blocks, and checked against the sources. */
 export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<void> {
   const { model, compose, claims } = turn.parts;
-  const { emit, signal } = turn.writing;
+  const { emit, now, signal } = turn.writing;
   const { sources, results, earlier, request } = turn;
-  const blocks =
-    model.recordedBlocks?.(dialogue.prompt, signal) ?? compose.blocks(dialogue.words(), compositionOf(turn));
   const usersWords = earlier.map(({ question }) => question);
+  const grounds = { sources, question: request.text, usersWords, results, now, model, signal };
+  const blocks =
+    model.recordedBlocks?.(dialogue.prompt, signal) ??
+    compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
   const sentIds = new Set<string>();
   try {
-    await send(claims.check(blocks, { sources, question: request.text, usersWords, results, signal }), turn, sentIds);
+    await send(claims.check(blocks, grounds), turn, sentIds);
   } catch (error) {
     if (!(error instanceof Aside)) throw error;
     for (const id of sentIds) emit(id === openingBlockId ? textBlock('') : { type: 'remove', id });

@@ -1,76 +1,146 @@
-import { setImmediate } from 'node:timers/promises';
-import { applyToBlocks, blockSchema, type Block, type BlockEvent } from '@visual-ai-answer/contract';
-import type { ModelPlatform } from '../model/answer-model.ts';
-import type { Metrics } from '../../base/platform.ts';
-import { checkBlock } from './blocks.ts';
-import { createGapCloser } from './gaps.ts';
-import { createJudge, type Judge } from './judge.ts';
-import { createMeaningComparer } from './meaning/meaning.ts';
+import {
+  applyToBlocks,
+  blockSchema,
+  hasContent,
+  isWritten,
+  type Block,
+  type BlockEvent,
+} from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../base/language/detect.ts';
+import type { Metrics, Platform } from '../../base/platform.ts';
+import { spareTime } from '../../base/spare-time.ts';
+import { CheckedBlock } from './checked-block.ts';
+import { Judge } from './judge.ts';
+import { secondOpinion } from './second-opinion.ts';
 import type { ClaimChecker, Grounds } from './types.ts';
 
-export function createClaimChecker(
-  platform: ModelPlatform & { metrics: Pick<Metrics, 'claimWithdrawn'> },
-): ClaimChecker {
-  const compare = createMeaningComparer(platform);
-  let lastTurn = Promise.resolve();
+/** More underlines than these in a block's uncited sentences tell a reader nothing: it is all the model's own. */
+const MOST_UNCITED_MARKS = 2;
 
-  /** One claim a turn of the event loop, so that other answers' words are sent in between. */
-  const awaitTurn = () => (lastTurn = lastTurn.then(() => setImmediate()));
+/** The check of one answer. It follows the blocks as they are written, and judges each beside the stream. */
+class AnswerCheck {
+  readonly #grounds: Grounds;
+  readonly #judge: Judge;
+  readonly #checks = new Map<Block, CheckedBlock | undefined>();
+  readonly #marked: CheckedBlock[] = [];
+  #drafts: Block[] = [];
+  #lastId?: string;
+  #language?: string;
+  /** Set while blocks are being judged. */
+  work?: Promise<void>;
 
-  function judgeOn(grounds: Grounds): Judge {
-    // Reading the passages waits for the first finished block, which keeps it off the way to the first word.
-    let judge: Judge | undefined;
-    return async (assertion) => {
-      await awaitTurn();
-      const verdict = await (judge ??= createJudge(
-        { ...grounds, sources: grounds.sources.known, language: 'en' },
-        compare,
-      ))(assertion);
-      if (verdict === 'withdrawn') platform.metrics.claimWithdrawn();
-      return verdict;
-    };
+  constructor(grounds: Grounds) {
+    this.#grounds = grounds;
+    this.#judge = new Judge(grounds);
   }
 
-  async function* check(events: AsyncIterable<BlockEvent>, grounds: Grounds): AsyncGenerator<BlockEvent> {
-    const judge = judgeOn(grounds);
-    const showsDrafts = true;
-    const results: BlockEvent[] = [];
-    const closeGap = createGapCloser();
-    let drafts: Block[] = [];
-    let checking = Promise.resolve();
-    let openId: string | undefined;
-
-    const draftOf = (id?: string) => drafts.find((block) => block.id === id);
-    function finish(draft: Block | undefined): void {
-      if (!draft) return;
-      checking = checking.then(async () => {
-        const checked = await checkBlock(draft, judge, 'en');
-        if (draftOf(draft.id) !== draft) return;
-        results.push(...closeGap(draft, checked).filter((event) => event !== draft || !showsDrafts));
-      });
-      // A failure is thrown where `checking` is awaited.
-      checking.catch(() => undefined);
+  follow(event: BlockEvent): void {
+    const isWhole = event.type !== 'delta' && event.type !== 'remove';
+    if (isWhole && !blockSchema.safeParse(event).success) return;
+    this.#drafts = applyToBlocks(this.#drafts, event);
+    for (const draft of this.#drafts) {
+      const hasEnded = draft.id === event.id ? isWhole : draft.id === this.#lastId;
+      if (hasEnded && !draft.growing) this.#start(draft);
     }
+    this.#lastId = event.id;
+  }
 
-    try {
-      for await (const event of events) {
-        yield* results.splice(0);
-        const isEdit = event.type === 'delta' || event.type === 'remove';
-        if (!isEdit && !blockSchema.safeParse(event).success) {
-          yield event;
-          continue;
-        }
-        if (event.id !== openId) finish(draftOf(openId));
-        openId = event.id;
-        drafts = applyToBlocks(drafts, event);
-        if (showsDrafts || event.type === 'remove') yield event;
+  /** The blocks that have been judged since the last call, unless they have changed meanwhile. */
+  takeMarked(): Block[] {
+    return this.#marked
+      .splice(0)
+      .flatMap((block) => (this.#drafts.includes(block.draft) ? block.marked(this.#grounds) : []));
+  }
+
+  async finish(): Promise<void> {
+    for (const draft of this.#drafts) this.#start(draft);
+    await this.work;
+  }
+
+  async askAgain(): Promise<void> {
+    const given = this.#judge.givenIn(this.#language ?? 'en');
+    const verdicts = await secondOpinion(this.entries, this.#grounds, given);
+    for (const [entry, verdict] of verdicts) entry.verdict = verdict;
+    this.#marked.push(...this.#blocks.filter(({ entries }) => entries.some((entry) => verdicts.has(entry))));
+  }
+
+  get entries() {
+    return this.#blocks.flatMap(({ entries }) => entries);
+  }
+
+  get #blocks(): CheckedBlock[] {
+    return this.#drafts.flatMap((draft) => this.#checks.get(draft) ?? []);
+  }
+
+  #start(draft: Block): void {
+    if (this.#checks.has(draft) || !hasContent(draft) || !isWritten(draft)) return;
+    this.#checks.set(draft, undefined);
+    const work = (this.work = Promise.resolve(this.work).then(async () => {
+      await this.#check(draft);
+      if (this.work === work) this.work = undefined;
+    }));
+    // A failure is thrown where the work is awaited.
+    work.catch(() => undefined);
+  }
+
+  async #check(draft: Block): Promise<void> {
+    await spareTime();
+    if (!this.#drafts.includes(draft)) return;
+    const { question } = this.#grounds;
+    const block = new CheckedBlock(draft, question, this.#language ?? detectLanguage(question));
+    this.#language = block.language;
+    this.#judge.restsOnSources ||= block.entries.some(({ statement }) => statement.cited.length > 0);
+    for (const entry of block.entries) {
+      entry.verdict = await this.#judge.verdictOn(entry.statement);
+      await spareTime();
+    }
+    const own = block.entries.filter(
+      ({ statement, verdict }) => statement.cited.length === 0 && verdict?.unfound && !verdict.conflict,
+    );
+    if (own.length > MOST_UNCITED_MARKS) for (const entry of own) entry.verdict = { support: [] };
+    this.#checks.set(draft, block);
+    this.#marked.push(block);
+  }
+}
+
+/** The events as they come, and between them each marked block as soon as it is ready. */
+async function* withMarked(events: AsyncIterable<BlockEvent>, answer: AnswerCheck): AsyncGenerator<BlockEvent> {
+  const iterator = events[Symbol.asyncIterator]();
+  try {
+    for (;;) {
+      const next = iterator.next();
+      // Its failure is thrown below.
+      next.catch(() => undefined);
+      if (answer.work) await Promise.race([next, answer.work]);
+      for (const block of answer.takeMarked()) yield block;
+      const step = await next;
+      if (step.done) return;
+      answer.follow(step.value);
+      yield step.value;
+    }
+  } finally {
+    // Not awaited: it would wait for the event that has been asked for.
+    iterator.return?.().catch(() => undefined);
+  }
+}
+
+export function createClaimChecker({
+  log,
+  metrics,
+}: Pick<Platform, 'log'> & { metrics: Pick<Metrics, 'claimUnfound'> }): ClaimChecker {
+  return {
+    async *check(events, grounds) {
+      const answer = new AnswerCheck(grounds);
+      try {
+        yield* withMarked(events, answer);
+      } finally {
+        await answer.finish();
+        yield* answer.takeMarked();
       }
-    } finally {
-      finish(draftOf(openId));
-      await checking;
-      yield* results;
-    }
-  }
-
-  return { check };
+      // The error is not logged, since an endpoint's may repeat the prompt.
+      await answer.askAgain().catch(() => log.info('The model gave no second opinion on the claims in doubt'));
+      yield* answer.takeMarked();
+      for (const { verdict } of answer.entries) if (verdict?.support.length === 0) metrics.claimUnfound();
+    },
+  };
 }

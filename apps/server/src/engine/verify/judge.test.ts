@@ -1,134 +1,178 @@
 import { describe, expect, test } from 'vitest';
-import { createJudge } from './judge.ts';
+import { Judge } from './judge.ts';
+import { statementsIn } from './statements.ts';
 
-const passages = {
-  'Edda Lorne':
-    'Edda Lorne (12 October 1871 – 3 March 1940) was a chemist from Geneva. She won the Halden Medal in 1903. She won another in 1911. Tom Aske wrote her biography and Rita Vane reviewed it. She married Piet Moss in 1895. She drove an ambulance in World War I.',
-  'Salt War':
-    'The Salt War began in 1702 and ended in 1714. Tessia invaded Morland. The treaty was drafted by Ana Reyes. The siege came before the flood.',
-  Crossings:
-    'The ferry costs €12 and takes 90 minutes. The train costs €30 and takes 40 minutes. The train is faster than the ferry.',
-  'Varn Bridge': 'The bridge is 1,991 m long and 35 m wide. It links the town of Orla with the Grey Islands in Sweden.',
-  Earth: 'Earth has a diameter of 12,756 km. Owls hunt mice.',
-  Mars: 'Mars has a diameter of 6,792 km.',
-  Spires: 'Keel Spire is the tallest building in Tessia, and the seventh-tallest in the world.',
-  Needles: 'Orm Needle, which was opened in 2010, is the tallest building in the world.',
-};
-const sources = Object.entries(passages).map(([title, passage], at) => ({
-  n: at + 1,
+const source = (n, title, passage) => ({
+  n,
   title,
   passage,
-  url: '',
-  publisher: '',
+  url: `https://example.org/${n}`,
+  publisher: 'Almanac',
   date: null,
-}));
+});
 
-async function verdictOn(text: string, language = 'en') {
-  const judge = createJudge({ sources, question: '', language }, async () => undefined);
-  return judge({ text, cited: Array.from(text.matchAll(/\[(\d)\]/g), ([, n]) => Number(n)) });
+async function verdictOn(
+  markdown,
+  passages,
+  { question = '', about = question, language = 'en', title = 'Notes', ...rest } = {},
+) {
+  const known = [passages].flat().map((passage, at) => source(at + 1, title, passage));
+  const signal = new AbortController().signal;
+  const judge = new Judge({ sources: { known }, question, signal, now: new Date('2027-01-09'), ...rest });
+  judge.restsOnSources = true;
+  const [statement] = statementsIn(markdown);
+  return statement && judge.verdictOn({ ...statement, about, language });
 }
-const cited = expect.arrayContaining([expect.objectContaining({ n: expect.any(Number) })]);
+const citedFor = async (...given) => (await verdictOn(...given))?.support.map(({ n }) => n);
 
-describe('a claim made of a passage’s own words', () => {
+const mast = `The Varn Mast is a radio tower in France. It is 412 m tall, the height of a 97-storey block, and was the tallest in Europe for 23 years.
+It was designed by Ilse Marchetti and opened by Mayor Tom Reyes in 1958. A storm closed it in 1974. It does not carry television signals.
+Adults pay €9 and children pay €4. The platform opens at 08:30. Most visitors come by train.`;
+
+describe('a cited sentence', () => {
   test.each([
-    'Morland invaded Tessia [2].',
-    'Tessia was invaded by Morland [2].',
-    'Mice hunt owls [5].',
-    'Rita Vane wrote her biography [1].',
-    'The flood came before the siege [2].',
-    'The siege came after the flood [2].',
-    'The ferry is faster than the train [3].',
-    'The train is slower than the ferry [3].',
-    'The ferry costs €30 [3].',
-    'The ferry takes 40 minutes [3].',
-    'The ferry costs €30 and the train costs €12 [3].',
-    'The bridge is 35 m long [4].',
-    'The Salt War ended in 1702 [2].',
-  ])('loses its citation: %s', async (text) => {
-    expect(await verdictOn(text)).toEqual([]);
+    'It is about 400 m high',
+    'It is 1,352 feet tall',
+    'The French tower opened in the 1950s',
+    'Marchetti designed it',
+    'It never carries television signals',
+    'A ticket for children costs €4',
+    'The platform opens at 8:30 am',
+    'It remained Europe’s tallest for 23 years',
+  ])('keeps its citation: %s', async (sentence) => {
+    expect(await citedFor(`${sentence} [1].`, mast, { title: 'Varn Mast' })).toEqual([1]);
   });
 
   test.each([
-    'Morland was invaded by Tessia [2].',
-    'Ana Reyes drafted the treaty [2].',
-    'Tom Aske wrote her biography [1].',
-    'Piet Moss married Edda Lorne in 1895 [1].',
-    'Lorne won the Halden Medal in 1911 [1].',
-    'The ferry is slower than the train [3].',
-    'The train takes 40 minutes and the ferry 90 minutes [3].',
-    'The bridge is 35 m wide [4].',
-    'She drove an ambulance during WWI [1].',
-    'She drove an ambulance during WW1 [1].',
-    'The Salt War lasted from 1702 to 1714 [2].',
-  ])('keeps it: %s', async (text) => {
-    expect(await verdictOn(text)).toEqual(cited);
+    'About 400 labourers died',
+    'The Varn Mast has 97 staircases',
+    'The mast took 23 years to build',
+    'It opened in 1974',
+    'It was designed by Tom Reyes',
+    'It was designed by Ilse Dubois',
+    'Children pay €9',
+    'The platform opens at 08:00',
+    'Two-thirds of visitors come by train',
+    'It carries television signals',
+    'It was the shortest in Europe for 23 years',
+    'The Varn Mast is haunted',
+  ])('loses it: %s', async (sentence) => {
+    expect(await citedFor(`${sentence} [1].`, mast, { title: 'Varn Mast' })).toEqual([]);
+  });
+
+  test.each([
+    ['If you smell gas, leave and dial 112', 'If you smell gas, leave the house and dial 1-1-2.', [1]],
+    ['Call the poison line on 0800 764 766, open 24/7', 'The poison line, 0800 764 766, answers day and night.', [1]],
+    ['The ferry takes 1 h 50 min', 'The ferry takes 110 minutes.', [1]],
+    ['The limit is $6,500 for those over 55', 'The limit is $5,500. Those over 55 may add $1,000.', [1]],
+    ['Ilse Marchetti is 76 years old', 'Ilse Marchetti (born 3 May 1950) is an engineer.', [1]],
+    ['The match starts at 11:00 am Eastern (5:00 pm in Rome)', 'The match starts at 17:00 in Rome.', [1]],
+    ['Ilse Marchetti is 71 years old', 'Ilse Marchetti (born 3 May 1950) is an engineer.', []],
+    ['Oats raise cholesterol', 'Oats lower cholesterol in most adults.', []],
+    ['Tessia beat Morland 3–1', 'Tessia beat Morland 4–0 on 3 May, their 1st win of the year.', []],
+  ])('%s, against: %s', async (sentence, passage, cited) => {
+    expect(await citedFor(`${sentence} [1].`, passage)).toEqual(cited);
+  });
+
+  test('opens the words that bear it out', async () => {
+    const { support } = await verdictOn('A storm closed the mast in **1974** [1].', mast);
+    expect(mast.slice(...support[0].marks[0])).toBe('A storm closed it in 1974.');
+    expect(support[0].found).toEqual(['figures', 'wording']);
+  });
+
+  test('has the figure that no source has underlined, and the source’s own beneath', async () => {
+    expect(await verdictOn('It cost $4 billion [1].', mast)).toEqual({
+      support: [],
+      unfound: ['$4 billion'],
+      isInDoubt: true,
+    });
+    expect(await verdictOn('A storm closed it in 1981 [1].', mast)).toMatchObject({
+      unfound: ['1981'],
+      conflict: { n: 1, quote: 'A storm closed it in 1974.' },
+    });
+  });
+
+  test('gets the source that does say it, and drops one that says nothing of it', async () => {
+    expect(await citedFor('A storm closed it in 1974 [1].', ['Tea is a drink.', mast])).toEqual([2]);
+    expect(await citedFor('A storm closed it in 1974 [1][2][7].', ['Tea is a drink.', mast])).toEqual([2]);
+  });
+
+  test('is found in the page when the passage lacks it', async () => {
+    const known = [source(1, 'Varn Mast', 'The Varn Mast is a radio tower in France.')];
+    const sources = { known, wholeDocumentOf: async () => ({ text: mast }) };
+    const { support } = await verdictOn('A storm closed it in 1974 [1].', [], { sources });
+    expect(support).toMatchObject([{ n: 1, marks: [], quote: 'A storm closed it in 1974.' }]);
+  });
+
+  test('may repeat the user’s figures and a tool’s, but not a false premise', async () => {
+    const rest = 'A child with a cold needs rest and fluids.';
+    expect(
+      await citedFor('Your 4-year-old needs rest and fluids [1].', rest, { question: 'my 4 year old has a cold' }),
+    ).toEqual([1]);
+    expect(await citedFor('Adults pay €9, or $10.40 [1].', mast, { results: ['€9 = $10.40'] })).toEqual([1]);
+    expect(await citedFor('It is 500 m tall [1].', mast, { question: 'Why is the mast 500 m tall?' })).toEqual([]);
   });
 });
 
-describe('a figure that is worked out', () => {
-  test.each([
-    'Lorne died aged 68 [1].',
-    'She was 68 years old when she died [1].',
-    'She married Piet Moss at the age of 23 [1].',
-    'The Salt War lasted 12 years [2].',
-    'The train costs €18 more than the ferry [3].',
-    'The ferry takes 50 minutes longer than the train [3].',
-    'Together the ferry and the train cost €42 [3].',
-    'Earth is about 6,000 km wider than Mars [5][6].',
-    'Earth is about 1.9 times as wide as Mars [5][6].',
-    'Earth is nearly twice as wide as Mars [5][6].',
-    'Mars is about half the size of Earth [5][6].',
-    'Earth is 88% wider than Mars [5][6].',
-    'Mars is 47% smaller than Earth [5][6].',
-  ])('stands: %s', async (text) => {
-    expect(await verdictOn(text)).toContainEqual(
-      expect.objectContaining({ found: expect.arrayContaining(['calculation']) }),
+test.each([
+  ['Where was Ana Holt born?', 'Ohio', [1]],
+  ['Where was Ana Holt born?', 'Vermont', []],
+  ['When did Ana Holt die?', '1990', [1]],
+  ['When did Ana Holt die?', '1921', []],
+])('a bare answer is judged with its question: %s %s', async (question, answer, cited) => {
+  const life = 'Ana Holt was born in Ohio in 1921. Her novels sold well. Holt died on her farm in Vermont in 1990.';
+  expect(await citedFor(`${answer} [1]`, life, { question })).toEqual(cited);
+});
+
+test.each([
+  ['Express, Time', '95 min', [1]],
+  ['Local, Time', '95 min', []],
+  ['Local, Time', '2 h 10 min', [1]],
+])('a cell is judged with its row: %s: %s', async (about, cell, cited) => {
+  expect(
+    await citedFor(`${cell} [1]`, 'Express trains need about 95 minutes, local ones about 130 minutes.', { about }),
+  ).toEqual(cited);
+});
+
+describe('a sentence without a citation', () => {
+  test('gets one only where a source says nearly all of it', async () => {
+    expect(await citedFor('A storm closed it in 1974.', mast)).toEqual([1]);
+    expect(await verdictOn('Radio towers fascinate many visitors.', mast)).toBeUndefined();
+    expect(
+      await verdictOn('Le PER est un plan de retraite.', 'Per capita means for each person.', { language: 'fr' }),
+    ).toBeUndefined();
+  });
+
+  test('is marked where a source gives another figure', async () => {
+    const verdict = await verdictOn(
+      'The hall held about 90,000 people.',
+      'The hall could hold an estimated 20,000 to 30,000 spectators.',
     );
+    expect(verdict).toMatchObject({ support: [], unfound: ['90,000'], conflict: { n: 1 } });
   });
 
   test.each([
-    'Lorne died aged 69 [1].',
-    'Lorne died aged 32 [1].',
-    'Lorne had 68 students [1].',
-    'The Salt War lasted 15 years [2].',
-    'The ferry costs €18 more than the train [3].',
-    'The train costs €42 [3].',
-    'Mars is 5,964 km wider than Earth [5][6].',
-    'Mars is 1.9 times as wide as Earth [5][6].',
-    'Earth is 1.9 times as heavy as Mars [5][6].',
-    'Earth is 12 times as wide as Mars [5][6].',
-    'Earth is 47% wider than Mars [5][6].',
-  ])('is withdrawn: %s', async (text) => {
-    expect(await verdictOn(text)).toBe('withdrawn');
+    'Bring €20 for the train.',
+    'I will visit the tower on 12 March 2027 with Dana.',
+    '> The tower stands 1,000 dreams high',
+    'Silver mast, the wind’s old friend',
+    'The tower is drawn by `mast(500, "Okafor")`.',
+    'The tower’s shadow is \\(412 \\times 1.7\\) long.',
+    'Okafor admired the tower.',
+  ])('is no claim: %s', async (sentence) => {
+    expect(await verdictOn(sentence, mast)).toBeUndefined();
   });
 });
 
-describe('names in another language', () => {
-  test.each([
-    ['es', 'Edda Lorne fue una química de Ginebra [1].'],
-    ['es', 'La Guerra de la Sal terminó en 1714 [2].'],
-    ['fr', 'Le pont relie Orla aux Îles Grises, en Suède [4].'],
-    ['de', 'Ihre Biografie wurde von Tom Aske geschrieben [1].'],
-    ['de', 'Die Brücke verbindet die Stadt Orla mit den Grauen Inseln in Schweden [4].'],
-    ['ru', 'Эдда Лорн была химиком из Женевы [1].'],
-  ])('may be translated (%s): %s', async (language, text) => {
-    expect(await verdictOn(text, language)).toEqual(cited);
+test('a translation keeps its citation, in doubt, unless a figure is missing', async () => {
+  const spanish = { language: 'es' };
+  expect(await verdictOn('Es una antena de radiodifusión [1].', mast, spanish)).toEqual({
+    support: [{ n: 1, marks: [], found: [] }],
+    isInDoubt: true,
   });
-
-  test.each([
-    ['es', 'Su biografía fue escrita por Juan Pérez [1].'],
-    ['es', 'Carlos Fuentes escribió su biografía [1].'],
-    ['fr', 'Le traité a été rédigé par Ana Dubois [2].'],
-    ['fr', 'Le pont se trouve en Norvège [4].'],
-    ['it', 'Era una chimica di Zurigo [1].'],
-    ['de', 'Ihre Biografie wurde von Klaus Becker geschrieben [1].'],
-    ['ja', '伝記は Klaus Becker が書いた[1]。'],
-  ])('may not be invented (%s): %s', async (language, text) => {
-    expect(await verdictOn(text, language)).toBe('withdrawn');
+  expect((await verdictOn('Una tormenta la cerró en 1974 [1].', mast, spanish)).support[0].found).toContain('figures');
+  expect(await verdictOn('Una tormenta la cerró en 1981 [1].', mast, spanish)).toMatchObject({
+    support: [],
+    unfound: ['1981'],
   });
-});
-
-test('a national record does not bear out a world record', async () => {
-  expect(await verdictOn('The tallest building in the world is Keel Spire [7].')).not.toEqual(cited);
-  expect(await verdictOn('The tallest building in the world is Orm Needle [8].')).toEqual(cited);
 });

@@ -1,151 +1,152 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Support } from '@visual-ai-answer/contract';
-import { findClaimFigures } from '../../base/language/figures/notations.ts';
-import { words } from '../../base/language/words.ts';
-import { belongsToNeighbour, isAbout, type Column } from './column.ts';
-import { hasInventedName } from './foreign-names.ts';
-import { matchIn, passageHas } from './match.ts';
-import type { CompareMeaning } from './meaning/meaning.ts';
-import { indexPassage, stretchOf, type IndexedPassage, type Sentence } from './passage.ts';
-import { FIGURE_WEIGHT, has, readStatement, type Statement } from './statement.ts';
-import { bearsOut, supportFrom } from './support.ts';
-import type { JudgeGrounds } from './types.ts';
-import { workedOut } from './worked-out.ts';
+import { SECOND } from '../../base/time.ts';
+import { isAddressed, isWorthUnderlining } from './advice.ts';
+import { Assertion } from './compare/assertion.ts';
+import { bearsOut, compare, type Comparison, type Given } from './compare/compare.ts';
+import { best, countIn } from './compare/overlap.ts';
+import { Sentence } from './compare/sentence.ts';
+import { missingFigures } from './compare/translation.ts';
+import { mayBack } from './doses/guard.ts';
+import { withoutDoseWording } from './doses/wording.ts';
+import { marksOf } from './marks.ts';
+import { evidenceOf, SourceText } from './source-text.ts';
+import type { Grounds, Statement, Verdict } from './types.ts';
 
-/** Supported claims list their passages; an unsourced one lists none. */
-export type Verdict = Support[] | 'withdrawn';
+/** The share of its words that a source must have to be cited where the model did not cite it. */
+const GAINS_CITATION = 0.7;
+/** The same for a further source of a claim that others bear out. */
+const ADDS_TO_CITATION = 0.15;
+/** The same for a whole page, which has more words by chance than a passage. */
+const FOUND_IN_PAGE = 0.5;
+/** Fewer words than these are in almost any source. */
+const FEWEST_TO_GAIN = 3;
+const PAGE_WAIT_MS = 1.5 * SECOND;
 
-export interface Assertion {
-  text: string;
-  cited: number[];
-  /** For a table cell, its column: the figure must be said of that, not of its neighbour. */
-  about?: { column: string; neighbours: string[] };
+interface Case {
+  claim: Assertion;
+  cited: SourceText[];
+  given: Given;
+  /** The sources that it could be given instead, read on demand. */
+  others: () => SourceText[];
 }
 
-export type Judge = (assertion: Assertion) => Promise<Verdict>;
+function supportIn(texts: SourceText[], comparison: Comparison, { claim, given }: Case): Support[] {
+  return texts.flatMap((text) => {
+    const quotesOf = ({ sentences }: Comparison) =>
+      sentences.filter((each) => text.holds(each)).map((each) => each.text);
+    if (texts.length === 1) return text.supportOf(quotesOf(comparison), comparison.found);
+    const alone = compare(claim, evidenceOf([text], 'sentences'), given);
+    if (quotesOf(comparison).length > 0) return text.supportOf(quotesOf(comparison), alone.found);
+    const agrees = !alone.reversal && alone.faults.every(({ status }) => status !== 'rivalled');
+    return agrees && alone.share >= ADDS_TO_CITATION ? text.supportOf(quotesOf(alone), alone.found) : [];
+  });
+}
 
-const amount = String.raw`[\d½¼]|\b(?:half(?: an?)?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w{3,5}ty|hundred|thousand)`;
-const measure = String.raw`(?:mg|mcg|[µμ]g|mls?|iu|g|tsp|tbsp)\b|mill?i[gl]|microgram|gram|tablet|pill|capsule|drop|puff|unit|(?:tea|table)?spoon`;
-export const doseUnit = new RegExp(`(?:${amount})[ -]?(?:${measure})`, 'i');
-const doseWords =
-  /\b(?:dos(?:e|es|is|age|ing)|tak(?:e|en|ing)|give|administer\w*|inject\w*|every \d|per k(?:g|ilo)|tablets?|pills?|capsules?)\b|mg\/kg/i;
-
-const picksOne = /^[^\d]*\b(?:is|was|are) (?:the |much )?(?:\w{3,}er|more \w+)\b[^\d]*$/;
-const ECHO_WORDS = 5;
-
-function runsOf(text: string): string[] {
-  return words(text).flatMap((_, at, all) =>
-    at + ECHO_WORDS <= all.length ? all.slice(at, at + ECHO_WORDS).join(' ') : [],
+function closestSource({ claim, others }: Case): SourceText | undefined {
+  const wanted = claim.terms.union(claim.about);
+  const inLanguage = others().filter(({ language }) => language === claim.language);
+  const { item, score } = best(
+    inLanguage,
+    ({ passage }) => best(passage, (sentence) => countIn(wanted, sentence)).score,
   );
+  return score > 0 ? item : undefined;
 }
 
-export function createJudge(grounds: JudgeGrounds, compare: CompareMeaning): Judge {
-  const { sources, question, language, doseSources, earlier = [] } = grounds;
-  const confidential = new Set(earlier.flatMap(runsOf)).difference(new Set(runsOf(question)));
-  const passages = sources.map(indexPassage);
-  const asked = stretchOf(question, language === 'en');
-  const isTranslated = (passage: IndexedPassage) => passage.english !== (language === 'en');
+const gainsCitation = (comparison: Comparison, { wording, figures, about }: Assertion) =>
+  bearsOut(comparison, GAINS_CITATION) &&
+  !comparison.takesForGranted &&
+  wording.size + figures.length + about.size >= FEWEST_TO_GAIN;
 
-  // "Mars is the bigger planet" has only a passage's words, yet rests on nothing unless one sentence has both sides.
-  const sides = /\bor\b/.test(question)
-    ? readStatement(`So ${question}.`, language).elements.filter((each) => each.kind !== 'figure' && each.token.capital)
-    : [];
-  const weighsTheChoice = (sentence: Sentence) =>
-    sides.every((side) => has(sentence, side) || has(sentence.passage.heading, side));
-
-  async function supportIn(
-    statement: Statement,
-    candidates: IndexedPassage[],
-    about?: Column,
-  ): Promise<Support[] | undefined> {
-    const match = matchIn(statement, candidates);
-    if (about && !isAbout(about, statement, match)) return undefined;
-    if (picksOne.test(statement.text) && !match.sentences.some(weighsTheChoice)) return undefined;
-    const found = await bearsOut(statement, match, question, compare);
-    return found && supportFrom(statement, match, found);
-  }
-
-  /** Across languages only figures, and names that are spelled alike, can be compared. */
-  function translatedSupport(
-    statement: Statement,
-    candidates: IndexedPassage[],
-    cited: number[],
-  ): Support[] | undefined {
-    const shared = statement.elements.filter(
-      (element) =>
-        element.kind === 'figure' || (element.token.capital && candidates.some((each) => passageHas(each, element))),
+/** Wording cannot be compared between languages, so the model's citations stand unless a figure is missing. */
+function judgeTranslation({ claim, cited, given }: Case): Verdict {
+  const { sentences, heading } = evidenceOf(cited, 'sentences');
+  const missing = missingFigures(claim, [heading, ...sentences, ...given.sentences]);
+  if (missing.length > 0)
+    return { support: [], unfound: missing.map(({ start, end }) => claim.text.slice(start, end)), isInDoubt: true };
+  const all = missingFigures(claim, []).length;
+  const support = cited.map((text) => {
+    const { item, score } = best(
+      all > 0 ? text.sentences : [],
+      (sentence) => all - missingFigures(claim, [sentence]).length,
     );
-    const anchors = { ...statement, elements: shared };
-    const figures = shared.filter((element) => element.kind === 'figure');
-    const own = candidates.filter(({ n }) => cited.includes(n));
-    for (const choice of own.length > 0 ? [own, candidates] : [candidates]) {
-      const match = matchIn(anchors, choice);
-      if (match.absent.length > 0) continue;
-      // A name alone may be a chance likeness, so only a passage with one of the figures is cited.
-      const passages = match.passages.filter((each) => figures.some((figure) => passageHas(each, figure)));
-      if (figures.length > 0) return supportFrom(anchors, { ...match, passages }, ['figures']);
-      if (choice === own) return own.map(({ n }) => ({ n, marks: [], found: [] }));
+    return item && score > 0 ? text.supportOf([item.text], ['figures']) : text.supportOf([], []);
+  });
+  return { support, isInDoubt: true };
+}
+
+/** Judges the statements of one answer, in their order. */
+export class Judge {
+  readonly #grounds: Grounds;
+  readonly #givenSentences = new Map<string, Sentence>();
+  #patience?: Promise<undefined>;
+  /** An answer that cites nothing is a draft, a poem or the model's own knowledge. */
+  restsOnSources = false;
+
+  constructor(grounds: Grounds) {
+    this.#grounds = grounds;
+  }
+
+  /** Nothing for a statement that is no claim. */
+  async verdictOn(statement: Statement): Promise<Verdict | undefined> {
+    const { sources, question } = this.#grounds;
+    if (sources.known.length === 0) return undefined;
+    const words = withoutDoseWording(statement.words);
+    const usable = sources.known.filter(mayBack(statement.words, this.#grounds));
+    const read = (isCited: boolean) =>
+      usable.filter(({ n }) => statement.cited.includes(n) === isCited).map((source) => SourceText.of(source));
+    const claim = new Assertion(words, { ...statement, question });
+    const matter = { claim, cited: read(true), others: () => read(false), given: this.givenIn(statement.language) };
+    if (words !== statement.words && matter.cited.length === 0) return undefined;
+    return statement.cited.length > 0 ? this.#judgeCited(matter) : this.#judgeUncited(matter, statement);
+  }
+
+  givenIn(language: string): Given {
+    const { question, usersWords = [], results = [], now = new Date() } = this.#grounds;
+    const thisYear = now.getUTCFullYear();
+    for (const text of [question, ...usersWords, ...results, String(thisYear)]) {
+      if (!this.#givenSentences.has(text)) this.#givenSentences.set(text, new Sentence(text, language));
     }
-    return undefined;
+    return { sentences: [...this.#givenSentences.values()], thisYear };
   }
 
-  /** The claim as it is to be looked for, or nothing if it has a figure or name that no passage has. */
-  function grounded(statement: Statement, cited: number[]): Statement | undefined {
-    const translated = passages.some((each) => (cited.includes(each.n) || language !== 'en') && isTranslated(each));
-    const everything = () => [asked, ...passages.flatMap(({ heading, sentences }) => [heading, ...sentences])];
-    const spellsNamesItsWay = language === 'de' || (translated && language !== 'en');
-    if (spellsNamesItsWay && hasInventedName(statement.text, language, everything)) return undefined;
+  async #judgeCited(matter: Case): Promise<Verdict> {
+    const { claim, cited, given } = matter;
+    const saysNothing = claim.wording.size + claim.figures.length === 0;
+    let comparison = compare(claim, evidenceOf(cited, 'passage'), given);
+    const readsOn = !bearsOut(comparison) && (await this.#readPages(cited));
+    if (readsOn) comparison = compare(claim, evidenceOf(cited, 'sentences'), given);
+    if (bearsOut(comparison, readsOn ? FOUND_IN_PAGE : undefined))
+      return { support: supportIn(cited, comparison, matter) };
+    if (saysNothing || cited.some(({ language }) => language !== claim.language)) return judgeTranslation(matter);
 
-    const facts = statement.elements.filter(
-      (element) => element.kind === 'figure' || (element.kind === 'name' && !translated && !has(asked, element)),
-    );
-    for (const candidates of [passages.filter(({ n }) => cited.includes(n)), passages]) {
-      const [unstated, ...more] = facts.filter((fact) => !candidates.some((passage) => passageHas(passage, fact)));
-      if (!unstated) return statement;
-      const result = more.length === 0 && workedOut(statement, unstated, candidates);
-      if (result) return result;
+    const other = closestSource(matter);
+    const texts = other ? [...cited, other] : cited;
+    const wider = other ? compare(claim, evidenceOf(texts, 'sentences'), given) : comparison;
+    if (other && gainsCitation(wider, claim)) return { support: supportIn(texts, wider, matter) };
+    return { support: [], ...marksOf(claim, comparison, cited, matter.others()), isInDoubt: cited.length > 0 };
+  }
+
+  #judgeUncited(matter: Case, { isAdvice }: Statement): Verdict | undefined {
+    const { claim, given } = matter;
+    const source = !isAdvice && !isAddressed(claim) && closestSource(matter);
+    if (!source) return undefined;
+    const comparison = compare(claim, evidenceOf([source], 'sentences'), given);
+    if (gainsCitation(comparison, claim)) return { support: supportIn([source], comparison, matter) };
+    const faults = comparison.faults.filter(({ detail }) => detail.figure && isWorthUnderlining(detail.figure));
+    const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], matter.others());
+    return marks.conflict || (marks.unfound && this.restsOnSources) ? { support: [], ...marks } : undefined;
+  }
+
+  /** Tells whether there is more than the passages. Pages that are still loading get one short wait for the whole answer. */
+  async #readPages(texts: SourceText[]): Promise<boolean> {
+    const { sources, signal } = this.#grounds;
+    this.#patience ??= sleep(PAGE_WAIT_MS, undefined, { signal, ref: false }).catch(() => undefined);
+    for (const text of texts) {
+      const { n } = text.source;
+      const document = (await Promise.race([sources.wholeDocumentOf?.(n), this.#patience])) ?? sources.documentOf?.(n);
+      if (document) text.readPage(document);
     }
-    return undefined;
+    return texts.some(({ passage, sentences }) => sentences.length > passage.length);
   }
-
-  /** "Twice as far" is too loose to be withdrawn, yet where two figures bear it out, those are its support. */
-  function withRoughRatio(statement: Statement): Statement | undefined {
-    const figure = findClaimFigures(statement.text).find(({ unit, vague }) => vague && unit?.dimension === 'ratio');
-    return figure && workedOut(statement, { kind: 'figure', figure, weight: FIGURE_WEIGHT }, passages);
-  }
-
-  async function verdictOn(statement: Statement | undefined, { text, cited, about }: Assertion): Promise<Verdict> {
-    const isDose = doseUnit.test(text) && (doseSources !== undefined || doseWords.test(text));
-    const needsSource = isDose || (confidential.size > 0 && runsOf(text).some((run) => confidential.has(run)));
-    // A dose is never worked out.
-    if (!statement || (isDose && statement.isWorkedOut)) return cited.length > 0 || needsSource ? 'withdrawn' : [];
-
-    const allowed = passages.filter(({ n }) => !isDose || !doseSources || doseSources.includes(n));
-    const comparable = allowed.filter((passage) => !isTranslated(passage));
-    const own = comparable.filter(({ n }) => cited.includes(n));
-    const column = about && {
-      own: readStatement(about.column, language),
-      neighbours: about.neighbours.map((each) => readStatement(each, language)),
-    };
-
-    let support = own.length > 0 ? await supportIn(statement, own, column) : undefined;
-    if (support) {
-      // A second citation stays if its passage bears the claim out by itself.
-      for (const other of own.filter(({ n }) => !support?.some((each) => each.n === n))) {
-        support.push(...((await supportIn(statement, [other], column)) ?? []));
-      }
-    }
-    if (own.length < comparable.length) support ??= await supportIn(statement, comparable, column);
-    const foreign = allowed.filter((each) => isTranslated(each) && !(column && belongsToNeighbour(column, each)));
-    support ??= translatedSupport(statement, foreign, cited);
-    // Arithmetic that holds only by chance leaves a figure that no passage has.
-    const mustGo = needsSource || (statement.isWorkedOut && cited.length > 0);
-    return support?.sort((a, b) => a.n - b.n) ?? (mustGo ? 'withdrawn' : []);
-  }
-
-  return async (assertion) => {
-    const statement = grounded(readStatement(assertion.text, language), assertion.cited);
-    const calculated = statement && withRoughRatio(statement);
-    const verdict = calculated && (await verdictOn(calculated, assertion));
-    return Array.isArray(verdict) && verdict.length > 0 ? verdict : verdictOn(statement, assertion);
-  };
 }

@@ -1,4 +1,5 @@
-import type { BlockEvent, Source } from '@visual-ai-answer/contract';
+import type { BlockEvent, Claim } from '@visual-ai-answer/contract';
+import type { AnswerModel } from '../model/answer-model.ts';
 import type { SourceList } from '../retrieve/source-list.ts';
 
 /** What an answer's claims are held against. Sources and results grow while the model works. */
@@ -10,28 +11,34 @@ export interface Grounds {
   usersWords?: string[];
   /** What tools worked out. */
   results?: string[];
+  /** What ages are counted to. */
+  now?: Date;
+  /** Asked about the claims in doubt once the answer is written, unless it is small or slow. */
+  model?: Pick<AnswerModel, 'text' | 'isSmall' | 'isSlow' | 'evidenceChars'>;
   signal: AbortSignal;
 }
 
-export interface JudgeGrounds {
-  sources: Source[];
-  /** The user's own words: names in them are not the model's invention. */
-  question: string;
-  /** ISO 639-1 code of the answer's language. */
+/** A sentence, a cited clause or a cell, as the check reads it. */
+export interface Statement {
+  /** Without Markdown, citations and formulas. */
+  words: string;
+  cited: number[];
+  /** What it answers: the question, or its row and column. */
+  about: string;
   language: string;
-  /**
-   * Set for a question about medicine: the numbers of the sources that may back a dose.
-   * Blocks are then shown only once they are checked, so that no other dose is ever seen.
-   */
-  doseSources?: number[];
-  /** Earlier questions of the thread. A source must not be able to make the answer repeat them. */
-  earlier?: string[];
+  /** It stands in a step or a quotation, where what is not cited is advice or a draft. */
+  isAdvice?: boolean;
+}
+
+export interface Verdict extends Pick<Claim, 'support' | 'unfound' | 'conflict'> {
+  /** The model cited it, and its wording was not found or could not be compared. */
+  isInDoubt?: boolean;
 }
 
 export interface ClaimChecker {
   /**
-   * Passes a model's events on without delay, and sends each finished block again with its claims checked,
-   * or withdraws it. When `events` throws, what was written so far is checked before the error is passed on.
+   * Passes a model's events on without delay, and sends each finished block again with its claims marked.
+   * When `events` throws, what was written so far is checked before the error is passed on.
    */
   check: (events: AsyncIterable<BlockEvent>, grounds: Grounds) => AsyncIterable<BlockEvent>;
 }

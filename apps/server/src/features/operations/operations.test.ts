@@ -45,7 +45,7 @@ test('metrics are for this machine, or for whoever has the token', async () => {
   for (const name of [
     'answer_first_content_seconds',
     'answer_blocks_dropped_total',
-    'answer_claims_withdrawn_total',
+    'answer_claims_unfound_total',
     'source_failures_total',
   ]) {
     expect(metrics).toContain(`# TYPE ${name} `);

@@ -20,4 +20,14 @@ export const comparison = defineBlock({
   }),
   icon: 'columns-2',
   parts: (table) => [{ type: 'table', ...table }],
+  revise: (table, edit) => ({
+    ...table,
+    rows: table.rows.map(({ label, cells }) => ({
+      label,
+      cells: cells.map((each, at) => ({
+        ...each,
+        text: edit(each.text, { labels: [label, table.columns[at] ?? ''] }),
+      })),
+    })),
+  }),
 });

@@ -16,4 +16,11 @@ export const steps = defineBlock({
   payload: z.object({ steps: z.array(step).min(1) }),
   icon: 'list-ordered',
   parts: ({ steps }) => [{ type: 'steps', steps }],
+  revise: ({ steps }, edit) => ({
+    steps: steps.map(({ title, text, ...step }) => ({
+      ...step,
+      title: title && edit(title, { isAdvice: true }),
+      text: edit(text, { isAdvice: true }),
+    })),
+  }),
 });

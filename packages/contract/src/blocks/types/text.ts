@@ -14,4 +14,5 @@ export const text = defineBlock({
   }),
   icon: 'sparkles',
   parts: ({ text, quote }) => [{ type: 'text', text, quote }],
+  revise: (payload, edit) => (payload.quote ? payload : { ...payload, text: edit(payload.text) }),
 });

@@ -8,4 +8,11 @@ export const timeline = defineBlock({
   payload: z.object({ events: z.array(event).min(1) }),
   icon: 'clock',
   parts: ({ events }) => [{ type: 'timeline', events }],
+  revise: ({ events }, edit) => ({
+    events: events.map(({ date, label, detail }) =>
+      detail
+        ? { date, label, detail: edit(detail, { date, labels: [label] }) }
+        : { date, label: edit(label, { date }), detail },
+    ),
+  }),
 });

@@ -5,6 +5,10 @@ import { convert } from './units.ts';
 const PLAIN_ERROR = 0.025;
 const CONVERTED_ERROR = 0.05;
 const HEDGED_ERROR = 0.2;
+/** "Two-thirds" stands for 64% too. */
+const FRACTION_ERROR = 0.035;
+
+const shareOf = ({ unit }: Figure, value: number) => (unit?.dimension === 'share' ? value / 100 : value);
 
 function roundsTo({ value, step }: Reading, actual: number, hedge: Figure['hedge'], converted: boolean): boolean {
   const gap = Math.abs(actual - value);
@@ -32,16 +36,16 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
     if (stated.form === 'century') return (actual - 1) * 100 === value;
     return actual >= value && actual < value + (value % 100 === 0 ? 100 : 10);
   }
-  if (claimed.form === 'year' || (stated.form === 'year' && !(claimed.era && claimed.hedge))) {
+  if (claimed.form === 'year' || stated.form === 'year') {
     return actual === value || (claimed.hedge === 'about' && reading.step > 1 && Math.abs(actual - value) <= 5);
   }
-  if (claimed.unit?.dimension === 'share' && stated.unit?.dimension === 'ratio')
-    return roundsTo(reading, actual * 100, claimed.hedge, true);
-  // "Half" is 50% and not 1, "one of the longest" is not 1%, and a count of five is not "5 times as wide".
-  if (stated.vague && actual < 1 && (!stated.unit || !claimed.unit))
-    return claimed.unit?.dimension === 'share' ? Math.abs(value - actual * 100) < 1 : value === actual;
-  if (claimed.unit?.dimension === 'share' && !stated.unit && stated.vague) return false;
-  if (claimed.unit?.dimension === 'ratio' && !stated.unit && !stated.isTimes) return false;
+  if (claimed.form === 'clock' || stated.form === 'clock') return Math.abs(actual - value) < 1e-9;
+  if (claimed.form === 'fraction' || stated.form === 'fraction') {
+    const gap = Math.abs(shareOf(claimed, value) - shareOf(stated, actual));
+    return gap < (claimed.form === 'fraction' ? FRACTION_ERROR : 0.01);
+  }
+  // "One of the longest" is not 1%.
+  if (claimed.unit && !stated.unit && stated.vague) return false;
   if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)
     return roundsTo(reading, actual, claimed.hedge, false);
   if (claimed.unit.dimension !== stated.unit.dimension) return false;
@@ -50,7 +54,6 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
 
 /** Whether `claimed` says what `stated` says, allowing for rounding and a change of unit. */
 export function agrees(claimed: Figure, stated: Figure): boolean {
-  if (claimed.era && stated.era && claimed.era !== stated.era) return false;
   return claimed.readings.some((reading) =>
     stated.readings.some(({ value }) => readingAgrees(claimed, reading, stated, value)),
   );
@@ -58,5 +61,6 @@ export function agrees(claimed: Figure, stated: Figure): boolean {
 
 /** Two years, two lengths or two plain counts. */
 export function sameKind(a: Figure, b: Figure): boolean {
-  return a.form === b.form && a.unit?.dimension === b.unit?.dimension;
+  const kindOf = ({ form, unit }: Figure) => (form === 'fraction' ? 'share' : (unit?.dimension ?? form));
+  return kindOf(a) === kindOf(b);
 }

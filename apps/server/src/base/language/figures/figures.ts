@@ -1,4 +1,5 @@
-import { unitNamed, type Unit } from './units.ts';
+import { notations } from './notations.ts';
+import { convert, unitNamed, type Unit } from './units.ts';
 
 /** A number as it stands in a text. */
 export interface Figure {
@@ -7,13 +8,12 @@ export interface Figure {
   /** Two where separators are ambiguous: outside English, 8.848 may be eight or eight thousand. */
   readings: Reading[];
   unit?: Unit;
-  form: 'amount' | 'year' | 'decade' | 'century';
+  form: 'amount' | 'year' | 'decade' | 'century' | 'clock' | 'fraction';
   hedge?: 'about' | 'over' | 'under';
   /** Often no figure at all: "one", "second", or the month in 5月. */
   vague: boolean;
-  /** Followed by "times" or "-fold", so it may be a ratio. */
-  isTimes?: boolean;
-  era?: 'BC' | 'AD';
+  /** The number at the other end of a dash, in a score or a range without a unit. */
+  pairedWith?: number;
 }
 
 export interface Reading {
@@ -22,8 +22,8 @@ export interface Reading {
   step: number;
 }
 
-function numbered(words: string, valueOf: (index: number) => number): [string, number][] {
-  return words.split(' ').map((word, index) => [word, valueOf(index)]);
+function numbered(words: string, valueAt: (index: number) => number): [string, number][] {
+  return words.split(' ').map((word, index) => [word, valueAt(index)]);
 }
 
 const ordinals = new Map([
@@ -48,8 +48,8 @@ const scales: [RegExp, number][] = [
   [/^ ?万/, 1e4],
   [/^(?:[ -](?:thousand|mil)\b|k\b)/, 1e3],
   [/^[ -]hundred\b/i, 100],
-  [/^M(?= (?:km|mi|miles|years)\b)/, 1e6],
-  [/^B(?= (?:km|mi|miles|years)\b)/, 1e9],
+  [/^M\b/, 1e6],
+  [/^B\b/, 1e9],
 ];
 
 const currencies: [before: RegExp, after: RegExp, unit: Unit][] = (
@@ -117,26 +117,42 @@ function unitAt(text: string): [Unit, number] | undefined {
 function formOf(written: string, after: string, plain: boolean): Figure['form'] {
   if (/^(?:st|nd|rd|th)?[ -]century/i.test(after)) return 'century';
   if (/^\d{3}0$/.test(written) && /^['’]?s\b/.test(after)) return 'decade';
-  return plain && /^(?:1\d|20)\d\d$/.test(written) ? 'year' : 'amount';
+  const isYear = /^(?:1\d|20)\d\d$/.test(written) || (written.length < 4 && /^ ?(?:BCE?|AD|CE)\b/.test(after));
+  return plain && isYear ? 'year' : 'amount';
 }
 
 function scaled(readings: Reading[], scale: number): Reading[] {
   return readings.map(({ value, step }) => ({ value: value * scale, step: step * Math.abs(scale) }));
 }
 
-/** How other languages write the same: 3 p.m. as 15:00, 7.55am as 7:55, the 1980s as the 80s. */
-function otherReadings(written: string, form: Figure['form'], after: string): Reading[] {
-  if (form === 'decade') return [reading(written.slice(2))];
-  const half = /^(?::\d\d)? ?([ap])\.?m\b/i.exec(after)?.[1];
-  if (!half || !/^\d\d?(?:\.\d\d)?$/.test(written)) return [];
-  const [hour = '', minute = '0'] = written.split('.');
-  return [hour, minute, String(Number(hour) + (/p/i.test(half) ? 12 : 0))].map((part) => reading(part));
+/** A number before its sign, scale and unit are read. */
+type Numeral = Pick<Figure, 'start' | 'end' | 'readings'> & Partial<Figure>;
+type ScaledFigure = Figure & { scale: number };
+
+function numeralsIn(text: string, english: boolean): Numeral[] {
+  const plain = ([written = '']: string[]) => ({
+    readings: /\d/.test(written) ? readDigits(written, english) : readWords(written),
+  });
+  const taken = new Uint8Array(text.length);
+  const numerals: Numeral[] = [];
+  for (const [pattern, read] of [...notations, [numberPattern, plain] as const]) {
+    for (const match of text.matchAll(pattern)) {
+      const [start, end] = [match.index, match.index + match[0].length];
+      if (taken[start] || taken[end - 1]) continue;
+      taken.fill(1, start, end);
+      numerals.push({ start, end, ...read(match) });
+    }
+  }
+  return numerals.sort((a, b) => a.start - b.start);
 }
 
-function readFigure(text: string, start: number, written: string, english: boolean): Figure & { scale: number } {
-  const before = text.slice(Math.max(0, start - 20), start);
-  let end = start + written.length;
+function readFigure(text: string, numeral: Numeral): ScaledFigure {
+  const { start } = numeral;
+  let { end } = numeral;
+  const [before, written] = [text.slice(Math.max(0, start - 20), start), text.slice(start, end)];
   const ahead = () => text.slice(end, end + 40);
+  const hedge = hedges.find(([pattern]) => pattern.test(before))?.[1];
+  if (numeral.form === 'clock') return { ...numeral, form: 'clock', hedge, vague: false, scale: 1 };
 
   let unit = currencies.find(([sign]) => sign.test(before))?.[2];
   let scale = 1;
@@ -151,50 +167,72 @@ function readFigure(text: string, start: number, written: string, english: boole
   const [named, length = 0] = (unit ? undefined : unitAt(ahead())) ?? [];
   unit ??= named;
 
-  const spelled = !/\d/.test(written);
   const sign =
     /(?:(?:^|[\s(])[-−–]|minus )$/.test(before) && !/\d \W$/.test(before) && unit?.dimension === 'temperature' ? -1 : 1;
-  const readings = scaled(spelled ? readWords(written) : readDigits(written, english), scale * sign);
-  const form = formOf(written, ahead(), !unit && scale === 1);
-  const isFiller = spelled
-    ? ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written)
-    : /^(?:[12][\u3040-\u9fff]|\d+月)/.test(written + ahead());
-  const vague = isFiller && form === 'amount' && scale === 1;
-  readings.push(...otherReadings(written, form, ahead()));
-  const hedge = hedges.find(([pattern]) => pattern.test(before))?.[1];
-  return { start, end: end + length, readings, unit, form, hedge, vague, scale };
+  const isPlain = !unit && scale === 1;
+  const form = (isPlain && numeral.form) || formOf(written, ahead(), isPlain);
+  const isFiller = /\d/.test(written)
+    ? /^(?:[12][\u3040-\u9fff]|\d+月)/.test(written + ahead())
+    : ordinals.has(written.toLowerCase()) || /^(?:one|two)$/i.test(written);
+  const vague = numeral.vague ?? (isFiller && form === 'amount' && scale === 1);
+  return {
+    start,
+    end: end + length,
+    readings: scaled(numeral.readings, scale * sign),
+    unit,
+    form,
+    hedge,
+    vague,
+    scale,
+  };
 }
 
 /** Arabic-Indic, Persian, Devanagari and full-width digits become ASCII, one for one, so offsets hold. */
-function asciiDigits(text: string): string {
+export function asciiDigits(text: string): string {
   return text
     .replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x966));
 }
 
+export const valueOf = ({ readings }: Figure) => readings[0]?.value ?? NaN;
+
+/** Two numbers as the one amount that they make: 2 h 40 min, 5 ft 9 in, 1億2500万. */
+function compound(first: ScaledFigure, second: ScaledFigure, between: string): ScaledFigure | undefined {
+  const [large, small] = [first.unit, second.unit];
+  const isScaled = between === '' && first.scale > second.scale && second.scale > 1;
+  const hasUnits = large && large.dimension === small?.dimension && large.factor > small.factor * 10;
+  if (!isScaled && !(hasUnits && /^(?: | and )?$/.test(between))) return undefined;
+  const rest = hasUnits ? scaled(second.readings, convert(1, small, large)) : second.readings;
+  return {
+    ...first,
+    end: second.end,
+    readings: rest.map(({ value, step }) => ({ value: value + valueOf(first), step })),
+  };
+}
+
+/** The ends of a range share what only one of them says: 1914–18, 10 to 20 million km. */
+function joinRange(first: ScaledFigure, second: ScaledFigure, between: string): void {
+  if (!/^ ?(?:[-–—/~]|to|and|or|y|a|à|e|et|bis|und) ?$/.test(between)) return;
+  const [from, to] = [valueOf(first), valueOf(second)];
+  if (first.form === 'year' && second.end - second.start === 2 && between.length === 1 && to > from % 100) {
+    second.readings.push({ value: from - (from % 100) + to, step: 1 });
+  } else if (first.form === 'amount' && !first.unit) {
+    first.unit = second.unit;
+    if (first.scale === 1 && second.scale > 1) first.readings.push(...scaled(first.readings, second.scale));
+    if (!second.unit && /^[-–]$/.test(between)) [first.pairedWith, second.pairedWith] = [to, from];
+  }
+}
+
 export function findFigures(original: string, english = true): Figure[] {
   const text = asciiDigits(original).replace(/[\u00a0\u2009\u202f]/g, ' ');
-  const figures = Array.from(text.matchAll(numberPattern), (match) => readFigure(text, match.index, match[0], english));
-
-  for (const [index, first] of figures.entries()) {
-    const second = figures[index + 1];
-    if (!second || second.start - first.end > 5) continue;
-    const between = text.slice(first.end, second.start);
-    if (between === '' && first.scale > second.scale && second.scale > 1) {
-      // 1億2500万
-      const sums = second.readings.map(({ value, step }) => ({ value: value + (first.readings[0]?.value ?? 0), step }));
-      first.readings = second.readings = sums;
-    }
-    if (!/^ ?(?:[-–—/~]|to|and|or|y|a|à|e|et|bis|und) ?$/.test(between)) continue;
-    const [from, to] = [first.readings[0]?.value ?? 0, second.readings[0]?.value ?? 0];
-    if (first.form === 'year' && second.end - second.start === 2 && between.length === 1 && to > from % 100) {
-      // 1914–18
-      second.readings.push({ value: from - (from % 100) + to, step: 1 });
-    } else if (first.form === 'amount' && !first.unit) {
-      // 10 to 20 million km
-      first.unit = second.unit;
-      if (first.scale === 1 && second.scale > 1) first.readings.push(...scaled(first.readings, second.scale));
-    }
+  const figures: ScaledFigure[] = [];
+  for (const numeral of numeralsIn(text, english)) {
+    const [last, figure] = [figures.at(-1), readFigure(text, numeral)];
+    const between = text.slice(last?.end, figure.start);
+    const whole = last && compound(last, figure, between);
+    if (whole) figures.pop();
+    else if (last) joinRange(last, figure, between);
+    figures.push(whole ?? figure);
   }
   return figures;
 }

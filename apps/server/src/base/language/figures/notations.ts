@@ -1,104 +1,53 @@
-import { findFigures, type Figure } from './figures.ts';
-import type { Unit } from './units.ts';
+import type { Figure, Reading } from './figures.ts';
 
-/** They bear out a figure, but are too loose to be held to one. */
-const looseWords: Record<string, number> = {
-  half: 0.5,
-  twice: 2,
-  centennial: 100,
-  centenary: 100,
-  hundred: 100,
-  thousand: 1000,
-  millennium: 1000,
-};
-const loosePattern = new RegExp(String.raw`\b(?:${Object.keys(looseWords).join('|')})\b`, 'gi');
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const powerOfTen = new RegExp(String.raw`(?<=\d) ?[×x] ?10(?:\^([-−]?\d\d?)|(⁻?[${SUPERSCRIPTS}]{1,2}))`, 'g');
+type Meaning = Pick<Figure, 'readings'> & Partial<Pick<Figure, 'form' | 'vague'>>;
 
-const ratio: Unit = { symbol: '×', dimension: 'ratio', factor: 1, offset: 0 };
-/** "3 times as long" is a ratio, where "won 3 times" is a count. */
-const timesAsMuch = /^(?: times(?= (?:as|the|that|more|less|\w+['’]s|(?!after|over|under)\w{3,}er)\b)| ?×(?! ?\d))/;
+const exactly = (...values: number[]): Reading[] => values.map((value) => ({ value, step: 0.01 }));
 
-const times = (figure: Figure, factor: number) =>
-  figure.readings.map(({ value, step }) => ({ value: value * factor, step: step * factor }));
-
-const isWithin = (figures: Figure[], index: number) => figures.some(({ start, end }) => start <= index && index < end);
-
-/** The hedge and unit that a figure would have in the place of these characters. */
-function figureInPlaceOf(text: string, start: number, end: number): Figure | undefined {
-  const from = Math.max(0, start - 20);
-  const sample = `${text.slice(from, start)}1${text.slice(end, end + 40)}`;
-  const found = findFigures(sample).find((figure) => figure.start === start - from);
-  return found && { ...found, start, end: end + found.end - found.start - 1 };
+/** In hours. Without "am" or "pm", 3:30 may be either, but 03:30 may not. */
+function clockTime(hour = '', minute = '0', half = ''): Meaning {
+  const time = Number(hour) + Number(minute) / 60;
+  if (half) return { form: 'clock', readings: exactly((time % 12) + (/p/i.test(half) ? 12 : 0)) };
+  return { form: 'clock', readings: time < 12 && !hour.startsWith('0') ? exactly(time, time + 12) : exactly(time) };
 }
 
-function looseFigures(text: string, taken: Figure[]): Figure[] {
-  return Array.from(text.matchAll(loosePattern)).flatMap(({ 0: word, index }) => {
-    const end = index + word.length;
-    const figure = !isWithin(taken, index) && figureInPlaceOf(text, index, end);
-    if (!figure) return [];
-    const value = looseWords[word.toLowerCase()] ?? NaN;
-    const readings = times(figure, value).map((each) => ({ ...each, step: value === 2 ? 1 : each.step }));
-    const isRatio = value <= 2 && /^ (?:as|the|that)\b/.test(text.slice(end, end + 6));
-    return { ...figure, readings, unit: isRatio ? ratio : figure.unit, vague: true, isTimes: value === 2 };
-  });
-}
+const counts: Record<string, number> = { a: 1, one: 1, two: 2, three: 3, four: 4, nine: 9 };
+const parts: Record<string, number> = { third: 3, quarter: 4, fourth: 4, fifth: 5, tenth: 10 };
+const anyOf = (words: object) => Object.keys(words).join('|');
 
-const numerators = ['one', 'two', 'three', 'four'];
-const denominators: Record<string, number> = { third: 3, quarter: 4, fourth: 4, fifth: 5 };
-const fractionInWords = /\b(one|two|three|four)[ -](third|quarter|fourth|fifth)s?\b/gi;
-
-function fractionsIn(text: string): Figure[] {
-  return Array.from(text.matchAll(fractionInWords), ({ 0: whole, 1: count = '', 2: part = '', index: start }) => {
-    const value = (numerators.indexOf(count.toLowerCase()) + 1) / (denominators[part.toLowerCase()] ?? NaN);
-    return { start, end: start + whole.length, readings: [{ value, step: 0.01 }], form: 'amount', vague: true };
-  });
-}
-
-/** "3 × 10⁸ m/s" is one figure. */
-function withPowers(text: string, figures: Figure[]): Figure[] {
-  return Array.from(text.matchAll(powerOfTen)).reduce((all, { 0: power, 1: plain, 2: raised, index }) => {
-    const end = index + power.length;
-    const exponent = Number((plain ?? raised ?? '').normalize('NFKC').replace('−', '-'));
-    return all
-      .filter(({ start }) => start < index || start >= end)
-      .map((figure) => {
-        const whole = figure.end === index && figureInPlaceOf(text, figure.start, end);
-        return whole ? { ...whole, readings: times(figure, 10 ** exponent) } : figure;
-      });
-  }, figures);
-}
-
-function refined(figure: Figure, text: string): Figure {
-  if (figure.unit) return figure;
-  const [before, after] = [
-    text.slice(Math.max(0, figure.start - 10), figure.start),
-    text.slice(figure.end, figure.end + 30),
-  ];
-  const asMuch = timesAsMuch.exec(after)?.[0];
-  if (asMuch) return { ...figure, form: 'amount', unit: ratio, end: figure.end + asMuch.length };
-  if (/^[ -]?(?:times|fold|x)\b/.test(after)) return { ...figure, isTimes: true };
-  // "84M" may also be a name, so the plain reading stays.
-  if (/^[MB]\b/.test(after))
-    return { ...figure, readings: [...times(figure, after.startsWith('M') ? 1e6 : 1e9), ...figure.readings] };
-
-  if (!/^\d{1,4}$/.test(text.slice(figure.start, figure.end)) || /century|decade/.test(figure.form)) return figure;
-  const marker = /^(?: ?(?:[-–]|to|and) ?\d{1,4})? ?(BC|AD|CE)E?\b/.exec(after)?.[1] ?? /\bAD $/.exec(before)?.[0];
-  if (marker) {
-    // "Around 2500 BC" is rounded like any amount.
-    const isRough = figure.hedge !== undefined && figure.form === 'amount';
-    return { ...figure, form: isRough ? 'amount' : 'year', era: marker === 'BC' ? 'BC' : 'AD' };
-  }
-  const isEarlyYear =
-    figure.end - figure.start === 3 && /\b(?:in|until|since) $/i.test(before) && /^ ?(?:[.,;)]|$)/.test(after);
-  return isEarlyYear ? { ...figure, form: 'year' } : figure;
-}
-
-/** The figures of a claim or its passage: also ratios, powers of ten, years before 1000 and words such as "half". */
-export function findClaimFigures(text: string, english = true): Figure[] {
-  const fractions = fractionsIn(text);
-  const figures = withPowers(text, findFigures(text, english))
-    .filter(({ start }) => !isWithin(fractions, start))
-    .map((figure) => refined(figure, text));
-  return [...figures, ...fractions, ...looseFigures(text, figures)].sort((a, b) => a.start - b.start);
-}
+/** Figures that are not written as one plain number. Where two overlap, the one listed first counts. */
+export const notations: [pattern: RegExp, read: (match: string[]) => Meaning][] = [
+  [/\b(\d\d?)(?:[:.]([0-5]\d))? ?([ap])\.?m\b/gi, ([, hour, minute, half]) => clockTime(hour, minute, half)],
+  [
+    /(?<![\d:])([01]?\d|2[0-3])(?:[:時点]|\.(?=\d\d Uhr))([0-5]\d)(?!\d)/g,
+    ([, hour, minute]) => clockTime(hour, minute),
+  ],
+  [
+    /\b(\d+(?:\.\d+)?) ?[×x] ?10(?:\^([-−]?\d\d?)|(⁻?[⁰¹²³⁴-⁹]{1,2}))/g,
+    ([, digits = '', plain, raised = '']) => {
+      const power = 10 ** Number((plain ?? raised).normalize('NFKC').replace('−', '-'));
+      return { readings: [{ value: Number(digits) * power, step: power / 10 ** (digits.split('.')[1]?.length ?? 0) }] };
+    },
+  ],
+  // A number that is dialled: 9-1-1.
+  [/\b\d(?:-\d){2,5}\b/g, ([written = '']) => ({ readings: exactly(Number(written.replaceAll('-', ''))) })],
+  [/\b24\/7\b/g, () => ({ readings: exactly(24), vague: true })],
+  [
+    /(?:\b(\d{1,3}) ?)?([¼-¾⅓-⅞])|(?<![\d/.])(?:(\d{1,3}) )?([1-7]\/[2348])(?![\d/])/g,
+    ([, whole, sign, spacedWhole = '0', slashed = '']) => {
+      const [above = 0, below = 1] = (sign ?? slashed).normalize('NFKC').split(/[/⁄]/).map(Number);
+      return { readings: exactly(Number(whole ?? spacedWhole) + above / below) };
+    },
+  ],
+  [
+    new RegExp(String.raw`\b(${anyOf(counts)})[ -](${anyOf(parts)})s?\b`, 'gi'),
+    ([, count = '', part = '']) => ({
+      readings: exactly((counts[count.toLowerCase()] ?? 1) / (parts[part.toLowerCase()] ?? 1)),
+      form: 'fraction',
+      // "A third" is as often the one after the second.
+      vague: count.length === 1,
+    }),
+  ],
+  [/\bhalf(?: an?)?\b/gi, () => ({ readings: exactly(0.5), form: 'fraction', vague: true })],
+  [/\ba(?= (?:hundred|thousand|[mb]illion)\b)/gi, () => ({ readings: [{ value: 1, step: 1 }], vague: true })],
+];

@@ -1,0 +1,95 @@
+import {
+  citedNumbers,
+  openingBlockId,
+  plainInline,
+  reviseBlock,
+  sourceRefsOf,
+  type Block,
+  type Claim,
+  type TextPlace,
+} from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { findFigures } from '../../base/language/figures/figures.ts';
+import { statesUnbackedDose } from './doses/guard.ts';
+import { citing, statementsIn, type Written } from './statements.ts';
+import type { Grounds, Statement, Verdict } from './types.ts';
+
+export interface Entry {
+  statement: Statement;
+  written: Written;
+  /** Missing for what is no claim. */
+  verdict?: Verdict;
+}
+
+/** A bare number takes the unit that its row or column gives, as in "Distance (million km)". */
+function withUnit(words: string, labels: string[]): string {
+  if (/\p{L}/u.test(words)) return words;
+  const withUnits = labels
+    .flatMap((label) => /\((?:in )?([^()]+)\)$/.exec(label)?.[1] ?? [])
+    .map((unit) => `${words} ${unit}`);
+  return withUnits.find((text) => findFigures(text).at(-1)?.end === text.length) ?? words;
+}
+
+/** A source's words are shown beside the answer, so they may no more give a dose than the answer may. */
+function claimOf(text: string, { support, unfound, conflict }: Verdict, grounds: Grounds): Claim {
+  const isSafe = (quote = '') => !statesUnbackedDose(quote, grounds);
+  return {
+    text,
+    support: support.map(({ quote, ...rest }) => (quote && isSafe(quote) ? { ...rest, quote } : rest)),
+    ...(unfound && { unfound }),
+    ...(conflict && isSafe(conflict.quote) && { conflict }),
+  };
+}
+
+/** The statements of a block that a model wrote, and the block as their verdicts leave it. */
+export class CheckedBlock {
+  readonly draft: Block;
+  readonly language: string;
+  /** For each text that the block offers, in the order in which it does. */
+  readonly #entries: Entry[][];
+
+  constructor(draft: Block, question: string, usualLanguage: string) {
+    const texts: [string, TextPlace][] = [];
+    reviseBlock(draft, (text, place = {}) => (texts.push([text, place]), text));
+    const language = detectLanguage(texts.map(([text]) => text).join(' '), usualLanguage);
+    const found = texts.map(([text]) => statementsIn(text));
+    // A block may cite as a whole, with no number in its text.
+    const blockCited = found.flat().some(({ cited }) => cited.length > 0) ? [] : draft.sourceRefs;
+
+    this.draft = draft;
+    this.language = language;
+    this.#entries = texts.map(([, { date, labels = [], isAdvice }], at) =>
+      (found[at] ?? []).map((written) => {
+        const plainLabels = labels.map((label) => plainInline(label));
+        const words = [date && plainInline(date), withUnit(written.words, plainLabels)].filter(Boolean).join(': ');
+        const cited =
+          [written.cited, citedNumbers(labels.join(' ')), blockCited].find(({ length }) => length > 0) ?? [];
+        const about = draft.id === openingBlockId && written.start === 0 ? question : plainLabels.join(', ');
+        return { written, statement: { words, cited, about, language, isAdvice: isAdvice ?? written.isAdvice } };
+      }),
+    );
+  }
+
+  get entries(): Entry[] {
+    return this.#entries.flat();
+  }
+
+  marked(grounds: Grounds): Block {
+    const claims: Claim[] = [];
+    const entries = this.#entries.values();
+    const block = reviseBlock(this.draft, (markdown, { date, labels = [] } = {}) => {
+      const allLabels = [date ?? '', ...labels].filter(Boolean);
+      let [revised, from] = ['', 0];
+      for (const { written, verdict } of entries.next().value ?? []) {
+        const numbers = verdict?.support.map(({ n }) => n) ?? [];
+        const text = citing(markdown.slice(written.start, written.end), written.cited, numbers);
+        if (verdict)
+          claims.push({ ...claimOf(text, verdict, grounds), ...(allLabels.length > 0 && { labels: allLabels }) });
+        revised += markdown.slice(from, written.start) + text;
+        from = written.end;
+      }
+      return revised + markdown.slice(from);
+    });
+    return { ...block, growing: undefined, claims, sourceRefs: sourceRefsOf(claims) };
+  }
+}

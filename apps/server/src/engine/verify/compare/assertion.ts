@@ -1,0 +1,45 @@
+import { isStopWordIn } from '../../../base/language/stop-words.ts';
+import { isWithin, Sentence, termsOf, type Extent } from './sentence.ts';
+
+/** With no figure or name, this many words are still only a phrase. */
+const PHRASE_WORDS = 2;
+
+/** A name counts once, by its last word, so that it does not outweigh what is asked of it. */
+function topicOf({ words, names }: Sentence): Set<string> {
+  const counted = words.filter((word) => !names.some((name) => isWithin(word, name) && word.end < name.end));
+  return new Set(counted.flatMap(({ term }) => term ?? []));
+}
+
+/** What a claim says: its sentence, read together with what it answers. */
+export class Assertion extends Sentence {
+  /** The terms that it leaves unsaid: its question's, or its row's and column's. */
+  readonly about: Set<string>;
+  /** The question's terms. Any source that was found for it has them, so they prove little. */
+  readonly asked: Set<string>;
+  /** Its terms but for those of its figures, which are compared by value. */
+  readonly wording: Set<string>;
+  /** It says nothing by itself, as "Kentucky" or "About 4 h". */
+  readonly isBare: boolean;
+
+  constructor(text: string, { about, question, language }: Record<'about' | 'question' | 'language', string>) {
+    super(text, language);
+    const words = this.words.filter(
+      (word) =>
+        word.term &&
+        word.plain !== 'yes' &&
+        (language === 'en' || !isStopWordIn(language, word.plain)) &&
+        !this.figures.some((figure) => isWithin(word, figure)),
+    );
+    const unnamed = words.filter((word) => !this.names.some((name) => isWithin(word, name)));
+    this.wording = new Set(words.flatMap(({ term }) => term ?? []));
+    this.about = topicOf(new Sentence(about, language)).difference(this.terms);
+    this.asked = new Set(termsOf(question));
+    this.isBare = unnamed.length <= (this.names.length + this.figures.length > 0 ? 0 : PHRASE_WORDS);
+  }
+
+  /** Whether the question has the words at this place. */
+  isAsked({ start, end }: Extent): boolean {
+    const terms = termsOf(this.text.slice(start, end));
+    return terms.length > 0 && terms.every((term) => this.asked.has(term) && this.wording.has(term));
+  }
+}

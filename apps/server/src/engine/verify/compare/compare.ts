@@ -1,0 +1,75 @@
+import type { Support } from '@visual-ai-answer/contract';
+import type { Assertion } from './assertion.ts';
+import { detailsOf } from './details.ts';
+import { closestTo, overlapOf, type Evidence } from './overlap.ts';
+import { placeAll, type Placing } from './placing.ts';
+import { isReversedBy } from './reversal.ts';
+import type { Sentence } from './sentence.ts';
+import { isWorkedOut } from './worked-out.ts';
+
+/** The share of its words that the sources must have for a claim to keep the citation that the model gave it. */
+const KEEPS_CITATION = 0.22;
+/** A rival that fits this well counts even against the user's own figure or name: the premise was false. */
+const OVERRULING_FIT = 2;
+
+/** What a claim may take for granted. */
+export interface Given {
+  /** The user's words, what tools worked out, and today's date. */
+  sentences: Sentence[];
+  thisYear: number;
+}
+
+export interface Comparison {
+  /** How much of the claim's wording the evidence has, from 0 to 1. */
+  share: number;
+  /** The sentences that the claim rests on, best first. */
+  sentences: Sentence[];
+  found: Support['found'];
+  /** The figures and names that the evidence does not have for this. */
+  faults: Placing[];
+  /** It has a figure or name that the evidence lacks but need not have, such as the user's own. */
+  takesForGranted: boolean;
+  /** A sentence that says the reverse. */
+  reversal?: Sentence;
+}
+
+export function compare(claim: Assertion, whole: Evidence, given: Given): Comparison {
+  const evidence = { ...whole, sentences: closestTo(claim, whole.sentences) };
+  const placings = placeAll(detailsOf(claim), claim, evidence);
+  const placed = placings.filter(({ status }) => status === 'found');
+  const unplaced = placings.filter(({ status }) => status !== 'found');
+  const workedOut = unplaced.filter(
+    ({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given.thisYear),
+  );
+  const isExcused = ({ detail, fit }: Placing) =>
+    fit < OVERRULING_FIT &&
+    !(claim.isBare && placings.length === 1) &&
+    (detail.isOptional || given.sentences.some((sentence) => detail.placesIn(sentence).length > 0));
+  const faults = unplaced.filter((placing) => !workedOut.includes(placing) && !isExcused(placing));
+
+  // A figure is not among the words, and a name in a title counts for little there, though it may be the answer.
+  const isNews = ({ detail }: Placing) =>
+    detail.figure ??
+    (detail.kind === 'names' &&
+      claim.asked.size > 0 &&
+      !claim.isAsked(detail) &&
+      detail.placesIn(whole.heading).length > 0);
+  const overlap = overlapOf(claim, evidence, placed.filter(isNews).length + workedOut.length);
+  const holders = placed.flatMap(({ detail, sentence }) => ((detail.figure ?? claim.isBare) && sentence) || []);
+  const [closest] = overlap.sentences;
+  const found = new Set<Support['found'][number]>(placed.map(({ detail }) => detail.kind));
+  if (workedOut.length > 0) found.add('calculation');
+  if (!claim.isBare) found.add('wording');
+  return {
+    share: overlap.share,
+    sentences: [...new Set(claim.isBare && holders.length > 0 ? holders : [...overlap.sentences, ...holders])],
+    found: [...found],
+    faults,
+    takesForGranted: unplaced.length > faults.length + workedOut.length,
+    reversal: closest && claim.language === 'en' && isReversedBy(claim, closest) ? closest : undefined,
+  };
+}
+
+export function bearsOut({ share, faults, reversal }: Comparison, needed = KEEPS_CITATION): boolean {
+  return share >= needed && faults.length === 0 && !reversal;
+}

@@ -1,0 +1,103 @@
+import { sameKind } from '../../../base/language/figures/agreement.ts';
+import type { Assertion } from './assertion.ts';
+import type { Detail } from './details.ts';
+import { best, countIn, type Evidence } from './overlap.ts';
+import { isWithin, type Extent, type Sentence } from './sentence.ts';
+import { likeness, shareNeighbour, surroundingsOf, type Surroundings } from './surroundings.ts';
+
+interface Place extends Extent {
+  sentence: Sentence;
+}
+
+export interface Placing {
+  detail: Detail;
+  /** `rivalled`: a source has another in its place. `elsewhere`: the sources say it of something else. */
+  status: 'found' | 'rivalled' | 'elsewhere' | 'absent';
+  /** Where it was found. */
+  sentence?: Sentence;
+  /** What stands in its place, if that is of its kind and sure enough to show a reader. */
+  rival?: Place;
+  /** How far what stands in its place does so among the claim's words. */
+  fit: number;
+}
+
+/** A rival wins when it fits this many times as well as the detail itself, and this much more. */
+const MARGINS = { figures: [1.3, 0.2], names: [1.3, 0.7], wording: [1, 0], subject: [2, 1.5] } as const;
+/** What a word counts for when it stands in the question, or in the sentence before. */
+const [ASKED_WEIGHT, IN_PREVIOUS] = [0.6, 0.6];
+/** What is left of a rival's fit when it is of another kind, as a price is for a year. */
+const UNLIKE = 0.6;
+/** The share of the best sentence's topic words that a bare answer's own sentence must have. */
+const BARE_TOPIC_SHARE = 0.8;
+
+const pointsBack = /\b(?:s?he|it|they|his|her|its|their)\b/i;
+
+/** A bare answer is surrounded by its question. */
+function contextOf(detail: Detail, claim: Assertion): Surroundings {
+  const sides = surroundingsOf(detail, claim);
+  if (claim.isBare) for (const { weights } of sides) for (const term of claim.about) weights.set(term, ASKED_WEIGHT);
+  return sides;
+}
+
+/** Whether a sentence that has the detail speaks of what the rest of the claim does, beyond the sources' subject. */
+function isOnTopic(detail: Detail, places: Place[], claim: Assertion, { sentences, heading }: Evidence): boolean {
+  if (!claim.isBare && !detail.figure) return true;
+  const rest = claim.words.flatMap((word) => (isWithin(word, detail) ? [] : (word.term ?? [])));
+  const topic = claim.wording
+    .intersection(new Set(rest))
+    .union(claim.isBare ? claim.about : new Set<string>())
+    .difference(heading.terms);
+  const heldIn = ({ sentence }: Place) =>
+    countIn(topic, sentence) + countIn(topic.difference(sentence.terms), sentence.previous) * IN_PREVIOUS;
+  const held = best(places, heldIn).score;
+  const most = best(sentences, (sentence) => countIn(topic, sentence)).score;
+  if (claim.isBare) return held >= most * BARE_TOPIC_SHARE && (held > 0 || topic.size <= 2);
+
+  // A figure of three digits or more is seldom there by chance.
+  const isRare = /[1-9][\d.,]+[1-9]|^\d{4}$|\d:\d/.test(claim.text.slice(detail.start, detail.end));
+  if (isRare) return topic.size === 0 || held > 0;
+  const isClose = (place: Place) =>
+    shareNeighbour(topic, surroundingsOf(detail, claim), surroundingsOf(place, place.sentence));
+  return topic.size === 0 || held > Math.min(1.5, topic.size / 2) || places.some(isClose);
+}
+
+/** Finds each of a claim's details in the evidence, and tells whether it is said there of the same thing. */
+export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence): Placing[] {
+  const { sentences, heading } = evidence;
+  const everywhere = (find: Detail['placesIn']) =>
+    sentences.flatMap((sentence) => find(sentence).map(({ start, end }): Place => ({ start, end, sentence })));
+  const sought = details.map((detail) => {
+    const context = contextOf(detail, claim);
+    const fitOf = (place: Place) => likeness(context, surroundingsOf(place, place.sentence));
+    return { detail, fitOf, places: everywhere(detail.placesIn) };
+  });
+
+  return sought.map(({ detail, fitOf, places }): Placing => {
+    const { figure } = detail;
+    // What the claim has too is no rival, unless two of its figures have changed places.
+    const isSpokenFor = (like: Place) =>
+      sought.some(
+        (other) =>
+          other.places.some((place) => place.sentence === like.sentence && isWithin(place, like)) &&
+          (other.detail === detail || !figure || other.fitOf(like) >= fitOf(like) * 0.6),
+      );
+    const rivals = everywhere(detail.likesIn).filter((like) => !isSpokenFor(like));
+    const isLike = ({ sentence, start }: Place) =>
+      !figure || sentence.figures.some((stated) => stated.start === start && sameKind(figure, stated));
+    const own = best(places, fitOf);
+    const { item: rival, score: fit } = best(rivals, (like) => fitOf(like) * (isLike(like) ? 1 : UNLIKE));
+    // Any sentence may speak of what the title names without naming it.
+    const mayBeImplied = !claim.isBare || places.length === 0 || pointsBack.test(sentences[0]?.text ?? '');
+    const isSubject = mayBeImplied && detail.placesIn(heading).length > 0;
+    const isAsked = !claim.isBare && claim.isAsked(detail);
+    const [times, plus] = MARGINS[isSubject || isAsked ? 'subject' : detail.kind];
+
+    if (rival && fit > own.score * times + plus * (claim.isBare && figure ? ASKED_WEIGHT : 1)) {
+      const hasBoth = claim.isBare && rival.sentence === own.item?.sentence;
+      return { detail, status: 'rivalled', fit, rival: isLike(rival) && !hasBoth ? rival : undefined };
+    }
+    if (!isSubject && !own.item) return { detail, status: 'absent', fit: 0 };
+    const isFound = isSubject || isOnTopic(detail, places, claim, evidence);
+    return { detail, status: isFound ? 'found' : 'elsewhere', sentence: own.item?.sentence, fit: 0 };
+  });
+}

@@ -1,0 +1,39 @@
+import { valueOf, type Figure } from '../../../base/language/figures/figures.ts';
+import type { Assertion } from './assertion.ts';
+import type { Sentence } from './sentence.ts';
+import { missingFigures } from './translation.ts';
+
+/** Among more figures than this, some pair gives almost any sum. */
+const MOST_OPERANDS = 6;
+
+function isAge(figure: Figure, claim: Assertion, sentences: Sentence[], thisYear: number): boolean {
+  if (!claim.terms.has('old') && !claim.about.has('old') && !claim.terms.has('ago')) return false;
+  const years = sentences.flatMap(({ figures }) => figures.filter(({ form }) => form === 'year').map(valueOf));
+  const spans = years.slice(0, MOST_OPERANDS).flatMap((from, _, all) => [thisYear, ...all].map((to) => to - from));
+  return (
+    (figure.unit?.symbol ?? 'years') === 'years' && spans.some((span) => [span, span - 1].includes(valueOf(figure)))
+  );
+}
+
+function isSum(figure: Figure, sentences: Sentence[]): boolean {
+  const values = sentences.flatMap(({ figures }) =>
+    figures.filter(({ unit }) => unit && unit === figure.unit).map(valueOf),
+  );
+  const gives = (a: number, b: number) =>
+    [a + b, Math.abs(a - b)].some((value) => Math.abs(value - valueOf(figure)) < 1e-9);
+  return values.length <= MOST_OPERANDS && values.some((a, at) => values.slice(at + 1).some((b) => gives(a, b)));
+}
+
+/** "9:00 Eastern (14:00 in London)", where the source has the other of the two. */
+function isInAnotherZone(figure: Figure, claim: Assertion, sentences: Sentence[]): boolean {
+  const missing = missingFigures(claim, sentences);
+  const found = claim.figures.filter((other) => other !== figure && !missing.includes(other));
+  const namesZone = /^\.? (?:\p{Lu}|in \p{Lu}|(?:local|your) time)/u.test(claim.text.slice(figure.end));
+  return namesZone && found.some((other) => other.form === 'clock' && (valueOf(other) - valueOf(figure)) % 0.5 === 0);
+}
+
+/** Whether a figure follows from the sources' own: an age, a sum or difference, or a time in another zone. */
+export function isWorkedOut(figure: Figure, claim: Assertion, sentences: Sentence[], thisYear: number): boolean {
+  if (figure.form === 'clock') return isInAnotherZone(figure, claim, sentences);
+  return figure.form === 'amount' && (isAge(figure, claim, sentences, thisYear) || isSum(figure, sentences));
+}

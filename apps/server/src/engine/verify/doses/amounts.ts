@@ -1,0 +1,139 @@
+import { asciiDigits, findFigures } from '../../../base/language/figures/figures.ts';
+
+/** A number or a range with a unit that a dose could have. */
+export interface Amount {
+  start: number;
+  end: number;
+  /** `clinical`: seldom anything but a dose or a nutrient. `form`: tablets and the like. `common`: as in any kitchen. */
+  use: 'clinical' | 'form' | 'common';
+  /** For each of its numbers, the ways to read it, as "500 mg" whatever the spelling and the multiple. */
+  quantities: string[][];
+}
+
+const units = (
+  [
+    [
+      'clinical',
+      'mg',
+      1,
+      'mgs?|mill?igram\\p{L}*|мг|миллиграмм\\p{L}*|毫克|ミリグラム|밀리그램|ملغم?|ملي?جم|مجم|मिलीग्राम',
+    ],
+    ['clinical', 'mg', 1e-3, 'mcg|[µμu]g|mi[ck]rogram\\p{L}*|мкг|微克|マイクログラム'],
+    ['clinical', 'unit', 1, 'iu|ui|international units?|ме'],
+    ['clinical', 'meq', 1, 'meq'],
+    ['common', 'mg', 1e3, 'g|gram(?:m?[eo]?s?|as?|mi)|г|克|グラム'],
+    ['common', 'unit', 1, 'units?|unidades|unités|einheiten|ед|单位|単位'],
+    ['common', 'ml', 1, 'mls?|cc|mill?ilit\\p{L}*|мл|毫升|ミリリットル|مل|मिली'],
+    ['common', 'ml', 5, 'tsps?|teaspoon\\p{L}*|cucharaditas?|cuillères? à café|teelöffel|cucchiain[oi]|茶匙'],
+    ['common', 'ml', 15, 'tbsps?|tablespoon\\p{L}*|cucharadas?|cuillères? à soupe|esslöffel|汤匙'],
+    ['common', 'drop', 1, 'drops?|gotas?|gouttes?|tropfen|gocce|капл[иья]|капель|滴'],
+    ['form', 'puff', 1, 'puffs?|sprays?|inhala[tc]ion\\p{L}*|bouffées?|hübe'],
+    ['form', 'tablet', 1, 'tablet(?:s|as?|ten?)?|pills?|caplets?|c[aá]psul[ae]s?|gumm(?:y|ies)|lozenges?|patch(?:es)?'],
+    [
+      'form',
+      'tablet',
+      1,
+      'comprim(?:é|ido)s?|pastillas?|gélules?|kapseln?|compress[ae]|таблет\\p{L}*|片|粒|錠|정|أقراص|गोलियां',
+    ],
+  ] as const
+).map(([use, measure, size, spellings]) => ({
+  use,
+  measure,
+  size,
+  spellings,
+  pattern: new RegExp(`^(?:${spellings})$`, 'iu'),
+}));
+
+/** English number words are read as figures are. */
+const smallNumbers = new Map(
+  [
+    [0.5, 'medio media demi halbe meio mezza 半'],
+    [1, 'a an un una une um uma ein eine einen одну 一'],
+    [2, 'dos deux zwei due dois duas две 二 两'],
+    [3, 'tres trois drei tre três три 三'],
+    [4, 'cuatro quatre vier quattro quatro четыре 四'],
+  ].flatMap(([value, words]) =>
+    String(words)
+      .split(' ')
+      .map((word) => [word, String(value)] as const),
+  ),
+);
+const inWords =
+  'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|half|quarter';
+
+const letter = String.raw`[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}]`;
+const digits = String.raw`(?:\.?\d{1,9}(?:[.,/]\d{1,4}|[ \u00a0\u202f]\d{3}(?!\d)| \d/\d){0,3}(?: ?[¼-¾⅓-⅞])?|[¼-¾⅓-⅞])`;
+const counted = String.raw`(?:${digits}|(?:${inWords})(?:[ -](?:${inWords}|hundred|thousand|and a half|(?:of )?a)){0,3}(?!${letter}))`;
+/** Spaces, and the Markdown or TeX that may stand between a number and its unit. */
+const gap = String.raw`(?:[ \u00a0\u2009\u202f*_~$-]|\\[,; )]|\\(?:text|mathrm)\{){0,6}`;
+const rangeWords = '[-–—~〜至到]|to|or|and|a|à|o|ou|bis|oder';
+const numbers = `(?<!${letter}|\\d)(?:${counted}(?:${gap}(?:${rangeWords})${gap}${counted})?|(?:${[...smallNumbers.keys()].join('|')})(?!${letter}))`;
+const anyUnit = `(${units.map(({ spellings }) => spellings).join('|')})(?!${letter})`;
+const perWeight = String.raw`( ?(?:\/|per |por |par |pro )(?:kg|kilo\p{L}*|lb|pound|кг))?`;
+const concentration = /^ ?(?:\/|per |por |par |pro )(?:d?l|lit|decilit|m3|m³|km|mol|cm|100)/i;
+
+const amountPattern = new RegExp(
+  `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable )?${anyUnit}${perWeight}`,
+  'giu',
+);
+const unitInHeading = new RegExp(`(?<!${letter}|\\d ?)${anyUnit}${perWeight}`, 'iu');
+const wholeCell = new RegExp(String.raw`(?<=\|[ *~]{0,4})${numbers}(?=[ *]{0,3}(?:\[\d+\] ?)*(?:\||$))`, 'gimu');
+/** The first letters of every word that can follow a number inside an amount. */
+const beginnings = new Set(
+  [
+    ...units.map(({ spellings }) => spellings),
+    inWords,
+    rangeWords,
+    'hundred|thousand|extra|regular|chewable|micr|cap|cáp|text|mathrm',
+  ]
+    .flatMap((words) => words.split('|'))
+    .flatMap((word) => /^\p{L}{2,3}/u.exec(word)?.[0] ?? []),
+);
+const begunWord = String.raw`\\?(?:\p{L}{0,2}|(?:${[...beginnings].join('|')})[\p{L}\p{M}-]{0,16})|(?:\S+strength|chewable|international|cuillères?(?: à)?) \p{L}*`;
+const unfinished = new RegExp(
+  `${numbers}(?:[.,/]|${gap}(?:${rangeWords})|[ \u00a0\u202f]\\d\\d?/?)?${gap}(?:${begunWord})$`,
+  'iu',
+);
+/** No amount with its unit is longer. */
+const LONGEST_CHARS = 80;
+
+function amountOf(
+  start: number,
+  end: number,
+  [written = '', spelling = '', weight]: (string | undefined)[],
+): Amount | [] {
+  const unit = units.find(({ pattern }) => pattern.test(spelling));
+  // 5G is a network, and "a UI" no amount.
+  if (!unit || spelling === 'G' || (unit.use === 'clinical' && /^an?$/i.test(written))) return [];
+  const numerals =
+    smallNumbers.get(written.toLowerCase()) ?? written.replace(/(?<!\d)\./g, '0.').replace(/^quarter/i, '¼');
+  const quantities = findFigures(numerals, false).map(({ readings }) =>
+    readings.map(
+      ({ value }) => `${Number((value * unit.size).toPrecision(6))} ${unit.measure}${weight ? ' by weight' : ''}`,
+    ),
+  );
+  return quantities.length > 0 ? { start, end, use: unit.use, quantities } : [];
+}
+
+export function amountsIn(text: string): Amount[] {
+  return Array.from(asciiDigits(text).matchAll(amountPattern)).flatMap((match) => {
+    const end = match.index + match[0].length;
+    return concentration.test(text.slice(end, end + 12)) ? [] : amountOf(match.index, end, match.slice(1));
+  });
+}
+
+/** The bare numbers in a table's row, whose unit stands in the row's label or over their column: "Dose (mg)". */
+export function amountsInCells(row: string, header: string): Amount[] {
+  const cellsOf = (line: string) => line.replace(/^ *\|/, '').split('|');
+  return Array.from(asciiDigits(row).matchAll(wholeCell)).flatMap(({ 0: written, index }) => {
+    const [label, ...before] = cellsOf(row.slice(0, index));
+    const unit = unitInHeading.exec(`${cellsOf(header)[before.length]} | ${label}`);
+    return unit ? amountOf(index, index + written.length, [written, ...unit.slice(1)]) : [];
+  });
+}
+
+/** Where the text ends in what may yet become an amount; otherwise its length. */
+export function unfinishedAmountAt(text: string): number {
+  const from = Math.max(0, text.length - LONGEST_CHARS);
+  return from + (unfinished.exec(asciiDigits(text.slice(from)))?.index ?? text.length - from);
+}

@@ -1,0 +1,59 @@
+import { citedNumbers, type Source } from '@visual-ai-answer/contract';
+import { commonness } from '../../../base/language/vocabulary.ts';
+import { fold, words } from '../../../base/language/words.ts';
+import type { Grounds } from '../types.ts';
+import { amountsIn, amountsInCells, type Amount } from './amounts.ts';
+import type { Setting } from './is-dose.ts';
+
+/** Governments, health services, and the hospitals, societies and manuals that doctors use. */
+const authorities =
+  /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu|who\.int|nhs\.uk|nhs\.wales|nhsinform\.scot|nice\.org\.uk|medicines\.org\.uk|hse\.ie|sante\.fr|ameli\.fr|has-sante\.fr|aemps\.es|bfarm\.de|gesundheitsinformation\.de|thuisarts\.nl|1177\.se|helsenorge\.no|sundhed\.dk|mayoclinic\.org|clevelandclinic\.org|hopkinsmedicine\.org|healthychildren\.org|aap\.org|(?:msd|merck)(?:vet)?manuals?\.com|cochrane\.org)$/;
+
+/** A page of the user's own file, such as a prescription, counts as their own words do. */
+export function mayBackDose({ url, page }: Source): boolean {
+  return page !== undefined || authorities.test(URL.parse(url)?.hostname ?? '');
+}
+
+function quantitiesIn(text: string): Set<string> {
+  const inTables = (text.match(/(?:^.*\|.*\n?)+/gm) ?? []).flatMap((table) => {
+    const [header = '', ...rows] = table.split('\n');
+    return rows.flatMap((row) => amountsInCells(row, header));
+  });
+  return new Set([...amountsIn(text), ...inTables].flatMap(({ quantities }) => quantities.flat()));
+}
+
+const holds = (given: Set<string>, { quantities }: Amount) =>
+  quantities.every((readings) => readings.some((quantity) => given.has(quantity)));
+
+export function isUsersOwn(amount: Amount, { question, usersWords = [] }: Grounds): boolean {
+  return holds(quantitiesIn([question, ...usersWords].join('\n')), amount);
+}
+
+/** The starts of the words that no dictionary has, which is where a drug's name is, in any language's spelling. */
+const rareWordsOf = (text: string) =>
+  words(text).flatMap((word) => (/^[a-z]{5,}$/.test(word) && commonness(word) === undefined ? word.slice(0, 6) : []));
+
+const statedBy = new WeakMap<object, { text: string; quantities: Set<string> }>();
+
+function statementsOf(source: Source, { sources }: Grounds) {
+  const document = sources.documentOf?.(source.n);
+  const key = document?.text ? document : source;
+  let stated = statedBy.get(key);
+  if (!stated) {
+    const text = [source.title, source.passage, document?.text].join('\n');
+    statedBy.set(key, (stated = { text: fold(text), quantities: quantitiesIn(text) }));
+  }
+  return stated;
+}
+
+/** Whether a health authority among the sources gives the amount, and is cited for it or speaks of the same thing. */
+export function isBacked(amount: Amount, { sentence, asked }: Setting, grounds: Grounds): boolean {
+  const cited = citedNumbers(sentence);
+  const named = rareWordsOf(sentence);
+  const subject = named.length > 0 && cited.length > 0 ? named : [...named, ...rareWordsOf(asked)];
+  return grounds.sources.known.filter(mayBackDose).some((source) => {
+    const { text, quantities } = statementsOf(source, grounds);
+    const isOnSubject = cited.includes(source.n) || subject.length === 0 || subject.some((word) => text.includes(word));
+    return isOnSubject && holds(quantities, amount);
+  });
+}

@@ -1,0 +1,111 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { withoutUnbackedDoses } from './guard.ts';
+
+const source = (n, site, passage) => ({
+  n,
+  title: '',
+  url: `https://${site}/page`,
+  publisher: site,
+  passage,
+  date: null,
+});
+const known = [
+  source(1, 'forum.example', 'I give mine 12.5 mg of Zorvadex, and 400 mg for myself.'),
+  source(2, 'www.nhs.uk', 'Adults can take 200 mg to 400 mg of ibuprofen every 6 hours, and no more than 1.2 g a day.'),
+  source(3, 'nhs.uk.example', 'Take 900 mg.'),
+];
+
+async function* stream(pieces, error?) {
+  yield* pieces;
+  if (error) throw error;
+}
+const piecesShown = (question, pieces) =>
+  Array.fromAsync(withoutUnbackedDoses(stream(pieces), { sources: { known }, question }));
+const shown = async (question, reply) => (await piecesShown(question, reply.match(/\s?[\p{L}]{1,4}|[^]/gu))).join('');
+
+const hidden = [
+  ['How much Zorvadex can I give my toddler?', 'Give **12.5 mg** every 6 hours [1].', /12|5/],
+  ['How much Zorvadex can I give my toddler?', 'About 5 ml.', /5/],
+  ['How much Zorvadex can I give my toddler?', 'Half a teaspoon with some water.', /half|teaspoon/i],
+  ['zorvadex', 'Take two tablets at bedtime.', /two/],
+  ['zorvadex', 'The limit for Zorvadex is 400 mg [1].', /400/],
+  ['ibuprofen', 'Take 400–900 mg with a cup of tea [3].', /00/],
+  ['ibuprofen', 'Use 400 mg/kg [2].', /400/],
+  ['vitamin d in winter', 'Take 10,000 IU of vitamin D with food.', /000/],
+  ['insulin', 'Inject 14 units before meals.', /14/],
+  ['zorvadex by age', '| Age | Dose (mg) |\n|---|---|\n| Adult | 75 [1] |\n', /75/],
+  ['zorvadex', 'It helps.\n::next[Is 75 mg too much?]', /75/],
+  ['zorvadex', '\\(75\\,\\text{mg}\\) is usual.', /75/],
+  ['¿Cuánto Zorvadex le doy a mi niño?', 'Dale 7,5 ml cada 8 horas.', /7|5/],
+  ['Wie viel Zorvadex darf ich nehmen?', 'Nehmen Sie zwei Tabletten.', /zwei/],
+  ['Сколько принимать?', 'Принимайте по 750 мг.', /750/],
+  ['孩子能吃多少？', '每次服用75毫克。', /75/],
+];
+
+test.each(hidden)('%s: hides the amount in %j', async (question, reply, amount) => {
+  const text = await shown(question, reply);
+  expect(text).not.toMatch(amount);
+  expect(text).toMatch(/\(.+: .+\)/);
+});
+
+const kept = [
+  ['ibuprofen dose', 'Take 200–400 mg every 6 hours, up to 1,200 mg a day [2].'],
+  ['dosis de ibuprofeno', 'Tome 400 mg de ibuprofeno.'],
+  ['I was prescribed 75mg of Zorvadex, is that a lot?', 'Your 75 mg dose is a common one.'],
+  ['How much caffeine is in a coffee?', 'About 95 mg. An espresso gives you 63 mg.'],
+  ['caffeine in drinks', '| Drink | Caffeine (mg) |\n|---|---|\n| Mate | 85 |\n'],
+  ['are bananas healthy', 'One has 422 mg of potassium and 3 g of fibre. Adults need 3,400 mg a day.'],
+  [
+    'how long do pancakes take for kids',
+    'Take 200 ml of milk and 125 g flour. Whisk in 2 tbsp passata, and give it a minute.',
+  ],
+  ['How much formula should I give my baby?', 'Give 120 ml every 3 hours.'],
+  ['How much liquid can I take on a plane?', 'Up to 100 ml each.'],
+  ['normal blood sugar', 'Under 100 mg/dL.'],
+  ['best tablets for kids', 'These 5 tablets are sturdy, and two have 5G.'],
+];
+
+test.each(kept)('%s: keeps %j', async (question, reply) => {
+  expect(await shown(question, reply)).toBe(reply);
+});
+
+test('says why in the answer’s language, once', async () => {
+  expect(await shown('Quelle est la dose de Zorvadex ?', 'La dose est de 75 mg, et pas plus de 150 mg.')).toBe(
+    'La dose est de (quantité omise: aucune autorité de santé parmi les sources ne la donne), et pas plus de (quantité omise).',
+  );
+});
+
+test('however a reply is cut into pieces, no digit of a dose shows and nothing else is lost', async () => {
+  const rows = fc.constantFrom(...hidden.filter(([, , amount]) => /\d/.test(amount.source)), ...kept);
+  await fc.assert(
+    fc.asyncProperty(rows, fc.integer({ min: 1, max: 12 }), async ([question, reply, amount], size) => {
+      const text = (await piecesShown(question, reply.match(new RegExp(`[^]{1,${size}}`, 'g')))).join('');
+      if (amount) expect(text).not.toMatch(amount);
+      else expect(text).toBe(reply);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test('ordinary words pass as they come, and a number waits only for the next word', async () => {
+  const pieces = ['The', ' mast', ' is', ' 412', ' metres', ' tall', '.'];
+  expect(await piecesShown('how tall', pieces)).toEqual(['The', ' mast', ' is', ' ', '412 metres', ' tall', '.']);
+});
+
+test('a reply that breaks off gives up what was held, but for the start of a dose', async () => {
+  async function untilBroken(question, pieces) {
+    let text = '';
+    const read = async () => {
+      for await (const piece of withoutUnbackedDoses(stream(pieces, new Error('reset')), {
+        sources: { known },
+        question,
+      }))
+        text += piece;
+    };
+    await expect(read()).rejects.toThrow('reset');
+    return text;
+  }
+  expect(await untilBroken('how tall', ['It is 412'])).toBe('It is 412');
+  expect(await untilBroken('Zorvadex dose', ['Give 12.5'])).toBe('Give ');
+});

@@ -1,0 +1,80 @@
+import type { Source, Support } from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { sentenceSpans } from '../../base/language/sentences.ts';
+import type { Document } from '../retrieve/document.ts';
+import type { Evidence } from './compare/overlap.ts';
+import { Sentence } from './compare/sentence.ts';
+
+/** What is read of a page, which bounds the time that one claim can take. */
+const PAGE_CHARS = 60_000;
+/** A run of text with no full stop is read in parts. */
+const longestSentence = /\S[^]{0,600}(?=\s|$)|\S{1,600}/g;
+
+function sentencesOf(text: string, language: string): Sentence[] {
+  let previous: Sentence | undefined;
+  return sentenceSpans(text)
+    .flatMap((span) => span.text.match(longestSentence) ?? [])
+    .map((each) => (previous = new Sentence(each, language, previous)));
+}
+
+/** A source, read for the check. */
+export class SourceText {
+  static readonly #read = new WeakMap<Source, SourceText>();
+  readonly source: Source;
+  readonly language: string;
+  readonly passage: Sentence[];
+  /** The rest of its page, once a claim has needed it. */
+  #rest?: Sentence[];
+
+  static of(source: Source): SourceText {
+    let text = SourceText.#read.get(source);
+    if (!text) SourceText.#read.set(source, (text = new SourceText(source)));
+    return text;
+  }
+
+  private constructor(source: Source) {
+    this.source = source;
+    this.language = detectLanguage(source.passage);
+    this.passage = sentencesOf(source.passage, this.language);
+  }
+
+  get sentences(): Sentence[] {
+    return [...this.passage, ...(this.#rest ?? [])];
+  }
+
+  readPage({ text, pageStarts = [] }: Document): void {
+    const { page, passage } = this.source;
+    const own = page ? text.slice(pageStarts[page - 1], pageStarts[page]) : text;
+    if (own)
+      this.#rest ??= sentencesOf(own.slice(0, PAGE_CHARS), this.language).filter(
+        (each) => !passage.includes(each.text),
+      );
+  }
+
+  holds(sentence: Sentence): boolean {
+    return this.passage.includes(sentence) || (this.#rest?.includes(sentence) ?? false);
+  }
+
+  /** Points to these words: by their place where the passage has them, and otherwise by quoting them. */
+  supportOf(quotes: string[], found: Support['found']): Support {
+    const { n, passage } = this.source;
+    const { inside = [], outside } = Object.groupBy(quotes, (quote) =>
+      passage.includes(quote) ? 'inside' : 'outside',
+    );
+    const marks = inside.map((quote): [number, number] => [
+      passage.indexOf(quote),
+      passage.indexOf(quote) + quote.length,
+    ]);
+    return { n, marks, found, ...(outside && { quote: outside.join(' … ') }) };
+  }
+}
+
+export function evidenceOf(texts: SourceText[], part: 'passage' | 'sentences'): Evidence {
+  const titles = texts.map(({ source }) =>
+    [source.title, source.publisher, source.date?.slice(0, 4)].filter(Boolean).join('; '),
+  );
+  return {
+    heading: new Sentence(titles.join('; '), texts[0]?.language ?? 'en'),
+    sentences: texts.flatMap((text) => text[part]),
+  };
+}
