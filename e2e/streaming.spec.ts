@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import { startModelStandIn, type ModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { startSearchStandIn } from '../apps/server/testing/search-stand-in.ts';
-import { ask, followUpField, goBack } from './answer/actions.ts';
+import { ask, button, followUp, followUpField, goBack, shown } from './answer/actions.ts';
 import { expect, signIn, test as base } from './support/fixtures.ts';
 
 // No source knows this word, so the model's text comes through as it was written.
@@ -16,9 +15,6 @@ const test = base.extend<{ model: ModelStandIn }>({
     await model.close();
   },
 });
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByRole('main').getByText(text).filter({ visible: true });
 
 test('first words show before their paragraph ends, stay in place, and the end is announced', async ({
   page,
@@ -89,18 +85,16 @@ test('a busy model and two retries leave one row in History', async ({ page, mod
 
 test('a follow-up joins its thread, which can be reopened and continued', async ({ page, model }) => {
   await ask(page, question);
-  await followUpField(page).fill('do zorblatts bite');
-  await followUpField(page).press('Enter');
-  const followUp = page.getByRole('heading', { name: 'do zorblatts bite' });
-  await expect.poll(async () => (await followUp.boundingBox())?.y).toBeLessThan(120);
+  await followUp(page, 'do zorblatts bite');
+  const heading = page.getByRole('heading', { name: 'do zorblatts bite' });
+  await expect.poll(async () => (await heading.boundingBox())?.y).toBeLessThan(120);
   await followUpField(page).waitFor();
 
   await page.reload();
   await expect(page.getByRole('heading', { name: question })).toBeAttached();
-  await followUpField(page).fill('why');
-  await followUpField(page).press('Enter');
+  await followUp(page, 'why');
   await expect(page.getByRole('heading', { name: 'why', exact: true })).toBeInViewport();
-  await expect.poll(() => model.requests[2]?.prompt).toContain('do zorblatts bite');
+  await expect.poll(() => model.requests.at(-1)?.prompt).toMatch(/do zorblatts bite[^]*why/);
 });
 
 base('a search that returns an error page ends in a plain message and Retry', async ({ page, serve }) => {

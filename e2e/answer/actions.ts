@@ -13,3 +13,13 @@ export function followUpField(page: Page) {
 export async function goBack(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Back' }).click();
 }
+
+export async function followUp(page: Page, question: string): Promise<void> {
+  await followUpField(page).fill(question);
+  await followUpField(page).press('Enter');
+}
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByRole('main').getByText(text).filter({ visible: true });

@@ -33,7 +33,11 @@ export function hasResult({ status, blocks, trip }: Answer): boolean {
   return status === 'complete' || status === 'streaming' || trip !== undefined || blocks.some(hasContent);
 }
 
+const isSearchOnly = ({ request, notices }: Answer) =>
+  request.kind === 'ask' && notices.some(({ code }) => code === 'no-model');
+
 /** Of a retry that has ended and the answer that it repeats, one stays. Server and app both decide by this. */
-export function takesPlaceOf(retry: Pick<Answer, 'status'>, earlier: Answer): boolean {
-  return retry.status === 'complete' || !hasResult(earlier);
+export function takesPlaceOf(retry: Answer, earlier: Answer): boolean {
+  const lostItsModel = isSearchOnly(retry) && !isSearchOnly(earlier) && retry.title === earlier.title;
+  return (retry.status === 'complete' && !lostItsModel) || !hasResult(earlier);
 }

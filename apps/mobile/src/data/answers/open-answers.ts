@@ -11,7 +11,7 @@ export interface LocalAnswer extends Answer {
   setback?: Setback;
 }
 
-export type Setback = Pick<LocalAnswer, 'request' | 'status' | 'failure' | 'problem'>;
+export type Setback = Pick<LocalAnswer, 'request' | 'notices' | 'failure' | 'problem'>;
 
 export type OpenAnswers = ReturnType<typeof createOpenAnswers>;
 

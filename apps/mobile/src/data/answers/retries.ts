@@ -28,7 +28,7 @@ export async function settleRetry(
   retry: Answer & Setback,
   wasStored: boolean,
 ): Promise<boolean> {
-  const { id, request, status, failure, problem } = retry;
+  const { id, request, notices, failure, problem } = retry;
   const earlier = request.retryOf ? await open.load(sql, request.retryOf) : null;
   if (!earlier) return false;
   if (wasStored && takesPlaceOf(retry, earlier)) {
@@ -37,7 +37,7 @@ export async function settleRetry(
     await open.reload(sql, [earlier.id]);
     return false;
   }
-  open.show({ ...earlier, setback: { request, status, failure, problem } });
+  open.show({ ...earlier, setback: { request, notices, failure, problem } });
   open.giveWay(id, earlier.id);
   await store.remove(sql, 'history', [id], 'unlessSynced');
   return true;

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { AnswerEvent, AnswerRequest } from '@visual-ai-answer/contract';
+import { requestForegroundPermissionsAsync } from 'expo-location';
 import * as Speech from 'expo-speech';
 import { PassThrough } from 'node:stream';
 import { AccessibilityInfo, Keyboard, Linking } from 'react-native';
 import { eventReply, jsonReply, sampleAnswer } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
 
+jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })) }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 
 const says = (text: string): AnswerEvent => ({
@@ -16,6 +18,7 @@ const says = (text: string): AnswerEvent => ({
   sourceRefs: [],
 });
 const complete: AnswerEvent = { type: 'done', status: 'complete' };
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Asks from Home. The server gives these replies in turn; the requests that it got are returned. */
 async function ask(question: string, ...replies: Response[]) {
@@ -73,6 +76,45 @@ it('keeps a partial answer, and Retry replaces it', async () => {
   expect(await screen.findByText('Whole')).toBeOnTheScreen();
   expect(screen.queryByText('Half')).toBeNull();
   expect(requests[1]?.retryOf).toBe(requests[0]?.id);
+});
+
+it('keeps a good answer when an edit of its question fails, and Retry sends that edit again', async () => {
+  const busy = eventReply([says(''), { type: 'error', code: 'busy' }]);
+  const requests = await ask(
+    'Why?',
+    eventReply([says('Good'), complete]),
+    busy,
+    eventReply([says('Better'), complete]),
+  );
+  await press('Edit the question');
+  await fireEvent.changeText(screen.getByLabelText('Your question'), 'How?');
+  await press('Ask again');
+  expect(await screen.findByText(/not finished, so this one stays. The model is busy/)).toBeOnTheScreen();
+  expect(screen.getByText('Good')).toBeOnTheScreen();
+
+  await press('Retry');
+  expect(await screen.findByText('Better')).toBeOnTheScreen();
+  expect(requests[2]).toMatchObject({ text: 'How?', retryOf: requests[0]?.id });
+});
+
+it('shows the message of a notice that it does not know', async () => {
+  const notice = { type: 'notice', code: 'from-the-future', message: 'Mind the gap.' } as unknown as AnswerEvent;
+  await ask('Why?', eventReply([says('Because.'), notice, complete]));
+  expect(await screen.findByText('Mind the gap.')).toBeOnTheScreen();
+});
+
+it('asks for the location only on a tap, and takes a typed town when it is refused', async () => {
+  const offer = eventReply([says('It depends.'), { type: 'notice', code: 'needs-location', message: '' }, complete]);
+  const requests = await ask('Pizza near me', offer, eventReply([says('At the docks.'), complete]));
+  await screen.findByText('Where are you?');
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await press('Use my location');
+  expect(await screen.findByText('Location access is off. Type your town instead.')).toBeOnTheScreen();
+
+  await fireEvent.changeText(screen.getByLabelText('Your town'), 'Hull ');
+  await press('Ask near Hull');
+  expect(await screen.findByText('At the docks.')).toBeOnTheScreen();
+  expect(requests[1]).toMatchObject({ text: 'Pizza near me', near: 'Hull', retryOf: requests[0]?.id });
 });
 
 it('continues the thread from a suggestion', async () => {

@@ -23,7 +23,7 @@ export function SetbackNotice({ answer, onReplaced }: { answer: LocalAnswer; onR
       role="alert"
       tone="warning"
       icon={CircleAlert}
-      message={[outcome, causeOf(setback)].join(' ').trim()}
+      message={[outcome, causeOf(setback) ?? setback.notices[0]?.message].join(' ').trim()}
       action={answer.status === 'complete' ? { label: 'Retry', onPress: () => repeat(setback.request) } : undefined}
     />
   );

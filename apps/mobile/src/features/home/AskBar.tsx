@@ -26,12 +26,16 @@ export function AskBar() {
         {...sendOnEnter(send)}
         style={styles.input}
       />
-      <View style={styles.controls}>
-        <ChosenSites sites={sites} onChange={setSites} />
+      <View style={[styles.problem, Boolean(problem) && styles.told]}>
         {offline && <Icon icon={WifiOff} size={16} color="muted" />}
-        <Text role="status" variant="caption" color={problem && !offline ? 'danger' : 'muted'} style={styles.status}>
+        <Text role="status" variant="caption" color={offline ? 'muted' : 'danger'} style={styles.fill}>
           {problem}
         </Text>
+      </View>
+      <View style={styles.controls}>
+        <View style={styles.fill}>
+          <ChosenSites sites={sites} onChange={setSites} />
+        </View>
         {text.length >= COUNT_FROM && (
           <Text variant="caption" color={text.length > limits.questionChars ? 'danger' : 'muted'}>
             {text.length} / {limits.questionChars}
@@ -66,5 +70,7 @@ const useStyles = makeStyles((colors) => ({
     padding: space.md,
     paddingTop: 0,
   },
-  status: { flex: 1 },
+  problem: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: space.lg },
+  told: { paddingBottom: space.sm },
+  fill: { flex: 1 },
 }));

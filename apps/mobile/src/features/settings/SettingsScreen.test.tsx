@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sampleAnswer, testUser } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
 
-const press = async (name: string, role: 'button' | 'tab' = 'button') =>
+const press = async (name: string | RegExp, role: 'button' | 'tab' = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 
 test('the account is deleted only after DELETE is typed, and only if the server agrees', async () => {
@@ -37,4 +37,24 @@ test('the appearance outlives a sign-out', async () => {
   expect(await screen.findByText('Continue with email')).toBeTruthy();
   await waitFor(() => expect(data.store.values.get('user')).toBeUndefined());
   expect(data.store.values.get('device:appearance')).toBe('dark');
+});
+
+test('About me and blocked sites are kept while the server is out of reach, however their sheets are closed', async () => {
+  const data = await renderApp();
+  await press('Settings', 'tab');
+  await press('Imperial');
+  await press(/^Home town/);
+  await fireEvent.changeText(screen.getByPlaceholderText('Town and country'), 'Leeds ');
+  await press('Close');
+  expect(await screen.findByText('Leeds')).toBeTruthy();
+
+  await press(/^Blocked sites/);
+  await fireEvent.changeText(screen.getByLabelText('Add a site'), 'spam');
+  await press('Add');
+  expect(screen.getByText('Name a site such as example.com')).toBeTruthy();
+  await fireEvent.changeText(screen.getByLabelText('Add a site'), 'https://www.Spam.example/x, ads.example');
+  await press('Add');
+  await press('Remove ads.example');
+  const preferences = { units: 'imperial', homeTown: 'Leeds', blockedSites: ['spam.example'] };
+  await waitFor(() => expect(data.store.values.get('user')).toMatchObject({ preferences }));
 });

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { Icon, makeStyles, space, Text, textUnits } from '../../../ui';
 import { BusyDot } from './BusyDot';
-import { counted, verbOf } from './wording';
+import { counted, objectOf, verbOf } from './wording';
 
 const marks = {
   planned: { icon: CircleDashed, color: 'muted' },
@@ -21,7 +21,7 @@ function StepRow({ step, withVerb }: { step: Step; withVerb: boolean }) {
       <View style={styles.mark}>{status === 'running' ? <BusyDot /> : <Icon size={16} {...marks[status]} />}</View>
       <Text variant="control" weight="regular" color={status === 'planned' ? 'muted' : 'ink'} style={styles.label}>
         {withVerb && <Text variant="control" color="muted">{`${verbOf(step)} `}</Text>}
-        {label}
+        {withVerb ? objectOf(step) : label}
       </Text>
       <Text variant="caption" color="muted">
         {status === 'failed' ? 'Failed' : pages !== undefined && counted(pages, 'page')}
