@@ -7,7 +7,7 @@ import { postingsReader, postingsWriter } from './postings.ts';
 import { sectionsOf } from './sections.ts';
 
 /** Raise it when the tables, `terms` or the reference entries change: every file is then built again. */
-export const FORMAT = 15;
+export const FORMAT = 16;
 
 /** Bounds the memory that a large pack takes to load. */
 const SECTIONS_PER_FLUSH = 60_000;
@@ -23,6 +23,12 @@ const schema = `
 
 export type IndexReader = ReturnType<typeof indexReader>;
 export type EntryDetails = Omit<Entry, 'text'>;
+
+export interface Section {
+  entry: number;
+  text: string;
+  isFirst: 0 | 1;
+}
 
 export const namesOf = ({ names, title }: EntryDetails) => names ?? [withoutQualifier(title)];
 
@@ -78,9 +84,9 @@ export function indexReader(db: Database) {
   const range = db.prepare<[], { first: number; last: number }>(
     'SELECT ifnull((SELECT min(id) FROM sections), 1) AS first, ifnull((SELECT max(id) FROM sections), 0) AS last',
   );
-  const section = db.prepare<[number], { entry: number; text: string }>(
-    'SELECT entry, text FROM sections WHERE id = ?',
-  );
+  const section = db.prepare<[number], Section>(`
+    SELECT entry, text, id = (SELECT min(id) FROM sections WHERE entry = own.entry) AS isFirst
+    FROM sections AS own WHERE id = ?`);
   const details = column<[number], string>('SELECT details FROM entries WHERE id = ?');
   const texts = column<[number, number], string>('SELECT text FROM sections WHERE entry = ? ORDER BY id LIMIT ?');
   const titled = column<[string], number>('SELECT entry FROM titles WHERE title = ?');

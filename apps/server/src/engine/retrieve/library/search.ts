@@ -10,8 +10,8 @@ const SECTIONS_PER_INDEX = 12;
 const MOST_ENTRIES = 5;
 const SECTIONS_PER_ENTRY = 2;
 const SNIPPET_CHARS = 240;
-/** What a word adds to its score for being part of a title that the query names in full. */
-const NAMING_BONUS = 0.3;
+/** What a word adds to its score for naming the entry, and again for describing it. */
+const SUBJECT_BONUS = 0.3;
 
 export function bestSections(index: IndexReader, words: QueryWord[]) {
   const wanted = words.map(({ postings, rarity }) => ({ lists: postings.get(index) ?? [], weight: rarity }));
@@ -20,9 +20,10 @@ export function bestSections(index: IndexReader, words: QueryWord[]) {
     if (!section) return [];
     const details = index.detailsOf(section.entry);
     const indexed = words.filter((_, at) => hit.held & (1 << at));
-    const match = matchOf(words, indexed, section.text, details);
+    const match = matchOf(words, indexed, section, details);
     const unindexed = match.held.filter((word) => !indexed.includes(word));
-    const score = hit.score + rarityOf(unindexed) / 2 + NAMING_BONUS * rarityOf(match.naming);
+    const ofSubject = match.isDescribed ? [...match.naming, ...words] : match.naming;
+    const score = hit.score + rarityOf(unindexed) / 2 + SUBJECT_BONUS * rarityOf(ofSubject);
     return { ...section, index, url: details.url, match, score };
   });
 }

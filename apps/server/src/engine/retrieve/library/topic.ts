@@ -1,5 +1,5 @@
 import { terms } from '../../../base/language/words.ts';
-import { namesOf, type EntryDetails } from './index-file.ts';
+import { namesOf, type EntryDetails, type Section } from './index-file.ts';
 import { rarityOf, type QueryWord } from './query-words.ts';
 
 /** Which of a query's words a section bears out. */
@@ -7,42 +7,47 @@ export interface Match {
   held: QueryWord[];
   /** Those that make up a name of its entry, in full. */
   naming: QueryWord[];
+  /** The entry's first lines, which say what it is, have the whole query. */
+  isDescribed: boolean;
 }
 
-/** Of the query's whole rarity. */
+/** Of the query's whole weight. */
 const LEAST_SHARE = 0.5;
-/** What it counts for when a title is the whole query. */
-const TITLE_RARITY = 8;
 /** How far evidence must be above what some section would have by chance, on the scale of rarity. */
 const MARGIN = 3;
+const OPENING_CHARS = 240;
 
 const among = (words: QueryWord[], found: string[]) =>
   words.filter(({ forms }) => forms.some((form) => found.includes(form)));
 
 /** An ordinary word does not name a town or a film that is called after it: "split", "mobile". */
-function wordsNaming(name: string, words: QueryWord[], text: string): QueryWord[] {
+function wordsNaming(name: string, words: QueryWord[], text: string, { titles = [] }: EntryDetails): QueryWord[] {
   const own = [...new Set(terms(name))];
   const said = among(words, own);
-  const isOnlyAWord = said.length === 1 && !said[0]?.isName && !text.includes(name.toLowerCase());
-  return said.length < own.length || isOnlyAWord ? [] : said;
+  if (said.length < own.length) return [];
+  const isMeant = said.length > 1 || said[0]?.isName || titles.includes(name) || text.includes(name.toLowerCase());
+  return isMeant ? said : [];
 }
 
 /** `indexed` are the words that the index lists for the section. */
-export function matchOf(words: QueryWord[], indexed: QueryWord[], text: string, entry: EntryDetails): Match {
-  const names = namesOf(entry).map((name) => wordsNaming(name, words, text));
+export function matchOf(words: QueryWord[], indexed: QueryWord[], section: Section, entry: EntryDetails): Match {
+  const { text, isFirst } = section;
+  const names = namesOf(entry).map((name) => wordsNaming(name, words, text, entry));
   const [naming = []] = names.sort((a, b) => rarityOf(b) - rarityOf(a));
-  if (!entry.isFoundByNameOnly) return { held: indexed, naming };
-  const inText = naming.length > 0 ? among(words, terms(text)) : [];
-  return { held: [...new Set([...naming, ...inText])], naming };
+  const unindexed = () => (naming.length > 0 ? [...new Set([...naming, ...among(words, terms(text))])] : []);
+  const held = entry.isFoundByNameOnly ? unindexed() : indexed;
+  const hasAll = (some: QueryWord[]) => some.length === words.length && words.length > 1;
+  const isDescribed = isFirst === 1 && hasAll(held) && hasAll(among(words, terms(text.slice(0, OPENING_CHARS))));
+  return { held, naming, isDescribed };
 }
 
 /**
- * A section is on the topic when it has most of the query, and chance does not explain that. A few common words
- * meet somewhere in any large library; names and titles do not, so they count again.
+ * A section is on the topic when it has most of the query, and chance does not explain that: a few common words meet
+ * somewhere in any large library. Names count twice, and the part of the query that is its title needs no evidence.
  */
-export function isOnTopic({ held, naming }: Match, words: QueryWord[], sectionCount: number): boolean {
-  const whole = rarityOf(words);
-  const names = held.filter(({ isName }) => isName);
-  const evidence = rarityOf(held) + rarityOf(names) + (TITLE_RARITY * rarityOf(naming)) / whole;
-  return rarityOf(held) >= LEAST_SHARE * whole && evidence >= Math.log(sectionCount) + MARGIN;
+export function isOnTopic({ held, naming, isDescribed }: Match, words: QueryWord[], sectionCount: number): boolean {
+  const weightOf = (some: QueryWord[]) => rarityOf(some) + rarityOf(some.filter(({ isName }) => isName));
+  const shareOf = (some: QueryWord[]) => weightOf(some) / weightOf(words);
+  const needed = (Math.log(sectionCount) + MARGIN) * (1 - shareOf(naming));
+  return isDescribed || (shareOf(held) >= LEAST_SHARE && weightOf(held) >= needed);
 }

@@ -1,11 +1,11 @@
 import { instantOf, type TripDay } from '@visual-ai-answer/contract';
+import { monthNames } from '../../../base/language/months.ts';
 import { fold } from '../../../base/language/words.ts';
 import { HOUR } from '../../../base/time.ts';
 import { withParts, type Sight } from '../destination/types.ts';
 import { monthOf, type Setting } from './frame.ts';
 
 const TIPS_PER_DAY = 2;
-const monthNames = 'January February March April May June July August September October November December'.split(' ');
 const anyMonth = new RegExp(`\\b(${monthNames.join('|')})\\b`, 'g');
 const anySeason = new RegExp(`${anyMonth.source}(?: (?:to|through|until) [\\w -]{0,12}?${anyMonth.source})?`, 'g');
 const JET_LAG_HOURS = 3;

@@ -68,6 +68,7 @@ function toEntry(country: Country): Entry {
     licence: 'ODbL 1.0',
     text: inLines(
       `${opening} is a ${kind} in ${region}${region.includes(continent) ? '' : `, in ${continent}`}.`,
+      ...areaRecordsOf(country),
       official !== common && `The official name of ${name} is ${official}.`,
       statement(['capital', 'capitals'], name, country.capital),
       statement(
@@ -79,7 +80,6 @@ function toEntry(country: Country): Entry {
       neighbours.length > 0 && `${opening} borders ${list.format(neighbours.map(countryInSentence))}.`,
       area && `${opening} has an area of ${area}.`,
       root && `The calling code of ${name} is ${suffixes.length === 1 ? root + suffixes[0] : root}.`,
-      ...areaRecordsOf(country),
     ),
     point: { lat: country.latlng[0], lon: country.latlng[1] },
     extentKm: Math.ceil(1.5 * Math.sqrt(Math.max(country.area, 1))),

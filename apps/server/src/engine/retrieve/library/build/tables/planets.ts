@@ -41,8 +41,8 @@ function toEntry(planet: Planet, index: number): Entry {
     date: null,
     text: inLines(
       `${name} is the ${ordinals[index]} planet from the Sun.`,
-      ...facts.map(({ label, value }) => `${name}'s ${label.charAt(0).toLowerCase()}${label.slice(1)} is ${value}.`),
       ...extremes.map(([column, ...ends]) => extremeOf(name, planet[column], columnOf(column), ends)),
+      ...facts.map(({ label, value }) => `${name}'s ${label.charAt(0).toLowerCase()}${label.slice(1)} is ${value}.`),
     ),
     facts,
   };
