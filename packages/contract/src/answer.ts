@@ -111,6 +111,12 @@ export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
   }
 }
 
+/** A step that has not ended when its answer does never will. */
+function ended(answer: Answer): Answer {
+  const steps = answer.steps?.map((step) => (step.status === 'done' ? step : { ...step, status: 'failed' as const }));
+  return { ...answer, stage: undefined, ...(steps && { steps }) };
+}
+
 /** The one reducer behind the server's stored answer and the app's live one. */
 export function applyEvent(answer: Answer, event: AnswerEvent): Answer {
   switch (event.type) {
@@ -130,14 +136,13 @@ export function applyEvent(answer: Answer, event: AnswerEvent): Answer {
       return { ...answer, trip: event.trip, days: event.days };
     case 'done':
       return {
-        ...answer,
-        stage: undefined,
+        ...ended(answer),
         status: event.status,
         expiresAt: event.expiresAt,
         cachedAt: event.cachedAt,
       };
     case 'error':
-      return { ...answer, stage: undefined, status: 'failed', failure: { code: event.code, message: event.message } };
+      return { ...ended(answer), status: 'failed', failure: { code: event.code, message: event.message } };
     default:
       return { ...answer, blocks: applyToBlocks(answer.blocks, event) };
   }
