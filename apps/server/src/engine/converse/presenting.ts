@@ -35,8 +35,8 @@ async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Tur
   for await (const event of events) {
     if (event.type === 'delta') written = written.slice(-CITATION_CHARS) + event.text;
     else if (event.type === 'text') written = event.payload.text;
-    else if (event.type !== 'remove') written = JSON.stringify(event.payload);
-    sources.cite([...citedNumbers(written), ...('sourceRefs' in event ? event.sourceRefs : [])]);
+    if ('sourceRefs' in event) sources.cite(event.sourceRefs);
+    if (writing.thread.length > 0 && written.includes(']')) sources.cite(citedNumbers(written));
     sentIds.add(event.id);
     writing.emit(event);
   }
