@@ -12,6 +12,7 @@ export * from './forecast.ts';
 export * from './limits.ts';
 export * from './line-layout.ts';
 export * from './markdown/index.ts';
+export * from './marks.ts';
 export * from './money.ts';
 export * from './news.ts';
 export * from './notices.ts';

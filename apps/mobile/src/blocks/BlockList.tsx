@@ -1,9 +1,11 @@
-import type { Answer, Block } from '@visual-ai-answer/contract';
+import { isUnchecked, type Answer, type Block } from '@visual-ai-answer/contract';
 import { memo, useDeferredValue, useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from '../ui';
 import { BlockView } from './BlockView';
-import type { Evidence } from './citations/context';
+import { ClaimTally } from './citations/ClaimTally';
+import type { Subject } from './citations/context';
+import { DoubtSheet } from './citations/DoubtSheet';
 import { EvidenceSheet } from './citations/EvidenceSheet';
 import { Glide } from './Glide';
 import { OpeningSlot } from './OpeningSlot';
@@ -42,18 +44,18 @@ export function BlockList({ answer, blocks, children }: Props) {
   const { opening, written, propped, rest } = useOpening(answer, blocks ?? answer.blocks);
   const streaming = answer.status === 'streaming';
   const [live] = useState(streaming);
-  const [sheet, setSheet] = useState<{ evidence: Evidence; visible: boolean }>();
-  const [show] = useState(() => (evidence: Evidence) => setSheet({ evidence, visible: true }));
+  const [sheet, setSheet] = useState<{ subject: Subject; visible: boolean }>();
+  const [show] = useState(() => (subject: Subject) => setSheet({ subject, visible: true }));
+  const hide = () => setSheet(sheet && { ...sheet, visible: false });
   // A stored answer shows its top a frame before the rest.
   const pastFirstFrame = useDeferredValue(true, live);
   const count = useOneByOne(rest.length);
   const whole = pastFirstFrame && count === rest.length;
 
-  const checked = streaming && answer.request.kind === 'ask' && answer.sources.length > 0;
   const propsOf = (block: Block, growing: boolean) => ({
     block,
     growing,
-    checking: checked && block.type === 'text' && !block.claims,
+    needsCheck: isUnchecked(block, answer) || (answer.request.kind === 'ask' && block.claims !== undefined),
     storageKey: `draft:block:${answer.id}:${block.id}:${answer.threadId}`,
     sources: answer.sources,
     open: answer.request.kind === 'skill' ? undefined : show,
@@ -72,8 +74,14 @@ export function BlockList({ answer, blocks, children }: Props) {
         if (!live) return <BlockView key={block.id} {...props} />;
         return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
       })}
+      {whole && !streaming && <ClaimTally answer={answer} open={show} />}
       {pastFirstFrame && children ? <View style={[styles.under, !whole && styles.waiting]}>{children}</View> : null}
-      {sheet && <EvidenceSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
+      {sheet &&
+        ('doubted' in sheet.subject ? (
+          <DoubtSheet {...sheet.subject} visible={sheet.visible} sources={answer.sources} onClose={hide} />
+        ) : (
+          <EvidenceSheet evidence={sheet.subject} visible={sheet.visible} onClose={hide} />
+        ))}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directionOf, ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
+import { Objections } from './citations/Objections';
 import { BlockContext } from './context';
 import { Inline } from './markdown/Inline';
 import { sectionGlyph } from './section-icons';
@@ -29,14 +30,14 @@ function uncitedSources(block: Block, sources: Source[]): Source[] {
 interface Props {
   block: Block;
   growing: boolean;
-  checking: boolean;
+  needsCheck: boolean;
   storageKey: string;
   sources: Source[];
   /** Left out where text cites nothing, as in a skill's output. */
   open?: Citing['open'];
 }
 
-function Section({ block, growing, sources }: Props) {
+function Section({ block, growing, sources, open }: Props) {
   const { icon, heading } = definitionOf(block);
   // A lead quote comes straight after the question, so its title is set as a note under it.
   const leads = block.id === openingBlockId && block.type === 'text' && block.payload.quote;
@@ -54,6 +55,7 @@ function Section({ block, growing, sources }: Props) {
         </SectionHeading>
       ) : null}
       <BlockBody block={block} growing={growing} />
+      {open && <Objections claims={block.claims} sources={sources} open={open} />}
       {citations && !title ? <Inline text={`From ${publishers} ${citations}`} variant="caption" color="muted" /> : null}
     </View>
   );
@@ -67,10 +69,10 @@ const unshown = () => (
 
 // Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
 export const BlockView = memo(function BlockView(props: Props) {
-  const { block, sources, open, checking, growing, storageKey } = props;
+  const { block, sources, open, needsCheck, growing, storageKey } = props;
   const { claims, formulas, highlights } = block;
   const quoted = block.type === 'text' && block.payload.quote;
-  const citing = open && { sources, claims, quoted, checking, open };
+  const citing = open && { sources, claims, quoted, needsCheck, open };
   return (
     <ErrorBoundary resetKey={block} fallback={unshown}>
       <CitingContext value={citing}>

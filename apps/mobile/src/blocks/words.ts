@@ -1,4 +1,12 @@
-import { definitionOf, linesOf, partsOf, plainText, type Answer, type BlockPart } from '@visual-ai-answer/contract';
+import {
+  definitionOf,
+  linesOf,
+  marksOf,
+  partsOf,
+  plainText,
+  type Answer,
+  type BlockPart,
+} from '@visual-ai-answer/contract';
 import { readableMoment } from './citations/wording';
 
 /** Addresses and timestamps are not for the ear. */
@@ -9,12 +17,13 @@ function spokenLines(part: BlockPart): string[] {
   return linesOf({ ...part, events: part.events.map((event) => ({ ...event, date: readableMoment(event.date) })) });
 }
 
-/** The whole answer as plain text, maps and tables included. */
-export function answerInWords({ blocks, request }: Answer): string {
+/** The whole answer as plain text, maps, tables and the check's marks included. */
+export function answerInWords({ blocks, request, sources }: Answer): string {
   return blocks
     .map((block) => {
       const text = plainText(partsOf(block).flatMap(spokenLines).join('\n'), { cited: request.kind !== 'skill' });
-      return [block.title ?? (text && definitionOf(block).heading), text].filter(Boolean).join('\n');
+      const marks = plainText(marksOf(block, sources).flatMap(linesOf).join('\n'));
+      return [block.title ?? (text && definitionOf(block).heading), text, marks].filter(Boolean).join('\n');
     })
     .filter(Boolean)
     .join('\n\n');

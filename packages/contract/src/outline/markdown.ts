@@ -14,6 +14,8 @@ function markdownLines(part: Part): string[] {
         tableRow(['---', ...part.columns.map(() => '---')]),
         ...part.rows.map(({ label, cells }) => tableRow([label, ...cells.map(({ text }) => text)])),
       ];
+    case 'marks':
+      return [];
     case 'text':
     case 'steps':
       return linesOf(part);
@@ -22,7 +24,7 @@ function markdownLines(part: Part): string[] {
   }
 }
 
-/** An answer's parts as one Markdown text. */
+/** An answer's parts as one Markdown text, without the check's marks. */
 export function markdownOf(parts: Part[]): string {
   return parts
     .map((part) => markdownLines(part).join('\n'))

@@ -1,5 +1,8 @@
 import { hasContent, isUnsourced, type Answer } from '../answer.ts';
-import { partsOf } from '../blocks/block.ts';
+import { partsOf, reviseBlock } from '../blocks/block.ts';
+import type { Claim } from '../claims.ts';
+import { withoutCitations } from '../markdown/citations.ts';
+import { claimTally, isUnchecked, marksOf } from '../marks.ts';
 import type { Typeset } from '../markdown/typeset.ts';
 import { skills } from '../skills.ts';
 import type { Source } from '../source.ts';
@@ -11,6 +14,7 @@ export interface Outline extends Typeset {
   title: string;
   parts: Part[];
   sources: Source[];
+  claims?: Claim[];
   /** What a reader should know about how it was made. */
   notes: string[];
   /** False for a skill's result, in which `[1]` is the writer's own text. */
@@ -40,7 +44,8 @@ export function outlineOf(answer: Answer): Outline {
   }
 
   const parts = answer.blocks.filter(hasContent).flatMap((block): Part[] => {
-    const content = partsOf(block).map(withReadableTimes);
+    const shown = isUnchecked(block, answer) ? reviseBlock(block, withoutCitations) : block;
+    const content = [...partsOf(shown).map(withReadableTimes), ...marksOf(block, sources)];
     return block.title && content.length > 0 ? [{ type: 'heading', text: block.title }, ...content] : content;
   });
   const typeset = {
@@ -52,7 +57,8 @@ export function outlineOf(answer: Answer): Outline {
     const { resultTitle: title, view } = skills[request.skill];
     return { ...typeset, title, parts, sources, notes, cited: false, plain: view === 'plain' || view === 'edits' };
   }
-  const unsourced = isUnsourced(answer) ? ['Written by AI, no sources found'] : [];
-  const notes = [...unfinished, ...unsourced, ...answer.notices.map((notice) => notice.message)];
-  return { ...typeset, title: answer.title, parts, sources, notes, cited: true };
+  const grounding = isUnsourced(answer) ? 'Written by AI, no sources found' : claimTally(answer);
+  const notes = [...unfinished, ...(grounding ? [grounding] : []), ...answer.notices.map((notice) => notice.message)];
+  const claims = answer.blocks.flatMap((block) => block.claims ?? []);
+  return { ...typeset, title: answer.title, parts, sources, claims, notes, cited: true };
 }

@@ -20,4 +20,8 @@ export type BlockPart =
 export type PartOf<Type extends BlockPart['type']> = Extract<BlockPart, { type: Type }>;
 
 /** What a whole answer or a trip is made of outside the app. */
-export type Part = BlockPart | { type: 'heading'; text: string; detail?: string } | { type: 'tips'; tips: string[] };
+export type Part =
+  | BlockPart
+  | { type: 'heading'; text: string; detail?: string }
+  | { type: 'tips'; tips: string[] }
+  | { type: 'marks'; unfound: string[]; objections: { lead: string; quote: string }[] };

@@ -33,6 +33,11 @@ export function linesOf(part: Part): string[] {
       return part.steps.map(stepLine);
     case 'links':
       return part.links.map(({ label, detail, url }) => `${label} (${detail}) ${url}`);
+    case 'marks':
+      return [
+        ...(part.unfound.length > 0 ? [`Not in the sources: ${part.unfound.join('; ')}`] : []),
+        ...part.objections.map(({ lead, quote }) => `${lead} “${quote}”`),
+      ].map((line) => line.replace(/[\\`*_~$[<]/g, '\\$&'));
     case 'tips':
       return part.tips.map((tip) => `Tip: ${tip}`);
   }

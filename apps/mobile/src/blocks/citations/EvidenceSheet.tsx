@@ -1,27 +1,27 @@
-import type { Source, Support } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { use, useState } from 'react';
 import { Text as Run, View } from 'react-native';
 import { openPage } from '../../platform/browser';
-import { Button, Icon, makeStyles, Notice, NumberBadge, Sheet, space, Text } from '../../ui';
-import { plainText } from '@visual-ai-answer/contract';
+import { Button, Icon, makeStyles, NumberBadge, Sheet, space, Text } from '../../ui';
 import type { Evidence } from './context';
 import { SourceActionsContext } from './source-actions';
-import { checksMade, dateAndLicence, markPassage } from './wording';
+import { checksMade, dateAndLicence, markPassage, passageFor } from './wording';
 
-const CONTEXT_CHARS = 140;
+const CONTEXT_CHARS = 90;
 
-function Passage({ source, marks }: { source: Source; marks: Support['marks'] }) {
+/** It opens at the marked words, with the rest a tap away. */
+function Passage({ source, claim }: Evidence) {
+  const { passage, marks } = passageFor(source, claim);
   const styles = useStyles();
   const [whole, setWhole] = useState(false);
-  const stretches = markPassage(source.passage, marks, whole ? undefined : CONTEXT_CHARS);
-  const isCut = stretches.map(({ text }) => text).join('') !== source.passage;
+  const stretches = markPassage(passage, marks, whole ? undefined : CONTEXT_CHARS);
+  const isCut = stretches.map(({ text }) => text).join('') !== passage;
   return (
     <View>
       <View style={styles.passage}>
-        {source.passage ? (
+        {passage ? (
           <Text selectable variant="passage">
             {stretches.map(({ text, marked }, index) =>
               marked ? (
@@ -69,24 +69,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, onClose }: Props) {
+export function EvidenceSheet({ visible, evidence: { source, claim, quoted, unchecked }, onClose }: Props) {
   const styles = useStyles();
   const actionsFor = use(SourceActionsContext);
-  if (!source) {
-    return (
-      <Sheet visible={visible} onClose={onClose} title="No source for this">
-        <Text variant="passage" style={[styles.passage, styles.unsourced]}>
-          {plainText(claim?.text ?? '')}
-        </Text>
-        <Notice
-          tone="warning"
-          message="The AI wrote this, and none of this answer’s sources was found to say it. It may still be right; check it before you rely on it."
-        />
-      </Sheet>
-    );
-  }
-
   const support = claim?.support.find(({ n }) => n === source.n);
+  const checks = quoted ? ['Quoted from this passage'] : support ? checksMade(support) : [];
   const header = (
     <View style={styles.row}>
       <NumberBadge number={source.n} />
@@ -102,8 +89,8 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted }, on
   );
   return (
     <Sheet visible={visible} onClose={onClose} title={`Source ${source.n}`} header={header}>
-      <Passage source={source} marks={support?.marks ?? []} />
-      <Checks lines={quoted ? ['Quoted from this passage'] : support ? checksMade(support) : []} />
+      <Passage source={source} claim={claim} />
+      {(checks.length > 0 || unchecked) && <Checks lines={checks} />}
       <Button
         variant="secondary"
         label="Open the source"
@@ -121,7 +108,6 @@ const useStyles = makeStyles((colors) => ({
   names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   name: { maxWidth: '100%' },
   passage: { gap: space.sm, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
-  unsourced: { borderColor: colors.amber },
   marked: { color: colors.accent, backgroundColor: colors.tint },
   more: { alignSelf: 'flex-start', marginLeft: 5, marginBottom: -space.md },
   checks: { gap: 6 },

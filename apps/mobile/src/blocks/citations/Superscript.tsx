@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { Platform, Pressable, Text as Run, View, type TextStyle } from 'react-native';
+import { Platform, Pressable, Text as Run, type TextStyle } from 'react-native';
 import { faces, fontUnits, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
 import { CitingContext, type Evidence } from './context';
 import { evidenceName } from './wording';
@@ -22,12 +22,13 @@ function hitArea(follows: boolean) {
   return { style: { ...padding, marginVertical: -REACH, marginLeft: GAP - left, marginRight: -right } };
 }
 
-export function Superscript({ source, claim, follows = false }: Evidence & { follows?: boolean }) {
+export function Superscript({ follows, ...evidence }: Evidence & { follows: boolean }) {
+  const { source, unchecked } = evidence;
   const styles = useStyles();
   const citing = use(CitingContext);
   const open = () => {
     haptics.select();
-    citing?.open({ source, claim, quoted: citing.quoted });
+    citing?.open(evidence);
   };
   return (
     <Run style={unbroken}>
@@ -36,29 +37,14 @@ export function Superscript({ source, claim, follows = false }: Evidence & { fol
         {({ pressed }) => (
           <Text
             variant="micro"
-            color={source ? 'accent' : 'warning'}
+            color={unchecked ? 'ink' : 'accent'}
             selectable={false}
-            style={[styles.dot, !source && styles.unsourced, pressed && styles.pressed]}
+            style={[styles.dot, unchecked && styles.unchecked, pressed && styles.pressed]}
           >
-            {source?.n ?? '?'}
+            {source.n}
           </Text>
         )}
       </Pressable>
-    </Run>
-  );
-}
-
-/** Holds a superscript's place until its sentence is checked, so that the lines do not wrap anew. */
-export function PendingSuperscript() {
-  const styles = useStyles();
-  return (
-    <Run style={unbroken}>
-      {WORD_JOINER}
-      <View style={styles.place}>
-        <Text variant="micro" style={[styles.dot, styles.pending]}>
-          {'\u00a0'}
-        </Text>
-      </View>
     </Run>
   );
 }
@@ -74,8 +60,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
-  place: { paddingLeft: GAP },
-  pending: { backgroundColor: colors.skeleton },
-  unsourced: { backgroundColor: colors.warningTint },
+  unchecked: { backgroundColor: colors.skeleton },
   pressed: { opacity: 0.6 },
 }));

@@ -29,7 +29,11 @@ export function citeColumns({ columns, rows }: Table, claims: Claim[] = []): Tab
     const n = sharedSource(cells);
     if (n === undefined) return { text: name, support: [] };
     const citing = cells.filter((text) => onlySource(text) === n);
-    return { text: `${name} [${n}]`, support: [jointSupport(n, citing, claims)] };
+    const support = jointSupport(n, citing, claims);
+    const isLossless =
+      claims.length === 0 ||
+      (support.found.length > 0 && claims.every((claim) => !claim.support.some(({ quote }) => quote)));
+    return isLossless ? { text: `${name} [${n}]`, support: [support] } : { text: name, support: [] };
   });
   const moved = (text: string, index: number) => headings[index]?.support.some(({ n }) => n === onlySource(text));
   return {

@@ -1,20 +1,25 @@
 import type { Claim, Source } from '@visual-ai-answer/contract';
 import { createContext } from 'react';
 
-/** What a tapped superscript stands for. Without a source, it is a claim that none bears out. */
+/** A source, and the claim that it was opened for. */
 export interface Evidence {
-  source?: Source;
+  source: Source;
   claim?: Claim;
   quoted?: boolean;
+  /** The model cited it, and nothing has borne that out. */
+  unchecked?: boolean;
 }
+
+/** What a sheet shows: a source, or claims that were not found. */
+export type Subject = Evidence | { doubted: Claim[] };
 
 export interface Citing {
   sources: Source[];
   claims?: Claim[];
   quoted?: boolean;
-  /** The block's claims are still to be checked. */
-  checking?: boolean;
-  open: (evidence: Evidence) => void;
+  /** A model wrote the block, so a citation in it counts only with a claim that was found. */
+  needsCheck?: boolean;
+  open: (subject: Subject) => void;
 }
 
 /** Given for each block of an answer that has sources. Elsewhere "[1]" is ordinary text. */

@@ -1,4 +1,4 @@
-import { instant, type Source, type Support } from '@visual-ai-answer/contract';
+import { instant, plainInline, type Claim, type Source, type Support } from '@visual-ai-answer/contract';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -19,8 +19,21 @@ export function dateAndLicence({ date, licence }: Source): string {
   return [date ? readableDate(date) : 'Undated', licence && `Extract, ${licence}`].filter(Boolean).join(' · ');
 }
 
-export function evidenceName(source?: Source): string {
-  return source ? `Source ${source.n}: ${source.title}` : 'Unsourced claim';
+export const evidenceName = ({ n, title }: Source) => `Source ${n}: ${title}`;
+
+export const unfoundName = (words: string) => `${words}, not found in the sources`;
+
+export function claimInWords({ labels = [], text }: Claim): string {
+  // Emphasis may reach over several sentences, and leave half of its marks in this one.
+  return plainInline([labels.join(', '), text].filter(Boolean).join(': ')).replaceAll('**', '');
+}
+
+export function reasonForDoubt({ support, unfound, conflict }: Claim): string {
+  if (unfound) return `No source gives ${unfound.map((words) => `“${words}”`).join(' or ')} for this.`;
+  if (conflict) return 'A source says something else.';
+  return support.length > 0
+    ? 'It could not be compared with the source that it cites.'
+    : 'No source was found to say this.';
 }
 
 /** Says what was compared and no more: a passage can match a claim and still be wrong. */
@@ -30,7 +43,7 @@ export function checksMade({ found }: Support): string[] {
     facts && `${facts.charAt(0).toUpperCase()}${facts.slice(1)} found in this passage`,
     found.includes('calculation') && 'A figure is worked out from the marked ones, and the arithmetic holds',
     found.includes('wording') && 'Its key words appear in this passage',
-    found.includes('meaning') && 'A checking model read this passage as saying the same',
+    found.includes('meaning') && 'The AI read these words as saying the same',
   ].filter((line): line is string => Boolean(line));
 }
 
@@ -39,23 +52,49 @@ export interface Stretch {
   marked: boolean;
 }
 
-/** The passage in stretches. Given `context`, it is cut to about that many characters around the marks. */
-export function markPassage(passage: string, marks: Support['marks'], context = Infinity): Stretch[] {
-  const sorted = [...marks].sort(([a], [b]) => a - b);
-  const from = passage.lastIndexOf(' ', (sorted[0]?.[0] ?? 0) - context) + 1;
-  const space = passage.indexOf(' ', Math.max(context, ...sorted.map(([, end]) => end)) + context);
-  const to = space < 0 ? passage.length : space;
+/** Of the words between marks, those that lead into a mark or out of it. */
+function shortened(text: string, context: number, side: { afterMark: boolean; beforeMark: boolean }): string {
+  const head = side.afterMark ? (text.slice(0, context).split('\n')[0] ?? '') : '';
+  const tail = side.beforeMark ? (text.slice(-context).split('\n').at(-1) ?? '') : '';
+  if (text.slice(head.length, text.length - tail.length).trim() === '') return text;
+  const wholeWords = [
+    head.length < context ? head : head.replace(/ \S*$/, ''),
+    tail.length < context ? tail : tail.replace(/^\S* /, ''),
+  ];
+  return `${wholeWords[0]}${side.afterMark ? ' ' : ''}…${side.beforeMark ? ' ' : ''}${wholeWords[1]}`;
+}
 
-  const stretches: Stretch[] = from > 0 ? [{ text: '… ', marked: false }] : [];
-  let position = from;
+/** The passage in stretches. Given `context`, only about that many characters are kept on each side of each mark. */
+export function markPassage(passage: string, marks: Support['marks'], context?: number): Stretch[] {
+  const stretches: Stretch[] = [];
+  let position = 0;
   const addUpTo = (end: number, marked: boolean) => {
     if (end > position) stretches.push({ text: passage.slice(position, end), marked });
     position = Math.max(position, end);
   };
-  for (const [start, end] of sorted) {
+  for (const [start, end] of [...marks].sort(([a], [b]) => a - b)) {
     addUpTo(start, false);
     addUpTo(end, true);
   }
-  addUpTo(to, false);
-  return to < passage.length ? [...stretches, { text: ' …', marked: false }] : stretches;
+  addUpTo(passage.length, false);
+  if (!context || stretches.length === 1) return stretches;
+  return stretches.map(({ text, marked }, at) => {
+    const side = { afterMark: at > 0, beforeMark: at < stretches.length - 1 };
+    return { marked, text: marked ? text : shortened(text, context, side) };
+  });
+}
+
+/** A source's passage with the words that bear on the claim. Words from elsewhere in its page stand before it. */
+export function passageFor({ n, passage }: Source, claim?: Claim): { passage: string; marks: Support['marks'] } {
+  const { marks = [], quote } =
+    claim?.conflict?.n === n
+      ? { quote: claim.conflict.quote.replace(/^…|…$/g, '') }
+      : (claim?.support.find((each) => each.n === n) ?? {});
+  if (!quote) return { passage, marks };
+  const whole = passage.includes(quote) ? passage : `${quote}\n\n${passage}`;
+  const [shift, at] = [whole.length - passage.length, whole.indexOf(quote)];
+  return {
+    passage: whole,
+    marks: [[at, at + quote.length], ...marks.map(([start, end]): [number, number] => [start + shift, end + shift])],
+  };
 }

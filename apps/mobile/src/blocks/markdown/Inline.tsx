@@ -3,31 +3,33 @@ import { use } from 'react';
 import { Platform } from 'react-native';
 import { Text, type TextProps } from '../../ui';
 import { CitingContext, type Citing } from '../citations/context';
-import { PendingSuperscript, Superscript } from '../citations/Superscript';
-import { evidenceName } from '../citations/wording';
+import { Superscript } from '../citations/Superscript';
+import { evidenceName, unfoundName } from '../citations/wording';
 import { InlineFormula } from './Formula';
 import { piecesOf, type Piece } from './pieces';
 import { Words } from './Words';
 
-function drawn(piece: Piece) {
-  if (piece.kind === 'pending') return <PendingSuperscript key={piece.id} />;
-  if (piece.kind === 'superscript') return <Superscript key={piece.id} {...piece} />;
-  return piece.kind === 'math' ? <InlineFormula key={piece.id} {...piece} /> : <Words key={piece.id} {...piece} />;
+function drawn(piece: Piece, index: number) {
+  if (piece.kind === 'superscript') return <Superscript key={index} {...piece} />;
+  return piece.kind === 'math' ? <InlineFormula key={index} {...piece} /> : <Words key={index} {...piece} />;
 }
 
-/** VoiceOver cannot reach a view inside a text, so the text offers its superscripts as actions. */
+/** VoiceOver cannot reach a view inside a text, so the text offers its superscripts and underlines as actions. */
 function voiceOverActions(pieces: Piece[], citing?: Citing): TextProps | undefined {
-  const marks = pieces.filter((piece) => piece.kind === 'superscript');
-  if (Platform.OS !== 'ios' || !citing || marks.length === 0) return undefined;
+  if (Platform.OS !== 'ios' || !citing) return undefined;
+  const actions = pieces.flatMap((piece) => {
+    const { claim } = piece;
+    if (piece.kind === 'superscript') return { label: evidenceName(piece.source), run: () => citing.open(piece) };
+    return claim && 'text' in piece
+      ? { label: unfoundName(piece.text), run: () => citing.open({ doubted: [claim] }) }
+      : [];
+  });
+  if (actions.length === 0) return undefined;
   // iOS tells actions apart by their labels.
-  const place = (index: number) => (marks.length > 1 ? `, ${index + 1} of ${marks.length}` : '');
+  const place = (index: number) => (actions.length > 1 ? `, ${index + 1} of ${actions.length}` : '');
   return {
-    accessibilityActions: marks.map(({ source }, index) => ({
-      name: String(index),
-      label: evidenceName(source) + place(index),
-    })),
-    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-      citing.open({ ...marks[Number(actionName)], quoted: citing.quoted }),
+    accessibilityActions: actions.map(({ label }, index) => ({ name: String(index), label: label + place(index) })),
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) => actions[Number(actionName)]?.run(),
   };
 }
 

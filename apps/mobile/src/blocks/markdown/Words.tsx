@@ -1,12 +1,30 @@
-import type { Span } from '@visual-ai-answer/contract';
-import { Text as Run } from 'react-native';
+import type { Claim, MarkedSpan } from '@visual-ai-answer/contract';
+import { use, type ReactNode } from 'react';
+import { Platform, Text as Run, type TextStyle } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { faces, fontUnits, makeStyles } from '../../ui';
+import { CitingContext } from '../citations/context';
+import { unfoundName } from '../citations/wording';
 
 const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
 
-/** A stretch of a text that has one style. */
-export function Words({ kind, text, bold, italic, struck, href }: Extract<Span, { text: string }>) {
+type Props = Extract<MarkedSpan, { text: string }>;
+
+function Underlined({ claim, text, children }: { claim: Claim; text: string; children: ReactNode }) {
+  const citing = use(CitingContext);
+  return (
+    <Run
+      role="link"
+      aria-label={unfoundName(text)}
+      onPress={() => citing?.open({ doubted: [claim] })}
+      style={useStyles().unfound}
+    >
+      {children}
+    </Run>
+  );
+}
+
+function Styled({ kind, text, bold, italic, struck, href }: Props) {
   const styles = useStyles();
   // A figure stays on the line of its unit.
   const words = kind === 'words' ? text.replace(beforeUnit, '$1\u00a0') : text;
@@ -22,7 +40,25 @@ export function Words({ kind, text, bold, italic, struck, href }: Extract<Span, 
   );
 }
 
+/** A stretch of a text that has one style. */
+export function Words({ claim, ...span }: Props) {
+  const words = <Styled {...span} />;
+  return claim ? (
+    <Underlined claim={claim} text={span.text}>
+      {words}
+    </Underlined>
+  ) : (
+    words
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
+  unfound: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: colors.amber,
+    ...Platform.select({ web: { textDecorationThickness: 2, textUnderlineOffset: 4 } as TextStyle }),
+  },
   bold: faces.semibold,
   italic: faces.italic,
   code: { ...faces.mono, fontSize: fontUnits(14.5), backgroundColor: colors.skeleton, borderRadius: 4 },

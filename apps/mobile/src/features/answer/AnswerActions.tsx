@@ -1,4 +1,4 @@
-import { hasContent, type Answer } from '@visual-ai-answer/contract';
+import { claimTally, hasContent, type Answer } from '@visual-ai-answer/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
@@ -13,7 +13,7 @@ import { counted } from './steps/wording';
 
 function withSources(answer: Answer): string {
   const sources = answer.sources.map(({ title, url }) => `${title}: ${url}`);
-  return [answerInWords(answer), '', ...sources].join('\n').trim();
+  return [answerInWords(answer), claimTally(answer), sources.join('\n')].filter(Boolean).join('\n\n');
 }
 
 /** One quiet row under a finished answer. `children` are further buttons. */

@@ -1,11 +1,10 @@
 import {
-  parseInline,
+  markedSpans,
   parseMarkdown,
   tablePart,
-  withRaisedCitations,
   type MarkdownNode,
   type Outline,
-  type Span,
+  type MarkedSpan,
 } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
 import { outsideLink } from './parts.ts';
@@ -18,7 +17,7 @@ export type Markdown = ReturnType<typeof markdownOf>;
 export function markdownOf(outline: Outline) {
   const formulaHtml = formulaDrawer(outline);
 
-  function spanHtml(span: Span): Html | false {
+  function spanHtml(span: MarkedSpan): Html | false {
     if (span.kind === 'math') return formulaHtml(span);
     if (span.kind === 'citation') {
       const { n } = span;
@@ -29,12 +28,13 @@ export function markdownOf(outline: Outline) {
       ? outsideLink(span.href, span.text)
       : html`${span.text.split('\n').map((line, at) => [at > 0 && html`<br />`, line])}`;
     if (span.kind === 'code') words = html`<code>${words}</code>`;
+    if (span.claim) words = html`<u class="unfound" title="Not found in the sources">${words}</u>`;
     if (span.struck) words = html`<s>${words}</s>`;
     if (span.italic) words = html`<em>${words}</em>`;
     return span.bold ? html`<strong>${words}</strong>` : words;
   }
 
-  const inline = (text: string): Html => html`${withRaisedCitations(parseInline(text, outline)).map(spanHtml)}`;
+  const inline = (text: string): Html => html`${markedSpans(text, outline).map(spanHtml)}`;
 
   function nodeHtml(node: MarkdownNode): Html {
     switch (node.kind) {

@@ -23,6 +23,15 @@ test('a citation links to its source, and one without a source is left out', () 
   expect(page).not.toMatch(/\[7]|source-7/);
 });
 
+test('the marks of the check are on the page, and a source’s words stay text', () => {
+  const text = 'It is 9 km long.';
+  const claims = [{ text, support: [], unfound: ['9 km'], conflict: { n: 1, quote: 'It is <b>2 km</b> long.' } }];
+  const page = pageWith([{ ...block('text', { text }), claims }]);
+  expect(page).toMatch(/<u class="unfound"[^>]*>9 km<\/u>/);
+  expect(page).toMatch(/<b>Example says otherwise:<\/b> It is &[^<]+2 km/);
+  expect(page).toContain('0 of 1 claim found in the sources');
+});
+
 test("the preview card shows the answer's photo, which is credited on the page", () => {
   const photo = { url: '/media/abc', width: 4, height: 3, credit: 'Ana · CC BY', sourceUrl: 'https://example.org/p' };
   const page = pageWith([block('photo', photo)]);

@@ -58,6 +58,9 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
       return html`<ul class="links">
         ${part.links.map(({ label, url, detail }) => html`<li>${outsideLink(url, label)} <small>${detail}</small></li>`)}
       </ul>`;
+    case 'marks':
+      return html`${part.unfound.length > 0 && html`<p><small>Not in the sources: ${part.unfound.join('; ')}</small></p>`}
+      ${part.objections.map(({ lead, quote }) => html`<p class="tip" dir="auto"><b>${lead}</b> ${quote}</p>`)}`;
     case 'tips':
       return html`${part.tips.map((tip) => html`<p class="tip">${tip}</p>`)}`;
   }

@@ -431,6 +431,10 @@ th[scope='row'] {
   color: light-dark(#6e4a00, #f0ce8a);
   font-size: 0.875rem;
 }
+.unfound {
+  text-decoration: underline dotted var(--amber) 2px;
+  text-underline-offset: 4px;
+}
 .notes {
   margin-top: 8px;
 }

@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { newAnswer } from './answer.ts';
+import { claimTally, markedSpans } from './marks.ts';
+import { outlineOf } from './outline/outline.ts';
+import { outlineText } from './outline/text.ts';
+
+const underlined = (text, claims) =>
+  markedSpans(text, { claims }).flatMap((span) => (span.kind === 'words' && span.claim ? span.text : []));
+
+test('only the unfound figure of its own claim is underlined', () => {
+  const claims = [{ text: 'In 1950 it had **50** gates.', support: [], unfound: ['50'] }];
+  const spans = markedSpans('It is 50 m high. In 1950 it had **50** gates.', { claims });
+  expect(spans.filter(({ claim }) => claim)).toMatchObject([{ text: '50', bold: true }]);
+});
+
+test('a date is underlined in its label, and a cell nowhere but in itself', () => {
+  const claims = [
+    { text: 'It closes', labels: ['May 2006'], support: [], unfound: ['2006'] },
+    { text: '4 h', labels: ['Bus', 'Time'], support: [], unfound: ['4 h'] },
+  ];
+  expect(['May 2006', '4 h', '14 h', 'About 4 h'].map((text) => underlined(text, claims))).toEqual([
+    ['2006'],
+    ['4 h'],
+    [],
+    [],
+  ]);
+});
+
+const found = { text: 'It is old [1].', support: [{ n: 1, marks: [], found: ['wording'] }] };
+const contradicted = {
+  text: 'It held 90,000.',
+  support: [],
+  unfound: ['90,000'],
+  conflict: { n: 1, quote: 'It held *20,000*.' },
+};
+
+function answerWith(claims, status = 'complete') {
+  const block = {
+    type: 'text',
+    id: 'opening',
+    icon: '',
+    sourceRefs: [1],
+    payload: { text: 'It is old [1]. It held 90,000.' },
+    claims,
+  };
+  const sources = [{ n: 1, title: 'Hall', url: 'https://example.org/', publisher: 'Almanac', passage: '', date: null }];
+  return { ...newAnswer({ id: 'a', kind: 'ask', text: 'The hall' }, new Date(0)), status, blocks: [block], sources };
+}
+
+test('a copy keeps the marks', () => {
+  const text = outlineText(outlineOf(answerWith([found, contradicted])));
+  expect(text).toContain('It held 90,000.\n\nNot in the sources: 90,000\nAlmanac says otherwise: “It held *20,000*.”');
+  expect(text).toContain('1 of 2 claims found in the sources');
+});
+
+test('what the check never saw is shared without citations, and says so', () => {
+  const text = outlineText(outlineOf(answerWith(undefined, 'incomplete')));
+  expect(text).toContain('It is old. It held 90,000.');
+  expect(text).toContain('Not checked against the sources');
+});
+
+test('a citation that could not be compared does not count as found', () => {
+  const translated = { text: 'Es antiguo [1].', support: [{ n: 1, marks: [], found: [] }] };
+  expect(claimTally(answerWith([found, translated]))).toBe(
+    '1 of 2 claims found in the sources; 1 could not be compared',
+  );
+});
