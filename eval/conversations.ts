@@ -17,7 +17,8 @@ const OPENING_WORDS = 12;
 
 /** Punctuation and Markdown may be written anew, so words are compared. */
 const wordsOf = (text: string, most?: number) => words(text).slice(0, most).join(' ');
-const withoutListNumbers = (markdown: string) => markdown.replace(/^\s*\d+[.)] /gm, '');
+/** The check adds citations, and a list may be numbered anew. */
+const withoutNumbering = (markdown: string) => markdown.replace(/^\s*\d+[.)] |\[\d+\]/gm, ' ');
 
 /**
  * MTRAG's conversations through the real server. The search returns each turn's passages as snippets. The model
@@ -53,10 +54,10 @@ export async function run(options: RunOptions): Promise<Figure[]> {
 
       const prompts = model.requests.splice(0);
       const [first, final] = [
-        wordsOf(withoutListNumbers(prompts[0]?.prompt ?? '')),
+        wordsOf(withoutNumbering(prompts[0]?.prompt ?? '')),
         wordsOf(prompts.at(-1)?.lastMessage ?? ''),
       ];
-      if (last) lastAnswers.push(first.includes(wordsOf(withoutListNumbers(last.reply))));
+      if (last) lastAnswers.push(first.includes(wordsOf(withoutNumbering(last.reply))));
       for (const { text } of passages) {
         found.push({ isGiven: final.includes(wordsOf(text, OPENING_WORDS)), isWhole: final.includes(wordsOf(text)) });
       }

@@ -68,14 +68,14 @@ export class Results {
     const best = this.#freshnessOf(web).newFirst(web, (found) => found);
     for (const found of web) if (best.indexOf(found) < most) this.#add({ found, isFromWeb: true });
 
-    const references = inquiry.listsFrom('reference').map((list) => (web.length > 0 ? this.#namedBy(web, list) : list));
     const mostOthers = web.length > 0 ? OTHERS.besideWeb : OTHERS.alone * this.#queries.length;
     let others = [...this.#entries.values()].filter(({ isFromWeb }) => !isFromWeb).length;
-    for (const found of mergeLists([...references, ...inquiry.listsFrom('local')])) {
+    for (const found of mergeLists([...inquiry.listsFrom('reference'), ...inquiry.listsFrom('local')])) {
       const { wiki, point, story, licence } = found;
       const same = this.#entries.get(pageKey(found));
       if (same) same.found = { wiki, point, story, licence, ...same.found };
-      else if (others++ < mostOthers) this.#add({ found, isFromWeb: false });
+      else if ((web.length === 0 || story || this.#isNamed(found)) && others++ < mostOthers)
+        this.#add({ found, isFromWeb: false });
     }
   }
 
@@ -132,12 +132,10 @@ export class Results {
     if (this.#entries.size < this.#room && !this.#entries.has(key)) this.#entries.set(key, entry);
   }
 
-  /** An encyclopaedia has some article with a question's words. It is on the topic if the question or the web names it. */
-  #namedBy(web: Document[], articles: Document[]): Document[] {
-    const said = phraseOf(
-      [...this.#queries.map(({ text }) => text), ...web.flatMap(({ title, snippet }) => [title, snippet])].join(' '),
-    );
-    return articles.filter(({ title }) => said.includes(phraseOf(title.replace(/ \(.*|,.*/, ''))));
+  /** An encyclopaedia has some article with any question's words. Beside the web, only one that is asked for adds to it. */
+  #isNamed({ title }: Document): boolean {
+    const name = phraseOf(title.replace(/ \(.*|,.*/, ''));
+    return this.#queries.some(({ text }) => phraseOf(text).includes(name));
   }
 
   #freshnessOf(documents: Document[]) {

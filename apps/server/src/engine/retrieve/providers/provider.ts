@@ -20,7 +20,7 @@ export interface Provider {
   /**
    * `web`: a search engine. All its results are kept, and come first. The answer waits for the first that delivers.
    * `reference`: one outside site. It is waited for only while no search engine has delivered.
-   * `local`: held on this server. It must leave out what is off the topic, as nothing after it does.
+   * `local`: held on this server. It must leave out what is off the topic.
    */
   kind: 'web' | 'reference' | 'local';
   /** Best first. Throws when it fails, so that an empty list always means "no results". A result with `text` is not fetched. */

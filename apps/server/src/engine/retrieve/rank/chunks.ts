@@ -13,7 +13,7 @@ export interface Chunks {
   terms: Int32Array;
 }
 
-const CHUNK_CHARS = 360;
+const CHUNK_CHARS = 300;
 const HEADING_CHARS = 90;
 const TABLE_HEADER_CHARS = 240;
 

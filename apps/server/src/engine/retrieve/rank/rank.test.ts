@@ -5,7 +5,14 @@ import { pickExcerpts } from './excerpts.ts';
 import { pickPassages } from './passages.ts';
 
 function chunked(text, snippet) {
-  const document = { url: 'https://a.example/', title: 'T', publisher: 'P', date: null, text, snippet };
+  const document = {
+    url: `https://a.example/${crypto.randomUUID()}`,
+    title: 'T',
+    publisher: 'P',
+    date: null,
+    text,
+    snippet,
+  };
   return { document, chunks: chunksOf(document), weight: 1 };
 }
 const lines = (count, write) => Array.from({ length: count }, (_, at) => write(at)).join('\n');

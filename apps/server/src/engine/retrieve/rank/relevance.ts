@@ -1,6 +1,7 @@
 import { hashedTerms, type Chunks } from './chunks.ts';
 
-const SATURATION = 1.2;
+/** Low, since in a short chunk one more of the query's words says more than the same word again. */
+const SATURATION = 0.5;
 /** An answer often stands just after or before the words that ask for it. */
 const NEIGHBOUR_WEIGHT = 0.2;
 

@@ -59,6 +59,7 @@ export function passageOf(chunks: Candidate[]): string {
 export class Selection {
   readonly taken = new Set<Candidate>();
   readonly #texts = new Map<string, Chunked>();
+  readonly #headings = new Set<string>();
   #size = 0;
 
   /** Takes chunks in the order given until all that is taken, now and before, makes `maxChars`. */
@@ -67,12 +68,15 @@ export class Selection {
     for (const chunk of chunks) {
       const text = textOf(chunk).trim();
       if (this.taken.has(chunk) || (this.#texts.get(text) ?? chunk.of) !== chunk.of) continue;
-      const size = textOf(chunk).length + headingOf(chunk).length + GAP.length + extraSizeOf(chunk);
+      const heading = `${chunk.of.document.url} ${chunk.of.chunks.headings[chunk.at]}`;
+      const headingSize = this.#headings.has(heading) ? 0 : headingOf(chunk).length;
+      const size = textOf(chunk).length + headingSize + GAP.length + extraSizeOf(chunk);
       if (this.#size + size > maxChars) {
         if (++misfits > MISFITS) return;
         continue;
       }
       this.#size += size;
+      this.#headings.add(heading);
       this.#texts.set(text, chunk.of);
       this.taken.add(chunk);
     }

@@ -17,7 +17,7 @@ test('an article comes without what surrounds it', () => {
   const { title, date, text } =
     page(`<title>Tides</title><meta property="article:published_time" content="2026-02-03T10:00Z">
     <nav>Menu</nav><div class="cookie-banner">We use cookies</div>
-    <div><article>${prose('the story')}</article><div class="comments"><p>First!</p></div></div><footer>Imprint</footer>`);
+    <div><article>${prose('the story')}</article><div class="comments">${prose('a remark', 5)}</div></div><footer>Imprint</footer>`);
   expect([title, date]).toEqual(['Tides', '2026-02-03']);
   expect(text.split('\n')).toHaveLength(40);
 });

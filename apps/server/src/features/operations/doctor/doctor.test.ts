@@ -51,6 +51,8 @@ const replies: Record<string, unknown> = {
     quote,
     rate,
   })),
+  '/res/v1/web/search': { type: 'search', web: { results: [{ url: 'https://example.com/' }] } },
+  '/search': { results: [{ url: 'https://example.com/' }] },
   '/style': { version: 8, layers: [{ id: 'land' }] },
   '/feed': `<rss version="2.0"><channel><title>Harbour Times</title><item>${item}</item></channel></rss>`,
   '/page': '<!doctype html><title>Welcome</title>',
@@ -97,7 +99,8 @@ const twilio = (token: string) => ({
 
 test('with nothing set, nothing is wrong and nothing is made', async () => {
   const { healthy, lines } = await doctor({});
-  expect([healthy, lines.filter((line) => line.startsWith('off')).length]).toEqual([true, 11]);
+  expect([healthy, lines.filter((line) => line.startsWith('off')).length]).toEqual([true, 13]);
+  expect(lines).toContainEqual(expect.stringContaining('Web search is off'));
   expect(readdirSync(DATA_DIR)).toEqual([]);
 });
 
@@ -112,13 +115,14 @@ test('every service that works is reported so, and no message is sent or file le
     ...{ ...s3('right'), ...mail('right'), ...twilio('right'), ...wikimedia.settings },
     MODEL_URL: model.url,
     SEARXNG_URL: search.url,
+    ...{ BRAVE_KEY: 'key', BRAVE_URL: others.url, TAVILY_KEY: 'key', TAVILY_URL: others.url },
     WEATHER_URL: others.url,
     RATES_URL: others.url,
     MAP_STYLE_URL: `${others.url}/style`,
     NEWS_FEEDS: `${others.url}/feed`,
   });
   expect(lines.filter((line) => !line.startsWith('ok'))).toEqual(['\nNo fault was found.']);
-  expect([healthy, lines.length, posts]).toEqual([true, 15, []]);
+  expect([healthy, lines.length, posts]).toEqual([true, 17, ['/search']]);
   expect(JSON.stringify(replies)).not.toContain('doctor-');
 });
 

@@ -14,6 +14,7 @@ const FOOTER_CHARS = 1_200;
 const SHORT_PAGE_CHARS = 3_000;
 /** An article with less of the page's prose is one part of a forum thread, a listing or a page of sections. */
 const ARTICLE_SHARE = 0.7;
+const BARE_SHARE = 0.95;
 /** A longer link is a headline or a product's name. */
 const MENU_ITEM_CHARS = 30;
 
@@ -45,6 +46,14 @@ export function contentOf(body: Tag): Tag {
   return main && (sizes.get(main) ?? 0) > least ? main : body;
 }
 
+/** Nearly all of it is the paragraphs of one tag, so Readability would find nothing to leave out. */
+function isBareArticle(content: Tag): boolean {
+  const sizes = new Map<Tag, number>();
+  const least = measure(content, sizes) * BARE_SHARE;
+  const paragraphsIn = ({ children }: Tag) => children.filter(isTag).filter(({ name }) => name === 'p');
+  return sizes.keys().some((tag) => paragraphsIn(tag).reduce((sum, each) => sum + (sizes.get(each) ?? 0), 0) >= least);
+}
+
 /** Readability's article, with the headings, tables and code that it drops from the middle. */
 function articleIn(lines: Line[], content: Tag): Line[] {
   const kept = articleWords(content);
@@ -57,7 +66,7 @@ function articleIn(lines: Line[], content: Tag): Line[] {
 export function mainLines(content: Tag): Line[] {
   const lines = linesOf(content);
   const plain = lines.filter((line) => !isMenuItem(line));
-  if (proseOf(plain) < SHORT_PAGE_CHARS) return plain;
+  if (proseOf(plain) < SHORT_PAGE_CHARS || isBareArticle(content)) return plain;
   const article = articleIn(lines, content);
   return proseOf(article) >= proseOf(plain) * ARTICLE_SHARE ? article : plain;
 }
