@@ -3,19 +3,14 @@
 set -e
 [ -z "$SKIP_PREPARE" ] || exit 0
 
-build() {
-  env -u npm_config_global -u npm_config_location -u npm_config_prefix sh scripts/run.sh scripts/build-web.ts
-}
-
-# Given --global and a git URL, npm prepares its temporary clone with a second global install. That one discards the
-# dependencies of the first and leaves a link to the clone in their place, so a real copy has to be put back.
+# Given --global and a git URL, npm prepares its temporary clone with a second global install, which puts a link to the
+# clone in place of the package's folder. Dependencies being unpacked there would be lost, so package.json bundles one:
+# npm unpacks a package with a bundle before anything else.
 installed="$npm_config_global_prefix/lib/node_modules/$npm_package_name"
 if [ -n "$_PACOTE_NO_PREPARE_" ] && [ -L "$installed" ] && [ "$installed" -ef . ]; then
-  # The first may still be unpacking through the link.
-  rm -rf "$installed" node_modules
-  build
-  rm -rf "$installed"
-  SKIP_PREPARE=1 npm install --global --install-links --ignore-scripts .
-else
-  build
+  rm "$installed"
+  mkdir "$installed"
 fi
+
+unset npm_config_global npm_config_location npm_config_prefix
+exec sh scripts/run.sh scripts/build-web.ts

@@ -45,7 +45,7 @@ it.each([400, 500])('answers without pictures refused with %i, and tells the cal
     Array.isArray(messages.at(-1).content) ? [status, {}] : hello,
   );
   const onPicturesUnseen = vi.fn();
-  for (const _ of [1, 2]) expect(await reply({ ...full, onPicturesUnseen })).toEqual(answered);
+  for (let ask = 0; ask < 2; ask++) expect(await reply({ ...full, onPicturesUnseen })).toEqual(answered);
   expect([model.sees, model.callsTools, onPicturesUnseen.mock.calls.length]).toEqual([false, true, 2]);
   expect(bodies.at(-1).messages[1].content).toMatch(/cannot see it.*What is it\?/s);
 });
