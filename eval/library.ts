@@ -7,7 +7,7 @@ import { pickPassages } from '../apps/server/src/engine/retrieve/rank/passages.t
 import { libraryAt } from '../apps/server/testing/library.ts';
 import { percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import { holdsAnswer, questionSets, type Sample } from './library/questions.ts';
-import { dataPath, halves } from './support/data.ts';
+import { dataPath } from './support/data.ts';
 
 /** For five passages together. Most models are given more. */
 const EVIDENCE_CHARS = 5500;
@@ -36,10 +36,11 @@ async function recall(set: keyof typeof targets, library: Library, options: RunO
   }));
 }
 
-/** The questions are model-written, and a library has nothing useful for most of them. */
+/** The questions are model-written, and those above the blank line were used for tuning. */
 async function restraint(library: Library): Promise<Figure> {
   const lines = readFileSync(join(import.meta.dirname, 'library/everyday-questions.txt'), 'utf8');
-  const found = await Promise.all(halves(lines.trim().split('\n')).reported.map((text) => library.search(text)));
+  const [, heldOut = ''] = lines.trim().split('\n\n');
+  const found = await Promise.all(heldOut.split('\n').map((text) => library.search(text)));
   const name = `Everyday questions that get nothing (held-out ${found.length})`;
   return { name, value: percentOf(found, ({ length }) => length === 0), unit: '%' };
 }

@@ -1,5 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { articleParams, articlesReply, toArticle } from '../apps/server/src/engine/wikimedia/articles.ts';
+import {
+  articleParams,
+  articlesReply,
+  toArticle,
+} from '../apps/server/src/engine/retrieve/library/wikipedia-articles.ts';
 import { createWikimedia } from '../apps/server/src/engine/wikimedia/client.ts';
 import { commonsPictures } from '../apps/server/src/engine/wikimedia/commons.ts';
 import { wikidataFacts } from '../apps/server/src/engine/wikimedia/facts.ts';

@@ -2,13 +2,13 @@ import type { Point } from '@visual-ai-answer/contract';
 import { splitSentences } from '../../base/language/sentences.ts';
 import { unlessAborted } from '../../base/wait.ts';
 import type { Picture } from '../media/picture.ts';
-import { articlesTitled } from '../wikimedia/articles.ts';
+import { articlesTitled } from './library/wikipedia-articles.ts';
 import { cachedInBatches } from '../wikimedia/cached.ts';
 import type { Wikimedia } from '../wikimedia/client.ts';
 import { commonsPictures } from '../wikimedia/commons.ts';
-import { wikidataFacts } from '../wikimedia/facts.ts';
+import { wikidataFacts, type Fact } from '../wikimedia/facts.ts';
 import type { Document } from './document.ts';
-import type { Entry, Fact } from './library/entry.ts';
+import type { Entry } from './library/entry.ts';
 import type { Library } from './library/library.ts';
 
 /** What the data knows of one thing. Any part may be missing. */

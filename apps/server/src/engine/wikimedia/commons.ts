@@ -1,11 +1,11 @@
+import type { Photo } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import type { Picture } from '../media/picture.ts';
 import { plainText } from '../../base/language/html.ts';
 import { shorten } from '../../base/language/sentences.ts';
 import type { Wikimedia } from './client.ts';
 import { inGroupsOf, pagesReply } from './pages.ts';
 
-export interface CommonsPicture extends Picture {
+export interface CommonsPicture extends Photo {
   author: string;
   licence: string;
 }

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import type { Fact } from '../retrieve/library/entry.ts';
 import type { Wikimedia } from './client.ts';
 import { inGroupsOf } from './pages.ts';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
 
 /** A country's statements take about a megabyte. */
 const ENTITIES_AT_ONCE = 5;

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { stringify } from 'csv-stringify/sync';
 import type { Entry } from '../../engine/retrieve/library/entry.ts';
-import { toArticle } from '../../engine/wikimedia/articles.ts';
+import { toArticle } from '../../engine/retrieve/library/wikipedia-articles.ts';
 import type { Wiki, Wikimedia } from '../../engine/wikimedia/client.ts';
 import { commonsPictures } from '../../engine/wikimedia/commons.ts';
 import { inGroupsOf } from '../../engine/wikimedia/pages.ts';

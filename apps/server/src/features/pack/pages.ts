@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { articleParams, articlesReply, introductionParams, type ArticlePage } from '../../engine/wikimedia/articles.ts';
+import {
+  articleParams,
+  articlesReply,
+  introductionParams,
+  type ArticlePage,
+} from '../../engine/retrieve/library/wikipedia-articles.ts';
 import type { Wiki, Wikimedia } from '../../engine/wikimedia/client.ts';
 import type { Journal } from './journal.ts';
 

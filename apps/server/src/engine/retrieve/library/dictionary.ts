@@ -1,4 +1,5 @@
 import { irregularForms } from '../../../base/language/english.ts';
+import { words } from '../../../base/language/words.ts';
 import type { Document } from '../document.ts';
 import { linkTo, partsOfSpeech, senseAt, sensesOf, wordNetSource, type PartOfSpeech, type Sense } from './wordnet.ts';
 
@@ -19,8 +20,8 @@ function lookUp(forms: string[], part: PartOfSpeech, limit: number) {
     .find(({ senses }) => senses.length > 0);
 }
 
-function senseLine(base: string, part: PartOfSpeech, { definition, example, words }: Sense): string {
-  const synonyms = words.filter((word) => word.toLowerCase() !== base);
+function senseLine(base: string, part: PartOfSpeech, { definition, example, words: all }: Sense): string {
+  const synonyms = all.filter((word) => word.toLowerCase() !== base);
   return [
     `${base} (${partNames[part]}): ${definition}.`,
     ...(example ? [`Example: "${example}".`] : []),
@@ -61,7 +62,8 @@ export function otherWordsFor(word: string): string[] {
   const near = sense.links.flatMap(({ symbol, offset }) =>
     symbol === linkTo.nearMeaning ? (senseAt(offset, 'adj').words[0] ?? []) : [],
   );
-  const others = [...sense.words, ...near].filter((other) => other !== base && /^[a-z]+$/.test(other));
+  const defining = near.filter((other) => words(sense.definition).includes(other));
+  const others = [...sense.words, ...defining].filter((other) => other !== base && /^[a-z]+$/.test(other));
   const degree = base === word ? undefined : endings.adj.exec(word)?.[0];
   return others.slice(0, 2).map((other) => (degree ? other.replace(/e$/, '') + degree : other));
 }

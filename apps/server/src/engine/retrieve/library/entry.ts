@@ -1,9 +1,5 @@
+import type { Fact } from '../../wikimedia/facts.ts';
 import type { Document } from '../document.ts';
-
-export interface Fact {
-  label: string;
-  value: string;
-}
 
 /** What the library holds: an article, or a row of a reference table put into sentences. */
 export interface Entry extends Document {

@@ -2,6 +2,7 @@ import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { libraryAt, libraryWith } from '../../../../testing/library.ts';
+import { guidePublisher } from '../../places/guide/source.ts';
 import { openKeptArticles } from './kept-articles.ts';
 
 const tower = {
@@ -51,10 +52,20 @@ describe('with no pack', () => {
     expect([Math.round(point.lat), Math.round(point.lon)]).toEqual([lat, lon]);
   });
 
-  test.each(['split a string', 'best mobile phone', 'write a letter', 'good morning', 'serendipity', 'who is it', '"'])(
-    '"%s" finds nothing',
-    async (query) => expect(await titlesFor(query)).toEqual([]),
-  );
+  test.each([
+    'split a string',
+    'best mobile phone',
+    'write a letter',
+    'good morning',
+    'serendipity',
+    'How long is the Kessel Bridge?',
+    'who is it',
+    '"',
+  ])('"%s" finds nothing', async (query) => expect(await titlesFor(query)).toEqual([]));
+});
+
+test('WordNet is left out where a table says as much', async () => {
+  expect((await bare.library.search('Eiffel Tower')).map(({ publisher }) => publisher)).toEqual([guidePublisher]);
 });
 
 describe('a pack', () => {

@@ -2,9 +2,11 @@ import { shorten, splitSentences } from '../../../base/language/sentences.ts';
 import { byTitle, type Indexes } from './by-title.ts';
 import type { Entry } from './entry.ts';
 import type { IndexReader } from './index-file.ts';
+import { matchOf, type Match } from './match.ts';
 import { bestHits } from './postings.ts';
 import { rarityOf, sectionCountOf, wordsOf, type QueryWord } from './query-words.ts';
-import { isOnTopic, matchOf } from './topic.ts';
+import { isOnTopic } from './topic.ts';
+import { WORDNET } from './wordnet.ts';
 
 const SECTIONS_PER_INDEX = 12;
 const MOST_ENTRIES = 5;
@@ -24,8 +26,18 @@ export function bestSections(index: IndexReader, words: QueryWord[]) {
     const unindexed = match.held.filter((word) => !indexed.includes(word));
     const ofSubject = match.isDescribed ? [...match.naming, ...words] : match.naming;
     const score = hit.score + rarityOf(unindexed) / 2 + SUBJECT_BONUS * rarityOf(ofSubject);
-    return { ...section, index, url: details.url, match, score };
+    const { title, url, publisher } = details;
+    return { ...section, index, title, url, publisher, match, score };
   });
+}
+
+/** Its old one-line entries must be named or described, and have more of the query than anything else does. */
+function withWordNetAsLastResort(sections: ReturnType<typeof bestSections>) {
+  const others = sections.filter(({ publisher }) => publisher !== WORDNET);
+  const mostHeld = Math.max(0, ...others.map(({ match }) => match.held.length));
+  const isNeeded = ({ held, naming, isDescribed }: Match) =>
+    (isDescribed || naming.length > 0) && held.length > mostHeld;
+  return sections.filter(({ publisher, match }) => publisher !== WORDNET || isNeeded(match));
 }
 
 /** The entries on the query's topic, best first, each with its introduction and its best sections. */
@@ -34,10 +46,10 @@ export function searchLibrary(indexes: Indexes, query: string): Entry[] {
   const [words, sectionCount] = [wordsOf(query, all), sectionCountOf(all)];
   const sections = all
     .flatMap((index) => bestSections(index, words))
-    .filter(({ match }) => isOnTopic(match, words, sectionCount))
+    .filter((section) => isOnTopic(section, words, sectionCount))
     .sort((a, b) => b.score - a.score);
 
-  const byEntry = [...Map.groupBy(sections, ({ url }) => url).values()];
+  const byEntry = [...Map.groupBy(withWordNetAsLastResort(sections), ({ url }) => url).values()];
   return byEntry.slice(0, MOST_ENTRIES).flatMap((copies) => {
     const [newest] = copies.toSorted((a, b) => all.indexOf(a.index) - all.indexOf(b.index));
     if (!newest) return [];

@@ -1,53 +1,49 @@
+import { splitSentences } from '../../../base/language/sentences.ts';
 import { terms } from '../../../base/language/words.ts';
-import { namesOf, type EntryDetails, type Section } from './index-file.ts';
+import type { Section } from './index-file.ts';
+import { among, type Match } from './match.ts';
 import { rarityOf, type QueryWord } from './query-words.ts';
 
-/** Which of a query's words a section bears out. */
-export interface Match {
-  held: QueryWord[];
-  /** Those that make up a name of its entry, in full. */
-  naming: QueryWord[];
-  /** The entry's first lines, which say what it is, have the whole query. */
-  isDescribed: boolean;
+type Candidate = Section & { title: string; match: Match };
+
+/** Of the query's whole weight. A match is slight when it is a word or two, and no title. */
+const LEAST_SHARE = { telling: 0.35, slight: 0.5 };
+/** How far evidence must be above what some section would have by chance. Later sections stray from their subject. */
+const MARGIN = { introduction: 2, later: 6 };
+
+const namesIn = (words: QueryWord[]) => words.filter(({ isName }) => isName);
+const rarestOf = (words: QueryWord[]) => words.toSorted((a, b) => b.rarity - a.rarity)[0];
+
+/** Names count twice. */
+const weightOf = (words: QueryWord[]) => rarityOf(words) + rarityOf(namesIn(words));
+
+/** The most that any one sentence has, with the title. */
+function weightTogether({ title, text }: Candidate, words: QueryWord[]): number {
+  return Math.max(...splitSentences(text).map((sentence) => weightOf(among(words, terms(`${title} ${sentence}`)))));
 }
 
-/** Of the query's whole weight. */
-const LEAST_SHARE = 0.5;
-/** How far evidence must be above what some section would have by chance, on the scale of rarity. */
-const MARGIN = 3;
-const OPENING_CHARS = 240;
-
-const among = (words: QueryWord[], found: string[]) =>
-  words.filter(({ forms }) => forms.some((form) => found.includes(form)));
-
-/** An ordinary word does not name a town or a film that is called after it: "split", "mobile". */
-function wordsNaming(name: string, words: QueryWord[], text: string, { titles = [] }: EntryDetails): QueryWord[] {
-  const own = [...new Set(terms(name))];
-  const said = among(words, own);
-  if (said.length < own.length) return [];
-  const isMeant = said.length > 1 || said[0]?.isName || titles.includes(name) || text.includes(name.toLowerCase());
-  return isMeant ? said : [];
-}
-
-/** `indexed` are the words that the index lists for the section. */
-export function matchOf(words: QueryWord[], indexed: QueryWord[], section: Section, entry: EntryDetails): Match {
-  const { text, isFirst } = section;
-  const names = namesOf(entry).map((name) => wordsNaming(name, words, text, entry));
-  const [naming = []] = names.sort((a, b) => rarityOf(b) - rarityOf(a));
-  const unindexed = () => (naming.length > 0 ? [...new Set([...naming, ...among(words, terms(text))])] : []);
-  const held = entry.isFoundByNameOnly ? unindexed() : indexed;
-  const hasAll = (some: QueryWord[]) => some.length === words.length && words.length > 1;
-  const isDescribed = isFirst === 1 && hasAll(held) && hasAll(among(words, terms(text.slice(0, OPENING_CHARS))));
-  return { held, naming, isDescribed };
+/** One ordinary word is the query's subject only if it is the rarest, or the rest fits too: not "car" in "my car rattles". */
+function subjectWords({ held, naming }: Match, words: QueryWord[]): QueryWord[] {
+  const isBorneOut = namesIn(held).length > 0 || held.length === words.length;
+  return naming.length > 1 || naming[0] === rarestOf(words) || isBorneOut ? naming : [];
 }
 
 /**
- * A section is on the topic when it has most of the query, and chance does not explain that: a few common words meet
- * somewhere in any large library. Names count twice, and the part of the query that is its title needs no evidence.
+ * A section is on the topic when it has much of the query, and chance does not explain that: a few common words meet
+ * somewhere in any large library. The part of the query that is its title needs no evidence.
  */
-export function isOnTopic({ held, naming, isDescribed }: Match, words: QueryWord[], sectionCount: number): boolean {
-  const weightOf = (some: QueryWord[]) => rarityOf(some) + rarityOf(some.filter(({ isName }) => isName));
-  const shareOf = (some: QueryWord[]) => weightOf(some) / weightOf(words);
-  const needed = (Math.log(sectionCount) + MARGIN) * (1 - shareOf(naming));
-  return isDescribed || (shareOf(held) >= LEAST_SHARE && weightOf(held) >= needed);
+export function isOnTopic(candidate: Candidate, words: QueryWord[], sectionCount: number): boolean {
+  const { held, isDescribed } = candidate.match;
+  if (isDescribed) return true;
+  const subject = subjectWords(candidate.match, words);
+  const rarestName = rarestOf(namesIn(words));
+  const isOfAnother = subject.length === 0 && rarestName && !held.includes(rarestName);
+  const leastShare = LEAST_SHARE[held.length > 2 || subject.length > 0 ? 'telling' : 'slight'];
+  if (isOfAnother || weightOf(held) < leastShare * weightOf(words)) return false;
+
+  const chance = Math.log(sectionCount) + MARGIN[candidate.isFirst ? 'introduction' : 'later'];
+  const needed = chance * (1 - weightOf(subject) / weightOf(words));
+  // Words that stand apart count half.
+  const apart = weightOf(held) / 2;
+  return apart >= needed || (2 * apart >= needed && apart + weightTogether(candidate, words) / 2 >= needed);
 }

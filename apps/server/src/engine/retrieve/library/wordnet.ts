@@ -2,6 +2,7 @@ import { fstatSync, openSync, readFileSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
+export const WORDNET = 'WordNet';
 export const partsOfSpeech = ['noun', 'verb', 'adj', 'adv'] as const;
 export type PartOfSpeech = (typeof partsOfSpeech)[number];
 
@@ -90,7 +91,7 @@ export function wordNetSource(word: string) {
   return {
     title: word,
     url: `https://en-word.net/lemma/${encodeURIComponent(word)}`,
-    publisher: 'WordNet',
+    publisher: WORDNET,
     date: '2011',
   };
 }

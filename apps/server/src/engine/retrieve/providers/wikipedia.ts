@@ -1,7 +1,7 @@
 import { detectLanguage } from '../../../base/language/detect.ts';
 import { contentWords } from '../../../base/language/stop-words.ts';
 import { writtenWords } from '../../../base/language/words.ts';
-import { articleParams, articlesReply, introductionParams, toArticle } from '../../wikimedia/articles.ts';
+import { articleParams, articlesReply, introductionParams, toArticle } from '../library/wikipedia-articles.ts';
 import type { Wikimedia } from '../../wikimedia/client.ts';
 import type { Entry } from '../library/entry.ts';
 import { isAllowed } from '../query.ts';

@@ -1,4 +1,4 @@
-import type { Fact } from '../../entry.ts';
+import type { Fact } from '../../../../wikimedia/facts.ts';
 
 export const list = new Intl.ListFormat('en');
 export const grouped = new Intl.NumberFormat('en').format;

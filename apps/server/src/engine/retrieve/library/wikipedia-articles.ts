@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { normalTitle, type Entry } from '../retrieve/library/entry.ts';
-import type { Wikimedia } from './client.ts';
-import { extentOf } from './extent.ts';
-import { inGroupsOf, pagesReply } from './pages.ts';
+import { normalTitle, type Entry } from './entry.ts';
+import type { Wikimedia } from '../../wikimedia/client.ts';
+import { extentOf } from '../../wikimedia/extent.ts';
+import { inGroupsOf, pagesReply } from '../../wikimedia/pages.ts';
 
 const ARTICLE_CHARS = 200_000;
 const INTRODUCTIONS_AT_ONCE = 20;
