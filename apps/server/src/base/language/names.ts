@@ -8,6 +8,7 @@ export interface Name {
   end: number;
   /** Folded, without "of" and "the". */
   words: string[];
+  initials: string;
   /** The code of the country that it names, or whose people. */
   country?: string;
 }
@@ -37,7 +38,9 @@ export function findNames(sentence: string, english = true): Name[] {
     const country = written.length > 1 ? countryNamed(written) : undefined;
     const parts = words(written).filter((word) => country ?? (word.length > 1 && !isStopWord(word)));
     const end = index + run.length;
-    return parts.length > 0 ? { start: end - written.length, end, words: parts, country } : [];
+    return parts.length > 0
+      ? { start: end - written.length, end, words: parts, initials: parts.map((word) => word[0]).join(''), country }
+      : [];
   });
 }
 
@@ -46,18 +49,14 @@ const rootOf = (plain: string) => plain.replace(/(?<=.{4})(?:ians?|eans?|ans?|es
 /** "Darwin" and "Darwinian", "Tchaikovsky" and "Tchaikovski". Takes folded words. */
 export function isFormOf(a: string, b: string): boolean {
   if (a === b) return true;
-  if (a.slice(0, 2) !== b.slice(0, 2) || /\d/.test(a)) return false;
+  if (a[0] !== b[0] || a[1] !== b[1] || /\d/.test(a)) return false;
   if (monthNumber(a)) return monthNumber(a) === monthNumber(b);
   return stem(a) === stem(b) || rootOf(a) === rootOf(b) || (a.length > 6 && distance(a, b) === 1);
 }
 
-const initialsOf = (name: Name) => name.words.map((word) => word[0]).join('');
-
 /** Two ways to write one name that share no word: "the UN" and "United Nations", "Dutch" and "Holland". */
 export function areAliases(a: Name, b: Name): boolean {
   return (
-    (a.country !== undefined && a.country === b.country) ||
-    a.words.includes(initialsOf(b)) ||
-    b.words.includes(initialsOf(a))
+    (a.country !== undefined && a.country === b.country) || a.words.includes(b.initials) || b.words.includes(a.initials)
   );
 }

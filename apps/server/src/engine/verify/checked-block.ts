@@ -8,9 +8,9 @@ import {
   type Claim,
   type TextPlace,
 } from '@visual-ai-answer/contract';
-import { detectLanguage } from '../../base/language/detect.ts';
 import { findFigures } from '../../base/language/figures/figures.ts';
 import { statesUnbackedDose } from './doses/guard.ts';
+import { languageOf } from './source-text.ts';
 import { citing, statementsIn, type Written } from './statements.ts';
 import type { Grounds, Statement, Verdict } from './types.ts';
 
@@ -51,7 +51,7 @@ export class CheckedBlock {
   constructor(draft: Block, question: string, usualLanguage: string) {
     const texts: [string, TextPlace][] = [];
     reviseBlock(draft, (text, place = {}) => (texts.push([text, place]), text));
-    const language = detectLanguage(texts.map(([text]) => text).join(' '), usualLanguage);
+    const language = languageOf(texts.map(([text]) => text).join(' '), usualLanguage);
     const found = texts.map(([text]) => statementsIn(text));
     // A block may cite as a whole, with no number in its text.
     const blockCited = found.flat().some(({ cited }) => cited.length > 0) ? [] : draft.sourceRefs;

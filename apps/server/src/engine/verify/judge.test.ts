@@ -176,3 +176,11 @@ test('a translation keeps its citation, in doubt, unless a figure is missing', a
     unfound: ['1981'],
   });
 });
+
+test('a very long sentence is compared by its figures alone', async () => {
+  const list = `The draws were ${Array.from({ length: 400 }, (_, at) => at + 100).join('; ')}`;
+  expect(await verdictOn(`${list} [1].`, `${list}.`)).toMatchObject({
+    support: [{ found: ['figures'] }],
+    isInDoubt: true,
+  });
+});

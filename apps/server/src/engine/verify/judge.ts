@@ -21,6 +21,8 @@ const ADDS_TO_CITATION = 0.15;
 const FOUND_IN_PAGE = 0.5;
 /** Fewer words than these are in almost any source. */
 const FEWEST_TO_GAIN = 3;
+/** A longer one is a list or a table of figures, and placing each of them would hold up other answers. */
+const LONGEST_CLAIM_CHARS = 800;
 const PAGE_WAIT_MS = 1.5 * SECOND;
 
 interface Case {
@@ -58,8 +60,8 @@ const gainsCitation = (comparison: Comparison, { wording, figures, about }: Asse
   !comparison.takesForGranted &&
   wording.size + figures.length + about.size >= FEWEST_TO_GAIN;
 
-/** Wording cannot be compared between languages, so the model's citations stand unless a figure is missing. */
-function judgeTranslation({ claim, cited, given }: Case): Verdict {
+/** Where wording cannot be compared, as between languages, the model's citations stand unless a figure is missing. */
+function judgeByFigures({ claim, cited, given }: Case): Verdict {
   const { sentences, heading } = evidenceOf(cited, 'sentences');
   const missing = missingFigures(claim, [heading, ...sentences, ...given.sentences]);
   if (missing.length > 0)
@@ -98,6 +100,7 @@ export class Judge {
     const claim = new Assertion(words, { ...statement, question });
     const matter = { claim, cited: read(true), others: () => read(false), given: this.givenIn(statement.language) };
     if (words !== statement.words && matter.cited.length === 0) return undefined;
+    if (words.length > LONGEST_CLAIM_CHARS) return matter.cited.length > 0 ? judgeByFigures(matter) : undefined;
     return statement.cited.length > 0 ? this.#judgeCited(matter) : this.#judgeUncited(matter, statement);
   }
 
@@ -118,7 +121,7 @@ export class Judge {
     if (readsOn) comparison = compare(claim, evidenceOf(cited, 'sentences'), given);
     if (bearsOut(comparison, readsOn ? FOUND_IN_PAGE : undefined))
       return { support: supportIn(cited, comparison, matter) };
-    if (saysNothing || cited.some(({ language }) => language !== claim.language)) return judgeTranslation(matter);
+    if (saysNothing || cited.some(({ language }) => language !== claim.language)) return judgeByFigures(matter);
 
     const other = closestSource(matter);
     const texts = other ? [...cited, other] : cited;

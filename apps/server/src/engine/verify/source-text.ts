@@ -10,6 +10,9 @@ const PAGE_CHARS = 60_000;
 /** A run of text with no full stop is read in parts. */
 const longestSentence = /\S[^]{0,600}(?=\s|$)|\S{1,600}/g;
 
+/** The first lines tell, at a fraction of the cost. */
+export const languageOf = (text: string, usual?: string) => detectLanguage(text.slice(0, 200), usual);
+
 function sentencesOf(text: string, language: string): Sentence[] {
   let previous: Sentence | undefined;
   return sentenceSpans(text)
@@ -34,7 +37,7 @@ export class SourceText {
 
   private constructor(source: Source) {
     this.source = source;
-    this.language = detectLanguage(source.passage);
+    this.language = languageOf(source.passage);
     this.passage = sentencesOf(source.passage, this.language);
   }
 

@@ -77,7 +77,9 @@ test.each(['line', 'bar'])('a %s chart has its table, with the citations', (kind
 });
 
 test('says when an answer is incomplete or has no sources', () => {
-  expect(pageWith([], { status: 'incomplete', sources: [] })).toMatch(/incomplete.*Written by AI, no sources found/s);
+  expect(pageWith([block('text', { text: 'Long.' })], { status: 'incomplete', sources: [] })).toMatch(
+    /incomplete.*Written by AI, no sources found/s,
+  );
 });
 
 test('no text can add a tag, a link or a picture', () => {

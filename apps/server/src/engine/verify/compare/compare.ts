@@ -8,7 +8,7 @@ import type { Sentence } from './sentence.ts';
 import { isWorkedOut } from './worked-out.ts';
 
 /** The share of its words that the sources must have for a claim to keep the citation that the model gave it. */
-const KEEPS_CITATION = 0.22;
+const KEEPS_CITATION = 0.34;
 /** A rival that fits this well counts even against the user's own figure or name: the premise was false. */
 const OVERRULING_FIT = 2;
 

@@ -94,8 +94,6 @@ const unfinished = new RegExp(
   `${numbers}(?:[.,/]|${gap}(?:${rangeWords})|[ \u00a0\u202f]\\d\\d?/?)?${gap}(?:${begunWord})$`,
   'iu',
 );
-/** No amount with its unit is longer. */
-const LONGEST_CHARS = 80;
 
 function amountOf(
   start: number,
@@ -134,6 +132,5 @@ export function amountsInCells(row: string, header: string): Amount[] {
 
 /** Where the text ends in what may yet become an amount; otherwise its length. */
 export function unfinishedAmountAt(text: string): number {
-  const from = Math.max(0, text.length - LONGEST_CHARS);
-  return from + (unfinished.exec(asciiDigits(text.slice(from)))?.index ?? text.length - from);
+  return unfinished.exec(asciiDigits(text))?.index ?? text.length;
 }

@@ -9,6 +9,7 @@ import { inPlaceOfDose, withoutDoseWording } from './wording.ts';
 
 const EARLIER_CHARS = 1500;
 const ASKED_CHARS = 1000;
+const WORD_CHARS = 12;
 /** How far a sentence is read on each side of an amount, and so the most that is ever held back. */
 const SENTENCE_CHARS = 240;
 
@@ -72,7 +73,7 @@ class DoseGuard {
 
   /** A number that the reply broke off after may be a dose whose unit never came. */
   breakOff(): string {
-    const at = Math.max(this.#passed, unfinishedAmountAt(this.#line));
+    const at = Math.max(this.#passed, this.#unfinishedAt());
     const number = /^[\d.,]+(?= ?\p{L}?$)/u.exec(this.#line.slice(at))?.[0];
     const before = this.#line.slice(0, at);
     if (number && statesUnbackedDose(`${before.slice(-SENTENCE_CHARS)}${number} ml`, this.#grounds))
@@ -83,7 +84,7 @@ class DoseGuard {
   #pass(isWhole: boolean): string {
     // A cell's number may have its unit in the header, so a cell waits for its end.
     const cellStart = this.#tableHeader ? this.#line.lastIndexOf('|') + 1 : 0;
-    const limit = isWhole ? this.#line.length : cellStart || unfinishedAmountAt(this.#line);
+    const limit = isWhole ? this.#line.length : cellStart || this.#unfinishedAt();
     let shown = '';
     for (const amount of this.#amounts()) {
       if (amount.start >= limit) break;
@@ -100,9 +101,18 @@ class DoseGuard {
     return this.#line.slice(this.#passed, (this.#passed = Math.max(this.#passed, upTo)));
   }
 
+  /** The start of the last word that was let through, whose rest may have come since. */
+  get #readFrom(): number {
+    const from = Math.max(0, this.#passed - WORD_CHARS);
+    return from + this.#line.slice(from, this.#passed).lastIndexOf(' ') + 1;
+  }
+
+  #unfinishedAt(): number {
+    return this.#readFrom + unfinishedAmountAt(this.#line.slice(this.#readFrom));
+  }
+
   #amounts(): Amount[] {
-    // From the start of the last word, which may have come in two pieces.
-    const from = Math.max(this.#line.lastIndexOf(' ', this.#passed - 1) + 1, this.#passed - 12);
+    const from = this.#readFrom;
     const inCells = this.#tableHeader ? amountsInCells(this.#line, this.#tableHeader) : [];
     return [...amountsIn(this.#line.slice(from)).map((amount) => shifted(amount, from)), ...inCells]
       .filter(({ end }) => end > this.#passed)
