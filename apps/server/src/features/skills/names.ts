@@ -1,12 +1,9 @@
 import type { Edit } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../base/language/detect.ts';
-import { commonness } from '../../base/language/vocabulary.ts';
+import { isEverydayWord } from '../../base/language/names.ts';
 
 const wordsIn = (text: string): string[] => text.replace(/n['’]t\b/g, '').match(/[\p{L}\p{M}]{2,}/gu) ?? [];
-/** The larger word lists hold many names as rare words, such as "john" and "smith". */
-const EVERYDAY_LIST = 35;
-const looksLikeName = (word: string) =>
-  /^\p{Lu}\p{Ll}{2}/u.test(word) && (commonness(word.toLowerCase()) ?? Infinity) > EVERYDAY_LIST;
+const looksLikeName = (word: string) => /^\p{Lu}\p{Ll}{2}/u.test(word) && !isEverydayWord(word.toLowerCase());
 
 /**
  * Names that their capital does not give away, as they open a sentence or were typed without it. They show by what
