@@ -4,7 +4,6 @@ import {
   isCrisisReply,
   openingBlockId,
   withoutCitations,
-  type Answer,
   type Block,
   type ContentEvent,
   type RequestOf,
