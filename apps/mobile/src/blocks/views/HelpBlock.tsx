@@ -31,7 +31,7 @@ function ContactRow({ contact, isFirst }: { contact: Contact; isFirst: boolean }
           {label}
         </Text>
         {phone ? (
-          <Text variant={isFirst ? 'title' : 'subtitle'} color={ink}>
+          <Text variant="subtitle" color={ink}>
             {/* Isolated, or right-to-left text would reverse the order of its groups. */}
             {`\u2066${phone}\u2069`}
           </Text>
