@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { startModelStandIn, type ModelStandIn } from '../apps/server/testing/model-stand-in.ts';
+import { button, shown } from './answer/actions.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -11,7 +12,6 @@ test.beforeEach(async ({ page, serve }) => {
 });
 test.afterEach(() => model.close());
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page) => page.getByRole('textbox', { name: 'Your text' });
 
 async function open(page: Page, skill: string, text: string) {
@@ -117,4 +117,18 @@ test('Brainstorm adds cards with "More", and History and Saved open them all', a
     await expect(page.getByRole('button', { name: /^Copy idea/ })).toHaveCount(3);
   }
   expect(model.requests).toHaveLength(2);
+});
+
+test('Try again with a busy model keeps the good draft, after a reload too', async ({ page }) => {
+  model.play({ reply: 'Dear Sam, thank you.' });
+  await open(page, 'Write', 'A thank-you note');
+  await button(page, 'Write').click();
+  await button(page, 'Try again').waitFor();
+
+  model.play({ fault: 429 });
+  await button(page, 'Try again').click();
+  await expect(shown(page, /not finished, so this one stays/)).toBeVisible();
+  await expect(shown(page, 'Dear Sam, thank you.')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'Dear Sam, thank you.')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { setUp } from './support/set-up.ts';
 const results = ['kept.example', 'www.spam.example'].map((host) => ({
   url: `https://${host}/lighthouses`,
   title: `Lighthouses at ${host}`,
-  content: 'A lighthouse is a tower with a lamp that guides ships.',
+  content: `A lighthouse is a tower with a lamp that guides ships, says ${host}.`,
 }));
 const search = await startSearchStandIn({ results });
 afterAll(() => search.close());
@@ -57,6 +57,17 @@ test('a change ends cached answers; About me reaches the model and no search; a 
   expect(JSON.stringify(search.requests)).not.toMatch(/Ouagadougou|pirate/);
   await phone.sync();
   expect(await phone.start({ kind: 'ask', text: QUESTION })).toBe(after);
+});
+
+test('a follow-up is not given what an earlier turn read on a site that is now blocked', async () => {
+  const ana = await server.signIn();
+  model.play({ reply: 'A lighthouse is a tower with a lamp that guides ships [1][2].' });
+  const { id } = await ana.ask(QUESTION);
+  await ana.patch('/me', { preferences: { block: ['spam.example'] } });
+  const calls = model.requests.length;
+  await ana.ask('Who says so?', { parentId: id });
+  expect(model.requests[calls]?.prompt).toContain('says kept.example');
+  expect(model.requests[calls]?.prompt).not.toContain('says www.spam.example');
 });
 
 test('they are in the export, in no shared page, and in no file once cleared or the account is deleted', async () => {

@@ -1,7 +1,7 @@
 import { useEntries } from '../../data';
 import { Suggestions } from '../answer/Suggestions';
 
-// A map, a table and a computed card, none of which needs a model or a network.
+// A map, a table and a computed card. Only the table needs a model.
 const questions = ['Where is Tbilisi?', 'Compare Chile and Norway', 'What is 68 °F in Celsius?'];
 
 /** Shows what the app can do, until something has been asked. */

@@ -7,6 +7,7 @@ import {
   type Answer,
   type Source,
 } from '@visual-ai-answer/contract';
+import { isAllowed, queryOf } from '../retrieve/query.ts';
 import type { SourceList } from '../retrieve/source-list.ts';
 
 export interface EarlierTurn {
@@ -49,7 +50,9 @@ function recall(turn: Answer, sources: SourceList): EarlierTurn {
   };
 }
 
-/** The thread as the user saw it, oldest first. Its sources become known to `sources`. */
-export function recallTurns(thread: Answer[], sources: SourceList): EarlierTurn[] {
-  return thread.map((turn) => recall(turn, sources));
+/** The thread as the user saw it, oldest first. Its sources become known to `sources`, a blocked one without its text. */
+export function recallTurns(thread: Answer[], sources: SourceList, blocked?: string[]): EarlierTurn[] {
+  const { sites } = queryOf('', { sites: { blocked } });
+  const usable = (source: Source) => (isAllowed(source.url, sites) ? source : { ...source, passage: '' });
+  return thread.map((turn) => recall({ ...turn, sources: turn.sources.map(usable) }, sources));
 }

@@ -37,7 +37,7 @@ export class Turn {
     this.writing = { ...writing, emit: this.help.emit };
     this.parts = parts;
     this.sources = new SourceList((sources) => this.writing.emit({ type: 'sources', sources }));
-    this.earlier = recallTurns(writing.thread, this.sources);
+    this.earlier = recallTurns(writing.thread, this.sources, writing.preferences.blockedSites);
     this.isPrivate = [...writing.thread, { request }].some(holdsOwnText);
   }
 

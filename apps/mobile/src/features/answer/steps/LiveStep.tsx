@@ -1,6 +1,6 @@
 import type { Answer } from '@visual-ai-answer/contract';
-import { View } from 'react-native';
-import { makeStyles, space, Text, textUnits } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { space, Text, textUnits } from '../../../ui';
 import { BusyDot } from './BusyDot';
 import { activityOf } from './wording';
 
@@ -8,7 +8,6 @@ export const LIVE_LINE_HEIGHT = 36;
 
 /** Stands where the first word will, so that it leaves no gap and moves nothing when it goes. */
 export function LiveStep({ answer }: { answer: Answer }) {
-  const styles = useStyles();
   const { verb, object } = activityOf(answer);
   return (
     <View role="progressbar" aria-label={[verb, object].join(' ').trim()} accessible style={styles.line}>
@@ -20,7 +19,7 @@ export function LiveStep({ answer }: { answer: Answer }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   line: {
     height: textUnits(LIVE_LINE_HEIGHT),
     flexDirection: 'row',
@@ -29,4 +28,4 @@ const useStyles = makeStyles((colors) => ({
     paddingBottom: space.sm,
   },
   words: { flex: 1 },
-}));
+});

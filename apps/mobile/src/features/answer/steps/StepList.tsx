@@ -2,8 +2,8 @@ import type { Step } from '@visual-ai-answer/contract';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { Icon, makeStyles, space, Text, textUnits } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Icon, space, Text, textUnits } from '../../../ui';
 import { BusyDot } from './BusyDot';
 import { counted, objectOf, verbOf } from './wording';
 
@@ -14,7 +14,6 @@ const marks = {
 } as const;
 
 function StepRow({ step, withVerb }: { step: Step; withVerb: boolean }) {
-  const styles = useStyles();
   const { status, label, pages } = step;
   return (
     <View role="listitem" style={styles.row}>
@@ -33,7 +32,7 @@ function StepRow({ step, withVerb }: { step: Step; withVerb: boolean }) {
 /** Steps in any state, a row each. Leave out the verbs where the labels are headings, as in a research plan. */
 export function StepList({ steps, withVerbs = true }: { steps: Step[]; withVerbs?: boolean }) {
   return (
-    <View role="list" aria-label="Steps" style={useStyles().list}>
+    <View role="list" aria-label="Steps" style={styles.list}>
       {steps.map((step) => (
         <StepRow key={step.id} step={step} withVerb={withVerbs} />
       ))}
@@ -41,9 +40,9 @@ export function StepList({ steps, withVerbs = true }: { steps: Step[]; withVerbs
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   list: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   mark: { width: 16, height: textUnits(20), alignItems: 'center', justifyContent: 'center' },
   label: { flex: 1 },
-}));
+});
