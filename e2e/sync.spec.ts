@@ -153,6 +153,51 @@ test('Saved is searched by any word, and a swipe removes with Undo', async ({ pa
   await expect(button(page, 'Remove bookmark')).toBeVisible();
 });
 
+test('a double tap removes one row, Undo brings it back, and a pull syncs', async ({ page, serve, model }) => {
+  await signIn(page, await serve({ MODEL_URL: model.url }));
+  const newer = 'Why are lighthouses striped?';
+  for (const question of [QUESTION, newer]) {
+    await askAndRead(page, question);
+    await bookmark(page);
+    await button(page, 'Back').click();
+  }
+  for (const [tab, action] of Object.entries({ History: 'Delete', Saved: 'Remove' })) {
+    await openTab(page, tab);
+    await button(page, `${action}: ${newer}`).dblclick({ delay: 80 });
+    await expect(entry(page, newer)).toBeHidden();
+    await button(page, 'Undo').click();
+    for (const question of [QUESTION, newer]) await expect(entry(page, question)).toBeVisible();
+  }
+
+  const touch = await page.context().newCDPSession(page);
+  const top = (await entry(page, newer).boundingBox())?.y ?? 0;
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 150, y: top + 20 }] });
+  for (const y of [top + 60, top + 120, top + 180]) {
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 150, y }] });
+  }
+  const spinner = page.getByRole('progressbar', { name: 'Refreshing' });
+  await expect(spinner).toBeVisible();
+  await Promise.all([
+    page.waitForRequest('**/sync'),
+    touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  ]);
+  await expect(spinner).toBeHidden();
+});
+
+test('Cancel is not offered once the account is being deleted', async ({ page, serve }) => {
+  await signIn(page, await serve());
+  const { promise: released, resolve: release } = Promise.withResolvers<undefined>();
+  await page.context().route('**/me', (route) => released.then(() => route.continue()));
+  await openTab(page, 'Settings');
+  await button(page, 'Delete account').click();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
+  await button(page, 'Delete my account').click();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Cancel')).toBeDisabled();
+  release(undefined);
+  await expect(button(page, 'Continue with email')).toBeVisible();
+});
+
 test('a link shows the answer to anyone until it is withdrawn in Settings', async ({
   page,
   newDevice,

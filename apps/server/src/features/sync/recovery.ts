@@ -18,7 +18,10 @@ export async function restoredTo(db: Database, userId: string, seen: Checkpoint)
 
 /** Takes back from a device what the server has lost. Each item then goes on the feed, whichever side won. */
 export async function recover(platform: Platform, userId: string, items: Recovered[]): Promise<void> {
-  const roomFor = (trx: Database, answer?: Answer) => hasRoom(trx, platform.config, userId, answer?.unverified);
+  if (items.length === 0) return;
+  const room = await hasRoom(platform.db, platform.config, userId);
+  const roomForUnverified = await hasRoom(platform.db, platform.config, userId, true);
+  const fits = (answer?: Answer) => (answer?.unverified ? roomForUnverified : room);
 
   async function mergeContent(trx: Database, sent: Answer): Promise<Answer> {
     const stored = await findKept(trx, userId, sent.id);
@@ -31,8 +34,8 @@ export async function recover(platform: Platform, userId: string, items: Recover
   async function recoverTurn(trx: Database, id: string, answer?: Answer): Promise<void> {
     if (!answer || (await wasErased(trx, userId, id)) || (await wasCleared(trx, userId, answer))) {
       await deleteAnswers(trx, userId, [id]);
-      if (await roomFor(trx)) await recordErased(trx, userId, [id]);
-    } else if ((await roomFor(trx, answer)) && (await insertAnswer(trx, userId, answer))) {
+      if (room) await recordErased(trx, userId, [id]);
+    } else if (fits(answer) && (await insertAnswer(trx, userId, answer))) {
       await recordAnswer(trx, userId, answer);
     }
   }
@@ -41,7 +44,7 @@ export async function recover(platform: Platform, userId: string, items: Recover
     const stored = await findBookmark(trx, userId, id);
     if (stored && stored.changed_at >= changedAt) {
       await recordChanges(trx, userId, { list: 'saved', ids: [id], deleted: !stored.snapshot });
-    } else if (await roomFor(trx, answer)) {
+    } else if (fits(answer)) {
       const author = { userId, changedAt };
       await (answer ? saveBookmark(trx, author, answer, new Date(savedAt ?? changedAt)) : markRemoved(trx, author, id));
     }
