@@ -53,7 +53,7 @@ async function intactFile(start: string, folder: string): Promise<string | undef
  */
 export async function builtFile(recipe: Recipe, onBuild?: () => void): Promise<string> {
   const { script, name, format, folder, inputs, argument = '' } = recipe;
-  const start = `${name}-${format}-${fingerprint([...inputs, argument])}`;
+  const start = `${name}-${format}-${fingerprint(inputs, argument)}`;
   const intact = await intactFile(start, folder);
   if (intact) return intact;
 

@@ -18,13 +18,16 @@ export function findPackFile(packDir: string, name: string): string | undefined 
   return [name, `${name}.gz`].map((file) => join(packDir, file)).find((path) => existsSync(path));
 }
 
-/** Changes when any of the files is added, removed, moved or written to. */
-export function fingerprint(files: (string | undefined)[]): string {
+/** Changes with `salt`, and when any of the files is added, removed or written to, but not when their folder moves. */
+export function fingerprint(files: string[], salt = ''): string {
   const states = files.map((file) => {
-    const stats = file ? statSync(file, { throwIfNoEntry: false }) : undefined;
-    return [file, stats?.size, stats?.mtimeMs];
+    const stats = statSync(file, { throwIfNoEntry: false });
+    return [basename(file), stats?.size, stats?.mtimeMs];
   });
-  return createHash('sha256').update(JSON.stringify(states)).digest('hex').slice(0, 16);
+  return createHash('sha256')
+    .update(JSON.stringify([states, salt]))
+    .digest('hex')
+    .slice(0, 16);
 }
 
 function openBytes(file: string): Readable {
