@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { attachmentSchema, type Attachment } from './attachments.ts';
 import { blockSchema, type Block } from './blocks/block.ts';
 import { failureSchema, stepSchema, type AnswerEvent, type BlockEvent } from './events.ts';
 import { noticeSchema } from './notices.ts';
 import { instant } from './primitives.ts';
-import { answerRequestSchema, type AnswerRequest } from './request.ts';
+import { answerRequestSchema, attachmentIdsOf, type AnswerRequest } from './request.ts';
 import { sourceSchema } from './source.ts';
 import { tripDaySchema, tripSchema } from './trips/plan.ts';
 
@@ -20,6 +21,8 @@ export const answerSchema = z.object({
   failure: failureSchema.optional(),
   blocks: z.array(blockSchema),
   sources: z.array(sourceSchema),
+  /** Those of its thread so far, oldest first. The request names the ones that came with it. */
+  attachments: z.array(attachmentSchema).optional(),
   notices: z.array(noticeSchema),
   suggestions: z.array(z.string()),
   trip: tripSchema.optional(),
@@ -39,7 +42,12 @@ export type Answer = z.infer<typeof answerSchema>;
 
 const TITLE_CHARS = 120;
 
-function titleOf(request: AnswerRequest): string {
+export function titleOf(request: AnswerRequest, attachments: Attachment[] = []): string {
+  const ids = attachmentIdsOf(request);
+  if (ids.length > 0 && 'text' in request && !request.text.trim()) {
+    const own = attachments.filter(({ id }) => ids.includes(id));
+    return [...new Set(own.map(({ kind, name }) => (kind === 'picture' ? 'Photo' : name)))].join(', ') || 'Attachment';
+  }
   switch (request.kind) {
     case 'ask':
       return request.text;
@@ -122,6 +130,8 @@ export function applyEvent(answer: Answer, event: AnswerEvent): Answer {
   switch (event.type) {
     case 'sources':
       return { ...answer, sources: event.sources };
+    case 'attachments':
+      return { ...answer, attachments: event.attachments, title: titleOf(answer.request, event.attachments) };
     case 'stage':
       return { ...answer, stage: event.stage, ...(event.step && { steps: withItem(answer.steps ?? [], event.step) }) };
     case 'title':

@@ -28,7 +28,13 @@ function inputsOf(request: AnswerRequest): unknown[] {
       return [normalizeQuestion(text), parentId, locale?.toLowerCase(), timeZone, ...narrowed];
     }
     case 'skill':
-      return [request.skill, request.text, request.targetLang?.toLowerCase(), request.options ?? {}];
+      return [
+        request.skill,
+        request.text,
+        request.targetLang?.toLowerCase(),
+        request.options ?? {},
+        ...(request.attachments ?? []),
+      ];
     case 'trip':
       return [request.trip];
     case 'news':

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentSchema } from './attachments.ts';
 import { blockSchema, type Block } from './blocks/block.ts';
 import { typesetSchema } from './markdown/typeset.ts';
 import { noticeSchema } from './notices.ts';
@@ -46,6 +47,7 @@ export const answerEventSchema = z.discriminatedUnion('type', [
   deltaEvent,
   removeEvent,
   z.object({ type: z.literal('sources'), sources: z.array(sourceSchema) }),
+  z.object({ type: z.literal('attachments'), attachments: z.array(attachmentSchema) }),
   z.object({ type: z.literal('stage'), stage: z.string(), step: stepSchema.optional() }),
   z.object({ type: z.literal('title'), title: z.string() }),
   noticeSchema.extend({ type: z.literal('notice') }),

@@ -1,4 +1,5 @@
 export * from './answer.ts';
+export * from './attachments.ts';
 export * from './auth.ts';
 export * from './blocks/block.ts';
 export type { TextPlace } from './blocks/define.ts';
@@ -17,10 +18,11 @@ export * from './money.ts';
 export * from './news.ts';
 export * from './notices.ts';
 export { markdownOf } from './outline/markdown.ts';
-export { outlineOf, type Outline } from './outline/outline.ts';
+export { outlineOf, ownersOutlineOf, type Outline } from './outline/outline.ts';
 export type * from './outline/part.ts';
 export { tablePart } from './outline/table-part.ts';
 export { linesOf, outlineText } from './outline/text.ts';
+export { withoutAttachments } from './outline/without-attachments.ts';
 export * from './preferences.ts';
 export * from './primitives.ts';
 export * from './privacy.ts';

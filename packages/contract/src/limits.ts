@@ -1,6 +1,10 @@
 export const limits = {
   questionChars: 2_000,
   skillChars: 8_000,
+  attachments: 5,
+  attachmentsInThread: 20,
+  attachmentBytes: 25_000_000,
+  attachmentPages: 500,
   chosenSites: 10,
   blockedSites: 200,
   townChars: 200,

@@ -8,6 +8,9 @@ export type NoticeCode =
   | 'link-unread'
   | 'needs-location'
   | 'computed'
+  // Attachments
+  | 'file-coverage'
+  | 'picture-unseen'
   // Trips
   | 'source_failed'
   // Skills

@@ -7,7 +7,7 @@ export type ThirdParty = ServerConfig['thirdParties'][number];
 /** What each kind of outside service is sent. */
 export const sentTo: Record<ThirdParty['purpose'], string> = {
   model:
-    'An AI model that writes the answers. It gets your question with its thread, or the text you give a skill, and what you wrote under About me.',
+    'An AI model that writes the answers. It gets your question with its thread, or the text you give a skill, the photos and files that you attach, and what you wrote under About me.',
   search:
     'Finds sources. It gets your question, or searches written for it, without email addresses or phone numbers. It gets a town only when you choose one for a question. The server then fetches the pages that it finds.',
 };
@@ -47,6 +47,7 @@ export function privacyNotice({
       icon: 'book-open',
       paragraphs: [
         'The server keeps the email address or phone number that you sign in with, your currency, About me and blocked sites, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
+        'Of a file that you attach, the server keeps its name and text, and of a photo also a smaller copy without its location. It is never searched for or shared, and is erased with the last answer that uses it, or after a day if you do not send it.',
         'There are no adverts and no tracking. Other users see an answer only if you share it.',
       ],
     },

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { attachmentIdSchema } from './attachments.ts';
 import { limits } from './limits.ts';
 import { siteSchema } from './preferences.ts';
-import { skillInputSchema } from './skills.ts';
+import { skillDraftSchema, skillInputSchema } from './skills.ts';
 import { tripRequestSchema } from './trips/request.ts';
 
 /** Remembers the last good value, as Intl is slow and a device sends the same one every time. */
@@ -50,25 +51,40 @@ const common = {
 const questionSchema = z
   .string()
   .trim()
-  .refine((text) => /[^\s\p{Cf}]/u.test(text), 'Type a question')
   .max(limits.questionChars, `A question can be up to ${limits.questionChars} characters long`);
 
+const attachments = z
+  .array(attachmentIdSchema)
+  .max(limits.attachments, `Attach up to ${limits.attachments} files`)
+  .optional();
+
+/** An attachment needs no words beside it. */
+const hasInput = (input: { text: string; attachments?: string[] }) =>
+  /[^\s\p{Cf}]/u.test(input.text) || Boolean(input.attachments?.length);
+
 export const answerRequestSchema = z.discriminatedUnion('kind', [
-  z.object({
-    ...common,
-    kind: z.literal('ask'),
-    text: questionSchema,
-    parentId: answerIdSchema.nullish(),
-    depth: z.enum(['quick', 'deep']).optional(),
-    /** Keeps the question to these sites. */
-    sites: z.array(siteSchema).max(limits.chosenSites, `Choose up to ${limits.chosenSites} sites`).optional(),
-    /** The town that "near me" means, once the user has agreed to name it. */
-    near: z.string().trim().min(1).max(limits.townChars).optional(),
-  }),
-  skillInputSchema.safeExtend({ ...common, kind: z.literal('skill') }),
+  z
+    .object({
+      ...common,
+      kind: z.literal('ask'),
+      text: questionSchema.default(''),
+      attachments,
+      parentId: answerIdSchema.nullish(),
+      depth: z.enum(['quick', 'deep']).optional(),
+      /** Keeps the question to these sites. */
+      sites: z.array(siteSchema).max(limits.chosenSites, `Choose up to ${limits.chosenSites} sites`).optional(),
+      /** The town that "near me" means, once the user has agreed to name it. */
+      near: z.string().trim().min(1).max(limits.townChars).optional(),
+    })
+    .refine(hasInput, { path: ['text'], error: 'Type a question' }),
+  skillInputSchema
+    .safeExtend({ ...common, kind: z.literal('skill'), text: skillDraftSchema.default(''), attachments })
+    .refine(hasInput, { path: ['text'], error: 'Enter some text' }),
   z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),
   z.object({ ...common, kind: z.literal('news'), storyId: z.string().min(1).max(100) }),
 ]);
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 export type AnswerKind = AnswerRequest['kind'];
 export type RequestOf<Kind extends AnswerKind> = Extract<AnswerRequest, { kind: Kind }>;
+
+export const attachmentIdsOf = (request: AnswerRequest) => ('attachments' in request && request.attachments) || [];

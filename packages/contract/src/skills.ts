@@ -16,10 +16,10 @@ export const skillNames = (Object.keys(skills) as [SkillName, ...SkillName[]]).s
   (a, b) => positionOf(a) - positionOf(b),
 );
 
-export const skillTextSchema = z
+export const skillDraftSchema = z
   .string()
-  .max(limits.skillChars, `The text can be up to ${limits.skillChars.toLocaleString('en')} characters long`)
-  .regex(/\S/, 'Enter some text');
+  .max(limits.skillChars, `The text can be up to ${limits.skillChars.toLocaleString('en')} characters long`);
+export const skillTextSchema = skillDraftSchema.regex(/\S/, 'Enter some text');
 
 export const skillInputSchema = z.object({
   skill: z.enum(skillNames),

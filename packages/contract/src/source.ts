@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { attachmentUrl } from './attachments.ts';
 import { webUrl } from './primitives.ts';
 
 export const sourceSchema = z.object({
   n: z.int().positive(),
   title: z.string(),
-  url: webUrl,
+  url: z.union([webUrl, attachmentUrl]),
   publisher: z.string(),
   /** The text that the model is given. */
   passage: z.string().default(''),

@@ -8,8 +8,9 @@ import { skills } from '../skills.ts';
 import type { Source } from '../source.ts';
 import type { Part } from './part.ts';
 import { tripOutline } from './trip.ts';
+import { withoutAttachments } from './without-attachments.ts';
 
-/** What may be shown to someone else: one turn, without a skill's input or a trip's origin. */
+/** What may be shown to someone else: one turn, without an attachment, a skill's input or a trip's origin. */
 export interface Outline extends Typeset {
   title: string;
   parts: Part[];
@@ -36,6 +37,15 @@ function withReadableTimes(part: Part): Part {
 }
 
 export function outlineOf(answer: Answer): Outline {
+  const shown = withoutAttachments(answer);
+  const outline = ownersOutlineOf(shown);
+  if (!answer.attachments) return outline;
+  const { notes } = ownersOutlineOf({ ...answer, notices: shown.notices });
+  return { ...outline, notes: [...notes, 'Based on an attachment, which is not shared.'] };
+}
+
+/** With all that only the answer's owner may see of their attachments. */
+export function ownersOutlineOf(answer: Answer): Outline {
   const { request, sources, status } = answer;
   const unfinished = status === 'complete' ? [] : ['This answer is incomplete.'];
   if (request.kind === 'trip') {

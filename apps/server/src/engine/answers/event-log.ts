@@ -67,13 +67,14 @@ function finalEventOf({ status, failure, expiresAt, cachedAt }: Answer): FinalEv
 
 /** A finished answer told in the fewest events. They also complete any earlier part of its stream. */
 export function retell(answer: Answer, withdrawn: string[]): AnswerEvent[] {
-  const { trip, days, suggestions, sources } = answer;
+  const { trip, days, suggestions, sources, attachments } = answer;
   const [opening] = answer.blocks;
   const placeholder = opening?.type === 'text' && ['ask', 'skill'].includes(answer.request.kind);
   return [
     ...(placeholder
       ? [{ type: 'text' as const, id: opening.id, icon: opening.icon, payload: { text: '' }, sourceRefs: [] }]
       : []),
+    ...(attachments ? [{ type: 'attachments' as const, attachments }] : []),
     ...withdrawn.map((id) => ({ type: 'remove' as const, id })),
     ...(answer.steps ?? []).map((step) => ({ type: 'stage' as const, stage: 'searching', step })),
     ...(sources.length > 0 ? [{ type: 'sources' as const, sources }] : []),

@@ -1,7 +1,8 @@
 import {
+  attachmentOf,
   citedNumbers,
   markdownOf,
-  outlineOf,
+  ownersOutlineOf,
   renumberCitations,
   skills,
   type Answer,
@@ -22,9 +23,9 @@ export interface EarlierTurn {
 function questionOf({ request, title }: Answer): string {
   switch (request.kind) {
     case 'ask':
-      return request.text;
+      return request.text || title;
     case 'skill':
-      return `${skills[request.skill].label}${request.targetLang ? ` into ${request.targetLang}` : ''}:\n\n${request.text}`;
+      return `${skills[request.skill].label}${request.targetLang ? ` into ${request.targetLang}` : ''}:\n\n${request.text || title}`;
     case 'trip': {
       const { origin, destination, startDate, days, travelers } = request.trip;
       return `Plan ${days} days in ${destination.name} from ${startDate}, for ${travelers} coming from ${origin.name}.`;
@@ -37,7 +38,7 @@ function questionOf({ request, title }: Answer): string {
 function recall(turn: Answer, sources: SourceList): EarlierTurn {
   const numbers = new Map(turn.sources.map((source) => [source.n, sources.recall(source)]));
   const renumbered = turn.sources.map((source) => ({ ...source, n: numbers.get(source.n) ?? source.n }));
-  const shown = renumberCitations(markdownOf(outlineOf(turn).parts), (n) => numbers.get(n) ?? n, turn);
+  const shown = renumberCitations(markdownOf(ownersOutlineOf(turn).parts), (n) => numbers.get(n) ?? n, turn);
   const cited = new Set([
     ...citedNumbers(shown),
     ...turn.blocks.flatMap(({ sourceRefs }) => sourceRefs.map((n) => numbers.get(n))),
@@ -46,7 +47,8 @@ function recall(turn: Answer, sources: SourceList): EarlierTurn {
     question: questionOf(turn),
     answer: shown || '…',
     cited: renumbered.filter(({ n }) => cited.has(n)),
-    uncited: renumbered.filter(({ n }) => !cited.has(n)),
+    // Each turn picks its own pages of an attachment.
+    uncited: renumbered.filter((source) => !cited.has(source.n) && !attachmentOf(source)),
   };
 }
 
