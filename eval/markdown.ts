@@ -7,7 +7,7 @@ interface Conversation {
   turns: { replies: Record<string, string> }[];
 }
 
-const wordsOf = (text: string) => text.match(/[\p{L}\p{N}]+/gu) ?? [];
+const wordsOf = (text: string): string[] => text.match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** List numbers are drawn as badges and citations as superscripts, and a formula is compared as it reads. */
 function isWhole(reply: string, blocks: Block[]): boolean {

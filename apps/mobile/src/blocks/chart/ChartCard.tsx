@@ -16,7 +16,8 @@ type Table = PartOf<'table'>;
 function Legend({ chart, names, corner }: Plot & Pick<Table, 'corner'>) {
   const colorOf = useSeriesColor();
   const unit = chart.kind === 'line' && chart.unit && !names[0]?.includes(chart.unit) ? chart.unit : undefined;
-  const caption = [names.length === 1 && names[0], unit, corner && plainInline(corner)].filter(Boolean).join(' · ');
+  const measure = [names.length === 1 && names[0], unit].filter(Boolean).join(', ');
+  const caption = [measure, corner && plainInline(corner)].filter(Boolean).join(' · ');
   return (
     <View style={styles.wrapped}>
       {names.length > 1 &&
@@ -92,7 +93,7 @@ export function ChartCard({ chart, name, ...table }: Table & { chart: Chart; nam
         </View>
       )}
       <View style={styles.footer}>
-        <Text variant="caption" color="muted" style={styles.shrinks}>
+        <Text variant="caption" color="muted" style={styles.hint}>
           {asTable ? '' : hintFor(plot, table)}
         </Text>
         <Touchable onPress={() => setAsTable(!asTable)} style={styles.switch}>
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },
+  hint: { flexShrink: 1, paddingVertical: 10 },
   footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingStart: space.lg },
   switch: { justifyContent: 'center', paddingStart: space.sm, paddingEnd: space.lg },
 });

@@ -2,7 +2,9 @@ import { plainInline, type Chart, type Claim, type PartOf } from '@visual-ai-ans
 
 /** A chart with its table's words made plain. */
 export function plotOf({ columns, rows }: PartOf<'table'>, chart: Chart, claims: Claim[] = []) {
-  const unsourced = new Set(claims.filter(({ support }) => support.length === 0).map(({ text }) => text));
+  const unsourced = new Set(
+    claims.filter(({ unfound, conflict }) => unfound?.length || conflict).map(({ text }) => text),
+  );
   const names = chart.series.map(({ column }) => plainInline(columns[column] ?? ''));
   return {
     chart,

@@ -4,13 +4,17 @@ type Table = Pick<PartOf<'table'>, 'corner' | 'columns' | 'rows'>;
 
 const CHAR_WIDTH = 8.6;
 /** A cell of more lines than this is easier to read across the whole card. */
-const MOST_LINES = 4;
+const MOST_LINES = 3;
 /** A cell of no more characters than this stays on one line. */
-const SHORT_CHARS = 9;
+const SHORT_CHARS = 10;
 const WIDEST_CHARS = 22;
 
-/** Markup and citations aside, which come and go with the check. An East Asian character is as wide as two. */
-const shapeOf = (text: string) => text.replace(/ ?\[\d+\]|[*`]|\\[a-z]*/g, '').replace(/[\u2e80-\ud7ff]/g, 'x ');
+/** Without its markup. A citation or an East Asian character is as wide as two letters. */
+const shapeOf = (text: string) =>
+  text
+    .replace(/ ?\[\d+\]/g, 'xx')
+    .replace(/[*`]|\\[a-z]*/g, '')
+    .replace(/[\u2e80-\ud7ff]/g, 'x ');
 
 function leastChars(text: string): number {
   const shape = shapeOf(text);
@@ -39,5 +43,6 @@ export const columnWidths = (table: Table, textScale: number) => widthsBy(leastC
 export function isBetterStacked(table: Table, room: number, textScale: number): boolean {
   const rows = table.rows.slice(0, 1);
   const isWordy = rows[0]?.cells.some(({ text }) => shapeOf(text).length > 2 * SHORT_CHARS) ?? false;
-  return isWordy && sum(columnWidths({ ...table, rows }, textScale)) > room;
+  const wantedChars = (text: string) => Math.max(leastChars(text), shapeOf(text).length / MOST_LINES);
+  return isWordy && sum(widthsBy(wantedChars, { ...table, rows }, textScale)) > room;
 }

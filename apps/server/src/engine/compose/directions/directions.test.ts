@@ -50,7 +50,7 @@ describe('a direction that needs data', () => {
   const only = (follow: Direction['follow']): Directions => ({ named: { data: { follow } } });
 
   it('keeps its place while the words go on, and shows while the model is silent', async () => {
-    const [data, silence] = [Promise.withResolvers<Content>(), Promise.withResolvers<void>()];
+    const [data, silence] = [Promise.withResolvers<Content>(), Promise.withResolvers<undefined>()];
     async function* reply() {
       yield 'One.\n## Facts\n::data[x]\nTwo.\n\n';
       await silence.promise;
@@ -60,7 +60,7 @@ describe('a direction that needs data', () => {
     for await (const event of markdownBlocks(reply(), { directions, composition: testComposition() })) {
       events.push(event);
       if (event.type === 'text' && event.payload.text === 'Two.') data.resolve(facts('x'));
-      if (event.type === 'facts') silence.resolve();
+      if (event.type === 'facts') silence.resolve(undefined);
     }
     expect(shownBlocks(events).map(({ type, title }) => title ?? type)).toEqual(['text', 'Facts', 'facts', 'text']);
   });

@@ -373,6 +373,9 @@ th[scope='row'] {
   color: var(--muted);
   font-weight: 400;
 }
+td:has(.bar) {
+  white-space: nowrap;
+}
 .bar {
   display: block;
   width: 100%;
