@@ -75,8 +75,8 @@ describe('a cited sentence', () => {
   });
 
   test('opens the words that bear it out', async () => {
-    const { support } = await verdictOn('A storm closed the mast in **1974** [1].', mast);
-    expect(mast.slice(...support[0].marks[0])).toBe('A storm closed it in 1974.');
+    const { support } = await verdictOn('A storm closed the mast in **1974** [1].', mast, { title: 'Varn Mast' });
+    expect(support[0].marks.map((mark) => mast.slice(...mark))).toEqual(['A storm closed it in 1974.']);
     expect(support[0].found).toEqual(['figures', 'wording']);
   });
 

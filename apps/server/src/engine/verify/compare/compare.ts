@@ -1,7 +1,7 @@
 import type { Support } from '@visual-ai-answer/contract';
 import type { Assertion } from './assertion.ts';
 import { detailsOf } from './details.ts';
-import { closestTo, overlapOf, type Evidence } from './overlap.ts';
+import { closestTo, countIn, overlapOf, type Evidence } from './overlap.ts';
 import { placeAll, type Placing } from './placing.ts';
 import { isReversedBy } from './reversal.ts';
 import type { Sentence } from './sentence.ts';
@@ -56,13 +56,19 @@ export function compare(claim: Assertion, whole: Evidence, given: Given): Compar
       detail.placesIn(whole.heading).length > 0);
   const overlap = overlapOf(claim, evidence, placed.filter(isNews).length + workedOut.length);
   const holders = placed.flatMap(({ detail, sentence }) => ((detail.figure ?? claim.isBare) && sentence) || []);
+  // A sentence that only names the subject shows a reader nothing.
+  const beyondSubject = claim.wording.difference(whole.heading.terms);
+  const telling = [
+    ...overlap.sentences.filter((each) => !claim.isBare && countIn(beyondSubject, each) > 0),
+    ...holders,
+  ];
   const [closest] = overlap.sentences;
   const found = new Set<Support['found'][number]>(placed.map(({ detail }) => detail.kind));
   if (workedOut.length > 0) found.add('calculation');
   if (!claim.isBare) found.add('wording');
   return {
     share: overlap.share,
-    sentences: [...new Set(claim.isBare && holders.length > 0 ? holders : [...overlap.sentences, ...holders])],
+    sentences: telling.length > 0 ? [...new Set(telling)] : overlap.sentences,
     found: [...found],
     faults,
     takesForGranted: unplaced.length > faults.length + workedOut.length,
