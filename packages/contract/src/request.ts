@@ -77,8 +77,14 @@ export const answerRequestSchema = z.discriminatedUnion('kind', [
       near: z.string().trim().min(1).max(limits.townChars).optional(),
     })
     .refine(hasInput, { path: ['text'], error: 'Type a question' }),
-  skillInputSchema
-    .safeExtend({ ...common, kind: z.literal('skill'), text: skillDraftSchema.default(''), attachments })
+  z
+    .object({
+      ...skillInputSchema.shape,
+      ...common,
+      kind: z.literal('skill'),
+      text: skillDraftSchema.default(''),
+      attachments,
+    })
     .refine(hasInput, { path: ['text'], error: 'Enter some text' }),
   z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),
   z.object({ ...common, kind: z.literal('news'), storyId: z.string().min(1).max(100) }),
