@@ -1,3 +1,4 @@
+import { plainText } from '../apps/server/src/base/language/html.ts';
 import { words } from '../apps/server/src/base/language/words.ts';
 import { percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import { startAsking } from './support/asking.ts';
@@ -15,8 +16,8 @@ interface Conversation {
 
 const OPENING_WORDS = 12;
 
-/** Punctuation and Markdown may be written anew, so words are compared. */
-const wordsOf = (text: string, most?: number) => words(text).slice(0, most).join(' ');
+/** Punctuation, HTML entities and Markdown may be written anew, so words are compared. */
+const wordsOf = (text: string, most?: number) => words(plainText(text)).slice(0, most).join(' ');
 /** The check adds citations, and a list may be numbered anew. */
 const withoutNumbering = (markdown: string) => markdown.replace(/^\s*\d+[.)] |\[\d+\]/gm, ' ');
 
@@ -50,7 +51,7 @@ export async function run(options: RunOptions): Promise<Figure[]> {
         reply: ({ toolResults }) =>
           search.requests.length > searches || toolResults.length > 0 ? reply : { toolCalls },
       });
-      const answered = await user.ask(question, { parentId: last?.id });
+      const answered = await user.ask(question, { parentId: last?.id, refresh: true });
 
       const prompts = model.requests.splice(0);
       const [first, final] = [
