@@ -134,6 +134,21 @@ test.each([
   ).toEqual(cited);
 });
 
+test.each([
+  'The ferry fare was $14 in 2009, $19 in 2012, $23 in 2015, $27 in 2018, $31 in 2021 and $36 in 2024.',
+  'The ferry fare was $14 in 2009. In 2018 it stood at $27, and in 2021 at $31. By 2024 it had reached $36.',
+  'Year | Ferry fare\n2009 | $14\n2018 | $27\n2021 | $31\n2024 | $36',
+])('each cell of a series is found by its year: %s', async (series) => {
+  for (const [year, fare] of Object.entries({ 2009: 14, 2018: 27, 2021: 31, 2024: 36 })) {
+    expect(await citedFor(`$${fare} [1]`, series, { about: `${year}, Ferry fare` })).toEqual([1]);
+    expect(await citedFor(`The ferry fare was $${fare} in ${year} [1].`, series, { title: 'Ferry fares' })).toEqual([
+      1,
+    ]);
+  }
+  expect(await citedFor('The ferry fare was $36 in 2018 [1].', series, { title: 'Ferry fares' })).toEqual([]);
+  expect(await citedFor('$36 [1]', series, { about: '2018, Ferry fare' })).toEqual([]);
+});
+
 describe('a sentence without a citation', () => {
   test('gets one only where a source says nearly all of it', async () => {
     expect(await citedFor('A storm closed it in 1974.', mast)).toEqual([1]);

@@ -1,4 +1,5 @@
 import { isStopWordIn } from '../../../base/language/stop-words.ts';
+import { words as plainWords } from '../../../base/language/words.ts';
 import { isWithin, Sentence, termsOf, type Extent } from './sentence.ts';
 
 /** With no figure or name, this many words are still only a phrase. */
@@ -18,6 +19,8 @@ export class Assertion extends Sentence {
   readonly asked: Set<string>;
   /** Its terms but for those of its figures, which are compared by value. */
   readonly wording: Set<string>;
+  /** For a cell, the numbers in its row's and column's labels, such as a year. */
+  readonly labelNumbers?: string[];
   /** It says nothing by itself, as "Kentucky" or "About 4 h". */
   readonly isBare: boolean;
 
@@ -33,6 +36,7 @@ export class Assertion extends Sentence {
     const unnamed = words.filter((word) => !this.names.some((name) => isWithin(word, name)));
     this.wording = new Set(words.flatMap(({ term }) => term ?? []));
     this.about = topicOf(new Sentence(about, language)).difference(this.terms);
+    if (about && about !== question) this.labelNumbers = plainWords(about).filter((word) => /^\d/.test(word));
     this.asked = new Set(termsOf(question));
     this.isBare = unnamed.length <= (this.names.length + this.figures.length > 0 ? 0 : PHRASE_WORDS);
   }

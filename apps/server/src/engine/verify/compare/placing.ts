@@ -3,7 +3,7 @@ import type { Assertion } from './assertion.ts';
 import type { Detail } from './details.ts';
 import { best, countIn, type Evidence } from './overlap.ts';
 import { isWithin, type Extent, type Sentence } from './sentence.ts';
-import { likeness, shareNeighbour, surroundingsOf, type Surroundings } from './surroundings.ts';
+import { hasNearer, likeness, shareNeighbour, surroundingsOf, type Surroundings } from './surroundings.ts';
 
 interface Place extends Extent {
   sentence: Sentence;
@@ -32,16 +32,20 @@ const BARE_TOPIC_SHARE = 0.8;
 
 const pointsBack = /\b(?:s?he|it|they|his|her|its|their)\b/i;
 
+const askedBy = ({ about, labelNumbers = [] }: Assertion) => [...about, ...labelNumbers];
+
 /** A bare answer is surrounded by its question. */
 function contextOf(detail: Detail, claim: Assertion): Surroundings {
   const sides = surroundingsOf(detail, claim);
-  if (claim.isBare) for (const { weights } of sides) for (const term of claim.about) weights.set(term, ASKED_WEIGHT);
+  if (claim.isBare) for (const { weights } of sides) for (const term of askedBy(claim)) weights.set(term, ASKED_WEIGHT);
   return sides;
 }
 
 /** Whether a sentence that has the detail speaks of what the rest of the claim does, beyond the sources' subject. */
 function isOnTopic(detail: Detail, places: Place[], claim: Assertion, { sentences, heading }: Evidence): boolean {
   if (!claim.isBare && !detail.figure) return true;
+  const hasLabel = ({ sentence }: Place) => sentence.words.some(({ plain }) => claim.labelNumbers?.includes(plain));
+  if (claim.isBare && places.some(hasLabel)) return true;
   const rest = claim.words.flatMap((word) => (isWithin(word, detail) ? [] : (word.term ?? [])));
   const topic = claim.wording
     .intersection(new Set(rest))
@@ -59,6 +63,23 @@ function isOnTopic(detail: Detail, places: Place[], claim: Assertion, { sentence
   const isClose = (place: Place) =>
     shareNeighbour(topic, surroundingsOf(detail, claim), surroundingsOf(place, place.sentence));
   return topic.size === 0 || held > Math.min(1.5, topic.size / 2) || places.some(isClose);
+}
+
+/**
+ * A series names its measure once, beside its first figure: "The fare was $14 in 2009 and $36 in 2024". That figure is no
+ * rival of one that stands nearer to a label of the cell, or to the word or year right beside the claim's figure.
+ */
+function isSetApart(detail: Detail, claim: Assertion, own: Place, rival: Place): boolean {
+  const isCell = claim.isBare && claim.labelNumbers;
+  if (!isCell && !detail.figure) return false;
+  const adjacent = surroundingsOf(detail, claim)
+    .flatMap(({ weights }) => [...weights.keys()].filter((key) => weights.get(key) === 1))
+    .filter((key) => own.sentence === rival.sentence || /^\d/.test(key));
+  return hasNearer(
+    isCell ? askedBy(claim) : adjacent,
+    surroundingsOf(own, own.sentence),
+    surroundingsOf(rival, rival.sentence),
+  );
 }
 
 /** Finds each of a claim's details in the evidence, and tells whether it is said there of the same thing. */
@@ -81,10 +102,12 @@ export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence
           other.places.some((place) => place.sentence === like.sentence && isWithin(place, like)) &&
           (other.detail === detail || !figure || other.fitOf(like) >= fitOf(like) * 0.6),
       );
-    const rivals = everywhere(detail.likesIn).filter((like) => !isSpokenFor(like));
     const isLike = ({ sentence, start }: Place) =>
       !figure || sentence.figures.some((stated) => stated.start === start && sameKind(figure, stated));
     const own = best(places, fitOf);
+    const rivals = everywhere(detail.likesIn).filter(
+      (like) => !isSpokenFor(like) && !(own.item && isSetApart(detail, claim, own.item, like)),
+    );
     const { item: rival, score: fit } = best(rivals, (like) => fitOf(like) * (isLike(like) ? 1 : UNLIKE));
     // Any sentence may speak of what the title names without naming it.
     const mayBeImplied = !claim.isBare || places.length === 0 || pointsBack.test(sentences[0]?.text ?? '');

@@ -90,3 +90,9 @@ export function shareNeighbour(terms: Set<string>, one: Surroundings, other: Sur
   const isNear = (term: string, side?: Side) => (side?.weights.get(term) ?? 0) > 0.5;
   return terms.values().some((term) => one.some((side, at) => isNear(term, side) && isNear(term, other[at])));
 }
+
+/** Whether one of these terms or numbers stands nearer to the first place than to the second. */
+export function hasNearer(keys: string[], one: Surroundings, other: Surroundings): boolean {
+  const nearness = (key: string, sides: Surroundings) => Math.max(...sides.map(({ weights }) => weights.get(key) ?? 0));
+  return keys.some((key) => nearness(key, one) > nearness(key, other));
+}
