@@ -14,26 +14,30 @@ const EVIDENCE_CHARS = 5500;
 /** What plain BM25 finds on the whole sets, offering five passages to every question. */
 const targets = { 'NQ-open': 26.9, WebQuestions: 39.8 };
 
-async function isAnswered({ question, answers }: Sample, library: Library): Promise<boolean> {
+/** The documents whose passage has the answer. */
+async function answering({ question, answers }: Sample, library: Library) {
   const documents = await library.search(question);
   const results = documents.map((document) => ({ document, chunks: chunksOf(document), weight: 1 }));
   const passages = pickPassages(results, [question], EVIDENCE_CHARS);
-  return documents.some(({ title }, at) => holdsAnswer(`${title} ${passages[at]}`, answers));
+  return documents.filter(({ title }, at) => holdsAnswer(`${title} ${passages[at]}`, answers));
 }
 
 async function recall(set: keyof typeof targets, library: Library, options: RunOptions): Promise<Figure[]> {
-  const outcomes = { tuning: [] as boolean[], reported: [] as boolean[] };
-  for (const half of ['tuning', 'reported'] as const) {
-    for (const sample of questionSets(options)[set][half].slice(0, options.size))
-      outcomes[half].push(await isAnswered(sample, library));
-  }
-  const rows = { all: [...outcomes.tuning, ...outcomes.reported], 'held-out': outcomes.reported };
-  return Object.entries(rows).map(([which, answered]) => ({
-    name: `${set}: answer in the five passages (${which} ${answered.length})`,
-    value: percentOf(answered, Boolean),
-    unit: '%',
-    ...(which === 'all' && { target: targets[set], atLeast: true }),
-  }));
+  const { tuning, reported } = questionSets(options)[set];
+  const hits = [];
+  for (const sample of [...reported, ...tuning].slice(0, options.size)) hits.push(await answering(sample, library));
+  const given = percentOf(hits, ({ length }) => length > 0);
+  const shown = percentOf(hits, (documents) => documents.some(({ isDoubtful }) => !isDoubtful));
+  return [
+    {
+      name: `${set}: answer in the five passages (${hits.length})`,
+      value: given,
+      unit: '%',
+      target: targets[set],
+      atLeast: true,
+    },
+    { name: `${set}: answer in those that are clearly on topic`, value: shown, unit: '%' },
+  ];
 }
 
 /** The questions are model-written, and those above the blank line were used for tuning. */
@@ -41,8 +45,8 @@ async function restraint(library: Library): Promise<Figure> {
   const lines = readFileSync(join(import.meta.dirname, 'library/everyday-questions.txt'), 'utf8');
   const [, heldOut = ''] = lines.trim().split('\n\n');
   const found = await Promise.all(heldOut.split('\n').map((text) => library.search(text)));
-  const name = `Everyday questions that get nothing (held-out ${found.length})`;
-  return { name, value: percentOf(found, ({ length }) => length === 0), unit: '%' };
+  const name = `Everyday questions that get no source card (held-out ${found.length})`;
+  return { name, value: percentOf(found, (documents) => documents.every(({ isDoubtful }) => isDoubtful)), unit: '%' };
 }
 
 export async function run(options: RunOptions): Promise<Figure[]> {

@@ -37,6 +37,8 @@ export interface Document {
   isExcerpt?: boolean;
   /** For a file with pages: where in `text` each of them starts. */
   pageStarts?: number[];
+  /** It shares words with the question, and may still be about something else. Only a model's citation makes it a source. */
+  isDoubtful?: boolean;
   pictures?: PagePicture[];
   items?: PageItem[];
   /** Set when it is about a place. */

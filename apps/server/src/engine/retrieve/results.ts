@@ -62,20 +62,22 @@ export class Results {
   }
 
   /** Takes in what the providers have delivered since the last call, as far as there is room: the web's first. */
-  admit(inquiry: Pick<Inquiry, 'listsFrom'>): void {
+  admit(inquiry: Pick<Inquiry, 'listsFrom'>, withDoubtful = false): void {
     const web = mergeLists(inquiry.listsFrom('web'));
     const most = Math.min(this.#room, RESULTS_PER_QUERY + (this.#queries.length - 1) * RESULTS_PER_FURTHER_QUERY);
     const best = this.#freshnessOf(web).newFirst(web, (found) => found);
     for (const found of web) if (best.indexOf(found) < most) this.#add({ found, isFromWeb: true });
 
+    const libraryIsAlone = web.length === 0 && inquiry.listsFrom('reference').flat().length === 0;
+    const isWanted = (found: Document) =>
+      found.isDoubtful ? withDoubtful && libraryIsAlone : web.length === 0 || found.story || this.#isNamed(found);
     const mostOthers = web.length > 0 ? OTHERS.besideWeb : OTHERS.alone * this.#queries.length;
     let others = [...this.#entries.values()].filter(({ isFromWeb }) => !isFromWeb).length;
     for (const found of mergeLists([...inquiry.listsFrom('reference'), ...inquiry.listsFrom('local')])) {
       const { wiki, point, story, licence } = found;
       const same = this.#entries.get(pageKey(found));
       if (same) same.found = { wiki, point, story, licence, ...same.found };
-      else if ((web.length === 0 || story || this.#isNamed(found)) && others++ < mostOthers)
-        this.#add({ found, isFromWeb: false });
+      else if (isWanted(found) && others++ < mostOthers) this.#add({ found, isFromWeb: false });
     }
   }
 

@@ -23,6 +23,8 @@ export interface Search {
   maxPages: number;
   /** Pages are worth a few seconds' wait, as in deep research. Otherwise the first word matters more. */
   patient?: boolean;
+  /** Where only the library has anything, its doubtful matches are among the findings too. */
+  withDoubtful?: boolean;
   signal: AbortSignal;
   /** Called as soon as there are results, before their pages are read. Each of them will be among the findings. */
   onFound?: (documents: Document[]) => void;
@@ -97,7 +99,7 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
       const loads = results.load(maxPages, (url) => pages.result(url, maxAgeMs));
       await waitForPages(loads, found, search, startedAt);
 
-      results.admit(inquiry);
+      results.admit(inquiry, search.withDoubtful);
       const findings = await results.findings(readers);
       return { findings, failed: [...inquiry.failed], aboutNow: results.aboutNow, pagesFetched: loads.length };
     } finally {

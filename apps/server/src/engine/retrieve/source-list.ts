@@ -112,7 +112,7 @@ export class SourceList {
       entry.document = document;
       entry.loading = loading?.then((whole) => (entry.document = whole));
     }
-    this.#listed.add(entry);
+    if (!document.isDoubtful) this.#listed.add(entry);
     return entry;
   }
 

@@ -23,7 +23,9 @@ Lighthouses of the North, 1988.`,
 const [bare, packed] = await Promise.all([libraryWith(), libraryWith([tower])]);
 afterAll(() => Promise.all([bare.close(), packed.close()]));
 
-const titlesFor = async (query, { library } = bare) => (await library.search(query)).map(({ title }) => title);
+const onTopic = async (query, { library } = bare) =>
+  (await library.search(query)).filter(({ isDoubtful }) => !isDoubtful);
+const titlesFor = async (query, held = bare) => (await onTopic(query, held)).map(({ title }) => title);
 const article = (title, text, more = {}) => {
   return { title, text, url: `https://wiki.example/${title}`, publisher: 'Wikipedia', date: '2027-01-01', ...more };
 };
@@ -65,7 +67,7 @@ describe('with no pack', () => {
 });
 
 test('WordNet is left out where a table says as much', async () => {
-  expect((await bare.library.search('Eiffel Tower')).map(({ publisher }) => publisher)).toEqual([guidePublisher]);
+  expect((await onTopic('Eiffel Tower')).map(({ publisher }) => publisher)).toEqual([guidePublisher]);
 });
 
 describe('a pack', () => {

@@ -40,16 +40,15 @@ function withWordNetAsLastResort(sections: ReturnType<typeof bestSections>) {
   return sections.filter(({ publisher, match }) => publisher !== WORDNET || isNeeded(match));
 }
 
-/** The entries on the query's topic, best first, each with its introduction and its best sections. */
+/** The entries on the query's topic, best first, and then the best doubtful ones, each with its introduction and its best sections. */
 export function searchLibrary(indexes: Indexes, query: string): Entry[] {
   const all = [...indexes.articles, indexes.tables];
   const [words, sectionCount] = [wordsOf(query, all), sectionCountOf(all)];
-  const sections = all
-    .flatMap((index) => bestSections(index, words))
-    .filter((section) => isOnTopic(section, words, sectionCount))
-    .sort((a, b) => b.score - a.score);
+  const sections = all.flatMap((index) => bestSections(index, words)).sort((a, b) => b.score - a.score);
+  const onTopic = withWordNetAsLastResort(sections.filter((section) => isOnTopic(section, words, sectionCount)));
+  const doubtful = sections.filter((section) => section.index !== indexes.tables && !onTopic.includes(section));
 
-  const byEntry = [...Map.groupBy(withWordNetAsLastResort(sections), ({ url }) => url).values()];
+  const byEntry = [...Map.groupBy([...onTopic, ...doubtful], ({ url }) => url).values()];
   return byEntry.slice(0, MOST_ENTRIES).flatMap((copies) => {
     const [newest] = copies.toSorted((a, b) => all.indexOf(a.index) - all.indexOf(b.index));
     if (!newest) return [];
@@ -57,6 +56,7 @@ export function searchLibrary(indexes: Indexes, query: string): Entry[] {
     const entry = newest.index.excerpt(newest.entry, texts.slice(0, SECTIONS_PER_ENTRY));
     const [title] = entry.titles ?? [];
     const point = entry.point ?? (title && entry.wiki ? byTitle(indexes, title).point : undefined);
-    return { ...entry, point, snippet: splitSentences(shorten(entry.text, SNIPPET_CHARS))[0] };
+    const isDoubtful = copies.every((section) => doubtful.includes(section));
+    return { ...entry, point, isDoubtful, snippet: splitSentences(shorten(entry.text, SNIPPET_CHARS))[0] };
   });
 }
