@@ -1,32 +1,56 @@
 import type { Answer } from '../answer.ts';
 import { formatMoney } from '../money.ts';
-import { priceTrip, type TripRequest } from '../trips/index.ts';
+import {
+  counted,
+  partyInWords,
+  priceTrip,
+  shortName,
+  tripName,
+  type Stop,
+  type Trip,
+  type TripDay,
+  type TripRequest,
+} from '../trips/index.ts';
 import type { Part } from './part.ts';
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function dateName(date: string): string {
   const options = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
   return new Date(date).toLocaleDateString('en-GB', options);
 }
 
-/** The days at the destination. The journey, its price and the trip's warnings would tell where the traveller lives. */
-export function tripOutline(request: TripRequest, answer: Answer): { title: string; parts: Part[]; notes: string[] } {
-  const { trip, days = [], createdAt } = answer;
-  const title = `${request.destination.name}: ${counted(request.days, 'day')}`;
+/** Without what tells where the traveller lives or sleeps, or what they have booked. */
+function publicDays({ route = [] }: Trip, days: TripDay[]): TripDay[] {
+  function shown(stop: Stop): Stop[] {
+    if (stop.appointment || (stop.kind === 'transfer' && (!stop.onward || stop.booked))) return [];
+    const base = route[stop.stay ?? 0];
+    if (stop.kind !== 'lodging' || !base?.asked.hotel) return [stop];
+    return [{ ...stop, title: `At the stay in ${shortName(base.place)}`, note: '' }];
+  }
+  return days.map((day) => ({ ...day, stops: day.stops.flatMap(shown) })).filter(({ stops }) => stops.length > 0);
+}
+
+/** The plan as anyone may see it, or all of it for its `owner`, who asks questions about it. */
+export function tripOutline(
+  request: TripRequest,
+  { trip, days = [], createdAt }: Answer,
+  reader: 'anyone' | 'owner' = 'anyone',
+): { title: string; parts: Part[]; notes: string[] } {
+  const title = `${request.stays ? tripName(request) : request.destination.name}: ${counted(request.days, 'day')}`;
   if (!trip) return { title, parts: [], notes: [] };
 
-  const stay = days
-    .filter((day) => day.kind !== 'travel')
-    .map((day) => ({ ...day, stops: day.stops.filter((stop) => !stop.transfer) }));
-  const prices = priceTrip(trip, stay, trip.currency, new Date(createdAt));
+  const isOwner = reader === 'owner';
+  const shown = isOwner ? days : publicDays(trip, days);
+  const prices = priceTrip(trip, shown, trip.currency, new Date(createdAt));
   const about = (amount = 0) => (amount > 0 ? `≈ ${formatMoney(amount, prices.currency)}` : undefined);
+  const bases = (trip.route ?? []).map(({ place, nights }) => `${shortName(place)}, ${counted(nights, 'night')}`);
 
   const facts = [
     { label: 'Starts', value: dateName(trip.startDate) },
-    { label: `For ${counted(trip.travelers, 'traveler')}`, value: about(prices.total) ?? 'Free' },
+    ...(bases.length > 1 ? [{ label: 'Route', value: bases.join(' → ') }] : []),
+    { label: `For ${partyInWords(trip)}`, value: about(prices.total) ?? 'Free' },
+    ...(isOwner && prices.budget ? [{ label: 'Budget', value: formatMoney(prices.budget, prices.currency) }] : []),
   ];
-  const dayParts = stay.flatMap((day, index): Part[] => [
+  const dayParts = shown.flatMap((day, index): Part[] => [
     {
       type: 'heading',
       text: `Day ${day.index + 1}: ${day.title}`,
@@ -42,11 +66,12 @@ export function tripOutline(request: TripRequest, answer: Answer): { title: stri
         aside: about(prices.convert(stop.priceBase ?? 0)),
       })),
     },
-    { type: 'tips', tips: day.tips },
+    { type: 'tips', tips: isOwner ? [...day.warnings, ...day.tips] : day.tips },
   ]);
+  const remarks: Part[] = isOwner ? [{ type: 'tips', tips: [...trip.warnings, ...trip.priceNotes] }] : [];
   return {
     title,
-    parts: [{ type: 'facts', facts }, ...dayParts],
+    parts: [{ type: 'facts', facts }, ...remarks, ...dayParts],
     notes: ['Prices are estimates for the whole party, without the journey there and back. Times are local.'],
   };
 }

@@ -5,3 +5,4 @@ export * from './plan.ts';
 export * from './prices.ts';
 export * from './request.ts';
 export * from './rules.ts';
+export * from './words.ts';

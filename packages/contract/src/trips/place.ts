@@ -23,6 +23,13 @@ export function shortName(place: Pick<Place, 'name'>): string {
   return place.name.split(',')[0]?.trim() || place.name;
 }
 
+const SAME_SIGHT_KM = 2;
+
+/** Many towns have a cathedral or an old town, so a name alone does not tell. */
+export function isSamePlace(a: Point & { name: string }, b: Point & { name: string }): boolean {
+  return a.name === b.name && distanceKm(a, b) < SAME_SIGHT_KM;
+}
+
 const EARTH_RADIUS_KM = 6371;
 const RADIANS = Math.PI / 180;
 

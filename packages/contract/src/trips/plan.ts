@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { forecastDaySchema } from '../forecast.ts';
 import { ratesSchema } from '../money.ts';
-import { currencyCode, photoSchema } from '../primitives.ts';
+import { currencyCode, instant, photoSchema } from '../primitives.ts';
+import { sourceSchema } from '../source.ts';
 import { clockTime, dateAfter, instantOf, weekdays } from './clock.ts';
 import { placeSchema } from './place.ts';
-import { tripRequestSchema } from './request.ts';
+import { comforts, staySchema, tripFields } from './request.ts';
 
 export const sightCategories = [
   ...(['museum', 'gallery', 'landmark', 'palace', 'castle', 'worship', 'ruins', 'park', 'garden'] as const),
@@ -39,10 +40,13 @@ const sightSchema = z.object({
 
 const transferSchema = z.object({
   mode: z.enum(['walk', 'road', 'rail', 'ferry', 'air']),
+  /** By road, for a party without a car. */
+  isBus: z.boolean().optional(),
   from: placeSchema,
   to: placeSchema,
 });
-export type JourneyMode = z.infer<typeof transferSchema>['mode'];
+export type Transfer = z.infer<typeof transferSchema>;
+export type JourneyMode = Transfer['mode'];
 
 const stopSchema = z.object({
   /** Unique in its trip, and the same after an edit. */
@@ -69,11 +73,25 @@ const stopSchema = z.object({
       perPersonBase: z.number().optional(),
       /** Covered by the ticket of another stop. */
       included: z.boolean().optional(),
+      /** The traveller has paid for it already. */
+      paid: z.boolean().optional(),
+      /** What is paid on the spot, where that is not in the trip's base currency. */
+      local: z.object({ amount: z.number(), currency: currencyCode }).optional(),
     })
     .optional(),
   sight: sightSchema.optional(),
-  /** Only on the journey there and back. These are the only stops that tell where the traveller lives. */
+  /** A journey. Those there and back are the only stops that tell where the traveller lives. */
   transfer: transferSchema.optional(),
+  /** Part of a journey from one base to the next. */
+  onward: z.boolean().optional(),
+  /** Part of a journey whose time the traveller gave. */
+  booked: z.boolean().optional(),
+  /** One of the traveller's own. Its `kind` is `sight`, and it has no `sight`. */
+  appointment: z.boolean().optional(),
+  /** The base of the trip's `route` that it belongs to. */
+  stay: z.int().optional(),
+  /** The answer's sources that tell of this sight. */
+  sourceRefs: z.array(z.int()).optional(),
 });
 export type Stop = z.infer<typeof stopSchema>;
 
@@ -101,11 +119,32 @@ export const tripDaySchema = z.object({
 });
 export type TripDay = z.infer<typeof tripDaySchema>;
 
-export const tripSchema = tripRequestSchema.extend({
+const baseSchema = z.object({
+  place: placeSchema,
+  /** The request's stay, or the one that was proposed. */
+  asked: staySchema,
+  /** The district to sleep in. */
+  area: z.string(),
+  nights: z.int(),
+  firstDay: z.int(),
+  lastDay: z.int(),
+  /** The journey on to the next base, or home. */
+  leaves: transferSchema.pick({ mode: true, isBus: true }).extend({ minutes: z.int() }).optional(),
+});
+export type TripBase = z.infer<typeof baseSchema>;
+
+const conflictSchema = z.object({
+  /** The field of the request that the plan does not keep. */
+  about: z.string() as z.ZodType<keyof z.infer<typeof tripFields> | 'hotel' | 'nights'>,
+  message: z.string(),
+});
+export type Conflict = z.infer<typeof conflictSchema>;
+
+const plannedTripSchema = tripFields.extend({
   id: z.string(),
   answerId: z.string(),
   state: z.enum(['building', 'ready', 'failed']),
-  /** The destination's. */
+  /** The first base's. */
   timeZone: z.string(),
   baseCurrency: currencyCode,
   /** The sum of every stop's `priceBase`. */
@@ -114,7 +153,26 @@ export const tripSchema = tripRequestSchema.extend({
   rates: ratesSchema,
   /** Sentences on what the prices include and leave out. */
   priceNotes: z.array(z.string()),
+  /** The messages of `conflicts` come first. */
   warnings: z.array(z.string()),
+  conflicts: z.array(conflictSchema).optional(),
+  route: z.array(baseSchema).optional(),
+  /** What the prices assume, once the budget has had its say. */
+  standard: z.object({ rooms: z.enum(comforts), meals: z.enum(comforts) }).optional(),
+  /** For a trip that was planned on its first day: nothing is planned before this. */
+  notBefore: instant.optional(),
+});
+
+export const tripSchema = plannedTripSchema.extend({
+  /** What the latest edit did, and what Undo brings back: the trip, and those of its days that were different. */
+  lastChange: z
+    .object({
+      summary: z.string(),
+      trip: plannedTripSchema.omit({ rates: true }),
+      days: z.array(tripDaySchema),
+      sources: z.array(sourceSchema),
+    })
+    .optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

@@ -12,9 +12,12 @@ export interface TripPrices {
   /** Any amount in the base currency, as it is shown. */
   convert: (amountBase: number) => number;
   dayTotals: number[];
+  /** For each base of the route, with the journey to it. The last has the journey home too. */
+  baseTotals: number[];
   byCategory: { category: CostCategory; amount: number }[];
   total: number;
   perPerson: number;
+  budget?: number;
 }
 
 /** Every total is the sum of the rounded rows that are shown. `latest` is used if it is newer than the trip's rates. */
@@ -31,6 +34,7 @@ export function priceTrip(trip: Trip, days: TripDay[], wanted: string, now: Date
   const stops = days.flatMap((day) => day.stops);
   const dayTotals = days.map((day) => totalOf(day.stops));
   const total = sumMoney(dayTotals, currency);
+  const budgetRate = trip.budget && rateBetween(rates, trip.budget.currency, currency);
   const stale = now.getTime() - Date.parse(rates.fetchedAt) > FRESH_RATES_MS;
 
   return {
@@ -39,10 +43,12 @@ export function priceTrip(trip: Trip, days: TripDay[], wanted: string, now: Date
     ratesAsOf: stale ? rates.fetchedAt.slice(0, 10) : undefined,
     convert,
     dayTotals,
+    baseTotals: (trip.route ?? []).map((_, index) => totalOf(stops.filter(({ stay }) => stay === index))),
     byCategory: costCategories
       .map((category) => ({ category, amount: totalOf(stops.filter((stop) => stop.cost?.category === category)) }))
       .filter(({ amount }) => amount > 0),
     total,
     perPerson: convertMoney(total, 1 / trip.travelers, currency),
+    budget: trip.budget && budgetRate ? convertMoney(trip.budget.amount, budgetRate, currency) : undefined,
   };
 }

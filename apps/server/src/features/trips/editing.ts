@@ -79,6 +79,8 @@ export function editorOf({ trip, days }: Plan, found: Destination, places: Place
   }
 
   function apply(edit: TripEdit): Plan {
+    if (edit.type === 'move' || edit.type === 'undo' || edit.type === 'currency')
+      throw refuse('That edit is not known.');
     const holder =
       edit.type === 'add' ? undefined : days.find(({ stops }) => stops.some(({ id }) => id === edit.stopId));
     if (edit.type !== 'add' && !holder) throw refuse('That stop is no longer in the trip.');
