@@ -28,6 +28,7 @@ export * from './preferences.ts';
 export * from './primitives.ts';
 export * from './privacy.ts';
 export * from './request.ts';
+export * from './sentences.ts';
 export * from './skills.ts';
 export * from './source.ts';
 export * from './sync.ts';
