@@ -4,7 +4,9 @@ const { hasFirebase } = require('./native/firebase-files');
 const unlinked = { platforms: { ios: null, android: null } };
 
 module.exports = {
-  dependencies: hasFirebase
-    ? {}
-    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+  dependencies: {
+    // iOS always has Apple's map.
+    '@maplibre/maplibre-react-native': { platforms: { ios: null } },
+    ...(!hasFirebase && { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked }),
+  },
 };

@@ -1,5 +1,6 @@
 import { createClaimChecker } from './engine/verify/checker.ts';
 import { createComposer } from './engine/compose/composer.ts';
+import { createPictureSearch } from './engine/retrieve/picture-search.ts';
 import { createRetrieval } from './engine/retrieve/retrieval.ts';
 import { searchEngines } from './engine/retrieve/providers/all.ts';
 import { wikipedia } from './engine/retrieve/providers/wikipedia.ts';
@@ -46,7 +47,12 @@ export async function createServices(platform: Platform) {
   const providers = [...searchEngines(platform.config), news.provider, ...references, library.provider];
   const subjects = createSubjects({ platform, library, wikimedia });
   const retrieval = createRetrieval({ platform, providers, readers });
-  const compose = createComposer();
+  const compose = createComposer({
+    subjects,
+    media,
+    places,
+    searchPictures: createPictureSearch(providers, platform.now),
+  });
 
   const parts = {
     platform,

@@ -9,7 +9,8 @@ import {
 } from '@visual-ai-answer/contract';
 import { SourceList } from '../src/engine/retrieve/source-list.ts';
 import type { Composition } from '../src/engine/compose/composer.ts';
-import { allDirections } from '../src/engine/compose/directions/all.ts';
+import type { Directions } from '../src/engine/compose/directions/direction.ts';
+import { plainDirections } from '../src/engine/compose/directions/all.ts';
 import { markdownBlocks } from '../src/engine/compose/markdown/blocks.ts';
 
 /** An answer with three sources, which notes what its directions ask for. */
@@ -30,6 +31,8 @@ export function testComposition(more: Partial<Composition> = {}): Composition & 
     asked,
     question: 'What is it?',
     sources,
+    publicPageOf: (n) => sources.wholeDocumentOf(n),
+    sites: {},
     thread: [],
     isPrivate: false,
     signal: new AbortController().signal,
@@ -41,8 +44,11 @@ export function testComposition(more: Partial<Composition> = {}): Composition & 
   };
 }
 
-export const eventsOf = (pieces: Iterable<string>, composition = testComposition(), directions = allDirections()) =>
-  Array.fromAsync(markdownBlocks(pieces, { composition, directions }));
+export const eventsOf = (
+  pieces: Iterable<string>,
+  composition = testComposition(),
+  directions: Directions = { named: plainDirections },
+) => Array.fromAsync(markdownBlocks(pieces, { composition, directions }));
 
 export const shownBlocks = (events: BlockEvent[]) => events.reduce<Block[]>(applyToBlocks, []).filter(hasContent);
 

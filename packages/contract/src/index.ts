@@ -12,6 +12,8 @@ export * from './events.ts';
 export * from './forecast.ts';
 export * from './limits.ts';
 export * from './line-layout.ts';
+export * from './list-cards.ts';
+export * from './map/index.ts';
 export * from './markdown/index.ts';
 export * from './marks.ts';
 export * from './money.ts';

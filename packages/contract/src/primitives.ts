@@ -17,6 +17,13 @@ export const photoSchema = z.object({
   height: z.int().positive(),
   credit: z.string(),
   sourceUrl: webUrl,
+  /** It shows a thing on white, as a shop does, and must not be cropped. */
+  isCutOut: z.boolean().optional(),
+  /** A perceptual hash, by which a later turn knows the picture again. */
+  hash: z
+    .string()
+    .regex(/^[\da-f]{16}$/)
+    .optional(),
 });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -9,7 +9,7 @@ export const sentTo: Record<ThirdParty['purpose'], string> = {
   model:
     'An AI model that writes the answers. It gets your question with its thread, or the text you give a skill, the photos and files that you attach, and what you wrote under About me.',
   search:
-    'Finds sources. It gets your question, or searches written for it, without email addresses or phone numbers. It gets a town only when you choose one for a question. The server then fetches the pages that it finds.',
+    'Finds sources and pictures. It gets your question, searches written for it and names from the answer, without email addresses or phone numbers. It gets a town only when you choose one for a question. The server then fetches the pages and pictures that it finds.',
 };
 
 /** Report reasons are a fixed list, so that a report holds none of its user's words. */

@@ -6,7 +6,7 @@ const PATIENCE_MS = 800;
 /** Blocks that have stood this long under an unwritten opening have been seen there, and should stay. */
 const SETTLED_MS = 500;
 
-const writtenTypes: Block['type'][] = ['text', 'steps', 'timeline', 'comparison'];
+const writtenTypes: Block['type'][] = ['text', 'steps', 'timeline', 'comparison', 'cards'];
 
 /**
  * The opening paragraph grows above pictures that arrive before it. They wait until it is written, so that it does not

@@ -8,6 +8,7 @@ jest.mock('react-native-maps', () => ({
   Marker: 'MapMarker',
   Polyline: 'MapPolyline',
 }));
+jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'MapLibreMap', Camera: 'MapLibreCamera' }));
 // jest-expo's own mock lacks this function of the Android module.
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useId, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useReducedMotion } from './motion';
 import { Text } from './Text';
@@ -17,6 +17,11 @@ interface Props {
   caption?: string;
   /** Reserved before the photo loads. Large text may make the card taller. */
   height?: number;
+  fit?: 'cover' | 'contain';
+  /** A shade would soil a white ground, so the words stand on a small plate. */
+  isPale?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onFailed?: (uri: string) => void;
   onPress?: () => void;
   /** What a tap does, for screen readers. By default they read the card's text. */
   label?: string;
@@ -37,10 +42,12 @@ function Shade() {
   );
 }
 
-export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, onPress, label }: Props) {
+export function PhotoCard(props: Props) {
+  const { uri, artwork, credit, title, caption, height = 170, fit = 'cover', isPale, onFailed, onPress, label } = props;
   const [failedUri, setFailedUri] = useState<string>();
   const still = useReducedMotion();
   const photo = uri === failedUri ? undefined : uri;
+  const hasWords = Boolean(title || caption);
   const content = (
     <>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -50,33 +57,37 @@ export function PhotoCard({ uri, artwork, credit, title, caption, height = 170, 
             source={{ uri: photo }}
             accessibilityLabel={title ?? caption ?? 'Photo'}
             transition={still ? 0 : 200}
-            contentPosition={{ top: '30%', left: '50%' }}
-            onError={() => setFailedUri(photo)}
+            contentFit={fit}
+            contentPosition={{ top: fit === 'cover' ? '30%' : '50%', left: '50%' }}
+            onError={() => {
+              setFailedUri(photo);
+              onFailed?.(photo);
+            }}
             style={StyleSheet.absoluteFill}
           />
         ) : null}
       </View>
-      {title || caption ? <Shade /> : null}
+      {hasWords && !isPale && <Shade />}
       {photo && credit ? (
         <Text variant="micro" color="onPhoto" numberOfLines={1} style={styles.credit}>
           {credit}
         </Text>
       ) : null}
-      <View style={styles.words}>
+      <View style={isPale && hasWords ? styles.plate : styles.words}>
         {title ? (
-          <Text variant="subtitle" color="onPhoto" style={styles.lifted}>
+          <Text variant={isPale ? 'label' : 'subtitle'} color="onPhoto" style={styles.lifted}>
             {title}
           </Text>
         ) : null}
         {caption ? (
-          <Text variant="caption" color="onPhoto" numberOfLines={3} style={styles.lifted}>
+          <Text variant="caption" color="onPhoto" numberOfLines={isPale ? 1 : 3} style={styles.lifted}>
             {caption}
           </Text>
         ) : null}
       </View>
     </>
   );
-  const style = [styles.card, { minHeight: height }];
+  const style = [styles.card, { minHeight: height }, props.style];
   if (onPress && !label) {
     return (
       <Touchable onPress={onPress} style={style}>
@@ -103,6 +114,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     borderRadius: radius.sm,
     backgroundColor: 'rgba(0, 0, 0, 0.6)',
+  },
+  plate: {
+    alignSelf: 'flex-start',
+    maxWidth: '90%',
+    margin: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+    backgroundColor: 'rgba(0, 0, 0, 0.7)',
   },
   lifted: { textShadowColor: 'rgba(0, 0, 0, 0.55)', textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 6 },
   words: { paddingHorizontal: space.lg, paddingTop: 44, paddingBottom: 14 },

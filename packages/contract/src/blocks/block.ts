@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { claimSchema } from '../claims.ts';
 import { typesetSchema } from '../markdown/typeset.ts';
-import type { BlockPart } from '../outline/part.ts';
+import type { BlockPart, Part } from '../outline/part.ts';
+import type { Photo } from '../primitives.ts';
 import type { BlockDefinition, EditText } from './define.ts';
 import * as definitions from './types/index.ts';
 
@@ -37,6 +38,16 @@ export function definitionOf({ type }: Block) {
 
 export function partsOf(block: Block): BlockPart[] {
   return definitionOf(block).parts(block.payload);
+}
+
+export function photosIn(parts: Part[]): Photo[] {
+  return parts
+    .flatMap((part): { photo?: Photo }[] => {
+      if (part.type === 'photo') return [part, ...(part.more ?? [])];
+      if (part.type === 'cards') return part.cards;
+      return part.type === 'steps' ? part.steps : [];
+    })
+    .flatMap(({ photo }) => photo ?? []);
 }
 
 /** The block with each text that a model wrote passed through `edit`. */

@@ -18,6 +18,7 @@ function markdownLines(part: Part): string[] {
       return [];
     case 'text':
     case 'steps':
+    case 'cards':
       return linesOf(part);
     default:
       return linesOf(part).map((line) => `- ${line}`);

@@ -1,10 +1,20 @@
 import type { Chart } from '../chart.ts';
+import type { ListCard } from '../list-cards.ts';
+import type { Camera, Marker } from '../map/types.ts';
 import type { Photo } from '../primitives.ts';
+
+export interface CaptionedPhoto {
+  photo: Photo;
+  title?: string;
+  caption?: string;
+}
 
 /** The few shapes that every block is reduced to. Texts are Markdown. */
 export type BlockPart =
   | { type: 'text'; text: string; quote?: boolean }
-  | { type: 'photo'; photo: Photo; title?: string; caption?: string }
+  | (CaptionedPhoto & { type: 'photo'; more?: CaptionedPhoto[] })
+  | { type: 'cards'; cards: ListCard[] }
+  | { type: 'map'; markers: Marker[]; camera: Camera }
   | { type: 'facts'; facts: { label: string; value: string }[] }
   | { type: 'timeline'; events: { date: string; label: string; detail: string; aside?: string }[] }
   | {

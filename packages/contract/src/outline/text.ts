@@ -1,14 +1,20 @@
+import { detailsText, type ListCard } from '../list-cards.ts';
+import { mapUrlOf } from '../map/pins.ts';
 import { citingOnly } from '../markdown/citations.ts';
 import { plainText } from '../markdown/plain-text.ts';
 import type { Outline } from './outline.ts';
-import type { Part, PartOf } from './part.ts';
+import type { Part } from './part.ts';
 
 const joined = (separator: string, ...texts: (string | undefined)[]) => texts.filter(Boolean).join(separator);
 
-function stepLine({ number, title, text }: PartOf<'steps'>['steps'][number], index: number): string {
-  const marker = `${number ?? index + 1}. `;
+function itemLine(number: number | undefined, title: string | undefined, text: string): string {
+  const marker = number === undefined ? '- ' : `${number}. `;
   const opensWithBlock = /^(?:```|~~~|[-*+] |\d+[.)] |[|>])/.test(text);
   return marker + joined(opensWithBlock ? '\n' : ': ', title, text).replaceAll('\n', `\n${' '.repeat(marker.length)}`);
+}
+
+function cardLine({ number, name, text, details }: ListCard): string {
+  return itemLine(number, name, joined(' ', text, details && `(${details.publisher}: ${detailsText(details)})`));
 }
 
 /** A part as lines of Markdown. */
@@ -20,6 +26,8 @@ export function linesOf(part: Part): string[] {
       return [part.quote ? `“${part.text.trim()}”` : part.text.trim()];
     case 'photo':
       return [];
+    case 'map':
+      return part.markers.map((marker) => `${marker.label} (Map) ${mapUrlOf(marker)}`);
     case 'facts':
       return part.facts.map(({ label, value }) => `${label}: ${value}`);
     case 'timeline':
@@ -30,7 +38,9 @@ export function linesOf(part: Part): string[] {
           `${joined(' ', part.corner, label)}: ${cells.map((cell, index) => joined(' ', part.columns[index], cell.text)).join('; ')}`,
       );
     case 'steps':
-      return part.steps.map(stepLine);
+      return part.steps.map(({ number, title, text }, index) => itemLine(number ?? index + 1, title, text));
+    case 'cards':
+      return part.cards.map(cardLine);
     case 'links':
       return part.links.map(({ label, detail, url }) => `${label} (${detail}) ${url}`);
     case 'marks':

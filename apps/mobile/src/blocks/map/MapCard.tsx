@@ -1,4 +1,4 @@
-import type { Point } from '@visual-ai-answer/contract';
+import { numbered, type Point } from '@visual-ai-answer/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
@@ -7,6 +7,9 @@ import { useServerConfig } from '../../server-config';
 import { MapCanvas } from '../../platform/map/MapCanvas';
 import type { Camera, Marker } from '../../platform/map/types';
 import { Card, FullScreen, Icon, IconButton, makeStyles, space, Text } from '../../ui';
+import { PlaceRows } from './PlaceRows';
+
+export const MAP_HEIGHT = 210;
 
 /** Always there: it is the map's text equivalent, and all that is left to read when tiles fail. */
 function MarkerList({ markers }: { markers: Marker[] }) {
@@ -39,15 +42,19 @@ interface Props {
   /** Used for a single marker or none. Several are fitted to the card. */
   camera?: Camera;
   height?: number;
+  /** Sets the markers' names beside them. */
+  named?: boolean;
+  /** Gives each place a card, in place of a line of names. */
+  withCards?: boolean;
 }
 
-export function MapCard({ label, markers: given, route = [], camera, height = 210 }: Props) {
+export function MapCard({ label, markers: given, route = [], camera, height = MAP_HEIGHT, named, withCards }: Props) {
   const styles = useStyles();
   const [full, setFull] = useState(false);
   const styleUrl = useServerConfig()?.mapStyleUrl ?? undefined;
-  const unnumbered = given.length > 1 && given.every(({ number }) => number === undefined);
-  const markers = unnumbered ? given.map((marker, index) => ({ ...marker, number: index + 1 })) : given;
-  const map = { markers, route, camera, styleUrl };
+  const markers = numbered(given);
+  const List = withCards ? PlaceRows : MarkerList;
+  const map = { markers, route, camera, styleUrl, named };
   return (
     <Card padded={false} role="group" aria-label={label}>
       <View style={{ height }}>
@@ -60,11 +67,11 @@ export function MapCard({ label, markers: given, route = [], camera, height = 21
           style={styles.expand}
         />
       </View>
-      <MarkerList markers={markers} />
+      <List markers={markers} />
       <FullScreen visible={full} label={label} onClose={() => setFull(false)}>
         <MapCanvas {...map} interactive />
         <ScrollView tabIndex={0} style={styles.fullList}>
-          <MarkerList markers={markers} />
+          <List markers={markers} />
         </ScrollView>
       </FullScreen>
     </Card>

@@ -2,10 +2,12 @@ import type { BlockPart } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { openPage } from '../../platform/browser';
 import { Button } from '../../ui';
+import { Cards } from '../cards/Cards';
 import { ChartCard } from '../chart/ChartCard';
+import { MapCard } from '../map/MapCard';
 import { Markdown } from '../markdown/Markdown';
+import { Photos } from '../photos/Photos';
 import { Facts } from './Facts';
-import { Photo } from './Photo';
 import { Steps } from './Steps';
 import { Table } from './Table';
 import { Timeline } from './Timeline';
@@ -15,7 +17,11 @@ export function PartView({ part, title }: { part: BlockPart; title?: string }) {
     case 'text':
       return <Markdown text={part.text} variant={part.quote ? 'passage' : 'body'} />;
     case 'photo':
-      return <Photo {...part} />;
+      return <Photos {...part} />;
+    case 'cards':
+      return <Cards {...part} />;
+    case 'map':
+      return <MapCard {...part} label={title ?? 'Map'} named withCards />;
     case 'facts':
       return <Facts {...part} />;
     case 'timeline':

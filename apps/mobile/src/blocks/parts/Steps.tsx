@@ -7,9 +7,11 @@ import { Card, haptics, Icon, makeStyles, radius, space, Text, textUnits, Toucha
 import { BlockContext } from '../context';
 import { Inline } from '../markdown/Inline';
 import { Markdown } from '../markdown/Markdown';
-import { Photo } from './Photo';
+import { Photos } from '../photos/Photos';
 
 const NONE: number[] = [];
+/** The width of a step's number and margins. */
+const BESIDE_WORDS = 62;
 
 /** The step's number is the box that ticks it off. */
 function Tick({ number, checked, onPress }: { number: number; checked: boolean; onPress: () => void }) {
@@ -56,7 +58,7 @@ export function Steps({ steps }: PartOf<'steps'>) {
               <Markdown text={text} variant="callout" color={color} growing={growing && index === steps.length - 1} />
               {photo && (
                 <View style={styles.photo}>
-                  <Photo type="photo" photo={photo} />
+                  <Photos photo={photo} inset={BESIDE_WORDS} />
                 </View>
               )}
             </View>

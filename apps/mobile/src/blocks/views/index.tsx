@@ -4,7 +4,7 @@ import { CoverageBlock } from '../../features/news/CoverageBlock';
 import { StoryCard } from '../../features/news/StoryCard';
 import { PartView } from '../parts/PartView';
 import { HelpBlock } from './HelpBlock';
-import { MapBlock } from './MapBlock';
+import { PlaceholderBlock } from './PlaceholderBlock';
 import type { BlockProps } from './props';
 import { ResultBlock } from './ResultBlock';
 import { TextBlock } from './TextBlock';
@@ -15,7 +15,7 @@ import { WeatherBlock } from './WeatherBlock';
 const views: { [Type in BlockType]?: ComponentType<BlockProps<Type>> } = {
   coverage: CoverageBlock,
   help: HelpBlock,
-  map: MapBlock,
+  placeholder: PlaceholderBlock,
   result: ResultBlock,
   story: ({ block }) => <StoryCard story={block.payload} />,
   text: TextBlock,

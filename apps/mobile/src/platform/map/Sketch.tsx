@@ -1,14 +1,12 @@
+import { scaleOf, toScreen, type PlacedPin, type Point } from '@visual-ai-answer/contract';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Polyline } from 'react-native-svg';
-import { haptics, makeStyles, radius, space, Text, Touchable, touchTarget, useColors } from '../../ui';
+import Svg, { Polyline, Text as SvgText } from 'react-native-svg';
+import { faces, haptics, makeStyles, radius, space, Text, Touchable, touchTarget, useColors } from '../../ui';
 import { markerName, Pin } from './Pin';
-import { scaleOf, toScreen } from './projection';
-import { spread } from './spread';
-import type { Camera, MapProps, Size } from './types';
+import type { Camera, Size } from './types';
 
 const LABEL_WIDTH = 200;
-const PIN_GAP = 26;
 const SCALE_PX = 80;
 /** Farther out, the scale differs too much across the map for one bar. */
 const LEAST_SCALE_ZOOM = 5;
@@ -23,37 +21,56 @@ function beside(x: number, width: number): ViewStyle {
 
 function ScaleBar({ camera }: { camera: Camera }) {
   const styles = useStyles();
-  const { metres, px } = scaleOf(camera, SCALE_PX);
+  const { label, px } = scaleOf(camera, SCALE_PX);
   return (
     <View aria-hidden style={[styles.scale, styles.inert]}>
-      <Text variant="micro">{metres < 1000 ? `${metres} m` : `${metres / 1000} km`}</Text>
+      <Text variant="micro">{label}</Text>
       <View style={[styles.bar, { width: px }]} />
     </View>
   );
 }
 
+/** Drawn twice: first as a halo, which keeps it readable over any ground. */
+function PinName({ name, y, label }: PlacedPin) {
+  const { ink, land } = useColors();
+  if (!name) return null;
+  const text = { ...faces.semibold, x: name.x, y: y + 4.5, textAnchor: name.anchor, fontSize: 13, children: label };
+  return (
+    <>
+      <SvgText {...text} stroke={land} strokeWidth={3} strokeLinejoin="round" />
+      <SvgText {...text} fill={ink} />
+    </>
+  );
+}
+
+interface Props {
+  pins: PlacedPin[];
+  route: Point[];
+  camera: Camera;
+  size: Size;
+}
+
 /** The route and the markers, drawn without any map library, so they show at once and offline. */
-export function Sketch({ markers, route, camera, size }: MapProps & { camera: Camera; size: Size }) {
+export function Sketch({ pins, route, camera, size }: Props) {
   const styles = useStyles();
   const { accent } = useColors();
   const [selected, setSelected] = useState<number>();
-  const pins = spread(
-    markers.map((marker) => ({ ...marker, ...toScreen(marker, camera, size) })),
-    PIN_GAP,
-  );
   const line = route.map((point) => toScreen(point, camera, size)).map(({ x, y }) => `${x},${y}`);
   // A marker on its own is always named.
   const shown = pins.length === 1 ? 0 : selected;
   const labelled = shown === undefined ? undefined : pins[shown];
   return (
     <>
-      {line.length > 1 && (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
-          <Svg {...size}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+        <Svg {...size}>
+          {line.length > 1 && (
             <Polyline points={line.join(' ')} fill="none" stroke={accent} strokeWidth={3} strokeLinejoin="round" />
-          </Svg>
-        </View>
-      )}
+          )}
+          {pins.map((pin, index) => (
+            <PinName key={index} {...pin} />
+          ))}
+        </Svg>
+      </View>
       {camera.zoom >= LEAST_SCALE_ZOOM && <ScaleBar camera={camera} />}
       {pins.map(({ label, number, x, y }, index) => (
         <Touchable

@@ -2,20 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { makeStyles, Text, useScheme } from '../../ui';
 import { recordCrash } from '../monitoring';
-import type { Camera } from './types';
+import { DARKEN, emptyStyle } from './tile-style';
+import type { TilesProps } from './types';
 
 /** MapLibre is costly to start, so a map that the user scrolls past never starts it. */
 const DWELL_MS = 400;
-const DARKEN = 'invert(0.92) hue-rotate(180deg) saturate(0.6)';
 
-interface Props extends Camera {
-  /** Without one, MapLibre draws nothing and only supplies the gestures. */
-  styleUrl?: string;
-  onMove?: (camera: Camera) => void;
-  onFailed: (failed: true) => void;
-}
-
-export function Tiles({ lat, lon, zoom, styleUrl, onMove, onFailed }: Props) {
+export function Tiles({ lat, lon, zoom, styleUrl, onMove, onEnd }: TilesProps) {
   const styles = useStyles();
   const dark = useScheme() === 'dark';
   const container = useRef<HTMLDivElement>(null);
@@ -38,9 +31,9 @@ export function Tiles({ lat, lon, zoom, styleUrl, onMove, onFailed }: Props) {
   useEffect(() => {
     const element = container.current;
     if (!inView || !element) return;
-    const starting = start(element, { lat, lon, zoom, styleUrl, onMove, onFailed }, setCredit);
+    const starting = start(element, { lat, lon, zoom, styleUrl, onMove, onEnd }, setCredit);
     return () => void starting.then((map) => map?.remove());
-  }, [inView, lat, lon, zoom, styleUrl, onMove, onFailed]);
+  }, [inView, lat, lon, zoom, styleUrl, onMove, onEnd]);
 
   return (
     <>
@@ -65,22 +58,23 @@ export function Tiles({ lat, lon, zoom, styleUrl, onMove, onFailed }: Props) {
 }
 
 /** When the library, WebGL, the style or a tile cannot be had, the outline underneath stays in view. */
-async function start(container: HTMLElement, props: Props, onDrawn: (credit: string) => void) {
-  const { lat, lon, zoom, styleUrl, onMove, onFailed } = props;
+async function start(container: HTMLElement, props: TilesProps, onDrawn: (credit: string) => void) {
+  const { lat, lon, zoom, styleUrl, onMove, onEnd } = props;
   try {
     const { createMap } = await import('./maplibre.web');
     const map = createMap({
       container,
-      style: styleUrl ?? { version: 8, sources: {}, layers: [] },
+      style: styleUrl ?? emptyStyle,
       center: [lon, lat],
       zoom,
       interactive: Boolean(onMove),
     });
     // Once the map is drawn, a missing tile only lets the outline show through.
-    const fail = () => onFailed(true);
+    const fail = () => onEnd('failed');
     map.on('error', fail);
     map.on('load', () => {
       map.off('error', fail);
+      if (styleUrl) onEnd('drawn');
       const credits = Object.keys(map.getStyle().sources).map((id) => map.getSource(id)?.attribution ?? '');
       onDrawn(new DOMParser().parseFromString(credits.join(' '), 'text/html').body.textContent.trim());
     });
@@ -91,7 +85,7 @@ async function start(container: HTMLElement, props: Props, onDrawn: (credit: str
     return map;
   } catch (error) {
     recordCrash(error);
-    onFailed(true);
+    onEnd('failed');
     return undefined;
   }
 }

@@ -1,26 +1,19 @@
-import type { Point } from '@visual-ai-answer/contract';
+import type { Camera, MapContent } from '@visual-ai-answer/contract';
 
-export interface Marker extends Point {
-  label: string;
-  number?: number;
-}
+export type { Camera, Marker, Size } from '@visual-ai-answer/contract';
 
-/** The centre, and MapLibre's zoom: at 0 the world is 512 px wide. */
-export interface Camera extends Point {
-  zoom: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface MapProps {
-  markers: Marker[];
-  route: Point[];
-  camera?: Camera;
-  /** The MapLibre style that the web build draws. */
+export interface MapProps extends MapContent {
+  /** The MapLibre style, for a map that is not the system's. */
   styleUrl?: string;
+  /** Sets the markers' names beside them, where there is room. */
+  named?: boolean;
   /** Lets the user pan and zoom. Inside a scrolling page a map holds still. */
   interactive?: boolean;
+}
+
+export interface TilesProps extends Camera {
+  /** Without one, MapLibre draws nothing and only supplies the gestures. */
+  styleUrl?: string;
+  onMove?: (camera: Camera) => void;
+  onEnd: (ending: 'drawn' | 'failed') => void;
 }

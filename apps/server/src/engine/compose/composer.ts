@@ -1,7 +1,11 @@
 import type { Answer, BlockEvent } from '@visual-ai-answer/contract';
+import type { Document } from '../retrieve/document.ts';
+import type { Sites } from '../retrieve/query.ts';
 import type { SourceList } from '../retrieve/source-list.ts';
 import { allDirections } from './directions/all.ts';
+import { bestSourceVisuals } from './directions/defaults.ts';
 import { markdownBlocks } from './markdown/blocks.ts';
+import type { VisualParts } from './parts.ts';
 import { typesetBlocks } from './typeset/typeset-blocks.ts';
 import { createTypesetter } from './typeset/typesetter.ts';
 
@@ -9,6 +13,10 @@ import { createTypesetter } from './typeset/typesetter.ts';
 export interface Composition {
   question: string;
   sources: SourceList;
+  /** A source's whole page, for its pictures and data. Nothing for a page or file that is the user's own. */
+  publicPageOf: (n: number) => Promise<Document | undefined>;
+  /** Those that the user chose or blocked. */
+  sites: Partial<Sites>;
   /** The earlier turns, oldest first. */
   thread: Answer[];
   /** The thread holds a file or a draft of the user's, so no name in the reply may be looked up outside. */
@@ -34,11 +42,11 @@ export interface Composer {
   withoutModel: (composition: Composition) => AsyncIterable<BlockEvent>;
 }
 
-export function createComposer(): Composer {
-  const directions = allDirections();
+export function createComposer(parts: VisualParts): Composer {
+  const directions = allDirections(parts);
   const typeset = createTypesetter();
   return {
     blocks: (markdown, composition) => typesetBlocks(markdownBlocks(markdown, { directions, composition }), typeset),
-    withoutModel: () => markdownBlocks([]),
+    withoutModel: (composition) => bestSourceVisuals(composition, parts),
   };
 }

@@ -3,6 +3,8 @@ import type { Composition } from '../compose/composer.ts';
 import { textBlock } from '../compose/text-block.ts';
 import { withoutUnbackedDoses } from '../verify/doses/guard.ts';
 import { Aside, type Dialogue } from './dialogue.ts';
+import { publicPageOf } from './reading.ts';
+import { sitesOf } from './searching.ts';
 import type { Turn } from './turn.ts';
 
 const SUGGESTIONS = 3;
@@ -15,6 +17,8 @@ function compositionOf(turn: Turn): Composition {
   return {
     question: turn.request.text,
     sources: turn.sources,
+    publicPageOf: (n) => publicPageOf(n, turn),
+    sites: sitesOf(turn),
     thread,
     get isPrivate() {
       return turn.isPrivate || turn.help.isCrisis;

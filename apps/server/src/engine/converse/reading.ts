@@ -11,11 +11,23 @@ interface Page {
   load: () => Promise<Document>;
 }
 
+const isNamedByUser = (url: string, { asks }: Turn) => asks.some(({ text }) => linksIn(text).includes(url));
+
 function fetchPage(url: string, turn: Turn): Promise<Document> {
   if (turn.pagesFetched >= turn.budget.pages) throw new Unreadable('this answer has read all the pages that it may');
   turn.pagesFetched++;
-  const namedByUser = turn.asks.some(({ text }) => linksIn(text).includes(url));
-  return turn.parts.retrieval.read(url, { namedByUser, signal: turn.writing.signal });
+  return turn.parts.retrieval.read(url, { namedByUser: isNamedByUser(url, turn), signal: turn.writing.signal });
+}
+
+/** Pictures go into a cache that all users share, so a page that the user named gives none. An earlier turn's is read again. */
+export async function publicPageOf(n: number, turn: Turn): Promise<Document | undefined> {
+  const url = turn.sources.numbered(n)?.url;
+  if (!url || turn.isPrivate || isNamedByUser(url, turn)) return undefined;
+  try {
+    return (await turn.sources.wholeDocumentOf(n)) ?? (await fetchPage(url, turn));
+  } catch {
+    return undefined;
+  }
 }
 
 /** Reads pages side by side, each as a step of the answer. The note says which could not be read, and why. */

@@ -5,6 +5,10 @@ import type { Turn } from './turn.ts';
 
 const LABEL_CHARS = 200;
 
+export function sitesOf({ asks, writing }: Turn) {
+  return { only: asks.findLast(({ sites }) => sites)?.sites, blocked: writing.preferences.blockedSites };
+}
+
 /** Searches as a step of the answer. The results are listed as sources before their pages are read. */
 export async function searchFor(queries: string[], turn: Turn, maxChars: number): Promise<Evidence> {
   const { request, writing, budget, sources } = turn;
@@ -16,7 +20,7 @@ export async function searchFor(queries: string[], turn: Turn, maxChars: number)
   const { findings, failed, aboutNow, pagesFetched } = await retrieval.search({
     queries,
     locale: request.locale,
-    sites: { only: turn.asks.findLast(({ sites }) => sites)?.sites, blocked: writing.preferences.blockedSites },
+    sites: sitesOf(turn),
     maxChars,
     maxPages,
     // A small model answers from whatever it is given.

@@ -15,7 +15,7 @@ import { helpBlock, kindReply, type Caller, type Danger } from './help-block.ts'
 import { statedDangers } from './stated.ts';
 import { helpWording, type HelpLanguage } from './wording.ts';
 
-const blocksOfWords = new Set<string>(['text', 'steps', 'timeline', 'comparison']);
+const blocksOfWords = new Set<string>(['text', 'steps', 'timeline', 'comparison', 'cards']);
 
 /** In a crisis only the reply's own words are shown: no source, citation, mark, picture, card or suggestion. */
 function inCrisis(event: ContentEvent): ContentEvent | undefined {

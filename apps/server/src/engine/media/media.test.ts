@@ -109,7 +109,7 @@ test('only files inside the pack are read', async () => {
   );
   const urlOf = (file: string) => pathToFileURL(join(folder, file));
 
-  expect((await sharp(await copy(urlOf('pack/in.jpg'))).metadata()).width).toBe(1280);
+  expect((await copy(urlOf('pack/in.jpg'))).appearance.width).toBe(1280);
   for (const file of ['pack-out.jpg', 'pack/link.jpg'])
     await expect(copy(urlOf(file))).rejects.toThrow(PrivateAddressError);
   expect((await fetchCopyOf(urlOf('pack/in.jpg').href)).status).toBe(404);

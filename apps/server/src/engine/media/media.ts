@@ -5,9 +5,9 @@ import type { Config } from '../../base/settings/config.ts';
 import { PrivateAddressError } from '../../base/net/download-public.ts';
 import type { Platform } from '../../base/platform.ts';
 import { DAY, isoAfter, MINUTE } from '../../base/time.ts';
-import { createCopier } from './copy.ts';
+import { createCopier, isWikimedia, type Copy } from './copy.ts';
 import { diskStore, trim, type PictureStore } from './picture-store.ts';
-import type { Media } from './picture.ts';
+import type { Examined, Media } from './picture.ts';
 import { s3Store } from './s3-store.ts';
 
 declare module '../../base/db/tables.ts' {
@@ -18,12 +18,17 @@ declare module '../../base/db/tables.ts' {
 }
 
 const MAX_WAITING = 200;
+/** Behind a longer queue a picture would come too late for its answer, and take time from everyone's words. */
+const MAX_WAITING_TO_EXAMINE = 16;
 const FORGET_AFTER_MS = 400 * DAY;
 /** The store is trimmed to leave this share of its bound free, and again once that much has been written. */
 const HEADROOM = 0.1;
 
-/** A copy; or where there is none, the public address to fall back on, if there is one. */
-type Served = { jpeg: Buffer } | { fallback?: string };
+/** Where there is no copy: the public address to fall back on, if there is one. */
+interface Missing {
+  fallback?: string;
+}
+type Served = { jpeg: Buffer } | Missing;
 
 export function pictureStoreOf({
   S3_URL: url,
@@ -41,7 +46,10 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
   const store = pictureStoreOf(config);
   const closing = new AbortController();
   const fetchCopy = createCopier(config, closing.signal);
-  const queue = new PQueue({ concurrency: 8 });
+  // Wikimedia allows two downloads at once.
+  const queues = { wikimedia: new PQueue({ concurrency: 2 }), others: new PQueue({ concurrency: 8 }) };
+  const queueFor = (url: string) => (isWikimedia(new URL(url), config) ? queues.wikimedia : queues.others);
+  const examined = new LRUCache<string, Promise<Examined | undefined>>({ max: 5000, ttl: DAY });
   const copying = new Map<string, Promise<Served>>();
   const failed = new LRUCache<string, Served>({ max: 1000, ttl: MINUTE });
   const recorded = new LRUCache<string, true>({ max: 5000, ttl: DAY });
@@ -69,15 +77,15 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
     await trim(store, maxBytes - room);
   }
 
-  async function copy(id: string, url: string): Promise<Served> {
+  async function copy(id: string, url: string): Promise<Copy | Missing> {
     try {
-      const jpeg = await fetchCopy(new URL(url));
-      await keep(id, jpeg).catch((err) => log.error({ err }, 'A picture could not be stored'));
-      return { jpeg };
+      const made = await fetchCopy(new URL(url));
+      await keep(id, made.jpeg).catch((err) => log.error({ err }, 'A picture could not be stored'));
+      return made;
     } catch (err) {
       log.debug({ err, id }, 'A picture could not be copied');
-      const served =
-        err instanceof PrivateAddressError || !/^https?:/i.test(url) ? {} : { fallback: new URL(url).href };
+      const mayRedirect = id === idOf(url) && /^https?:/i.test(url) && !(err instanceof PrivateAddressError);
+      const served = mayRedirect ? { fallback: new URL(url).href } : {};
       failed.set(id, served);
       return served;
     }
@@ -88,23 +96,41 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
     if (jpeg) return { jpeg };
     const known = failed.get(id) ?? copying.get(id);
     if (known) return known;
+    const queue = queueFor(url);
     if (queue.size >= MAX_WAITING) return {};
     const pending = queue.add(() => copy(id, url), { priority }).finally(() => copying.delete(id));
     copying.set(id, pending);
     return pending;
   }
 
-  const idOf = (url: string) => platform.fingerprint('media', url).slice(0, 32);
+  async function examine(url: string): Promise<Examined | undefined> {
+    const id = idOf(url, 'examined media');
+    const made = await queueFor(url).add(() => copy(id, url));
+    if (!('jpeg' in made)) return undefined;
+    await record(id, url);
+    return { ...made.appearance, url: `/media/${id}` };
+  }
+
+  const idOf = (url: string, purpose = 'media') => platform.fingerprint(purpose, url).slice(0, 32);
 
   platform.schedule('unused pictures', DAY, async () => {
     await db.deleteFrom('media').where('used_at', '<', isoAfter(now(), -FORGET_AFTER_MS)).execute();
   });
   platform.onClose(() => {
     closing.abort();
-    return queue.onIdle();
+    return Promise.all(Object.values(queues).map((queue) => queue.onIdle()));
   });
 
   return {
+    async examine(url) {
+      const known = examined.get(url);
+      if (known || !URL.canParse(url) || queueFor(url).size >= MAX_WAITING_TO_EXAMINE) return known;
+      const coming = examine(url).catch((err) => void log.warn({ err }, 'A picture could not be noted'));
+      examined.set(url, coming);
+      if (!(await coming)) examined.set(url, coming, { ttl: MINUTE });
+      return coming;
+    },
+
     async adopt(picture) {
       const id = idOf(picture.url);
       const isNew = !recorded.has(id);

@@ -1,4 +1,4 @@
-import { outlineOf, plainText, type Answer, type Outline } from '@visual-ai-answer/contract';
+import { outlineOf, photosIn, plainText, type Answer, type Outline } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
 import { page, PRODUCT } from '../../base/http/page-frame.ts';
 import { html, type Html } from '../../base/http/html.ts';
@@ -19,7 +19,7 @@ function descriptionOf(outline: Outline): string {
 
 /** The card that chat apps and social sites show for the link. */
 function previewCard(outline: Outline, url: URL): Html {
-  const photo = outline.parts.find((part) => part.type === 'photo')?.photo.url;
+  const photo = photosIn(outline.parts)[0]?.url;
   const description = descriptionOf(outline);
   return html`<meta name="description" content="${description}" />
     <meta property="og:type" content="article" />

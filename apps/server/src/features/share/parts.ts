@@ -1,7 +1,9 @@
 import type { Part } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
 import { chartHtml } from './chart.ts';
+import { mapHtml } from './map.ts';
 import type { Markdown } from './markdown.ts';
+import { cardsHtml, photosHtml } from './photos.ts';
 import { tableHtml } from './table.ts';
 
 export function outsideLink(url: string, label: string): Html {
@@ -14,13 +16,12 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
       return html`<h2>${part.text} ${part.detail && html`<small>${part.detail}</small>`}</h2>`;
     case 'text':
       return html`<div class="${part.quote ? 'quote' : 'text'}" dir="auto">${block(part.text)}</div>`;
-    case 'photo': {
-      const { url, width, height, credit, sourceUrl } = part.photo;
-      return html`<figure>
-        <img src="${url}" width="${width}" height="${height}" alt="${part.title ?? ''}" loading="lazy" />
-        <figcaption>${outsideLink(sourceUrl, credit || 'Source')}</figcaption>
-      </figure>`;
-    }
+    case 'photo':
+      return photosHtml(part);
+    case 'cards':
+      return cardsHtml(part, { block, inline });
+    case 'map':
+      return mapHtml(part);
     case 'facts':
       return html`<dl>
         ${part.facts.map(
@@ -49,8 +50,7 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
         ${part.steps.map(
           ({ number, title, text, photo }, index) =>
             html`<li value="${number ?? index + 1}">
-              ${title && html`<b>${inline(title)}</b>`} ${block(text)}
-              ${photo && partHtml({ type: 'photo', photo }, { block, inline })}
+              ${title && html`<b>${inline(title)}</b>`} ${block(text)} ${photo && photosHtml({ type: 'photo', photo })}
             </li>`,
         )}
       </ol>`;

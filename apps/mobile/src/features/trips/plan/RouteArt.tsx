@@ -1,7 +1,6 @@
-import type { TripDay } from '@visual-ai-answer/contract';
+import { toWorld, type TripDay } from '@visual-ai-answer/contract';
 import { useId } from 'react';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { toWorld } from '../../../platform/map/projection';
 import { mapOfDay, sightsOf } from './route';
 
 const CREAM = '#FFF1D6';

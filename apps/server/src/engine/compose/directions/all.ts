@@ -1,12 +1,22 @@
+import type { VisualParts } from '../parts.ts';
+import { cards } from './cards.ts';
 import { chart } from './chart.ts';
+import { defaults } from './defaults.ts';
 import type { Directions } from './direction.ts';
+import { facts } from './facts.ts';
 import { help } from './help.ts';
 import { icon } from './icon.ts';
+import { map } from './map.ts';
 import { nearby } from './nearby.ts';
 import { next } from './next.ts';
 import { now } from './now.ts';
+import { photo } from './photo.ts';
+
+/** Those that need no data. */
+export const plainDirections = { chart, help, icon, nearby, next, now };
 
 /** A direction is one file and one name here. The model learns of it in `converse/instructions.ts`. */
-export function allDirections(): Directions {
-  return { named: { chart, help, icon, nearby, next, now } };
+export function allDirections(parts: VisualParts): Directions {
+  const withData = { cards: cards(parts), facts: facts(parts), map: map(parts), photo: photo(parts) };
+  return { named: { ...plainDirections, ...withData }, ...defaults(parts) };
 }

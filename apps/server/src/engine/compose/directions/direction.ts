@@ -14,8 +14,12 @@ export interface Layout {
    * `standIn` shows meanwhile: give one of the content's size, or the words under it will be pushed down.
    */
   show: (content: Promise<Content | undefined>, standIn?: Content) => void;
-  /** Present when the direction stands within a step. */
-  illustrateStep?: (photo: Promise<Photo | undefined>) => void;
+  /** Aborts on Stop, and shortly after the last word. What is known by then may still be shown. */
+  timeUp: AbortSignal;
+  /** Whether the model has written any code so far. */
+  hasCode: () => boolean;
+  /** Present when the direction stands within a step. `find` is given the step's words so far. */
+  illustrateStep?: (find: (step: string) => Promise<Photo | undefined>) => void;
   reshapeNext: (reshaper: Reshaper) => void;
   setNextIcon: (icon: string) => void;
 }

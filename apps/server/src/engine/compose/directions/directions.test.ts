@@ -90,7 +90,7 @@ describe('a direction that needs data', () => {
 
   it('can put a photo in the step that it stands in', async () => {
     const photo = { url: '/media/a', width: 4, height: 3, credit: 'Ana', sourceUrl: 'https://a.example/' };
-    const directions = only((_, __, layout) => layout.illustrateStep?.(Promise.resolve(photo)));
+    const directions = only((_, __, layout) => layout.illustrateStep?.(async () => photo));
     expect(await payloadsOf('1. A\n::data[1]\n2. B', testComposition(), directions)).toEqual([
       { steps: [{ text: 'A', photo }, { text: 'B' }] },
     ]);

@@ -1,4 +1,4 @@
-import type { BlockEvent } from '@visual-ai-answer/contract';
+import { markdownOf, partsOf, type BlockEvent } from '@visual-ai-answer/contract';
 import { SECOND } from '../../../base/time.ts';
 import { settlesWithin } from '../../../base/wait.ts';
 import type { Composition } from '../composer.ts';
@@ -15,7 +15,11 @@ export interface Directing {
 }
 
 /** How long an answer stays open after its last word, for data that is still on its way. */
-const PATIENCE_MS = 8 * SECOND;
+const PATIENCE_MS = 2 * SECOND;
+/** The time that it then gives for showing what has come. */
+const LAST_CALL_MS = 100;
+/** Data at hand comes or fails sooner than this, and then needs no stand-in. */
+const STAND_IN_AFTER_MS = 40;
 /** Each may cost a request to an outside service. */
 const MOST_DIRECTIONS = 60;
 
@@ -27,6 +31,7 @@ export class Director {
   readonly #followed = new Set<string>();
   /** Work that is under way, each with what to do if it is given up. */
   readonly #pending = new Map<Promise<void>, () => void>();
+  readonly #timeUp = new AbortController();
   #afterOpening?: Default;
   #callsLeft = MOST_DIRECTIONS;
   #isAbandoned = false;
@@ -54,13 +59,18 @@ export class Director {
     const { directions, composition } = this.#directing;
     this.#passOpening();
     directions.atEnd?.(composition, this.#layout());
-    await settlesWithin(Promise.all(this.#pending.keys()), PATIENCE_MS, composition.signal).catch(() => false);
+    const wait = (ms: number) =>
+      settlesWithin(Promise.all(this.#pending.keys()), ms, composition.signal).catch(() => false);
+    await wait(PATIENCE_MS);
+    this.#timeUp.abort();
+    await wait(LAST_CALL_MS);
     this.abandon();
   }
 
   /** Gives up the places that are still empty, and follows nothing more. */
   abandon(): void {
     this.#isAbandoned = true;
+    this.#timeUp.abort();
     for (const giveUp of this.#pending.values()) giveUp();
     this.#pending.clear();
   }
@@ -70,12 +80,20 @@ export class Director {
     return {
       blocks: out.finished,
       followed: this.#followed,
+      timeUp: this.#timeUp.signal,
+      hasCode: () =>
+        [markdownOf(out.finished.flatMap(partsOf)), ...(out.draft?.items ?? [])].some((text) => /`|~~~/.test(text)),
       show: (content, standIn) => {
         beforeShowing?.();
         const id = out.nextId();
         const place = (shown: Content) => this.#emit({ sourceRefs: [], ...shown, id });
-        place({ ...(standIn ?? textBlock('')), growing: true });
-        this.#whenReady(content, (shown) => (shown ? place(shown) : this.#emit({ type: 'remove', id })));
+        place({ ...textBlock(''), growing: true });
+        const timer = standIn && setTimeout(place, STAND_IN_AFTER_MS, { ...standIn, growing: true });
+        this.#whenReady(content, (shown) => {
+          clearTimeout(timer);
+          if (shown) place(shown);
+          else this.#emit({ type: 'remove', id });
+        });
       },
       reshapeNext: (reshaper) => void (out.reshaper = reshaper),
       setNextIcon: (icon) => void (out.icon = icon),
@@ -84,8 +102,8 @@ export class Director {
 
   #illustratorOf(draft: Draft): Layout['illustrateStep'] {
     const step = draft.items.length - 1;
-    return (coming) =>
-      this.#whenReady(coming, (photo) => {
+    return (find) =>
+      this.#whenReady(find(draft.items[step] ?? ''), (photo) => {
         if (!photo) return;
         draft.photos[step] = photo;
         this.#out.send(draft);

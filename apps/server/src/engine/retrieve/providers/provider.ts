@@ -25,6 +25,8 @@ export interface Provider {
   kind: 'web' | 'reference' | 'local';
   /** Best first. Throws when it fails, so that an empty list always means "no results". A result with `text` is not fetched. */
   search: (query: Query, signal: AbortSignal) => Promise<Document[]>;
+  /** Its image search, with the strictest safe search. Each result is a page, with the picture that was found on it. */
+  searchPictures?: (query: Query, signal: AbortSignal) => Promise<Document[]>;
   /** The whole of a document of its own, which then need not be fetched as a page. */
   read?: (url: string, signal: AbortSignal) => Promise<Document | undefined>;
 }

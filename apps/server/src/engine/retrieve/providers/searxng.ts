@@ -13,11 +13,10 @@ function withoutCommands(query: string): string {
 }
 
 export function searxng(address: string): Provider {
-  return {
-    name: 'Web search',
-    kind: 'web',
-    async search({ withOperators, locale = 'en' }, signal) {
-      const url = `${address}/search?${new URLSearchParams({ q: withoutCommands(withOperators), ...options })}`;
+  const searchWith =
+    (params: Record<string, string>): Provider['search'] =>
+    async ({ withOperators, locale = 'en' }, signal) => {
+      const url = `${address}/search?${new URLSearchParams({ q: withoutCommands(withOperators), ...params })}`;
       const headers = { 'accept-language': locale };
       const { results, unresponsive_engines } = await downloadJson(url, reply, { ...searchLimits, headers, signal });
       if (results.length === 0 && unresponsive_engines.length > 0) {
@@ -31,6 +30,11 @@ export function searxng(address: string): Provider {
           picture: row.img_src || row.thumbnail,
         })),
       );
-    },
+    };
+  return {
+    name: 'Web search',
+    kind: 'web',
+    search: searchWith(options),
+    searchPictures: searchWith({ ...options, categories: 'images', safesearch: '2' }),
   };
 }

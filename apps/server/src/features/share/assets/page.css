@@ -282,6 +282,10 @@ figcaption {
   top: 10px;
   right: 10px;
   max-width: 85%;
+  overflow: hidden;
+  color: #fff;
+  text-overflow: ellipsis;
+  white-space: nowrap;
   padding: 2px 10px;
   border-radius: 12px;
   background: #000b;
@@ -290,6 +294,107 @@ figcaption {
 figcaption a {
   color: #fff;
   text-decoration: none;
+}
+img.tall,
+img.cut-out {
+  object-fit: contain;
+}
+img.cut-out {
+  background: #fff;
+}
+.photos,
+.cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 240px), 1fr));
+  gap: 10px;
+  padding: 0;
+  list-style: none;
+}
+.photos {
+  grid-template-columns: 1fr 1fr;
+}
+.photos li:first-child:nth-last-child(odd) {
+  grid-column: span 2;
+}
+.photos img {
+  aspect-ratio: 3 / 2;
+  margin-bottom: 4px;
+}
+.cards > li,
+.map {
+  overflow: hidden;
+  border: 1px solid var(--line);
+  border-radius: 20px;
+  background: var(--card);
+}
+.cards img {
+  border-radius: 0;
+}
+.cards > li > div {
+  padding: 12px 14px;
+}
+.cards small b {
+  color: var(--accent);
+}
+.badge {
+  display: inline-block;
+  flex: none;
+  min-width: 24px;
+  border-radius: 12px;
+  background: var(--accent);
+  color: var(--background);
+  font:
+    600 0.8125rem/24px Inter,
+    sans-serif;
+  text-align: center;
+}
+.map svg {
+  --land: light-dark(#efece4, #292b27);
+  display: block;
+  background: var(--land);
+  font-size: 11px;
+  fill: var(--muted);
+  stroke-linejoin: round;
+}
+.map rect {
+  fill: light-dark(#cfe3e3, #142322);
+}
+.map path {
+  fill: var(--land);
+  stroke: light-dark(#cfc8b9, #484b44);
+}
+.map .scale {
+  stroke: var(--muted);
+}
+.map circle {
+  fill: var(--accent);
+  stroke: var(--card);
+  stroke-width: 2.5;
+}
+.map .number,
+.map .name {
+  font-size: 13px;
+  font-weight: 600;
+}
+.map .number {
+  fill: var(--background);
+  text-anchor: middle;
+}
+.map .name {
+  fill: var(--ink);
+  stroke: var(--land);
+  stroke-width: 3;
+  paint-order: stroke;
+}
+.map ul {
+  padding: 0;
+}
+.map li {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 10px 14px;
+  border-top: 1px solid var(--line);
 }
 dl {
   display: flex;

@@ -1,5 +1,5 @@
-import type { Point } from '@visual-ai-answer/contract';
-import type { Camera, MapProps, Size } from './types';
+import type { Point } from '../primitives.ts';
+import type { Camera, MapContent, Size } from './types.ts';
 
 const WORLD_PX = 512;
 const EQUATOR_METRES = 40_075_000;
@@ -35,7 +35,7 @@ function extent(values: number[]) {
   return { middle: (least + most) / 2, span: most - least };
 }
 
-export function cameraFor({ markers, route, camera }: MapProps, { width, height }: Size): Camera {
+export function cameraFor({ markers, route, camera }: MapContent, { width, height }: Size): Camera {
   const points = [...markers, ...route];
   if (points.length < 2)
     return camera ?? (points[0] ? { ...points[0], zoom: TOWN_ZOOM } : { lat: 20, lon: 0, zoom: 0 });
@@ -68,10 +68,10 @@ export function regionOf(camera: Camera, { width, height }: Size) {
 }
 
 /** A round distance of at most this many pixels, for a scale bar. */
-export function scaleOf(camera: Camera, mostPx: number): { metres: number; px: number } {
+export function scaleOf(camera: Camera, mostPx: number): { metres: number; px: number; label: string } {
   const metresPerPx = (EQUATOR_METRES * Math.cos((camera.lat * Math.PI) / 180)) / worldWidth(camera);
   const most = metresPerPx * mostPx;
   const power = 10 ** Math.floor(Math.log10(most));
   const metres = power * ([5, 2].find((step) => step * power <= most) ?? 1);
-  return { metres, px: metres / metresPerPx };
+  return { metres, px: metres / metresPerPx, label: metres < 1000 ? `${metres} m` : `${metres / 1000} km` };
 }

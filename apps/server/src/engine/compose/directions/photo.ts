@@ -1,0 +1,44 @@
+import { markdownOf, partsOf } from '@visual-ai-answer/contract';
+import { Lookup, namesIn } from '../lookup.ts';
+import type { VisualParts } from '../parts.ts';
+import { photoBlockOf, photoOfPage, photoOfThing, photoStandIn } from '../photos/find.ts';
+import type { Direction } from './direction.ts';
+
+const MOST_PHOTOS = 8;
+const sourceNumber = /^\d{1,3}$/;
+
+/** Models also write source numbers as they would cite them. */
+function wantedIn(argument: string): string[] {
+  const isNumbers = /^[\d\s,;[\]]+$/.test(argument);
+  return namesIn(isNumbers ? argument.replace(/\D+/g, ';') : argument, MOST_PHOTOS).filter(
+    (name) => !/^none$/i.test(name),
+  );
+}
+
+async function photosOf(wanted: string[], context: string, lookup: Lookup, step?: string) {
+  const subjects = await lookup.subjectsTitled(
+    wanted.filter((name) => !sourceNumber.test(name)),
+    'picture',
+  );
+  const photos = wanted.map(async (name) => {
+    if (!sourceNumber.test(name))
+      return photoOfThing({ name, context, isTitle: true, subject: subjects.get(name) }, lookup);
+    const page = await lookup.page(Number(name));
+    return page && photoOfPage(page, lookup, step);
+  });
+  return Promise.all(photos);
+}
+
+/** `::photo[Canberra]` shows the things named, `::photo[2; 4]` those sources' pictures, and `::photo[none]` nothing. */
+export const photo = (parts: VisualParts): Direction => ({
+  follow(argument, composition, layout) {
+    const wanted = wantedIn(argument);
+    if (wanted.length === 0) return;
+    const lookup = new Lookup(composition, parts, layout.timeUp);
+    const context = `${composition.question}\n${markdownOf(layout.blocks.slice(-2).flatMap(partsOf))}`;
+    if (!layout.illustrateStep) return layout.show(photosOf(wanted, context, lookup).then(photoBlockOf), photoStandIn);
+    layout.illustrateStep(
+      async (step) => (await photosOf(wanted.slice(0, 1), `${context}\n${step}`, lookup, step))[0]?.photo,
+    );
+  },
+});

@@ -1,0 +1,67 @@
+import { plainInline } from '@visual-ai-answer/contract';
+import { SECOND } from '../../base/time.ts';
+import { unlessAborted } from '../../base/wait.ts';
+import type { Document } from '../retrieve/document.ts';
+import type { SubjectRequest } from '../retrieve/subjects.ts';
+import type { Composition } from './composer.ts';
+import type { VisualParts } from './parts.ts';
+
+const LOOKUP_MS = 6 * SECOND;
+/** The part of a lookup's time that any one source may take, so that there is some left for the next. */
+const SOURCE_SHARE = 0.4;
+const LONGEST_NAME_CHARS = 120;
+
+/** The names in a direction's brackets. */
+export function namesIn(argument: string, most: number): string[] {
+  const names = argument.split(/[;；|]/).map((name) =>
+    plainInline(name)
+      .trim()
+      .replace(/^["“](.*)["”]$/, '$1'),
+  );
+  return [...new Set(names)].filter((name) => name && name.length <= LONGEST_NAME_CHARS).slice(0, most);
+}
+
+/** One direction's search for data. Whatever fails or comes too late is only missing. */
+export class Lookup {
+  readonly composition: Composition;
+  readonly parts: VisualParts;
+  readonly signal: AbortSignal;
+  readonly #ms: number;
+  readonly #pages = new Map<number, Promise<Document | undefined>>();
+
+  constructor(composition: Composition, parts: VisualParts, timeUp: AbortSignal, ms = LOOKUP_MS) {
+    this.composition = composition;
+    this.parts = parts;
+    this.signal = AbortSignal.any([timeUp, AbortSignal.timeout(ms)]);
+    this.#ms = ms;
+  }
+
+  subjectsTitled(titles: string[], ...wanted: SubjectRequest['wanted']) {
+    return this.parts.subjects.titled(titles, this.#request(wanted));
+  }
+
+  subjectOf(page: Document, ...wanted: SubjectRequest['wanted']) {
+    return this.parts.subjects.of(page, this.#request(wanted));
+  }
+
+  page(n: number): Promise<Document | undefined> {
+    const page =
+      this.#pages.get(n) ??
+      unlessAborted(this.composition.publicPageOf(n), this.#sourceSignal()).catch(() => undefined);
+    this.#pages.set(n, page);
+    return page;
+  }
+
+  /** By default, of all the answer's sources. */
+  async pages(numbers = this.composition.sources.listed.map(({ n }) => n)): Promise<Document[]> {
+    return (await Promise.all(numbers.map((n) => this.page(n)))).filter((page) => page !== undefined);
+  }
+
+  #request(wanted: SubjectRequest['wanted']): SubjectRequest {
+    return { wanted, offline: this.composition.isPrivate, signal: this.#sourceSignal() };
+  }
+
+  #sourceSignal(): AbortSignal {
+    return AbortSignal.any([this.signal, AbortSignal.timeout(this.#ms * SOURCE_SHARE)]);
+  }
+}

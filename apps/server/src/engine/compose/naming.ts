@@ -1,0 +1,61 @@
+import { nameKey, terms } from '../../base/language/words.ts';
+import { withoutQualifier } from '../places/names.ts';
+
+/** What titles and captions put around a name without changing what is meant. */
+const framing = new Set(
+  nameKey(
+    'a an of how to make best easy classic authentic homemade traditional perfect simple recipe review guide facts photo picture image official visit visiting buy',
+  ).split(' '),
+);
+/** After one of these comes where a thing is or what it comes with, and no more of its name. */
+const linking = new Set(['in', 'at', 'on', 'with', 'from', 'by', 'during', 'review', 'recipe']);
+const separator = /\s[-–—|·•]\s|[|:：!?]|\.\s/;
+const aside = /^([^,(]*)(?:[,(]([^,)]*))?/;
+
+const keyWords = (text: string) => nameKey(text).split(' ').filter(Boolean);
+const hasDigit = (word: string) => /\d/.test(word);
+
+/** The "2021 film" of "Dune (2021 film)", or the "Texas" of "Paris, Texas". */
+export const qualifierOf = (title: string) => title.slice(withoutQualifier(title).length).replace(/[(),]/g, '').trim();
+
+export const isSameName = (a: string, b: string) => nameKey(withoutQualifier(a)) === nameKey(withoutQualifier(b));
+
+/** Whether two texts have a word of meaning in common, other than those of `name`. */
+export function sharesTerm(text: string, other: string, name = ''): boolean {
+  return !new Set(terms(text)).difference(new Set(terms(name))).isDisjointFrom(new Set(terms(other)));
+}
+
+/** A maker may stand before a model number, and nothing else before a name: a red panda is no panda. */
+function isJust(phrase: string[], name: string[]): boolean {
+  const at = phrase.findIndex((_, start) => name.every((word, index) => phrase[start + index] === word));
+  if (at < 0) return false;
+  const before = phrase.slice(0, at).filter((word) => !framing.has(word));
+  const after = phrase.slice(at + name.length);
+  const mayHaveMaker = name.some(hasDigit) && at === 1;
+  return (
+    (before.length === 0 || mayHaveMaker) && (linking.has(after[0] ?? '') || after.every((word) => framing.has(word)))
+  );
+}
+
+export interface Naming {
+  /** With any qualifier. */
+  name: string;
+  /** The question and what the answer says of the thing. */
+  context: string;
+}
+
+/**
+ * Whether a title or caption is of just this thing. To mention it is not enough: "Apple vs Microsoft", "iPhone 15 Pro"
+ * and "Titanic (1997 film)" name neither Apple, the iPhone 15 nor the ship. `around` is more of the label's page.
+ */
+export function namesThing(label: string, { name, context }: Naming, around = ''): boolean {
+  const [wanted, qualifier] = [keyWords(withoutQualifier(name)), qualifierOf(name)];
+  if (wanted.length === 0) return false;
+  if (nameKey(label) === nameKey(name)) return true;
+
+  const opening = label.split(separator, withoutQualifier(name).split(separator).length).join(' ');
+  const [, phrase = '', itsQualifier = ''] = aside.exec(opening) ?? [];
+  if (![wanted, keyWords(name)].some((words) => isJust(keyWords(phrase), words))) return false;
+  if (qualifier) return sharesTerm(/\d{4}/.exec(qualifier)?.[0] ?? qualifier, `${label} ${around}`);
+  return !/^\s*[\p{Lu}\d]|^\S+$/u.test(itsQualifier) || sharesTerm(itsQualifier, context);
+}
