@@ -23,7 +23,7 @@ function wordF1(found: string, wanted: string): number {
   return (2 * shared) / (ours.length + theirs.length || 1);
 }
 
-function contentOf(bytes: Uint8Array, url: string): Content {
+export function contentOf(bytes: Uint8Array, url: string): Content {
   try {
     return read({ bytes, url, type: 'text/html; charset=utf-8' });
   } catch (error) {

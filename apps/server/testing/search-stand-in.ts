@@ -10,6 +10,7 @@ export interface SearchResult {
   content: string;
   publishedDate?: string | null;
   thumbnail?: string;
+  img_src?: string;
 }
 
 /** A page, PDF, picture or robots.txt. A bare string is HTML. */
@@ -32,6 +33,8 @@ export type SearchFault = 'status-500' | 'status-403' | 'html' | 'blocked' | 'ha
 
 export interface SearchBehaviour {
   results?: SearchResult[] | ((query: string) => SearchResult[]);
+  /** For the images category. */
+  pictures?: SearchBehaviour['results'];
   /** By path. Any other path is not found. */
   pages?: Record<string, Page> | ((path: string) => Page | undefined);
   /** Of the search, not of the pages. */
@@ -56,7 +59,8 @@ async function servePage(page: Page | undefined, response: ServerResponse): Prom
 }
 
 async function serveSearch(behaviour: SearchBehaviour, request: IncomingMessage, response: ServerResponse, url: URL) {
-  const { results = [], delayMs, fault } = behaviour;
+  const { delayMs, fault } = behaviour;
+  const results = behaviour[url.searchParams.get('categories') === 'images' ? 'pictures' : 'results'] ?? [];
   const query = url.searchParams.get('q') ?? '';
   if (delayMs) await sleep(delayMs);
   if (fault === 'hang') return;

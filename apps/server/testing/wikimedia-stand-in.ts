@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import sharp from 'sharp';
 import { terms } from '../src/base/language/words.ts';
 import { listenOnLoopback } from './loopback.ts';
+import { samplePhoto } from './sample-pictures.ts';
 
 export interface WikiPage {
   title: string;
@@ -113,8 +113,7 @@ export async function startWikimediaStandIn(initial: WikimediaBehaviour = {}) {
   const server = await listenOnLoopback(async (request, response, url) => {
     const wiki = url.pathname.split('/')[1] ?? '';
     if (wiki === 'pictures') {
-      const picture = sharp({ create: { width: 960, height: 640, channels: 3, background: '#0b6e66' } });
-      return response.writeHead(200, { 'content-type': 'image/jpeg' }).end(await picture.jpeg().toBuffer());
+      return response.writeHead(200, { 'content-type': 'image/jpeg' }).end(await samplePhoto(url.pathname, 960));
     }
     inFlight += 1;
     requests.push({ wiki, params: url.searchParams, userAgent: request.headers['user-agent'], inFlight });

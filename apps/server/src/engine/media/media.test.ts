@@ -36,6 +36,8 @@ const replies: Record<string, (response: ServerResponse) => unknown> = {
   '/moved': (response) => response.writeHead(301, { location: '/photo' }).end(),
   '/to-unlisted': (response) => response.writeHead(302, { location: `${unlisted.url}/photo` }).end(),
   '/loop': (response) => response.writeHead(302, { location: '/loop' }).end(),
+  '/once': (response) =>
+    response.writeHead(sourceRequests.filter((path) => path === '/once').length > 1 ? 404 : 200).end(noise),
   '/missing': (response) => response.writeHead(404).end(),
   '/page': (response) => response.end('<html><script>alert(1)</script>'),
   '/svg': (response) => response.end('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
@@ -48,11 +50,17 @@ const source = await listenOnLoopback((_request, response, url) => {
   replies[url.pathname]?.(response);
 });
 
+const commons = { held: [] as ServerResponse[], requests: 0 };
+const commonsHost = await listenOnLoopback((_request, response) => {
+  commons.requests++;
+  commons.held.push(response);
+});
+
 let server: TestServer;
 beforeAll(async () => {
-  server = await startServer({ SEARXNG_URL: source.url, MEDIA_MAX_MB: '1' });
+  server = await startServer({ SEARXNG_URL: source.url, COMMONS_URL: commonsHost.url, MEDIA_MAX_MB: '1' });
 });
-afterAll(() => Promise.all([server.close(), source.close(), unlisted.close()]));
+afterAll(() => Promise.all([server.close(), source.close(), unlisted.close(), commonsHost.close()]));
 
 async function fetchCopyOf(url: string): Promise<Response> {
   return fetch(server.url + (await server.services.media.addressOf(url)), { redirect: 'manual' });
@@ -91,6 +99,19 @@ test.each(['/missing', '/page', '/svg', '/loop', '/many-bytes', '/many-pixels'])
     expect([reply.status, reply.headers.get('location')]).toEqual([302, source.url + path]);
   },
 );
+
+test('an examined picture whose copy is gone never leads to its original', async () => {
+  const { url } = await server.services.media.examine(`${source.url}/once`);
+  await pictureStoreOf(server.services.platform.config).remove(url.replace('/media/', ''));
+  expect((await fetch(server.url + url, { redirect: 'manual' })).status).toBe(404);
+});
+
+test('Wikimedia gets two downloads at once, and none after it has asked for a pause', async () => {
+  const examined = Promise.all([1, 2, 3, 4, 5].map((n) => server.services.media.examine(`${commonsHost.url}/${n}`)));
+  await expect.poll(() => commons.requests).toBe(2);
+  for (const response of commons.held) response.writeHead(429, { 'retry-after': '30' }).end();
+  expect([(await examined).filter(Boolean), commons.requests]).toEqual([[], 2]);
+});
 
 test('a download that never ends is given up', async () => {
   const options = { timeoutMs: 50, maxBytes: 1e6, isTrusted: () => true, mayGoOutside: false };

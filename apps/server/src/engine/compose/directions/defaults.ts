@@ -28,9 +28,11 @@ async function mapOfSource(n: number, lookup: Lookup): Promise<Content | undefin
   return pin && mapOf([pin]);
 }
 
-function firstCited({ isPrivate }: Composition, { blocks, followed, hasCode }: Layout): number | undefined {
-  if (isPrivate || !choices.isDisjointFrom(followed) || hasCode()) return undefined;
-  const citing = blocks.find(({ sourceRefs }) => sourceRefs.length > 0);
+const hasCode = ({ written }: Layout) => /`|~~~/.test(written());
+
+function firstCited({ isPrivate }: Composition, layout: Layout): number | undefined {
+  if (isPrivate || !choices.isDisjointFrom(layout.followed) || hasCode(layout)) return undefined;
+  const citing = layout.blocks.find(({ sourceRefs }) => sourceRefs.length > 0);
   return citing && citedNumbers(markdownOf(partsOf(citing)))[0];
 }
 
@@ -44,7 +46,7 @@ export function defaults(parts: VisualParts): Omit<Directions, 'named'> {
       const lookup = new Lookup(composition, parts, layout.timeUp, DEFAULT_MS);
       underOpening.set(composition, lookup);
       layout.show(
-        photoOfSource(n, lookup, () => !layout.hasCode()),
+        photoOfSource(n, lookup, () => !hasCode(layout)),
         photoStandIn,
       );
     },

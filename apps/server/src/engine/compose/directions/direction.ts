@@ -16,8 +16,8 @@ export interface Layout {
   show: (content: Promise<Content | undefined>, standIn?: Content) => void;
   /** Aborts on Stop, and shortly after the last word. What is known by then may still be shown. */
   timeUp: AbortSignal;
-  /** Whether the model has written any code so far. */
-  hasCode: () => boolean;
+  /** The model's Markdown so far. */
+  written: () => string;
   /** Present when the direction stands within a step. `find` is given the step's words so far. */
   illustrateStep?: (find: (step: string) => Promise<Photo | undefined>) => void;
   reshapeNext: (reshaper: Reshaper) => void;

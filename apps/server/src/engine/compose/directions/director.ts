@@ -81,8 +81,7 @@ export class Director {
       blocks: out.finished,
       followed: this.#followed,
       timeUp: this.#timeUp.signal,
-      hasCode: () =>
-        [markdownOf(out.finished.flatMap(partsOf)), ...(out.draft?.items ?? [])].some((text) => /`|~~~/.test(text)),
+      written: () => [markdownOf(out.finished.flatMap(partsOf)), ...(out.draft?.items ?? [])].join('\n'),
       show: (content, standIn) => {
         beforeShowing?.();
         const id = out.nextId();

@@ -1,10 +1,11 @@
-import { markdownOf, partsOf } from '@visual-ai-answer/contract';
 import { Lookup, namesIn } from '../lookup.ts';
 import type { VisualParts } from '../parts.ts';
 import { photoBlockOf, photoOfPage, photoOfThing, photoStandIn } from '../photos/find.ts';
 import type { Direction } from './direction.ts';
 
 const MOST_PHOTOS = 8;
+/** The words before a direction that tell a thing from its namesakes. */
+const CONTEXT_CHARS = 500;
 const sourceNumber = /^\d{1,3}$/;
 
 /** Models also write source numbers as they would cite them. */
@@ -35,10 +36,8 @@ export const photo = (parts: VisualParts): Direction => ({
     const wanted = wantedIn(argument);
     if (wanted.length === 0) return;
     const lookup = new Lookup(composition, parts, layout.timeUp);
-    const context = `${composition.question}\n${markdownOf(layout.blocks.slice(-2).flatMap(partsOf))}`;
+    const context = `${composition.question}\n${layout.written().slice(-CONTEXT_CHARS)}`;
     if (!layout.illustrateStep) return layout.show(photosOf(wanted, context, lookup).then(photoBlockOf), photoStandIn);
-    layout.illustrateStep(
-      async (step) => (await photosOf(wanted.slice(0, 1), `${context}\n${step}`, lookup, step))[0]?.photo,
-    );
+    layout.illustrateStep(async (step) => (await photosOf(wanted.slice(0, 1), context, lookup, step))[0]?.photo);
   },
 });

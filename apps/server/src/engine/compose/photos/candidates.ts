@@ -3,7 +3,7 @@ import { terms } from '../../../base/language/words.ts';
 import { hasPhotoSize } from '../../media/appearance.ts';
 import type { Document, PagePicture } from '../../retrieve/document.ts';
 import type { Subject } from '../../retrieve/subjects.ts';
-import { namesThing, type Naming } from '../naming.ts';
+import { namesThing, sharesTerm, type Naming } from '../naming.ts';
 
 /** A credited picture whose bytes have not been seen yet. */
 export interface Candidate extends Pick<Photo, 'url' | 'credit' | 'sourceUrl'> {
@@ -13,7 +13,7 @@ export interface Candidate extends Pick<Photo, 'url' | 'credit' | 'sourceUrl'> {
 const drawnFormat = /\.(?:svg|ico|gif)\b/i;
 /** What sites call their own furniture. */
 const furniture =
-  /logo|favicon|avatar|placeholder|(?<![a-z])(?:icons?|sprites?|badges?|emojis?|spacer|blank|fallback|wordmark|banner)(?![a-z])/i;
+  /logo|favicon|avatar|placeholder|(?<![a-z])(?:icons?|sprites?|badges?|emojis?|spacer|blank|default|fallback|wordmark|banner)(?![a-z])/i;
 /** The name of a preview that serves a whole site. */
 const sitePreview =
   /^(?:(?:og|open|graph|social|share|sharing|default|twitter|facebook|fb|meta|seo|site|card)[\W_\dx]*)+(?:image|img|preview)?[\W_\dx]*\.\w+$/i;
@@ -44,11 +44,12 @@ function candidatesOf(page: Document, pictures: Omit<PagePicture, 'origin'>[]): 
 const picturesOf = (page: Document) =>
   (page.pictures ?? []).filter(({ url }) => !/^https?:\/\/\w+\.wikimedia\.org\//.test(url));
 
-/** Those that stand for a page as a whole, best first. Further down its text, a picture may be of anything. */
+/** Those that stand for a page as a whole, best first. One in its text may be an advert or its author, so its caption must bear on the title. */
 export function mainPictures(page: Document): Candidate[] {
   const { data = [], preview = [], text = [], result = [] } = Object.groupBy(picturesOf(page), ({ origin }) => origin);
   const leading = (page.items?.length ?? 0) > 1 ? [...preview, ...data.slice(0, 1)] : [...data.slice(0, 1), ...preview];
-  return candidatesOf(page, [...leading, ...text.filter(mayBePhoto).slice(0, 1), ...result]);
+  const onTopic = text.filter(({ description = '' }) => sharesTerm(description, page.title));
+  return candidatesOf(page, [...leading, ...onTopic, ...result]);
 }
 
 /** The pictures of a page that its data, its captions or its title say are of this very thing. */

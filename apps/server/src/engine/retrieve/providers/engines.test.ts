@@ -106,3 +106,17 @@ test('the operator hears when there is no engine, and users hear of each that th
     [expect.stringMatching(/^Web search is off.*SEARXNG_URL/)],
   ]);
 });
+
+test('Brave searches pictures strictly, and only with the right to store results', async () => {
+  const engineWith = (settings) => searchEngines(readConfig({ PUBLIC_SOURCES: 'off', ...brave, ...settings }))[0];
+  expect(engineWith({}).searchPictures).toBeUndefined();
+
+  const result = { type: 'image_result', url, title: 'Green tea', properties: { url: `${url}.jpg` } };
+  next = { body: { type: 'images', results: [result] } };
+  const found = await engineWith({ BRAVE_STORAGE_RIGHTS: 'on' }).searchPictures(
+    queryOf('tea'),
+    new AbortController().signal,
+  );
+  expect(requests.at(-1)).toMatchObject({ path: '/res/v1/images/search', params: { q: 'tea', safesearch: 'strict' } });
+  expect(found).toMatchObject([{ url, pictures: [{ url: `${url}.jpg` }] }]);
+});
