@@ -1,5 +1,5 @@
 name: Heraklion
-aliases: [Iraklio, Iraklion, Crete]
+aliases: [Iraklio, Iraklion]
 country: GR
 center: [35.339, 25.133]
 timeZone: Europe/Athens

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import type { Database } from 'better-sqlite3';
 
-const KM_PER_DEGREE = 111;
+export const KM_PER_DEGREE = 111;
 
 /**
  * Prepares a search of a table with `lat` and `lon` for the rows within a distance of a point, nearest first.

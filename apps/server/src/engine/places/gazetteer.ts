@@ -7,6 +7,10 @@ const MOST_NAMESAKES = 12;
 const SAME_PLACE_KM = 30;
 /** What being in the guide adds to a city's fame. */
 const GUIDE_BONUS = 0.6;
+/** Being next door counts as much as fifty times the people. At `halfKm` it counts half as much. */
+const nearness = { bonus: 1.7, halfKm: 700 };
+
+export type Gazetteer = ReturnType<typeof createGazetteer>;
 
 function found({ label, lat, lon, kind, country, timeZone }: PlaceRow): FoundPlace {
   return { name: label, lon, lat, osmId: null, kind, country, timeZone };
@@ -43,13 +47,27 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     return { ...match, place: { ...entry, label }, score: score - place.fame + fame };
   }
 
-  function rank(text: string, limit: number, match: (index: PlaceIndex, words: string[]) => Match[]) {
+  function rank(text: string, limit: number, near: Point | undefined, isWhole = true) {
     const words = placeWords(text);
     if (words.length === 0 || words.length > MOST_WORDS) return [];
-    return bestFirst(indexes.flatMap((index) => match(index, words)).map(withGuide), limit);
+    const closeness = (place: Point) => (near ? nearness.bonus / (1 + distanceKm(near, place) / nearness.halfKm) : 0);
+    const matches = indexes
+      .flatMap((index) => [...index.named(words), ...(isWhole ? [] : index.begun(words))])
+      .map(withGuide)
+      .map(({ place, score }) => ({ place, score: score + closeness(place) }));
+    return bestFirst(matches, limit);
   }
 
-  const find = (...query: Parameters<typeof rank>) => rank(...query).map(({ place }) => found(place));
+  /** What follows a name may be a county or province that the index lacks: "Killarney, County Kerry, Ireland". */
+  function named(text: string, near?: Point): FoundPlace | undefined {
+    const [whole] = rank(text, 1, near);
+    if (whole) return found(whole.place);
+    const [name = '', ...areas] = text.split(/[,()]/).filter((part) => part.trim());
+    if (areas.length === 0) return undefined;
+    const widest = areas.at(-1) ?? '';
+    const match = rank(`${name} ${widest}`, 1, near)[0] ?? rank(name, 1, rank(widest, 1, near)[0]?.place ?? near)[0];
+    return match && found(match.place);
+  }
 
   /** A town reaches farther the more people it has, so a point in a suburb belongs to its city. */
   function townAt(point: Point, withinKm = 400): (PlaceRow & { km: number }) | undefined {
@@ -63,15 +81,14 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
 
   return {
     /** Suggestions for what has been typed so far, best first. */
-    search: (text: string, limit = 8) =>
-      find(text, limit, (index, words) => [...index.named(words), ...index.begun(words)]),
+    search: (text: string, limit = 8, near?: Point) => rank(text, limit, near, false).map(({ place }) => found(place)),
 
-    /** The best-known place that the text names in full: "rome", "paris tx", "NYC". */
-    named: (text: string): FoundPlace | undefined => find(text, 1, (index, words) => index.named(words))[0],
+    /** The place that the text names in full, by its fame and its nearness: "rome", "paris tx", "NYC", "Tuscany". */
+    named,
 
     /** The places of that name, best first. A point of `score` is about ten times the people. */
-    namesakes: (text: string) =>
-      rank(text, MOST_NAMESAKES, (index, words) => index.named(words)).map(({ place, score }) => ({
+    namesakes: (text: string, near?: Point) =>
+      rank(text, MOST_NAMESAKES, near).map(({ place, score }) => ({
         ...found(place),
         score,
       })),
@@ -81,6 +98,12 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
       return town && found(withGuide({ place: town, score: 0 }).place);
     },
 
+    /** Best known first. */
+    guideTownsIn: (country: string) =>
+      inGuide
+        .filter((town) => town.country === country)
+        .sort((a, b) => b.fame - a.fame)
+        .map(found),
     townAt,
     townsAround: (point: Point, km: number, leastPeople: number) => cities.around(point, km, leastPeople),
     /** The guide's sights, and the landmarks, islands and regions of its table. */

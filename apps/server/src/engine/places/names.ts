@@ -20,6 +20,7 @@ export function placeWords(name: string): string[] {
 
 /** Equal for two spellings of a whole name. */
 export function placeKey(name: string): string {
+  if (/^[A-Za-z]+$/.test(name)) return name.toLowerCase();
   return placeWords(name).join('');
 }
 

@@ -11,6 +11,8 @@ export interface PlaceRow extends Omit<FoundPlace, 'osmId'> {
   fame: number;
   /** The `placeKey` of its name and of each alias, between spaces. */
   keys: string;
+  /** GeoNames' code for a town's state or province. */
+  region: string | null;
 }
 
 export interface Match {
@@ -20,8 +22,9 @@ export interface Match {
 
 export type PlaceIndex = ReturnType<typeof placeIndexOf>;
 
-const ROWS_TO_RANK = 20;
-const bonus = { name: 2.2, otherName: 0.2, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
+/** A whole name has few matches, and the least known may be the one next door. */
+const rowsToRank = { begun: 20, whole: 50 };
+const bonus = { name: 2.2, otherName: 0.45, nameStart: 0.5, otherNameStart: -2, anyWord: -1.2, perAreaWord: -0.3 };
 
 /** Only the last word can be unfinished. A prefix costs far more to look up than a word. */
 function typedIn(column: string, words: string[], isFinished = false): string[] {
@@ -29,12 +32,12 @@ function typedIn(column: string, words: string[], isFinished = false): string[] 
 }
 
 export function placeIndexOf(db: Database) {
-  const select = db.prepare<[string], PlaceRow>(`
+  const select = db.prepare<[string, number], PlaceRow>(`
     SELECT * FROM places WHERE rowid IN (
-      SELECT rowid FROM place_names WHERE place_names MATCH ? ORDER BY rowid LIMIT ${ROWS_TO_RANK})`);
+      SELECT rowid FROM place_names WHERE place_names MATCH ? ORDER BY rowid LIMIT ?)`);
   const first = db.prepare<[string]>('SELECT 1 FROM place_names WHERE place_names MATCH ? LIMIT 1');
   const hasMatch = (terms: string[]) => first.get(terms.join(' AND ')) !== undefined;
-  const matching = (terms: string[]) => select.all(terms.join(' AND '));
+  const matching = (terms: string[], rows = rowsToRank.begun) => select.all(terms.join(' AND '), rows);
 
   /** The first words are taken as a whole name and the rest as where it is: "paris", "tx". */
   function named(words: string[], wholeAreaWords: boolean): Match[] {
@@ -44,7 +47,7 @@ export function placeIndexOf(db: Database) {
       const name = `whole:"${key}"`;
       // A prefix is slow to look up, so it waits until the rest is known to match.
       if (!wholeAreaWords && !hasMatch([name, ...area.slice(0, -1)])) return [];
-      return matching([name, ...area]).map((place) => {
+      return matching([name, ...area], rowsToRank.whole).map((place) => {
         const fit = place.keys.split(' ').includes(key) ? bonus.name : bonus.otherName;
         const isAreaUnfinished = !wholeAreaWords && area.length > 0;
         const score = place.fame + fit + area.length * bonus.perAreaWord + (isAreaUnfinished ? bonus.anyWord : 0);

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { cell } from '../../engine/pack/cells.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Places } from '../../engine/places/places.ts';
 import { pointsOfInterest } from '../../engine/places/points-of-interest.ts';
 
 const LONGEST_SEARCH = 200;
+const SUGGESTIONS = 8;
 const WIDEST_METRES = 100_000;
 const radiusLimit = `r is a radius in metres, from 1 to ${WIDEST_METRES}`;
 
@@ -15,10 +16,13 @@ const degrees = (read: z.ZodType<number>) => z.preprocess((text) => String(text)
 const point = z.object({ lat: degrees(cell.latitude), lon: degrees(cell.longitude) });
 
 const search = {
-  summary: 'Places whose name starts with the text, best first',
-  querystring: z.object({
-    q: z.string().max(LONGEST_SEARCH, `A search can be up to ${LONGEST_SEARCH} characters long`),
-  }),
+  summary: 'Places whose name starts with the text, best first. lat and lon favour those near a point',
+  querystring: point
+    .partial()
+    .extend({
+      q: z.string().max(LONGEST_SEARCH, `A search can be up to ${LONGEST_SEARCH} characters long`),
+    })
+    .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), 'Give both lat and lon, or neither'),
   response: { 200: z.array(foundPlaceSchema) },
 };
 const nearest = {
@@ -34,8 +38,10 @@ const sights = {
   response: { 200: z.array(placeSchema.extend({ category: z.enum(sightCategories) })) },
 };
 
-export function placeRoutes(app: App, { places }: Services): void {
-  app.get('/places', { schema: search }, ({ query }) => places.search(query.q));
+export function placeRoutes(app: App, { places }: { places: Places }): void {
+  app.get('/places', { schema: search }, ({ query: { q, lat, lon } }) =>
+    places.search(q, SUGGESTIONS, lat === undefined || lon === undefined ? undefined : { lat, lon }),
+  );
 
   app.get('/places/nearest', { schema: nearest }, ({ query }) => {
     const place = places.nearest(query);

@@ -7,6 +7,7 @@ const builders = {
   destinations: () => import('./destinations.ts'),
   geography: () => import('./geography.ts'),
   holidays: () => import('./holidays.ts'),
+  rail: () => import('./rail.ts'),
   sights: () => import('./sights.ts'),
 };
 

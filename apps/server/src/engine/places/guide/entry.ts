@@ -16,7 +16,16 @@ export const guideFiles = () => yamlFilesIn(guideFolder);
 /** One file of short entries for each part of the world. */
 export const townFiles = () => yamlFilesIn(join(guideFolder, 'towns'));
 
-export function guideTable(name: 'landmarks' | 'fixed-links' | 'price-levels' | 'airport-changes'): string {
+/** One file of through trains for each part of the world. */
+export const railFiles = () => yamlFilesIn(join(guideFolder, 'rail'));
+
+export const geoNamesFile = join(guideFolder, 'tables/towns.tsv.br');
+
+type Table =
+  | ('airports' | 'airport-changes' | 'bases' | 'car-free' | 'english-names')
+  | ('fixed-links' | 'landmarks' | 'price-levels' | 'regions' | 'stations');
+
+export function guideTable(name: Table): string {
   return join(guideFolder, 'tables', `${name}.csv`);
 }
 

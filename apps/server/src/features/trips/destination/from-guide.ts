@@ -13,9 +13,10 @@ const BESIDE_SIGHT_KM = 4;
 const FARTHEST_SIGHT_KM = 60;
 /** Closer to the centre than this, a place is the city itself and needs no explaining. */
 const IN_TOWN_KM = 8;
+const CENTRE_KM = 3;
 
 /** The guide that covers a place: its own, or that of the city whose suburb or landmark it is. */
-export function guideFor(places: Places, place: Point): GuideEntry | undefined {
+export function cityAround(places: Places, place: Point): GuideEntry | undefined {
   const entries = places.guideAround(place, FARTHEST_SIGHT_KM);
   if (entries.length === 0) return undefined;
   const country = places.townsAround(place, 15, 0)[0]?.country;
@@ -25,6 +26,23 @@ export function guideFor(places: Places, place: Point): GuideEntry | undefined {
     const isClose = km < SUBURB_KM || entry.sights.some(({ at }) => distanceKm(at, place) < BESIDE_SIGHT_KM);
     return isClose && entry.country === country && places.landmassAt(place) === places.landmassAt(entry.center);
   });
+}
+
+const isNamed = ({ name, aliases }: GuideEntry, keys: string[]) =>
+  [name, ...aliases].some((known) => keys.includes(placeKey(known)));
+
+/** The guide that a trip to a place is planned from. A town in its own right has none, however close the city is. */
+export function guideFor(places: Places, asked: Place): GuideEntry | undefined {
+  const city = cityAround(places, asked);
+  if (!city || distanceKm(city.center, asked) < CENTRE_KM) return city;
+  const town = townNamed(places, asked);
+  return town && town.population > 0 && !isNamed(city, town.keys.split(' ')) ? undefined : city;
+}
+
+/** The gazetteer's row for a place, if it is a town or a district. */
+export function townNamed(places: Places, asked: Place) {
+  const key = placeKey(shortName(asked));
+  return places.townsAround(asked, 2, 0).find((town) => town.keys.split(' ').includes(key));
 }
 
 function excursionsOf({ dayTrips, costs }: GuideEntry): Sight[] {
@@ -60,7 +78,7 @@ export function fromGuide(entry: GuideEntry, asked: Place, places: Places): Dest
   const { name, center, country, timeZone, currency, getAround, base, costs, meals, tips } = entry;
   const [sights, excursions] = [sightsOf(entry.sights), excursionsOf(entry)];
   const km = Math.round(distanceKm(center, asked));
-  const isTheCity = [name, ...entry.aliases].some((known) => placeKey(known) === placeKey(shortName(asked)));
+  const isTheCity = isNamed(entry, [placeKey(shortName(asked))]);
   if (!isTheCity && km > 0) markWanted([...sights, ...excursions], asked, km > IN_TOWN_KM);
 
   const destination: Destination = {

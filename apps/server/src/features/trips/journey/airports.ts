@@ -1,4 +1,5 @@
-import type { Point } from '@visual-ai-answer/contract';
+import { distanceKm, type Point } from '@visual-ai-answer/contract';
+import { placeWords } from '../../../engine/places/names.ts';
 import type { Airport, Places } from '../../../engine/places/places.ts';
 
 /** Airports with long-haul flights to many others. No package has routes, so this decides who has to change planes. */
@@ -11,6 +12,7 @@ const hubs = new Set(
 
 const LONGEST_NONSTOP_KM = 13_000;
 const FARTHEST_AIRPORT_KM = 450;
+const WORTH_NO_CHANGE_KM = 140;
 
 /** The airport that people there would use: a larger one is worth a longer drive, but not a boat or a border. */
 export function airportFor(places: Places, point: Point, country: string, listed: string[] = []): Airport | undefined {
@@ -27,6 +29,34 @@ export function airportFor(places: Places, point: Point, country: string, listed
     .slice(0, 12)
     .map((airport) => ({ airport, effort: effort(airport) }))
     .sort((a, b) => a.effort - b.effort)[0]?.airport;
+}
+
+/** Rather than change planes for a small airport, one lands at a large one and goes on overland. */
+export function withFewerChanges(places: Places, home: Airport, nearest: Airport, point: Point): Airport {
+  const changesTo = (airport: Airport) => changesBetween(home, airport, distanceKm(home, airport));
+  if (nearest.isLarge || changesTo(nearest) === 0) return nearest;
+  const landmass = places.landmassAt(point);
+  const around = places.airportsAround(point, WORTH_NO_CHANGE_KM);
+  return (
+    around.find((other) => changesTo(other) < changesTo(nearest) && places.landmassAt(other) === landmass) ?? nearest
+  );
+}
+
+/** The airport near a point that a code or words of its name mean: "NRT", "Narita", "London Gatwick Airport". */
+export function airportNamed(places: Places, text: string, near: Point): Airport | undefined {
+  const words = placeWords(text).filter((word) => word !== 'airport' && word !== 'international');
+  const around = places.airportsAround(near, FARTHEST_AIRPORT_KM);
+  const codes = words.length === 1 ? [words.join().toUpperCase()] : (text.match(/\b[A-Z]{3}\b/g) ?? []);
+  const town = placeWords(places.townAt(near)?.name ?? '');
+  const fitOf = ({ name }: Airport) =>
+    words
+      .filter((word) => placeWords(name).includes(word))
+      .reduce((sum, word) => sum + (town.includes(word) ? 1 : 2), 0);
+  const [byName] = around
+    .filter((airport) => fitOf(airport) >= Math.max(1, words.length))
+    .sort((a, b) => fitOf(b) - fitOf(a) || b.isLarge - a.isLarge);
+  const [byCode] = codes.flatMap((code) => places.airport(code) ?? []);
+  return around.some(({ code }) => code === byCode?.code) ? byCode : (byName ?? byCode);
 }
 
 export function changesBetween(from: Airport, to: Airport, km: number): number {

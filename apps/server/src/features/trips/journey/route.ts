@@ -1,9 +1,12 @@
-import { distanceKm, type JourneyMode, type Place, type Point } from '@visual-ai-answer/contract';
+import { distanceKm, type JourneyMode, type Leg, type Place, type Point } from '@visual-ai-answer/contract';
+import { LRUCache } from 'lru-cache';
 import type { Airport, Places } from '../../../engine/places/places.ts';
-import { guideFor } from '../destination/from-guide.ts';
+import { cityAround } from '../destination/from-guide.ts';
+import { usualTransport } from '../destination/transport.ts';
 import { Unplannable, type Destination } from '../destination/types.ts';
 import { inFives, minutesBy, roadMinutes } from '../planner/travel.ts';
-import { airportFor, changesBetween } from './airports.ts';
+import { airportFor, changesBetween, withFewerChanges } from './airports.ts';
+import { trainBetween } from './trains.ts';
 
 /** One way between the origin and the destination. */
 export interface Route {
@@ -13,7 +16,27 @@ export interface Route {
   /** For one traveller, or by road for one car. */
   dollars: number;
   homeZone: string;
-  flight?: { home: Airport; away: Airport; changes: number; minutesToAirport: number; landsAcrossWater: boolean };
+  /** Where one changes trains. */
+  via?: string[];
+  /** What else the traveller has to know, in a sentence. */
+  note?: string;
+  flight?: {
+    home: Airport;
+    away: Airport;
+    changes: number;
+    minutesToAirport: number;
+    landsAcrossWater: boolean;
+    /** The train from an airport that belongs to another city. */
+    onward?: Leg;
+  };
+}
+
+/** What the traveller has settled. A mode that cannot get them there is passed over. */
+export interface RouteWishes {
+  mode?: JourneyMode;
+  /** IATA codes. */
+  fromAirport?: string;
+  toAirport?: string;
 }
 
 const SAME_PLACE_KM = 1;
@@ -25,16 +48,14 @@ const SHORTEST_FLIGHT_KM = 120;
 const FLYING_OVERHEAD_MINUTES = 270;
 const CHANGE_MINUTES = 150;
 
-/** Straight-line km/h between the larger towns of countries where one would take the train. */
-const railSpeeds = Object.entries({
-  165: 'JP CN FR ES TW KR IT',
-  110: 'DE GB BE NL AT SE MA',
-  80: 'CH PT DK PL CZ HU FI IE LU SK RU UZ IL',
-  60: 'IN NO UA EG',
-}).flatMap(([speed, countries]) => countries.split(' ').map((country) => [country, Number(speed)] as const));
-const railSpeedIn = new Map(railSpeeds);
-const isInNortheastCorridor = ({ lat, lon }: Point) =>
-  lat > 38.8 && lat < 42.5 && Math.abs(lon + 74 - (lat - 40.7) * 1.75) < 0.8;
+const LONGEST_RAIL_KM = 1600;
+/** Most would rather sit on a train than drive, up to this many times as long. */
+const TRAIN_OVER_CAR = 1.6;
+/** A train with no change is worth this much more time against flying. */
+const THROUGH_TRAIN_MINUTES = 45;
+const CITY_TRANSIT_KM = 25;
+const OWN_AIRPORT_KM = 45;
+
 const closedBorders = new Set([
   'KP KR',
   'DZ MA',
@@ -50,21 +71,12 @@ const closedBorders = new Set([
 ]);
 
 function endAt(places: Places, point: Point) {
-  const guide = guideFor(places, point);
+  const city = cityAround(places, point);
   const town = places.townAt(point);
   if (!town) return undefined;
-  const { country, timeZone } = guide ?? places.townsAround(point, 5, 0)[0] ?? town;
-  const hasTransit = places.townEntriesAround(point, 1)[0]?.getAround === 'transit';
-  const hasStation = Boolean(guide) || hasTransit || (town.population >= 20_000 && town.km < 10);
-  const railSpeed = country === 'US' && isInNortheastCorridor(point) ? 95 : (railSpeedIn.get(country) ?? 0);
-  return {
-    lat: point.lat,
-    lon: point.lon,
-    country,
-    timeZone,
-    airports: guide?.airports,
-    railSpeed: hasStation ? railSpeed : 0,
-  };
+  const { country, timeZone } = city ?? places.townsAround(point, 5, 0)[0] ?? town;
+  const getAround = city?.getAround ?? usualTransport(places, point, town);
+  return { lat: point.lat, lon: point.lon, country, timeZone, city: city?.name, airports: city?.airports, getAround };
 }
 type End = NonNullable<ReturnType<typeof endAt>>;
 type Way = Omit<Route, 'homeZone'>;
@@ -73,27 +85,69 @@ function way(mode: JourneyMode, minutes: number, dollars: number): Way {
   return { mode, minutesOut: inFives(minutes), minutesBack: inFives(minutes), dollars };
 }
 
-function bySurface(places: Places, from: End, to: End, canFly: boolean): Way | undefined {
+const levelOf = (places: Places, ...ends: End[]) =>
+  ends.reduce((sum, { country }) => sum + (places.priceLevel(country) ?? 0.5), 0) / ends.length;
+
+function byRail(places: Places, from: End, to: End): Way | undefined {
+  const km = distanceKm(from, to);
+  if (km > LONGEST_RAIL_KM || km <= LONGEST_WALK_KM) return undefined;
+  const level = levelOf(places, from, to);
+  const train = trainBetween(places, from, to);
+  const sharesTransit = from.city && from.city === to.city && to.getAround === 'transit' && km <= CITY_TRANSIT_KM;
+  if (sharesTransit && (train?.isPartlyGuessed ?? true))
+    return way('rail', minutesBy.transit(km), (2 + km / 6) * level);
+  if (!train) return undefined;
+  const note = train.isPartlyGuessed ? 'Part of the way is by local train or bus.' : undefined;
+  return { ...way('rail', train.minutes, train.dollars * level), via: train.via, note };
+}
+
+function byRoadOrWater(places: Places, from: End, to: End, canFly: boolean): Way | undefined {
   const straightKm = distanceKm(from, to);
-  if (straightKm > LONGEST_GROUND_KM || closedBorders.has([from.country, to.country].sort().join(' ')))
-    return undefined;
-  const level = places.priceLevel(to.country) ?? 0.5;
+  if (straightKm > LONGEST_GROUND_KM) return undefined;
+  const level = levelOf(places, to);
   const km = places.overlandKm(from, to);
-  if (km === undefined) {
+  const carFree = [to, from].flatMap((end) => places.carFreeAt(end) ?? []);
+  if (km !== undefined && km <= LONGEST_WALK_KM) return way('walk', minutesBy.walk(km), 0);
+  if (km === undefined || carFree.some(({ gateway }) => !gateway)) {
     const sails = straightKm <= LONGEST_FERRY_KM * (canFly ? 1 : 4);
     return sails ? way('ferry', 30 + straightKm * 1.6, (10 + straightKm * 0.5) * level) : undefined;
   }
-  if (km <= LONGEST_WALK_KM) return way('walk', minutesBy.walk(km), 0);
-  const isAbroad = from.country !== to.country;
-  const speed = Math.min(from.railSpeed, to.railSpeed, km < 100 ? 80 : Infinity) * (isAbroad ? 0.95 : 1);
-  if (speed > 0) return way('rail', 15 + (km / speed) * 60, (3 + km * (0.08 + speed / 1000)) * level);
   // Roads are slower where prices, and so budgets for roads, are lower.
-  return way('road', roadMinutes(km) * (level < 0.5 ? 1.3 : 1) + (isAbroad ? 30 : 0), 2 + km * 0.16);
+  const driving = roadMinutes(km) * (level < 0.5 ? 1.3 : 1) + (from.country === to.country ? 0 : 30);
+  const minutes = carFree.reduce((sum, place) => sum + place.minutes, driving);
+  const note = carFree[0] && `${carFree[0].name} is closed to visitors’ cars, which stay at ${carFree[0].gateway}.`;
+  return { ...way('road', minutes, 2 + km * 0.16), note };
 }
 
-function byAir(places: Places, from: End, to: End): Way | undefined {
-  const [home, away] = [from, to].map((end) => airportFor(places, end, end.country, end.airports));
-  if (!home || !away) return undefined;
+function bySurface(places: Places, from: End, to: End, canFly: boolean, wished?: JourneyMode): Way | undefined {
+  if (closedBorders.has([from.country, to.country].sort().join(' '))) return undefined;
+  const rail = byRail(places, from, to);
+  if (wished === 'road' || wished === 'ferry') return byRoadOrWater(places, from, to, false) ?? rail;
+  if (rail && (wished === 'rail' || [from, to].some((end) => places.carFreeAt(end)))) return rail;
+  // Where a car is needed on arrival, the train has to be the faster.
+  const beats = (minutes: number) =>
+    rail && rail.minutesOut <= (to.getAround === 'car' ? minutes : minutes * TRAIN_OVER_CAR + 45);
+  if (beats(roadMinutes(distanceKm(from, to)))) return rail;
+  const other = byRoadOrWater(places, from, to, canFly);
+  return !other || beats(other.minutesOut) ? rail : other;
+}
+
+function trainFromAirport(places: Places, airport: Airport, to: End): Leg | undefined {
+  const km = Math.round(distanceKm(airport, to));
+  if (km <= OWN_AIRPORT_KM || to.airports?.includes(airport.code) || to.getAround === 'car') return undefined;
+  const [nearest] = places.stationsAround(airport, OWN_AIRPORT_KM);
+  const train = nearest && trainBetween(places, nearest.station, to);
+  const minutes = train && inFives(roadMinutes(nearest.km) + train.minutes + 15);
+  const isWorthIt = minutes && (places.carFreeAt(to) ?? minutes <= roadMinutes(km) * 2);
+  return isWorthIt ? { mode: 'rail', minutes, km } : undefined;
+}
+
+function byAir(places: Places, from: End, to: End, { fromAirport, toAirport }: RouteWishes): Way | undefined {
+  const airportAt = (end: End, wished?: string) =>
+    airportFor(places, end, end.country, [wished ?? [], end.airports ?? []].flat());
+  const [home, nearest] = [airportAt(from, fromAirport), airportAt(to, toAirport)];
+  if (!home || !nearest) return undefined;
+  const away = (toAirport ?? to.airports) ? nearest : withFewerChanges(places, home, nearest, to);
   const km = distanceKm(home, away);
   if (km < SHORTEST_FLIGHT_KM) return undefined;
   const changes = changesBetween(home, away, km);
@@ -109,24 +163,49 @@ function byAir(places: Places, from: End, to: End): Way | undefined {
     minutesOut: minutes(tailwind),
     minutesBack: minutes(-tailwind),
     dollars: 60 + km * 0.055 + changes * 30 + minutesToAirport * 0.25,
-    flight: { home, away, changes, minutesToAirport, landsAcrossWater },
+    flight: { home, away, changes, minutesToAirport, landsAcrossWater, onward: trainFromAirport(places, away, to) },
   };
 }
 
-/** How one would most likely travel; nothing when the traveller is there already. */
-export function chooseRoute(places: Places, origin: Place, asked: Place, destination: Destination): Route | undefined {
-  if (Math.min(distanceKm(origin, asked), distanceKm(origin, destination.base)) < SAME_PLACE_KM) return undefined;
-  const [from, to] = [endAt(places, origin), endAt(places, destination.base)];
-  if (!from || !to)
-    throw new Unplannable('There is no town near where this trip starts. Choose a place from the suggestions.');
-  const air = byAir(places, from, to);
-  const surface = bySurface(places, from, to, air !== undefined);
-  const flyingMinutes = air ? air.minutesOut + (air.flight?.minutesToAirport ?? 0) + FLYING_OVERHEAD_MINUTES : Infinity;
-  const chosen = surface && surface.minutesOut <= flyingMinutes ? surface : air;
-  if (!chosen) {
-    throw new Unplannable(
-      `No road, ferry or scheduled flight to ${destination.name} was found. Try a larger place nearby.`,
-    );
+function likeliestWay(places: Places, from: End, to: End, wishes: RouteWishes): Way | undefined {
+  const air = byAir(places, from, to, wishes);
+  const mode = wishes.mode ?? ((wishes.fromAirport ?? wishes.toAirport) ? 'air' : undefined);
+  if (air && mode === 'air') return air;
+  const surface = bySurface(places, from, to, air !== undefined, mode);
+  if (!air || !surface || surface.mode === mode) return surface ?? air;
+  const { minutesToAirport = 0, onward } = air.flight ?? {};
+  const flying = air.minutesOut + minutesToAirport + (onward?.minutes ?? 0) + FLYING_OVERHEAD_MINUTES;
+  return surface.minutesOut <= flying + (surface.via?.length === 0 ? THROUGH_TRAIN_MINUTES : 0) ? surface : air;
+}
+
+/** A tour asks for each pair of its bases many times. Routes depend only on the bundled data. */
+const known = new LRUCache<string, { route?: Route }>({ max: 500 });
+
+/** How one would most likely travel; nothing where no way is known. */
+export function routeBetween(places: Places, start: Point, end: Point, wishes: RouteWishes = {}): Route | undefined {
+  const key = JSON.stringify([start.lat, start.lon, end.lat, end.lon, wishes]);
+  if (!known.has(key)) {
+    const [from, to] = [endAt(places, start), endAt(places, end)];
+    const chosen = from && to && likeliestWay(places, from, to, wishes);
+    known.set(key, { route: chosen && { ...chosen, homeZone: chosen.flight?.home.timeZone ?? from.timeZone } });
   }
-  return { ...chosen, homeZone: chosen.flight?.home.timeZone ?? from.timeZone };
+  return known.get(key)?.route;
+}
+
+/** Nothing when the traveller is there already. */
+export function chooseRoute(
+  places: Places,
+  origin: Place,
+  asked: Place,
+  destination: Destination,
+  wishes?: RouteWishes,
+): Route | undefined {
+  if (Math.min(distanceKm(origin, asked), distanceKm(origin, destination.base)) < SAME_PLACE_KM) return undefined;
+  const route = routeBetween(places, origin, destination.base, wishes);
+  if (route) return route;
+  throw new Unplannable(
+    places.townAt(origin)
+      ? `No road, ferry or scheduled flight to ${destination.name} was found. Try a larger place nearby.`
+      : 'There is no town near where this trip starts. Choose a place from the suggestions.',
+  );
 }

@@ -1,0 +1,106 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - Tokyo 18 Yokohama 80 Nagoya 35 Kyoto 15 Osaka 14 Kobe 32 Okayama 37 Hiroshima 48 Kitakyushu 16 Fukuoka
+  - Tokyo 34 Odawara 9 Atami 25 Shizuoka 55 Nagoya 38 Kyoto 15 Osaka 14 Kobe 17 Himeji 21 Okayama
+  - Osaka 30 Himeji 21 Okayama 40 Hiroshima 66 Fukuoka 38 Kumamoto 48 Kagoshima
+  - Odawara 16 Hakone
+  - Tokyo 88 Hakone
+  - Tokyo 27 Yokohama 27 Kamakura
+  - Tokyo 65 Karuizawa 25 Nagano 46 Toyama 20 Kanazawa 48 Tsuruga
+  - Tsuruga 54 Kyoto 28 Osaka
+  - Tsuruga 95 Nagoya
+  - Tokyo 50 Utsunomiya 48 Sendai 40 Morioka 55 Aomori 75 Hakodate
+  - Tokyo 115 Nikko
+  - Utsunomiya 45 Nikko
+  - Tokyo 110 Niigata
+  - Tokyo 160 Yamagata
+  - Tokyo 158 Matsumoto
+  - Nagoya 125 Matsumoto 52 Nagano
+  - Nagoya 145 Takayama
+  - Nagoya 85 Ise
+  - Kyoto 45 Nara
+  - Osaka 40 Nara
+  - Osaka 115 Koyasan
+  - Okayama 17 Kurashiki
+  - Okayama 55 Takamatsu
+  - Okayama 165 Matsuyama
+  - Fukuoka 95 Nagasaki
+  - Fukuoka 45 Kitakyushu 75 Beppu
+  - Hakodate 225 Sapporo
+  - Otaru 35 Sapporo
+  - Sapporo 85 Asahikawa
+  - Seoul 60 Daejeon 45 Daegu 18 Gyeongju 32 Busan
+  - Seoul 110 Gwangju
+  - Seoul 105 Jeonju 85 Yeosu
+  - Seoul 118 Gangneung
+  - Taipei 55 Taichung 25 Chiayi 18 Tainan 14 Kaohsiung
+  - Taipei 140 Hualien 110 Taitung
+  - Beijing 90 Jinan 125 Nanjing 48 Suzhou 25 Shanghai
+  - Beijing 33 Tianjin
+  - Beijing 90 Jinan 105 Qingdao
+  - Beijing 165 Shenyang 135 Harbin
+  - Shenyang 110 Dalian
+  - Beijing 150 Zhengzhou 38 Luoyang 85 Xi'an 210 Chengdu
+  - Beijing 150 Zhengzhou 115 Wuhan 82 Changsha 145 Guangzhou 33 Shenzhen 20 Hong Kong
+  - Beijing 120 Datong 160 Pingyao 180 Xi'an
+  - Shanghai 50 Hangzhou 230 Changsha 190 Guiyang 130 Kunming
+  - Shanghai 50 Hangzhou 100 Huangshan
+  - Shanghai 75 Nanjing 170 Wuhan 330 Chongqing 80 Chengdu
+  - Shanghai 75 Nanjing 185 Zhengzhou 120 Xi'an 175 Lanzhou
+  - Hangzhou 230 Fuzhou 75 Xiamen 190 Shenzhen
+  - Hong Kong 20 Shenzhen 33 Guangzhou 150 Guilin 135 Guiyang 130 Chongqing
+  - Kunming 130 Dali 95 Lijiang
+  - Chengdu 55 Leshan
+  - Changsha 135 Zhangjiajie
+  - Guangzhou 65 Zhuhai
+  - Jakarta 60 Bandung
+  - Tel Aviv 38 Jerusalem
+  - Tel Aviv 60 Haifa
+  - Mecca 35 Jeddah 110 Medina
+  - Tangier 80 Rabat 50 Casablanca
+  - Fez 38 Meknes 130 Rabat 62 Casablanca 162 Marrakesh
+  - Cairo 165 Alexandria
+regular:
+  - Takayama 90 Toyama
+  - Tokyo 118 Fujikawaguchiko
+  - Kaohsiung 125 Taitung
+  - Chengdu 370 Kunming
+  - Delhi 110 Agra 75 Gwalior 70 Jhansi 190 Bhopal
+  - Delhi 255 Jaipur 110 Ajmer
+  - Delhi 205 Chandigarh
+  - Delhi 355 Amritsar
+  - Delhi 270 Haridwar
+  - Delhi 390 Lucknow
+  - Mumbai 195 Pune
+  - Mumbai 170 Surat 95 Vadodara 70 Ahmedabad
+  - Chennai 275 Bengaluru 125 Mysuru
+  - Kochi 225 Thiruvananthapuram
+  - Bangkok 75 Ayutthaya
+  - Kuala Lumpur 155 Ipoh 105 Butterworth
+  - Jakarta 380 Yogyakarta 240 Surabaya
+  - Colombo 165 Kandy
+  - Colombo 135 Galle
+  - Istanbul 180 Eskişehir 85 Ankara
+  - Ankara 110 Konya
+  - Tashkent 135 Samarkand 105 Bukhara
+  - Cairo 600 Luxor 190 Aswan
+  - Tunis 130 Sousse
+sparse:
+  - Agra 240 Jaipur 300 Jodhpur 330 Jaisalmer
+  - Jaipur 115 Ajmer 290 Udaipur
+  - Delhi 480 Varanasi
+  - Varanasi 690 Kolkata
+  - Mumbai 500 Margao 760 Kochi
+  - Chennai 380 Madurai
+  - Bengaluru 510 Hyderabad
+  - Bangkok 60 Ayutthaya 220 Phitsanulok 360 Chiang Mai
+  - Bangkok 220 Hua Hin
+  - Vientiane 60 Vang Vieng 55 Luang Prabang
+  - Hanoi 135 Ninh Binh 660 Huế 160 Da Nang 570 Nha Trang 460 Ho Chi Minh City
+  - Bandung 400 Yogyakarta
+  - Kandy 400 Ella
+  - Istanbul 180 Eskişehir 105 Konya
+  - Bukhara 380 Khiva
+  - Tbilisi 310 Batumi
+  - Nairobi 340 Mombasa

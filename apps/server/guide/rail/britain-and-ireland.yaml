@@ -1,0 +1,78 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - London 140 Paris
+  - London 50 Peterborough 45 Doncaster 22 York 45 Durham 13 Newcastle 88 Edinburgh
+  - London 112 York 57 Newcastle 88 Edinburgh
+  - London 98 Doncaster 35 Leeds
+  - London 130 Preston 17 Lancaster 14 Kendal 24 Penrith 15 Carlisle 75 Glasgow
+  - London 33 Milton Keynes 57 Stoke-on-Trent 40 Manchester
+  - London 95 Crewe 40 Liverpool
+  - London 58 Coventry 22 Birmingham
+  - London 65 Leicester 25 Derby 35 Sheffield
+  - London 65 Leicester 30 Nottingham
+  - London 25 Reading 28 Swindon 27 Bath 15 Bristol
+  - London 25 Reading 28 Swindon 45 Newport 14 Cardiff 55 Swansea
+  - London 25 Reading 80 Taunton 27 Exeter 60 Plymouth 78 Truro 40 Penzance
+  - London 25 Reading 28 Oxford 36 Moreton-in-Marsh 38 Worcester
+  - London 25 Reading 28 Swindon 50 Gloucester 14 Cheltenham
+  - London 50 Cambridge 16 Ely
+  - London 48 Colchester 18 Ipswich 42 Norwich
+  - London 60 Brighton
+  - London 38 Ashford 17 Canterbury 33 Margate
+  - London 38 Ashford 28 Dover
+  - London 58 Winchester 17 Southampton 32 Bournemouth 55 Weymouth
+  - London 35 Guildford 60 Portsmouth
+  - London 88 Salisbury 115 Exeter
+  - London 40 Windsor
+  - London 88 Eastbourne 28 Hastings
+  - Brighton 80 Portsmouth
+  - Portsmouth 45 Southampton 32 Salisbury 58 Bath 17 Bristol 38 Newport 14 Cardiff
+  - Plymouth 60 Exeter 27 Taunton 35 Bristol 42 Cheltenham 43 Birmingham 36 Derby 32 Sheffield 42 Leeds 25 York 48 Durham 14 Newcastle 92 Edinburgh
+  - Bournemouth 30 Southampton 16 Winchester 40 Reading 26 Oxford 47 Coventry 22 Birmingham 48 Stoke-on-Trent 42 Manchester
+  - Birmingham 58 Crewe 42 Preston 17 Lancaster 52 Carlisle 78 Glasgow
+  - Birmingham 60 Crewe 40 Liverpool
+  - Birmingham 45 Stratford-upon-Avon
+  - London 85 Warwick 32 Birmingham
+  - Birmingham 55 Leicester 55 Peterborough 35 Ely 16 Cambridge
+  - Cardiff 14 Newport 48 Gloucester 12 Cheltenham 45 Birmingham 40 Derby 28 Nottingham
+  - Liverpool 38 Manchester 55 Leeds 25 York 50 Durham 14 Newcastle
+  - Liverpool 50 Manchester 52 Sheffield 55 Nottingham 70 Peterborough 35 Ely 55 Norwich
+  - Manchester 55 Leeds 58 Kingston upon Hull
+  - York 50 Scarborough
+  - York 35 Harrogate 37 Leeds
+  - Manchester 42 Preston 25 Blackpool
+  - Manchester 38 Crewe 32 Shrewsbury 55 Hereford 52 Newport 16 Cardiff
+  - Liverpool 42 Chester
+  - Manchester 62 Chester 55 Conwy
+  - Kendal 20 Windermere
+  - Penzance 28 St Ives
+  - Edinburgh 50 Glasgow
+  - Edinburgh 48 Stirling
+  - Edinburgh 70 Dundee 75 Aberdeen
+  - Glasgow 28 Stirling 32 Perth 22 Dundee 75 Aberdeen
+  - Dublin 130 Belfast
+  - Belfast 125 Derry
+  - Dublin 130 Mallow 25 Cork
+  - Dublin 130 Limerick
+regular:
+  - London 82 Lille 38 Brussels
+  - London 95 Crewe 25 Chester 65 Bangor 35 Holyhead
+  - London 118 Lincoln
+  - Warwick 28 Stratford-upon-Avon
+  - Manchester 42 Preston 17 Lancaster 14 Kendal 24 Penrith 17 Carlisle 80 Edinburgh
+  - Manchester 42 Preston 17 Lancaster 55 Carlisle 80 Glasgow
+  - Birmingham 58 Crewe 42 Preston 17 Lancaster 52 Carlisle 80 Edinburgh
+  - Edinburgh 80 Perth 30 Pitlochry 60 Aviemore 40 Inverness
+  - Glasgow 28 Stirling 34 Perth 30 Pitlochry 62 Aviemore 42 Inverness
+  - Aberdeen 135 Inverness
+  - Dublin 85 Athlone 62 Galway
+  - Dublin 95 Kilkenny 38 Waterford
+  - Dublin 190 Sligo
+  - Cork 25 Mallow 60 Killarney 37 Tralee
+  - Cork 100 Limerick
+  - Limerick 120 Galway
+sparse:
+  - London 118 Brussels 78 Rotterdam 44 Amsterdam
+  - Glasgow 228 Fort William 85 Mallaig
+  - Glasgow 188 Oban

@@ -1,0 +1,103 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - Paris 118 Lyon
+  - Paris 162 Avignon 20 Aix-en-Provence 13 Marseille
+  - Paris 128 Bordeaux
+  - Paris 64 Lille
+  - Paris 108 Strasbourg
+  - Paris 58 Le Mans 36 Angers 38 Nantes
+  - Paris 90 Rennes
+  - Paris 72 Tours
+  - Paris 80 Rouen 52 Le Havre
+  - Paris 65 Chartres
+  - Paris 65 Orléans 35 Blois 19 Amboise 19 Tours
+  - Paris 84 Brussels 45 Antwerp 33 Rotterdam 40 Amsterdam
+  - Lyon 65 Avignon 22 Aix-en-Provence 14 Marseille
+  - Lyon 84 Grenoble
+  - Lyon 47 Saint-Étienne
+  - Lyon 80 Chambéry 48 Annecy
+  - Lyon 102 Beaune 20 Dijon
+  - Marseille 45 Toulon 80 Cannes 11 Antibes 20 Nice
+  - Cannes 12 Antibes 25 Nice 22 Monaco 12 Menton 16 Ventimiglia
+  - Marseille 48 Arles 19 Avignon
+  - Avignon 32 Nîmes 30 Montpellier 58 Narbonne 40 Perpignan
+  - Strasbourg 31 Colmar 21 Mulhouse 25 Basel
+  - Nancy 38 Metz 50 Luxembourg
+  - Rennes 52 Saint-Malo
+  - Bordeaux 52 Arcachon
+  - Ostend 14 Bruges 25 Ghent 32 Brussels 25 Leuven 35 Liège
+  - Charleroi 52 Brussels 25 Mechelen 20 Antwerp
+  - Antwerp 56 Ghent 72 Lille
+  - Brussels 36 Lille
+  - Brussels 65 Namur 130 Luxembourg
+  - Liège 33 Maastricht
+  - Amsterdam 16 Haarlem 20 Leiden 13 The Hague 9 Delft 14 Rotterdam
+  - Amsterdam 27 Utrecht 50 Eindhoven 63 Maastricht
+  - Amsterdam 27 Utrecht 36 Arnhem 16 Nijmegen
+  - Amsterdam 66 Zwolle 58 Groningen
+  - Amsterdam 36 Alkmaar
+  - Rotterdam 19 Gouda 19 Utrecht 55 Zwolle 58 Groningen
+  - The Hague 19 Gouda 19 Utrecht
+  - The Hague 24 Rotterdam 24 Breda 38 Eindhoven
+  - Breda 35 Antwerp
+  - Maastricht 55 Aachen
+  - Eindhoven 115 Düsseldorf
+regular:
+  - Paris 235 Toulon 75 Cannes 12 Antibes 20 Nice
+  - Paris 178 Nîmes 27 Montpellier 58 Narbonne 37 Perpignan
+  - Paris 128 Bordeaux 137 Toulouse
+  - Paris 128 Bordeaux 110 Bayonne 11 Biarritz 28 Hendaye
+  - Paris 128 Bordeaux 135 Pau 28 Lourdes
+  - Paris 80 Poitiers 85 La Rochelle
+  - Tours 50 Poitiers 90 Bordeaux
+  - Paris 90 Rennes 125 Brest
+  - Paris 90 Rennes 62 Vannes 70 Quimper
+  - Paris 120 Caen 17 Bayeux 60 Cherbourg
+  - Paris 68 Amiens
+  - Amiens 80 Lille
+  - Lille 35 Calais
+  - Paris 46 Reims
+  - Paris 84 Metz 48 Luxembourg
+  - Paris 94 Nancy
+  - Nancy 88 Strasbourg
+  - Metz 85 Strasbourg
+  - Paris 182 Grenoble
+  - Paris 172 Chambéry 52 Annecy
+  - Paris 205 Clermont-Ferrand
+  - Lyon 148 Clermont-Ferrand
+  - Paris 200 Limoges 215 Toulouse
+  - Paris 193 Geneva
+  - Paris 95 Dijon 125 Lausanne
+  - Paris 95 Dijon 65 Mulhouse 24 Basel 60 Zurich
+  - Paris 108 Strasbourg 44 Karlsruhe 40 Stuttgart
+  - Paris 110 Saarbrücken 80 Mannheim 42 Frankfurt
+  - Paris 84 Brussels 50 Liège 24 Aachen 42 Cologne 26 Düsseldorf 30 Essen 24 Dortmund
+  - Lille 185 Lyon 68 Avignon 35 Marseille
+  - Brussels 225 Lyon 68 Avignon 35 Marseille
+  - Lyon 82 Nîmes 28 Montpellier
+  - Lyon 115 Geneva
+  - Geneva 78 Chambéry 46 Grenoble
+  - Geneva 88 Annecy
+  - Annecy 150 Chamonix
+  - Strasbourg 52 Mulhouse 70 Dijon 100 Lyon 105 Marseille
+  - Bordeaux 130 Toulouse 46 Carcassonne 30 Narbonne 57 Montpellier 28 Nîmes 25 Arles 48 Marseille
+  - Nantes 80 Rennes
+  - Nantes 40 Angers 58 Tours
+sparse:
+  - Nantes 110 La Rochelle 145 Bordeaux
+  - Nantes 40 Angers 40 Le Mans 190 Lyon
+  - Rennes 50 Le Mans 190 Lyon
+  - Lille 240 Nantes
+  - Lille 230 Rennes
+  - Lille 285 Bordeaux
+  - Brussels 42 Lille 190 Strasbourg
+  - Lyon 110 Montpellier 135 Toulouse
+  - Lyon 105 Marseille 50 Toulon 80 Cannes 32 Nice
+  - Luxembourg 45 Metz 52 Strasbourg
+  - Paris 178 Nîmes 30 Montpellier 95 Perpignan 25 Figueres 17 Girona 55 Barcelona
+  - Lyon 112 Montpellier 55 Narbonne 38 Perpignan 42 Girona 48 Barcelona
+  - Marseille 35 Avignon 55 Montpellier 55 Narbonne 38 Perpignan 42 Girona 48 Barcelona 100 Zaragoza 85 Madrid
+  - Paris 175 Chambéry 165 Turin 75 Milan
+  - Frankfurt 40 Mannheim 26 Karlsruhe 48 Strasbourg 235 Lyon 108 Marseille
+  - Paris 190 Stuttgart 135 Munich

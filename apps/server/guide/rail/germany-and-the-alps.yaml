@@ -1,0 +1,106 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - Hamburg 110 Berlin 75 Leipzig 45 Erfurt 47 Bamberg 36 Nuremberg 68 Munich
+  - Berlin 70 Halle 30 Erfurt 75 Nuremberg 67 Munich
+  - Berlin 75 Leipzig 43 Erfurt 130 Frankfurt
+  - Berlin 102 Hanover 52 Bielefeld 48 Dortmund 23 Essen 28 Düsseldorf 24 Cologne
+  - Hamburg 78 Hanover 35 Göttingen 20 Kassel 85 Frankfurt 40 Mannheim 25 Karlsruhe 62 Freiburg 42 Basel
+  - Hamburg 78 Hanover 35 Göttingen 20 Kassel 65 Würzburg 56 Nuremberg 72 Munich
+  - Hamburg 57 Bremen 55 Osnabrück 25 Münster 33 Dortmund 23 Essen 28 Düsseldorf 24 Cologne
+  - Dortmund 23 Essen 28 Düsseldorf 24 Cologne 68 Frankfurt 70 Würzburg 55 Nuremberg 68 Munich
+  - Dortmund 23 Essen 28 Düsseldorf 24 Cologne 92 Mannheim 40 Stuttgart 45 Ulm 43 Augsburg 32 Munich
+  - Frankfurt 40 Mannheim 40 Stuttgart 45 Ulm 43 Augsburg 32 Munich
+  - Cologne 20 Bonn 33 Koblenz 52 Mainz 35 Frankfurt
+  - Mainz 42 Mannheim 14 Heidelberg 42 Stuttgart
+  - Frankfurt 52 Heidelberg
+  - Aachen 50 Cologne
+  - Koblenz 85 Trier 52 Luxembourg
+  - Trier 65 Saarbrücken 92 Mannheim
+  - Bremen 62 Hanover
+  - Hanover 34 Braunschweig 47 Magdeburg 52 Halle 27 Leipzig 68 Dresden
+  - Berlin 25 Potsdam 78 Magdeburg
+  - Erfurt 14 Weimar
+  - Hamburg 45 Lübeck
+  - Hamburg 73 Kiel
+  - Karlsruhe 17 Baden-Baden 160 Konstanz
+  - Munich 88 Regensburg
+  - Munich 135 Passau
+  - Munich 82 Garmisch-Partenkirchen
+  - Munich 122 Füssen
+  - Würzburg 68 Rothenburg ob der Tauber
+  - Munich 100 Salzburg
+  - Salzburg 70 Linz 78 Vienna
+  - Innsbruck 108 Salzburg 72 Linz 78 Vienna
+  - Vienna 155 Graz 45 Klagenfurt 24 Villach
+  - Vienna 58 Bratislava
+  - Vienna 60 Melk
+  - Vienna 72 Győr 85 Budapest
+  - Geneva 40 Lausanne 68 Bern 58 Zurich 62 St. Gallen
+  - Basel 54 Zurich 76 Chur
+  - Basel 58 Bern 20 Thun 10 Spiez 22 Interlaken
+  - Zurich 58 Bern 20 Thun 10 Spiez 27 Visp 8 Brig
+  - Geneva 45 Lausanne 21 Montreux 32 Martigny 15 Sion 28 Visp 8 Brig
+  - Visp 66 Zermatt
+  - Martigny 95 Chamonix
+  - Zurich 43 Lucerne
+  - Basel 62 Lucerne
+  - Bern 61 Lucerne
+  - Lucerne 110 Interlaken
+  - Interlaken 35 Grindelwald
+  - Interlaken 21 Lauterbrunnen 17 Wengen
+  - Lauterbrunnen 22 Mürren
+  - Chur 120 St. Moritz
+  - Chur 85 Davos
+  - St. Moritz 135 Tirano
+  - Zurich 76 Konstanz
+  - Zurich 114 Lugano
+  - Lucerne 102 Lugano
+  - Lugano 35 Como 30 Monza 11 Milan
+regular:
+  - Berlin 115 Dresden 138 Prague
+  - Hamburg 115 Berlin 120 Dresden 138 Prague
+  - Frankfurt 130 Erfurt 45 Leipzig 72 Dresden
+  - Berlin 240 Frankfurt 42 Mannheim 40 Stuttgart
+  - Berlin 245 Frankfurt 42 Mannheim 25 Karlsruhe 62 Freiburg 42 Basel
+  - Hamburg 220 Frankfurt 42 Mannheim 40 Stuttgart
+  - Hamburg 135 Münster 48 Essen 28 Düsseldorf 24 Cologne
+  - Bremen 62 Hanover 122 Würzburg 56 Nuremberg 72 Munich
+  - Berlin 105 Hanover 68 Osnabrück 175 Amsterdam
+  - Amsterdam 27 Utrecht 33 Arnhem 72 Düsseldorf 26 Cologne 75 Frankfurt
+  - Brussels 47 Liège 24 Aachen 39 Cologne 72 Frankfurt
+  - Frankfurt 40 Mannheim 25 Karlsruhe 16 Baden-Baden 47 Freiburg 42 Basel 65 Zurich
+  - Frankfurt 70 Würzburg 56 Nuremberg 56 Regensburg 62 Passau 65 Linz 78 Vienna
+  - Karlsruhe 52 Stuttgart 130 Nuremberg
+  - Stuttgart 178 Zurich
+  - Munich 115 Lindau 10 Bregenz 28 St. Gallen 60 Zurich
+  - Munich 92 Salzburg 74 Linz 78 Vienna 78 Győr 85 Budapest
+  - Munich 106 Innsbruck 122 Bolzano 35 Trento 58 Verona 55 Padua 28 Venice
+  - Munich 106 Innsbruck 122 Bolzano 35 Trento 58 Verona 70 Bologna
+  - Garmisch-Partenkirchen 82 Innsbruck
+  - Zurich 95 Feldkirch 115 Innsbruck 110 Salzburg 72 Linz 78 Vienna
+  - Bregenz 30 Feldkirch
+  - Salzburg 152 Villach 24 Klagenfurt 45 Graz
+  - Salzburg 95 Zell am See 48 Kitzbühel 68 Innsbruck
+  - Salzburg 110 Bad Ischl 35 Hallstatt
+  - Linz 95 Bad Ischl 35 Hallstatt
+  - Linz 185 Graz
+  - Hamburg 55 Schwerin 58 Rostock 55 Stralsund
+  - Berlin 125 Rostock
+  - Berlin 175 Stralsund
+  - Berlin 130 Szczecin
+  - Zurich 114 Lugano 38 Como 45 Milan
+  - Hamburg 165 Kolding 40 Odense 75 Copenhagen
+  - Berlin 165 Poznań 145 Warsaw
+  - Dresden 75 Görlitz 135 Wrocław
+  - Munich 88 Regensburg 160 Plzeň 85 Prague
+sparse:
+  - Geneva 42 Lausanne 20 Montreux 40 Sion 32 Brig 58 Stresa 60 Milan
+  - Basel 60 Bern 30 Spiez 38 Brig 62 Stresa 62 Milan
+  - Berlin 180 Nuremberg 56 Regensburg 62 Passau 65 Linz 80 Vienna
+  - Berlin 255 Wrocław 125 Katowice 52 Kraków
+  - Berlin 165 Poznań 88 Bydgoszcz 92 Gdańsk
+  - Vienna 158 Graz 45 Klagenfurt 24 Villach 92 Udine 110 Venice
+  - Munich 100 Salzburg 158 Villach 58 Bled 42 Ljubljana 138 Zagreb
+  - Vienna 158 Graz 62 Maribor 130 Ljubljana 165 Trieste
+  - Vienna 158 Graz 62 Maribor 170 Zagreb

@@ -1,0 +1,107 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - Copenhagen 22 Roskilde 55 Odense 92 Aarhus 82 Aalborg
+  - Kolding 78 Aarhus
+  - Copenhagen 46 Helsingør
+  - Copenhagen 40 Malmö 13 Lund 32 Helsingborg 140 Gothenburg
+  - Stockholm 100 Linköping 155 Lund 14 Malmö
+  - Stockholm 190 Gothenburg
+  - Stockholm 38 Uppsala
+  - Oslo 130 Lillehammer
+  - Helsinki 100 Tampere
+  - Helsinki 118 Turku
+  - Warsaw 145 Kraków
+  - Warsaw 152 Katowice
+  - Warsaw 125 Malbork 32 Gdańsk 25 Gdynia
+  - Warsaw 82 Łódź
+  - Kraków 55 Katowice 125 Wrocław 90 Poznań
+  - Prague 58 Pardubice 95 Brno 92 Vienna
+  - Prague 58 Pardubice 78 Olomouc 58 Ostrava
+  - Prague 78 Plzeň
+  - Prague 55 Kutná Hora
+  - Prague 105 České Budějovice
+  - Brno 138 Ostrava
+  - Budapest 150 Debrecen
+  - Budapest 145 Szeged
+  - Budapest 115 Eger
+  - Bucharest 95 Sinaia 58 Brașov
+regular:
+  - Stockholm 100 Linköping 155 Lund 14 Malmö 45 Copenhagen
+  - Malmö 155 Gothenburg
+  - Gothenburg 215 Oslo
+  - Stockholm 38 Uppsala 180 Sundsvall 165 Umeå
+  - Oslo 285 Myrdal 50 Voss 75 Bergen
+  - Myrdal 55 Flåm
+  - Oslo 275 Kristiansand 190 Stavanger
+  - Helsinki 100 Tampere 240 Oulu 145 Rovaniemi
+  - Turku 105 Tampere 92 Jyväskylä
+  - Kraków 145 Warsaw 162 Gdańsk
+  - Warsaw 78 Łódź 160 Wrocław
+  - Warsaw 150 Poznań 135 Szczecin
+  - Wrocław 92 Poznań 88 Bydgoszcz 92 Gdańsk
+  - Warsaw 160 Toruń 42 Bydgoszcz
+  - Warsaw 115 Lublin
+  - Warsaw 110 Białystok
+  - Łódź 165 Kraków
+  - Łódź 185 Poznań
+  - Gdańsk 25 Gdynia 275 Szczecin
+  - Kraków 88 Rzeszów 65 Przemyśl
+  - Prague 153 Brno 92 Bratislava 148 Budapest
+  - Bratislava 125 Žilina 115 Poprad 75 Košice
+  - Ostrava 100 Žilina
+  - Budapest 120 Miskolc 85 Košice
+  - Budapest 168 Pécs
+  - Prague 195 Karlovy Vary
+  - České Budějovice 48 Český Krumlov
+  - Prague 103 České Budějovice 122 Linz
+  - Ljubljana 118 Maribor
+  - Ljubljana 50 Bled
+  - Belgrade 38 Novi Sad 45 Subotica
+  - Bucharest 145 Constanța
+  - Sofia 155 Plovdiv 240 Burgas
+  - Vilnius 72 Kaunas
+  - Tallinn 130 Tartu
+  - Podgorica 60 Bar
+  - Moscow 240 Saint Petersburg
+  - Moscow 240 Nizhny Novgorod
+sparse:
+  - Stockholm 155 Karlstad 175 Oslo
+  - Oslo 132 Lillehammer 275 Trondheim
+  - Trondheim 590 Bodø
+  - Stockholm 310 Östersund
+  - Östersund 235 Trondheim
+  - Umeå 255 Luleå 240 Kiruna 180 Narvik
+  - Vienna 175 Ostrava 105 Katowice 165 Warsaw
+  - Vienna 175 Ostrava 160 Kraków
+  - Prague 198 Ostrava 108 Katowice 165 Warsaw
+  - Prague 198 Ostrava 165 Kraków
+  - Prague 60 Pardubice 180 Wrocław
+  - Budapest 148 Bratislava 180 Ostrava 115 Katowice 170 Warsaw
+  - Budapest 148 Bratislava 180 Ostrava 175 Kraków
+  - Budapest 385 Zagreb
+  - Budapest 455 Ljubljana
+  - Budapest 335 Graz
+  - Budapest 210 Subotica
+  - Budapest 255 Arad 55 Timișoara
+  - Budapest 255 Arad 310 Sibiu 165 Brașov 155 Bucharest
+  - Budapest 235 Oradea 185 Cluj-Napoca
+  - Cluj-Napoca 225 Sighișoara 170 Brașov 155 Bucharest
+  - Timișoara 370 Craiova 215 Bucharest
+  - Bucharest 380 Iași
+  - Bucharest 810 Chișinău
+  - Bucharest 180 Ruse 390 Sofia
+  - Sofia 455 Varna
+  - Sofia 170 Plovdiv 520 Istanbul
+  - Zagreb 410 Split
+  - Zagreb 275 Rijeka
+  - Ljubljana 175 Rijeka
+  - Ljubljana 150 Koper
+  - Belgrade 600 Podgorica
+  - Belgrade 340 Niš
+  - Sarajevo 120 Mostar
+  - Warsaw 115 Białystok 290 Kaunas 75 Vilnius
+  - Vilnius 255 Riga
+  - Vilnius 260 Klaipėda
+  - Riga 230 Tartu 135 Tallinn
+  - Przemyśl 140 Lviv 380 Kyiv

@@ -1,0 +1,100 @@
+# Model-labelled. Each line is a through train: its stops, with the usual minutes between them.
+# `hourly` runs at least every hour, `regular` about every two or three, and `sparse` a few times a day at most.
+hourly:
+  - Turin 58 Milan 66 Bologna 38 Florence 95 Rome 72 Naples 40 Salerno
+  - Turin 60 Milan 185 Rome 78 Naples
+  - Milan 37 Brescia 36 Verona 27 Vicenza 17 Padua 28 Venice
+  - Venice 28 Padua 62 Bologna 38 Florence 97 Rome 78 Naples
+  - Milan 95 Genoa
+  - Turin 115 Genoa
+  - Milan 50 Bergamo
+  - Milan 75 Parma 30 Modena 25 Bologna 75 Rimini 60 Ancona
+  - Bologna 70 Ravenna
+  - Bologna 30 Ferrara 50 Padua
+  - Bologna 55 Verona 58 Trento 35 Bolzano
+  - Genoa 32 Santa Margherita Ligure 48 Cinque Terre 18 La Spezia 55 Pisa
+  - Florence 58 Pisa 17 Livorno
+  - Florence 80 Lucca
+  - Pisa 28 Lucca
+  - Florence 88 Siena
+  - Florence 55 Arezzo 70 Orvieto 75 Rome
+  - Venice 118 Trieste
+  - Venice 32 Treviso 80 Udine 68 Trieste
+  - Naples 37 Pompei 33 Sorrento
+  - Bari 35 Monopoli 20 Ostuni 22 Brindisi 26 Lecce
+  - Palermo 50 Cefalù 125 Messina
+  - Messina 48 Taormina 46 Catania 70 Syracuse
+  - Turin 125 Aosta
+  - Madrid 78 Zaragoza 90 Barcelona
+  - Madrid 160 Barcelona
+  - Barcelona 39 Girona 15 Figueres
+  - Barcelona 68 Tarragona
+  - Barcelona 36 Sitges
+  - Madrid 110 Córdoba 47 Seville
+  - Madrid 110 Córdoba 58 Málaga
+  - Madrid 57 Cuenca 58 Valencia
+  - Madrid 34 Toledo
+  - Madrid 28 Segovia 36 Valladolid
+  - Seville 65 Jerez de la Frontera 37 Cádiz
+  - Alicante 80 Murcia
+  - Hendaye 38 San Sebastián
+  - San Sebastián 160 Bilbao
+  - A Coruña 30 Santiago de Compostela 55 Vigo
+  - Lisbon 105 Coimbra 27 Aveiro 45 Porto
+  - Porto 58 Braga
+  - Porto 72 Guimarães
+  - Lisbon 40 Sintra
+  - Lisbon 40 Cascais
+regular:
+  - Rome 70 Caserta 105 Foggia 68 Bari 58 Brindisi 25 Lecce
+  - Naples 42 Caserta
+  - Milan 70 Bologna 55 Rimini 48 Ancona 70 Pescara 100 Foggia 62 Bari 58 Brindisi 25 Lecce
+  - Rome 45 Civitavecchia 110 Livorno 17 Pisa 48 La Spezia 70 Genoa 110 Turin
+  - Milan 95 Genoa 85 Cinque Terre 18 La Spezia
+  - Rome 95 Florence 40 Bologna 58 Verona 55 Trento 35 Bolzano
+  - Rome 72 Naples 38 Salerno 130 Lamezia Terme 65 Villa San Giovanni 16 Reggio Calabria
+  - Villa San Giovanni 40 Messina
+  - Rome 128 Assisi 22 Perugia
+  - Florence 60 Arezzo 68 Perugia 22 Assisi
+  - Milan 97 Genoa 108 Sanremo 15 Ventimiglia
+  - Milan 64 Varenna 88 Tirano
+  - Milan 73 Verona 44 Padua 125 Trieste
+  - Bari 105 Matera
+  - Palermo 210 Catania
+  - Palermo 125 Agrigento
+  - Madrid 57 Cuenca 35 Albacete 55 Alicante
+  - Madrid 168 Murcia
+  - Madrid 112 Córdoba 98 Granada
+  - Seville 155 Granada
+  - Seville 125 Málaga
+  - Málaga 80 Granada
+  - Madrid 100 Salamanca
+  - Madrid 90 Ávila 68 Salamanca
+  - Madrid 65 Valladolid 65 León 68 Oviedo 28 Gijón
+  - Madrid 138 Ourense 42 Santiago de Compostela 32 A Coruña
+  - Barcelona 55 Tarragona 125 Valencia 130 Alicante
+  - Lisbon 165 Albufeira 25 Faro
+  - Lagos 70 Albufeira 35 Faro 40 Tavira
+  - Lisbon 92 Évora
+  - Porto 140 Pinhão
+sparse:
+  - Rome 125 Naples 38 Salerno 235 Villa San Giovanni 95 Messina 50 Taormina 45 Catania 72 Syracuse
+  - Madrid 65 Valladolid 45 Burgos 165 Bilbao
+  - Madrid 65 Valladolid 45 Burgos 80 Vitoria-Gasteiz 105 San Sebastián
+  - Madrid 68 Valladolid 185 Santander
+  - Madrid 195 Pamplona
+  - Barcelona 105 Zaragoza 120 Pamplona 115 San Sebastián
+  - Barcelona 105 Zaragoza 125 Logroño 165 Bilbao
+  - Zaragoza 120 Pamplona 60 Vitoria-Gasteiz 80 Burgos 105 León 245 Ourense
+  - Barcelona 92 Zaragoza 195 Córdoba 50 Seville
+  - Barcelona 92 Zaragoza 195 Córdoba 65 Málaga
+  - Valencia 195 Córdoba 50 Seville
+  - Zaragoza 150 Teruel 160 Valencia
+  - Madrid 115 Córdoba 115 Ronda 95 Algeciras
+  - Málaga 125 Ronda
+  - Granada 155 Almería
+  - Madrid 190 Cáceres 42 Mérida 38 Badajoz
+  - Badajoz 265 Lisbon
+  - Porto 143 Vigo
+  - Porto 68 Coimbra 100 Lisbon 180 Faro
+  - Athens 205 Larissa 95 Thessaloniki
