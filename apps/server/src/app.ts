@@ -5,6 +5,7 @@ import Fastify, { type FastifyBaseLogger, type RouteOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { accountRoutes } from './features/account/routes.ts';
 import { answerRoutes } from './features/answers/routes.ts';
+import { attachmentRoutes } from './features/attachments/routes.ts';
 import { authRoutes, requireSession } from './features/auth/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { newsRoutes } from './features/news/routes.ts';
@@ -22,13 +23,14 @@ import { sendProblem } from './base/http/problems.ts';
 import { Refusal } from './base/http/refusal.ts';
 import type { App } from './base/http/app.ts';
 import type { Services } from './services.ts';
-import { SECOND } from './base/time.ts';
+import { MINUTE } from './base/time.ts';
 
 const allFeatures: ((app: App, services: Services) => Promise<void> | void)[] = [
   operationRoutes,
   authRoutes,
   accountRoutes,
   answerRoutes,
+  attachmentRoutes,
   syncRoutes,
   shareRoutes,
   reportRoutes,
@@ -68,7 +70,8 @@ export async function createApp(services: Services, features = allFeatures): Pro
     // Fastify's own lines hold the URL, and with it what a user typed. The hook below logs the route instead.
     loggerInstance: log.child({}, { level: config.LOG_LEVEL === 'silent' ? 'silent' : 'warn' }) as FastifyBaseLogger,
     bodyLimit: BODY_BYTES,
-    requestTimeout: 30 * SECOND,
+    // Time for the largest attachment on a slow mobile connection.
+    requestTimeout: 5 * MINUTE,
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: sendProblem,
     // Given here rather than set later, these keep Fastify from loading its own compilers.

@@ -10,6 +10,7 @@ import { openLibrary } from './engine/retrieve/library/library.ts';
 import { createWikimedia } from './engine/wikimedia/client.ts';
 import { sharedQuota } from './engine/wikimedia/quota.ts';
 import { createAnswers } from './engine/answers/answers.ts';
+import { createAttachments } from './engine/attachments/attachments.ts';
 import type { Writers } from './engine/writing.ts';
 import { askWriter } from './engine/converse/writer.ts';
 import { createCodes } from './features/auth/codes.ts';
@@ -66,6 +67,7 @@ export async function createServices(platform: Platform) {
     weather,
     news,
     readers,
+    attachments: createAttachments({ platform, readers, retrieval }),
     retrieval,
     subjects,
     compose,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Answer, AnswerEvent } from '@visual-ai-answer/contract';
+import type { Answer, AnswerEvent, Attachment } from '@visual-ai-answer/contract';
 import { createParser } from 'eventsource-parser';
 
 /** A request for `POST /answers`; the id is made up unless given. */
@@ -84,7 +84,17 @@ export function clientOf(url: string, token?: string) {
     return { id: stream.id, events, final: events.at(-1), answer: await json<Answer>(`/answers/${stream.id}`) };
   }
 
+  function upload(name: string, bytes: Uint8Array | string, type = 'application/octet-stream', id = randomUUID()) {
+    const headers = { 'content-type': type, ...(token && { authorization: `Bearer ${token}` }) };
+    const query = new URLSearchParams({ name, id }).toString();
+    return fetch(`${url}/attachments?${query}`, { method: 'POST', headers, body: Buffer.from(bytes) });
+  }
+
   return {
+    upload,
+    /** Throws on a refusal. */
+    attach: async (...file: Parameters<typeof upload>) =>
+      (await (await expectOk(upload(...file))).json()) as Attachment,
     request,
     json,
     open,

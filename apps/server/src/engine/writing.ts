@@ -1,4 +1,12 @@
-import type { Answer, AnswerKind, ContentEvent, Failure, Preferences, RequestOf } from '@visual-ai-answer/contract';
+import type {
+  Answer,
+  AnswerKind,
+  Attachment,
+  ContentEvent,
+  Failure,
+  Preferences,
+  RequestOf,
+} from '@visual-ai-answer/contract';
 
 export interface Writing {
   /** Checks the event, logs it and sends it on. An invalid one is dropped and makes the answer incomplete. */
@@ -7,6 +15,8 @@ export interface Writing {
   signal: AbortSignal;
   /** The earlier turns of this thread, oldest first. */
   thread: Answer[];
+  /** The user's files in this thread, this turn's last. */
+  attachments?: Attachment[];
   now: Date;
   userId: string;
   preferences: Preferences;

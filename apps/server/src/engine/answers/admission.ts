@@ -1,10 +1,11 @@
-import { cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import { applyEvent, cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
 import { preferencesOf } from '../../base/accounts/preferences.ts';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
+import { attachmentsFor, keepAttachments } from '../attachments/uses.ts';
 import { lockUser, wasErased } from './changes.ts';
 import { threadUpTo } from './kept.ts';
 import { requireRoom } from './quota.ts';
@@ -75,6 +76,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
       await requireRoom(trx, config, userId);
       if (!(await insertAnswer(trx, userId, answer))) return false;
+      await keepAttachments(trx, userId, answer);
       await charge(trx);
       if (earlierId) await noteRetry(trx, answer.id, earlierId);
       if (answer.status !== 'streaming') await enterHistory(trx, userId, answer);
@@ -88,7 +90,9 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     const [admitted, preferences] = await Promise.all([related(userId, sent.id), preferencesOf(db, userId)]);
     if (admitted) return;
     const { request, thread, threadId, earlierId } = await placeInThread(userId, sent);
-    const answer = newAnswer(request, receivedAt, threadId);
+    const blank = newAnswer(request, receivedAt, threadId);
+    const attachments = await attachmentsFor(db, userId, request, thread);
+    const answer = attachments ? applyEvent(blank, { type: 'attachments', attachments }) : blank;
     const key = platform.fingerprint('answer', userId + cacheKey(request) + (preferences.changedAt ?? ''));
 
     const cached = request.refresh ? undefined : await findCached(db, key, receivedAt);

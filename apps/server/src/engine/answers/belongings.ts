@@ -1,8 +1,12 @@
 import type { Database } from '../../base/db/tables.ts';
+import { releaseAttachments } from '../attachments/uses.ts';
 import { deleteLinks } from './share-links.ts';
 
 /** Each deletes what belongs to answers that are gone. Its table also references `users`, to go with the account. */
-const belongings: ((trx: Database, userId: string, goneIds: string[]) => Promise<void>)[] = [deleteLinks];
+const belongings: ((trx: Database, userId: string, goneIds: string[]) => Promise<void>)[] = [
+  deleteLinks,
+  releaseAttachments,
+];
 
 /** Call in the transaction that takes answers out of History or Saved. What is still in either keeps its belongings. */
 export async function releaseBelongings(trx: Database, userId: string, ids: string[]): Promise<void> {

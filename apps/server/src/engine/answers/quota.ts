@@ -12,6 +12,7 @@ async function bytesUsed(db: Database, userId: string): Promise<number> {
   const sizes = {
     answers: sql`octet_length(body) + ${sql.lit(PAGE_BYTES)}`,
     bookmarks: sql`coalesce(octet_length(snapshot), 0) + ${sql.lit(PAGE_BYTES)}`,
+    attachments: sql`size`,
     changes: sql.lit(SMALL_ROW_BYTES),
     erasures: sql.lit(SMALL_ROW_BYTES),
     devices: sql.lit(SMALL_ROW_BYTES),

@@ -28,11 +28,12 @@ export async function write(
   live: LiveAnswer,
   { thread, preferences }: Pick<Writing, 'thread' | 'preferences'>,
 ): Promise<FinalEvent> {
-  const { request, id: answerId } = live.answer;
+  const { request, id: answerId, attachments } = live.answer;
   const { signal } = live;
   if (request.kind === 'ask' || request.kind === 'skill') {
     live.emit({ type: 'text', id: openingBlockId, icon: 'sparkles', payload: { text: '' }, sourceRefs: [] });
   }
+  if (attachments) live.emit({ type: 'attachments', attachments });
 
   const abandoned = Promise.withResolvers<Outcome>();
   const timers = [setTimeout(() => live.stop(), LONGEST_ANSWER_MS)];
@@ -40,7 +41,7 @@ export async function write(
   signal.addEventListener('abort', windDown);
   try {
     const emit = (event: unknown) => live.emit(event);
-    const writing = { emit, signal, thread, now: platform.now(), userId: live.userId, preferences };
+    const writing = { emit, signal, thread, attachments, now: platform.now(), userId: live.userId, preferences };
     const outcome = await Promise.race([writerOf(writers, request).write(request, writing), abandoned.promise]);
     if (outcome.status === 'incomplete' || signal.aborted || live.damaged) return incomplete;
     return { type: 'done', status: 'complete', expiresAt: outcome.expiresAt?.toISOString() };

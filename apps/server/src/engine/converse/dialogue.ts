@@ -89,9 +89,10 @@ export class Dialogue {
     const { writing, parts } = this.#turn;
     const calls: ToolCall[] = [];
     let words = '';
+    const onPicturesUnseen = () => void (this.#turn.files.picturesUnseen = true);
     writing.emit({ type: 'stage', stage: 'writing' });
     try {
-      for await (const piece of parts.model.reply({ ...this.prompt, mustAnswer }, writing.signal)) {
+      for await (const piece of parts.model.reply({ ...this.prompt, mustAnswer, onPicturesUnseen }, writing.signal)) {
         if (typeof piece !== 'string') calls.push(piece);
         else {
           words += piece;

@@ -3,7 +3,7 @@ import { linksIn, withoutLinks } from './links.ts';
 import { readLinks } from './reading.ts';
 import { evidenceRoomOf } from './room.ts';
 import { searchFor } from './searching.ts';
-import type { Evidence } from './transcript.ts';
+import { together, type Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
 /** A longer text is no query: search engines refuse it, or find nothing. */
@@ -25,7 +25,11 @@ function threadQuery({ request, writing }: Turn): string {
 export async function firstEvidence(turn: Turn, modelSearches: boolean): Promise<Evidence> {
   const { text, near } = turn.request;
   const links = linksIn(text);
-  if (links.length > 0) return readLinks(links, turn, evidenceRoomOf(turn, LINK_ROOM));
+  const given = [
+    ...(links.length > 0 ? [readLinks(links, turn, evidenceRoomOf(turn, LINK_ROOM))] : []),
+    ...(turn.writing.attachments ? [turn.files.firstEvidence()] : []),
+  ];
+  if (given.length > 0) return together(await Promise.all(given));
   const isQuery = turn.earlier.length === 0 && text.length <= QUERY_CHARS;
   if (turn.isPrivate || (modelSearches && !isQuery)) return {};
   return searchFor([[threadQuery(turn), near].filter(Boolean).join(' ')], turn, evidenceRoomOf(turn));

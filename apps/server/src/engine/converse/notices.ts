@@ -16,7 +16,7 @@ export function noticesOf(turn: Turn, hadModel: boolean): Notice[] {
   const { failedProviders, aboutNow, sources, results, writing } = turn;
   // A search result without a date is the page as it stands today.
   const isCurrent = ({ date }: Source) => date === null || writing.now.getTime() - Date.parse(date) < CURRENT_MS;
-  const notices: Notice[] = [];
+  const { notices } = turn.files;
   if (failedProviders.size > 0) {
     const them = failedProviders.size > 1 ? 'them' : 'it';
     const message = `${names.format(failedProviders)} failed, so this answer was made without ${them}.`;

@@ -1,3 +1,4 @@
+import type { Attachments } from '../attachments/attachments.ts';
 import type { Composer } from '../compose/composer.ts';
 import type { ExactParts } from '../exact/parts.ts';
 import type { AnswerModel } from '../model/answer-model.ts';
@@ -7,6 +8,7 @@ import type { ClaimChecker } from '../verify/types.ts';
 
 export interface AskParts extends ExactParts {
   retrieval: Retrieval;
+  attachments: Pick<Attachments, 'filesOf'>;
   library: Pick<Library, 'define'>;
   model: AnswerModel;
   compose: Composer;

@@ -13,6 +13,12 @@ export interface Evidence {
   pictures?: PromptPicture[];
 }
 
+export const together = (all: Evidence[]): Evidence => ({
+  sources: all.flatMap(({ sources = [] }) => sources),
+  note: all.flatMap(({ note }) => note || []).join(' '),
+  pictures: all.find(({ pictures }) => pictures?.length)?.pictures,
+});
+
 /** A model call that ended in tool calls. */
 export interface Round {
   words: string;

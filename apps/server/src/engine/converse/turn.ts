@@ -3,11 +3,13 @@ import { Help } from '../help/help.ts';
 import { lifetimes } from '../lifetimes.ts';
 import { SourceList } from '../retrieve/source-list.ts';
 import type { Writing } from '../writing.ts';
+import { AttachedFiles } from './attached-files.ts';
 import { quickBudget, type Budget } from './budget.ts';
 import { recallTurns, type EarlierTurn } from './earlier-turns.ts';
 import type { AskParts } from './parts.ts';
 
-const holdsOwnText = ({ request }: Pick<Answer, 'request'>) => request.kind === 'skill';
+const holdsOwnText = ({ request, attachments }: Pick<Answer, 'request' | 'attachments'>) =>
+  request.kind === 'skill' || attachments !== undefined;
 
 /** One question being answered: what its tools work with, and what they have learnt and spent. */
 export class Turn {
@@ -18,6 +20,7 @@ export class Turn {
   readonly help: Help;
   readonly sources: SourceList;
   readonly earlier: EarlierTurn[];
+  readonly files: AttachedFiles = new AttachedFiles(this);
   /** The thread holds a draft or a file of the user's. Nothing is then searched, since a query could quote it. */
   readonly isPrivate: boolean;
   /** What tools worked out, which bears out the figures that the model repeats. */
@@ -38,7 +41,7 @@ export class Turn {
     this.parts = parts;
     this.sources = new SourceList((sources) => this.writing.emit({ type: 'sources', sources }));
     this.earlier = recallTurns(writing.thread, this.sources, writing.preferences.blockedSites);
-    this.isPrivate = [...writing.thread, { request }].some(holdsOwnText);
+    this.isPrivate = [...writing.thread, { request, attachments: writing.attachments }].some(holdsOwnText);
   }
 
   /** The thread's questions, oldest first, ending with this one. */

@@ -22,7 +22,8 @@ async function answer(turn: Turn): Promise<Outcome> {
   const { emit } = turn.writing;
   const { ready: hasModel, callsTools = false } = turn.parts.model;
   // With no model to call `define`, a question that is just a word is taken to ask for its meaning.
-  if (!hasModel && turn.earlier.length === 0) await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));
+  if (!hasModel && !turn.isPrivate && turn.earlier.length === 0)
+    await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));
   const evidence = await firstEvidence(turn, hasModel && callsTools);
   if (!hasModel && searchedInVain(turn)) {
     const failed = [...turn.failedProviders].join(' and ');
@@ -42,7 +43,8 @@ export function askWriter(parts: AskParts): Writer<'ask'> {
     async write(request, writing) {
       const turn = new Turn(request, writing, parts);
       turn.help.raiseIfStated();
-      if (!turn.help.isRaised && (await answerInstantly(turn))) return completed(turn);
+      // Beside a file, "what is the date?" is about the file.
+      if (!turn.help.isRaised && !writing.attachments && (await answerInstantly(turn))) return completed(turn);
       return withKindReply(turn, turn.help.isCrisis ? answerInCrisis(turn) : answer(turn));
     },
   };

@@ -16,10 +16,7 @@ export interface Retrieval {
   /** Throws `Unreadable`. A page that the user named is read whatever robots.txt says, and kept in no shared store. */
   read: (url: string, how: { namedByUser: boolean; signal: AbortSignal }) => Promise<Document>;
   /** All of the documents if they fit; otherwise what bears on the queries, and an even sample of the rest. */
-  excerpts: (
-    documents: Document[],
-    how: { queries: string[]; maxChars: number; byPage?: boolean },
-  ) => Promise<Finding[]>;
+  excerpts: (documents: Document[], how: { queries: string[]; maxChars: number }) => Promise<Finding[]>;
 }
 
 interface RetrievalParts {
@@ -42,9 +39,9 @@ export function createRetrieval({ platform, providers, readers }: RetrievalParts
   return {
     search: createSearch({ providers, pages, readers, metrics: platform.metrics, now: platform.now }),
     read: (url, { namedByUser, signal }) => (namedByUser ? pages.named : readFound)(url, signal),
-    async excerpts(documents, { queries, maxChars, byPage }) {
+    async excerpts(documents, { queries, maxChars }) {
       const chunked = documents.map(async (document) => ({ document, chunks: await readers.chunksOf(document) }));
-      return pickExcerpts(await Promise.all(chunked), queries, maxChars, byPage);
+      return pickExcerpts(await Promise.all(chunked), queries, maxChars);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Support } from '@visual-ai-answer/contract';
+import { attachmentOf, type Support } from '@visual-ai-answer/contract';
 import { SECOND } from '../../base/time.ts';
 import { isAddressed, isWorthUnderlining } from './advice.ts';
 import { Assertion } from './compare/assertion.ts';
@@ -91,6 +91,18 @@ export class Judge {
 
   /** Nothing for a statement that is no claim. */
   async verdictOn(statement: Statement): Promise<Verdict | undefined> {
+    const { sources, sawPictures } = this.#grounds;
+    const verdict = await this.#verdictByText(statement);
+    if (!verdict || verdict.support.length > 0 || !sawPictures?.()) return verdict;
+    // What the model saw cannot be compared with anything, so it is neither found nor marked.
+    if (statement.cited.length === 0) return undefined;
+    const seen = sources.known.filter(
+      (each) => statement.cited.includes(each.n) && attachmentOf(each)?.kind === 'picture',
+    );
+    return seen.length > 0 ? { support: seen.map(({ n }) => ({ n, marks: [], found: [] })) } : verdict;
+  }
+
+  async #verdictByText(statement: Statement): Promise<Verdict | undefined> {
     const { sources, question } = this.#grounds;
     if (sources.known.length === 0) return undefined;
     const words = withoutDoseWording(statement.words);

@@ -11,6 +11,8 @@ export interface Grounds {
   usersWords?: string[];
   /** What tools worked out. */
   results?: string[];
+  /** Whether the model saw the user's pictures, which show more than the text that was read from them. */
+  sawPictures?: () => boolean;
   /** What ages are counted to. */
   now?: Date;
   /** Asked about the claims in doubt once the answer is written, unless it is small or slow. */

@@ -3,6 +3,7 @@ import type { Database } from '../../base/db/tables.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
 import { linkRows } from '../../engine/answers/share-links.ts';
 import { listBookmarks } from '../../engine/answers/bookmarks.ts';
+import { everyAttachment } from '../../engine/attachments/store.ts';
 import { everyItem, olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
 async function listAnswers(db: Database, userId: string, { limit, cursor }: PageQuery) {
@@ -47,6 +48,7 @@ export async function* exportOf(db: Database, user: User, now: Date): AsyncGener
     'bookmarks',
     everyItem((query) => listBookmarks(db, user.id, query)),
   );
+  yield* field('attachments', everyAttachment(db, user.id));
   yield* field('sharedLinks', await linkRows(db, user.id).execute());
   yield* field('reports', await listReports(db, user.id));
   yield '}\n';

@@ -1,13 +1,8 @@
 import type { Finding } from '../document.ts';
-import { candidatesOf, labelSizeOf, passageOf, Selection, startOf, type Candidate, type Chunked } from './selection.ts';
+import { candidatesOf, labelSizeOf, passageOf, Selection, type Candidate, type Chunked } from './selection.ts';
 
 /** The rest is an even sample, since "summarise this" names nothing that the text says. */
 const RELEVANT_SHARE = 0.7;
-
-function pageOf(chunk: Candidate): number | undefined {
-  const { pageStarts } = chunk.of.document;
-  return pageStarts && pageStarts.findLastIndex((start) => start <= startOf(chunk)) + 1;
-}
 
 /** Multiples of the golden ratio fall evenly however many of them are taken. A short text gets as many as a long one. */
 function evenly(chunks: Candidate[]): Candidate[] {
@@ -16,13 +11,11 @@ function evenly(chunks: Candidate[]): Candidate[] {
 }
 
 /** All of the documents if they fit; otherwise their openings, what bears on the queries, and an even sample. */
-export function pickExcerpts(documents: Chunked[], queries: string[], maxChars: number, byPage = false): Finding[] {
+export function pickExcerpts(documents: Chunked[], queries: string[], maxChars: number): Finding[] {
   const all = candidatesOf(documents, queries);
-  const parts = [...Map.groupBy(all, ({ of }) => of.document)].flatMap(([document, own]) =>
-    Array.from(
-      Map.groupBy(own, (chunk) => (byPage ? pageOf(chunk) : undefined)),
-      ([page, chunks]) => ({ document, page, chunks }),
-    ),
+  const parts = Array.from(
+    Map.groupBy(all, ({ of }) => of.document),
+    ([document, chunks]) => ({ document, chunks }),
   );
   const wholeSize =
     documents.reduce((sum, { document }) => sum + document.text.length, 0) +
@@ -39,6 +32,6 @@ export function pickExcerpts(documents: Chunked[], queries: string[], maxChars: 
     selection.fill(evenly(all), maxChars, labelSize);
   }
   return parts
-    .map(({ document, page, chunks }) => ({ document, page, passage: passageOf(chunks.filter(isTaken)) }))
+    .map(({ document, chunks }) => ({ document, passage: passageOf(chunks.filter(isTaken)) }))
     .filter(({ passage }) => passage);
 }

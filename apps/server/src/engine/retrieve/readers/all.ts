@@ -4,6 +4,8 @@ import type { Reader } from './reader.ts';
 export const readers: Reader[] = [
   { types: /^text\/html$|^application\/xhtml\+xml$/, isQuick: true, load: () => import('./html.ts') },
   { types: /^application\/(?:x-)?pdf$/, load: () => import('./pdf.ts') },
+  { types: /wordprocessingml\.document$/, load: () => import('./docx.ts') },
+  { types: /^text\/(?:csv|tab-separated-values)$/, isQuick: true, load: () => import('./csv.ts') },
   {
     types: /^text\/|^application\/(?:.+\+)?(?:json|xml|yaml|javascript)$/,
     isQuick: true,

@@ -3,10 +3,9 @@ import { Tinypool, type Options } from 'tinypool';
 import { Unreadable } from '../unreadable.ts';
 import type * as tasks from './worker.ts';
 
-type Tasks = typeof tasks;
-export type Lane = ReturnType<typeof openLane>;
+export type Lane = ReturnType<typeof openLane<typeof tasks>>;
 
-interface LaneOptions extends Options {
+export interface LaneOptions extends Options {
   maxThreads: number;
   /** Counted from a task's turn. A worker that runs over is ended and replaced. */
   taskMs: number;
@@ -15,7 +14,11 @@ interface LaneOptions extends Options {
 }
 
 /** A queue of readings before a pool of workers. Small files go first. */
-export function openLane({ taskMs, maxBytes, ...options }: LaneOptions) {
+export function openLane<Tasks extends Record<string, (input: never) => unknown> = typeof tasks>({
+  taskMs,
+  maxBytes,
+  ...options
+}: LaneOptions) {
   const pool = new Tinypool({ filename: new URL('worker.ts', import.meta.url).href, ...options });
   // A worker that dies while idle fails no task, and is replaced.
   pool.on('error', () => {});
@@ -24,13 +27,13 @@ export function openLane({ taskMs, maxBytes, ...options }: LaneOptions) {
   let isClosed = false;
 
   async function runNow(name: string, input: unknown) {
-    if (isClosed) throw new Unreadable('the server is stopping');
+    if (isClosed) throw new Unreadable('the server is stopping', 'busy');
     const overdue = new AbortController();
     const timer = setTimeout(() => overdue.abort(), taskMs);
     try {
       return await pool.run(input, { name, signal: overdue.signal });
     } catch {
-      throw new Unreadable(`it takes too ${overdue.signal.aborted ? 'long' : 'much memory'} to read`);
+      throw new Unreadable(`it takes too ${overdue.signal.aborted ? 'long' : 'much memory'} to read`, 'file_too_heavy');
     } finally {
       clearTimeout(timer);
     }
@@ -38,7 +41,7 @@ export function openLane({ taskMs, maxBytes, ...options }: LaneOptions) {
 
   return {
     isFull: () => heldBytes >= maxBytes,
-    run<Name extends keyof Tasks>(
+    run<Name extends keyof Tasks & string>(
       name: Name,
       input: Parameters<Tasks[Name]>[0],
       bytes: number,

@@ -5,15 +5,16 @@ import { MAX_TEXT_CHARS, type Content, type RawFile } from './reader.ts';
 /** A longer file ends at the page reached by then, rather than be lost to the pool's time limit. */
 const READING_MS = 20_000;
 
-function open(bytes: Uint8Array) {
+export function openPdf(bytes: Uint8Array) {
   return getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 }).catch((error: Error) => {
-    throw new Unreadable(error.name === 'PasswordException' ? 'it needs a password' : 'it is a damaged PDF');
+    if (error.name === 'PasswordException') throw new Unreadable('it needs a password', 'file_locked');
+    throw new Unreadable('it is a damaged PDF');
   });
 }
 
 export async function read({ bytes }: RawFile): Promise<Content> {
   const deadline = performance.now() + READING_MS;
-  const pdf = await open(bytes);
+  const pdf = await openPdf(bytes);
   try {
     const pageStarts: number[] = [];
     let text = '';

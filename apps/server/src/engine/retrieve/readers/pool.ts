@@ -5,7 +5,7 @@ import { TITLE_CHARS, type Document } from '../document.ts';
 import { chunksOf, type Chunks } from '../rank/chunks.ts';
 import { Unreadable } from '../unreadable.ts';
 import { readerFor } from './all.ts';
-import { openLane, type Lane } from './lane.ts';
+import { openLane, type Lane, type LaneOptions } from './lane.ts';
 import type { RawFile } from './reader.ts';
 
 export type ReaderPool = Awaited<ReturnType<typeof openReaderPool>>;
@@ -14,6 +14,17 @@ const MB = 1_000_000;
 const QUICK_FILE_BYTES = 0.7 * MB;
 /** Cutting this much into chunks takes less time than sending it to a worker. */
 export const INLINE_CHARS = 6_000;
+
+export const inProcesses = {
+  runtime: 'child_process',
+  serialization: 'advanced',
+  execArgv: ['--max-old-space-size=512'],
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 30 * SECOND,
+  taskMs: 40 * SECOND,
+  maxBytes: 100 * MB,
+} satisfies LaneOptions;
 
 const paragraph = '<p>A paragraph, with <a href="/">a link</a>, that is long enough to count as prose.</p>';
 /** Read once at start, so that the first question does not wait for the reader to load and compile. */
@@ -37,16 +48,7 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
     taskMs: 10 * SECOND,
     maxBytes: 3 * MB,
   });
-  const heavy = openLane({
-    runtime: 'child_process',
-    serialization: 'advanced',
-    execArgv: ['--max-old-space-size=512'],
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 30 * SECOND,
-    taskMs: 40 * SECOND,
-    maxBytes: 100 * MB,
-  });
+  const heavy = openLane(inProcesses);
   onClose(() => Promise.all([quick.close(), heavy.close()]));
   const knownChunks = new WeakMap<Document, Chunks>();
 
@@ -78,7 +80,7 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
         knownChunks.get(document) ??
         (text.length <= INLINE_CHARS
           ? chunksOf(document)
-          : await quick.run('chunksOf', { text, pageStarts }, text.length));
+          : await (text.length > QUICK_FILE_BYTES ? heavy : quick).run('chunksOf', { text, pageStarts }, text.length));
       knownChunks.set(document, chunks);
       return chunks;
     },

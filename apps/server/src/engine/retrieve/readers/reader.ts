@@ -26,3 +26,8 @@ export interface Reader {
   /** Called in a worker. `read` throws `Unreadable` to name a cause. */
   load: () => Promise<{ read: (file: RawFile) => Content | Promise<Content> }>;
 }
+
+export function joinPages(pages: string[]): Required<Pick<Content, 'text' | 'pageStarts'>> {
+  let end = 0;
+  return { text: pages.join('\n'), pageStarts: pages.map(({ length }) => (end += length + 1) - length - 1) };
+}
