@@ -2,6 +2,7 @@ import { isUnchecked, type Answer, type Block } from '@visual-ai-answer/contract
 import { memo, useDeferredValue, useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from '../ui';
+import { PageExcerpt } from './attachments/PageExcerpt';
 import { BlockView } from './BlockView';
 import { ClaimTally } from './citations/ClaimTally';
 import type { Subject } from './citations/context';
@@ -74,6 +75,7 @@ export function BlockList({ answer, blocks, children }: Props) {
         if (!live) return <BlockView key={block.id} {...props} />;
         return <LiveBlock key={block.id} {...props} above={(above[index] ?? 0) + (written ? 0.25 : 0)} />;
       })}
+      {whole && !streaming && <PageExcerpt answer={answer} open={show} />}
       {whole && !streaming && <ClaimTally answer={answer} open={show} />}
       {pastFirstFrame && children ? <View style={[styles.under, !whole && styles.waiting]}>{children}</View> : null}
       {sheet &&

@@ -1,11 +1,15 @@
+import { attachmentOf } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { use, useState } from 'react';
-import { Text as Run, View } from 'react-native';
+import { View } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { Button, Icon, makeStyles, NumberBadge, Sheet, space, Text } from '../../ui';
+import { isPicture } from '../attachments/labels';
+import { PageSheet } from '../attachments/PageSheet';
 import type { Evidence } from './context';
+import { MarkedWords } from './MarkedWords';
 import { SourceActionsContext } from './source-actions';
 import { checksMade, dateAndLicence, markPassage, passageFor } from './wording';
 
@@ -21,19 +25,7 @@ function Passage({ source, claim }: Evidence) {
   return (
     <View>
       <View style={styles.passage}>
-        {passage ? (
-          <Text selectable variant="passage">
-            {stretches.map(({ text, marked }, index) =>
-              marked ? (
-                <Run key={index} testID="supporting-words" style={styles.marked}>
-                  {text}
-                </Run>
-              ) : (
-                text
-              ),
-            )}
-          </Text>
-        ) : null}
+        {passage ? <MarkedWords selectable stretches={stretches} /> : null}
         <Text variant="caption" color="muted">
           {dateAndLicence(source)}
         </Text>
@@ -45,13 +37,16 @@ function Passage({ source, claim }: Evidence) {
   );
 }
 
-function Checks({ lines }: { lines: string[] }) {
+function Checks({ lines, source }: { lines: string[] } & Pick<Evidence, 'source'>) {
   const styles = useStyles();
   const checked = lines.length > 0;
   const color = checked ? 'accent' : 'muted';
+  const uncompared = isPicture(source)
+    ? 'This is what the AI saw in the photo, which cannot be checked'
+    : 'The answer’s wording has not been compared with this passage';
   return (
     <View style={styles.checks}>
-      {(checked ? lines : ['The answer’s wording has not been compared with this passage']).map((line) => (
+      {(checked ? lines : [uncompared]).map((line) => (
         <View key={line} style={styles.row}>
           <Icon icon={checked ? Check : Info} size={16} color={color} />
           <Text variant="control" weight="regular" color={color} style={styles.fill}>
@@ -74,6 +69,9 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted, unch
   const actionsFor = use(SourceActionsContext);
   const support = claim?.support.find(({ n }) => n === source.n);
   const checks = quoted ? ['Quoted from this passage'] : support ? checksMade(support) : [];
+  const checked = (checks.length > 0 || unchecked) && <Checks lines={checks} source={source} />;
+  if (attachmentOf(source))
+    return <PageSheet visible={visible} evidence={{ source, claim }} checks={checked} onClose={onClose} />;
   const header = (
     <View style={styles.row}>
       <NumberBadge number={source.n} />
@@ -90,7 +88,7 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted, unch
   return (
     <Sheet visible={visible} onClose={onClose} title={`Source ${source.n}`} header={header}>
       <Passage source={source} claim={claim} />
-      {(checks.length > 0 || unchecked) && <Checks lines={checks} />}
+      {checked}
       <Button
         variant="secondary"
         label="Open the source"
@@ -108,7 +106,6 @@ const useStyles = makeStyles((colors) => ({
   names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   name: { maxWidth: '100%' },
   passage: { gap: space.sm, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
-  marked: { color: colors.accent, backgroundColor: colors.tint },
   more: { alignSelf: 'flex-start', marginLeft: 5, marginBottom: -space.md },
   checks: { gap: 6 },
 }));

@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { Platform, Pressable, Text as Run, type TextStyle } from 'react-native';
 import { faces, fontUnits, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
+import { citationLabel } from '../attachments/labels';
 import { CitingContext, type Evidence } from './context';
 import { evidenceName } from './wording';
 
@@ -39,9 +40,14 @@ export function Superscript({ follows, ...evidence }: Evidence & { follows: bool
             variant="micro"
             color={unchecked ? 'ink' : 'accent'}
             selectable={false}
-            style={[styles.dot, unchecked && styles.unchecked, pressed && styles.pressed]}
+            style={[
+              styles.dot,
+              source.page !== undefined && styles.worded,
+              unchecked && styles.unchecked,
+              pressed && styles.pressed,
+            ]}
           >
-            {source.n}
+            {citationLabel(source)}
           </Text>
         )}
       </Pressable>
@@ -60,6 +66,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
+  worded: { paddingHorizontal: 6 },
   unchecked: { backgroundColor: colors.skeleton },
   pressed: { opacity: 0.6 },
 }));

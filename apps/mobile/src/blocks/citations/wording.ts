@@ -2,6 +2,7 @@ import { instant, plainInline, type Claim, type Source, type Support } from '@vi
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { isPicture } from '../attachments/labels';
 
 /** An ISO day or month as people write it. A year, or anything else, stays as it is. */
 export function readableDate(date: string): string {
@@ -19,7 +20,11 @@ export function dateAndLicence({ date, licence }: Source): string {
   return [date ? readableDate(date) : 'Undated', licence && `Extract, ${licence}`].filter(Boolean).join(' · ');
 }
 
-export const evidenceName = ({ n, title }: Source) => `Source ${n}: ${title}`;
+export function evidenceName(source: Source): string {
+  const { n, title, page } = source;
+  if (isPicture(source)) return `Source: the photo ${title}`;
+  return page ? `Page ${page} of ${title}` : `Source ${n}: ${title}`;
+}
 
 export const unfoundName = (words: string) => `${words}, not found in the sources`;
 

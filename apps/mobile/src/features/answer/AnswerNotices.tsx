@@ -1,6 +1,8 @@
 import { isUnsourced, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -13,6 +15,7 @@ const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'ico
   'no-model': { icon: Search },
   'source-failed': { icon: CloudOff },
   'link-unread': { icon: Unlink, tone: 'warning' },
+  'picture-unseen': { icon: EyeOff, tone: 'warning' },
   unchecked: { icon: Clock, tone: 'warning' },
 };
 
@@ -31,6 +34,7 @@ export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (tow
       {answer.notices.map(({ code, message }) => {
         if (code === 'needs-location') return <LocationOffer key={code} onChosen={onTown} />;
         if (code === 'computed') return <Footnote key={code} text={message} />;
+        if (code === 'file-coverage') return <Footnote key={code} icon={FileText} text={message} />;
         return <Notice key={code} message={message} {...looks[code]} />;
       })}
       {lacksSources(answer) && <Footnote icon={Sparkles} text="Written by AI, no sources found" />}

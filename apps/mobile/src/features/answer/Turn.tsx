@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SourceActionsContext, type SourceActions } from '../../blocks/citations/source-actions';
 import { useAnswer } from '../../data';
 import { Footnote, IconButton, space, Text } from '../../ui';
+import { Attached } from '../attachments/shown/Attached';
 import { dateOf, timeOf } from '../history/dates';
 import { AnswerActions } from './AnswerActions';
 import { AnswerBody } from './AnswerBody';
@@ -68,6 +69,7 @@ export const Turn = memo(function Turn({ id, first, last, onReplaced }: Props) {
           {isToday(createdAt) ? 'Today' : dateOf(Date.parse(createdAt))}, {timeOf(Date.parse(createdAt))}
         </Text>
       )}
+      <Attached answer={answer} />
       <Question text={title} first={first} />
       {request.kind === 'ask' && <Scope request={request} />}
       {cachedAt && <CachedLine id={id} cachedAt={cachedAt} onReplaced={onReplaced} />}

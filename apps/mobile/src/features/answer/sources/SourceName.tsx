@@ -1,5 +1,6 @@
 import type { Source } from '@visual-ai-answer/contract';
 import { View } from 'react-native';
+import { citationLabel } from '../../../blocks/attachments/labels';
 import { makeStyles, radius, Text, textUnits } from '../../../ui';
 
 /** A source's number, tinted as in its citations, and its publisher. */
@@ -9,7 +10,7 @@ export function SourceName({ source, detail }: { source: Source; detail?: string
     <View style={styles.line}>
       <View style={styles.number}>
         <Text variant="micro" weight="semibold" color="accent">
-          {source.n}
+          {citationLabel(source)}
         </Text>
       </View>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.name}>

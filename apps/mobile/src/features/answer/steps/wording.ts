@@ -24,6 +24,7 @@ export const counted = (count: number, noun: string) => `${count} ${noun}${count
 export function activityOf({ title, steps, sources, stage }: Answer): { verb: string; object?: string } {
   const running = steps?.findLast(({ status }) => status === 'running');
   if (running) return { verb: verbOf(running), object: running.label === title ? undefined : objectOf(running) };
-  if (sources.length > 0) return { verb: 'Reading', object: counted(sources.length, 'source') };
+  if (sources.length > 0)
+    return { verb: 'Reading', object: counted(sources.length, sources[0]?.page ? 'page' : 'source') };
   return { verb: stage === 'searching' ? 'Searching' : 'Thinking' };
 }

@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { excerptOf, markedLines } from './marked-page';
+
+const passage = `Ending\nGive two months. ${'Send it to the agent. '.repeat(9)}\nKeys`;
+const evidence = {
+  source: { n: 4, passage, title: 'Lease.pdf', url: '', publisher: '', date: null },
+  claim: { text: '', support: [{ n: 4, marks: [[7, 23] as [number, number]], found: [] }] },
+};
+
+test('the marked words are found again in the whole page', () => {
+  expect(markedLines(evidence, 'Rent\n\n12.1 Give two months.')).toEqual([
+    [{ text: 'Rent', marked: false }],
+    [
+      { text: '12.1 ', marked: false },
+      { text: 'Give two months.', marked: true },
+    ],
+  ]);
+});
+
+test('an excerpt is the heading, the marked words and a few more', () => {
+  const lines = excerptOf(evidence).map((line) => line.map(({ text }) => text).join(''));
+  expect(lines).toEqual(['Ending', `Give two months. ${'Send it to the agent. '.repeat(3)}…`]);
+});
