@@ -57,7 +57,7 @@ test('a strip opens a gallery, and cards and a map can be used at 320 px', async
 });
 
 test('a late photo does not move the words under it', async ({ page, serve }) => {
-  const photos = Promise.withResolvers<void>();
+  const photos = Promise.withResolvers<undefined>();
   const reply = `Try carbonara.\n::photo[1]\n\nIt needs no cream.\n\n${'And so on. '.repeat(60)}`;
   const [model, search] = await Promise.all([
     startModelStandIn({ reply, tokensPerSecond: 40 }),
@@ -70,7 +70,7 @@ test('a late photo does not move the words under it', async ({ page, serve }) =>
   const words = page.getByRole('main').getByText('It needs no cream.');
   await expect(page.getByRole('main').getByText('And so on.')).toBeVisible({ timeout: 20_000 });
   const before = await words.boundingBox();
-  photos.resolve();
+  photos.resolve(undefined);
   await expect(button(page, 'Open the photo full screen: Carbonara')).toBeVisible();
   expect(await words.boundingBox()).toEqual(before);
   await Promise.all([model.close(), search.close()]);

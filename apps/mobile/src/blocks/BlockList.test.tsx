@@ -141,7 +141,7 @@ it('shows the rest of an answer when one block cannot be drawn', async () => {
   silenced.forEach((spy) => spy.mockRestore());
 });
 
-it('draws a native map on iOS, and does without one on Android when there is no key', async () => {
+it('draws the system’s map on iOS, and its own markers on Android when there is no key', async () => {
   const markers = [{ label: 'Porto', lon: -8.6, lat: 41.1 }];
   const map: Block = { ...plain, type: 'map', id: 'map', payload: { center: [-8.6, 41.1], zoom: 9, markers } };
   await render(

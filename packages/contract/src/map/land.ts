@@ -6,7 +6,7 @@ import type { Camera, MapContent, Size } from './types.ts';
 /** Closer than this, the outline's coasts are too coarse and would put harbours at sea. */
 export const CLOSEST_OUTLINE_ZOOM = 8;
 /** Without tiles, one marker says nothing until coasts and borders are in view. */
-const COUNTRY_ZOOM = 3.6;
+const COUNTRY_ZOOM = 2.7;
 /** What lies farther outside the view is drawn as if it lay here. */
 const OFFSCREEN_PX = 300;
 /** Of a country's name in 11 px type. */

@@ -50,7 +50,9 @@ export function Picture({
   return (
     <PhotoCard
       {...props}
-      {...{ uri, title, caption, height }}
+      {...{ uri, title, height }}
+      // Two lines would cover much of a narrow picture.
+      caption={isTall && title ? undefined : caption}
       credit={isThumbnail ? undefined : photo.credit}
       artwork={ground}
       fit={isTall || photo.isCutOut ? 'contain' : 'cover'}

@@ -1,7 +1,7 @@
 import { shorten } from '../../base/language/sentences.ts';
 import type { Subject } from '../retrieve/subjects.ts';
 
-const LONGEST_CHARS = 80;
+const LONGEST_CHARS = 60;
 
 /** What an encyclopaedia's first sentence says that its subject is: "national park located in Wyoming". */
 export function predicateOf({ description = '' }: Subject): string {
@@ -11,8 +11,8 @@ export function predicateOf({ description = '' }: Subject): string {
 
 /** A few words to stand under a place's name. */
 export function shortDescriptionOf(subject: Subject): string | undefined {
-  const predicate = predicateOf(subject);
+  const predicate = predicateOf(subject).replace(/ (?:located|situated)\b/, '');
   const [clause = ''] =
-    predicate.length > LONGEST_CHARS ? predicate.split(/(?<=.{25})(?:[,;] | (?:that|which|and) )/) : [predicate];
+    predicate.length > LONGEST_CHARS ? predicate.split(/(?<=.{20})(?:[,;] | (?:that|which|and) )/) : [predicate];
   return shorten(clause, LONGEST_CHARS).replace(/^./, (first) => first.toUpperCase()) || undefined;
 }

@@ -103,3 +103,14 @@ test('no text can add a tag, a link or a picture', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('cards keep their words, photos and details, and a map has its land and places', () => {
+  const photo = { url: '/media/abc', width: 4, height: 3, credit: '<b>Ana', sourceUrl: 'https://example.org/p' };
+  const details = { publisher: 'shop.example', price: { amount: 12, currency: 'EUR' } };
+  const page = pageWith([
+    block('cards', { cards: [{ name: 'Tram 28', text: 'A slow ride [1]', photo, details }] }),
+    block('map', { center: [-9.1, 38.7], zoom: 9, markers: [{ label: '<i>Lisbon', lat: 38.7, lon: -9.1 }] }),
+  ]);
+  expect(page).toMatch(/src="\/media\/abc".*&lt;b&gt;Ana.*Tram 28.*A slow ride.*#source-1.*€12.*shop\.example/s);
+  expect(page).toMatch(/<path d="M[^"]{1000,}".*>Spain<.*mlat=38\.7[^>]*>&lt;i&gt;Lisbon/s);
+});

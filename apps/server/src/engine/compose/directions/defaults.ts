@@ -25,15 +25,19 @@ async function photoOfSource(n: number, lookup: Lookup, isWanted = () => true): 
 async function mapOfSource(n: number, lookup: Lookup): Promise<Content | undefined> {
   const page = await lookup.page(n);
   const pin = page && (await pinOfPage(page, lookup));
-  return pin && mapOf([pin]);
+  const earlier = lookup.composition.thread.flatMap(({ blocks }) => blocks).filter((block) => block.type === 'map');
+  const isRepeat = earlier.some(({ payload }) => payload.markers.some(({ label }) => label === pin?.label));
+  return pin && !isRepeat ? mapOf([pin]) : undefined;
 }
 
 const hasCode = ({ written }: Layout) => /`|~~~/.test(written());
 
-function firstCited({ isPrivate }: Composition, layout: Layout): number | undefined {
+/** A source that only an earlier turn found has had its chance to be shown. */
+function firstCited({ isPrivate, sources }: Composition, layout: Layout): number | undefined {
   if (isPrivate || !choices.isDisjointFrom(layout.followed) || hasCode(layout)) return undefined;
   const citing = layout.blocks.find(({ sourceRefs }) => sourceRefs.length > 0);
-  return citing && citedNumbers(markdownOf(partsOf(citing)))[0];
+  const n = citing && citedNumbers(markdownOf(partsOf(citing)))[0];
+  return n && sources.documentOf(n) ? n : undefined;
 }
 
 /** With no direction: the picture of the first source cited, under the opening, and at the end its map. */

@@ -317,8 +317,12 @@ img.cut-out {
   grid-column: span 2;
 }
 .photos img {
-  aspect-ratio: 3 / 2;
+  aspect-ratio: 5 / 4;
   margin-bottom: 4px;
+}
+.photos img.tall {
+  object-fit: cover;
+  object-position: 50% 25%;
 }
 .cards > li,
 .map {
