@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { attachmentSchema, type Attachment } from './attachments.ts';
 import { blockSchema, type Block } from './blocks/block.ts';
-import { failureSchema, stepSchema, type AnswerEvent, type BlockEvent } from './events.ts';
+import { failureSchema, stepSchema, type AnswerEvent, type BlockEvent, type Step } from './events.ts';
 import { noticeSchema } from './notices.ts';
 import { instant } from './primitives.ts';
 import { answerRequestSchema, attachmentIdsOf, type AnswerRequest } from './request.ts';
@@ -119,9 +119,11 @@ export function applyToBlocks(blocks: Block[], event: BlockEvent): Block[] {
   }
 }
 
+const endings: Partial<Record<Step['status'], Step['status']>> = { planned: 'skipped', running: 'failed' };
+
 /** A step that has not ended when its answer does never will. */
 function ended(answer: Answer): Answer {
-  const steps = answer.steps?.map((step) => (step.status === 'done' ? step : { ...step, status: 'failed' as const }));
+  const steps = answer.steps?.map((step) => ({ ...step, status: endings[step.status] ?? step.status }));
   return { ...answer, stage: undefined, ...(steps && { steps }) };
 }
 

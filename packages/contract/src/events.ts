@@ -14,11 +14,16 @@ export const stepSchema = z.object({
   tool: z.string(),
   /** What it works on: a query, a page's title, a sum. */
   label: z.string(),
-  status: z.enum(['planned', 'running', 'done', 'failed']),
+  status: z.enum(['planned', 'running', 'done', 'failed', 'skipped']),
   /** How many pages it found or read. */
   pages: z.int().nonnegative().optional(),
+  /** How long it took. */
+  ms: z.int().nonnegative().optional(),
 });
 export type Step = z.infer<typeof stepSchema>;
+
+/** The step that spans a deep research. The other steps of its answer are its parts. */
+export const researchStepId = 'research';
 
 export const failureSchema = z.object({ code: z.enum(['busy', 'failed']), message: z.string().optional() });
 export type Failure = z.infer<typeof failureSchema>;

@@ -19,6 +19,7 @@ export * from './marks.ts';
 export * from './money.ts';
 export * from './news.ts';
 export * from './notices.ts';
+export { markdownFileOf } from './outline/markdown-file.ts';
 export { markdownOf } from './outline/markdown.ts';
 export { outlineOf, ownersOutlineOf, type Outline } from './outline/outline.ts';
 export type * from './outline/part.ts';

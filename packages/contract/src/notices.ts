@@ -8,6 +8,7 @@ export type NoticeCode =
   | 'link-unread'
   | 'needs-location'
   | 'computed'
+  | 'research-cut'
   // Attachments
   | 'file-coverage'
   | 'picture-unseen'

@@ -94,3 +94,5 @@ export type AnswerKind = AnswerRequest['kind'];
 export type RequestOf<Kind extends AnswerKind> = Extract<AnswerRequest, { kind: Kind }>;
 
 export const attachmentIdsOf = (request: AnswerRequest) => ('attachments' in request && request.attachments) || [];
+
+export const isDeep = (request: AnswerRequest) => request.kind === 'ask' && request.depth === 'deep';

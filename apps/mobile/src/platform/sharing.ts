@@ -15,10 +15,14 @@ export async function shareText(message: string): Promise<void> {
   await Share.share({ message });
 }
 
-async function written({ name, text }: TextFile): Promise<File> {
+export function sharedFile(name: string): File {
   const folder = sharedFiles();
   folder.create({ idempotent: true });
-  const file = new File(folder, name);
+  return new File(folder, name);
+}
+
+async function written({ name, text }: TextFile): Promise<File> {
+  const file = sharedFile(name);
   file.create({ overwrite: true });
   await file.write(text);
   return file;

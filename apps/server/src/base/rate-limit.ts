@@ -25,18 +25,20 @@ interface Rule {
  */
 export function createRateLimit({ db, now, fingerprint }: Platform, rule: Rule) {
   const keyOf = (subject: string) => fingerprint(rule.name, subject);
+  // However low the allowance, one costly request fits in it.
+  const countOf = (cost: number) => Math.min(cost, rule.allowed);
 
   return {
     /** Throws a 429 `Refusal` once the subject has used its allowance. */
-    async take(subject: string, within: Database = db): Promise<void> {
+    async take(subject: string, within: Database = db, cost = 1): Promise<void> {
       const time = now();
       const lapsed = sql`rate_limits.resets_at <= ${time.toISOString()}`;
       const { used, resets_at } = await within
         .insertInto('rate_limits')
-        .values({ key: keyOf(subject), used: 1, resets_at: isoAfter(time, rule.windowMs) })
+        .values({ key: keyOf(subject), used: countOf(cost), resets_at: isoAfter(time, rule.windowMs) })
         .onConflict((conflict) =>
           conflict.column('key').doUpdateSet({
-            used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
+            used: sql`case when ${lapsed} then 0 else rate_limits.used end + excluded.used`,
             resets_at: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
           }),
         )
@@ -48,12 +50,12 @@ export function createRateLimit({ db, now, fingerprint }: Platform, rule: Rule) 
       throw new Refusal(429, 'rate_limited', `${rule.reason} Try again in ${wait}.`, seconds);
     },
 
-    async giveBack(subject: string, within: Database = db): Promise<void> {
+    async giveBack(subject: string, within: Database = db, cost = 1): Promise<void> {
       await within
         .updateTable('rate_limits')
-        .set({ used: sql`used - 1` })
+        .set({ used: sql`used - ${countOf(cost)}` })
         .where('key', '=', keyOf(subject))
-        .where('used', '>', 0)
+        .where('used', '>=', countOf(cost))
         .execute();
     },
 

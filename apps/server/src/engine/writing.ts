@@ -13,6 +13,8 @@ export interface Writing {
   emit: (event: ContentEvent) => void;
   /** Aborts on Stop, on deletion and at shutdown, but not when the phone disconnects. */
   signal: AbortSignal;
+  /** Aborts on Answer now. */
+  hurried: AbortSignal;
   /** The earlier turns of this thread, oldest first. */
   thread: Answer[];
   /** The user's files in this thread, this turn's last. */
@@ -29,6 +31,8 @@ export type Outcome = { status: 'complete'; expiresAt?: Date } | { status: 'inco
 export interface Writer<Kind extends AnswerKind> {
   /** Throws a `Refusal` for a request that cannot be served, before anything is stored or counted. */
   vet?: (request: RequestOf<Kind>) => Promise<void> | void;
+  /** How many questions it counts as against the rate limit, if not one. */
+  costOf?: (request: RequestOf<Kind>) => number;
   write: (request: RequestOf<Kind>, writing: Writing) => Promise<Outcome>;
 }
 

@@ -2,6 +2,7 @@ import {
   answerRequestSchema,
   cacheKey,
   inThreadOrder,
+  isDeep,
   linkOf,
   newAnswer,
   type Answer,
@@ -65,6 +66,8 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
   async function send(answer: Answer, startedAt: number): Promise<void> {
     // A Clear all or a preference that is still in the outbox must reach the server before the next question does.
     const accepted = await streams.begin(answer, startedAt, sync.flush());
+    // Deep research counts for more, so a quick question may still be allowed.
+    if (isDeep(answer.request)) return;
     if (!accepted.ok && accepted.failure.kind === 'rateLimited') waitUntil = accepted.failure.retryAt;
   }
 
@@ -103,6 +106,8 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     retry: (id: string) => askAgain(id, open.get(id)?.request.refresh),
     refresh: (id: string) => askAgain(id, true),
     stop: (id: string): void => void streams.stop(id),
+    /** Ends a deep research, which then writes its report. */
+    hurry: (id: string) => streams.hurry(id),
 
     /** Stores an edit that the server made, such as a trip with a stop removed. */
     async replace(answer: Answer): Promise<void> {

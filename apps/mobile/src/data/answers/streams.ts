@@ -237,6 +237,11 @@ export function createStreams({
       await api.request(`/answers/${id}/stop`, { method: 'POST' });
     },
 
+    async hurry(id: string): Promise<Result<void>> {
+      await streams.get(id)?.accepted;
+      return api.request(`/answers/${id}/answer-now`, { method: 'POST' });
+    },
+
     /** Stops listening to these answers, or to all, because they were deleted or have arrived whole. */
     drop(ids = [...streams.keys()]): void {
       for (const stream of ids.flatMap((id) => streams.get(id) ?? [])) {

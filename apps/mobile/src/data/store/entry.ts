@@ -1,4 +1,4 @@
-import { withoutCitations, type Answer, type AnswerKind, type SkillName } from '@visual-ai-answer/contract';
+import { isDeep, withoutCitations, type Answer, type AnswerKind, type SkillName } from '@visual-ai-answer/contract';
 
 /** What a list shows of an answer. */
 export interface Summary {
@@ -7,6 +7,7 @@ export interface Summary {
   title: string;
   preview: string;
   photoUrl?: string;
+  isDeep?: true;
 }
 
 const PREVIEW_CHARS = 160;
@@ -78,5 +79,6 @@ export function summaryOf(answer: Answer): Summary {
     title,
     preview: previewOf(answer),
     photoUrl: photosOf(answer)[0],
+    ...(isDeep(request) && { isDeep: true }),
   };
 }

@@ -8,6 +8,7 @@ import { BestPassages } from './sources/BestPassages';
 import { SearchResults } from './sources/SearchResults';
 import { SourceStrip } from './sources/SourceStrip';
 import { LiveStep } from './steps/LiveStep';
+import { isResearched, ResearchCard } from './steps/ResearchCard';
 
 /** A quick model starts within this time of the sources' arrival, and passages would only flash by. */
 const SLOW_MS = 550;
@@ -70,6 +71,20 @@ function Written({ answer, status, children, onOpen }: Props & Opening) {
   );
 }
 
+function Researched({ answer, status, children }: Props & Opening) {
+  return (
+    <>
+      <ResearchCard answer={answer} />
+      {(answer.status !== 'streaming' || answer.blocks.some(hasContent)) && (
+        <BlockList answer={answer}>
+          {status}
+          {children}
+        </BlockList>
+      )}
+    </>
+  );
+}
+
 /** The picture and map are the best source's, so they follow it. */
 function Found({ answer, status, children, onOpen }: Props & Opening) {
   const { sources, blocks } = answer;
@@ -97,7 +112,7 @@ export function AnswerBody(props: Props) {
   const [sheet, setSheet] = useState<{ n: number; visible: boolean }>();
   const [open] = useState(() => (source: Source) => setSheet({ n: source.n, visible: true }));
   const source = props.answer.sources.find(({ n }) => n === sheet?.n);
-  const Body = isSearchOnly(props.answer) ? Found : Written;
+  const Body = isSearchOnly(props.answer) ? Found : isResearched(props.answer) ? Researched : Written;
   return (
     <View style={styles.body}>
       <Body {...props} onOpen={open} />

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Telescope from 'lucide-react-native/icons/telescope';
 import { StyleSheet, View } from 'react-native';
 import { useData, usePictureUrl, type Entry } from '../../data';
 import { useOpenAnswer } from '../../navigation/routes';
@@ -13,6 +14,7 @@ import { SwipeToRemove } from './SwipeToRemove';
 
 const kinds = {
   ask: { icon: Sparkles, name: 'Answer' },
+  deep: { icon: Telescope, name: 'Deep research' },
   trip: { icon: Route, name: 'Trip' },
   news: { icon: Newspaper, name: 'News' },
 };
@@ -42,7 +44,9 @@ export function EntryRow({ entry, when, removal }: Props) {
   const openAnswer = useOpenAnswer();
   const { id, request, title, preview, photoUrl, turns } = entry;
   const { icon, name } =
-    request.kind === 'skill' ? { icon: iconOf(request.skill), name: skills[request.skill].label } : kinds[request.kind];
+    request.kind === 'skill'
+      ? { icon: iconOf(request.skill), name: skills[request.skill].label }
+      : kinds[entry.isDeep ? 'deep' : request.kind];
   const details = [name, when, turns > 1 && `${turns} questions`].filter(Boolean).join(' · ');
   const status = statusNames[entry.status];
   // Reading first takes a moment, and spares the next screen a frame without its answer.

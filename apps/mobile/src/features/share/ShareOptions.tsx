@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useAnswer, useData } from '../../data';
 import { canShareText, shareText } from '../../platform/sharing';
 import { Button, Card, copy, Notice, Text, toast } from '../../ui';
+import { ExportOptions } from './ExportOptions';
 import { useWithdrawLink } from './use-withdraw-link';
 
 export interface Shared {
@@ -81,6 +82,7 @@ export function ShareOptions({ answerId, text: ownText, onDone }: Shared & { onD
         label={canShareText ? 'Share as text' : 'Copy as text'}
         onPress={() => send(ownText ?? outlineText(outlineOf(answer)), 'Text copied')}
       />
+      {answer.request.kind === 'ask' && <ExportOptions answer={answer} onDone={onDone} />}
     </>
   );
 }

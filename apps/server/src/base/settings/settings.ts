@@ -52,6 +52,8 @@ export const settings = z.object({
   TWILIO_URL: webAddress('https://api.twilio.com').prefault('https://api.twilio.com'),
 
   ASKS_PER_10_MIN: wholeNumber(1).prefault('30'),
+  DEEP_SECONDS: wholeNumber(1, 600).prefault('240'),
+  DEEP_TOKENS: wholeNumber(60_000).prefault('400000'),
   CODES_PER_CLIENT: wholeNumber(1).prefault('60'),
   ANSWERS_AT_ONCE: wholeNumber(1).prefault('400'),
   DRAIN_SECONDS: wholeNumber(0, 3600).prefault('20'),

@@ -102,9 +102,11 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       return platform.metrics.answerEnded(request.kind, 'cached');
     }
 
-    await writerOf(writers, request).vet?.(request);
+    const writer = writerOf(writers, request);
+    await writer.vet?.(request);
+    const cost = writer.costOf?.(request);
     const stored = await store(userId, answer, earlierId, async (trx) => {
-      await quota.take(userId, trx);
+      await quota.take(userId, trx, cost);
       await runner.claim(trx, answer.id);
     });
     if (stored)
@@ -114,7 +116,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
         thread,
         preferences,
         cacheKey: key,
-        refund: (trx) => quota.giveBack(userId, trx),
+        refund: (trx) => quota.giveBack(userId, trx, cost),
       });
   };
 }

@@ -12,6 +12,7 @@ import type { Batch } from './event-log.ts';
 import { CHECKPOINT_MS, createRunner } from './runner.ts';
 import { createErasure } from './erasure.ts';
 import { findKept, storeKept } from './kept.ts';
+import type { LiveAnswer } from './live-answer.ts';
 import { findAnswer } from './store.ts';
 import { followStored, replayLog } from './stored-stream.ts';
 import { beginTimeline } from './timeline.ts';
@@ -63,6 +64,16 @@ export async function createAnswers(platform: Platform, writers: Writers) {
     }
   }
 
+  /** The answer if this server is writing it. Throws unless it is the user's. */
+  async function runningHere(userId: string, id: string): Promise<LiveAnswer | undefined> {
+    // A request about an answer can overtake the one that starts it.
+    await Promise.allSettled(admitting);
+    const live = runner.running.get(id);
+    if (live?.userId === userId) return live;
+    await awaitAdmission(userId, id);
+    return undefined;
+  }
+
   return {
     get,
     follow,
@@ -87,19 +98,23 @@ export async function createAnswers(platform: Platform, writers: Writers) {
 
     /** Resolves once the answer has ended, or after a few seconds if its server does not respond. */
     async stop(userId: string, id: string): Promise<void> {
-      // Stop can overtake the request that it is meant for.
-      await Promise.allSettled(admitting);
-      const live = runner.running.get(id);
-      if (live?.userId === userId) {
+      const live = await runningHere(userId, id);
+      if (live) {
         live.stop();
         return live.ended;
       }
-      await awaitAdmission(userId, id);
       const ask = db.updateTable('running_answers').set({ stop_requested: 1 }).where('answer_id', '=', id);
       for (let waited = 0; waited < STOP_WAIT_MS; waited += CHECKPOINT_MS) {
         if ((await ask.executeTakeFirst()).numUpdatedRows === 0n) return;
         await sleep(CHECKPOINT_MS);
       }
+    },
+
+    /** Ends an answer's research, so that it is written from what it has. Any other answer goes on as it was. */
+    async hurry(userId: string, id: string): Promise<void> {
+      const live = await runningHere(userId, id);
+      if (live) live.hurry();
+      else await db.updateTable('running_answers').set({ hurry_requested: 1 }).where('answer_id', '=', id).execute();
     },
 
     /**

@@ -21,6 +21,7 @@ export class LiveAnswer {
   readonly #lines: string[] = [];
   readonly #withdrawn = new Set<string>();
   readonly #stopping = new AbortController();
+  readonly #hurrying = new AbortController();
   readonly #ending = Promise.withResolvers<undefined>();
   #change: PromiseWithResolvers<undefined> | undefined;
   #chars = 0;
@@ -34,6 +35,10 @@ export class LiveAnswer {
 
   get signal(): AbortSignal {
     return this.#stopping.signal;
+  }
+
+  get hurried(): AbortSignal {
+    return this.#hurrying.signal;
   }
 
   get ended(): Promise<undefined> {
@@ -69,6 +74,10 @@ export class LiveAnswer {
 
   stop(): void {
     this.#stopping.abort();
+  }
+
+  hurry(): void {
+    this.#hurrying.abort();
   }
 
   end(final: FinalEvent): void {

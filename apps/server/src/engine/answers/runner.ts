@@ -16,7 +16,13 @@ import type { Writers } from '../writing.ts';
 declare module '../../base/db/tables.ts' {
   interface Tables {
     /** A server's claim on an answer. Once it lapses, any server may finish the answer from its log. */
-    running_answers: { answer_id: string; server_id: string; held_until: string; stop_requested: 0 | 1 };
+    running_answers: {
+      answer_id: string;
+      server_id: string;
+      held_until: string;
+      stop_requested: 0 | 1;
+      hurry_requested: 0 | 1;
+    };
   }
 }
 
@@ -100,7 +106,7 @@ export function createRunner(platform: Platform, writers: Writers) {
     log.info({ answerId: id, kind: request.kind, outcome, firstByteMs: live.answer.firstByteMs }, 'Answer ended');
   }
 
-  /** For all running answers at once, logs their new events, and learns of Stop and erasure elsewhere. */
+  /** For all running answers at once, logs their new events, and learns of Stop, Answer now and erasure elsewhere. */
   async function checkpoint(): Promise<void> {
     if (running.size > LOGGED_TOGETHER) await sleep(CROWDED_MS);
     if (running.size === 0) return;
@@ -111,14 +117,15 @@ export function createRunner(platform: Platform, writers: Writers) {
         .set({ held_until: isoAfter(now(), CLAIM_MS) })
         .where('server_id', '=', serverId)
         .where('answer_id', 'in', [...running.keys()])
-        .returning(['answer_id', 'stop_requested'])
+        .returning(['answer_id', 'stop_requested', 'hurry_requested'])
         .execute(),
     );
-    const stopRequested = new Map(claims.map((claim) => [claim.answer_id, claim.stop_requested]));
+    const claimOf = new Map(claims.map((claim) => [claim.answer_id, claim]));
     for (const live of lives) {
-      const stop = stopRequested.get(live.answer.id);
-      if (stop === undefined && !live.sealed) abandon(live.answer.id);
-      if (stop === 1) live.stop();
+      const claim = claimOf.get(live.answer.id);
+      if (!claim && !live.sealed) abandon(live.answer.id);
+      if (claim?.stop_requested) live.stop();
+      if (claim?.hurry_requested) live.hurry();
     }
     while (lives.length > 0) await spareTime().then(() => logEvents(lives.splice(0, LOGGED_TOGETHER)));
   }
@@ -138,7 +145,12 @@ export function createRunner(platform: Platform, writers: Writers) {
 
     /** Call in the transaction that stores the new answer. */
     async claim(trx: Database, answerId: string): Promise<void> {
-      const claim = { server_id: serverId, held_until: isoAfter(now(), CLAIM_MS), stop_requested: 0 as const };
+      const claim = {
+        server_id: serverId,
+        held_until: isoAfter(now(), CLAIM_MS),
+        stop_requested: 0,
+        hurry_requested: 0,
+      } as const;
       await trx
         .insertInto('running_answers')
         .values({ answer_id: answerId, ...claim })

@@ -29,7 +29,7 @@ export async function write(
   { thread, preferences }: Pick<Writing, 'thread' | 'preferences'>,
 ): Promise<FinalEvent> {
   const { request, id: answerId, attachments } = live.answer;
-  const { signal } = live;
+  const { signal, hurried } = live;
   if (request.kind === 'ask' || request.kind === 'skill') {
     live.emit({ type: 'text', id: openingBlockId, icon: 'sparkles', payload: { text: '' }, sourceRefs: [] });
   }
@@ -41,7 +41,16 @@ export async function write(
   signal.addEventListener('abort', windDown);
   try {
     const emit = (event: unknown) => live.emit(event);
-    const writing = { emit, signal, thread, attachments, now: platform.now(), userId: live.userId, preferences };
+    const writing = {
+      emit,
+      signal,
+      hurried,
+      thread,
+      attachments,
+      now: platform.now(),
+      userId: live.userId,
+      preferences,
+    };
     const outcome = await Promise.race([writerOf(writers, request).write(request, writing), abandoned.promise]);
     if (outcome.status === 'incomplete' || signal.aborted || live.damaged) return incomplete;
     return { type: 'done', status: 'complete', expiresAt: outcome.expiresAt?.toISOString() };

@@ -1,22 +1,29 @@
-import { citedNumbers } from '@visual-ai-answer/contract';
-import { PromptTooLong, ToolsRefused, type Prompt, type ToolCall } from '../model/answer-model.ts';
+import { BrokenStream, PromptTooLong, ToolsRefused, type Prompt, type ToolCall } from '../model/answer-model.ts';
 import { AnswerFailure } from '../writing.ts';
+import { Aside, mayBeAside } from './aside.ts';
 import { firstEvidence } from './first-evidence.ts';
 import { instructionsFor } from './instructions.ts';
+import { planInWords, reportInstructions, wordsWithdrawn, writeReportNow } from './research/instructions.ts';
+import type { Cut, Research } from './research/research.ts';
+import { undecidedReply } from './research/undecided-reply.ts';
+import { roundInWords } from './research/without-tools.ts';
 import { promptRoomOf, replyTokensOf, sizeOf } from './room.ts';
 import { situationOf } from './situation.ts';
 import { offersFor, runCalls } from './toolbox.ts';
-import { messagesOf, type Evidence, type Transcript } from './transcript.ts';
+import { messagesOf, together, type Evidence, type Transcript } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
 export const TEMPERATURE = 0.2;
-const LONGEST_ASIDE_CHARS = 300;
 /** A prompt that the model finds too long is halved, down to this share of the room. */
 const SMALLEST_SHARE = 1 / 16;
+/** How often a model without tools is asked what to search for. */
+const ROUNDS_IN_WORDS = { usual: 3, smallOrSlow: 1 };
 const answerNow = 'No more tools can be called. Answer now with what you have, and say what you could not find.';
 
-/** The words so far only announced a tool call ("Let me look that up"), and the answer is still to come. */
-export class Aside extends Error {}
+interface Reply {
+  words: string;
+  calls: ToolCall[];
+}
 
 /** The rounds' results as plain evidence, for a model that may not see or call tools any more. */
 function withoutRounds(transcript: Transcript): Transcript {
@@ -33,7 +40,9 @@ export class Dialogue {
   #transcript: Transcript;
   #hasTools: boolean;
   #roomShare = 1;
-  #unanswered?: { words: string; calls: ToolCall[] };
+  /** No more tools run. */
+  #isSpent = false;
+  #unanswered?: Reply;
 
   constructor(turn: Turn, evidence: Evidence, hasTools: boolean) {
     const { earlier, request } = turn;
@@ -43,76 +52,138 @@ export class Dialogue {
   }
 
   get prompt(): Prompt {
-    const { model } = this.#turn.parts;
-    const system = instructionsFor(model, this.#hasTools);
-    const tools = this.#hasTools ? offersFor(this.#turn) : undefined;
-    const room = (promptRoomOf(this.#turn) - sizeOf(system + JSON.stringify(tools ?? ''))) * this.#roomShare;
-    const messages = messagesOf(this.#transcript, room, model.evidenceChars * (model.isSlow ? 0.5 : 2));
-    return { system, messages, tools, maxTokens: replyTokensOf(this.#turn), temperature: TEMPERATURE };
+    const { research, isPrivate, parts } = this.#turn;
+    const instructions = research ? reportInstructions : instructionsFor;
+    return this.#promptWith(instructions(parts.model, this.#hasTools, isPrivate));
   }
 
   /** The answer's Markdown, across all rounds. After it throws `Aside`, call it again for the answer proper. */
   async *words(): AsyncGenerator<string> {
     let hasBegun = false;
     for (;;) {
-      const mustAnswer = await this.#answerCalls();
-      const { words, calls } = yield* this.#callModel(mustAnswer);
-      if (calls.length === 0) return;
-      const isAside = words.length <= LONGEST_ASIDE_CHARS && citedNumbers(words).length === 0;
-      hasBegun ||= !isAside;
+      await this.#gather();
+      const reply = yield* this.#callModel();
+      if (!reply) continue;
+      if (reply.calls.length === 0) return;
+      const mayCall = this.#hasTools && !this.#isSpent;
+      // A report opens with its verdict, so whatever is said on the way to it is an aside.
+      hasBegun ||= !mayBeAside(reply.words) && !(mayCall && this.#turn.research);
 
-      if (this.#hasTools && !mustAnswer) this.#unanswered = { words, calls };
+      if (mayCall) this.#unanswered = reply;
       else if (hasBegun) return;
       else if (this.#hasTools) this.#putToolsAway();
       else throw new AnswerFailure('failed', 'The model gave no answer. Try again.');
 
       if (hasBegun) yield '\n\n';
-      else if (words) throw new Aside();
+      else if (reply.words) throw new Aside();
     }
   }
 
-  /** Runs the tools that the model called, and tells whether the budget is now spent. */
-  async #answerCalls(): Promise<boolean> {
-    if (!this.#unanswered) return false;
-    const { words, calls } = this.#unanswered;
-    const { budget } = this.#turn;
-    this.#unanswered = undefined;
-    const answered = await runCalls(calls, this.#turn);
-    const rounds = this.#transcript.rounds.push({ words, calls: answered });
-    const isSpent = rounds >= budget.rounds || performance.now() - this.#startedAt > budget.ms;
-    const last = answered.at(-1);
-    if (isSpent && last) last.result = { ...last.result, note: `${last.result.note ?? ''}\n${answerNow}`.trim() };
-    return isSpent;
+  #promptWith(system: string): Prompt {
+    const { model } = this.#turn.parts;
+    const tools = this.#hasTools ? offersFor(this.#turn) : undefined;
+    const room = (promptRoomOf(this.#turn) - sizeOf(system + JSON.stringify(tools ?? ''))) * this.#roomShare;
+    const messages = messagesOf(this.#transcript, room, model.evidenceChars * (model.isSlow ? 0.5 : 2));
+    return { system, messages, tools, maxTokens: replyTokensOf(this.#turn), temperature: TEMPERATURE };
   }
 
-  async *#callModel(mustAnswer: boolean): AsyncGenerator<string, { words: string; calls: ToolCall[] }> {
-    const { writing, parts } = this.#turn;
-    const calls: ToolCall[] = [];
-    let words = '';
+  /** Fetches what the model has asked for. */
+  async #gather(): Promise<void> {
+    const { research } = this.#turn;
+    if (research && !this.#hasTools && !this.#isSpent) return this.#researchInWords(research);
+    if (!this.#unanswered) return;
+    const { words, calls } = this.#unanswered;
+    this.#unanswered = undefined;
+    this.#transcript.rounds.push({ words, calls: await runCalls(calls, this.#turn) });
+    if (research && words) this.#addNote(wordsWithdrawn);
+  }
+
+  async #researchInWords(research: Research): Promise<void> {
+    const { isPrivate, parts } = this.#turn;
+    const searched = new Set([this.#transcript.question]);
+    const rounds = isPrivate ? 0 : ROUNDS_IN_WORDS[parts.model.isSmall || parts.model.isSlow ? 'smallOrSlow' : 'usual'];
+    let cut: Cut | undefined;
+    for (let round = 0; round < rounds; round++) {
+      const prompt = this.#promptWith(planInWords);
+      cut = research.cutBefore(prompt, round);
+      const found = cut ? undefined : await roundInWords(prompt, this.#turn, research, searched);
+      if (!found) break;
+      this.#transcript.evidence = together([this.#transcript.evidence, found]);
+    }
+    this.#conclude(research.interruption ?? cut);
+  }
+
+  /** The prompt for the next call, which is the last once the budget is spent. */
+  #nextPrompt(): Prompt {
+    const { research, budget } = this.#turn;
+    const { prompt } = this;
+    if (this.#isSpent) return prompt;
+    const rounds = this.#transcript.rounds.length;
+    const cut = research?.cutBefore(prompt, rounds);
+    const isLate = rounds > 0 && performance.now() - this.#startedAt > budget.ms;
+    if (!cut && !isLate && rounds < budget.rounds) return prompt;
+    this.#conclude(cut);
+    return this.prompt;
+  }
+
+  /** Returns nothing when the call is to be made again. */
+  async *#callModel(): AsyncGenerator<string, Reply | undefined> {
+    const { writing, parts, research } = this.#turn;
     const onPicturesUnseen = () => void (this.#turn.files.picturesUnseen = true);
-    writing.emit({ type: 'stage', stage: 'writing' });
+    const prompt = { ...this.#nextPrompt(), mustAnswer: this.#hasTools && this.#isSpent, onPicturesUnseen };
+    const reply: Reply = { words: '', calls: [] };
+    if (research) research.count(prompt);
+    else writing.emit({ type: 'stage', stage: 'writing' });
+    const pieces =
+      research && !this.#isSpent
+        ? undecidedReply(prompt, this.#turn, research)
+        : parts.model.reply(prompt, writing.signal);
     try {
-      for await (const piece of parts.model.reply({ ...this.prompt, mustAnswer, onPicturesUnseen }, writing.signal)) {
-        if (typeof piece !== 'string') calls.push(piece);
+      for await (const piece of pieces) {
+        if (typeof piece !== 'string') reply.calls.push(piece);
         else {
-          words += piece;
+          reply.words += piece;
           yield piece;
         }
       }
+      return reply;
     } catch (error) {
-      if (words || !(await this.#recoverFrom(error))) throw error;
-      return yield* this.#callModel(mustAnswer);
+      if (reply.words || writing.signal.aborted || !(await this.#recoverFrom(error))) throw error;
+      return undefined;
     }
-    return { words, calls };
   }
 
   async #recoverFrom(error: unknown): Promise<boolean> {
     if (error instanceof PromptTooLong) return (this.#roomShare /= 2) >= SMALLEST_SHARE;
-    if (!(error instanceof ToolsRefused && this.#hasTools)) return false;
+    if (!(error instanceof ToolsRefused && this.#hasTools)) return this.#endResearchAfter(error);
     this.#putToolsAway();
     const { sources, note } = this.#transcript.evidence;
     if (!sources?.length && !note) this.#transcript.evidence = await firstEvidence(this.#turn, false);
     return true;
+  }
+
+  /** A call that was broken off or failed does not cost the user what has been found. */
+  #endResearchAfter(error: unknown): boolean {
+    const { research } = this.#turn;
+    if (!research || this.#isSpent) return false;
+    const hasFailed =
+      error instanceof BrokenStream || (error instanceof AnswerFailure && this.#transcript.rounds.length > 0);
+    if (hasFailed || research.interruption) this.#conclude(research.interruption ?? 'failure');
+    return this.#isSpent;
+  }
+
+  #conclude(cut?: Cut): void {
+    const { research, parts } = this.#turn;
+    this.#isSpent = true;
+    research?.beginReport(cut);
+    // A small model that has no tools to be kept from would only repeat the note.
+    if (this.#hasTools || !parts.model.isSmall) this.#addNote(research ? writeReportNow : answerNow);
+  }
+
+  /** After the latest result, where the model reads it last. */
+  #addNote(note: string): void {
+    const latest = this.#transcript.rounds.at(-1)?.calls.at(-1)?.result ?? this.#transcript.evidence;
+    latest.note = `${latest.note ?? ''}\n${note}`.trim();
   }
 
   #putToolsAway(): void {

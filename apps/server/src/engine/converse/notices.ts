@@ -1,4 +1,4 @@
-import type { Notice, Source } from '@visual-ai-answer/contract';
+import { isDeep, type Notice, type Source } from '@visual-ai-answer/contract';
 import { DAY } from '../../base/time.ts';
 import type { Turn } from './turn.ts';
 
@@ -19,12 +19,16 @@ export function noticesOf(turn: Turn, hadModel: boolean): Notice[] {
   const { notices } = turn.files;
   if (failedProviders.size > 0) {
     const them = failedProviders.size > 1 ? 'them' : 'it';
-    const message = `${names.format(failedProviders)} failed, so this answer was made without ${them}.`;
+    const effect = turn.research ? 'this report may have gaps' : `this answer was made without ${them}`;
+    const message = `${names.format(failedProviders)} failed, so ${effect}.`;
     notices.push({ code: 'source-failed', message });
   }
   if (!hadModel) {
     const instead = sources.listed.length > 0 ? 'These are the search results.' : 'The search found nothing.';
-    notices.push({ code: 'no-model', message: `No model is available to write an answer. ${instead}` });
+    const lack = isDeep(turn.request)
+      ? 'Deep research needs a model, and none is available.'
+      : 'No model is available to write an answer.';
+    notices.push({ code: 'no-model', message: `${lack} ${instead}` });
   } else if (aboutNow && results.length === 0 && !sources.listed.some(isCurrent)) {
     const message = 'This can change over time, and it could not be checked against a current source.';
     notices.push({ code: 'unchecked', message });

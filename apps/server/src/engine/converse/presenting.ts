@@ -2,7 +2,8 @@ import { citedNumbers, openingBlockId, type BlockEvent } from '@visual-ai-answer
 import type { Composition } from '../compose/composer.ts';
 import { textBlock } from '../compose/text-block.ts';
 import { withoutUnbackedDoses } from '../verify/doses/guard.ts';
-import { Aside, type Dialogue } from './dialogue.ts';
+import { Aside } from './aside.ts';
+import type { Dialogue } from './dialogue.ts';
 import { publicPageOf } from './reading.ts';
 import { sitesOf } from './searching.ts';
 import type { Turn } from './turn.ts';
@@ -52,7 +53,17 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
   const { emit, now, signal } = turn.writing;
   const { sources, results, earlier, request } = turn;
   const usersWords = earlier.map(({ question }) => question);
-  const grounds = { sources, question: request.text, usersWords, results, now, model, signal };
+  const grounds = {
+    sources,
+    question: request.text,
+    usersWords,
+    results,
+    now,
+    model,
+    signal,
+    isReport: Boolean(turn.research),
+    sawPictures: () => turn.files.arePicturesSeen,
+  };
   const blocks =
     model.recordedBlocks?.(dialogue.prompt, signal) ??
     compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));

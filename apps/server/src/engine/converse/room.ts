@@ -6,8 +6,12 @@ const BYTES_PER_TOKEN = 3;
 const REPLY_SHARE = 0.25;
 /** Of a prompt, one tool's result gets this share at most. */
 const RESULT_SHARE = 0.6;
+/** A round of deep research gets this many times the room of a search, and at most this share of a prompt. */
+const RESEARCH_ROUND = { times: 3, share: 0.3 };
 
 export const sizeOf = (text: string) => Buffer.byteLength(text);
+
+export const tokensIn = (size: number) => Math.ceil(size / BYTES_PER_TOKEN);
 
 export function replyTokensOf({
   budget,
@@ -24,4 +28,12 @@ export function promptRoomOf(turn: Turn): number {
 /** In characters. `times` is for text that the user chose, which is worth a longer wait than search results. */
 export function evidenceRoomOf(turn: Turn, times = 1): number {
   return Math.floor(Math.min(turn.parts.model.evidenceChars * times, promptRoomOf(turn) * RESULT_SHARE));
+}
+
+/** In characters, for the results of that many calls together. */
+export function roundRoomOf(turn: Turn, calls = 1): number {
+  const { isSmall, isSlow } = turn.parts.model;
+  if (!turn.research) return evidenceRoomOf(turn, Math.min(2, calls));
+  const wanted = evidenceRoomOf(turn, isSmall ? 1 : isSlow ? 2 : RESEARCH_ROUND.times);
+  return Math.floor(Math.min(wanted, promptRoomOf(turn) * RESEARCH_ROUND.share));
 }

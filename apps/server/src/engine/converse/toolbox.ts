@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ToolCall, ToolOffer } from '../model/answer-model.ts';
-import { evidenceRoomOf } from './room.ts';
+import { roundRoomOf } from './room.ts';
 import * as allTools from './tools/all.ts';
 import type { Tool } from './tools/tool.ts';
 import type { Evidence, Round } from './transcript.ts';
@@ -11,7 +11,10 @@ const tools = (Object.values(allTools) as Tool[]).map((tool) => {
   return { tool, offer: { name: tool.name, description: tool.description, parameters } };
 });
 
-export const allOffers: ToolOffer[] = tools.map(({ offer }) => offer);
+/** Those of a quick answer. */
+export const allOffers: ToolOffer[] = tools.flatMap(({ offer }) =>
+  offer.name === allTools.research.name ? [] : offer,
+);
 
 const toolsOf = (turn: Turn) => tools.filter(({ tool }) => tool.isOffered?.(turn) ?? true);
 
@@ -43,9 +46,14 @@ async function run(call: ToolCall, turn: Turn, maxChars: number): Promise<Eviden
   }
 }
 
-/** Runs one round's calls side by side. Together they get at most twice the room of one. */
+/** Runs one round's calls side by side. They share the round's room. */
 export function runCalls(calls: ToolCall[], turn: Turn): Promise<Round['calls']> {
   const allowed = calls.slice(0, turn.budget.callsPerRound);
-  const maxChars = Math.floor(evidenceRoomOf(turn, Math.min(2, allowed.length)) / allowed.length);
-  return Promise.all(allowed.map(async (call) => ({ call, result: await run(call, turn, maxChars) })));
+  const maxChars = Math.floor(roundRoomOf(turn, allowed.length) / allowed.length);
+  const answer = async (call: ToolCall) => {
+    const running = run(call, turn, maxChars);
+    return { call, result: await (turn.research?.unlessCutShort(running) ?? running) };
+  };
+  const answerAll = () => Promise.all(allowed.map(answer));
+  return turn.research?.round(answerAll) ?? answerAll();
 }

@@ -1,13 +1,13 @@
 import type { Source } from '@visual-ai-answer/contract';
-import { shorten } from '../../base/language/sentences.ts';
 import type { Message, PromptPicture, ToolCall } from '../model/answer-model.ts';
-import { fencedSources, sourceEntry } from '../retrieve/fenced-sources.ts';
+import { fencedSources } from '../retrieve/fenced-sources.ts';
 import type { EarlierTurn } from './earlier-turns.ts';
+import { FRAME_SIZE, Room, sizeOfSources, type Found } from './prompt-room.ts';
 import { sizeOf } from './room.ts';
 
 /** What code hands the model, before its first call or from a tool. */
 export interface Evidence {
-  sources?: Source[];
+  sources?: Found[];
   /** A result, or what went wrong. */
   note?: string;
   pictures?: PromptPicture[];
@@ -33,38 +33,10 @@ export interface Transcript {
   rounds: Round[];
 }
 
-/** A message's role and fence. */
-const FRAME_SIZE = 50;
-/** Less of a passage than this says nothing. */
-const LEAST_PASSAGE_SIZE = 120;
-
 const paragraphs = (...texts: (string | false | undefined)[]) => texts.filter(Boolean).join('\n\n');
 
-/** Hands out a prompt's room to whatever asks first. */
-class Room {
-  left: number;
-
-  constructor(size: number) {
-    this.left = size;
-  }
-
-  take(text: string, most = Infinity): string {
-    const size = sizeOf(text);
-    const taken = size <= most ? text : shorten(text, Math.max(1, Math.floor((text.length * most) / size)));
-    this.left -= sizeOf(taken) + FRAME_SIZE;
-    return taken;
-  }
-
-  takeSources(sources: Source[] = []): Source[] {
-    return sources.flatMap((source) => {
-      const heading = sizeOf(sourceEntry({ ...source, passage: '' }));
-      const most = this.left - heading - FRAME_SIZE;
-      if (most < Math.min(LEAST_PASSAGE_SIZE, sizeOf(source.passage))) return [];
-      this.left -= heading;
-      return { ...source, passage: this.take(source.passage, most) };
-    });
-  }
-}
+/** When the room is short, the newest results have this share of it, and all the earlier ones the rest. */
+const NEWEST_SHARE = 0.5;
 
 const fenced = (sources: Source[] = []) => sources.length > 0 && fencedSources(sources);
 
@@ -84,7 +56,11 @@ function historyOf(turns: EarlierTurn[], room: Room): Message[] {
   const isNew = ({ n, passage }: Source) => !given.has(`${n} ${passage}`) && given.add(`${n} ${passage}`);
   const sourcesOf = new Map(turns.map((turn) => [turn, [] as Source[]]));
   for (const kind of ['cited', 'uncited'] as const) {
-    for (const turn of turns.toReversed()) sourcesOf.get(turn)?.push(...room.takeSources(turn[kind].filter(isNew)));
+    for (const turn of turns.toReversed()) {
+      const sought = kind === 'cited' ? turn.answer : undefined;
+      const sources = turn[kind].filter(isNew).map((source) => ({ ...source, sought }));
+      sourcesOf.get(turn)?.push(...room.takeSources(sources).values());
+    }
   }
   return turns.flatMap((turn): Message[] => [
     { role: 'user', content: paragraphs(fenced(sourcesOf.get(turn)?.sort((a, b) => a.n - b.n)), turn.question) },
@@ -92,9 +68,20 @@ function historyOf(turns: EarlierTurn[], room: Room): Message[] {
   ]);
 }
 
+/** The fenced sources of each result. `rounds` are oldest first, and all of them keep a part. */
+function takeEvidence(rounds: Evidence[][], room: Room): Map<Evidence, string | false> {
+  const found = rounds.map((results) => results.flatMap(({ sources = [] }) => sources)).filter(({ length }) => length);
+  const [newest, earlier] = [found.pop() ?? [], found.toReversed().flat()];
+  const forNewest = Math.max(room.left * NEWEST_SHARE, room.left - sizeOfSources(earlier));
+  const taken = new Map([...room.takeSources(newest, forNewest), ...room.takeSources(earlier)]);
+  return new Map(
+    rounds.flat().map((result) => [result, fenced(result.sources?.flatMap((each) => taken.get(each) ?? []))]),
+  );
+}
+
 /**
- * The conversation within `size`. Room goes to the question, the last turn, this turn's evidence from the newest
- * back, the turns before, and then up to `earlierSourcesSize` to their sources.
+ * The conversation within `size`. Room goes to the question, the last turn, this turn's evidence,
+ * the turns before, and then up to `earlierSourcesSize` to their sources.
  */
 export function messagesOf(transcript: Transcript, size: number, earlierSourcesSize: number): Message[] {
   const { earlier, situation, question, evidence, rounds } = transcript;
@@ -105,13 +92,13 @@ export function messagesOf(transcript: Transcript, size: number, earlierSourcesS
     for (const { call, result } of calls) room.take(paragraphs(call.input, result.note));
   }
 
-  const results = [evidence, ...rounds.flatMap(({ calls }) => calls.map(({ result }) => result))];
-  const lastTurnShare = results.some(({ sources }) => sources?.length) ? 0.6 : 0.9;
+  const results = [[evidence], ...rounds.map(({ calls }) => calls.map(({ result }) => result))];
+  const lastTurnShare = results.flat().some(({ sources }) => sources?.length) ? 0.6 : 0.9;
   const last = earlier.slice(-1).map((turn) => {
     const answer = room.take(turn.answer, room.left * lastTurnShare);
     return { ...turn, answer, question: room.take(turn.question, room.left * lastTurnShare) };
   });
-  const fitted = new Map(results.toReversed().map((result) => [result, fenced(room.takeSources(result.sources))]));
+  const fitted = takeEvidence(results, room);
   const turns = [...takeTurns(earlier.slice(0, -1), room), ...last];
 
   return [
@@ -127,7 +114,9 @@ export function messagesOf(transcript: Transcript, size: number, earlierSourcesS
       ...calls.map(({ call, result }) => ({
         role: 'tool' as const,
         call,
-        content: paragraphs(fitted.get(result), result.note) || 'There is no room left for this result.',
+        content:
+          paragraphs(fitted.get(result), result.note) ||
+          'This result repeats another, or there is no room left for it.',
       })),
     ]),
   ];

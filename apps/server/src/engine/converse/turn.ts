@@ -7,6 +7,7 @@ import { AttachedFiles } from './attached-files.ts';
 import { quickBudget, type Budget } from './budget.ts';
 import { recallTurns, type EarlierTurn } from './earlier-turns.ts';
 import type { AskParts } from './parts.ts';
+import type { Research } from './research/research.ts';
 
 const holdsOwnText = ({ request, attachments }: Pick<Answer, 'request' | 'attachments'>) =>
   request.kind === 'skill' || attachments !== undefined;
@@ -16,7 +17,6 @@ export class Turn {
   readonly request: RequestOf<'ask'>;
   readonly writing: Writing;
   readonly parts: AskParts;
-  readonly budget: Budget = quickBudget;
   readonly help: Help;
   readonly sources: SourceList;
   readonly earlier: EarlierTurn[];
@@ -28,6 +28,8 @@ export class Turn {
   /** What the cards so far are about, in order. */
   readonly cardSubjects = new Set<string>();
   readonly failedProviders = new Set<string>();
+  /** Set for a deep question, once it is clear that it will be researched. */
+  research?: Research;
   pagesFetched = 0;
   aboutNow = false;
   wantsTown = false;
@@ -42,6 +44,10 @@ export class Turn {
     this.sources = new SourceList((sources) => this.writing.emit({ type: 'sources', sources }));
     this.earlier = recallTurns(writing.thread, this.sources, writing.preferences.blockedSites);
     this.isPrivate = [...writing.thread, { request, attachments: writing.attachments }].some(holdsOwnText);
+  }
+
+  get budget(): Budget {
+    return this.research?.budget ?? quickBudget;
   }
 
   /** The thread's questions, oldest first, ending with this one. */

@@ -1,3 +1,4 @@
+import { isDeep, type RequestOf } from '@visual-ai-answer/contract';
 import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
 import { answerInCrisis, withKindReply } from './crisis.ts';
@@ -8,6 +9,7 @@ import { answerInstantly } from './instant-answer.ts';
 import { noticesOf } from './notices.ts';
 import type { AskParts } from './parts.ts';
 import { presentAnswer, presentResults } from './presenting.ts';
+import { Research, RESEARCH_COST } from './research/research.ts';
 import { evidenceRoomOf } from './room.ts';
 import { Turn } from './turn.ts';
 
@@ -38,11 +40,22 @@ async function answer(turn: Turn): Promise<Outcome> {
   return searchedInVain(turn) ? { status: 'incomplete' } : completed(turn);
 }
 
+async function answerInDepth(turn: Turn): Promise<Outcome> {
+  using research = new Research(turn);
+  turn.research = research;
+  return await answer(turn);
+}
+
 export function askWriter(parts: AskParts): Writer<'ask'> {
+  const isResearched = (request: RequestOf<'ask'>) => isDeep(request) && parts.model.ready;
   return {
+    costOf: (request) => (isResearched(request) ? RESEARCH_COST : 1),
+
     async write(request, writing) {
       const turn = new Turn(request, writing, parts);
       turn.help.raiseIfStated();
+      // Someone who needs help cannot wait for a report.
+      if (isResearched(request) && !turn.help.isRaised) return withKindReply(turn, answerInDepth(turn));
       // Beside a file, "what is the date?" is about the file.
       if (!turn.help.isRaised && !writing.attachments && (await answerInstantly(turn))) return completed(turn);
       return withKindReply(turn, turn.help.isCrisis ? answerInCrisis(turn) : answer(turn));

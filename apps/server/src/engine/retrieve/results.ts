@@ -19,7 +19,7 @@ interface Entry {
 }
 
 /** With less room than this each, fewer results say more. */
-const CHARS_PER_RESULT = 450;
+const CHARS_PER_RESULT = { quick: 450, patient: 1_000 };
 const FEWEST_RESULTS = 3;
 const RESULTS_PER_FURTHER_QUERY = 4;
 const OTHERS = { alone: 6, besideWeb: 2, weightBesideWeb: 0.5, snippetCharsBesideWeb: 500 };
@@ -46,11 +46,14 @@ export class Results {
   readonly #queries: Query[];
   readonly #maxChars: number;
   readonly #now: Date;
+  /** How many results it can hold. */
+  readonly #room: number;
 
-  constructor(queries: Query[], maxChars: number, now: Date) {
+  constructor(queries: Query[], maxChars: number, now: Date, patient = false) {
     this.#queries = queries;
     this.#maxChars = maxChars;
     this.#now = now;
+    this.#room = Math.max(FEWEST_RESULTS, Math.floor(maxChars / CHARS_PER_RESULT[patient ? 'patient' : 'quick']));
   }
 
   get documents(): Document[] {
@@ -81,15 +84,14 @@ export class Results {
     }
   }
 
-  /** Starts to read the best results that have no text yet. The promises never reject. */
-  load(maxPages: number, read: (url: string) => Promise<Document>): Promise<Document>[] {
+  /** Offers `read` the results that have no text yet, best first. The promises never reject. */
+  load(read: (url: string) => Promise<Document> | undefined): Promise<Document>[] {
     const unread = [...this.#entries.values()].filter(({ found }) => !found.text);
     return this.#freshnessOf(this.documents)
       .newFirst(unread, documentOf)
-      .slice(0, maxPages)
-      .map((entry) => {
+      .flatMap((entry) => {
         const end = (page?: Document) => documentOf(Object.assign(entry, { page, loading: undefined }));
-        return (entry.loading = read(entry.found.url).then(end, () => end()));
+        return (entry.loading = read(entry.found.url)?.then(end, () => end())) ?? [];
       });
   }
 
@@ -123,10 +125,6 @@ export class Results {
       passage: passages[at] ?? '',
     }));
     return freshness.newFirst(findings, ({ document }) => document);
-  }
-
-  get #room(): number {
-    return Math.max(FEWEST_RESULTS, Math.floor(this.#maxChars / CHARS_PER_RESULT));
   }
 
   #add(entry: Entry): void {

@@ -21,6 +21,10 @@ export interface Search {
   maxChars: number;
   /** How many of the best results are fetched. */
   maxPages: number;
+  /** The addresses that this answer has fetched, which do not count again. The search adds its own. */
+  fetched?: Set<string>;
+  /** Once it settles, the search stops waiting and returns what it has. */
+  cutShort?: Promise<unknown>;
   /** Pages are worth a few seconds' wait, as in deep research. Otherwise the first word matters more. */
   patient?: boolean;
   /** Where only the library has anything, its doubtful matches are among the findings too. */
@@ -53,21 +57,24 @@ const PAGES_MS = { least: 240, most: 1.2 * SECOND, withoutSnippets: 2.5 * SECOND
 /** How old the copy of a page may be for a question about now. */
 const CURRENT_COPY_MS = MINUTE;
 
+const waitFor = (work: Promise<unknown>, ms: number, { cutShort, signal }: Search) =>
+  settlesWithin(cutShort ? Promise.race([work, cutShort]) : work, ms, signal);
+
 async function waitForPages(
   loads: Promise<Document>[],
   found: Document[],
   search: Search,
   startedAt: number,
 ): Promise<void> {
-  const { patient, signal } = search;
+  const { patient } = search;
   const all = Promise.all(loads);
   if (!patient && !found.some(({ snippet, text }) => snippet && !text)) {
     const firstText = loads.map(async (load) => (await load).text || all);
-    await settlesWithin(Promise.race([all, ...firstText]), PAGES_MS.withoutSnippets, signal);
+    await waitFor(Promise.race([all, ...firstText]), PAGES_MS.withoutSnippets, search);
   }
   // The time taken so far tells how quick this network is, and how much more of a wait will be noticed.
   const ms = Math.min(Math.max(PAGES_MS.least, (performance.now() - startedAt) * 0.75), PAGES_MS.most);
-  await settlesWithin(all, patient ? PAGES_MS.patient : ms, signal);
+  await waitFor(all, patient ? PAGES_MS.patient : ms, search);
 }
 
 export function createSearch({ providers, pages, readers, metrics, now }: SearchParts) {
@@ -75,7 +82,7 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
   const crowd = createCrowd();
 
   return async (search: Search): Promise<Findings> => {
-    const { signal, maxChars, patient } = search;
+    const { signal, maxChars, patient, fetched = new Set<string>() } = search;
     signal.throwIfAborted();
     const startedAt = performance.now();
     const queries = search.queries
@@ -84,24 +91,29 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
     const inquiry = new Inquiry(queries, { providers, health, metrics });
     const place = crowd.join();
     try {
-      if (!(await settlesWithin(inquiry.enough, PROVIDERS_MS[patient ? 'patient' : 'quick'], signal))) {
+      if (!(await waitFor(inquiry.enough, PROVIDERS_MS[patient ? 'patient' : 'quick'], search))) {
         // On a crowded server a reply may be here and still unread, which is not the provider's fault.
         await spareTime();
         inquiry.giveUp();
       }
-      const results = new Results(queries, maxChars, now());
+      const results = new Results(queries, maxChars, now(), patient);
       results.admit(inquiry);
       const found = results.documents;
       if (found.length > 0) search.onFound?.(found);
 
       const maxAgeMs = results.aboutNow ? CURRENT_COPY_MS : undefined;
       const maxPages = patient ? search.maxPages : Math.min(search.maxPages, place.pagesAllowed());
-      const loads = results.load(maxPages, (url) => pages.result(url, maxAgeMs));
+      const fetchedBefore = fetched.size;
+      const loads = results.load((url) => {
+        if (fetched.size < fetchedBefore + maxPages) fetched.add(url);
+        return fetched.has(url) ? pages.result(url, maxAgeMs) : undefined;
+      });
+      const pagesFetched = fetched.size - fetchedBefore;
       await waitForPages(loads, found, search, startedAt);
 
       results.admit(inquiry, search.withDoubtful);
       const findings = await results.findings(readers);
-      return { findings, failed: [...inquiry.failed], aboutNow: results.aboutNow, pagesFetched: loads.length };
+      return { findings, failed: [...inquiry.failed], aboutNow: results.aboutNow, pagesFetched };
     } finally {
       inquiry.end();
       place.leave();

@@ -36,6 +36,7 @@ export class SourceList {
   readonly #listed = new Set<Entry>();
   readonly #onChange: (listed: Source[]) => void;
   #lastNumber = 0;
+  #batch?: { hasChanged: boolean };
 
   constructor(onChange: (listed: Source[]) => void) {
     this.#onChange = onChange;
@@ -81,7 +82,7 @@ export class SourceList {
       entry.source = { ...entry.source, passage: defused(document.snippet ?? '') };
       entry.isPreview = true;
     }
-    this.#onChange(this.listed);
+    this.#changed();
   }
 
   /** Returns the findings as numbered sources, each with just the passage that was found. */
@@ -92,7 +93,7 @@ export class SourceList {
       this.#extend(entry, passage);
       return { ...entry.source, passage };
     });
-    this.#onChange(this.listed);
+    this.#changed();
     return added;
   }
 
@@ -100,7 +101,23 @@ export class SourceList {
   cite(numbers: number[]): void {
     const before = this.#listed.size;
     for (const entry of numbers.flatMap((n) => this.#byNumber.get(n) ?? [])) this.#listed.add(entry);
-    if (this.#listed.size > before) this.#onChange(this.listed);
+    if (this.#listed.size > before) this.#changed();
+  }
+
+  /** Tells of all that `work` adds at its end, since each telling carries every passage. */
+  async inOneChange<Value>(work: () => Promise<Value>): Promise<Value> {
+    const batch = (this.#batch = { hasChanged: false });
+    try {
+      return await work();
+    } finally {
+      this.#batch = undefined;
+      if (batch.hasChanged) this.#changed();
+    }
+  }
+
+  #changed(): void {
+    if (this.#batch) this.#batch.hasChanged = true;
+    else this.#onChange(this.listed);
   }
 
   #list({ document, page, loading }: Finding): Entry {

@@ -17,6 +17,8 @@ export interface Grounds {
   now?: Date;
   /** Asked about the claims in doubt once the answer is written, unless it is small or slow. */
   model?: Pick<AnswerModel, 'text' | 'isSmall' | 'isSlow' | 'evidenceChars'>;
+  /** It is long, and worth a longer wait for the model's opinion. */
+  isReport?: boolean;
   signal: AbortSignal;
 }
 

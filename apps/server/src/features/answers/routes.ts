@@ -45,6 +45,15 @@ export function answerRoutes(app: App, { answers }: { answers: Answers }): void 
   );
 
   app.post(
+    '/answers/:id/answer-now',
+    { schema: { summary: 'End a deep research and write its report', replies: noContent, params } },
+    async (request, reply) => {
+      await answers.hurry(request.userId, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
     '/answers/:id/stop',
     { schema: { summary: 'Stop an answer and keep what it has', replies: noContent, params } },
     async (request, reply) => {

@@ -50,18 +50,18 @@ function sourceList({ sources }: Outline): Html | false {
   );
 }
 
-export function answerPage(answer: Answer, url: URL): string {
-  const outline = outlineOf(answer);
+export function answerHtml(answer: Answer, outline: Outline): Html {
   const markdown = markdownOf(outline);
   const made = `Made on ${dates.format(new Date(answer.cachedAt ?? answer.createdAt))}`;
-  return page(
-    outline.title,
-    previewCard(outline, url),
-    html`<h1 dir="auto">${outline.title}</h1>
-      ${answer.editedAt && html`<p><small>Changed by the person who shared it, after it was made.</small></p>`}
-      ${outline.parts.map((part) => partHtml(part, markdown))} ${sourceList(outline)}
-      <div class="notes">${[...outline.notes, made].map((note) => html`<small>${note}</small>`)}</div>`,
-  );
+  return html`<h1 dir="auto">${outline.title}</h1>
+    ${answer.editedAt && html`<p><small>Changed by the person who shared it, after it was made.</small></p>`}
+    ${outline.parts.map((part) => partHtml(part, markdown))} ${sourceList(outline)}
+    <div class="notes">${[...outline.notes, made].map((note) => html`<small>${note}</small>`)}</div>`;
+}
+
+export function answerPage(answer: Answer, url: URL): string {
+  const outline = outlineOf(answer);
+  return page(outline.title, previewCard(outline, url), answerHtml(answer, outline));
 }
 
 export const gonePage = page(

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { answerIdSchema, shareLinkSchema } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -6,20 +5,15 @@ import { contentOfType, noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { pageHeaders } from '../../base/http/page-frame.ts';
+import { notFound } from '../../engine/answers/admission.ts';
+import { assets, readAsset, type AssetName } from './assets.ts';
 import { createLinks } from './links.ts';
+import type { Pictures } from './printable.ts';
 
 const params = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
 const config = { public: true };
 
-const assets = {
-  'page.css': { type: 'text/css; charset=utf-8', module: './assets/page.css' },
-  'card.png': { type: 'image/png', module: './assets/card.png' },
-  'title.woff2': { type: 'font/woff2', module: '@fontsource/fraunces/files/fraunces-latin-600-normal.woff2' },
-  'text.woff2': { type: 'font/woff2', module: '@fontsource/inter/files/inter-latin-400-normal.woff2' },
-  'bold.woff2': { type: 'font/woff2', module: '@fontsource/inter/files/inter-latin-600-normal.woff2' },
-};
-
-export function shareRoutes(app: App, services: AnswerParts): void {
+export function shareRoutes(app: App, services: AnswerParts & { media: Pictures }): void {
   const links = createLinks(services);
   const urlOf = (id: string, { protocol, host }: FastifyRequest) =>
     `${services.platform.config.PUBLIC_URL ?? `${protocol}://${host}`}/s/${id}`;
@@ -69,9 +63,27 @@ export function shareRoutes(app: App, services: AnswerParts): void {
     },
   );
 
-  for (const [name, { type, module }] of Object.entries(assets)) {
+  app.get(
+    '/answers/:id/print',
+    {
+      schema: {
+        summary: 'An answer as one HTML file, to print or save as PDF',
+        replies: contentOfType('text/html'),
+        params: z.object({ id: answerIdSchema }),
+      },
+    },
+    async (request, reply) => {
+      const answer = await services.answers.find(request.userId, request.params.id);
+      if (!answer) throw notFound();
+      const { printablePage } = await import('./printable.ts');
+      const page = await printablePage(answer, services.media);
+      return reply.type(pageHeaders['content-type']).header('cache-control', 'no-store').send(page);
+    },
+  );
+
+  for (const [name, { type }] of Object.entries(assets)) {
     app.get(`/s/assets/${name}`, { config, schema: { hide: true } }, async (_request, reply) => {
-      const file = await readFile(new URL(import.meta.resolve(module)));
+      const file = await readAsset(name as AssetName);
       return reply.type(type).header('cache-control', 'public, max-age=86400').send(file);
     });
   }

@@ -5,6 +5,7 @@ export { dates } from './dates.ts';
 export { define } from './define.ts';
 export { read } from './read.ts';
 export { readAll, readPages } from './read-files.ts';
+export { research } from './research.ts';
 export { search } from './search.ts';
 export { time } from './time.ts';
 export { weather } from './weather.ts';

@@ -1,4 +1,5 @@
 import { onOneLine, shorten } from '../../../base/language/sentences.ts';
+import { fairShare } from './fair-share.ts';
 import { candidatesOf, GAP, labelSizeOf, passageOf, Selection, type Candidate, type Chunked } from './selection.ts';
 
 export interface Result extends Chunked {
@@ -13,18 +14,6 @@ const OPENING_WEIGHT = 0.3;
 /** What a chunk keeps of its score when better ones have all its words. */
 const REPEAT_WORTH = 0.4;
 const CONTENDERS = 300;
-
-/** The greatest length to which the longer texts can be cut so that all fit. */
-function fairLength(texts: string[], room: number): number {
-  const lengths = texts.map(({ length }) => length).sort((a, b) => a - b);
-  let left = room;
-  for (const [at, length] of lengths.entries()) {
-    const share = Math.floor(left / (lengths.length - at));
-    if (length > share) return Math.max(1, share);
-    left -= length;
-  }
-  return Infinity;
-}
 
 const byScore = (a: Candidate, b: Candidate) => b.score - a.score;
 
@@ -55,7 +44,10 @@ export function pickPassages(results: Result[], queries: string[], maxChars: num
     room * PAGES_SHARE,
   );
   const whole = results.map(({ document }) => document.snippet ?? '');
-  const snippetLength = fairLength(whole, room - forPages);
+  const snippetLength = fairShare(
+    whole.map(({ length }) => length),
+    room - forPages,
+  );
   const snippets = whole.map((snippet) => shorten(snippet, snippetLength));
 
   const ranked = bestFirst(
