@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { answerInWords } from '../../blocks/words';
 import { Card, copy, Icon, IconButton, space, Text, Touchable } from '../../ui';
 import { ReportButton } from '../privacy/ReportButton';
+import { ExportButton } from '../share/ExportButton';
 import { ReadAloud } from './ReadAloud';
+import { isResearched } from './steps/ResearchCard';
 import { StepList } from './steps/StepList';
 import { counted } from './steps/wording';
 
@@ -19,13 +21,16 @@ function withSources(answer: Answer): string {
 /** One quiet row under a finished answer. `children` are further buttons. */
 export function AnswerActions({ answer, children }: { answer: Answer; children?: ReactNode }) {
   const [showsSteps, setShowsSteps] = useState(false);
-  const { id, blocks, steps = [] } = answer;
+  const { id, blocks } = answer;
+  const isReport = isResearched(answer);
+  const steps = isReport ? [] : (answer.steps ?? []);
   const isWritten = blocks.some(hasContent);
   return (
     <View>
       <View style={styles.actions}>
         {isWritten && <IconButton quiet icon={Copy} label="Copy" onPress={() => void copy(withSources(answer))} />}
         {isWritten && <ReadAloud wordsOf={() => answerInWords(answer)} />}
+        {isWritten && isReport && <ExportButton answer={answer} />}
         {children}
         {isWritten && <ReportButton answerId={id} />}
         {steps.length > 0 && (

@@ -33,11 +33,15 @@ figure,
 tr,
 li,
 .chart,
+.map,
 .tip {
   break-inside: avoid;
 }
 img {
   max-height: 80mm;
+}
+.map {
+  max-width: 120mm;
 }
 summary,
 img[src=''],
