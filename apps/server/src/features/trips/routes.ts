@@ -2,21 +2,31 @@ import {
   alternativeSchema,
   answerIdSchema,
   answerSchema,
+  changeInWordsSchema,
   dayIndexSchema,
   tripEditSchema,
   type Answer,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { Refusal } from '../../base/http/refusal.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
-import { SECOND } from '../../base/time.ts';
+import { Refusal } from '../../base/http/refusal.ts';
+import { createRateLimit } from '../../base/rate-limit.ts';
+import { MINUTE, SECOND } from '../../base/time.ts';
 import { notFound } from '../../engine/answers/admission.ts';
-import { findDestination } from './destination/find.ts';
-import { editorOf } from './editing.ts';
-import { withPhotos } from './extras.ts';
+import type { AnswerParts } from '../../engine/answers/answers.ts';
+import { BrokenStream } from '../../engine/model/answer-model.ts';
+import { AnswerFailure } from '../../engine/writing.ts';
+import { alternativesFor, editByHand } from './editing/by-hand.ts';
+import { openEditor, planOf, refuse, withPlan } from './editing/editor.ts';
+import { revisionFor } from './editing/in-words.ts';
+import { readChange, type Change } from './editing/read-change.ts';
+import { changesBetween, newConflicts } from './editing/summary.ts';
+import { undoable, undone } from './editing/undo.ts';
+import type { Plan } from './planner/plan.ts';
+import { vetStartDate, type TripParts } from './planning.ts';
 
 const EDIT_WAIT_MS = 15 * SECOND;
+const MODEL_WAIT_MS = 90 * SECOND;
 const params = z.object({ id: answerIdSchema });
 
 const alternatives = {
@@ -26,34 +36,81 @@ const alternatives = {
   response: { 200: z.array(alternativeSchema) },
 };
 const edits = {
-  summary: 'Remove, swap or add a sight, and re-time its day',
+  summary: 'Remove, swap, add or move a sight, set the currency, or undo the last change',
   replies: { 200: answerSchema },
   params,
   body: tripEditSchema,
 };
+const changes = {
+  summary: 'Change a trip in words. The answer is null if they are a question',
+  replies: { 200: z.object({ answer: answerSchema.nullable() }) },
+  params,
+  body: changeInWordsSchema,
+};
 
-export function tripRoutes(app: App, services: Services): void {
-  const { answers, places } = services;
+export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
+  const { answers, model, platform } = parts;
+  const quota = createRateLimit(platform, {
+    name: 'trip changes',
+    allowed: platform.config.ASKS_PER_10_MIN,
+    windowMs: 10 * MINUTE,
+    reason: 'You have changed a lot in a short time.',
+  });
+  const editorOf = (plan: Plan) => openEditor(plan, parts, AbortSignal.timeout(EDIT_WAIT_MS));
 
-  async function open({ trip, days }: Answer, signal: AbortSignal) {
-    if (!trip || !days) throw new Refusal(400, 'bad_edit', 'Only a trip plan can be changed.');
-    const { destination } = await findDestination(trip.destination, trip.rates, services, signal, { asksModel: false });
-    return { destination, editor: editorOf({ trip, days }, destination, places) };
+  async function storedPlan(userId: string, id: string): Promise<Plan> {
+    const answer = await answers.find(userId, id);
+    if (!answer) throw notFound();
+    return planOf(answer);
   }
 
-  app.get('/answers/:id/alternatives', { schema: alternatives }, async ({ userId, params, query }) => {
-    const answer = await answers.find(userId, params.id);
-    if (!answer) throw notFound();
-    const { editor } = await open(answer, AbortSignal.timeout(EDIT_WAIT_MS));
-    return editor.alternatives(query.day, query.replacing);
-  });
+  /** A change that changes nothing is refused, with the reason. */
+  function recorded(answer: Answer, after: Plan, notes: string[] = []): Answer {
+    const before = planOf(answer);
+    const [done, notDone] = [changesBetween(before, after), [...notes, ...newConflicts(before, after)]];
+    if (done.length === 0) throw refuse(notDone.join(' ') || 'That leaves the plan as it is.');
+    return withPlan(answer, undoable(before, after, [...done, ...notDone].join(' ')));
+  }
 
-  app.post('/answers/:id/edits', { schema: edits }, ({ userId, params, body }) => {
-    const signal = AbortSignal.timeout(EDIT_WAIT_MS);
-    return answers.edit(userId, params.id, async (answer) => {
-      const { destination, editor } = await open(answer, signal);
-      const { trip, days } = editor.apply(body);
-      return { ...answer, trip, days: (await withPhotos(days, destination, services, signal)).days };
+  async function understood(said: z.infer<typeof changeInWordsSchema>, plan: Plan): Promise<Change | undefined> {
+    const signal = AbortSignal.timeout(MODEL_WAIT_MS);
+    try {
+      return await readChange(said, plan, model, platform.now(), signal);
+    } catch (error) {
+      if (!(error instanceof AnswerFailure || error instanceof BrokenStream || signal.aborted)) throw error;
+      throw new Refusal(503, 'busy', 'The model did not answer, so nothing was changed. Try again.');
+    }
+  }
+
+  app.get('/answers/:id/alternatives', { schema: alternatives }, async ({ userId, params, query }) =>
+    alternativesFor(await editorOf(await storedPlan(userId, params.id)), query.day, query.replacing),
+  );
+
+  app.post('/answers/:id/edits', { schema: edits }, ({ userId, params, body: edit }) =>
+    answers.edit(userId, params.id, async (answer) => {
+      const plan = planOf(answer);
+      if (edit.type === 'undo') return withPlan(answer, undone(plan));
+      if (edit.type === 'currency')
+        return withPlan(answer, { ...plan, trip: { ...plan.trip, currency: edit.currency } });
+      return recorded(answer, await editByHand(await editorOf(plan), edit));
+    }),
+  );
+
+  app.post('/answers/:id/changes', { schema: changes }, async ({ userId, params, body }) => {
+    const plan = await storedPlan(userId, params.id);
+    if (!model.ready)
+      throw new Refusal(409, 'no_model', 'This server has no model to read words. Tap a stop, or use Change trip.');
+    await quota.take(userId);
+    const change = await understood(body, plan);
+    if (!change) return { answer: null };
+
+    const answer = await answers.edit(userId, params.id, async (stored) => {
+      const editor = await editorOf(planOf(stored));
+      const { notes, ...revision } = revisionFor(change, editor);
+      if (revision.request.startDate !== editor.request.startDate)
+        vetStartDate(revision.request.startDate, platform.now(), stored.request.timeZone);
+      return recorded(stored, await editor.replan(revision), notes);
     });
+    return { answer };
   });
 }

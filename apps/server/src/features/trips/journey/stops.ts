@@ -1,25 +1,10 @@
-import {
-  clockOf,
-  formatDuration,
-  shortName,
-  type Place,
-  type Stop,
-  type TripRequest,
-} from '@visual-ai-answer/contract';
-import type { Airport } from '../../../engine/places/places.ts';
-import type { Destination } from '../destination/types.ts';
-import { placeOf } from '../planner/stops.ts';
-import type { Route } from './route.ts';
-import { CHECK_IN_MINUTES, dayOf, timeOfDay, type Crossing, type Journey } from './timetable.ts';
+import { clockOf, formatDuration, type Leg, type Stop } from '@visual-ai-answer/contract';
+import { dayOf, timeOfDay, type Passage, type TripMinutes } from './timetable.ts';
 
 const verbs = { air: 'Fly', rail: 'Train', road: 'Drive', ferry: 'Ferry', walk: 'Walk' };
-const changeWords = ['', ' with one change', ' with two changes'];
+const LUNCHTIME = { from: 12 * 60, until: 13.75 * 60 };
 
-function airportPlace(airport: Airport): Place {
-  return placeOf({ ...airport, name: `${airport.name} (${airport.code})` });
-}
-
-function clockTimes({ leaves, arrives }: Crossing) {
+function clockTimes(leaves: TripMinutes, arrives: TripMinutes) {
   return {
     start: clockOf(timeOfDay(leaves)),
     end: clockOf(timeOfDay(arrives)),
@@ -27,59 +12,76 @@ function clockTimes({ leaves, arrives }: Crossing) {
   };
 }
 
-function describe({ flight }: Route, minutes: number, codes: (string | undefined)[], isBooked: boolean): string {
-  const length = `${formatDuration(minutes)}${changeWords[flight?.changes ?? 0]}`;
-  const hint = flight && !isBooked ? ' Look for a flight near this time.' : '';
-  return flight ? `${codes.join(' to ')}, about ${length}.${hint}` : `About ${length}.`;
+function noteOn({
+  role,
+  mode,
+  from,
+  to,
+  minutes,
+  changes,
+  note,
+  isBooked,
+  isBus,
+  leavesBase,
+  atBase,
+}: Passage): string {
+  const length = formatDuration(minutes) + changes;
+  const isScheduled = isBus || (mode !== 'road' && mode !== 'walk');
+  const missesLunch = timeOfDay(leavesBase) <= LUNCHTIME.from && timeOfDay(atBase) >= LUNCHTIME.until;
+  return [
+    from.airport && to.airport ? `${from.airport.code} to ${to.airport.code}, about ${length}.` : `About ${length}.`,
+    note,
+    isScheduled && !isBooked && 'This is an estimate: look for one near this time.',
+    role === 'out' && mode === 'air' && `Set off by ${clockOf(timeOfDay(leavesBase))}.`,
+    role === 'onward' && missesLunch && 'Have lunch on the way.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-/** The stops of the journey, each with the day that it belongs to. They get their prices later. */
-export function journeyStops(journey: Journey, request: TripRequest, destination: Destination) {
-  const { route, out, back, exitMinutes } = journey;
-  const { mode, flight, homeZone } = route;
-  const { timeZone, name } = destination;
-  const home = flight ? airportPlace(flight.home) : { ...request.origin, name: shortName(request.origin) };
-  const away = flight ? airportPlace(flight.away) : placeOf({ ...destination.base, name });
-  const codes = [flight?.home.code, flight?.away.code];
-  const common = { kind: 'transfer', place: away, priceBase: null } as const;
-  const setOff = flight && clockOf(timeOfDay(out.leaves - CHECK_IN_MINUTES.air - flight.minutesToAirport));
-
-  const there: Stop = {
-    ...common,
-    ...clockTimes(out),
-    id: 'journey-out',
-    title: `${verbs[mode]} to ${name}`,
-    timeZone: homeZone,
-    endTimeZone: timeZone,
-    note:
-      describe(route, route.minutesOut, codes, Boolean(request.arrivalTime)) + (setOff ? ` Set off by ${setOff}.` : ''),
-    transfer: { mode, from: home, to: away },
-  };
-  const arrival: Stop = {
-    ...common,
-    ...clockTimes({ leaves: out.arrives, arrives: out.arrives + Math.max(5, exitMinutes) }),
-    id: 'journey-arrival',
-    title: `${flight ? 'Land at' : 'Arrive in'} ${away.name}`,
-    timeZone,
-    endTimeZone: timeZone,
-    note: flight ? 'Time for the terminal and your bags.' : '',
-  };
-  const homeward: Stop = {
-    ...common,
-    ...clockTimes(back),
-    id: 'journey-back',
-    title: `${verbs[mode]} home`,
-    timeZone,
-    endTimeZone: homeZone,
-    note: describe(route, route.minutesBack, codes.toReversed(), Boolean(request.departureTime)),
-    transfer: { mode, from: away, to: home },
+/** What a journey adds to a day: its stop, and the legs that join it to the bases. Prices come later. */
+export function journeyOn(
+  day: number,
+  passage: Passage,
+  stay: number,
+): { stop: Stop; before?: Leg; after?: Leg } | undefined {
+  const { role, mode, isBus, from, to, leaves, arrives, exitMinutes, checkInMinutes } = passage;
+  const id = role === 'onward' ? `journey-stay${stay + 1}` : `journey-${role}`;
+  const common = {
+    ...({ kind: 'transfer', stay, priceBase: null, endTimeZone: to.timeZone } as const),
+    place: role === 'back' ? from.terminal : to.terminal,
+    onward: role === 'onward' || undefined,
+    booked: passage.isBooked || undefined,
   };
 
+  if (day === dayOf(leaves)) {
+    return {
+      stop: {
+        ...{ ...common, ...clockTimes(leaves, arrives), id },
+        title: `${isBus ? 'Bus' : verbs[mode]} ${role === 'back' ? 'home' : `to ${to.name}`}`,
+        timeZone: from.timeZone,
+        note: noteOn(passage),
+        transfer: { mode, isBus: isBus || undefined, from: from.terminal, to: to.terminal },
+      },
+      before: from.leg && {
+        ...from.leg,
+        note: checkInMinutes > 0 ? `Be there ${formatDuration(checkInMinutes)} early` : undefined,
+      },
+      after: to.leg && {
+        ...to.leg,
+        note: exitMinutes > 0 ? `${formatDuration(exitMinutes)} for the terminal first` : undefined,
+      },
+    };
+  }
+  if (role === 'back' || day !== dayOf(arrives) || day < dayOf(leaves)) return undefined;
   return {
-    before: (day: number) => [
-      ...(day === 0 ? [there] : []),
-      ...(day > 0 && day === dayOf(out.arrives) ? [arrival] : []),
-    ],
-    after: (day: number) => (day === request.days - 1 ? [homeward] : []),
+    stop: {
+      ...{ ...common, ...clockTimes(arrives, arrives + Math.max(5, exitMinutes)) },
+      id: role === 'out' ? 'journey-arrival' : `${id}-arrival`,
+      title: `${to.airport ? 'Land at' : 'Arrive in'} ${to.terminal.name}`,
+      timeZone: to.timeZone,
+      note: to.airport ? 'Time for the terminal and your bags.' : '',
+    },
+    after: to.leg,
   };
 }

@@ -1,9 +1,10 @@
-import { formatDuration, minutesOf, type Leg, type Stop, type TripDay } from '@visual-ai-answer/contract';
+import { dateAfter, minutesOf, type Leg, type Stop, type TripDay } from '@visual-ai-answer/contract';
 import type { Sight } from '../destination/types.ts';
-import { journeyStops } from '../journey/stops.ts';
-import type { Frame, Setting } from './frame.ts';
+import { journeyOn } from '../journey/stops.ts';
+import { dayOf } from '../journey/timetable.ts';
+import type { Setting } from './frame.ts';
+import { sightsIn, type Stretch } from './stay.ts';
 import { stopsOf } from './stops.ts';
-import type { Timeline } from './timeline.ts';
 
 /** The areas where most of the day is spent, or else its best sight. */
 function titleOf(sights: Sight[]): string {
@@ -29,57 +30,87 @@ export function withOwnTitles(days: TripDay[]): TripDay[] {
   });
 }
 
-function headingOf(
-  sights: Sight[],
-  frame: Frame,
-  { destination, journey, request }: Setting,
-): Pick<TripDay, 'kind' | 'title'> {
-  if (sights.length > 0) return { kind: sights[0]?.reach ? 'excursion' : 'sights', title: titleOf(sights) };
-  const isLast = frame.index === request.days - 1;
-  if (!frame.stay) return { kind: 'travel', title: isLast ? 'The journey home' : `On the way to ${destination.name}` };
-  if (journey && isLast && request.days > 1) return { kind: 'free', title: `Leaving ${destination.name}` };
-  if (frame.arrives && request.days > 1) return { kind: 'free', title: `Arriving in ${destination.name}` };
-  return { kind: 'free', title: `A free day in ${destination.name}` };
+function headingOf(index: number, stretches: Stretch[], settings: Setting[]): Pick<TripDay, 'kind' | 'title'> {
+  const [first, last] = [stretches[0], stretches.at(-1)];
+  if (!first || !last) {
+    const next = settings.find(({ lastDay }) => lastDay >= index);
+    if (!next) return { kind: 'travel', title: 'The journey home' };
+    const hasSetOff = next.arrival && dayOf(next.arrival.leaves) <= index;
+    return { kind: 'travel', title: hasSetOff ? `On the way to ${next.destination.name}` : 'Too late to set off' };
+  }
+
+  const sights = stretches.flatMap(sightsIn);
+  const kind = sights.length === 0 ? 'free' : sights.some(({ reach }) => reach) ? 'excursion' : 'sights';
+  const { destination, request } = last.setting;
+  if (first !== last) return { kind, title: `${first.setting.destination.name} to ${destination.name}` };
+  if (sights.length > 0) return { kind, title: titleOf(sights) };
+  if (last.frame.leaves && request.days > 1) return { kind, title: `Leaving ${destination.name}` };
+  if (last.frame.arrives && request.days > 1) return { kind, title: `Arriving in ${destination.name}` };
+  return { kind, title: `A free day in ${destination.name}` };
 }
 
-function warningsOf(sights: Sight[], { holiday, isChristmas }: Frame): string[] {
+function warningsOf(stretch: Stretch): string[] {
+  const { holiday, isChristmas } = stretch.frame;
   const advice = isChristmas
     ? 'Most sights close and little transport runs, so the day is spent outdoors. Book meals ahead.'
     : 'Check what is open, and expect crowds or less transport.';
   return [
     holiday && `${holiday} is a public holiday. ${advice}`,
-    sights.some(({ origin }) => origin === 'model') &&
+    sightsIn(stretch).some(({ origin }) => origin === 'model') &&
       'Places marked unconfirmed were suggested by AI. Check that they exist before you go.',
   ].filter((warning) => typeof warning === 'string');
 }
 
-/** Joins a day's timeline to the journey there and back. Tips and prices come later. */
-export function dayFrom(timeline: Timeline, frame: Frame, tripId: string, setting: Setting): TripDay {
-  const { index, date, daylight } = frame;
-  const { journey, request, destination } = setting;
-  const inTown = stopsOf(timeline, frame, setting);
-  const transfers = journey && journeyStops(journey, request, destination);
-  const [before, after] = [transfers?.before(index) ?? [], transfers?.after(index) ?? []];
-  const stops = [...before, ...inTown.stops, ...after];
+/** On a day with sights in two towns, from the earlier sunrise to the later sunset. */
+function daylightOf(stretches: Stretch[]): TripDay['daylight'] {
+  const seen = stretches.filter((stretch) => stretch === stretches.at(-1) || sightsIn(stretch).length > 0);
+  const times = seen.flatMap(({ frame: { daylight } }) => (daylight ? [daylight.sunrise, daylight.sunset] : [])).sort();
+  const [sunrise, sunset] = [times[0], times.at(-1)];
+  return sunrise && sunset && times.length === 2 * seen.length ? { sunrise, sunset } : undefined;
+}
 
-  const legs: Leg[] = [...inTown.legs];
-  if (journey && inTown.stops.length > 0) {
-    const { baseLeg, checkInMinutes, exitMinutes } = journey;
-    const landing =
-      index === 0 && exitMinutes > 0 ? `${formatDuration(exitMinutes)} for the terminal first` : undefined;
-    const early = checkInMinutes > 0 ? `Be there ${formatDuration(checkInMinutes)} early` : undefined;
-    if (before.length > 0) legs.unshift({ ...baseLeg, note: landing });
-    if (after.length > 0) legs.push({ ...baseLeg, note: early });
+/** Joins a day's time at each base to its journeys. Tips and prices come later. */
+export function dayFrom(index: number, settings: Setting[], all: Stretch[], tripId: string): TripDay {
+  const stretches = all.filter(({ frame }) => frame.index === index && frame.stay);
+  const stops: Stop[] = [];
+  const legs: Leg[] = [];
+  let fromTerminal: Leg | undefined;
+
+  function travel(journey: ReturnType<typeof journeyOn>): void {
+    if (!journey) return;
+    if (stops.length > 0 && journey.before) legs.push(journey.before);
+    stops.push(journey.stop);
+    fromTerminal = journey.after;
+  }
+  for (const { stay, arrival, departure } of settings) {
+    travel(arrival && journeyOn(index, arrival, stay));
+    const stretch = stretches.find(({ setting }) => setting.stay === stay);
+    if (stretch) {
+      const inTown = stopsOf(stretch.timeline, stretch.frame, stretch.setting);
+      legs.push(...(fromTerminal ? [fromTerminal] : []), ...inTown.legs);
+      stops.push(...inTown.stops);
+    }
+    if (departure?.role === 'back') travel(journeyOn(index, departure, stay));
   }
 
-  const sights = timeline.slots.flatMap((slot) => (slot.kind === 'sight' ? slot.at : []));
   const walkKm = legs.reduce((sum, { mode, km }) => sum + (mode === 'walk' ? km : 0), 0);
   return {
-    ...{ tripId, index, date, daylight, stops, legs },
-    ...headingOf(sights, frame, setting),
+    ...{ tripId, index, stops, legs },
+    ...headingOf(index, stretches, settings),
+    date: dateAfter((settings[0] as Setting).request.startDate, index),
+    daylight: daylightOf(stretches),
     photo: null,
     walkKm: Math.round(walkKm * 10) / 10,
     tips: [],
-    warnings: warningsOf(sights, frame),
+    warnings: [...new Set(stretches.flatMap(warningsOf))],
   };
+}
+
+/** The days that end at a base or lead to it. The last base has the way home too. */
+export function daysAt({ stay }: Setting, settings: Setting[], days: TripDay[]): TripDay[] {
+  const ownerOf = ({ index }: TripDay) =>
+    settings.findLast(({ firstDay, lastDay }) => firstDay <= index && index <= lastDay) ??
+    settings.find(({ firstDay }) => firstDay > index) ??
+    settings.at(-1);
+  return days.filter((day) => ownerOf(day)?.stay === stay);
 }

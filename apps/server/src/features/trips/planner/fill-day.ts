@@ -14,6 +14,10 @@ interface DayToFill {
   /** The visiting time to aim for. */
   minutes: number;
   eatenAt: string[];
+  /** What the traveller has put on this day. */
+  seeds: Sight[];
+  /** What it held before an edit. */
+  favoured: Sight[];
 }
 
 /** How far apart the sights of one area may be. */
@@ -25,6 +29,7 @@ const SHORT_STOP = { minutes: 30, share: 0.5 };
 const NEXT_DOOR_KM = 0.3;
 const ARRIVAL_SHARE = 0.75;
 const FULL_DAY_MINUTES = 6 * 60;
+const FAVOUR = 8;
 const MOST_MISSES = 12;
 /** How far from the base a day without transport goes. */
 const ON_FOOT_KM = 3;
@@ -34,16 +39,14 @@ const isObservationDeck = ({ category, fee, hours }: Sight) =>
   category === 'viewpoint' && hours !== undefined && fee !== 0;
 
 /** What a sight is worth on this day rather than on another. */
-function worthToday(sight: Sight, { frame, left, later }: DayToFill, { request, rhythm }: Setting): number {
-  const isOpenLater = (other: Sight) => later.some((day) => openingOf(other, day, rhythm));
+function worthToday(sight: Sight, { frame, left, later, favoured }: DayToFill, { request }: Setting): number {
+  const isOpenLater = (other: Sight) => later.some((day) => openingOf(other, day));
   const isBetterComingBackFor = (other: Sight) =>
-    other.rank < sight.rank / 2 &&
-    distanceKm(other, sight) < 1 &&
-    !openingOf(other, frame, rhythm) &&
-    isOpenLater(other);
+    other.rank < sight.rank / 2 && distanceKm(other, sight) < 1 && !openingOf(other, frame) && isOpenLater(other);
   const lastChance = later.length > 0 && !isOpenLater(sight) ? 1.5 : 1;
   const mayBeShut = frame.holiday && sight.indoor && later.some((day) => !day.holiday) ? 0.5 : 1;
-  return worthOf(sight, request) * lastChance * mayBeShut * (left.some(isBetterComingBackFor) ? 0.35 : 1);
+  const favour = favoured.includes(sight) ? FAVOUR : 1;
+  return worthOf(sight, request) * favour * lastChance * mayBeShut * (left.some(isBetterComingBackFor) ? 0.35 : 1);
 }
 
 /** A day is better for variety, and for using up a ticket. */
@@ -76,11 +79,12 @@ function shoreOf(island: Sight, { base, sights }: Destination): Spot {
 /** Starts from the best sight that is left, and adds the best of those around it for as long as the day holds. */
 export function fillDay(day: DayToFill, setting: Setting): Sight[] {
   const { frame, left, later, eatenAt } = day;
-  const { rhythm, destination } = setting;
+  const { destination } = setting;
+  const { rhythm } = frame;
   const isInReach = (sight: Sight) => !frame.isOnFoot || distanceKm(destination.base, sight) <= ON_FOOT_KM;
-  const open = left.filter((sight) => isInReach(sight) && openingOf(sight, frame, rhythm));
+  const open = left.filter((sight) => isInReach(sight) && openingOf(sight, frame));
   const worth = new Map(open.map((sight) => [sight, worthToday(sight, day, setting)]));
-  const isFull = (other: Frame) => !other.isTired && daytimeOf(other, rhythm) >= FULL_DAY_MINUTES;
+  const isFull = (other: Frame) => !other.isTired && daytimeOf(other) >= FULL_DAY_MINUTES;
   const hasFullDayLater = later.some(isFull);
   const nearKm = areaKm[destination.getAround];
   const chosen: Sight[] = [];
@@ -96,7 +100,7 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     const minutes = visitMinutes(sight, rhythm);
     if (chosen.length === 0) {
       // A short day stays near the base, and leaves the long visits to a full one.
-      if (!isFull(frame) && hasFullDayLater)
+      if ((!isFull(frame) || (minutes >= FULL_DAY_MINUTES && frame.arrives)) && hasFullDayLater)
         return value / (1 + (frame.leg(destination.base, sight).minutes / 12) ** 2 + minutes / 90);
       return sight.best === 'evening' ? value * 0.6 : value;
     }
@@ -117,8 +121,18 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     return value / (1 + reluctance + minutes / 400);
   }
 
-  const mostSights =
-    frame.arrives && setting.journey ? Math.max(3, rhythm.mostSights * ARRIVAL_SHARE) : rhythm.mostSights;
+  function take(sight: Sight): void {
+    if (chosen.length > 0 && kmTo(sight) > nearKm) areas++;
+    if (sight.best !== 'evening') spent += visitMinutes(sight, rhythm);
+    count += sight.minutes <= SHORT_STOP.minutes ? SHORT_STOP.share : 1;
+    chosen.push(sight);
+  }
+  day.seeds.forEach(take);
+
+  const mostSights = Math.min(
+    rhythm.mostSights,
+    frame.arrives ? Math.max(3, rhythm.mostSights * ARRIVAL_SHARE) : Infinity,
+  );
   const untried = new Set(open);
   for (
     let misses = 0;
@@ -130,14 +144,8 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     if (!best?.score) break;
     const { sight } = best;
     untried.delete(sight);
-    if (!fitsDay([...chosen, sight], frame, eatenAt, setting)) {
-      if (chosen.length > 0) misses++;
-      continue;
-    }
-    if (chosen.length > 0 && kmTo(sight) > nearKm) areas++;
-    if (sight.best !== 'evening') spent += visitMinutes(sight, rhythm);
-    count += sight.minutes <= SHORT_STOP.minutes ? SHORT_STOP.share : 1;
-    chosen.push(sight);
+    if (fitsDay([...chosen, sight], frame, eatenAt, setting)) take(sight);
+    else if (chosen.length > 0) misses++;
   }
   return chosen;
 }

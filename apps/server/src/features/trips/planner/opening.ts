@@ -27,10 +27,11 @@ function needsStaff({ indoor, hours, fee, category }: Sight): boolean {
   return fee === undefined && (hours !== undefined || gated.has(category));
 }
 
-function isClosed(sight: Sight, { date, holiday, isChristmas, isOnFoot }: Frame): boolean {
+function isClosed(sight: Sight, { date, dateNames, holiday, isChristmas, isOnFoot }: Frame): boolean {
   const weekday = weekdayOf(date);
   if (sight.closedOn.includes(weekday) || sight.months?.includes(monthOf(date)) === false) return true;
-  if (sight.closedDates?.includes(date.slice(5)) || (isOnFoot && (sight.reach ?? sight.ferry))) return true;
+  if (sight.closedDates?.some((name) => dateNames.includes(name)) || (isOnFoot && (sight.reach ?? sight.ferry)))
+    return true;
   if (isChristmas && needsStaff(sight) && sight.category !== 'amusement') return true;
   if (!closedOnFeasts.has(sight.category)) return false;
   const mayKeepMondays = sight.origin !== 'guide' && sight.indoor && weekday === 'mon';
@@ -45,17 +46,18 @@ function doorsOf(sight: Sight): Span {
 }
 
 /** The part of a day within which a whole visit has to lie; nothing on a day when the place is shut. */
-export function openingOf(sight: Sight, frame: Frame, rhythm: Rhythm): Span | undefined {
+export function openingOf(sight: Sight, frame: Frame): Span | undefined {
+  const { rhythm } = frame;
   if (isClosed(sight, frame)) return undefined;
   let { from, until } = doorsOf(sight);
   if (sight.best === 'evening') {
     from = Math.max(
       from,
-      Math.min(Math.max(17.5 * 60, frame.light.until), 19.5 * 60, until - visitMinutes(sight, rhythm)),
+      Math.min(Math.max(17.5 * 60, frame.light.until), rhythm.eveningBy, until - visitMinutes(sight, rhythm)),
     );
     until = Math.min(until, rhythm.homeBy - 30);
-  } else if (sight.best !== 'sunset' && !sight.reach) {
-    until = Math.min(until, rhythm.sightsUntil);
+  } else if (!sight.reach) {
+    until = Math.min(until, rhythm.homeBy - 30, sight.best === 'sunset' ? Infinity : rhythm.sightsUntil);
   }
   if (needsDaylight(sight)) {
     from = Math.max(from, frame.light.from);

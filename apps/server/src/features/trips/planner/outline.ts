@@ -20,10 +20,11 @@ const SPARE_DAY = 0.2;
 const HOME_KM = 15;
 
 /** The visiting time that a day has room for. */
-export function roomIn(frame: Frame, { rhythm }: Setting): number {
+export function roomIn(frame: Frame): number {
+  const { rhythm } = frame;
   return (
     rhythm.sightMinutes *
-    Math.min(frame.isTired ? TIRED_DAY : 1, daytimeOf(frame, rhythm) / (rhythm.sightsUntil - rhythm.setsOut - 60))
+    Math.min(frame.isTired ? TIRED_DAY : 1, daytimeOf(frame) / (rhythm.sightsUntil - rhythm.setsOut - 60))
   );
 }
 
@@ -33,14 +34,20 @@ function daysToSee(sights: Sight[], { rhythm }: Setting): number {
   return Math.max(minutes / rhythm.sightMinutes, sights.length / (rhythm.mostSights + 1));
 }
 
-/** The days that are spent out of town or left free, spread evenly through the trip. The rest are for sights. */
-export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | 'free'> {
+/** The days that are spent out of town or left free, spread evenly around what the traveller has `chosen`. The rest are for sights. */
+export function outline(
+  frames: Frame[],
+  setting: Setting,
+  chosen: { days: Frame[]; sights: Sight[] },
+): Map<Frame, Sight | 'free'> {
   const { destination, request, rhythm } = setting;
-  const whole = frames.filter(({ stay, arrives, leaves }) => stay && !arrives && !leaves);
-  const daysOfRoom = frames.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / rhythm.sightMinutes;
+  const open = frames.filter((frame) => frame.stay && !chosen.days.includes(frame));
+  const whole = open.filter(({ arrives, leaves }) => !arrives && !leaves);
+  const daysOfRoom = frames.reduce((sum, frame) => sum + roomIn(frame), 0) / rhythm.sightMinutes;
   const needed = daysToSee(destination.sights, setting);
   const appealOf = (place: Sight) => worthOf(place, request) * (place.essential ? 2 : 1);
   const excursions = destination.excursions
+    .filter((place) => appealOf(place) > 0 && !chosen.sights.some(({ id, partOf = id }) => partOf === place.id))
     .filter((place) => place.wanted || distanceKm(place, request.origin) > HOME_KM)
     .sort((a, b) => appealOf(b) - appealOf(a));
   const size = destination.sights.length >= LARGE_CITY_SIGHTS ? 'large' : 'small';
@@ -56,7 +63,7 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
   const plan = new Map<Frame, Sight | 'free'>();
   /** The open days, by how close they are to being the nth of `total` evenly spaced ones. */
   const around = (nth: number, total: number, days: Frame[]) => {
-    const ideal = ((nth + 1) * frames.length) / (total + 1) - 0.25;
+    const ideal = setting.firstDay + ((nth + 1) * frames.length) / (total + 1) - 0.25;
     return days.filter((day) => !plan.has(day)).sort((a, b) => Math.abs(a.index - ideal) - Math.abs(b.index - ideal));
   };
 
@@ -66,7 +73,7 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
   for (const excursion of excursions) {
     if (plan.size === outings) break;
     const fits = (frame: Frame) => fitsDay([excursion], frame, [], setting);
-    const days = excursion.wanted && whole.length === 0 ? frames.filter(({ stay }) => stay) : away;
+    const days = excursion.wanted && whole.length === 0 ? open : away;
     const frame = around(plan.size, outings, days).find(fits);
     if (frame) plan.set(frame, excursion);
   }
@@ -81,6 +88,6 @@ export function outline(frames: Frame[], setting: Setting): Map<Frame, Sight | '
 
 /** The share of their room that the days to come should use, so that the sights last. */
 export function lightness(left: Sight[], days: Frame[], setting: Setting): number {
-  const daysOfRoom = days.reduce((sum, frame) => sum + roomIn(frame, setting), 0) / setting.rhythm.sightMinutes;
+  const daysOfRoom = days.reduce((sum, frame) => sum + roomIn(frame), 0) / setting.rhythm.sightMinutes;
   return Math.min(1, Math.max(LIGHTEST_DAY, (daysToSee(left, setting) / daysOfRoom) * 1.15));
 }

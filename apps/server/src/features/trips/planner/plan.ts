@@ -1,98 +1,108 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { formatDuration, sumMoney, type Rates, type Trip, type TripDay } from '@visual-ai-answer/contract';
-import { withParts } from '../destination/types.ts';
-import { dayOf } from '../journey/timetable.ts';
-import { dayFrom, withOwnTitles } from './day.ts';
-import { fillDay } from './fill-day.ts';
-import { fillExcursion } from './fill-excursion.ts';
-import { frameOf, type Setting } from './frame.ts';
-import { lightness, outline, roomIn } from './outline.ts';
-import { priceNotesOf, withPrices } from './prices.ts';
-import { scheduleDay } from './schedule.ts';
-import type { Timeline } from './timeline.ts';
+import { rateBetween, sumMoney, type Source, type Trip, type TripBase, type TripDay } from '@visual-ai-answer/contract';
+import type { Sight } from '../destination/types.ts';
+import { budgetRemarks, overBudget, standardsFor } from './budget.ts';
+import { dayFrom, daysAt, withOwnTitles } from './day.ts';
+import { keepingSights, withoutSeen } from './distinct.ts';
+import type { Setting } from './frame.ts';
+import type { Itinerary } from './itinerary.ts';
+import { priceNotesOf, withPrices, type Standard } from './prices.ts';
+import type { Problem } from './problem.ts';
+import { choicesKept, conflictsOf, warningsOf } from './remarks.ts';
+import { sightsIn, timeStay, type Stretch } from './stay.ts';
+import { placeOf } from './stops.ts';
 import { withTips } from './tips.ts';
 
 export interface Plan {
   trip: Trip;
   days: TripDay[];
+  sources: Source[];
 }
 
-const nothingPlanned: Timeline = { slots: [], setsOut: 0, returns: 0, awkwardness: 0 };
-
-export function mealPlacesOf(days: TripDay[]): string[] {
-  return days.flatMap(({ stops }) => stops.filter(({ kind }) => kind === 'meal').map(({ place }) => place.name));
-}
-
-/** Chooses and times each day's sights. Other requests get a turn between days. */
-export async function timeDays(tripId: string, setting: Setting): Promise<TripDay[]> {
-  const frames = Array.from({ length: setting.request.days }, (_, index) => frameOf(index, setting));
-  const setAside = outline(frames, setting);
-  const forSights = frames.filter((frame) => !setAside.has(frame) && roomIn(frame, setting) > 0);
-  const days: TripDay[] = [];
-  let left = setting.destination.sights;
-
-  for (const frame of frames) {
-    await letOthersRun();
-    const eatenAt = mealPlacesOf(days);
-    const later = forSights.filter(({ index }) => index > frame.index);
-    const minutes = roomIn(frame, setting) * lightness(left, [frame, ...later], setting);
-    const excursion = setAside.get(frame) ?? 'free';
-    const outing = excursion === 'free' ? [] : fillExcursion(excursion, frame, eatenAt, setting);
-    const sights = forSights.includes(frame) ? fillDay({ frame, left, later, minutes, eatenAt }, setting) : outing;
-    left = left.filter((sight) => !sights.includes(sight));
-    const timeline =
-      frame.stay && (scheduleDay(sights, frame, eatenAt, setting) ?? scheduleDay([], frame, eatenAt, setting));
-    days.push(dayFrom(timeline ?? nothingPlanned, frame, tripId, setting));
+/** Plans each base in turn, from the sights that are allowed and not yet seen. */
+export async function timeStays({ settings }: Itinerary, { earlier }: Problem, isAllowed: (sight: Sight) => boolean) {
+  const stretches: Stretch[] = [];
+  for (const setting of settings) {
+    const destination = keepingSights(withoutSeen(setting.destination, stretches.flatMap(sightsIn)), isAllowed);
+    stretches.push(...(await timeStay({ ...setting, destination }, earlier)));
   }
-  return days;
+  return stretches;
 }
 
-function warningsOf(days: TripDay[], setting: Setting): string[] {
-  const { destination, journey, request } = setting;
-  const freeDays = days.filter(
-    ({ kind, stops }) => kind === 'free' && stops.every((stop) => stop.kind !== 'transfer'),
-  ).length;
-  const daysLate = journey ? dayOf(journey.back.arrives) - (request.days - 1) : 0;
-  const travelMinutes = journey ? journey.route.minutesOut + journey.route.minutesBack : 0;
-  const frames = days.map(({ index }) => frameOf(index, setting));
-  const stopIds = new Set(days.flatMap(({ stops }) => stops.map(({ id }) => id)));
-  const missed = [...destination.sights, ...destination.excursions].find(
-    (sight) => sight.wanted && !withParts(sight).some(({ id }) => stopIds.has(id)),
-  );
-  return [
-    ...destination.warnings,
-    missed && `${missed.name} is closed on these days or does not fit in them.`,
-    journey &&
-      journey.out.arrives < 0 &&
-      'You cross the date line and arrive the day before day 1. That night is not in the plan.',
-    frames.some(({ isDark }) => isDark) &&
-      'The sun barely rises at this time of year, if at all, so sights outdoors are planned for the hours around noon.',
-    frames.some(({ isHot }) => isHot) &&
-      'It is usually very hot at this time of year, so walks are short and sights outdoors come early or late where they can.',
-    daysLate > 0 && `You get home ${daysLate === 1 ? 'the day' : `${daysLate} days`} after the last day.`,
-    travelMinutes > request.days * 6 * 60 &&
-      `The journey takes about ${formatDuration(travelMinutes)} in all, much of this trip.`,
-    freeDays > 0 &&
-      `${freeDays === 1 ? 'One day is' : `${freeDays} days are`} left free: no more places worth a visit are known in ${destination.name}.`,
-  ].filter((warning) => typeof warning === 'string');
-}
-
-/** Adds what depends on the whole trip: tips, prices and warnings. */
-export function completePlan(id: string, timedDays: TripDay[], setting: Setting, rates: Rates): Plan {
-  const { request, destination } = setting;
-  const days = withPrices(withTips(withOwnTitles(timedDays), setting), setting, rates);
-  const prices = days.flatMap(({ stops }) => stops.map(({ priceBase }) => priceBase ?? 0));
-  const trip: Trip = {
-    ...request,
-    id,
-    answerId: id,
-    state: 'ready',
-    timeZone: destination.timeZone,
-    baseCurrency: destination.currency,
-    totalBase: sumMoney(prices, destination.currency),
-    rates,
-    priceNotes: priceNotesOf(setting),
-    warnings: warningsOf(days, setting),
+function baseOf({ destination, asked, firstDay, lastDay, firstNight, departure }: Setting): TripBase {
+  return {
+    ...{ asked, firstDay, lastDay },
+    place: placeOf({ ...destination.center, name: destination.name }),
+    area: destination.base.name,
+    nights: lastDay - firstNight,
+    leaves: departure && { mode: departure.mode, isBus: departure.isBus || undefined, minutes: departure.minutes },
   };
-  return { trip, days };
+}
+
+/** Numbers the sources that the plan rests on, and gives each sight its own. */
+function withSources(days: TripDay[], settings: Setting[]): Pick<Plan, 'days' | 'sources'> {
+  const visited = new Set(days.flatMap(({ stops }) => stops.map(({ id }) => id)));
+  const credits = settings.flatMap(({ destination }) => destination.sources);
+  const used = credits.filter(({ stopIds }) => stopIds?.some((id) => visited.has(id)) ?? true);
+  const pages = [...Map.groupBy(used, ({ source }) => `${source.url} ${source.title}`).values()];
+  function refsOf(id: string): number[] | undefined {
+    const refs = pages.flatMap((page, at) => (page.some(({ stopIds }) => stopIds?.includes(id)) ? at + 1 : []));
+    return refs.length > 0 ? refs : undefined;
+  }
+  return {
+    sources: pages.flatMap((page, at) => page.slice(0, 1).map(({ source }) => ({ ...source, n: at + 1 }))),
+    days: days.map((day) => ({ ...day, stops: day.stops.map((stop) => ({ ...stop, sourceRefs: refsOf(stop.id) })) })),
+  };
+}
+
+/** The local currency, or the traveller's where there are several. */
+function baseCurrencyOf(settings: Setting[], { request, rates }: Problem): string {
+  const [first = request.currency, ...others] = new Set(settings.map(({ destination }) => destination.currency));
+  return others.length > 0 && rateBetween(rates, first, request.currency) ? request.currency : first;
+}
+
+/** Adds what depends on the whole trip: tips, prices at the best standard that the budget allows, and what to warn of. */
+export function completePlan(
+  stretches: Stretch[],
+  itinerary: Itinerary,
+  problem: Problem,
+  hasFewerSights: boolean,
+): Plan {
+  const { id, request, rates, places, notBefore } = problem;
+  const { settings } = itinerary;
+  const timed = withOwnTitles(
+    Array.from({ length: request.days }, (_, index) => dayFrom(index, settings, stretches, id)),
+  );
+  const tipped = settings.flatMap((setting) => withTips(daysAt(setting, settings, timed), setting));
+  const { days: unpriced, sources } = withSources(tipped, settings);
+  const baseCurrency = baseCurrencyOf(settings, problem);
+
+  function pricedAt(standard: Standard): Pick<Plan, 'trip' | 'days'> {
+    const pricing = { standard, baseCurrency, rates };
+    const days = withPrices(unpriced, settings, pricing);
+    const prices = days.flatMap(({ stops }) => stops.map(({ priceBase }) => priceBase ?? 0));
+    const trip: Trip = {
+      ...{ ...request, ...pricing, id },
+      answerId: id,
+      state: 'ready',
+      timeZone: (settings[0] as Setting).destination.timeZone,
+      totalBase: sumMoney(prices, baseCurrency),
+      route: settings.map(baseOf),
+      choices: request.choices && choicesKept(request.choices, days),
+      notBefore: notBefore === undefined ? undefined : new Date(notBefore).toISOString(),
+      priceNotes: priceNotesOf(settings, pricing),
+      warnings: [],
+    };
+    return { trip, days };
+  }
+
+  const [asked, ...cheaper] = standardsFor(request) as [Standard, ...Standard[]];
+  const priced = cheaper.reduce((plan, standard) => (overBudget(plan) ? pricedAt(standard) : plan), pricedAt(asked));
+  const budget = budgetRemarks(priced, hasFewerSights);
+  const conflicts = [...(budget.conflict ? [budget.conflict] : []), ...conflictsOf(priced.days, itinerary, places)];
+  const warnings = [
+    ...conflicts.map(({ message }) => message),
+    ...(budget.warning ? [budget.warning] : []),
+    ...warningsOf(stretches, settings),
+  ];
+  return { trip: { ...priced.trip, conflicts, warnings: [...new Set(warnings)] }, days: priced.days, sources };
 }

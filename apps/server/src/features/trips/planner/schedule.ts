@@ -1,5 +1,6 @@
 import type { Sight } from '../destination/types.ts';
 import type { Frame, Setting } from './frame.ts';
+import { openingOf } from './opening.ts';
 import { timeSteps, type Step, type Timeline } from './timeline.ts';
 import { shortestTours } from './tours.ts';
 
@@ -8,6 +9,8 @@ const ROUTE_SLACK = 0.035;
 /** Most of a day out is the way there and back. About this share of its route lies between its sights. */
 const EXCURSION_SHARE = 0.25;
 const MOST_TOURS = 14;
+const EDITED_ROUTE_SLACK = 0.5;
+const MOST_SIGHTS_IN_DAY = 10;
 /** One percent of extra distance is as bad as this many minutes of waiting. */
 const MINUTES_PER_PERCENT = 8;
 
@@ -27,7 +30,16 @@ function withMeals(order: Sight[], { meals }: Frame): Step[][] {
   });
 }
 
+/** An excursion takes a day to itself. */
+function canShareDay(sights: Sight[]): boolean {
+  const places = new Set(sights.map(({ id, reach, partOf }) => reach && (partOf ? `in ${partOf}` : id)));
+  return sights.length <= MOST_SIGHTS_IN_DAY && places.size <= 1;
+}
+
+const eatingNearby = (setting: Setting) => ({ ...setting, destination: { ...setting.destination, foodAreas: [] } });
+
 function* timelinesOf(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting, slack: number) {
+  if (!canShareDay(sights) || !sights.every((sight) => openingOf(sight, frame))) return;
   const limit = slack > ROUTE_SLACK ? MOST_TOURS * 10 : MOST_TOURS;
   const share = sights.some(({ reach }) => reach) ? EXCURSION_SHARE : 1;
   for (const { order, excess } of shortestTours(setting.destination.base, sights, slack * share, limit)) {
@@ -43,10 +55,18 @@ export function fitsDay(sights: Sight[], frame: Frame, eatenAt: string[], settin
   return !timelinesOf(sights, frame, eatenAt, setting, ROUTE_SLACK).next().done;
 }
 
+/** Whether `scheduleDay` finds a way. */
+export function canTimeDay(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting): boolean {
+  return [setting, eatingNearby(setting)].some(
+    (within) => !timelinesOf(sights, frame, eatenAt, within, EDITED_ROUTE_SLACK).next().done,
+  );
+}
+
 /** The most comfortable of the shortest routes. A day that a traveller has edited may take a longer one. */
 export function scheduleDay(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting): Timeline | undefined {
   const best = (within: Setting, slack: number) =>
     [...timelinesOf(sights, frame, eatenAt, within, slack)].sort((a, b) => a.awkwardness - b.awkwardness)[0];
-  const eatingNearby = { ...setting, destination: { ...setting.destination, foodAreas: [] } };
-  return best(setting, ROUTE_SLACK) ?? best(setting, 0.5) ?? best(eatingNearby, 0.5);
+  return (
+    best(setting, ROUTE_SLACK) ?? best(setting, EDITED_ROUTE_SLACK) ?? best(eatingNearby(setting), EDITED_ROUTE_SLACK)
+  );
 }

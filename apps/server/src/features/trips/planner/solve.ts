@@ -1,20 +1,13 @@
-import { checkTrip, type Rates, type TripRequest, type TripStage, type Violation } from '@visual-ai-answer/contract';
-import type { Places } from '../../../engine/places/places.ts';
-import type { Destination } from '../destination/types.ts';
-import { completePlan, timeDays, type Plan } from './plan.ts';
-import { settingOf } from './setting.ts';
+import { checkTrip, type Violation } from '@visual-ai-answer/contract';
+import { Unplannable, type Sight } from '../destination/types.ts';
+import { overBudget, thriftierSights } from './budget.ts';
+import type { Setting } from './frame.ts';
+import { itineraryOf, type Itinerary } from './itinerary.ts';
+import { completePlan, timeStays, type Plan } from './plan.ts';
+import type { Problem } from './problem.ts';
 
 /** Enough to absorb a clock change on the way to or from the airport. */
 const REBUILD_SLACK_MINUTES = 60;
-
-interface Problem {
-  id: string;
-  request: TripRequest;
-  destination: Destination;
-  places: Places;
-  rates: Rates;
-  onStage?: (stage: TripStage) => void;
-}
 
 export class InvalidPlan extends Error {
   readonly violations: Violation[];
@@ -25,32 +18,31 @@ export class InvalidPlan extends Error {
   }
 }
 
-/** A plan that breaks a rule is built once more, without the sights at fault and with more time around the journey. */
-export async function solve({ id, request, destination, places, rates, onStage }: Problem): Promise<Plan> {
-  async function build(without: Violation[]) {
-    const isSound = (sight: { id: string }) => without.every(({ stopId }) => stopId !== sight.id);
-    const sound = {
-      ...destination,
-      sights: destination.sights.filter(isSound),
-      excursions: destination.excursions
-        .filter(isSound)
-        .map((excursion) => ({ ...excursion, parts: excursion.parts?.filter(isSound) })),
-    };
-    onStage?.('timing days');
-    const setting = settingOf(
-      request,
-      sound,
-      places,
-      without.some(({ rule }) => rule === 'order') ? REBUILD_SLACK_MINUTES : 0,
-    );
-    const days = await timeDays(id, setting);
-    onStage?.('pricing');
-    const plan = completePlan(id, days, setting, rates);
-    return { plan, violations: checkTrip(plan.trip, plan.days) };
+/** A plan that breaks a rule is built once more, without the sights at fault and with more time around the journeys. */
+export async function solve(problem: Problem): Promise<{ plan: Plan; settings: Setting[] }> {
+  async function build(itinerary: Itinerary, faults: Violation[], isAfforded?: (sight: Sight) => boolean) {
+    const isAllowed = (sight: Sight) =>
+      faults.every(({ stopId }) => stopId !== sight.id) && (isAfforded?.(sight) ?? true);
+    problem.onStage?.('timing days');
+    const stretches = await timeStays(itinerary, problem, isAllowed);
+    if (!stretches.some(({ frame }) => frame.stay))
+      throw new Unplannable('Today is nearly over. Start tomorrow instead.');
+    problem.onStage?.('pricing');
+    const plan = completePlan(stretches, itinerary, problem, isAfforded !== undefined);
+    return { plan, itinerary, faults, violations: checkTrip(plan.trip, plan.days) };
   }
 
-  const first = await build([]);
-  const { plan, violations } = first.violations.length > 0 ? await build(first.violations) : first;
+  const first = await build(itineraryOf(problem), []);
+  const slack = first.violations.some(({ rule }) => rule === 'order') ? REBUILD_SLACK_MINUTES : 0;
+  const { plan, itinerary, faults, violations } =
+    first.violations.length > 0 ? await build(itineraryOf(problem, slack), first.violations) : first;
   if (violations.length > 0) throw new InvalidPlan(violations);
-  return plan;
+
+  const { settings } = itinerary;
+  // An edit that goes over the budget says so, and takes nothing else away.
+  for (const isAfforded of problem.earlier ? [] : thriftierSights(plan, settings)) {
+    const thrifty = await build(itinerary, faults, isAfforded);
+    if (thrifty.violations.length === 0 && !overBudget(thrifty.plan)) return { plan: thrifty.plan, settings };
+  }
+  return { plan, settings };
 }

@@ -1,5 +1,5 @@
-import { clockOf, formatDuration, type Leg, type Place, type Stop } from '@visual-ai-answer/contract';
-import type { Sight, Spot } from '../destination/types.ts';
+import { clockOf, DAY_MINUTES, formatDuration, type Leg, type Place, type Stop } from '@visual-ai-answer/contract';
+import type { MealName, Sight, Spot } from '../destination/types.ts';
 import { AT_BASE_MINUTES, LAST_MINUTE, type Frame, type Setting } from './frame.ts';
 import { needsDaylight } from './opening.ts';
 import type { Slot, Timeline } from './timeline.ts';
@@ -14,6 +14,8 @@ export function placeOf({ name, lat, lon }: Spot): Place {
   return { name, lon, lat, osmId: null };
 }
 
+export const mealOf = ({ id }: Stop): MealName => (id.endsWith('lunch') ? 'lunch' : 'dinner');
+
 function sightDetails(sight: Sight, next?: Slot): Stop['sight'] {
   const { category, hours, closedOn, origin } = sight;
   const isBroken = next?.kind === 'meal' && next.visitLeft > 0;
@@ -27,14 +29,19 @@ function sightDetails(sight: Sight, next?: Slot): Stop['sight'] {
   };
 }
 
-function openingWords({ arrives, leaves, free }: Frame, isFree: boolean, { journey, request, destination }: Setting) {
+function openingWords(
+  { arrives, leaves, free }: Frame,
+  isFree: boolean,
+  { arrival, request, destination, asked }: Setting,
+) {
   const where = destination.base.name;
   if (request.days === 1) return { title: `Start in ${where}`, note: '' };
-  if (arrives && journey)
-    return {
-      title: `Check in at your stay in ${where}`,
-      note: free.from < ROOM_READY ? 'If the room is not ready, leave your bags.' : '',
-    };
+  if (arrives && arrival) {
+    const title = `Check in at ${asked.hotel && !where.includes(asked.hotel) ? asked.hotel : `your stay in ${where}`}`;
+    if (arrival.reachesBase < arrival.atBase)
+      return { title, note: `You get here at about ${clockOf(arrival.reachesBase + DAY_MINUTES)} on the day before.` };
+    return { title, note: free.from < ROOM_READY ? 'If the room is not ready, leave your bags.' : '' };
+  }
   if (leaves)
     return { title: isFree ? 'Free morning, then check out' : 'Check out', note: 'Leave your bags at the desk.' };
   return { title: isFree ? `Free morning in ${where}` : `Set out from ${where}`, note: '' };
@@ -50,6 +57,7 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
   const { stay, index, arrives, leaves } = frame;
   if (!stay) return { stops: [], legs: [] };
   const { base, timeZone } = setting.destination;
+  const next = setting.departure?.role === 'onward' ? setting.departure.to.name : undefined;
   const { slots, setsOut, returns } = timeline;
 
   function stop(
@@ -68,10 +76,12 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
       start: clockOf(start),
       end: clockOf(end),
       timeZone,
+      stay: setting.stay,
       priceBase: null,
     };
   }
-  const idOf = (role: string) => `day${index + 1}-${role}`;
+  const idOf = (role: string) =>
+    `day${index + 1}-${arrives && setting.stay > 0 ? `stay${setting.stay + 1}-` : ''}${role}`;
 
   function stopFor(slot: Slot, at: number): Stop {
     const { start, end } = slot;
@@ -81,6 +91,13 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
         ...stop(id, 'sight', slot.at, start, end, { title: name, note }),
         sight: sightDetails(slot.at, slots[at + 1]),
       };
+    }
+    if (slot.kind === 'appointment') {
+      const { id, appointment } = slot.at;
+      const overrun = start + appointment.minutes > end && `It goes on until ${clockOf(start + appointment.minutes)}.`;
+      const note = ['Your appointment.', overrun].filter(Boolean).join(' ');
+      const spot = { ...slot.at, name: appointment.where ?? slot.at.name };
+      return { ...stop(id, 'sight', spot, start, end, { title: appointment.title, note }), appointment: true };
     }
     if (slot.kind === 'meal')
       return stop(idOf(slot.meal), 'meal', slot.at, start, end, {
@@ -95,11 +112,13 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
   const opens = arrives ? stay.from : Math.max(0, morning);
   if (slots.length === 0) {
     const ends = leaves ? stay.until : Math.min(LAST_MINUTE, opens + 2 * AT_BASE_MINUTES);
-    const words = leaves ? { title: 'Check out', note: '' } : openingWords(frame, false, setting);
+    const words = leaves
+      ? { title: 'Check out', note: next ? `Take your luggage with you to ${next}.` : '' }
+      : openingWords(frame, false, setting);
     return { stops: [stop(idOf('base'), 'lodging', base, opens, ends, words)], legs: [] };
   }
 
-  const isFree = setsOut >= LATE_MORNING;
+  const isFree = setsOut >= LATE_MORNING && opens < LATE_MORNING;
   const first = stop(
     idOf('start'),
     'lodging',

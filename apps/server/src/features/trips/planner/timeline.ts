@@ -1,7 +1,8 @@
 import { ticketOf, type MealName, type Sight } from '../destination/types.ts';
+import type { Attendance } from './appointments.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
-import { tableBeside, tableFor, type Table } from './tables.ts';
+import { tableAtBase, tableBeside, tableFor, tableIn, type Table } from './tables.ts';
 import type { Waypoint } from './travel.ts';
 
 export type Step = Sight | MealName;
@@ -11,6 +12,7 @@ export type Slot = Times &
     | { kind: 'sight'; at: Sight }
     /** `visitLeft` is the minutes that remain of a visit that the meal broke into. */
     | { kind: 'meal'; at: Table; meal: MealName; visitLeft: number }
+    | { kind: 'appointment'; at: Attendance }
     | { kind: 'rest'; at: Waypoint }
   );
 
@@ -27,6 +29,7 @@ const LONG_VISIT_MINUTES = 180;
 /** How awkward it is to eat in the middle of a visit, or between two on one ticket. */
 const BROKEN_VISIT_MINUTES = 60;
 const EARLIEST_START = 5.5 * 60;
+const EARLY_FOR_APPOINTMENT_MINUTES = 10;
 const HEAT = { from: 12 * 60, until: 16 * 60, bearable: 60 };
 const EXCURSION = { thereBy: 10.5 * 60, backBy: 19 * 60 };
 
@@ -34,22 +37,23 @@ const upToFive = (minutes: number) => Math.ceil(minutes / 5) * 5;
 const downToFive = (minutes: number) => Math.floor(minutes / 5) * 5;
 const sightIn = (step?: Step) => (typeof step === 'string' ? undefined : step);
 
-function earliestStart(steps: Step[], frame: Frame, { rhythm }: Setting): number {
+function earliestStart(steps: Step[], frame: Frame): number {
   const excursion = sightIn(steps[0]);
   if (!excursion?.reach || frame.arrives) return frame.free.from;
   const { minutes } = excursion.reach;
   const visiting = steps.reduce((sum, step) => sum + (sightIn(step)?.minutes ?? 0), 0);
-  const needed = Math.min(EXCURSION.thereBy - minutes, EXCURSION.backBy - 2 * minutes - visiting - rhythm.lunch);
-  return Math.max(EARLIEST_START, Math.min(frame.free.from, downToFive(needed)));
+  const needed = Math.min(EXCURSION.thereBy - minutes, EXCURSION.backBy - 2 * minutes - visiting - frame.rhythm.lunch);
+  return Math.max(EARLIEST_START, frame.earliest, Math.min(frame.free.from, downToFive(needed)));
 }
 
-/** Gives times to steps in their order, or nothing if hours, daylight or meal times rule the order out. */
+/** Gives times to steps in their order, around the day's appointments, or nothing if hours, daylight or meal times rule the order out. */
 export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], setting: Setting): Timeline | undefined {
-  const { rhythm, destination } = setting;
-  const { base } = destination;
+  const { rhythm } = frame;
+  const { base } = setting.destination;
+  const pending = [...frame.appointments];
   const slots: Slot[] = [];
   const eaten = [...eatenAt];
-  let now = earliestStart(steps, frame, setting);
+  let now = earliestStart(steps, frame);
   let setsOut = now;
   let here: Waypoint = base;
   let awkwardness = 0;
@@ -69,8 +73,20 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
     [now, here] = [slot.end, slot.at];
   }
 
+  /** When to leave a place for the next appointment. */
+  const dueAt = (from: Waypoint) =>
+    pending[0] ? pending[0].start - minutesTo(pending[0], from) - EARLY_FOR_APPOINTMENT_MINUTES : Infinity;
+
+  function attend(): boolean {
+    const at = pending.shift() as Attendance;
+    if (slots.length === 0) now = Math.max(frame.earliest, Math.min(now, downToFive(at.start - minutesTo(at))));
+    if (now + minutesTo(at) > at.start) return false;
+    take({ kind: 'appointment', at, start: at.start, end: at.end }, 0.3);
+    return true;
+  }
+
   function visit(sight: Sight, next?: Step): boolean {
-    const open = openingOf(sight, frame, rhythm);
+    const open = openingOf(sight, frame);
     if (!open) return false;
     const minutes = visitMinutes(sight, rhythm);
     const earliest = Math.max(arrivalAt(sight), upToFive(open.from));
@@ -86,6 +102,7 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
     const afterHeat = isExposed && earliest >= HEAT.from ? downToFive(Math.min(HEAT.until, lastEnd - minutes)) : 0;
     const start = Math.max(earliest, afterHeat, waitsForSunset && atSunset - earliest <= 75 ? atSunset : 0);
     let end = start + minutes;
+    if (end > dueAt(sight)) return attend() && visit(sight, next);
 
     const { lunch } = frame.meals;
     if (minutes >= LONG_VISIT_MINUTES && next === 'lunch' && lunch && end + 5 > lunch.until) {
@@ -109,18 +126,23 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
       before?.ferry && !after?.ferry && !unfinished && arrivalAt(after ?? base) + 10 <= window.until;
     const from = (restsFirst && meal === 'dinner') || sailsBackFirst ? undefined : before;
     const between = [from ?? (sailsBackFirst ? after : undefined), after];
-    const liked = tableFor(meal, between, eaten, setting);
+    const liked = tableIn(meal, frame.tables?.[meal], setting) ?? tableFor(meal, between, eaten, setting);
+    const soonestAt = (table: Table) => Math.max(arrivalAt(table), window.from);
+    const latestAt = (table: Table) =>
+      Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, table)));
+    const inTimeAt = (table: Table) => Math.min(latestAt(table), downToFive(dueAt(table) - rhythm[meal]));
     const staysPut = unfinished ?? (meal === 'lunch' && arrivalAt(liked) > window.until);
-    const at = staysPut && before ? tableBeside(meal, before, setting) : liked;
-    const latest = Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, at)));
+    const isTooFar = (meal === 'dinner' || !before) && !after && soonestAt(liked) > inTimeAt(liked);
+    const at = staysPut && before ? tableBeside(meal, before, setting) : isTooFar ? tableAtBase(meal, setting) : liked;
+    if (soonestAt(at) > latestAt(at)) return false;
+    if (soonestAt(at) > inTimeAt(at)) return !unfinished && attend() && eat(meal, undefined, after);
     const wish = after || from ? window.from : window.usual;
-    const start = Math.max(arrivalAt(at), window.from, Math.min(wish, latest));
-    if (start > latest) return false;
+    const start = Math.max(soonestAt(at), Math.min(wish, inTimeAt(at)));
     const breaksVisit = unfinished ?? (before && after && ticketOf(before) === ticketOf(after));
     awkwardness += Math.abs(start - window.usual) * 0.3 + (breaksVisit ? BROKEN_VISIT_MINUTES : 0);
 
     const end = start + rhythm[meal];
-    const more = unfinished ? downToFive(Math.min(unfinished.minutes, unfinished.closes - end)) : 0;
+    const more = unfinished ? downToFive(Math.min(unfinished.minutes, unfinished.closes - end, dueAt(at) - end)) : 0;
     const visitLeft = more >= 20 ? more : 0;
     take({ kind: 'meal', at, meal, start, end, visitLeft }, meal === 'dinner' ? 0 : 0.7);
     now += visitLeft;
@@ -129,9 +151,10 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
     return true;
   }
 
-  const fits = steps.every((step, at) =>
-    typeof step === 'string' ? eat(step, sightIn(steps[at - 1]), sightIn(steps[at + 1])) : visit(step, steps[at + 1]),
-  );
+  const fits =
+    steps.every((step, at) =>
+      typeof step === 'string' ? eat(step, sightIn(steps[at - 1]), sightIn(steps[at + 1])) : visit(step, steps[at + 1]),
+    ) && [...pending].every(attend);
   const returns = slots.length > 0 ? arrivalAt(base) : now;
   return fits && (slots.length === 0 || returns <= frame.free.until)
     ? { slots, setsOut, returns, awkwardness }

@@ -6,6 +6,8 @@ import { fromData, surroundingsOf } from '../destination/from-data.ts';
 import { fromGuide, guideFor } from '../destination/from-guide.ts';
 import type { Destination } from '../destination/types.ts';
 import { solve } from '../planner/solve.ts';
+import { findBases } from '../planning.ts';
+import { chooseStays } from '../stays.ts';
 
 const folder = join(import.meta.dirname, '../../../../../../.cache/reference');
 
@@ -31,8 +33,9 @@ export async function openPlanner() {
     return { origin: place(from), destination: place(to), ...usual, ...changes };
   }
 
-  async function solveFor(request: TripRequest, destination = destinationAt(request.destination)) {
-    return solve({ id: 'trip', request, destination, places, rates: bundledRates });
+  async function solveFor(request: TripRequest, destination?: Destination, notBefore?: number) {
+    const bases = await findBases(chooseStays(request, places), (place) => destination ?? destinationAt(place));
+    return (await solve({ ...bases, id: 'trip', request, places, rates: bundledRates, notBefore })).plan;
   }
 
   const plan = (from: string, to: string, changes?: Partial<TripRequest>) => solveFor(requestFor(from, to, changes));
