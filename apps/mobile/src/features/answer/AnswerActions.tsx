@@ -1,4 +1,4 @@
-import { claimTally, hasContent, type Answer } from '@visual-ai-answer/contract';
+import { claimTally, hasContent, withoutAttachments, type Answer } from '@visual-ai-answer/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
@@ -14,8 +14,9 @@ import { StepList } from './steps/StepList';
 import { counted } from './steps/wording';
 
 function withSources(answer: Answer): string {
-  const sources = answer.sources.map(({ title, url }) => `${title}: ${url}`);
-  return [answerInWords(answer), claimTally(answer), sources.join('\n')].filter(Boolean).join('\n\n');
+  const shown = withoutAttachments(answer);
+  const sources = shown.sources.map(({ title, url }) => `${title}: ${url}`);
+  return [answerInWords(shown), claimTally(answer), sources.join('\n')].filter(Boolean).join('\n\n');
 }
 
 /** One quiet row under a finished answer. `children` are further buttons. */

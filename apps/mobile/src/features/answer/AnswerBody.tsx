@@ -1,4 +1,4 @@
-import { hasContent, type Answer, type Source } from '@visual-ai-answer/contract';
+import { attachmentIdsOf, hasContent, type Answer, type Source } from '@visual-ai-answer/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlockList } from '../../blocks/BlockList';
@@ -35,7 +35,7 @@ function useLasting(condition: boolean, ms: number): boolean {
 }
 
 /** Cards stand over an answer that looked something up, unless they would push its words down or delay help. */
-function useShowsCards({ request, sources, steps = [], blocks }: Answer, waiting: boolean): boolean {
+function useShowsCards({ request, sources, steps = [], blocks, attachments }: Answer, waiting: boolean): boolean {
   const found = sources.length > 0 && steps.length > 0;
   const [wasLate, setWasLate] = useState(false);
   const late = !waiting && (wasLate || !found);
@@ -46,7 +46,8 @@ function useShowsCards({ request, sources, steps = [], blocks }: Answer, waiting
     steps.length === 0
       ? isFirstQuestion
       : steps.some(({ tool, status }) => status === 'running' && ['search', 'read'].includes(tool));
-  return !late && !blocks.some(({ type }) => type === 'help') && (found || (waiting && expected));
+  const isAboutFiles = attachments !== undefined || attachmentIdsOf(request).length > 0;
+  return !late && !isAboutFiles && !blocks.some(({ type }) => type === 'help') && (found || (waiting && expected));
 }
 
 function Written({ answer, status, children, onOpen }: Props & Opening) {

@@ -4,7 +4,7 @@ import type { AttachedFile } from '../attachments/attachments.ts';
 import { partsOf, takeNotes } from '../attachments/notes.ts';
 import { pickPages, type PageFinding } from '../attachments/pick-pages.ts';
 import { defused } from '../retrieve/fenced-sources.ts';
-import { evidenceRoomOf } from './room.ts';
+import { evidenceRoomOf, sizeOf } from './room.ts';
 import type { Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
@@ -28,6 +28,8 @@ export class AttachedFiles {
   readonly #coverage = new Map<AttachedFile, string>();
   #hasNotes = false;
   picturesUnseen = false;
+  /** Less than 1 once the model has found a prompt too long. */
+  roomShare = 1;
 
   constructor(turn: Turn) {
     this.#turn = turn;
@@ -46,14 +48,14 @@ export class AttachedFiles {
     const { request, earlier, parts, writing, sources } = this.#turn;
     const files = (this.#files = await parts.attachments.filesOf(writing));
     const queries = [request.text, ...earlier.slice(-1).map(({ question }) => `${question} ${request.text}`)];
-    const findings = pickPages(files, { queries, maxChars: this.#room, bestOnly: !parts.model.ready });
+    const findings = pickPages(files, { queries, maxChars: this.#charsIn(this.#room), bestOnly: !parts.model.ready });
     const bestFirst = sources.add(findings);
     for (const file of parts.model.ready ? files : []) this.#noteCoverage(file, findings);
 
     const shown = files
       .flatMap(({ picture, document }) => (picture ? { picture, document } : []))
       .slice(-limits.attachments);
-    const ofPictures = sources.add(shown.map(({ document }) => ({ document, page: 1, passage: '' })));
+    const ofPictures = shown.flatMap(({ document }) => sources.add([{ document, page: 1, passage: '' }]));
     const inOrder = files.flatMap(({ document }) =>
       bestFirst.filter(({ url }) => url === document.url).sort((a, b) => (a.page ?? 0) - (b.page ?? 0)),
     );
@@ -145,8 +147,14 @@ export class AttachedFiles {
     return notices.filter(({ message }) => message);
   }
 
+  /** Room is counted in bytes, of which a letter takes two or three in many scripts. */
+  #charsIn(room: number): number {
+    const text = this.#files.map(({ document }) => document.text).join('');
+    return Math.floor((room * (text.length + 1)) / (sizeOf(text) + 1));
+  }
+
   get #room(): number {
-    return evidenceRoomOf(this.#turn, FILE_ROOM[this.#turn.parts.model.isSlow ? 'slow' : 'usual']);
+    return this.roomShare * evidenceRoomOf(this.#turn, FILE_ROOM[this.#turn.parts.model.isSlow ? 'slow' : 'usual']);
   }
 
   get #unreadScans(): string[] {

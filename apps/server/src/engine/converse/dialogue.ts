@@ -154,11 +154,21 @@ export class Dialogue {
   }
 
   async #recoverFrom(error: unknown): Promise<boolean> {
-    if (error instanceof PromptTooLong) return (this.#roomShare /= 2) >= SMALLEST_SHARE;
+    if (error instanceof PromptTooLong) return this.#halveRoom();
     if (!(error instanceof ToolsRefused && this.#hasTools)) return this.#endResearchAfter(error);
     this.#putToolsAway();
     const { sources, note } = this.#transcript.evidence;
     if (!sources?.length && !note) this.#transcript.evidence = await firstEvidence(this.#turn, false);
+    return true;
+  }
+
+  /** A file's pages are picked anew, since cutting them short would silently drop its end. */
+  async #halveRoom(): Promise<boolean> {
+    const { files, writing } = this.#turn;
+    if ((this.#roomShare /= 2) < SMALLEST_SHARE) return false;
+    files.roomShare = this.#roomShare;
+    if (writing.attachments && this.#transcript.evidence.sources)
+      this.#transcript.evidence = await firstEvidence(this.#turn, this.#hasTools);
     return true;
   }
 

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { crc32 } from 'node:zlib';
+import { crc32, deflateSync } from 'node:zlib';
 import { limits, outlineOf, outlineText } from '@visual-ai-answer/contract';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -181,6 +181,11 @@ describe('a file is refused with its cause', () => {
     png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
     return png;
   }
+  const packedPdf = Buffer.concat(
+    ['%PDF-1.4\nstream\n', deflateSync(Buffer.alloc(101e6), { level: 1 }), 'endstream'].map((part) =>
+      Buffer.from(part),
+    ),
+  );
   const lockedDocx = Buffer.concat([
     Buffer.from('d0cf11e0a1b11ae1', 'hex'),
     Buffer.alloc(600),
@@ -202,6 +207,7 @@ describe('a file is refused with its cause', () => {
     ['long.pdf', samplePdf(Array(501).fill('A')), 413, 'file_too_long', '501 pages'],
     ['wide.png', hugePng(), 413, 'file_too_heavy', '60000 × 60000'],
     ['packed.docx', sampleDocx(' '.repeat(61e6)), 413, 'file_too_heavy', 'unpacked'],
+    ['packed.pdf', packedPdf, 413, 'file_too_heavy', 'unpacked'],
     ['large.pdf', Buffer.alloc(limits.attachmentBytes + 1), 413, 'too_large', '25 MB'],
   ])('%s', async ([name, bytes, status, code, cause]) => {
     const id = randomUUID();

@@ -5,6 +5,7 @@ import { openLane } from '../../retrieve/readers/lane.ts';
 import { inProcesses } from '../../retrieve/readers/pool.ts';
 import { Unreadable } from '../../retrieve/unreadable.ts';
 import { claimedKindOf } from './claimed-kind.ts';
+import type { Upload } from './format.ts';
 import type * as tasks from './worker.ts';
 
 export type FileContent = Omit<tasks.Reading, 'scans'> & { unreadPages: number };
@@ -18,6 +19,8 @@ interface Watcher {
 const SCANNING_MS = 45 * SECOND;
 /** Five hundred pages of the smallest print. */
 const MOST_CHARS = 5_000_000;
+/** A larger PDF is read by all the processes at once. */
+const SHARED_PDF_BYTES = 200_000;
 
 function valueOf<Value>(attempt: tasks.Attempt<Value>): Value {
   if ('cause' in attempt) throw new Unreadable(attempt.cause, attempt.code);
@@ -29,22 +32,37 @@ export function openFileReader({ onClose }: Pick<Platform, 'onClose'>, scanningM
   const lane = openLane<typeof tasks>({ ...inProcesses, filename: new URL('worker.ts', import.meta.url).href });
   onClose(() => lane.close());
 
+  async function readText(upload: Upload): Promise<tasks.Reading> {
+    const { length } = upload.bytes;
+    const count = upload.claimed === 'pdf' && length > SHARED_PDF_BYTES ? inProcesses.maxThreads : 1;
+    const readShare = async (_: unknown, index: number) =>
+      valueOf(await lane.run('read', { ...upload, maxPages: limits.attachmentPages, share: { index, count } }, length));
+    return (await Promise.all(Array.from({ length: count }, readShare))).reduce((all, { pages, scans = [] }) => ({
+      ...all,
+      pages: all.pages.map((text, at) => text + (pages[at] ?? '')),
+      scans: all.scans?.concat(scans).sort((a, b) => a - b),
+    }));
+  }
+
   /** A page to a task, so that other files get their turn in between. Returns how many were left unread. */
   async function readScans(bytes: Uint8Array, { pages, scans = [] }: tasks.Reading, { signal, onProgress }: Watcher) {
     const deadline = performance.now() + scanningMs;
     const waiting = [...scans];
     let done = 0;
+    let failure: Unreadable | undefined;
     async function readOn(): Promise<void> {
       for (let page = waiting.shift(); page; page = performance.now() < deadline ? waiting.shift() : undefined) {
         signal.throwIfAborted();
-        const scan = await lane.run('readScan', { bytes, page }, bytes.length);
-        if ('cause' in scan) continue;
-        pages[page - 1] = `${scan.value}\n${pages[page - 1]}`.trim();
+        const scan = lane.run('readScan', { bytes, page }, bytes.length);
+        const text = await scan.then(valueOf).catch((error: Unreadable) => void (failure = error));
+        if (text === undefined) continue;
+        pages[page - 1] = `${text}\n${pages[page - 1]}`.trim();
         await onProgress({ done: ++done, total: scans.length });
       }
     }
     if (scans.length > 0) await onProgress({ done, total: scans.length });
     await Promise.all(Array.from({ length: inProcesses.maxThreads }, readOn)).finally(() => waiting.splice(0));
+    if (failure && !pages.some(Boolean)) throw failure;
     return scans.length - done;
   }
 
@@ -54,14 +72,11 @@ export function openFileReader({ onClose }: Pick<Platform, 'onClose'>, scanningM
     watcher: Watcher,
   ): Promise<FileContent> {
     if (bytes.length === 0) throw new Unreadable('it is empty', 'file_empty');
-    const upload = { bytes, type, claimed: claimedKindOf(name, type), maxPages: limits.attachmentPages };
-    const reading = valueOf(await lane.run('read', upload, bytes.length));
+    const reading = await readText({ bytes, type, claimed: claimedKindOf(name, type) });
     const unreadPages = await readScans(bytes, reading, watcher);
     const chars = reading.pages.reduce((sum, { length }) => sum + length, 0);
     if (chars > MOST_CHARS) throw new Unreadable('it is too large once unpacked', 'file_too_heavy');
     if (chars > 0 || reading.picture) return { ...reading, unreadPages };
-    throw unreadPages > 0
-      ? new Unreadable('it is damaged')
-      : new Unreadable('it is empty, or has no legible text', 'file_empty');
+    throw new Unreadable('it is empty, or has no legible text', 'file_empty');
   };
 }

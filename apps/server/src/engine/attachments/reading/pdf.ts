@@ -1,6 +1,7 @@
 import { extractFormFields, extractImages, extractText, type ExtractedImage } from 'unpdf';
 import { openPdf } from '../../retrieve/readers/pdf.ts';
 import { requirePages } from './page-limit.ts';
+import { requireModestStreams } from './pdf-streams.ts';
 import { reflow } from './reflow.ts';
 
 type Pdf = Awaited<ReturnType<typeof openPdf>>;
@@ -16,14 +17,25 @@ async function withPdf<Result>(bytes: Uint8Array, use: (pdf: Pdf) => Promise<Res
   return use(pdf).finally(() => pdf.loadingTask.destroy());
 }
 
-/** Each page's own text with what was filled into its form, and the numbers of the pages that may be scans. */
-export function readPdf(bytes: Uint8Array, maxPages: number) {
+/** Of the processes that read one PDF side by side, each takes every so many pages. */
+export interface Share {
+  index: number;
+  count: number;
+}
+
+/** The text of the share's pages with what was filled into their forms, and the numbers of those that may be scans. */
+export function readPdf(bytes: Uint8Array, maxPages: number, { index, count }: Share) {
+  requireModestStreams(bytes);
   return withPdf(bytes, async (pdf) => {
     requirePages(pdf.numPages, maxPages);
-    const pages = (await extractText(pdf)).text.map((text) => reflow(text.replaceAll('\0', '')));
-    const scans = pages.flatMap(({ length }, at) => (length < SCAN_CHARS ? at + 1 : []));
-    for (const { name, value, pageNumber } of await extractFormFields(pdf)) {
-      if (value && value !== 'Off') pages[(pageNumber ?? 1) - 1] += `\n${name}: ${value}`;
+    const filled = (await extractFormFields(pdf)).filter(({ value }) => value && value !== 'Off');
+    const pages = Array<string>(pdf.numPages).fill('');
+    const scans: number[] = [];
+    for (let page = index + 1; page <= pdf.numPages; page += count) {
+      const text = reflow((await extractText(pdf, { pages: [page] })).text.join('').replaceAll('\0', ''));
+      const fields = filled.flatMap(({ name, value, pageNumber }) => (pageNumber === page ? `${name}: ${value}` : []));
+      pages[page - 1] = [text, ...fields].join('\n');
+      if (text.length < SCAN_CHARS) scans.push(page);
     }
     return { pages, scans };
   });

@@ -7,6 +7,7 @@ import { Unreadable } from '../../retrieve/unreadable.ts';
 import { formatOf, type Upload } from './format.ts';
 import { requirePages } from './page-limit.ts';
 import { pagesOf } from './paginate.ts';
+import type { Share } from './pdf.ts';
 
 export interface Reading {
   kind: AttachmentKind;
@@ -21,7 +22,10 @@ export interface Reading {
 /** An error's class does not cross to another process. */
 export type Attempt<Value> = { value: Value } | { cause: string; code: AttachmentRefusal };
 
-restrainProcess();
+/** Only a little below the server, since a user is waiting. */
+const NICENESS = 3;
+
+restrainProcess(NICENESS);
 // What libraries print would reach the server's log, and may quote the file.
 globalThis.console = new Console(new PassThrough().resume());
 
@@ -40,11 +44,11 @@ async function attempt<Value>(work: () => Promise<Value>): Promise<Attempt<Value
   }
 }
 
-export function read({ maxPages, ...upload }: Upload & { maxPages: number }) {
+export function read({ maxPages, share, ...upload }: Upload & { maxPages: number; share: Share }) {
   return attempt(async (): Promise<Reading> => {
     const { bytes, type } = upload;
     const { kind, ending } = await formatOf(upload);
-    if (kind === 'pdf') return { kind, ...(await (await import('./pdf.ts')).readPdf(bytes, maxPages)) };
+    if (kind === 'pdf') return { kind, ...(await (await import('./pdf.ts')).readPdf(bytes, maxPages, share)) };
     if (kind === 'picture')
       return { kind, ...(await (await import('./picture.ts')).readPicture(bytes, ending === 'heic')) };
     const pages = pagesOf((await textReaders[kind]()).read({ bytes, type, url: '' }));
