@@ -11,6 +11,8 @@ export interface Part {
   last: number;
 }
 
+export type NotedPart = Part & { notes: string };
+
 export const notesInstructions = `You take notes on one part of a long file, for a writer who will see only the notes on all its parts.
 Note what bears on the task, most important first, with exact names, figures and dates. For a summary, note the main points.
 End each note with the number of its page, like [12]. If nothing bears on the task, write only: Nothing.
@@ -55,7 +57,7 @@ interface NoteTaking {
 
 /** The model's notes on each part, citing pages by their numbers. A part on which it fails has none. */
 export function takeNotes(parts: Part[], { task, maxChars, model, signal }: NoteTaking) {
-  async function notesOn(part: Part): Promise<Part & { notes: string }> {
+  async function notesOn(part: Part): Promise<NotedPart> {
     let notes = '';
     try {
       for await (const piece of model.text(promptFor(part, task, maxChars), signal)) notes += piece;

@@ -1,24 +1,20 @@
-import { citedNumbers, limits, renumberCitations, type Notice, type Source } from '@visual-ai-answer/contract';
+import { limits, type Notice } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
 import type { AttachedFile } from '../attachments/attachments.ts';
-import { partsOf, takeNotes } from '../attachments/notes.ts';
+import { partsOf } from '../attachments/notes.ts';
 import { pickPages, type PageFinding } from '../attachments/pick-pages.ts';
 import { defused } from '../retrieve/fenced-sources.ts';
+import { pagesIn, readThrough } from './reading-through.ts';
 import { evidenceRoomOf, sizeOf } from './room.ts';
 import type { Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
 /** Files get this many times the room of a search: about 50 pages, where the context allows. */
 const FILE_ROOM = { usual: 12, slow: 3 };
-const NOTES_ROOM = 2;
-const NOTES_CHARS_PER_PART = 3_000;
 const MOST_PARTS = 48;
-/** A page that only the notes cite is listed with its opening. */
-const OPENING_CHARS = 200;
 
 const wordless =
   'The user sent this without a question. Say what it is and what matters in it, in the language of their phone.';
-const pagesIn = ({ first, last }: { first: number; last: number }) => `pages ${first} to ${last}`;
 
 /** A turn's attachments: what the model is given of them, and what the user is told of that. */
 export class AttachedFiles {
@@ -93,44 +89,19 @@ export class AttachedFiles {
 
   /** Has the model read every page of the files that did not fit, a part at a time, and returns its notes. */
   async readAll(task: string): Promise<Evidence> {
-    const turn = this.#turn;
     const files = [...this.#coverage.keys()];
     const parts = files.flatMap((file) => partsOf(file, this.#room));
     if (this.#hasNotes) return { note: 'The files have been read through once. Use those notes.' };
     if (parts.length > MOST_PARTS) return { note: 'That is too much to read through. Say that you saw only extracts.' };
     this.#hasNotes = true;
 
-    const endStep = turn.startStep(
-      'read',
-      `all of ${files.map(({ attachment }) => attachment.name).join(', ')}`,
-      'reading',
-    );
-    const maxChars = Math.min(NOTES_CHARS_PER_PART, evidenceRoomOf(turn, NOTES_ROOM) / parts.length);
-    const noted = await takeNotes(parts, { task, maxChars, model: turn.parts.model, signal: turn.writing.signal });
-    const pagesRead = noted.reduce((sum, { first, last, notes }) => sum + (notes ? last - first + 1 : 0), 0);
-    endStep({ status: pagesRead > 0 ? 'done' : 'failed', pages: pagesRead });
-
+    const { noted, note } = await readThrough(parts, task, this.#turn);
     for (const [file, own] of Map.groupBy(noted, ({ file }) => file)) {
       const missed = own.filter(({ notes }) => !notes).map(pagesIn);
       const but = missed.length > 0 ? `, except ${missed.join(' and ')}` : '';
       if (missed.length < own.length) this.#coverage.set(file, `notes on all of its ${file.pages.length} pages${but}`);
     }
-    const cited = noted.flatMap(({ file: { document, pages }, first, last, notes }) =>
-      citedNumbers(notes)
-        .filter((page) => first <= page && page <= last)
-        .map((page) => ({ document, page, passage: shorten(pages[page - 1] ?? '', OPENING_CHARS) })),
-    );
-    const isAt = (url: string, page: number) => (source: Source) => source.url === url && source.page === page;
-    turn.sources.add(cited.filter(({ document, page }) => !turn.sources.listed.some(isAt(document.url, page))));
-    const { listed } = turn.sources;
-    const sections = noted.map((part) => {
-      const { url, title } = part.file.document;
-      const notes = renumberCitations(part.notes, (page) => listed.find(isAt(url, page))?.n);
-      return `Notes on “${title}”, ${pagesIn(part)}: ${notes || 'These could not be read.'}`;
-    });
-    return {
-      note: `<sources>\n${defused(sections.join('\n\n'))}\n</sources>\nCite the numbers as the notes give them.`,
-    };
+    return { note };
   }
 
   get notices(): Notice[] {
