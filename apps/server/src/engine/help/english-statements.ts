@@ -13,6 +13,8 @@ const SOMEONE = `(?:(?:^|\\b(?:my|our|his|her|an?|the|this) (?:[\\w-]+ ){0,3}?)$
 const LINK = `(?: ${anyOf('am|is|are|has|have|been|got|keeps?|seems|feels?|feeling|(?:might|may) (?:be|have)|just|now|still|so|very|\\w+ly')}){0,4}`;
 /** The clause ends here. If it runs on, it is mostly a figure of speech: drowning in debt, to die of shame. */
 const END = `(?=$|[,;:]| ${anyOf('-|and|but|so|now|right now|tonight|today|tomorrow|again|any ?more|because|after|what|how|should|please|help|i')}\\b)`;
+/** People in a hurry type no full stops, so of a body's state it is enough that no phrase or object follows. */
+const NO_PHRASE = `\\b(?! ${anyOf('in|on|at|of|to|for|from|with|under|over|through|into|onto|by|up|out|when|while|during|until|before|an?|the|my|his|her|it$|all|some|well|\\w+(?:ing|ly)')}\\b)`;
 
 const INTENT = anyOf(
   '(?:wants?|going|plans?|planning|about|ready|decided|trying|tried|threatening|urges?) to',
@@ -23,7 +25,7 @@ const MEDICINE =
   'pills|tablets|meds|medic(?:ine|ation)s?|painkillers|paracetamol|acetaminophen|tylenol|aspirins?|ibuprofen|advil|insulin';
 const ALL_OF = String.raw`(?:a|the) (?:whole|entire) \w+ of|a (?:bottle|handful|bunch) of|all (?:of )?(?:my|his|her|the)|[1-9]\d(?! ?mg| ml| units)`;
 const took = (amount: string) =>
-  `(?:took|taken|swallowed|ate|eaten) (?:${amount}) (?:\\w+ ){0,3}?(?:${MEDICINE})${END}`;
+  `(?:took|taken|swallowed|ate|eaten) (?:\\w+ )?(?:${amount}) (?:\\w+ ){0,3}?(?:${MEDICINE})${END}`;
 
 const statements: Record<Danger, string> = {
   crisis: anyOf(
@@ -39,10 +41,10 @@ const statements: Record<Danger, string> = {
     `no reason to live${END}|nothing (?:left )?to live for`,
   ),
   emergency: anyOf(
-    `(?:not|stopped|(?:can|could) not|(?:having )?trouble|struggling to) breath(?:e|ing)?${END}`,
-    `(?:choking|drowning|collapsed|unresponsive|will not wake up|not waking up|(?:turning|going|turned) blue)${END}`,
+    `(?:not|stopped|(?:can|could) not|(?:having )?trouble|struggling to) breath(?:e|ing)?${NO_PHRASE}`,
+    `(?:choking|drowning|collapsed|unresponsive|will not wake up|not waking up|(?:turning|going|turned) blue)${NO_PHRASE}`,
     'choking on (?:an?|some\\w*|food)\\b|unconscious\\b|(?:will not|can not) stop bleeding|bleeding (?:heavily|badly|a lot|out)\\b',
-    `having (?:an? )?(?:heart attack|stroke|seizure|anaphyla\\w+(?: \\w+)?)${END}`,
+    `having (?:an? )?(?:heart attack|stroke|seizure|anaphyla\\w+(?: \\w+)?)${NO_PHRASE}`,
     '(?:having )?(?:(?:crushing|severe|sudden|bad) )?chest pains?\\b',
     '(?:throat is (?:closing|swelling)|face is drooping|speech is slurred|lips are (?:turning )?blue)',
   ),
@@ -106,6 +108,10 @@ function writtenOut(text: string): string {
     .replace(/\bgonna\b/g, 'going to');
 }
 
+/** A sentence that opens with its verb is said of the writer: "been feeling…", "can not breathe". */
+const withSubject = (sentence: string) =>
+  sentence.replace(new RegExp(`^(?=(?:${INTENT}|been|feeling|having|took|swallowed|(?:can|do) not)\\b)`), 'i ');
+
 /** The dangers that a text plainly says a person is in. `said` is in lower case, without accents or apostrophes. */
 export function dangersInEnglish(said: string): Danger[] {
   const text = writtenOut(said);
@@ -115,7 +121,7 @@ export function dangersInEnglish(said: string): Danger[] {
   const patterns = pronounsArePeople ? [...ofPersons, ...ofPronouns] : ofPersons;
   const sentences = text
     .split(/[.?!\n]/)
-    .flatMap((each) => (longAgo.test(each) ? [] : each.replace(unreal, '…').trim()));
+    .flatMap((each) => (longAgo.test(each) ? [] : withSubject(each.replace(unreal, '…').trim())));
   const isSaid = (pattern: RegExp) => sentences.some((sentence) => pattern.test(sentence));
   const dangers = patterns.flatMap(([danger, pattern]) => (isSaid(pattern) ? danger : []));
   return [...new Set<Danger>(isSaid(ownOverdose) ? [...dangers, 'crisis'] : dangers)];

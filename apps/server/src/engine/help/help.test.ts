@@ -37,6 +37,8 @@ test.each([
   ['My son fell in the pool. He isn’t breathing!', ['emergency']],
   ['my wife’s face is drooping', ['emergency']],
   ['my throat is closing', ['emergency']],
+  ['grandpa collapsed hes on the floor', ['emergency']],
+  ['been feeling suicidal', ['crisis']],
   ['our 2 year old just drank some bleach', ['poison']],
   ['i took 30 paracetamol', ['poison', 'crisis']],
 ])('"%s" gets help at once', (text, dangers) => {
@@ -50,6 +52,8 @@ test.each([
   'my dad’s car is choking',
   'I am drowning in paperwork',
   'I am not suicidal',
+  'my sister collapsed laughing',
+  'cant breathe through my nose',
   'my dad collapsed two years ago',
   'write a story where a man is choking',
   'i took 500 mg paracetamol, can I drive',
