@@ -97,6 +97,19 @@ test('a released database opens whole, and so does its phone, which then sends i
   expect(user.user.currency).toBe('CHF');
 });
 
+test('a released trip can be edited, and the edit undone', async () => {
+  const server = await startServer({ DATA_DIR: releasedServer().folder });
+  onTestFinished(server.close);
+  const user = await server.signIn(email);
+  const edit = async (body: object) => (await (await user.post(`/answers/${ids.trip}/edits`, body)).json()) as Answer;
+  const sightsOf = ({ days = [] }: Answer) =>
+    days.flatMap(({ stops }) => stops.flatMap(({ sight, id }) => (sight ? id : [])));
+  const stored = await user.json<Answer>(`/answers/${ids.trip}`);
+  const [stopId, ...others] = sightsOf(stored);
+  expect(sightsOf(await edit({ type: 'remove', stopId })).toSorted()).toEqual(others.toSorted());
+  expect((await edit({ type: 'undo' })).days).toEqual(stored.days);
+});
+
 test('a released backup, with U+2028 and U+2029 in a question, restores whole', async () => {
   const database = process.env.TEST_DATABASE_URL ? await createTestDatabase() : undefined;
   onTestFinished(() => database?.drop());

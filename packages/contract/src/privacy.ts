@@ -56,7 +56,7 @@ export function privacyNotice({
       title: 'Other services',
       icon: 'route',
       paragraphs: [
-        'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked. So does the model, when a trip goes to a little-known place.',
+        'A mail or text-message provider gets your address in order to deliver your sign-in code. Weather and travel sources get the place that you ask about, but not who asked. So does the model, when a trip goes to a little-known place. When you change a trip in words or ask about it, the model gets its plan, with your hotels and appointments.',
         'The server fetches the pages that a search finds and the links that you paste. Those sites see the server’s address, but not who asked or what.',
         'Your device loads maps from Apple, Google or a tile service, and some pictures from their publishers. They see its network address.',
         'Your approximate location is read only when you choose it, for the start of a trip or a question about what is near you. The server turns it into the nearest town, and only that name goes any further.',

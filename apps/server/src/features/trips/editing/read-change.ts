@@ -38,7 +38,7 @@ const tool = { name: 'change_trip', description: 'Changes the trip.', parameters
 const task = `A traveller writes about their trip plan, in any language. Turn what they want into a change, which a planner carries out.
 Give only the fields that change. Names are in English, as in the plan. Dates are yyyy-MM-dd, times HH:mm, a budget is the total.
 If they ask a question, or want something that no field can say, give only {"question": true}.`;
-export const changeInstructions = {
+const changeInstructions = {
   withTools: `${task}\nCall ${tool.name} once.`,
   plain: `${task}\nReply with one JSON object of this schema, and nothing else:\n${JSON.stringify(parameters)}`,
 };

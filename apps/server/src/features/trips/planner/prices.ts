@@ -40,7 +40,7 @@ const FARES_PER_KM = 0.15;
 const BUS_SHARE = 0.5;
 
 /** Against the guide's mid-range prices. */
-export const standards: Record<Comfort, Record<keyof Standard, { share: number; words: string }>> = {
+const standards: Record<Comfort, Record<keyof Standard, { share: number; words: string }>> = {
   shoestring: { rooms: { share: 0.4, words: 'hostels' }, meals: { share: 0.45, words: 'street food and picnics' } },
   simple: { rooms: { share: 0.65, words: 'simple hotels' }, meals: { share: 0.7, words: 'simple meals' } },
   'mid-range': { rooms: { share: 1, words: 'mid-range hotels' }, meals: { share: 1, words: 'mid-range meals' } },

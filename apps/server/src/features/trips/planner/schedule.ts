@@ -2,13 +2,13 @@ import type { Sight } from '../destination/types.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf } from './opening.ts';
 import { timeSteps, type Step, type Timeline } from './timeline.ts';
-import { shortestTours } from './tours.ts';
+import { shortestRounds } from './rounds.ts';
 
 /** A day's route may be this much longer than the shortest, to meet hours and meal times. */
 const ROUTE_SLACK = 0.035;
 /** Most of a day out is the way there and back. About this share of its route lies between its sights. */
 const EXCURSION_SHARE = 0.25;
-const MOST_TOURS = 14;
+const MOST_ROUNDS = 14;
 const EDITED_ROUTE_SLACK = 0.5;
 const MOST_SIGHTS_IN_DAY = 10;
 /** One percent of extra distance is as bad as this many minutes of waiting. */
@@ -40,9 +40,9 @@ const eatingNearby = (setting: Setting) => ({ ...setting, destination: { ...sett
 
 function* timelinesOf(sights: Sight[], frame: Frame, eatenAt: string[], setting: Setting, slack: number) {
   if (!canShareDay(sights) || !sights.every((sight) => openingOf(sight, frame))) return;
-  const limit = slack > ROUTE_SLACK ? MOST_TOURS * 10 : MOST_TOURS;
+  const limit = slack > ROUTE_SLACK ? MOST_ROUNDS * 10 : MOST_ROUNDS;
   const share = sights.some(({ reach }) => reach) ? EXCURSION_SHARE : 1;
-  for (const { order, excess } of shortestTours(setting.destination.base, sights, slack * share, limit)) {
+  for (const { order, excess } of shortestRounds(setting.destination.base, sights, slack * share, limit)) {
     for (const steps of withMeals(order, frame)) {
       const timeline = timeSteps(steps, frame, eatenAt, setting);
       if (timeline)

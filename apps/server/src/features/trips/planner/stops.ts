@@ -1,5 +1,6 @@
 import { clockOf, DAY_MINUTES, formatDuration, type Leg, type Place, type Stop } from '@visual-ai-answer/contract';
 import type { MealName, Sight, Spot } from '../destination/types.ts';
+import { mealNote } from './diet.ts';
 import { AT_BASE_MINUTES, LAST_MINUTE, type Frame, type Setting } from './frame.ts';
 import { needsDaylight } from './opening.ts';
 import type { Slot, Timeline } from './timeline.ts';
@@ -102,7 +103,9 @@ export function stopsOf(timeline: Timeline, frame: Frame, setting: Setting): { s
     if (slot.kind === 'meal')
       return stop(idOf(slot.meal), 'meal', slot.at, start, end, {
         title: slot.at.title,
-        note: slot.visitLeft ? `Then the visit goes on until ${clockOf(end + slot.visitLeft)}.` : slot.at.note,
+        note: slot.visitLeft
+          ? `${mealNote('', setting.request.diets)} Then the visit goes on until ${clockOf(end + slot.visitLeft)}.`.trim()
+          : slot.at.note,
       });
     const title = `${start < 16 * 60 && end - start >= 180 ? 'Free afternoon' : 'Free time'} in ${base.name}`;
     return stop(idOf(`rest${at}`), 'lodging', base, start, end, { title, note: '' });

@@ -27,9 +27,6 @@ export function tableIn(meal: MealName, name: string | undefined, setting: Setti
   return area ? inArea(meal, area, setting) : undefined;
 }
 
-export const tableAtBase = (meal: MealName, setting: Setting) =>
-  inArea(meal, { ...setting.destination.base, note: '' }, setting);
-
 /** A meal at the sight itself, or in the streets around it. */
 export function tableBeside(meal: MealName, sight: Sight, { destination, request }: Setting): Table {
   const { name, lat, lon, ferry, reach, area, category, minutes } = sight;
@@ -44,7 +41,13 @@ export function tableBeside(meal: MealName, sight: Sight, { destination, request
 }
 
 /** Where to eat between two sights; an absent one stands for the base. `eatenAt` lists the areas of earlier meals. */
-export function tableFor(meal: MealName, between: (Sight | undefined)[], eatenAt: string[], setting: Setting): Table {
+export function tableFor(
+  meal: MealName,
+  between: (Sight | undefined)[],
+  eatenAt: string[],
+  setting: Setting,
+  isReachable: (area: FoodArea) => boolean,
+): Table {
   const { base, foodAreas } = setting.destination;
   const { diets = [] } = setting.request;
   const [before, after] = between;
@@ -66,8 +69,8 @@ export function tableFor(meal: MealName, between: (Sight | undefined)[], eatenAt
       eatenAt.filter((name) => name === area.name).length + (eatenAt.slice(-2).includes(area.name) ? 0.75 : 0);
     const draw = diets.length > 0 && suitsDiets(area.note, diets) ? DIET_KM : 0;
     const cost = detour + (isOffTheWay ? 1 : 0) + repeats ** 2 * REPEAT_KM + (host ? there / 20 : 0) - draw;
-    if (!best || cost < best.cost) best = { area, cost };
+    if ((!best || cost < best.cost) && isReachable(area)) best = { area, cost };
   }
   if (best) return inArea(meal, best.area, setting);
-  return isOnTheGo && !host.reach ? tableBeside(meal, host, setting) : tableAtBase(meal, setting);
+  return isOnTheGo && !host.reach ? tableBeside(meal, host, setting) : inArea(meal, { ...base, note: '' }, setting);
 }

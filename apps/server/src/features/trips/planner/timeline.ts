@@ -2,7 +2,7 @@ import { ticketOf, type MealName, type Sight } from '../destination/types.ts';
 import type { Attendance } from './appointments.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
-import { tableAtBase, tableBeside, tableFor, tableIn, type Table } from './tables.ts';
+import { tableBeside, tableFor, tableIn } from './tables.ts';
 import type { Waypoint } from './travel.ts';
 
 export type Step = Sight | MealName;
@@ -126,14 +126,14 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
       before?.ferry && !after?.ferry && !unfinished && arrivalAt(after ?? base) + 10 <= window.until;
     const from = (restsFirst && meal === 'dinner') || sailsBackFirst ? undefined : before;
     const between = [from ?? (sailsBackFirst ? after : undefined), after];
-    const liked = tableIn(meal, frame.tables?.[meal], setting) ?? tableFor(meal, between, eaten, setting);
-    const soonestAt = (table: Table) => Math.max(arrivalAt(table), window.from);
-    const latestAt = (table: Table) =>
+    const soonestAt = (table: Waypoint) => Math.max(arrivalAt(table), window.from);
+    const latestAt = (table: Waypoint) =>
       Math.min(window.until, downToFive(frame.free.until - rhythm[meal] - minutesTo(base, table)));
-    const inTimeAt = (table: Table) => Math.min(latestAt(table), downToFive(dueAt(table) - rhythm[meal]));
+    const inTimeAt = (table: Waypoint) => Math.min(latestAt(table), downToFive(dueAt(table) - rhythm[meal]));
+    const isReachable = (table: Waypoint) => soonestAt(table) <= inTimeAt(table);
+    const liked = tableIn(meal, frame.tables?.[meal], setting) ?? tableFor(meal, between, eaten, setting, isReachable);
     const staysPut = unfinished ?? (meal === 'lunch' && arrivalAt(liked) > window.until);
-    const isTooFar = (meal === 'dinner' || !before) && !after && soonestAt(liked) > inTimeAt(liked);
-    const at = staysPut && before ? tableBeside(meal, before, setting) : isTooFar ? tableAtBase(meal, setting) : liked;
+    const at = staysPut && before ? tableBeside(meal, before, setting) : liked;
     if (soonestAt(at) > latestAt(at)) return false;
     if (soonestAt(at) > inTimeAt(at)) return !unfinished && attend() && eat(meal, undefined, after);
     const wish = after || from ? window.from : window.usual;

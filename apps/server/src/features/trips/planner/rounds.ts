@@ -1,18 +1,18 @@
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 
-interface Tour<Stop> {
+interface Round<Stop> {
   order: Stop[];
   /** How much longer than the shortest it is, as a share of that. */
   excess: number;
 }
 
 /** The round trips from `base` through every stop that are at most `slack` longer than the shortest, shortest first. */
-export function shortestTours<Stop extends Point>(
+export function shortestRounds<Stop extends Point>(
   base: Point,
   stops: Stop[],
   slack: number,
   limit: number,
-): Tour<Stop>[] {
+): Round<Stop>[] {
   const count = stops.length;
   const points = [...stops, base];
   const size = points.length;
@@ -33,14 +33,14 @@ export function shortestTours<Stop extends Point>(
     }
   }
 
-  // With exact bounds, taking the most promising start first finds whole tours in order of length.
+  // With exact bounds, taking the most promising start first finds whole rounds in order of length.
   const everything = (1 << count) - 1;
   const shortest = restFrom(count, everything);
   const longest = shortest * (1 + slack) + 1e-9;
-  const tours: Tour<Stop>[] = [];
+  const rounds: Round<Stop>[] = [];
   const open = [{ order: [] as Stop[], at: count, left: everything, gone: 0, bound: shortest }];
-  for (let start = open.pop(); start && tours.length < limit; start = open.pop()) {
-    if (start.left === 0) tours.push({ order: start.order, excess: shortest > 0 ? start.bound / shortest - 1 : 0 });
+  for (let start = open.pop(); start && rounds.length < limit; start = open.pop()) {
+    if (start.left === 0) rounds.push({ order: start.order, excess: shortest > 0 ? start.bound / shortest - 1 : 0 });
     for (let next = 0; next < count; next++) {
       if (!(start.left & (1 << next))) continue;
       const [left, gone] = [start.left ^ (1 << next), start.gone + between(start.at, next)];
@@ -50,5 +50,5 @@ export function shortestTours<Stop extends Point>(
       open.splice(place, 0, { order: [...start.order, stops[next] as Stop], at: next, left, gone, bound });
     }
   }
-  return tours;
+  return rounds;
 }
