@@ -25,7 +25,6 @@ export { outlineOf, ownersOutlineOf, type Outline } from './outline/outline.ts';
 export type * from './outline/part.ts';
 export { tablePart } from './outline/table-part.ts';
 export { linesOf, outlineText } from './outline/text.ts';
-export { tripOutline } from './outline/trip.ts';
 export { withoutAttachments } from './outline/without-attachments.ts';
 export * from './preferences.ts';
 export * from './primitives.ts';

@@ -7,7 +7,7 @@ import type { Typeset } from '../markdown/typeset.ts';
 import { skills } from '../skills.ts';
 import type { Source } from '../source.ts';
 import type { Part } from './part.ts';
-import { tripOutline } from './trip.ts';
+import { tripOutline, type Reader } from './trip.ts';
 import { withoutAttachments } from './without-attachments.ts';
 
 /** What may be shown to someone else: one turn, without an attachment, a skill's input or a trip's origin. */
@@ -38,18 +38,20 @@ function withReadableTimes(part: Part): Part {
 
 export function outlineOf(answer: Answer): Outline {
   const shown = withoutAttachments(answer);
-  const outline = ownersOutlineOf(shown);
+  const outline = outlineFor('anyone', shown);
   if (!answer.attachments) return outline;
-  const { notes } = ownersOutlineOf({ ...answer, notices: shown.notices });
+  const { notes } = outlineFor('anyone', { ...answer, notices: shown.notices });
   return { ...outline, notes: [...notes, 'Based on an attachment, which is not shared.'] };
 }
 
-/** With all that only the answer's owner may see of their attachments. */
-export function ownersOutlineOf(answer: Answer): Outline {
+/** With all that only the answer's owner may see of their attachments or their trip. */
+export const ownersOutlineOf = (answer: Answer) => outlineFor('owner', answer);
+
+function outlineFor(reader: Reader, answer: Answer): Outline {
   const { request, sources, status } = answer;
   const unfinished = status === 'complete' ? [] : ['This answer is incomplete.'];
   if (request.kind === 'trip') {
-    const { notes, ...trip } = tripOutline(request.trip, answer);
+    const { notes, ...trip } = tripOutline(request.trip, answer, reader);
     return { ...trip, sources: [], notes: [...unfinished, ...notes], cited: false };
   }
 

@@ -13,6 +13,8 @@ import {
 } from '../trips/index.ts';
 import type { Part } from './part.ts';
 
+export type Reader = 'anyone' | 'owner';
+
 function dateName(date: string): string {
   const options = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
   return new Date(date).toLocaleDateString('en-GB', options);
@@ -33,7 +35,7 @@ function publicDays({ route = [] }: Trip, days: TripDay[]): TripDay[] {
 export function tripOutline(
   request: TripRequest,
   { trip, days = [], createdAt }: Answer,
-  reader: 'anyone' | 'owner' = 'anyone',
+  reader: Reader,
 ): { title: string; parts: Part[]; notes: string[] } {
   const title = `${request.stays ? tripName(request) : request.destination.name}: ${counted(request.days, 'day')}`;
   if (!trip) return { title, parts: [], notes: [] };

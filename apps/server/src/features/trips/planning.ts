@@ -38,11 +38,16 @@ export function notBeforeFor(startDate: string, now: Date): number | undefined {
   return startDate <= localTimeAt(now.getTime(), FIRST_ZONE).date ? now.getTime() : undefined;
 }
 
-/** Looks each stay up. One that has nowhere to sleep, or is a part of another, is named and left out. */
+/**
+ * Looks each stay up. One that has nowhere to sleep, or is a part of another, is named and left out.
+ * If no sight is known in a town that was only proposed, the stays are chosen again without it.
+ */
 export async function findBases(
-  { candidates, inOrder, conflicts: known = [] }: ChosenStays,
+  choose: (passedOver: Place[]) => ChosenStays,
   destinationAt: (place: Place) => Promise<Destination> | Destination,
+  passedOver: Place[] = [],
 ): Promise<Pick<Problem, 'bases' | 'inOrder' | 'conflicts'>> {
+  const { candidates, inOrder, conflicts: known = [] } = choose(passedOver);
   const found = await Promise.allSettled(candidates.map(async ({ asked }) => destinationAt(asked.place)));
   const bases: Base[] = [];
   const conflicts: Conflict[] = [...known];
@@ -64,7 +69,11 @@ export async function findBases(
         message: `${shortName(place)} has no stay of its own, as the one in ${twin.destination.name} covers it.`,
       });
   }
-  return { bases, inOrder, conflicts };
+  const empty = bases.filter(({ isProposed, destination }) => isProposed && destination.sights.length === 0);
+  if (empty.length === 0) return { bases, inOrder, conflicts };
+  const again = (place: Place) =>
+    bases.find(({ asked }) => isSamePlace(asked.place, place))?.destination ?? destinationAt(place);
+  return findBases(choose, again, [...passedOver, ...empty.map(({ asked }) => asked.place)]);
 }
 
 /** Each base's photos and forecast. `failed` names what could not be reached. */

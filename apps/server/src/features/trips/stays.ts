@@ -2,6 +2,7 @@ import {
   distanceKm,
   isSamePlace,
   tripLimits,
+  type Place,
   type Point,
   type Stay,
   type TripRequest,
@@ -22,8 +23,8 @@ const HOME_KM = 30;
 const SERVES_KM = 90;
 /** A journey this long from home takes a night. */
 const OVERNIGHT_MINUTES = 12 * 60;
-/** A base is worth a journey of this long for each night there, and an hour more. */
-const MINUTES_PER_NIGHT = 130;
+/** A base is worth a journey of this long for each night there. */
+const MINUTES_PER_NIGHT = 220;
 const FEWEST_NIGHTS_PER_BASE = 2.5;
 
 /** The best bases of a country or region that fill its nights, those that the traveller's facts point to first. */
@@ -48,15 +49,12 @@ function propose(
   );
 
   const chosen: Proposal[] = [];
-  const inTurn = [...(gateway ? [gateway] : []), ...needed, ...options];
-  // In a large country, a far base is better than a week in a near one.
-  for (const [option, patience] of [1, 2].flatMap((times) => inTurn.map((each) => [each, times] as const))) {
+  const most = Math.min(room, Math.ceil(nights / FEWEST_NIGHTS_PER_BASE));
+  for (const option of new Set([...(gateway ? [gateway] : []), ...needed, ...options])) {
     const taken = chosen.reduce((sum, each) => sum + each.nights, 0);
-    const isFull =
-      taken > nights - patience || chosen.length >= Math.min(room, Math.ceil(nights / FEWEST_NIGHTS_PER_BASE));
-    if (chosen.length > 0 && (isFull || chosen.includes(option))) continue;
+    if (chosen.length > 0 && (taken >= nights || chosen.length >= most)) break;
     const isWorthTheWay = ({ place }: Proposal) =>
-      doorToDoorMinutes(places, place, option.place) <= option.nights * MINUTES_PER_NIGHT * patience + 60;
+      doorToDoorMinutes(places, place, option.place) <= option.nights * MINUTES_PER_NIGHT;
     if (
       chosen.length === 0 ||
       needed.includes(option) ||
@@ -82,15 +80,17 @@ function propose(
   }));
 }
 
-/** The places that a trip sleeps in. A country or region becomes a route through it. */
-export function chooseStays(request: TripRequest, places: Places): ChosenStays {
+/** The places that a trip sleeps in. A country or region becomes a route through it, without those `passedOver`. */
+export function chooseStays(request: TripRequest, places: Places, passedOver: Place[]): ChosenStays {
   const { destination, stays: listed = [] } = request;
   const isListed =
     listed.some(({ place }) => distanceKm(place, destination) < 1) ||
     (listed.length > 0 && places.basesIn(destination).length > 0);
   const stays = (isListed ? listed : [{ place: destination }, ...listed]).map((asked: Stay) => ({
     asked,
-    proposals: places.basesIn(asked.place),
+    proposals: places
+      .basesIn(asked.place)
+      .filter(({ place }) => !passedOver.some((other) => isSamePlace(other, place))),
     usualNights: places.usualNights(asked.place),
   }));
 

@@ -18,11 +18,14 @@ export function tripWriter(parts: TripParts): Writer<'trip'> {
         onStage('finding places');
         const rates = await parts.rates.current();
         const lacking: string[] = [];
-        const bases = await findBases(chooseStays(request, places), async (place) => {
-          const { destination, missing } = await findDestination(place, rates, parts, signal);
-          lacking.push(...missing);
-          return destination;
-        });
+        const bases = await findBases(
+          (passedOver) => chooseStays(request, places, passedOver),
+          async (place) => {
+            const { destination, missing } = await findDestination(place, rates, parts, signal);
+            lacking.push(...missing);
+            return destination;
+          },
+        );
         const notBefore = notBeforeFor(request.startDate, now);
         const { plan, settings } = await solve({ ...bases, id, request, places, rates, notBefore, onStage });
         emit({ type: 'sources', sources: plan.sources });

@@ -6,6 +6,7 @@ import {
   tripFields,
   tripTitle,
   type Answer,
+  type Place,
   type Stop,
   type Trip,
   type TripDay,
@@ -90,8 +91,8 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
     return { ...destination, sights: [...destination.sights, ...unlisted.map(sightIn)] };
   }
 
-  const basesOf = (stays: ChosenStays) =>
-    findBases(stays, async (place) =>
+  const basesOf = (choose: (passedOver: Place[]) => ChosenStays) =>
+    findBases(choose, async (place) =>
       withPlannedSights((await findDestination(place, trip.rates, parts, signal, { asksModel: false })).destination),
     );
 
@@ -105,7 +106,7 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
 
   const notBefore = trip.notBefore ? Date.parse(trip.notBefore) : undefined;
   const problem: Problem = {
-    ...(await explained(() => basesOf(staysOf(trip)))),
+    ...(await explained(() => basesOf(() => staysOf(trip)))),
     id: trip.id,
     request,
     places,
@@ -134,8 +135,8 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
   }
 
   /** The bases that stay in a changed route keep their share of the nights. */
-  function restayed(changed: TripRequest): ChosenStays {
-    const chosen = chooseStays(changed, places);
+  function restayed(changed: TripRequest, passedOver: Place[]): ChosenStays {
+    const chosen = chooseStays(changed, places, passedOver);
     const candidates = chosen.candidates.map((candidate) => {
       const before = trip.route?.find(({ asked }) => isSamePlace(asked.place, candidate.asked.place));
       return before && (trip.route?.length ?? 0) > 1
@@ -159,7 +160,7 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
       );
       const solved = await solve({
         ...problem,
-        ...(!keepsRoute && (await basesOf(restayed(changed)))),
+        ...(!keepsRoute && (await basesOf((passedOver) => restayed(changed, passedOver)))),
         request: changed,
         notBefore:
           changed.startDate === request.startDate ? notBefore : notBeforeFor(changed.startDate, parts.platform.now()),

@@ -7,7 +7,7 @@ import {
   type TripDay,
   type TripRequest,
 } from '@visual-ai-answer/contract';
-import type { Destination, MealName } from '../destination/types.ts';
+import type { Destination, MealName, Sight } from '../destination/types.ts';
 import type { Passage, TripMinutes } from '../journey/timetable.ts';
 import type { Attendance, Engagement } from './appointments.ts';
 import { namesOfDate } from './easter.ts';
@@ -54,6 +54,8 @@ export interface Frame {
   appointments: Attendance[];
   /** The areas that its meals keep to, when it is timed again. */
   tables?: Partial<Record<MealName, string>>;
+  /** What `openingOf` has worked out, as each of many orders asks for it again. */
+  openings: Map<Sight, Span | undefined>;
   holiday?: string;
   /** Christmas Day, where it shuts nearly everything. In Asia it is a day for outings. */
   isChristmas: boolean;
@@ -146,6 +148,7 @@ export function frameOf(index: number, setting: Setting): Frame {
     dateNames: namesOfDate(date),
     isFree: pace === 'free',
     appointments: [],
+    openings: new Map(),
     ...sunOn(date, destination),
     isTired: (arrives && (arrival?.minutes ?? 0) >= TIRING_MINUTES) || isNewToAltitude,
     leg: (start, end) => legBetween(start, end, getAround, longestWalkKm),

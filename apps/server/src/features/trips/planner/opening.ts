@@ -45,8 +45,7 @@ function doorsOf(sight: Sight): Span {
   return sight.indoor || gated.has(sight.category) ? safeHours.gated : { from: 8 * 60, until: 22 * 60 };
 }
 
-/** The part of a day within which a whole visit has to lie; nothing on a day when the place is shut. */
-export function openingOf(sight: Sight, frame: Frame): Span | undefined {
+function openingOn(sight: Sight, frame: Frame): Span | undefined {
   const { rhythm } = frame;
   if (isClosed(sight, frame)) return undefined;
   let { from, until } = doorsOf(sight);
@@ -64,4 +63,10 @@ export function openingOf(sight: Sight, frame: Frame): Span | undefined {
     until = Math.min(until, frame.light.until + (sight.best === 'sunset' ? TWILIGHT_MINUTES : 0));
   }
   return from < until ? { from, until } : undefined;
+}
+
+/** The part of a day within which a whole visit has to lie; nothing on a day when the place is shut. */
+export function openingOf(sight: Sight, frame: Frame): Span | undefined {
+  if (!frame.openings.has(sight)) frame.openings.set(sight, openingOn(sight, frame));
+  return frame.openings.get(sight);
 }

@@ -1,18 +1,22 @@
-import type { Point } from '@visual-ai-answer/contract';
+import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import type { Places } from '../../../engine/places/places.ts';
 import { gatewayOf } from '../journey/links.ts';
 import { routeBetween } from '../journey/route.ts';
 import type { Base, Problem } from './problem.ts';
+import { roadMinutes } from './travel.ts';
 
-/** Getting to a flight and away from it. */
-const AIRPORT_MINUTES = 240;
+/** Checking in, and leaving the terminal. */
+const AIRPORT_MINUTES = 165;
 /** The order that was given stands unless another saves this much. */
 const WORTH_REORDERING_MINUTES = 45;
 const NO_WAY_MINUTES = 100_000;
 
 export function doorToDoorMinutes(places: Places, from: Point, to: Point): number {
   const route = routeBetween(places, from, to);
-  return route ? route.minutesOut + (route.flight ? AIRPORT_MINUTES : 0) : NO_WAY_MINUTES;
+  const { flight, minutesOut = NO_WAY_MINUTES } = route ?? {};
+  return (
+    minutesOut + (flight ? AIRPORT_MINUTES + flight.minutesToAirport + roadMinutes(distanceKm(flight.away, to)) : 0)
+  );
 }
 
 function permutations<Item>(items: Item[]): Item[][] {

@@ -64,11 +64,11 @@ export function timeSteps(steps: Step[], frame: Frame, eatenAt: string[], settin
 
   /** A long wait is spent at the base. */
   function take(slot: Slot, waitingCosts: number): void {
-    const rest = { start: arrivalAt(base), end: downToFive(slot.start - minutesTo(slot.at, base)) };
+    const leavesBase = () => downToFive(slot.start - minutesTo(slot.at, base));
     awkwardness += (slot.start - arrivalAt(slot.at)) * waitingCosts;
-    if (slots.length === 0) setsOut = Math.max(now, rest.end);
-    else if (here !== base && rest.end - rest.start >= SHORTEST_REST_MINUTES)
-      slots.push({ kind: 'rest', at: base, ...rest });
+    if (slots.length === 0) setsOut = Math.max(now, leavesBase());
+    else if (slot.start - now > SHORTEST_REST_MINUTES && leavesBase() - arrivalAt(base) >= SHORTEST_REST_MINUTES)
+      slots.push({ kind: 'rest', at: base, start: arrivalAt(base), end: leavesBase() });
     slots.push(slot);
     [now, here] = [slot.end, slot.at];
   }

@@ -34,7 +34,10 @@ export async function openPlanner() {
   }
 
   async function solveFor(request: TripRequest, destination?: Destination, notBefore?: number) {
-    const bases = await findBases(chooseStays(request, places), (place) => destination ?? destinationAt(place));
+    const bases = await findBases(
+      (passedOver) => chooseStays(request, places, passedOver),
+      (place) => destination ?? destinationAt(place),
+    );
     return (await solve({ ...bases, id: 'trip', request, places, rates: bundledRates, notBefore })).plan;
   }
 
