@@ -1,19 +1,27 @@
 import type { Page } from '@playwright/test';
-import { startFeedStandIn } from '../apps/server/testing/feed-stand-in.ts';
 import { startModelStandIn, type ModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { sampleNews } from '../apps/server/testing/sample-news.ts';
+import { sampleStoryReply, startSampleStory } from '../apps/server/testing/sample-story.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
 
-let feeds: Awaited<ReturnType<typeof startFeedStandIn>>;
+let sample: Awaited<ReturnType<typeof startSampleStory>>;
 let model: ModelStandIn;
+const ledger = [
+  { title: 'Tea exports from Kenya double', link: 'https://ledger.example/business/tea', hoursAgo: 9 },
+  { title: 'Two chip makers agree to merge', link: 'https://ledger.example/tech/chips', hoursAgo: 8 },
+];
+const others = {
+  Ledger: ledger,
+  Diario: [{ title: 'La huelga de los trenes deja a miles de viajeros sin servicio', hoursAgo: 7 }],
+  Wire: [],
+};
 test.beforeEach(async () => {
-  feeds = await startFeedStandIn(sampleNews);
-  model = await startModelStandIn({
-    reply: '- The harbour stays closed until Friday. [1]\n- Repairs will cost $9 million. [1]',
-  });
+  sample = await startSampleStory(others);
+  model = await startModelStandIn({ reply: sampleStoryReply });
 });
-test.afterEach(() => Promise.all([feeds.close(), model.close()]));
+test.afterEach(() => Promise.all([sample.close(), model.close()]));
 
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const card = (page: Page) => page.getByRole('button', { name: /Port Selwyn.*3 outlets · 2 h ago/ });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
@@ -29,17 +37,17 @@ async function pullDown(page: Page): Promise<void> {
 }
 
 test('check 12: a story opens a page with the story so far, key points and coverage', async ({ page, serve }) => {
-  await signIn(page, await serve({ ...feeds.settings, MODEL_URL: model.url }));
+  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
   await expect(card(page).locator('img')).toHaveJSProperty('naturalWidth', 1);
   await expectAccessible(page);
 
   const gate = model.hold(0);
   await card(page).click();
-  for (const name of ['Story so far', 'Key points', 'Where outlets differ', 'Full coverage']) {
-    await expect(heading(page, name)).toBeVisible();
-  }
+  for (const name of ['Key points', 'Story so far', 'Full coverage']) await expect(heading(page, name)).toBeVisible();
   gate.release();
   await expect(page.getByText(/^The harbour stays closed until Friday/)).toBeVisible();
+  await expect(page.getByText(/^Inspectors warned/)).toBeVisible();
+  await expect(page.getByText(/^A rudder is/)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Ask a follow-up' })).toBeVisible();
   await expect(page.getByText('$9 million')).toHaveCount(0);
   await expect(page.getByRole('row', { name: /Daily Beacon.*20/ })).toBeVisible();
@@ -47,13 +55,14 @@ test('check 12: a story opens a page with the story so far, key points and cover
 
   await page.context().route('https://*.example/**', (route) => route.fulfill({ body: 'The article' }));
   const opened = page.context().waitForEvent('page');
-  await page.getByRole('link', { name: /ferry crash injures 12/ }).click();
-  await expect(await opened).toHaveURL(/^https:\/\/coastcourier\.example\//);
+  await page.getByRole('link', { name: /^12 hurt in Port Selwyn/ }).click();
+  await expect(await opened).toHaveURL(/^https:\/\/harbourtimes\.example\//);
 });
 
 test('a follow-up is answered from the story’s reports', async ({ page, serve }) => {
-  await signIn(page, await serve({ ...feeds.settings, MODEL_URL: model.url }));
+  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
   await card(page).click();
+  await heading(page, 'Keep exploring').waitFor();
   await page.getByRole('textbox', { name: 'Ask a follow-up' }).fill('When does the harbour open again?');
   model.play({ reply: 'The harbour stays closed until **Friday**. [1]' });
   await page.getByRole('button', { name: 'Send follow-up' }).click();
@@ -63,9 +72,9 @@ test('a follow-up is answered from the story’s reports', async ({ page, serve 
 });
 
 test('without a model a page quotes the outlets, and it opens again offline', async ({ page, serve }) => {
-  await signIn(page, await serve(feeds.settings));
+  await signIn(page, await serve(sample.settings));
   await card(page).click();
-  const point = page.getByText(/Harbour Times: Twelve passengers were hurt/);
+  const point = page.getByText(/Harbour Times: 12 hurt in Port Selwyn ferry crash\. Twelve/);
   await expect(point).toBeVisible();
   await expect(page.getByText('No model is available')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -77,7 +86,7 @@ test('without a model a page quotes the outlets, and it opens again offline', as
 });
 
 test('a question about the news shows its story, which opens', async ({ page, serve }) => {
-  await signIn(page, await serve(feeds.settings));
+  await signIn(page, await serve(sample.settings));
   await card(page).waitFor();
   await page.getByRole('textbox', { name: 'Ask anything' }).fill('what happened to the ferry in port selwyn');
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
@@ -87,14 +96,93 @@ test('a question about the news shows its story, which opens', async ({ page, se
 });
 
 test('Home says when there are no stories, and a pull brings new ones', async ({ page, serve }) => {
-  for (const publisher of Object.keys(sampleNews)) feeds.set(publisher, []);
-  await signIn(page, await serve({ ...feeds.settings, NEWS_POLL_SECONDS: '0.2' }));
+  for (const publisher of Object.keys({ ...sampleNews, ...others })) sample.feeds.set(publisher, []);
+  await signIn(page, await serve({ ...sample.settings, NEWS_POLL_SECONDS: '0.2' }));
   await expect(page.getByText('No stories right now')).toBeVisible();
   await expectAccessible(page);
 
-  feeds.set('Daily Beacon', sampleNews['Daily Beacon']);
+  sample.feeds.set('Daily Beacon', sampleNews['Daily Beacon']);
   await expect(async () => {
     await pullDown(page);
     await expect(page.getByRole('button', { name: /Port Selwyn.*Daily Beacon/ })).toBeVisible({ timeout: 1000 });
   }).toPass();
+});
+
+test('the coverage stays where it is while the page above it is written', async ({ page, serve }) => {
+  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
+  const gate = model.hold(0);
+  await card(page).click();
+  const article = page.getByRole('link', { name: /^12 hurt in Port Selwyn/ });
+  await article.scrollIntoViewIfNeeded();
+  await gate.reached;
+  const place = await article.boundingBox();
+  gate.release();
+  await heading(page, 'Keep exploring').waitFor();
+  expect(await article.boundingBox()).toEqual(place);
+  await button(page, 'Show the summary').click();
+  await expect(page.getByText(/^The Marigold struck/)).toBeInViewport();
+});
+
+test('what is followed shows what is new, on both phones, until either has looked', async ({
+  page,
+  serve,
+  newDevice,
+}) => {
+  const server = await serve({ ...sample.settings, NEWS_POLL_SECONDS: '0.2' });
+  await signIn(page, server, 'reader@example.com');
+  await card(page).click();
+  await button(page, 'Follow').click();
+  await button(page, 'Back').click();
+  await button(page, 'Choose your news').click();
+  await page.getByRole('textbox', { name: 'Follow a topic' }).fill('Kenya');
+  await button(page, 'Done').click();
+  await expect(card(page)).toHaveCount(2);
+
+  sample.feeds.set('Wire', [
+    { title: 'Two die after Port Selwyn ferry crash', hoursAgo: 0 },
+    { title: 'Kenyan runner breaks marathon record', hoursAgo: 0 },
+  ]);
+  await expect(async () => {
+    await button(page, 'Refresh stories').click();
+    await expect(button(page, /^1 new report.*4 outlets/)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const other = await newDevice();
+  await signIn(other, server, 'reader@example.com');
+  await expect(button(other, /^1 new report/)).toBeVisible();
+  await expect(button(other, 'Kenya · 1 new')).toBeVisible();
+  await expectAccessible(other);
+
+  await button(page, 'Kenya · 1 new').click();
+  await expect(button(page, /^New ?Kenyan runner/)).toBeVisible();
+  await expect(button(page, /^Tea exports/)).toBeVisible();
+  await button(page, /^1 new report/).click();
+  await expect(page.getByText(/^4 outlets · Latest report/)).toBeVisible();
+  await expect(page.getByText(/Wire: Two die/)).toBeVisible();
+  await expect(async () => {
+    await other.reload();
+    await expect(button(other, 'Kenya')).toBeVisible();
+    await expect(other.getByText('1 new report')).toHaveCount(0, { timeout: 1000 });
+  }).toPass();
+});
+
+test('Home keeps to the chosen topics, region, language and publishers', async ({ page, serve }) => {
+  await signIn(page, await serve(sample.settings));
+  await card(page).click();
+  await button(page, 'Hide Daily Beacon').click();
+  await expect(page.getByText('Daily Beacon is hidden from your news.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /Port Selwyn.*2 outlets/)).toBeVisible();
+
+  const stories = button(page, / ago$/);
+  async function choose(...names: string[]): Promise<void> {
+    for (const name of ['Choose your news', ...names]) await button(page, name).click();
+    await button(page, 'Done').click();
+    await expect(heading(page, 'Your news')).toBeHidden();
+  }
+  await choose('Business', 'Technology');
+  await expect(stories).toHaveText([/chip makers/, /Tea exports/]);
+  await choose('Africa');
+  await expect(stories).toHaveText([/Tea exports/, /chip makers/]);
+  await choose('World', 'Español');
+  await expect(stories).toHaveText([/huelga/]);
 });

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { termsOf } from '../apps/server/src/features/news/article.ts';
-import { readFeed } from '../apps/server/src/features/news/feeds/read-feed.ts';
-import { summaryOf } from '../apps/server/src/features/news/feeds/wording.ts';
+import { indexEntryOf } from '../apps/server/src/engine/feeds/index-entry.ts';
+import { readFeed } from '../apps/server/src/engine/feeds/read-feed.ts';
+import { summaryOf } from '../apps/server/src/engine/feeds/wording.ts';
 import { cluster } from '../apps/server/src/features/news/stories/cluster.ts';
 import { DAY } from '../apps/server/src/base/time.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
@@ -46,11 +46,13 @@ function pairsSharing<Item>(items: Item[], keyOf: (item: Item) => unknown): numb
 function pairwise(name: string, labelled: Labelled[], target?: number): Figure[] {
   const articles = labelled
     .toSorted((a, b) => a.time - b.time)
-    .map(({ story, title, body, time }) => ({
+    .map(({ story, title, body, time }, place) => ({
       story,
       publishedAt: new Date(time).toISOString(),
-      titleTerms: termsOf(title, 'en'),
-      summaryTerms: termsOf(summaryOf(body, title), 'en'),
+      language: 'en',
+      // AllSides takes one article from each outlet, so the outlets' names would give a part of the answer away.
+      publisher: String(place),
+      ...indexEntryOf(title, summaryOf(body, title), 'en'),
     }));
   const placed = cluster(articles).flatMap((members, group) => members.map(({ story }) => ({ story, group })));
   const right = pairsSharing(placed, ({ story, group }) => `${group} ${story}`);

@@ -19,6 +19,7 @@ const layers = [
   'engine/places',
   'engine/media',
   'engine/wikimedia',
+  'engine/feeds',
   'engine/pack',
   'engine',
   'base',

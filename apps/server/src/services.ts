@@ -16,7 +16,7 @@ import { askWriter } from './engine/converse/writer.ts';
 import { createCodes } from './features/auth/codes.ts';
 import { createSessions } from './features/auth/sessions.ts';
 import { createMedia } from './engine/media/media.ts';
-import { createNewsDesk } from './features/news/desk.ts';
+import { createNews } from './features/news/news.ts';
 import { newsWriter } from './features/news/writer.ts';
 import { forgetLapsedLimits } from './base/rate-limit.ts';
 import { openPlaces } from './engine/places/places.ts';
@@ -43,7 +43,7 @@ export async function createServices(platform: Platform) {
   const wikimedia = createWikimedia(platform, sharedQuota(platform));
   const rates = await createRates(platform);
   const weather = createWeather(platform);
-  const news = createNewsDesk({ platform, media });
+  const news = createNews({ platform, media });
   const references = wikimedia.has('wikipedia') ? [wikipedia(wikimedia, platform.now, library.keep)] : [];
   const providers = [...searchEngines(platform.config), news.provider, ...references, library.provider];
   const subjects = createSubjects({ platform, library, wikimedia });

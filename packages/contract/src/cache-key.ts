@@ -38,7 +38,7 @@ function inputsOf(request: AnswerRequest): unknown[] {
     case 'trip':
       return [request.trip];
     case 'news':
-      return [request.storyId];
+      return request.version ? [request.storyId, request.version] : [request.storyId];
   }
 }
 

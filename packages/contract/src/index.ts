@@ -17,6 +17,7 @@ export * from './map/index.ts';
 export * from './markdown/index.ts';
 export * from './marks.ts';
 export * from './money.ts';
+export * from './news-preferences.ts';
 export * from './news.ts';
 export * from './notices.ts';
 export { markdownFileOf } from './outline/markdown-file.ts';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { newsChangeSchema, newsPreferencesSchema, withNewsChange } from './news-preferences.ts';
 import { instant } from './primitives.ts';
 
 /** A host name, however it was typed or pasted. It stands for its subdomains too. */
@@ -25,8 +26,10 @@ const aboutMe = {
 };
 const blockedSites = z.array(siteSchema).max(limits.blockedSites, `You can block up to ${limits.blockedSites} sites`);
 
-/** What a user has set for all their answers. */
-export const preferencesSchema = z.object({ ...aboutMe, blockedSites, changedAt: instant }).partial();
+/** What a user has set. `changedAt` ends their cached answers, so a change to `news` alone leaves it be. */
+export const preferencesSchema = z
+  .object({ ...aboutMe, blockedSites, news: newsPreferencesSchema, changedAt: instant })
+  .partial();
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 /** What is left out stays as it is. Null or an empty text clears a field. */
@@ -38,11 +41,16 @@ export const preferenceChangeSchema = z
     style: aboutMe.style.nullable(),
     block: blockedSites,
     unblock: blockedSites,
+    news: newsChangeSchema,
   })
   .partial();
 export type PreferenceChange = z.infer<typeof preferenceChangeSchema>;
 
-export function withPreferenceChange(before: Preferences, change: PreferenceChange, now: Date): Preferences {
+function withAnswerChange(
+  before: Omit<Preferences, 'news'>,
+  change: Omit<PreferenceChange, 'news'>,
+  now: Date,
+): Preferences {
   const { block = [], unblock = [], ...fields } = change;
   const given = Object.entries(fields).filter(([, value]) => value !== undefined);
   const after = {
@@ -52,4 +60,12 @@ export function withPreferenceChange(before: Preferences, change: PreferenceChan
     changedAt: now.toISOString(),
   };
   return Object.fromEntries(Object.entries(after).filter(([, value]) => value?.length));
+}
+
+export function withPreferenceChange(before: Preferences, change: PreferenceChange, now: Date): Preferences {
+  const { news: newsBefore, ...others } = before;
+  const { news: newsChange, ...otherChange } = change;
+  const news = newsChange ? withNewsChange(newsBefore ?? {}, newsChange, now) : newsBefore;
+  const after = Object.keys(otherChange).length > 0 ? withAnswerChange(others, otherChange, now) : others;
+  return news ? { ...after, news } : after;
 }

@@ -87,7 +87,13 @@ export const answerRequestSchema = z.discriminatedUnion('kind', [
     })
     .refine(hasInput, { path: ['text'], error: 'Enter some text' }),
   z.object({ ...common, kind: z.literal('trip'), trip: tripRequestSchema }),
-  z.object({ ...common, kind: z.literal('news'), storyId: z.string().min(1).max(100) }),
+  z.object({
+    ...common,
+    kind: z.literal('news'),
+    storyId: z.string().min(1).max(100),
+    /** That of the card, so that a device's cache serves no page that is older than the card. */
+    version: z.string().max(100).optional(),
+  }),
 ]);
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 export type AnswerKind = AnswerRequest['kind'];

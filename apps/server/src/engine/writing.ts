@@ -33,6 +33,8 @@ export interface Writer<Kind extends AnswerKind> {
   vet?: (request: RequestOf<Kind>) => Promise<void> | void;
   /** How many questions it counts as against the rate limit, if not one. */
   costOf?: (request: RequestOf<Kind>) => number;
+  /** Names the state of what the answer is made from. A cached answer serves only while it is the same. May refuse, as `vet` does. */
+  version?: (request: RequestOf<Kind>, preferences: Preferences) => Promise<string>;
   write: (request: RequestOf<Kind>, writing: Writing) => Promise<Outcome>;
 }
 

@@ -38,3 +38,8 @@ export function plainText(markdown: string, reading?: Reading): string {
   }
   return parseMarkdown(markdown).map(textOf).join('\n\n');
 }
+
+/** Others' words as Markdown that shows exactly them. */
+export function escapeMarkdown(text: string): string {
+  return text.replace(/[\\`*_~$[<]/g, '\\$&');
+}

@@ -1,7 +1,7 @@
 import { detailsText, type ListCard } from '../list-cards.ts';
 import { mapUrlOf } from '../map/pins.ts';
 import { citingOnly } from '../markdown/citations.ts';
-import { plainText } from '../markdown/plain-text.ts';
+import { escapeMarkdown, plainText } from '../markdown/plain-text.ts';
 import type { Outline } from './outline.ts';
 import type { Part } from './part.ts';
 
@@ -47,7 +47,7 @@ export function linesOf(part: Part): string[] {
       return [
         ...(part.unfound.length > 0 ? [`Not in the sources: ${part.unfound.join('; ')}`] : []),
         ...part.objections.map(({ lead, quote }) => `${lead} “${quote}”`),
-      ].map((line) => line.replace(/[\\`*_~$[<]/g, '\\$&'));
+      ].map(escapeMarkdown);
     case 'tips':
       return part.tips.map((tip) => `Tip: ${tip}`);
   }

@@ -1,7 +1,7 @@
 import { partsOf, type BlockType } from '@visual-ai-answer/contract';
 import type { ComponentType } from 'react';
 import { CoverageBlock } from '../../features/news/CoverageBlock';
-import { StoryCard } from '../../features/news/StoryCard';
+import { StoredStoryCard } from '../../features/news/StoryCard';
 import { PartView } from '../parts/PartView';
 import { HelpBlock } from './HelpBlock';
 import { PlaceholderBlock } from './PlaceholderBlock';
@@ -17,7 +17,7 @@ const views: { [Type in BlockType]?: ComponentType<BlockProps<Type>> } = {
   help: HelpBlock,
   placeholder: PlaceholderBlock,
   result: ResultBlock,
-  story: ({ block }) => <StoryCard story={block.payload} />,
+  story: ({ block }) => <StoredStoryCard story={block.payload} />,
   text: TextBlock,
   tripOffer: TripOfferBlock,
   weather: WeatherBlock,

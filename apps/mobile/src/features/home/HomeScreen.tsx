@@ -3,7 +3,8 @@ import { useData, useSession } from '../../data';
 import { useAppNavigation } from '../../navigation/routes';
 import { PullToRefresh } from '../../platform/PullToRefresh';
 import { Notice, Screen, space, Text, textUnits } from '../../ui';
-import { TodayStories, useTodayStories } from '../news/TodayStories';
+import { TodayStories } from '../news/TodayStories';
+import { useHomeNews } from '../news/use-news';
 import { SkillChips } from '../skills/SkillChips';
 import { PlanTripTile } from '../trips/PlanTripTile';
 import { AskBar } from './AskBar';
@@ -13,8 +14,8 @@ export function HomeScreen() {
   const navigation = useAppNavigation();
   const { session } = useData();
   const state = useSession();
-  const today = useTodayStories();
-  const refreshControl = <PullToRefresh refreshing={today.refreshing} onRefresh={today.refresh} />;
+  const news = useHomeNews();
+  const refreshControl = <PullToRefresh refreshing={news.refreshing} onRefresh={news.refresh} />;
   return (
     <Screen contentStyle={styles.content} scrollProps={{ refreshControl }}>
       <Text heading={1} variant="display" style={styles.title}>
@@ -31,7 +32,7 @@ export function HomeScreen() {
       <SkillChips onPick={(skill) => navigation.navigate('Skill', { skill })} />
       <PlanTripTile />
       <FirstQuestions />
-      <TodayStories today={today} />
+      <TodayStories news={news} />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import type { BlockOf, Coverage } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openPage } from '../../platform/browser';
-import { Card, Icon, space, Text, Touchable, useNow } from '../../ui';
+import { Card, Icon, IconButton, Notice, space, Text, Touchable, useNow } from '../../ui';
+import { useNewsPreferences } from './use-news';
 import { ageOf, MINUTE_MS } from './wording';
 
 type Outlet = Coverage['outlets'][number];
@@ -34,11 +36,23 @@ function ArticleLink({ article, now }: { article: Outlet['articles'][number]; no
 function OutletCard({ publisher, articles, now }: Outlet & { now: number }) {
   const [unfolded, setUnfolded] = useState(false);
   const shown = unfolded ? articles : articles.slice(0, ARTICLES_UNFOLDED);
+  const [{ hiddenPublishers = [] }, change] = useNewsPreferences();
+  if (hiddenPublishers.includes(publisher)) {
+    const action = { label: 'Undo', onPress: () => change({ unhide: [publisher] }) };
+    return (
+      <View role="listitem">
+        <Notice icon={EyeOff} message={`${publisher} is hidden from your news.`} action={action} />
+      </View>
+    );
+  }
   return (
     <Card role="listitem" style={styles.card}>
-      <Text heading={3} variant="caption" weight="semibold" color="accent">
-        {publisher}
-      </Text>
+      <View style={styles.outlet}>
+        <Text heading={3} variant="caption" weight="semibold" color="accent" style={styles.words}>
+          {publisher}
+        </Text>
+        <IconButton quiet icon={EyeOff} label={`Hide ${publisher}`} onPress={() => change({ hide: [publisher] })} />
+      </View>
       {shown.map((article) => (
         <ArticleLink key={article.url} article={article} now={now} />
       ))}
@@ -66,8 +80,9 @@ export function CoverageBlock({ block }: { block: BlockOf<'coverage'> }) {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  card: { paddingTop: 14, paddingBottom: space.xs },
-  link: { flexDirection: 'row', gap: space.md, paddingTop: 6, paddingBottom: 10 },
+  outlet: { flexDirection: 'row', alignItems: 'center', marginEnd: -13 },
+  card: { paddingTop: 2, paddingBottom: space.xs },
+  link: { flexDirection: 'row', gap: space.md, paddingBottom: 14 },
   words: { flex: 1, gap: 3 },
   more: { justifyContent: 'center' },
 });

@@ -1,11 +1,10 @@
-import { hasContent, keyPointsBlockId } from '@visual-ai-answer/contract';
-import List from 'lucide-react-native/icons/list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet, View } from 'react-native';
-import { BlockList } from '../../blocks/BlockList';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnswer, type LocalAnswer } from '../../data';
 import type { ScreenProps } from '../../navigation/routes';
-import { EmptyState, Header, Screen, SectionHeading, Skeleton, space } from '../../ui';
+import { Chip, EmptyState, Header, Screen, space } from '../../ui';
 import { AnswerActions } from '../answer/AnswerActions';
 import { AnswerStatus } from '../answer/AnswerStatus';
 import { CachedLine } from '../answer/CachedLine';
@@ -13,36 +12,17 @@ import { FollowUpBar } from '../answer/FollowUpBar';
 import { SourcesButton } from '../answer/sources/SourcesButton';
 import { Suggestions } from '../answer/Suggestions';
 import { StoryHeading, StorySkeleton } from './StoryHeading';
+import { StorySections } from './StorySections';
+import { useStillPage } from './use-still-page';
 
-function PendingKeyPoints() {
-  return (
-    <View style={styles.pending}>
-      <SectionHeading icon={List} title="Key points" />
-      <View role="progressbar" aria-label="Writing the key points" style={styles.page}>
-        <Skeleton />
-        <Skeleton width="92%" />
-        <Skeleton width="55%" />
-      </View>
-    </View>
-  );
+interface PageProps {
+  answer: LocalAnswer;
+  onReplaced: (newId: string) => void;
+  /** Its sections. */
+  children: ReactNode;
 }
 
-/** The key points come last, so their place is held. */
-function Sections({ answer }: { answer: LocalAnswer }) {
-  const { blocks, status } = answer;
-  const keyPoints = blocks.find(({ id }) => id === keyPointsBlockId);
-  const place = keyPoints ? blocks.indexOf(keyPoints) : blocks.length;
-  const below = blocks.slice(place).filter(hasContent);
-  return (
-    <>
-      <BlockList answer={answer} blocks={blocks.slice(0, place)} />
-      {status === 'streaming' && keyPoints && !hasContent(keyPoints) && <PendingKeyPoints />}
-      {below.length > 0 && <BlockList answer={answer} blocks={below} />}
-    </>
-  );
-}
-
-function Page({ answer, onReplaced }: { answer: LocalAnswer; onReplaced: (newId: string) => void }) {
+function Page({ answer, onReplaced, children }: PageProps) {
   const { id, status, blocks, cachedAt } = answer;
   const streaming = status === 'streaming';
   return (
@@ -51,7 +31,7 @@ function Page({ answer, onReplaced }: { answer: LocalAnswer; onReplaced: (newId:
         <>
           <StoryHeading answer={answer} />
           {cachedAt && <CachedLine id={id} cachedAt={cachedAt} onReplaced={onReplaced} />}
-          <Sections answer={answer} />
+          {children}
         </>
       )}
       {blocks.length === 0 && streaming && <StorySkeleton />}
@@ -66,14 +46,23 @@ function Page({ answer, onReplaced }: { answer: LocalAnswer; onReplaced: (newId:
 
 export function NewsStoryScreen({ route, navigation }: ScreenProps<'NewsStory'>) {
   const answer = useAnswer(route.params.id);
+  const { shown, hasMore, catchUp, scrollProps, onKeyPointsLayout } = useStillPage(answer);
   const begun = answer && answer.blocks.length > 0;
   const gone = answer === null || (answer?.problem?.kind === 'refused' && answer.problem.status === 404);
   return (
     <Screen
-      header={<Header title={begun ? undefined : 'News story'}>{answer && <SourcesButton answer={answer} />}</Header>}
+      header={
+        <Header title={begun ? undefined : 'News story'}>
+          {hasMore ? (
+            <Chip selected icon={ArrowUp} label="Show the summary" onPress={catchUp} />
+          ) : (
+            answer && <SourcesButton answer={answer} />
+          )}
+        </Header>
+      }
       footer={begun && <FollowUpBar answer={answer} />}
       contentStyle={styles.page}
-      scrollProps={{ tabIndex: 0, keyboardDismissMode: 'interactive' }}
+      scrollProps={{ ...scrollProps, tabIndex: 0, keyboardDismissMode: 'interactive' }}
     >
       {gone ? (
         <EmptyState
@@ -83,10 +72,14 @@ export function NewsStoryScreen({ route, navigation }: ScreenProps<'NewsStory'>)
           action={{ label: 'See today’s stories', onPress: () => navigation.popTo('Tabs', { screen: 'Ask' }) }}
         />
       ) : (
-        answer && <Page answer={answer} onReplaced={(id) => navigation.setParams({ id })} />
+        answer && (
+          <Page answer={answer} onReplaced={(id) => navigation.setParams({ id })}>
+            {shown && <StorySections answer={shown} onKeyPointsLayout={onKeyPointsLayout} />}
+          </Page>
+        )
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: space.md }, pending: { gap: space.lg, marginTop: space.sm } });
+const styles = StyleSheet.create({ page: { gap: space.md } });

@@ -1,6 +1,7 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import { StyleSheet, View } from 'react-native';
 import { radius, Skeleton, space, Text, useNow } from '../../ui';
+import { FollowButton } from './FollowButton';
 import { ageOf, MINUTE_MS } from './wording';
 
 const TITLE_CHARS = 70;
@@ -19,7 +20,7 @@ function Byline({ blocks }: Pick<Answer, 'blocks'>) {
     .pop();
   const outlets = new Set(reports.map(({ publisher }) => publisher)).size;
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" style={styles.outlets}>
       {latest
         ? `${outlets > 1 ? `${outlets} outlets` : reports[0]?.publisher} · Latest report ${ageOf(latest, now)}`
         : ' '}
@@ -27,13 +28,17 @@ function Byline({ blocks }: Pick<Answer, 'blocks'>) {
   );
 }
 
-export function StoryHeading({ answer: { title, blocks } }: { answer: Answer }) {
+export function StoryHeading({ answer }: { answer: Answer }) {
+  const { title, blocks, request } = answer;
   return (
     <View style={styles.heading}>
       <Text heading={1} variant={title.length > TITLE_CHARS ? 'subtitle' : 'title'}>
         {title}
       </Text>
-      <Byline blocks={blocks} />
+      <View style={styles.byline}>
+        <Byline blocks={blocks} />
+        {request.kind === 'news' && <FollowButton storyId={request.storyId} answer={answer} />}
+      </View>
     </View>
   );
 }
@@ -52,4 +57,9 @@ export function StorySkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: 6 }, skeleton: { gap: space.md } });
+const styles = StyleSheet.create({
+  heading: { gap: 2, marginBottom: -space.xs },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  outlets: { flex: 1 },
+  skeleton: { gap: space.md },
+});

@@ -1,84 +1,87 @@
-import { newsStoriesSchema } from '@visual-ai-answer/contract';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { Follow } from '@visual-ai-answer/contract';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnection, useResource } from '../../data';
-import { Button, Card, Notice, SectionHeading, space, Text } from '../../ui';
-import { StoryCard, StoryCardSkeleton } from './StoryCard';
-import { MINUTE_MS } from './wording';
+import { Chip, ChipRow, IconButton, SectionHeading, space } from '../../ui';
+import { FollowedStories } from './FollowedStories';
+import { NewsSheet } from './NewsSheet';
+import { StoryList } from './StoryList';
+import { countNew, useNewsPreferences, type Followed, type HomeNews } from './use-news';
 
-const STORIES_A_PAGE = 10;
+type Look = Pick<Follow, 'id' | 'seenAt'>;
 
-/** Home holds this, as pulling anywhere on it refreshes the stories. */
-export function useTodayStories() {
-  const resource = useResource('/news', newsStoriesSchema, { maxAgeMs: 2 * MINUTE_MS });
-  const [refreshing, setRefreshing] = useState(false);
-  function refresh(): void {
-    setRefreshing(true);
-    void resource.refresh().finally(() => setRefreshing(false));
-  }
-  return { ...resource, refreshing, refresh };
+const newStoriesOf = ({ stories = [] }: Followed, look: Look) => stories.filter((story) => countNew(look, story) > 0);
+
+function TopicChip({ topic, ...props }: { topic: Followed; selected: boolean; onPress: () => void }) {
+  const { length } = newStoriesOf(topic, topic);
+  return <Chip label={length > 0 ? `${topic.title} · ${length} new` : topic.title} {...props} />;
 }
 
-export function TodayStories({ today }: { today: ReturnType<typeof useTodayStories> }) {
-  const { data: stories = [], loading, failure, refreshing, refresh } = today;
-  const offline = useConnection() === 'offline';
-  const [shown, setShown] = useState(STORIES_A_PAGE);
-  const cause = offline
-    ? 'New stories come when you are back online.'
-    : failure && 'The latest stories could not be loaded.';
-  const refreshButton = (
-    <Button variant="plain" icon={RefreshCw} label="Refresh stories" busy={refreshing} onPress={refresh} />
-  );
+export function TodayStories({ news }: { news: HomeNews }) {
+  const [{ topics: chosen = [] }, change] = useNewsPreferences();
+  const [isChoosing, setIsChoosing] = useState(false);
+  // The open topic as it was before this look, so that its new stories stay marked.
+  const [look, setLook] = useState<Look>();
+  const topics = news.followed.filter(({ kind }) => kind === 'topic');
+  const topic = topics.find(({ id }) => id === look?.id);
+
+  function lookAt({ id, title, seenAt, stories = [] }: Followed): void {
+    setLook({ id, seenAt });
+    const latest = stories
+      .flatMap(({ arrivals }) => arrivals[0] ?? [])
+      .sort()
+      .pop();
+    if (latest && latest > seenAt) change({ seen: { id, title, seenAt: latest } });
+  }
 
   return (
-    <View style={styles.section}>
-      <SectionHeading icon={Newspaper} title="Today" />
-      {loading && !offline ? (
-        <View role="progressbar" aria-label="Loading stories">
-          <StoryCardSkeleton />
-          <StoryCardSkeleton />
-          <StoryCardSkeleton />
-        </View>
-      ) : stories.length === 0 ? (
-        <Card style={styles.empty}>
-          <Text variant="label">No stories right now</Text>
-          <Text variant="caption" color="muted" style={styles.centered}>
-            {cause ?? 'They appear here as publishers report them.'}
-          </Text>
-          {refreshButton}
-        </Card>
-      ) : (
-        <>
-          {cause && <Notice icon={offline ? WifiOff : undefined} message={`${cause} These are from earlier.`} />}
-          <View>
-            {stories.slice(0, shown).map((story) => (
-              <StoryCard key={story.id} story={story} />
+    <>
+      <FollowedStories followed={news.followed.filter(({ kind }) => kind === 'story')} />
+      <View style={styles.section}>
+        <SectionHeading icon={Newspaper} title="Today">
+          <IconButton
+            quiet
+            icon={SlidersHorizontal}
+            label="Choose your news"
+            onPress={() => setIsChoosing(true)}
+            style={styles.choose}
+          />
+        </SectionHeading>
+        {topics.length > 0 && (
+          <ChipRow>
+            <Chip label="Top stories" selected={!topic} onPress={() => setLook(undefined)} />
+            {topics.map((each) => (
+              <TopicChip key={each.id} topic={each} selected={each === topic} onPress={() => lookAt(each)} />
             ))}
-          </View>
-          <View style={styles.actions}>
-            {stories.length > shown && (
-              <Button
-                variant="plain"
-                icon={ChevronDown}
-                label="More stories"
-                onPress={() => setShown(shown + STORIES_A_PAGE)}
-              />
-            )}
-            {refreshButton}
-          </View>
-        </>
-      )}
-    </View>
+          </ChipRow>
+        )}
+        {topic && look ? (
+          <StoryList
+            key={topic.id}
+            stories={topic.stories && [...new Set([...newStoriesOf(topic, look), ...topic.stories])]}
+            badgeOf={(story) => (countNew(look, story) > 0 ? 'New' : undefined)}
+            whenEmpty={`Stories on “${topic.title}” appear here as publishers report them.`}
+            news={news}
+          />
+        ) : (
+          <StoryList
+            stories={news.data}
+            whenEmpty={
+              chosen.length > 0
+                ? 'There is nothing on your topics today. Try choosing more.'
+                : 'They appear here as publishers report them.'
+            }
+            news={news}
+          />
+        )}
+      </View>
+      <NewsSheet visible={isChoosing} onClose={() => setIsChoosing(false)} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.sm, marginTop: space.sm },
-  empty: { alignItems: 'center', gap: space.xs, marginTop: space.xs, paddingBottom: space.xs },
-  centered: { textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  choose: { marginVertical: -space.sm, marginRight: -space.md },
 });

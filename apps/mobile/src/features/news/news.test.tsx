@@ -19,14 +19,14 @@ function article(title: string, syndicated?: boolean) {
 async function openStory(reply: () => Response) {
   await renderApp({
     reply: ({ path }) =>
-      path === '/news' ? jsonReply([story('Ferry hits pier')]) : path === '/answers' ? reply() : undefined,
+      path.startsWith('/news?') ? jsonReply([story('Ferry hits pier')]) : path === '/answers' ? reply() : undefined,
   });
   await fireEvent.press(await screen.findByText('Ferry hits pier'));
 }
 
 it('lists stories with source, outlets and age, ten at a time', async () => {
   const stories = Array.from({ length: 12 }, (_, n) => story(`Story ${n}`));
-  await renderApp({ reply: ({ path }) => (path === '/news' ? jsonReply(stories) : undefined) });
+  await renderApp({ reply: ({ path }) => (path.startsWith('/news?') ? jsonReply(stories) : undefined) });
   expect(await screen.findAllByText('3 outlets · 40 min ago')).toHaveLength(10);
   await fireEvent.press(screen.getByRole('button', { name: 'More stories' }));
   expect(screen.getAllByText('Harbour Times')).toHaveLength(12);
@@ -34,7 +34,7 @@ it('lists stories with source, outlets and age, ten at a time', async () => {
 
 it('says when the stories could not be loaded, and loads them on request', async () => {
   const replies = [jsonReply({ code: 'bad', message: 'No' }, 400), jsonReply([story('Ferry hits pier')])];
-  await renderApp({ reply: ({ path }) => (path === '/news' ? replies.shift() : undefined) });
+  await renderApp({ reply: ({ path }) => (path.startsWith('/news?') ? replies.shift() : undefined) });
   await screen.findByText('The latest stories could not be loaded.');
   expect(screen.getByText('No stories right now')).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('button', { name: 'Refresh stories' }));
@@ -63,4 +63,31 @@ it('says when a story has left the news', async () => {
   await openStory(() => jsonReply({ code: 'not_found', message: 'That story is no longer in the news.' }, 404));
   expect(await screen.findByText('That story is no longer in the news.')).toBeOnTheScreen();
   expect(screen.queryByText('Retry')).toBeNull();
+});
+
+it('opens a page from the phone’s cache only until its card has changed', async () => {
+  let [version, asked] = ['first', 0];
+  const page = () =>
+    eventReply([
+      { type: 'title', title: `Page ${++asked}` },
+      { type: 'coverage', id: 'coverage', icon: '', payload: { outlets: [] }, sourceRefs: [] },
+      { type: 'done', status: 'complete', expiresAt: minutesAgo(-60) },
+    ]);
+  await renderApp({
+    reply: ({ path }) =>
+      path.startsWith('/news?')
+        ? jsonReply([{ ...story('Ferry'), version }])
+        : path === '/answers'
+          ? page()
+          : undefined,
+  });
+  for (const title of ['Page 1', 'Page 1', 'Page 2']) {
+    if (title === 'Page 2') version = 'second';
+    await fireEvent.press(await screen.findByRole('button', { name: 'Refresh stories' }));
+    await screen.findByRole('button', { name: 'Refresh stories', busy: false });
+    await fireEvent.press(screen.getByText('Ferry'));
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Copy' });
+    await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  }
 });

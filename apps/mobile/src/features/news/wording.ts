@@ -9,3 +9,11 @@ export function ageOf(instant: string, now: number): string {
   if (hours > 0) return `${hours} h ago`;
   return minutes > 0 ? `${minutes} min ago` : 'just now';
 }
+
+/** "middle-east" as "Middle East". */
+export function capitalised(name: string): string {
+  return name
+    .split('-')
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ');
+}

@@ -49,6 +49,7 @@ const otherNames: Record<string, string> = {
   'GB-WLS': 'Wales, Welsh, Gales, Galles, Gallois',
   US: 'America',
   NL: 'Holland',
+  TR: 'Turkey',
 };
 let countryCodes: Map<string, string> | undefined;
 
@@ -56,14 +57,20 @@ function namesOf({ cca2, name, altSpellings, demonyms, translations }: Country):
   const spellings = altSpellings.filter((spelling) => spelling !== cca2 || cca2 === 'US');
   const translated = Object.values(translations).map(({ common }) => common);
   const people = Object.values(demonyms).flatMap(({ m, f }) => [m, f]);
-  return [name.common, ...spellings, ...translated, ...people];
+  // Iceland is also "Island", and the Isle of Man "Man".
+  const others = [...spellings, ...translated].filter(
+    (each) => each === cca2 || commonness(each.toLowerCase()) === undefined,
+  );
+  return [name.common, ...others, ...people];
 }
 
 const countryKey = (name: string) => name.toLowerCase().replace(/\.|(?<=...)['’]?s$/g, '');
 
+export const readCountries = () => readPackageFile<Country[]>('world-countries/countries.json');
+
 function readCountryCodes(): Map<string, string> {
   const codes = new Map<string, string>();
-  const countries = readPackageFile<Country[]>('world-countries/countries.json');
+  const countries = readCountries();
   // Later entries win, so a territory does not take its state's demonym.
   countries.sort((a, b) => Number(a.independent ?? 0) - Number(b.independent ?? 0) || a.area - b.area);
   for (const country of countries) for (const name of namesOf(country)) codes.set(countryKey(name), country.cca2);

@@ -93,7 +93,8 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     const blank = newAnswer(request, receivedAt, threadId);
     const attachments = await attachmentsFor(db, userId, request, thread);
     const answer = attachments ? applyEvent(blank, { type: 'attachments', attachments }) : blank;
-    const key = platform.fingerprint('answer', userId + cacheKey(request) + (preferences.changedAt ?? ''));
+    const version = (await writerOf(writers, request).version?.(request, preferences)) ?? '';
+    const key = platform.fingerprint('answer', userId + cacheKey(request) + (preferences.changedAt ?? '') + version);
 
     const cached = request.refresh ? undefined : await findCached(db, key, receivedAt);
     if (cached) {

@@ -38,7 +38,10 @@ function questionOf({ request, title }: Answer): string {
 function recall(turn: Answer, sources: SourceList): EarlierTurn {
   const numbers = new Map(turn.sources.map((source) => [source.n, sources.recall(source)]));
   const renumbered = turn.sources.map((source) => ({ ...source, n: numbers.get(source.n) ?? source.n }));
-  const shown = renumberCitations(markdownOf(ownersOutlineOf(turn).parts), (n) => numbers.get(n) ?? n, turn);
+  const { parts } = ownersOutlineOf({ ...turn, blocks: turn.blocks.filter(({ type }) => type !== 'coverage') });
+  const shown = renumberCitations(markdownOf(parts), (n) => numbers.get(n) ?? n, turn);
+  // A news page's reports are evidence in each turn that follows it.
+  if (turn.request.kind === 'news') return { question: questionOf(turn), answer: shown || '…', cited: [], uncited: [] };
   const cited = new Set([
     ...citedNumbers(shown),
     ...turn.blocks.flatMap(({ sourceRefs }) => sourceRefs.map((n) => numbers.get(n))),

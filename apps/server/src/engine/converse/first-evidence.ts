@@ -1,5 +1,6 @@
 import { shorten } from '../../base/language/sentences.ts';
 import { linksIn, withoutLinks } from './links.ts';
+import { reportsOfThread } from './news-reports.ts';
 import { readLinks } from './reading.ts';
 import { evidenceRoomOf } from './room.ts';
 import { searchFor } from './searching.ts';
@@ -10,6 +11,9 @@ import type { Turn } from './turn.ts';
 const QUERY_CHARS = 300;
 /** A page that the user chose gets this many times the room of a search. */
 const LINK_ROOM = 3;
+/** The same for the reports of a news page, and for a search beside them. */
+const REPORTS_ROOM = 2;
+const SEARCH_BESIDE_REPORTS = 0.5;
 
 /** The follow-up, after the thread's first question and as many of its latest ones as fit in a query. */
 function threadQuery({ request, writing }: Turn): string {
@@ -31,6 +35,11 @@ export async function firstEvidence(turn: Turn, modelSearches: boolean): Promise
   ];
   if (given.length > 0) return together(await Promise.all(given));
   const isQuery = turn.earlier.length === 0 && text.length <= QUERY_CHARS;
-  if (turn.isPrivate || (modelSearches && !isQuery)) return {};
-  return searchFor([[threadQuery(turn), near].filter(Boolean).join(' ')], turn, evidenceRoomOf(turn));
+  const reports = reportsOfThread(turn, evidenceRoomOf(turn, modelSearches ? REPORTS_ROOM : 1));
+  if (turn.isPrivate || (modelSearches && !isQuery)) return reports.length > 0 ? { sources: reports } : {};
+
+  const query = [threadQuery(turn), near].filter(Boolean).join(' ');
+  if (reports.length === 0) return searchFor([query], turn, evidenceRoomOf(turn));
+  const { sources = [] } = await searchFor([query], turn, evidenceRoomOf(turn, SEARCH_BESIDE_REPORTS));
+  return { sources: [...reports, ...sources.filter(({ n }) => !reports.some((report) => report.n === n))] };
 }

@@ -4,6 +4,7 @@ import { textBlock } from '../compose/text-block.ts';
 import { withoutUnbackedDoses } from '../verify/doses/guard.ts';
 import { Aside } from './aside.ts';
 import type { Dialogue } from './dialogue.ts';
+import { showStories } from './news-reports.ts';
 import { publicPageOf } from './reading.ts';
 import { sitesOf } from './searching.ts';
 import type { Turn } from './turn.ts';
@@ -34,17 +35,21 @@ function compositionOf(turn: Turn): Composition {
   };
 }
 
-/** Sends the blocks on. A source of an earlier turn is listed just before the first block that cites it. */
+/** Sends the blocks on, and returns what they cite. A source of an earlier turn is listed just before it is first cited. */
 async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Turn, sentIds = new Set<string>()) {
+  const cited = new Set<number>();
   let written = '';
   for await (const event of events) {
     if (event.type === 'delta') written = written.slice(-CITATION_CHARS) + event.text;
     else if (event.type === 'text') written = event.payload.text;
-    if ('sourceRefs' in event) sources.cite(event.sourceRefs);
+    const numbers = 'sourceRefs' in event ? event.sourceRefs : [];
+    sources.cite(numbers);
+    for (const n of numbers) cited.add(n);
     if (writing.thread.length > 0 && written.includes(']')) sources.cite(citedNumbers(written));
     sentIds.add(event.id);
     writing.emit(event);
   }
+  return cited;
 }
 
 /** Shows the model's answer as it is written: composed into blocks, and checked against the sources. */
@@ -69,7 +74,7 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
     compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
   const sentIds = new Set<string>();
   try {
-    await send(claims.check(blocks, grounds), turn, sentIds);
+    showStories(await send(claims.check(blocks, grounds), turn, sentIds), turn);
   } catch (error) {
     if (!(error instanceof Aside)) throw error;
     for (const id of sentIds) emit(id === openingBlockId ? textBlock('') : { type: 'remove', id });
@@ -78,6 +83,8 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
 }
 
 /** With no model the sources stand as search results, and no passage poses as the answer. */
-export function presentResults(turn: Turn): Promise<void> {
-  return send(turn.parts.compose.withoutModel(compositionOf(turn)), turn);
+export async function presentResults(turn: Turn): Promise<void> {
+  await send(turn.parts.compose.withoutModel(compositionOf(turn)), turn);
+  const found = turn.sources.listed.map(({ n }) => n);
+  showStories(found, turn);
 }

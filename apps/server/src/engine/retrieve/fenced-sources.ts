@@ -14,3 +14,8 @@ export function sourceEntry({ n, title, publisher, date, page, passage }: Source
 export function fencedSources(sources: Source[]): string {
   return `<sources>\n${sources.map(sourceEntry).join('\n\n')}\n</sources>`;
 }
+
+/** A news report's passage opens with its headline, which a model need not read twice. */
+export function underPublisher(source: Source): Source {
+  return source.passage.startsWith(source.title) ? { ...source, title: source.publisher, publisher: '' } : source;
+}

@@ -19,6 +19,8 @@ export interface Subject {
   description?: string;
   /** Its article's introduction, or else its row in a table. */
   document?: Document;
+  /** The same, if it is an article. */
+  article?: Document;
   /** Credited, and not yet adopted by `Media`. An article's own picture may be a flag, a logo or a diagram. */
   picture?: Picture;
   point?: Point;
@@ -30,7 +32,7 @@ export interface Subject {
 
 export interface SubjectRequest {
   /** The parts that are worth a request. Whatever else is at hand comes too. */
-  wanted: ('picture' | 'point' | 'facts')[];
+  wanted: ('article' | 'picture' | 'point' | 'facts')[];
   /** Nothing leaves the server. */
   offline?: boolean;
   /** Ends the wait: what is known by then is returned. */
@@ -59,6 +61,7 @@ function subjectOf(title: string, held: Partial<Awaited<ReturnType<Library['titl
     title: article?.title ?? title,
     description: document && (document.description ?? splitSentences(document.text)[0]),
     document,
+    article,
     facts: row?.facts && { items: row.facts, source: row },
   };
 }
@@ -106,7 +109,7 @@ export function createSubjects({ platform, library, wikimedia: client }: Subject
     let subjects = await fromLibrary(titles);
     const unknown = subjects.flatMap(([title, subject]) => {
       const { image, qid } = subject.document?.wiki ?? {};
-      const leads = { picture: image, facts: qid, point: undefined };
+      const leads = { picture: image, facts: qid, point: undefined, article: undefined };
       return request.wanted.every((part) => subject[part] ?? leads[part]) ? [] : title;
     });
     if (unknown.length > 0 && !request.offline && wikimedia.has('wikipedia')) {

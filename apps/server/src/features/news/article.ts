@@ -1,28 +1,8 @@
-import { isStopWordIn } from '../../base/language/stop-words.ts';
-import { stem, words } from '../../base/language/words.ts';
-import { DAY, HOUR } from '../../base/time.ts';
+import { HOUR } from '../../base/time.ts';
+import type { Report } from '../../engine/feeds/report.ts';
 
 /** A story is one of today's while its latest report is younger than this. */
 export const TODAY_MS = 36 * HOUR;
-export const KEEP_MS = 7 * DAY;
-export const MOST_ARTICLES = 12_000;
-
-/** An article as its feed gave it, in plain text. */
-export interface Report {
-  id: string;
-  /** The feed's id. */
-  feed: string;
-  publisher: string;
-  url: string;
-  title: string;
-  /** The first sentences of the feed's description; may be empty. */
-  summary: string;
-  imageUrl: string | null;
-  publishedAt: string;
-  /** From `termsOf`, so that only the worker ever has to read the text. */
-  titleTerms: string;
-  summaryTerms: string;
-}
 
 export interface Article extends Report {
   storyId: string;
@@ -30,24 +10,11 @@ export interface Article extends Report {
   role: 'lead' | 'report' | 'copy';
 }
 
-/** Words that outlets use in turn for one thing. */
-const sameAs = new Map(
-  Object.entries({ quake: 'earthquake', blast: 'explosion', blaze: 'fire', hurt: 'injured', wounded: 'injured' }).map(
-    ([word, usual]) => [stem(word), stem(usual)],
-  ),
-);
+/** As much of an article as its story's card needs. */
+export type Headline = Omit<Article, 'feed' | 'summary' | 'titleTerms' | 'summaryTerms' | 'names' | 'countries'>;
 
-/** The stems of the words that carry meaning, in order, separated by spaces. */
-export function termsOf(text: string, language: string): string {
-  return words(text)
-    .filter((word) => !isStopWordIn(language, word))
-    .map(stem)
-    .map((term) => sameAs.get(term) ?? term)
-    .join(' ');
-}
-
-export function splitTerms(terms: string): string[] {
-  return terms ? terms.split(' ') : [];
+export function headlineOf({ feed, summary, titleTerms, summaryTerms, names, countries, ...rest }: Article): Headline {
+  return rest;
 }
 
 export function oldestFirst(a: Pick<Report, 'id' | 'publishedAt'>, b: Pick<Report, 'id' | 'publishedAt'>): number {

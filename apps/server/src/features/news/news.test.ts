@@ -102,16 +102,25 @@ describe('as evidence', () => {
   it('gives the reports that a question is about, and nothing for any other', async () => {
     const { server, stories } = await startWith(sampleNews);
     const [crash] = await stories();
+    const today = new Date().toLocaleDateString('en', { dateStyle: 'long', timeZone: 'UTC' });
     const search = (text: string) => server.services.news.provider.search(queryOf(text));
 
     for (const text of [
       'what happened to the ferry in port selwyn',
       'How many were wounded in the ferry crash?',
       'latest on the Marigold',
+      `Port Selwyn ferry crash ${today}`,
     ]) {
       expect((await search(text))[0], text).toMatchObject({ story: crash, date: expect.stringMatching(/Z$/) });
     }
-    for (const text of ['What’s in the news today?', 'top stories', 'whats going on in the world', 'current events']) {
+    for (const text of [
+      'What’s in the news today?',
+      'top stories',
+      'whats going on in the world',
+      'current events',
+      `top news ${today}`,
+      'las últimas noticias de hoy',
+    ]) {
       expect(await search(text), text).toHaveLength(2);
     }
     for (const text of ['how tall is the tallest mountain', 'what is a ferry', 'latest on the ferry crash in Norway']) {

@@ -1,16 +1,14 @@
 import { hash } from 'node:crypto';
-import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { download, OutsideError } from '../../base/net/download.ts';
 import { userAgent } from '../../base/net/user-agent.ts';
 import type { Platform } from '../../base/platform.ts';
 import { DAY, isoAfter, SECOND } from '../../base/time.ts';
-import type { Media } from '../../engine/media/picture.ts';
-import { KEEP_MS, type Report } from './article.ts';
-import { feedId } from './feeds/links.ts';
+import { KEEP_MS, type Report } from '../../engine/feeds/report.ts';
+import { feedId } from '../../engine/feeds/links.ts';
 import { allArticles, feedStates, hasArticlesToDrop, saveEdition, saveFeedState, type FeedState } from './store.ts';
-import { withOwnPicture } from './stories/story.ts';
-import { openWorkshop, type Workshop } from './workshop.ts';
+import { openWorkerProcess, type WorkerProcess } from './worker-process.ts';
 
 const FEED_MS = 20 * SECOND;
 const FEED_BYTES = 10 * 2 ** 20;
@@ -30,17 +28,16 @@ interface Arrival {
 }
 
 interface Parts {
-  platform: Platform;
-  media: Media;
+  platform: Pick<Platform, 'db' | 'config' | 'log' | 'now'>;
   feeds: string[];
   onEdition: () => Promise<void>;
 }
 
-export function createPoller({ platform, media, feeds, onEdition }: Parts): (signal: AbortSignal) => Promise<void> {
+export function createPoller({ platform, feeds, onEdition }: Parts): (signal: AbortSignal) => Promise<void> {
   const { db, config, log, now } = platform;
   const ids = feeds.map(feedId);
 
-  async function fetchFeed(url: string, last: FeedState | undefined, workshop: Workshop, signal: AbortSignal) {
+  async function fetchFeed(url: string, last: FeedState | undefined, worker: WorkerProcess, signal: AbortSignal) {
     const headers = {
       'user-agent': userAgent(config),
       accept: 'application/rss+xml, application/atom+xml, application/feed+json, application/xml;q=0.9, */*;q=0.8',
@@ -53,7 +50,7 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
     const digest = hash('sha256', reply.body);
     if (digest === last?.digest) return void (await saveFeedState(db, { ...last, ...validators }));
 
-    const { reports, undated } = await workshop.run('readFeed', {
+    const { reports, undated } = await worker.run('readFeed', {
       url,
       servedFrom: reply.url,
       body: reply.body,
@@ -74,16 +71,14 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
     if (notBefore) await saveFeedState(db, { id: feedId(url), not_before: notBefore });
   }
 
-  async function publish(arrivals: Arrival[], workshop: Workshop): Promise<void> {
-    const edition = await workshop.run('compileEdition', {
+  async function publish(arrivals: Arrival[], worker: WorkerProcess): Promise<void> {
+    const edition = await worker.run('compileEdition', {
       stored: await Array.fromAsync(allArticles(db)),
       arrived: arrivals.flatMap(({ reports }) => reports),
       feeds: ids,
       now: now().getTime(),
     });
-    const front = [];
-    for (const card of edition.front) front.push(await breathe(await withOwnPicture(card, media)));
-    await saveEdition(db, { ...edition, front });
+    await saveEdition(db, edition);
     // Only now, or a crash in between would have the feeds reply that nothing is new.
     for (const { state } of arrivals) await saveFeedState(db, state);
     await onEdition();
@@ -91,14 +86,14 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
 
   return async function poll(signal) {
     const states = await feedStates(db, ids);
-    const workshop = openWorkshop(signal);
+    const worker = openWorkerProcess(signal);
     const queue = new PQueue({ concurrency: FEEDS_AT_ONCE });
     const arrivals: Arrival[] = [];
     async function visit(url: string): Promise<void> {
       const last = states.get(feedId(url));
       if ((last?.not_before ?? '') > now().toISOString()) return;
       try {
-        const arrival = await fetchFeed(url, last, workshop, signal);
+        const arrival = await fetchFeed(url, last, worker, signal);
         if (arrival) arrivals.push(arrival);
       } catch (error) {
         if (!signal.aborted) await noteFailure(url, error);
@@ -113,13 +108,13 @@ export function createPoller({ platform, media, feeds, onEdition }: Parts): (sig
     try {
       for (let waitMs = STRAGGLERS_MS; queue.pending + arrivals.length > 0; waitMs *= 2) {
         await Promise.race([queue.onIdle(), sleep(waitMs, undefined, { ref: false })]);
-        await workshop.idle();
-        if (arrivals.length > 0) await publish(arrivals.splice(0), workshop);
+        await worker.idle();
+        if (arrivals.length > 0) await publish(arrivals.splice(0), worker);
       }
-      if (await hasArticlesToDrop(db, ids, isoAfter(now(), -KEEP_MS))) await publish([], workshop);
+      if (await hasArticlesToDrop(db, ids, isoAfter(now(), -KEEP_MS))) await publish([], worker);
     } finally {
       await queue.onIdle();
-      await workshop.close();
+      await worker.close();
     }
   };
 }

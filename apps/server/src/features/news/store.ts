@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
-import type { NewsStory } from '@visual-ai-answer/contract';
 import type { Database, Tables } from '../../base/db/tables.ts';
 import { oldestFirst, type Article } from './article.ts';
 import type { Edition } from './stories/edition.ts';
-import { storyOf, type Story } from './stories/story.ts';
 
 declare module '../../base/db/tables.ts' {
   interface Tables {
@@ -31,9 +29,14 @@ declare module '../../base/db/tables.ts' {
       image_url: string | null;
       title_terms: string;
       summary_terms: string;
+      arrived_at: string;
+      language: string;
+      sections: string;
+      names: string;
+      countries: string;
     };
-    /** One row. `front` is today's stories as JSON, and `version` changes with the articles. */
-    news_edition: { id: number; version: string; front: string };
+    /** One row, whose `version` changes with the articles. */
+    news_edition: { id: number; version: string };
   }
 }
 
@@ -44,14 +47,36 @@ type Row = Tables['news_articles'];
 const BATCH = 200;
 const MOST_ARTICLES_READ = 300;
 
-function articleFrom({ story_id, published_at, image_url, title_terms, summary_terms, ...same }: Row): Article {
+function articleFrom({
+  story_id,
+  published_at,
+  arrived_at,
+  image_url,
+  title_terms,
+  summary_terms,
+  ...same
+}: Row): Article {
   const terms = { titleTerms: title_terms, summaryTerms: summary_terms };
-  return { ...same, ...terms, storyId: story_id, publishedAt: published_at, imageUrl: image_url };
+  return {
+    ...same,
+    ...terms,
+    storyId: story_id,
+    publishedAt: published_at,
+    arrivedAt: arrived_at,
+    imageUrl: image_url,
+  };
 }
 
-function rowFrom({ storyId, publishedAt, imageUrl, titleTerms, summaryTerms, ...same }: Article): Row {
+function rowFrom({ storyId, publishedAt, arrivedAt, imageUrl, titleTerms, summaryTerms, ...same }: Article): Row {
   const terms = { title_terms: titleTerms, summary_terms: summaryTerms };
-  return { ...same, ...terms, story_id: storyId, published_at: publishedAt, image_url: imageUrl };
+  return {
+    ...same,
+    ...terms,
+    story_id: storyId,
+    published_at: publishedAt,
+    arrived_at: arrivedAt,
+    image_url: imageUrl,
+  };
 }
 
 async function inBatches<Item>(items: Item[], write: (batch: Item[]) => Promise<unknown>): Promise<void> {
@@ -76,12 +101,13 @@ export async function* allArticles(db: Database): AsyncGenerator<Article> {
 }
 
 export async function findArticles(db: Database, ids: string[]): Promise<Article[]> {
+  if (ids.length === 0) return [];
   const rows = await db.selectFrom('news_articles').selectAll().where('id', 'in', ids).execute();
   return rows.map(articleFrom).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
 /** A story's id is that of an article, so the id of one that was merged away leads to where its article went. */
-export async function findStory(db: Database, id: string): Promise<Story | undefined> {
+export async function articlesOfStory(db: Database, id: string): Promise<Article[]> {
   const [founder] = await findArticles(db, [id]);
   const rows = await db
     .selectFrom('news_articles')
@@ -91,7 +117,7 @@ export async function findStory(db: Database, id: string): Promise<Story | undef
     .orderBy('published_at', 'desc')
     .limit(MOST_ARTICLES_READ)
     .execute();
-  return storyOf(rows.map(articleFrom).sort(oldestFirst));
+  return rows.map(articleFrom).sort(oldestFirst);
 }
 
 export async function hasArticlesToDrop(db: Database, feeds: string[], before: string): Promise<boolean> {
@@ -102,7 +128,7 @@ export async function hasArticlesToDrop(db: Database, feeds: string[], before: s
   return (await unwanted.limit(1).executeTakeFirst()) !== undefined;
 }
 
-export async function saveEdition(db: Database, { changed, removed, front }: Edition): Promise<void> {
+export async function saveEdition(db: Database, { changed, removed }: Edition): Promise<void> {
   await inBatches(changed.map(rowFrom), (rows) => {
     const columns = Object.keys(rows[0] ?? {}) as (keyof Row)[];
     return db
@@ -115,7 +141,7 @@ export async function saveEdition(db: Database, { changed, removed, front }: Edi
       )
       .execute();
   });
-  const row = { id: 1, version: randomUUID(), front: JSON.stringify(front) };
+  const row = { id: 1, version: randomUUID() };
   await db
     .insertInto('news_edition')
     .values(row)
@@ -126,11 +152,6 @@ export async function saveEdition(db: Database, { changed, removed, front }: Edi
 
 export async function editionVersion(db: Database): Promise<string | undefined> {
   return (await db.selectFrom('news_edition').select('version').executeTakeFirst())?.version;
-}
-
-export async function frontStories(db: Database): Promise<NewsStory[]> {
-  const row = await db.selectFrom('news_edition').select('front').executeTakeFirst();
-  return row ? (JSON.parse(row.front) as NewsStory[]) : [];
 }
 
 /** Forgets every other feed, so that one that is named again is read in full. */

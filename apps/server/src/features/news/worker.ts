@@ -1,3 +1,3 @@
 // The tasks that run in the worker process.
-export { readFeed } from './feeds/read-feed.ts';
+export { readFeed } from '../../engine/feeds/read-feed.ts';
 export { compileEdition } from './stories/edition.ts';

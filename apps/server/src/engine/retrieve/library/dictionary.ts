@@ -45,13 +45,6 @@ export function isOrdinaryWord(word: string): boolean {
   });
 }
 
-/** Whether a capitalised word can be a particular person, place or body: "Turkey" and "NATO", but not "Monday". */
-export function mayNameOneThing(word: string): boolean {
-  const senses = sensesOf(word, 'noun', 2);
-  const isParticular = senses.some(({ links }) => links.some(({ symbol }) => symbol === linkTo.itsKind));
-  return isParticular || word === word.toUpperCase() || (senses.length === 0 && !isOrdinaryWord(word));
-}
-
 /**
  * Other words for an adjective of measure, in the same degree: "highest" for "tallest", "large" for "big".
  * A question and its answer differ in these more than in any others.

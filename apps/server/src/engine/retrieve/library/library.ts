@@ -53,7 +53,6 @@ export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
     keep: call('keep'),
     titled: call('titled'),
     photoOf: call('photoOf'),
-    background: call('background'),
     define: call('define'),
     releaseMemory: call('releaseMemory'),
   };

@@ -1,7 +1,6 @@
 import { workerData } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 import { releaseMemory } from '../../../base/memory.ts';
-import { backgroundFor } from './background.ts';
 import { byTitle } from './by-title.ts';
 import { definitionOf } from './dictionary.ts';
 import type { LibraryFiles } from './files.ts';
@@ -34,7 +33,6 @@ const tasks = {
     return { ...held, picture: photoOf(title, [held.article?.text, held.row?.text].join(' ')) };
   },
   photoOf,
-  background: (text: string, limit: number) => backgroundFor(indexes, text, limit),
   define: definitionOf,
   releaseMemory,
 };

@@ -2,9 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { rssOf, type FeedItem } from '../../../../testing/feed-stand-in.ts';
 import { sampleNews } from '../../../../testing/sample-news.ts';
 import { DAY } from '../../../base/time.ts';
-import { MOST_ARTICLES, type Article, type Report } from '../article.ts';
-import { readFeed } from '../feeds/read-feed.ts';
+import { MOST_ARTICLES, type Report } from '../../../engine/feeds/report.ts';
+import { oldestFirst, TODAY_MS, type Article } from '../article.ts';
+import { readFeed } from '../../../engine/feeds/read-feed.ts';
 import { compileEdition } from './edition.ts';
+import { bestFirst } from './ranking.ts';
+import { storyOf } from './story.ts';
 
 const now = Date.parse('2027-01-06T12:00:00Z');
 
@@ -17,7 +20,18 @@ function reportsOf(feeds: Record<string, FeedItem[]>): Report[] {
 
 function compile(arrived: Report[], stored: Article[] = [], at = now) {
   const feeds = [...new Set([...arrived, ...stored].map(({ feed }) => feed))];
-  return compileEdition({ stored, arrived, feeds, now: at });
+  const edition = compileEdition({ stored, arrived, feeds, now: at });
+  const groups = Map.groupBy(edition.changed.toSorted(oldestFirst), ({ storyId }) => storyId);
+  const front = bestFirst([...groups.values()].map(storyOf))
+    .filter(({ publishedAt }) => Date.parse(publishedAt) > at - TODAY_MS)
+    .map(({ id, lead: { title, publisher }, outlets, publishedAt }) => ({
+      id,
+      title,
+      publisher,
+      outlets,
+      publishedAt,
+    }));
+  return { ...edition, front };
 }
 
 const sample = reportsOf(sampleNews);
@@ -47,6 +61,32 @@ describe('grouping', () => {
   it('keeps apart articles that share one word by chance', () => {
     const titles = ['Electric motorcycle sales soar in Kenya', 'Drought uncovers wartime motorcycle in Danube'];
     expect(compile(reportsOf({ A: titles.map((title) => ({ title })) })).front).toHaveLength(2);
+  });
+
+  it.each([
+    ['countries', 'Drone strike hits oil depot in northern Iraq', 'Drone strike hits oil depot in northern Libya'],
+    ['countries beside a shared name', 'Shell halts oil drilling off Namibia', 'Shell halts oil drilling off Brazil'],
+    ['towns', 'Man arrested after warehouse fire in Leeds', 'Man arrested after warehouse fire in Bristol'],
+    [
+      'people, in Title Case',
+      'Jazz Pianist Ada Lindqvist Dies of Pneumonia',
+      'Jazz pianist Bo Okafor dies of pneumonia',
+    ],
+    [
+      'towns, in Spanish',
+      'Un incendio forestal obliga a evacuar los barrios de Valencia',
+      'Un incendio forestal obliga a evacuar los barrios de Sevilla',
+    ],
+  ])('keeps apart like reports on different %s', (_, first, second) => {
+    expect(compile(reportsOf({ A: [{ title: first }], B: [{ title: second }] })).front).toHaveLength(2);
+  });
+
+  it.each([
+    [{ title: 'Drone strike hits Libyan oil depot' }],
+    [{ title: 'Drone strike hits oil depot near Zawiya', summary: 'It is the largest in Libya.' }],
+  ])('joins a report that names the same place in another way', (other) => {
+    const feeds = { A: [{ title: 'Drone strike hits oil depot in Libya' }], B: [other] };
+    expect(compile(reportsOf(feeds)).front).toHaveLength(1);
   });
 
   it('does not depend on the order of arrival', () => {

@@ -1,9 +1,7 @@
-import type { NewsStory } from '@visual-ai-answer/contract';
-import { KEEP_MS, MOST_ARTICLES, oldestFirst, TODAY_MS, type Article, type Report } from '../article.ts';
+import { KEEP_MS, MOST_ARTICLES, splitList, type Report } from '../../../engine/feeds/report.ts';
+import { oldestFirst, type Article } from '../article.ts';
 import { cluster } from './cluster.ts';
-import { bestFirst } from './ranking.ts';
 import { withRoles } from './roles.ts';
-import { storyOf } from './story.ts';
 
 export interface Material {
   stored: Article[];
@@ -17,14 +15,14 @@ export interface Material {
 export interface Edition {
   changed: Article[];
   removed: string[];
-  front: NewsStory[];
 }
 
-const FRONT_STORIES = 100;
-
-/** A feed may date an old item anew, so only new wording makes an update. */
-function updates(report: Report, known: Report): boolean {
-  return report.feed === known.feed && (report.title !== known.title || report.summary !== known.summary);
+/** A feed may date an old item anew, so only new wording makes an update. Each feed that has it adds its sections. */
+function merged(report: Report, known: Report): Report {
+  const sections = [...new Set([known, report].flatMap((each) => splitList(each.sections)))].sort().join(' ');
+  if (report.feed !== known.feed) return { ...known, sections };
+  const { publishedAt, arrivedAt } = report.title === known.title && report.summary === known.summary ? known : report;
+  return { ...report, sections, publishedAt, arrivedAt };
 }
 
 /** Where there are too many, each feed keeps its newest, so that a flood from one costs the others nothing. */
@@ -42,7 +40,7 @@ function currentReports({ stored, arrived, feeds, now }: Material): Report[] {
   const reports = new Map<string, Report>(stored.filter(wanted).map((article) => [article.id, article]));
   for (const report of arrived) {
     const known = reports.get(report.id);
-    if (!known || updates(report, known)) reports.set(report.id, report);
+    reports.set(report.id, known ? merged(report, known) : report);
   }
   const earliest = new Date(now - KEEP_MS).toISOString();
   return withinBound([...reports.values()].filter(({ publishedAt }) => publishedAt >= earliest).sort(oldestFirst));
@@ -73,12 +71,9 @@ export function compileEdition(material: Material): Edition {
     .sort((a, b) => b.length - a.length)
     .map((group) => withRoles(group, idFor(group)));
 
-  const today = new Date(material.now - TODAY_MS).toISOString();
-  const stories = groups.flatMap((group) => storyOf(group) ?? []).filter(({ card }) => card.publishedAt >= today);
-  const compared = ['storyId', 'role', 'feed', 'title', 'summary'] as const;
+  const compared = ['storyId', 'role', 'feed', 'title', 'summary', 'language', 'sections', 'names'] as const;
   return {
     changed: groups.flat().filter((article) => compared.some((key) => article[key] !== before.get(article.id)?.[key])),
     removed: [...new Set(before.keys()).difference(new Set(reports.map(({ id }) => id)))],
-    front: bestFirst(stories).slice(0, FRONT_STORIES),
   };
 }

@@ -1,5 +1,6 @@
 import { HOUR } from '../../../base/time.ts';
-import { splitTerms, type Article, type Report } from '../article.ts';
+import { splitList, type Report } from '../../../engine/feeds/report.ts';
+import type { Article } from '../article.ts';
 
 /** A copy shares this much of the shorter summary's pairs of words; under the same headline, less will do. */
 const COPIED_SHARE = 0.9;
@@ -8,7 +9,7 @@ const FEWEST_PAIRS = 8;
 const ORIGINALS_COMPARED = 50;
 
 function printOf({ titleTerms, summaryTerms }: Report) {
-  const pairs = splitTerms(summaryTerms).flatMap((term, at, all) => (at > 0 ? `${all[at - 1]} ${term}` : []));
+  const pairs = splitList(summaryTerms).flatMap((term, at, all) => (at > 0 ? `${all[at - 1]} ${term}` : []));
   return { titleTerms, pairs: new Set(pairs), figures: new Set(`${titleTerms} ${summaryTerms}`.match(/\d+/g)) };
 }
 type Print = ReturnType<typeof printOf>;
@@ -52,15 +53,32 @@ export function isSidePiece({ title, url }: Pick<Report, 'title' | 'url'>): bool
   return sideTitle.test(title) || sideAddress.test(url);
 }
 
-/** How well each report would head the story: recent, plain news, in the words that the others use. */
-export function byProminence<Member extends Report>(reports: Member[]): Member[] {
+/** How many of the reports have each term. */
+function mentionsIn(reports: Report[]): Map<string, number> {
   const mentions = new Map<string, number>();
   for (const { titleTerms, summaryTerms } of reports) {
-    for (const term of new Set(splitTerms(`${titleTerms} ${summaryTerms}`)))
+    for (const term of new Set([titleTerms, summaryTerms].flatMap(splitList)))
       mentions.set(term, (mentions.get(term) ?? 0) + 1);
   }
+  return mentions;
+}
+
+const KEY_TERMS = 4;
+
+/** The terms that most of a story's reports share. Among equals, names come first. */
+export function keyTermsOf(reports: Report[]): string[] {
+  const names = new Set(reports.flatMap((report) => splitList(report.names)));
+  return Array.from(mentionsIn(reports), ([term, count]) => ({ term, weight: 2 * count + Number(names.has(term)) }))
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, KEY_TERMS)
+    .map(({ term }) => term);
+}
+
+/** How well each report would head the story: recent, plain news, in the words that the others use. */
+export function byProminence<Member extends Report>(reports: Member[]): Member[] {
+  const mentions = mentionsIn(reports);
   const scored = reports.map((report) => {
-    const terms = new Set(splitTerms(report.titleTerms));
+    const terms = new Set(splitList(report.titleTerms));
     const shared = [...terms].reduce((sum, term) => sum + (mentions.get(term) ?? 1) - 1, 1);
     const fitness = (shared / Math.sqrt(terms.size + 1)) * (isSidePiece(report) ? 0.5 : 1) * (report.summary ? 1 : 0.8);
     return { report, score: Math.log2(fitness) + Date.parse(report.publishedAt) / LEAD_HALF_LIFE_MS };

@@ -1,6 +1,6 @@
 import { wordList } from '../../../base/language/vocabulary.ts';
 import { stem } from '../../../base/language/words.ts';
-import { splitTerms, type Report } from '../article.ts';
+import { splitList, type Report } from '../../../engine/feeds/report.ts';
 
 /** From a term's number to its weight. */
 export type Vector = Map<number, number>;
@@ -35,8 +35,8 @@ export function vectorsOf(articles: Worded[]): Vector[] {
       if (count === 0) entry.articles++;
       counts.set(entry.number, count + weight);
     }
-    for (const term of splitTerms(titleTerms)) add(term, TITLE_WEIGHT);
-    splitTerms(summaryTerms).forEach((term, at) => add(term, HALF_WEIGHT_AT / (HALF_WEIGHT_AT + at)));
+    for (const term of splitList(titleTerms)) add(term, TITLE_WEIGHT);
+    splitList(summaryTerms).forEach((term, at) => add(term, HALF_WEIGHT_AT / (HALF_WEIGHT_AT + at)));
     return counts;
   });
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { rssOf } from '../../../../testing/feed-stand-in.ts';
-import { readConfig } from '../../../base/settings/config.ts';
+import { rssOf } from '../../../testing/feed-stand-in.ts';
+import { readConfig } from '../../base/settings/config.ts';
 import { feedsToPoll, publisherName } from './publishers.ts';
 import { readFeed, type FetchedFeed } from './read-feed.ts';
 
@@ -91,10 +91,31 @@ describe('text', () => {
 });
 
 describe('dates', () => {
-  it.each(['Wed, 06 Jan 2027 11:00:00 CET', '6 Jan 27 05:00 EST', '2027-01-06 10:00:00', '2027-01-06T15:30:00+05:30'])(
-    'reads %s',
-    (date) => expect(read(rss('', { date })).reports[0]?.publishedAt).toBe('2027-01-06T10:00:00.000Z'),
-  );
+  it.each([
+    'Wed, 06 Jan 2027 11:00:00 CET',
+    '6 Jan 27 05:00 EST',
+    '2027-01-06 10:00:00',
+    '2027-01-06T15:30:00+05:30',
+    'Wed, 06 Jan 2027 12:00:00 SAST',
+    'Wed, 06 Jan 2027 11:00:00 WAT',
+    'Wed, 06 Jan 2027 17:00:00 WIB',
+    'Wed, 06 Jan 2027 15:30:00 IST',
+    'Wed, 06 Jan 2027 12:00:00 +02',
+    '2027-01-06T12:00:00.250+02',
+    'Wed, 06 Jan 2027 07:00:00 GMT-3',
+    'Wed Jan 06 2027 11:00:00 GMT+0100 (CET)',
+    'Wed Jan 06 10:00:00 +0000 2027',
+    'January 6, 2027 5:00 AM ET',
+    'mié, 06 ene 2027 11:00:00 +0100',
+    'mar, 05 ene 2027 23:00:00 -1100',
+    'Mi., 6. Januar 2027 11:00 +0100',
+    'mer., 06 janv. 2027 10:00:00 GMT',
+    'Ср, 06 янв 2027 13:00:00 MSK',
+  ])('reads %s', (date) => expect(read(rss('', { date })).reports[0]?.publishedAt).toBe('2027-01-06T10:00:00.000Z'));
+
+  it.each(['yesterday', '31 Feb 2027', '2027-13-01'])('takes %s for no date', (date) => {
+    expect(read(rss('', { date })).undated).toHaveLength(1);
+  });
 
   it('drops old and far-future items, and holds a fast clock to the present', () => {
     const items = [-2, -500, 200, 30].map((hoursAgo) => ({ title: `Item ${hoursAgo}`, hoursAgo }));

@@ -15,9 +15,11 @@ export interface Item {
   content?: string;
   dates: (string | undefined)[];
   images: Image[];
+  categories: string[];
 }
 
 export interface Channel {
+  language?: string;
   title?: string;
   site?: string;
   base?: string;
@@ -41,6 +43,7 @@ function fromRss(item: RssFeed.Item<string>): Item {
     description,
     link: item.link ?? (guid?.isPermaLink !== false && /^https?:/.test(guid?.value ?? '') ? guid?.value : undefined),
     content: item.content?.encoded,
+    categories: [...(item.categories ?? []).flatMap(({ name }) => name ?? []), ...(item.dc?.subjects ?? [])],
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     images: [...mediaImages(item.media), ...(item.enclosures ?? []).filter(isImage)],
   };
@@ -60,6 +63,7 @@ function fromAtom(entry: AtomFeed.Entry<string>): Item {
     base: entry.xml?.base,
     description: entry.summary?.value,
     content: entry.content?.value,
+    categories: (entry.categories ?? []).flatMap(({ term }) => term ?? []),
     dates: [entry.published, entry.updated],
     images: [...mediaImages(entry.media), ...enclosures.filter(isImage)],
   };
@@ -70,6 +74,7 @@ export function channelOf(text: string): Channel {
   const { format, feed } = parseFeed(text);
   switch (format) {
     case 'rss':
+      return { title: feed.title, site: feed.link, language: feed.language, items: (feed.items ?? []).map(fromRss) };
     case 'rdf':
       return { title: feed.title, site: feed.link, items: (feed.items ?? []).map(fromRss) };
     case 'atom':
@@ -77,17 +82,20 @@ export function channelOf(text: string): Channel {
         title: feed.title?.value,
         site: pageOf(feed.links),
         base: feed.xml?.base,
+        language: feed.xml?.lang,
         items: (feed.entries ?? []).map(fromAtom),
       };
     case 'json':
       return {
         title: feed.title,
         site: feed.home_page_url,
+        language: feed.language,
         items: (feed.items ?? []).map((item) => ({
           title: item.title,
           link: item.url,
           description: item.summary,
           content: item.content_html ?? item.content_text,
+          categories: item.tags ?? [],
           dates: [item.date_published, item.date_modified],
           images: [{ url: item.image }],
         })),

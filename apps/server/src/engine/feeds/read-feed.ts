@@ -1,12 +1,14 @@
-import { detectLanguage } from '../../../base/language/detect.ts';
-import { DAY } from '../../../base/time.ts';
-import { KEEP_MS, MOST_ARTICLES, termsOf, type Report } from '../article.ts';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { DAY } from '../../base/time.ts';
 import { instantIn } from './dates.ts';
 import { decodeFeed } from './decode.ts';
 import { channelOf, type Item } from './formats.ts';
+import { indexEntryOf } from './index-entry.ts';
 import { articleId, feedId, webAddress } from './links.ts';
 import { pictureOf } from './picture.ts';
 import { publisherName } from './publishers.ts';
+import { KEEP_MS, MOST_ARTICLES, splitList, type Report } from './report.ts';
+import { sectionsOf, sectionsOfFeed } from './sections.ts';
 import { summaryOf, titleOf } from './wording.ts';
 
 export interface FetchedFeed {
@@ -29,9 +31,23 @@ export interface Reading {
 /** A time further ahead than this is no slip of a clock or a zone. */
 const CLOCK_ERROR_MS = DAY;
 
-function languageOf(items: Item[]): string {
-  const titles = items.slice(0, 20).map(({ title = '' }) => title.slice(0, 100));
-  return detectLanguage(titles.join('. '));
+const TITLES_SAMPLED = 20;
+const CATEGORIES_READ = 20;
+
+const isInLatin = (title = '') => !/^[^]{0,60}[^\P{L}\p{sc=Latin}]{2}/u.test(title);
+
+/** One headline is too short to tell its language, so it takes that of the feed's others in its script. */
+function languageReader(items: Item[], declared?: string): (title: string) => string {
+  const languages = new Map(
+    Array.from(
+      Map.groupBy(items, ({ title }) => isInLatin(title)),
+      ([latin, own]) => {
+        const titles = own.slice(0, TITLES_SAMPLED).map(({ title = '' }) => title.slice(0, 100));
+        return [latin, detectLanguage(titles.join('. '), declared)];
+      },
+    ),
+  );
+  return (title) => languages.get(isInLatin(title)) ?? detectLanguage(title, declared);
 }
 
 /** The recent articles of a feed. An unusable item is passed over; a text that is no feed throws. */
@@ -42,7 +58,8 @@ export function readFeed(feed: FetchedFeed): Reading {
   const feedBase = webAddress(channel.base, servedFrom) ?? servedFrom;
   const site = new URL(webAddress(channel.site, feedBase) ?? feed.url);
   const publisher = publisherName(titleOf(channel.title ?? '', ''), site);
-  const language = languageOf(items);
+  const languageOf = languageReader(items, channel.language);
+  const ofFeed = sectionsOfFeed(feed.url, channel.title ?? '');
   const undatedBefore = feed.undated && new Set(feed.undated);
   const reading: Reading = { reports: [], undated: [] };
 
@@ -53,12 +70,15 @@ export function readFeed(feed: FetchedFeed): Reading {
     if (!url || !title) continue;
     const id = articleId(url);
 
-    const stated = item.dates.map(instantIn).find((instant) => instant !== undefined);
+    const stated = item.dates.map((date) => instantIn(date)).find((instant) => instant !== undefined);
     if (stated === undefined) reading.undated.push(id);
     const time = stated ?? (undatedBefore?.has(id) === false ? now : undefined);
     if (time === undefined || time < now - maxAgeMs || time > now + CLOCK_ERROR_MS) continue;
 
     const summary = summaryOf(item.description ?? '', title) || summaryOf(item.content ?? '', title);
+    const language = languageOf(title);
+    const entry = indexEntryOf(title, summary, language);
+    const categories = item.categories.slice(0, CATEGORIES_READ);
     reading.reports.push({
       id,
       feed: feedId(feed.url),
@@ -68,8 +88,10 @@ export function readFeed(feed: FetchedFeed): Reading {
       summary,
       imageUrl: pictureOf(item, base),
       publishedAt: new Date(Math.min(time, now)).toISOString(),
-      titleTerms: termsOf(title, language),
-      summaryTerms: termsOf(summary, language),
+      arrivedAt: new Date(now).toISOString(),
+      language,
+      sections: sectionsOf({ ofFeed, url, categories, countries: splitList(entry.countries) }).join(' '),
+      ...entry,
     });
   }
   return reading;

@@ -1,23 +1,6 @@
-import type { Query } from '../../engine/retrieve/providers/provider.ts';
-import { detectLanguage } from '../../base/language/detect.ts';
-import { writtenWords } from '../../base/language/words.ts';
 import { DAY } from '../../base/time.ts';
-import { splitTerms, termsOf, type Article } from './article.ts';
-
-/** These ask for news without saying about what. */
-const newsWords = new Set(splitTerms(termsOf('news headlines happening happened', 'en')));
-const newsPhrase = /\b(?:going on|(?:top|main|biggest|today['’]?s) stories|current events|what['’]?s new)\b/i;
-const fillers = newsWords.union(
-  new Set(
-    splitTerms(
-      termsOf(
-        `latest today yesterday tonight now right current currently recent recently week update going top story tell show
-        give please know far new big biggest main situation people explain event`,
-        'en',
-      ),
-    ),
-  ),
-);
+import { splitList, termsOf } from '../../engine/feeds/report.ts';
+import type { Article } from './article.ts';
 
 /** The share of a question's weight that a story must hold. A lasting question must match more closely. */
 const SHARE_NEEDED = { aboutNow: 0.5, lasting: 0.7 };
@@ -27,27 +10,20 @@ const ARTICLES_A_STORY = 3;
 const STORIES_WEIGHED = 150;
 
 /** People ask "how many died" of reports that give a death toll, or say who was killed. */
-const deathWords = new Set(splitTerms(termsOf('died dead death killed fatalities', 'en')));
+const deathWords = new Set(termsOf('died dead death killed fatalities', 'en'));
 const searchable = (term: string) => (deathWords.has(term) ? 'death' : term);
 
-function termsHeldBy({ titleTerms, summaryTerms }: Article): Set<string> {
-  return new Set([...splitTerms(titleTerms), ...splitTerms(summaryTerms)].map(searchable));
+function termsHeldBy({ titleTerms, summaryTerms, countries }: Article): Set<string> {
+  return new Set([titleTerms, summaryTerms, countries].flatMap(splitList).map(searchable));
 }
 
-/** What a question asks the news about. Without terms, it asks for the headlines if it asks for news at all. */
-export function topicOf({ text, locale, aboutNow }: Query) {
-  const language = detectLanguage(text, locale);
-  const asked = splitTerms(termsOf(text, language));
-  const terms = [...new Set(asked.map(searchable))].filter((term) => !fillers.has(term));
-  const capitalised = writtenWords(text).filter((word) => /^\p{Lu}/u.test(word) && text.indexOf(word) > 0);
-  const names = splitTerms(termsOf(capitalised.join(' '), language))
-    .map(searchable)
-    .filter((term) => !fillers.has(term));
-  const asksForNews = asked.some((term) => newsWords.has(term)) || newsPhrase.test(text);
-  const asksForHeadlines = asksForNews && terms.every((term) => term === 'world');
-  return { terms, names, asksForNews, asksForHeadlines, aboutNow: aboutNow || asksForNews };
+interface Topic {
+  terms: string[];
+  /** The terms that a story must hold. */
+  names: string[];
+  aboutNow: boolean;
+  besidesStory?: string;
 }
-export type Topic = ReturnType<typeof topicOf>;
 
 interface Entry {
   id: string;
@@ -60,13 +36,7 @@ export class ArticleIndex {
   #holders = new Map<string, Entry[]>();
   #size = 0;
 
-  static async of(articles: AsyncIterable<Article> | Article[]): Promise<ArticleIndex> {
-    const index = new ArticleIndex();
-    for await (const article of articles) if (article.role !== 'copy') index.#add(article);
-    return index;
-  }
-
-  #add(article: Article): void {
+  add(article: Article): void {
     const entry = { id: article.id, storyId: article.storyId, time: Date.parse(article.publishedAt) };
     this.#size++;
     for (const term of termsHeldBy(article)) {
@@ -85,8 +55,17 @@ export class ArticleIndex {
     return Math.log(1 + Math.min(50, (this.#size + 100) / (this.#holdersOf(term).length + 1)));
   }
 
+  /** The ids of the articles that hold every one of these terms. */
+  holding(terms: string[]): Set<string> {
+    const [first = new Set<string>(), ...rest] = terms.map(
+      (term) => new Set(this.#holdersOf(searchable(term)).map(({ id }) => id)),
+    );
+    return rest.reduce((held, ids) => held.intersection(ids), first);
+  }
+
   /** The ids of the articles that match, best story first. */
-  search({ terms, names, aboutNow }: Topic, now: number): string[] {
+  search({ aboutNow, besidesStory, ...topic }: Topic, now: number): string[] {
+    const [terms, names] = [[...new Set(topic.terms.map(searchable))], topic.names.map(searchable)];
     const known = terms.filter((term) => this.#holders.has(term));
     const fewestTerms = aboutNow ? Math.min(2, terms.length) : 2;
     const weigh = (some: Iterable<string>) => [...some].reduce((sum, term) => sum + this.#weightOf(term), 0);
@@ -103,6 +82,7 @@ export class ArticleIndex {
       const open = weightLeft >= needed;
       weightLeft -= weight;
       for (const entry of this.#holdersOf(term)) {
+        if (entry.storyId === besidesStory) continue;
         let story = stories.get(entry.storyId);
         if (!story && (!open || stories.size >= STORIES_WEIGHED)) continue;
         if (!story) stories.set(entry.storyId, (story = { held: new Set(), scores: new Map() }));

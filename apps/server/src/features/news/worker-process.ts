@@ -4,7 +4,7 @@ import { SECOND } from '../../base/time.ts';
 import type * as tasks from './worker.ts';
 
 type Tasks = typeof tasks;
-export type Workshop = ReturnType<typeof openWorkshop>;
+export type WorkerProcess = ReturnType<typeof openWorkerProcess>;
 
 const HEAP_MB = 512;
 const PATIENCE_MS: Record<keyof Tasks, number> = { readFeed: 20 * SECOND, compileEdition: 60 * SECOND };
@@ -23,7 +23,7 @@ async function startPool(): Promise<Tinypool> {
 }
 
 /** Runs the heavy work of one poll off the main thread. The worker starts with the first task, if there is one. */
-export function openWorkshop(stop: AbortSignal) {
+export function openWorkerProcess(stop: AbortSignal) {
   // A task's time starts when its turn comes, so that a feed that hangs the worker uses up only its own.
   const turns = new PQueue({ concurrency: 1 });
   let pool: Promise<Tinypool> | undefined;

@@ -1,7 +1,7 @@
 import { withoutCitations } from '@visual-ai-answer/contract';
-import { plainText } from '../../../base/language/html.ts';
-import { shorten, splitSentences } from '../../../base/language/sentences.ts';
-import { fold } from '../../../base/language/words.ts';
+import { plainText } from '../../base/language/html.ts';
+import { shorten, splitSentences } from '../../base/language/sentences.ts';
+import { fold } from '../../base/language/words.ts';
 
 const TITLE_CHARS = 200;
 const SUMMARY_CHARS = 500;
