@@ -1,10 +1,12 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { mainPictures } from '../apps/server/src/engine/compose/photos/candidates.ts';
+import { looksSame } from '../apps/server/src/engine/media/appearance.ts';
+import { reencode } from '../apps/server/src/engine/media/copy.ts';
 import { percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import { contentOf, type RecordedPage } from './pages.ts';
-import { halves, readLines } from './support/data.ts';
+import { dataPath, halves, readLines } from './support/data.ts';
 
 const outcomes = {
   content: 'a content picture',
@@ -16,10 +18,29 @@ const outcomes = {
 };
 
 /** A hash of the address of the picture that would be tried first. */
-export function firstPictureOf({ html, url }: RecordedPage): string | undefined {
+function firstPictureOf({ html, url }: RecordedPage): string | undefined {
   const { title = '', pictures, items } = contentOf(Buffer.from(html), url);
   const [first] = mainPictures({ url, title, publisher: '', date: null, text: '', pictures, items });
   return first && hash('sha256', first.url).slice(0, 8);
+}
+
+/** What the filter on bytes costs in real photos. Its threshold was set on these. */
+async function packPhotos(options: RunOptions): Promise<Figure[]> {
+  const folder = dataPath(options, 'pack/photos');
+  const files = readdirSync(folder).slice(0, options.size);
+  const seen = await Array.fromAsync(
+    files,
+    async (file) => (await reencode(readFileSync(join(folder, file)))).appearance,
+  );
+  const repeats = seen.filter((photo, at) => seen.slice(0, at).some((other) => looksSame(photo.hash, other.hash)));
+  return [
+    {
+      name: `The pack's ${seen.length} photos: taken for photos`,
+      value: percentOf(seen, ({ isPhoto }) => isPhoto),
+      unit: '%',
+    },
+    { name: `The pack's ${seen.length} photos: taken for a repeat of another`, value: repeats.length },
+  ];
 }
 
 /** The filter on markup alone, since WCXB has no picture's bytes. Model-labelled, by address and alternative text. */
@@ -31,11 +52,12 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     .slice(0, options.size)
     .map(firstPictureOf)
     .map(labelOf);
-  return Object.entries({ All: all, 'Held-out': halves(all).reported }).flatMap(([which, rows]) =>
+  const pages = Object.entries({ All: all, 'Held-out': halves(all).reported }).flatMap(([which, rows]) =>
     Object.entries(outcomes).map(([label, words]) => ({
       name: `${which} ${rows.length} pages: ${words}`,
       value: percentOf(rows, (row) => row === label),
       unit: '%',
     })),
   );
+  return [...pages, ...(await packPhotos(options))];
 }

@@ -7,8 +7,8 @@ import type { Composition } from './composer.ts';
 import type { VisualParts } from './parts.ts';
 
 const LOOKUP_MS = 6 * SECOND;
-/** The part of a lookup's time that any one source may take, so that there is some left for the next. */
-const SOURCE_SHARE = 0.4;
+/** Each step leaves time for the next. A page has been loading since the search, so it gets little more. */
+const WAIT_MS = { page: SECOND, subjects: 2.5 * SECOND };
 const LONGEST_NAME_CHARS = 120;
 
 /** The names in a direction's brackets. */
@@ -26,14 +26,12 @@ export class Lookup {
   readonly composition: Composition;
   readonly parts: VisualParts;
   readonly signal: AbortSignal;
-  readonly #ms: number;
   readonly #pages = new Map<number, Promise<Document | undefined>>();
 
   constructor(composition: Composition, parts: VisualParts, timeUp: AbortSignal, ms = LOOKUP_MS) {
     this.composition = composition;
     this.parts = parts;
     this.signal = AbortSignal.any([timeUp, AbortSignal.timeout(ms)]);
-    this.#ms = ms;
   }
 
   subjectsTitled(titles: string[], ...wanted: SubjectRequest['wanted']) {
@@ -47,7 +45,7 @@ export class Lookup {
   page(n: number): Promise<Document | undefined> {
     const page =
       this.#pages.get(n) ??
-      unlessAborted(this.composition.publicPageOf(n), this.#sourceSignal()).catch(() => undefined);
+      unlessAborted(this.composition.publicPageOf(n), this.#within(WAIT_MS.page)).catch(() => undefined);
     this.#pages.set(n, page);
     return page;
   }
@@ -58,10 +56,10 @@ export class Lookup {
   }
 
   #request(wanted: SubjectRequest['wanted']): SubjectRequest {
-    return { wanted, offline: this.composition.isPrivate, signal: this.#sourceSignal() };
+    return { wanted, offline: this.composition.isPrivate, signal: this.#within(WAIT_MS.subjects) };
   }
 
-  #sourceSignal(): AbortSignal {
-    return AbortSignal.any([this.signal, AbortSignal.timeout(this.#ms * SOURCE_SHARE)]);
+  #within(ms: number): AbortSignal {
+    return AbortSignal.any([this.signal, AbortSignal.timeout(ms)]);
   }
 }

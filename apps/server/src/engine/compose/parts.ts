@@ -6,7 +6,7 @@ import type { Subjects } from '../retrieve/subjects.ts';
 /** The data behind photos, cards, maps and facts. */
 export interface VisualParts {
   subjects: Subjects;
-  media: Pick<Media, 'examine'>;
+  media: Pick<Media, 'adopt' | 'examine'>;
   places: Pick<Places, 'named'>;
   searchPictures: PictureSearch;
 }

@@ -15,7 +15,7 @@ export interface Directing {
 }
 
 /** How long an answer stays open after its last word, for data that is still on its way. */
-const PATIENCE_MS = 2 * SECOND;
+const PATIENCE_MS = 3 * SECOND;
 /** The time that it then gives for showing what has come. */
 const LAST_CALL_MS = 100;
 /** Data at hand comes or fails sooner than this, and then needs no stand-in. */

@@ -8,6 +8,8 @@ import { namesThing, sharesTerm, type Naming } from '../naming.ts';
 /** A credited picture whose bytes have not been seen yet. */
 export interface Candidate extends Pick<Photo, 'url' | 'credit' | 'sourceUrl'> {
   caption?: string;
+  /** A pack's photo, which its maker chose and measured, so that nothing need wait for its bytes. */
+  vetted?: Photo;
 }
 
 const drawnFormat = /\.(?:svg|ico|gif)\b/i;
@@ -71,10 +73,9 @@ export function picturesOfStep(page: Document, step: string): Candidate[] {
   );
 }
 
-/** An article's own picture may be a flag or a logo. A pack's were chosen by its maker. */
+/** An article's own picture may be a flag or a logo. */
 export function pictureOfSubject(subject?: Subject): Candidate[] {
   const picture = subject?.picture;
-  return picture && (isFromPack(picture) || mayBePhoto(picture)) ? [picture] : [];
+  if (picture?.url.startsWith('file:')) return [{ ...picture, vetted: picture }];
+  return picture && mayBePhoto(picture) ? [picture] : [];
 }
-
-export const isFromPack = ({ url }: Pick<Candidate, 'url'>) => url.startsWith('file:');

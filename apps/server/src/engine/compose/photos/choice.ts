@@ -4,7 +4,8 @@ import { looksSame } from '../../media/appearance.ts';
 import { isAllowed, queryOf } from '../../retrieve/query.ts';
 import type { Composition } from '../composer.ts';
 import type { Lookup } from '../lookup.ts';
-import { isFromPack, type Candidate } from './candidates.ts';
+import type { VisualParts } from '../parts.ts';
+import type { Candidate } from './candidates.ts';
 
 const TRIES = 3;
 const PER_ANSWER = { downloads: 40, searches: 8 };
@@ -34,6 +35,17 @@ function isRepeat(photo: Photo, other: Photo): boolean {
   return photo.isCutOut ? photo.hash === other.hash : looksSame(photo.hash, other.hash);
 }
 
+async function copyOf(
+  { url, credit, sourceUrl, vetted }: Candidate,
+  { media }: VisualParts,
+): Promise<Photo | undefined> {
+  if (vetted) return media.adopt(vetted);
+  const examined = await media.examine(url);
+  if (!examined) return undefined;
+  const { isPhoto, ...copy } = examined;
+  return isPhoto ? { ...copy, credit, sourceUrl } : undefined;
+}
+
 /** The first candidate that loads, is a photo and has not been shown. It then counts as shown. */
 export async function firstPhoto(
   candidates: Candidate[],
@@ -48,11 +60,8 @@ export async function firstPhoto(
   );
   for (const candidate of allowed.slice(0, TRIES)) {
     if (signal.aborted || tally.downloads-- <= 0) break;
-    const examined = await unlessAborted(parts.media.examine(candidate.url), signal).catch(() => undefined);
-    if (!examined) continue;
-    const { isPhoto, ...copy } = examined;
-    const photo = { ...copy, credit: candidate.credit, sourceUrl: candidate.sourceUrl };
-    if (!(isPhoto || isFromPack(candidate)) || tally.shown.some((other) => isRepeat(photo, other))) continue;
+    const photo = await unlessAborted(copyOf(candidate, parts), signal).catch(() => undefined);
+    if (!photo || tally.shown.some((other) => isRepeat(photo, other))) continue;
     tally.shown.push(photo);
     return { photo, caption: candidate.caption };
   }
