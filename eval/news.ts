@@ -5,9 +5,12 @@ import { indexEntryOf } from '../apps/server/src/engine/feeds/index-entry.ts';
 import { readFeed } from '../apps/server/src/engine/feeds/read-feed.ts';
 import { summaryOf } from '../apps/server/src/engine/feeds/wording.ts';
 import { cluster } from '../apps/server/src/features/news/stories/cluster.ts';
+import { compileEdition } from '../apps/server/src/features/news/stories/edition.ts';
+import { StoryIndex } from '../apps/server/src/features/news/story-index.ts';
 import { DAY } from '../apps/server/src/base/time.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { dataPath, halves, readLines, readText } from './support/data.ts';
+import sameStories from './support/news-stories.json' with { type: 'json' };
 
 interface Labelled {
   story: string;
@@ -90,15 +93,42 @@ function uci(options: RunOptions): Labelled[] {
     .sort((a, b) => a.title.localeCompare(b.title));
 }
 
-export function run(options: RunOptions): Promise<Figure[]> {
+/** The labels are a model's, made by reading these stories: each line has the ids of the articles on one event. */
+async function homeFigures(options: RunOptions): Promise<Figure[]> {
+  const folder = dataPath(options, 'knowledge/news/feeds/2026-08-13T0424Z');
+  const now = Date.parse('2026-08-13T04:24:00Z');
+  const arrived = readdirSync(folder).flatMap(
+    (file) =>
+      readFeed({ url: `https://feeds.example/${file}`, body: readFileSync(join(folder, file)), contentType: '', now })
+        .reports,
+  );
+  const { changed } = compileEdition({ stored: [], arrived, feeds: arrived.map(({ feed }) => feed), now });
+  const stories = (await StoryIndex.of(changed)).home({ preferences: {} }, new Date(now));
+  const joined = stories.filter(({ articles }) => articles.length > 1);
+  const mixed = joined.filter(
+    ({ articles }) => !sameStories.some((ids) => articles.every(({ id }) => ids.includes(id))),
+  );
+  return [
+    {
+      name: `Of Home’s ${stories.length} stories, those on one event`,
+      value: stories.length - mixed.length,
+      target: 97,
+      atLeast: true,
+    },
+    { name: `Of the ${joined.length} with several articles`, value: joined.length - mixed.length },
+  ];
+}
+
+export async function run(options: RunOptions): Promise<Figure[]> {
   const dated = allSides(options);
-  return Promise.resolve([
+  return [
     ...feedFigures(options),
+    ...(await homeFigures(options)),
     ...pairwise(`AllSides, ${dated.length} articles`, dated, 0.8),
     ...pairwise(
       'AllSides, six months without dates',
       dated.map((article) => ({ ...article, time: 0 })),
     ),
     ...pairwise('UCI headlines', uci(options)),
-  ]);
+  ];
 }

@@ -46,7 +46,7 @@ export function privacyNotice({
       title: 'What is stored',
       icon: 'book-open',
       paragraphs: [
-        'The server keeps the email address or phone number that you sign in with, your currency, About me and blocked sites, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
+        'The server keeps the email address or phone number that you sign in with, your currency, About me, blocked sites, news choices, what you follow and when you last looked at it, and your questions, texts, trips, answers, bookmarks, shared links and reports. Each question carries your language and time zone. Your devices keep a copy, so that it opens offline. An iPhone’s own backups include that copy.',
         'Of a file that you attach, the server keeps its name and text, and of a photo also a smaller copy without its location. It is never searched for or shared, and is erased with the last answer that uses it, or after a day if you do not send it.',
         'There are no adverts and no tracking. Other users see an answer only if you share it.',
       ],

@@ -49,16 +49,20 @@ async function readReply(points: KeyPoints, page: Page): Promise<ReplyLine[]> {
   const prompt = promptFor(await research(page), page);
   emit({ type: 'stage', stage: 'writing' });
   const lines: ReplyLine[] = [];
+  const settling: Promise<void>[] = [];
   try {
     for await (const line of replyLines(model.text(prompt, signal))) {
       if (line.kind === 'point') await points.add(line.text);
+      // The points are over, so their second opinion need not wait for the rest.
+      else settling.push(points.settleDoubts());
       if (lines.push(line) >= MOST_LINES || (model.isSmall && points.isFull)) break;
     }
   } catch (error) {
     // Each whole line stands by itself, so a reply that ran too long has lost nothing that shows.
     if (!(error instanceof TokenLimit)) throw error;
+  } finally {
+    await Promise.all([...settling, points.settleDoubts()]);
   }
-  await points.settleDoubts();
   return lines;
 }
 
