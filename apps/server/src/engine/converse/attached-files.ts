@@ -46,11 +46,12 @@ export class AttachedFiles {
     const queries = [request.text, ...earlier.slice(-1).map(({ question }) => `${question} ${request.text}`)];
     const findings = pickPages(files, { queries, maxChars: this.#charsIn(this.#room), bestOnly: !parts.model.ready });
     const bestFirst = sources.add(findings);
+    this.#coverage.clear();
     for (const file of parts.model.ready ? files : []) this.#noteCoverage(file, findings);
 
     const shown = files
       .flatMap(({ picture, document }) => (picture ? { picture, document } : []))
-      .slice(-limits.attachments);
+      .slice(-this.#mostPictures);
     const ofPictures = shown.flatMap(({ document }) => sources.add([{ document, page: 1, passage: '' }]));
     const inOrder = files.flatMap(({ document }) =>
       bestFirst.filter(({ url }) => url === document.url).sort((a, b) => (a.page ?? 0) - (b.page ?? 0)),
@@ -114,6 +115,9 @@ export class AttachedFiles {
       const hasText = this.#files.some(({ picture, document }) => picture && document.text);
       const instead = hasText ? 'It was given only the text in your photo.' : 'No text was found in your photo either.';
       notices.push({ code: 'picture-unseen', message: `This server’s model cannot see pictures. ${instead}` });
+    } else if (this.#files.filter(({ picture }) => picture).length > this.#mostPictures) {
+      const message = `The model saw only the last ${this.#mostPictures} of your photos, and got the text in the others.`;
+      notices.push({ code: 'picture-unseen', message });
     }
     return notices.filter(({ message }) => message);
   }
@@ -122,6 +126,10 @@ export class AttachedFiles {
   #charsIn(room: number): number {
     const text = this.#files.map(({ document }) => document.text).join('');
     return Math.floor((room * (text.length + 1)) / (sizeOf(text) + 1));
+  }
+
+  get #mostPictures(): number {
+    return Math.ceil(limits.attachments * this.roomShare);
   }
 
   get #room(): number {

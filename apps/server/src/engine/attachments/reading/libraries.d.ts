@@ -16,6 +16,7 @@ declare module 'tesseract-wasm' {
     /** From 0 to 1. */
     confidence: number;
     flags: number;
+    rect: Record<'left' | 'top' | 'right' | 'bottom', number>;
   }
   export interface OCREngine {
     loadModel(model: Uint8Array): void;

@@ -69,7 +69,7 @@ export function readScannedPage(bytes: Uint8Array, number: number): Promise<stri
     const images = await extractImages(pdf, number);
     const covered = images.reduce((sum, { bounds }) => sum + bounds.width * bounds.height, 0);
     if (covered < width * height * SCAN_COVER) return '';
-    const { textIn } = await import('./ocr.ts');
+    const { textIn } = await import('./ocr/ocr.ts');
     return textIn((await joined(images)).rotate(page.rotate), 'columns');
   });
 }

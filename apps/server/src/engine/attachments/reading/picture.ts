@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { Unreadable } from '../../retrieve/unreadable.ts';
-import { textIn } from './ocr.ts';
+import { textIn } from './ocr/ocr.ts';
 
 /** A 200-megapixel camera's, and for HEIC, which is unpacked whole, a 50-megapixel one's. */
 const MOST_PIXELS = { streamed: 201e6, heic: 52e6 };

@@ -15,6 +15,8 @@ const PATCH = 16;
 const SLANT_PIXELS = 400_000;
 const MOST_SLANT_DEGREES = 20;
 const INK = 170;
+const PALEST_INK = 235;
+const PAPER = 245;
 
 export const imageOf = ({ data, width, height }: Sheet) => sharp(data, { raw: { width, height, channels: 1 } });
 
@@ -31,8 +33,18 @@ export function scaledTo(pixels: number, sheet: Sheet): Promise<Sheet> {
 export const turned = (sheet: Sheet, degrees: number) =>
   sheetOf(imageOf(sheet).rotate(degrees, { background: 'white' }));
 
-/** For faded or dotted print: joins the dots, and makes pale grey black. */
-export const darkened = (sheet: Sheet) => sheetOf(imageOf(sheet).blur(1.2).linear(3, -490));
+/** For faded, dotted or narrow print: squat, with its dots joined, and the darkest quarter of its ink made black. */
+export async function emboldened(sheet: Sheet): Promise<Sheet> {
+  const squat = await sheetOf(
+    imageOf(sheet)
+      .resize(sheet.width, Math.ceil(sheet.height / 1.5), { fit: 'fill' })
+      .blur(2),
+  );
+  const ink = squat.data.filter((shade) => shade < PALEST_INK).sort();
+  const black = ink[Math.floor(ink.length / 4)] ?? 0;
+  const gain = 255 / (PAPER - black);
+  return sheetOf(imageOf(squat).linear(gain, -gain * black));
+}
 
 /** Dark ink on white, whatever shadows fell on the paper, and also where the ink was the lighter of the two. */
 async function evenlyLit(sheet: Sheet): Promise<Sheet> {
