@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Antigua Guatemala
   country: GT
   center: [14.557, -90.733]
@@ -327,3 +327,113 @@
     - [Plaza Murillo, -16.4957, -68.1336, square, 30, "The congress clock runs anticlockwise.", "Plaza Murillo"]
     - [Valle de la Luna, -16.5675, -68.094, nature, 70, "Paths among spires of eroded clay.", "Valle de la Luna (Bolivia)"]
     - [Calle Jaén, -16.492, -68.136, street, 50, "A cobbled colonial lane of small museums."]
+- name: Sedona
+  country: US
+  center: [34.87, -111.761]
+  getAround: car
+  food: "Southwestern cooking and prickly pear."
+  tip: "Trailhead car parks fill by eight; carry more water than seems needed."
+  sights:
+    - [Cathedral Rock, 34.8253, -111.7885, nature, 110, "A steep scramble to a saddle between spires.", "Cathedral Rock"]
+    - [Chapel of the Holy Cross, 34.832, -111.7668, worship, 40, "Built into the red rock.", "Chapel of the Holy Cross (Sedona, Arizona)"]
+    - [Devil's Bridge Trail, 34.9028, -111.8138, nature, 150, "A walk to a sandstone arch."]
+    - [Airport Mesa, 34.853, -111.79, viewpoint, 40, "The whole valley at once."]
+    - [Bell Rock, 34.8055, -111.7665, nature, 70, "Easy paths round a butte.", "Bell Rock (Arizona)"]
+    - [Tlaquepaque, 34.862, -111.7635, market, 60, "Galleries in shaded courtyards."]
+    - [Slide Rock State Park, 34.944, -111.753, nature, 110, "A natural water chute in Oak Creek Canyon.", "Slide Rock State Park"]
+- name: Berkeley
+  country: US
+  center: [37.872, -122.273]
+  getAround: transit
+  food: "Californian cooking on north Shattuck Avenue."
+  tip: "BART stops a block from the campus."
+  sights:
+    - [University of California Campus, 37.8703, -122.2595, neighbourhood, 75, "Sather Gate, Sproul Plaza and groves by a creek.", "Sather Gate"]
+    - [Sather Tower, 37.8721, -122.2578, viewpoint, 35, "A lift to the bells and a view of the bay.", "Sather Tower", { hours: "10:00-16:00" }]
+    - [Telegraph Avenue, 37.866, -122.2587, street, 45, "Record shops and bookshops.", "Telegraph Avenue"]
+    - [UC Botanical Garden, 37.8753, -122.2387, garden, 90, "Plants by continent, in a canyon.", "University of California Botanical Garden"]
+    - [Berkeley Art Museum, 37.8708, -122.2664, gallery, 70, "With the Pacific Film Archive.", "Berkeley Art Museum and Pacific Film Archive"]
+    - [Tilden Regional Park, 37.8965, -122.25, nature, 110, "Trails and a lake in the hills.", "Tilden Regional Park"]
+- name: Monterey
+  country: US
+  center: [36.6, -121.895]
+  food: "Clam chowder, sand dabs and artichokes."
+  tip: "Summer mornings are foggy; check Highway 1 before driving to Big Sur."
+  sights:
+    - [Monterey Bay Aquarium, 36.6182, -121.9017, aquarium, 170, "A kelp forest and sea otters.", "Monterey Bay Aquarium"]
+    - [Point Lobos, 36.519, -121.949, nature, 140, "Cypress headlands and seals.", "Point Lobos"]
+    - [Cannery Row, 36.615, -121.8995, street, 45, "Steinbeck's sardine street.", "Cannery Row"]
+    - [Carmel-by-the-Sea, 36.555, -121.923, neighbourhood, 95, "Cottages and galleries above a white beach.", "Carmel-by-the-Sea, California"]
+    - [Old Fisherman's Wharf, 36.6045, -121.8925, landmark, 40, "Whale-watching boats leave from here.", "Fisherman's Wharf (Monterey, California)"]
+    - [Lone Cypress, 36.569, -121.965, viewpoint, 50, "On the 17-Mile Drive.", "Lone Cypress"]
+- name: Santa Barbara
+  country: US
+  center: [34.421, -119.698]
+  food: "Sea urchin, tacos and local Pinot Noir."
+  tip: "The station is two blocks from the beach."
+  sights:
+    - [Mission Santa Barbara, 34.4383, -119.7137, worship, 60, "Twin towers and a rose garden.", "Mission Santa Barbara"]
+    - [Santa Barbara County Courthouse, 34.4243, -119.7023, landmark, 45, "Murals, and a view from the clock tower.", "Santa Barbara County Courthouse"]
+    - [Stearns Wharf, 34.41, -119.6857, landmark, 45, "A wooden pier of 1872.", "Stearns Wharf"]
+    - [State Street, 34.4195, -119.699, street, 60, "White arcades and courtyards."]
+    - [Santa Barbara Botanic Garden, 34.457, -119.71, garden, 85, "Californian plants in a canyon.", "Santa Barbara Botanic Garden"]
+    - [East Beach, 34.416, -119.672, beach, 80, "Palms and volleyball courts."]
+- name: Jasper
+  country: CA
+  center: [52.876, -118.082]
+  getAround: car
+  food: "Alberta beef and bison."
+  tip: "A park pass is needed, and some trails are still shut after the 2024 fire."
+  sights:
+    - [Pyramid Lake, 52.9215, -118.092, nature, 75, "A footbridge to a small island.", "Pyramid Lake (Alberta)"]
+    - [Jasper SkyTram, 52.8455, -118.1235, viewpoint, 130, "Up The Whistlers.", "Jasper Skytram", { months: [4, 5, 6, 7, 8, 9, 10] }]
+    - [Lake Annette, 52.902, -118.044, nature, 70, "A level loop and a sandy shore."]
+    - [Medicine Lake, 52.872, -117.805, viewpoint, 35, "It drains underground each autumn.", "Medicine Lake (Alberta)"]
+    - [Old Fort Point, 52.871, -118.062, viewpoint, 65, "A short climb above the Athabasca."]
+- name: San Miguel de Allende
+  country: MX
+  center: [20.914, -100.744]
+  food: "Enchiladas mineras on a roof terrace."
+  tip: "It lies at 1,900 metres, so evenings are cool."
+  sights:
+    - [Parroquia de San Miguel Arcángel, 20.9133, -100.7437, worship, 45, "Pink spires over the main garden."]
+    - [Fábrica La Aurora, 20.9225, -100.7405, gallery, 80, "Studios in an old textile mill."]
+    - [El Charco del Ingenio, 20.9175, -100.7275, garden, 100, "Cacti above a canyon."]
+    - [Mercado de Artesanías, 20.9178, -100.7415, market, 50, "Tin, glass and weaving."]
+    - [El Mirador, 20.9085, -100.738, viewpoint, 25, "The domes from the hill."]
+    - [Sanctuary of Atotonilco, 21.005, -100.7945, worship, 50, "Every surface is painted.", "Sanctuary of Atotonilco"]
+- name: Mendoza
+  country: AR
+  center: [-32.89, -68.844]
+  food: "Asado with Malbec."
+  tip: "Most wineries take visitors only by appointment."
+  sights:
+    - [General San Martín Park, -32.8905, -68.868, park, 90, "A lake and rose garden, watered by canals.", "General San Martín Park"]
+    - [Maipú Wineries, -32.959, -68.754, neighbourhood, 200, "Old bodegas close enough to cycle between."]
+    - [Plaza Independencia, -32.8897, -68.8445, square, 35, "The centre of five leafy squares."]
+    - [Cerro de la Gloria, -32.888, -68.8915, viewpoint, 50, "A monument to the Army of the Andes.", "Cerro de la Gloria"]
+    - [Mercado Central, -32.8855, -68.8413, market, 35, "Empanadas and cured meats."]
+- name: Paraty
+  country: BR
+  center: [-23.22, -44.715]
+  food: "Moqueca and cachaça."
+  tip: "Spring tides wash into the streets, and the cobbles are rough."
+  sights:
+    - [Paraty Historic Centre, -23.2195, -44.7125, neighbourhood, 100, "White colonial houses with bright doors.", "Paraty"]
+    - [Paraty Bay Schooners, -23.2208, -44.7095, nature, 270, "Boats leave the pier for islands and coves."]
+    - [Church of Santa Rita, -23.2215, -44.7115, worship, 25, "The town's emblem, of 1722."]
+    - [Forte Defensor Perpétuo, -23.212, -44.711, castle, 45, "Cannon on a wooded hill."]
+    - [Tobogã Waterfall, -23.2135, -44.792, nature, 80, "A smooth rock slide."]
+- name: Saint Paul
+  country: US
+  center: [44.944, -93.093]
+  getAround: car
+  food: "Walleye, and Hmong market food."
+  tip: "Skyways link the downtown blocks in winter."
+  sights:
+    - [Cathedral of Saint Paul, 44.9469, -93.1089, worship, 40, "A granite dome above the city.", "Cathedral of Saint Paul (Minnesota)"]
+    - [Minnesota State Capitol, 44.9552, -93.1022, landmark, 60, "Marble, with gilded horses on the roof.", "Minnesota State Capitol"]
+    - [Science Museum of Minnesota, 44.9425, -93.0987, museum, 140, "Dinosaurs on the Mississippi bluff.", "Science Museum of Minnesota"]
+    - [Minnesota History Center, 44.9497, -93.1053, museum, 100, "The state's story, from the Dakota onward.", "Minnesota History Center"]
+    - [Summit Avenue, 44.9415, -93.1205, street, 55, "Miles of Victorian mansions.", "Summit Avenue (St. Paul)"]
+    - [Como Park Zoo and Conservatory, 44.9815, -93.151, zoo, 130, "A glasshouse of 1915 beside a small zoo.", "Como Park Zoo and Conservatory"]

@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Adelaide
   country: AU
   center: [-34.927, 138.600]
@@ -432,3 +432,176 @@
     - [Old Medina, 33.6, -7.619, neighbourhood, 60, "Workaday lanes that lead to a sea bastion."]
     - [Ain Diab Corniche, 33.5945, -7.677, street, 70, "Where the city strolls by the surf.", "Ain Diab"]
     - [Central Market, 33.5945, -7.6115, market, 40, "Pick oysters or fish, and a stall will serve them."]
+- name: Takayama
+  country: JP
+  center: [36.141, 137.257]
+  food: "Hida beef, and miso grilled on a magnolia leaf."
+  tip: "Shops shut by five, and the festivals in April and October fill every inn."
+  sights:
+    - [Sanmachi Suji, 36.141, 137.2595, neighbourhood, 90, "Dark wooden merchants' houses and sake breweries."]
+    - [Takayama Jinya, 36.1396, 137.2576, museum, 55, "The shogun's only surviving provincial office.", "Takayama Jin'ya"]
+    - [Hida Folk Village, 36.1325, 137.235, museum, 100, "Thatched farmhouses round a pond.", "Hida Minzoku Mura Folk Village"]
+    - [Miyagawa Morning Market, 36.1445, 137.258, market, 40, "Farmers' stalls by the river, until noon.", null, { hours: "07:00-12:00" }]
+    - [Festival Floats Exhibition Hall, 36.148, 137.2603, museum, 45, "Gilded floats, shown in turn."]
+    - [Higashiyama Walk, 36.1435, 137.265, park, 70, "A path past a dozen temples."]
+- name: Hakone
+  country: JP
+  center: [35.233, 139.106]
+  getAround: transit
+  food: "Kaiseki at an inn, and eggs boiled black in the springs."
+  tip: "The Hakone Free Pass covers the train, ropeway, boat and buses of the loop."
+  sights:
+    - [Hakone Open-Air Museum, 35.2448, 139.0513, gallery, 120, "Sculpture on a hillside, and a Picasso hall.", "Hakone Open-Air Museum"]
+    - [Ōwakudani, 35.2435, 139.0195, nature, 70, "Steaming vents under the ropeway.", "Ōwakudani"]
+    - [Hakone Shrine, 35.2047, 139.0255, worship, 50, "A red gate standing in the lake.", "Hakone Shrine"]
+    - [Lake Ashi, 35.2005, 139.0305, nature, 70, "Boats with Fuji behind on clear days.", "Lake Ashi"]
+    - [Hakone Checkpoint, 35.1925, 139.026, museum, 40, "The rebuilt barrier on the Tōkaidō."]
+    - [Pola Museum of Art, 35.2567, 139.021, gallery, 90, "Impressionists in a beech forest.", "Pola Museum of Art"]
+- name: Nagasaki
+  country: JP
+  center: [32.748, 129.876]
+  food: "Champon noodles and castella."
+  tip: "A day ticket covers the trams to nearly every sight."
+  sights:
+    - [Nagasaki Atomic Bomb Museum, 32.7727, 129.8645, museum, 90, "The ninth of August 1945, and after.", "Nagasaki Atomic Bomb Museum"]
+    - [Nagasaki Peace Park, 32.776, 129.8635, park, 40, "Above the hypocentre.", "Nagasaki Peace Park"]
+    - [Glover Garden, 32.7343, 129.869, garden, 80, "Foreign merchants' houses over the harbour.", "Glover Garden"]
+    - [Dejima, 32.7435, 129.873, museum, 70, "The Dutch trading post, rebuilt.", "Dejima"]
+    - [Mount Inasa, 32.7535, 129.8495, viewpoint, 75, "A ropeway to the harbour view.", "Mount Inasa"]
+    - [Meganebashi, 32.7472, 129.88, landmark, 20, "A stone bridge of 1634.", "Megane Bridge"]
+- name: Gyeongju
+  country: KR
+  center: [35.838, 129.212]
+  food: "Ssambap and red-bean bread."
+  tip: "The fast-train station is 20 minutes out by bus."
+  sights:
+    - [Bulguksa, 35.79, 129.332, worship, 95, "Silla's great temple, on stone terraces.", "Bulguksa"]
+    - [Daereungwon, 35.8385, 129.2125, park, 65, "Grassy royal tombs, one of them open."]
+    - [Donggung Palace and Wolji Pond, 35.8347, 129.2266, garden, 55, "Pavilions mirrored in the water.", "Donggung Palace and Wolji Pond"]
+    - [Seokguram, 35.795, 129.349, worship, 60, "A granite Buddha in a mountain grotto.", "Seokguram"]
+    - [Gyeongju National Museum, 35.8293, 129.228, museum, 100, "Gold crowns and a giant bell.", "Gyeongju National Museum"]
+    - [Cheomseongdae, 35.8347, 129.219, landmark, 25, "An observatory of the seventh century.", "Cheomseongdae"]
+- name: Tainan
+  country: TW
+  center: [22.993, 120.203]
+  food: "Danzai noodles, beef soup and milkfish."
+  tip: "The high-speed station is 25 minutes from town by local train."
+  sights:
+    - [Chihkan Tower, 22.9975, 120.2025, castle, 45, "Pavilions on a Dutch fort.", "Fort Provintia"]
+    - [Tainan Confucius Temple, 22.9905, 120.204, worship, 45, "Taiwan's first school.", "Tainan Confucian Temple"]
+    - [Fort Zeelandia, 23.0015, 120.1607, castle, 60, "The Dutch stronghold at Anping.", "Fort Zeelandia (Taiwan)"]
+    - [Anping Tree House, 23.0038, 120.1597, landmark, 45, "A warehouse swallowed by banyans.", "Anping Tree House"]
+    - [Shennong Street, 22.9975, 120.1967, street, 40, "Old shop houses hung with lanterns."]
+    - [Chimei Museum, 22.9347, 120.226, museum, 140, "Violins, arms and Western art.", "Chimei Museum"]
+- name: Hangzhou
+  country: CN
+  center: [30.255, 120.163]
+  food: "Dongpo pork and Longjing tea."
+  tip: "Avoid the lake on national holidays, and reserve Lingyin a day ahead."
+  sights:
+    - [West Lake, 30.2585, 120.147, nature, 140, "Causeways, willows and boats to the islands.", "West Lake"]
+    - [Lingyin Temple, 30.2428, 120.0967, worship, 130, "Halls beside a cliff of carved Buddhas.", "Lingyin Temple"]
+    - [Leifeng Pagoda, 30.2338, 120.145, viewpoint, 55, "Rebuilt over its ruins.", "Leifeng Pagoda"]
+    - [Longjing Village, 30.222, 120.101, nature, 90, "Tea terraces in the hills."]
+    - [Hefang Street, 30.2422, 120.165, street, 60, "Old pharmacies and snack stalls."]
+- name: Ayutthaya
+  country: TH
+  center: [14.355, 100.566]
+  food: "Boat noodles and river prawns."
+  tip: "Hire a bicycle or a tuk-tuk by the hour, and start early."
+  sights:
+    - [Wat Mahathat, 14.357, 100.5675, ruins, 55, "A Buddha's head held in tree roots.", "Wat Mahathat (Ayutthaya)"]
+    - [Wat Phra Si Sanphet, 14.3558, 100.5585, ruins, 55, "Three royal stupas in a row.", "Wat Phra Si Sanphet"]
+    - [Wat Chaiwatthanaram, 14.343, 100.5418, ruins, 60, "Khmer-style towers by the river.", "Wat Chaiwatthanaram"]
+    - [Wat Yai Chai Mongkhon, 14.3455, 100.5925, worship, 50, "Rows of Buddhas round a tall stupa.", "Wat Yai Chai Mongkhon"]
+    - [Wat Ratchaburana, 14.359, 100.5672, ruins, 35, "A tower over a painted crypt.", "Wat Ratchaburana, Ayutthaya"]
+    - [Bang Pa-In Royal Palace, 14.2325, 100.579, palace, 90, "Summer pavilions in many styles.", "Bang Pa-In Royal Palace"]
+- name: Malacca
+  country: MY
+  center: [2.196, 102.248]
+  food: "Nyonya laksa and chicken rice balls."
+  tip: "Jonker Street has its night market from Friday to Sunday."
+  sights:
+    - [Dutch Square, 2.1943, 102.249, square, 35, "The red Stadthuys and Christ Church.", "Stadthuys"]
+    - [Jonker Street, 2.1963, 102.2467, street, 70, "Antique shops and clan houses.", "Jonker Walk"]
+    - [Baba and Nyonya Heritage Museum, 2.1953, 102.2466, museum, 55, "A Peranakan family's town house.", "Baba Nyonya Heritage Museum"]
+    - [A Famosa, 2.1918, 102.2504, ruins, 45, "The Portuguese gate below St Paul's Hill.", "A Famosa"]
+    - [Melaka Straits Mosque, 2.179, 102.249, worship, 40, "On stilts over the sea.", "Melaka Straits Mosque"]
+- name: Ninh Bình
+  country: VN
+  center: [20.254, 105.975]
+  food: "Goat with crisp rice."
+  tip: "Boats have no shade, so take a hat."
+  sights:
+    - [Tràng An, 20.253, 105.9185, nature, 180, "A rowed circuit through caves and karst.", "Tràng An Scenic Landscape Complex"]
+    - [Hang Múa, 20.23, 105.9355, viewpoint, 85, "Five hundred steps to a stone dragon."]
+    - [Tam Cốc, 20.216, 105.937, nature, 110, "A river between rice fields and cliffs.", "Tam Cốc-Bích Động"]
+    - [Hoa Lư, 20.2845, 105.9075, ruins, 60, "Temples of the tenth-century capital.", "Hoa Lư"]
+    - [Bái Đính Temple, 20.276, 105.865, worship, 150, "A vast modern complex.", "Bái Đính Temple"]
+- name: Galle
+  country: LK
+  center: [6.03, 80.217]
+  food: "Rice and curry, and hoppers."
+  tip: "The sea is calm here from December to April."
+  sights:
+    - [Galle Fort Ramparts, 6.028, 80.2145, landmark, 80, "A walk round the Dutch walls.", "Galle Fort"]
+    - [Galle Lighthouse, 6.0246, 80.2194, landmark, 25, "White, among palms.", "Galle Lighthouse"]
+    - [Dutch Reformed Church, 6.0283, 80.217, worship, 25, "Paved with gravestones.", "Groote Kerk, Galle"]
+    - [Unawatuna Beach, 6.009, 80.248, beach, 140, "A sheltered bay.", "Unawatuna"]
+    - [Japanese Peace Pagoda, 6.0157, 80.238, viewpoint, 40, "The fort from across the harbour."]
+- name: Pokhara
+  country: NP
+  center: [28.212, 83.96]
+  food: "Thakali dal bhat and momos."
+  tip: "The peaks are clearest at dawn, from October to March."
+  sights:
+    - [Phewa Lake, 28.2085, 83.956, nature, 100, "Rowing boats to an island temple.", "Phewa Lake"]
+    - [Sarangkot, 28.244, 83.948, viewpoint, 110, "The Annapurna range from a ridge.", "Sarangkot"]
+    - [World Peace Pagoda, 28.201, 83.945, viewpoint, 90, "A white stupa above the lake.", "Shanti Stupa, Pokhara"]
+    - [International Mountain Museum, 28.1905, 83.9815, museum, 85, "Himalayan peoples and climbers.", "International Mountain Museum"]
+    - [Davis Falls, 28.19, 83.959, nature, 45, "A stream vanishes underground.", "Davis Falls"]
+- name: Jaisalmer
+  country: IN
+  center: [26.915, 70.916]
+  food: "Ker sangri and dal baati."
+  tip: "From April to June it is often over 40 °C."
+  sights:
+    - [Jaisalmer Fort, 26.9127, 70.9126, castle, 140, "A sandstone citadel that is still lived in.", "Jaisalmer Fort"]
+    - [Patwon Ki Haveli, 26.9163, 70.915, palace, 55, "Five carved merchants' houses."]
+    - [Gadisar Lake, 26.9085, 70.923, park, 50, "A reservoir ringed with shrines.", "Gadisar Lake"]
+    - [Bada Bagh, 26.955, 70.8875, ruins, 45, "Royal cenotaphs.", "Bada Bagh"]
+    - [Kuldhara, 26.871, 70.785, ruins, 50, "An abandoned desert village.", "Kuldhara"]
+- name: Bukhara
+  country: UZ
+  center: [39.774, 64.42]
+  food: "Plov and green tea by the pool."
+  tip: "Fast trains sell out weeks ahead."
+  sights:
+    - [Po-i-Kalyan, 39.7758, 64.415, worship, 70, "The minaret that Genghis Khan spared.", "Po-i-Kalyan"]
+    - [Ark of Bukhara, 39.7778, 64.411, castle, 70, "The emirs' citadel.", "Ark of Bukhara"]
+    - [Lyab-i Hauz, 39.773, 64.4205, square, 45, "A pool under old mulberries.", "Lyab-i Hauz"]
+    - [Samanid Mausoleum, 39.777, 64.4006, landmark, 30, "Woven brickwork of the tenth century.", "Samanid Mausoleum"]
+    - [Trading Domes, 39.7745, 64.4175, market, 55, "Covered crossroads of carpets and knives."]
+    - [Chor Minor, 39.7748, 64.4273, landmark, 20, "A gatehouse with four blue towers.", "Chor Minor"]
+- name: Chefchaouen
+  country: MA
+  center: [35.169, -5.264]
+  food: "Goat's cheese and bean soup."
+  tip: "Ask before photographing people or their doors."
+  sights:
+    - [Chefchaouen Medina, 35.17, -5.262, neighbourhood, 120, "Steep lanes washed in blue."]
+    - [Kasbah, 35.1685, -5.2618, castle, 45, "A garden and a tower on the main square."]
+    - [Spanish Mosque, 35.1655, -5.2555, viewpoint, 60, "A short climb to the view of the town."]
+    - [Ras El Ma, 35.171, -5.2567, park, 30, "The spring where washing is done."]
+    - [Akchour Waterfalls, 35.239, -5.176, nature, 240, "A river walk in the Rif."]
+- name: Rabat
+  country: MA
+  center: [34.02, -6.835]
+  food: "Fish tagine, and mint tea in the kasbah."
+  tip: "Small blue taxis use their meters."
+  sights:
+    - [Kasbah of the Udayas, 34.031, -6.836, neighbourhood, 80, "White lanes and a garden above the river mouth.", "Kasbah of the Udayas"]
+    - [Hassan Tower, 34.024, -6.8227, landmark, 55, "An unfinished minaret facing the royal mausoleum.", "Hassan Tower"]
+    - [Chellah, 34.0067, -6.8203, ruins, 70, "Roman and Marinid ruins with storks.", "Chellah"]
+    - [Rabat Medina, 34.026, -6.835, market, 60, "Carpets on the Rue des Consuls."]
+    - [Mohammed VI Museum, 34.0137, -6.833, gallery, 65, "Modern Moroccan art.", "Mohammed VI Museum of Modern and Contemporary Art"]

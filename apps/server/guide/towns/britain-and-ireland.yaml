@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Bath
   country: GB
   center: [51.381, -2.359]
@@ -146,3 +146,185 @@
     - [Clifford's Tower, 53.956, -1.08, castle, 45, "The castle's keep, with a deck on top."]
     - [York Castle Museum, 53.955, -1.078, museum, 100, "A rebuilt Victorian street in the former prison.", "York_Castle_Museum"]
     - [York Museum Gardens, 53.9615, -1.088, garden, 40, "Abbey ruins and a Roman tower by the river.", "York_Museum_Gardens"]
+- name: Stratford-upon-Avon
+  country: GB
+  center: [52.192, -1.707]
+  food: "Pre-theatre menus in the timbered houses of Sheep Street."
+  tip: "Book Royal Shakespeare Company seats ahead; one ticket covers the Shakespeare family houses."
+  sights:
+    - [Shakespeare's Birthplace, 52.1939, -1.708, museum, 70, "The glover's house where he grew up.", "Shakespeare's Birthplace"]
+    - [Anne Hathaway's Cottage, 52.1906, -1.7316, museum, 65, "His wife's thatched family farmhouse and its orchard.", "Anne Hathaway's Cottage"]
+    - [Holy Trinity Church, 52.1866, -1.7075, worship, 35, "He is buried in the chancel.", "Church of the Holy Trinity, Stratford-upon-Avon"]
+    - [Royal Shakespeare Theatre, 52.1906, -1.7038, theatre, 60, "A costume exhibition, tours and a tower by the river.", "Royal Shakespeare Theatre"]
+    - [Shakespeare's Schoolroom and Guildhall, 52.1903, -1.708, museum, 50, "The Tudor classroom, beside a chapel with medieval wall paintings."]
+    - [New Place, 52.1907, -1.7072, garden, 45, "A garden on the site of his last home.", "New Place"]
+    - [Bancroft Gardens, 52.1918, -1.7025, park, 35, "Narrowboats, swans and rowing boats for hire."]
+    - [Stratford Butterfly Farm, 52.1897, -1.6995, zoo, 55, "Tropical butterflies loose in a greenhouse.", "Stratford Butterfly Farm"]
+- name: Canterbury
+  country: GB
+  center: [51.279, 1.08]
+  food: "Kentish ales and Whitstable oysters."
+  tip: "The cathedral opens to visitors only after midday on Sundays."
+  sights:
+    - [Canterbury Cathedral, 51.2798, 1.0829, worship, 110, "Becket's martyrdom and the finest early stained glass in England.", "Canterbury Cathedral"]
+    - [St Augustine's Abbey, 51.278, 1.0882, ruins, 55, "Where the mission of 597 settled.", "St Augustine's Abbey"]
+    - [Westgate Gardens, 51.2805, 1.074, park, 40, "Punts on the Stour below the medieval gate."]
+    - [Canterbury Roman Museum, 51.2785, 1.0817, museum, 45, "A town house's mosaic floor, under the street.", "Canterbury Roman Museum"]
+    - [The Beaney, 51.2796, 1.079, museum, 45, "The city's cabinet of art and curiosities.", "Beaney House of Art and Knowledge"]
+    - [King's Mile, 51.2812, 1.0812, street, 35, "Crooked houses and small shops."]
+- name: Chester
+  country: GB
+  center: [53.191, -2.892]
+  food: "Cheshire cheese and old coaching inns."
+  tip: "The full circuit of the walls is about three kilometres."
+  sights:
+    - [Chester City Walls, 53.1936, -2.8935, landmark, 75, "The most complete circuit in Britain.", "Chester city walls"]
+    - [The Rows, 53.1902, -2.8917, street, 50, "Medieval shopping galleries on two levels.", "Chester Rows"]
+    - [Chester Cathedral, 53.1919, -2.8905, worship, 55, "Red sandstone, with carved choir stalls.", "Chester Cathedral"]
+    - [Chester Roman Amphitheatre, 53.1892, -2.887, ruins, 25, "Half of Britain's largest arena.", "Chester Roman Amphitheatre"]
+    - [The Groves, 53.188, -2.885, park, 40, "A promenade on the Dee, with boat trips."]
+    - [Chester Zoo, 53.2267, -2.8842, zoo, 240, "One of the largest in the country.", "Chester Zoo"]
+- name: Windermere
+  country: GB
+  center: [54.38, -2.907]
+  food: "Cumberland sausage and sticky toffee pudding."
+  tip: "Buses link Bowness, Ambleside and Grasmere; carry a raincoat in any month."
+  sights:
+    - [Bowness Pier, 54.3625, -2.9235, nature, 110, "Cruises on England's longest lake.", "Bowness-on-Windermere"]
+    - [Orrest Head, 54.3867, -2.9039, viewpoint, 60, "A short climb to a view of the lake and fells.", "Orrest Head"]
+    - [Dove Cottage, 54.4541, -3.0164, museum, 75, "Wordsworth's home in Grasmere.", "Dove Cottage"]
+    - [Ambleside, 54.432, -2.963, neighbourhood, 75, "A slate town with a walk to Stock Ghyll waterfall.", "Ambleside"]
+    - [Windermere Jetty Museum, 54.3705, -2.9215, museum, 70, "Steam launches and speedboats in a lakeside boathouse."]
+    - [Blackwell, 54.343, -2.9235, museum, 65, "An Arts and Crafts house above the lake.", "Blackwell (historic house)"]
+- name: Inverness
+  country: GB
+  center: [57.478, -4.225]
+  food: "Venison, smoked salmon and Highland malts."
+  tip: "Buses reach Culloden and Urquhart Castle, but few run in the evening."
+  sights:
+    - [Urquhart Castle, 57.3241, -4.442, castle, 90, "Ruins on a headland in Loch Ness.", "Urquhart Castle"]
+    - [Culloden Battlefield, 57.4778, -4.0956, museum, 110, "The moor where the Jacobite rising ended."]
+    - [Ness Islands, 57.464, -4.2305, park, 55, "Footbridges between wooded islands in the river.", "Ness Islands"]
+    - [Clava Cairns, 57.4735, -4.0735, ruins, 30, "Bronze Age tombs ringed by standing stones.", "Clava cairn"]
+    - [Inverness Castle, 57.4763, -4.2255, castle, 60, "Red sandstone towers over the Ness.", "Inverness Castle"]
+    - [Victorian Market, 57.479, -4.2255, market, 35, "An arcade with a food hall."]
+    - [Inverness Museum and Art Gallery, 57.4772, -4.2247, museum, 50, "Pictish stones and Highland life.", "Inverness Museum and Art Gallery"]
+- name: Portree
+  country: GB
+  center: [57.413, -6.194]
+  getAround: car
+  food: "Langoustines and mussels by the harbour."
+  tip: "Roads are single track in places, and summer rooms and tables go months ahead."
+  sights:
+    - [Old Man of Storr, 57.4975, -6.16, nature, 130, "A steep walk to a pinnacle of rock.", "The Storr"]
+    - [Kilt Rock and Mealt Falls, 57.6107, -6.1727, viewpoint, 25, "A waterfall drops off basalt cliffs into the sea."]
+    - [Quiraing, 57.628, -6.291, nature, 140, "A path through a vast landslip.", "Quiraing"]
+    - [Portree Harbour, 57.411, -6.1905, neighbourhood, 40, "A row of painted houses on the quay."]
+    - [Fairy Glen, 57.5835, -6.3265, nature, 50, "Small green cones above Uig."]
+    - [Sligachan Old Bridge, 57.29, -6.171, viewpoint, 30, "Stone arches with the Cuillin behind.", "Sligachan"]
+- name: Fort William
+  country: GB
+  center: [56.819, -5.105]
+  food: "Loch seafood and hill walkers' pubs."
+  tip: "Ben Nevis takes seven hours or more, and needs proper gear even in summer."
+  sights:
+    - [Glenfinnan Viaduct, 56.8763, -5.4319, viewpoint, 80, "The curved viaduct at the head of Loch Shiel.", "Glenfinnan Viaduct"]
+    - [Steall Falls, 56.7775, -5.0, nature, 120, "A gorge walk from the end of Glen Nevis.", "Steall Waterfall"]
+    - [Nevis Range Gondola, 56.852, -4.999, viewpoint, 110, "A ride up the side of Aonach Mòr."]
+    - [Neptune's Staircase, 56.846, -5.094, landmark, 40, "Eight locks on the Caledonian Canal.", "Neptune's Staircase"]
+    - [West Highland Museum, 56.8175, -5.111, museum, 50, "Jacobite relics.", "West Highland Museum"]
+- name: Stirling
+  country: GB
+  center: [56.119, -3.937]
+  food: "Scotch pies and whisky bars below the castle."
+  tip: "Book the castle ahead in summer."
+  sights:
+    - [Stirling Castle, 56.1239, -3.9478, castle, 150, "The Stewarts' Renaissance palace on its crag.", "Stirling Castle"]
+    - [Wallace Monument, 56.1387, -3.918, viewpoint, 85, "A tower of 246 steps over the battlefield.", "Wallace Monument"]
+    - [Church of the Holy Rude, 56.1208, -3.9445, worship, 30, "James VI was crowned here.", "Church of the Holy Rude"]
+    - [Stirling Old Bridge, 56.1285, -3.9367, landmark, 20, "The medieval crossing of the Forth.", "Stirling Old Bridge"]
+    - [Battle of Bannockburn Visitor Centre, 56.0922, -3.935, museum, 70, "Bruce's victory of 1314, retold on the site."]
+- name: Cardiff
+  country: GB
+  center: [51.481, -3.179]
+  food: "Welsh cakes, lamb cawl and rarebit."
+  tip: "Rooms fill and streets close on rugby international days."
+  sights:
+    - [Cardiff Castle, 51.4822, -3.1812, castle, 120, "A Norman keep and a gilded Victorian mansion.", "Cardiff Castle"]
+    - [St Fagans National Museum of History, 51.4869, -3.2725, museum, 180, "Buildings from all over Wales, rebuilt in a park.", "St Fagans National Museum of History"]
+    - [National Museum Cardiff, 51.4857, -3.177, museum, 100, "Impressionists and Welsh dinosaurs.", "National Museum Cardiff"]
+    - [Cardiff Bay, 51.4635, -3.164, neighbourhood, 90, "The Senedd and the Millennium Centre on the old coal docks.", "Cardiff Bay"]
+    - [Cardiff Market, 51.48, -3.1786, market, 45, "A Victorian hall among the arcades.", "Cardiff Market"]
+    - [Bute Park, 51.486, -3.187, park, 45, "An arboretum along the Taff.", "Bute Park"]
+- name: Conwy
+  country: GB
+  center: [53.281, -3.83]
+  food: "Conwy mussels, and fish and chips on the quay."
+  tip: "Conwy is a request stop; more trains call at Llandudno Junction, across the river."
+  sights:
+    - [Conwy Castle, 53.28, -3.8256, castle, 90, "Edward I's eight towers over the estuary.", "Conwy Castle"]
+    - [Conwy Town Walls, 53.2815, -3.8325, landmark, 45, "A walk round most of the town.", "Conwy town walls"]
+    - [Plas Mawr, 53.2812, -3.83, museum, 55, "An Elizabethan town house with painted plaster.", "Plas Mawr"]
+    - [Great Orme, 53.333, -3.855, nature, 130, "A limestone headland with a tramway and wild goats.", "Great Orme"]
+    - [Llandudno Pier, 53.3285, -3.8275, landmark, 50, "The longest in Wales.", "Llandudno Pier"]
+    - [Bodnant Garden, 53.234, -3.801, garden, 130, "Terraces and a wooded dell facing Snowdonia.", "Bodnant Garden"]
+- name: St Ives
+  country: GB
+  center: [50.211, -5.48]
+  food: "Pasties, crab and cream teas."
+  tip: "Parking is scarce; the branch line from St Erth runs along the beaches."
+  sights:
+    - [Tate St Ives, 50.2148, -5.4825, gallery, 85, "The town's modernists, facing the surf.", "Tate St Ives"]
+    - [Barbara Hepworth Museum, 50.2127, -5.4812, gallery, 50, "Her studio and sculpture garden.", "Barbara Hepworth Museum"]
+    - [St Ives Harbour, 50.2145, -5.4775, neighbourhood, 55, "Fishermen's lanes behind Smeaton's Pier."]
+    - [The Island, 50.2187, -5.4778, viewpoint, 35, "A chapel on a grassy headland."]
+    - [Porthminster Beach, 50.2085, -5.475, beach, 80, "Sheltered sand below the station."]
+    - [St Michael's Mount, 50.122, -5.474, castle, 170, "A castle on a tidal island, reached from Marazion.", "St Michael's Mount"]
+- name: Killarney
+  country: IE
+  center: [52.06, -9.509]
+  food: "Kerry lamb, and music in the pubs of High Street."
+  tip: "The Ring of Kerry takes a whole day; coach tours leave each morning."
+  sights:
+    - [Muckross House, 52.018, -9.5042, palace, 100, "A Victorian mansion and gardens by the lake.", "Muckross House"]
+    - [Ross Castle, 52.0412, -9.5315, castle, 65, "A tower house on Lough Leane.", "Ross Castle"]
+    - [Torc Waterfall, 52.005, -9.5067, nature, 40, "A short walk through mossy woods.", "Torc Waterfall"]
+    - [Gap of Dunloe, 52.039, -9.633, nature, 180, "A glacial pass to walk or ride by pony trap.", "Gap of Dunloe"]
+    - [Muckross Abbey, 52.026, -9.4948, ruins, 35, "A cloister built round an old yew.", "Muckross Abbey"]
+    - [Ladies View, 51.9675, -9.5935, viewpoint, 25, "The lakes from the Kenmare road.", "Ladies View"]
+    - [St Mary's Cathedral, 52.0597, -9.5183, worship, 25, "Pugin's Gothic, at the gate of the park.", "St Mary's Cathedral, Killarney"]
+- name: Cork
+  country: IE
+  center: [51.898, -8.471]
+  food: "Spiced beef, farmhouse cheese and local stout."
+  tip: "Trains reach Cobh in 25 minutes, and a city bus goes to Blarney."
+  sights:
+    - [English Market, 51.8977, -8.4745, market, 50, "A covered food market since 1788.", "English Market"]
+    - [Blarney Castle, 51.929, -8.5709, castle, 160, "The stone, and large gardens.", "Blarney Castle"]
+    - [Cork City Gaol, 51.8995, -8.499, museum, 65, "A Victorian prison with furnished cells.", "Cork City Gaol"]
+    - [Saint Fin Barre's Cathedral, 51.8944, -8.4806, worship, 35, "Three spires by William Burges.", "Saint Fin Barre's Cathedral"]
+    - [Shandon Bells, 51.9033, -8.4762, viewpoint, 40, "Ring them on the way up the tower.", "Church of St Anne, Shandon"]
+    - [Cobh, 51.8505, -8.294, neighbourhood, 160, "The emigrants' port and the Titanic's last call.", "Cobh"]
+    - [Fitzgerald Park, 51.896, -8.496, park, 40, "Riverside lawns and a shaky footbridge."]
+- name: Kilkenny
+  country: IE
+  center: [52.654, -7.252]
+  food: "Red ale, in pubs along the Medieval Mile."
+  tip: "Everything lies along one street, between the castle and the cathedral."
+  sights:
+    - [Kilkenny Castle, 52.6504, -7.2493, castle, 100, "The Butlers' seat, with a long picture gallery.", "Kilkenny Castle"]
+    - [St Canice's Cathedral, 52.6567, -7.2572, worship, 55, "Its round tower can be climbed.", "St Canice's Cathedral"]
+    - [Medieval Mile Museum, 52.652, -7.2523, museum, 45, "Merchants' tombs in a former church."]
+    - [Rothe House, 52.6544, -7.2547, museum, 45, "A Tudor merchant's house and garden.", "Rothe House"]
+    - [Black Abbey, 52.6542, -7.2578, worship, 20, "A Dominican church with a great window.", "Black Abbey"]
+- name: Derry
+  country: GB
+  center: [54.998, -7.32]
+  food: "An Ulster fry, and pubs on Waterloo Street."
+  tip: "Local guides lead walks of the walls and the Bogside every day."
+  sights:
+    - [Derry City Walls, 54.9945, -7.3245, landmark, 65, "An unbroken circuit of the 1610s."]
+    - [Museum of Free Derry, 54.9975, -7.3255, museum, 60, "The civil rights years and Bloody Sunday.", "Museum of Free Derry"]
+    - [Free Derry Corner, 54.9958, -7.3268, street, 35, "The gable among the Bogside murals.", "Free Derry Corner"]
+    - [Guildhall, 54.9977, -7.319, landmark, 40, "Stained glass and an exhibition on the Plantation.", "Guildhall, Derry"]
+    - [Peace Bridge, 54.998, -7.3155, landmark, 25, "A curving footbridge over the Foyle.", "Peace Bridge (Foyle)"]

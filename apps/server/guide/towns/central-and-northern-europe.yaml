@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Belgrade
   country: RS
   center: [44.816, 20.460]
@@ -304,3 +304,212 @@
     - [Zagreb Cathedral, 45.8145, 15.98, landmark, 20, "Twin spires, under repair since the earthquake of 2020."]
     - [Zrinjevac, 45.81, 15.978, park, 30, "Plane trees and a bandstand."]
     - [Mirogoj, 45.835, 15.986, garden, 60, "A cemetery of domed arcades."]
+- name: Hallstatt
+  country: AT
+  center: [47.562, 13.649]
+  food: "Char and whitefish from the lake."
+  tip: "The station is across the lake, and a boat meets the trains. Check that the funicular and cable car are running."
+  sights:
+    - [Hallstatt Market Square, 47.5622, 13.649, square, 45, "Painted houses between cliff and lake.", "Hallstatt"]
+    - [Hallstatt Salt Mine and Skywalk, 47.5558, 13.6455, museum, 190, "A funicular to the oldest salt mine known."]
+    - [Hallstatt Charnel House, 47.5635, 13.6487, worship, 30, "Painted skulls beside the parish church."]
+    - [Gosaumühlstrasse Viewpoint, 47.5646, 13.65, viewpoint, 20, "The postcard view of the spire."]
+    - [Hallstatt Museum, 47.561, 13.6485, museum, 55, "Finds that named an age of prehistory.", "Hallstatt Museum"]
+    - [Dachstein Krippenstein, 47.548, 13.7055, nature, 240, "Cable cars to an ice cave and the Five Fingers platform."]
+- name: Bled
+  country: SI
+  center: [46.369, 14.114]
+  food: "Cream cake and lake trout."
+  tip: "Buses from Ljubljana stop by the lake; the main-line station is four kilometres away."
+  sights:
+    - [Lake Bled, 46.3665, 14.108, nature, 110, "A level path of six kilometres goes all the way round.", "Lake Bled"]
+    - [Bled Castle, 46.3697, 14.1006, castle, 80, "On a cliff above the water.", "Bled Castle"]
+    - [Bled Island, 46.3595, 14.0975, landmark, 90, "Rowed boats leave Mlino for the church and its 99 steps."]
+    - [Vintgar Gorge, 46.3935, 14.0855, nature, 150, "Boardwalks over a green river; closed in winter.", "Vintgar Gorge", { months: [4, 5, 6, 7, 8, 9, 10] }]
+    - [Ojstrica, 46.3605, 14.0815, viewpoint, 60, "A short, steep climb to the best view."]
+    - [Lake Bohinj, 46.278, 13.887, nature, 170, "Larger and wilder, under Triglav.", "Lake Bohinj"]
+- name: Zermatt
+  country: CH
+  center: [46.02, 7.749]
+  getAround: transit
+  food: "Raclette and air-dried beef."
+  tip: "Mountain tickets are dear, so look at the summit webcams first."
+  sights:
+    - [Gornergrat Railway, 46.0238, 7.749, viewpoint, 200, "A rack railway to a ridge facing the Matterhorn.", "Gornergrat Railway"]
+    - [Matterhorn Glacier Paradise, 46.0145, 7.7425, viewpoint, 210, "Cable cars to 3,883 metres.", "Klein Matterhorn"]
+    - [Matterhorn Museum, 46.0196, 7.7462, museum, 55, "The broken rope of the first ascent.", "Matterhorn Museum"]
+    - [Sunnegga, 46.0225, 7.7525, nature, 150, "A funicular to the start of the lake walks."]
+    - [Hinterdorf, 46.0205, 7.748, neighbourhood, 30, "Larch barns on stone stilts."]
+    - [Gorner Gorge, 46.008, 7.739, nature, 60, "Walkways over a glacier stream.", "Gorner Gorge", { months: [6, 7, 8, 9, 10] }]
+- name: Montreux
+  country: CH
+  center: [46.433, 6.911]
+  getAround: transit
+  food: "Lake perch with Chasselas."
+  tip: "Hotels give a card for free local buses."
+  sights:
+    - [Chillon Castle, 46.4142, 6.9275, castle, 110, "The counts of Savoy's island fortress.", "Chillon Castle"]
+    - [Montreux Lakeside Promenade, 46.432, 6.909, park, 60, "Flower beds, and the statue of Freddie Mercury."]
+    - [Rochers de Naye Railway, 46.436, 6.9105, viewpoint, 200, "A rack railway to 2,000 metres.", "Rochers de Naye"]
+    - [Lavaux Vineyards, 46.473, 6.797, nature, 120, "Terraces above Saint-Saphorin.", "Lavaux"]
+    - [Chaplin's World, 46.4753, 6.8513, museum, 130, "His home and a studio of film sets.", "Manoir de Ban"]
+- name: Graz
+  country: AT
+  center: [47.071, 15.439]
+  food: "Fried chicken, and salad with pumpkin-seed oil."
+  tip: "A lift, a funicular and 260 steps all lead up the Schlossberg."
+  sights:
+    - [Schlossberg, 47.0745, 15.4372, viewpoint, 85, "The clock tower above the red roofs.", "Schlossberg (Graz)"]
+    - [Styrian Armoury, 47.0697, 15.44, museum, 55, "Four floors of armour, stored as it was.", "Styrian Armoury"]
+    - [Eggenberg Palace, 47.0739, 15.3913, palace, 110, "Painted state rooms, and peacocks.", "Eggenberg Palace"]
+    - [Kunsthaus Graz, 47.0714, 15.434, gallery, 65, "New art in a blue bubble.", "Kunsthaus Graz"]
+    - [Hauptplatz, 47.071, 15.4382, square, 30, "Stuccoed houses and the town hall."]
+    - [Graz Cathedral, 47.0719, 15.4422, worship, 35, "Beside an emperor's mausoleum.", "Graz Cathedral"]
+- name: Český Krumlov
+  country: CZ
+  center: [48.811, 14.315]
+  food: "Roast pork, dumplings and the town's own beer."
+  tip: "The castle's rooms close from November to March; its courtyards stay open."
+  sights:
+    - [Český Krumlov Castle, 48.8127, 14.3152, castle, 130, "A painted tower and a Baroque theatre.", "Český Krumlov Castle"]
+    - [Svornosti Square, 48.8107, 14.315, square, 40, "The heart of the town in the river's bend."]
+    - [Castle Garden, 48.811, 14.307, garden, 45, "Parterres beyond the Cloak Bridge.", null, { months: [4, 5, 6, 7, 8, 9, 10] }]
+    - [Egon Schiele Art Centrum, 48.8108, 14.3132, gallery, 55, "In a former brewery.", "Egon Schiele Art Centrum"]
+    - [Museum Fotoatelier Seidel, 48.8078, 14.3138, museum, 50, "A photographer's studio of 1905."]
+    - [Seminary Garden, 48.8108, 14.3175, viewpoint, 20, "The castle across the roofs."]
+- name: Rothenburg ob der Tauber
+  country: DE
+  center: [49.377, 10.179]
+  food: "Franconian sausages and Schneeballen."
+  tip: "The night watchman's walk leaves the market square at eight in the season."
+  sights:
+    - [Plönlein, 49.3745, 10.1802, street, 25, "The forked lane on every postcard."]
+    - [Rothenburg Town Walls, 49.3773, 10.185, landmark, 70, "A roofed walk along the ramparts."]
+    - [Town Hall Tower, 49.3772, 10.1788, viewpoint, 40, "A narrow climb above the market square."]
+    - [Medieval Crime Museum, 49.3756, 10.1793, museum, 70, "Law and punishment over a thousand years."]
+    - [St. James's Church, 49.378, 10.1778, worship, 30, "Riemenschneider's Holy Blood altar.", "St. James's Church, Rothenburg ob der Tauber"]
+    - [Burggarten, 49.3765, 10.1735, park, 35, "A view over the Tauber valley."]
+- name: Füssen
+  country: DE
+  center: [47.569, 10.7]
+  food: "Cheese spätzle and Allgäu beer."
+  tip: "Both royal castles have timed tickets that sell out; the walk up takes 40 minutes."
+  sights:
+    - [Neuschwanstein Castle, 47.5576, 10.7498, castle, 150, "Ludwig II's dream of the Middle Ages.", "Neuschwanstein Castle"]
+    - [Hohenschwangau Castle, 47.5556, 10.7361, castle, 70, "His childhood summer home.", "Hohenschwangau Castle"]
+    - [Marienbrücke, 47.555, 10.7494, viewpoint, 30, "The bridge with the view; shut when icy."]
+    - [Alpsee, 47.553, 10.735, nature, 60, "A clear lake below the castles.", "Alpsee"]
+    - [Füssen Old Town, 47.5672, 10.699, neighbourhood, 65, "Painted gables under the High Castle."]
+    - [Lech Falls, 47.5615, 10.694, nature, 25, "Steps of green water at a gorge."]
+- name: Bamberg
+  country: DE
+  center: [49.892, 10.887]
+  food: "Smoked beer and stuffed onions."
+  tip: "Beer cellars on the hills open in fine weather."
+  sights:
+    - [Old Town Hall, 49.8917, 10.8869, landmark, 30, "Frescoed, on an island in the Regnitz."]
+    - [Bamberg Cathedral, 49.8908, 10.8825, worship, 45, "The Bamberg Horseman and an emperor's tomb.", "Bamberg Cathedral"]
+    - [New Residence, 49.892, 10.882, palace, 75, "State rooms and a rose garden."]
+    - [Little Venice, 49.8935, 10.8855, viewpoint, 25, "Fishermen's houses on the river."]
+    - [Altenburg, 49.8806, 10.869, castle, 60, "On the highest of the seven hills.", "Altenburg (Bamberg)"]
+- name: Freiburg
+  country: DE
+  center: [47.996, 7.852]
+  food: "Black Forest ham and cake, with Baden wine."
+  tip: "The minster market runs every morning but Sunday."
+  sights:
+    - [Freiburg Minster, 47.9956, 7.853, worship, 60, "An openwork spire, and medieval glass.", "Freiburg Minster"]
+    - [Schlossberg, 47.9945, 7.859, viewpoint, 70, "Paths and a tower above the town.", "Schlossberg (Freiburg)"]
+    - [Augustiner Museum, 47.9939, 7.8525, gallery, 75, "The minster's original sculptures.", "Augustiner Museum"]
+    - [Gerberau, 47.9932, 7.851, neighbourhood, 45, "Streams and craftsmen's houses between two gates."]
+    - [Schauinsland Cable Car, 47.935, 7.865, nature, 170, "A long ride to a Black Forest summit.", "Schauinslandbahn"]
+- name: Aarhus
+  country: DK
+  center: [56.157, 10.21]
+  food: "Smørrebrød and the street food hall."
+  tip: "Museums are free for those under 18."
+  sights:
+    - [ARoS, 56.1539, 10.1997, gallery, 120, "A rainbow walkway on the roof.", "ARoS Aarhus Kunstmuseum"]
+    - [Den Gamle By, 56.1588, 10.1917, museum, 160, "A town of rebuilt houses, up to the 1970s.", "The Old Town, Aarhus"]
+    - [Moesgaard Museum, 56.0886, 10.2235, museum, 150, "The Grauballe bog body, under a grass roof.", "Moesgaard Museum"]
+    - [Latin Quarter, 56.1585, 10.2105, neighbourhood, 50, "The oldest lanes.", "Latin Quarter, Aarhus"]
+    - [Aarhus Cathedral, 56.1569, 10.2106, worship, 30, "Denmark's longest church.", "Aarhus Cathedral"]
+- name: Stavanger
+  country: "NO"
+  center: [58.97, 5.733]
+  food: "Prawns and fish soup by the harbour."
+  tip: "The Pulpit Rock walk takes four hours, and needs a guide in winter."
+  sights:
+    - [Old Stavanger, 58.972, 5.726, neighbourhood, 55, "White wooden houses on cobbled lanes.", "Gamle Stavanger"]
+    - [Pulpit Rock Trail, 58.9915, 6.1375, nature, 270, "To a ledge 600 metres above the Lysefjord.", "Preikestolen", { months: [5, 6, 7, 8, 9, 10] }]
+    - [Norwegian Petroleum Museum, 58.9735, 5.7347, museum, 95, "How the North Sea changed the country.", "Norwegian Petroleum Museum"]
+    - [Stavanger Cathedral, 58.9697, 5.733, worship, 30, "Norway's oldest.", "Stavanger Cathedral"]
+    - [Øvre Holmegate, 58.9722, 5.7335, street, 30, "A street painted in every colour."]
+    - [Swords in Rock, 58.9414, 5.672, landmark, 30, "Three bronze swords by a fjord.", "Sverd i fjell"]
+- name: Brașov
+  country: RO
+  center: [45.643, 25.589]
+  food: "Sarmale, and bean soup in a loaf."
+  tip: "Bears come down to the forest paths at dusk."
+  sights:
+    - [Council Square, 45.6423, 25.589, square, 40, "The Saxon town's market place."]
+    - [Black Church, 45.641, 25.588, worship, 45, "Gothic, hung with Ottoman carpets.", "Biserica Neagră"]
+    - [Bran Castle, 45.515, 25.3672, castle, 100, "A border fortress sold as Dracula's.", "Bran Castle"]
+    - [Tâmpa, 45.639, 25.5935, viewpoint, 80, "A cable car to the sign on the hill.", "Tâmpa"]
+    - [Șchei, 45.636, 25.5775, neighbourhood, 60, "The old Romanian quarter and its first school.", "Șcheii Brașovului"]
+    - [White Tower, 45.643, 25.5865, viewpoint, 30, "A bastion over the walls."]
+- name: Sibiu
+  country: RO
+  center: [45.797, 24.152]
+  food: "Sheep's cheese with polenta, and Sibiu salami."
+  tip: "Museums close on Mondays, and some on Tuesdays too."
+  sights:
+    - [Piața Mare, 45.7965, 24.1518, square, 35, "Roofs with windows like eyes."]
+    - [Brukenthal National Museum, 45.7967, 24.1505, gallery, 85, "A governor's palace and his paintings.", "Brukenthal National Museum"]
+    - [ASTRA Museum, 45.755, 24.116, museum, 170, "Windmills and farmhouses in a forest.", "ASTRA National Museum Complex"]
+    - [Bridge of Lies, 45.7983, 24.1508, landmark, 25, "Cast iron, between the upper and lower towns.", "Bridge of Lies"]
+    - [Sibiu Lutheran Cathedral, 45.7978, 24.1497, worship, 40, "A tower with four turrets to climb.", "Sibiu Lutheran Cathedral"]
+- name: Plovdiv
+  country: BG
+  center: [42.147, 24.749]
+  food: "Shopska salad and Mavrud wine."
+  tip: "The old town's cobbles are steep and uneven."
+  sights:
+    - [Roman Theatre of Philippopolis, 42.1468, 24.751, ruins, 45, "Marble seats facing the Rhodopes.", "Roman theatre of Philippopolis"]
+    - [Plovdiv Old Town, 42.1495, 24.7525, neighbourhood, 90, "Merchants' painted mansions."]
+    - [Kapana, 42.1497, 24.748, neighbourhood, 55, "Craft lanes turned to bars and studios."]
+    - [Bishop's Basilica, 42.144, 24.753, museum, 65, "Two layers of mosaic floors."]
+    - [Nebet Tepe, 42.1513, 24.752, viewpoint, 30, "Thracian walls on the hilltop.", "Nebet Tepe"]
+- name: Mostar
+  country: BA
+  center: [43.339, 17.814]
+  food: "Ćevapi and Bosnian coffee."
+  tip: "The bridge's stone is slippery, and day trippers leave by five."
+  sights:
+    - [Stari Most, 43.3373, 17.815, landmark, 40, "The Ottoman bridge, rebuilt in 2004.", "Stari Most"]
+    - [Kujundžiluk, 43.338, 17.8157, market, 45, "The coppersmiths' bazaar."]
+    - [Koski Mehmed Pasha Mosque, 43.3393, 17.8146, worship, 35, "Its minaret has the view of the bridge."]
+    - [Blagaj Tekke, 43.257, 17.903, worship, 80, "A dervish house where a river leaves a cliff.", "Vrelo Bune"]
+    - [Museum of War and Genocide Victims, 43.3405, 17.8155, museum, 55, "Belongings and testimony from the 1990s."]
+- name: Piran
+  country: SI
+  center: [45.528, 13.568]
+  food: "Sea bass baked in local salt."
+  tip: "Visitors park outside the town and take the free shuttle."
+  sights:
+    - [Tartini Square, 45.5286, 13.5684, square, 35, "An oval of marble where the harbour was.", "Tartini Square"]
+    - [Walls of Piran, 45.528, 13.572, viewpoint, 40, "The whole peninsula from above.", "Walls of Piran"]
+    - [St. George's Church, 45.5296, 13.5682, worship, 35, "A bell tower copied from Venice.", "St. George's Parish Church (Piran)"]
+    - [Punta, 45.5303, 13.5632, street, 40, "A sea promenade to the lighthouse."]
+    - [Sečovlje Salt Pans, 45.491, 13.607, nature, 100, "Salt is still raked by hand.", "Sečovlje Saltworks"]
+- name: Veliko Tarnovo
+  country: BG
+  center: [43.081, 25.629]
+  food: "Clay-pot stews on terraces above the Yantra."
+  tip: "The town is built on steep hills, and the main-line station is at Gorna Oryahovitsa."
+  sights:
+    - [Tsarevets, 43.0835, 25.6525, castle, 120, "The citadel of the medieval tsars.", "Tsarevets (fortress)"]
+    - [Samovodska Charshia, 43.0845, 25.6365, street, 50, "Potters and coppersmiths in the old market street."]
+    - [Gurko Street, 43.082, 25.637, street, 35, "Timbered houses over the gorge."]
+    - [Monument to the Asen Dynasty, 43.0812, 25.6355, viewpoint, 30, "Four horsemen, facing the whole town."]
+    - [Holy Forty Martyrs Church, 43.085, 25.65, worship, 30, "Royal tombs and inscribed columns.", "Holy Forty Martyrs Church, Veliko Tarnovo"]

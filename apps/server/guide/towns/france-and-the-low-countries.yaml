@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Annecy
   country: FR
   center: [45.899, 6.127]
@@ -157,3 +157,172 @@
     - [Cité de l'espace, 43.5865, 1.493, museum, 200, "A full-size Ariane rocket and a Mir station.", "Cité_de_l'espace"]
     - [Quai de la Daurade, 43.601, 1.439, viewpoint, 30, "The Garonne and the Pont Neuf, pink in the evening."]
     - [Marché Victor Hugo, 43.606, 1.4466, market, 40, "A morning market with restaurants upstairs."]
+- name: Haarlem
+  country: NL
+  center: [52.381, 4.637]
+  food: "Beer brewed in the Jopenkerk, and herring from the market."
+  tip: "Amsterdam is 16 minutes away by train and the beach at Zandvoort 11."
+  sights:
+    - [Frans Hals Museum, 52.3766, 4.6337, gallery, 90, "His group portraits, in an old almshouse.", "Frans Hals Museum"]
+    - [Grote Kerk, 52.381, 4.6372, worship, 45, "The organ that Mozart played, on the market square.", "Grote Kerk, Haarlem"]
+    - [Teylers Museum, 52.3803, 4.6403, museum, 90, "Fossils and instruments in the country's oldest museum.", "Teylers Museum"]
+    - [Windmill De Adriaan, 52.3838, 4.6427, landmark, 45, "A rebuilt mill on the Spaarne.", "De Adriaan, Haarlem"]
+    - [Corrie ten Boom House, 52.3825, 4.6354, museum, 60, "A wartime hiding place; tours must be booked.", "Ten Boom Museum"]
+    - [Zuid-Kennemerland National Park, 52.396, 4.592, nature, 150, "Dunes and pine woods to walk or cycle.", "Zuid-Kennemerland National Park"]
+    - [Zandvoort Beach, 52.375, 4.526, beach, 100, "Wide North Sea sand with pavilions.", "Zandvoort"]
+- name: The Hague
+  country: NL
+  center: [52.078, 4.31]
+  food: "Indonesian rijsttafel, and new herring at Scheveningen."
+  tip: "Tram 1 runs from the beach through the centre to Delft."
+  sights:
+    - [Mauritshuis, 52.0804, 4.3143, gallery, 100, "Vermeer's Girl with a Pearl Earring.", "Mauritshuis"]
+    - [Hofvijver, 52.0805, 4.311, square, 30, "The pond before the old parliament buildings.", "Hofvijver"]
+    - [Kunstmuseum Den Haag, 52.0897, 4.2806, gallery, 110, "The largest collection of Mondrian.", "Kunstmuseum Den Haag"]
+    - [Peace Palace, 52.0866, 4.2956, landmark, 40, "Seat of the International Court, with a visitor centre.", "Peace Palace"]
+    - [Escher in the Palace, 52.0834, 4.3143, gallery, 70, "Impossible prints in a queen's winter home.", "Escher in the Palace"]
+    - [Scheveningen, 52.1145, 4.281, beach, 100, "A pier and a long promenade.", "Scheveningen"]
+    - [Panorama Mesdag, 52.085, 4.3033, gallery, 40, "A seascape of 1881 that surrounds you.", "Panorama Mesdag"]
+    - [Madurodam, 52.0994, 4.2975, amusement, 120, "The Netherlands in miniature.", "Madurodam"]
+- name: Utrecht
+  country: NL
+  center: [52.091, 5.122]
+  food: "Cellar restaurants at the water's edge."
+  tip: "The Dom Tower is climbed only on timed tours."
+  sights:
+    - [Dom Tower, 52.0907, 5.1214, viewpoint, 65, "The country's tallest church tower.", "Dom Tower of Utrecht"]
+    - [Oudegracht, 52.0925, 5.117, street, 60, "A canal with wharves below the street.", "Oudegracht"]
+    - [Museum Speelklok, 52.0908, 5.1193, museum, 65, "Street organs and musical clocks, played for you.", "Museum Speelklok"]
+    - [Railway Museum, 52.0878, 5.1317, museum, 130, "Locomotives in an old station.", "Railway Museum (Netherlands)"]
+    - [Rietveld Schröder House, 52.0853, 5.1476, museum, 60, "De Stijl as a home; book ahead.", "Rietveld Schröder House"]
+    - [Centraal Museum, 52.0836, 5.1258, gallery, 80, "Utrecht's painters, Rietveld and Dick Bruna.", "Centraal Museum"]
+- name: Maastricht
+  country: NL
+  center: [50.849, 5.69]
+  food: "Sweet-sour beef stew and Limburg fruit flan."
+  tip: "The caves are about 11 °C all year, and are seen only with a guide."
+  sights:
+    - [Vrijthof, 50.8493, 5.6885, square, 35, "Café terraces facing two churches.", "Vrijthof"]
+    - [Basilica of Saint Servatius, 50.8487, 5.687, worship, 50, "A Romanesque pilgrim church and its treasury.", "Basilica of Saint Servatius"]
+    - [Dominicanen Bookshop, 50.8503, 5.6897, landmark, 30, "A bookshop in a Gothic church."]
+    - [Fort Sint Pieter, 50.8365, 5.6845, castle, 110, "A hill fort above miles of quarry tunnels."]
+    - [Bonnefanten Museum, 50.8425, 5.702, gallery, 85, "Old masters and new art under a silver dome.", "Bonnefanten Museum"]
+    - [Helpoort, 50.8455, 5.6945, landmark, 35, "The oldest city gate in the country."]
+- name: Colmar
+  country: FR
+  center: [48.078, 7.358]
+  food: "Tarte flambée, choucroute and Riesling."
+  tip: "Rooms for the Christmas markets sell out by summer."
+  sights:
+    - [Little Venice, 48.0742, 7.3595, neighbourhood, 60, "Timbered houses along the Lauch."]
+    - [Unterlinden Museum, 48.0797, 7.3556, gallery, 110, "The Isenheim Altarpiece.", "Unterlinden Museum"]
+    - [Maison Pfister, 48.0767, 7.358, landmark, 30, "A painted Renaissance house in the old merchants' street."]
+    - [St Martin's Church, 48.0775, 7.358, worship, 25, "Gothic, in golden sandstone.", "St Martin's Church, Colmar"]
+    - [Eguisheim, 48.0428, 7.306, neighbourhood, 90, "A wine village built in rings.", "Eguisheim"]
+    - [Riquewihr, 48.1665, 7.2975, neighbourhood, 100, "A walled village among vines.", "Riquewihr"]
+    - [Kaysersberg, 48.139, 7.262, neighbourhood, 85, "A fortified bridge below a ruined keep.", "Kaysersberg"]
+- name: Aix-en-Provence
+  country: FR
+  center: [43.528, 5.448]
+  food: "Calissons, tapenade and rosé."
+  tip: "The large markets are on Tuesday, Thursday and Saturday mornings."
+  sights:
+    - [Cours Mirabeau, 43.5267, 5.449, street, 45, "Plane trees, fountains and old cafés.", "Cours Mirabeau"]
+    - [Musée Granet, 43.5254, 5.4526, gallery, 90, "Cézanne, Picasso and Giacometti.", "Musée Granet"]
+    - [Aix Cathedral, 43.5319, 5.4472, worship, 35, "A baptistery of the fifth century and a carved cloister.", "Aix Cathedral"]
+    - [Hôtel de Caumont, 43.5257, 5.4497, gallery, 70, "Exhibitions in a mansion with a formal garden."]
+    - [Place Richelme, 43.529, 5.448, market, 35, "A daily produce market."]
+    - [Terrain des Peintres, 43.5455, 5.446, viewpoint, 35, "Where Cézanne painted Sainte-Victoire."]
+- name: Arles
+  country: FR
+  center: [43.677, 4.629]
+  food: "Camargue bull stew with red rice."
+  tip: "One pass covers most of the Roman monuments."
+  sights:
+    - [Arles Amphitheatre, 43.6778, 4.631, ruins, 55, "A Roman arena that is still in use.", "Arles Amphitheatre"]
+    - [Church of St. Trophime, 43.6767, 4.6281, worship, 45, "A Romanesque portal and cloister.", "Church of St. Trophime, Arles"]
+    - [Museum of Ancient Arles, 43.6724, 4.6166, museum, 90, "A whole Roman barge raised from the Rhône."]
+    - [Alyscamps, 43.6714, 4.637, ruins, 40, "An avenue of sarcophagi.", "Alyscamps"]
+    - [Fondation Vincent van Gogh, 43.678, 4.6255, gallery, 55, "A few of his canvases beside new work."]
+    - [LUMA Arles, 43.674, 4.6378, gallery, 80, "Gehry's steel tower in a park.", "LUMA Arles"]
+- name: Bayeux
+  country: FR
+  center: [49.277, -0.703]
+  food: "Camembert, cider and calvados."
+  tip: "The tapestry's museum is being rebuilt, so check before you count on it; the beaches are easiest by tour."
+  sights:
+    - [Bayeux Cathedral, 49.2757, -0.7034, worship, 45, "Consecrated before William the Conqueror.", "Bayeux Cathedral"]
+    - [Normandy American Cemetery, 49.3594, -0.8553, landmark, 100, "Over nine thousand graves above Omaha Beach.", "Normandy American Cemetery and Memorial"]
+    - [Arromanches, 49.34, -0.6215, museum, 110, "The landing museum, facing the remains of the Mulberry harbour.", "Arromanches-les-Bains"]
+    - [Memorial Museum of the Battle of Normandy, 49.273, -0.7115, museum, 85, "The campaign of 1944, day by day."]
+    - [Longues-sur-Mer Battery, 49.3435, -0.6945, ruins, 40, "German guns still in their casemates.", "Longues-sur-Mer battery"]
+    - [Bayeux War Cemetery, 49.274, -0.7143, landmark, 25, "The largest Commonwealth cemetery of the war in France.", "Bayeux war cemetery"]
+- name: Rouen
+  country: FR
+  center: [49.442, 1.094]
+  food: "Pressed duck, Neufchâtel cheese and apple tart."
+  tip: "The cathedral front is lit by a free show on summer nights."
+  sights:
+    - [Rouen Cathedral, 49.4402, 1.095, worship, 50, "The front that Monet painted thirty times.", "Rouen Cathedral"]
+    - [Gros-Horloge, 49.4415, 1.0912, landmark, 40, "A gilded clock over the street.", "Gros-Horloge"]
+    - [Place du Vieux-Marché, 49.443, 1.088, square, 35, "Where Joan of Arc was burned."]
+    - [Musée des Beaux-Arts, 49.4448, 1.0946, gallery, 95, "Impressionists and a Caravaggio.", "Musée des Beaux-Arts de Rouen"]
+    - [Historial Jeanne d'Arc, 49.4403, 1.0967, museum, 75, "Her trial, retold where it was held."]
+    - [Aître Saint-Maclou, 49.4402, 1.1, landmark, 30, "A plague cemetery carved with skulls."]
+- name: Saint-Malo
+  country: FR
+  center: [48.649, -2.026]
+  food: "Buckwheat galettes and Cancale oysters."
+  tip: "The islets can be reached only at low tide, and the sea returns fast."
+  sights:
+    - [Ramparts of Saint-Malo, 48.6505, -2.0235, landmark, 70, "A circuit of the walled town above the sea."]
+    - [Intra-Muros, 48.648, -2.026, neighbourhood, 60, "Granite streets rebuilt after 1944."]
+    - [Saint-Malo Cathedral, 48.6495, -2.0255, worship, 25, "Jacques Cartier's tomb and modern glass.", "Saint-Malo Cathedral"]
+    - [Plage du Sillon, 48.656, -2.005, beach, 70, "Three kilometres of sand behind oak breakwaters."]
+    - [Cité d'Alet, 48.636, -2.031, viewpoint, 60, "A headland path to the Solidor Tower."]
+    - [Cancale, 48.671, -1.852, neighbourhood, 100, "Oysters eaten on the sea wall.", "Cancale"]
+- name: Amboise
+  country: FR
+  center: [47.412, 0.984]
+  food: "Rillettes, goat's cheese and Vouvray."
+  tip: "Chenonceau is quietest at opening time."
+  sights:
+    - [Château d'Amboise, 47.4134, 0.9863, castle, 90, "A royal terrace over the Loire, and Leonardo's tomb.", "Château d'Amboise"]
+    - [Château de Chenonceau, 47.3249, 1.0703, palace, 160, "A gallery built across the Cher.", "Château de Chenonceau"]
+    - [Clos Lucé, 47.4103, 0.992, museum, 110, "Leonardo's last home, with models of his machines.", "Clos Lucé"]
+    - [Château de Chaumont, 47.479, 1.182, castle, 170, "Known for its garden festival.", "Château de Chaumont"]
+    - [Île d'Or, 47.4165, 0.983, viewpoint, 30, "The view of the château from mid-river."]
+- name: Dijon
+  country: FR
+  center: [47.322, 5.041]
+  food: "Boeuf bourguignon, snails and gingerbread."
+  tip: "Brass owls in the pavement mark a walk past the main sights."
+  sights:
+    - [Musée des Beaux-Arts, 47.3216, 5.0428, gallery, 110, "The dukes' tombs, in their palace.", "Musée des Beaux-Arts de Dijon"]
+    - [Place de la Libération, 47.321, 5.0413, square, 30, "A half circle of arcades."]
+    - [Church of Notre-Dame, 47.3228, 5.0413, worship, 25, "Rows of gargoyles and a lucky owl.", "Church of Notre-Dame of Dijon"]
+    - [Les Halles, 47.3238, 5.0395, market, 40, "An iron market hall."]
+    - [Cité de la Gastronomie, 47.3185, 5.029, museum, 85, "Food and wine, in the old hospital."]
+- name: Carcassonne
+  country: FR
+  center: [43.212, 2.355]
+  food: "Cassoulet with Corbières wine."
+  tip: "The citadel's streets are free and empty after six."
+  sights:
+    - [Cité de Carcassonne, 43.2066, 2.3655, neighbourhood, 100, "A town inside two rings of walls.", "Cité de Carcassonne"]
+    - [Château Comtal, 43.2071, 2.3632, castle, 95, "The keep, and the way on to the ramparts."]
+    - [Basilica of Saint-Nazaire, 43.2053, 2.3628, worship, 25, "Medieval glass.", "Basilica of Saints Nazarius and Celsus"]
+    - [Pont Vieux, 43.2103, 2.3585, viewpoint, 20, "The classic view of the towers."]
+    - [Canal du Midi, 43.2173, 2.351, park, 70, "Towpath walks and boat trips from the port."]
+- name: Chamonix
+  country: FR
+  center: [45.924, 6.869]
+  getAround: transit
+  food: "Tartiflette and fondue."
+  tip: "Lifts shut in wind and for weeks in November, so look at the forecast before booking."
+  sights:
+    - [Aiguille du Midi Cable Car, 45.9185, 6.8702, viewpoint, 200, "To 3,842 metres, facing Mont Blanc.", "Aiguille du Midi"]
+    - [Montenvers Railway, 45.9225, 6.8755, nature, 180, "A rack railway to the Mer de Glace.", "Mer de Glace"]
+    - [Le Brévent Cable Car, 45.924, 6.863, viewpoint, 130, "The whole range from across the valley.", "Le Brévent"]
+    - [Place Balmat, 45.9233, 6.8688, square, 35, "The centre, with its statue of the first climbers."]
+    - [Lac des Gaillands, 45.914, 6.85, park, 45, "A pond below a climbing crag."]

@@ -1,4 +1,4 @@
-# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known].
+# A sight is [name, latitude, longitude, kind, minutes, note, English Wikipedia title if known, { hours, months } if limited].
 - name: Bilbao
   country: ES
   center: [43.262, -2.930]
@@ -274,3 +274,236 @@
     - [Castel San Pietro, 45.4478, 11.003, viewpoint, 45, "Cross the Roman bridge and climb for the view."]
     - [Basilica of San Zeno, 45.4425, 10.979, worship, 45, "Bronze doors and Mantegna's altarpiece."]
     - [Giardino Giusti, 45.443, 11.007, garden, 45, "Renaissance cypresses and a box maze."]
+- name: Lucca
+  country: IT
+  center: [43.843, 10.504]
+  food: "Tordelli with meat sauce, and buccellato."
+  tip: "Bicycles for the walls are hired by the hour near the gates."
+  sights:
+    - [Walls of Lucca, 43.8395, 10.5025, park, 80, "Four kilometres of tree-lined ramparts.", "Walls of Lucca"]
+    - [Piazza dell'Anfiteatro, 43.8454, 10.5061, square, 30, "Houses in the oval of a Roman arena.", "Piazza dell'Anfiteatro"]
+    - [Guinigi Tower, 43.8437, 10.507, viewpoint, 40, "Oaks grow on its roof.", "Torre Guinigi"]
+    - [Lucca Cathedral, 43.8407, 10.506, worship, 45, "The Holy Face and Ilaria's tomb.", "Lucca Cathedral"]
+    - [San Michele in Foro, 43.8431, 10.5027, worship, 25, "Tiers of columns, no two alike.", "San Michele in Foro"]
+    - [Palazzo Pfanner, 43.8458, 10.503, garden, 40, "Statues and lemon trees under the walls.", "Palazzo Pfanner", { months: [4, 5, 6, 7, 8, 9, 10, 11] }]
+    - [Puccini Museum, 43.8432, 10.5012, museum, 45, "The composer's birthplace."]
+- name: San Gimignano
+  country: IT
+  center: [43.468, 11.043]
+  food: "Wild boar, saffron and Vernaccia."
+  tip: "Coaches leave by five, and the evening is quiet."
+  sights:
+    - [Piazza della Cisterna, 43.4675, 11.0438, square, 35, "A well among tower houses.", "Piazza della Cisterna"]
+    - [Collegiate Church, 43.4678, 11.0427, worship, 45, "Walls covered in frescoes.", "Collegiata di Santa Maria Assunta, San Gimignano"]
+    - [Torre Grossa, 43.4674, 11.0431, viewpoint, 60, "The tallest tower, above the civic museum.", "Torre Grossa"]
+    - [Rocca di Montestaffoli, 43.4678, 11.0408, park, 30, "A ruined fort with a view of the towers."]
+    - [Sant'Agostino, 43.4708, 11.0417, worship, 25, "Gozzoli's life of the saint.", "Sant'Agostino, San Gimignano"]
+- name: Assisi
+  country: IT
+  center: [43.071, 12.615]
+  food: "Strangozzi with truffle."
+  tip: "The station is in the plain, with a bus up; cover shoulders and knees for the churches."
+  sights:
+    - [Basilica of Saint Francis, 43.0747, 12.6055, worship, 100, "Two churches frescoed by Giotto and Cimabue.", "Basilica of Saint Francis of Assisi"]
+    - [Temple of Minerva, 43.0713, 12.6148, landmark, 30, "A Roman front on the main square.", "Temple of Minerva, Assisi"]
+    - [Basilica of Saint Clare, 43.0689, 12.617, worship, 30, "The crucifix that spoke to Francis.", "Basilica di Santa Chiara"]
+    - [Rocca Maggiore, 43.0732, 12.615, castle, 55, "A fortress over the valley."]
+    - [Eremo delle Carceri, 43.0633, 12.652, worship, 65, "A hermitage in oak woods.", "Eremo delle Carceri"]
+    - [Santa Maria degli Angeli, 43.058, 12.5803, worship, 40, "A vast church round a tiny chapel.", "Basilica of Santa Maria degli Angeli"]
+- name: Matera
+  country: IT
+  center: [40.667, 16.607]
+  food: "Durum bread, and fried dried peppers."
+  tip: "The Sassi are all steps, so pack light."
+  sights:
+    - [Sasso Caveoso, 40.6635, 16.6125, neighbourhood, 100, "Homes dug into the side of a ravine.", "Sassi di Matera"]
+    - [Casa Grotta, 40.6641, 16.6133, museum, 30, "A cave furnished as it was in the 1950s."]
+    - [Matera Cathedral, 40.6668, 16.6113, worship, 35, "On the spur between the two Sassi.", "Matera Cathedral"]
+    - [Palombaro Lungo, 40.667, 16.6066, museum, 30, "A great cistern under the square."]
+    - [Belvedere di Murgia Timone, 40.664, 16.6178, viewpoint, 80, "The town from across the gorge."]
+    - [Sasso Barisano, 40.6685, 16.609, neighbourhood, 60, "Carved fronts and rock churches."]
+- name: Lecce
+  country: IT
+  center: [40.353, 18.172]
+  food: "Pasticciotto, and orecchiette with turnip tops."
+  tip: "Much closes from one to four; one ticket covers the main churches."
+  sights:
+    - [Basilica of Santa Croce, 40.3547, 18.1733, worship, 40, "The most crowded of Baroque fronts.", "Basilica di Santa Croce (Lecce)"]
+    - [Lecce Cathedral, 40.3517, 18.1694, worship, 50, "On an enclosed square, with a lift up its tower.", "Lecce Cathedral"]
+    - [Piazza Sant'Oronzo, 40.3527, 18.1726, square, 30, "Half a Roman arena in the main square."]
+    - [Museo Faggiano, 40.3497, 18.1723, museum, 45, "Two thousand years found while mending a drain.", "Museo Faggiano"]
+    - [Castle of Charles V, 40.352, 18.1752, castle, 50, "A Spanish fortress.", "Castle of Charles V"]
+- name: Bari
+  country: IT
+  center: [41.126, 16.869]
+  food: "Focaccia, raw seafood and panzerotti."
+  tip: "Trains reach Polignano a Mare in half an hour."
+  sights:
+    - [Basilica of Saint Nicholas, 41.1303, 16.8702, worship, 45, "His relics draw pilgrims from east and west.", "Basilica of Saint Nicholas, Bari"]
+    - [Bari Vecchia, 41.1278, 16.8715, neighbourhood, 80, "Women shape orecchiette in the lanes."]
+    - [Swabian Castle, 41.128, 16.8663, castle, 55, "Frederick II's fortress.", "Castello Normanno-Svevo (Bari)"]
+    - [Bari Cathedral, 41.1286, 16.8688, worship, 35, "Plain Romanesque over early mosaics.", "Bari Cathedral"]
+    - [Lungomare, 41.1225, 16.878, street, 40, "The sea front and the fishermen's pier."]
+- name: Syracuse
+  country: IT
+  center: [37.064, 15.292]
+  food: "Sea urchin pasta and almond granita."
+  tip: "Greek plays are staged in the theatre in May and June."
+  sights:
+    - [Neapolis Archaeological Park, 37.0757, 15.276, ruins, 130, "The Greek theatre and the Ear of Dionysius.", "Greek Theatre of Syracuse"]
+    - [Syracuse Cathedral, 37.0596, 15.2935, worship, 45, "The columns of Athena's temple stand in its walls.", "Cathedral of Syracuse"]
+    - [Ortygia Market, 37.065, 15.293, market, 40, "Morning stalls beside the Temple of Apollo."]
+    - [Fountain of Arethusa, 37.0573, 15.2929, landmark, 25, "Papyrus in a spring by the sea.", "Fountain of Arethusa"]
+    - [Castello Maniace, 37.0536, 15.2953, castle, 45, "At the tip of the island.", "Castello Maniace"]
+    - [Paolo Orsi Museum, 37.0764, 15.2864, museum, 95, "Greek Sicily's finds.", "Museo archeologico regionale Paolo Orsi"]
+- name: Catania
+  country: IT
+  center: [37.503, 15.087]
+  food: "Pasta alla Norma and arancini."
+  tip: "Etna is cold at the top even in August, and takes most of a day."
+  sights:
+    - [Piazza del Duomo, 37.5025, 15.0872, square, 45, "A lava elephant before the cathedral.", "Piazza del Duomo, Catania"]
+    - [La Pescheria, 37.5016, 15.0865, market, 40, "The loud morning fish market."]
+    - [Monastery of San Nicolò l'Arena, 37.5037, 15.0803, palace, 80, "A vast Benedictine house built on lava.", "Monastery of San Nicolò l'Arena"]
+    - [Via Etnea, 37.509, 15.086, street, 50, "The main street, aimed at the volcano."]
+    - [Roman Theatre, 37.5029, 15.0837, ruins, 35, "Hidden among houses."]
+    - [Etna Silvestri Craters, 37.699, 15.004, nature, 180, "Cinder cones by the cable car station."]
+- name: Ronda
+  country: ES
+  center: [36.742, -5.166]
+  food: "Oxtail stew and mountain wines."
+  tip: "The bridge is best seen from below, late in the day."
+  sights:
+    - [Puente Nuevo, 36.7407, -5.1659, landmark, 45, "A bridge a hundred metres above the gorge.", "Puente Nuevo"]
+    - [Ronda Bullring, 36.7423, -5.167, museum, 55, "One of the oldest in Spain.", "Plaza de Toros de Ronda"]
+    - [Arab Baths, 36.7388, -5.1628, ruins, 35, "Star-shaped skylights of the 13th century."]
+    - [Mondragón Palace, 36.7378, -5.167, museum, 45, "Mudéjar courtyards on the cliff."]
+    - [Alameda del Tajo, 36.744, -5.168, park, 30, "Balconies over the drop."]
+    - [Casa del Rey Moro, 36.7398, -5.1643, garden, 45, "Steps cut down to the river."]
+- name: Cádiz
+  country: ES
+  center: [36.531, -6.297]
+  food: "Fried fish, shrimp fritters and sherry."
+  tip: "Carnival, in February, fills every room."
+  sights:
+    - [Cádiz Cathedral, 36.529, -6.2953, worship, 60, "A golden dome by the sea.", "Cádiz Cathedral"]
+    - [Tavira Tower, 36.532, -6.2983, viewpoint, 45, "A camera obscura in a merchant's lookout."]
+    - [Mercado Central, 36.5307, -6.299, market, 45, "Tuna and tapas stalls."]
+    - [La Caleta, 36.5305, -6.306, beach, 60, "A cove between two forts.", "La Caleta, Spain"]
+    - [Museum of Cádiz, 36.535, -6.2963, museum, 65, "Phoenician sarcophagi and Zurbarán.", "Museum of Cádiz"]
+    - [Parque Genovés, 36.536, -6.304, park, 35, "Clipped trees on the sea wall."]
+- name: Girona
+  country: ES
+  center: [41.983, 2.824]
+  food: "Xuixo pastries and Catalan sea-and-mountain dishes."
+  tip: "The old town is full of steps; flowers fill it for a week in May."
+  sights:
+    - [Girona Cathedral, 41.9875, 2.8262, worship, 65, "The widest Gothic nave.", "Girona Cathedral"]
+    - [Girona City Walls, 41.9845, 2.8285, viewpoint, 60, "A walk above the roofs."]
+    - [Museum of Jewish History, 41.9862, 2.825, museum, 55, "In the lanes of the Call."]
+    - [Eiffel Bridge, 41.9848, 2.824, landmark, 20, "Red iron, between the painted river houses."]
+    - [Arab Baths, 41.9885, 2.8257, ruins, 25, "Romanesque, with a lantern on slim columns."]
+- name: Évora
+  country: PT
+  center: [38.571, -7.909]
+  food: "Black pork, bread stews and Alentejo reds."
+  tip: "Summer afternoons often pass 35 °C."
+  sights:
+    - [Roman Temple of Évora, 38.5726, -7.9073, ruins, 25, "Fourteen Corinthian columns.", "Roman Temple of Évora"]
+    - [Chapel of Bones, 38.5687, -7.9087, worship, 45, "Lined with the bones of thousands.", "Capela dos Ossos"]
+    - [Évora Cathedral, 38.5718, -7.9068, worship, 55, "Its roof can be walked.", "Cathedral of Évora"]
+    - [Praça do Giraldo, 38.5708, -7.9096, square, 30, "Arcades and a marble fountain."]
+    - [University of Évora, 38.573, -7.9045, landmark, 40, "Tiled classrooms round a cloister.", "University of Évora"]
+    - [Almendres Cromlech, 38.5575, -8.0612, ruins, 45, "Standing stones among cork oaks.", "Almendres Cromlech"]
+- name: Lagos
+  country: PT
+  center: [37.102, -8.673]
+  food: "Cataplana and grilled sardines."
+  tip: "Boats to the grottoes go only in a calm sea; keep back from cliff edges."
+  sights:
+    - [Ponta da Piedade, 37.0805, -8.669, nature, 95, "Boardwalks above golden stacks and arches.", "Ponta da Piedade"]
+    - [Praia Dona Ana, 37.0915, -8.6695, beach, 100, "A cove between cliffs."]
+    - [Lagos Old Town, 37.102, -8.6725, neighbourhood, 60, "White lanes inside the walls."]
+    - [Church of Santo António, 37.0995, -8.6712, museum, 40, "Gilded carving, with the town museum."]
+    - [Meia Praia, 37.107, -8.655, beach, 100, "Four kilometres of open sand."]
+- name: Zadar
+  country: HR
+  center: [44.115, 15.226]
+  food: "Pag cheese, grilled fish and maraschino."
+  tip: "The quay fills for sunset, so come early."
+  sights:
+    - [Sea Organ, 44.1172, 15.22, landmark, 40, "Waves play pipes under the steps.", "Sea organ"]
+    - [Church of St. Donatus, 44.1157, 15.2245, worship, 35, "A round church on the Roman forum.", "Church of St. Donatus"]
+    - [Zadar Cathedral Bell Tower, 44.116, 15.2252, viewpoint, 30, "The peninsula and the islands.", "Zadar Cathedral"]
+    - [Museum of Ancient Glass, 44.1138, 15.2298, museum, 50, "Roman glass, and blowers at work."]
+    - [Five Wells Square, 44.1123, 15.2287, square, 30, "Beside the Venetian Land Gate."]
+- name: Rovinj
+  country: HR
+  center: [45.081, 13.638]
+  food: "Fuži with truffles, and Malvasia."
+  tip: "The old town's polished stones are slippery when wet."
+  sights:
+    - [Church of St. Euphemia, 45.0832, 13.631, worship, 45, "A tower to climb at the top of the town.", "Church of St. Euphemia, Rovinj"]
+    - [Grisia, 45.0823, 13.633, street, 45, "A stepped lane of studios."]
+    - [Golden Cape Forest Park, 45.068, 13.63, park, 110, "Pine woods and rocky coves."]
+    - [Rovinj Harbour, 45.0805, 13.6365, neighbourhood, 40, "Flat-bottomed batana boats."]
+    - [Valdibora Market, 45.083, 13.635, market, 25, "Oil, figs and truffles."]
+- name: Nafplio
+  country: GR
+  center: [37.566, 22.8]
+  food: "Tavernas under bougainvillea, and Nemea wine."
+  tip: "Climb Palamidi early, or take a taxi up and walk down."
+  sights:
+    - [Palamidi, 37.5615, 22.8045, castle, 95, "A Venetian fortress up some 900 steps.", "Palamidi"]
+    - [Syntagma Square, 37.566, 22.7962, square, 45, "The marble heart of Greece's first capital."]
+    - [Mycenae, 37.7308, 22.756, ruins, 140, "The Lion Gate and the beehive tombs.", "Mycenae"]
+    - [Arvanitia Promenade, 37.5625, 22.796, park, 45, "A path round the headland to a beach."]
+    - [Tiryns, 37.5995, 22.7998, ruins, 45, "Cyclopean walls.", "Tiryns"]
+- name: Naxos
+  country: GR
+  center: [37.105, 25.377]
+  food: "Graviera cheese, potatoes and citron liqueur."
+  tip: "Buses to the beaches and villages leave from the port."
+  sights:
+    - [Portara, 37.1102, 25.3723, ruins, 40, "The doorway of an unfinished temple."]
+    - [Kastro, 37.106, 25.3775, neighbourhood, 75, "Venetian mansions above a maze of lanes."]
+    - [Agios Prokopios Beach, 37.075, 25.35, beach, 150, "Coarse sand and clear water."]
+    - [Chalki, 37.063, 25.483, neighbourhood, 70, "A village with a citron distillery."]
+    - [Apeiranthos, 37.072, 25.521, neighbourhood, 80, "Marble streets in the mountains.", "Apeiranthos"]
+    - [Temple of Demeter, 37.029, 25.431, ruins, 45, "White marble among fields.", "Temple of Sangri"]
+- name: Selçuk
+  country: TR
+  center: [37.95, 27.369]
+  food: "Çöp şiş skewers and gözleme."
+  tip: "Enter Ephesus at the upper gate at opening time, and walk down."
+  sights:
+    - [Ephesus, 37.9395, 27.341, ruins, 190, "The Library of Celsus and the Terrace Houses.", "Ephesus"]
+    - [Ephesus Archaeological Museum, 37.9488, 27.3677, museum, 60, "The statues of Artemis.", "Ephesus Archaeological Museum"]
+    - [Basilica of St. John, 37.9525, 27.368, ruins, 60, "Justinian's church below the citadel.", "Basilica of St. John"]
+    - [House of the Virgin Mary, 37.9115, 27.334, worship, 45, "A shrine in the hills.", "House of the Virgin Mary"]
+    - [Şirince, 37.9425, 27.433, neighbourhood, 90, "A hill village known for fruit wine.", "Şirince"]
+- name: Padua
+  country: IT
+  center: [45.408, 11.877]
+  food: "Bigoli with duck, and a spritz in the market squares."
+  tip: "The Scrovegni Chapel must be booked ahead, for a fixed time."
+  sights:
+    - [Scrovegni Chapel, 45.4118, 11.8795, gallery, 90, "Giotto's frescoes, with the civic museums.", "Scrovegni Chapel"]
+    - [Basilica of Saint Anthony, 45.4014, 11.8809, worship, 60, "Eight domes, and Donatello's bronzes.", "Basilica of Saint Anthony of Padua"]
+    - [Palazzo della Ragione, 45.4072, 11.8753, palace, 55, "A painted hall above the food market.", "Palazzo della Ragione, Padua"]
+    - [Botanical Garden of Padua, 45.3992, 11.8805, garden, 70, "Planted in 1545.", "Orto botanico di Padova"]
+    - [Prato della Valle, 45.3984, 11.8764, square, 30, "An island ringed by statues.", "Prato della Valle"]
+    - [Palazzo Bo, 45.4068, 11.8773, museum, 50, "The university's anatomical theatre, by tour."]
+    - [Padua Baptistery, 45.4067, 11.872, worship, 35, "Paradise painted in rings.", "Padua Baptistery"]
+- name: Monza
+  country: IT
+  center: [45.584, 9.274]
+  getAround: transit
+  food: "Risotto with luganega sausage."
+  tip: "The Royal Villa opens only on some days, so check first."
+  sights:
+    - [Monza Cathedral, 45.5836, 9.2756, worship, 70, "The Iron Crown of the Lombards.", "Duomo of Monza"]
+    - [Royal Villa of Monza, 45.5935, 9.2742, palace, 90, "A Habsburg summer palace.", "Royal Villa of Monza"]
+    - [Monza Park, 45.602, 9.282, park, 110, "A vast walled park, with the racing circuit inside.", "Monza Park"]
+    - [Arengario, 45.5845, 9.2745, landmark, 20, "The medieval town hall.", "Arengario (Monza)"]
+    - [Ponte dei Leoni, 45.585, 9.2768, street, 25, "Marble lions over the Lambro, on the shopping street."]

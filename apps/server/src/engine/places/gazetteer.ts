@@ -65,7 +65,10 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     const [name = '', ...areas] = text.split(/[,()]/).filter((part) => part.trim());
     if (areas.length === 0) return undefined;
     const widest = areas.at(-1) ?? '';
-    const match = rank(`${name} ${widest}`, 1, near)[0] ?? rank(name, 1, rank(widest, 1, near)[0]?.place ?? near)[0];
+    const [area] = rank(widest, 1, near);
+    const isThere = ({ place }: Match) => !area || place.country === area.place.country;
+    const match =
+      rank(`${name} ${widest}`, 1, near)[0] ?? rank(name, MOST_NAMESAKES, area?.place ?? near).find(isThere);
     return match && found(match.place);
   }
 

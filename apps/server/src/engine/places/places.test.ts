@@ -43,9 +43,33 @@ test.for([
   ['york', 'York, United Kingdom'],
   ['bali', 'Bali, Indonesia'],
   ['tuscany', 'Tuscany, Italy'],
+  ['Killarney', 'Killarney, Ireland'],
+  ['Padua', 'Padua, Italy'],
+  ['Padova', 'Padua, Italy'],
+  ['Mantua', 'Mantua, Italy'],
+  ['Hanover', 'Hanover, Germany'],
+  ['Mexico', 'Mexico'],
+  ['california', 'California, United States'],
   ['東京', 'Tokyo, Japan'],
 ])('"%s" finds %s first', async ([text = '', name]) => {
   expect((await search(text))[0]).toMatchObject({ name, osmId: null });
+});
+
+test.for([
+  ['Cambridge', 'lat=42.36&lon=-71.06', 'Cambridge, Massachusetts, United States'],
+  ['Cambridge', 'lat=51.5&lon=-0.12', 'Cambridge, United Kingdom'],
+  ['Syracuse', 'lat=41.9&lon=12.5', 'Syracuse, Italy'],
+  ['Paris', 'lat=32.78&lon=-96.8', 'Paris, France'],
+  ['London', 'lat=43.65&lon=-79.38', 'London, United Kingdom'],
+])('"%s" near %s is %s', async ([text, near, name]) => {
+  expect((await ana.json<FoundPlace[]>(`/places?q=${text}&${near}`))[0]).toMatchObject({ name });
+});
+
+test('a name is found as a model writes it, with areas that the index lacks', () => {
+  const { named } = server.services.places;
+  expect(named('Killarney, County Kerry, Ireland')?.name).toBe('Killarney, Ireland');
+  expect(named('Lagos (Algarve)')?.name).toBe('Lagos, Portugal');
+  expect(named('Nowhereton, Ireland')).toBeUndefined();
 });
 
 test.for(['', '   ', '"*', 'zzqqxx', 'qq" OR word:"l'])('"%s" finds nothing', async (text) => {
@@ -77,10 +101,13 @@ test('a pack’s firms, parish churches, lost buildings and duplicates are left 
   ]);
 });
 
-test.for(['/poi?lat=&lon=1', '/poi?lat=91&lon=1', '/poi?lat=1&lon=1&r=9999999', `/places?q=${'a'.repeat(201)}`])(
-  'bad input is refused: %#',
-  async (path) => expect((await ana.get(path)).status).toBe(400),
-);
+test.for([
+  '/poi?lat=&lon=1',
+  '/poi?lat=91&lon=1',
+  '/poi?lat=1&lon=1&r=9999999',
+  '/places?q=a&lat=1',
+  `/places?q=${'a'.repeat(201)}`,
+])('bad input is refused: %#', async (path) => expect((await ana.get(path)).status).toBe(400));
 
 async function overlandKm(from: string, to: string) {
   const [[start], [end]] = await Promise.all([search(from), search(to)]);

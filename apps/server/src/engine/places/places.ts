@@ -102,6 +102,8 @@ export async function openPlaces(needs: Needs) {
   const airport = geography.prepare<[string], Airport>('SELECT * FROM airports WHERE code = ?');
   const sightsAround = sights && prepareAround<KnownSight>(sights, 'sights', 'renown >= @least');
 
+  const packRowsAround = (point: Point, km: number, leastRenown = 0) =>
+    (sightsAround?.(point, km, leastRenown) ?? []).sort((a, b) => b.renown - a.renown);
   const gazetteer = createGazetteer(placeIndexOf(cities), placeIndexOf(destinations), sights && placeIndexOf(sights));
   const network = rail.prepare('SELECT network FROM rail').pluck().get() as string;
   const carFreeAround = entriesOf<CarFreePlace>(destinations, 'car_free');
@@ -123,8 +125,9 @@ export async function openPlaces(needs: Needs) {
     /** Against the United States, which is 1. */
     priceLevel: (country: string) => priceLevel.get(country),
     carFreeAt: (point: Point): CarFreePlace | undefined => carFreeAround(point, CAR_FREE_KM)[0],
-    /** Best first. */
-    packSightsAround: (point: Point, km: number, leastRenown = 0) =>
-      (sightsAround?.(point, km, leastRenown) ?? []).sort((a, b) => b.renown - a.renown),
+    /** Best first, with the rows whose titles do not say what they are. */
+    packRowsAround,
+    packSightsAround: (...search: Parameters<typeof packRowsAround>) =>
+      packRowsAround(...search).filter(({ standing }) => standing !== 'unknown'),
   };
 }

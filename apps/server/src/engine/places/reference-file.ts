@@ -10,7 +10,7 @@ const formats: Record<ReferenceName, number> = {
   geography: 6,
   holidays: 5,
   rail: 1,
-  sights: 6,
+  sights: 8,
 };
 
 function open(file: string): Database {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SECOND } from '../../base/time.ts';
 import type { Prompt } from '../model/answer-model.ts';
+import { objectsIn } from '../model/reply-objects.ts';
 import { defused, fencedSources } from '../retrieve/fenced-sources.ts';
 import type { Entry } from './checked-block.ts';
 import { Assertion } from './compare/assertion.ts';
@@ -60,17 +61,6 @@ function promptFor(statements: Statement[], texts: SourceText[], { question }: G
   return { system: secondOpinionInstructions, messages: [{ role: 'user', content }], maxTokens, temperature: 0 };
 }
 
-/** Whatever the model put around them: a fence, an array, remarks. */
-function opinionsIn(reply: string): Opinion[] {
-  return (reply.match(/\{[^{}]*\}/g) ?? []).flatMap((json) => {
-    try {
-      return opinionSchema.parse(JSON.parse(json));
-    } catch {
-      return [];
-    }
-  });
-}
-
 /** The source's own words for a quote, which may differ from them in case, spaces and punctuation only. */
 function locate(quote: string, { source, sentences }: SourceText): string | undefined {
   const words = quote.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
@@ -118,7 +108,7 @@ async function askAbout(
   const prompt = promptFor(statements, texts, grounds, model.evidenceChars);
   const reply = await Array.fromAsync(model.text(prompt, signal));
 
-  for (const opinion of opinionsIn(reply.join(''))) {
+  for (const opinion of objectsIn(reply.join(''), opinionSchema)) {
     const entry = doubted[opinion.claim - 1];
     const text = texts.find(({ source }) => source.n === opinion.source);
     if (!entry || !text || verdicts.has(entry) || !mayBack(entry.statement.words, grounds)(text.source)) continue;

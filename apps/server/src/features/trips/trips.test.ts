@@ -109,44 +109,6 @@ test('a past date is refused, and a journey that does not fit fails with the rea
   });
 });
 
-test('a town outside the guide gets the sights of Wikivoyage and Wikipedia, without the junk', async () => {
-  const at = (north: number) => [{ lat: 33.661 + north, lon: -95.556 }];
-  const wikitext = `* {{see | name=[[Maxey House]] | lat=33.654 | long=-95.555 | content=A senator's '''home''' of 1868. Tours daily. }}
-    * {{see | name=Old Jail | lat=33.66 | long=-95.55 | content=Permanently closed. }} {{see | name=No Point | lat= | long= }}`;
-  const nearby = [
-    { title: 'Lamar Art Museum', length: 9000, coordinates: at(0.002) },
-    { title: 'Bywaters Park (Paris, Texas)', length: 20_000, coordinates: at(0.004) },
-    { title: 'Gibraltar Palace Hotel', length: 50_000, coordinates: at(0.005) },
-    { title: 'Fort Shelton', description: 'Demolished fort in Texas', length: 50_000, coordinates: at(0.006) },
-  ];
-  wikimedia.set({
-    pages: [{ wiki: 'voyage', title: 'Paris (Texas)', extract: '', wikitext }],
-    answer: (params, wiki) =>
-      params.get('generator') === 'geosearch'
-        ? { query: { pages: wiki === 'voyage' ? [{ title: 'Paris (Texas)' }] : nearby } }
-        : undefined,
-  });
-  const { answer } = await ana.answer(await tripTo('paris tx', { days: 1 }));
-  expect(sightNames(answer.days ?? []).sort()).toEqual(['Bywaters Park', 'Lamar Art Museum', 'Maxey House']);
-  expect(stopsOfKind('sight', answer.days ?? []).map(({ note }) => note)).toContain("A senator's home of 1868.");
-  expect(answer.sources.map(({ publisher }) => publisher)).toEqual(['Wikivoyage', 'Wikipedia', 'Wikipedia']);
-  expect(model.requests).toEqual([]);
-});
-
-test('where the data has nothing the model names places, which are marked, and a failed source is named', async () => {
-  wikimedia.set({ fault: 'status-500' });
-  model.play({
-    reply:
-      'Here you are:\nRail Museum | museum | 48.85, 2.35 | Open 09:00 for $5.\n2. **Crook Park** - Paths by a lake.',
-  });
-  const { answer } = await ana.answer(await tripTo('paris tx', { days: 1 }));
-  const stops = stopsOfKind('sight', answer.days ?? []);
-  expect(stops.map(({ note }) => note).sort()).toEqual(['Museum.', 'Paths by a lake.']);
-  for (const stop of stops)
-    expect(stop).toMatchObject({ sight: { unconfirmed: true }, place: { lat: expect.closeTo(33.66, 1), osmId: null } });
-  expect(answer.notices[0]?.message).toMatch(/Wikipedia and Wikivoyage/);
-});
-
 test('a stop can be swapped, removed and put back; its day re-times and the others stay', async () => {
   const { id, answer } = await ana.answer(await tripTo('Rome'));
   const edit = async (body: object) =>

@@ -53,7 +53,13 @@ const sight = z.strictObject({
   minutes: z.int().min(10).max(600),
   hours: hours.optional(),
   closed,
-  closedDates: z.array(z.string().regex(/^\d\d-\d\d$/, 'expected a month and day such as "12-26"')).optional(),
+  closedDates: z
+    .array(
+      z
+        .string()
+        .regex(/^(?:\d\d-\d\d|easter|easter-monday)$/, 'expected a day such as "12-26", "easter" or "easter-monday"'),
+    )
+    .optional(),
   fee: amount.optional(),
   ticketWith: text.optional(),
   indoor: z.boolean(),
@@ -113,11 +119,30 @@ export const guideEntrySchema = z
   );
 export type GuideEntry = z.infer<typeof guideEntrySchema>;
 
+const when = sight.pick({ hours: true, months: true });
 const highlight = z
-  .tuple([text, latitude, longitude, sight.shape.kind, sight.shape.minutes, text, text.optional()])
-  .transform(([name, lat, lon, category, minutes, note, wiki]) => ({ name, lat, lon, category, minutes, note, wiki }));
+  .tuple([
+    text,
+    latitude,
+    longitude,
+    sight.shape.kind,
+    sight.shape.minutes,
+    text,
+    z.string().nullish(),
+    when.optional(),
+  ])
+  .transform(([name, lat, lon, category, minutes, note, wiki, limits]) => ({
+    name,
+    lat,
+    lon,
+    category,
+    minutes,
+    note,
+    wiki,
+    ...limits,
+  }));
 
-/** A town's main sights, best first, without hours or fees. The pack and Wikivoyage add to them. */
+/** A town's main sights, best first, without fees. The pack and Wikivoyage add to them. */
 export const townEntrySchema = z.strictObject({
   name: text,
   aliases: z.array(text).default([]),

@@ -22,7 +22,10 @@ const categoryWords: [SightCategory, RegExp][] = [
   ['zoo', anyOf('zoo, zoological gardens?, safari park, wildlife park')],
   ['amusement', anyOf('theme park, amusement park')],
   ['garden', anyOf('botanic(?:al)?, gardens?$, arboretum, jardin, jardim, giardino')],
-  ['nature', anyOf('national park, nature reserve, falls$, waterfalls?, caves?$, gorge$, canyon$')],
+  [
+    'nature',
+    anyOf('(?:national|state|provincial) park, nature reserve, falls$, waterfalls?, caves?$, gorge$, canyon$, rock$'),
+  ],
   ['park', anyOf('park$, ^parc, ^parque, ^parco')],
   [
     'ruins',
@@ -81,32 +84,43 @@ const gone = anyOf(`
   company, firm, manufacturer, organi[sz]ation, agency, skyscraper, office, hotel, stadium, school, university, station
   suburb, neighbou?rhood of, village, commune, municipality, (?:human )?settlement, painting, sculpture by, artwork, film`);
 
+const event = anyOf(
+  'annual, festival, fair$, carnival, christmas market, \\p{L}*(?:weihnachts|christkindl\\p{L}*)markt, event$',
+);
+
+const categoryOf = (text: string) => categoryWords.find(([, words]) => words.test(text))?.[0];
+/** "Museum in a former prison" is a museum. */
+const headOf = (description: string) =>
+  fold(description).split(/,? (?:in|at|near|on|located|situated|built|held|that|which|with|dedicated) /, 1)[0] ?? '';
+
+/** It is there only at some time of year, which its name does not give. */
+export function isEvent(name: string, description = ''): boolean {
+  return event.test(fold(name)) || event.test(headOf(description));
+}
+
+/** False where a title or its short description shows a firm, a lost building or another place that no one visits. */
+export function mayBeSight(title: string, description = ''): boolean {
+  const name = fold(withoutQualifier(title));
+  const qualifier = fold(/\(([^()]*)\)$/.exec(title)?.[1] ?? '');
+  if (/^\d{4}\b/.test(name) || /\d{4}/.test(qualifier) || gone.test(qualifier) || notASight.test(qualifier))
+    return false;
+  if (/demolished|destroyed/.test(fold(description))) return false;
+  const what = headOf(description);
+  if (!notASight.test(name) && !gone.test(what)) return true;
+  // A railway museum is a museum, and a former palace that is now one can be visited.
+  const category = categoryOf(name) ?? categoryOf(what);
+  return (category === 'museum' || category === 'gallery') && !/defunct|closed|former(?: \p{L}+)? museum/u.test(what);
+}
+
 /**
- * What kind of sight a title names, or nothing if no one should be sent there. It errs towards nothing: a title
- * has to say what the place is, in itself or in its short description.
+ * What kind of sight a title names, if it says so in itself or in its short description. It errs towards nothing.
  */
 export function classifySight(title: string, description = '', isInTravelGuide = false): SightCategory | undefined {
   const name = fold(withoutQualifier(title));
-  const qualifier = fold(/\(([^()]*)\)$/.exec(title)?.[1] ?? '');
-  const [what = ''] = fold(description).split(/ (?:in|at|near|on) /);
-  if (/^\d{4}\b/.test(name) || /\d{4}/.test(qualifier) || gone.test(qualifier) || notASight.test(qualifier))
-    return undefined;
-  const categoryOf = (text: string) => categoryWords.find(([, words]) => words.test(text))?.[0];
-  const category =
-    categoryOf(name) ?? categoryOf(what) ?? (isInTravelGuide && buildingWords.test(name) ? 'landmark' : undefined);
-  // A railway museum is a museum, and a former palace that is now one can be visited.
-  if (category === 'museum' || category === 'gallery') {
-    return /demolished|destroyed|defunct|closed|former(?: \p{L}+)? museum/u.test(fold(description))
-      ? undefined
-      : category;
-  }
-  return notASight.test(name) || gone.test(what) || /demolished|destroyed/.test(fold(description))
-    ? undefined
-    : category;
-}
-
-/** Whether an article opens by saying what the place was, as those of lost buildings do. */
-export function isWrittenOfAsGone(lead: string): boolean {
-  const [, verb] = /\b(is|are|was|were) (?:an?|the|one)\b/.exec(lead.slice(0, 400)) ?? [];
-  return verb === 'was' || verb === 'were';
+  if (!mayBeSight(title, description) || isEvent(name, description)) return undefined;
+  return (
+    categoryOf(name) ??
+    categoryOf(headOf(description)) ??
+    (isInTravelGuide && buildingWords.test(name) ? 'landmark' : undefined)
+  );
 }

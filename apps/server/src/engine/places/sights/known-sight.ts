@@ -8,6 +8,8 @@ export interface KnownSight extends Point {
   category: SightCategory;
   /** About the length in bytes of a Wikipedia article that is as widely read. */
   renown: number;
+  /** A title that names a kind of sight is `likely`, and any other `unknown`. Only what is `vouched` for is planned. */
+  standing: 'vouched' | 'likely' | 'unknown' | 'gone';
   description: string | null;
   /** Its English Wikipedia title. */
   wiki: string | null;
@@ -38,6 +40,7 @@ export function renownOf(name: string, category: SightCategory, articleBytes: nu
 
 /** Below this, a place is of interest only to those who live beside it. */
 export const LEAST_RENOWN = 2500;
+export const WELL_KNOWN = 12_000;
 
 type Named = Point & { name: string };
 

@@ -1,14 +1,18 @@
-import { distanceKm } from '@visual-ai-answer/contract';
+import { distanceKm, listed } from '@visual-ai-answer/contract';
 import type { Places } from '../../../engine/places/places.ts';
 import { distinctSights } from '../../../engine/places/sights/known-sight.ts';
 import { roughly } from '../planner/prices.ts';
-import { roadMinutes } from '../planner/travel.ts';
+import { trainBetween } from '../journey/trains.ts';
+import { inFives, roadMinutes } from '../planner/travel.ts';
 import { sightId } from './guide-sights.ts';
-import type { Sight, Spot } from './types.ts';
+import type { Surroundings } from './surroundings.ts';
+import type { Reach, Sight, Spot } from './types.ts';
 
 const REACH_KM = 110;
 const LONGEST_RIDE_MINUTES = 130;
 const SLOW_ROAD_MINUTES = 30;
+const TO_STATION_MINUTES = 15;
+const TRAIN_OVER_CAR = 1.4;
 const MOST_EXCURSIONS = 6;
 /** On the scale of `KnownSight.renown`. */
 const renownOf = {
@@ -19,18 +23,25 @@ const renownOf = {
   worthTheRide: 70_000,
 };
 const LARGE_TOWN = 50_000;
-const list = new Intl.ListFormat('en');
 
-/** A day in another place, by road, or by boat where water is in the way. The fare is scaled from the price of a lunch. */
+/** By train where a line is known and not much slower, else by road, or by boat where water is in the way. */
+function wayTo(place: Spot, base: Spot, places: Places): Omit<Reach, 'fare'> {
+  const km = distanceKm(base, place);
+  const train = trainBetween(places, base, place);
+  const byTrain = train && !train.isPartlyGuessed ? train.minutes + TO_STATION_MINUTES : undefined;
+  const isCarFree = [base, place].some((end) => places.carFreeAt(end));
+  if (byTrain && (isCarFree || byTrain <= roadMinutes(km) * TRAIN_OVER_CAR)) return { mode: 'rail', minutes: byTrain };
+  const overland = places.overlandKm(base, place);
+  if (overland === undefined) return { mode: 'ferry', minutes: 30 + km * 1.6 };
+  // Where the train takes far longer than the distance suggests, mountains are in the way of the road too.
+  const driving = Math.max(roadMinutes(overland), (byTrain ?? 0) / 2);
+  return { mode: 'car', minutes: driving + (places.carFreeAt(place)?.minutes ?? 0) };
+}
+
+/** A day in another place. The fare is scaled from the price of a lunch. */
 function outingTo({ name, lat, lon }: Spot, base: Spot, places: Places, lunchPrice: number): Sight {
-  const overland = places.overlandKm(base, { lat, lon });
-  const minutes =
-    Math.round((overland === undefined ? 30 + distanceKm(base, { lat, lon }) * 1.6 : roadMinutes(overland)) / 5) * 5;
-  const reach = {
-    mode: overland === undefined ? 'ferry' : 'car',
-    minutes,
-    fare: roughly((lunchPrice * minutes) / 45),
-  } as const;
+  const { mode, minutes } = wayTo({ name, lat, lon }, base, places);
+  const reach = { mode, minutes: inFives(minutes), fare: roughly((lunchPrice * minutes) / 45) };
   const details = { category: 'excursion', rank: 0, minutes: 270, indoor: false, kids: true, origin: 'data' } as const;
   return { id: sightId(name), name, lat, lon, reach, closedOn: [], note: '', wiki: name, ...details };
 }
@@ -43,16 +54,16 @@ export function landmarkOuting(landmark: Spot, base: Spot, places: Places, lunch
 }
 
 /** Places within a day's reach that have something to see: the guide's, landmarks, and towns with known sights. */
-export function excursionsAround(
-  places: Places,
-  base: Spot,
-  townKm: number,
-  people: number,
-  lunchPrice: number,
-): Sight[] {
-  const see = (sights: { name: string }[]) => `See ${list.format(sights.slice(0, 3).map(({ name }) => name))}.`;
+export function excursionsAround(places: Places, around: Surroundings, lunchPrice: number): Sight[] {
+  const { base, city, entry, radiusKm } = around;
+  // From a place with sights of its own, no town is worth a day for its size alone.
+  const people = (entry ?? city) ? Infinity : around.people;
+  const modes = places.carFreeAt(base) ? ['rail'] : ['rail', 'car'];
+  const see = (sights: { name: string }[]) => `See ${listed(sights.slice(0, 3).map(({ name }) => name))}.`;
   const guides = places.guideAround(base, REACH_KM * 2);
-  const notable = places.packSightsAround(base, REACH_KM, renownOf.notableSight);
+  const notable = places
+    .packSightsAround(base, REACH_KM, renownOf.notableSight)
+    .filter(({ standing }) => standing === 'vouched');
   const towns = places
     .townsAround(base, REACH_KM, 8000)
     .sort((a, b) => b.fame - a.fame)
@@ -63,9 +74,9 @@ export function excursionsAround(
     ...places
       .townEntriesAround(base, REACH_KM)
       .map(({ name, center, sights }) => ({ name, ...center, note: see(sights), renown: renownOf.guideTown })),
-    ...guides.flatMap((city) =>
-      city.dayTrips.map(({ name, at, minutes, closed, months, wiki }) => ({
-        ...{ name, ...at, note: `Often visited from ${city.name}.`, renown: renownOf.landmark },
+    ...guides.flatMap((guide) =>
+      guide.dayTrips.map(({ name, at, minutes, closed, months, wiki }) => ({
+        ...{ name, ...at, note: `Often visited from ${guide.name}.`, renown: renownOf.landmark },
         known: { minutes, closedOn: closed, months, wiki },
       })),
     ),
@@ -86,7 +97,8 @@ export function excursionsAround(
   const kept: Sight[] = [];
   const ranked = candidates
     .map((place) => ({ ...place, km: distanceKm(base, place) }))
-    .filter(({ km }) => km > townKm + 4 && km <= REACH_KM)
+    .filter(({ km }) => km > radiusKm + 4 && km <= REACH_KM)
+    .filter(({ name }) => name !== city?.name)
     .sort((a, b) => b.renown / (30 + b.km) - a.renown / (30 + a.km));
   for (const place of ranked.slice(0, 25)) {
     const isSuburb = [...kept, ...guides.map(({ center }) => center)].some((other) => distanceKm(other, place) < 15);
@@ -94,7 +106,7 @@ export function excursionsAround(
     const hasPlainTown = place.renown === renownOf.notableSight && kept.length >= 1;
     if (kept.length === MOST_EXCURSIONS || (isSuburb && !isGuideCity) || hasPlainTown) continue;
     const outing = outingTo(place, base, places, lunchPrice);
-    if (outing.reach?.mode !== 'car' || outing.reach.minutes > LONGEST_RIDE_MINUTES) continue;
+    if (!outing.reach || !modes.includes(outing.reach.mode) || outing.reach.minutes > LONGEST_RIDE_MINUTES) continue;
     kept.push({ ...outing, ...place.known, note: place.note, rank: kept.length });
   }
   return kept;

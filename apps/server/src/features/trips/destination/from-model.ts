@@ -1,55 +1,71 @@
-import { distanceKm, sightCategories } from '@visual-ai-answer/contract';
-import type { AnswerModel } from '../../../engine/model/answer-model.ts';
+import { distanceKm } from '@visual-ai-answer/contract';
 import { shorten } from '../../../base/language/sentences.ts';
-import { countryName } from '../../../engine/places/names.ts';
-import { classifySight } from '../../../engine/places/sights/classify.ts';
-import type { Surroundings } from './from-data.ts';
-import type { Candidate } from './usual-sight.ts';
+import { placeKey } from '../../../engine/places/names.ts';
+import { classifySight, isEvent, mayBeSight } from '../../../engine/places/sights/classify.ts';
+import type { PageItem } from '../../../engine/retrieve/document.ts';
+import { confirmed } from './confirm.ts';
+import type { Listing } from './listings.ts';
+import type { Surroundings } from './surroundings.ts';
+import { NOTE_CHARS, type Candidate, type Credit } from './usual-sight.ts';
 
-const MOST_PLACES = 8;
-const system = `You list real places for a visitor to see in a town, best first, at most ${MOST_PLACES}.
-Write one line for each, and nothing else, in this form:
-Name | museum, park, worship, castle, market, beach, viewpoint or landmark | latitude, longitude | one short sentence
-List only places that you are sure exist. If you know of none, write: none`;
-
-/** Reads the asked-for form, and the "1. Name: note" that small models write instead. */
-function placeIn(line: string, { base, radiusKm }: Surroundings): Candidate | undefined {
-  const text = line.replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1').replace(/https?:\S+|[*_`#]|\[\d+\]/g, '');
-  const isListed = /^\s*(?:\d+[.)]|[-•*])\s/.test(line);
-  const [name = '', ...rest] = text
-    .replace(/^\s*(?:\d+[.)]|[-•|])\s*/, '')
-    .split(text.includes('|') ? '|' : /: | [-–—] /)
-    .map((part) => part.trim());
-  const stated = sightCategories.find(
-    (kind) => kind !== 'excursion' && rest.some((part) => part.toLowerCase() === kind),
-  );
-  const category = stated ?? (isListed || rest.length > 0 ? classifySight(name) : undefined);
-  if (!category || !/^\p{L}.{2,79}$/u.test(name)) return undefined;
-
-  const [, lat, lon] = /(-?\d{1,2}\.\d+)°?, ?(-?\d{1,3}\.\d+)/.exec(text) ?? [];
-  const given = { lat: Number(lat), lon: Number(lon) };
-  // Times of day and prices are never the model's to give.
-  const note = rest.findLast((part) => part.includes(' ') && !/\d/.test(part));
-  return {
-    ...(distanceKm(base, given) <= radiusKm * 2 ? given : { lat: base.lat, lon: base.lon }),
-    ...{ name, category, renown: 1, wiki: null, image: null, unconfirmed: true },
-    description: note ? shorten(note, 140) : null,
-  };
+export interface Evidence {
+  around: Surroundings;
+  candidates: Candidate[];
+  pages: Credit[];
+  /** The places that the pages' structured data describes. */
+  items: PageItem[];
+  /** A small model makes places up, so its word alone is worth nothing. */
+  trustsModel: boolean;
 }
 
-/** The last resort. A place without a believable point is put at the town's centre. */
-export async function modelSights(model: AnswerModel, around: Surroundings, signal: AbortSignal): Promise<Candidate[]> {
-  const { base, country } = around;
-  const content = `${base.name}, ${countryName(country)} (${base.lat.toFixed(3)}, ${base.lon.toFixed(3)})`;
-  let reply = '';
-  for await (const piece of model.text(
-    { system, messages: [{ role: 'user', content }], maxTokens: 600, temperature: 0 },
-    signal,
-  )) {
-    reply += piece;
+/** The model's first choice counts as a famous sight, and its last as a well-known one. */
+const renownAt = (rank: number) => 120_000 / (1 + rank / 2);
+
+/** The candidates with the model's choices, each borne out by data or a page as far as it can be. */
+export function withListings(listings: Listing[], evidence: Evidence): { known: Candidate[]; added: Candidate[] } {
+  const { around, candidates, pages, items, trustsModel } = evidence;
+  const { base, radiusKm, currency } = around;
+  const names = [...listings, ...candidates].map(({ name }) => name).filter((name) => name !== base.name);
+  const known = new Map(candidates.map((sight) => [placeKey(sight.name), sight]));
+  const added: Candidate[] = [];
+
+  for (const [rank, listing] of listings.entries()) {
+    const { name, kind, minutes, months, note, wiki = null } = listing;
+    const key = placeKey(name);
+    const candidate = known.get(key) ?? candidates.find((sight) => wiki && sight.wiki === wiki);
+    if (candidate && listing.gone && trustsModel)
+      known.set(placeKey(candidate.name), { ...candidate, standing: 'gone' });
+    const isUndated = isEvent(name, candidate?.description ?? '') && !months;
+    if (listing.gone || isUndated || candidate?.standing === 'gone' || key === placeKey(base.name)) continue;
+    const stated = confirmed(listing, names, pages, currency);
+    if (!trustsModel && !(stated && mayBeSight(name))) continue;
+
+    const chosen = {
+      ...{ minutes, months, ...stated, standing: 'vouched' as const },
+      category: kind ?? candidate?.category ?? classifySight(name) ?? 'landmark',
+      description: note ? shorten(note, NOTE_CHARS) : (candidate?.description ?? null),
+      renown: Math.max(renownAt(rank), candidate?.renown ?? 0),
+    };
+    const inData = candidate ?? around.known.find((sight) => placeKey(sight.name) === key);
+    if (inData) {
+      known.set(placeKey(inData.name), { ...inData, ...chosen });
+      continue;
+    }
+    const onPage = items.find((item) => item.point && placeKey(item.name) === key)?.point;
+    const point = onPage ?? listing.at;
+    const isNear = point && distanceKm(base, point) <= radiusKm * 3;
+    if (point && !isNear) continue;
+    const { lat, lon } = point ?? base;
+    added.push({
+      name,
+      lat,
+      lon,
+      wiki: onPage ? null : wiki,
+      image: null,
+      isUnplaced: !onPage,
+      unconfirmed: !stated,
+      ...chosen,
+    });
   }
-  return reply
-    .split('\n')
-    .flatMap((line) => placeIn(line.slice(0, 400), around) ?? [])
-    .slice(0, MOST_PLACES);
+  return { known: [...known.values()], added };
 }

@@ -1,10 +1,26 @@
-import type { SightCategory } from '@visual-ai-answer/contract';
+import type { SightCategory, Source } from '@visual-ai-answer/contract';
 import type { KnownSight } from '../../../engine/places/sights/known-sight.ts';
 import type { TownEntry } from '../../../engine/places/guide/entry.ts';
 import { sightId } from './guide-sights.ts';
 import type { Sight } from './types.ts';
 
-export type Candidate = KnownSight & { minutes?: number; unconfirmed?: boolean };
+export type Credit = Omit<Source, 'n'>;
+
+export interface Candidate
+  extends KnownSight, Partial<Pick<Sight, 'minutes' | 'hours' | 'closedOn' | 'fee' | 'months'>> {
+  /** The page that vouches for it, unless that is its own article, with the words that do. */
+  credit?: Credit;
+  /** Only the model says that it exists. */
+  unconfirmed?: boolean;
+  /** No data has its point, which is the model's guess or the town's centre. */
+  isUnplaced?: boolean;
+}
+
+type Described = Omit<Candidate, 'renown' | 'standing'>;
+
+export const NOTE_CHARS = 140;
+/** Nearer to the poles than this, beaches and amusement parks are for the warm half of the year. */
+const SEASONAL_LATITUDE = 38;
 
 /** For each kind of place: a usual visit in minutes, and what a visitor does there. */
 const usualVisits: Partial<Record<SightCategory, [number, string]>> = {
@@ -26,6 +42,9 @@ const usualVisits: Partial<Record<SightCategory, [number, string]>> = {
   amusement: [240, 'Amusement park'],
 };
 const GREAT_CHURCH_MINUTES = 50;
+const GREAT_SIGHT_MINUTES = 130;
+const FAMOUS = 150_000;
+const extensive = new Set<SightCategory>(['museum', 'gallery', 'palace', 'castle', 'ruins']);
 const indoors = new Set<SightCategory>(['museum', 'gallery', 'palace', 'worship', 'aquarium']);
 const forChildren = new Set<SightCategory>([
   'castle',
@@ -39,26 +58,37 @@ const forChildren = new Set<SightCategory>([
 ]);
 const freeToEnter = new Set<SightCategory>(['park', 'square', 'street', 'neighbourhood', 'market', 'beach']);
 
-export function highlightsOf(entry?: TownEntry): Candidate[] {
+export function highlightsOf(entry?: TownEntry): Described[] {
   return (entry?.sights ?? []).map(({ note, wiki = null, ...sight }) => ({
     ...sight,
-    renown: Infinity,
     description: note,
     wiki,
     image: null,
   }));
 }
 
+function usualSeason({ category, lat }: Described): number[] | undefined {
+  if ((category !== 'beach' && category !== 'amusement') || Math.abs(lat) < SEASONAL_LATITUDE) return undefined;
+  return lat > 0 ? [5, 6, 7, 8, 9] : [11, 12, 1, 2, 3];
+}
+
+/** Fills in the season, and the longer visit that a famous museum, palace or site takes. */
+export function withUsualVisit(sight: Candidate): Candidate {
+  const isGreat = sight.renown >= FAMOUS && extensive.has(sight.category);
+  const minutes = sight.minutes ?? (isGreat ? GREAT_SIGHT_MINUTES : undefined);
+  return { ...sight, minutes, months: sight.months ?? usualSeason(sight) };
+}
+
 /** A sight of which little is known is taken to be like most of its kind. */
-export function sightOf(candidate: Candidate, rank: number): Sight {
-  const { name, lat, lon, category, description, wiki, image, unconfirmed } = candidate;
+export function sightOf(candidate: Described, rank: number): Sight {
+  const { name, lat, lon, category, description, wiki, image, unconfirmed, hours, months, closedOn = [] } = candidate;
   const [usualMinutes, kind] = usualVisits[category] ?? [25, 'Landmark'];
   const minutes =
     candidate.minutes ?? (/cathedral|minster|basilica|abbey/i.test(name) ? GREAT_CHURCH_MINUTES : usualMinutes);
   const note = (description ?? kind).replace(/^./, (first) => first.toUpperCase()).replace(/(?<![.!?…])$/, '.');
   return {
-    ...{ id: sightId(name), name, lat, lon, category, rank, minutes, note, closedOn: [] },
-    fee: freeToEnter.has(category) ? 0 : undefined,
+    ...{ id: sightId(name), name, lat, lon, category, rank, minutes, note, hours, months, closedOn },
+    fee: candidate.fee ?? (freeToEnter.has(category) ? 0 : undefined),
     indoor: indoors.has(category),
     kids: forChildren.has(category),
     wiki: wiki ?? undefined,

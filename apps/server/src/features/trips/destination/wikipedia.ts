@@ -2,9 +2,9 @@ import { z } from 'zod';
 import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
 import { pagesReply } from '../../../engine/wikimedia/pages.ts';
 import { withoutQualifier } from '../../../engine/places/names.ts';
-import { classifySight } from '../../../engine/places/sights/classify.ts';
+import { classifySight, mayBeSight } from '../../../engine/places/sights/classify.ts';
 import { LEAST_RENOWN, renownOf, type KnownSight } from '../../../engine/places/sights/known-sight.ts';
-import type { Surroundings } from './from-data.ts';
+import type { Surroundings } from './surroundings.ts';
 
 /** The widest search that Wikipedia allows. */
 const MOST_METRES = 10_000;
@@ -18,8 +18,12 @@ const nearbyPages = pagesReply(
   }),
 );
 
-/** The articles around a town that are about something to visit. */
-export async function wikipediaSights(wikimedia: Wikimedia, { base, radiusKm }: Surroundings, signal: AbortSignal) {
+/** The articles around a town that may be about something to visit. */
+export async function wikipediaSights(
+  wikimedia: Wikimedia,
+  { base, radiusKm }: Surroundings,
+  signal: AbortSignal,
+): Promise<KnownSight[]> {
   const wiki = { site: 'wikipedia' } as const;
   const search = { generator: 'geosearch', ggscoord: `${base.lat}|${base.lon}`, ggslimit: 200 };
   const params = {
@@ -31,19 +35,11 @@ export async function wikipediaSights(wikimedia: Wikimedia, { base, radiusKm }: 
   const { pages } = await wikimedia.request(wiki, params, nearbyPages, signal);
 
   return pages.flatMap(({ title, length, description, coordinates: [point] }) => {
-    const category = classifySight(title, description);
-    const name = withoutQualifier(title);
-    const renown = category ? renownOf(name, category, length, false) : 0;
-    if (!category || !point || renown < LEAST_RENOWN) return [];
-    const sight: KnownSight = {
-      name,
-      ...point,
-      category,
-      renown,
-      description: description ?? null,
-      wiki: title,
-      image: null,
-    };
-    return { title, url: wikimedia.pageUrl(wiki, title), publisher: 'Wikipedia', sights: [sight] };
+    const kind = classifySight(title, description);
+    const [name, category] = [withoutQualifier(title), kind ?? 'landmark'] as const;
+    const renown = renownOf(name, category, length, false);
+    if (!point || !mayBeSight(title, description) || renown < LEAST_RENOWN) return [];
+    const standing = kind ? 'likely' : 'unknown';
+    return { name, ...point, category, renown, standing, description: description ?? null, wiki: title, image: null };
   });
 }

@@ -3,14 +3,13 @@ import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
 import { pagesReply } from '../../../engine/wikimedia/pages.ts';
 import { plainText } from '../../../base/language/html.ts';
 import { shorten, splitSentences } from '../../../base/language/sentences.ts';
-import { classifySight } from '../../../engine/places/sights/classify.ts';
-import type { KnownSight } from '../../../engine/places/sights/known-sight.ts';
-import type { Surroundings } from './from-data.ts';
+import { classifySight, isEvent } from '../../../engine/places/sights/classify.ts';
+import type { Surroundings } from './surroundings.ts';
+import { NOTE_CHARS, type Candidate, type Credit } from './usual-sight.ts';
 
 /** Travellers chose these, so a listing counts as much as a long article, and more if it has one. */
 const RENOWN = { listed: 22_000, withArticle: 40_000 };
 const MOST_PAGES = 3;
-const NOTE_CHARS = 140;
 const nearbyPages = pagesReply(z.object({ title: z.string(), index: z.number().default(0) }));
 const pageText = z.object({ parse: z.object({ wikitext: z.string() }) });
 
@@ -25,7 +24,7 @@ function withoutMarkup(wikitext: string): string {
 }
 
 /** The page's sights that have a point and are not marked as closed. */
-function listingsIn(wikitext: string): KnownSight[] {
+function listingsIn(wikitext: string, page: Omit<Credit, 'passage'>): Candidate[] {
   return [...withoutMarkup(wikitext).matchAll(/\{\{\s*(see|listing)\s*\|([^{}]*)\}\}/gi)].flatMap(
     ([, template = '', body = '']) => {
       const pairs = body.split('|').map((field) => field.split('='));
@@ -41,7 +40,10 @@ function listingsIn(wikitext: string): KnownSight[] {
       if (!isSight || isClosed || !name || name.length > 120 || !(Math.abs(lat) <= 90 && Math.abs(lon) <= 180))
         return [];
       const [sentence] = splitSentences(content);
+      const details = ['hours', 'price'].flatMap((key) => shorten(fields.get(key) ?? '', NOTE_CHARS) || []);
       return {
+        credit: { ...page, passage: [name, ...details].join('; ') },
+        standing: isEvent(name) ? 'unknown' : 'vouched',
         ...{ name, lat, lon, wiki: wiki ?? null, image: image ?? null },
         category: classifySight(name) ?? 'landmark',
         renown: wiki ? RENOWN.withArticle : RENOWN.listed,
@@ -56,8 +58,8 @@ export async function wikivoyageSights(wikimedia: Wikimedia, { base }: Surroundi
   const wiki = { site: 'wikivoyage' } as const;
   const params = { generator: 'geosearch', ggscoord: `${base.lat}|${base.lon}`, ggsradius: 6000, ggslimit: 10 };
   const { pages } = await wikimedia.request(wiki, params, nearbyPages, signal);
-  const isOwn = ({ title }: { title: string }) => Number(title.startsWith(base.name));
-  const titles = pages.sort((a, b) => isOwn(b) - isOwn(a) || a.index - b.index).slice(0, MOST_PAGES);
+  const own = pages.filter(({ title }) => title.startsWith(base.name));
+  const titles = (own.length > 0 ? own : pages).sort((a, b) => a.index - b.index).slice(0, MOST_PAGES);
   const read = titles.map(async ({ title }) => {
     const { parse } = await wikimedia.request(
       wiki,
@@ -65,7 +67,8 @@ export async function wikivoyageSights(wikimedia: Wikimedia, { base }: Surroundi
       pageText,
       signal,
     );
-    return { title, url: wikimedia.pageUrl(wiki, title), publisher: 'Wikivoyage', sights: listingsIn(parse.wikitext) };
+    const url = wikimedia.pageUrl(wiki, title);
+    return listingsIn(parse.wikitext, { title, url, publisher: 'Wikivoyage', date: null, licence: 'CC BY-SA 4.0' });
   });
-  return Promise.all(read);
+  return (await Promise.all(read)).flat();
 }

@@ -61,7 +61,7 @@ export function withPlan(answer: Answer, { trip, days, sources }: Plan): Answer 
 /** A stop whose source no longer lists it, such as one that the model named, still has what re-timing needs. */
 function sightIn({ id, place, note, sight, start, end }: Stop): Sight {
   const { category = 'landmark', hours, closedOn = [], unconfirmed } = sight ?? {};
-  const known = sightOf({ ...place, category, description: note, renown: 0, wiki: null, image: null, unconfirmed }, 0);
+  const known = sightOf({ ...place, category, description: note, wiki: null, image: null, unconfirmed }, 0);
   return { ...known, id, hours, closedOn, minutes: minutesOf(end) - minutesOf(start) };
 }
 

@@ -49,6 +49,9 @@ export interface Link {
 /** How far from a base an airport may be, if it is named in full and if only some of the words fit. */
 const FARTHEST_AIRPORT_KM = { certain: 600, likely: 100 };
 
+/** In a smaller town, the station is a walk from the centre. */
+const CITY_PEOPLE = 150_000;
+
 /** The airport that the traveller named, if a base can be reached from it. */
 export function gatewayOf(places: Places, name: string | undefined, base: Point): Airport | undefined {
   const airport = name && airportNamed(places, name, base);
@@ -85,7 +88,8 @@ export function linksOf(bases: Base[], request: TripRequest, places: Places) {
     if (airport)
       return airportLeg(airport, base, getAround, airport === route.flight?.away && route.flight.landsAcrossWater);
     if (route.mode === 'walk' || (route.mode === 'road' && !isBus(route))) return { mode: 'walk', minutes: 5, km: 0.1 };
-    if (inGuide || getAround === 'transit') return { mode: getAround, minutes: 20, km: 3 };
+    const isCity = getAround === 'transit' && places.townsAround(base, 2, CITY_PEOPLE).length > 0;
+    if (inGuide || isCity) return { mode: getAround, minutes: 20, km: 3 };
     return request.littleWalking ? { mode: 'taxi', minutes: 10, km: 1 } : { mode: 'walk', minutes: 15, km: 1 };
   }
 

@@ -46,13 +46,14 @@ const LONGEST_FERRY_KM = 130;
 const SHORTEST_FLIGHT_KM = 120;
 /** Checking in, landing and the ride into town, and an hour that most would give not to fly. */
 const FLYING_OVERHEAD_MINUTES = 270;
+const INTO_TOWN_MINUTES = 45;
 const CHANGE_MINUTES = 150;
 
 const LONGEST_RAIL_KM = 1600;
 /** Most would rather sit on a train than drive, up to this many times as long. */
 const TRAIN_OVER_CAR = 1.6;
-/** A train with no change is worth this much more time against flying. */
-const THROUGH_TRAIN_MINUTES = 45;
+/** Against flying, each change of trains more or fewer than one counts as this much time. */
+const TRAIN_CHANGE_MINUTES = 45;
 const CITY_TRANSIT_KM = 25;
 const OWN_AIRPORT_KM = 45;
 
@@ -174,8 +175,13 @@ function likeliestWay(places: Places, from: End, to: End, wishes: RouteWishes): 
   const surface = bySurface(places, from, to, air !== undefined, mode);
   if (!air || !surface || surface.mode === mode) return surface ?? air;
   const { minutesToAirport = 0, onward } = air.flight ?? {};
-  const flying = air.minutesOut + minutesToAirport + (onward?.minutes ?? 0) + FLYING_OVERHEAD_MINUTES;
-  return surface.minutesOut <= flying + (surface.via?.length === 0 ? THROUGH_TRAIN_MINUTES : 0) ? surface : air;
+  const flying =
+    air.minutesOut +
+    minutesToAirport +
+    Math.max(0, (onward?.minutes ?? 0) - INTO_TOWN_MINUTES) +
+    FLYING_OVERHEAD_MINUTES;
+  const ease = surface.via ? (1 - surface.via.length) * TRAIN_CHANGE_MINUTES : 0;
+  return surface.minutesOut <= flying + ease ? surface : air;
 }
 
 /** A tour asks for each pair of its bases many times. Routes depend only on the bundled data. */

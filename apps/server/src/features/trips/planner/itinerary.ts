@@ -1,4 +1,5 @@
 import { counted, DAY_MINUTES, type Conflict } from '@visual-ai-answer/contract';
+import { asReachedBy } from '../destination/arrival.ts';
 import { Unplannable } from '../destination/types.ts';
 import { linksOf } from '../journey/links.ts';
 import {
@@ -75,8 +76,10 @@ function settingsOf({ bases, out, back, moves, days }: Shared, problem: Problem,
     const departure: Passage | undefined = moves[stay]?.(movesOn, Math.max(rested, ...ends)) ?? back;
     const lastDay = departure ? dayOf(departure.leavesBase) : request.days - 1;
     if (firstDay > lastDay || lastDay >= request.days || (departure && departure.leavesBase < rested)) return undefined;
+    const cameFrom = bases[stay - 1]?.destination.center ?? request.origin;
     settings.push({
-      ...{ request, destination, asked, stay, arrival, departure, firstDay, lastDay },
+      destination: asReachedBy(destination, arrival, cameFrom),
+      ...{ request, asked, stay, arrival, departure, firstDay, lastDay },
       firstNight: arrival ? firstNightAfter(arrival) : 0,
       rhythm: rhythmOf(request),
       engagements: own,

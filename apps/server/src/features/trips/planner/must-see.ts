@@ -35,7 +35,6 @@ const legModes = { rail: 'rail', ferry: 'ferry', road: 'bus', walk: 'walk' } as 
 function newSight(place: FoundPlace, destination: Destination, { places, rates }: Problem): Sight | undefined {
   const name = shortName(place);
   const facts = {
-    renown: Infinity,
     description: 'On your list',
     wiki: name,
     image: null,
