@@ -25,6 +25,49 @@ const firebase: Plugins = [
 // iOS uses Apple's map, which needs no key.
 const googleMaps: Plugins = [['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }]];
 
+// As in the contract's `limits` and `attachmentFormats`, whose TypeScript this file cannot import.
+const MOST_FILES = 5;
+const sharedTypes = [
+  'text/*',
+  'image/*',
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+];
+
+const voiceAndFiles: Plugins = [
+  [
+    'expo-speech-recognition',
+    {
+      microphonePermission: 'The microphone is on only while you speak a question.',
+      speechRecognitionPermission: 'Apple turns what you say into text, which you can correct before you send it.',
+    },
+  ],
+  // `microphonePermission: false` here would take the microphone from the recogniser too.
+  [
+    'expo-image-picker',
+    {
+      cameraPermission: 'The camera takes the photos that you ask about.',
+      photosPermission: 'Only the photos that you pick are attached to your question.',
+    },
+  ],
+  [
+    'expo-sharing',
+    {
+      ios: {
+        enabled: true,
+        appGroupId: `group.${id}`,
+        activationRule: {
+          supportsText: true,
+          supportsWebUrlWithMaxCount: 1,
+          supportsImageWithMaxCount: MOST_FILES,
+          supportsFileWithMaxCount: MOST_FILES,
+        },
+      },
+      android: { enabled: true, singleShareMimeTypes: sharedTypes, multipleShareMimeTypes: sharedTypes },
+    },
+  ],
+];
+
 export default {
   name: 'Visual Ai Answer',
   slug: 'visual-ai-answer',
@@ -82,6 +125,7 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    ...voiceAndFiles,
     ...(GOOGLE_MAPS_ANDROID_KEY ? googleMaps : []),
     ...(hasFirebase ? firebase : []),
   ],

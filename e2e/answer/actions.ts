@@ -5,9 +5,9 @@ export async function ask(page: Page, question: string): Promise<void> {
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
 }
 
-/** The follow-up field takes the place of Stop when an answer ends. */
+/** The follow-up field once no answer is being written, so waiting for it waits for the answer's end. */
 export function followUpField(page: Page) {
-  return page.getByRole('textbox', { name: 'Ask a follow-up' });
+  return page.locator('body', { hasNot: button(page, 'Stop') }).getByRole('textbox', { name: 'Ask a follow-up' });
 }
 
 export async function goBack(page: Page): Promise<void> {

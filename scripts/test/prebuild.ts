@@ -1,4 +1,5 @@
 // Generates the iOS and Android projects in a copy of the app, and reads them. Nothing is compiled.
+import { attachmentFormats, limits } from '@visual-ai-answer/contract';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
@@ -38,7 +39,7 @@ function prebuild(context: TestContext, settings: Record<string, string>, files:
     Object.keys(JSON.parse(expo('autolinking', 'react-native-config', '--json', '--platform', platform)).dependencies);
   return {
     read,
-    plist: read('ios/*/Info.plist'),
+    plist: read('ios/Visual*/Info.plist'),
     delegate: read('ios/*/AppDelegate.swift'),
     manifest: read('android/app/src/main/AndroidManifest.xml'),
     gradle: read('android/app/build.gradle'),
@@ -62,6 +63,31 @@ await test('a development build needs no key', (context) => {
   assert.match(manifest, /ACCESS_COARSE_LOCATION"\/>/);
   assert.match(manifest, /ACCESS_FINE_LOCATION" tools:node="remove"/);
   assert.match(manifest, /android:allowBackup="false"/);
+
+  for (const use of ['Microphone', 'SpeechRecognition', 'Camera', 'PhotoLibrary']) {
+    assert.match(plist, new RegExp(`NS${use}UsageDescription</key><string>(?!Allow)`));
+  }
+  assert.match(manifest, /RECORD_AUDIO"\/>/);
+  assert.doesNotMatch(manifest, /(CAMERA|RECORD_AUDIO)" tools:node="remove"|READ_MEDIA/);
+  assert.match(manifest, /<queries>.*android\.speech\.RecognitionService/);
+
+  for (const action of ['SEND', 'SEND_MULTIPLE']) {
+    const filter = new RegExp(`action\\.${action}"/>(.*?)</intent-filter>`).exec(manifest)?.[1] ?? '';
+    for (const type of Object.values(attachmentFormats).flatMap(({ types }) => types)) {
+      assert.ok(
+        filter.includes(`"${type}"`) || filter.includes(`"${type.replace(/\/.*/, '/*')}"`),
+        `${action} ${type}`,
+      );
+    }
+  }
+  const extension = read('ios/expo-sharing-extension/Info.plist');
+  for (const kind of ['Image', 'File']) {
+    assert.match(extension, new RegExp(`Supports${kind}WithMaxCount</key><integer>${limits.attachments}<`));
+  }
+  assert.match(extension, /MainTargetUrlScheme<\/key><string>visualaianswer</);
+  for (const target of ['Visual*', 'expo-sharing-extension']) {
+    assert.match(read(`ios/${target}/*.entitlements`), /<string>group\.app\.visualaianswer</);
+  }
 
   assert.match(plist, /NSAllowsLocalNetworking<\/key><true/);
   assert.match(read('android/app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);

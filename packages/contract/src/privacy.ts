@@ -12,6 +12,15 @@ export const sentTo: Record<ThirdParty['purpose'], string> = {
     'Finds sources and pictures. It gets your question, searches written for it and names from the answer, without email addresses or phone numbers. It gets a town only when you choose one for a question. The server then fetches the pages and pictures that it finds.',
 };
 
+/** Who hears a spoken question. `default` is a browser. */
+export const whereSoundGoes = {
+  ios: 'On an iPhone or iPad, Apple turns your speech into text, on the device or on its servers.',
+  android:
+    'On Android, the phone’s speech service, usually Google’s, turns your speech into text and may send the sound to its servers.',
+  default:
+    'Your browser turns your speech into text. Chrome sends the sound to Google and Edge to Microsoft, and Safari may send it to Apple.',
+};
+
 /** Report reasons are a fixed list, so that a report holds none of its user's words. */
 export const reportReasons = {
   offensive: 'Offensive or hateful',
@@ -52,6 +61,15 @@ export function privacyNotice({
       ],
     },
     { title: 'Who gets your words', icon: 'users', paragraphs: outsideServices(thirdParties) },
+    {
+      title: 'Your voice',
+      icon: 'quote',
+      paragraphs: [
+        'The microphone is on only from your tap until you pause. The app records nothing, and the server gets only the words that you send.',
+        ...Object.values(whereSoundGoes),
+        'Your device reads answers aloud. If its voice is an online one, the maker of that voice gets the text.',
+      ],
+    },
     {
       title: 'Other services',
       icon: 'route',

@@ -10,7 +10,7 @@ import {
 import { readableMoment } from './citations/wording';
 
 /** Addresses and timestamps are not for the ear. */
-function spokenLines(part: BlockPart): string[] {
+export function spokenLines(part: BlockPart): string[] {
   if (part.type === 'text') return [part.text];
   if (part.type === 'map') return [`On the map: ${part.markers.map(({ label }) => label).join(', ')}`];
   if (part.type === 'links') return part.links.map(({ label }) => label);

@@ -16,6 +16,7 @@ import { createSession, loadAccess } from './session.ts';
 import { shelves } from './store/shelf.ts';
 import { openStore } from './store/store.ts';
 import { createSync } from './sync/sync.ts';
+import { createUploads } from './uploads.ts';
 
 export type Data = Awaited<ReturnType<typeof createData>>;
 
@@ -32,11 +33,13 @@ export async function createData(env: Environment) {
   const photos = createSavedPhotos(parts);
   const history = createHistory(parts);
   const session = createSession({ ...parts, history }, access.state, wake);
+  const uploads = createUploads(parts);
   const wakings = createStore(() => 0);
 
   /** Catches up with the server: at app open, in the foreground, on reconnect and after sign-in. */
   function wake(): void {
     streams.resumeAll();
+    uploads.resumeAll();
     photos.update();
     void sync.run();
     void session.sendSignOuts();
@@ -59,6 +62,7 @@ export async function createData(env: Environment) {
     wake,
     wakings,
     session,
+    uploads,
     answers: createAnswers(parts),
     bookmarks: await createBookmarks(parts),
     history,

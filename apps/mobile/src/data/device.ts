@@ -8,6 +8,7 @@ import { openConnection } from '../platform/database';
 import { recordCrash, recordDroppedBlock, recordSlowFirstContent } from '../platform/monitoring';
 import { keepAppOffline } from '../platform/offline-shell';
 import { photoFiles } from '../platform/photo-files';
+import { pickedFiles } from '../platform/picked-files';
 import { secrets } from '../platform/secrets';
 import { serverUrl } from '../platform/server-url';
 import { createData } from './create-data.ts';
@@ -20,6 +21,7 @@ const device: Omit<Environment, 'database'> = {
   fetch: streamingFetch as typeof fetch,
   secrets,
   photoFiles,
+  pickedFiles,
   monitor: { droppedBlock: recordDroppedBlock, firstContent: recordSlowFirstContent, error: recordCrash },
   now: Date.now,
   later(ms, task) {

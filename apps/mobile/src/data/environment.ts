@@ -17,8 +17,34 @@ export interface PhotoFiles {
   keep: (url: string) => Promise<string>;
   /** Deletes every copy but those of `urls`, and returns the address of each copy that is there. */
   keepOnly: (urls: string[]) => Promise<(string | undefined)[]>;
-  /** Deletes pictures that were only looked at, and files that were made for sharing. */
+  /** Deletes pictures that were only looked at, files that were made for sharing, and copies of picked ones. */
   emptyCaches: () => Promise<void>;
+}
+
+/** A photo or file that the user has chosen to attach. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  /** In bytes. */
+  size: number;
+  /** Its media type, where the device tells it. */
+  type?: string;
+}
+
+export interface UploadOptions {
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+  /** Told the share of the bytes that have left, from 0 to 1. */
+  onProgress: (sent: number) => void;
+}
+
+export interface PickedFiles {
+  /** False once the system has taken it back. */
+  has: (file: PickedFile) => boolean;
+  /** Posts its bytes, and rejects as `fetch` does. */
+  upload: (file: PickedFile, url: string, options: UploadOptions) => Promise<Response>;
+  /** Deletes the app's copy, if there still is one. */
+  discard: (file: PickedFile) => void;
 }
 
 /** Never given a user's text. */
@@ -35,6 +61,7 @@ export interface Environment {
   database: SqlConnection;
   secrets: Secrets;
   photoFiles: PhotoFiles;
+  pickedFiles: PickedFiles;
   monitor: Monitor;
   now: () => number;
   /** Runs `task` after `ms`, and returns a function that cancels it. */

@@ -2,6 +2,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { PhotoFiles } from '../data/environment.ts';
+import { pickedFolders } from './picked-files';
 import { sharedFiles } from './sharing';
 
 function folder(): Directory {
@@ -34,8 +35,7 @@ export const photoFiles: PhotoFiles = {
   },
 
   async emptyCaches() {
-    const shared = sharedFiles();
-    if (shared.exists) shared.delete();
+    for (const cached of [sharedFiles(), ...pickedFolders()]) if (cached.exists) cached.delete();
     await Image.clearDiskCache();
   },
 };

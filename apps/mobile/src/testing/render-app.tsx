@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { useSession } from '../data';
 import { createTestData, TestData } from '../data/testing/TestData';
 import { Navigation } from '../navigation/Navigation';
+import { ConfirmHost } from '../ui';
 
 function Screens() {
   return <Navigation signedIn={useSession().status === 'signedIn'} />;
@@ -13,6 +14,7 @@ export async function renderApp(options?: Parameters<typeof createTestData>[0]) 
   await render(
     <TestData data={data}>
       <Screens />
+      <ConfirmHost />
     </TestData>,
   );
   return data;

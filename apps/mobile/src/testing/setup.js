@@ -9,6 +9,20 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'MapPolyline',
 }));
 jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'MapLibreMap', Camera: 'MapLibreCamera' }));
+jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: require('./recogniser').recogniser }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  clearSharedPayloads: jest.fn(),
+}));
 // jest-expo's own mock lacks this function of the Android module.
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), performAndroidHapticsAsync: jest.fn() }));
 

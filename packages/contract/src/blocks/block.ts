@@ -21,6 +21,8 @@ function schemaOf<Type extends BlockType>(type: Type) {
     claims: z.array(claimSchema).optional(),
     /** The model is still writing it. It is sent once more, whole and without this. */
     growing: z.boolean().optional(),
+    /** The ISO 639-1 code of its words, for reading aloud. */
+    language: z.string().optional(),
     ...typesetSchema.shape,
   });
 }

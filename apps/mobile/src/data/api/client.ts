@@ -1,15 +1,19 @@
 import { renewedTokenHeader } from '@visual-ai-answer/contract';
 import { createFetch, FetchError, type FetchOptions } from 'ofetch';
 import type { z } from 'zod';
-import type { Environment } from '../environment.ts';
+import type { Environment, PickedFile, UploadOptions } from '../environment.ts';
 import type { Connection } from './connection.ts';
 import { fail, failureOf, offline, signedOut, succeed, unreachable, type Result } from './failure.ts';
 import { parseJson } from './json.ts';
+
+type Upload = { file: PickedFile } & Pick<UploadOptions, 'onProgress'>;
 
 export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   query?: Record<string, string | number | undefined>;
   body?: object;
+  /** A file whose bytes are the body. */
+  upload?: Upload;
   headers?: Record<string, string>;
   signal?: AbortSignal;
   timeoutMs?: number;
@@ -30,6 +34,15 @@ export function createApi(env: Environment, connection: Connection, credentials:
     fetch: env.fetch,
     defaults: { baseURL: env.serverUrl, retryDelay: 250, retryStatusCodes: [502, 504] },
   });
+
+  function uploading({ file, onProgress }: Upload) {
+    const fetch: Environment['fetch'] = (url, init) => {
+      const given = Object.fromEntries(new Headers(init?.headers));
+      const headers = { ...given, 'content-type': file.type ?? 'application/octet-stream' };
+      return env.pickedFiles.upload(file, url as string, { headers, signal: init?.signal ?? undefined, onProgress });
+    };
+    return http.create({}, { fetch });
+  }
 
   /** ofetch drops its own timeout when given a signal, so both are folded into one. */
   function withTimeout({ signal, timeoutMs = TIMEOUT_MS }: RequestOptions) {
@@ -54,7 +67,7 @@ export function createApi(env: Environment, connection: Connection, credentials:
     // A reply that arrives after sign-out belongs to an account that has left this device.
     const sameSession = () => token === null || credentials.token() !== null;
     try {
-      const response = await http.raw(path, {
+      const response = await (options.upload ? uploading(options.upload) : http).raw(path, {
         method: options.method,
         query: options.query,
         body: options.body,

@@ -2,6 +2,7 @@ import { newAnswer, type Answer, type AnswerEvent, type ServerConfig, type User 
 import { randomUUID } from 'node:crypto';
 import type { ReactNode } from 'react';
 import { createData, type Data } from '../create-data.ts';
+import type { Environment } from '../environment.ts';
 import { DataContext } from '../hooks/context.ts';
 import { nodeEnvironment } from './environment.ts';
 
@@ -43,13 +44,16 @@ interface Options {
   history?: Answer[];
   saved?: Answer[];
   signedIn?: boolean;
+  /** Parts of the phone to use in place of those for Node. */
+  device?: Partial<Environment>;
   /** Stands in for the server. Without a reply, the server counts as unreachable. */
   reply?: (request: { method: string; path: string; body: unknown }) => Response | undefined;
 }
 
 /** The real data layer on an in-memory database, for rendering a screen inside `<TestData data={data}>`. */
-export async function createTestData({ history = [], saved = [], signedIn = true, reply }: Options = {}) {
+export async function createTestData({ history = [], saved = [], signedIn = true, device, reply }: Options = {}) {
   const env = nodeEnvironment({
+    ...device,
     later: () => () => undefined,
     async fetch(url, { method = 'GET', body } = {}) {
       const path = String(url).replace(env.serverUrl, '');

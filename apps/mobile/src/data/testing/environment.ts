@@ -21,6 +21,7 @@ const fileOf = (url: string) => `file:///photos/${encodeURIComponent(url)}`;
 export function nodeEnvironment(overrides: Partial<Environment> = {}): Environment & { photos: Set<string> } {
   const secrets = new Map<string, string>();
   const photos = new Set<string>();
+  const discarded = new Set<string>();
   const env: Environment = {
     serverUrl: 'http://127.0.0.1',
     fetch: (...request) => fetch(...request),
@@ -40,6 +41,16 @@ export function nodeEnvironment(overrides: Partial<Environment> = {}): Environme
         return urls.map((url) => (photos.has(url) ? fileOf(url) : undefined));
       },
       emptyCaches: async () => undefined,
+    },
+    // A picked file's `uri` is a `data:` address that holds its bytes.
+    pickedFiles: {
+      has: ({ uri }) => !discarded.has(uri),
+      discard: ({ uri }) => void discarded.add(uri),
+      async upload({ uri }, url, { onProgress, ...init }) {
+        const reply = env.fetch(url, { ...init, method: 'POST', body: await (await fetch(uri)).arrayBuffer() });
+        onProgress(1);
+        return reply;
+      },
     },
     monitor: {
       droppedBlock: () => undefined,

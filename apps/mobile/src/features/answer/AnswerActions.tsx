@@ -8,7 +8,7 @@ import { answerInWords } from '../../blocks/words';
 import { Card, copy, Icon, IconButton, space, Text, Touchable } from '../../ui';
 import { ReportButton } from '../privacy/ReportButton';
 import { ExportButton } from '../share/ExportButton';
-import { ReadAloud } from './ReadAloud';
+import { ReadAnswerAloud } from './ReadAloud';
 import { isResearched } from './steps/ResearchCard';
 import { StepList } from './steps/StepList';
 import { counted } from './steps/wording';
@@ -30,7 +30,7 @@ export function AnswerActions({ answer, children }: { answer: Answer; children?:
     <View>
       <View style={styles.actions}>
         {isWritten && <IconButton quiet icon={Copy} label="Copy" onPress={() => void copy(withSources(answer))} />}
-        {isWritten && <ReadAloud wordsOf={() => answerInWords(answer)} />}
+        {isWritten && <ReadAnswerAloud id={id} />}
         {isWritten && isReport && <ExportButton answer={answer} />}
         {children}
         {isWritten && <ReportButton answerId={id} />}

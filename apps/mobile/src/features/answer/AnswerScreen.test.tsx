@@ -62,7 +62,7 @@ it('announces the end of an answer', async () => {
   await ask('Why?', new Response(stream as unknown as ReadableStream, { headers: eventReply([]).headers }));
   await screen.findByRole('button', { name: 'Stop' });
   stream.end(await eventReply([says('Because.'), complete]).text());
-  await screen.findByLabelText('Ask a follow-up');
+  await screen.findByRole('button', { name: 'Read aloud' });
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Answer complete');
 });
 

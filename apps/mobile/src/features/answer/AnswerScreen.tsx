@@ -1,10 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAnswer, useCurrentId, useStreamingId, useThread } from '../../data';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Button, EmptyState, Header, makeStyles, Screen, space, useReducedMotion, type ScrollHandle } from '../../ui';
+import { silence } from '../voice/reading';
 import { FollowUpBar } from './FollowUpBar';
 import { SourcesButton } from './sources/SourcesButton';
 import { Turn } from './Turn';
@@ -46,6 +48,7 @@ function Thread({ id }: { id: string }) {
   const [viewport, setViewport] = useState(0);
   const [heights, setHeights] = useState<Record<string, number>>({});
   const [scrolledTo, setScrolledTo] = useState<string>();
+  useFocusEffect(useCallback(() => () => silence(), []));
 
   const topOf = (turn: string) =>
     ids.slice(0, ids.indexOf(turn)).reduce((sum, above) => sum + (heights[above] ?? 0), 0);

@@ -1,16 +1,53 @@
-import type { Answer } from '@visual-ai-answer/contract';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
-import { Platform, View } from 'react-native';
-import { IconButton, Input, makeStyles, radius, space, Text, useTextScale } from '../../ui';
+import { hasContent, type Answer } from '@visual-ai-answer/contract';
+import { useData } from '../../data';
+import { useTextScale } from '../../ui';
+import { Composer } from '../composer/Composer';
+import { DeepSwitch } from '../composer/DeepSwitch';
 import { BookmarkButton } from '../saved/BookmarkButton';
 import { ShareButton } from '../share/ShareButton';
-import { StopBar } from './StopBar';
-import { sendOnEnter, useAskField } from './use-ask';
+import { silence } from '../voice/reading';
+import { activityOf } from './steps/wording';
+import { useAskField } from './use-ask';
 
-/** For a browser that cannot size a field by its content. */
-function rowsFor(text: string) {
-  return Platform.OS === 'web' ? { rows: Math.min(4, Math.floor(text.length / 24) + 1) } : undefined;
+/** Once there are words, a tool's work shows here rather than under them, where the growing text would push it along. */
+function pauseOf(answer: Answer): string | undefined {
+  const hasWords = answer.blocks.some((block) => block.type === 'text' && hasContent(block));
+  const usesTool = answer.steps?.some(({ status }) => status === 'running');
+  return hasWords && usesTool ? `${activityOf(answer).verb}…` : undefined;
+}
+
+interface FieldProps extends Pick<Answer, 'id' | 'threadId' | 'status'> {
+  shownId: string;
+  pause?: string;
+}
+
+/** It takes no whole answer, so that it rests while the words stream in. */
+function FollowUpField({ id, threadId, status, shownId, pause }: FieldProps) {
+  const { answers } = useData();
+  const { composing, deep } = useAskField(`draft:thread:${threadId}`, id);
+  const largeText = useTextScale() > 1.3;
+
+  function stop() {
+    silence();
+    answers.stop(id);
+  }
+  return (
+    <Composer
+      {...composing}
+      form="pill"
+      label="Ask a follow-up"
+      placeholder={pause ?? (largeText ? 'Follow up' : undefined)}
+      sendLabel="Send follow-up"
+      onStop={status === 'streaming' ? stop : undefined}
+      tools={<DeepSwitch {...deep} />}
+      aside={
+        <>
+          <BookmarkButton answerId={shownId} />
+          <ShareButton answerId={shownId} />
+        </>
+      }
+    />
+  );
 }
 
 interface Props {
@@ -20,74 +57,8 @@ interface Props {
   shownId?: string;
 }
 
-/** A footer: Stop while the answer streams, then the follow-up field; bookmark and share unless typing. */
+/** A thread's footer: the composer, with Stop in it while the answer streams, then bookmark and share. */
 export function FollowUpBar({ answer, shownId }: Props) {
-  const styles = useStyles();
-  // A browser focuses the button as it is pressed, and it must not then move from under the finger.
-  const [focus, setFocus] = useState<'field' | 'button'>();
-  const focusOf = (part: typeof focus) => ({ onFocus: () => setFocus(part), onBlur: () => setFocus(undefined) });
-  const { text, setText, send, problem, offline } = useAskField(`draft:thread:${answer.threadId}`, answer.id);
-  const largeText = useTextScale() > 1.3;
-  const streaming = answer.status === 'streaming';
-  const typing = Boolean(text && focus) && !streaming;
-  return (
-    <>
-      <View style={styles.main}>
-        {problem && !streaming ? (
-          <Text role="status" variant="caption" color={offline ? 'muted' : 'danger'} style={styles.problem}>
-            {problem}
-          </Text>
-        ) : null}
-        {streaming ? (
-          <StopBar answer={answer} />
-        ) : (
-          <View style={[styles.field, focus === 'field' && styles.focused]}>
-            <Input
-              aria-label="Ask a follow-up"
-              placeholder={largeText ? 'Follow up' : 'Ask a follow-up'}
-              value={text}
-              onChangeText={setText}
-              {...focusOf('field')}
-              {...sendOnEnter(send)}
-              {...rowsFor(text)}
-              style={styles.input}
-            />
-            {text ? (
-              <IconButton
-                variant="primary"
-                icon={ArrowUp}
-                label="Send follow-up"
-                onPress={send}
-                {...focusOf('button')}
-              />
-            ) : null}
-          </View>
-        )}
-      </View>
-
-      <View style={[styles.keep, typing && styles.aside]}>
-        <BookmarkButton answerId={shownId ?? answer.id} />
-        <ShareButton answerId={shownId ?? answer.id} />
-      </View>
-    </>
-  );
+  const { id, threadId, status } = answer;
+  return <FollowUpField id={id} threadId={threadId} status={status} shownId={shownId ?? id} pause={pauseOf(answer)} />;
 }
-
-const useStyles = makeStyles((colors) => ({
-  main: { flex: 1, gap: 6 },
-  problem: { paddingLeft: space.lg },
-  field: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    padding: 1,
-    borderRadius: radius.xl,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  focused: { borderColor: colors.accent },
-  input: { flex: 1, maxHeight: 132, paddingVertical: 10, paddingLeft: space.lg, paddingRight: space.xs },
-  aside: { display: 'none' },
-  keep: { flexDirection: 'row', marginBottom: 2, marginLeft: space.xs, marginRight: -space.xs },
-}));

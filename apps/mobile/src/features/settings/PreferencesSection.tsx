@@ -2,10 +2,13 @@ import { limits } from '@visual-ai-answer/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Coins from 'lucide-react-native/icons/coins';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Volume from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { useAppearance, useData, useUser, type Appearance } from '../../data';
+import { canListen } from '../../platform/recogniser';
 import { storing } from '../history/storing';
 import { SitesSheet } from '../sites/SitesSheet';
+import { useSpokenAnswers } from '../voice/use-read-answer';
 import { ChoiceRow } from './ChoiceRow';
 import { CurrencyPicker } from './CurrencyPicker';
 import { Row, Section } from './Section';
@@ -17,6 +20,7 @@ export function PreferencesSection() {
   const { session } = useData();
   const { currency } = useUser();
   const [appearance, setAppearance] = useAppearance();
+  const [spokenAnswers, setSpokenAnswers] = useSpokenAnswers();
   const [{ blockedSites = [] }, change] = usePreferences();
   const [sheet, setSheet] = useState<'currency' | 'sites'>();
   const close = () => setSheet(undefined);
@@ -37,6 +41,15 @@ export function PreferencesSection() {
           chosen={appearance}
           onChoose={setAppearance}
         />
+        {canListen() && (
+          <ChoiceRow
+            icon={Volume}
+            label="Answer spoken questions"
+            choices={{ aloud: 'Aloud', silently: 'Silently' }}
+            chosen={spokenAnswers}
+            onChoose={setSpokenAnswers}
+          />
+        )}
       </Section>
       <CurrencyPicker
         visible={sheet === 'currency'}

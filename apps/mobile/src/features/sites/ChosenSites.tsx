@@ -2,23 +2,21 @@ import { limits } from '@visual-ai-answer/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../ui';
+import { Chip, IconButton } from '../../ui';
 import { SitesSheet } from './SitesSheet';
 
-/** A chip that keeps a question to chosen sites. With none, every site is searched. */
+/** A button that keeps a question to chosen sites. With none, every site is searched. */
 export function ChosenSites({ sites, onChange }: { sites: string[]; onChange: (sites: string[]) => void }) {
   const [choosing, setChoosing] = useState(false);
   const label = sites.length > 1 ? `${sites.length} sites` : (sites[0] ?? 'All sites');
+  const choose = () => setChoosing(true);
   return (
     <>
-      <Chip
-        icon={Globe}
-        label={label}
-        aria-label={`Search ${label}`}
-        selected={sites.length > 0}
-        onPress={() => setChoosing(true)}
-        style={styles.chip}
-      />
+      {sites.length > 0 ? (
+        <Chip selected icon={Globe} label={label} aria-label={`Search ${label}`} onPress={choose} style={styles.chip} />
+      ) : (
+        <IconButton quiet icon={Globe} label={`Search ${label}`} onPress={choose} />
+      )}
       <SitesSheet
         visible={choosing}
         onClose={() => setChoosing(false)}
@@ -33,4 +31,4 @@ export function ChosenSites({ sites, onChange }: { sites: string[]; onChange: (s
   );
 }
 
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start', flexShrink: 1 } });
+const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start', flexShrink: 1, marginRight: 6 } });

@@ -90,6 +90,6 @@ export class CheckedBlock {
       }
       return revised + markdown.slice(from);
     });
-    return { ...block, growing: undefined, claims, sourceRefs: sourceRefsOf(claims) };
+    return { ...block, growing: undefined, language: this.language, claims, sourceRefs: sourceRefsOf(claims) };
   }
 }
