@@ -1,25 +1,16 @@
 import { basename } from 'node:path';
-import type { SkillInput } from '@visual-ai-answer/contract';
+import { draftOf, type SkillInput } from '@visual-ai-answer/contract';
 import { splitSentences } from '../apps/server/src/base/language/sentences.ts';
 import { clientOf } from '../apps/server/testing/client.ts';
 import { spawnServer } from '../apps/server/testing/server-process.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { chrF, gleu, mean, rouge } from './skills/metrics.ts';
+import { ntrexColumns } from './skills/ntrex.ts';
 import { halves, readLines } from './support/data.ts';
 
 const SENTENCES = 40;
 /** An article costs about as much as this many sentences. */
 const SENTENCES_PER_ARTICLE = 8;
-const NTREX_COLUMNS = {
-  es: 'spa',
-  fr: 'fra',
-  de: 'deu',
-  pt: 'por',
-  ja: 'jpn',
-  'zh-Hans': 'zho-CN',
-  ar: 'arb',
-  hi: 'hin',
-};
 
 type Run = (input: SkillInput) => Promise<string>;
 
@@ -34,7 +25,7 @@ async function translation(options: RunOptions, size: number, run: Run): Promise
   const rows = sample(readLines<Record<string, string>>(options, 'knowledge/skills/ntrex.jsonl.gz'), size);
   const wanted = (process.env.EVAL_LANGUAGES ?? 'es').split(/[, ]+/);
   const figures: Figure[] = [];
-  for (const [targetLang, column] of Object.entries(NTREX_COLUMNS).filter(([tag]) => wanted.includes(tag))) {
+  for (const [targetLang, column] of Object.entries(ntrexColumns).filter(([tag]) => wanted.includes(tag))) {
     const pairs = [];
     for (const { eng: text = '', [column]: reference = '' } of rows) {
       pairs.push({ text, reference, output: await run({ skill: 'translate', text, targetLang }) });
@@ -101,7 +92,7 @@ export async function run(options: RunOptions): Promise<Figure[]> {
       const { answer } = await user.answer({ kind: 'skill', ...input });
       if (answer.status === 'failed') throw new Error(`The model failed: ${answer.failure?.message}`);
       if (answer.status !== 'complete') unfinished++;
-      return answer.blocks.map((block) => (block.type === 'text' ? block.payload.text : '')).join('');
+      return draftOf(answer).text;
     };
     const size = options.size ?? SENTENCES;
     return [

@@ -34,6 +34,7 @@ function inputsOf(request: AnswerRequest): unknown[] {
         request.targetLang?.toLowerCase(),
         request.options ?? {},
         ...(request.attachments ?? []),
+        ...(request.refine ? [request.refine] : []),
       ];
     case 'trip':
       return [request.trip];

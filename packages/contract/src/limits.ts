@@ -1,6 +1,10 @@
 export const limits = {
   questionChars: 2_000,
   skillChars: 8_000,
+  translatedFileChars: 30_000,
+  refinedChars: 30_000,
+  editedChars: 150_000,
+  instructionChars: 1_000,
   attachments: 5,
   attachmentsInThread: 20,
   attachmentBytes: 25_000_000,

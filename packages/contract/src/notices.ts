@@ -19,6 +19,7 @@ export type NoticeCode =
   | 'edits_held'
   | 'answered'
   | 'figures_changed'
+  | 'unchanged'
   | 'content_missing'
   | 'untranslated';
 

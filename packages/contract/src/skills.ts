@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
 import * as skills from './skills/all.ts';
+import { refinementSchema } from './skills/versions.ts';
 
+export { changesBetween } from './skills/differences.ts';
+export * from './skills/draft.ts';
 export * from './skills/edits.ts';
 export * from './skills/ideas.ts';
 export * from './skills/languages.ts';
 export type * from './skills/skill.ts';
+export * from './skills/versions.ts';
 
 export { skills };
 
@@ -27,5 +31,7 @@ export const skillInputSchema = z.object({
   targetLang: z.string().max(35).nullish(),
   /** A choice for each of the skill's options; one that is left out takes its default. */
   options: z.record(z.string().max(20), z.string().max(limits.skillChars)).optional(),
+  /** Changes a result instead of making a new one. Send `retryOf` with it, to keep the earlier versions. */
+  refine: refinementSchema.optional(),
 });
 export type SkillInput = z.infer<typeof skillInputSchema>;

@@ -4,6 +4,7 @@ import { userSchema } from './auth.ts';
 import { preferenceChangeSchema } from './preferences.ts';
 import { currencyCode, instant } from './primitives.ts';
 import { answerIdSchema } from './request.ts';
+import { draftChangeSchema } from './skills/versions.ts';
 
 export const syncLimits = { operations: 50, idsPerOperation: 500, bodyBytes: 2_000_000 } as const;
 
@@ -33,6 +34,13 @@ const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('clear') }),
   z.object({ type: z.literal('setCurrency'), currency: currencyCode }),
   z.object({ type: z.literal('changePreferences'), change: preferenceChangeSchema }),
+  z.object({
+    type: z.literal('changeDraft'),
+    answerId: answerIdSchema,
+    /** Finds the piece of writing after a refinement or a retry has replaced that answer. */
+    threadId: answerIdSchema,
+    change: draftChangeSchema,
+  }),
 ]);
 export type Operation = z.infer<typeof operationSchema>;
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createAnswers } from './answers/answers.ts';
+import { createDrafts } from './answers/drafts.ts';
 import { createOpenAnswers } from './answers/open-answers.ts';
 import { createStreams } from './answers/streams.ts';
 import { createApi } from './api/client.ts';
@@ -64,6 +65,7 @@ export async function createData(env: Environment) {
     session,
     uploads,
     answers: createAnswers(parts),
+    drafts: createDrafts(parts),
     bookmarks: await createBookmarks(parts),
     history,
     lists: createLists(parts),

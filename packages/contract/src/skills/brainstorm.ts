@@ -6,6 +6,8 @@ export const brainstorm: Skill = {
   purpose: 'Ideas to get you started.',
   placeholder: 'What do you need ideas for? For example: a rainy weekend with two small children',
   resultTitle: 'Ideas',
+  personal: ['language', 'units', 'homeTown', 'style'],
+  refinements: ['Bolder', 'More practical'],
   view: 'ideas',
   role: 'You come up with varied, concrete ideas, in the language of the topic.',
   task: () => 'List six ideas for this topic, each as a bullet with a bold title and one sentence.',

@@ -32,6 +32,21 @@ it('keeps line breaks, indents and list marks as the writer had them', () => {
   expect(applyEdits(original, edits)).toBe(original.replace('aple', 'apple'));
 });
 
+it.each([
+  ['we discuss about\nthe invoice', 'we discuss the invoice', 'we discuss\nthe invoice'],
+  ['we discuss about \r\nthe invoice', 'we discuss\nthe invoice', 'we discuss \r\nthe invoice'],
+  ['we discuss\nabout the invoice', 'we discuss the invoice', 'we discuss\nthe invoice'],
+  ['send the\nthe invoice', 'send the invoice', 'send the\ninvoice'],
+  ['send\ninvoice now', 'send the\ninvoice now', 'send\nthe invoice now'],
+  ['it is some\nthing else', 'it is something else', 'it is something\nelse'],
+  ['where are you\nat? Call me', 'where are you? Call me', 'where are you?\nCall me'],
+  ['Hi Sam,\nthanks a lot', 'thanks a lot', 'Hi Sam,\nthanks a lot'],
+  ['See you soon\nMikael', 'See you soon', 'See you soon\nMikael'],
+  ['All is well', 'Corrected:\n\nAll is well.\n\nI added a stop', 'All is well.'],
+])('makes a correction at a line’s end in %j', (original, corrected, result) => {
+  expect(applyEdits(original, findEdits(original, corrected) ?? [])).toBe(result);
+});
+
 it('finds no edits in a different text', () => {
   expect(findEdits('one two three four five six seven eight nine', 'I cannot help with that')).toBeUndefined();
 });

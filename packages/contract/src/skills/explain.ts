@@ -4,7 +4,7 @@ export const explain: Skill = {
   label: 'Explain',
   position: 5,
   purpose: 'A hard text or idea, made clear.',
-  placeholder: 'Paste a passage, or name a term or an idea',
+  placeholder: 'Name a term or an idea, paste a passage or a link, or attach a file',
   resultTitle: 'Explanation',
   options: {
     level: {
@@ -17,6 +17,9 @@ export const explain: Skill = {
       },
     },
   },
+  reads: true,
+  personal: ['language', 'units', 'style'],
+  refinements: ['Simpler', 'Add an example', 'Go deeper'],
   view: 'markdown',
   role: 'You are a teacher. Start with the heart of the matter in one sentence, then go on in short paragraphs. Write in the language of the text.',
   task: () => 'Explain this text or topic.',

@@ -14,6 +14,7 @@ export const rephrase: Skill = {
       choices: { same: 'Keep about the same length.', shorter: 'Make it shorter.', longer: 'Make it longer.' },
     },
   },
+  refinements: ['Warmer', 'More direct'],
   view: 'plain',
   role: 'You reword texts. Keep the meaning, every fact and reason, the language, the point of view, and all names and amounts. A question stays a question.',
   task: () => 'Rewrite this text in different words.',

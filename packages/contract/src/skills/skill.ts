@@ -1,3 +1,5 @@
+import type { Preferences } from '../preferences.ts';
+
 export interface SkillOption {
   label: string;
   /** Each choice with what the model is told for it. The first is the default. */
@@ -16,6 +18,12 @@ export interface Skill {
   options?: Record<string, SkillOption>;
   /** It takes a `targetLang`. */
   translates?: boolean;
+  /** It takes files and links as well as text. */
+  reads?: boolean;
+  /** What the model is told of "About me". */
+  personal?: (keyof Preferences)[];
+  /** Changes to a result that are offered with one tap. */
+  refinements?: string[];
   /** How the result is shown. */
   view: 'plain' | 'markdown' | 'edits' | 'ideas';
   /** Who the model is, and the rules that hold for every request. */

@@ -4,7 +4,7 @@ export const summarize: Skill = {
   label: 'Summarize',
   position: 3,
   purpose: 'The main points of a long text.',
-  placeholder: 'Paste an article, an email thread or your notes',
+  placeholder: 'Paste an article, your notes or a link, or attach a file',
   resultTitle: 'Summary',
   options: {
     length: {
@@ -23,6 +23,9 @@ export const summarize: Skill = {
       },
     },
   },
+  reads: true,
+  personal: ['language', 'style'],
+  refinements: ['Shorter', 'More detail', 'Simpler words'],
   view: 'markdown',
   role: 'You summarize texts, in their own language. Put the main point first, add nothing, and keep names and amounts exact.',
   task: () => 'Summarize this text.',

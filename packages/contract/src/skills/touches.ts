@@ -1,4 +1,4 @@
-import type { Edit } from './edits.ts';
+import type { Edit } from './versions.ts';
 
 const NUMBER_WORDS =
   'two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|for|fif|six|seven|eigh|nine|twen)(?:teen|ty)|hundred|thousand|[mb]illion';

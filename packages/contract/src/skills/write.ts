@@ -18,6 +18,8 @@ export const write: Skill = {
       },
     },
   },
+  personal: ['units', 'homeTown', 'style'],
+  refinements: ['Shorter', 'Warmer', 'More direct'],
   view: 'markdown',
   role: 'You write drafts that are ready to send, in the language of the brief. Invent no facts: put a missing name or date in [square brackets].',
   task: () => 'Write the piece that this brief describes.',

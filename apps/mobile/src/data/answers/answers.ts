@@ -3,6 +3,7 @@ import {
   cacheKey,
   inThreadOrder,
   isDeep,
+  isRefinement,
   linkOf,
   newAnswer,
   type Answer,
@@ -45,12 +46,13 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
     return data ? succeed(data) : fail(invalid(error.issues[0]?.message ?? 'That request is not valid'));
   }
 
-  /** A turn that has left the history, such as a saved answer after Clear all, can be followed but not replaced. */
+  /** A turn that has left the history, such as a saved answer after Clear all, can be followed or refined but not retried. */
   function placeInHistory(request: AnswerRequest) {
     return store.run(async (sql) => {
       const find = async (list: SyncList, id?: string | null) =>
         id ? (await shelves[list].get(sql, id))?.answer : undefined;
-      const replaced = await find('history', request.retryOf);
+      const listed = await find('history', request.retryOf);
+      const replaced = listed ?? (isRefinement(request) ? await find('saved', request.retryOf) : undefined);
       const { parentId } = linkOf(replaced ?? { id: request.id, request });
       const parent = (await find('history', parentId)) ?? (await find('saved', parentId));
       const placed: AnswerRequest = {

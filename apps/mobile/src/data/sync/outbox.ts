@@ -21,6 +21,12 @@ export function createOutbox(env: Environment) {
         // A deleted bookmark keeps no content, not even here.
         await sql("DELETE FROM outbox WHERE operation ->> '$.answer.id' = ?", operation.answerId);
       }
+      if (['unsave', 'erase', 'clear'].includes(operation.type)) {
+        await sql(
+          `DELETE FROM outbox WHERE operation ->> '$.type' = 'changeDraft'
+           AND operation ->> '$.answerId' NOT IN (SELECT id FROM history UNION ALL SELECT id FROM saved)`,
+        );
+      }
       await sql('INSERT INTO outbox (at, operation) VALUES (?, ?)', env.now(), JSON.stringify(operation));
       const [row] = await sql<{ sequence: number }>('SELECT last_insert_rowid() AS sequence');
       if (row) prompt.add(row.sequence);

@@ -1,4 +1,4 @@
-import { outlineOf, outlineText, shareLinkSchema, skills, type ShareLink } from '@visual-ai-answer/contract';
+import { outlineOf, outlineText, shareLinkSchema, type ShareLink } from '@visual-ai-answer/contract';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import TextIcon from 'lucide-react-native/icons/file-text';
@@ -63,16 +63,18 @@ export function ShareOptions({ answerId, text: ownText, onDone }: Shared & { onD
     );
   }
 
-  const leftOut = { ask: 'your earlier questions', trip: 'where you start from', skill: 'your own text', news: '' };
+  const leftOut = {
+    ask: 'your earlier questions',
+    trip: 'where you start from',
+    skill: 'your original text or earlier versions',
+    news: '',
+  };
   const omission = leftOut[answer.request.kind];
-  const hasEdits = answer.request.kind === 'skill' && skills[answer.request.skill].view === 'edits';
   return (
     <>
       <Text variant="callout" color="muted">
-        {hasEdits
-          ? 'Anyone with the link can read your text as it was first corrected, whichever edits you reject.'
-          : `Anyone with the link can read this${omission && `, without ${omission}`}.`}{' '}
-        You can withdraw it in Settings.
+        Anyone with the link can read this{omission && `, without ${omission}`}.
+        {answer.request.kind === 'skill' && ' It shows later changes too.'} You can withdraw it in Settings.
       </Text>
       {error && <Notice role="alert" tone="warning" message={error} />}
       <Button icon={Link} label="Create a link" busy={busy} onPress={createLink} />

@@ -1,43 +1,22 @@
+import type { Correction } from '@visual-ai-answer/contract';
 import Check from 'lucide-react-native/icons/check';
 import { Fragment } from 'react';
 import { Text as Run, View } from 'react-native';
-import { Button, Card, directionOf, Divider, haptics, makeStyles, Notice, space, Text } from '../../ui';
-import type { ReviewedEdit } from './use-result';
+import { Button, Card, Divider, haptics, makeStyles, Notice, space, Text } from '../../ui';
+import { inWords, MarkedText, Replacement, visible } from './MarkedText';
+import { useChoices } from './use-choices';
 
-interface Props {
-  original: string;
-  edits: ReviewedEdit[];
-  onTurn: (edit: ReviewedEdit) => void;
-}
-
-const THIN_SPACE = '\u2009';
-
-const visible = (text: string) => text.trim() || (text && 'space');
-
-function inWords({ before, after }: ReviewedEdit): string {
-  if (!before) return `add “${visible(after)}”`;
-  return after ? `“${visible(before)}” to “${visible(after)}”` : `remove “${visible(before)}”`;
-}
-
-function Marked({ edit, onPress }: { edit: ReviewedEdit; onPress: () => void }) {
+function Marked({ edit, onPress }: { edit: Correction; onPress: () => void }) {
   const styles = useStyles();
-  if (!edit.accepted) {
-    return (
-      <Run onPress={onPress} style={edit.touches ? styles.held : styles.kept}>
-        {edit.before}
-      </Run>
-    );
-  }
+  if (edit.accepted) return <Replacement edit={edit} onPress={onPress} />;
   return (
-    <Run onPress={onPress}>
-      <Run style={styles.removed}>{edit.before}</Run>
-      {edit.before && edit.after ? THIN_SPACE : null}
-      <Run style={styles.added}>{edit.after}</Run>
+    <Run onPress={onPress} style={edit.touches ? styles.held : styles.kept}>
+      {edit.before}
     </Run>
   );
 }
 
-function EditRow({ edit, onPress }: { edit: ReviewedEdit; onPress: () => void }) {
+function EditRow({ edit, onPress }: { edit: Correction; onPress: () => void }) {
   const styles = useStyles();
   const { before, after, accepted, touches } = edit;
   const action = accepted ? 'Reject' : 'Accept';
@@ -45,6 +24,7 @@ function EditRow({ edit, onPress }: { edit: ReviewedEdit; onPress: () => void })
     <View style={styles.row}>
       <View style={styles.change}>
         <Text variant="callout" color="muted">
+          {after ? null : 'Remove '}
           {before ? <Run style={accepted && styles.struck}>{visible(before)}</Run> : 'Add'}
           {before && after ? '  →  ' : ' '}
           <Text variant="label" color={accepted ? 'accent' : 'muted'}>
@@ -66,28 +46,33 @@ function EditRow({ edit, onPress }: { edit: ReviewedEdit; onPress: () => void })
   );
 }
 
+interface Props {
+  answerId: string;
+  original: string;
+  edits: Correction[];
+  /** Whether the model got through all of the text. */
+  isWhole: boolean;
+}
+
 /** The text with its edits in place, then each edit with a button. A tap on either turns the edit. */
-export function Edits({ original, edits, onTurn }: Props) {
-  const endOf = (edit?: ReviewedEdit) => (edit ? edit.start + edit.before.length : 0);
-  const turn = (edit: ReviewedEdit) => () => {
+export function Edits({ answerId, original, edits, isWhole }: Props) {
+  const turnOver = useChoices(answerId, edits);
+  const turn = (edit: Correction) => () => {
     haptics.select();
-    onTurn(edit);
+    turnOver(edit);
   };
   return (
     <>
       <Card>
-        <Text variant="lead" {...directionOf(original)}>
-          {edits.map((edit, index) => (
-            <Fragment key={edit.start}>
-              {original.slice(endOf(edits[index - 1]), edit.start)}
-              <Marked edit={edit} onPress={turn(edit)} />
-            </Fragment>
-          ))}
-          {original.slice(endOf(edits.at(-1))).trimEnd()}
-        </Text>
+        <MarkedText
+          variant="lead"
+          text={original}
+          marks={edits}
+          draw={(edit) => <Marked edit={edit} onPress={turn(edit)} />}
+        />
       </Card>
       {edits.length === 0 ? (
-        <Notice tone="info" icon={Check} message="No mistakes found." />
+        isWhole && <Notice tone="info" icon={Check} message="No mistakes found." />
       ) : (
         <Card padded={false}>
           {edits.map((edit, index) => (
@@ -103,8 +88,6 @@ export function Edits({ original, edits, onTurn }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  removed: { color: colors.danger, backgroundColor: colors.dangerTint, textDecorationLine: 'line-through' },
-  added: { color: colors.accent, backgroundColor: colors.tint, textDecorationLine: 'underline' },
   kept: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   held: { color: colors.warning, backgroundColor: colors.warningTint },
   struck: { textDecorationLine: 'line-through' },

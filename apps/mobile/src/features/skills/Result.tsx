@@ -1,84 +1,74 @@
 import { languages, skills, type SkillInput } from '@visual-ai-answer/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Markdown } from '../../blocks/markdown/Markdown';
 import type { LocalAnswer } from '../../data';
-import { Button, Card, directionOf, SectionHeading, Skeleton, space, Text } from '../../ui';
+import { Button, SectionHeading, space, Text, Touchable } from '../../ui';
 import { AnswerStatus } from '../answer/AnswerStatus';
-import { ReadAloud } from '../answer/ReadAloud';
-import { ReportButton } from '../privacy/ReportButton';
-import { Edits } from './Edits';
-import { Ideas } from './Ideas';
+import { Editor } from './Editor';
+import { ResultActions } from './ResultActions';
+import { ResultText } from './ResultText';
 import { iconOf } from './skill-icons';
+import { isGap } from './SkillFooter';
+import type { HandEdit } from './use-hand-edit';
 import type { SkillResult } from './use-result';
-
-const LARGE_TEXT_CHARS = 400;
-
-function tally({ edits }: SkillResult): string | undefined {
-  return edits?.length ? `${edits.filter(({ accepted }) => accepted).length} of ${edits.length} applied` : undefined;
-}
-
-function Waiting({ stage = 'Writing' }: { stage?: string }) {
-  return (
-    <Card role="progressbar" aria-label={stage} style={styles.waiting}>
-      <Skeleton />
-      <Skeleton width="92%" />
-      <Skeleton width="55%" />
-    </Card>
-  );
-}
-
-function Body({ answer, result }: Pick<Props, 'answer' | 'result'>) {
-  const { text, original, edits, ideas, view } = result;
-  const streaming = answer.status === 'streaming';
-  if (!text) return streaming ? <Waiting stage={answer.stage} /> : null;
-  if (edits) return <Edits original={original} edits={edits} onTurn={result.turn} />;
-  if (ideas.length > 0) return <Ideas ideas={ideas} />;
-  return (
-    <Card>
-      {view === 'markdown' ? (
-        <View {...directionOf(text)}>
-          <Markdown text={text} growing={streaming} />
-        </View>
-      ) : (
-        <Text selectable variant={original.length < LARGE_TEXT_CHARS ? 'lead' : 'body'} {...directionOf(text)}>
-          {text}
-        </Text>
-      )}
-    </Card>
-  );
-}
+import type { Running } from './use-running';
+import { Versions } from './Versions';
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
   answer: LocalAnswer;
   request: SkillInput;
   result: SkillResult;
+  edit: HandEdit;
+  running: Running;
   onReplaced: (newId: string) => void;
-  /** Given while more ideas can be asked for. */
-  onMore?: () => void;
 }
 
-export function Result({ answer, request, result, onReplaced, onMore, onLayout }: Props) {
-  const aside = tally(result) ?? languages.find(({ tag }) => tag === request.targetLang)?.name;
-  // Each held edit already says so in its row.
-  const notices = answer.notices.filter(({ code }) => !(result.edits && code === 'edits_held'));
+function Aside({ request, result }: Pick<Props, 'request' | 'result'>) {
+  const { corrections = [], version, comparedWith, passage } = result;
+  if (version > 0 && corrections.length === 0 && !passage) {
+    const isShown = comparedWith !== undefined;
+    return (
+      <Touchable onPress={() => result.showChanges(!isShown)} style={styles.toggle}>
+        <Text variant="control" color="accent">
+          {isShown ? 'Hide changes' : 'Show changes'}
+        </Text>
+      </Touchable>
+    );
+  }
+  const applied = corrections.filter(({ accepted }) => accepted).length;
+  return (
+    <Text variant="caption" color="muted">
+      {corrections.length > 0
+        ? `${applied} of ${corrections.length} applied`
+        : languages.find(({ tag }) => tag === request.targetLang)?.name}
+    </Text>
+  );
+}
+
+export function Result({ answer, request, result, edit, running, onReplaced, onLayout }: Props) {
+  const streaming = answer.status === 'streaming';
+  const isEditing = edit.text !== undefined;
+  // What is missing is said beside Copy, and each held edit says so in its row.
+  const notices = answer.notices.filter((notice) => !isGap(notice) && notice.code !== 'edits_held');
   return (
     <View onLayout={onLayout} style={styles.result}>
-      {(result.text !== '' || answer.status === 'streaming') && (
+      {(result.text !== '' || streaming) && (
         <SectionHeading icon={iconOf(request.skill)} title={skills[request.skill].resultTitle}>
-          <Text variant="caption" color="muted">
-            {aside}
-          </Text>
+          {!isEditing && <Aside request={request} result={result} />}
         </SectionHeading>
       )}
-      <Body answer={answer} result={result} />
-      {onMore && <Button variant="secondary" icon={Plus} label="More" onPress={onMore} />}
-      <AnswerStatus answer={{ ...answer, notices }} onReplaced={onReplaced} />
-      {result.text !== '' && answer.status !== 'streaming' && (
-        <View style={styles.actions}>
-          <ReadAloud wordsOf={() => result.forClipboard} language={request.targetLang ?? undefined} />
-          <ReportButton answerId={answer.id} />
-        </View>
+      {isEditing ? (
+        <Editor edit={edit} canRefine={answer.status === 'complete'} />
+      ) : (
+        <>
+          {result.versions.length > 1 && <Versions result={result} />}
+          <ResultText answer={answer} original={request.text} result={result} />
+          {running.more && <Button variant="secondary" icon={Plus} label="More" onPress={running.more} />}
+          <AnswerStatus answer={{ ...answer, notices }} onReplaced={onReplaced} />
+          {result.text !== '' && !streaming && result.isLatest && (
+            <ResultActions {...{ answer, request, result, running }} onEdit={edit.open} />
+          )}
+        </>
       )}
     </View>
   );
@@ -86,6 +76,5 @@ export function Result({ answer, request, result, onReplaced, onMore, onLayout }
 
 const styles = StyleSheet.create({
   result: { gap: space.md },
-  waiting: { gap: space.md },
-  actions: { flexDirection: 'row', marginLeft: -space.md },
+  toggle: { justifyContent: 'center', marginVertical: -space.sm },
 });

@@ -12,11 +12,13 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const Stack = createNativeStackNavigator<Routes>();
 
-async function openStored(input: SkillInput, result: string) {
+async function openStored(input: SkillInput, result: string, turned?: number[]) {
   const { blocks, status } = sampleAnswer('', result);
   const answer: Answer = { ...newAnswer({ id: randomUUID(), kind: 'skill', ...input }, new Date()), blocks, status };
+  const data = await createTestData({ history: [answer] });
+  if (turned) data.store.values.set(`draft:edits:${answer.id}`, turned);
   await render(
-    <TestData data={await createTestData({ history: [answer] })}>
+    <TestData data={data}>
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen
@@ -41,6 +43,7 @@ it('copies a proofread text with the edits that stand', async () => {
   await press('Copy');
   expect(setStringAsync).toHaveBeenLastCalledWith('We received 1,450 euros from Ms Okafor.');
   await press('Reject: “recieved” to “received”');
+  await screen.findByText('0 of 1 applied');
   await press('Copy');
   expect(setStringAsync).toHaveBeenLastCalledWith('We recieved 1,450 euros from Ms Okafor.');
 });
@@ -58,4 +61,33 @@ it('offers a new run once the text changes, and keeps a text that is too long', 
   expect(screen.getByRole('button', { name: 'Summarize' })).toBeOnTheScreen();
   expect(screen.getByText(/up to 8,000 characters/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your text')).toHaveDisplayValue('x'.repeat(8_001));
+});
+
+it('keeps a rejection that the first release stored on the device', async () => {
+  await openStored({ skill: 'proofread', text: 'Teh colour' }, 'The color', [4]);
+  expect(await screen.findByRole('button', { name: 'Accept: “colour” to “color”' })).toBeOnTheScreen();
+});
+
+it('copies a draft without its Markdown, and with its own brackets and lines', async () => {
+  await openStored(
+    { skill: 'write', text: 'A note' },
+    'Read *Middlemarch* [1] for $5 or $8.\n\n**Thanks**,\n[Your name]',
+  );
+  await press('Copy');
+  expect(setStringAsync).toHaveBeenLastCalledWith('Read Middlemarch [1] for $5 or $8.\n\nThanks,\n[Your name]');
+});
+
+it('saves an edit as a version, and offers to rewrite what was selected in it', async () => {
+  await openStored({ skill: 'write', text: 'A note' }, 'Hello there.');
+  await press('Edit');
+  const editor = screen.getByLabelText('Edit the result');
+  await fireEvent.changeText(editor, 'Hello Sam. Come soon.');
+  await fireEvent(editor, 'selectionChange', { nativeEvent: { selection: { start: 11, end: 21 } } });
+  await press('Rewrite selection');
+  expect(await screen.findByLabelText('Change this passage')).toBeOnTheScreen();
+  expect(screen.getByText('“Come soon.”')).toBeOnTheScreen();
+
+  await press('1 · First');
+  await press('Copy');
+  expect(setStringAsync).toHaveBeenLastCalledWith('Hello there.');
 });

@@ -1,51 +1,43 @@
-import { applyEdits, findEdits, readIdeas, skills, type Edit } from '@visual-ai-answer/contract';
-import { useStoredValue, type LocalAnswer } from '../../data';
-
-export interface ReviewedEdit extends Edit {
-  accepted: boolean;
-}
-
-const NONE: number[] = [];
-
-/** Drops the marks for bold and headings, and keeps line breaks and lists. */
-const withoutMarks = (markdown: string) => markdown.replace(/\*\*|^#{1,6} /gm, '');
+import { correctionsOf, draftOf, plainText, skills, type Refinement, type Version } from '@visual-ai-answer/contract';
+import { useState } from 'react';
+import type { LocalAnswer } from '../../data';
 
 export type SkillResult = ReturnType<typeof useResult>;
+export type Passage = NonNullable<Refinement['passage']>;
+
+/** What the user has picked in or behind a text. It lapses when that text changes. */
+interface Focus {
+  text: string;
+  version?: number;
+  passage?: Passage;
+}
 
 /** A skill's answer as the screen shows and copies it. */
 export function useResult(answer: LocalAnswer | undefined) {
-  // Where the edits start that the user has turned the other way.
-  const [turned, setTurned] = useStoredValue(`draft:edits:${answer?.id}`, NONE);
-  const request = answer?.request.kind === 'skill' ? answer.request : undefined;
-  const view = request && skills[request.skill].view;
-  const payload = answer?.blocks.find((block) => block.type === 'text')?.payload;
-  const text = payload?.text ?? '';
-  const original = request?.text ?? '';
+  const [picked, pick] = useState<Focus>();
+  const [showsChanges, showChanges] = useState(false);
 
-  const found =
-    view === 'edits' && answer?.status === 'complete'
-      ? findEdits(original, payload?.proposed ?? text, payload?.names)
-      : undefined;
-  const edits = found?.map((edit): ReviewedEdit => ({
-    ...edit,
-    accepted: !edit.touches !== turned.includes(edit.start),
-  }));
-  const corrected =
-    edits &&
-    applyEdits(
-      original,
-      edits.filter(({ accepted }) => accepted),
-    );
+  const view = answer?.request.kind === 'skill' ? skills[answer.request.skill].view : undefined;
+  const draft = answer ? draftOf(answer) : { text: '' };
+  const versions: Version[] = [...(draft.versions ?? []), draft];
+  const focus = picked?.text === draft.text ? picked : undefined;
+  const version = focus?.version ?? versions.length - 1;
+  const isLatest = version === versions.length - 1;
+  const { text } = versions[version] ?? draft;
 
   return {
     view,
     text,
-    original,
-    edits,
-    ideas: view === 'ideas' ? readIdeas(text) : [],
-    forClipboard: corrected ?? (view === 'markdown' || view === 'ideas' ? withoutMarks(text) : text),
-    turn({ start }: Edit) {
-      setTurned(turned.includes(start) ? turned.filter((other) => other !== start) : [...turned, start]);
-    },
+    versions,
+    version,
+    isLatest,
+    passage: focus?.passage,
+    /** The version before this one, while the changes from it are shown. */
+    comparedWith: showsChanges ? versions[version - 1]?.text : undefined,
+    corrections: answer && isLatest ? correctionsOf(answer) : undefined,
+    plainWords: () => (view === 'markdown' || view === 'ideas' ? plainText(text, { cited: false }) : text),
+    showChanges,
+    showVersion: (index?: number) => pick({ text: draft.text, version: index }),
+    selectPassage: (within: string, passage?: Passage) => pick({ text: within, passage }),
   };
 }

@@ -1,4 +1,11 @@
-import { applyEvent, cacheKey, newAnswer, type Answer, type AnswerRequest } from '@visual-ai-answer/contract';
+import {
+  applyEvent,
+  cacheKey,
+  isRefinement,
+  newAnswer,
+  type Answer,
+  type AnswerRequest,
+} from '@visual-ai-answer/contract';
 import { preferencesOf } from '../../base/accounts/preferences.ts';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
@@ -6,6 +13,7 @@ import { Refusal } from '../../base/http/refusal.ts';
 import { MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
 import { attachmentsFor, keepAttachments } from '../attachments/uses.ts';
+import { findSnapshot } from './bookmarks.ts';
 import { lockUser, wasErased } from './changes.ts';
 import { threadUpTo } from './kept.ts';
 import { requireRoom } from './quota.ts';
@@ -49,8 +57,12 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
   }
 
   /** The answer to replace may never have been stored, as when the server was busy. */
-  async function earlierOf(userId: string, { retryOf }: AnswerRequest) {
-    return retryOf ? related(userId, (await earlierIdOf(db, retryOf)) ?? retryOf) : undefined;
+  async function earlierOf(userId: string, request: AnswerRequest) {
+    if (!request.retryOf) return undefined;
+    const id = (await earlierIdOf(db, request.retryOf)) ?? request.retryOf;
+    const listed = await related(userId, id);
+    const saved = !listed && isRefinement(request) ? await findSnapshot(db, userId, id) : undefined;
+    return saved ? { answer: saved, parentId: null } : listed;
   }
 
   /** A retry follows the turn that the earlier answer follows now, whichever its sender knew. */

@@ -1,7 +1,9 @@
-import { takesPlaceOf, type Answer } from '@visual-ai-answer/contract';
+import { isRefinement, takesPlaceOf, type Answer } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import { releaseBelongings } from './belongings.ts';
+import { findBookmark, findSnapshot, removeBookmark, saveBookmark } from './bookmarks.ts';
 import { recordAnswer } from './changes.ts';
+import { moveLinks } from './share-links.ts';
 import { deleteAnswers, findAnswer, parseAnswer } from './store.ts';
 
 declare module '../../base/db/tables.ts' {
@@ -44,12 +46,24 @@ async function supersede(trx: Database, userId: string, earlierId: string, id: s
   await deleteAnswers(trx, userId, [earlierId, ...tries.map((row) => row.answer_id).filter((other) => other !== id)]);
 }
 
+/** A refined text is the same piece of writing, so it keeps its link and its bookmark. */
+async function handOver(trx: Database, userId: string, earlierId: string, answer: Answer): Promise<void> {
+  await moveLinks(trx, userId, earlierId, answer.id);
+  const savedAt = (await findBookmark(trx, userId, earlierId))?.saved_at;
+  if (!savedAt) return;
+  await removeBookmark(trx, { userId }, earlierId);
+  await saveBookmark(trx, { userId }, answer, new Date(savedAt));
+}
+
 /** Call in the transaction that stores a finished answer. A retry may delete another here, so scrub after it. */
 export async function enterHistory(trx: Database, userId: string, answer: Answer): Promise<void> {
   const earlierId = answer.request.retryOf ? await earlierIdOf(trx, answer.id) : undefined;
   if (earlierId) {
-    const earlier = await findAnswer(trx, earlierId);
-    if (earlier && !takesPlaceOf(answer, earlier.answer)) return;
+    const refines = isRefinement(answer.request);
+    const listed = (await findAnswer(trx, earlierId))?.answer;
+    const earlier = listed ?? (refines ? await findSnapshot(trx, userId, earlierId) : undefined);
+    if (earlier && !takesPlaceOf(answer, earlier)) return;
+    if (refines) await handOver(trx, userId, earlierId, answer);
     await supersede(trx, userId, earlierId, answer.id);
   }
   await recordAnswer(trx, userId, answer);

@@ -24,3 +24,14 @@ export function linkRows(db: Database, userId: string) {
 export async function deleteLinks(trx: Database, userId: string, answerIds: string[]): Promise<void> {
   await trx.deleteFrom('shares').where('user_id', '=', userId).where('answer_id', 'in', answerIds).execute();
 }
+
+export async function moveLinks(trx: Database, userId: string, fromId: string, toId: string): Promise<void> {
+  const hasOwn = await linkRows(trx, userId).where('answer_id', '=', toId).executeTakeFirst();
+  if (hasOwn) return;
+  await trx
+    .updateTable('shares')
+    .set({ answer_id: toId })
+    .where('user_id', '=', userId)
+    .where('answer_id', '=', fromId)
+    .execute();
+}

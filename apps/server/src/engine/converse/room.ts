@@ -1,7 +1,7 @@
 import type { Turn } from './turn.ts';
 
 /** Holds for English with a margin, and about holds for scripts of three bytes a letter. */
-const BYTES_PER_TOKEN = 3;
+export const BYTES_PER_TOKEN = 3;
 /** Of a small context, the reply gets this share at most. */
 const REPLY_SHARE = 0.25;
 /** Of a prompt, one tool's result gets this share at most. */

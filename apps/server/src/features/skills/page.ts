@@ -1,6 +1,6 @@
-import { openingBlockId, type BlockOf } from '@visual-ai-answer/contract';
+import { openingBlockId, type Draft } from '@visual-ai-answer/contract';
 import type { Writing } from '../../engine/writing.ts';
-import { withoutPreamble } from './chatter.ts';
+import { resultIn, resultSoFar, type Tags } from './delimiter.ts';
 
 export type Page = ReturnType<typeof openPage>;
 
@@ -8,9 +8,9 @@ export type Page = ReturnType<typeof openPage>;
 export function openPage(emit: Writing['emit']) {
   let shown = '';
 
-  function replace(payload: BlockOf<'text'>['payload']) {
+  function replace(payload: Draft, language?: string) {
     shown = payload.text;
-    emit({ type: 'text', id: openingBlockId, icon: 'sparkles', payload, sourceRefs: [] });
+    emit({ type: 'text', id: openingBlockId, icon: 'sparkles', payload, sourceRefs: [], language });
   }
 
   function append(text: string) {
@@ -18,27 +18,33 @@ export function openPage(emit: Writing['emit']) {
     if (text) emit({ type: 'delta', id: openingBlockId, text });
   }
 
+  /** Makes the page read `text`, with the smallest event that does it. */
+  function show(text: string) {
+    if (text.startsWith(shown)) append(text.slice(shown.length));
+    else replace({ text });
+  }
+
   return {
     get text() {
       return shown;
     },
     replace,
-    /** Makes the page read `text`, with the smallest event that does it. */
-    show(text: string) {
-      if (text.startsWith(shown)) append(text.slice(shown.length));
-      else replace({ text });
-    },
-    /** Shows the reply to `text` as it comes, without its preamble, and returns it whole. */
-    async stream(pieces: AsyncIterable<string>, text: string): Promise<string> {
+    show,
+    /** Shows a reply's result after `before` as it comes, and returns it. */
+    async stream(pieces: AsyncIterable<string>, tags: Tags, before: string): Promise<string> {
       let reply = '';
-      let begun = false;
+      let showsToEnd = false;
       for await (const piece of pieces) {
         reply += piece;
-        const next: string | undefined = begun ? piece : withoutPreamble(reply, text, false);
-        begun = next !== undefined;
-        append(next ?? '');
+        if (showsToEnd && !piece.includes('<')) {
+          append(piece);
+          continue;
+        }
+        const result = resultSoFar(reply, tags);
+        showsToEnd = result !== '' && reply.endsWith(result) && !/<\S*$/.test(reply.slice(-20));
+        if (shown.trimEnd() !== before + result || showsToEnd) show(before + result);
       }
-      return reply;
+      return resultIn(reply, tags);
     },
   };
 }

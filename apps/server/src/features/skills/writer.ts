@@ -1,120 +1,103 @@
-import { writeIdeas, type Notice } from '@visual-ai-answer/contract';
-import { PromptTooLong, TokenLimit, type AnswerModel } from '../../engine/model/answer-model.ts';
+import {
+  readIdeas,
+  skills,
+  writeIdeas,
+  type Notice,
+  type Refinement,
+  type RequestOf,
+} from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../base/language/detect.ts';
+import type { Platform } from '../../base/platform.ts';
+import { DAY, HOUR, SECOND } from '../../base/time.ts';
+import type { Attachments } from '../../engine/attachments/attachments.ts';
+import type { AnswerModel } from '../../engine/model/answer-model.ts';
 import { modelFailed } from '../../engine/model/text-model.ts';
-import { DAY } from '../../base/time.ts';
 import { AnswerFailure, type Writer, type Writing } from '../../engine/writing.ts';
-import { jobOf, promptFor, type Job } from './job.ts';
-import { openPage, type Page } from './page.ts';
-import { cutLine, cutPart, tokensIn } from './parts.ts';
-import { dropsContent, isUntranslated, resultOf, review } from './review.ts';
+import { follow } from './follow.ts';
+import { aboutWriter, earlierIdeasOf, jobOf } from './job.ts';
+import { materialOf, type Material } from './material.ts';
+import { openPage } from './page.ts';
+import { unwrapped } from './parts.ts';
+import { refine } from './refine.ts';
+import { review, withoutAddedEmphasis, type Review } from './review.ts';
+import { asNextVersion, findReplaced } from './versions.ts';
+import { writeAbout } from './whole.ts';
+import type { Work } from './work.ts';
 
-const CACHED_MS = 7 * DAY;
-/** The role, the rules, the example and the chat template. */
-const FRAME_TOKENS = 300;
-/** A translation can take several times the tokens of its source, in scripts that a model spells out. */
-const GROWTH = 3.5;
-/** A model that fails on a part this small will not do better on half of it. */
-const SMALLEST_PART_TOKENS = 150;
+/** A linked page may change. */
+const CACHED_MS = { text: 7 * DAY, page: HOUR };
+const PAUSES_MS = [0, 2 * SECOND, 4 * SECOND];
 
 const NO_MODEL = 'Writing skills need a language model, and this server has none yet. One may still be downloading.';
 
-interface Work extends Writing {
+interface SkillParts {
+  platform: Pick<Platform, 'db'>;
   model: AnswerModel;
-  job: Job;
-  page: Page;
+  attachments: Pick<Attachments, 'documentsOf'>;
 }
 
-const outOfRoom = (error: unknown) => error instanceof TokenLimit || error instanceof PromptTooLong;
+interface SkillWork extends Work, Pick<Writing, 'preferences'> {
+  request: RequestOf<'skill'>;
+  readMaterial: () => Promise<Material>;
+}
 
-/**
- * Goes through a text in parts that the model can return whole. A part that comes back short is done again in halves,
- * and at last a line at a time. Gives the reason if the result is still not whole.
- */
-async function follow({ model, job, page, signal }: Work, text: string): Promise<Notice | undefined> {
-  const room = model.contextTokens - FRAME_TOKENS;
-  let partTokens = room / (1 + GROWTH);
-  let cut = cutPart;
-  let flaw: Notice | undefined;
-  for (let remaining = text; remaining;) {
-    const { part, gap, rest } = cut(remaining, partTokens);
-    const size = tokensIn(part);
-    const canHalve = size > SMALLEST_PART_TOKENS;
-    const before = page.text;
-    const prompt = promptFor(job, part, Math.min(room - size, Math.ceil(size * GROWTH) + 300));
-    const result = await page.stream(model.text(prompt, signal), part).then(
-      (reply) => resultOf(job, reply, part),
-      (error: unknown) => (canHalve && outOfRoom(error) ? '' : Promise.reject(error)),
-    );
-    const short = !result || (job.skill.size === 'line by line' && dropsContent(part, result));
-    if (short && (canHalve || part.includes('\n'))) {
-      if (canHalve) partTokens = size / 2;
-      else cut = cutLine;
-      page.show(before);
-      continue;
-    }
-    if (short) flaw = { code: 'content_missing', message: 'The model left out part of your text.' };
-    else if (isUntranslated(job, part, result)) {
-      flaw ??= { code: 'untranslated', message: `Text came back unchanged. Is it already in ${job.language}?` };
-    }
-    page.show(before + result + gap);
-    remaining = rest;
+interface Written extends Review {
+  /** Why it is not whole. */
+  flaw?: Notice;
+  cachedMs?: number;
+}
+
+async function writeNew(work: SkillWork): Promise<Written> {
+  const { request, page } = work;
+  const { text, wish, isLinked } = await work.readMaterial();
+  const cachedMs = CACHED_MS[isLinked ? 'page' : 'text'];
+  const job = { ...jobOf(request, work.preferences), reminder: wish && `The user adds: ${wish}` };
+  const { size } = job;
+
+  if (typeof size === 'number') {
+    const ideas = writeIdeas(earlierIdeasOf(request));
+    await writeAbout(work, { ...job, size }, text, ideas && `${ideas}\n`);
+    return { draft: { text: ideas ? writeIdeas(readIdeas(page.text)) : page.text }, cachedMs };
   }
-  return flaw;
+  const skill = skills[request.skill];
+  const flaw = await follow(work, job, size === 'line by line' ? unwrapped(text) : text);
+  // Corrections are placed in the text as it was sent, white space included.
+  return { ...review(skill, skill.view === 'edits' ? request.text : text, page.text), flaw, cachedMs };
 }
 
-/** Shortens a text that the model cannot read at once, a part at a time, so that no part of it is ignored. */
-async function condense({ model, job, emit, signal }: Work, text: string, room: number): Promise<string> {
-  emit({ type: 'stage', stage: 'Reading your text' });
-  const noteTokens = Math.floor(room / (Math.ceil(tokensIn(text) / room) + 1));
-  const instruction = `Shorten this text to its main points, in ${Math.ceil(noteTokens / 3)} words at most.`;
-  const role = 'You take exact notes, in the language of the text.';
-  const skill = { ...job.skill, role, example: undefined, temperature: 0 };
-  let notes = '';
-  for (let remaining = text; remaining; notes += '\n\n') {
-    const { part, rest } = cutPart(remaining, room);
-    try {
-      const prompt = promptFor({ ...job, skill, instruction }, part, noteTokens);
-      for await (const piece of model.text(prompt, signal)) notes += piece;
-    } catch (error) {
-      if (!(error instanceof TokenLimit)) throw error;
-    }
-    remaining = rest;
-  }
-  return notes.trim();
+async function writeRefined(work: SkillWork, refinement: Refinement): Promise<Written> {
+  const { request, page, preferences } = work;
+  const skill = skills[request.skill];
+  // A draft can be changed even when its page can no longer be read.
+  const material = await work.readMaterial().catch((error: unknown) => {
+    if (!(error instanceof AnswerFailure)) throw error;
+  });
+  const task = skill.task(jobOf(request).language?.name ?? '');
+  const flaw = await refine(work, refinement, {
+    background: material
+      ? { lead: `The text was written from this, for the task “${task}”`, text: material.text }
+      : undefined,
+    aboutWriter: aboutWriter(skill, { ...preferences, language: undefined }),
+  });
+  const isPlain = skill.view === 'plain' || skill.view === 'edits';
+  const text = isPlain ? withoutAddedEmphasis(page.text, refinement.draft + refinement.instruction) : page.text;
+  if (text.trim() !== refinement.draft.trim()) return { draft: { text }, flaw };
+  const message = 'The model changed nothing. Try saying it another way.';
+  return { draft: { text: refinement.draft }, flaw, notice: { code: 'unchanged', message } };
 }
 
-/** Writes one new text about the whole of the user's. */
-async function compose(work: Work, text: string, resultTokens: number, context = work.model.contextTokens) {
-  const { model, job, page, signal } = work;
-  const maxTokens = Math.min(resultTokens, Math.floor(context / 3));
-  const room = Math.max(SMALLEST_PART_TOKENS, context - maxTokens - FRAME_TOKENS - tokensIn(job.instruction));
-  const before = job.earlierIdeas.length > 0 ? `${writeIdeas(job.earlierIdeas)}\n` : '';
-  page.show(before);
-  try {
-    const material = tokensIn(text) > room ? await condense(work, text, room) : text;
-    const reply = await page.stream(model.text(promptFor(job, material, maxTokens), signal), text);
-    page.show(before + resultOf(job, reply, text));
-  } catch (error) {
-    if (!(error instanceof PromptTooLong) || room === SMALLEST_PART_TOKENS) throw error;
-    await compose(work, text, resultTokens, context / 2);
-  }
-}
-
-export function skillWriter({ model }: { model: AnswerModel }): Writer<'skill'> {
+export function skillWriter({ platform, model, attachments }: SkillParts): Writer<'skill'> {
   return {
     vet: (request) => void jobOf(request),
     async write(request, writing) {
       if (!model.ready) throw new AnswerFailure('failed', NO_MODEL);
-      const job = jobOf(request);
       const page = openPage(writing.emit);
-      const work = { ...writing, model, job, page };
-      const text = request.text.trim();
-      const { size } = job.skill;
+      const readMaterial = () => materialOf(attachments, request, writing);
+      const work = { ...writing, model, request, page, readMaterial, pausesMs: PAUSES_MS };
 
-      let flaw: Notice | undefined;
+      let written: Written;
       try {
-        if (typeof size === 'number') await compose(work, text, size);
-        else flaw = await follow(work, text);
+        written = await (request.refine ? writeRefined(work, request.refine) : writeNew(work));
       } catch (error) {
         const afterFirstWord = error instanceof AnswerFailure && error.code === 'failed' && page.text !== '';
         if (afterFirstWord) return { status: 'incomplete' };
@@ -122,14 +105,13 @@ export function skillWriter({ model }: { model: AnswerModel }): Writer<'skill'> 
       }
       if (!page.text.trim()) throw modelFailed();
 
-      const { payload, notice } = review(job, request.text, page.text);
-      page.replace(payload);
-      if (flaw) {
-        writing.emit({ type: 'notice', ...flaw });
-        return { status: 'incomplete' };
-      }
-      if (notice) writing.emit({ type: 'notice', ...notice });
-      return { status: 'complete', expiresAt: new Date(writing.now.getTime() + CACHED_MS) };
+      const { draft, flaw, notice, cachedMs } = written;
+      const replaced = await findReplaced(platform.db, writing.userId, request);
+      page.replace(asNextVersion(draft, request, replaced), detectLanguage(draft.text, request.locale));
+      const told = flaw ?? notice;
+      if (told) writing.emit({ type: 'notice', ...told });
+      if (flaw) return { status: 'incomplete' };
+      return { status: 'complete', expiresAt: cachedMs ? new Date(writing.now.getTime() + cachedMs) : undefined };
     },
   };
 }

@@ -7,6 +7,7 @@ import { findBookmark, removeBookmark, saveBookmark } from '../../engine/answers
 import { lockUser, recordErased } from '../../engine/answers/changes.ts';
 import { hasRoom, requireRoom } from '../../engine/answers/quota.ts';
 import { copyToKeep } from '../../engine/answers/seal.ts';
+import { changeDraft, type DraftOperation } from './drafts.ts';
 import { closeHistory, closeThread } from './history.ts';
 
 declare module '../../base/db/tables.ts' {
@@ -49,7 +50,11 @@ export async function applyOperations(
     return bookmark !== undefined && bookmark.revision > revision && bookmark.device_id !== deviceId;
   }
 
-  async function change(trx: Database, operation: Exclude<Operation, Erasure>, sent: SentOperation): Promise<void> {
+  async function change(
+    trx: Database,
+    operation: Exclude<Operation, Erasure | DraftOperation>,
+    sent: SentOperation,
+  ): Promise<void> {
     if (operation.type === 'setCurrency') return setCurrency(trx, userId, operation.currency);
     if (operation.type === 'changePreferences') return changePreferences(trx, userId, operation.change, platform.now());
     const answerId = operation.type === 'save' ? operation.answer.id : operation.answerId;
@@ -62,8 +67,7 @@ export async function applyOperations(
     await saveBookmark(trx, author, answer, new Date(savedAt));
   }
 
-  async function erase(operation: Erasure, { sequence, ageMs }: SentOperation): Promise<void> {
-    if (await wasApplied(db, sequence)) return;
+  async function erase(operation: Erasure, { ageMs }: SentOperation): Promise<void> {
     const at = new Date(receivedAt - ageMs);
     await answers.erase(userId, async (trx) => {
       if (operation.type === 'clear') return closeHistory(trx, userId, at, revision);
@@ -72,14 +76,17 @@ export async function applyOperations(
       if (await hasRoom(trx, config, userId)) await recordErased(trx, userId, answerIds);
       return [...answerIds, ...(threadId ? await closeThread(trx, userId, threadId, at) : [])];
     });
-    // Only now, so that an erasure which was cut short is finished when the device sends it again.
-    await markApplied(db, sequence);
   }
 
   for (const sent of operations) {
     const { operation, sequence } = sent;
-    if (operation.type === 'erase' || operation.type === 'clear') {
-      await erase(operation, sent);
+    if (operation.type === 'erase' || operation.type === 'clear' || operation.type === 'changeDraft') {
+      if (await wasApplied(db, sequence)) continue;
+      await (operation.type === 'changeDraft'
+        ? changeDraft({ platform, answers }, userId, operation)
+        : erase(operation, sent));
+      // Only now, so that one which was cut short is finished when the device sends it again.
+      await markApplied(db, sequence);
       continue;
     }
     await commit.durably(async (trx) => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { skillPayloadShape } from '../../skills/versions.ts';
 import { defineBlock } from '../define.ts';
 
 export const text = defineBlock({
@@ -7,10 +8,7 @@ export const text = defineBlock({
     text: z.string(),
     /** Marks a source's own words. */
     quote: z.boolean().optional(),
-    /** A proofread text with the changes to names and amounts that `text` holds back. */
-    proposed: z.string().optional(),
-    /** The held names that the app could not tell from ordinary words. */
-    names: z.array(z.string()).optional(),
+    ...skillPayloadShape,
   }),
   icon: 'sparkles',
   parts: ({ text, quote }) => [{ type: 'text', text, quote }],
