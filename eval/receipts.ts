@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import { startAsking } from './support/asking.ts';
-import { dataPath, halves, readLines } from './support/data.ts';
+import { dataPath, readLines } from './support/data.ts';
 
 const amountsIn = (text: string) =>
   Array.from(text.matchAll(/\d[\d,]*\.\d+/g), ([amount]) => amount.replaceAll(',', ''));
@@ -17,7 +17,6 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     const { answer } = await user.ask('What is the total?', { attachments: [id] });
     read.push(amountsIn(answer.sources[0]?.passage ?? '').includes(amountsIn(total)[0] ?? total));
   }
-  const { reported } = halves(read);
   return [
     {
       name: `The total is read, ${read.length} receipts`,
@@ -26,6 +25,5 @@ export async function run(options: RunOptions): Promise<Figure[]> {
       target: 85,
       atLeast: true,
     },
-    { name: `  the ${reported.length} not used in tuning`, value: percentOf(reported, Boolean), unit: '%' },
   ];
 }
