@@ -91,8 +91,7 @@ export async function gatherSights(around: Surroundings, sources: Sources, signa
   const best = (sights: Candidate[]) =>
     byAppeal(sights, around).filter(({ standing }, rank) => rank < MOST_CHECKED * (standing === 'vouched' ? 2 : 1));
   const checked = await check(best(merged([...live, ...best(around.known)])));
-  const titles = [around.base.name, around.label.split(', ', 2).join(', ')];
-  const candidates = await withTownArticle(checked, titles, sources);
+  const candidates = await withTownArticle(checked, around, sources);
 
   const isThin = vouchedIn(candidates).length < ENOUGH_SIGHTS;
   const isWorthAsking = !around.entry && (isThin || !(model.isSmall || model.isSlow));

@@ -7,13 +7,15 @@ import type { Surroundings } from './surroundings.ts';
 import type { Sight } from './types.ts';
 import { sightOf } from './usual-sight.ts';
 
+/** The city is the larger, so it reaches more than half of the way to the town. */
+const TOWN_SHARE = 0.7;
 const DAY_TRIP_KM = 200;
 const BORROWED_KM = 30;
 const LONGEST_VISIT_MINUTES = 180;
 const LANDMARK_MINUTES = 120;
 
 export function isOnTownSide(point: Point, { base, city }: Surroundings): boolean {
-  return !city || distanceKm(point, base) < distanceKm(point, city.center);
+  return !city || distanceKm(point, base) < distanceKm(point, city.center) * TOWN_SHARE;
 }
 
 /** What the guide's entries for other places hold of a town. Fees in another currency are left out. */

@@ -12,11 +12,12 @@ import type { Document } from '../../../engine/retrieve/document.ts';
 import type { Library } from '../../../engine/retrieve/library/library.ts';
 import { articlesTitled } from '../../../engine/retrieve/library/wikipedia-articles.ts';
 import type { Wikimedia } from '../../../engine/wikimedia/client.ts';
+import type { Surroundings } from './surroundings.ts';
 import { NOTE_CHARS, type Candidate } from './usual-sight.ts';
 
 export interface References {
   platform: { now: () => Date };
-  library: Pick<Library, 'titled' | 'keep'>;
+  library: Pick<Library, 'titled' | 'search' | 'keep'>;
   wikimedia: Wikimedia;
 }
 
@@ -41,10 +42,13 @@ function judged(sight: Candidate, article: Document): Candidate {
   return { ...sight, description, standing: sight.credit ? sight.standing : 'unknown' };
 }
 
-/** A sight without an article at hand may be named in that of its town. `titles` are those that the town may have. */
-export async function withTownArticle(sights: Candidate[], titles: string[], { library }: References) {
-  const held = await Promise.all(titles.map((title) => library.titled(title)));
-  const text = held.map(({ article }) => article?.text ?? '').join('\n');
+/** A sight without an article at hand may be named in that of its town. */
+export async function withTownArticle(sights: Candidate[], { base, label }: Surroundings, { library }: References) {
+  const [{ article }, found] = await Promise.all([
+    library.titled(base.name),
+    library.search(label.split(', ', 2).join(' ')),
+  ]);
+  const text = [article, ...found].flatMap((each) => (each?.title.startsWith(base.name) ? each.text : [])).join('\n');
   return sights.map((sight): Candidate => {
     const isNamed = sight.standing === 'likely' && speaksOfAsStanding(text, sight.name);
     return isNamed ? { ...sight, standing: 'vouched' } : sight;

@@ -6,6 +6,7 @@ import { usualTransport } from '../destination/transport.ts';
 import { Unplannable, type Destination } from '../destination/types.ts';
 import { inFives, minutesBy, roadMinutes } from '../planner/travel.ts';
 import { airportFor, changesBetween, withFewerChanges } from './airports.ts';
+import { oncePerPoint } from './by-point.ts';
 import { trainBetween } from './trains.ts';
 
 /** One way between the origin and the destination. */
@@ -55,6 +56,7 @@ const TRAIN_OVER_CAR = 1.6;
 /** Against flying, each change of trains more or fewer than one counts as this much time. */
 const TRAIN_CHANGE_MINUTES = 45;
 const CITY_TRANSIT_KM = 25;
+const IN_CITY_KM = 6;
 const OWN_AIRPORT_KM = 45;
 
 const closedBorders = new Set([
@@ -71,14 +73,19 @@ const closedBorders = new Set([
   'FI RU',
 ]);
 
-function endAt(places: Places, point: Point) {
+const endAt = oncePerPoint((places, point) => {
   const city = cityAround(places, point);
   const town = places.townAt(point);
   if (!town) return undefined;
   const { country, timeZone } = city ?? places.townsAround(point, 5, 0)[0] ?? town;
   const getAround = city?.getAround ?? usualTransport(places, point, town);
-  return { lat: point.lat, lon: point.lon, country, timeZone, city: city?.name, airports: city?.airports, getAround };
-}
+  return {
+    ...{ lat: point.lat, lon: point.lon, country, timeZone, getAround, city: city?.name, airports: city?.airports },
+    airport: airportFor(places, point, country, city?.airports),
+    carFree: places.carFreeAt(point),
+    dayTrips: city && distanceKm(city.center, point) < IN_CITY_KM ? city.dayTrips : [],
+  };
+});
 type End = NonNullable<ReturnType<typeof endAt>>;
 type Way = Omit<Route, 'homeZone'>;
 
@@ -89,14 +96,22 @@ function way(mode: JourneyMode, minutes: number, dollars: number): Way {
 const levelOf = (places: Places, ...ends: End[]) =>
   ends.reduce((sum, { country }) => sum + (places.priceLevel(country) ?? 0.5), 0) / ends.length;
 
+/** The guide knows the local trains and boats to its cities' day trips. */
+function minutesInGuide(mode: 'rail' | 'ferry', from: End, to: End): number | undefined {
+  const tripTo = (end: End, { dayTrips }: End) =>
+    dayTrips.find((trip) => trip.mode === mode && distanceKm(trip.at, end) < LONGEST_WALK_KM);
+  return (tripTo(to, from) ?? tripTo(from, to))?.travelMinutes;
+}
+
 function byRail(places: Places, from: End, to: End): Way | undefined {
   const km = distanceKm(from, to);
   if (km > LONGEST_RAIL_KM || km <= LONGEST_WALK_KM) return undefined;
   const level = levelOf(places, from, to);
   const train = trainBetween(places, from, to);
   const sharesTransit = from.city && from.city === to.city && to.getAround === 'transit' && km <= CITY_TRANSIT_KM;
-  if (sharesTransit && (train?.isPartlyGuessed ?? true))
-    return way('rail', minutesBy.transit(km), (2 + km / 6) * level);
+  const local = sharesTransit ? minutesBy.transit(km) : undefined;
+  const minutes = (train?.isPartlyGuessed ?? true) && (minutesInGuide('rail', from, to) ?? local);
+  if (minutes) return way('rail', minutes, (2 + km / 6) * level);
   if (!train) return undefined;
   const note = train.isPartlyGuessed ? 'Part of the way is by local train or bus.' : undefined;
   return { ...way('rail', train.minutes, train.dollars * level), via: train.via, note };
@@ -107,11 +122,13 @@ function byRoadOrWater(places: Places, from: End, to: End, canFly: boolean): Way
   if (straightKm > LONGEST_GROUND_KM) return undefined;
   const level = levelOf(places, to);
   const km = places.overlandKm(from, to);
-  const carFree = [to, from].flatMap((end) => places.carFreeAt(end) ?? []);
+  const carFree = [to, from].flatMap((end) => end.carFree ?? []);
   if (km !== undefined && km <= LONGEST_WALK_KM) return way('walk', minutesBy.walk(km), 0);
   if (km === undefined || carFree.some(({ gateway }) => !gateway)) {
     const sails = straightKm <= LONGEST_FERRY_KM * (canFly ? 1 : 4);
-    return sails ? way('ferry', 30 + straightKm * 1.6, (10 + straightKm * 0.5) * level) : undefined;
+    return sails
+      ? way('ferry', minutesInGuide('ferry', from, to) ?? 30 + straightKm * 1.6, (10 + straightKm * 0.5) * level)
+      : undefined;
   }
   // Roads are slower where prices, and so budgets for roads, are lower.
   const driving = roadMinutes(km) * (level < 0.5 ? 1.3 : 1) + (from.country === to.country ? 0 : 30);
@@ -124,7 +141,7 @@ function bySurface(places: Places, from: End, to: End, canFly: boolean, wished?:
   if (closedBorders.has([from.country, to.country].sort().join(' '))) return undefined;
   const rail = byRail(places, from, to);
   if (wished === 'road' || wished === 'ferry') return byRoadOrWater(places, from, to, false) ?? rail;
-  if (rail && (wished === 'rail' || [from, to].some((end) => places.carFreeAt(end)))) return rail;
+  if (rail && (wished === 'rail' || from.carFree || to.carFree)) return rail;
   // Where a car is needed on arrival, the train has to be the faster.
   const beats = (minutes: number) =>
     rail && rail.minutesOut <= (to.getAround === 'car' ? minutes : minutes * TRAIN_OVER_CAR + 45);
@@ -139,13 +156,12 @@ function trainFromAirport(places: Places, airport: Airport, to: End): Leg | unde
   const [nearest] = places.stationsAround(airport, OWN_AIRPORT_KM);
   const train = nearest && trainBetween(places, nearest.station, to);
   const minutes = train && inFives(roadMinutes(nearest.km) + train.minutes + 15);
-  const isWorthIt = minutes && (places.carFreeAt(to) ?? minutes <= roadMinutes(km) * 2);
+  const isWorthIt = minutes && (to.carFree ?? minutes <= roadMinutes(km) * 2);
   return isWorthIt ? { mode: 'rail', minutes, km } : undefined;
 }
 
 function byAir(places: Places, from: End, to: End, { fromAirport, toAirport }: RouteWishes): Way | undefined {
-  const airportAt = (end: End, wished?: string) =>
-    airportFor(places, end, end.country, [wished ?? [], end.airports ?? []].flat());
+  const airportAt = (end: End, wished = '') => places.airport(wished) ?? end.airport;
   const [home, nearest] = [airportAt(from, fromAirport), airportAt(to, toAirport)];
   if (!home || !nearest) return undefined;
   const away = (toAirport ?? to.airports) ? nearest : withFewerChanges(places, home, nearest, to);

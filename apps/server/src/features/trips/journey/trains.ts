@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import type { Places } from '../../../engine/places/places.ts';
 import type { Access } from '../../../engine/places/rail.ts';
+import { oncePerPoint } from './by-point.ts';
 
 export interface TrainJourney {
   minutes: number;
@@ -25,7 +26,7 @@ const LEAST_PEOPLE_ELSEWHERE = 100_000;
 const branchMinutes = (km: number) => 12 + km * 1.2;
 const BRANCH_CHANGE_MINUTES = 15;
 
-function accessTo(places: Places, point: Point): { ways: Access[]; isOnGraph: boolean } {
+const accessTo = oncePerPoint((places, point): { ways: Access[]; isOnGraph: boolean } => {
   const around = places.stationsAround(point, LONGEST_BRANCH_KM).slice(0, STATIONS_TRIED);
   const [nearest] = around;
   if (!nearest) return { ways: [], isOnGraph: false };
@@ -42,7 +43,7 @@ function accessTo(places: Places, point: Point): { ways: Access[]; isOnGraph: bo
     .filter(({ station }) => places.landmassAt(station) === landmass)
     .map(({ station, km }) => ({ station, minutes: branchMinutes(km) + BRANCH_CHANGE_MINUTES }));
   return { ways, isOnGraph: false };
-}
+});
 
 /** Faster trains cost more for each kilometre. */
 const fareOf = (km: number, minutes: number) => 3 + km * (0.09 + ((km / minutes) * 60) / 900);
