@@ -5,7 +5,7 @@ import { extentOf } from '../../wikimedia/extent.ts';
 import { shortDescriptionOf } from '../description.ts';
 import type { Lookup } from '../lookup.ts';
 import { pinAt, type Pin } from '../map.ts';
-import { isSameName, namesThing } from '../naming.ts';
+import { isSameName, namesThing, qualifierOf } from '../naming.ts';
 import { extentKmOf } from './extent.ts';
 
 function pinOfSubject(subject: Subject | undefined, title = subject?.title ?? ''): Pin | undefined {
@@ -28,7 +28,8 @@ function pinOfItem({ items = [], title, snippet }: Document, name: string): Pin 
 /** The gazetteer has a hamlet of almost any name, so it is asked only for a town with its region. */
 function pinOfTown(title: string, { parts }: Lookup): Pin | undefined {
   const town = title.includes(', ') ? parts.places.named(title) : undefined;
-  return town?.kind === 'city' && isSameName(town.name, title) ? pinAt(town) : undefined;
+  if (town?.kind !== 'city' || !isSameName(town.name, title)) return undefined;
+  return town.name.split(', ').some((area) => isSameName(area, qualifierOf(title))) ? pinAt(town) : undefined;
 }
 
 /** The places with exactly these titles. One that no data has is left out. */
