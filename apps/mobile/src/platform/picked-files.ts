@@ -20,7 +20,8 @@ export const pickedFiles: PickedFiles = {
 
   discard({ uri }) {
     const copy = new File(uri);
-    if (copy.exists) copy.delete();
+    // Any other kind of address is the user's own original.
+    if (uri.startsWith('file:') && copy.exists) copy.delete();
   },
 
   async upload({ uri }, url, { headers, signal, onProgress }) {

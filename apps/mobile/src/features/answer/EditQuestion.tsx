@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Field, IconButton, Sheet, space } from '../../ui';
+import { sendOnEnter } from '../composer/send-on-enter';
 import { ChosenSites } from '../sites/ChosenSites';
-import { sendOnEnter } from './use-ask';
 import { useDraft } from './use-draft';
 
 interface Props {

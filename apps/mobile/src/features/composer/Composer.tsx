@@ -6,13 +6,13 @@ import { useRef, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { pickers } from '../../platform/pickers';
 import { IconButton, Input, makeStyles, radius, space, textUnits, useTextScale, type InputHandle } from '../../ui';
-import { sendOnEnter } from '../answer/use-ask';
 import { LiveWords } from '../voice/LiveWords';
 import { useReading } from '../voice/reading';
 import { Waveform } from '../voice/Waveform';
 import { SendButton, SilenceButton, StopButton } from './buttons';
 import { FileChips } from './FileChips';
 import { PickerChoices } from './PickerChoices';
+import { sendOnEnter } from './send-on-enter';
 import { StatusLine } from './StatusLine';
 import { useComposer, type Composing } from './use-composer';
 

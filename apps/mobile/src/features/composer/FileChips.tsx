@@ -36,7 +36,14 @@ function FileChip({ item, onRemove, onRetry }: Actions & { item: DraftFile }) {
     <View role="group" aria-label={file.name} style={[styles.chip, Boolean(refusal) && styles.refused]}>
       <View style={[styles.thumbnail, Boolean(refusal) && styles.refusedThumbnail]}>
         <Icon icon={refusal ? CircleAlert : FileText} color={refusal ? 'danger' : 'accent'} />
-        {picture && <Image alt="" source={{ uri: picture }} cachePolicy="none" style={StyleSheet.absoluteFill} />}
+        {picture && (
+          <Image
+            accessibilityLabel="Preview"
+            source={{ uri: picture }}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       <View style={styles.words}>
         <Text variant="control" numberOfLines={1} ellipsizeMode="middle">
@@ -57,7 +64,7 @@ function FileChip({ item, onRemove, onRetry }: Actions & { item: DraftFile }) {
 export function FileChips({ items, ...actions }: Actions & { items: DraftFile[] }) {
   const styles = useStyles();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const shown = useRef(0);
+  const lastWidth = useRef(0);
   return (
     <ScrollView
       ref={scroller}
@@ -65,9 +72,9 @@ export function FileChips({ items, ...actions }: Actions & { items: DraftFile[] 
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.chips}
-      onContentSizeChange={() => {
-        if (items.length > shown.current) scroller.current?.scrollToEnd();
-        shown.current = items.length;
+      onContentSizeChange={(width) => {
+        if (width > lastWidth.current) scroller.current?.scrollToEnd();
+        lastWidth.current = width;
       }}
     >
       {items.map((item) => (
@@ -101,6 +108,6 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   refusedThumbnail: { backgroundColor: colors.dangerTint },
-  words: { maxWidth: textUnits(150), marginLeft: 10 },
+  words: { maxWidth: textUnits(160), marginLeft: 10 },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 }));
