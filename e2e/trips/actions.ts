@@ -9,7 +9,7 @@ export const stops = (page: Page) => page.getByRole('list', { name: 'Stops' }).g
 
 export const dayChips = (page: Page) => button(page, /^\w{3} \d{1,2}$/);
 
-async function pickPlace(page: Page, label: string, typed: string): Promise<void> {
+export async function pickPlace(page: Page, label: string, typed: string): Promise<void> {
   await field(page, label).fill(typed);
   await page.getByRole('group', { name: 'Suggested places' }).getByRole('button').first().click();
 }

@@ -1,3 +1,4 @@
+import { counted, formatMoney, partyInWords, tripName } from '@visual-ai-answer/contract';
 import Route from 'lucide-react-native/icons/route';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -6,14 +7,30 @@ import type { BlockProps } from './props';
 
 export function TripOfferBlock({ block: { payload } }: BlockProps<'tripOffer'>) {
   const navigation = useAppNavigation();
-  const { destination, days } = payload;
+  const {
+    destination,
+    stays = [],
+    days,
+    travelers,
+    childAges,
+    diets = [],
+    budget,
+    arrivalAirport,
+    arrivalTime,
+  } = payload;
+  const understood = [
+    travelers && partyInWords({ travelers, childAges }),
+    ...diets,
+    (arrivalAirport ?? arrivalTime) && `arriving at ${[arrivalAirport, arrivalTime].filter(Boolean).join(', ')}`,
+    budget && `up to ${formatMoney(budget.amount, budget.currency)}`,
+  ].filter(Boolean);
   return (
     <Card style={styles.card}>
       <Text variant="subtitle">
-        {days ? `${days} ${days === 1 ? 'day' : 'days'} in` : 'A trip to'} {destination.name}
+        {days ? `${counted(days, 'day')} in` : 'A trip to'} {stays.length > 1 ? tripName(payload) : destination.name}
       </Text>
       <Text variant="callout" color="muted">
-        Get it day by day, timed and priced.
+        {understood.join(' · ') || 'Get it day by day, timed and priced.'}
       </Text>
       <Button
         icon={Route}

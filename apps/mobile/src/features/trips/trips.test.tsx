@@ -144,6 +144,7 @@ describe('Trip plan', () => {
     };
     await pick('USD', 'EUR');
     await screen.findByText('≈ €788');
+    expect(sent.find(({ path }) => path.endsWith('/edits'))?.body).toEqual({ type: 'currency', currency: 'EUR' });
     for (const price of ['≈ €24', '≈ €36', '≈ €60']) expect(screen.getByText(price)).toBeOnTheScreen();
     expect(screen.queryByText(/\$/)).toBeNull();
     await pick('EUR', 'JPY');
@@ -167,6 +168,43 @@ describe('Trip plan', () => {
     await press('Remove');
     expect(await screen.findByText('That would leave no lunch.')).toBeOnTheScreen();
     expect(within(screen.getByLabelText('Stops')).getByText('São Jorge Castle')).toBeOnTheScreen();
+  });
+
+  test('a tour opens on its route, with its budget, its conflict and its last change', async () => {
+    const base = { area: 'Baixa', nights: 1, leaves: { mode: 'rail' as const, minutes: 95 } };
+    const conflict = { about: 'mustSee' as const, message: '“Sintra” is left out.' };
+    const { trip, days } = sampleTrip({
+      route: [
+        {
+          ...base,
+          place: { ...lisbon, name: 'Lisbon' },
+          asked: { place: lisbon, hotel: 'Casa, Baixa' },
+          firstDay: 0,
+          lastDay: 1,
+        },
+        { ...base, place: { ...boston, name: 'Porto' }, asked: { place: boston }, firstDay: 1, lastDay: 2 },
+      ],
+      ...{ budget: { amount: 800, currency: 'EUR' }, conflicts: [conflict], warnings: [conflict.message] },
+      lastChange: { summary: 'Added 1 night in Porto.', trip: plan.trip, days: [], sources: [] },
+    });
+    const sent = await build(() => eventReply([{ type: 'trip', trip, days }, ...planned.slice(1)]));
+    await screen.findByText('About 1 h 35 min by train');
+    for (const words of ['Your hotel in Baixa', 'of $1,000 · for 2', conflict.message])
+      expect(screen.getByText(words)).toBeOnTheScreen();
+    await press('Undo');
+    expect(sent.find(({ path }) => path.endsWith('/edits'))?.body).toEqual({ type: 'undo' });
+    await press(/Porto · 1 night/);
+    expect(await screen.findByText('Jerónimos Monastery')).toBeOnTheScreen();
+  });
+
+  test('words that the server refuses stay in the field, with the reason', async () => {
+    const refusal = () => jsonReply({ code: 'bad_edit', message: 'The trip has no day 9.' }, 400);
+    const sent = await build(undefined, (path) => (path.endsWith('/changes') ? refusal() : undefined));
+    await fireEvent.changeText(await screen.findByLabelText('Change anything'), 'slower ninth day');
+    await press('Send change');
+    expect(await screen.findByText('The trip has no day 9.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Change anything')).toHaveDisplayValue('slower ninth day');
+    expect(sent.find(({ path }) => path.endsWith('/changes'))?.body).toEqual({ text: 'slower ninth day', day: 0 });
   });
 
   test('a plan can be reported', async () => {

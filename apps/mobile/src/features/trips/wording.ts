@@ -6,16 +6,8 @@ export function formatDay(date: string, pattern = 'EEE d MMM'): string {
   return format(parseISO(date), pattern);
 }
 
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-export function formatKm(km: number): string {
-  return km < 1 ? `${Math.max(10, Math.round(km * 100) * 10)} m` : `${km < 20 ? km.toFixed(1) : Math.round(km)} km`;
 }
 
 export function dotted(...parts: (string | false | undefined)[]): string {

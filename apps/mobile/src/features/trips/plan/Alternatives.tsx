@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData, type Result } from '../../../data';
 import { Divider, Notice, Skeleton, space, Text, Touchable } from '../../../ui';
-import { dotted, formatKm } from '../wording';
+import { dotted } from '../wording';
 import { kindInWords } from './stop-words';
 import type { Prices } from './use-prices';
+import { useUnits } from './use-units';
 
 const alternatives = alternativeSchema.array();
 
@@ -22,6 +23,7 @@ interface Props {
 /** The sights that are not in the trip and fit this day. */
 export function Alternatives({ answerId, day, replacing, prices, disabled, onPick }: Props) {
   const { api } = useData();
+  const { distance } = useUnits();
   const [found, setFound] = useState<Result<Alternative[]>>();
   useEffect(() => {
     if (found) return;
@@ -68,7 +70,7 @@ export function Alternatives({ answerId, day, replacing, prices, disabled, onPic
               <Text variant="control">{prices.tag(sight.priceBase)}</Text>
             </View>
             <Text variant="caption" weight="medium" color="accent">
-              {dotted(kindInWords(sight.category), formatDuration(sight.minutes), `${formatKm(sight.km)} away`)}
+              {dotted(kindInWords(sight.category), formatDuration(sight.minutes), `${distance(sight.km)} away`)}
             </Text>
             {sight.note ? (
               <Text variant="caption" color="muted">

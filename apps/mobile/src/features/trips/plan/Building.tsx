@@ -1,9 +1,9 @@
-import { shortName, tripStages, type TripRequest } from '@visual-ai-answer/contract';
+import { counted, partyInWords, tripName, tripStages, type TripRequest } from '@visual-ai-answer/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { Icon, makeStyles, radius, space, Text, usePulse, useReducedMotion } from '../../../ui';
-import { capitalized, counted, dotted, formatDay } from '../wording';
+import { capitalized, dotted, formatDay } from '../wording';
 
 const DOTS = 21;
 const [WIDTH, HEIGHT] = [216, 84];
@@ -66,13 +66,10 @@ export function Building({ request, stage }: { request: TripRequest; stage?: str
       <Trail />
       <View style={styles.words}>
         <Text variant="title" style={styles.centred}>
-          Planning {shortName(request.destination)}
+          Planning {tripName(request)}
         </Text>
         <Text variant="callout" color="muted" style={styles.centred}>
-          {dotted(
-            `${counted(request.days, 'day')} from ${formatDay(request.startDate)}`,
-            counted(request.travelers, 'traveler'),
-          )}
+          {dotted(`${counted(request.days, 'day')} from ${formatDay(request.startDate)}`, partyInWords(request))}
         </Text>
       </View>
       <View

@@ -1,5 +1,4 @@
 import type { ForecastDay, Photo, Stop, TripDay } from '@visual-ai-answer/contract';
-import { getLocales } from 'expo-localization';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -10,13 +9,14 @@ import { MapCard } from '../../../blocks/map/MapCard';
 import { skies } from '../../../blocks/skies';
 import { usePictureUrl } from '../../../data';
 import { Chip, column, Icon, Notice, PhotoCard, space, Text, useTextScale, type Glyph } from '../../../ui';
-import { dotted, formatDay, formatKm } from '../wording';
+import { dotted, formatDay } from '../wording';
 import { mapOfDay } from './route';
 import { RouteArt } from './RouteArt';
 import { Timeline } from './Timeline';
 import { Tips } from './Tips';
 import { useGrowing } from './use-growing';
 import type { Prices } from './use-prices';
+import { useUnits } from './use-units';
 
 /** Each costs about as much to draw as this many stops. */
 const HEADER_ROWS = 2;
@@ -25,8 +25,7 @@ const ENDING_ROWS = 3;
 const HEADER_PX = 150;
 const WALK_WORTH_TELLING_KM = 0.5;
 
-function forecastInWords({ sky, low, high, rainChance }: ForecastDay): string {
-  const fahrenheit = getLocales()[0].temperatureUnit === 'fahrenheit';
+function forecastInWords({ sky, low, high, rainChance }: ForecastDay, fahrenheit: boolean): string {
   const degrees = (celsius: number) => Math.round(fahrenheit ? celsius * 1.8 + 32 : celsius);
   const rain = rainChance ? `, ${rainChance}% rain` : '';
   return `${skies[sky].name}, ${degrees(low)} to ${degrees(high)} °${fahrenheit ? 'F' : 'C'}${rain}`;
@@ -58,11 +57,12 @@ interface Props {
 
 export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
   const { index, title, walkKm, stops, forecast, daylight, warnings, tips } = day;
+  const { distance, fahrenheit } = useUnits();
   const name = `Day ${index + 1}`;
   const total = prices.dayTotals[index] ?? 0;
   const caption = dotted(
     name,
-    walkKm >= WALK_WORTH_TELLING_KM && `${formatKm(walkKm)} on foot`,
+    walkKm >= WALK_WORTH_TELLING_KM && `${distance(walkKm)} on foot`,
     total > 0 && prices.about(total),
   );
   const width = Math.min(useWindowDimensions().width, column.maxWidth);
@@ -78,7 +78,7 @@ export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
       {day.photo ? <CreditedCard photo={day.photo} {...header} /> : <PhotoCard {...header} />}
       {forecast && (
         <View style={styles.facts}>
-          <Fact icon={skies[forecast.sky].icon} words={forecastInWords(forecast)} />
+          <Fact icon={skies[forecast.sky].icon} words={forecastInWords(forecast, fahrenheit)} />
           {daylight && <Fact icon={Sunset} words={`Sunset ${daylight.sunset}`} />}
         </View>
       )}
@@ -88,7 +88,11 @@ export function DayCard({ day, prices, onOpen, onAdd, ending }: Props) {
       {stops.length > 0 ? (
         <Timeline day={day} drawn={drawn} prices={prices} onOpen={onOpen} />
       ) : (
-        <Notice tone="info" icon={Plane} message="This day is spent on the way." />
+        <Notice
+          tone="info"
+          icon={Plane}
+          message={index === 0 ? 'The plan begins on the next day.' : 'This day is spent on the way.'}
+        />
       )}
       {stops.length > 0 && afterStops > 0 && (
         <View style={styles.total}>

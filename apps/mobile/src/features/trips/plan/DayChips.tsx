@@ -13,17 +13,17 @@ const LEAD_PX = 110;
 
 interface ChipProps {
   to: Page;
-  date?: string;
+  label: string;
   selected: boolean;
   onPick: (page: Page) => void;
   onPlaced: (page: Page, offset: number) => void;
 }
 
-function PageChip({ to, date, selected, onPick, onPlaced }: ChipProps) {
+function PageChip({ to, label, selected, onPick, onPlaced }: ChipProps) {
   return (
     <Chip
-      label={date ? formatDay(date, 'EEE d') : 'Map'}
-      icon={date ? undefined : MapIcon}
+      label={label}
+      icon={label === 'Map' ? MapIcon : undefined}
       selected={selected}
       onLayout={({ nativeEvent }) => onPlaced(to, nativeEvent.layout.x)}
       onPress={() => {
@@ -34,7 +34,14 @@ function PageChip({ to, date, selected, onPick, onPlaced }: ChipProps) {
   );
 }
 
-export function DayChips({ days, page, onPick }: { days: TripDay[]; page: Page; onPick: (page: Page) => void }) {
+interface Props {
+  days: TripDay[];
+  isTour: boolean;
+  page: Page;
+  onPick: (page: Page) => void;
+}
+
+export function DayChips({ days, isTour, page, onPick }: Props) {
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const offsets = useRef(new Map<Page, number>());
   const still = useReducedMotion();
@@ -46,14 +53,14 @@ export function DayChips({ days, page, onPick }: { days: TripDay[]; page: Page; 
   const onPlaced = (to: Page, offset: number) => offsets.current.set(to, offset);
   const dayPages = days.map(({ index }) => index);
   // After more than three days, Map would be out of sight.
-  const pages: Page[] = days.length > 3 ? ['map', ...dayPages] : [...dayPages, 'map'];
+  const pages: Page[] = isTour || days.length > 3 ? ['map', ...dayPages] : [...dayPages, 'map'];
   return (
     <ChipRow ref={row}>
       {pages.map((to) => (
         <PageChip
           key={to}
           to={to}
-          date={to === 'map' ? undefined : days[to]?.date}
+          label={to !== 'map' ? formatDay(days[to]?.date ?? '', 'EEE d') : isTour ? 'Route' : 'Map'}
           selected={to === page}
           onPick={onPick}
           onPlaced={onPlaced}

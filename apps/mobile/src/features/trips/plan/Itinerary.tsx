@@ -2,27 +2,32 @@ import { shortName, type Stop, type Trip, type TripDay } from '@visual-ai-answer
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LocalAnswer } from '../../../data';
+import { useThread, type LocalAnswer } from '../../../data';
+import { useAppNavigation } from '../../../navigation/routes';
 import { openFile } from '../../../platform/sharing';
-import { Button, Chip, Header, Notice, Screen, space, Text, toast, useTextScale, type ScrollHandle } from '../../../ui';
+import { Button, Chip, Header, Notice, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { SourcesButton } from '../../answer/sources/SourcesButton';
 import { ReportButton } from '../../privacy/ReportButton';
-import { BookmarkButton } from '../../saved/BookmarkButton';
 import { CurrencyPicker } from '../../settings/CurrencyPicker';
-import { ShareButton } from '../../share/ShareButton';
 import { formatDay } from '../wording';
 import { calendarFileName, calendarOf } from './calendar';
+import { ChangeBar } from './ChangeBar';
 import { DayCard } from './DayCard';
 import { DayChips, type Page } from './DayChips';
 import { Overview } from './Overview';
+import { Conflicts, LastChange, Warnings } from './Remarks';
 import { StopSheet } from './StopSheet';
 import { Total } from './Total';
 import { useGrowing } from './use-growing';
 import { usePrices } from './use-prices';
+
+/** With more bases than this, what stands under the route is out of sight. */
+const BASES_IN_VIEW = 3;
 
 interface Props {
   answer: LocalAnswer;
@@ -39,12 +44,23 @@ function exportCalendar(title: string, trip: Trip, days: TripDay[]) {
   );
 }
 
+function Questions({ answerId }: { answerId: string }) {
+  const navigation = useAppNavigation();
+  const id = useThread(answerId).at(-1);
+  if (!id || id === answerId) return null;
+  return <Chip icon={MessageCircle} label="Your questions" onPress={() => navigation.navigate('Answer', { id })} />;
+}
+
 /** Draws one day at a time, so that a fortnight costs no more than a weekend. */
 export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Props) {
-  const prices = usePrices(trip, days);
-  const largeText = useTextScale() > 1.3;
+  const editable = answer.status !== 'streaming';
+  const prices = usePrices(trip, days, editable);
+  const route = trip.route && trip.route.length > 1 ? trip.route : undefined;
   const scroller = useRef<ScrollHandle>(null);
-  const [page, setPage] = useState<Page>(0);
+  const [picked, setPage] = useState<Page>(route ? 'map' : 0);
+  // A change may have shortened the trip.
+  const page = picked === 'map' || picked < days.length ? picked : 'map';
+  const [changedOn, setChangedOn] = useState<Page>();
   const [picking, setPicking] = useState(false);
   // The sheet keeps its stop while it slides away, and starts afresh at each opening.
   const [sheet, setSheet] = useState<{ opening: number; visible: boolean; day: number; stop?: Stop }>();
@@ -52,7 +68,8 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
   const next = day && days[day.index + 1];
   // Text is slowest to lay out the first time, so the total, the chips and the page each get a frame.
   const drawn = useGrowing(3, 1);
-  const editable = answer.status === 'complete';
+  const isJustChanged = changedOn === page;
+  const changeLeads = isJustChanged && (page !== 'map' || !route || route.length > BASES_IN_VIEW);
 
   const openSheet = (day: number, stop?: Stop) =>
     setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
@@ -69,11 +86,18 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
           onPress={() => turnTo(next.index)}
         />
       )}
+      <Button
+        variant="secondary"
+        icon={CalendarPlus}
+        label="Add to calendar"
+        onPress={() => exportCalendar(answer.title, trip, days)}
+      />
       <Text variant="caption" color="muted">
         {trip.priceNotes.join(' ')}
       </Text>
       <View style={styles.more}>
         <Chip icon={Pencil} label="Change trip" onPress={onChangeTrip} />
+        <Questions answerId={answer.id} />
         <SourcesButton answer={answer} />
         <ReportButton answerId={answer.id} />
       </View>
@@ -94,28 +118,27 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
         </Header>
       }
       footer={
-        <>
-          <Button
-            variant="secondary"
-            icon={CalendarPlus}
-            label={largeText ? 'Calendar' : 'Add to calendar'}
-            onPress={() => exportCalendar(answer.title, trip, days)}
-            style={styles.fill}
-          />
-          <View style={styles.keep}>
-            <BookmarkButton answerId={answer.id} />
-            <ShareButton answerId={answer.id} />
-          </View>
-        </>
+        <ChangeBar
+          answerId={answer.id}
+          day={day?.index}
+          onChanged={() => {
+            setChangedOn(page);
+            scroller.current?.scrollTo({ y: 0, animated: false });
+          }}
+        />
       }
       scrollProps={{ ref: scroller }}
       contentStyle={styles.content}
     >
       <Total trip={trip} prices={prices} />
-      {drawn > 1 && <DayChips days={days} page={page} onPick={turnTo} />}
+      {drawn > 1 && <DayChips days={days} isTour={Boolean(route)} page={page} onPick={turnTo} />}
       {drawn > 2 && (
         <View style={styles.page}>
-          {(page === 0 || page === 'map') && trip.warnings.map((warning) => <Notice key={warning} message={warning} />)}
+          {changeLeads && <LastChange trip={trip} isNew />}
+          {(page === 'map' || (page === 0 && !route)) && (
+            <Conflicts trip={trip} said={isJustChanged ? trip.lastChange?.summary : ''} />
+          )}
+          {page === 0 && !route && <Warnings trip={trip} />}
           {day ? (
             <DayCard
               key={day.index}
@@ -126,7 +149,10 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
               ending={ending}
             />
           ) : (
-            <Overview days={days} prices={prices} onPick={turnTo} ending={ending} />
+            <Overview route={route} days={days} prices={prices} onPick={turnTo} ending={ending}>
+              {!changeLeads && <LastChange trip={trip} isNew={isJustChanged} />}
+              <Warnings trip={trip} />
+            </Overview>
           )}
         </View>
       )}
@@ -143,6 +169,8 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
           {...sheet}
           onClose={() => setSheet((shown) => shown && { ...shown, visible: false })}
           answerId={answer.id}
+          days={days}
+          sources={answer.sources}
           editable={editable}
           prices={prices}
         />

@@ -1,13 +1,15 @@
-import type { Stop } from '@visual-ai-answer/contract';
+import type { Source, Stop, TripDay, TripEdit } from '@visual-ai-answer/contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnection, type RequestFailure } from '../../../data';
+import { useConnection } from '../../../data';
 import { openInMaps } from '../../../platform/maps-app';
 import { Button, Notice, Sheet, space, Text, textUnits } from '../../../ui';
 import { Alternatives } from './Alternatives';
+import { DayList } from './DayList';
 import { StopFacts } from './StopFacts';
 import { useEdits } from './use-edits';
 import type { Prices } from './use-prices';
@@ -17,34 +19,50 @@ interface Props {
   onClose: () => void;
   answerId: string;
   day: number;
+  days: TripDay[];
+  sources: Source[];
   /** Without one, the sheet offers sights to add to the day. */
   stop?: Stop;
   editable: boolean;
   prices: Prices;
 }
 
-export function StopSheet({ visible, onClose, answerId, day, stop, editable, prices }: Props) {
-  const edits = useEdits(answerId, day);
+/** The other days in the same town. A sight in town cannot join a day out. */
+function daysOpenTo({ stay }: Stop, from: number, days: TripDay[]): TripDay[] {
+  const isDayOut = days[from]?.kind === 'excursion';
+  return days.filter(
+    ({ index, kind, stops }) =>
+      index !== from &&
+      (isDayOut || kind !== 'excursion') &&
+      stops.filter((other) => other.stay === stay && other.kind === 'lodging').length > 1,
+  );
+}
+
+export function StopSheet({ visible, onClose, answerId, day, days, sources, stop, editable, prices }: Props) {
+  const { byHand } = useEdits(answerId);
   const offline = useConnection() === 'offline';
-  const [swapping, setSwapping] = useState(false);
+  const [choosing, setChoosing] = useState<'Instead of' | 'Move'>();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
 
-  async function settle(edit: Promise<RequestFailure | undefined>) {
+  async function make(edit: TripEdit) {
     setBusy(true);
-    const failure = await edit;
+    const failure = await byHand(edit);
     setProblem(failure?.message);
     if (failure) setBusy(false);
     else onClose();
   }
 
-  const title = stop ? (swapping ? `Instead of ${stop.title}` : stop.title) : `Add to day ${day + 1}`;
+  const title = stop ? (choosing ? `${choosing} ${stop.title}` : stop.title) : `Add to day ${day + 1}`;
+  const otherDays = stop ? daysOpenTo(stop, day, days) : [];
   return (
     <Sheet visible={visible} onClose={onClose} title={title}>
       {problem ? <Notice role="alert" tone="danger" message={problem} /> : null}
-      {stop && !swapping ? (
+      {stop && choosing === 'Move' ? (
+        <DayList days={otherDays} disabled={busy} onPick={(to) => make({ type: 'move', stopId: stop.id, day: to })} />
+      ) : stop && !choosing ? (
         <>
-          <StopFacts stop={stop} prices={prices} />
+          <StopFacts stop={stop} prices={prices} sources={sources} />
           <View style={styles.actions}>
             <Button
               icon={Navigation}
@@ -54,14 +72,24 @@ export function StopSheet({ visible, onClose, answerId, day, stop, editable, pri
               }
               style={styles.wide}
             />
-            {editable && stop.kind === 'sight' && (
+            {editable && stop.kind === 'sight' && !stop.appointment && (
               <>
+                {otherDays.length > 0 && (
+                  <Button
+                    variant="secondary"
+                    icon={CalendarDays}
+                    label="Move to another day"
+                    disabled={offline || busy}
+                    onPress={() => setChoosing('Move')}
+                    style={styles.wide}
+                  />
+                )}
                 <Button
                   variant="secondary"
                   icon={ArrowLeftRight}
                   label="Swap"
                   disabled={offline || busy}
-                  onPress={() => setSwapping(true)}
+                  onPress={() => setChoosing('Instead of')}
                   style={styles.half}
                 />
                 <Button
@@ -70,7 +98,7 @@ export function StopSheet({ visible, onClose, answerId, day, stop, editable, pri
                   label="Remove"
                   disabled={offline}
                   busy={busy}
-                  onPress={() => settle(edits.remove(stop))}
+                  onPress={() => make({ type: 'remove', stopId: stop.id })}
                   style={styles.half}
                 />
                 {offline && (
@@ -89,7 +117,9 @@ export function StopSheet({ visible, onClose, answerId, day, stop, editable, pri
           replacing={stop?.id}
           prices={prices}
           disabled={busy}
-          onPick={(sight) => settle(stop ? edits.swap(stop, sight) : edits.add(sight))}
+          onPick={({ sightId }) =>
+            make(stop ? { type: 'swap', stopId: stop.id, sightId } : { type: 'add', day, sightId })
+          }
         />
       )}
     </Sheet>

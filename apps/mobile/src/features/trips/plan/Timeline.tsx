@@ -1,29 +1,12 @@
-import type { JourneyMode, Leg, Stop, TripDay } from '@visual-ai-answer/contract';
+import type { Leg, Stop, TripDay } from '@visual-ai-answer/contract';
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import Bus from 'lucide-react-native/icons/bus';
-import Car from 'lucide-react-native/icons/car';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
-import Footprints from 'lucide-react-native/icons/footprints';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Luggage from 'lucide-react-native/icons/luggage';
-import Plane from 'lucide-react-native/icons/plane';
-import Ship from 'lucide-react-native/icons/ship';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import TramFront from 'lucide-react-native/icons/tram-front';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { View } from 'react-native';
-import {
-  Icon,
-  makeStyles,
-  NumberBadge,
-  radius,
-  space,
-  Text,
-  textUnits,
-  Touchable,
-  useTextScale,
-  type Glyph,
-} from '../../../ui';
+import { Icon, makeStyles, NumberBadge, radius, space, Text, textUnits, Touchable, useTextScale } from '../../../ui';
 import { dotted } from '../wording';
+import { iconOf } from './mode-icons';
 import { numberOf } from './route';
 import { hoursInWords, legInWords } from './stop-words';
 import { StopTimes } from './StopTimes';
@@ -31,26 +14,19 @@ import type { Prices } from './use-prices';
 
 const STACKED_FROM_SCALE = 1.4;
 
-const modeIcons: Record<Leg['mode'] | JourneyMode, Glyph> = {
-  walk: Footprints,
-  transit: TramFront,
-  taxi: CarTaxiFront,
-  car: Car,
-  road: Car,
-  bus: Bus,
-  rail: TrainFront,
-  ferry: Ship,
-  air: Plane,
-};
+const kindIcons = { sight: CalendarClock, meal: Utensils, lodging: BedDouble, transfer: Luggage };
 
 function Badge({ stop, number }: { stop: Stop; number?: number }) {
   const styles = useStyles();
   if (number) return <NumberBadge number={number} />;
-  const meal = stop.kind === 'meal';
-  const icon = stop.transfer ? modeIcons[stop.transfer.mode] : stop.kind === 'transfer' ? Luggage : BedDouble;
+  const isFilled = stop.kind === 'meal' || stop.appointment;
   return (
-    <View style={[styles.badge, meal && styles.meal]}>
-      <Icon icon={meal ? Utensils : icon} size={13} color={meal ? 'onAccent' : 'accent'} />
+    <View style={[styles.badge, isFilled && styles.filled]}>
+      <Icon
+        icon={stop.transfer ? iconOf(stop.transfer) : kindIcons[stop.kind]}
+        size={13}
+        color={isFilled ? 'onAccent' : 'accent'}
+      />
     </View>
   );
 }
@@ -60,7 +36,7 @@ function LegLine({ leg }: { leg: Leg }) {
   return (
     <View style={styles.leg}>
       <View style={styles.legIcon}>
-        <Icon icon={modeIcons[leg.mode]} size={15} color="muted" />
+        <Icon icon={iconOf(leg)} size={15} color="muted" />
       </View>
       <Text variant="caption" color="muted" style={styles.fill}>
         {dotted(legInWords(leg), leg.note)}
@@ -134,7 +110,7 @@ export function Timeline({ day, drawn, prices, onOpen }: Props) {
             stop={stop}
             number={numberOf(day, stop)}
             leg={day.legs[index]}
-            price={prices.tag(stop.priceBase, stop.cost?.included)}
+            price={prices.tag(stop.priceBase, stop.cost)}
             onOpen={onOpen}
           />
         </View>
@@ -154,7 +130,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
-  meal: { backgroundColor: colors.accent },
+  filled: { backgroundColor: colors.accent },
   // A border on all sides: iOS draws no dots for a single one.
   dots: {
     flex: 1,

@@ -1,9 +1,9 @@
-import type { CostCategory, Trip } from '@visual-ai-answer/contract';
+import { partyInWords, type CostCategory, type Trip } from '@visual-ai-answer/contract';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, makeStyles, Notice, Sheet, space, Text, Touchable } from '../../../ui';
-import { counted, formatDay } from '../wording';
+import { dotted, formatDay } from '../wording';
 import type { Prices } from './use-prices';
 
 const categoryNames: Record<CostCategory, string> = {
@@ -11,7 +11,7 @@ const categoryNames: Record<CostCategory, string> = {
   meals: 'Food',
   tickets: 'Tickets',
   transport: 'Local transport',
-  journey: 'There and back',
+  journey: 'Journeys',
 };
 
 function Breakdown({ trip, prices }: { trip: Trip; prices: Prices }) {
@@ -28,7 +28,7 @@ function Breakdown({ trip, prices }: { trip: Trip; prices: Prices }) {
         </View>
       ))}
       <View style={[styles.line, styles.sum]}>
-        <Text variant="heading">Total for {counted(trip.travelers, 'traveler')}</Text>
+        <Text variant="heading">Total for {partyInWords(trip)}</Text>
         <Text variant="heading">{prices.about(prices.total)}</Text>
       </View>
       {trip.travelers > 1 && (
@@ -52,7 +52,8 @@ function Breakdown({ trip, prices }: { trip: Trip; prices: Prices }) {
 export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const { total, about, hasRate, ratesAsOf, wanted, currency } = prices;
+  const { total, budget, about, exactly, hasRate, ratesAsOf, wanted, currency } = prices;
+  const party = trip.childAges?.length ? partyInWords(trip) : `for ${trip.travelers}`;
   return (
     <View>
       <Touchable onPress={() => setOpen(true)} style={styles.total}>
@@ -62,7 +63,7 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
         <View>
           <View style={styles.covers}>
             <Text variant="caption" color="muted">
-              for {trip.travelers} · estimated
+              {budget ? dotted(`of ${exactly(Math.round(budget))}`, party) : dotted(party, 'estimated')}
             </Text>
             <Icon icon={Info} size={14} color="muted" />
           </View>
@@ -73,6 +74,13 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
           ) : null}
         </View>
       </Touchable>
+      {budget ? (
+        <View role="img" aria-label={`${Math.round((100 * total) / budget)}% of the budget`} style={styles.budget}>
+          <View
+            style={[styles.bar, total > budget && styles.over, { width: `${Math.min(100, (100 * total) / budget)}%` }]}
+          />
+        </View>
+      ) : null}
       {!hasRate && (
         <Notice role="status" message={`There is no exchange rate for ${wanted}, so prices stay in ${currency}.`} />
       )}
@@ -89,6 +97,8 @@ const useStyles = makeStyles((colors) => ({
   category: { gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   bar: { minWidth: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
+  budget: { marginBottom: space.sm, borderRadius: 3, backgroundColor: colors.line },
+  over: { backgroundColor: colors.warning },
   sum: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
   each: { marginTop: -space.md },
 }));

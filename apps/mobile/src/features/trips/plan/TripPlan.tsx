@@ -1,7 +1,7 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef } from 'react';
-import { useAnswer, type LocalAnswer } from '../../../data';
+import { useAnswer, useThread, type LocalAnswer } from '../../../data';
 import type { ScreenProps } from '../../../navigation/routes';
 import { announce, EmptyState, haptics, Header, Screen } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
@@ -29,8 +29,10 @@ function useAnnouncedPlan(answer?: LocalAnswer | null): void {
 }
 
 export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
+  // History opens a thread at its latest turn, which may be a question about the plan.
+  const [id = route.params.id] = useThread(route.params.id);
   // Deferred from the start, so that React draws the screen in slices and not within the tap that opens it.
-  const latest = useDeferredValue<ReturnType<typeof useAnswer> | false>(useAnswer(route.params.id), false);
+  const latest = useDeferredValue<ReturnType<typeof useAnswer> | false>(useAnswer(id), false);
   const answer = latest === false ? undefined : latest;
   useAnnouncedPlan(answer);
   const { change } = useDraft();
@@ -39,7 +41,7 @@ export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
   if (answer?.request.kind !== 'trip') {
     return (
       <Screen header={header}>
-        {answer !== undefined && (
+        {answer === null && (
           <EmptyState
             icon={SearchX}
             title="This trip is gone"
@@ -53,7 +55,7 @@ export function TripPlan({ route, navigation }: ScreenProps<'TripPlan'>) {
 
   const { trip, days, status, stage } = answer;
   const request = answer.request.trip;
-  const onReplaced = (id: string) => navigation.setParams({ id });
+  const onReplaced = (newId: string) => navigation.setParams({ id: newId });
   const onChangeTrip = () => {
     change(draftOf(request));
     navigation.popTo('TripSetup');

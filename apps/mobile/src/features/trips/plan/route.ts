@@ -4,7 +4,7 @@ import type { Marker } from '../../../platform/map/types';
 /** More pins than this hide each other on a phone. */
 const MAX_TRIP_PINS = 28;
 
-export const sightsOf = (day: TripDay) => day.stops.filter(({ kind }) => kind === 'sight');
+export const sightsOf = (day: TripDay) => day.stops.filter(({ kind, appointment }) => kind === 'sight' && !appointment);
 
 /** Sights are numbered through their day. Other stops have no number. */
 export function numberOf(day: TripDay, stop: Stop): number | undefined {
@@ -14,21 +14,27 @@ export function numberOf(day: TripDay, stop: Stop): number | undefined {
 const pointOf = ({ place: { lat, lon } }: Stop): Point => ({ lat, lon });
 const samePoint = (a: Point, b: Point) => a.lat === b.lat && a.lon === b.lon;
 
-/** The day on the ground at the destination: the journey there and back is left off. */
+/** The day in one town: journeys are left off, and a moving day shows the town of its last sight. */
 export function mapOfDay(day: TripDay): { markers: Marker[]; route: Point[] } {
-  const sights = sightsOf(day);
-  const kinds = day.stops.map(({ kind }) => kind);
+  const town = (sightsOf(day).at(-1) ?? day.stops.at(-1))?.stay;
+  const inTown = day.stops.filter(({ kind, stay }) => kind !== 'transfer' && stay === town);
+  const sights = sightsOf({ ...day, stops: inTown });
+  const kinds = inTown.map(({ kind }) => kind);
   // With the base in view, the sights of a day out would shrink to one pin.
   const stops =
     day.kind === 'excursion' && sights.length > 1
-      ? day.stops.slice(kinds.indexOf('sight'), kinds.lastIndexOf('sight') + 1)
-      : day.stops.filter(({ kind }) => kind !== 'transfer');
+      ? inTown.slice(kinds.indexOf('sight'), kinds.lastIndexOf('sight') + 1)
+      : inTown;
   const base = stops.find(({ kind }) => kind === 'lodging');
-  const markers: Marker[] = sights.map((stop, index) => ({ ...pointOf(stop), label: stop.title, number: index + 1 }));
+  const markers: Marker[] = sights.map((stop) => ({
+    ...pointOf(stop),
+    label: stop.title,
+    number: numberOf(day, stop),
+  }));
   if (base) markers.unshift({ ...pointOf(base), label: base.place.name });
-  for (const meal of stops.filter(({ kind }) => kind === 'meal')) {
-    const point = pointOf(meal);
-    if (!markers.some((marker) => samePoint(marker, point))) markers.unshift({ ...point, label: meal.title });
+  for (const stop of stops.filter(({ kind, appointment }) => kind === 'meal' || appointment)) {
+    const point = pointOf(stop);
+    if (!markers.some((marker) => samePoint(marker, point))) markers.unshift({ ...point, label: stop.title });
   }
   return { markers, route: stops.map(pointOf) };
 }

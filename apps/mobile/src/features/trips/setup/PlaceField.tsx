@@ -1,4 +1,4 @@
-import { shortName, type FoundPlace } from '@visual-ai-answer/contract';
+import { shortName, type FoundPlace, type Point } from '@visual-ai-answer/contract';
 import Building from 'lucide-react-native/icons/building';
 import Flag from 'lucide-react-native/icons/flag';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -46,9 +46,11 @@ function Suggestion({ place, onPress }: { place: FoundPlace; onPress: () => void
 
 interface Props {
   label: string;
+  hideLabel?: boolean;
   placeholder: string;
   icon: Glyph;
   entry: PlaceEntry;
+  near?: Point;
   onChange: (entry: PlaceEntry) => void;
   error?: string;
   hint?: string;
@@ -56,9 +58,20 @@ interface Props {
   whenEmpty?: ReactNode;
 }
 
-export function PlaceField({ label, placeholder, icon, entry, onChange, error, hint, whenEmpty }: Props) {
+export function PlaceField({
+  label,
+  hideLabel,
+  placeholder,
+  icon,
+  entry,
+  near,
+  onChange,
+  error,
+  hint,
+  whenEmpty,
+}: Props) {
   const input = useRef<InputHandle>(null);
-  const found = useSuggestions(entry.place ? '' : entry.text);
+  const found = useSuggestions(entry.place || entry.isHome ? '' : entry.text, near);
   const places = found?.ok ? found.value.slice(0, MAX_SUGGESTIONS) : [];
   const trouble = found && (found.ok ? (places.length === 0 ? NO_SUCH_PLACE : undefined) : found.failure.message);
   const pick = (place: FoundPlace) => {
@@ -75,6 +88,7 @@ export function PlaceField({ label, placeholder, icon, entry, onChange, error, h
       <Field
         ref={input}
         label={label}
+        hideLabel={hideLabel}
         placeholder={placeholder}
         value={entry.text}
         onChangeText={(text) => onChange({ text })}

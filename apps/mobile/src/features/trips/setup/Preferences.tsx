@@ -1,17 +1,19 @@
-import { interests, paces, type Interest, type Pace } from '@visual-ai-answer/contract';
+import { comforts, diets, interests, paces, type Interest, type Pace } from '@visual-ai-answer/contract';
 import Baby from 'lucide-react-native/icons/baby';
 import Binoculars from 'lucide-react-native/icons/binoculars';
+import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Palette from 'lucide-react-native/icons/palette';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Store from 'lucide-react-native/icons/store';
-import Ticket from 'lucide-react-native/icons/ticket';
 import Trees from 'lucide-react-native/icons/trees';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Field, space, Text, textUnits, type Glyph } from '../../../ui';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip, Field, type Glyph } from '../../../ui';
 import { capitalized } from '../wording';
-import type { Draft, Problems } from './draft';
+import type { FormProps } from './draft';
+import { Group, More } from './Group';
 
 const paceHints: Record<Pace, string> = {
   relaxed: 'Later starts, a few sights and time to linger.',
@@ -28,30 +30,11 @@ const interestIcons: Record<Interest, Glyph> = {
   neighbourhoods: House,
 };
 
-function Group({ label, hint, children }: { label: string; hint?: string; children: ReactNode }) {
-  return (
-    <View role="group" aria-label={label} style={styles.group}>
-      <Text variant="control" color="muted">
-        {label}
-      </Text>
-      <View style={styles.wrap}>{children}</View>
-      {hint ? (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
-  );
+function toggled<Item>(all: readonly Item[], chosen: Item[], item: Item): Item[] {
+  return all.filter((each) => chosen.includes(each) !== (each === item));
 }
 
-interface Props {
-  draft: Draft;
-  change: (changes: Partial<Draft>) => void;
-}
-
-export function Preferences({ draft, change }: Props) {
-  const toggle = (interest: Interest) =>
-    change({ interests: interests.filter((each) => draft.interests.includes(each) !== (each === interest)) });
+export function Preferences({ draft, change, problems }: FormProps) {
   return (
     <>
       <Group label="Pace" hint={paceHints[draft.pace]}>
@@ -61,7 +44,7 @@ export function Preferences({ draft, change }: Props) {
             label={capitalized(pace)}
             selected={pace === draft.pace}
             onPress={() => change({ pace })}
-            style={styles.pace}
+            style={styles.fill}
           />
         ))}
       </Group>
@@ -72,66 +55,88 @@ export function Preferences({ draft, change }: Props) {
             icon={interestIcons[interest]}
             label={capitalized(interest)}
             selected={draft.interests.includes(interest)}
-            onPress={() => toggle(interest)}
+            onPress={() => change({ interests: toggled(interests, draft.interests, interest) })}
           />
         ))}
+      </Group>
+      <Group label="Who is going (optional)">
         <Chip
           icon={Baby}
           label="With children"
           selected={draft.withChildren}
           onPress={() => change({ withChildren: !draft.withChildren })}
         />
+        <Chip
+          icon={Footprints}
+          label="Little walking"
+          selected={draft.littleWalking}
+          onPress={() => change({ littleWalking: !draft.littleWalking })}
+        />
+      </Group>
+      {draft.withChildren && (
+        <Field
+          label="Children’s ages"
+          placeholder="e.g. 6, 9"
+          hint="They count among the travelers."
+          keyboardType="numbers-and-punctuation"
+          maxLength={40}
+          value={draft.childAges}
+          error={problems.childAges}
+          onChangeText={(childAges) => change({ childAges })}
+        />
+      )}
+    </>
+  );
+}
+
+export function Wishes({ draft, change, problems }: FormProps) {
+  const [open, setOpen] = useState(false);
+  if (!open && (draft.budget || draft.mustSee || draft.diets.length > 0 || draft.comfort !== 'mid-range'))
+    setOpen(true);
+  if (!open)
+    return <More icon={SlidersHorizontal} label="Add a budget, must-sees or diet" onPress={() => setOpen(true)} />;
+  return (
+    <>
+      <Group label="Diet (optional)">
+        {diets.map((diet) => (
+          <Chip
+            key={diet}
+            label={capitalized(diet)}
+            selected={draft.diets.includes(diet)}
+            onPress={() => change({ diets: toggled(diets, draft.diets, diet) })}
+          />
+        ))}
+      </Group>
+      <Field
+        label="Must-sees"
+        placeholder="Sights or days out, with commas"
+        autoCapitalize="words"
+        maxLength={1_000}
+        value={draft.mustSee}
+        error={problems.mustSee}
+        onChangeText={(mustSee) => change({ mustSee })}
+      />
+      <Field
+        label={`Budget in ${draft.budgetCurrency ?? draft.currency}`}
+        placeholder="For everyone, journeys included"
+        inputMode="decimal"
+        maxLength={16}
+        value={draft.budget}
+        error={problems.budget}
+        onChangeText={(budget) => change({ budget, ...(!budget && { budgetCurrency: undefined }) })}
+      />
+      <Group label="Rooms and meals">
+        {comforts.map((comfort) => (
+          <Chip
+            key={comfort}
+            label={capitalized(comfort)}
+            selected={comfort === draft.comfort}
+            onPress={() => change({ comfort })}
+          />
+        ))}
       </Group>
     </>
   );
 }
 
-const bookedTimes = [
-  { field: 'arrivalTime', label: 'Arrival time', placeholder: 'e.g. 15:30' },
-  { field: 'departureTime', label: 'Departure time', placeholder: 'e.g. 11:00' },
-] as const;
-
-export function BookedTimes({ draft, change, problems }: Props & { problems: Problems }) {
-  const [open, setOpen] = useState(false);
-  if (!open && (draft.arrivalTime || draft.departureTime)) setOpen(true);
-  if (!open) {
-    return (
-      <Button
-        variant="plain"
-        icon={Ticket}
-        label="Already booked? Add your times"
-        onPress={() => setOpen(true)}
-        style={styles.reveal}
-      />
-    );
-  }
-  return (
-    <View style={styles.group}>
-      <View style={styles.wrap}>
-        {bookedTimes.map(({ field, ...words }) => (
-          <View key={field} style={styles.time}>
-            <Field
-              {...words}
-              keyboardType="numbers-and-punctuation"
-              maxLength={10}
-              value={draft[field]}
-              error={problems[field]}
-              onChangeText={(text) => change({ [field]: text })}
-            />
-          </View>
-        ))}
-      </View>
-      <Text variant="caption" color="muted">
-        At the destination, in its local time.
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  group: { gap: space.xs },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
-  pace: { flexGrow: 1 },
-  reveal: { alignSelf: 'flex-start', marginLeft: -space.md, marginTop: -space.sm },
-  time: { flexGrow: 1, flexBasis: textUnits(120) },
-});
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -15,7 +15,7 @@ import {
   touchTarget,
   type Glyph,
 } from '../../../ui';
-import { readCount } from './draft';
+import { readCount } from './typed';
 
 interface Titled {
   icon: Glyph;

@@ -2,7 +2,7 @@ import { dateAfter } from '@visual-ai-answer/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -25,20 +25,23 @@ import {
 } from '../../../ui';
 import { CurrencyPicker } from '../../settings/CurrencyPicker';
 import { formatDay } from '../wording';
-import { readCount } from './draft';
+import { Bookings } from './Bookings';
 import { MonthPicker } from './MonthPicker';
 import { PlaceField } from './PlaceField';
-import { BookedTimes, Preferences } from './Preferences';
+import { Preferences, Wishes } from './Preferences';
 import { ChoiceRow, CountRow } from './Rows';
+import { Stays } from './Stays';
+import { readCount } from './typed';
 import { useTripForm } from './use-trip-form';
 
 export function TripSetup(props: ScreenProps<'TripSetup'>) {
   const [scroller, setScroller] = useState<ScrollHandle | null>(null);
   const [sheet, setSheet] = useState<'date' | 'currency'>();
   const offline = useConnection() === 'offline';
-  const { draft, today, change, problems, blocked, locationNote, busy, locate, build } = useTripForm(props, (found) =>
-    (found.origin ?? found.destination) ? scroller?.scrollTo({ y: 0 }) : scroller?.scrollToEnd(),
+  const { draft, today, change, problems, blocked, locationNote, busy, locate, build } = useTripForm(props, () =>
+    scroller?.scrollTo({ y: 0 }),
   );
+  const form = { draft, change, problems };
   const days = problems.days ? 1 : readCount(draft.days);
   const close = () => setSheet(undefined);
 
@@ -51,6 +54,14 @@ export function TripSetup(props: ScreenProps<'TripSetup'>) {
       scrollProps={{ ref: setScroller }}
     >
       {offline && <Notice icon={WifiOff} message="You're offline. What you enter here is kept for later." />}
+      {Object.values(draft.choices ?? {}).some((choices) => choices?.length) && (
+        <Notice
+          tone="info"
+          icon={Pencil}
+          message="Your changes to the plan are kept where they still fit."
+          action={{ label: 'Discard', onPress: () => change({ choices: undefined }) }}
+        />
+      )}
       <PlaceField
         label="Origin"
         placeholder={busy === 'locating' ? 'Finding you…' : 'Where from?'}
@@ -69,14 +80,7 @@ export function TripSetup(props: ScreenProps<'TripSetup'>) {
           />
         }
       />
-      <PlaceField
-        label="Destination"
-        placeholder="Where to?"
-        icon={MapPin}
-        entry={draft.destination}
-        onChange={(destination) => change({ destination })}
-        error={problems.destination}
-      />
+      <Stays {...form} />
       <Card padded={false} style={styles.card}>
         <ChoiceRow
           icon={CalendarDays}
@@ -104,8 +108,9 @@ export function TripSetup(props: ScreenProps<'TripSetup'>) {
         <Divider />
         <ChoiceRow icon={Wallet} label="Currency" value={draft.currency} onPress={() => setSheet('currency')} />
       </Card>
-      <Preferences draft={draft} change={change} />
-      <BookedTimes draft={draft} change={change} problems={problems} />
+      <Preferences {...form} />
+      <Wishes {...form} />
+      <Bookings {...form} days={days} />
 
       <Sheet visible={sheet === 'date'} onClose={close} title="Start date">
         <MonthPicker

@@ -3,17 +3,14 @@ import { Keyboard } from 'react-native';
 import { useData } from '../../../data';
 import type { ScreenProps } from '../../../navigation/routes';
 import { haptics, toast } from '../../../ui';
-import { entryOf, readDraft, type Draft, type Problems } from './draft';
-import { entryForDevice, resolveEntry } from './places';
+import { draftOf, readDraft, type Draft, type Problems } from './draft';
+import { entryForDevice, nearOf, resolveEntry } from './places';
 import { useDraft } from './use-draft';
-
-/** Booked times belong to one destination, and would otherwise shape the next trip unnoticed. */
-const unbooked = { arrivalTime: '', departureTime: '' };
 
 /** Lets the screen draw and answer touches between two pieces of work. */
 const pause = () => new Promise((resume) => setTimeout(resume));
 
-export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onProblems: (found: Problems) => void) {
+export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, showPlaces: () => void) {
   const { api, answers } = useData();
   const { draft, today, change: store } = useDraft();
   const [problems, setProblems] = useState<Problems>({});
@@ -21,21 +18,15 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
   const [busy, setBusy] = useState<'locating' | 'building'>();
 
   function change(changes: Partial<Draft>) {
-    const goingElsewhere = changes.destination && draft.destination.place;
-    store(goingElsewhere ? { ...changes, ...unbooked } : changes);
-    setProblems((all) => Object.fromEntries(Object.entries(all).filter(([field]) => !(field in changes))));
+    store(changes);
+    setProblems((all) =>
+      Object.fromEntries(Object.entries(all).filter(([path]) => !(path.replace(/\..*/, '') in changes))),
+    );
     if (changes.origin) setLocationNote(undefined);
   }
 
   const offer = route.params?.prefill;
-  const takeOffer = useEffectEvent(({ origin, destination, days }: NonNullable<typeof offer>) =>
-    store({
-      destination: entryOf(destination),
-      ...(origin && { origin: entryOf(origin) }),
-      ...(days && { days: String(days) }),
-      ...unbooked,
-    }),
-  );
+  const takeOffer = useEffectEvent((offered: NonNullable<typeof offer>) => store(draftOf(offered)));
   useEffect(() => {
     if (offer) takeOffer(offer);
   }, [offer]);
@@ -50,23 +41,33 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
 
   async function start() {
     await pause();
-    const [from, to] = await Promise.all([
+    const [from, ...to] = await Promise.all([
       resolveEntry(api, draft.origin, 'Enter where you start'),
-      resolveEntry(api, draft.destination, 'Enter where you are going'),
+      ...draft.stays.map(({ entry }) => resolveEntry(api, entry, 'Enter where you are going', nearOf(draft))),
     ]);
-    const places = { origin: from.entry ?? draft.origin, destination: to.entry ?? draft.destination };
-    if (!draft.origin.place || !draft.destination.place) store(places);
-    const { request, problems: others } = readDraft({ ...draft, ...places });
-    const found = { ...others, origin: from.problem, destination: to.problem };
+    const origin = from.entry ?? draft.origin;
+    const stays = draft.stays.map((stay, index) => ({ ...stay, entry: to[index]?.entry ?? stay.entry }));
+    if (!draft.origin.place || draft.stays.some(({ entry }) => !entry.place))
+      store({ stays, ...(!draft.origin.isHome && { origin }) });
+    const { request, problems: others } = readDraft({ ...draft, origin, stays });
     if (!request) {
-      setProblems(found);
+      const ofPlaces = {
+        origin: from.problem,
+        ...Object.fromEntries(to.map(({ problem }, index) => [`stays.${index}.place`, problem])),
+      };
+      setProblems({ ...others, ...ofPlaces });
       haptics.error();
-      return onProblems(found);
+      // Any other field may be out of sight, so its problem is said too.
+      if (Object.values(ofPlaces).some(Boolean)) showPlaces();
+      else toast(Object.values(others)[0] ?? 'Check the form', { tone: 'error' });
+      return;
     }
     const started = await answers.start({ kind: 'trip', trip: request });
     await pause();
-    if (started.ok) navigation.navigate('TripPlan', { id: started.value });
-    else toast(started.failure.message, { tone: 'error' });
+    if (!started.ok) return toast(started.failure.message, { tone: 'error' });
+    // The plan holds them now, and "Change trip" brings them back.
+    if (draft.choices) store({ choices: undefined });
+    navigation.navigate('TripPlan', { id: started.value });
   }
 
   function build() {
@@ -77,11 +78,12 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, onP
 
   // A count is wrong as soon as it is typed. The other fields are judged on "Build plan", when they are finished.
   const { days, travelers } = readDraft(draft).problems;
+  const shown: Problems = { ...problems, days, travelers };
   return {
     draft,
     today,
     change,
-    problems: { ...problems, days, travelers },
+    problems: shown,
     blocked: Boolean(days ?? travelers),
     locationNote,
     busy,

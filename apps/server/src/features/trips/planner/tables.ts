@@ -12,6 +12,8 @@ const EVENING_DETOUR_KM = 12;
 const REPEAT_KM = 2.5;
 /** What an area that is known for the party's diet is worth going. */
 const DIET_KM = 3;
+/** What an area that is known for its food is worth going, against the streets around the base. */
+const KNOWN_FOR_FOOD_KM = 6;
 const REMOTE_KM = 2.5;
 const farFromKitchens = new Set(['nature', 'ruins']);
 const mealTitles = { lunch: 'Lunch', dinner: 'Dinner' };
@@ -58,7 +60,8 @@ export function tableFor(
   const direct = distanceKm(from, to);
   const isOnTheGo = meal === 'lunch' && host !== undefined;
   let best: { area: FoodArea; cost: number } | undefined;
-  for (const area of foodAreas) {
+  const aroundBase: FoodArea = { ...base, note: '' };
+  for (const area of isOnTheGo ? foodAreas : [...foodAreas, aroundBase]) {
     if ((area.only ?? meal) !== meal || area.ferry) continue;
     const [there, onward] = [distanceKm(from, area), distanceKm(area, to)];
     const detour = there + onward - direct;
@@ -67,10 +70,11 @@ export function tableFor(
     if (detour > (isOnTheGo ? LUNCH_DETOUR_KM : EVENING_DETOUR_KM) || (isOnTheGo && isOffTheWay)) continue;
     const repeats =
       eatenAt.filter((name) => name === area.name).length + (eatenAt.slice(-2).includes(area.name) ? 0.75 : 0);
-    const draw = diets.length > 0 && suitsDiets(area.note, diets) ? DIET_KM : 0;
+    const draw =
+      diets.length > 0 && suitsDiets(area.note, diets) ? DIET_KM : area === aroundBase ? -KNOWN_FOR_FOOD_KM : 0;
     const cost = detour + (isOffTheWay ? 1 : 0) + repeats ** 2 * REPEAT_KM + (host ? there / 20 : 0) - draw;
     if ((!best || cost < best.cost) && isReachable(area)) best = { area, cost };
   }
   if (best) return inArea(meal, best.area, setting);
-  return isOnTheGo && !host.reach ? tableBeside(meal, host, setting) : inArea(meal, { ...base, note: '' }, setting);
+  return isOnTheGo && !host.reach ? tableBeside(meal, host, setting) : inArea(meal, aroundBase, setting);
 }

@@ -2,7 +2,7 @@ import { ticketOf, type MealName, type Sight } from '../destination/types.ts';
 import type { Attendance } from './appointments.ts';
 import type { Frame, Setting } from './frame.ts';
 import { openingOf, visitMinutes } from './opening.ts';
-import { tableBeside, tableFor, tableIn } from './tables.ts';
+import { tableBeside, tableFor, tableIn, type Table } from './tables.ts';
 import type { Waypoint } from './travel.ts';
 
 export type Step = Sight | MealName;
