@@ -36,7 +36,8 @@ export async function readThrough(parts: Part[], task: string, turn: Turn) {
   const names = new Set(parts.map(({ file }) => file.attachment.name));
   const endStep = turn.startStep('read', `all of ${[...names].join(', ')}`, 'reading');
   const maxChars = Math.min(CHARS_PER_PART, evidenceRoomOf(turn, NOTES_ROOM) / parts.length);
-  const noted = await takeNotes(parts, { task, maxChars, model: turn.parts.model, signal: turn.writing.signal });
+  const signal = turn.research ? AbortSignal.any([turn.writing.signal, turn.research.signal]) : turn.writing.signal;
+  const noted = await takeNotes(parts, { task, maxChars, model: turn.parts.model, signal });
   const pages = noted.reduce((sum, { first, last, notes }) => sum + (notes ? last - first + 1 : 0), 0);
   endStep({ status: pages > 0 ? 'done' : 'failed', pages });
   const sections = defused(citingSources(noted, turn.sources).join('\n\n'));

@@ -41,6 +41,7 @@ async function run(call: ToolCall, turn: Turn, maxChars: number): Promise<Eviden
     return await tool.run(input, turn, maxChars);
   } catch (err) {
     turn.writing.signal.throwIfAborted();
+    if (turn.research?.interruption) return { note: 'This was cut short.' };
     turn.parts.platform.log.error({ err, tool: tool.name }, 'A tool failed');
     return { note: 'The tool failed. Answer without it.' };
   }

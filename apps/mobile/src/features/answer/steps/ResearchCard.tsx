@@ -12,8 +12,9 @@ import { counted } from './wording';
 /** More rows than these would push the verdict off the first screen. */
 const ROWS_OVER_REPORT = 4;
 
-/** A deep question is not researched when there is no model, or someone needs help at once. */
+/** A deep question is not researched when there is no model, and nothing stands above help. */
 export function isResearched({ request, status, steps = [], blocks }: Answer): boolean {
+  if (blocks.some(({ type }) => type === 'help')) return false;
   const isStarting = isDeep(request) && status === 'streaming' && steps.length === 0 && !blocks.some(hasContent);
   return isStarting || steps.some(({ id }) => id === researchStepId);
 }
