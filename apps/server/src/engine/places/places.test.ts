@@ -17,6 +17,9 @@ await writeFile(
   Palace Hotel,46.055,14.505,90000,
   Lek,46.06,14.51,90000,Pharmaceutical company in Slovenia
   Spital Gate,46.051,14.506,90000,Demolished gate in Ljubljana
+  Porta Nigra,49.7596,6.644,900,
+  Cathedral of Trier,49.756,6.6433,900,
+  St. Maximin's Abbey,49.759,6.652,30000,
   Koseze Business Park,46.07,14.47,90000,`,
 );
 const server = await startServer({ PACK_DIR: pack });
@@ -99,6 +102,15 @@ test('a pack’s firms, parish churches, lost buildings and duplicates are left 
     'Ljubljana Cathedral',
     'Metelkova',
   ]);
+});
+
+test('the guide’s list of open sights vouches for a pack’s rows, however their titles are worded', () => {
+  const rows = server.services.places.packRowsAround({ lat: 49.756, lon: 6.641 }, 3);
+  expect(Object.fromEntries(rows.map(({ name, standing }) => [name, standing]))).toEqual({
+    'Porta Nigra': 'vouched',
+    'Cathedral of Trier': 'vouched',
+    "St. Maximin's Abbey": 'likely',
+  });
 });
 
 test.for([

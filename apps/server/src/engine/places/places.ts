@@ -8,6 +8,7 @@ import {
   geoNamesFile,
   guideFiles,
   guideTable,
+  openSightsFile,
   railFiles,
   townFiles,
   type GuideEntry,
@@ -54,7 +55,7 @@ async function openPackSights({ config, log }: Needs): Promise<Database | undefi
   const file = config.PACK_DIR && packFiles(config.PACK_DIR).sights;
   if (!file) return undefined;
   try {
-    return await openReference(config.DATA_DIR, 'sights', [file], file);
+    return await openReference(config.DATA_DIR, 'sights', [file, openSightsFile], file);
   } catch (error) {
     if (!(error instanceof BuildError)) throw error;
     log.error(`The pack's sights were not loaded. ${error.message}`);

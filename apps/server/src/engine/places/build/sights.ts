@@ -4,7 +4,8 @@ import { sightPointRow } from '../../pack/layout.ts';
 import { readCsv } from '../../pack/rows.ts';
 import { withoutQualifier } from '../names.ts';
 import { classifySight, mayBeSight } from '../sights/classify.ts';
-import { LEAST_RENOWN, renownOf } from '../sights/known-sight.ts';
+import { LEAST_RENOWN, renownOf, WELL_KNOWN } from '../sights/known-sight.ts';
+import { openSights } from './open-sights.ts';
 import { readTowns } from './towns.ts';
 import { writePlaces, type NewPlace } from './place-table.ts';
 
@@ -35,24 +36,27 @@ export async function build(db: Database, file: string): Promise<void> {
   db.exec('CREATE TABLE sights (name, category, lat REAL, lon REAL, renown, standing, description, wiki, image)');
   const insert = db.prepare('INSERT INTO sights VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const towns = readTowns();
+  const kindIfOpen = openSights();
   const landmarks: NewPlace[] = [];
 
   for await (const row of readCsv(file, sightRow)) {
     const { title, lat, lon, description, page_bytes: pageBytes = USUAL_BYTES } = row;
     const name = withoutQualifier(title);
-    if (row.geo_type === 'city' || !mayBeSight(title, description) || towns.hasOneNamed(name, row)) continue;
-    const kind = classifySight(title, description, row.wikivoyage_langs > 0);
+    const open = kindIfOpen(title);
+    if (!open && (row.geo_type === 'city' || !mayBeSight(title, description) || towns.hasOneNamed(name, row))) continue;
+    const kind = open ?? classifySight(title, description, row.wikivoyage_langs > 0);
     const category = kind ?? 'landmark';
-    const isListed = row.wikivoyage_langs > 0 || row.vital || row.qid !== undefined;
+    const isListed = open !== undefined || row.wikivoyage_langs > 0 || row.vital || row.qid !== undefined;
     const isPlainPark = category === 'park' && row.geo_type === 'landmark' && !isListed && !description;
     if (isPlainPark && pageBytes > LONGEST_PARK_BYTES) continue;
     const bytes = Math.max(pageBytes, row.sitelinks * BYTES_PER_LANGUAGE);
     const readership = bytes * (1 + row.wikivoyage_langs) * (row.vital ? 3 : 1) * (row.qid ? 2 : 1);
-    const renown = renownOf(name, category, readership, isListed);
+    const renown = renownOf(name, category, readership, isListed) + (open ? WELL_KNOWN * 2 : 0);
     if (renown < LEAST_RENOWN) continue;
     const isOwn = row.page_bytes === undefined && row.qid === undefined;
     // A row that no encyclopedia gave is the operator's own choice, and a landscape neither closes nor falls down.
-    const isVouchedFor = row.wikivoyage_langs > 0 || description !== undefined || isOwn || lasting.has(category);
+    const isVouchedFor =
+      open || row.wikivoyage_langs > 0 || description !== undefined || isOwn || lasting.has(category);
     const standing = kind ? (isVouchedFor ? 'vouched' : 'likely') : 'unknown';
     insert.run(name, category, lat, lon, renown, standing, description ?? null, title, row.commons_file ?? null);
 

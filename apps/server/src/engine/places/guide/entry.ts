@@ -20,6 +20,7 @@ export const townFiles = () => yamlFilesIn(join(guideFolder, 'towns'));
 export const railFiles = () => yamlFilesIn(join(guideFolder, 'rail'));
 
 export const geoNamesFile = join(guideFolder, 'tables/towns.tsv.br');
+export const openSightsFile = join(guideFolder, 'tables/open-sights.yaml');
 
 type Table =
   | ('airports' | 'airport-changes' | 'bases' | 'car-free' | 'english-names')

@@ -9,6 +9,7 @@ import {
   guideEntrySchema,
   guideFiles,
   guideTable,
+  openSightsFile,
   railFiles,
   townEntrySchema,
   townFiles,
@@ -72,6 +73,8 @@ export async function readRailNetwork(): Promise<RailNetwork> {
     );
   return { stations, lines };
 }
+
+export const readOpenSights = () => read(openSightsFile, z.record(z.string(), z.string()));
 
 export function readLandmarks() {
   return readCsv(guideTable('landmarks'), landmarkRow);

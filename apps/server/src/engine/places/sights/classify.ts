@@ -24,7 +24,7 @@ const categoryWords: [SightCategory, RegExp][] = [
   ['garden', anyOf('botanic(?:al)?, gardens?$, arboretum, jardin, jardim, giardino')],
   [
     'nature',
-    anyOf('(?:national|state|provincial) park, nature reserve, falls$, waterfalls?, caves?$, gorge$, canyon$, rock$'),
+    anyOf('(?:national|state|provincial) park, nature reserve, falls$, waterfalls?, caves?$, gorge$, canyon$'),
   ],
   ['park', anyOf('park$, ^parc, ^parque, ^parco')],
   [
@@ -53,7 +53,7 @@ const categoryWords: [SightCategory, RegExp][] = [
   ],
   ['market', anyOf('market$, market hall, bazaar, souk, souq, ^mercado, ^mercato')],
   ['square', anyOf('square$, ^piazza, ^plaza, ^praca, ^place, \\p{L}+platz')],
-  ['neighbourhood', anyOf('old town, old city, ^vieux, ^medina of, altstadt')],
+  ['neighbourhood', anyOf('old (?:town|city)$, ^old (?:town|city) of, ^vieux, ^medina of, altstadt')],
   ['beach', anyOf('beach$, ^praia, ^playa')],
   ['viewpoint', anyOf('viewpoint, lookout, ^mirador, ^miradouro, observation (?:deck|tower)')],
   [

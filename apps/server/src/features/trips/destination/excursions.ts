@@ -66,6 +66,7 @@ export function excursionsAround(places: Places, around: Surroundings, lunchPric
     .filter(({ standing }) => standing === 'vouched');
   const towns = places
     .townsAround(base, REACH_KM, 8000)
+    .filter(({ country }) => country === around.country)
     .sort((a, b) => b.fame - a.fame)
     .slice(0, 40);
 

@@ -29,6 +29,25 @@ test('a small town gets two of its little-known palaces, and all of its famous o
   expect(namesKept('Orvieto', palaces, { category: 'palace', renown: 30_000 })).toHaveLength(4);
 });
 
+test('a sight across a border is not a stop', () => {
+  const { lat, lon } = place('Macau');
+  const known = {
+    category: 'castle',
+    renown: 50_000,
+    standing: 'vouched',
+    description: null,
+    wiki: null,
+    image: null,
+  } as const;
+  const around = surroundingsOf(places, place('Zhuhai'));
+  const forts = [
+    { ...known, lat, lon, name: 'Far Fort' },
+    { ...known, ...around.base, name: 'Near Fort' },
+  ];
+  const names = fromData(around, forts, places, bundledRates).sights.map(({ name }) => name);
+  expect(names).toEqual(['Near Fort']);
+});
+
 test('a national park is not a stop of a trip to it', () => {
   const names = ['Grand Canyon National Park', 'Shoshone Point'];
   expect(namesKept('Grand Canyon', names, { category: 'nature', renown: 50_000 })).toEqual(['Shoshone Point']);

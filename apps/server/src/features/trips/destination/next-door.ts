@@ -35,6 +35,7 @@ export function knownFromNeighbours(around: Surroundings, places: Places, curren
   const landmarks = places
     .landmarksAround(base, radiusKm)
     .filter((row) => row.kind === 'landmark' && isInTown(row) && row.name !== base.name)
+    .filter((row) => !guides.some(({ sights }) => sights.some(({ name }) => name === row.name)))
     .map((row) => ({ ...famous(row.name, row, null, LANDMARK_MINUTES), wiki: row.name }));
   const dayTrips = guides.flatMap((guide) => guide.dayTrips).filter(({ at }) => isInTown(at));
 

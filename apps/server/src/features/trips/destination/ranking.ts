@@ -1,4 +1,4 @@
-import { distanceKm } from '@visual-ai-answer/contract';
+import { distanceKm, type Point } from '@visual-ai-answer/contract';
 import type { Places } from '../../../engine/places/places.ts';
 import { distinctSights, WELL_KNOWN } from '../../../engine/places/sights/known-sight.ts';
 import { isOnTownSide } from './next-door.ts';
@@ -30,11 +30,17 @@ export function byAppeal(candidates: Candidate[], around: Surroundings): Candida
 /** The best-known places that something vouches for and that can be reached over land, and no long tail of one kind. */
 export function worthVisiting(candidates: Candidate[], around: Surroundings, places: Places): Candidate[] {
   const landmass = places.landmassAt(around.base);
+  // Outside Europe, a border is more than a stroll.
+  const isAbroad = (sight: Point) =>
+    !around.timeZone.startsWith('Europe/') &&
+    (places.townsAround(sight, 5)[0]?.country ?? around.country) !== around.country;
   const vouched = byAppeal(
     candidates.filter(({ standing }) => standing === 'vouched'),
     around,
   );
-  const reachable = distinctSights(vouched, MOST_SIGHTS * 2).filter((sight) => places.landmassAt(sight) === landmass);
+  const reachable = distinctSights(vouched, MOST_SIGHTS * 2).filter(
+    (sight) => places.landmassAt(sight) === landmass && !isAbroad(sight),
+  );
   const least = reachable[2] ? Math.min(appealOf(reachable[2], around) * FILLER_SHARE, WELL_KNOWN / 3) : 0;
   return [...Map.groupBy(reachable, ({ category }) => category).values()]
     .map((alike) => alike.filter((sight, nth) => nth < MOST_MINOR_BUILDINGS || !isMinorBuilding(sight)))

@@ -11,8 +11,9 @@ export type Surroundings = ReturnType<typeof surroundingsOf>;
 
 const FARTHEST_TOWN_KM = 120;
 const AREA_KM = 25;
-/** A well-known sight is worth a ride out of town. */
+/** After the town's own, a well-known sight is worth a ride, unless it belongs to the next town. */
 const OUTSKIRTS_KM = 14;
+const NEXT_TOWN_PEOPLE = 50_000;
 /** A place this close to a town of the guide's short entries is in that town, unless it is a town itself. */
 const inTownKm = { place: 4, town: 1.5 };
 
@@ -44,12 +45,14 @@ export function surroundingsOf(places: Places, asked: Place) {
   const { country, timeZone } = staysThere && listed ? listed : town;
   const city = cityAround(places, base);
 
-  const known: Candidate[] = places
-    .packRowsAround(base, Math.max(radiusKm, OUTSKIRTS_KM))
-    .filter(
-      ({ km, renown, standing }) =>
-        km <= (own ? townKm : radiusKm) || (standing === 'vouched' && renown >= WELL_KNOWN * 2),
-    );
+  const isOnOutskirts = (sight: Candidate) =>
+    sight.standing === 'vouched' &&
+    sight.renown >= WELL_KNOWN * 2 &&
+    places.townsAround(sight, 4, NEXT_TOWN_PEOPLE).length === 0;
+  const known = places.packRowsAround(base, Math.max(radiusKm, OUTSKIRTS_KM)).flatMap((sight): Candidate[] => {
+    if (sight.km <= (own ? townKm : radiusKm)) return [sight];
+    return isOnOutskirts(sight) ? [{ ...sight, renown: WELL_KNOWN * 2 }] : [];
+  });
   return {
     ...{ asked, name, base, entry, country, timeZone, radiusKm, known },
     /** A city of the guide that the town lies beside. */
