@@ -37,7 +37,9 @@ export function knownFromNeighbours(around: Surroundings, places: Places, curren
     .filter((row) => row.kind === 'landmark' && isInTown(row) && row.name !== base.name)
     .filter((row) => !guides.some(({ sights }) => sights.some(({ name }) => name === row.name)))
     .map((row) => ({ ...famous(row.name, row, null, LANDMARK_MINUTES), wiki: row.name }));
-  const dayTrips = guides.flatMap((guide) => guide.dayTrips).filter(({ at }) => isInTown(at));
+  const dayTrips = guides
+    .flatMap((guide) => guide.dayTrips)
+    .filter(({ at, name }) => isInTown(at) && (name.includes(base.name) || places.named(name, at)?.kind !== 'city'));
 
   return {
     own: [...citySights, ...guides.flatMap((guide) => priced(guide, guide.dayTripSights))].filter(isInTown),

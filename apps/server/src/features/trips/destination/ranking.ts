@@ -33,7 +33,7 @@ export function worthVisiting(candidates: Candidate[], around: Surroundings, pla
   // Outside Europe, a border is more than a stroll.
   const isAbroad = (sight: Point) =>
     !around.timeZone.startsWith('Europe/') &&
-    (places.townsAround(sight, 5)[0]?.country ?? around.country) !== around.country;
+    (places.townsAround(sight, 5, 0)[0]?.country ?? around.country) !== around.country;
   const vouched = byAppeal(
     candidates.filter(({ standing }) => standing === 'vouched'),
     around,
