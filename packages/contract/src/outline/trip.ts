@@ -25,8 +25,14 @@ function publicDays({ route = [] }: Trip, days: TripDay[]): TripDay[] {
   function shown(stop: Stop): Stop[] {
     if (stop.appointment || (stop.kind === 'transfer' && (!stop.onward || stop.booked))) return [];
     const base = route[stop.stay ?? 0];
-    if (stop.kind !== 'lodging' || !base?.asked.hotel) return [stop];
-    return [{ ...stop, title: `At the stay in ${shortName(base.place)}`, note: '' }];
+    if (!base?.asked.hotel || stop.sight || stop.transfer || stop.place.name !== base.area) return [stop];
+    return [
+      {
+        ...stop,
+        title: `${stop.kind === 'meal' ? 'A meal near' : 'At'} the stay in ${shortName(base.place)}`,
+        note: '',
+      },
+    ];
   }
   return days.map((day) => ({ ...day, stops: day.stops.flatMap(shown) })).filter(({ stops }) => stops.length > 0);
 }

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThread, type LocalAnswer } from '../../../data';
 import { useAppNavigation } from '../../../navigation/routes';
 import { openFile } from '../../../platform/sharing';
-import { Button, Chip, Header, Notice, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
+import { Button, Chip, Header, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { SourcesButton } from '../../answer/sources/SourcesButton';
 import { ReportButton } from '../../privacy/ReportButton';
@@ -60,7 +60,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
   const [picked, setPage] = useState<Page>(route ? 'map' : 0);
   // A change may have shortened the trip.
   const page = picked === 'map' || picked < days.length ? picked : 'map';
-  const [changedOn, setChangedOn] = useState<Page>();
+  const [isJustChanged, setJustChanged] = useState(false);
   const [picking, setPicking] = useState(false);
   // The sheet keeps its stop while it slides away, and starts afresh at each opening.
   const [sheet, setSheet] = useState<{ opening: number; visible: boolean; day: number; stop?: Stop }>();
@@ -68,12 +68,15 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
   const next = day && days[day.index + 1];
   // Text is slowest to lay out the first time, so the total, the chips and the page each get a frame.
   const drawn = useGrowing(3, 1);
-  const isJustChanged = changedOn === page;
   const changeLeads = isJustChanged && (page !== 'map' || !route || route.length > BASES_IN_VIEW);
 
   const openSheet = (day: number, stop?: Stop) =>
     setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
-  const turnTo = (to: Page) => startTransition(() => setPage(to));
+  const turnTo = (to: Page) =>
+    startTransition(() => {
+      setPage(to);
+      setJustChanged(false);
+    });
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [page]);
 
   const ending = (
@@ -122,7 +125,7 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
           answerId={answer.id}
           day={day?.index}
           onChanged={() => {
-            setChangedOn(page);
+            setJustChanged(true);
             scroller.current?.scrollTo({ y: 0, animated: false });
           }}
         />

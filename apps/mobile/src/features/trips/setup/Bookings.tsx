@@ -22,7 +22,7 @@ const NameField = (field: ComponentProps<typeof Field>) => (
 function Paid({ label, paid, onChange }: { label: string; paid: boolean; onChange: (paid: boolean) => void }) {
   return (
     <Chip
-      icon={Check}
+      icon={paid ? Check : undefined}
       label="Paid"
       aria-label={`Paid: ${label}`}
       selected={paid}
@@ -154,7 +154,7 @@ export function Bookings({ days, ...form }: FormProps & { days: number }) {
       <View>
         <Chips>
           <Chip
-            icon={Check}
+            icon={journeyPaid ? Check : undefined}
             label="There and back is paid"
             selected={journeyPaid}
             onPress={() => change({ journeyPaid: !journeyPaid })}

@@ -88,7 +88,12 @@ export function silentFaults(request: TripRequest, plan: Plan, places: Places): 
         (spot) => spot.name === name && stops.some(({ sight, place }) => sight && distanceKm(place, spot.at) < km),
       );
     const isSeen = guides.some(({ sights, dayTrips }) => isAt(sights, 0.3) || isAt(dayTrips, 6));
-    keptOrNamed(isSeen || days.some(({ title }) => title === name), 'mustSee', name);
+    const bearsName = ({ title }: { title: string }) => name.split(' ').every((word) => title.includes(word));
+    keptOrNamed(
+      isSeen || days.some(({ title }) => title === name) || stops.some((stop) => stop.sight && bearsName(stop)),
+      'mustSee',
+      name,
+    );
   }
 
   const meals = stops.filter(({ kind }) => kind === 'meal');
