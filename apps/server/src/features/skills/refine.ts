@@ -61,6 +61,8 @@ export function refine(
     role: ROLE,
     instruction: `${asked(instruction)}\n${aboutWriter}`.trim(),
     example,
+    // A small model tends to copy a text whose instruction only stands before it.
+    reminder: work.model.isSmall ? `Rewrite the text above with this change: ${instruction}` : undefined,
     temperature: TEMPERATURE,
     size: 'freely',
   };
@@ -68,6 +70,6 @@ export function refine(
   const text = draft.trim();
   if (partsFor(job, text, work.model.contextTokens).length === 1)
     return follow(work, withBackground(work, job, background, text), text);
-  const reminder = 'This is one part of a longer text. If the change does not concern it, give it back as it is.';
-  return follow(work, { ...job, reminder }, text);
+  const inPart = 'This is one part of a longer text. If the change below does not concern it, give it back as it is.';
+  return follow(work, { ...job, instruction: `${inPart} ${job.instruction}` }, text);
 }
