@@ -78,7 +78,7 @@ test('a research shows its plan, runs on while the app is closed, ends on Answer
       return reply(request);
     },
   });
-  const server = await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url });
+  const server = await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url, MODEL_STALL_MS: '120000' });
   await signIn(page, server);
   await button(page, 'Deep research').click();
   await ask(page, question);
@@ -97,7 +97,7 @@ test('a research shows its plan, runs on while the app is closed, ends on Answer
   await expect(parts.last()).toHaveText(/last1 page/);
   await button(page, 'Answer now').click();
   await expect(shown(page, 'The research was ended early')).toBeVisible({ timeout: 20_000 });
-  await expect(page.getByRole('group', { name: 'Chart' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Pack price' })).toBeVisible();
 
   await button(page, 'Export').click();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as Markdown').click()]);

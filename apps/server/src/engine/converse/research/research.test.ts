@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { clientOf } from '../../../../testing/client.ts';
 import { startModelStandIn } from '../../../../testing/model-stand-in.ts';
+import { samplePhoto } from '../../../../testing/sample-pictures.ts';
 import { articlePage, startSearchStandIn } from '../../../../testing/search-stand-in.ts';
 import { startServer } from '../../../../testing/server.ts';
 import { secondOpinionInstructions } from '../../verify/second-opinion.ts';
@@ -267,4 +268,29 @@ test('every doubtful claim of a long report gets a second opinion, and a follow-
   const { answer } = await ana.ask('Shorter, please', { parentId: id });
   expect(answer.steps).toBeUndefined();
   for (const claim of claims) expect(calls().at(-1).prompt).toContain(claim.replace(' [1].', ''));
+});
+
+test('a report prints for its owner alone, as one file with its chart, photo and fonts', async () => {
+  const content = 'The toll was $8 in 2020, $11 in 2022 and $14 in 2024.';
+  const pages = {
+    '/tolls': articlePage('Tolls', content, '<meta property="og:image" content="/booth.jpg">'),
+    '/booth.jpg': { body: await samplePhoto('booth'), type: 'image/jpeg' },
+  };
+  search.set({ results: [{ url: '/tolls', title: 'Tolls', content }], pages });
+  const table = '| Year | Toll |\n|-|-|\n| 2020 | $8 [1] |\n| 2022 | $11 [1] |\n| 2024 | $14 [1] |';
+  model.play({ reply: `The toll was $14 in 2024 [1]. 橋 <details>\n::photo[1]\n\n::chart[line]\n${table}` });
+  const { id } = await ana.answer(deep);
+  const page = await (await ana.get(`/answers/${id}/print`)).text();
+
+  for (const part of [
+    'src="data:image/jpeg',
+    'url(data:font/woff2',
+    'class="lines"',
+    '<details open>',
+    '橋 &lt;details&gt;',
+  ]) {
+    expect(page.includes(part), part).toBe(true);
+  }
+  expect(page.match(/light-dark|\/media\/|loading=/)).toBeNull();
+  expect((await (await server.signIn()).get(`/answers/${id}/print`)).status).toBe(404);
 });
