@@ -52,7 +52,9 @@ export class AttachedFiles {
     const shown = files
       .flatMap(({ picture, document }) => (picture ? { picture, document } : []))
       .slice(-this.#mostPictures);
-    const ofPictures = shown.flatMap(({ document }) => sources.add([{ document, page: 1, passage: '' }]));
+    const listed = shown.flatMap(({ document }) => sources.add([{ document, page: 1, passage: '' }]));
+    // A small model repeats what it is told of a picture, instead of looking at it.
+    const ofPictures = parts.model.isSmall ? [] : listed;
     const inOrder = files.flatMap(({ document }) =>
       bestFirst.filter(({ url }) => url === document.url).sort((a, b) => (a.page ?? 0) - (b.page ?? 0)),
     );
