@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // Each worker runs a browser and a server.
+  workers: '75%',
   forbidOnly: true,
   // A test that passes only on its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,

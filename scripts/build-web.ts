@@ -8,10 +8,12 @@ const inputs = [
   'apps/mobile/*.*',
   'apps/mobile/{src,assets,public,scripts}/**/*.*',
 ];
+// Written by the build and the type check, which must not cause another build.
+const exclude = ['apps/mobile/public/vendor/**', '**/*.tsbuildinfo'];
 const stamp = 'apps/mobile/dist/web.sha256';
 
 const hash = createHash('sha256');
-for (const file of globSync(inputs).sort()) hash.update(file).update(readFileSync(file));
+for (const file of globSync(inputs, { exclude }).sort()) hash.update(file).update(readFileSync(file));
 const fingerprint = hash.digest('hex');
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== fingerprint) {

@@ -124,6 +124,9 @@ export default {
         motionUsagePermission: false,
       },
     ],
+    // The app's own words are English. Android would mirror it for Arabic or Hebrew, digits, pins and charts included.
+    // Answers set their own direction: see ui/direction.ts.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ...voiceAndFiles,
     ...(GOOGLE_MAPS_ANDROID_KEY ? googleMaps : []),

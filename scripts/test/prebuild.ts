@@ -63,6 +63,7 @@ await test('a development build needs no key', (context) => {
   assert.match(manifest, /ACCESS_COARSE_LOCATION"\/>/);
   assert.match(manifest, /ACCESS_FINE_LOCATION" tools:node="remove"/);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:supportsRtl="false"/);
 
   for (const use of ['Microphone', 'SpeechRecognition', 'Camera', 'PhotoLibrary']) {
     assert.match(plist, new RegExp(`NS${use}UsageDescription</key><string>(?!Allow)`));

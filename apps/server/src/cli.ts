@@ -44,7 +44,9 @@ const commands: Record<string, Command> = {
     summary: 'Try each outside service that is set, and say what is wrong',
     async run() {
       const { runDoctor } = await import('./features/operations/doctor/doctor.ts');
-      if (!(await runDoctor(config(), console.log))) process.exitCode = 1;
+      const { senderChecks } = await import('./features/auth/sender-checks.ts');
+      const settings = config();
+      if (!(await runDoctor(settings, senderChecks(settings), console.log))) process.exitCode = 1;
     },
   },
   reports: {

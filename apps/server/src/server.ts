@@ -4,7 +4,7 @@ import { idleSettings, SettingsError, type Config } from './base/settings/config
 import { claimDataDir } from './base/data-dir.ts';
 import { openPlatform, type Platform, type Surroundings } from './base/platform.ts';
 import type { App } from './base/http/app.ts';
-import { createServices, type Services } from './services.ts';
+import { createServices } from './services.ts';
 
 /** Room for a burst of connections to wait, where the default would have them resend after a second. */
 const BACKLOG = 4096;
@@ -35,13 +35,8 @@ async function releaseStaleClaims({ db }: Platform): Promise<void> {
     .execute();
 }
 
-interface ServeOptions extends Surroundings {
-  /** Runs just before the port opens. */
-  prepare?: (services: Services) => Promise<void>;
-}
-
 /** Opens the port only once the data is loaded, so that a server that replies at all can answer. */
-async function start(config: Config, { prepare, ...surroundings }: ServeOptions) {
+async function start(config: Config, surroundings: Surroundings) {
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
@@ -50,7 +45,6 @@ async function start(config: Config, { prepare, ...surroundings }: ServeOptions)
     const services = await createServices(platform);
     const app = await createApp(services);
     await app.ready();
-    await prepare?.(services);
     const url = await listen(app, config);
     platform.onClose(async () => {
       await services.answers.drain();
@@ -68,10 +62,10 @@ async function start(config: Config, { prepare, ...surroundings }: ServeOptions)
 }
 
 /** Refuses before it touches anything if another server has the data. */
-export async function serve(config: Config, options: ServeOptions = {}) {
+export async function serve(config: Config, surroundings: Surroundings = {}) {
   const release = claimDataDir(config);
   try {
-    const server = await start(config, options);
+    const server = await start(config, surroundings);
     return { ...server, close: () => server.close().finally(release) };
   } catch (error) {
     release();

@@ -9,19 +9,20 @@ const repository = join(import.meta.dirname, '../../..');
 
 type Command = readonly [program: string, ...args: string[]];
 /** As `npm run server` starts it. */
-const fromSource: Command = [process.execPath, '--max-semi-space-size=8', join(repository, 'apps/server/src/main.ts')];
+const fromSource: Command = [process.execPath, join(repository, 'apps/server/src/main.ts')];
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 /** The real server in a process of its own, on loopback. Its folder is temporary unless `DATA_DIR` is given. */
 export async function spawnServer(settings: Record<string, string> = {}, [program, ...args]: Command = fromSource) {
   const dataDir = settings.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'answer-server-'));
-  const { PATH, HOME, WEB_DIR, MALLOC_TRIM_THRESHOLD_ } = process.env;
+  const { PATH, HOME, WEB_DIR, MALLOC_TRIM_THRESHOLD_, NODE_COMPILE_CACHE } = process.env;
   const defaults = {
     PATH,
     HOME,
     WEB_DIR,
     MALLOC_TRIM_THRESHOLD_,
+    NODE_COMPILE_CACHE,
     PORT: '0',
     CACHE_DIR: join(repository, '.cache/reference'),
   };

@@ -30,6 +30,7 @@ export { withoutAttachments } from './outline/without-attachments.ts';
 export * from './preferences.ts';
 export * from './primitives.ts';
 export * from './privacy.ts';
+export * from './region.ts';
 export * from './request.ts';
 export * from './sentences.ts';
 export * from './skills.ts';

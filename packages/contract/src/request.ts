@@ -2,39 +2,9 @@ import { z } from 'zod';
 import { attachmentIdSchema } from './attachments.ts';
 import { limits } from './limits.ts';
 import { siteSchema } from './preferences.ts';
+import { localeSchema, timeZoneSchema } from './region.ts';
 import { skillDraftSchema, skillInputSchema } from './skills.ts';
 import { tripRequestSchema } from './trips/request.ts';
-
-/** Remembers the last good value, as Intl is slow and a device sends the same one every time. */
-function accepts(check: (value: string) => unknown) {
-  let accepted: string | undefined;
-  return (value: string) => {
-    try {
-      if (value !== accepted) check(value);
-      accepted = value;
-      return true;
-    } catch {
-      return false;
-    }
-  };
-}
-
-const timeZone = z
-  .string()
-  .max(64)
-  .refine(
-    accepts((name) => new Intl.DateTimeFormat('en', { timeZone: name })),
-    'Use an IANA time zone such as Europe/Lisbon',
-  );
-
-const locale = z
-  .string()
-  .max(35)
-  .overwrite((tag) => tag.trim().replaceAll('_', '-'))
-  .refine(
-    accepts((tag) => Intl.getCanonicalLocales(tag)),
-    'Use a BCP 47 tag such as en-GB',
-  );
 
 export const answerIdSchema = z.uuid().toLowerCase();
 
@@ -44,8 +14,8 @@ const common = {
   refresh: z.boolean().optional(),
   /** The answer whose place in the history this one takes. */
   retryOf: answerIdSchema.nullish(),
-  timeZone: timeZone.optional(),
-  locale: locale.optional(),
+  timeZone: timeZoneSchema.optional(),
+  locale: localeSchema.optional(),
 };
 
 const questionSchema = z

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
 import { fetch as streamingFetch } from 'expo/fetch';
 import { AppState } from 'react-native';
@@ -9,6 +9,7 @@ import { recordCrash, recordDroppedBlock, recordSlowFirstContent } from '../plat
 import { keepAppOffline } from '../platform/offline-shell';
 import { photoFiles } from '../platform/photo-files';
 import { pickedFiles } from '../platform/picked-files';
+import { deviceLocale, deviceTimeZone } from '../platform/region';
 import { secrets } from '../platform/secrets';
 import { serverUrl } from '../platform/server-url';
 import { createData } from './create-data.ts';
@@ -29,15 +30,11 @@ const device: Omit<Environment, 'database'> = {
     return () => clearTimeout(timer);
   },
   newId: randomUUID,
-  region() {
-    const [locale] = getLocales();
-    return {
-      // Android appends regional preferences, such as -u-fw-mon.
-      locale: locale.languageTag.replace(/-[a-z]-.*/, ''),
-      timeZone: getCalendars()[0].timeZone ?? undefined,
-      currency: locale.currencyCode ?? undefined,
-    };
-  },
+  region: () => ({
+    locale: deviceLocale(),
+    timeZone: deviceTimeZone(),
+    currency: getLocales()[0].currencyCode ?? undefined,
+  }),
 };
 
 export const opening = createStore<Opening>(() => ({ status: 'loading' }));

@@ -12,8 +12,7 @@ export async function openConnection(onWait: () => void): Promise<SqlConnection>
   const waiting = setTimeout(onWait, GRACE_MS);
   await new Promise<void>((granted, failed) => {
     navigator.locks.request(NAME, () => new Promise(() => granted())).catch(failed);
-  });
-  clearTimeout(waiting);
+  }).finally(() => clearTimeout(waiting));
   // Only unloading the page ends the worker that holds the files.
   tabs.onmessage = () => location.reload();
   const connection = await openAsync({ name: NAME });

@@ -5,7 +5,7 @@ export { Chip, ChipRow } from './Chip';
 export { useNow } from './clock';
 export { copy } from './copy';
 export { confirm, ConfirmHost, Dialog } from './Dialog';
-export { directionOf } from './direction';
+export { directionOf, isRightToLeft, leftToRight } from './direction';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, PixelRatio } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Field, fontUnits, Notice, Sheet, Text, textUnits, toast, ToastHost } from '.';
 
 jest.useFakeTimers();
@@ -18,6 +19,14 @@ it('reads out a field’s error, a status and a toast, and no other text', async
   );
   await act(() => toast('Saved'));
   expect(spoken.mock.calls.flat()).toEqual(['That is no address', "You're offline", 'Saved']);
+});
+
+it('lifts a toast above the keyboard', async () => {
+  const keyboard = { ...KeyboardController.state(), isVisible: true, height: 300 };
+  jest.mocked(useKeyboardState).mockImplementation((select) => select?.(keyboard));
+  await render(<ToastHost />);
+  await act(() => toast('Copied'));
+  expect(screen.getByText('Copied').parent).toHaveStyle({ marginBottom: 300 });
 });
 
 it('grows boxes with the text size, which the phone does only for the text in them', () => {

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardHeight } from '../platform/keyboard';
 import { useLiveRole } from './announce';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,9 +27,11 @@ export function toast(message: string, options: Options = {}): void {
 function Bubble({ text1, isVisible, hide, props: { tone = 'info', action } }: ToastConfigParams<Options>) {
   const styles = useStyles();
   useLiveRole('alert', isVisible && text1);
+  // The library avoids only iOS's keyboard. The keyboard covers the home bar, so the room for that is given back.
+  const marginBottom = Math.max(0, useKeyboardHeight() - useSafeAreaInsets().bottom);
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.bubble}>
+    <View role="alert" style={[styles.bubble, { marginBottom }]}>
       <Icon icon={icons[tone]} size={18} color="background" />
       <Text variant="control" color="background" style={styles.message}>
         {text1}
@@ -55,7 +58,7 @@ const config = { app: (params: ToastConfigParams<Options>) => <Bubble {...params
 /** Toasts float above the tab bar or footer, clear of the header's controls. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} type="app" position="bottom" bottomOffset={bottom + 88} />;
+  return <Toast config={config} type="app" position="bottom" avoidKeyboard={false} bottomOffset={bottom + 88} />;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -45,6 +46,16 @@ async function filesStarting(start: string, folder: string): Promise<string[]> {
 async function intactFile(start: string, folder: string): Promise<string | undefined> {
   for (const file of await filesStarting(start, folder)) if (file.endsWith(await endingFor(file))) return file;
   return undefined;
+}
+
+export async function damagedFilesIn(folder: string): Promise<string[]> {
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  const damaged: string[] = [];
+  for (const name of names.filter((each) => /-[\da-f]{16}-[\da-f]+\.sqlite$/.test(each))) {
+    const file = join(folder, name);
+    if (!file.endsWith(await endingFor(file))) damaged.push(file);
+  }
+  return damaged;
 }
 
 /**

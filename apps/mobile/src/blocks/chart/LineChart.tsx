@@ -2,7 +2,7 @@ import { lineLayout } from '@visual-ai-answer/contract';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as Label } from 'react-native-svg';
-import { directionOf, faces, makeStyles, radius, Text, useColors, useTextScale } from '../../ui';
+import { faces, leftToRight, makeStyles, radius, Text, useColors, useTextScale } from '../../ui';
 import type { PlotProps } from './plot';
 import { seriesDashes, useSeriesColor } from './series-colors';
 
@@ -10,7 +10,6 @@ const HEIGHT = 184;
 const LABEL_SIZE = 11.5;
 const MOST_TEXT_SCALE = 1.4;
 const TIP_ROOM = 44;
-const leftToRight = directionOf('');
 
 type Layout = ReturnType<typeof lineLayout>;
 

@@ -2,11 +2,9 @@ import { tonedCode } from '@visual-ai-answer/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import { use } from 'react';
 import { Text as Run, View } from 'react-native';
-import { Card, copy, directionOf, faces, Icon, makeStyles, radius, space, Text, Touchable } from '../../ui';
+import { Card, copy, faces, Icon, leftToRight, makeStyles, radius, space, Text, Touchable } from '../../ui';
 import { BlockContext } from '../context';
 import { Sideways } from './Sideways';
-
-const leftToRight = directionOf('');
 
 export function Code({ code, language }: { code: string; language: string }) {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import { linesOf, plainInline, type PartOf } from '@visual-ai-answer/contract';
 import { use } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { Card, column, makeStyles, space, useTextScale } from '../../ui';
+import { Card, column, isRightToLeft, makeStyles, space, useTextScale } from '../../ui';
 import { useSeriesColor } from '../chart/series-colors';
 import { citeColumns } from '../citations/cite-columns';
 import { CitingContext } from '../citations/context';
@@ -34,7 +34,7 @@ function Grid({ name, ...table }: Props) {
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
   const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainInline(line));
   return (
-    <Sideways>
+    <Sideways startsAtRight={isRightToLeft(sentences.join(' '))}>
       <View role="table" aria-label={name} style={styles.grid}>
         <View role="row" style={styles.row}>
           {[corner ?? '', ...columns].map((heading, index) => (

@@ -60,15 +60,20 @@ function Thread({ id }: { id: string }) {
   const target = topOf(id);
   const alone = ids.length === 1 && id === opened;
   const measured = id in heights;
-  const placing = useRef<{ id: string; until: number; animated: boolean }>(undefined);
+  const placing = useRef<{ id: string; until: number; animated: boolean; y?: number }>(undefined);
+  const offset = useRef(0);
   useEffect(() => {
     if (placing.current?.id !== id) {
       placing.current = { id, until: Infinity, animated: !still && placing.current !== undefined };
     }
     // A slow device may lay the turn out late, so the time counts from then.
     if (measured) placing.current.until = Math.min(placing.current.until, Date.now() + PLACING_MS);
-    const { until, animated } = placing.current;
-    if (Date.now() < until && !alone) scroller.current?.scrollTo({ y: target && target + 1, animated });
+    const { until, animated, y } = placing.current;
+    // Turns above may change height later still. The turn keeps its place unless the reader has scrolled away.
+    const isUnmoved = y !== undefined && Math.abs(offset.current - y) < 2;
+    if (alone || (Date.now() >= until && !isUnmoved)) return;
+    placing.current.y = target && target + 1;
+    scroller.current?.scrollTo({ y: placing.current.y, animated: animated && Date.now() < until });
   }, [still, id, target, viewport, alone, measured]);
 
   function unfold() {
@@ -87,8 +92,10 @@ function Thread({ id }: { id: string }) {
         keyboardDismissMode: 'interactive',
         // As transitions, measurements do not make React start over on an answer that it is still drawing.
         onLayout: ({ nativeEvent: { layout } }) => startTransition(() => setViewport(layout.height)),
-        onScroll: ({ nativeEvent: { contentOffset } }) =>
-          setScrolledTo(ids.findLast((turn) => topOf(turn) <= contentOffset.y + viewport / 3)),
+        onScroll: ({ nativeEvent: { contentOffset } }) => {
+          offset.current = contentOffset.y;
+          setScrolledTo(ids.findLast((turn) => topOf(turn) <= contentOffset.y + viewport / 3));
+        },
       }}
     >
       {ids.map((turn, index) => (

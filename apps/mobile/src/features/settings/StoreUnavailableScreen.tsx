@@ -5,9 +5,16 @@ import { useSession } from '../../data';
 import { takeOverFromOtherTab } from '../../platform/database';
 import { EmptyState, Screen } from '../../ui';
 
-const remedy = Platform.select({
-  web: 'Open the app over HTTPS or at localhost, outside private browsing, and check that the disk is not full.',
-  default: 'Free some space, then open the app again.',
+const fault = Platform.select<{ title?: string; message: string }>({
+  // Over plain HTTP a browser offers neither locks nor private files.
+  web: globalThis.isSecureContext
+    ? { message: 'Open the app outside private browsing, and check that the disk is not full.' }
+    : {
+        title: 'This address is not secure',
+        message:
+          'Browsers let the app keep your answers only over HTTPS. Open its https:// address, or localhost on the machine that runs it.',
+      },
+  default: { message: 'Free some space, then open the app again.' },
 });
 
 export function StoreUnavailableScreen() {
@@ -22,7 +29,11 @@ export function StoreUnavailableScreen() {
           action={{ label: 'Use it here', onPress: takeOverFromOtherTab }}
         />
       ) : (
-        <EmptyState icon={HardDrive} title="Can't open this device's storage" message={remedy} />
+        <EmptyState
+          icon={HardDrive}
+          title={fault.title ?? "Can't open this device's storage"}
+          message={fault.message}
+        />
       )}
     </Screen>
   );

@@ -23,7 +23,7 @@ function deviceCountry(): CountryCode {
 export default function PhoneForm() {
   const [country, setCountry] = useState(deviceCountry);
   const [picking, setPicking] = useState(false);
-  const { field, button } = useSendCode(phoneSchema(country), (phone) => ({ phone }));
+  const { field, button, skipButton } = useSendCode(phoneSchema(country), (phone) => ({ phone }));
   const chosen = `${nameOf(country)} ${prefixOf(country)}`;
   return (
     <>
@@ -37,6 +37,7 @@ export default function PhoneForm() {
       />
       <Field label="Phone number" inputMode="tel" autoComplete="tel" {...field} />
       <Button {...button} />
+      {skipButton && <Button variant="secondary" {...skipButton} />}
       <PickerSheet
         title="Country"
         visible={picking}

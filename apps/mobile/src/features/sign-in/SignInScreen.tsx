@@ -8,7 +8,7 @@ import { useSendCode } from './use-send-code';
 const PhoneForm = lazy(() => import('./PhoneForm'));
 
 function EmailForm() {
-  const { field, button } = useSendCode(emailSchema, (email) => ({ email }));
+  const { field, button, skipButton } = useSendCode(emailSchema, (email) => ({ email }));
   return (
     <>
       <Field
@@ -21,6 +21,7 @@ function EmailForm() {
         {...field}
       />
       <Button {...button} />
+      {skipButton && <Button variant="secondary" {...skipButton} />}
     </>
   );
 }

@@ -20,6 +20,12 @@ it('says when sign-in cannot be reached', async () => {
   expect(await screen.findByText("Can't reach sign-in, try again", {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
+it('takes a code that was already sent when no more may be', async () => {
+  await sendCodeTo('ana@example.com', () => jsonReply({ code: 'rate_limited', message: 'Too many codes.' }, 429));
+  await fireEvent.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
 it('shows a wrong code’s error, and goes Home with a pasted right one', async () => {
   await sendCodeTo(' Ana@Example.com ', ({ path, body }) => {
     if (path === '/auth/code') return new Response(null, { status: 204 });

@@ -11,6 +11,8 @@ export function useSendCode(schema: z.ZodType<string, string>, toAddress: (value
   const { session } = useData();
   const [value, setValue] = useState('');
   const [error, setError] = useState<string>();
+  // Someone else may have asked for this address's codes, and the latest of those works.
+  const [capped, setCapped] = useState<Address>();
   const [busy, setBusy] = useState(false);
 
   function refuse(message?: string) {
@@ -26,6 +28,7 @@ export function useSendCode(schema: z.ZodType<string, string>, toAddress: (value
     setBusy(true);
     const sent = await session.requestCode(address);
     setBusy(false);
+    setCapped(!sent.ok && sent.failure.kind === 'rateLimited' ? address : undefined);
     if (sent.ok) navigation.navigate('Code', { address });
     else refuse(sent.failure.message);
   }
@@ -34,9 +37,14 @@ export function useSendCode(schema: z.ZodType<string, string>, toAddress: (value
   const onChangeText = (typed: string) => {
     setValue(typed);
     setError(undefined);
+    setCapped(undefined);
   };
   return {
     field: { value, error, onChangeText, onSubmitEditing: submit, autoFocus: true, enterKeyHint: 'send' } as const,
     button: { label: 'Send code', busy, onPress: submit },
+    skipButton: capped && {
+      label: 'I already have a code',
+      onPress: () => navigation.navigate('Code', { address: capped }),
+    },
   };
 }

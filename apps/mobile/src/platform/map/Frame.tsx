@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../ui';
+import { leftToRight, makeStyles } from '../../ui';
 import type { Size } from './types';
 
 /** Fills its parent with the grey ground of a map, and draws on it once its size is known. */
@@ -9,7 +9,8 @@ export function Frame({ children }: { children: (size: Size) => ReactNode }) {
   return (
     <View
       testID="map"
-      style={useStyles().frame}
+      {...leftToRight}
+      style={[leftToRight.style, useStyles().frame]}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}

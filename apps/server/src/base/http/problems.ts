@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { html } from './html.ts';
+import { page, pageHeaders } from './page-frame.ts';
 import { Refusal } from './refusal.ts';
 
 const diskFull = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/;
@@ -45,12 +47,31 @@ function faultOf({ code, message }: FastifyError): Refusal {
   return new Refusal(500, 'failed', 'Something went wrong on the server. Try again.');
 }
 
-/** Sends any error as `{code, message}`. A message that was not written for the user never leaves the server. */
+function isOpenedInBrowser({ method, headers }: FastifyRequest): boolean {
+  return method === 'GET' && !headers.authorization && Boolean(headers.accept?.includes('text/html'));
+}
+
+/** To someone who opens an address, one that is malformed or belongs to the API is as good as none. */
+function problemPage(status: number, message: string): string {
+  const [title, text] =
+    status < 500 && status !== 429
+      ? ['There is no page here', 'Check that the address is whole, with nothing added to its end.']
+      : ['This page cannot be shown now', message];
+  return page(
+    title,
+    html``,
+    html`<h1>${title}</h1>
+      <p>${text}</p>`,
+  );
+}
+
+/** Sends any error as `{code, message}`, or as a page. A message not written for the user never leaves the server. */
 export function sendProblem(err: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalOf(err);
   if (!refusal) request.log.error({ err, route: request.routeOptions.url }, 'A request failed');
   const { status, code, message, retryAfterSeconds } = refusal ?? faultOf(err);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.status(status).type('application/json').send({ code, message });
+  if (isOpenedInBrowser(request)) reply.status(status).headers(pageHeaders).send(problemPage(status, message));
+  else reply.status(status).type('application/json').send({ code, message });
 }

@@ -1,4 +1,4 @@
-import { utcOffsetMinutes } from '@visual-ai-answer/contract';
+import { offsetZone, utcOffsetMinutes } from '@visual-ai-answer/contract';
 import type { Places } from '../places/places.ts';
 import { NoCard, type Asker } from './card.ts';
 import { placeMeant, type PlaceName } from './place-meant.ts';
@@ -65,9 +65,8 @@ export function zoneMeant(named: PlaceName | undefined, asker: Asker, places: Pl
   const name = named?.name.replace(/(?: (?:local|standard|daylight))? time(?: ?zone)?$/i, '') ?? '';
   if (!named || /^(?:here|my|mine|local)$/i.test(name)) return ownZone(asker);
   if (name.includes('/')) return ianaZone(name);
-  const [, sign, hours = '', minutes = '00'] = /^(?:utc|gmt) ?([+-])(1[0-4]|0?\d)(?::?(00|30|45))?$/i.exec(name) ?? [];
-  const offset = `${sign}${hours.padStart(2, '0')}:${minutes}`;
-  if (sign) return { name: `UTC${offset}`, timeZone: offset };
+  const offset = offsetZone(name);
+  if (offset) return { name: `UTC${offset}`, timeZone: offset };
 
   const spelling = name.toLowerCase().replaceAll(' ', '');
   const sharing = regions.filter(([, , spellings]) => spellings.split(' ').includes(spelling));

@@ -64,10 +64,10 @@ const emergencyIn = new Map(
   emergencyNumbers.flatMap(([phone, countries]) => countries.split(' ').map((country) => [country, phone])),
 );
 
-/** The time zone says where the phone is; the locale only where its owner is from. */
-function countryOf(locale = '', timeZone?: string): string | undefined {
-  if (!timeZone || timeZone === 'UTC') return /-([A-Z]{2})\b/.exec(locale.toUpperCase())?.[1];
+/** The time zone says where the phone is, unless it is a bare offset. The locale says only where its owner is from. */
+function countryOf(locale = '', timeZone = 'UTC'): string | undefined {
   const zone = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  if (!zone.includes('/') || zone.startsWith('Etc/')) return /-([A-Z]{2})\b/.exec(locale.toUpperCase())?.[1];
   return [...emergencyIn.keys()].find((region) => new Intl.Locale('und', { region }).getTimeZones()?.includes(zone));
 }
 

@@ -66,6 +66,14 @@ async function fetchCopyOf(url: string): Promise<Response> {
   return fetch(server.url + (await server.services.media.addressOf(url)), { redirect: 'manual' });
 }
 
+test('a copy that was cut short is made again', async () => {
+  const path = await server.services.media.addressOf(`${source.url}/photo?cut`);
+  const whole = await (await server.anonymous.get(path)).bytes();
+  writeFileSync(join(server.dataDir, path), whole.subarray(0, 100));
+  expect(await (await server.anonymous.get(path)).bytes()).toEqual(whole);
+  expect(sourceRequests.splice(0)).toEqual(['/photo?cut', '/photo?cut']);
+});
+
 test('a picture is copied once, made smaller, stripped of metadata and served without a token', async () => {
   const picture = { url: `${source.url}/moved`, width: 2000, height: 1000, credit: 'A', sourceUrl: source.url };
   const adopted = await server.services.media.adopt(picture);

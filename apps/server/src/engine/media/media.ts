@@ -30,6 +30,9 @@ interface Missing {
 }
 type Served = { jpeg: Buffer } | Missing;
 
+/** A power cut can leave a file empty or cut short. A JPEG ends in these bytes. */
+const isWhole = (jpeg: Buffer) => jpeg.at(-2) === 0xff && jpeg.at(-1) === 0xd9;
+
 export function pictureStoreOf({
   S3_URL: url,
   S3_REGION: region,
@@ -93,7 +96,7 @@ export function createMedia(platform: Platform): Media & { serve: (id: string) =
 
   async function obtain(id: string, url: string, priority: number): Promise<Served> {
     const jpeg = await store.read(id).catch((err) => log.error({ err }, 'A stored picture could not be read'));
-    if (jpeg) return { jpeg };
+    if (jpeg && isWhole(jpeg)) return { jpeg };
     const known = failed.get(id) ?? copying.get(id);
     if (known) return known;
     const queue = queueFor(url);

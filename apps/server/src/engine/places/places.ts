@@ -4,6 +4,7 @@ import type { Database } from 'better-sqlite3';
 import { packFiles } from '../pack/layout.ts';
 import type { Platform } from '../../base/platform.ts';
 import { BuildError } from '../../base/built-file.ts';
+import { createRepair, isDamage } from '../../base/repair.ts';
 import {
   geoNamesFile,
   guideFiles,
@@ -43,6 +44,7 @@ export interface CarFreePlace {
 const CAR_FREE_KM = 2;
 
 export type Places = Awaited<ReturnType<typeof openPlaces>>;
+type Lookup = (...args: never[]) => unknown;
 type Needs = Pick<Platform, 'now' | 'onClose'> & {
   config: Pick<Platform['config'], 'CACHE_DIR' | 'DATA_DIR' | 'PACK_DIR'>;
   log: Pick<Platform['log'], 'error'>;
@@ -68,8 +70,7 @@ function entriesOf<Entry>(db: Database, table: string) {
   return (point: Point, km: number) => around(point, km).map(({ entry }) => JSON.parse(entry) as Entry);
 }
 
-/** What is known of the world's places without a network. It all stays on disk. */
-export async function openPlaces(needs: Needs) {
+async function openFiles(needs: Needs) {
   const folder = needs.config.CACHE_DIR;
   const year = needs.now().getUTCFullYear();
   const files = await Promise.all([
@@ -96,7 +97,6 @@ export async function openPlaces(needs: Needs) {
     openReference(folder, 'rail', [...railFiles(), guideTable('stations')]),
     openPackSights(needs),
   ]);
-  needs.onClose(() => files.forEach((db) => db?.close()));
   const [cities, destinations, geography, holidays, rail, sights] = files;
 
   const priceLevel = destinations.prepare<[string], number>('SELECT level FROM price_levels WHERE country = ?').pluck();
@@ -114,7 +114,7 @@ export async function openPlaces(needs: Needs) {
     townEntriesAround: entriesOf<TownEntry>(destinations, 'towns'),
   };
 
-  return {
+  const lookups = {
     ...gazetteer,
     ...entries,
     ...basesOf(destinations, gazetteer, entries),
@@ -130,5 +130,36 @@ export async function openPlaces(needs: Needs) {
     packRowsAround,
     packSightsAround: (...search: Parameters<typeof packRowsAround>) =>
       packRowsAround(...search).filter(({ standing }) => standing !== 'unknown'),
-  };
+  } satisfies Record<string, Lookup>;
+  return { lookups, close: () => files.forEach((db) => db?.close()) };
+}
+
+/** What is known of the world's places without a network. It all stays on disk. */
+export async function openPlaces(needs: Needs) {
+  let files = await openFiles(needs);
+  const repair = createRepair({
+    of: 'the gazetteer',
+    log: needs.log,
+    async reopen() {
+      const damaged = files;
+      files = await openFiles(needs);
+      damaged.close();
+    },
+  });
+  needs.onClose(() => repair.ended().then(() => files.close()));
+
+  /** A lookup cannot wait, so one that meets a damaged file fails, and has it built again. */
+  function repairing(name: keyof typeof files.lookups): Lookup {
+    return (...args) => {
+      try {
+        return (files.lookups[name] as Lookup)(...args);
+      } catch (error) {
+        if (isDamage(error)) void repair.start();
+        throw error;
+      }
+    };
+  }
+  const names = Object.keys(files.lookups) as (keyof typeof files.lookups)[];
+  const lookups = Object.fromEntries(names.map((name) => [name, repairing(name)])) as typeof files.lookups;
+  return { ...lookups, isSound: repair.isSound };
 }

@@ -7,14 +7,23 @@ import { listenOnLoopback } from '../../../testing/loopback.ts';
 import { startServer, type TestServer } from '../../../testing/server.ts';
 
 const mails: { to: string[]; message: string }[] = [];
+const refusals = {
+  nobody: [550, 'No such user'],
+  unknown: [550, '5.1.1 User unknown'],
+  postfix: [554, '5.7.1 <postfix@example.com>: Relay access denied'],
+  exim: [550, 'relay not permitted'],
+  from: [553, '5.1.8 Domain not found'],
+};
 const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
   allowInsecureAuth: true,
   disableReverseLookup: true,
   onAuth: ({ username, password }, _session, done) =>
     username === 'codes' && password === 'p@ss' ? done(null, { user: username }) : done(new Error('Bad login')),
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('nobody') ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null),
+  onRcptTo: ({ address }, _session, done) => {
+    const [responseCode, words] = refusals[address.split('@')[0]] ?? [];
+    done(words ? Object.assign(new Error(words), { responseCode }) : null);
+  },
   async onData(stream, { envelope }, done) {
     mails.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
     done();
@@ -48,7 +57,7 @@ beforeAll(async () => {
     TWILIO_AUTH_TOKEN: 'token',
     TWILIO_FROM: '+1 (500) 555-0006',
   };
-  server = await startServer({ ...mailSettings('p%40ss'), ...sms });
+  server = await startServer({ ...mailSettings('p%40ss'), ...sms, CODES_PER_CLIENT: '3' });
 });
 afterAll(async () => {
   await server.close();
@@ -81,12 +90,38 @@ test('a texted code goes to Twilio as its API asks, and signs in', async () => {
 
 test.each([
   [{ email: 'nobody@example.com' }, 400, 'cannot be delivered'],
+  [{ email: 'unknown@example.com' }, 400, 'cannot be delivered'],
   [{ phone: '+442079460001' }, 400, 'that country'],
   [{ phone: '+442079460002' }, 503, 'could not be sent'],
 ])('a refusal for %o reaches the user as %i', async (address, status, words) => {
   const reply = await server.anonymous.post('/auth/code', address);
   expect([reply.status, await reply.text()]).toEqual([status, expect.stringContaining(words)]);
   expect(server.logs.join()).not.toContain(Object.values(address).join());
+});
+
+test.each([
+  ['postfix@example.com', '554 5.7.1'],
+  ['exim@example.com', '550'],
+  ['from@example.com', '553 5.1.8'],
+])('a relay’s refusal of %s is logged as %s, and is not the user’s fault', async (email, status) => {
+  expect((await server.anonymous.post('/auth/code', { email })).status).toBe(503);
+  expect(JSON.parse(server.logs.at(-1))).toMatchObject({ level: 'error', channel: 'mail', err: { status } });
+  expect(server.logs.join()).not.toContain(email);
+});
+
+test('sends that fail use up nothing, and leave the earlier code working', async () => {
+  const phone = '+442079460003';
+  const send = async () => (await server.anonymous.post('/auth/code', { phone })).status;
+  await send();
+  const code = texts.at(-1)?.form.Body?.slice(0, 6);
+  for (const [fault, status] of [
+    [[400, 21408], 400],
+    [[429, 20429], 503],
+  ]) {
+    twilioFaults[phone] = fault;
+    for (let round = 0; round < 14; round++) expect(await send()).toBe(status);
+  }
+  expect((await server.anonymous.post('/auth/verify', { phone, code })).status).toBe(200);
 });
 
 test('production never falls back on the log', async () => {

@@ -31,6 +31,24 @@ export async function smtpTransport(url: string) {
   });
 }
 
+interface SmtpError {
+  command?: string;
+  response?: string;
+}
+
+/** "550 5.7.1": the reply code and, where there is one, the enhanced status of RFC 3463. */
+const smtpCodes = /^\d{3}(?:[ -](\d\.\d+\.\d+))?/;
+/** No such mailbox or domain, bad syntax, moved, a domain that takes no mail, and a disabled or full mailbox. */
+const recipientFaults = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1', '5.2.2'];
+
+/** A relay also refuses the sender, or a missing login, only once it hears the recipient. */
+function isAddressAtFault({ command, response = '' }: SmtpError): boolean {
+  if (command !== 'RCPT TO') return false;
+  const status = smtpCodes.exec(response)?.[1];
+  if (status) return recipientFaults.includes(status);
+  return /^5(?:01|50|53)/.test(response) && !/relay|auth|sender/i.test(response.replace(/\S+@\S+/g, ''));
+}
+
 function smtpSender(url: string, from: string): CodeSender<'mail'> {
   return {
     channel: 'mail',
@@ -44,9 +62,11 @@ function smtpSender(url: string, from: string): CodeSender<'mail'> {
           text: wording(code),
         });
       } catch (error) {
-        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-        if (command !== 'RCPT TO' || responseCode < 500) throw error;
-        throw new Refusal(400, 'undeliverable', 'Mail cannot be delivered to that address. Check its spelling.');
+        if (isAddressAtFault(error as SmtpError)) {
+          throw new Refusal(400, 'undeliverable', 'Mail cannot be delivered to that address. Check its spelling.');
+        }
+        // The reply's words may quote the address, so only its codes reach the log.
+        throw Object.assign(error as Error, { status: smtpCodes.exec((error as SmtpError).response ?? '')?.[0] });
       }
     },
   };

@@ -7,11 +7,11 @@ import {
   type Address,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
-import { clientOf } from '../../base/net/addresses.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
 import type { Platform } from '../../base/platform.ts';
+import { clientReader } from './client.ts';
 import type { createCodes } from './codes.ts';
 import type { Sessions } from './sessions.ts';
 import { currencyOf, findOrCreateUser } from '../../base/accounts/users.ts';
@@ -59,12 +59,13 @@ interface AuthParts {
 
 export function authRoutes(app: App, { platform, codes, sessions }: AuthParts): void {
   const open = { config: { public: true }, bodyLimit: 4096 };
+  const clientOf = clientReader(platform);
 
   app.post(
     '/auth/code',
     { ...open, schema: { summary: 'Send a sign-in code', replies: noContent, body: addressBody } },
     async (request, reply) => {
-      await codes.send(await addressIn(request.body), clientOf(request.ip));
+      await codes.send(await addressIn(request.body), clientOf(request));
       return reply.status(204).send();
     },
   );
@@ -75,9 +76,10 @@ export function authRoutes(app: App, { platform, codes, sessions }: AuthParts): 
       ...open,
       schema: { summary: 'Exchange a code for a token', body: verifyBody, response: { 200: signedInSchema } },
     },
-    async ({ body, ip }) => {
+    async (request) => {
+      const { body } = request;
       const address = await addressIn(body);
-      await codes.redeem(address, body.code, clientOf(ip));
+      await codes.redeem(address, body.code, clientOf(request));
       const user = await findOrCreateUser(
         platform.db,
         address,

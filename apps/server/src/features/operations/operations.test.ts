@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { serverConfigSchema } from '@visual-ai-answer/contract';
 import { decodeJwt } from 'jose';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -53,6 +55,11 @@ test('metrics are for this machine, or for whoever has the token', async () => {
   expect(
     (await server.anonymous.request('GET', '/metrics', undefined, { 'x-forwarded-for': '192.0.2.1' })).status,
   ).toBe(401);
+
+  for (const headers of [{ origin: 'https://other.example' }, { host: 'other.example' }]) {
+    const [reply] = await once(get(`${server.url}/metrics`, { headers }), 'response');
+    expect([reply.resume().statusCode, reply.headers['access-control-allow-origin']]).toEqual([401, undefined]);
+  }
 
   const guarded = await startServer({ METRICS_TOKEN: 'scraper' });
   onTestFinished(guarded.close);

@@ -1,25 +1,38 @@
-import { serverConfigSchema } from '@visual-ai-answer/contract';
+import { serverConfigSchema, type ServerConfig } from '@visual-ai-answer/contract';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
 import { isLoopback } from '../../base/net/addresses.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { contentOfType } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
-import type { Services } from '../../services.ts';
+import type { Platform } from '../../base/platform.ts';
 import { thirdParties } from '../../base/settings/third-parties.ts';
 
-export function operationRoutes(app: App, { platform, answers, codes, model }: Services): void {
+type Channels = ServerConfig['codes'];
+
+interface Parts {
+  platform: Platform;
+  answers: { draining: boolean };
+  codes: { senders: { [Kind in keyof Channels]?: { channel: Channels[Kind] } } };
+  model: { ready: boolean };
+  library: { isSound: () => boolean };
+  places: { isSound: () => boolean };
+}
+
+/** A web page in a browser on this machine connects from loopback too, but names its origin or its own host. */
+function isFromLocalProgram({ headers, hostname, socket }: FastifyRequest): boolean {
+  const isRelayed = headers.origin ?? headers['x-forwarded-for'] ?? headers.forwarded ?? headers['x-real-ip'];
+  const isOwnHost = ['localhost', '0.0.0.0'].includes(hostname) || isLoopback(hostname.replace(/^\[|]$/g, ''));
+  return !isRelayed && isOwnHost && isLoopback(socket.remoteAddress ?? '');
+}
+
+export function operationRoutes(app: App, { platform, answers, codes, model, library, places }: Parts): void {
   const { config, db, metrics, fingerprint } = platform;
   const open = { public: true };
 
-  function mayReadMetrics({ headers, socket }: FastifyRequest): boolean {
-    if (config.METRICS_TOKEN) {
-      return (
-        fingerprint('metrics', headers.authorization ?? '') === fingerprint('metrics', `Bearer ${config.METRICS_TOKEN}`)
-      );
-    }
-    const proxied = headers['x-forwarded-for'] ?? headers.forwarded ?? headers['x-real-ip'];
-    return !proxied && isLoopback(socket.remoteAddress ?? '');
+  function mayReadMetrics(request: FastifyRequest): boolean {
+    if (!config.METRICS_TOKEN) return isFromLocalProgram(request);
+    const given = request.headers.authorization ?? '';
+    return fingerprint('metrics', given) === fingerprint('metrics', `Bearer ${config.METRICS_TOKEN}`);
   }
 
   app.get(
@@ -30,7 +43,9 @@ export function operationRoutes(app: App, { platform, answers, codes, model }: S
     },
     async () => {
       if (answers.draining) throw new Refusal(503, 'draining', 'The server is shutting down.');
-      await sql`select 1`.execute(db);
+      if ([library.isSound(), places.isSound()].includes(false))
+        throw new Refusal(503, 'unavailable', 'The server is building a damaged file again.', 10);
+      await db.selectFrom('users').select('id').limit(1).execute();
       return { status: 'ok' };
     },
   );
@@ -55,7 +70,10 @@ export function operationRoutes(app: App, { platform, answers, codes, model }: S
 
   app.get(
     '/metrics',
-    { config: open, schema: { summary: 'Prometheus metrics', replies: contentOfType('text/plain') } },
+    {
+      config: { ...open, cors: false },
+      schema: { summary: 'Prometheus metrics', replies: contentOfType('text/plain') },
+    },
     async (request, reply) => {
       if (!mayReadMetrics(request)) {
         throw new Refusal(

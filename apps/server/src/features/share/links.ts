@@ -58,3 +58,8 @@ export function createLinks({ platform: { db, now }, answers }: AnswerParts) {
     },
   };
 }
+
+/** The id at the start of `written`. A link that is pasted into a sentence often takes the punctuation after it along. */
+export function linkIdIn(written: string): string | undefined {
+  return /^[\w-]{22}(?![a-z\d])/i.exec(written)?.[0];
+}

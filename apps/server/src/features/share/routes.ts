@@ -7,7 +7,7 @@ import type { AnswerParts } from '../../engine/answers/answers.ts';
 import { pageHeaders } from '../../base/http/page-frame.ts';
 import { notFound } from '../../engine/answers/admission.ts';
 import { assets, readAsset, type AssetName } from './assets.ts';
-import { createLinks } from './links.ts';
+import { createLinks, linkIdIn } from './links.ts';
 import type { Pictures } from './printable.ts';
 
 const params = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
@@ -48,20 +48,24 @@ export function shareRoutes(app: App, services: AnswerParts & { media: Pictures 
     },
   );
 
-  app.get(
-    '/s/:id',
-    { config, schema: { summary: 'The page behind a link', replies: contentOfType('text/html'), params } },
-    async (request, reply) => {
+  for (const path of ['/s/:id', '/s/:id/*']) {
+    const schema = {
+      summary: 'The page behind a link',
+      replies: contentOfType('text/html'),
+      params: z.object({ id: z.string() }),
+      hide: path.endsWith('*'),
+    };
+    app.get(path, { config, schema }, async (request, reply) => {
       const { answerPage, gonePage } = await import('./page.ts');
-      const { id } = request.params;
-      const answer = await links.open(id);
+      const id = linkIdIn(request.params.id);
+      const answer = id && (await links.open(id));
       const page = answer ? answerPage(answer, new URL(urlOf(id, request))) : gonePage;
       return reply
         .status(answer ? 200 : 404)
         .headers(pageHeaders)
         .send(page);
-    },
-  );
+    });
+  }
 
   app.get(
     '/answers/:id/print',

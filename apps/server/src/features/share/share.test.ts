@@ -33,6 +33,16 @@ test('a link opens without a session, is not indexed or cached, and all that its
   }
 });
 
+test('a link opens with the punctuation of a sentence after it, and one that is cut short gives a page', async () => {
+  const { url } = await share((await write('A note')).id);
+  const page = await (await fetch(url)).text();
+  for (const mark of ['.', ')', ').', ',', '!', ';', '”', '>', '。', '_', '/']) {
+    expect(await (await fetch(url + mark)).text(), mark).toBe(page);
+  }
+  const cut = await fetch(`${url.slice(0, -3)}…`);
+  expect([cut.status, cut.headers.get('content-type')]).toEqual([404, 'text/html; charset=utf-8']);
+});
+
 test('an answer has one link, which is listed and can be withdrawn', async () => {
   const { id } = await write('A note');
   const link = await share(id);

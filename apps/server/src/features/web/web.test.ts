@@ -41,3 +41,12 @@ test.each(['/app/gone.js', '/app/..%2Fapp.sqlite', '/app/%E0%A4%A', '/nothing'])
     expect(Object.keys((await reply.json()) as object)).toEqual(['code', 'message']);
   },
 );
+
+test.each(['/nothing', '/app/gone.js', '/app/%E0%A4%A', '/history', '/privacy.', '/s/'])(
+  '%s, opened in a browser, gives a page that leads to the app',
+  async (path) => {
+    const reply = await server.anonymous.request('GET', path, undefined, { accept: 'text/html,*/*;q=0.8' });
+    expect([reply.ok, reply.headers.get('content-type')]).toEqual([false, 'text/html; charset=utf-8']);
+    expect(await reply.text()).toContain('href="/app/"');
+  },
+);

@@ -7,10 +7,10 @@ import {
   type TripDay,
   type TripPrices,
 } from '@visual-ai-answer/contract';
-import { getLocales } from 'expo-localization';
 import { useDeferredValue, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useResource } from '../../../data';
+import { deviceLocale } from '../../../platform/region';
 import { useNow } from '../../../ui';
 import { useCurrency } from './use-currency';
 
@@ -37,7 +37,7 @@ export function usePrices(trip: Trip, days: TripDay[], isFinished: boolean): Pri
   const latest = useDeferredValue(useResource('/rates', ratesSchema, { maxAgeMs: HOUR_MS }).data);
   const now = useNow(HOUR_MS);
   const prices = useMemo(() => priceTrip(trip, days, wanted, new Date(now), latest), [trip, days, wanted, now, latest]);
-  const locale = getLocales()[0].languageTag;
+  const locale = deviceLocale();
   const exactly = (amount: number, currency = prices.currency) => formatMoney(amount, currency, locale);
   const about = (amount: number) => ABOUT + exactly(amount);
   const tag = (priceBase: number | null, cost?: Stop['cost']) => {

@@ -1,10 +1,8 @@
 import { rmSync } from 'node:fs';
 import Sqlite, { type Database } from 'better-sqlite3';
+import { isDamage } from '../../../base/repair.ts';
 import type { Entry } from './entry.ts';
 import { indexReader, indexWriter } from './index-file.ts';
-
-/** By SQLite's own words, as an error loses its code between threads. */
-export const isDamage = (error: unknown) => /malformed|is not a database/.test(String(error));
 
 /** All that it holds can be read again, so a damaged file is replaced by an empty one. */
 function openIntact(file: string): Database {

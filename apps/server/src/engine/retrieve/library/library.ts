@@ -1,11 +1,11 @@
 import { Tinypool } from 'tinypool';
+import { createRepair, isDamage } from '../../../base/repair.ts';
 import type { Provider } from '../providers/provider.ts';
 import { prepareFiles, type LibraryPlatform } from './files.ts';
-import { isDamage } from './kept-articles.ts';
 import type { LibraryTasks } from './worker.ts';
 
 /** What the server knows without a network. Every call runs on a worker thread. */
-export type Library = { provider: Provider } & {
+export type Library = { provider: Provider; isSound: () => boolean } & {
   [Task in keyof LibraryTasks]: (...args: Parameters<LibraryTasks[Task]>) => Promise<ReturnType<LibraryTasks[Task]>>;
 };
 
@@ -22,23 +22,29 @@ async function startWorker(platform: LibraryPlatform): Promise<Tinypool> {
 }
 
 export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
-  let worker = startWorker(platform);
-  await worker;
-  platform.onClose(async () => (await worker).destroy());
+  let worker = await startWorker(platform);
+  const repair = createRepair({
+    of: 'the library',
+    log: platform.log,
+    async reopen() {
+      await worker.destroy();
+      worker = await startWorker(platform);
+    },
+  });
+  platform.onClose(() => repair.ended().then(() => worker.destroy()));
 
-  /** A file that is damaged while the server runs is built again, as it would be at a start. */
+  /** A call that meets a damaged file waits until it is built again. */
   async function run(request: { task: keyof LibraryTasks; args: unknown[] }) {
-    const used = worker;
-    try {
-      return await (await used).run(request);
-    } catch (error) {
-      if (used === worker) {
-        if (!isDamage(error)) throw error;
-        platform.log.error('A file of the library is damaged, and is being built again');
-        worker = used.then((pool) => pool.destroy()).then(() => startWorker(platform));
+    if (repair.isSound()) {
+      try {
+        return await worker.run(request);
+      } catch (error) {
+        if (repair.isSound() && !isDamage(error)) throw error;
       }
-      return (await worker).run(request);
     }
+    await repair.start();
+    if (!repair.isSound()) throw new Error('The library is damaged');
+    return worker.run(request);
   }
   const call =
     <Task extends keyof LibraryTasks>(task: Task) =>
@@ -54,6 +60,6 @@ export async function openLibrary(platform: LibraryPlatform): Promise<Library> {
     titled: call('titled'),
     photoOf: call('photoOf'),
     define: call('define'),
-    releaseMemory: call('releaseMemory'),
+    isSound: repair.isSound,
   };
 }

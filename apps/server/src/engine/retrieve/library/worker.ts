@@ -1,6 +1,5 @@
 import { workerData } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
-import { releaseMemory } from '../../../base/memory.ts';
 import { byTitle } from './by-title.ts';
 import { definitionOf } from './dictionary.ts';
 import type { LibraryFiles } from './files.ts';
@@ -34,7 +33,6 @@ const tasks = {
   },
   photoOf,
   define: definitionOf,
-  releaseMemory,
 };
 
 export type LibraryTasks = typeof tasks;

@@ -84,6 +84,5 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
       knownChunks.set(document, chunks);
       return chunks;
     },
-    releaseMemory: () => quick.run('releaseMemory', undefined, 0),
   };
 }

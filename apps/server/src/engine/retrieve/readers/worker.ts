@@ -6,7 +6,6 @@ import { readerFor } from './all.ts';
 import { MAX_TEXT_CHARS, type Content, type RawFile } from './reader.ts';
 import { restrainProcess } from './restrain.ts';
 
-export { releaseMemory } from '../../../base/memory.ts';
 export { chunksOf };
 
 if (isMainThread) restrainProcess();

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +14,7 @@ import { startWikimediaStandIn } from '../../../../testing/wikimedia-stand-in.ts
 import { readConfig } from '../../../base/settings/config.ts';
 import { twilioHeaders } from '../../auth/code-senders.ts';
 import { bundledRates } from '../../../engine/exact/rates.ts';
+import { senderChecks } from '../../auth/sender-checks.ts';
 import { runDoctor } from './doctor.ts';
 
 const lisbon = { title: 'Lisbon', extract: 'Lisbon is the capital and largest city of Portugal, on the river Tagus.' };
@@ -86,7 +87,7 @@ afterAll(async () => {
 async function doctor(settings: Record<string, string>) {
   const lines: string[] = [];
   const config = readConfig({ PUBLIC_SOURCES: 'off', DATA_DIR, TWILIO_URL: others.url, ...settings });
-  return { healthy: await runDoctor(config, (line) => lines.push(line)), lines };
+  return { healthy: await runDoctor(config, senderChecks(config), (line) => lines.push(line)), lines };
 }
 
 const s3 = (key: string) => ({ S3_URL: `${others.url}/bucket`, S3_ACCESS_KEY: key, S3_SECRET_KEY: 'hunter2' });
@@ -110,6 +111,14 @@ test('the database of a running server is found', async () => {
   expect((await doctor(server.settings)).lines[0]).toMatch(/^ok +Database +(PostgreSQL|\S+app\.sqlite)$/);
 });
 
+test('a damaged built file is named', async () => {
+  const file = join(DATA_DIR, 'sights-1-0123456789abcdef-1a2b3c4d.sqlite');
+  writeFileSync(file, 'damaged');
+  onTestFinished(() => rmSync(file));
+  const { healthy, lines } = await doctor({});
+  expect([healthy, lines.filter((line) => line.startsWith('FAIL'))]).toEqual([false, [expect.stringContaining(file)]]);
+});
+
 test('every service that works is reported so, and no message is sent or file left', async () => {
   const { healthy, lines } = await doctor({
     ...{ ...s3('right'), ...mail('right'), ...twilio('right'), ...wikimedia.settings },
@@ -122,7 +131,7 @@ test('every service that works is reported so, and no message is sent or file le
     NEWS_FEEDS: `${others.url}/feed`,
   });
   expect(lines.filter((line) => !line.startsWith('ok'))).toEqual(['\nNo fault was found.']);
-  expect([healthy, lines.length, posts]).toEqual([true, 17, ['/search']]);
+  expect([healthy, lines.length, posts]).toEqual([true, 18, ['/search']]);
   expect(JSON.stringify(replies)).not.toContain('doctor-');
 });
 

@@ -2,7 +2,7 @@ import { idleSettings, type Config } from '../../../base/settings/config.ts';
 import { OutsideError } from '../../../base/net/download.ts';
 import { searchAdvice } from '../../../engine/retrieve/providers/all.ts';
 import { contactAdvice } from '../../../engine/wikimedia/quota.ts';
-import { Finding, type Check } from './check.ts';
+import { Finding, type Check } from '../../../base/check.ts';
 import { installationChecks } from './installation.ts';
 import { modelCheck } from './model.ts';
 import { sourceChecks } from './sources.ts';
@@ -26,8 +26,12 @@ async function outcomeOf(check: Check): Promise<['ok' | 'off' | 'FAIL', string]>
 }
 
 /** Tries every service that is set, all at once, and prints a line for each. Resolves to whether all of them work. */
-export async function runDoctor(config: Config, print: (line: string) => void): Promise<boolean> {
-  const checks = [...installationChecks(config), modelCheck(config), ...sourceChecks(config)];
+export async function runDoctor(
+  config: Config,
+  featureChecks: Check[],
+  print: (line: string) => void,
+): Promise<boolean> {
+  const checks = [...installationChecks(config), ...featureChecks, modelCheck(config), ...sourceChecks(config)];
   let failures = 0;
   for (const { name, outcome } of checks.map((check) => ({ name: check.name, outcome: outcomeOf(check) }))) {
     const [verdict, detail] = await outcome;

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { constants, existsSync } from 'node:fs';
 import { access } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import { damagedFilesIn } from '../../../base/built-file.ts';
 import type { Config } from '../../../base/settings/config.ts';
 import { openDatabase, sqliteFile } from '../../../base/db/database.ts';
-import { downloadJson } from '../../../base/net/download.ts';
-import { smtpTransport, twilioHeaders } from '../../auth/code-senders.ts';
+import { libraryFolder } from '../../../engine/retrieve/library/files.ts';
 import { pictureStoreOf } from '../../../engine/media/media.ts';
 import { createLog } from '../../../base/log.ts';
-import { Finding, given, TIMEOUT_MS, type Check } from './check.ts';
+import { Finding, given, type Check } from '../../../base/check.ts';
 
 async function tryDatabase(config: Config): Promise<string> {
   const file = sqliteFile(config.DATA_DIR);
@@ -19,7 +18,11 @@ async function tryDatabase(config: Config): Promise<string> {
   }
   const db = await openDatabase(config, createLog('silent'));
   try {
-    if (!config.DATABASE_URL) return await sql`select count(*) from sqlite_master`.execute(db).then(() => file);
+    if (!config.DATABASE_URL) {
+      const { rows } = await sql<{ quick_check: string }>`select * from pragma_quick_check`.execute(db);
+      if (rows[0]?.quick_check !== 'ok') throw new Finding(`${file} is damaged. Restore a backup.`);
+      return file;
+    }
     const { rows } = await sql<{
       may: boolean;
     }>`select has_schema_privilege(current_schema(), 'CREATE') as may`.execute(db);
@@ -40,29 +43,14 @@ async function tryBucket(config: Config): Promise<string> {
   return `Wrote, read and deleted a file. It holds ${(await store.list()).length} pictures.`;
 }
 
-const twilioAccount = z.object({ status: z.string(), type: z.string() });
-const twilioNumbers = z.object({
-  incoming_phone_numbers: z.array(z.object({ capabilities: z.object({ sms: z.boolean() }) })),
-});
-
-async function tryTwilio({ TWILIO_URL, TWILIO_AUTH_TOKEN = '', TWILIO_FROM = '' }: Config, sid: string) {
-  const options = { headers: twilioHeaders(sid, TWILIO_AUTH_TOKEN), timeoutMs: TIMEOUT_MS, maxBytes: 1_000_000 };
-  const address = `${TWILIO_URL}/2010-04-01/Accounts/${sid}`;
-  const { status, type } = await downloadJson(`${address}.json`, twilioAccount, options);
-  if (status !== 'active') throw new Finding(`The account is ${status}. Reactivate it in Twilio’s console.`);
-  if (type === 'Trial') throw new Finding('A trial account texts only numbers that you have verified. Upgrade it.');
-  if (!TWILIO_FROM.startsWith('+'))
-    return 'The account is active. TWILIO_FROM is no phone number, and was not checked.';
-
-  const query = new URLSearchParams({ PhoneNumber: TWILIO_FROM });
-  const owned = await downloadJson(`${address}/IncomingPhoneNumbers.json?${query}`, twilioNumbers, options);
-  if (!owned.incoming_phone_numbers.some(({ capabilities }) => capabilities.sms)) {
-    throw new Finding(`The account cannot send texts from ${TWILIO_FROM}. Set TWILIO_FROM to one of its SMS numbers.`);
-  }
-  return 'The account is active and owns TWILIO_FROM. Nothing was sent.';
+async function tryBuiltFiles(config: Config): Promise<string> {
+  const folders = [config.CACHE_DIR, config.DATA_DIR, libraryFolder(config)];
+  const damaged = (await Promise.all(folders.map(damagedFilesIn))).flat();
+  if (damaged.length === 0) return 'None is damaged.';
+  throw new Finding(`Damaged: ${damaged.join(', ')}. A start builds them again; a pack’s need PACK_DIR set.`);
 }
 
-/** Where data is kept, and how sign-in codes are sent. */
+/** Where data is kept. */
 export function installationChecks(config: Config): Check[] {
   return [
     {
@@ -87,23 +75,9 @@ export function installationChecks(config: Config): Check[] {
       },
     },
     {
-      name: 'Mail',
-      run: given(config.SMTP_URL, async (url) => {
-        await (await smtpTransport(url)).verify();
-        return 'The mail server took the connection. Nothing was sent.';
-      }),
-      fixes: {
-        EAUTH: 'Check the user and password in SMTP_URL. Characters such as @ and / must be percent-encoded.',
-        otherwise: 'Check the host and port of SMTP_URL: smtps:// is for port 465, smtp:// for 587.',
-      },
-    },
-    {
-      name: 'Twilio',
-      run: given(config.TWILIO_ACCOUNT_SID, (sid) => tryTwilio(config, sid)),
-      fixes: {
-        401: 'Check TWILIO_ACCOUNT_SID and TWILIO_AUTH_TOKEN.',
-        otherwise: 'Check TWILIO_ACCOUNT_SID, and that this machine can reach TWILIO_URL.',
-      },
+      name: 'Built files',
+      run: () => tryBuiltFiles(config),
+      fixes: { otherwise: 'Check the permissions of DATA_DIR and CACHE_DIR.' },
     },
   ];
 }

@@ -4,7 +4,7 @@ import type { ModelPlatform } from '../../../engine/model/answer-model.ts';
 import { createAnswerModel } from '../../../engine/model/choose-model.ts';
 import { embeddedModelName } from '../../../engine/model/embedded/default-model.ts';
 import { locateModel } from '../../../engine/model/embedded/model-file.ts';
-import { Finding, type Check } from './check.ts';
+import { Finding, type Check } from '../../../base/check.ts';
 import { tryModel } from './model-trial.ts';
 
 function withoutTrial(platform: ModelPlatform): string | undefined {

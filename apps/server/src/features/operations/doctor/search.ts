@@ -4,7 +4,7 @@ import type { Provider } from '../../../engine/retrieve/providers/provider.ts';
 import { searxng } from '../../../engine/retrieve/providers/searxng.ts';
 import { tavily } from '../../../engine/retrieve/providers/tavily.ts';
 import { queryOf } from '../../../engine/retrieve/query.ts';
-import { counted, given, reach, TIMEOUT_MS, type Check } from './check.ts';
+import { counted, given, reach, TIMEOUT_MS, type Check } from '../../../base/check.ts';
 
 async function tryOut({ search }: Provider): Promise<string> {
   return counted((await search(queryOf('Lisbon'), AbortSignal.timeout(TIMEOUT_MS))).length, 'results');

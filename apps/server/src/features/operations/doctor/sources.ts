@@ -10,7 +10,7 @@ import { feedsToPoll } from '../../../engine/feeds/publishers.ts';
 import { readFeed } from '../../../engine/feeds/read-feed.ts';
 import { fetchQuotes } from '../../../engine/exact/rates.ts';
 import { createWeather } from '../../../engine/exact/forecasts.ts';
-import { counted, Finding, given, reach, TIMEOUT_MS, type Check } from './check.ts';
+import { counted, Finding, given, reach, TIMEOUT_MS, type Check } from '../../../base/check.ts';
 import { searchChecks } from './search.ts';
 
 const signal = () => AbortSignal.timeout(TIMEOUT_MS);

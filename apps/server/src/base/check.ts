@@ -1,5 +1,6 @@
 export const TIMEOUT_MS = 15_000;
 
+/** A line of `doctor`'s report. */
 export interface Check {
   name: string;
   /** Resolves to what it found, or throws. Absent when the service is not set. */
