@@ -7,7 +7,7 @@ import type { Setting } from './frame.ts';
 import type { Itinerary } from './itinerary.ts';
 import { priceNotesOf, withPrices, type Standard } from './prices.ts';
 import type { Problem } from './problem.ts';
-import { choicesKept, conflictsOf, warningsOf } from './remarks.ts';
+import { choicesKept, conflictsOf, readingsOf, warningsOf } from './remarks.ts';
 import { sightsIn, timeStay, type Stretch } from './stay.ts';
 import { placeOf } from './stops.ts';
 import { withTips } from './tips.ts';
@@ -102,6 +102,7 @@ export function completePlan(
   const warnings = [
     ...conflicts.map(({ message }) => message),
     ...(budget.warning ? [budget.warning] : []),
+    ...readingsOf(itinerary),
     ...warningsOf(stretches, settings),
   ];
   return { trip: { ...priced.trip, conflicts, warnings: [...new Set(warnings)] }, days: priced.days, sources };

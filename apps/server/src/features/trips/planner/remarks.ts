@@ -8,6 +8,7 @@ import {
   type Conflict,
   type TripDay,
 } from '@visual-ai-answer/contract';
+import { placeKey } from '../../../engine/places/names.ts';
 import type { Places } from '../../../engine/places/places.ts';
 import { withParts, type Spot } from '../destination/types.ts';
 import { gatewayOf } from '../journey/links.ts';
@@ -106,6 +107,13 @@ export function* conflictsOf(
     const message = `Day ${listed(far.map(({ index }) => String(index + 1)))} still has a lot of walking. Remove a stop, or take a taxi.`;
     yield { about: 'littleWalking', message };
   }
+}
+
+/** A must-see that the plan calls something else may have been misread. */
+export function readingsOf({ mustSees }: Itinerary): string[] {
+  return mustSees
+    .filter(({ name, sight }) => !placeKey(sight.name).includes(placeKey(name)))
+    .map(({ name, sight }) => `“${name}” is taken to be ${sight.name}.`);
 }
 
 /** A choice that a plan could not keep is named once, and then forgotten. */

@@ -88,9 +88,13 @@ export function silentFaults(request: TripRequest, plan: Plan, places: Places): 
         (spot) => spot.name === name && stops.some(({ sight, place }) => sight && distanceKm(place, spot.at) < km),
       );
     const isSeen = guides.some(({ sights, dayTrips }) => isAt(sights, 0.3) || isAt(dayTrips, 6));
-    const bearsName = ({ title }: { title: string }) => name.split(' ').every((word) => title.includes(word));
+    const bearsName = ({ title }: { title: string }) => title.includes(name);
+    const isExplained = trip.warnings.some((warning) => warning.startsWith(`“${name}” is taken to be`));
     keptOrNamed(
-      isSeen || days.some(({ title }) => title === name) || stops.some((stop) => stop.sight && bearsName(stop)),
+      isSeen ||
+        isExplained ||
+        days.some(({ title }) => title === name) ||
+        stops.filter(({ sight }) => sight).some(bearsName),
       'mustSee',
       name,
     );
