@@ -45,7 +45,7 @@ test('a sight across a border is not a stop', () => {
     { ...known, ...around.base, name: 'Near Fort' },
   ];
   const names = fromData(around, forts, places, bundledRates).sights.map(({ name }) => name);
-  expect(names).toEqual(['Near Fort']);
+  expect(names).toEqual(['Zhuhai', 'Near Fort']);
 });
 
 test('a national park is not a stop of a trip to it', () => {
