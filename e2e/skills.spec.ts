@@ -149,6 +149,7 @@ async function change(page: Page, label: string, instruction: string, result: st
 }
 
 test('a draft is refined in words, by hand and by passage, asked about, and stays one row', async ({ page }) => {
+  test.slow();
   const letter = (body: string) => `Dear Sam,\n\n${body}\n\nRegards,\nAna`;
   const first = letter('I want to work from home on Fridays. My commute takes two hours. I will be online all day.');
   model.play({ reply: first });

@@ -1,7 +1,7 @@
 import { skills } from '@visual-ai-answer/contract';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnswer, useConnection, useThread } from '../../data';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServerConfig } from '../../server-config';
@@ -40,6 +40,7 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
   const lacksModel = useServerConfig()?.model.ready === false;
   const scroll = useRef<ScrollHandle>(null);
   const revealResult = useRef(false);
+  const { height } = useWindowDimensions();
   const animated = !useReducedMotion();
 
   function show(id: string, reveal = false) {
@@ -73,7 +74,11 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
     );
 
   return (
-    <Screen header={header} footer={footer} scrollProps={{ ref: scroll }}>
+    <Screen
+      header={header}
+      footer={footer}
+      scrollProps={{ ref: scroll, onScrollBeginDrag: () => (revealResult.current = false) }}
+    >
       <View style={styles.title}>
         <Text heading={1} variant="title">
           {skill.label}
@@ -93,7 +98,8 @@ function SkillPage({ route, navigation }: ScreenProps<'Skill'>) {
           onReplaced={show}
           onLayout={({ nativeEvent }) => {
             if (revealResult.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated });
-            revealResult.current = false;
+            // A short page cannot scroll that far yet, so it follows the growing result until that fills the screen.
+            if (answer.status !== 'streaming' || nativeEvent.layout.height > height) revealResult.current = false;
           }}
         />
       )}

@@ -35,12 +35,14 @@ export function TextCard({ skill, fields: { form, files, change }, compact }: Pr
       <Composer
         form="card"
         label="Your text"
-        placeholder={attachments ? '' : skill.placeholder}
+        placeholder={
+          (attachments || files.items.length > 0) && !skill.translates ? 'Anything to focus on?' : skill.placeholder
+        }
         maxChars={limits.skillChars}
         text={text}
         onChangeText={(typed) => change({ text: typed })}
         files={skill.reads ? files : undefined}
-        inputStyle={{ height: compact ? 54 * scale : 180 }}
+        inputStyle={{ minHeight: 0, height: compact ? 48 * scale : 180 }}
         tools={
           text || attachments ? (
             <Button variant="plain" icon={X} label="Clear" onPress={clear} />
