@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { clientOf } from '../apps/server/testing/client.ts';
 import { startModelStandIn, type ModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { sampleNews } from '../apps/server/testing/sample-news.ts';
 import { sampleStoryReply, startSampleStory } from '../apps/server/testing/sample-story.ts';
+import type { ServerProcess } from '../apps/server/testing/server-process.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
 
 let sample: Awaited<ReturnType<typeof startSampleStory>>;
@@ -25,6 +27,14 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const card = (page: Page) => page.getByRole('button', { name: /Port Selwyn.*3 outlets · 2 h ago/ });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
+/** Home does not reload by itself, so the feeds must be in first. */
+async function openHome(page: Page, server: ServerProcess, email?: string): Promise<void> {
+  const client = clientOf(server.url, await server.tokenFor('early@example.com'));
+  const outlets = async () => (await client.json<{ outlets: number }[]>('/news')).map((story) => story.outlets);
+  await expect.poll(outlets, { timeout: 60_000 }).toEqual([3, 1, 1, 1, 1]);
+  await signIn(page, server, email);
+}
+
 async function pullDown(page: Page): Promise<void> {
   const touch = await page.context().newCDPSession(page);
   for (const y of [60, 100, 160, 220]) {
@@ -37,7 +47,7 @@ async function pullDown(page: Page): Promise<void> {
 }
 
 test('check 12: a story opens a page with the story so far, key points and coverage', async ({ page, serve }) => {
-  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
+  await openHome(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
   await expect(card(page).locator('img')).toHaveJSProperty('naturalWidth', 1);
   await expectAccessible(page);
 
@@ -60,7 +70,7 @@ test('check 12: a story opens a page with the story so far, key points and cover
 });
 
 test('a follow-up is answered from the story’s reports', async ({ page, serve }) => {
-  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
+  await openHome(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
   await card(page).click();
   await heading(page, 'Keep exploring').waitFor();
   await page.getByRole('textbox', { name: 'Ask a follow-up' }).fill('When does the harbour open again?');
@@ -72,7 +82,7 @@ test('a follow-up is answered from the story’s reports', async ({ page, serve 
 });
 
 test('without a model a page quotes the outlets, and it opens again offline', async ({ page, serve }) => {
-  await signIn(page, await serve(sample.settings));
+  await openHome(page, await serve(sample.settings));
   await card(page).click();
   const point = page.getByText(/Harbour Times: 12 hurt in Port Selwyn ferry crash\. Twelve/);
   await expect(point).toBeVisible();
@@ -86,7 +96,7 @@ test('without a model a page quotes the outlets, and it opens again offline', as
 });
 
 test('a question about the news shows its story, which opens', async ({ page, serve }) => {
-  await signIn(page, await serve(sample.settings));
+  await openHome(page, await serve(sample.settings));
   await card(page).waitFor();
   await page.getByRole('textbox', { name: 'Ask anything' }).fill('what happened to the ferry in port selwyn');
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
@@ -109,7 +119,7 @@ test('Home says when there are no stories, and a pull brings new ones', async ({
 });
 
 test('the coverage stays where it is while the page above it is written', async ({ page, serve }) => {
-  await signIn(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
+  await openHome(page, await serve({ ...sample.settings, MODEL_URL: model.url }));
   const gate = model.hold(0);
   await card(page).click();
   const article = page.getByRole('link', { name: /^12 hurt in Port Selwyn/ });
@@ -129,14 +139,15 @@ test('what is followed shows what is new, on both phones, until either has looke
   newDevice,
 }) => {
   const server = await serve({ ...sample.settings, NEWS_POLL_SECONDS: '0.2' });
-  await signIn(page, server, 'reader@example.com');
+  await openHome(page, server, 'reader@example.com');
   await card(page).click();
   await button(page, 'Follow').click();
   await button(page, 'Back').click();
   await button(page, 'Choose your news').click();
   await page.getByRole('textbox', { name: 'Follow a topic' }).fill('Kenya');
   await button(page, 'Done').click();
-  await expect(card(page)).toHaveCount(2);
+  await expect(heading(page, 'Following')).toBeVisible();
+  await expect(card(page)).toHaveCount(1);
 
   sample.feeds.set('Wire', [
     { title: 'Two die after Port Selwyn ferry crash', hoursAgo: 0 },
@@ -166,7 +177,7 @@ test('what is followed shows what is new, on both phones, until either has looke
 });
 
 test('Home keeps to the chosen topics, region, language and publishers', async ({ page, serve }) => {
-  await signIn(page, await serve(sample.settings));
+  await openHome(page, await serve(sample.settings));
   await card(page).click();
   await button(page, 'Hide Daily Beacon').click();
   await expect(page.getByText('Daily Beacon is hidden from your news.')).toBeVisible();

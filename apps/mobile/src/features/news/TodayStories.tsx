@@ -24,6 +24,8 @@ export function TodayStories({ news }: { news: HomeNews }) {
   // The open topic as it was before this look, so that its new stories stay marked.
   const [look, setLook] = useState<Look>();
   const topics = news.followed.filter(({ kind }) => kind === 'topic');
+  const followed = news.followed.filter(({ kind }) => kind === 'story');
+  const others = news.data?.filter(({ id }) => !followed.some(({ stories }) => stories?.[0]?.id === id));
   const topic = topics.find(({ id }) => id === look?.id);
 
   function lookAt({ id, title, seenAt, stories = [] }: Followed): void {
@@ -37,7 +39,7 @@ export function TodayStories({ news }: { news: HomeNews }) {
 
   return (
     <>
-      <FollowedStories followed={news.followed.filter(({ kind }) => kind === 'story')} />
+      <FollowedStories followed={followed} />
       <View style={styles.section}>
         <SectionHeading icon={Newspaper} title="Today">
           <IconButton
@@ -66,7 +68,7 @@ export function TodayStories({ news }: { news: HomeNews }) {
           />
         ) : (
           <StoryList
-            stories={news.data}
+            stories={others?.length ? others : news.data}
             whenEmpty={
               chosen.length > 0
                 ? 'There is nothing on your topics today. Try choosing more.'

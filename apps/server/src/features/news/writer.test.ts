@@ -227,6 +227,14 @@ describe('with a small model, a small context and no tools', () => {
     ]);
   });
 
+  it('finds the report of a point that cites none', async () => {
+    news.model.play({ models, reply: '- Ferry crash at Port Selwyn pier leaves 20 injured.' });
+    expect(keyPointsOf((await news.build()).answer)).toEqual([
+      '- Ferry crash at Port Selwyn pier leaves 20 injured.',
+      '- **Coast Courier:** Port Selwyn ferry crash injures 12',
+    ]);
+  });
+
   it('gives a follow-up every outlet’s report, the one that it names first', async () => {
     const { id } = await news.build();
     await news.user.ask('What does the Coast Courier say?', { parentId: id });

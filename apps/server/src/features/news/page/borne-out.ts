@@ -1,14 +1,28 @@
-import { applyToBlocks, type Block } from '@visual-ai-answer/contract';
+import { applyToBlocks, citedNumbers, type Block, type Source } from '@visual-ai-answer/contract';
+import { terms } from '../../../base/language/words.ts';
 import { markdownBlocks } from '../../../engine/compose/markdown/blocks.ts';
 import { textBlock } from '../../../engine/compose/text-block.ts';
 import type { Page } from './page.ts';
 import type { Cited } from './quotes.ts';
 
+const TAKEN_FROM_SHARE = 0.8;
+
+/** The source that has most of a line's words. Small models cite nothing, and the check may take such a line for advice. */
+function likelySource(line: string, sources: Source[]): number[] {
+  const own = new Set(terms(line));
+  const [best] = sources
+    .map(({ n, passage }) => ({ n, shared: own.intersection(new Set(terms(passage))).size }))
+    .sort((a, b) => b.shared - a.shared);
+  return best && best.shared >= own.size * TAKEN_FROM_SHARE ? [best.n] : [];
+}
+
 /** Each line as a block of its own, read as an answer's words are, so that a citation may be spelt in any way. */
-async function* blocksOf(lines: string[]): AsyncGenerator<Block> {
+async function* blocksOf(lines: string[], sources: Source[]): AsyncGenerator<Block> {
   for (const [place, line] of lines.entries()) {
     const [read] = (await Array.fromAsync(markdownBlocks([line]))).reduce(applyToBlocks, []);
-    yield textBlock((read?.type === 'text' && read.payload.text) || line, `line-${place}`);
+    const text = (read?.type === 'text' && read.payload.text) || line;
+    const sourceRefs = citedNumbers(text).length > 0 ? [] : likelySource(text, sources);
+    yield { ...textBlock(text, `line-${place}`), sourceRefs };
   }
 }
 
@@ -19,7 +33,10 @@ export async function borneOut(
   { withSecondOpinion = true } = {},
 ): Promise<(Cited | undefined)[]> {
   const grounds = { sources, question: '', now, signal, model: withSecondOpinion ? parts.model : undefined };
-  const blocks = (await Array.fromAsync(parts.claims.check(blocksOf(lines), grounds))).reduce(applyToBlocks, []);
+  const blocks = (await Array.fromAsync(parts.claims.check(blocksOf(lines, sources.known), grounds))).reduce(
+    applyToBlocks,
+    [],
+  );
   return lines.map((_, place) => {
     const block = blocks.find(({ id }) => id === `line-${place}`);
     const claims = block?.claims ?? [];

@@ -54,7 +54,7 @@ export class KeyPoints {
     const reports = mainReports(story);
     const told = withoutCitations(this.#shown.map(({ text }) => text).join('\n'));
     const missed = parts.model.isSmall ? withUntoldCounts(reports, told) : [];
-    const quoted = quotedPoints(told ? missed : reports, sources);
+    const quoted = told ? quotedPoints(missed, sources, 0) : quotedPoints(reports, sources);
     if (quoted.length > 0) show(keyPointsBlock([...this.#shown, ...quoted]), this.#page);
   }
 

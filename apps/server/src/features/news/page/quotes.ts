@@ -29,11 +29,11 @@ export function openingOf(text: string, maxChars: number): string {
 }
 
 /** Key points in the outlets' own words. A summary is written to stand under its headline, so the two stay together. */
-export function quotedPoints(reports: Article[], sources: SourceList): Cited[] {
+export function quotedPoints(reports: Article[], sources: SourceList, summaryChars = SUMMARY_CHARS): Cited[] {
   return reports.slice(0, MOST_QUOTES).flatMap(({ url, title, publisher }) => {
     const source = sourceAt(sources, url);
     if (!source) return [];
-    const { length } = openingOf(source.passage, title.length + SUMMARY_CHARS);
+    const { length } = openingOf(source.passage, title.length + summaryChars);
     return quoteOf(source, Math.max(length, title.length), `**${escapeMarkdown(publisher)}:** `);
   });
 }

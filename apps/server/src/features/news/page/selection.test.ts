@@ -44,3 +44,7 @@ it('keeps a summary under the headline that says who it is about', () => {
     '**Harbour:** Mayor Ada Lind resigns. She is leaving in May. [1]',
   );
 });
+
+it('takes a count in words for one', () => {
+  expect(firstQuote([{ title: 'Crash injures 20', hoursAgo: 5 }, { title: 'Two die after crash' }])).toContain('Two');
+});

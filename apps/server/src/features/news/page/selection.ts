@@ -1,4 +1,4 @@
-import { findFigures, type Figure } from '../../../base/language/figures/figures.ts';
+import { findFigures, valueOf, type Figure } from '../../../base/language/figures/figures.ts';
 import { oldestFirst, type Article } from '../article.ts';
 import { byProminence, isSidePiece } from '../stories/roles.ts';
 import type { Story } from '../stories/story.ts';
@@ -7,10 +7,11 @@ const MOST_MOMENTS = 5;
 const MOST_READ = 6;
 const MOST_LISTED = 40;
 
-/** The figures that say how many or how much, as against when or for how long. */
+/** The figures that say how many or how much, as against when or for how long. "One" is seldom a count. */
 export function countsIn(text: string, language: string): Figure[] {
   return findFigures(text, language === 'en').filter(
-    ({ form, unit, vague }) => form === 'amount' && !vague && unit?.dimension !== 'time',
+    (figure) =>
+      figure.form === 'amount' && figure.unit?.dimension !== 'time' && !(figure.vague && valueOf(figure) === 1),
   );
 }
 
