@@ -47,7 +47,7 @@ test('a citation names its page and opens it at the marked words, also offline, 
   const sheet = page.getByRole('dialog');
   const marked = sheet.getByTestId('supporting-words').filter({ hasText: 'giving two months' });
   const close = () => sheet.getByRole('button', { name: 'Close' }).last().click();
-  await button(page, 'Page 2 of Tenancy agreement.pdf').click();
+  await button(page, 'p. 2 of Tenancy agreement.pdf').click();
   await expect(sheet.getByText('Page 2 of 3')).toBeVisible();
   await expect(marked).toBeInViewport();
   await button(page, 'Next page').click();
@@ -56,7 +56,7 @@ test('a citation names its page and opens it at the marked words, also offline, 
   await expect(sheet).toBeHidden();
 
   await context.setOffline(true);
-  await button(page, 'Page 2 of Tenancy agreement.pdf').click();
+  await button(page, 'p. 2 of Tenancy agreement.pdf').click();
   await expect(marked).toBeInViewport();
   await close();
   await context.setOffline(false);

@@ -2,7 +2,7 @@ import { instant, plainInline, type Claim, type Source, type Support } from '@vi
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { isPicture } from '../attachments/labels';
+import { citationLabel, isPicture } from '../attachments/labels';
 
 /** An ISO day or month as people write it. A year, or anything else, stays as it is. */
 export function readableDate(date: string): string {
@@ -23,7 +23,7 @@ export function dateAndLicence({ date, licence }: Source): string {
 export function evidenceName(source: Source): string {
   const { n, title, page } = source;
   if (isPicture(source)) return `Source: the photo ${title}`;
-  return page ? `Page ${page} of ${title}` : `Source ${n}: ${title}`;
+  return page ? `${citationLabel(source)} of ${title}` : `Source ${n}: ${title}`;
 }
 
 export const unfoundName = (words: string) => `${words}, not found in the sources`;
