@@ -39,6 +39,6 @@ const files: Picker = async () => {
 };
 
 // Before Android 10 the camera also needs access to all of the phone's storage, which the app does not ask for.
-const hasCamera = Platform.OS !== 'android' || Platform.Version >= 29;
+const cameraNeedsStorage = Platform.OS === 'android' && Platform.Version < 29;
 
-export const pickers: Partial<Record<PickerName, Picker>> = { ...(hasCamera && { camera }), photos, files };
+export const pickers: Partial<Record<PickerName, Picker>> = { ...(!cameraNeedsStorage && { camera }), photos, files };
