@@ -12,6 +12,8 @@ const unused = [
   { from: 'sqlite-wasm', name: /sqlite3-(worker1\.mjs|opfs-async-proxy\.js)$/ },
   // Error messages in fifty other languages.
   { from: 'zod', name: /\/locales\/index\.c?js$/ },
+  // The app only parses: it neither compiles schemas nor reads or writes them as data.
+  { from: 'zod', name: /\/(compile|(de)?serialize|from-json-schema)\.c?js$/ },
 ];
 
 config.resolver.resolveRequest = (context, request, platform) =>

@@ -4,7 +4,7 @@ import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { completeServiceWorker } from './service-worker.mjs';
 
 const app = join(import.meta.dirname, '..');
@@ -14,8 +14,7 @@ const { resolve: locate } = createRequire(import.meta.url);
 /** The server sends these in place of the file, to browsers that accept them. */
 async function compress(file) {
   const content = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
-  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params }));
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content));
   writeFileSync(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 

@@ -1,6 +1,8 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import type { Step } from '@visual-ai-answer/contract';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import type { ReactNode } from 'react';
 import { createTestData, sampleAnswer, TestData } from '../../data/testing/TestData';
 import { ExportOptions } from '../share/ExportOptions';
 import { ResearchCard } from './steps/ResearchCard';
@@ -19,17 +21,23 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn((...path) => ({ uri: path.at(-1), create() {}, write: mockWrite, move: mockMove })),
 }));
 
-const part = (label, status, pages?) => ({ id: label, tool: 'search', label, status, pages });
+const part = (label: string, status: Step['status'], pages?: number): Step => ({
+  id: label,
+  tool: 'search',
+  label,
+  status,
+  pages,
+});
 const whole = { id: 'research', tool: 'research', label: 'Deep research' };
 
-async function show(element) {
+async function show(element: ReactNode) {
   const data = await createTestData({});
   await render(<TestData data={data}>{element}</TestData>);
   return data;
 }
 
 test('Answer now comes back when the server cannot be told, and gives way to the report when it can', async () => {
-  const steps = [{ ...whole, status: 'running' }, part('Cost', 'done', 7), part('Life', 'planned')];
+  const steps: Step[] = [{ ...whole, status: 'running' }, part('Cost', 'done', 7), part('Life', 'planned')];
   const { api } = await show(<ResearchCard answer={sampleAnswer('Worth it?', '', { status: 'streaming', steps })} />);
   const request = jest.spyOn(api, 'request');
   expect(screen.getByText('7 pages')).toBeTruthy();
@@ -42,7 +50,10 @@ test('Answer now comes back when the server cannot be told, and gives way to the
 });
 
 test('a finished research shows its time, and folds a long plan', async () => {
-  const steps = [{ ...whole, status: 'done', ms: 72_000 }, ...[...'ABCDEFG'].map((label) => part(label, 'done', 2))];
+  const steps: Step[] = [
+    { ...whole, status: 'done', ms: 72_000 },
+    ...[...'ABCDEFG'].map((label) => part(label, 'done', 2)),
+  ];
   await show(<ResearchCard answer={sampleAnswer('Worth it?', 'Yes.', { steps })} />);
   expect(screen.getByText('1 min 12 s')).toBeTruthy();
   expect(screen.queryByText('G')).toBeNull();

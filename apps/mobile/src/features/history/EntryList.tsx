@@ -134,7 +134,6 @@ export function EntryList({ list, title, actions, empty, headingOf, whenOf, remo
           keyExtractor={(item) => (typeof item === 'string' ? item : item.threadId)}
           getItemType={(item) => typeof item}
           estimatedItemSize={86}
-          recycleItems={false}
           onEndReached={showMore}
           onEndReachedThreshold={1.5}
           keyboardShouldPersistTaps="handled"
