@@ -82,6 +82,8 @@ function decoded(response: IncomingMessage): AsyncIterable<Uint8Array> {
   return pipeline(response, encoding === 'br' ? createBrotliDecompress() : createUnzip(), () => {});
 }
 
+const percentEncoded = (byte: string) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`;
+
 async function follow(first: URL, options: DownloadOptions, signal: AbortSignal): Promise<Download> {
   const { json, maxBytes, maxRedirects = MAX_REDIRECTS } = options;
   const headers = {
@@ -112,7 +114,8 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
       else response.destroy();
     }
     if (status >= 400) throw new OutsideError(`replied with status ${status}`, reply);
-    url = new URL(location ?? '', url);
+    // Node reads a header's bytes as Latin-1, and the address must keep them as they were sent.
+    url = new URL(location?.replace(/[\x80-\xff]/g, percentEncoded) ?? '', url);
   }
   throw new OutsideError('redirected too often');
 }

@@ -190,9 +190,27 @@ describe('the loop', () => {
       },
     });
     const { answer } = await ana.ask('Who made the cables of the Kessel Bridge?');
+    expect(calls()[0].lastMessage).toContain(', snippet)');
+    expect(calls()[1].toolResults[0]).not.toContain('snippet');
     expect(calls()[1].toolResults[0]).toContain('Orla Venn');
     expect(answer.sources[0].passage).toContain('Orla Venn');
     expect(search.pageRequests).not.toContain('/leak');
+  });
+
+  test('gives a passage that is found again by its opening alone', async () => {
+    const content = `${'The deck is wide, and the view goes far. '.repeat(20)}Bring a coat.`;
+    search.set({ results: [{ ...bridge, content }] });
+    model.play(callThen(calling('search', { queries: ['Kessel view'] }), 'It is wide.'));
+    await ana.ask('Kessel view');
+    expect(calls()[1].toolResults[0]).toContain('The deck is wide');
+    expect(calls()[1].prompt.match(/Bring a coat/g)).toHaveLength(1);
+  });
+
+  test('keeps the home town out of the model’s queries, but not another name that shares a word with it', async () => {
+    await ana.patch('/me', { preferences: { homeTown: 'San Diego' } });
+    model.play(callThen(calling('search', { queries: ['San Marino stamps', 'stamp shop San Diego'] }), 'Many.'));
+    await ana.ask('stamps of the oldest republic');
+    expect(queries().slice(1).sort()).toEqual(['San Marino stamps', 'stamp shop']);
   });
 
   test('stops in the middle of a step, and leaves no step running', async () => {
@@ -247,6 +265,12 @@ describe('a link', () => {
     expect(answer.sources).toMatchObject([
       { url: `${search.url}/loaf`, passage: expect.stringContaining('55 minutes') },
     ]);
+  });
+
+  test('past the fifth is said to be unread', async () => {
+    search.set({ pages: (path) => articlePage('Loaf', `Bake ${path} for an hour.`) });
+    const { answer } = await ana.ask([1, 2, 3, 4, 5, 6].map((name) => `${search.url}/${name}`).join(' '));
+    expect([answer.sources.length, answer.notices[0].code]).toEqual([5, 'link-unread']);
   });
 
   test('that cannot be read is said to be so, to the user and the model', async () => {
@@ -328,6 +352,30 @@ describe('a follow-up', () => {
     expect(queries().at(-1)).toBe('Where is Kessel? Is it safe to visit?');
     expect([asked.final.status, calls().at(-1).tools]).toEqual(['complete', []]);
   });
+});
+
+test.each([
+  [2048, 20],
+  [4096, 60],
+])('a context of %i tokens has room for tools, evidence and the last answer', async (tokens, sentences) => {
+  const bo = await userOf({ MODEL_CONTEXT_TOKENS: String(tokens) });
+  const said = (what, length) => Array.from({ length }, (_, at) => `The ${what} has a lamp on post ${at}.`).join(' ');
+  const content = said('bridge', 40);
+  search.set({
+    results: (query) => [1, 2, 3, 4, 5, 6].map((at) => result(`s${at}.example`, query, `${query}. ${content}`)),
+  });
+  const reply = 'Walk slowly, and bring a warm coat. '.repeat(sentences).trim();
+  model.play({ reply });
+  const { id: parentId, answer } = await bo.ask('Kessel lamps');
+  expect(answer.sources.length).toBeGreaterThan(2);
+  for (const { passage } of answer.sources) expect(calls()[0].prompt).toContain(passage);
+
+  model.play(callThen(calling('search', { queries: ['Kessel toll'] }), 'It is free.'));
+  await bo.ask('and the toll?', { parentId });
+  expect(calls().at(-1).prompt).toContain(reply);
+  expect(calls().at(-1).toolResults[0]).toContain('Kessel toll. The bridge has a lamp');
+  for (const { prompt, body } of calls())
+    expect((prompt + JSON.stringify(body.tools)).length / 3 + body.max_tokens).toBeLessThanOrEqual(tokens);
 });
 
 describe('when a search fails', () => {

@@ -1,15 +1,15 @@
 import { BrokenStream, PromptTooLong, ToolsRefused, type Prompt, type ToolCall } from '../model/answer-model.ts';
 import { AnswerFailure } from '../writing.ts';
 import { Aside, mayBeAside } from './aside.ts';
+import { briefingFor, roomBeside, type Briefing } from './briefing.ts';
 import { firstEvidence } from './first-evidence.ts';
-import { instructionsFor } from './instructions.ts';
-import { planInWords, reportInstructions, wordsWithdrawn, writeReportNow } from './research/instructions.ts';
+import { planInWords, wordsWithdrawn, writeReportNow } from './research/instructions.ts';
 import type { Cut, Research } from './research/research.ts';
 import { undecidedReply } from './research/undecided-reply.ts';
 import { roundInWords } from './research/without-tools.ts';
-import { promptRoomOf, replyTokensOf, sizeOf } from './room.ts';
+import { replyTokensOf } from './room.ts';
 import { situationOf } from './situation.ts';
-import { offersFor, runCalls } from './toolbox.ts';
+import { runCalls } from './toolbox.ts';
 import { messagesOf, together, type Evidence, type Transcript } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
@@ -52,9 +52,7 @@ export class Dialogue {
   }
 
   get prompt(): Prompt {
-    const { research, isPrivate, parts } = this.#turn;
-    const instructions = research ? reportInstructions : instructionsFor;
-    return this.#promptWith(instructions(parts.model, this.#hasTools, isPrivate));
+    return this.#promptWith(briefingFor(this.#turn, this.#hasTools));
   }
 
   /** The answer's Markdown, across all rounds. After it throws `Aside`, call it again for the answer proper. */
@@ -79,12 +77,11 @@ export class Dialogue {
     }
   }
 
-  #promptWith(system: string): Prompt {
+  #promptWith(briefing: Briefing): Prompt {
     const { model } = this.#turn.parts;
-    const tools = this.#hasTools ? offersFor(this.#turn) : undefined;
-    const room = (promptRoomOf(this.#turn) - sizeOf(system + JSON.stringify(tools ?? ''))) * this.#roomShare;
+    const room = roomBeside(briefing, this.#turn) * this.#roomShare;
     const messages = messagesOf(this.#transcript, room, model.evidenceChars * (model.isSlow ? 0.5 : 2));
-    return { system, messages, tools, maxTokens: replyTokensOf(this.#turn), temperature: TEMPERATURE };
+    return { ...briefing, messages, maxTokens: replyTokensOf(this.#turn), temperature: TEMPERATURE };
   }
 
   /** Fetches what the model has asked for. */
@@ -104,7 +101,7 @@ export class Dialogue {
     const rounds = isPrivate ? 0 : ROUNDS_IN_WORDS[parts.model.isSmall || parts.model.isSlow ? 'smallOrSlow' : 'usual'];
     let cut: Cut | undefined;
     for (let round = 0; round < rounds; round++) {
-      const prompt = this.#promptWith(planInWords);
+      const prompt = this.#promptWith({ system: planInWords });
       cut = research.cutBefore(prompt, round);
       const found = cut ? undefined : await roundInWords(prompt, this.#turn, research, searched);
       if (!found) break;

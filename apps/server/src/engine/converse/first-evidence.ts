@@ -28,7 +28,7 @@ function threadQuery({ request, writing }: Turn): string {
 /** What is fetched before the model's first call. A model with tools asks for the rest itself. */
 export async function firstEvidence(turn: Turn, modelSearches: boolean): Promise<Evidence> {
   const { text, near } = turn.request;
-  const links = linksIn(text);
+  const links = linksIn(text, Infinity);
   const given = [
     ...(links.length > 0 ? [readLinks(links, turn, evidenceRoomOf(turn, LINK_ROOM))] : []),
     ...(turn.writing.attachments ? [turn.files.firstEvidence()] : []),

@@ -1,11 +1,11 @@
 import type { Source } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
-import { sourceEntry } from '../retrieve/fenced-sources.ts';
+import { sourceEntry, type GivenSource } from '../retrieve/fenced-sources.ts';
 import { condensed } from '../retrieve/rank/condense.ts';
 import { fairShare } from '../retrieve/rank/fair-share.ts';
 import { sizeOf } from './room.ts';
 
-export interface Found extends Source {
+export interface Found extends GivenSource {
   /** Its place among the results of its search, from 0. */
   rank?: number;
   /** What was looked for in it, which decides what is kept when its passage is cut. */

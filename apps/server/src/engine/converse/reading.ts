@@ -2,8 +2,8 @@ import type { Source } from '@visual-ai-answer/contract';
 import { lifetimes } from '../lifetimes.ts';
 import type { Document } from '../retrieve/document.ts';
 import { Unreadable } from '../retrieve/retrieval.ts';
-import { linksIn, withoutLinks } from './links.ts';
-import type { Evidence } from './transcript.ts';
+import { LINKS_PER_QUESTION, linksIn, withoutLinks } from './links.ts';
+import { together, type Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
 interface Page {
@@ -48,7 +48,8 @@ async function readPages(pages: Page[], about: string, turn: Turn, maxChars: num
   });
   const documents = (await Promise.all(read)).flat();
   const findings = await turn.parts.retrieval.excerpts(documents, { queries: [about], maxChars });
-  return { sources: turn.sources.add(findings), note: problems.join(' ') };
+  const sources = turn.sources.add(findings).map((source) => ({ ...source, sought: about }));
+  return { sources, note: problems.join(' ') };
 }
 
 export function readSources(sources: Source[], about: string, turn: Turn, maxChars: number): Promise<Evidence> {
@@ -64,8 +65,11 @@ export function readSources(sources: Source[], about: string, turn: Turn, maxCha
 
 /** Reads the links in the question, and tells the user of any that cannot be read. */
 export async function readLinks(links: string[], turn: Turn, maxChars: number): Promise<Evidence> {
-  const pages = links.map((url) => ({ label: new URL(url).host, load: () => fetchPage(url, turn) }));
-  const evidence = await readPages(pages, withoutLinks(turn.request.text), turn, maxChars);
+  const pages = links
+    .slice(0, LINKS_PER_QUESTION)
+    .map((url) => ({ label: new URL(url).host, load: () => fetchPage(url, turn) }));
+  const leftOut = { note: links.length > pages.length ? `Links after the first ${pages.length} were not read.` : '' };
+  const evidence = together([await readPages(pages, withoutLinks(turn.request.text), turn, maxChars), leftOut]);
   if (!evidence.note) return evidence;
   turn.writing.emit({ type: 'notice', code: 'link-unread', message: evidence.note });
   turn.limitLifetime(lifetimes.degraded);

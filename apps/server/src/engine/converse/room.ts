@@ -27,7 +27,8 @@ export function promptRoomOf(turn: Turn): number {
 
 /** In characters. `times` is for text that the user chose, which is worth a longer wait than search results. */
 export function evidenceRoomOf(turn: Turn, times = 1): number {
-  return Math.floor(Math.min(turn.parts.model.evidenceChars * times, promptRoomOf(turn) * RESULT_SHARE));
+  const wanted = turn.parts.model.evidenceChars * times;
+  return Math.floor(Math.min(wanted, promptRoomOf(turn) * RESULT_SHARE, turn.evidenceLimit));
 }
 
 /** In characters, for the results of that many calls together. */

@@ -7,6 +7,8 @@ const LABEL_CHARS = 200;
 /** Deep research reads a page for this much room, and fewer as its pages run out, so that later rounds still get some. */
 const RESEARCH_CHARS_PER_PAGE = 1_400;
 const FEWEST_RESEARCH_PAGES = 2;
+/** Only a quick model's first call gains much by not waiting for pages. */
+const PAGES_MS = { slowModel: 2_500, afterCall: 1_000 };
 
 const emptyOutcomes = { done: 'found nothing clearly on the topic', failed: 'failed', skipped: 'was cut short' };
 
@@ -38,6 +40,7 @@ export async function searchFor(queries: string[], turn: Turn, maxChars: number,
     sites: sitesOf(turn),
     maxChars,
     maxPages,
+    pagesMs: model.ready && model.isSlow ? PAGES_MS.slowModel : turn.hasCalledTools ? PAGES_MS.afterCall : undefined,
     ...(research && { patient: true, fetched: research.fetched, cutShort: research.cutShort }),
     // A small model answers from whatever it is given.
     withDoubtful: model.ready && !model.isSmall,
@@ -49,7 +52,12 @@ export async function searchFor(queries: string[], turn: Turn, maxChars: number,
   for (const name of failed) turn.failedProviders.add(name);
   if (failed.length > 0) turn.limitLifetime(lifetimes.degraded);
 
-  const found = sources.add(findings).map((source, rank) => ({ ...source, rank, sought: queries.join(' ') }));
+  const found = sources.add(findings).map((source, rank) => ({
+    ...source,
+    rank,
+    sought: queries.join(' '),
+    isSnippet: model.callsTools && !findings[rank]?.document.text,
+  }));
   const urls = findings.flatMap(({ document }) => (document.isDoubtful ? [] : document.url));
   const pages = research?.plan.pagesWith(urls, part) ?? urls.length;
   const status =

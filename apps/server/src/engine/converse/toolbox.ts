@@ -18,8 +18,18 @@ export const allOffers: ToolOffer[] = tools.flatMap(({ offer }) =>
 
 const toolsOf = (turn: Turn) => tools.filter(({ tool }) => tool.isOffered?.(turn) ?? true);
 
-export function offersFor(turn: Turn): ToolOffer[] {
-  return toolsOf(turn).map(({ offer }) => offer);
+/** All that a small context has room to describe. */
+const essential = new Set<unknown>([
+  allTools.search,
+  allTools.research,
+  allTools.read,
+  allTools.readPages,
+  allTools.readAll,
+  allTools.calculate,
+]);
+
+export function offersFor(turn: Turn, which: 'all' | 'essential'): ToolOffer[] {
+  return toolsOf(turn).flatMap(({ tool, offer }) => (which === 'all' || essential.has(tool) ? offer : []));
 }
 
 function inputOf(call: ToolCall): unknown {
@@ -49,6 +59,7 @@ async function run(call: ToolCall, turn: Turn, maxChars: number): Promise<Eviden
 
 /** Runs one round's calls side by side. They share the round's room. */
 export function runCalls(calls: ToolCall[], turn: Turn): Promise<Round['calls']> {
+  turn.hasCalledTools = true;
   const allowed = calls.slice(0, turn.budget.callsPerRound);
   const maxChars = Math.floor(roundRoomOf(turn, allowed.length) / allowed.length);
   const answer = async (call: ToolCall) => {

@@ -1,4 +1,5 @@
 import type { Source } from '@visual-ai-answer/contract';
+import { shorten } from '../../base/language/sentences.ts';
 import type { Message, PromptPicture, ToolCall } from '../model/answer-model.ts';
 import { fencedSources } from '../retrieve/fenced-sources.ts';
 import type { EarlierTurn } from './earlier-turns.ts';
@@ -37,8 +38,17 @@ const paragraphs = (...texts: (string | false | undefined)[]) => texts.filter(Bo
 
 /** When the room is short, the newest results have this share of it, and all the earlier ones the rest. */
 const NEWEST_SHARE = 0.5;
+export const LAST_TURN_SHARE = { besideEvidence: 0.6, alone: 0.9 };
+/** Enough to tell which passage it is. */
+const REPEAT_CHARS = 300;
 
 const fenced = (sources: Source[] = []) => sources.length > 0 && fencedSources(sources);
+
+/** A test that each passage of a source passes once. */
+function firstSight() {
+  const given = new Set<string>();
+  return ({ n, passage }: Source) => !given.has(`${n} ${passage}`) && given.add(`${n} ${passage}`);
+}
 
 /** The latest turns that fit whole, oldest first. */
 function takeTurns(turns: EarlierTurn[], room: Room): EarlierTurn[] {
@@ -52,8 +62,7 @@ function takeTurns(turns: EarlierTurn[], room: Room): EarlierTurn[] {
 
 /** Each turn with the sources that fit: cited ones before the rest, newer before older, and each passage once. */
 function historyOf(turns: EarlierTurn[], room: Room): Message[] {
-  const given = new Set<string>();
-  const isNew = ({ n, passage }: Source) => !given.has(`${n} ${passage}`) && given.add(`${n} ${passage}`);
+  const isNew = firstSight();
   const sourcesOf = new Map(turns.map((turn) => [turn, [] as Source[]]));
   for (const kind of ['cited', 'uncited'] as const) {
     for (const turn of turns.toReversed()) {
@@ -68,12 +77,33 @@ function historyOf(turns: EarlierTurn[], room: Room): Message[] {
   ]);
 }
 
-/** The fenced sources of each result. `rounds` are oldest first, and all of them keep a part. */
+/** All the sources, if they fit when a passage that was found before is given by its opening alone. */
+function takeAll(found: Found[], room: Room): Map<Found, Source> | undefined {
+  const isNew = firstSight();
+  const taken = new Map(
+    found.map((source) => [
+      source,
+      isNew(source) ? source : { ...source, passage: shorten(source.passage, REPEAT_CHARS) },
+    ]),
+  );
+  const size = sizeOfSources([...taken.values()]);
+  if (size > room.left) return undefined;
+  room.left -= size;
+  return taken;
+}
+
+/** `rounds` are oldest first, and all of them keep a part. */
+function takeParts(rounds: Found[][], room: Room): Map<Found, Source> {
+  const [newest = [], ...before] = rounds.toReversed();
+  const earlier = before.flat();
+  const forNewest = Math.max(room.left * NEWEST_SHARE, room.left - sizeOfSources(earlier));
+  return new Map([...room.takeSources(newest, forNewest), ...room.takeSources(earlier)]);
+}
+
+/** The fenced sources of each result. */
 function takeEvidence(rounds: Evidence[][], room: Room): Map<Evidence, string | false> {
   const found = rounds.map((results) => results.flatMap(({ sources = [] }) => sources)).filter(({ length }) => length);
-  const [newest, earlier] = [found.pop() ?? [], found.toReversed().flat()];
-  const forNewest = Math.max(room.left * NEWEST_SHARE, room.left - sizeOfSources(earlier));
-  const taken = new Map([...room.takeSources(newest, forNewest), ...room.takeSources(earlier)]);
+  const taken = takeAll(found.flat(), room) ?? takeParts(found, room);
   return new Map(
     rounds.flat().map((result) => [result, fenced(result.sources?.flatMap((each) => taken.get(each) ?? []))]),
   );
@@ -93,7 +123,8 @@ export function messagesOf(transcript: Transcript, size: number, earlierSourcesS
   }
 
   const results = [[evidence], ...rounds.map(({ calls }) => calls.map(({ result }) => result))];
-  const lastTurnShare = results.flat().some(({ sources }) => sources?.length) ? 0.6 : 0.9;
+  const hasEvidence = results.flat().some(({ sources }) => sources?.length);
+  const lastTurnShare = LAST_TURN_SHARE[hasEvidence ? 'besideEvidence' : 'alone'];
   const last = earlier.slice(-1).map((turn) => {
     const answer = room.take(turn.answer, room.left * lastTurnShare);
     return { ...turn, answer, question: room.take(turn.question, room.left * lastTurnShare) };

@@ -30,7 +30,10 @@ export class Turn {
   readonly failedProviders = new Set<string>();
   /** Set for a deep question, once it is clear that it will be researched. */
   research?: Research;
+  /** In characters: what this turn's prompt has left for evidence. */
+  evidenceLimit = Infinity;
   pagesFetched = 0;
+  hasCalledTools = false;
   aboutNow = false;
   wantsTown = false;
   #lifetimeMs = lifetimes.lasting;

@@ -5,7 +5,13 @@ import type { Turn } from './turn.ts';
 function withoutAboutMe(query: string, { writing, asks }: Turn): string {
   const { homeTown = '', style = '' } = writing.preferences;
   const typed = new Set(asks.flatMap(({ text, near = '' }) => terms(`${text} ${near}`)));
-  const withheld = new Set(terms(`${homeTown} ${style}`)).difference(typed);
+  const asked = new Set(terms(query));
+  // One word of a town's name, such as "New" or "San", does not give it away.
+  const named = homeTown
+    .split(',')
+    .map((name) => terms(name))
+    .filter((name) => name.every((term) => asked.has(term)));
+  const withheld = new Set([...named.flat(), ...terms(style)]).difference(typed);
   return query
     .split(/\s+/)
     .filter((word) => !terms(word).some((term) => withheld.has(term)))

@@ -1,6 +1,7 @@
 import { isDeep, type RequestOf } from '@visual-ai-answer/contract';
 import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
+import { evidenceLimitOf } from './briefing.ts';
 import { answerInCrisis, withKindReply } from './crisis.ts';
 import { lookUpWord } from './defining.ts';
 import { Dialogue } from './dialogue.ts';
@@ -23,6 +24,7 @@ function completed({ lifetimeMs, writing, request }: Turn): Outcome {
 async function answer(turn: Turn): Promise<Outcome> {
   const { emit } = turn.writing;
   const { ready: hasModel, callsTools = false } = turn.parts.model;
+  if (hasModel) turn.evidenceLimit = evidenceLimitOf(turn, callsTools);
   // With no model to call `define`, a question that is just a word is taken to ask for its meaning.
   if (!hasModel && !turn.isPrivate && turn.earlier.length === 0)
     await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));

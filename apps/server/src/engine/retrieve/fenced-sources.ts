@@ -1,17 +1,24 @@
 import type { Source } from '@visual-ai-answer/contract';
 
+export interface GivenSource extends Source {
+  /** Its page is unread, and the model could ask for it. */
+  isSnippet?: boolean;
+}
+
 /** Outside text that can neither close the fence around it nor pass for the start of another source. */
 export function defused(text: string): string {
   return text.replace(/<(?=\/?sources|\|)/gi, '‹').replace(/^\[(\d{1,3})\]/gm, '($1)');
 }
 
-export function sourceEntry({ n, title, publisher, date, page, passage }: Source): string {
-  const details = [publisher, date?.slice(0, 10), page && `page ${page}`].filter(Boolean).join(', ');
+export function sourceEntry({ n, title, publisher, date, page, passage, isSnippet }: GivenSource): string {
+  const details = [publisher, date?.slice(0, 10), page && `page ${page}`, isSnippet && 'snippet']
+    .filter(Boolean)
+    .join(', ');
   return `[${n}] ${defused(`${title} (${details})${passage && `: ${passage}`}`)}`;
 }
 
 /** Sources as a model is given them. */
-export function fencedSources(sources: Source[]): string {
+export function fencedSources(sources: GivenSource[]): string {
   return `<sources>\n${sources.map(sourceEntry).join('\n\n')}\n</sources>`;
 }
 

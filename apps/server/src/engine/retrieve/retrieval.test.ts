@@ -4,6 +4,7 @@ import { samplePdf } from '../../../testing/sample-pdf.ts';
 import { articlePage, startSearchStandIn } from '../../../testing/search-stand-in.ts';
 import { OutsideError } from '../../base/net/download.ts';
 import { readConfig } from '../../base/settings/config.ts';
+import { QuotaError } from '../wikimedia/quota.ts';
 import { searxng } from './providers/searxng.ts';
 import { openReaderPool } from './readers/pool.ts';
 import { createRetrieval, Unreadable } from './retrieval.ts';
@@ -18,6 +19,7 @@ const { signal } = new AbortController();
 const never = new Promise(() => {});
 const result = (url, more = {}) => ({ url, title: `Title of ${url}`, content: `Snippet of ${url}.`, ...more });
 const held = (url, text = 'Held text.') => ({ url, title: 'Held', publisher: 'Library', date: null, text });
+const refreshTo = (url) => `<META content="0; URL='${url}'" http-equiv="Refresh"><p>Redirecting…`;
 const provider = (kind, search) => ({ name: kind, kind, search });
 const filler = (count, topic = 'harbour') =>
   Array.from(
@@ -194,6 +196,26 @@ describe('a search', () => {
     expect(limited.search).toHaveBeenCalledTimes(2);
   });
 
+  test('misses an encyclopaedia that is over its quota only where no search engine delivered', async () => {
+    const spent = provider('reference', () => Promise.reject(new QuotaError(30_000)));
+    const { search } = setUp({ results: (query) => (query === 'found' ? [result('/a')] : []) }, [spent]);
+    const failures = [];
+    for (const query of ['found', 'found', 'lost']) failures.push((await search(query)).failed);
+    expect(failures).toEqual([[], [], ['reference']]);
+  });
+
+  test('waits for pages as long as it is told to', async () => {
+    const gate = Promise.withResolvers();
+    const { search } = setUp({
+      results: [result('/slow')],
+      pages: { '/slow': { body: articlePage('Slow', 'It came late.'), heldUntil: gate.promise } },
+    });
+    const waiting = search('anything', { patient: false, pagesMs: 60_000 });
+    await search('anything', { patient: false });
+    gate.resolve();
+    expect((await waiting).passages[0]).toContain('It came late.');
+  });
+
   test('gives up on a silent engine, and soon stops waiting for it', async () => {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     onTestFinished(() => vi.useRealTimers());
@@ -240,12 +262,20 @@ describe('reading', () => {
     expect(fetches()).toBe(3);
   });
 
+  test.each([
+    ['a meta tag', refreshTo('/köln?a=1&amp;b=2')],
+    ['a header in raw UTF-8', { redirectTo: Buffer.from('/köln').toString('latin1') }],
+  ])('follows a redirect by %s', async (_, page) => {
+    const { read } = setUp({ pages: { '/a': page, '/k%C3%B6ln': '<p>The cathedral.' } });
+    expect((await read('/a')).text).toBe('The cathedral.');
+  });
+
   test('refuses another port of this machine, also after a redirect', async () => {
     const answer = vi.fn((_, response) => response.end('secret'));
     const other = await listenOnLoopback(answer);
     onTestFinished(other.close);
-    const { read } = setUp({ pages: { '/moved': { redirectTo: other.url } } });
-    for (const url of [other.url, '/moved']) {
+    const { read } = setUp({ pages: { '/moved': { redirectTo: other.url }, '/onward': refreshTo(other.url) } });
+    for (const url of [other.url, '/moved', '/onward']) {
       for (const namedByUser of [true, false])
         await expect(read(url, namedByUser)).rejects.toThrow('it is a private address');
     }

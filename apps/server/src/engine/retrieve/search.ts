@@ -27,6 +27,8 @@ export interface Search {
   cutShort?: Promise<unknown>;
   /** Pages are worth a few seconds' wait, as in deep research. Otherwise the first word matters more. */
   patient?: boolean;
+  /** The least wait for pages, where the first word is not near anyway. */
+  pagesMs?: number;
   /** Where only the library has anything, its doubtful matches are among the findings too. */
   withDoubtful?: boolean;
   signal: AbortSignal;
@@ -66,7 +68,7 @@ async function waitForPages(
   search: Search,
   startedAt: number,
 ): Promise<void> {
-  const { patient } = search;
+  const { patient, pagesMs = 0 } = search;
   const all = Promise.all(loads);
   if (!patient && !found.some(({ snippet, text }) => snippet && !text)) {
     const firstText = loads.map(async (load) => (await load).text || all);
@@ -74,7 +76,7 @@ async function waitForPages(
   }
   // The time taken so far tells how quick this network is, and how much more of a wait will be noticed.
   const ms = Math.min(Math.max(PAGES_MS.least, (performance.now() - startedAt) * 0.75), PAGES_MS.most);
-  await waitFor(all, patient ? PAGES_MS.patient : ms, search);
+  await waitFor(all, patient ? PAGES_MS.patient : Math.max(ms, pagesMs), search);
 }
 
 export function createSearch({ providers, pages, readers, metrics, now }: SearchParts) {
@@ -87,7 +89,8 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
     const startedAt = performance.now();
     const queries = search.queries
       .map((written) => queryOf(written, search))
-      .filter(({ withOperators }) => /[\p{L}\p{N}\p{So}]/u.test(withOperators));
+      .filter(({ withOperators }) => /[\p{L}\p{N}\p{So}]/u.test(withOperators))
+      .map((query, at) => ({ ...query, isFurther: at > 0 }));
     const inquiry = new Inquiry(queries, { providers, health, metrics });
     const place = crowd.join();
     try {
@@ -113,7 +116,7 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
 
       results.admit(inquiry, search.withDoubtful);
       const findings = await results.findings(readers);
-      return { findings, failed: [...inquiry.failed], aboutNow: results.aboutNow, pagesFetched };
+      return { findings, failed: inquiry.failed, aboutNow: results.aboutNow, pagesFetched };
     } finally {
       inquiry.end();
       place.leave();

@@ -27,6 +27,8 @@ export interface Wikimedia {
   pageUrl: (wiki: Wiki, title: string) => string;
   /** The same client for what an answer can do without. It gets only what searches can spare of the quota. */
   forExtras: () => Wikimedia;
+  /** The same for a search's second and later queries. */
+  forFurtherQueries: () => Wikimedia;
 }
 
 type Settings = Pick<
@@ -79,13 +81,14 @@ export function createWikimedia(
   const clientFor = (purpose: Purpose): Wikimedia => ({
     headers,
     forExtras: () => clientFor('extra'),
+    forFurtherQueries: () => clientFor('further'),
     has: (site) => Boolean(addresses[site]),
     pageUrl: (wiki, title) => `${addressOf(wiki)}/wiki/${encodeURIComponent(title.replaceAll(' ', '_'))}`,
     async request(wiki, params, schema, signal) {
       const query = new URLSearchParams({ action: 'query', format: 'json', formatversion: '2' });
       for (const [name, value] of Object.entries(params)) query.set(name, String(value));
       const url = `${addressOf(wiki)}/w/api.php?${query}`;
-      const priority = purpose === 'evidence' ? 1 : 0;
+      const priority = purpose === 'extra' ? 0 : 1;
       const reply = schema.safeParse(await queue.add(() => send(url, purpose, signal), { signal, priority }));
       if (reply.success) return reply.data;
       throw new OutsideError('sent a reply of the wrong shape', { status: 200, headers: new Headers() });

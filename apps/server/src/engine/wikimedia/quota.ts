@@ -6,8 +6,8 @@ import { MINUTE, SECOND } from '../../base/time.ts';
 
 type Contact = Partial<Pick<Platform['config'], 'OPERATOR_CONTACT' | 'WIKIPEDIA_URL'>>;
 
-/** An extra, such as a photo's credit, is what an answer can do without. */
-export type Purpose = 'evidence' | 'extra';
+/** `further` is a search's second or later query. An extra, such as a photo's credit, is what an answer can do without. */
+export type Purpose = 'evidence' | 'further' | 'extra';
 
 /** Counts one request against Wikimedia's quota, which holds across all its sites, or throws a `QuotaError`. */
 export type Quota = (purpose: Purpose) => Promise<void> | void;
@@ -33,16 +33,19 @@ export function contactAdvice(config: Contact): string[] {
   return config.WIKIPEDIA_URL && !hasContact(config) ? [advice] : [];
 }
 
-/** For one process. Extras get a share of the minute's requests, and none while searches are using up theirs. */
+/**
+ * For one process. Extras get a share of the minute's requests, and none while searches are using up theirs.
+ * Further queries leave the last requests to the next questions.
+ */
 export function ownQuota({ config, now }: { config: Contact; now: () => Date }): Quota {
-  const allowed = hasContact(config) ? { all: 200, extras: 100 } : { all: 10, extras: 2 };
+  const allowed = hasContact(config) ? { all: 200, further: 170, extras: 100 } : { all: 10, further: 7, extras: 2 };
   let sent: { at: number; purpose: Purpose }[] = [];
   return (purpose) => {
     const at = now().getTime();
     sent = sent.filter((request) => request.at > at - MINUTE);
     const extras = sent.filter((request) => request.purpose === 'extra').length;
     const canSpare = extras < allowed.extras && sent.length - extras < allowed.all / 2;
-    if (sent.length >= allowed.all || (purpose === 'extra' && !canSpare)) {
+    if (sent.length >= allowed[purpose === 'further' ? purpose : 'all'] || (purpose === 'extra' && !canSpare)) {
       throw new QuotaError((sent[0]?.at ?? at) + MINUTE - at);
     }
     sent.push({ at, purpose });

@@ -9,7 +9,8 @@ const SOURCES_AT_ONCE = 5;
 /** It takes numbers and no address, so that a page cannot have the model send the thread anywhere. */
 export const read = defineTool({
   name: 'read',
-  description: 'Reads more of the sources with these numbers, looking for `about`.',
+  description:
+    'Reads more of the sources with these numbers, looking for `about`. One marked snippet is still unread: read it if it may hold what you lack.',
   input: z.object({ sources: z.array(z.coerce.number()).min(1), about: z.string().optional() }),
   async run({ sources: numbers, about }, turn, maxChars) {
     const sources = [...new Set(numbers)].flatMap((n) => turn.sources.numbered(n) ?? []).slice(0, SOURCES_AT_ONCE);

@@ -11,6 +11,9 @@ interface Request {
   query: Query;
   /** Set once it has replied or failed. */
   results?: Document[];
+  hasFailed?: boolean;
+  /** The provider is resting, as when its quota is spent. */
+  isHeldBack?: boolean;
 }
 
 interface InquiryParts {
@@ -21,8 +24,6 @@ interface InquiryParts {
 
 /** Asks every provider every query at once, and collects the replies as they come. */
 export class Inquiry {
-  /** The names of the providers that failed. */
-  readonly failed = new Set<string>();
   readonly #parts: InquiryParts;
   readonly #requests: Request[];
   readonly #enough = Promise.withResolvers<undefined>();
@@ -40,6 +41,14 @@ export class Inquiry {
     return this.#enough.promise;
   }
 
+  /** The names of the providers that failed. A reference site that rests is not missed where a search engine delivered. */
+  get failed(): string[] {
+    const isSpared = ({ provider, query, isHeldBack }: Request) =>
+      isHeldBack && provider.kind === 'reference' && this.#isDelivered(query);
+    const failures = this.#requests.filter((request) => request.hasFailed && !isSpared(request));
+    return [...new Set(failures.map(({ provider }) => provider.name))];
+  }
+
   /** A list for each reply so far from a provider of this kind. */
   listsFrom(kind: Provider['kind']): Document[][] {
     return this.#requests.flatMap(({ provider, results }) => (provider.kind === kind && results ? [results] : []));
@@ -48,11 +57,8 @@ export class Inquiry {
   /** Counts the providers that are still being waited for as failed. */
   giveUp(): void {
     const awaited = this.#awaited();
-    for (const request of awaited) request.results = [];
-    for (const name of new Set(awaited.map(({ provider }) => provider.name))) {
-      this.#fail(name);
-      this.#parts.health.wasSilent(name);
-    }
+    for (const request of awaited) this.#fail(request);
+    for (const name of new Set(awaited.map(({ provider }) => provider.name))) this.#parts.health.wasSilent(name);
   }
 
   /** Cancels what is still under way, which is no failure. */
@@ -60,18 +66,23 @@ export class Inquiry {
     if (this.#requests.some(({ results }) => !results)) this.#ended.abort();
   }
 
+  #isDelivered(query: Query): boolean {
+    return this.#requests.some((each) => each.query === query && each.provider.kind === 'web' && each.results?.length);
+  }
+
   #awaited(): Request[] {
-    const delivered = this.#requests.filter(({ provider, results }) => provider.kind === 'web' && results?.length);
-    return this.#requests.filter(({ query, results }) => !results && !delivered.some((other) => other.query === query));
+    return this.#requests.filter(({ query, results }) => !results && !this.#isDelivered(query));
   }
 
   #review(): void {
     if (this.#awaited().length === 0) this.#enough.resolve(undefined);
   }
 
-  #fail(name: string): void {
-    if (!this.failed.has(name)) this.#parts.metrics.sourceFailed(name);
-    this.failed.add(name);
+  #fail(request: Request): void {
+    const isCounted = this.#requests.some(({ provider, hasFailed }) => hasFailed && provider === request.provider);
+    if (!isCounted) this.#parts.metrics.sourceFailed(request.provider.name);
+    request.results = [];
+    request.hasFailed = true;
   }
 
   async #send(request: Request): Promise<void> {
@@ -84,9 +95,9 @@ export class Inquiry {
       health.replied(provider.name);
     } catch (error) {
       if (this.#ended.signal.aborted) return;
-      request.results = [];
-      this.#fail(provider.name);
+      this.#fail(request);
       if (error instanceof OutsideError && error.retryAfterMs) health.pause(provider.name, error.retryAfterMs);
+      request.isHeldBack = health.isPaused(provider.name);
     }
     this.#review();
   }

@@ -11,6 +11,8 @@ export interface Query {
   sites: { only: string[]; blocked: string[] };
   /** The wording asks about today. */
   aboutNow: boolean;
+  /** It is not the first of its search, so a provider that is short of requests may leave it out. */
+  isFurther?: boolean;
 }
 
 /** Something that can be searched. A new one is a file in this folder and a line in `all.ts`. */

@@ -76,6 +76,12 @@ describe('without a contact', () => {
     await expect(credit()).rejects.toBeInstanceOf(QuotaError);
   });
 
+  test('further queries leave the last three requests to the next questions', async () => {
+    const further = () => provider.search({ ...queryOf('Belém Tower'), isFurther: true }, signal);
+    expect((await Promise.all(Array.from({ length: 12 }, further))).flat()).toHaveLength(7);
+    for (let asked = 0; asked < 3; asked++) expect(await search('Belém Tower')).toHaveLength(1);
+  });
+
   test('Retry-After is obeyed', async () => {
     standIn.set({ fault: 'status-429' });
     await expect(search('Belém Tower')).rejects.toMatchObject({ status: 429 });

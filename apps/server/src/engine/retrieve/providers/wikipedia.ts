@@ -3,6 +3,7 @@ import { contentWords } from '../../../base/language/stop-words.ts';
 import { writtenWords } from '../../../base/language/words.ts';
 import { articleParams, articlesReply, introductionParams, toArticle } from '../library/wikipedia-articles.ts';
 import type { Wikimedia } from '../../wikimedia/client.ts';
+import { QuotaError } from '../../wikimedia/quota.ts';
 import type { Entry } from '../library/entry.ts';
 import { isAllowed } from '../query.ts';
 import type { Provider } from './provider.ts';
@@ -29,8 +30,13 @@ export function wikipedia(
 ): Provider {
   const articleUrl = (language: string, title = '') => wikimedia.pageUrl({ site: 'wikipedia', language }, title);
 
-  async function load(language: string, params: Record<string, string | number>, signal: AbortSignal) {
-    const { pages } = await wikimedia.request({ site: 'wikipedia', language }, params, articlesReply, signal);
+  async function load(
+    language: string,
+    params: Record<string, string | number>,
+    signal: AbortSignal,
+    client = wikimedia,
+  ) {
+    const { pages } = await client.request({ site: 'wikipedia', language }, params, articlesReply, signal);
     const articles = pages
       .sort((a, b) => a.index - b.index)
       .flatMap((page) => toArticle(page, wikimedia, language, now()) ?? [])
@@ -44,11 +50,16 @@ export function wikipedia(
     name: 'Wikipedia',
     kind: 'reference',
 
-    async search({ text, locale, sites }, signal) {
+    async search({ text, locale, sites, isFurther }, signal) {
       const language = detectLanguage(text, locale);
       const gsrsearch = searchTextOf(text, language);
       if (!gsrsearch || !isAllowed(articleUrl(language), sites)) return [];
-      return load(language, { ...introductionParams, generator: 'search', gsrsearch, gsrlimit: RESULTS }, signal);
+      const params = { ...introductionParams, generator: 'search', gsrsearch, gsrlimit: RESULTS };
+      if (!isFurther) return load(language, params, signal);
+      return load(language, params, signal, wikimedia.forFurtherQueries()).catch((error: unknown) => {
+        if (error instanceof QuotaError) return [];
+        throw error;
+      });
     },
 
     async read(url, signal) {
