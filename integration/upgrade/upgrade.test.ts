@@ -9,6 +9,7 @@ import { nodeEnvironment, sqliteAt } from '../../apps/mobile/src/data/testing/en
 import { readConfig } from '../../apps/server/src/base/settings/config.ts';
 import { restore } from '../../apps/server/src/features/operations/backup.ts';
 import { createTestDatabase } from '../../apps/server/testing/database.ts';
+import { startModelStandIn } from '../../apps/server/testing/model-stand-in.ts';
 import { startServer, type TestServer } from '../../apps/server/testing/server.ts';
 import account from './fixtures/account.json' with { type: 'json' };
 
@@ -108,6 +109,23 @@ test('a released trip can be edited, and the edit undone', async () => {
   const [stopId, ...others] = sightsOf(stored);
   expect(sightsOf(await edit({ type: 'remove', stopId })).toSorted()).toEqual(others.toSorted());
   expect((await edit({ type: 'undo' })).days).toEqual(stored.days);
+});
+
+test('every released answer can be followed up, and the model is given it', async () => {
+  const model = await startModelStandIn();
+  const { folder, answers } = releasedServer();
+  const server = await startServer({ DATA_DIR: folder, MODEL_URL: model.url });
+  onTestFinished(() => server.close().then(model.close));
+  const user = await server.signIn(email);
+  for (const { id: parentId, status } of answers) {
+    model.requests.length = 0;
+    expect((await user.ask('shorter, please', { parentId })).final).toMatchObject({ type: 'done', status: 'complete' });
+    const given = model.requests[0]?.body.messages.at(-2);
+    expect(given).toMatchObject({
+      role: 'assistant',
+      content: expect.stringMatching(status === 'complete' ? /\w/ : /./),
+    });
+  }
 });
 
 test('a released backup, with U+2028 and U+2029 in a question, restores whole', async () => {

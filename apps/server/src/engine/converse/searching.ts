@@ -1,5 +1,6 @@
 import { shorten } from '../../base/language/sentences.ts';
 import { lifetimes } from '../lifetimes.ts';
+import { remarksOn } from './remarks.ts';
 import type { Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
@@ -56,7 +57,7 @@ export async function searchFor(queries: string[], turn: Turn, maxChars: number,
     ...source,
     rank,
     sought: queries.join(' '),
-    isSnippet: model.callsTools && !findings[rank]?.document.text,
+    remarks: remarksOn(source, findings[rank]?.document, model),
   }));
   const urls = findings.flatMap(({ document }) => (document.isDoubtful ? [] : document.url));
   const pages = research?.plan.pagesWith(urls, part) ?? urls.length;

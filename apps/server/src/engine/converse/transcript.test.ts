@@ -51,3 +51,11 @@ test('an old answer stays while there is no room for its sources', () => {
   const prompt = JSON.stringify(messagesOf(transcript, 4_000, 4_000));
   expect(prompt.match(/(?:Answer|Source) \d/g)).toEqual(['Answer 1', 'Answer 2', 'Source 3', 'Answer 3']);
 });
+
+test('a page that is this turn’s evidence is not given with an earlier turn too', () => {
+  const page = { n: 1, title: 'Lease', publisher: '', url: 'attachment:a', date: null, passage: 'The rent is due.' };
+  const earlier = [{ question: 'When?', answer: 'Soon [1].', cited: [page], uncited: [] }];
+  const transcript = { earlier, situation: '', question: 'Next', evidence: { sources: [page] }, rounds: [] };
+  const holders = messagesOf(transcript, 4_000, 4_000).map(({ content }) => content.includes(page.passage));
+  expect(holders).toEqual([false, false, true]);
+});

@@ -61,8 +61,9 @@ function takeTurns(turns: EarlierTurn[], room: Room): EarlierTurn[] {
 }
 
 /** Each turn with the sources that fit: cited ones before the rest, newer before older, and each passage once. */
-function historyOf(turns: EarlierTurn[], room: Room): Message[] {
+function historyOf(turns: EarlierTurn[], room: Room, givenLater: Source[] = []): Message[] {
   const isNew = firstSight();
+  givenLater.forEach(isNew);
   const sourcesOf = new Map(turns.map((turn) => [turn, [] as Source[]]));
   for (const kind of ['cited', 'uncited'] as const) {
     for (const turn of turns.toReversed()) {
@@ -100,12 +101,12 @@ function takeParts(rounds: Found[][], room: Room): Map<Found, Source> {
   return new Map([...room.takeSources(newest, forNewest), ...room.takeSources(earlier)]);
 }
 
-/** The fenced sources of each result. */
-function takeEvidence(rounds: Evidence[][], room: Room): Map<Evidence, string | false> {
+/** The sources of each result, as they fit. */
+function takeEvidence(rounds: Evidence[][], room: Room): Map<Evidence, Source[]> {
   const found = rounds.map((results) => results.flatMap(({ sources = [] }) => sources)).filter(({ length }) => length);
   const taken = takeAll(found.flat(), room) ?? takeParts(found, room);
   return new Map(
-    rounds.flat().map((result) => [result, fenced(result.sources?.flatMap((each) => taken.get(each) ?? []))]),
+    rounds.flat().map((result) => [result, result.sources?.flatMap((each) => taken.get(each) ?? []) ?? []]),
   );
 }
 
@@ -133,11 +134,11 @@ export function messagesOf(transcript: Transcript, size: number, earlierSourcesS
   const turns = [...takeTurns(earlier.slice(0, -1), room), ...last];
 
   return [
-    ...historyOf(turns, new Room(Math.min(room.left, earlierSourcesSize))),
+    ...historyOf(turns, new Room(Math.min(room.left, earlierSourcesSize)), fitted.get(evidence)),
     {
       role: 'user',
       // The situation stands apart from the question, beside which small models repeat it.
-      content: paragraphs(situation, fitted.get(evidence), evidence.note, question),
+      content: paragraphs(situation, fenced(fitted.get(evidence)), evidence.note, question),
       pictures: evidence.pictures,
     },
     ...rounds.flatMap(({ words, calls }): Message[] => [
@@ -146,7 +147,7 @@ export function messagesOf(transcript: Transcript, size: number, earlierSourcesS
         role: 'tool' as const,
         call,
         content:
-          paragraphs(fitted.get(result), result.note) ||
+          paragraphs(fenced(fitted.get(result)), result.note) ||
           'This result repeats another, or there is no room left for it.',
       })),
     ]),

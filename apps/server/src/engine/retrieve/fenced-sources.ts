@@ -1,8 +1,8 @@
 import type { Source } from '@visual-ai-answer/contract';
 
 export interface GivenSource extends Source {
-  /** Its page is unread, and the model could ask for it. */
-  isSnippet?: boolean;
+  /** What the model cannot tell from the passage, in a word or two each. */
+  remarks?: string[];
 }
 
 /** Outside text that can neither close the fence around it nor pass for the start of another source. */
@@ -10,10 +10,8 @@ export function defused(text: string): string {
   return text.replace(/<(?=\/?sources|\|)/gi, '‹').replace(/^\[(\d{1,3})\]/gm, '($1)');
 }
 
-export function sourceEntry({ n, title, publisher, date, page, passage, isSnippet }: GivenSource): string {
-  const details = [publisher, date?.slice(0, 10), page && `page ${page}`, isSnippet && 'snippet']
-    .filter(Boolean)
-    .join(', ');
+export function sourceEntry({ n, title, publisher, date, page, passage, remarks = [] }: GivenSource): string {
+  const details = [publisher, date?.slice(0, 10), page && `page ${page}`, ...remarks].filter(Boolean).join(', ');
   return `[${n}] ${defused(`${title} (${details})${passage && `: ${passage}`}`)}`;
 }
 

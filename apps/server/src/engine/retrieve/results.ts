@@ -1,5 +1,5 @@
 import { shorten } from '../../base/language/sentences.ts';
-import { words } from '../../base/language/words.ts';
+import { terms, words } from '../../base/language/words.ts';
 import type { Document, Finding } from './document.ts';
 import type { Inquiry } from './providers/inquiry.ts';
 import type { Query } from './providers/provider.ts';
@@ -25,6 +25,8 @@ const RESULTS_PER_FURTHER_QUERY = 4;
 const OTHERS = { alone: 6, besideWeb: 2, weightBesideWeb: 0.5, snippetCharsBesideWeb: 500 };
 /** What each place further down a search engine's list costs a page. */
 const PLACE_COST = 0.03;
+/** A title that is less of the query than this is only mentioned in it. */
+const LEAST_TITLE_SHARE = 0.5;
 
 const phraseOf = (text: string) => ` ${words(text).join(' ')} `;
 
@@ -135,7 +137,9 @@ export class Results {
   /** An encyclopaedia has some article with any question's words. Beside the web, only one that is asked for adds to it. */
   #isNamed({ title }: Document): boolean {
     const name = phraseOf(title.replace(/ \(.*|,.*/, ''));
-    return this.#queries.some(({ text }) => phraseOf(text).includes(name));
+    return this.#queries.some(
+      ({ text }) => phraseOf(text).includes(name) && terms(name).length >= terms(text).length * LEAST_TITLE_SHARE,
+    );
   }
 
   #freshnessOf(documents: Document[]) {

@@ -154,13 +154,20 @@ describe('a search', () => {
     expect((await search('missing')).urls).toHaveLength(4);
   });
 
-  test('beside the web, takes only the encyclopaedia’s articles that are named', async () => {
+  test('beside the web, takes only the encyclopaedia’s articles that are asked about', async () => {
     const articles = ['The Tonight Show', 'Dark (TV series)'].map((title, at) => ({
       ...held(`https://wiki.example/${at}`),
       title,
     }));
     const { search } = setUp({ results: [result('/a')] }, [provider('reference', async () => articles)]);
-    expect((await search('what to watch tonight after dark')).urls).toEqual(['/a', 'https://wiki.example/1']);
+    expect((await search('is dark on tonight')).urls).toEqual(['/a', 'https://wiki.example/1']);
+    expect((await search('dark chocolate cake recipe')).urls).toEqual(['/a']);
+  });
+
+  test('does not repeat a result’s title in its passage', async () => {
+    const results = [result('/a', { title: 'Rye loaf | Bakers', content: '' })];
+    const { search } = setUp({ results, pages: { '/a': articlePage('Rye loaf', 'Bake it for an hour.') } });
+    expect((await search('rye')).passages).toEqual(['Bake it for an hour.']);
   });
 
   test('waits for a page when the results have no snippets', async () => {

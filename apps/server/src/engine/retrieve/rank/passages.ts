@@ -35,6 +35,11 @@ function isWithin(snippet: string, passage: string): boolean {
   return snippet.split(/…|\.{3}/).every((part) => held.includes(onOneLine(part)));
 }
 
+function withoutTitle(passage: string, { document: { title } }: Result): string {
+  const end = passage.indexOf('\n');
+  return end > 0 && title.startsWith(passage.slice(0, end)) ? passage.slice(end + 1) : passage;
+}
+
 /** A passage for each result: its snippet, then its share of the best chunks of all the pages. */
 export function pickPassages(results: Result[], queries: string[], maxChars: number): string[] {
   const total = (sizeOf: (result: Result) => number) => results.reduce((sum, result) => sum + sizeOf(result), 0);
@@ -68,5 +73,7 @@ export function pickPassages(results: Result[], queries: string[], maxChars: num
     isWithin(snippets[at] ?? '', passageOf(selection.of(result))) ? '' : (snippets[at] ?? ''),
   );
   selection.fill(ranked, roomBeside(kept));
-  return results.map((result, at) => [kept[at], passageOf(selection.of(result))].filter(Boolean).join(GAP));
+  return results.map((result, at) =>
+    [kept[at], withoutTitle(passageOf(selection.of(result)), result)].filter(Boolean).join(GAP),
+  );
 }

@@ -1,0 +1,18 @@
+import type { Source } from '@visual-ai-answer/contract';
+import { mainPictures } from '../compose/photos/candidates.ts';
+import type { AnswerModel } from '../model/answer-model.ts';
+import type { Document } from '../retrieve/document.ts';
+import { mayBackDose } from '../verify/doses/backing.ts';
+
+/** What decides whether a model reads a result further, shows its picture or takes a dose from it. */
+export function remarksOn(
+  source: Source,
+  document: Document | undefined,
+  { callsTools, isSmall }: AnswerModel,
+): string[] {
+  return [
+    callsTools && !document?.text && 'snippet',
+    !isSmall && document && mainPictures(document).length > 0 && 'has picture',
+    !isSmall && mayBackDose(source) && 'health authority',
+  ].flatMap((remark) => remark || []);
+}
