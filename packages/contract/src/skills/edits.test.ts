@@ -13,6 +13,8 @@ it.each([
   ['Pay fifteen euros', 'Pay fifty dollars', ['fifteen|fifty|amount', 'euros|dollars|amount']],
   ['Take 5 mg now', 'Take 5 g now', ['mg|g|amount']],
   ['Ask Dr. Okafor now.', 'Ask Dr. Okafur now.', ['Okafor|Okafur|name']],
+  ['Then me and Tom left.', 'Then Tom and I left.', ['me and Tom|Tom and I|']],
+  ['So Ann pays Tom.', 'So Tom pays Ann.', ['Ann pays Tom|Tom pays Ann|name']],
   ['It is -5 outside', 'It is 5 outside', ['-||amount']],
   ['Due in 3 days, 5 miles off', 'Due in 3 weeks, 5 km off', ['days|weeks|amount', 'miles|km|amount']],
   ['We owe 50 usd', 'We owe 50 EUR', ['usd|EUR|amount']],

@@ -1,7 +1,7 @@
 import { shorten } from '../../base/language/sentences.ts';
 import { linksIn, withoutLinks } from './links.ts';
 import { reportsOfThread } from './news-reports.ts';
-import { readLinks } from './reading.ts';
+import { readLinks, readSkillLinks, skillLinksOf } from './reading.ts';
 import { evidenceRoomOf } from './room.ts';
 import { searchFor } from './searching.ts';
 import { together, type Evidence } from './transcript.ts';
@@ -31,6 +31,9 @@ export async function firstEvidence(turn: Turn, modelSearches: boolean): Promise
   const links = linksIn(text, Infinity);
   const given = [
     ...(links.length > 0 ? [readLinks(links, turn, evidenceRoomOf(turn, LINK_ROOM))] : []),
+    ...(links.length === 0 && skillLinksOf(turn).length > 0
+      ? [readSkillLinks(turn, evidenceRoomOf(turn, LINK_ROOM))]
+      : []),
     ...(turn.writing.attachments ? [turn.files.firstEvidence()] : []),
   ];
   if (given.length > 0) return together(await Promise.all(given));

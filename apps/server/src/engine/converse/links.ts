@@ -1,4 +1,8 @@
+import { skills, type RequestOf } from '@visual-ai-answer/contract';
+
 export const LINKS_PER_QUESTION = 5;
+/** Beside more words than this, a link is part of a skill's text and is not opened. */
+const BESIDE_LINK_CHARS = 60;
 const address = /\b(?:https?:\/\/|www\.)[^\s<>"“”，。、？！）]+/gi;
 
 /** A sentence's punctuation is no part of the address, nor is a bracket that the address did not open. */
@@ -17,4 +21,11 @@ export function linksIn(text: string, most = LINKS_PER_QUESTION): string[] {
 
 export function withoutLinks(text: string): string {
   return text.replace(address, ' ').trim();
+}
+
+/** The pages that a skill works on in place of a text. */
+export function linksOfSkill({ skill, text }: RequestOf<'skill'>): string[] {
+  const { reads, translates } = skills[skill];
+  const beside = withoutLinks(text).replace(/^[^\p{L}\d]+$/u, '');
+  return reads && beside.length <= (translates ? 0 : BESIDE_LINK_CHARS) ? linksIn(text) : [];
 }

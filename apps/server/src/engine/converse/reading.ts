@@ -2,7 +2,7 @@ import type { Source } from '@visual-ai-answer/contract';
 import { lifetimes } from '../lifetimes.ts';
 import type { Document } from '../retrieve/document.ts';
 import { Unreadable } from '../retrieve/retrieval.ts';
-import { LINKS_PER_QUESTION, linksIn, withoutLinks } from './links.ts';
+import { LINKS_PER_QUESTION, linksIn, linksOfSkill, withoutLinks } from './links.ts';
 import { together, type Evidence } from './transcript.ts';
 import type { Turn } from './turn.ts';
 
@@ -11,7 +11,11 @@ interface Page {
   load: () => Promise<Document>;
 }
 
-const isNamedByUser = (url: string, { asks }: Turn) => asks.some(({ text }) => linksIn(text).includes(url));
+export const skillLinksOf = ({ writing }: Turn) =>
+  writing.thread.flatMap(({ request }) => (request.kind === 'skill' ? linksOfSkill(request) : []));
+
+const isNamedByUser = (url: string, turn: Turn) =>
+  [...turn.asks.flatMap(({ text }) => linksIn(text)), ...skillLinksOf(turn)].includes(url);
 
 function fetchPage(url: string, turn: Turn): Promise<Document> {
   if (turn.pagesFetched >= turn.budget.pages) throw new Unreadable('this answer has read all the pages that it may');
@@ -74,4 +78,13 @@ export async function readLinks(links: string[], turn: Turn, maxChars: number): 
   turn.writing.emit({ type: 'notice', code: 'link-unread', message: evidence.note });
   turn.limitLifetime(lifetimes.degraded);
   return { ...evidence, note: `${evidence.note} Do not guess what it says.` };
+}
+
+/** Reads the pages behind a summary or translation. They are a skill's input, so one is listed only once it is cited. */
+export function readSkillLinks(turn: Turn, maxChars: number): Promise<Evidence> {
+  const pages = skillLinksOf(turn).map((url) => ({
+    label: new URL(url).host,
+    load: async () => ({ ...(await fetchPage(url, turn)), isDoubtful: true }),
+  }));
+  return readPages(pages, turn.request.text, turn, maxChars);
 }

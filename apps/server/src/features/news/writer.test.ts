@@ -159,11 +159,31 @@ describe('with a model', () => {
 
   it('keeps a point in other words in its place, once the model has shown the sentence behind it', async () => {
     const opinion = { claim: 1, source: 4, verdict: 'supports', quote: 'Rescue boats are at the scene.' };
-    play(`POINT: Emergency vessels have arrived to help. [4]\nPOINT: ${closed} [3]`, JSON.stringify(opinion));
+    play(`POINT: Emergency vessels have arrived to help. [3, 4]\nPOINT: ${closed} [3]`, JSON.stringify(opinion));
     expect(keyPointsOf((await news.build()).answer)).toEqual([
       '- Emergency vessels have arrived to help.',
       `- ${closed}`,
     ]);
+  });
+
+  it('opens with the main headline when the first point does not hold', async () => {
+    play(`POINT: A ferry sank off Port Selwyn with 300 dead. [1]\nPOINT: ${closed} [3]`);
+    expect(keyPointsOf((await news.build()).answer)).toEqual([
+      '- **Daily Beacon:** Ferry crash at Port Selwyn pier leaves 20 injured',
+      `- ${closed}`,
+    ]);
+  });
+
+  it('keeps a point that restates a headline, with no second opinion', async () => {
+    const point = 'A ferry has hit the pier in Port Selwyn harbour, according to reports.';
+    play(`POINT: ${point} [4]`);
+    expect(keyPointsOf((await news.build()).answer)).toEqual([`- ${point}`]);
+  });
+
+  it('tells a story of one event as that event, and not as its headlines', async () => {
+    const event = 'A passenger ferry struck the north pier in thick fog. [4]';
+    play(`POINT: ${closed} [3]\nEVENT: ${new Date(Date.now() - 28 * HOUR).toISOString().slice(0, 10)} | ${event}`);
+    expect(blockOf((await news.build()).answer, 'timeline').payload.events).toMatchObject([{ label: event }]);
   });
 
   it.each([

@@ -1,10 +1,8 @@
 import { limits, skills, type RequestOf } from '@visual-ai-answer/contract';
 import type { Attachments } from '../../engine/attachments/attachments.ts';
-import { linksIn, withoutLinks } from '../../engine/converse/links.ts';
+import { linksOfSkill, withoutLinks } from '../../engine/converse/links.ts';
 import { AnswerFailure, type Writing } from '../../engine/writing.ts';
 
-/** Beside more words than this, a link is part of the text and is not opened. */
-const BESIDE_LINK_CHARS = 60;
 /** Up to this length, words typed beside a file say what is wanted of it. */
 const WISH_CHARS = 300;
 
@@ -15,19 +13,13 @@ export interface Material {
   isLinked?: boolean;
 }
 
-function linksToRead({ skill, text }: RequestOf<'skill'>): string[] {
-  const { reads, translates } = skills[skill];
-  const beside = withoutLinks(text).replace(/^[^\p{L}\d]+$/u, '');
-  return reads && beside.length <= (translates ? 0 : BESIDE_LINK_CHARS) ? linksIn(text) : [];
-}
-
 /** What a skill works on: the typed text, or the files and links given in its place. */
 export async function materialOf(
   attachments: Pick<Attachments, 'documentsOf'>,
   request: RequestOf<'skill'>,
   writing: Writing,
 ): Promise<Material> {
-  const links = linksToRead(request);
+  const links = linksOfSkill(request);
   const isLinked = links.length > 0;
   if (!isLinked && !request.attachments?.length) return { text: request.text.trim() };
 

@@ -218,6 +218,7 @@ describe('proofread', () => {
     ['Let us discuss about\nthe invoice.', 'Let us discuss the invoice.', 'Let us discuss\nthe invoice.'],
     ['To do\n- send teh bill\n- pay', 'To do - send the bill - pay', 'To do\n- send the bill\n- pay'],
     ['Yours Sincerly,\nAna', 'Yours sincerely,\nAna', 'Yours sincerely,\nAna'],
+    ['Me and Tom has left.', 'Tom and I have left.', 'Tom and I have left.'],
     ['The Anual Report', 'The Annual Report', 'The Annual Report'],
     ['Ask Ms Browne on Flickr.', 'Ask Ms Brown on Flicker.', 'Ask Ms Browne on Flickr.'],
     ['I red Middlemarch.', 'I read *Middlemarch*.', 'I read Middlemarch.'],
@@ -335,6 +336,19 @@ describe('files and links', () => {
     const { answer, requests } = await withFile('translate', lines.join('\n'));
     expect(answer.failure?.message).toContain('Translate takes up to 30,000');
     expect(requests).toEqual([]);
+  });
+
+  it('gives a follow-up the page that was summarised, and lists it only where it is cited', async () => {
+    const user = await server.signIn();
+    const url = `${search.url}/tides`;
+    model.play({ reply: 'The moon does it.' });
+    const { id } = await user.answer({ kind: 'skill', skill: 'summarize', text: url });
+    expect((await user.ask('Is that too short?', { parentId: id })).answer.sources).toEqual([]);
+
+    model.play({ reply: 'The moon pulls the sea twice a day. [1]' });
+    const { answer } = await user.ask('How often?', { parentId: id });
+    expect(answer.sources).toMatchObject([{ url, passage: expect.stringContaining('twice a day') }]);
+    expect(search.requests).toEqual([]);
   });
 
   it('reads a link that stands alone, and never one inside a text', async () => {

@@ -2,6 +2,7 @@ import { applyToBlocks, citedNumbers, type Block, type Source } from '@visual-ai
 import { terms } from '../../../base/language/words.ts';
 import { markdownBlocks } from '../../../engine/compose/markdown/blocks.ts';
 import { textBlock } from '../../../engine/compose/text-block.ts';
+import { underPublisher } from '../../../engine/retrieve/fenced-sources.ts';
 import type { Page } from './page.ts';
 import type { Cited } from './quotes.ts';
 
@@ -32,7 +33,9 @@ export async function borneOut(
   { sources, parts, writing: { now, signal } }: Page,
   { withSecondOpinion = true } = {},
 ): Promise<(Cited | undefined)[]> {
-  const grounds = { sources, question: '', now, signal, model: withSecondOpinion ? parts.model : undefined };
+  // The check counts a title's words for little, as they only name a subject. A headline's state the news.
+  const reports = { known: sources.known.map(underPublisher), documentOf: (n: number) => sources.documentOf(n) };
+  const grounds = { sources: reports, question: '', now, signal, model: withSecondOpinion ? parts.model : undefined };
   const blocks = (await Array.fromAsync(parts.claims.check(blocksOf(lines, sources.known), grounds))).reduce(
     applyToBlocks,
     [],

@@ -1,4 +1,4 @@
-import { citedNumbers, withoutCitations } from '@visual-ai-answer/contract';
+import { withoutCitations } from '@visual-ai-answer/contract';
 import { terms } from '../../../base/language/words.ts';
 import { keyPointsBlock } from './blocks.ts';
 import { borneOut } from './borne-out.ts';
@@ -25,6 +25,7 @@ export class KeyPoints {
   readonly #shown: Cited[] = [];
   /** A point that needs a second opinion, and those after it. */
   readonly #waiting: string[] = [];
+  #lacksOpening = false;
 
   constructor(page: Page) {
     this.#page = page;
@@ -39,13 +40,13 @@ export class KeyPoints {
     for (const text of line.split(pointEnd)) {
       const isBehind = this.#waiting.length > 0;
       const [point] = isBehind ? [] : await borneOut([text], this.#page, { withSecondOpinion: false });
-      if (point) this.#show(point);
-      else if (isBehind || (!isSmall && !isSlow && citedNumbers(text).length > 0)) this.#waiting.push(text);
+      if (point || isSmall || isSlow) this.#settle(point);
+      else this.#waiting.push(text);
     }
   }
 
   async settleDoubts(): Promise<void> {
-    for (const point of await borneOut(this.#waiting.splice(0), this.#page)) if (point) this.#show(point);
+    for (const point of await borneOut(this.#waiting.splice(0), this.#page)) this.#settle(point);
   }
 
   /** With no point, the outlets are quoted. A small model may miss the main count, so a headline that has it is added. */
@@ -56,6 +57,16 @@ export class KeyPoints {
     const missed = parts.model.isSmall ? withUntoldCounts(reports, told) : [];
     const quoted = told ? quotedPoints(missed, sources, 0) : quotedPoints(reports, sources);
     if (quoted.length > 0) show(keyPointsBlock([...this.#shown, ...quoted]), this.#page);
+  }
+
+  /** The first point says what happened, and the others lean on it. If it fails, the main headline takes its place. */
+  #settle(point: Cited | undefined): void {
+    const { story, sources } = this.#page;
+    const isFirst = this.#shown.length === 0;
+    this.#lacksOpening ||= isFirst && !point;
+    if (!point) return;
+    const opening = isFirst && this.#lacksOpening ? quotedPoints(mainReports(story).slice(0, 1), sources, 0) : [];
+    for (const each of [...opening, point]) this.#show(each);
   }
 
   #show(point: Cited): void {

@@ -14,7 +14,7 @@ import { research } from './research.ts';
 /** Blocks show in order of first appearance, so these hold the places above the coverage until the model has written. */
 export const heldIds = [...differenceIds, ...backgroundIds];
 
-/** Fewer events tell less than the headlines do. */
+/** Of a story with several events, fewer than these tell less than the headlines do. */
 const FEWEST_EVENTS = 2;
 const MOST_LINES = 30;
 const SUGGESTIONS = 3;
@@ -38,7 +38,8 @@ async function checkedBlocks(lines: ReplyLine[], page: Page): Promise<Block[]> {
     differences.map(({ matter, accounts }) => ({ matter, accounts: accounts.flatMap(checked) })),
     page,
   );
-  return moments.length >= FEWEST_EVENTS ? [timelineBlock(moments), ...tables] : tables;
+  const tellStory = moments.length > 0 && moments.length >= Math.min(FEWEST_EVENTS, events.length);
+  return tellStory ? [timelineBlock(moments), ...tables] : tables;
 }
 
 /** Shows the key points as they come, and returns the reply's other lines. */
