@@ -1,6 +1,6 @@
 import type { User } from '@visual-ai-answer/contract';
 import { createData } from '../../apps/mobile/src/data/create-data.ts';
-import { shelves } from '../../apps/mobile/src/data/store/shelf.ts';
+import { listTables } from '../../apps/mobile/src/data/store/list-tables.ts';
 import { nodeEnvironment, sqliteAt } from '../../apps/mobile/src/data/testing/environment.ts';
 import { DAY } from '../../apps/server/src/base/time.ts';
 import type { Random } from './random.ts';
@@ -92,15 +92,15 @@ export async function createDevice(world: World, random: Random, account: { user
 
     state: () =>
       data.store.run(async (sql) => ({
-        history: (await shelves.history.ids(sql)).toSorted(),
-        saved: (await shelves.saved.ids(sql)).toSorted(),
+        history: (await listTables.history.ids(sql)).toSorted(),
+        saved: (await listTables.saved.ids(sql)).toSorted(),
         currency: data.store.values.get<User>('user')?.currency,
       })),
 
     answers: (list: 'history' | 'saved') =>
       data.store.run(async (sql) => {
-        const ids = await shelves[list].ids(sql);
-        return (await Promise.all(ids.map((id) => shelves[list].get(sql, id)))).flatMap((stored) => stored ?? []);
+        const ids = await listTables[list].ids(sql);
+        return (await Promise.all(ids.map((id) => listTables[list].get(sql, id)))).flatMap((stored) => stored ?? []);
       }),
   };
 }

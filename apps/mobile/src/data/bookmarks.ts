@@ -1,10 +1,10 @@
 import { settled } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Parts } from './parts.ts';
-import { shelves, type Shelved } from './store/shelf.ts';
+import { listTables, type ListedAnswer } from './store/list-tables.ts';
 
 export async function createBookmarks({ env, store, open, sync }: Parts) {
-  const readIds = async () => new Set(await store.run(shelves.saved.ids));
+  const readIds = async () => new Set(await store.run(listTables.saved.ids));
   /** A tap changes this set before the disk or the server hears of it. */
   const ids = createStore<ReadonlySet<string>>(() => new Set());
   let writes = 0;
@@ -30,7 +30,7 @@ export async function createBookmarks({ env, store, open, sync }: Parts) {
     if (now.saved !== before.saved && writes === 0) refreshIds().catch(env.monitor.error);
   });
 
-  function restore({ answer, at }: Shelved): Promise<void> {
+  function restore({ answer, at }: ListedAnswer): Promise<void> {
     return change(answer.id, true, async (sql) => {
       await store.put(sql, 'saved', [{ answer, at }]);
       await open.reload(sql, open.get(answer.id) === null ? [answer.id] : []);
@@ -55,9 +55,9 @@ export async function createBookmarks({ env, store, open, sync }: Parts) {
 
     /** Resolves to a function that undoes it. The snapshot lives on only in that function. */
     async remove(id: string): Promise<() => Promise<void>> {
-      let removed: Shelved | undefined;
+      let removed: ListedAnswer | undefined;
       await change(id, false, async (sql) => {
-        removed = await shelves.saved.get(sql, id);
+        removed = await listTables.saved.get(sql, id);
         await store.remove(sql, 'saved', [id]);
         return removed ? [{ type: 'unsave', answerId: id }] : [];
       });

@@ -14,7 +14,7 @@ import type { Parts } from './parts.ts';
 import { createPreferences } from './preferences.ts';
 import { createSavedPhotos } from './saved-photos.ts';
 import { createSession, loadAccess } from './session.ts';
-import { shelves } from './store/shelf.ts';
+import { listTables } from './store/list-tables.ts';
 import { openStore } from './store/store.ts';
 import { createSync } from './sync/sync.ts';
 import { createUploads } from './uploads.ts';
@@ -49,7 +49,7 @@ export async function createData(env: Environment) {
 
   await session.finishWipe();
   await history.removeHidden().catch(env.monitor.error);
-  streams.adopt(await store.run(shelves.history.streaming));
+  streams.adopt(await store.run(listTables.history.streaming));
   connection.state.subscribe((state, before) => {
     if (state === 'offline') streams.resumeAll();
     if (state === 'online' && before === 'offline') wake();

@@ -1,6 +1,6 @@
 import { syncLimits, type Operation } from '@visual-ai-answer/contract';
 import type { Parts } from './parts.ts';
-import { shelves } from './store/shelf.ts';
+import { listTables } from './store/list-tables.ts';
 
 /** Naming each id also covers a request that is still on its way to the server. */
 function eraseOperations(ids: string[], threadId?: string): Operation[] {
@@ -18,7 +18,7 @@ const UNDO_MS = 6_000;
 export function createHistory({ env, store, open, streams, sync }: Parts) {
   function removeThread(threadId: string): Promise<void> {
     return sync.submit(async (sql) => {
-      const ids = await shelves.history.turnIds(sql, threadId);
+      const ids = await listTables.history.turnIds(sql, threadId);
       streams.drop(ids);
       await store.remove(sql, 'history', ids);
       await sql('DELETE FROM hidden_threads WHERE id = ?', threadId);
@@ -54,7 +54,7 @@ export function createHistory({ env, store, open, streams, sync }: Parts) {
     /** Bookmarks stay. */
     clear(): Promise<void> {
       return sync.submit(async (sql) => {
-        const unsynced = await shelves.history.unsyncedIds(sql);
+        const unsynced = await listTables.history.unsyncedIds(sql);
         streams.drop();
         await store.clear(sql, 'history');
         await open.reloadAll(sql);

@@ -18,5 +18,5 @@ export { useEntries } from './hooks/entries.ts';
 export { useResource } from './hooks/resource.ts';
 export { useConnection, useSession, useSyncOnFocus, useSyncState, useUser } from './hooks/session.ts';
 export { useAppearance, useStoredValue, type Appearance } from './hooks/values.ts';
-export type { Entry } from './store/shelf.ts';
+export type { Entry } from './store/list-tables.ts';
 export { filesKeyOf, type DraftFile, type DraftKey, type Transfer } from './uploads.ts';

@@ -1,6 +1,6 @@
 import { syncListSchema, type SyncList } from '@visual-ai-answer/contract';
 import type { Parts } from './parts.ts';
-import { shelves, type Entry } from './store/shelf.ts';
+import { listTables, type Entry } from './store/list-tables.ts';
 
 export const ENTRIES_PER_PAGE = 40;
 const IDLE_MS = 300;
@@ -20,7 +20,7 @@ export function createLists({ env, store }: Parts) {
 
   function read(list: SyncList, limit: number, search?: string): Promise<Listing> {
     return store.run(async (sql) => ({
-      entries: await shelves[list].entries(sql, limit, search),
+      entries: await listTables[list].entries(sql, limit, search),
       version: versionOf(list),
     }));
   }

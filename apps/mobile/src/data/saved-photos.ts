@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Parts } from './parts.ts';
-import { shelves } from './store/shelf.ts';
+import { listTables } from './store/list-tables.ts';
 
 const SETTLE_MS = 100;
 
@@ -18,7 +18,7 @@ export function createSavedPhotos({ env, store }: Parts) {
 
   async function reconcile(thisRound: number): Promise<void> {
     if (thisRound !== round) return;
-    const urls = await store.run(shelves.saved.photos);
+    const urls = await store.run(listTables.saved.photos);
     const kept = await env.photoFiles.keepOnly(urls.map((url) => absoluteUrl(env.serverUrl, url)));
     copies.setState(Object.fromEntries(urls.map((url, index) => [url, kept[index]])), true);
     for (const url of urls) {

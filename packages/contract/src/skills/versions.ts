@@ -7,7 +7,6 @@ const originSchema = z.object({
   /** What the user asked for, when refining. */
   instruction: z.string().optional(),
 });
-export type VersionOrigin = z.infer<typeof originSchema>;
 
 const versionSchema = z.object({ text: z.string(), origin: originSchema.optional() });
 export type Version = z.infer<typeof versionSchema>;

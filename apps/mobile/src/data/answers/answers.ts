@@ -15,7 +15,7 @@ import { fail, invalid, offline, succeed, waitToAsk, type Result } from '../api/
 import type { Parts } from '../parts.ts';
 import { fitsPreferences } from '../preferences.ts';
 import type { Sql } from '../store/database.ts';
-import { shelves } from '../store/shelf.ts';
+import { listTables } from '../store/list-tables.ts';
 import type { LocalAnswer } from './open-answers.ts';
 
 type WithoutDeviceFields<Request> = Request extends unknown ? Omit<Request, 'id' | 'timeZone' | 'locale'> : never;
@@ -27,10 +27,10 @@ const isNotRetried = ({ id }: TurnLink, _: number, turns: TurnLink[]) => !turns.
 
 /** A thread's turns in History, after those that they follow and that only Saved still holds. */
 async function turnsOf(sql: Sql, threadId: string): Promise<TurnLink[]> {
-  const turns = await shelves.history.turnLinks(sql, threadId);
+  const turns = await listTables.history.turnLinks(sql, threadId);
   for (const { parentId } of [...turns]) {
     if (!parentId || turns.some(({ id }) => id === parentId)) continue;
-    if (await shelves.saved.get(sql, parentId)) turns.unshift({ id: parentId });
+    if (await listTables.saved.get(sql, parentId)) turns.unshift({ id: parentId });
   }
   return turns;
 }
@@ -50,7 +50,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
   function placeInHistory(request: AnswerRequest) {
     return store.run(async (sql) => {
       const find = async (list: SyncList, id?: string | null) =>
-        id ? (await shelves[list].get(sql, id))?.answer : undefined;
+        id ? (await listTables[list].get(sql, id))?.answer : undefined;
       const listed = await find('history', request.retryOf);
       const replaced = listed ?? (isRefinement(request) ? await find('saved', request.retryOf) : undefined);
       const { parentId } = linkOf(replaced ?? { id: request.id, request });
@@ -60,7 +60,7 @@ export function createAnswers({ env, connection, store, open, streams, sync, con
         retryOf: replaced?.id,
         ...(request.kind === 'ask' && { parentId: parent?.id }),
       };
-      const cached = request.refresh ? undefined : await shelves.history.cached(sql, cacheKey(placed), store.now());
+      const cached = request.refresh ? undefined : await listTables.history.cached(sql, cacheKey(placed), store.now());
       return { request: placed, threadId: (replaced ?? parent)?.threadId, cached: cached?.answer };
     });
   }

@@ -2,7 +2,7 @@ import type { Answer } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import type { RequestFailure } from '../api/failure.ts';
 import type { Sql } from '../store/database.ts';
-import { shelves } from '../store/shelf.ts';
+import { listTables } from '../store/list-tables.ts';
 
 export interface LocalAnswer extends Answer {
   /** Why the server did not take the request, or why its stream cannot be resumed just now. */
@@ -48,7 +48,7 @@ export function createOpenAnswers() {
   }
 
   async function find(sql: Sql, id: string): Promise<Answer | null> {
-    return ((await shelves.history.get(sql, id)) ?? (await shelves.saved.get(sql, id)))?.answer ?? null;
+    return ((await listTables.history.get(sql, id)) ?? (await listTables.saved.get(sql, id)))?.answer ?? null;
   }
 
   function giveWay(goneId: string, successorId: string): void {
@@ -68,7 +68,7 @@ export function createOpenAnswers() {
 
   async function forget(sql: Sql, id: string): Promise<void> {
     const threadId = get(id)?.threadId;
-    const turns = threadId ? await shelves.history.turnLinks(sql, threadId) : [];
+    const turns = threadId ? await listTables.history.turnLinks(sql, threadId) : [];
     const retry = turns.find(({ retryOf }) => retryOf === id);
     if (retry && (await load(sql, retry.id))) giveWay(id, retry.id);
     else state.setState({ [id]: null });

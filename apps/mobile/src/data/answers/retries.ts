@@ -1,6 +1,6 @@
 import { takesPlaceOf, type Answer } from '@visual-ai-answer/contract';
 import type { Sql } from '../store/database.ts';
-import { shelves } from '../store/shelf.ts';
+import { listTables } from '../store/list-tables.ts';
 import type { Store } from '../store/store.ts';
 import type { OpenAnswers, Setback } from './open-answers.ts';
 
@@ -10,8 +10,8 @@ interface Parts {
 }
 
 async function moveFollowUps(store: Store, sql: Sql, from: Answer, parentId: string): Promise<void> {
-  for (const turn of await shelves.history.turnLinks(sql, from.threadId)) {
-    const followUp = turn.parentId === from.id ? await shelves.history.get(sql, turn.id) : undefined;
+  for (const turn of await listTables.history.turnLinks(sql, from.threadId)) {
+    const followUp = turn.parentId === from.id ? await listTables.history.get(sql, turn.id) : undefined;
     if (followUp?.answer.request.kind !== 'ask') continue;
     const answer = { ...followUp.answer, request: { ...followUp.answer.request, parentId } };
     await store.update(sql, { ...followUp, answer });

@@ -3,7 +3,7 @@ import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Api } from '../api/client.ts';
 import { isTemporary, unreachable, type RequestFailure, type Result } from '../api/failure.ts';
 import type { Environment } from '../environment.ts';
-import type { Shelved } from '../store/shelf.ts';
+import type { ListedAnswer } from '../store/list-tables.ts';
 import type { Store } from '../store/store.ts';
 import { afterDrop, checkedEvent } from './checked.ts';
 import type { LocalAnswer, OpenAnswers } from './open-answers.ts';
@@ -216,7 +216,8 @@ export function createStreams({
     },
 
     /** Takes up answers that were streaming when the app last closed. */
-    adopt: (unfinished: Shelved[]) => unfinished.forEach(({ answer, lastEventId }) => track({ answer, lastEventId })),
+    adopt: (unfinished: ListedAnswer[]) =>
+      unfinished.forEach(({ answer, lastEventId }) => track({ answer, lastEventId })),
 
     /** A connection may be dead without saying so, as after time in the background, so each is made anew. */
     resumeAll: () => streams.forEach((stream) => void resume(stream)),

@@ -2,7 +2,7 @@ import type { SyncList } from '@visual-ai-answer/contract';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { ENTRIES_PER_PAGE, type Listing } from '../lists.ts';
-import type { Entry } from '../store/shelf.ts';
+import type { Entry } from '../store/list-tables.ts';
 import { useData } from './context.ts';
 
 function sameRows(shown: Listing | undefined, read: Listing): boolean {

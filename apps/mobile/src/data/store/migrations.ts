@@ -1,5 +1,5 @@
 /** The rows that lists scan are kept apart from the answers themselves, so that they fill few pages. */
-function shelfTables(list: string): string[] {
+function tablesOfList(list: string): string[] {
   return [
     `CREATE TABLE ${list} (
       key INTEGER PRIMARY KEY,
@@ -51,8 +51,8 @@ function shelfTables(list: string): string[] {
 /** Add new ones at the end, and never change one that has shipped. */
 export const migrations: string[][] = [
   [
-    ...shelfTables('history'),
-    ...shelfTables('saved'),
+    ...tablesOfList('history'),
+    ...tablesOfList('saved'),
     'CREATE TABLE stored_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
     `CREATE TABLE outbox (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Environment } from '../environment.ts';
 import { openDatabase, type Sql } from './database.ts';
 import { createScrubber } from './scrub.ts';
-import { shelves, type Content, type Guard, type Shelved } from './shelf.ts';
+import { listTables, type Content, type Guard, type ListedAnswer } from './list-tables.ts';
 import { loadValues } from './values.ts';
 
 export type Store = Awaited<ReturnType<typeof openStore>>;
@@ -25,14 +25,14 @@ export async function openStore(env: Environment) {
   /** The server's time, so that a wrong clock on the device neither misplaces an entry nor prolongs the cache. */
   const now = () => env.now() + (values.get<number>(CLOCK) ?? 0);
 
-  async function put(sql: Sql, list: SyncList, items: Shelved[]): Promise<void> {
+  async function put(sql: Sql, list: SyncList, items: ListedAnswer[]): Promise<void> {
     if (items.length === 0) return;
-    await shelves[list].put(sql, items);
+    await listTables[list].put(sql, items);
     changed(list);
   }
 
   async function clear(sql: Sql, list: SyncList): Promise<void> {
-    await shelves[list].clear(sql);
+    await listTables[list].clear(sql);
     await scrubber.afterDeleting(sql, 'all');
     if (list === 'history') {
       await values.removeIn(sql, isDraft);
@@ -56,7 +56,7 @@ export async function openStore(env: Environment) {
     },
 
     async remove(sql: Sql, list: SyncList, ids: string[], guard?: Guard): Promise<void> {
-      if (!(await shelves[list].remove(sql, ids, guard))) return;
+      if (!(await listTables[list].remove(sql, ids, guard))) return;
       changed(list);
       await scrubber.afterDeleting(sql, 'some');
       if (list === 'history') await values.removeIn(sql, (key) => isDraft(key) && ids.some((id) => key.endsWith(id)));
@@ -64,9 +64,9 @@ export async function openStore(env: Environment) {
 
     /** Stores newer content for an answer, wherever it is kept. One that was deleted meanwhile stays deleted. */
     async update(sql: Sql, content: Content, guard?: Guard): Promise<void> {
-      if (await shelves.history.update(sql, content, guard)) changed('history');
+      if (await listTables.history.update(sql, content, guard)) changed('history');
       else if (guard) return;
-      if (content.answer.status !== 'streaming' && (await shelves.saved.update(sql, content))) changed('saved');
+      if (content.answer.status !== 'streaming' && (await listTables.saved.update(sql, content))) changed('saved');
     },
 
     async wipe(sql: Sql): Promise<void> {

@@ -2,25 +2,25 @@ import { syncListSchema, type Change, type SyncList } from '@visual-ai-answer/co
 import { checkedAnswer } from '../answers/checked.ts';
 import type { Parts } from '../parts.ts';
 import type { Sql } from '../store/database.ts';
-import { shelves, type Shelved } from '../store/shelf.ts';
+import { listTables, type ListedAnswer } from '../store/list-tables.ts';
 
 type PageParts = Pick<Parts, 'env' | 'store' | 'open' | 'streams'>;
 
 async function applyToList({ env, store, open }: PageParts, sql: Sql, list: SyncList, changes: Change[]) {
   const deleted = changes.filter((change) => change.answer === null).map((change) => change.id);
   if (deleted.length > 0) {
-    const others = await shelves[list].countBesides(sql, deleted);
-    const emptied = others === 0 && (await shelves[list].entries(sql, 1)).length > 0;
+    const others = await listTables[list].countBesides(sql, deleted);
+    const emptied = others === 0 && (await listTables[list].entries(sql, 1)).length > 0;
     await (emptied ? store.clear(sql, list) : store.remove(sql, list, deleted));
   }
 
-  const items: Shelved[] = [];
+  const items: ListedAnswer[] = [];
   for (const change of changes) {
     let answer = change.answer === null ? undefined : checkedAnswer(change.answer, env.monitor);
     if (!answer) continue;
     if (list === 'saved' && answer.status === 'incomplete') {
       // It may have been saved while streaming, and have ended here before the feed says so.
-      const streamed = (await shelves.history.get(sql, answer.id))?.answer;
+      const streamed = (await listTables.history.get(sql, answer.id))?.answer;
       if (streamed?.status === 'complete') answer = streamed;
     }
     const firstByteMs = open.get(answer.id)?.firstByteMs ?? answer.firstByteMs;

@@ -1,6 +1,6 @@
 import { settled, type Change, type Operation, type Recovered, type SyncList } from '@visual-ai-answer/contract';
 import type { Sql } from '../store/database.ts';
-import { shelves } from '../store/shelf.ts';
+import { listTables } from '../store/list-tables.ts';
 import { fittingOneRequest } from './outbox.ts';
 
 async function awaitFeed(sql: Sql, list: SyncList, ids: string[], deleted: boolean): Promise<void> {
@@ -62,7 +62,7 @@ export const feedItems = {
     );
     const items: Recovered[] = [];
     for (const { deleted, ...item } of rows) {
-      const held = await shelves[item.list].get(sql, item.id);
+      const held = await listTables[item.list].get(sql, item.id);
       if (deleted) items.push({ ...item, answer: null });
       else if (held) items.push({ ...item, answer: settled(held.answer), savedAt: new Date(held.at).toISOString() });
       else await sql('DELETE FROM feed_items WHERE list = ? AND id = ?', item.list, item.id);

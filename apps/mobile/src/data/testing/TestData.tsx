@@ -64,13 +64,13 @@ export async function createTestData({ history = [], saved = [], signedIn = true
   });
   if (signedIn) await env.secrets.write('token', `header.${btoa('{"sid":"session"}')}.signature`);
   const data = await createData(env);
-  const shelved = (answers: Answer[]) => answers.map((answer) => ({ answer, at: Date.parse(answer.createdAt) }));
+  const listed = (answers: Answer[]) => answers.map((answer) => ({ answer, at: Date.parse(answer.createdAt) }));
   await data.store.write(async (sql) => {
     if (signedIn) await data.store.values.setIn(sql, 'user', testUser);
     // Out of date, so that a test's own reply to /config takes its place.
     await data.store.values.setIn(sql, 'resource:/config', { reply: testConfig, fetchedAt: 0 });
-    await data.store.put(sql, 'history', shelved(history));
-    await data.store.put(sql, 'saved', shelved(saved));
+    await data.store.put(sql, 'history', listed(history));
+    await data.store.put(sql, 'saved', listed(saved));
   });
   return data;
 }

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Icon, makeStyles, radius, space, Text, useScheme, useTextScale, type Glyph } from '../../ui';
 
-const scenes = {
+const palettes = {
   light: { sky: ['#CFE6E2', '#FBE9CB'], sun: '#F0B15F', ridges: ['#9CC7BF', '#4E9C91', '#0B6E66', '#08463F'] },
   dark: { sky: ['#0F2126', '#2A5350'], sun: '#F1EFE9', ridges: ['#2C5F59', '#1F4A45', '#173733', '#0F2523'] },
 } as const;
@@ -29,7 +29,7 @@ function Tag({ icon, label }: { icon: Glyph; label: string }) {
 /** A landscape with a walked route, under the three things that answers bring along. */
 export function WelcomeArt() {
   const styles = useStyles();
-  const scene = scenes[useScheme()];
+  const palette = palettes[useScheme()];
   const roomForTags = useWindowDimensions().width / useTextScale() >= 360;
   return (
     <View aria-hidden style={styles.frame}>
@@ -42,15 +42,15 @@ export function WelcomeArt() {
       >
         <Defs>
           <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="0.65">
-            <Stop offset="0" stopColor={scene.sky[0]} />
-            <Stop offset="1" stopColor={scene.sky[1]} />
+            <Stop offset="0" stopColor={palette.sky[0]} />
+            <Stop offset="1" stopColor={palette.sky[1]} />
           </LinearGradient>
         </Defs>
         <Rect width="400" height="420" fill="url(#sky)" />
-        <Circle cx="272" cy="140" r="62" fill={scene.sun} opacity={0.16} />
-        <Circle cx="272" cy="140" r="38" fill={scene.sun} />
+        <Circle cx="272" cy="140" r="62" fill={palette.sun} opacity={0.16} />
+        <Circle cx="272" cy="140" r="38" fill={palette.sun} />
         {ridges.map((outline, index) => (
-          <Path key={outline} d={outline} fill={scene.ridges[index]} />
+          <Path key={outline} d={outline} fill={palette.ridges[index]} />
         ))}
         <Path
           d="M262 338C196 322 250 282 196 262S140 216 150 160"

@@ -62,7 +62,3 @@ export async function openDatabase({ DATA_DIR, DATABASE_URL }: Location, log: Lo
   const dialect = DATABASE_URL ? await postgresDialect(DATABASE_URL, log) : sqliteDialect(sqliteFile(DATA_DIR));
   return new Kysely({ dialect });
 }
-
-export function openScratchDatabase(): Database {
-  return new Kysely({ dialect: sqliteDialect(':memory:') });
-}

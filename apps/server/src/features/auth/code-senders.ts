@@ -106,8 +106,6 @@ function twilioSender(base: string, account: string, token: string, from: string
   };
 }
 
-export type CodeSenders = ReturnType<typeof chooseSenders>;
-
 /** In production, a way of signing in that has no sender is not offered. */
 export function chooseSenders(config: Config, log: Logger) {
   const { SMTP_URL, MAIL_FROM, TWILIO_ACCOUNT_SID: account, TWILIO_AUTH_TOKEN: token, TWILIO_FROM: from } = config;

@@ -30,13 +30,13 @@ const ordinals = new Map([
   ...numbered('first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth', (i) => i + 1),
   ...numbered('thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth', (i) => i + 13),
 ]);
-const numberWords = new Map([
+/** From one to twenty, and the tens. */
+export const cardinals = new Map([
   ...numbered('one two three four five six seven eight nine ten eleven twelve', (i) => i + 1),
   ...numbered('thirteen fourteen fifteen sixteen seventeen eighteen nineteen', (i) => i + 13),
   ...numbered('twenty thirty forty fifty sixty seventy eighty ninety', (i) => (i + 2) * 10),
-  ['dozen', 12],
-  ...ordinals,
 ]);
+const numberWords = new Map([...cardinals, ['dozen', 12], ...ordinals]);
 
 const scales: [RegExp, number][] = [
   [/^[ -]?(?:trillions?\b|兆)/i, 1e12],
@@ -51,6 +51,9 @@ const scales: [RegExp, number][] = [
   [/^M\b/, 1e6],
   [/^B\b/, 1e9],
 ];
+
+/** 1,000,000 for "million" and 1,000 for "k". */
+export const scaleNamed = (word: string) => scales.find(([name]) => name.test(word) || name.test(` ${word}`))?.[1] ?? 1;
 
 const currencies: [before: RegExp, after: RegExp, unit: Unit][] = (
   [

@@ -1,6 +1,6 @@
+import { scaleNamed } from '../../../base/language/figures/figures.ts';
 import { NoCard, type Asker } from '../card.ts';
 
-const zerosOf: Partial<Record<string, number>> = { k: 3, thousand: 3, lakh: 5, million: 6, crore: 7, billion: 9 };
 const inThousands = /^[1-9]\d{0,2}(?:(\D)\d{3}(?:\1\d{3})*|(?:,\d\d)+,\d{3})$/;
 const number = /\b\d{1,3}(?:[ '’]\d{3})+(?![\d/])(?:[.,]\d+)?|\d+(?:[.,]\d+)+/g;
 const scaled = /(?<![\d./])([\d.]+) ?(thousand|lakh|million|crore|billion)s?\b|(?<=\p{Sc})([\d.]+)(k)\b/giu;
@@ -26,6 +26,6 @@ export function withPlainNumbers(text: string, { locale = 'en' }: Pick<Asker, 'l
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => fraction.normalize('NFKC').replace('⁄', '/'))
     .replace(scaled, (_, ...groups: (string | undefined)[]) => {
       const [digits, scale = ''] = groups.slice(0, 4).filter(Boolean);
-      return String(Number(`${digits}e${zerosOf[scale.toLowerCase()]}`));
+      return String(Number(`${digits}e${Math.log10(scaleNamed(scale.toLowerCase()))}`));
     });
 }

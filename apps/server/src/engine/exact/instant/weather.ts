@@ -1,8 +1,9 @@
+import { monthNames } from '../../../base/language/months.ts';
 import { forecastPlace, weatherAt } from '../weather.ts';
 import { readDay } from './read-day.ts';
 import { placeIn, wholeText, type Reader } from './reader.ts';
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH = `(?:${monthNames.map((name) => name.slice(0, 3)).join('|')})[a-z]*`;
 const DAY_OF_MONTH = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
 const DAY = `today|(?:the day after )?tomorrow|hoy|mañana|heute|morgen|demain|(?:mon|tues|wednes|thurs|fri|satur|sun)day|${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH}`;
 /** One whole day, or the week that the card shows anyway. A night or a weekend is the model's to read. */

@@ -1,4 +1,4 @@
-import { asciiDigits, findFigures } from '../../../base/language/figures/figures.ts';
+import { asciiDigits, cardinals, findFigures } from '../../../base/language/figures/figures.ts';
 
 /** A number or a range with a unit that a dose could have. */
 export interface Amount {
@@ -58,8 +58,7 @@ const smallNumbers = new Map(
       .map((word) => [word, String(value)] as const),
   ),
 );
-const inWords =
-  'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|half|quarter';
+const inWords = [...cardinals.keys(), 'half', 'quarter'].join('|');
 
 const letter = String.raw`[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}]`;
 const digits = String.raw`(?:\.?\d{1,9}(?:[.,/]\d{1,4}|[ \u00a0\u202f]\d{3}(?!\d)| \d/\d){0,3}(?: ?[¼-¾⅓-⅞])?|[¼-¾⅓-⅞])`;

@@ -4,19 +4,19 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sqliteAt } from '../testing/environment.ts';
 import { openDatabase } from './database.ts';
-import { shelves } from './shelf.ts';
+import { listTables } from './list-tables.ts';
 
 const connection = sqliteAt(':memory:');
 const database = await openDatabase(connection);
 const titles = ['São Paulo’s NEAR future', '東京タワーの高さ', 'हिन्दी भाषा', 'Москва: C++ "quoted" 3.14'];
-const shelved = titles.map((text, at) => ({
+const listed = titles.map((text, at) => ({
   answer: newAnswer({ id: randomUUID(), kind: 'ask', text }, new Date(at)),
   at,
 }));
-await database.run((sql) => shelves.history.put(sql, shelved));
+await database.run((sql) => listTables.history.put(sql, listed));
 
 const search = async (typed: string) =>
-  (await database.run((sql) => shelves.history.entries(sql, 10, typed))).map((entry) => entry.title);
+  (await database.run((sql) => listTables.history.entries(sql, 10, typed))).map((entry) => entry.title);
 
 test.for([
   ['  PAULO sao ', 0],
@@ -40,5 +40,5 @@ test('no typed text is read as search syntax', async () => {
 
 test('opening the store again keeps what it holds', async () => {
   const again = await openDatabase(connection);
-  expect(await again.run(shelves.history.ids)).toHaveLength(titles.length);
+  expect(await again.run(listTables.history.ids)).toHaveLength(titles.length);
 });

@@ -3,7 +3,7 @@ import type { SqlValue } from '../environment.ts';
 import type { Sql } from './database.ts';
 import { photosOf, searchQuery, summaryOf, wordsOf, type Summary } from './entry.ts';
 
-export interface Shelved {
+export interface ListedAnswer {
   answer: Answer;
   /** Its place in the list: when it was asked, or saved. */
   at: number;
@@ -22,7 +22,7 @@ export interface Entry extends Summary {
   turns: number;
 }
 
-export type Content = Pick<Shelved, 'answer' | 'lastEventId'>;
+export type Content = Pick<ListedAnswer, 'answer' | 'lastEventId'>;
 
 /** Once the feed has brought an answer, that copy is final and what was streamed no longer counts. */
 export type Guard = 'unlessSynced';
@@ -31,7 +31,7 @@ const ids = 'SELECT value FROM json_each(?)';
 const marksFor = (values: unknown[]) => values.map(() => '?').join();
 
 /** The queries behind one list of whole answers with its search index. */
-function shelfOf(list: SyncList) {
+function tablesOf(list: SyncList) {
   const [bodies, search] = [`${list}_bodies`, `${list}_search`];
   const shown = list === 'history' ? 'thread_id NOT IN hidden_threads' : 'TRUE';
 
@@ -52,7 +52,7 @@ function shelfOf(list: SyncList) {
     ];
   }
 
-  async function put(sql: Sql, items: Shelved[]): Promise<void> {
+  async function put(sql: Sql, items: ListedAnswer[]): Promise<void> {
     const rows = items.map((item) => [item.at, Number(item.synced ?? false), ...columnsOf(item)]);
     await sql(`INSERT INTO ${list}_answers VALUES ${rows.map((row) => `(${marksFor(row)})`).join()}`, ...rows.flat());
   }
@@ -75,7 +75,7 @@ function shelfOf(list: SyncList) {
     return (await sql(`DELETE FROM ${list} WHERE ${condition} RETURNING id`, JSON.stringify(answerIds))).length > 0;
   }
 
-  async function select(sql: Sql, condition: string, ...values: (string | number)[]): Promise<Shelved[]> {
+  async function select(sql: Sql, condition: string, ...values: (string | number)[]): Promise<ListedAnswer[]> {
     const rows = await sql<{ answer: string; at: number; synced: number; last_event_id: string | null }>(
       `SELECT answer, at, synced, last_event_id FROM ${list} JOIN ${bodies} USING (key) WHERE ${condition}`,
       ...values,
@@ -158,4 +158,4 @@ function shelfOf(list: SyncList) {
   };
 }
 
-export const shelves = { history: shelfOf('history'), saved: shelfOf('saved') };
+export const listTables = { history: tablesOf('history'), saved: tablesOf('saved') };
