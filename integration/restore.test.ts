@@ -72,6 +72,28 @@ test('after a restore, a phone gives back what it did since, and all agree', asy
   expect(await share(b, saved)).toMatchObject({ ok: true });
 });
 
+test('after a restore, About me and what is followed are as they were last changed', async () => {
+  const { a, b, first, replaceServer } = await installation();
+  await a.data.preferences.change({ homeTown: 'Zanzibar' });
+  await a.sync();
+  const backup = join(root, randomUUID());
+  await backUp(first.services.platform.config, backup);
+  await b.data.preferences.change({ style: 'Brief' });
+  await b.sync();
+  const follow = { kind: 'topic', id: 'kenya', title: 'Kenya', seenAt: new Date(0).toISOString() } as const;
+  await a.data.preferences.change({ homeTown: null, news: { follow } });
+  await a.sync();
+
+  const server = await replaceServer(backup);
+  for (const phone of [a, b]) {
+    await phone.sync();
+    expect(phone.data.store.values.get('user')).toMatchObject({
+      preferences: { style: 'Brief', news: { follows: [follow] } },
+    });
+  }
+  expect(filesHolding(server.dataDir, 'Zanzibar')).toEqual([]);
+});
+
 test('after a restore, Clear all reaches what only another phone holds', async () => {
   const { a, b, first, replaceServer } = await installation();
   const backup = join(root, randomUUID());

@@ -19,11 +19,11 @@ import { syncRoutes } from './features/sync/routes.ts';
 import { tripRoutes } from './features/trips/routes.ts';
 import { webRoutes } from './features/web/routes.ts';
 import { acceptFirst } from './base/http/accept-first.ts';
+import { BODY_MS, limitBodyTime } from './base/http/body-deadline.ts';
 import { sendProblem } from './base/http/problems.ts';
 import { Refusal } from './base/http/refusal.ts';
 import type { App } from './base/http/app.ts';
 import type { Services } from './services.ts';
-import { MINUTE } from './base/time.ts';
 
 const allFeatures: ((app: App, services: Services) => Promise<void> | void)[] = [
   operationRoutes,
@@ -70,8 +70,7 @@ export async function createApp(services: Services, features = allFeatures): Pro
     // Fastify's own lines hold the URL, and with it what a user typed. The hook below logs the route instead.
     loggerInstance: log.child({}, { level: config.LOG_LEVEL === 'silent' ? 'silent' : 'warn' }) as FastifyBaseLogger,
     bodyLimit: BODY_BYTES,
-    // Time for the largest attachment on a slow mobile connection.
-    requestTimeout: 5 * MINUTE,
+    requestTimeout: BODY_MS.large,
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: sendProblem,
     // Given here rather than set later, these keep Fastify from loading its own compilers.
@@ -88,6 +87,7 @@ export async function createApp(services: Services, features = allFeatures): Pro
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');
   });
   acceptEmptyJson(app);
+  limitBodyTime(app);
   acceptFirst(app);
   // Phones keep replies on disk unless told not to. Routes that serve public files say otherwise.
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

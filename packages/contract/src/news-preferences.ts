@@ -52,6 +52,7 @@ export const newsPreferencesSchema = z
     follows: z
       .array(followSchema)
       .max(newsLimits.follows, `You can follow up to ${newsLimits.follows} stories and topics`),
+    changedAt: instant,
   })
   .partial();
 export type NewsPreferences = z.infer<typeof newsPreferencesSchema>;
@@ -88,5 +89,6 @@ export function withNewsChange(before: NewsPreferences, change: NewsChange, now:
       .filter(({ id }) => id !== unfollow)
       .map((each) => (each.id === seen?.id && isNewTo(each, seen.seenAt) ? { ...each, ...seen } : each))
       .map((each) => (Date.parse(each.seenAt) > now.getTime() ? { ...each, seenAt: now.toISOString() } : each)),
+    changedAt: now.toISOString(),
   };
 }

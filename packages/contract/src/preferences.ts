@@ -69,3 +69,13 @@ export function withPreferenceChange(before: Preferences, change: PreferenceChan
   const after = Object.keys(otherChange).length > 0 ? withAnswerChange(others, otherChange, now) : others;
   return news ? { ...after, news } : after;
 }
+
+/** Of the server's preferences and a device's, the ones changed last. News choices are compared by themselves. */
+export function laterPreferences(stored: Preferences, sent: Preferences, now: Date): Preferences {
+  const timeOf = (part?: { changedAt?: string }) => (part?.changedAt ? Date.parse(part.changedAt) : 0);
+  const later = <Part extends { changedAt?: string } | undefined>(own: Part, other: Part): Part =>
+    timeOf(other) > timeOf(own)
+      ? { ...other, changedAt: new Date(Math.min(timeOf(other), now.getTime())).toISOString() }
+      : own;
+  return { ...later(stored, sent), news: later(stored.news, sent.news) };
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { answerSchema, type Answer } from './answer.ts';
 import { userSchema } from './auth.ts';
-import { preferenceChangeSchema } from './preferences.ts';
+import { preferenceChangeSchema, preferencesSchema } from './preferences.ts';
 import { currencyCode, instant } from './primitives.ts';
 import { answerIdSchema } from './request.ts';
 import { draftChangeSchema } from './skills/versions.ts';
@@ -34,6 +34,8 @@ const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('clear') }),
   z.object({ type: z.literal('setCurrency'), currency: currencyCode }),
   z.object({ type: z.literal('changePreferences'), change: preferenceChangeSchema }),
+  // A device's copy, after the server has lost data.
+  z.object({ type: z.literal('recoverPreferences'), preferences: preferencesSchema }),
   z.object({
     type: z.literal('changeDraft'),
     answerId: answerIdSchema,

@@ -8,6 +8,7 @@ import {
   type Operation,
   type SyncReply,
   type SyncRequest,
+  type User,
 } from '@visual-ai-answer/contract';
 import { createStore } from 'zustand/vanilla';
 import { fail, isTemporary, signedOut, succeed, type RequestFailure, type Result } from '../api/failure.ts';
@@ -91,6 +92,8 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     const revision = Math.min(position().revision, shared.revision);
     const gaps = syncListSchema.options.map((list) => ({ list, after: 0, before: revision + 1 }));
     await feedItems.loseAfter(sql, shared.revision);
+    const { preferences } = values.get<User>('user') ?? {};
+    if (preferences?.changedAt ?? preferences?.news) await outbox.add(sql, { type: 'recoverPreferences', preferences });
     await values.setIn(sql, 'sync:position', { revision, gaps });
     await values.setIn(sql, 'sync:checkpoint', shared);
     wantsLatest = true;

@@ -23,5 +23,7 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     public?: boolean;
+    /** Its body may take minutes to arrive. */
+    largeBody?: boolean;
   }
 }

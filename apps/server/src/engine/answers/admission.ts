@@ -12,7 +12,7 @@ import type { Platform } from '../../base/platform.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { MINUTE } from '../../base/time.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
-import { attachmentsFor, keepAttachments } from '../attachments/uses.ts';
+import { attachmentGone, attachmentsFor, keepAttachments } from '../attachments/uses.ts';
 import { findSnapshot } from './bookmarks.ts';
 import { lockUser, wasErased } from './changes.ts';
 import { threadUpTo } from './kept.ts';
@@ -88,7 +88,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
       if (await wasErased(trx, userId, answer.id)) throw notFound('That answer was deleted.');
       await requireRoom(trx, config, userId);
       if (!(await insertAnswer(trx, userId, answer))) return false;
-      await keepAttachments(trx, userId, answer);
+      if (!(await keepAttachments(trx, userId, answer))) throw attachmentGone();
       await charge(trx);
       if (earlierId) await noteRetry(trx, answer.id, earlierId);
       if (answer.status !== 'streaming') await enterHistory(trx, userId, answer);

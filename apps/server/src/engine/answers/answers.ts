@@ -13,6 +13,7 @@ import { CHECKPOINT_MS, createRunner } from './runner.ts';
 import { createErasure } from './erasure.ts';
 import { findKept, storeKept } from './kept.ts';
 import type { LiveAnswer } from './live-answer.ts';
+import { requireRoom } from './quota.ts';
 import { findAnswer } from './store.ts';
 import { followStored, replayLog } from './stored-stream.ts';
 import { beginTimeline } from './timeline.ts';
@@ -135,6 +136,7 @@ export async function createAnswers(platform: Platform, writers: Writers) {
         const stored = await platform.commit.durably(async (trx) => {
           await lockUser(trx, userId);
           if (!isDeepStrictEqual(await findKept(trx, userId, id), before)) return false;
+          await requireRoom(trx, config, userId, edited.unverified);
           await storeKept(trx, userId, edited);
           return true;
         });

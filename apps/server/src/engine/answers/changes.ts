@@ -33,6 +33,11 @@ export async function lockUser(trx: Database, userId: string): Promise<void> {
   await reserveRevisions(trx, userId, 0);
 }
 
+/** Locks the user for a change that is not on the feed, so that a device which saw it notices if a restore undoes it. */
+export async function takeRevision(trx: Database, userId: string): Promise<void> {
+  await advanceTimeline(trx, userId, await reserveRevisions(trx, userId, 1));
+}
+
 /** Puts items on the user's sync feed, and returns the revision of the last. */
 export async function recordChanges(
   trx: Database,

@@ -24,14 +24,18 @@ export async function attachmentsFor(
   return found.map((each) => (own.includes(each.id) ? each : { ...each, thumbnail: undefined }));
 }
 
-/** Call in the transaction that stores the answer. */
-export async function keepAttachments(trx: Database, userId: string, answer: Answer): Promise<void> {
-  const ids = answer.attachments?.map(({ id }) => id) ?? [];
-  if (ids.length === 0) return;
+/** Call in the transaction that stores the answer. False if any of its attachments is gone. */
+export async function keepAttachments(trx: Database, userId: string, answer: Answer): Promise<boolean> {
+  const ids = answer.attachments?.slice(-limits.attachmentsInThread).map(({ id }) => id) ?? [];
+  if (ids.length === 0) return true;
   const held = await attachmentsOwnedBy(trx, userId).select('id').where('id', 'in', ids).execute();
-  if (held.length < ids.length) throw attachmentGone();
-  const uses = ids.map((id) => ({ user_id: userId, answer_id: answer.id, attachment_id: id }));
-  await trx.insertInto('attachment_uses').values(uses).execute();
+  if (held.length === 0) return false;
+  await trx
+    .insertInto('attachment_uses')
+    .values(held.map(({ id }) => ({ user_id: userId, answer_id: answer.id, attachment_id: id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return held.length === ids.length;
 }
 
 /** Deletes the attachments whose last answer is among these. */

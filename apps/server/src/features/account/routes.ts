@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { contentOfType, noContent } from '../../base/http/replies.ts';
 import type { App } from '../../base/http/app.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
-import { lockUser } from '../../engine/answers/changes.ts';
+import { takeRevision } from '../../engine/answers/changes.ts';
 import { changePreferences } from '../../base/accounts/preferences.ts';
 import { exportOf } from './export.ts';
 import { profileOf, setCurrency } from '../../base/accounts/profile.ts';
@@ -23,7 +23,7 @@ export function accountRoutes(app: App, { platform: { db, now, scrub }, answers 
     { schema: { summary: 'Change the default currency, About me or the blocked sites', body: changes, response } },
     async ({ userId, body: { currency, preferences } }) => {
       await db.transaction().execute(async (trx) => {
-        await lockUser(trx, userId);
+        await takeRevision(trx, userId);
         if (currency) await setCurrency(trx, userId, currency);
         if (preferences) await changePreferences(trx, userId, preferences, now());
       });

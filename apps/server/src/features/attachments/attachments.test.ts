@@ -263,6 +263,24 @@ describe('an attachment', () => {
     expect([await statusOf(ana.get(`/attachments/${file.id}`)), isOnDisk('Quillon')]).toEqual([404, false]);
   });
 
+  test('goes with Clear all though it was never sent', async () => {
+    const file = await ana.attach('a.txt', 'Bowsprit');
+    await ana.delete('/history');
+    expect([await statusOf(ana.get(`/attachments/${file.id}`)), isOnDisk('Bowsprit')]).toEqual([404, false]);
+  });
+
+  test('stays with a retry that a device gives back after a restore', async () => {
+    const file = await ana.attach('a.txt', 'Taffrail');
+    const { id, answer } = await askWith('What is it?', file);
+    const recovered = [
+      { list: 'history', id, answer: null, changedAt: 0 },
+      { list: 'history', id: randomUUID(), answer, changedAt: 0 },
+    ];
+    await ana.post('/sync', { deviceId: randomUUID(), revision: 0, recovered });
+    expect(await statusOf(ana.get(`/answers/${id}`))).toBe(404);
+    expect(await statusOf(ana.delete(`/attachments/${file.id}`))).toBe(409);
+  });
+
   test('is in the export and in a backup, and goes with the account', async () => {
     const file = await ana.attach('a.txt', 'Marlinspike');
     expect(await ana.json('/me/export')).toMatchObject({ attachments: [{ name: 'a.txt', texts: ['Marlinspike'] }] });

@@ -39,7 +39,7 @@ export async function attachmentRoutes(app: App, { platform }: { platform: Platf
     const summary = 'Attach a file: its bytes are the body. Replies once it is read';
     scope.post(
       '/attachments',
-      { schema: { summary, querystring, response: { 200: attachmentSchema } } },
+      { config: { largeBody: true }, schema: { summary, querystring, response: { 200: attachmentSchema } } },
       ({ userId, query, headers, raw }, reply) => {
         const left = new AbortController();
         reply.raw.once('close', () => left.abort());

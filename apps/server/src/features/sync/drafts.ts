@@ -31,7 +31,7 @@ export async function changeDraft(parts: AnswerParts, userId: string, operation:
   try {
     await answers.edit(userId, piece.id, (answer) => withDraftChange(answer, change, answerId));
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof Refusal) || error.code === 'account_full') throw error;
     const wasReplacedMeanwhile = error.code === 'not_found';
     if (wasReplacedMeanwhile) return changeDraft(parts, userId, operation);
     // A device keeps an operation only after a passing failure.

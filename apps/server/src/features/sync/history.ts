@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../base/db/tables.ts';
 import { unlistedIds } from '../../engine/answers/retries.ts';
 import { parseAnswer } from '../../engine/answers/store.ts';
+import { deleteUnused } from '../../engine/attachments/store.ts';
 import { olderThan, pageOf, type PageQuery } from '../../base/db/paging.ts';
 
 declare module '../../base/db/tables.ts' {
@@ -98,12 +99,13 @@ export async function closeThread(trx: Database, userId: string, threadId: strin
 
 /**
  * Begins a Clear all, and returns the answers to erase: every one asked until then, and every one up to the revision
- * that the device had seen. It withdraws all links, also those to saved answers.
+ * that the device had seen. It withdraws all links, also those to saved answers, and deletes files that were never sent.
  */
 export async function closeHistory(trx: Database, userId: string, at: Date, seenRevision?: number): Promise<string[]> {
   const until = at.toISOString();
   await recordErasure(trx, userId, ALL_HISTORY, at);
   await trx.deleteFrom('shares').where('user_id', '=', userId).where('created_at', '<=', until).execute();
+  await deleteUnused(trx).where('user_id', '=', userId).where('created_at', '<=', until).execute();
   let known = ownedBy(trx, userId).select('id').orderBy('created_at', 'desc');
   if (seenRevision !== undefined) {
     const seen = trx

@@ -1,10 +1,10 @@
 import type { Operation, SentOperation, SyncRequest } from '@visual-ai-answer/contract';
 import type { Database } from '../../base/db/tables.ts';
 import type { AnswerParts } from '../../engine/answers/answers.ts';
-import { changePreferences } from '../../base/accounts/preferences.ts';
+import { changePreferences, recoverPreferences } from '../../base/accounts/preferences.ts';
 import { setCurrency } from '../../base/accounts/profile.ts';
 import { findBookmark, removeBookmark, saveBookmark } from '../../engine/answers/bookmarks.ts';
-import { lockUser, recordErased } from '../../engine/answers/changes.ts';
+import { lockUser, recordErased, takeRevision } from '../../engine/answers/changes.ts';
 import { hasRoom, requireRoom } from '../../engine/answers/quota.ts';
 import { copyToKeep } from '../../engine/answers/seal.ts';
 import { changeDraft, type DraftOperation } from './drafts.ts';
@@ -56,7 +56,12 @@ export async function applyOperations(
     sent: SentOperation,
   ): Promise<void> {
     if (operation.type === 'setCurrency') return setCurrency(trx, userId, operation.currency);
-    if (operation.type === 'changePreferences') return changePreferences(trx, userId, operation.change, platform.now());
+    if (operation.type === 'changePreferences' || operation.type === 'recoverPreferences') {
+      await takeRevision(trx, userId);
+      return operation.type === 'changePreferences'
+        ? changePreferences(trx, userId, operation.change, platform.now())
+        : recoverPreferences(trx, userId, operation.preferences, platform.now());
+    }
     const answerId = operation.type === 'save' ? operation.answer.id : operation.answerId;
     if (sent.delayed && (await overtaken(trx, answerId))) return;
     if (operation.type === 'unsave') return removeBookmark(trx, author, answerId);
@@ -96,6 +101,8 @@ export async function applyOperations(
       await change(trx, operation, sent);
     });
   }
-  if (operations.some(({ operation }) => ['unsave', 'changePreferences'].includes(operation.type)))
+  if (
+    operations.some(({ operation }) => ['unsave', 'changePreferences', 'recoverPreferences'].includes(operation.type))
+  )
     await platform.scrub();
 }

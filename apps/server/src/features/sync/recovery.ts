@@ -8,6 +8,7 @@ import { hasRoom } from '../../engine/answers/quota.ts';
 import { copyToKeep } from '../../engine/answers/seal.ts';
 import { deleteAnswers, insertAnswer } from '../../engine/answers/store.ts';
 import { lastCheckpoint } from '../../engine/answers/timeline.ts';
+import { keepAttachments } from '../../engine/attachments/uses.ts';
 import { wasCleared } from './history.ts';
 
 /** If the server no longer has all that a device has seen, the last checkpoint that they share. */
@@ -36,6 +37,7 @@ export async function recover(platform: Platform, userId: string, items: Recover
       await deleteAnswers(trx, userId, [id]);
       if (room) await recordErased(trx, userId, [id]);
     } else if (fits(answer) && (await insertAnswer(trx, userId, answer))) {
+      await keepAttachments(trx, userId, answer);
       await recordAnswer(trx, userId, answer);
     }
   }
@@ -47,11 +49,14 @@ export async function recover(platform: Platform, userId: string, items: Recover
     } else if (fits(answer)) {
       const author = { userId, changedAt };
       await (answer ? saveBookmark(trx, author, answer, new Date(savedAt ?? changedAt)) : markRemoved(trx, author, id));
+      if (answer) await keepAttachments(trx, userId, answer);
     }
   }
 
-  for (const item of items) {
-    await platform.commit[item === items.at(-1) ? 'durably' : 'provisionally'](async (trx) => {
+  // Deletions come last, or a file would go with the answer that a recovered retry replaced.
+  const ordered = items.toSorted((a, b) => Number(!a.answer) - Number(!b.answer));
+  for (const item of ordered) {
+    await platform.commit[item === ordered.at(-1) ? 'durably' : 'provisionally'](async (trx) => {
       await lockUser(trx, userId);
       const answer = item.answer ? await mergeContent(trx, { ...item.answer, id: item.id }) : undefined;
       await (item.list === 'history' ? recoverTurn(trx, item.id, answer) : recoverBookmark(trx, item, answer));

@@ -122,6 +122,7 @@ export function syncRoutes(app: App, services: AnswerParts): void {
     '/sync',
     {
       bodyLimit: syncLimits.bodyBytes,
+      config: { largeBody: true },
       schema: {
         summary: "Apply a device's operations, then read a page of changes",
         replies: { 200: syncReplySchema },

@@ -194,12 +194,14 @@ describe('an answer that a device sends', () => {
     expect(JSON.stringify([followUp.events, model.requests.at(-1)?.prompt])).not.toMatch(/forged|Lighthouse/);
   });
 
-  test('is refused once the account is full, as is a question, until something is deleted', async () => {
+  test('is refused once the account is full, as are a question and an edit, until something is deleted', async () => {
     const { answer } = await write(ana, 'Genuine');
     const big = () => ({ ...answer, id: randomUUID(), title: 'x'.repeat(1e6) });
     const first = big();
     expect([(await save(first)).status, (await save(big())).status]).toEqual([200, 413]);
     await expect(write(ana, 'One more')).rejects.toThrow('account is full');
+    const edit = sent({ type: 'changeDraft', answerId: answer.id, threadId: answer.id, change: { text: 'Longer' } });
+    expect((await ana.post('/sync', { deviceId: randomUUID(), revision: 0, operations: [edit] })).status).toBe(413);
     await ana.delete(`/bookmarks/${first.id}`);
     expect((await write(ana, 'One more')).answer.status).toBe('complete');
   });
