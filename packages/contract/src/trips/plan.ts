@@ -140,6 +140,15 @@ const conflictSchema = z.object({
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 
+/** A must-see that the gazetteer lacks, under the traveller's name for it, as its article or the model placed it. */
+const lookedUpSchema = placeSchema.pick({ name: true, lat: true, lon: true }).extend({
+  ...sightSchema.pick({ category: true, unconfirmed: true }).shape,
+  minutes: z.int().optional(),
+  /** Its English Wikipedia title. */
+  wiki: z.string().nullable(),
+});
+export type LookedUp = z.infer<typeof lookedUpSchema>;
+
 const plannedTripSchema = tripFields.extend({
   id: z.string(),
   answerId: z.string(),
@@ -157,6 +166,8 @@ const plannedTripSchema = tripFields.extend({
   warnings: z.array(z.string()),
   conflicts: z.array(conflictSchema).optional(),
   route: z.array(baseSchema).optional(),
+  /** Kept so that an edit need not look them up again. */
+  lookedUp: z.array(lookedUpSchema).optional(),
   /** What the prices assume, once the budget has had its say. */
   standard: z.object({ rooms: z.enum(comforts), meals: z.enum(comforts) }).optional(),
   /** For a trip that was planned on its first day: nothing is planned before this. */

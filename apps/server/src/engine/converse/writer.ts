@@ -2,6 +2,7 @@ import { isDeep, type RequestOf } from '@visual-ai-answer/contract';
 import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
 import { evidenceLimitOf } from './briefing.ts';
+import { askerOf } from './cards.ts';
 import { answerInCrisis, withKindReply } from './crisis.ts';
 import { lookUpWord } from './defining.ts';
 import { Dialogue } from './dialogue.ts';
@@ -12,6 +13,7 @@ import type { AskParts } from './parts.ts';
 import { presentAnswer, presentResults } from './presenting.ts';
 import { Research, RESEARCH_COST } from './research/research.ts';
 import { evidenceRoomOf } from './room.ts';
+import { instantTripOffer } from './trip-offer.ts';
 import { Turn } from './turn.ts';
 
 const searchedInVain = ({ failedProviders, sources }: Turn) => failedProviders.size > 0 && sources.listed.length === 0;
@@ -25,6 +27,8 @@ async function answer(turn: Turn): Promise<Outcome> {
   const { emit } = turn.writing;
   const { ready: hasModel, callsTools = false } = turn.parts.model;
   if (hasModel) turn.evidenceLimit = evidenceLimitOf(turn, callsTools);
+  const offer = instantTripOffer(turn.request.text, askerOf(turn), turn.parts.places);
+  if (offer) emit(offer);
   // With no model to call `define`, a question that is just a word is taken to ask for its meaning.
   if (!hasModel && !turn.isPrivate && turn.earlier.length === 0)
     await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));

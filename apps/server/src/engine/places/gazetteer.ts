@@ -4,7 +4,10 @@ import type { Match, PlaceIndex, PlaceRow } from './place-index.ts';
 
 const MOST_WORDS = 8;
 const MOST_NAMESAKES = 12;
+const MOST_AREAS = 3;
 const SAME_PLACE_KM = 30;
+/** No borders are known, so a place may be in an area that has a town this close to it. */
+const inAreaKm = { town: 40, other: 150 };
 /** What being in the guide adds to a city's fame. */
 const GUIDE_BONUS = 0.6;
 /** Being next door counts as much as fifty times the people. At `halfKm` it counts half as much. */
@@ -58,6 +61,17 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     return bestFirst(matches, limit);
   }
 
+  const neighboursOf = (place: PlaceRow) => cities.around(place, inAreaKm[place.kind === 'city' ? 'town' : 'other'], 0);
+
+  /** Whether a place may be in the state or province that `area` names, or whose town it names. Other areas have no towns. */
+  function mayBeIn(place: PlaceRow, area: string, meant: PlaceRow): boolean {
+    const readings = cities.named(placeWords(area)).filter((reading) => reading.place.country === place.country);
+    const isOfficial = meant.kind === 'city' || readings.some((reading) => reading.place.label === meant.label);
+    if (!isOfficial || readings.some((reading) => reading.place.kind === 'country')) return true;
+    const regions = bestFirst(readings, MOST_AREAS).map((reading) => townAt(reading.place)?.region);
+    return [townAt(place), ...neighboursOf(place)].some((town) => town?.region && regions.includes(town.region));
+  }
+
   /** What follows a name may be a county or province that the index lacks: "Killarney, County Kerry, Ireland". */
   function named(text: string, near?: Point): FoundPlace | undefined {
     const [whole] = rank(text, 1, near);
@@ -66,10 +80,28 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     if (areas.length === 0) return undefined;
     const widest = areas.at(-1) ?? '';
     const [area] = rank(widest, 1, near);
-    const isThere = ({ place }: Match) => !area || place.country === area.place.country;
-    const match =
-      rank(`${name} ${widest}`, 1, near)[0] ?? rank(name, MOST_NAMESAKES, area?.place ?? near).find(isThere);
-    return match && found(match.place);
+    const isThere = ({ place }: Match) =>
+      !area || (place.country === area.place.country && mayBeIn(place, widest, area.place));
+    // Hong Kong is a country of its own here. And no one places a town by a lesser one, so "Kent" is then a county.
+    const isMeant = ({ place, score }: Match) =>
+      area?.place.kind === 'country'
+        ? neighboursOf(place).some(({ country }) => country === area.place.country)
+        : area?.place.kind === 'city' && score > area.score;
+    const namesakes = rank(name, MOST_NAMESAKES, area?.place ?? near).filter(isThere);
+    const bestKnown = rank(name, 1, near).filter(isMeant);
+    const [match] = [
+      ...rank(`${name} ${widest}`, 1, near),
+      ...namesakes.filter(({ place }) => !area || distanceKm(place, area.place) < SAME_PLACE_KM),
+      ...bestKnown,
+      ...namesakes,
+    ];
+    // A county may share its name with a town anywhere, so of the areas between only a region counts.
+    const isElsewhere = (place: PlaceRow) =>
+      areas.slice(0, -1).some((between) => {
+        const region = rank(`${between} ${widest}`, 1, near)[0]?.place;
+        return region?.kind === 'region' && !mayBeIn(place, between, region);
+      });
+    return match && !isElsewhere(match.place) ? found(match.place) : undefined;
   }
 
   /** A town reaches farther the more people it has, so a point in a suburb belongs to its city. */

@@ -72,7 +72,18 @@ test('a name is found as a model writes it, with areas that the index lacks', ()
   const { named } = server.services.places;
   expect(named('Killarney, County Kerry, Ireland')?.name).toBe('Killarney, Ireland');
   expect(named('Lagos (Algarve)')?.name).toBe('Lagos, Portugal');
+  expect(named('Canterbury, Kent')?.name).toBe('Canterbury, United Kingdom');
+  expect(named('Hong Kong, China')?.name).toBe('Hong Kong');
   expect(named('Nowhereton, Ireland')).toBeUndefined();
+});
+
+test('a name is not found in another state than the one given', () => {
+  const { named } = server.services.places;
+  const elsewhere = ['Sedona, Maine', 'Sedona, Maine, USA', 'Moab, New York', 'Bamberg, Saxony'];
+  expect(elsewhere.flatMap((name) => named(name) ?? [])).toEqual([]);
+  expect(named('Sedona, Coconino County, Arizona, USA')?.name).toMatch(/^Sedona, Arizona/);
+  expect(named('Grand Canyon, Arizona')?.name).toMatch(/^Grand Canyon/);
+  expect(named('Versailles, Paris')?.name).toBe('Versailles, France');
 });
 
 test.for(['', '   ', '"*', 'zzqqxx', 'qq" OR word:"l'])('"%s" finds nothing', async (text) => {

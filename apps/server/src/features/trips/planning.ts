@@ -11,10 +11,12 @@ import { Refusal } from '../../base/http/refusal.ts';
 import { DAY } from '../../base/time.ts';
 import type { RateService } from '../../engine/exact/rates.ts';
 import type { Sources } from './destination/find.ts';
+import { lookUpSights } from './destination/look-up.ts';
 import { Unplannable, type Destination } from './destination/types.ts';
 import { withExtras, type ExtrasParts } from './extras.ts';
 import { daysAt } from './planner/day.ts';
 import type { Setting } from './planner/frame.ts';
+import { withMustSees } from './planner/must-see.ts';
 import type { Base, Problem } from './planner/problem.ts';
 import { InvalidPlan } from './planner/solve.ts';
 import type { ChosenStays } from './stays.ts';
@@ -74,6 +76,16 @@ export async function findBases(
   const again = (place: Place) =>
     bases.find(({ asked }) => isSamePlace(asked.place, place))?.destination ?? destinationAt(place);
   return findBases(choose, again, [...passedOver, ...empty.map(({ asked }) => asked.place)]);
+}
+
+/** Looks up the must-sees that neither the bases nor the gazetteer have within reach. */
+export async function lookUpMustSees(problem: Problem, sources: Sources, signal: AbortSignal) {
+  const { bases, lookedUp: before } = problem;
+  const { unfound } = withMustSees(bases, problem);
+  if (unfound.length === 0) return { lookedUp: before, missing: [] };
+  const towns = bases.map(({ destination }) => destination);
+  const { lookedUp, missing } = await lookUpSights(unfound, towns, sources, signal);
+  return { lookedUp: [...(before ?? []), ...lookedUp], missing };
 }
 
 /** Each base's photos and forecast. `failed` names what could not be reached. */

@@ -21,12 +21,14 @@ import { openEditor, planOf, refuse, withPlan } from './editing/editor.ts';
 import { revisionFor } from './editing/in-words.ts';
 import { readChange, type Change } from './editing/read-change.ts';
 import { changesBetween, newConflicts } from './editing/summary.ts';
-import { undoable, undone } from './editing/undo.ts';
+import { inCurrency, undoable, undone } from './editing/undo.ts';
 import type { Plan } from './planner/plan.ts';
 import { vetStartDate, type TripParts } from './planning.ts';
 
 const EDIT_WAIT_MS = 15 * SECOND;
 const MODEL_WAIT_MS = 90 * SECOND;
+/** A change in words may add a town and a must-see, which the web and the model are asked about. */
+const LOOK_UP_WAIT_MS = 2 * MINUTE;
 const params = z.object({ id: answerIdSchema });
 
 const alternatives = {
@@ -56,7 +58,7 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
     windowMs: 10 * MINUTE,
     reason: 'You have changed a lot in a short time.',
   });
-  const editorOf = (plan: Plan) => openEditor(plan, parts, AbortSignal.timeout(EDIT_WAIT_MS));
+  const editorOf = (plan: Plan, waitMs = EDIT_WAIT_MS) => openEditor(plan, parts, AbortSignal.timeout(waitMs));
 
   async function storedPlan(userId: string, id: string): Promise<Plan> {
     const answer = await answers.find(userId, id);
@@ -90,8 +92,7 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
     answers.edit(userId, params.id, async (answer) => {
       const plan = planOf(answer);
       if (edit.type === 'undo') return withPlan(answer, undone(plan));
-      if (edit.type === 'currency')
-        return withPlan(answer, { ...plan, trip: { ...plan.trip, currency: edit.currency } });
+      if (edit.type === 'currency') return withPlan(answer, inCurrency(plan, edit.currency));
       return recorded(answer, await editByHand(await editorOf(plan), edit));
     }),
   );
@@ -105,8 +106,8 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
     if (!change) return { answer: null };
 
     const answer = await answers.edit(userId, params.id, async (stored) => {
-      const editor = await editorOf(planOf(stored));
-      const { notes, ...revision } = revisionFor(change, editor);
+      const editor = await editorOf(planOf(stored), LOOK_UP_WAIT_MS);
+      const { notes, ...revision } = await revisionFor(change, editor);
       if (revision.request.startDate !== editor.request.startDate)
         vetStartDate(revision.request.startDate, platform.now(), stored.request.timeZone);
       return recorded(stored, await editor.replan(revision), notes);

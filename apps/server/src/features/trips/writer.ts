@@ -3,7 +3,15 @@ import { DAY, HOUR, MINUTE } from '../../base/time.ts';
 import { AnswerFailure, type Writer } from '../../engine/writing.ts';
 import { findDestination } from './destination/find.ts';
 import { solve } from './planner/solve.ts';
-import { findBases, notBeforeFor, reasonFor, vetStartDate, withEveryExtra, type TripParts } from './planning.ts';
+import {
+  findBases,
+  lookUpMustSees,
+  notBeforeFor,
+  reasonFor,
+  vetStartDate,
+  withEveryExtra,
+  type TripParts,
+} from './planning.ts';
 import { chooseStays } from './stays.ts';
 
 export function tripWriter(parts: TripParts): Writer<'trip'> {
@@ -27,7 +35,10 @@ export function tripWriter(parts: TripParts): Writer<'trip'> {
           },
         );
         const notBefore = notBeforeFor(request.startDate, now);
-        const { plan, settings } = await solve({ ...bases, id, request, places, rates, notBefore, onStage });
+        const problem = { ...bases, id, request, places, rates, notBefore, onStage };
+        const { lookedUp, missing } = await lookUpMustSees(problem, parts, signal);
+        lacking.push(...missing);
+        const { plan, settings } = await solve({ ...problem, lookedUp });
         emit({ type: 'sources', sources: plan.sources });
         emit({ type: 'trip', trip: plan.trip, days: plan.days });
 

@@ -7,11 +7,11 @@ import { readSum } from './sum.ts';
 import { readTime } from './time.ts';
 import { readWeather } from './weather.ts';
 
-const LONGEST_QUESTION = 160;
+export const LONGEST_QUESTION = 160;
 const readers = [readSum, readTime, readDates, readDistance, readWeather, readConversion];
 
 /** The exclamation mark after a digit is a factorial. */
-function bare(text: string): string {
+export function bare(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\s+/g, ' ')

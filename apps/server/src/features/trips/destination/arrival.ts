@@ -1,9 +1,7 @@
 import { distanceKm, type JourneyMode, type Point } from '@visual-ai-answer/contract';
-import { inFives } from '../planner/travel.ts';
+import { busMinutes } from '../planner/travel.ts';
 import type { Destination, Sight } from './types.ts';
 
-/** A bus stops on the way. */
-const BUS_OVER_CAR = 1.25;
 const SAME_CITY_KM = 6;
 
 function byBus(sight: Sight): Sight {
@@ -11,7 +9,7 @@ function byBus(sight: Sight): Sight {
   if (reach?.mode !== 'car') return sight;
   return {
     ...sight,
-    reach: { ...reach, mode: 'bus', minutes: inFives(reach.minutes * BUS_OVER_CAR) },
+    reach: { ...reach, mode: 'bus', minutes: busMinutes(reach.minutes) },
     parts: parts?.map(byBus),
     tip: tip ?? 'Check the times of the buses, or book a day tour.',
   };

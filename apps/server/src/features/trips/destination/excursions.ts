@@ -3,12 +3,12 @@ import type { Places } from '../../../engine/places/places.ts';
 import { distinctSights } from '../../../engine/places/sights/known-sight.ts';
 import { roughly } from '../planner/prices.ts';
 import { trainBetween } from '../journey/trains.ts';
-import { inFives, roadMinutes } from '../planner/travel.ts';
+import { inFives, roadMinutes, SAME_TOWN_KM } from '../planner/travel.ts';
 import { sightId } from './guide-sights.ts';
 import type { Surroundings } from './surroundings.ts';
 import type { Reach, Sight, Spot } from './types.ts';
 
-const REACH_KM = 110;
+export const REACH_KM = 110;
 const LONGEST_RIDE_MINUTES = 130;
 const SLOW_ROAD_MINUTES = 30;
 const TO_STATION_MINUTES = 15;
@@ -51,6 +51,21 @@ export function landmarkOuting(landmark: Spot, base: Spot, places: Places, lunch
   const { reach, ...outing } = outingTo(landmark, base, places, lunchPrice);
   const note = 'What you came to see. Check how close the road goes at this time of year.';
   return { ...outing, reach: reach && { ...reach, minutes: reach.minutes + SLOW_ROAD_MINUTES }, note, wanted: true };
+}
+
+/** A sight beyond the town, as a day out. */
+export function asDayOut(sight: Sight, base: Spot, places: Places, lunchPrice: number): Sight {
+  const { category, indoor, kids, reach } = outingTo(sight, base, places, lunchPrice);
+  return { ...sight, category, indoor, kids, reach, best: undefined };
+}
+
+/** The `chosen` days out that are within reach, then the others. A choice in a place that is `known` stands for that place. */
+export function chosenFirst(chosen: Sight[], known: Sight[]): Sight[] {
+  const first = chosen.flatMap((outing) => {
+    const place = known.find((other) => distanceKm(other, outing) < SAME_TOWN_KM) ?? outing;
+    return (place.reach?.minutes ?? 0) <= LONGEST_RIDE_MINUTES ? { ...place, essential: outing.essential } : [];
+  });
+  return distinctSights([...first, ...known], Infinity).map((outing, rank) => ({ ...outing, rank }));
 }
 
 /** Places within a day's reach that have something to see: the guide's, landmarks, and towns with known sights. */

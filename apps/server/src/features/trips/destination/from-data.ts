@@ -1,4 +1,4 @@
-import { distanceKm, listed, rateBetween, type Rates } from '@visual-ai-answer/contract';
+import { distanceKm, rateBetween, type Rates } from '@visual-ai-answer/contract';
 import { placeKey } from '../../../engine/places/names.ts';
 import type { Places } from '../../../engine/places/places.ts';
 import { classifySight } from '../../../engine/places/sights/classify.ts';
@@ -6,7 +6,7 @@ import { distinctSights, WELL_KNOWN } from '../../../engine/places/sights/known-
 import { guideSource } from '../../../engine/places/guide/source.ts';
 import { roughly } from '../planner/prices.ts';
 import { withExcursionSights } from './excursion-sights.ts';
-import { excursionsAround, landmarkOuting } from './excursions.ts';
+import { asDayOut, chosenFirst, excursionsAround, landmarkOuting } from './excursions.ts';
 import { sightId } from './guide-sights.ts';
 import { knownFromNeighbours } from './next-door.ts';
 import { MOST_SIGHTS, worthVisiting } from './ranking.ts';
@@ -21,6 +21,8 @@ const SAME_SIGHT_KM = 0.15;
 const FEW_SIGHTS = 4;
 /** This many of a town's own sights come before the best of the city beside it. */
 const BEFORE_THE_CITY = 6;
+/** A day out that is among this many of the model's first choices is what people come for. */
+const NOT_TO_MISS = 3;
 /** In dollars, where the price level is 1. */
 const typicalCosts = { lunch: 20, dinner: 38, transitRide: 2.5, taxiKm: 2, room: 150 };
 const lateDiners = new Set(['ES', 'AR', 'UY', 'GR', 'PT', 'IT', 'CL']);
@@ -54,15 +56,13 @@ function sourcesOf(found: Candidate[]): Destination['sources'] {
   }));
 }
 
-function warningsOf(sights: Sight[], found: Candidate[], { base }: Surroundings, places: Places): string[] {
+function warningsOf(sights: Sight[], { base }: Surroundings, places: Places): string[] {
   const own = sights.filter(({ inCity }) => !inCity);
-  const unplaced = found.filter(({ isUnplaced }) => isUnplaced).map(({ name }) => name);
   const carFree = places.carFreeAt(base);
   return [
     own.length === 0 && `No sights are known in ${base.name} itself.`,
     own.length > 0 &&
       `${own.some(({ hours }) => hours) ? 'Some opening' : 'Opening'} hours and fees in ${base.name} are not known, so check them before you go.`,
-    unplaced.length > 0 && `The map shows only roughly where to find ${listed(unplaced)}.`,
     carFree && `${carFree.name} is closed to visitors’ cars.`,
   ].filter((warning) => typeof warning === 'string');
 }
@@ -86,9 +86,8 @@ export function fromData(around: Surroundings, gathered: Candidate[], places: Pl
     !guided.some((other) => other.category === sight.category && distanceKm(other, sight) < SAME_SIGHT_KM) &&
     !guided.some(({ wiki }) => wiki && wiki === sight.wiki) &&
     sight.name !== `${entry?.name} National Park`;
-  const found = worthVisiting([...around.known, ...gathered], around, places).filter(
-    (sight) => isNew(sight) && (!entry || sight.renown >= WELL_KNOWN),
-  );
+  const { inTown, daysOut } = worthVisiting([...around.known, ...gathered], around, places);
+  const found = inTown.filter((sight) => isNew(sight) && (!entry || sight.renown >= WELL_KNOWN));
   const own = [
     ...(isLandmark && isInTown ? [itself] : []),
     ...guided,
@@ -99,7 +98,11 @@ export function fromData(around: Surroundings, gathered: Candidate[], places: Pl
   const ranked = distinctSights(own.toSpliced(BEFORE_THE_CITY, 0, ...neighbours.inCity), MOST_SIGHTS);
   const sights = ranked.map((sight, rank) => ({ ...sight, rank }));
 
-  const excursions = excursionsAround(places, around, costs.lunch);
+  const chosen = daysOut.map((sight) => ({
+    ...asDayOut(sightOf(withUsualVisit(sight), 0), base, places, costs.lunch),
+    essential: Number(sight.choice) < NOT_TO_MISS,
+  }));
+  const excursions = chosenFirst(chosen, excursionsAround(places, around, costs.lunch));
   if (isLandmark && !isInTown) excursions.unshift(landmarkOuting(itself, base, places, costs.lunch));
   const unique = distinctSights([...sights, ...excursions], Infinity);
   const stay = { ...base, name: around.stayName };
@@ -115,8 +118,11 @@ export function fromData(around: Surroundings, gathered: Candidate[], places: Pl
     excursions: unique.filter(({ reach }) => reach),
     foodAreas: entry ? [{ ...stay, only: 'dinner', note: entry.food }] : [],
     tips: entry ? [entry.tip] : [],
-    warnings: warningsOf(sights, found, around, places),
-    sources: [...(guide ? [{ source: guideSource(guide, 'Main sights and tips') }] : []), ...sourcesOf(found)],
+    warnings: warningsOf(sights, around, places),
+    sources: [
+      ...(guide ? [{ source: guideSource(guide, 'Main sights and tips') }] : []),
+      ...sourcesOf([...found, ...daysOut]),
+    ],
   };
   return withExcursionSights(destination, places);
 }

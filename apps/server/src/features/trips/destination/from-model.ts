@@ -4,6 +4,7 @@ import { placeKey } from '../../../engine/places/names.ts';
 import { classifySight, isEvent, mayBeSight } from '../../../engine/places/sights/classify.ts';
 import type { PageItem } from '../../../engine/retrieve/document.ts';
 import { confirmed } from './confirm.ts';
+import { REACH_KM } from './excursions.ts';
 import type { Listing } from './listings.ts';
 import type { Surroundings } from './surroundings.ts';
 import { NOTE_CHARS, type Candidate, type Credit } from './usual-sight.ts';
@@ -45,6 +46,8 @@ export function withListings(listings: Listing[], evidence: Evidence): { known: 
       category: kind ?? candidate?.category ?? classifySight(name) ?? 'landmark',
       description: note ? shorten(note, NOTE_CHARS) : (candidate?.description ?? null),
       renown: Math.max(renownAt(rank), candidate?.renown ?? 0),
+      choice: trustsModel ? rank : undefined,
+      best: listing.evening ? ('evening' as const) : undefined,
     };
     const inData = candidate ?? around.known.find((sight) => placeKey(sight.name) === key);
     if (inData) {
@@ -53,7 +56,7 @@ export function withListings(listings: Listing[], evidence: Evidence): { known: 
     }
     const onPage = items.find((item) => item.point && placeKey(item.name) === key)?.point;
     const point = onPage ?? listing.at;
-    const isNear = point && distanceKm(base, point) <= radiusKm * 3;
+    const isNear = point && distanceKm(base, point) <= (trustsModel ? REACH_KM : radiusKm * 3);
     if (point && !isNear) continue;
     const { lat, lon } = point ?? base;
     added.push({

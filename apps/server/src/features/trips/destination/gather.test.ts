@@ -2,11 +2,13 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Alternative } from '@visual-ai-answer/contract';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startModelStandIn } from '../../../../testing/model-stand-in.ts';
 import { articlePage, startSearchStandIn } from '../../../../testing/search-stand-in.ts';
 import { startServer } from '../../../../testing/server.ts';
 import { startWikimediaStandIn } from '../../../../testing/wikimedia-stand-in.ts';
+import { DAY } from '../../../base/time.ts';
+import { openEditor, planOf } from '../editing/editor.ts';
 import { sightNames, stopsOfKind } from '../testing/planning.ts';
 import { gatherSights } from './gather.ts';
 import { surroundingsOf } from './surroundings.ts';
@@ -57,7 +59,7 @@ function town(name: string) {
   return found;
 }
 
-async function plan(name: string, startDate = '2030-05-14', days = 2) {
+async function plan(name: string, startDate = '2030-05-14', days = 2, more = {}) {
   const trip = {
     origin: town(name),
     destination: town(name),
@@ -66,6 +68,7 @@ async function plan(name: string, startDate = '2030-05-14', days = 2) {
     travelers: 2,
     pace: 'packed',
     currency: 'USD',
+    ...more,
   };
   const { id, answer } = await ana.answer({ kind: 'trip', refresh: true, trip });
   return { ...answer, id, stops: stopsOfKind('sight', answer.days ?? []), seen: sightNames(answer.days ?? []).sort() };
@@ -163,12 +166,48 @@ test('a thin town is searched for; hours and fees count only where the page stat
   expect([prairie?.priceBase, prairie?.sight?.hours, prairie?.sourceRefs]).toEqual([null, undefined, [page?.n]]);
   expect(cotton).toMatchObject({ note: 'Art gallery.', sight: { unconfirmed: true } });
   expect(others).toEqual([]);
-  expect(trip?.warnings.join()).toMatch(/only roughly where to find Wind Museum/);
+  expect(trip?.warnings.join()).toMatch(/only roughly where to find [^.]*Wind Museum/);
 
   const asked = model.requests.length;
   await ana.post(`/answers/${id}/edits`, { type: 'remove', stopId: wind?.id });
   const offered = await ana.json<Alternative[]>(`/answers/${id}/alternatives?day=0`);
   expect([offered.map(({ place }) => place.name), model.requests.length]).toEqual([['Wind Museum'], asked]);
+});
+
+test('the model’s order decides, though its first choice is far out and its last next door', async () => {
+  const { lat, lon } = town('Topeka');
+  const museum = (name: string, north: number) => ({ name, kind: 'museum', minutes: 300, at: [lat + north, lon] });
+  modelLists(museum('Prairie Mansion', 0.1), museum('Button Hall', 0.002));
+  const { seen, trip } = await plan('Topeka', '2030-05-14', 1);
+  expect(seen).toEqual(['Prairie Mansion']);
+  expect(trip?.warnings).toContain('The map shows only roughly where to find Prairie Mansion.');
+});
+
+test('a far choice is a day out and a night market waits for the evening, also in an edit with no list at hand', async () => {
+  const { lat, lon } = town('Wichita');
+  modelLists(
+    { name: 'Salt Caves', kind: 'nature', minutes: 200, at: [lat + 0.5, lon] },
+    { name: 'Lantern Market', kind: 'market', minutes: 90, evening: true, at: [lat + 0.004, lon] },
+    { name: 'Cowtown Hall', kind: 'museum', at: [lat - 0.004, lon] },
+  );
+  const { stops, ...answer } = await plan('Wichita', '2030-05-14', 3);
+  const daysOut = (days = answer.days) => days?.filter(({ kind }) => kind === 'excursion').map(({ title }) => title);
+  expect(daysOut()).toEqual(['Salt Caves']);
+  expect(stops.find(({ title }) => title === 'Lantern Market')?.start).toMatch(/^(19|2\d):/);
+
+  vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 2 * DAY);
+  onTestFinished(() => void vi.restoreAllMocks());
+  const editor = await openEditor(planOf(answer), server.services, new AbortController().signal);
+  const { days } = await editor.replan({ request: { ...editor.request, travelers: 3 }, open: [] });
+  expect([daysOut(days), sightNames(days).sort()]).toEqual([['Salt Caves'], answer.seen]);
+});
+
+test('a must-see that no list has is placed by its article, with no help from the model', async () => {
+  const point = { lat: 38.7355, lon: -9.2 };
+  wikimedia.set({ pages: [{ title: 'Cork House', extract: 'Cork House is a museum in Lisbon.', point }] });
+  const { stops, trip } = await plan('Lisbon', '2030-05-14', 2, { mustSee: ['Cork House'] });
+  const stop = stops.find(({ title }) => title === 'Cork House');
+  expect([stop?.place.lat, stop?.sight?.unconfirmed, trip?.conflicts]).toEqual([38.7355, undefined, []]);
 });
 
 test('a small model’s places are kept only if a page names them', async () => {

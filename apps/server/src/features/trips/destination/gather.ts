@@ -20,7 +20,7 @@ export interface Sources extends References {
   retrieval: Pick<Retrieval, 'search'>;
 }
 
-const waitMs = { wikimedia: 4 * SECOND, search: 12 * SECOND, model: 30 * SECOND };
+export const waitMs = { wikimedia: 4 * SECOND, search: 12 * SECOND, model: 30 * SECOND };
 /** A request reads twenty introductions. */
 const MOST_CHECKED = 40;
 /** With fewer sights than this that something vouches for, the web is searched. */

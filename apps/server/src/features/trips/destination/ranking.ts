@@ -11,6 +11,11 @@ const FILLER_SHARE = 0.1;
 const MOST_MINOR_BUILDINGS = 2;
 /** Most titles that do not say what they are turn out to be no sight. */
 const UNKNOWN_SHARE = 0.3;
+/** Beyond this, a sight takes a day of its own. So does one across water that is worth so many minutes. */
+const DAY_OUT = { km: 20, minutes: 180 };
+
+const inModelsOrder = (sights: Candidate[]) =>
+  sights.filter(({ choice }) => choice !== undefined).sort((a, b) => Number(a.choice) - Number(b.choice));
 
 /** Many a listed palace or church is a private house or a locked chapel. */
 const isMinorBuilding = ({ category, renown }: Candidate) =>
@@ -27,8 +32,19 @@ export function byAppeal(candidates: Candidate[], around: Surroundings): Candida
     .sort((a, b) => appealOf(b, around) - appealOf(a, around));
 }
 
-/** The best-known places that something vouches for and that can be reached over land, and no long tail of one kind. */
-export function worthVisiting(candidates: Candidate[], around: Surroundings, places: Places): Candidate[] {
+/** The best-known places, and no long tail of one kind. */
+function bestKnown(sights: Candidate[], around: Surroundings): Candidate[] {
+  const least = sights[2] ? Math.min(appealOf(sights[2], around) * FILLER_SHARE, WELL_KNOWN / 3) : 0;
+  return [...Map.groupBy(sights, ({ category }) => category).values()]
+    .map((alike) => alike.filter((sight, nth) => nth < MOST_MINOR_BUILDINGS || !isMinorBuilding(sight)))
+    .flatMap((alike) => alike.map((sight, nth) => ({ sight, appeal: appealOf(sight, around) * 0.88 ** nth })))
+    .filter(({ appeal }) => appeal >= least)
+    .sort((a, b) => b.appeal - a.appeal)
+    .map(({ sight }) => sight);
+}
+
+/** The places that something vouches for. The model's order comes first, as it knows more than an article's length tells. */
+export function worthVisiting(candidates: Candidate[], around: Surroundings, places: Places) {
   const landmass = places.landmassAt(around.base);
   // Outside Europe, a border is more than a stroll.
   const isAbroad = (sight: Point) =>
@@ -38,15 +54,13 @@ export function worthVisiting(candidates: Candidate[], around: Surroundings, pla
     candidates.filter(({ standing }) => standing === 'vouched'),
     around,
   );
-  const reachable = distinctSights(vouched, MOST_SIGHTS * 2).filter(
-    (sight) => places.landmassAt(sight) === landmass && !isAbroad(sight),
+  const sights = distinctSights(vouched, MOST_SIGHTS * 2).filter((sight) => !isAbroad(sight));
+  const isOverland = (sight: Point) => places.landmassAt(sight) === landmass;
+  const daysOut = inModelsOrder(sights).filter((sight) =>
+    isOverland(sight)
+      ? distanceKm(around.base, sight) > Math.max(DAY_OUT.km, around.radiusKm)
+      : (sight.minutes ?? 0) >= DAY_OUT.minutes,
   );
-  const least = reachable[2] ? Math.min(appealOf(reachable[2], around) * FILLER_SHARE, WELL_KNOWN / 3) : 0;
-  return [...Map.groupBy(reachable, ({ category }) => category).values()]
-    .map((alike) => alike.filter((sight, nth) => nth < MOST_MINOR_BUILDINGS || !isMinorBuilding(sight)))
-    .flatMap((alike) => alike.map((sight, nth) => ({ sight, appeal: appealOf(sight, around) * 0.88 ** nth })))
-    .filter(({ appeal }) => appeal >= least)
-    .sort((a, b) => b.appeal - a.appeal)
-    .slice(0, MOST_SIGHTS)
-    .map(({ sight }) => sight);
+  const near = sights.filter((sight) => isOverland(sight) && !daysOut.includes(sight));
+  return { inTown: [...new Set([...inModelsOrder(near), ...bestKnown(near, around)])].slice(0, MOST_SIGHTS), daysOut };
 }

@@ -50,6 +50,8 @@ export interface Sight extends Spot {
   image?: string;
   /** Where it is from. Outside the guide, nothing is known of when a place is closed. */
   origin: 'guide' | 'data' | 'model';
+  /** No data has its point, which is the model's guess or the town's centre. */
+  isUnplaced?: boolean;
   /** The centre of the city that it belongs to, for a stay in a town beside that city. */
   inCity?: Point;
   /** The traveller asked to go to this very place. */

@@ -7,13 +7,15 @@ import type { Sight } from './types.ts';
 export type Credit = Omit<Source, 'n'>;
 
 export interface Candidate
-  extends KnownSight, Partial<Pick<Sight, 'minutes' | 'hours' | 'closedOn' | 'fee' | 'months'>> {
+  extends
+    KnownSight,
+    Partial<Pick<Sight, 'minutes' | 'hours' | 'closedOn' | 'fee' | 'months' | 'best' | 'isUnplaced'>> {
   /** The page that vouches for it, unless that is its own article, with the words that do. */
   credit?: Credit;
   /** Only the model says that it exists. */
   unconfirmed?: boolean;
-  /** No data has its point, which is the model's guess or the town's centre. */
-  isUnplaced?: boolean;
+  /** Its place in the model's list, from 0. */
+  choice?: number;
 }
 
 type Described = Omit<Candidate, 'renown' | 'standing'>;
@@ -89,6 +91,8 @@ export function sightOf(candidate: Described, rank: number): Sight {
   return {
     ...{ id: sightId(name), name, lat, lon, category, rank, minutes, note, hours, months, closedOn },
     fee: candidate.fee ?? (freeToEnter.has(category) ? 0 : undefined),
+    best: candidate.best,
+    isUnplaced: candidate.isUnplaced,
     indoor: indoors.has(category),
     kids: forChildren.has(category),
     wiki: wiki ?? undefined,

@@ -23,8 +23,12 @@ async function planned(towns: string[], changes: object = {}, user = ana) {
     first: answer as Planned,
     edit: (body: object) => send('edits', body) as Promise<Planned>,
     write: (text: string) => send('changes', { text }) as Promise<{ answer: Planned | null; message?: string }>,
-    async say(input: unknown) {
-      model.play({ reply: { toolCalls: [{ name: 'change_trip', input }] } });
+    /** `listings` are what the model then says of places. */
+    async say(input: unknown, ...listings: object[]) {
+      const lines = listings.map((each) => JSON.stringify(each)).join('\n');
+      model.play({
+        reply: ({ tools }) => (tools.length > 0 ? { toolCalls: [{ name: 'change_trip', input }] } : lines),
+      });
       const reply = (await send('changes', { text: 'Some words' })) as Planned & { answer?: Planned };
       return reply.answer ?? reply;
     },
@@ -116,6 +120,46 @@ describe('in words', () => {
     const cheaper = await say({ spend: 'less' });
     expect(summaryOf(cheaper)).toMatch(/^Now in simple hotels, with simple meals\. About \$[\d,]+ less\.$/);
     expect(sightNames(cheaper.days)).toEqual(sightNames(longer.days));
+  });
+
+  test('the model places a must-see that no list has, once for all later edits', async () => {
+    const { say, edit } = await planned(['Florence'], { days: 2 });
+    const added = await say(
+      { mustSee: ['Puppet Grotto'] },
+      { name: 'Puppet Grotto', kind: 'museum', minutes: 40, at: [43.79, 11.24] },
+    );
+    const stop = stopsOfKind('sight', added.days).find(({ title }) => title === 'Puppet Grotto');
+    expect(stop).toMatchObject({ place: { lat: 43.79 }, sight: { unconfirmed: true } });
+
+    const asked = model.requests.length;
+    const other = stopsOfKind('sight', added.days).find((each) => each !== stop);
+    const edited = await edit({ type: 'remove', stopId: other?.id });
+    expect([sightNames(edited.days).includes('Puppet Grotto'), model.requests.length]).toEqual([true, asked]);
+  });
+
+  test('a must-see whose only namesake is far away is the sight that the model takes it for', async () => {
+    model.play({ reply: '{"name": "David", "wiki": "Galleria dell\'Accademia", "at": [43.7769, 11.2587]}' });
+    const { first } = await planned(['Florence'], { days: 2, mustSee: ['David'] });
+    expect([first.trip.conflicts, first.trip.warnings[0]]).toEqual([[], '“David” is taken to be Accademia Gallery.']);
+  });
+
+  test('a town that is added gets its sights from the model', async () => {
+    const { say } = await planned(['Madrid']);
+    const tower = { name: 'Brick Tower', kind: 'landmark', at: [40.343, -1.108] };
+    const longer = await say({ stays: [{ place: 'Madrid' }, { place: 'Teruel', nights: 2 }] }, tower);
+    expect(sightNames(longer.days)).toContain('Brick Tower');
+  });
+
+  test('a sight that is not found leaves earlier edits as they were', async () => {
+    const { first, say, edit } = await planned(['Rome'], { days: 3 });
+    await edit({ type: 'remove', stopId: sightOn(first, 1)?.id });
+    expect(summaryOf(await say({ mustSee: ['Xqzzy Tower'] }))).toMatch(/^Refused: “Xqzzy Tower” is left out/);
+  });
+
+  test('Undo takes back a currency that the words changed', async () => {
+    const { say, edit } = await planned(['Rome'], { days: 3 });
+    expect((await say({ currency: 'GBP' })).trip.currency).toBe('GBP');
+    expect((await edit({ type: 'undo' })).trip.currency).toBe('USD');
   });
 
   test('a night moves between towns', async () => {

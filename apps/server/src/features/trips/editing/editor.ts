@@ -13,14 +13,16 @@ import {
   type TripRequest,
 } from '@visual-ai-answer/contract';
 import { Refusal } from '../../../base/http/refusal.ts';
+import { asDayOut } from '../destination/excursions.ts';
 import { findDestination } from '../destination/find.ts';
 import { everySight, type Destination, type Sight } from '../destination/types.ts';
 import { sightOf } from '../destination/usual-sight.ts';
 import { itineraryOf } from '../planner/itinerary.ts';
+import { withMustSees } from '../planner/must-see.ts';
 import type { Plan } from '../planner/plan.ts';
 import type { Earlier, Problem } from '../planner/problem.ts';
 import { solve } from '../planner/solve.ts';
-import { findBases, notBeforeFor, reasonFor, withEveryExtra, type TripParts } from '../planning.ts';
+import { findBases, lookUpMustSees, notBeforeFor, reasonFor, withEveryExtra, type TripParts } from '../planning.ts';
 import { chooseStays, type ChosenStays } from '../stays.ts';
 
 /** An edit is a change to the request, so that a later plan can keep it. */
@@ -31,6 +33,9 @@ export interface Revision {
 }
 
 export type Editor = Awaited<ReturnType<typeof openEditor>>;
+
+/** Only a sight that is for the evening is visited this late. */
+const EVENING = { start: '17:30', end: '19:00' };
 
 export const refuse = (message: string) => new Refusal(400, 'bad_edit', message);
 
@@ -60,9 +65,11 @@ export function withPlan(answer: Answer, { trip, days, sources }: Plan): Answer 
 
 /** A stop whose source no longer lists it, such as one that the model named, still has what re-timing needs. */
 function sightIn({ id, place, note, sight, start, end }: Stop): Sight {
-  const { category = 'landmark', hours, closedOn = [], unconfirmed } = sight ?? {};
+  const { category = 'landmark', hours, closedOn = [], unconfirmed, resumes } = sight ?? {};
   const known = sightOf({ ...place, category, description: note, wiki: null, image: null, unconfirmed }, 0);
-  return { ...known, id, hours, closedOn, minutes: minutesOf(end) - minutesOf(start) };
+  const minutes = minutesOf(end) - minutesOf(start) + (resumes ? minutesOf(resumes.end) - minutesOf(resumes.start) : 0);
+  const best = start >= EVENING.start && end > EVENING.end ? 'evening' : undefined;
+  return { ...known, id, hours, closedOn, minutes, best, isUnplaced: unconfirmed };
 }
 
 /** A trip from before there were tours has no route, and one base. */
@@ -84,17 +91,30 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
   function withPlannedSights(destination: Destination): Destination {
     const isHere = ({ stay = 0 }: Stop) => (trip.route?.[stay]?.place.name ?? destination.name) === destination.name;
     const listed = everySight(destination);
-    const unlisted = days
-      .flatMap(({ kind, stops }) => (kind === 'sights' ? stops : []))
-      .filter((stop) => stop.sight && isHere(stop) && distanceKm(stop.place, destination.center) < 50)
-      .filter(({ place }) => !listed.some((sight) => isSamePlace(sight, place)));
-    return { ...destination, sights: [...destination.sights, ...unlisted.map(sightIn)] };
+    const unlistedOn = (kind: TripDay['kind']) =>
+      days
+        .flatMap((day) => (day.kind === kind ? day.stops : []))
+        .filter((stop) => stop.sight && isHere(stop) && !listed.some((sight) => isSamePlace(sight, stop.place)));
+    const inTown = unlistedOn('sights').filter(({ place }) => distanceKm(place, destination.center) < 50);
+    // A day out that the traveller asked for comes back by its name.
+    const daysOut = unlistedOn('excursion')
+      .filter(({ sight, sourceRefs, title }) => (sourceRefs ?? sight?.unconfirmed) && !trip.mustSee?.includes(title))
+      .map((stop) =>
+        asDayOut({ ...sightIn(stop), essential: true }, destination.base, places, destination.costs.lunch),
+      );
+    return {
+      ...destination,
+      sights: [...destination.sights, ...inTown.map(sightIn)],
+      excursions: [...daysOut, ...destination.excursions],
+    };
   }
 
   const basesOf = (choose: (passedOver: Place[]) => ChosenStays) =>
-    findBases(choose, async (place) =>
-      withPlannedSights((await findDestination(place, trip.rates, parts, signal, { asksModel: false })).destination),
-    );
+    findBases(choose, async (place) => {
+      const isNew = !staysOf(trip).candidates.some(({ asked }) => isSamePlace(asked.place, place));
+      const { destination } = await findDestination(place, trip.rates, parts, signal, { asksModel: isNew });
+      return withPlannedSights(destination);
+    });
 
   async function explained<Result>(work: () => Promise<Result> | Result): Promise<Result> {
     try {
@@ -111,6 +131,7 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
     request,
     places,
     rates: trip.rates,
+    lookedUp: trip.lookedUp,
     notBefore,
   };
   // A sight that was removed can be asked for again.
@@ -153,6 +174,13 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
     return before ? { ...day, photo: before.photo, photoStopId: before.photoStopId } : day;
   }
 
+  /** What these names would stand for as must-sees. `replan` knows what had to be looked up. */
+  async function findMustSees(mustSee: string[]) {
+    const asked = { ...problem, request: { ...request, mustSee, choices: undefined } };
+    problem.lookedUp = (await lookUpMustSees(asked, parts, signal)).lookedUp;
+    return withMustSees(problem.bases, { ...asked, lookedUp: problem.lookedUp });
+  }
+
   const replan = ({ request: changed, open }: Revision): Promise<Plan> =>
     explained(async () => {
       const keepsRoute = (['stays', 'keepOrder', 'days'] as const).every((field) =>
@@ -176,6 +204,7 @@ export async function openEditor(plan: Plan, parts: TripParts, signal: AbortSign
     places,
     settings,
     sights: settings.flatMap(({ destination }) => everySight(destination)),
+    findMustSees,
     replan,
   };
 }

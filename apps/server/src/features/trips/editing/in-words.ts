@@ -60,7 +60,7 @@ function routeAfter(
 }
 
 /** Turns what the model wrote into a revision. `notes` say what of it cannot be done. */
-export function revisionFor(change: Change, editor: Editor): Revision & { notes: string[] } {
+export async function revisionFor(change: Change, editor: Editor): Promise<Revision & { notes: string[] }> {
   const { plan, sights, places } = editor;
   const { fields, unknownPlaces, unknownOrigin } = readWishes(change, {
     places,
@@ -92,15 +92,22 @@ export function revisionFor(change: Change, editor: Editor): Revision & { notes:
     return isInTrip;
   }
 
+  const unlisted = [...wanted, ...(change.move ?? []).map(({ sight }) => sight)].filter((name) => !named(name));
+  const { mustSees, unfound, conflicts } = await editor.findMustSees(unlisted);
+  const meant = (name: string) => named(name) ?? mustSees.find((each) => each.name === name)?.sight;
+  // What is out of reach now may not be on a new route.
+  if (!route.stays) notes.push(...conflicts.map(({ message }) => message));
+
   function see(name: string): void {
-    const sight = named(name);
+    if (!route.stays && unfound.includes(name)) return;
+    const sight = meant(name);
     const day = sight && dayOf(sight);
     if (day && !route.stays && !isReshaped)
       return void notes.push(`${sight.name} is in the plan already, on day ${day.index + 1}.`);
     const removed = request.choices?.removed?.filter((place) => place.name !== sight?.name);
     request = {
       ...request,
-      mustSee: [...new Set([...(request.mustSee ?? []), sight?.name ?? name])],
+      mustSee: [...new Set([...(request.mustSee ?? []), named(name)?.name ?? name])],
       choices: request.choices && { ...request.choices, removed },
     };
     // A day out may need a night from another town.
@@ -114,12 +121,12 @@ export function revisionFor(change: Change, editor: Editor): Revision & { notes:
     const day = sight && dayOf(sight);
     if (!day) notes.push(`“${name}” is not in the plan.`);
     else request = choosing(request, sight);
-    if (day && sight.category === 'excursion') open.push(day.index);
+    if (day && (sight.category === 'excursion' || sightsOn(day).length === 1)) open.push(day.index);
   }
   for (const { sight: name, day } of change.move?.filter((move) => isDay(move.day)) ?? []) {
-    const sight = named(name);
-    if (!sight) see(name);
-    else request = choosing(request, sight, day - 1);
+    if (unlisted.includes(name)) see(name);
+    const sight = meant(name);
+    if (sight) request = choosing(request, sight, day - 1);
     isReshaped ||= sight?.reach !== undefined;
   }
   if (change.swapDays?.every(isDay)) {
@@ -134,10 +141,13 @@ export function revisionFor(change: Change, editor: Editor): Revision & { notes:
       ] as const)
         for (const place of sightsOn(plan.days[from])) request = choosing(request, place, to);
   }
+  const keepsDays = !isReshaped && !route.stays && request.days === plan.days.length;
   for (const { day, make } of change.dayPace?.filter((each) => isDay(each.day)) ?? []) {
     const now = request.choices?.paces?.find((each) => each.day === day - 1)?.pace ?? request.pace;
     const pace = make === 'free' ? 'free' : dayPaces[dayPaces.indexOf(now) + (make === 'slower' ? -1 : 1)];
-    if (!pace || pace === now) notes.push(`Day ${day} is ${now} already.`);
+    const staysEmpty = keepsDays && sightsOn(plan.days[day - 1]).length === 0;
+    if (make !== 'fuller' && staysEmpty) notes.push(`Day ${day} has no sights as it is.`);
+    else if (!pace || pace === now) notes.push(`Day ${day} is ${now} already.`);
     else {
       request = pacing(request, day - 1, pace);
       open.push(day - 1);

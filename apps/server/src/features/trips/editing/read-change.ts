@@ -11,7 +11,7 @@ const day = z.number().describe('From 1');
 const changeFields = wishFields
   .extend({
     stays: wishFields.shape.stays.describe(
-      'The whole new route. Give nights only for a town whose nights the user changes.',
+      'The whole new route, with a new town as "Town, Country". Give nights only for a town whose nights the user changes.',
     ),
     mustSee: wishFields.shape.mustSee.describe(
       'Sights or day trips to add. A town within two hours of a base is a day trip.',

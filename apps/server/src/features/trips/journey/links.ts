@@ -14,7 +14,7 @@ import type { Airport, Places } from '../../../engine/places/places.ts';
 import { Unplannable, type Destination } from '../destination/types.ts';
 import type { Base } from '../planner/problem.ts';
 import { placeOf } from '../planner/stops.ts';
-import { airportLeg } from '../planner/travel.ts';
+import { airportLeg, busMinutes } from '../planner/travel.ts';
 import { airportNamed } from './airports.ts';
 import { chooseRoute, routeBetween, type Route } from './route.ts';
 
@@ -107,7 +107,8 @@ export function linksOf(bases: Base[], request: TripRequest, places: Places) {
   }
 
   function link(role: Link['role'], route: Route, from: End, to: End): Link {
-    const minutes = role === 'back' ? route.minutesBack : route.minutesOut;
+    const usual = role === 'back' ? route.minutesBack : route.minutesOut;
+    const minutes = isBus(route) ? busMinutes(usual) : usual;
     const { mode, dollars, note } = route;
     return { role, mode, isBus: isBus(route), minutes, changes: changesOn(route), note, dollars, from, to };
   }

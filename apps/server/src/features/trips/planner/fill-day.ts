@@ -28,7 +28,7 @@ const NEXT_AREA = 3;
 const SHORT_STOP = { minutes: 30, share: 0.5 };
 const NEXT_DOOR_KM = 0.3;
 const ARRIVAL_SHARE = 0.75;
-const FULL_DAY_MINUTES = 6 * 60;
+export const FULL_DAY_MINUTES = 6 * 60;
 const FAVOUR = 8;
 const MOST_MISSES = 12;
 /** How far from the base a day without transport goes. */
@@ -94,10 +94,14 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
   const kmBetween = (from: Sight, to: Sight) =>
     Math.min(distanceKm(from, to), distanceKm(shores.get(from) ?? from, to));
   const kmTo = (sight: Sight) => Math.min(...chosen.map((other) => kmBetween(other, sight)));
+  const kmOut = (sight: Sight) => distanceKm(destination.base, sight);
+  const detourTo = (sight: Sight) => kmTo(sight) + kmOut(sight) - Math.min(...chosen.map(kmOut));
 
   function score(sight: Sight): number {
     const value = (worth.get(sight) ?? 0) * fitWith(sight, chosen, left);
     const minutes = visitMinutes(sight, rhythm);
+    const isWhole = (other: Frame) => isFull(other) && !other.leaves && openingOf(sight, other);
+    if (minutes >= FULL_DAY_MINUTES && frame.arrives && later.some(isWhole)) return 0;
     if (chosen.length === 0) {
       // A short day stays near the base, and leaves the long visits to a full one.
       if ((!isFull(frame) || (minutes >= FULL_DAY_MINUTES && frame.arrives)) && hasFullDayLater)
@@ -113,7 +117,9 @@ export function fillDay(day: DayToFill, setting: Setting): Sight[] {
     if (km > nearKm) {
       const isWorthMoving = hasFullDayLater ? isFull(frame) && spent < day.minutes * 0.65 : true;
       const isBetterLater = later.length > 0 && left.some((other) => belongsWith(sight, other));
-      if (!isWorthMoving || isBetterLater || areas > 1 || km > nearKm * NEXT_AREA) return 0;
+      // A day that is half empty takes in what lies on the way back.
+      const kmMore = spent < day.minutes / 2 ? Math.min(km, detourTo(sight)) : km;
+      if (!isWorthMoving || isBetterLater || areas > 1 || kmMore > nearKm * NEXT_AREA) return 0;
     }
     // The distance from the first sight keeps the day from creeping across town.
     const spread = (km * 2 + kmBetween(chosen[0] as Sight, sight)) / 3;

@@ -45,15 +45,15 @@ function shareNights(bases: Base[], { request, places, notBefore }: Problem, eng
     (link, at) => (day: number, ready?: number) => timetable.onward(link, day, (bases[at + 1] as Base).asked, ready),
   );
   const first = out ? firstNightAfter(out) : 0;
-  const onTheWay = moves
-    .map((move) => move(first + 2))
-    .map((trial) => firstNightAfter(trial) - dayOf(trial.leavesBase));
+  const trials = moves.map((move) => move(first + 2));
+  const onTheWay = trials.map((trial) => firstNightAfter(trial) - dayOf(trial.leavesBase));
+  const arrivals = trials.map(({ atBase, leavesBase }) => atBase - dayOf(leavesBase) * DAY_MINUTES);
   const count = onTheWay.reduce(
     (left, taken) => left - taken,
     (back ? dayOf(back.leavesBase) : request.days - 1) - first,
   );
   if (bases.length > 1 && count < bases.length) return undefined;
-  return { bases, out, back, moves, ...movingDays(bases, { first, count, onTheWay }, engagements) };
+  return { bases, out, back, moves, ...movingDays(bases, { first, count, onTheWay, arrivals }, engagements) };
 }
 type Shared = NonNullable<ReturnType<typeof shareNights>>;
 

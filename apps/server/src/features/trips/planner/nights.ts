@@ -8,10 +8,14 @@ export interface Nights {
   count: number;
   /** For each journey between two bases, those that it takes. */
   onTheWay: number[];
+  /** For each of them, the minutes from the midnight before it sets off until it is at the next base. */
+  arrivals: number[];
 }
 
 /** Each outweighs all that follow it. A night more or less than usual costs about 1. */
 const costs = { fixedNight: 10_000, missedAppointment: 500, appointmentOnMovingDay: 20 };
+/** An appointment this long after arriving is safe from a late train. */
+const SAFE_MARGIN_MINUTES = 240;
 
 /** Every way to give each of `parts` at least one. */
 function shares(total: number, parts: number): number[][] {
@@ -43,11 +47,17 @@ export function movingDays(bases: Base[], nights: Nights, engagements: Engagemen
       bases.some(
         ({ destination }, at) => destination.name === town && day >= (days[at - 1] ?? day) && day <= (days[at] ?? day),
       );
+    const isAtRisk = ({ day, town, start }: Engagement) => {
+      const at = days.indexOf(day);
+      const isSettledIn =
+        town === bases[at + 1]?.destination.name && start >= Number(nights.arrivals[at]) + SAFE_MARGIN_MINUTES;
+      return at >= 0 && !isSettledIn;
+    };
     const missed = engagements.filter((engagement) => engagement.town && !isThere(engagement)).length;
     const cost =
       bases.reduce((sum, base, at) => sum + unfairness(base, share[at] ?? 0, at), 0) +
       missed * costs.missedAppointment +
-      engagements.filter(({ day }) => days.includes(day)).length * costs.appointmentOnMovingDay;
+      engagements.filter(isAtRisk).length * costs.appointmentOnMovingDay;
     return { days, missed, cost };
   });
   return leastBy(options, ({ cost }) => cost);

@@ -87,6 +87,7 @@ export function completePlan(
       timeZone: (settings[0] as Setting).destination.timeZone,
       totalBase: sumMoney(prices, baseCurrency),
       route: settings.map(baseOf),
+      lookedUp: problem.lookedUp?.filter(({ name }) => request.mustSee?.includes(name)),
       choices: request.choices && choicesKept(request.choices, days),
       notBefore: notBefore === undefined ? undefined : new Date(notBefore).toISOString(),
       priceNotes: priceNotesOf(settings, pricing),

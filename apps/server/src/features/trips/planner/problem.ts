@@ -1,4 +1,4 @@
-import type { Conflict, Rates, Stay, TripDay, TripRequest, TripStage } from '@visual-ai-answer/contract';
+import type { Conflict, LookedUp, Rates, Stay, TripDay, TripRequest, TripStage } from '@visual-ai-answer/contract';
 import type { Places } from '../../../engine/places/places.ts';
 import type { Destination } from '../destination/types.ts';
 
@@ -27,6 +27,7 @@ export interface Problem {
   inOrder: number;
   /** What could not be kept when the bases were chosen. */
   conflicts?: Conflict[];
+  lookedUp?: LookedUp[];
   places: Places;
   rates: Rates;
   /** The present instant, for a trip that starts today. */

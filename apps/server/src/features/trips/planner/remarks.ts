@@ -140,8 +140,10 @@ export function warningsOf(stretches: Stretch[], settings: Setting[]): string[] 
     if (length === 0 || request.choices?.removed?.length) return undefined;
     return `${length === 1 ? 'One day is' : `${length} days are`} left free: no more places worth a visit are known in ${destination.name}.`;
   }
+  const unplaced = stretches.flatMap(sightsIn).flatMap(({ isUnplaced, name }) => (isUnplaced ? name : []));
   return [
     ...new Set(settings.flatMap(({ destination }) => destination.warnings)),
+    unplaced.length > 0 && `The map shows only roughly where to find ${listed(unplaced)}.`,
     arrival &&
       arrival.arrives < 0 &&
       'You cross the date line and arrive on the date before you left. Book the room from that night, which is in the total.',

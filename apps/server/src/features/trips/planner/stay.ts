@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { distanceKm, isSamePlace, type Place, type Stop } from '@visual-ai-answer/contract';
 import { everySight, withParts, type Sight } from '../destination/types.ts';
 import { withAppointments } from './appointments.ts';
-import { fillDay } from './fill-day.ts';
+import { fillDay, FULL_DAY_MINUTES } from './fill-day.ts';
 import { fillExcursion } from './fill-excursion.ts';
 import { frameOf, type Frame, type Setting } from './frame.ts';
 import { lightness, outline, roomIn } from './outline.ts';
@@ -19,6 +19,8 @@ export interface Stretch {
   timeline: Timeline;
 }
 
+/** What it costs to give half a day to a sight that takes a whole one: more than any day's sights are worth. */
+const CUT_SHORT = 20;
 const nothingPlanned: Timeline = { slots: [], setsOut: Infinity, returns: 0, awkwardness: 0 };
 
 export const sightsIn = ({ timeline }: Stretch) =>
@@ -57,7 +59,9 @@ function squeezeIn(sight: Sight, stretches: Stretch[], setting: Setting): void {
     const lost = held.filter((each) => !sights.includes(each));
     const km = Math.min(...[setting.destination.base, ...held].map((other) => distanceKm(other, sight)));
     const timeline = lost.some(({ wanted }) => wanted) ? undefined : scheduleDay(sights, frame, eatenAt, setting);
-    return timeline ? { stretch, timeline, cost: worth(lost) + (outing ? -worth(joining) : km / 20) } : [];
+    const isCutShort = sight.minutes >= FULL_DAY_MINUTES && (frame.arrives || frame.leaves);
+    const cost = worth(lost) + (outing ? -worth(joining) : km / 20) + (isCutShort ? CUT_SHORT : 0);
+    return timeline ? { stretch, timeline, cost } : [];
   });
   const [best] = options.sort((a, b) => a.cost - b.cost);
   if (best) best.stretch.timeline = best.timeline;

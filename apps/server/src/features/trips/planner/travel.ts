@@ -10,6 +10,8 @@ const DETOUR = { walk: 1.2, road: 1.4 };
 const SAME_ISLAND_KM = 0.9;
 export const SAME_TOWN_KM = 6;
 const BOARDING_MINUTES = 10;
+/** A bus stops on the way. */
+const BUS_OVER_CAR = 1.25;
 
 /** Door to door, from the straight distance. Fitted to one half of the Helsinki Region Travel Time Matrix. */
 export const minutesBy = {
@@ -19,6 +21,8 @@ export const minutesBy = {
 };
 
 export const inFives = (minutes: number) => Math.max(5, Math.round(minutes / 5) * 5);
+
+export const busMinutes = (byCar: number) => inFives(byCar * BUS_OVER_CAR);
 
 function leg(mode: Leg['mode'], minutes: number, km: number): Leg {
   return { mode, minutes: Math.max(SHORTEST_LEG_MINUTES, Math.round(minutes)), km: Math.round(km * 10) / 10 };
