@@ -86,7 +86,7 @@ export function createGazetteer(cities: PlaceIndex, destinations: PlaceIndex, pa
     const isMeant = ({ place, score }: Match) =>
       area?.place.kind === 'country'
         ? neighboursOf(place).some(({ country }) => country === area.place.country)
-        : area?.place.kind === 'city' && score > area.score;
+        : area?.place.kind === 'city' && place.kind === 'city' && score > area.score;
     const namesakes = rank(name, MOST_NAMESAKES, area?.place ?? near).filter(isThere);
     const bestKnown = rank(name, 1, near).filter(isMeant);
     const [match] = [
