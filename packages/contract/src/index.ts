@@ -8,6 +8,7 @@ export * from './cache-key.ts';
 export * from './chart.ts';
 export * from './claims.ts';
 export * from './currencies.ts';
+export * from './distance.ts';
 export * from './events.ts';
 export * from './forecast.ts';
 export * from './limits.ts';

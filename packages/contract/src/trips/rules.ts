@@ -1,6 +1,7 @@
+import { distanceKm } from '../distance.ts';
 import { sumMoney } from '../money.ts';
 import { dateAfter, localTimeAt, minutesOf, weekdayOf } from './clock.ts';
-import { distanceKm, isSamePlace } from './place.ts';
+import { isSamePlace } from './place.ts';
 import { instantsOf, type Leg, type Stop, type Trip, type TripDay } from './plan.ts';
 
 export interface Violation {

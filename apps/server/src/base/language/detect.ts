@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import type * as Eld from 'eld/extrasmall';
-import { isStopWordIn, languagesWithStopWords } from './stop-words.ts';
+import { languagesWith } from './stop-words.ts';
 import { words } from './words.ts';
 
 const SAMPLE_CHARS = 1000;
@@ -27,9 +27,10 @@ function inOtherScript(text: string, usual: string): string | undefined {
 /** Letters alone would take a name for its language ("Rio de Janeiro"), so small words must bear them out. */
 function inLatinScript(text: string, usual: string): string | undefined {
   const all = [...new Set(words(text))];
-  const smallWords = (language: string) => all.filter((word) => isStopWordIn(language, word)).length;
+  const votes = Map.groupBy(all.flatMap(languagesWith), (language) => language);
+  const smallWords = (language: string) => votes.get(language)?.length ?? 0;
   const needed = Math.max(smallWords(usual) + 1, all.length > 2 && /[?¿À-ɏ]/.test(text) ? 1 : 2);
-  const candidates = languagesWithStopWords.filter((language) => smallWords(language) >= needed);
+  const candidates = [...votes.keys()].filter((language) => smallWords(language) >= needed);
   if (candidates.length === 0) return undefined;
   const scores = scoresOf(text);
   const scoreOf = (language: string) => (scores[language] ?? 0) + BONUS * Math.min(2 * smallWords(language), 4);

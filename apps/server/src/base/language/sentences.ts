@@ -1,7 +1,8 @@
-import { sentenceSpans } from '@visual-ai-answer/contract';
+// Workers import this file, and each would hold its own copy of the whole contract.
+import { sentenceSpans } from '@visual-ai-answer/contract/sentences';
 
 // It is in the contract because the app reads aloud by the same rule.
-export { sentenceSpans, type SentenceSpan } from '@visual-ai-answer/contract';
+export { sentenceSpans, type SentenceSpan } from '@visual-ai-answer/contract/sentences';
 
 export function splitSentences(text: string): string[] {
   return sentenceSpans(text).map((span) => span.text);

@@ -1,21 +1,24 @@
 import * as lists from 'stopword';
-import { fold, isStopWord, plainWord, writtenWords } from './words.ts';
+import { stopWords } from './english.ts';
+import { fold, plainWord, writtenWords } from './words.ts';
 
-/** By ISO 639-1 code. The package names its lists by ISO 639-3. */
-const stopWordsOf = new Map(
-  Object.entries(lists).flatMap(([code, list]) =>
-    code.length === 3 && Array.isArray(list)
-      ? [[new Intl.Locale(code).language, new Set(list.map(fold))] as const]
-      : [],
-  ),
-);
+const languagesByStopWord = new Map<string, string[]>();
+for (const [code, list] of Object.entries({ ...lists, eng: [...stopWords] })) {
+  if (code.length !== 3 || !Array.isArray(list)) continue;
+  // The package names its lists by ISO 639-3.
+  const { language } = new Intl.Locale(code);
+  for (const plain of new Set(list.map(fold))) languagesByStopWord.set(plain, languagesWith(plain).concat(language));
+}
 const unspacedLanguages = ['ja', 'zh', 'th'];
 
-export const languagesWithStopWords = [...stopWordsOf.keys()];
+/** The ISO 639-1 codes of the languages that have this folded word as a stop word. */
+export function languagesWith(plain: string): readonly string[] {
+  return languagesByStopWord.get(plain) ?? [];
+}
 
 /** Takes a folded word. */
 export function isStopWordIn(language: string, plain: string): boolean {
-  return language === 'en' ? isStopWord(plain) : (stopWordsOf.get(language)?.has(plain) ?? false);
+  return languagesWith(plain).includes(language);
 }
 
 function wholeWords(text: string, language: string): string[] {

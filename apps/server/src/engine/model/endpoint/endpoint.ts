@@ -25,7 +25,7 @@ const FEWEST_CHARS_A_TOKEN = 2;
 /** The first words are passed on as they come. Later ones are gathered, since each piece costs more than its words. */
 const OPENING_CHARS = 20;
 const GATHER_MS = 50;
-/** In a burst they are gathered for longer, by this much for each reply whose first word is still to come. */
+/** In a burst all are gathered, and the later ones for this much longer for each reply whose first word is still to come. */
 const GIVE_WAY_MS = 4;
 const LONGEST_GATHER_MS = 600;
 const FINISHED = ['stop', 'eos', 'eos_token', 'end_turn', 'stop_sequence', 'tool_calls', 'tool_use'];
@@ -100,7 +100,12 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
     void rediscover();
   }
 
-  const gather = () => sleep(Math.min(GATHER_MS + GIVE_WAY_MS * wordless.size, LONGEST_GATHER_MS)).then(spareTime);
+  async function gather(reply: Reply, written: number): Promise<void> {
+    const giveWayMs = GIVE_WAY_MS * wordless.size;
+    if (written > OPENING_CHARS)
+      await reply.gatherDuring(sleep(Math.min(GATHER_MS + giveWayMs, LONGEST_GATHER_MS)).then(spareTime));
+    else if (giveWayMs > GATHER_MS) await reply.gatherDuring(sleep(GATHER_MS));
+  }
 
   async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string | ToolCall> {
     const hadRoomToThink = thinks;
@@ -119,7 +124,7 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
         const words = reply.message.takeWords();
         written += words.length;
         yield words;
-        if (written > OPENING_CHARS && !reply.isOver) await gather();
+        if (!reply.isOver) await gather(reply, written);
       }
     } finally {
       wordless.delete(signal);

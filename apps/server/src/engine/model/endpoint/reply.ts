@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { APIError, OpenAI } from 'openai';
 import type { ChatCompletionCreateParams } from 'openai/resources/chat/completions';
 import { z } from 'zod';
@@ -20,7 +21,7 @@ const chunkSchema = z.object({
 
 type Chunks = AsyncIterable<unknown> | Iterable<unknown>;
 
-/** A reply that is read as fast as it comes, and taken at the caller's pace. */
+/** A reply that is read as it comes, and taken at the caller's pace. */
 export class Reply {
   readonly message = new MessageDraft();
   finishReason?: string;
@@ -31,6 +32,7 @@ export class Reply {
   readonly #hangUp: () => void;
   #hasNews = false;
   #wake = () => {};
+  #pause?: Promise<void>;
 
   constructor(chunks: Chunks, hangUp: () => void) {
     this.#hangUp = hangUp;
@@ -43,6 +45,12 @@ export class Reply {
   async news(): Promise<void> {
     if (!this.#hasNews) await new Promise<void>((resolve) => (this.#wake = resolve));
     this.#hasNews = false;
+  }
+
+  /** Leaves what arrives unread until `pause` ends. Chunks cost less when they are read together. */
+  async gatherDuring(pause: Promise<void>): Promise<void> {
+    await (this.#pause = pause);
+    await nextTurn();
   }
 
   /** Reading a finished reply to its end frees the connection for the next; closing any other stops the model. */
@@ -63,6 +71,7 @@ export class Reply {
       this.sentError = JSON.stringify(error || x_groq?.error || undefined);
       const isOver = Boolean(this.finishReason || this.sentError);
       if (hasGrown || isOver) this.#announce(isOver);
+      await this.#pause;
     }
   }
 

@@ -1,4 +1,5 @@
-import { distanceKm, type Point } from '@visual-ai-answer/contract';
+import type { Point } from '@visual-ai-answer/contract';
+import { distanceKm } from '@visual-ai-answer/contract/distance';
 import type { Entry } from './entry.ts';
 import type { IndexReader } from './index-file.ts';
 

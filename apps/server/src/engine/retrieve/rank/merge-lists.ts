@@ -3,8 +3,8 @@ import type { Document } from '../document.ts';
 
 /** Equal for the addresses under which engines give one page. */
 export function pageKey({ url }: Pick<Document, 'url'>): string {
-  const { host, pathname, searchParams } = new URL(url);
-  const query = [...searchParams].filter(([name]) => !/^utm_|clid$|^srsltid$/.test(name));
+  const { host, pathname, search } = new URL(url);
+  const query = search ? [...new URLSearchParams(search)].filter(([name]) => !/^utm_|clid$|^srsltid$/.test(name)) : [];
   const path = unescape(pathname).replace(/\/$/, '');
   return `${host.replace(/^www\.|(?<=^|\.)m\./, '')}${path}?${query.join('&')}`;
 }

@@ -41,6 +41,8 @@ export function openLane<Tasks extends Record<string, (input: never) => unknown>
 
   return {
     isFull: () => heldBytes >= maxBytes,
+    /** The bytes that each running worker has before it. */
+    backlog: () => (pool.threads.length > 0 ? heldBytes / pool.threads.length : Infinity),
     run<Name extends keyof Tasks & string>(
       name: Name,
       input: Parameters<Tasks[Name]>[0],

@@ -12,6 +12,8 @@ export type ReaderPool = Awaited<ReturnType<typeof openReaderPool>>;
 
 const MB = 1_000_000;
 const QUICK_FILE_BYTES = 0.7 * MB;
+/** Past this, the thread shares its pages with the processes that are running anyway. */
+const SHARED_BACKLOG_BYTES = 0.2 * MB;
 /** Cutting this much into chunks takes less time than sending it to a worker. */
 export const INLINE_CHARS = 6_000;
 
@@ -53,7 +55,8 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
   const knownChunks = new WeakMap<Document, Chunks>();
 
   function laneFor(bytes: number, isQuick = false): Lane {
-    if (isQuick && bytes <= QUICK_FILE_BYTES && !quick.isFull()) return quick;
+    const keepsUp = !quick.isFull() && quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog());
+    if (isQuick && bytes <= QUICK_FILE_BYTES && keepsUp) return quick;
     if (heavy.isFull()) throw new Unreadable('the server has too much to read just now');
     return heavy;
   }

@@ -5,6 +5,23 @@ import { isTag, type Tag, type Words } from './tree.ts';
 /** Readability's time grows with the depths of all nodes added up. A page past this goes without it. */
 const MAX_WORK = 120_000;
 const weighedAttributes = ['class', 'id', 'role', 'href', 'rel', 'itemprop', 'colspan', 'rowspan'];
+/** Their contents stand in their place, since each tag that Readability is given costs it time. */
+const unwrapped = new Set([
+  'html',
+  'head',
+  'body',
+  'span',
+  'b',
+  'strong',
+  'i',
+  'em',
+  'u',
+  'font',
+  'sup',
+  'sub',
+  'picture',
+]);
+const tellingWhenEmpty = new Set(['img', 'br', 'td', 'th']);
 
 function workOf(node: Tag | Words, depth: number): number {
   if (!isTag(node)) return (depth * node.text.length) / 200;
@@ -22,12 +39,14 @@ export function articleWords(body: Tag): Set<Words> {
     for (const child of children) {
       if (!isTag(child)) {
         if (child.text.trim()) wordsOf.set(parent.appendChild(document.createTextNode(child.text)), child);
-      } else if (['html', 'head', 'body'].includes(child.name)) copy(child, parent);
+      } else if (unwrapped.has(child.name)) copy(child, parent);
       else {
-        const element = parent.appendChild(document.createElement(child.name));
+        const element = document.createElement(child.name);
+        copy(child, element);
+        if (!element.hasChildNodes() && !tellingWhenEmpty.has(child.name)) continue;
         for (const name of weighedAttributes)
           if (child.attributes[name]) element.setAttribute(name, child.attributes[name]);
-        copy(child, element);
+        parent.appendChild(element);
       }
     }
   }
