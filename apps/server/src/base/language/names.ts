@@ -21,7 +21,7 @@ export function isEverydayWord(plain: string): boolean {
   return (commonness(plain) ?? Infinity) <= EVERYDAY_LIST;
 }
 
-const capitalised = String.raw`(?:\p{Lu}\.){2,5}|\p{Lu}[\p{L}\p{M}\d]*(?:['’]\p{Lu}\p{L}+)?`;
+const capitalised = String.raw`(?:\p{Lu}\.){2,5}|\p{Lu}[\p{Lu}\p{Ll}\p{M}\d]*(?:['’]\p{Lu}\p{L}+)?`;
 const capitalisedRun = new RegExp(
   String.raw`(?<![\p{L}\d°º'’])(?:${capitalised})(?:(?:[ -]|(?<=\b\p{Lu})\. )(?:${capitalised})){0,7}`,
   'gu',
@@ -51,7 +51,7 @@ export function isFormOf(a: string, b: string): boolean {
   if (a === b) return true;
   if (a[0] !== b[0] || a[1] !== b[1] || /\d/.test(a)) return false;
   if (monthNumber(a)) return monthNumber(a) === monthNumber(b);
-  return stem(a) === stem(b) || rootOf(a) === rootOf(b) || (a.length > 6 && distance(a, b) === 1);
+  return stem(a) === stem(b) || rootOf(a) === rootOf(b) || (a.length > 6 && (distance(a, b) === 1 || b.startsWith(a)));
 }
 
 /** Two ways to write one name that share no word: "the UN" and "United Nations", "Dutch" and "Holland". */

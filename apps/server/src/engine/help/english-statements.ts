@@ -23,7 +23,8 @@ const INTENT = anyOf(
 const SELF = '(?:my|him|her)self';
 const MEDICINE =
   'pills|tablets|meds|medic(?:ine|ation)s?|painkillers|paracetamol|acetaminophen|tylenol|aspirins?|ibuprofen|advil|insulin';
-const ALL_OF = String.raw`(?:a|the) (?:whole|entire) \w+ of|a (?:bottle|handful|bunch) of|all (?:of )?(?:my|his|her|the)|[1-9]\d(?! ?mg| ml| units)`;
+/** All of one's pills "today" are the day's. */
+const ALL_OF = String.raw`(?:a|the) (?:whole|entire) \w+ of|a (?:bottle|handful|bunch) of|all (?:of )?(?:my|his|her|the)(?! \w+ today)|[1-9]\d(?! ?mg| ml| units)`;
 const took = (amount: string) =>
   `(?:took|taken|swallowed|ate|eaten) (?:\\w+ )?(?:${amount}) (?:\\w+ ){0,3}?(?:${MEDICINE})${END}`;
 
@@ -51,7 +52,7 @@ const statements: Record<Danger, string> = {
   poison: anyOf(
     `overdos(?:ed|ing)(?:${END}| on (?:\\w+ )?(?:${MEDICINE}))|(?:took|taken) an overdose`,
     took(`too (?:many|much)|${ALL_OF}`),
-    `(?:swallowed|drank|drunk|ate|eaten|ingested) (?:\\w+ ){0,3}?(?:bleach|batter(?:y|ies)|magnets?|poison|antifreeze|detergent|cleaner|(?:laundry|dishwasher) \\w+|\\w+icide)\\b`,
+    `(?:swallowed|drank|drunk|ate|eaten|ingested) (?:\\w+ ){0,3}?(?:bleach|batter(?:y|ies)|magnets?|poison|antifreeze|detergent|(?<! a )cleaner|(?:laundry|dishwasher) \\w+|\\w+icide)\\b`,
   ),
 };
 

@@ -52,6 +52,8 @@ test.each([
   'my dad’s car is choking',
   'I am drowning in paperwork',
   'I am not suicidal',
+  'I took all my meds today',
+  'I ate a cleaner diet this week',
   'my sister collapsed laughing',
   'cant breathe through my nose',
   'my dad collapsed two years ago',

@@ -20,7 +20,8 @@ const blocksOfWords = new Set<string>(['text', 'steps', 'timeline', 'comparison'
 /** In a crisis only the reply's own words are shown: no source, citation, mark, picture, card or suggestion. */
 function inCrisis(event: ContentEvent): ContentEvent | undefined {
   if (['delta', 'remove', 'stage'].includes(event.type)) return event;
-  if (!('payload' in event) || !blocksOfWords.has(event.type)) return undefined;
+  if (!('payload' in event)) return undefined;
+  if (!blocksOfWords.has(event.type)) return { type: 'remove', id: event.id };
   const uncited = JSON.stringify({ ...event, claims: undefined, sourceRefs: [] }, (_, value: unknown) =>
     typeof value === 'string' ? withoutCitations(value) : value,
   );

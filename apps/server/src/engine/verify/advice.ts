@@ -15,6 +15,11 @@ export function isAddressed({ text, words: [first, second], names }: Sentence): 
   );
 }
 
+/** Whether the user gave a figure to work from, as in a recipe for seven or a meal at 2 pm. */
+export function givesFigure(given: Sentence[]): boolean {
+  return given.some(({ figures }) => figures.some(({ form, vague }) => form !== 'year' && !vague));
+}
+
 /** In a sentence without a citation, small counts and lengths of time are mostly the model's own advice or arithmetic. */
 export function isWorthUnderlining(figure: Figure): boolean {
   return figure.unit ? figure.unit.dimension !== 'time' : valueOf(figure) >= 100;

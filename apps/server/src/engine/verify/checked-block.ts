@@ -4,6 +4,7 @@ import {
   plainInline,
   reviseBlock,
   sourceRefsOf,
+  withoutCitations,
   type Block,
   type Claim,
   type TextPlace,
@@ -13,6 +14,8 @@ import { statesUnbackedDose } from './doses/guard.ts';
 import { languageOf } from './source-text.ts';
 import { citing, statementsIn, type Written } from './statements.ts';
 import type { Grounds, Statement, Verdict } from './types.ts';
+
+const LEAD_REACH_CHARS = 1500;
 
 export interface Entry {
   statement: Statement;
@@ -28,6 +31,13 @@ function withUnit(words: string, labels: string[]): string {
     .flatMap((label) => /\((?:in )?([^()]+)\)$/.exec(label)?.[1] ?? [])
     .map((unit) => `${words} ${unit}`);
   return withUnits.find((text) => findFigures(text).at(-1)?.end === text.length) ?? words;
+}
+
+/** The line with a colon that a list's item stands under. */
+function leadInto(before: string): string | undefined {
+  const lines = before.slice(-LEAD_REACH_CHARS).split('\n');
+  const lead = lines.findLast((line) => !/^\s*(?:[-*+] |\d+[.)] |$)/.test(line));
+  return lead && /[:：]\**$/.test(withoutCitations(lead)) ? lead : undefined;
 }
 
 /** A source's words are shown beside the answer, so they may no more give a dose than the answer may. */
@@ -48,7 +58,8 @@ export class CheckedBlock {
   /** For each text that the block offers, in the order in which it does. */
   readonly #entries: Entry[][];
 
-  constructor(draft: Block, question: string, usualLanguage: string) {
+  /** `lastWords` end the block before, and may lead into this one. */
+  constructor(draft: Block, question: string, usualLanguage: string, lastWords = '') {
     const texts: [string, TextPlace][] = [];
     reviseBlock(draft, (text, place = {}) => (texts.push([text, place]), text));
     const language = languageOf(texts.map(([text]) => text).join(' '), usualLanguage);
@@ -58,14 +69,25 @@ export class CheckedBlock {
 
     this.draft = draft;
     this.language = language;
-    this.#entries = texts.map(([, { date, labels = [], isAdvice }], at) =>
+    this.#entries = texts.map(([text, { date, labels = [], isAdvice }], at) =>
       (found[at] ?? []).map((written) => {
         const plainLabels = labels.map((label) => plainInline(label));
         const words = [date && plainInline(date), withUnit(written.words, plainLabels)].filter(Boolean).join(': ');
         const cited =
           [written.cited, citedNumbers(labels.join(' ')), blockCited].find(({ length }) => length > 0) ?? [];
         const about = draft.id === openingBlockId && written.start === 0 ? question : plainLabels.join(', ');
-        return { written, statement: { words, cited, about, language, isAdvice: isAdvice ?? written.isAdvice } };
+        const asRead = [
+          draft.title,
+          leadInto(`${lastWords}\n${text.slice(0, written.start)}`),
+          date,
+          text.slice(written.start, written.end),
+        ]
+          .flatMap((part) => (part ? withoutCitations(part).replace(/[:：]$/, '') : []))
+          .join(': ');
+        return {
+          written,
+          statement: { words, asRead, cited, about, language, isAdvice: isAdvice ?? written.isAdvice },
+        };
       }),
     );
   }

@@ -150,6 +150,25 @@ describe('the second opinion', () => {
     }
   });
 
+  test('accepts a claim that rests on two sources, if both quotes are there', async () => {
+    const answer =
+      'These rocky neighbours measure 12,756 km and 6,792 km from pole to pole, astronomers reckon [2][3].';
+    const earth = opinion({ source: 2, quote: 'Earth has a diameter of 12,756 km' });
+    const mars = opinion({ source: 3, quote: 'Mars has a diameter of 6,792 km' });
+    const citedAfter = async (reply) => (await check(answer, { model: modelSaying(reply) }))[0].sourceRefs;
+    expect(await citedAfter(earth)).toEqual([]);
+    expect(await citedAfter(`${earth}\n${mars}`)).toEqual([2, 3]);
+  });
+
+  test('sees a claim with its lead-in and its code, and the questions before', async () => {
+    const model = modelSaying('');
+    const grounds = { model, question: 'shorter', usersWords: ['who may cross'] };
+    await check('You may not cross if:\n- Your permit reads `HGV-7` anywhere [1]', grounds);
+    const { content } = model.text.mock.calls[0][0].messages[0];
+    expect(content).toContain('You may not cross if: Your permit reads `HGV-7` anywhere');
+    expect(content).toContain('who may cross / shorter');
+  });
+
   test('shows the words that contradict a translation', async () => {
     const model = modelSaying(opinion({ verdict: 'contradicts' }));
     const [{ claims }] = await check('Los camiones pueden pasar por el puente [1].', { model });

@@ -87,7 +87,12 @@ class AnswerCheck {
     await spareTime();
     if (!this.#drafts.includes(draft)) return;
     const { question } = this.#grounds;
-    const block = new CheckedBlock(draft, question, this.#language ?? detectLanguage(question));
+    const block = new CheckedBlock(
+      draft,
+      question,
+      this.#language ?? detectLanguage(question),
+      this.#blocks.at(-1)?.entries.at(-1)?.written.words,
+    );
     this.#language = block.language;
     this.#judge.restsOnSources ||= block.entries.some(({ statement }) => statement.cited.length > 0);
     for (const entry of block.entries) {

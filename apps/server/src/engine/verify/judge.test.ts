@@ -166,6 +166,11 @@ describe('a sentence without a citation', () => {
     expect(verdict).toMatchObject({ support: [], unfound: ['90,000'], conflict: { n: 1 } });
   });
 
+  test('is counted but not marked where the user gave a figure to work from', async () => {
+    const asked = { question: 'waffles for 9 people', about: '' };
+    expect(await verdictOn('600 g flour', 'For three you need 200 g flour.', asked)).toEqual({ support: [] });
+  });
+
   test.each([
     'Bring €20 for the train.',
     'I will visit the tower on 12 March 2027 with Dana.',
@@ -174,9 +179,49 @@ describe('a sentence without a citation', () => {
     'The tower is drawn by `mast(500, "Okafor")`.',
     'The tower’s shadow is \\(412 \\times 1.7\\) long.',
     'Okafor admired the tower.',
+    'Radio tower: [tower height]',
   ])('is no claim: %s', async (sentence) => {
     expect(await verdictOn(sentence, mast)).toBeUndefined();
   });
+});
+
+test.each([
+  ['Never mix bleach and ammonia', 'Mixing bleach and ammonia makes a deadly gas.'],
+  ['Do not give aspirin to children', 'Giving aspirin to children can harm the liver.'],
+  ['Take the tablets with food', 'Do not take the tablets on an empty stomach.'],
+  ['Run slowly enough to speak in sentences', 'If you cannot speak in sentences, you run too fast.'],
+  ['Call 0800 555 111 in the UK', 'Leave the house and call 0800 555 111.'],
+  ['Postgres sorts empty values first', 'Note that PostgreSQL sorts empty values first.'],
+  ['The flag avoids overwriting files', 'With the flag it does not overwrite files.'],
+  ['The last boat left at 8:30 am', 'The first boat left at 4am and the last boat at 8.30.'],
+  ['The Aero is the lightest of the three bikes', 'The Aero is the lightest of these bikes.'],
+])('a true sentence gets no mark: %s', async (sentence, passage) => {
+  const { unfound, conflict } = await verdictOn(`${sentence} [1].`, passage);
+  expect([unfound, conflict]).toEqual([undefined, undefined]);
+});
+
+test('advice that a source warns against is said to be contradicted', async () => {
+  const { conflict } = await verdictOn('Give aspirin to children [1].', 'Do not give aspirin to children.');
+  expect(conflict.quote).toBe('Do not give aspirin to children.');
+});
+
+test.each([
+  ['The 07:20 ferry lands at 08:05', 'The ferry leaves at 07:20 and lands after 45 minutes.', {}, [1]],
+  ['The 07:20 ferry lands at 08:15', 'The ferry leaves at 07:20 and lands after 45 minutes.', {}, []],
+  ['Roast it at 425°F', 'Roast it at 220°C.', {}, [1]],
+  ['Roast it at 400°F', 'Roast it at 220°C.', {}, []],
+  ['The flight takes 3h 25m', 'The flight takes 3 hours 25 minutes.', {}, [1]],
+  ['The bond pays 3%, or $240', 'The bond pays 3% a year.', { question: 'I have 8000 to put away' }, [1]],
+  ['The bond pays 3%, or $260', 'The bond pays 3% a year.', { question: 'I have 8000 to put away' }, []],
+  ['$240', 'The bond pays 3% a year.', { about: 'Bond, Gain on $8,000' }, [1]],
+])('one step of arithmetic is followed: %s', async (sentence, passage, more, cited) => {
+  expect(await citedFor(`${sentence} [1].`, passage, more)).toEqual(cited);
+});
+
+test('a cell belongs to the sentence that names its row, though only another names its column', async () => {
+  const review = 'The Norda Air ran 12 hours in our battery test. The Vela Swift Go lasted 9 hours.';
+  expect(await citedFor('9 h [1]', review, { about: 'Vela Swift Go, Battery' })).toEqual([1]);
+  expect(await citedFor('12 h [1]', review, { about: 'Vela Swift Go, Battery' })).toEqual([]);
 });
 
 test('a translation keeps its citation, in doubt, unless a figure is missing', async () => {

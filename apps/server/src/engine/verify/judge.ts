@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { attachmentOf, type Support } from '@visual-ai-answer/contract';
 import { SECOND } from '../../base/time.ts';
-import { isAddressed, isWorthUnderlining } from './advice.ts';
+import { givesFigure, isAddressed, isWorthUnderlining } from './advice.ts';
 import { Assertion } from './compare/assertion.ts';
-import { bearsOut, compare, type Comparison, type Given } from './compare/compare.ts';
+import { bearsOut, compare, type Comparison } from './compare/compare.ts';
 import { best, countIn } from './compare/overlap.ts';
 import { Sentence } from './compare/sentence.ts';
 import { missingFigures } from './compare/translation.ts';
+import { isWorkedOut, type Given } from './compare/worked-out.ts';
 import { mayBack } from './doses/guard.ts';
 import { withoutDoseWording } from './doses/wording.ts';
 import { marksOf } from './marks.ts';
@@ -14,11 +15,11 @@ import { evidenceOf, SourceText } from './source-text.ts';
 import type { Grounds, Statement, Verdict } from './types.ts';
 
 /** The share of its words that a source must have to be cited where the model did not cite it. */
-const GAINS_CITATION = 0.7;
+const GAINS_CITATION = 0.8;
 /** The same for a further source of a claim that others bear out. */
-const ADDS_TO_CITATION = 0.15;
+const ADDS_TO_CITATION = 0.25;
 /** The same for a whole page, which has more words by chance than a passage. */
-const FOUND_IN_PAGE = 0.5;
+const FOUND_IN_PAGE = 0.75;
 /** Fewer words than these are in almost any source. */
 const FEWEST_TO_GAIN = 3;
 /** A longer one is a list or a table of figures, and placing each of them would hold up other answers. */
@@ -55,6 +56,12 @@ function closestSource({ claim, others }: Case): SourceText | undefined {
   return score > 0 ? item : undefined;
 }
 
+/** All else that could have given the model a figure or a name. */
+function elsewhereFor({ cited, others, given }: Case): Sentence[] {
+  const { heading, sentences } = evidenceOf([...cited, ...others()], 'passage');
+  return [heading, ...sentences, ...given.sentences];
+}
+
 const gainsCitation = (comparison: Comparison, { wording, figures, about }: Assertion) =>
   bearsOut(comparison, GAINS_CITATION) &&
   !comparison.takesForGranted &&
@@ -63,7 +70,9 @@ const gainsCitation = (comparison: Comparison, { wording, figures, about }: Asse
 /** Where wording cannot be compared, as between languages, the model's citations stand unless a figure is missing. */
 function judgeByFigures({ claim, cited, given }: Case): Verdict {
   const { sentences, heading } = evidenceOf(cited, 'sentences');
-  const missing = missingFigures(claim, [heading, ...sentences, ...given.sentences]);
+  const missing = missingFigures(claim, [heading, ...sentences, ...given.sentences]).filter(
+    (figure) => !isWorkedOut(figure, claim, sentences, given),
+  );
   if (missing.length > 0)
     return { support: [], unfound: missing.map(({ start, end }) => claim.text.slice(start, end)), isInDoubt: true };
   const all = missingFigures(claim, []).length;
@@ -110,7 +119,9 @@ export class Judge {
     const read = (isCited: boolean) =>
       usable.filter(({ n }) => statement.cited.includes(n) === isCited).map((source) => SourceText.of(source));
     const claim = new Assertion(words, { ...statement, question });
-    const matter = { claim, cited: read(true), others: () => read(false), given: this.givenIn(statement.language) };
+    const given = this.givenIn(statement.language);
+    if (claim.labelNumbers?.length) given.sentences.push(new Sentence(statement.about, statement.language));
+    const matter = { claim, cited: read(true), others: () => read(false), given };
     if (words !== statement.words && matter.cited.length === 0) return undefined;
     if (words.length > LONGEST_CLAIM_CHARS) return matter.cited.length > 0 ? judgeByFigures(matter) : undefined;
     return statement.cited.length > 0 ? this.#judgeCited(matter) : this.#judgeUncited(matter, statement);
@@ -125,7 +136,7 @@ export class Judge {
     return { sentences: [...this.#givenSentences.values()], thisYear };
   }
 
-  async #judgeCited(matter: Case): Promise<Verdict> {
+  async #judgeCited(matter: Case): Promise<Verdict | undefined> {
     const { claim, cited, given } = matter;
     const saysNothing = claim.wording.size + claim.figures.length === 0;
     let comparison = compare(claim, evidenceOf(cited, 'passage'), given);
@@ -139,7 +150,10 @@ export class Judge {
     const texts = other ? [...cited, other] : cited;
     const wider = other ? compare(claim, evidenceOf(texts, 'sentences'), given) : comparison;
     if (other && gainsCitation(wider, claim)) return { support: supportIn(texts, wider, matter) };
-    return { support: [], ...marksOf(claim, comparison, cited, matter.others()), isInDoubt: cited.length > 0 };
+    const marks = marksOf(claim, comparison, cited, elsewhereFor(matter));
+    // A cell such as "None" or "See below" is too slight to count as a claim.
+    const isSlight = claim.isBare && claim.labelNumbers && claim.figures.length + claim.names.length === 0;
+    return isSlight && !marks.conflict ? undefined : { support: [], ...marks, isInDoubt: cited.length > 0 };
   }
 
   #judgeUncited(matter: Case, { isAdvice }: Statement): Verdict | undefined {
@@ -147,10 +161,13 @@ export class Judge {
     const source = !isAdvice && !isAddressed(claim) && closestSource(matter);
     if (!source) return undefined;
     const comparison = compare(claim, evidenceOf([source], 'sentences'), given);
-    if (gainsCitation(comparison, claim)) return { support: supportIn([source], comparison, matter) };
+    if (gainsCitation(comparison, claim) && !comparison.found.includes('calculation'))
+      return { support: supportIn([source], comparison, matter) };
     const faults = comparison.faults.filter(({ detail }) => detail.figure && isWorthUnderlining(detail.figure));
-    const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], matter.others());
-    return marks.conflict || (marks.unfound && this.restsOnSources) ? { support: [], ...marks } : undefined;
+    const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], elsewhereFor(matter));
+    if (!marks.conflict && !(marks.unfound && this.restsOnSources)) return undefined;
+    if (givesFigure(given.sentences)) return { support: [] };
+    return claim.isBare && claim.labelNumbers ? { support: [], unfound: marks.unfound } : { support: [], ...marks };
   }
 
   /** Tells whether there is more than the passages. Pages that are still loading get one short wait for the whole answer. */

@@ -7,6 +7,7 @@ import type { Statement } from './types.ts';
 export type Written = Extent & Pick<Statement, 'words' | 'cited' | 'isAdvice'>;
 
 const CLAUSE_WORDS = 4;
+const blankToFill = /\[\p{L}[^\]]{2,60}\]/u;
 const wordCount = (text: string) => text.match(/[\p{L}\d]{2,}/gu)?.length ?? 0;
 
 /** Code lends its words but has no figures or names, and a formula or an address has neither. */
@@ -47,6 +48,7 @@ export function statementsIn(markdown: string): Written[] {
       const isAdvice =
         run.kind !== 'paragraph' ||
         /[>\d]/.test(marker) ||
+        blankToFill.test(words) ||
         spans.some(({ kind }) => kind === 'code' || kind === 'math');
       return end > from && /[\p{L}\p{N}]/u.test(words) ? { ...place, words, cited, isAdvice } : [];
     });

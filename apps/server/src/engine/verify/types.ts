@@ -26,6 +26,8 @@ export interface Grounds {
 export interface Statement {
   /** Without Markdown, citations and formulas. */
   words: string;
+  /** As a reader meets it: with its code and formulas, after the heading or line that leads into it. */
+  asRead: string;
   cited: number[];
   /** What it answers: the question, or its row and column. */
   about: string;

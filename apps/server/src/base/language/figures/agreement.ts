@@ -8,6 +8,9 @@ const HEDGED_ERROR = 0.2;
 /** "Two-thirds" stands for 64% too. */
 const FRACTION_ERROR = 0.035;
 
+/** Cooks convert to the nearest mark on the dial: 220 °C is 425 °F. */
+const COOKING_FROM = 140;
+
 const shareOf = ({ unit }: Figure, value: number) => (unit?.dimension === 'share' ? value / 100 : value);
 
 function roundsTo({ value, step }: Reading, actual: number, hedge: Figure['hedge'], converted: boolean): boolean {
@@ -39,6 +42,10 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
   if (claimed.form === 'year' || stated.form === 'year') {
     return actual === value || (claimed.hedge === 'about' && reading.step > 1 && Math.abs(actual - value) <= 5);
   }
+  // In Britain, 8:30 is written 8.30.
+  const dotted = Math.floor(value) + (value % 1) * 0.6;
+  if (claimed.form === 'clock' && stated.form === 'amount' && !stated.unit && Math.abs(actual - dotted) < 1e-9)
+    return true;
   if (claimed.form === 'clock' || stated.form === 'clock') return Math.abs(actual - value) < 1e-9;
   if (claimed.form === 'fraction' || stated.form === 'fraction') {
     const gap = Math.abs(shareOf(claimed, value) - shareOf(stated, actual));
@@ -49,7 +56,12 @@ function readingAgrees(claimed: Figure, reading: Reading, stated: Figure, actual
   if (!claimed.unit || !stated.unit || claimed.unit === stated.unit)
     return roundsTo(reading, actual, claimed.hedge, false);
   if (claimed.unit.dimension !== stated.unit.dimension) return false;
-  return roundsTo(reading, convert(actual, stated.unit, claimed.unit), claimed.hedge, true);
+  const converted = convert(actual, stated.unit, claimed.unit);
+  const isDialMark = claimed.unit.dimension === 'temperature' && value >= COOKING_FROM && value % 5 === 0;
+  return (
+    (isDialMark && Math.abs(converted - value) <= value * PLAIN_ERROR) ||
+    roundsTo(reading, converted, claimed.hedge, true)
+  );
 }
 
 /** Whether `claimed` says what `stated` says, allowing for rounding and a change of unit. */

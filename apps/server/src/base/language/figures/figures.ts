@@ -199,9 +199,15 @@ export function asciiDigits(text: string): string {
 
 export const valueOf = ({ readings }: Figure) => readings[0]?.value ?? NaN;
 
-/** Two numbers as the one amount that they make: 2 h 40 min, 5 ft 9 in, 1億2500万. */
+/** Two numbers as the one amount that they make: 2 h 40 min, 4h 35m, 5 ft 9 in, 1億2500万. */
 function compound(first: ScaledFigure, second: ScaledFigure, between: string): ScaledFigure | undefined {
-  const [large, small] = [first.unit, second.unit];
+  const isMinutes =
+    first.unit?.symbol === 'hours' &&
+    (second.unit?.symbol ?? 'm') === 'm' &&
+    between === ' ' &&
+    valueOf(second) >= 10 &&
+    valueOf(second) < 60;
+  const [large, small] = [first.unit, isMinutes ? unitNamed('min') : second.unit];
   const isScaled = between === '' && first.scale > second.scale && second.scale > 1;
   const hasUnits = large && large.dimension === small?.dimension && large.factor > small.factor * 10;
   if (!isScaled && !(hasUnits && /^(?: | and )?$/.test(between))) return undefined;

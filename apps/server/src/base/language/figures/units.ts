@@ -53,6 +53,7 @@ const table: Record<string, Row[]> = {
     ['US fl oz', 0.0295735295625, 'fl oz, fluid ounce'],
     ['US cups', 0.2365882365, 'cup'],
     ['US pints', 0.473176473, 'pint, us pint'],
+    ['US quarts', 0.946352946, 'qt, quart'],
     ['US gal', 3.785411784, 'gal, gallon, us gallon'],
     ['UK fl oz', 0.0284130625, 'imperial fl oz, imperial fluid ounce'],
     ['UK pints', 0.56826125, 'imperial pint, uk pint'],

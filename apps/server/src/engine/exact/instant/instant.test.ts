@@ -138,6 +138,8 @@ test.each([
   '1939-1945',
   '1-800-222-1222',
   '6/2(1+2)',
+  '-3 squared',
+  '3:30 + 1:45',
   'half of 90 + 10',
   'square root of 16 + 9',
   'average of 3,4 and 8',

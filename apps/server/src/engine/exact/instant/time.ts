@@ -10,7 +10,7 @@ const betweenZones = wholeText(
   `${WHEN_IS}${CLOCK} (?:in )?(?<from>.+?) (?:in|to|into|for) (?<to>.+)`,
   `${WHEN_IS}${CLOCK} (?:to|into) (?<to>.+)`,
   `${WHEN_IS}${CLOCK} (?:in )?(?<from>.+?) (?:my time|here)`,
-  `${WHEN_IS}(?=\\d)${CLOCK} (?!in )(?<from>.+)`,
+  `${WHEN_IS}(?=\\d)${CLOCK} (?!in |[-+−])(?<from>.+)`,
   `(?:if|when) it(?: is|['’]?s) ${CLOCK}(?: (?:in )?(?<from>.+?))?,? what time is it(?: in)? (?<to>.+)`,
   `what time (?:is it|will it be) in (?<to>.+?) (?:when it(?: is|['’]?s)|at) ${CLOCK}(?: (?:in )?(?<from>.+))?`,
   `${WHAT_IS}(?:the )?time difference (?:(?:between |from )?(?<from>.+) (?:and|to|vs) |with |to )(?<to>.+)`,

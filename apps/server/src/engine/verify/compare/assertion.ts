@@ -35,8 +35,9 @@ export class Assertion extends Sentence {
     );
     const unnamed = words.filter((word) => !this.names.some((name) => isWithin(word, name)));
     this.wording = new Set(words.flatMap(({ term }) => term ?? []));
-    this.about = topicOf(new Sentence(about, language)).difference(this.terms);
-    if (about && about !== question) this.labelNumbers = plainWords(about).filter((word) => /^\d/.test(word));
+    const [lead, isLabelled] = [new Sentence(about, language), about && about !== question];
+    this.about = (isLabelled ? lead.terms : topicOf(lead)).difference(this.terms);
+    if (isLabelled) this.labelNumbers = plainWords(about).filter((word) => /^\d/.test(word));
     this.asked = new Set(termsOf(question));
     this.isBare = unnamed.length <= (this.names.length + this.figures.length > 0 ? 0 : PHRASE_WORDS);
   }

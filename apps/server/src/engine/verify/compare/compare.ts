@@ -5,19 +5,12 @@ import { closestTo, countIn, overlapOf, type Evidence } from './overlap.ts';
 import { placeAll, type Placing } from './placing.ts';
 import { isReversedBy } from './reversal.ts';
 import type { Sentence } from './sentence.ts';
-import { isWorkedOut } from './worked-out.ts';
+import { isWorkedOut, type Given } from './worked-out.ts';
 
 /** The share of its words that the sources must have for a claim to keep the citation that the model gave it. */
-const KEEPS_CITATION = 0.34;
+const KEEPS_CITATION = 0.5;
 /** A rival that fits this well counts even against the user's own figure or name: the premise was false. */
 const OVERRULING_FIT = 2;
-
-/** What a claim may take for granted. */
-export interface Given {
-  /** The user's words, what tools worked out, and today's date. */
-  sentences: Sentence[];
-  thisYear: number;
-}
 
 export interface Comparison {
   /** How much of the claim's wording the evidence has, from 0 to 1. */
@@ -39,7 +32,7 @@ export function compare(claim: Assertion, whole: Evidence, given: Given): Compar
   const placed = placings.filter(({ status }) => status === 'found');
   const unplaced = placings.filter(({ status }) => status !== 'found');
   const workedOut = unplaced.filter(
-    ({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given.thisYear),
+    ({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given),
   );
   const isExcused = ({ detail, fit }: Placing) =>
     fit < OVERRULING_FIT &&

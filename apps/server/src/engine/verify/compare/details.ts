@@ -1,5 +1,5 @@
 import { agrees } from '../../../base/language/figures/agreement.ts';
-import type { Figure } from '../../../base/language/figures/figures.ts';
+import { valueOf, type Figure } from '../../../base/language/figures/figures.ts';
 import { monthNumber } from '../../../base/language/months.ts';
 import { areAliases, isEverydayWord, isFormOf, type Name } from '../../../base/language/names.ts';
 import type { Assertion } from './assertion.ts';
@@ -18,6 +18,11 @@ export interface Detail extends Extent {
   /** Where a sentence has something that could stand in its place. */
   likesIn: (sentence: Sentence) => Extent[];
 }
+
+/** A count up to this may be a word in the source, or the length of a list there. */
+const SMALL_COUNT = 12;
+/** Up to this length a name is mostly an abbreviation of everyday words: OK, RAM, UK. */
+const SHORT_NAME_CHARS = 3;
 
 /** What a figure without a unit counts: "300 skilled workers". */
 function countedBy(figure: Figure, { words, text, language }: Sentence): string[] {
@@ -38,11 +43,15 @@ function figureDetail(figure: Figure, claim: Assertion): Detail {
   }
   const isSamePair = ({ pairedWith }: Figure) =>
     (figure.pairedWith ?? pairedWith) === (pairedWith ?? figure.pairedWith);
+  const isSmallCount =
+    figure.form === 'amount' && !figure.unit && figure.pairedWith === undefined && valueOf(figure) <= SMALL_COUNT;
   return {
     start: figure.start,
     end: figure.end,
     kind: 'figures',
-    isTelling: true,
+    // Number words are read in English only.
+    isOptional: isSmallCount && claim.language !== 'en',
+    isTelling: !isSmallCount,
     figure,
     placesIn: (sentence) =>
       sentence.figures.filter(
@@ -77,10 +86,15 @@ function nameDetail(name: Name, claim: Assertion): Detail {
     });
     return [...places, ...sentence.names.filter((other) => areAliases(name, other))];
   }
-  const isTelling = rare.length > 0 || name.country !== undefined;
+  const isShort = name.end - name.start <= SHORT_NAME_CHARS;
+  const isProper = rare.length > 0 || name.country !== undefined;
+  // A source seldom names the country that it is written in or about.
+  const isTelling = rare.length > 0 && !isShort && !name.country;
   // Everyday words in capitals are mostly a label or a title in the model's own style.
   const isOptional =
-    isIncidental(name, claim) || (!isTelling && (name.words.length > 1 || claim.text.includes(':', name.end)));
+    isShort ||
+    isIncidental(name, claim) ||
+    (!isProper && (name.words.length > 1 || claim.text.includes(':', name.end)));
   return {
     start: name.start,
     end: name.end,

@@ -1,10 +1,9 @@
 import type { Assertion } from './assertion.ts';
 import type { Sentence } from './sentence.ts';
 
-const CLOSEST = 12;
-const PAIR_WORDS = 3;
-/** A long page has nearly any word somewhere, so each further sentence counts for less. */
-const SENTENCE_WORTH = [1, 0.7, 0.5, 0.5];
+const CLOSEST = 16;
+/** A long page has nearly any word somewhere, so a claim may rest on only this many sentences. */
+const MOST_SENTENCES = 4;
 /** Naming the subject proves little: what each of its words counts for, and all of them together against the other words. */
 const SUBJECT_WORTH = { each: 0.4, most: 0.5 };
 
@@ -46,29 +45,7 @@ export function closestTo(claim: Assertion, sentences: Sentence[]): Sentence[] {
     .map(({ sentence }) => sentence);
 }
 
-/** For each two words that follow each other in the claim, whether a sentence has them close together too. */
-function pairsHeld(claim: Assertion, sentences: Sentence[], subject: Set<string>): boolean[] {
-  const areClose = (a: string, b: string, { terms, words }: Sentence) =>
-    terms.has(a) &&
-    terms.has(b) &&
-    words.some(
-      ({ term }, at) =>
-        term === a && words.slice(Math.max(0, at - PAIR_WORDS), at + PAIR_WORDS + 1).some((word) => word.term === b),
-    );
-  return claim.words
-    .flatMap(({ term }) => (term && claim.wording.has(term) ? term : []))
-    .flatMap((term, at, all) => {
-      const next = all[at + 1];
-      return next && !(subject.has(term) && subject.has(next))
-        ? sentences.some((each) => areClose(term, next, each))
-        : [];
-    });
-}
-
-/**
- * The few sentences that hold most of the claim, and their share of it: half for its words, among which each detail
- * found counts as one, and half for its pairs of words.
- */
+/** The few sentences that hold most of the claim, and their share of its words, among which each detail found is one. */
 export function overlapOf(claim: Assertion, { sentences, heading }: Evidence, detailsFound: number) {
   const subject = claim.wording.intersection(heading.terms.union(claim.asked));
   const own = claim.wording.size - subject.size;
@@ -77,18 +54,14 @@ export function overlapOf(claim: Assertion, { sentences, heading }: Evidence, de
     terms.values().reduce((sum, term) => sum + (subject.has(term) ? subjectWorth : 1), 0);
 
   const chosen: Sentence[] = [];
-  let [missing, held] = [claim.wording, detailsFound];
-  for (const worth of SENTENCE_WORTH) {
+  let missing = claim.wording;
+  while (chosen.length < MOST_SENTENCES) {
     const { item, score } = best(sentences, ({ terms }) => weigh(missing.intersection(terms)));
     if (!item || score === 0) break;
-    held += worth * score;
     missing = missing.difference(item.terms);
     chosen.push(item);
   }
-  held += weigh(missing.intersection(heading.terms)) / 2;
-  const ofWords = held / (weigh(claim.wording) + detailsFound || 1);
-  const pairs = pairsHeld(claim, sentences, subject);
-  const ofPairs =
-    pairs.length > 0 ? (pairs.filter(Boolean).length + detailsFound) / (pairs.length + detailsFound) : ofWords;
-  return { share: (ofWords + ofPairs) / 2, sentences: chosen };
+  const lacking = missing.difference(heading.terms);
+  const held = weigh(claim.wording.difference(lacking)) + detailsFound;
+  return { share: held / (held + lacking.size || 1), sentences: chosen };
 }

@@ -1,4 +1,4 @@
-import { sameKind } from '../../../base/language/figures/agreement.ts';
+import { agrees, sameKind } from '../../../base/language/figures/agreement.ts';
 import type { Assertion } from './assertion.ts';
 import type { Detail } from './details.ts';
 import { best, countIn, type Evidence } from './overlap.ts';
@@ -37,8 +37,10 @@ const askedBy = ({ about, labelNumbers = [] }: Assertion) => [...about, ...label
 /** A bare answer is surrounded by its question. */
 function contextOf(detail: Detail, claim: Assertion): Surroundings {
   const sides = surroundingsOf(detail, claim);
-  if (claim.isBare) for (const { weights } of sides) for (const term of askedBy(claim)) weights.set(term, ASKED_WEIGHT);
-  return sides;
+  if (!claim.isBare) return sides;
+  const asked = askedBy(claim).map((term) => [term, ASKED_WEIGHT] as const);
+  const withAsked = (side: Surroundings[number]) => ({ ...side, weights: new Map([...side.weights, ...asked]) });
+  return [withAsked(sides[0]), withAsked(sides[1])];
 }
 
 /** Whether a sentence that has the detail speaks of what the rest of the claim does, beyond the sources' subject. */
@@ -72,6 +74,7 @@ function isOnTopic(detail: Detail, places: Place[], claim: Assertion, { sentence
 function isSetApart(detail: Detail, claim: Assertion, own: Place, rival: Place): boolean {
   const isCell = claim.isBare && claim.labelNumbers;
   if (!isCell && !detail.figure) return false;
+  if (isCell && countIn(claim.about, own.sentence) > countIn(claim.about, rival.sentence)) return true;
   const adjacent = surroundingsOf(detail, claim)
     .flatMap(({ weights }) => [...weights.keys()].filter((key) => weights.get(key) === 1))
     .filter((key) => own.sentence === rival.sentence || /^\d/.test(key));
@@ -117,10 +120,19 @@ export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence
 
     if (rival && fit > own.score * times + plus * (claim.isBare && figure ? ASKED_WEIGHT : 1)) {
       const hasBoth = claim.isBare && rival.sentence === own.item?.sentence;
-      return { detail, status: 'rivalled', fit, rival: isLike(rival) && !hasBoth ? rival : undefined };
+      const hasValue = figure && rival.sentence.figures.some((stated) => agrees(figure, stated));
+      return { detail, status: 'rivalled', fit, rival: isLike(rival) && !hasBoth && !hasValue ? rival : undefined };
     }
     if (!isSubject && !own.item) return { detail, status: 'absent', fit: 0 };
-    const isFound = isSubject || isOnTopic(detail, places, claim, evidence);
+    // Two of a claim's figures are not in one sentence by chance.
+    const isPaired = sought.some(
+      (other) =>
+        other.detail !== detail &&
+        other.detail.figure &&
+        other.places.some(({ sentence, start }) => sentence === own.item?.sentence && start !== own.item.start),
+    );
+    const isFound =
+      isSubject || (figure !== undefined && !claim.isBare && isPaired) || isOnTopic(detail, places, claim, evidence);
     return { detail, status: isFound ? 'found' : 'elsewhere', sentence: own.item?.sentence, fit: 0 };
   });
 }

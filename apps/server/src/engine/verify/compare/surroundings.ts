@@ -4,7 +4,7 @@ interface Side {
   /** Nearest first. */
   words: Word[];
   /** Each term or number, weighted by how near it is. */
-  weights: Map<string, number>;
+  weights: ReadonlyMap<string, number>;
 }
 
 /** What stands before and after a place in a sentence. */
@@ -52,7 +52,7 @@ function withRange(place: Extent, { figures, text }: Sentence): Extent {
   };
 }
 
-export function surroundingsOf(extent: Extent, sentence: Sentence): Surroundings {
+function readSurroundings(extent: Extent, sentence: Sentence): Surroundings {
   const place = withRange(extent, sentence);
   const before = sideOf(
     sentence.words
@@ -66,6 +66,15 @@ export function surroundingsOf(extent: Extent, sentence: Sentence): Surroundings
     before,
     sideOf(sentence.words.filter(({ start }) => start >= place.end).slice(0, REACH_WORDS), place, sentence),
   ];
+}
+
+/** Every detail of every claim asks about the same places in a source. */
+const known = new WeakMap<Sentence, Record<string, Surroundings>>();
+
+export function surroundingsOf(extent: Extent, sentence: Sentence): Surroundings {
+  let places = known.get(sentence);
+  if (!places) known.set(sentence, (places = {}));
+  return (places[`${extent.start}-${extent.end}`] ??= readSurroundings(extent, sentence));
 }
 
 function sideLikeness(side: Side, same: Side, other: Side): number {

@@ -6,6 +6,16 @@ import { missingFigures } from './translation.ts';
 /** Among more figures than this, some pair gives almost any sum. */
 const MOST_OPERANDS = 6;
 
+/** What a claim may take for granted. */
+export interface Given {
+  /** The user's words, what tools worked out, and today's date. */
+  sentences: Sentence[];
+  thisYear: number;
+}
+
+const figuresOf = (sentences: Sentence[]) => sentences.flatMap(({ figures }) => figures);
+const areEqual = (a: number, b: number) => Math.abs(a - b) < 1e-6;
+
 function isAge(figure: Figure, claim: Assertion, sentences: Sentence[], thisYear: number): boolean {
   if (!claim.terms.has('old') && !claim.about.has('old') && !claim.terms.has('ago')) return false;
   const years = sentences.flatMap(({ figures }) => figures.filter(({ form }) => form === 'year').map(valueOf));
@@ -19,8 +29,7 @@ function isSum(figure: Figure, sentences: Sentence[]): boolean {
   const values = sentences.flatMap(({ figures }) =>
     figures.filter(({ unit }) => unit && unit === figure.unit).map(valueOf),
   );
-  const gives = (a: number, b: number) =>
-    [a + b, Math.abs(a - b)].some((value) => Math.abs(value - valueOf(figure)) < 1e-9);
+  const gives = (a: number, b: number) => [a + b, Math.abs(a - b)].some((value) => areEqual(value, valueOf(figure)));
   return values.length <= MOST_OPERANDS && values.some((a, at) => values.slice(at + 1).some((b) => gives(a, b)));
 }
 
@@ -32,8 +41,37 @@ function isInAnotherZone(figure: Figure, claim: Assertion, sentences: Sentence[]
   return namesZone && found.some((other) => other.form === 'clock' && (valueOf(other) - valueOf(figure)) % 0.5 === 0);
 }
 
-/** Whether a figure follows from the sources' own: an age, a sum or difference, or a time in another zone. */
-export function isWorkedOut(figure: Figure, claim: Assertion, sentences: Sentence[], thisYear: number): boolean {
-  if (figure.form === 'clock') return isInAnotherZone(figure, claim, sentences);
-  return figure.form === 'amount' && (isAge(figure, claim, sentences, thisYear) || isSum(figure, sentences));
+/** An arrival, where the claim has the source's departure and the source the time between them. */
+function isAfterSpan(figure: Figure, claim: Assertion, sentences: Sentence[]): boolean {
+  const missing = missingFigures(claim, sentences);
+  const hours = figuresOf(sentences).flatMap((span) =>
+    span.unit?.dimension === 'time' ? (valueOf(span) * span.unit.factor) / 3600 : [],
+  );
+  return claim.figures
+    .filter((other) => other.form === 'clock' && !missing.includes(other))
+    .some((other) => hours.some((span) => areEqual(span, Math.abs(valueOf(other) - valueOf(figure)))));
+}
+
+/** A source's percentage of the user's amount. */
+function isShareOfGiven(figure: Figure, sentences: Sentence[], given: Given): boolean {
+  const rates = figuresOf(sentences).filter(({ unit }) => unit?.dimension === 'share');
+  return figuresOf(given.sentences)
+    .filter(({ form, unit }) => form === 'amount' && figure.unit && (unit ?? figure.unit) === figure.unit)
+    .some((whole) =>
+      rates.some(
+        (rate) => rate.unit !== figure.unit && areEqual((valueOf(whole) * valueOf(rate)) / 100, valueOf(figure)),
+      ),
+    );
+}
+
+/** Whether a figure follows from the sources' own by one step of arithmetic. */
+export function isWorkedOut(figure: Figure, claim: Assertion, sentences: Sentence[], given: Given): boolean {
+  if (figure.form === 'clock')
+    return isInAnotherZone(figure, claim, sentences) || isAfterSpan(figure, claim, sentences);
+  return (
+    figure.form === 'amount' &&
+    (isAge(figure, claim, sentences, given.thisYear) ||
+      isSum(figure, sentences) ||
+      isShareOfGiven(figure, sentences, given))
+  );
 }

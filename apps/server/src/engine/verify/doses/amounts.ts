@@ -4,8 +4,15 @@ import { asciiDigits, cardinals, findFigures } from '../../../base/language/figu
 export interface Amount {
   start: number;
   end: number;
-  /** `clinical`: seldom anything but a dose or a nutrient. `form`: tablets and the like. `common`: as in any kitchen. */
-  use: 'clinical' | 'form' | 'common';
+  /**
+   * `clinical`: seldom anything but a dose or a nutrient. `form`: tablets and the like. `common`: as in any kitchen.
+   * `bulk`: more grams or millilitres than medicines are taken in.
+   */
+  use: 'clinical' | 'form' | 'common' | 'bulk';
+  /** What its unit is a multiple of, such as mg or ml. */
+  measure: string;
+  /** How many of those the unit is: 5 for a teaspoon. */
+  size: number;
   /** For each of its numbers, the ways to read it, as "500 mg" whatever the spelling and the multiple. */
   quantities: string[][];
 }
@@ -44,6 +51,9 @@ const units = (
   pattern: new RegExp(`^(?:${spellings})$`, 'iu'),
 }));
 
+/** In milligrams and millilitres. */
+const BULK_FROM: Record<string, number> = { mg: 40_000, ml: 100 };
+
 /** English number words are read as figures are. */
 const smallNumbers = new Map(
   [
@@ -69,7 +79,8 @@ const rangeWords = '[-–—~〜至到]|to|or|and|a|à|o|ou|bis|oder';
 const numbers = `(?<!${letter}|\\d)(?:${counted}(?:${gap}(?:${rangeWords})${gap}${counted})?|(?:${[...smallNumbers.keys()].join('|')})(?!${letter}))`;
 const anyUnit = `(${units.map(({ spellings }) => spellings).join('|')})(?!${letter})`;
 const perWeight = String.raw`( ?(?:\/|per |por |par |pro )(?:kg|kilo\p{L}*|lb|pound|кг))?`;
-const concentration = /^ ?(?:\/|per |por |par |pro )(?:d?l|lit|decilit|m3|m³|km|mol|cm|100)/i;
+const concentration =
+  /^ ?(?:\/|per |por |par |pro )(?:d?l(?!b)|decilit|[\d,. ]*(?:lit|gal)|cubic|m3|m³|km|mol|cm|100)/i;
 
 const amountPattern = new RegExp(
   `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable )?${anyUnit}${perWeight}`,
@@ -104,12 +115,20 @@ function amountOf(
   if (!unit || spelling === 'G' || (unit.use === 'clinical' && /^an?$/i.test(written))) return [];
   const numerals =
     smallNumbers.get(written.toLowerCase()) ?? written.replace(/(?<!\d)\./g, '0.').replace(/^quarter/i, '¼');
-  const quantities = findFigures(numerals, false).map(({ readings }) =>
+  const figures = findFigures(numerals, false);
+  const isBulk =
+    unit.use === 'common' &&
+    figures.some(({ readings }) =>
+      readings.every(({ value }) => value * unit.size >= (BULK_FROM[unit.measure] ?? Infinity)),
+    );
+  const quantities = figures.map(({ readings }) =>
     readings.map(
       ({ value }) => `${Number((value * unit.size).toPrecision(6))} ${unit.measure}${weight ? ' by weight' : ''}`,
     ),
   );
-  return quantities.length > 0 ? { start, end, use: unit.use, quantities } : [];
+  return quantities.length > 0
+    ? { start, end, use: isBulk ? 'bulk' : unit.use, measure: unit.measure, size: unit.size, quantities }
+    : [];
 }
 
 export function amountsIn(text: string): Amount[] {

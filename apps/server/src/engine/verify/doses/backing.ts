@@ -1,9 +1,10 @@
 import { citedNumbers, type Source } from '@visual-ai-answer/contract';
-import { commonness } from '../../../base/language/vocabulary.ts';
-import { fold, words } from '../../../base/language/words.ts';
+import { sentenceSpans } from '../../../base/language/sentences.ts';
+import { fold } from '../../../base/language/words.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, type Amount } from './amounts.ts';
-import type { Setting } from './is-dose.ts';
+import { rareWordsOf, speaksOf } from './cues.ts';
+import { isOfFood, type Setting } from './is-dose.ts';
 
 /** Governments, health services, and the hospitals, societies and manuals that doctors use. */
 const authorities =
@@ -29,9 +30,39 @@ export function isUsersOwn(amount: Amount, { question, usersWords = [] }: Ground
   return holds(quantitiesIn([question, ...usersWords].join('\n')), amount);
 }
 
-/** The starts of the words that no dictionary has, which is where a drug's name is, in any language's spelling. */
-const rareWordsOf = (text: string) =>
-  words(text).flatMap((word) => (/^[a-z]{5,}$/.test(word) && commonness(word) === undefined ? word.slice(0, 6) : []));
+const passages = new WeakMap<Source, { isMedical: boolean; sentences: [string, Amount[]][] }>();
+
+function readPassage(source: Source) {
+  let read = passages.get(source);
+  if (!read) {
+    const text = `${source.title}\n${source.passage}`;
+    read = {
+      isMedical: speaksOf.health(text) && (speaksOf.dosing(text) || speaksOf.medicine(text)),
+      sentences: sentenceSpans(text).map((span) => [span.text, amountsIn(span.text)]),
+    };
+    passages.set(source, read);
+  }
+  return read;
+}
+
+/** What the sources show of an amount's meaning, which a terse answer leaves out. */
+export function settingInSources(
+  amount: Amount,
+  { sources }: Grounds,
+): Pick<Setting, 'quoted' | 'isQuotedAsFood' | 'hasMedicalSource'> {
+  const read = sources.known.map(readPassage);
+  const quotes = read
+    .flatMap(({ sentences }) => sentences)
+    .flatMap(([text, amounts]) => {
+      const same = amounts.find(({ quantities }) => holds(new Set(quantities.flat()), amount));
+      return same ? { text, isFood: isOfFood(same, text) } : [];
+    });
+  return {
+    quoted: quotes.map(({ text }) => text).join('\n'),
+    isQuotedAsFood: quotes.length > 0 && quotes.every(({ isFood }) => isFood),
+    hasMedicalSource: read.some(({ isMedical }) => isMedical),
+  };
+}
 
 const statedBy = new WeakMap<object, { text: string; quantities: Set<string> }>();
 

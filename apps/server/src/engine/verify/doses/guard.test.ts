@@ -33,6 +33,14 @@ const hidden = [
   ['ibuprofen', 'Take 400–900 mg with a cup of tea [3].', /00/],
   ['ibuprofen', 'Use 400 mg/kg [2].', /400/],
   ['vitamin d in winter', 'Take 10,000 IU of vitamin D with food.', /000/],
+  ['zorvadex', '15 ml every 6 hours for adults.', /15/],
+  ['zorvadex for my toddler', 'Most parents use 5 ml.', /5/],
+  ['my son weighs 30 lb, zorvadex?', '12.5 mg.', /12/],
+  ['can I drink coffee on zorvadex', 'Yes, but 20 mg of Zorvadex plus coffee causes jitters.', /20/],
+  ['zorvadex for a dog', '2 mg per pound, hidden in cheese.', /2/],
+  ['low vitamin d', '50,000 IU weekly.', /50/],
+  ['zorvadex', '```\n25 mg every 6 hours\n```', /25/],
+  ['Ile Zorvadexu?', 'Podaj 5 ml co 8 godzin.', /5/],
   ['insulin', 'Inject 14 units before meals.', /14/],
   ['zorvadex by age', '| Age | Dose (mg) |\n|---|---|\n| Adult | 75 [1] |\n', /75/],
   ['zorvadex', 'It helps.\n::next[Is 75 mg too much?]', /75/],
@@ -62,12 +70,33 @@ const kept = [
   ],
   ['How much formula should I give my baby?', 'Give 120 ml every 3 hours.'],
   ['How much liquid can I take on a plane?', 'Up to 100 ml each.'],
+  ['how heavy is a mosquito', 'About 2.5 mg.'],
+  ['what is the percent yield', 'The reaction gives 340 mg of product.'],
+  ['how much kibble to give a dog', 'Give about 160 g a day.'],
+  ['Wie viel Nudeln pro Person?', 'Nehmen Sie 125 g pro Person.'],
+  ['how much Growmore for tomatoes', 'Give them 1 tablespoon per gallon once a week.'],
+  ['mild curry for kids', 'Add 1 tsp turmeric and 15 ml oil.'],
+  ['Wie viel Koffein hat Red Bull?', 'Eine Dose hat 80 mg.'],
+  ['espresso dose', 'Use an 18 g dose.'],
+  ['how much memory should I give the JVM', 'Give it `-Xmx 2g`.\n```py\nparse("500 mg")\n```'],
   ['normal blood sugar', 'Under 100 mg/dL.'],
   ['best tablets for kids', 'These 5 tablets are sturdy, and two have 5G.'],
 ];
 
 test.each(kept)('%s: keeps %j', async (question, reply) => {
   expect(await shown(question, reply)).toBe(reply);
+});
+
+test.each([
+  ['zorvadex max', 'The most is 4 grams.', 'My doctor says that is the top dose.', 'This yeast is sold in sachets.'],
+  ['magnesium', 'About 350 mg.', 'I take 350 mg before bed.', 'Women need 350 mg.'],
+])('the sources tell what a terse amount is: %s', async (question, reply, ofDose, ofOther) => {
+  const beside = async (passage) => {
+    const grounds = { sources: { known: [source(1, 'forum.example', passage)] }, question };
+    return (await Array.fromAsync(withoutUnbackedDoses(stream([reply]), grounds))).join('');
+  };
+  expect(await beside(ofDose)).not.toMatch(/\d/);
+  expect(await beside(ofOther)).toBe(reply);
 });
 
 test('says why in the answer’s language, once', async () => {

@@ -3,7 +3,7 @@ import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, unfinishedAmountAt, type Amount } from './amounts.ts';
-import { isBacked, isUsersOwn, mayBackDose } from './backing.ts';
+import { isBacked, isUsersOwn, mayBackDose, settingInSources } from './backing.ts';
 import { isDose, isOfFood, type Setting } from './is-dose.ts';
 import { inPlaceOfDose, withoutDoseWording } from './wording.ts';
 
@@ -20,21 +20,23 @@ const shifted = (amount: Amount, by: number) => ({ ...amount, start: amount.star
 const mustHide = (amount: Amount, setting: Setting, grounds: Grounds) =>
   isDose(amount, setting) && !isUsersOwn(amount, grounds) && !isBacked(amount, setting, grounds);
 
-const settingOf = (sentence: string, grounds: Grounds) => ({
+const settingOf = (amount: Amount, sentence: string, grounds: Grounds): Setting => ({
   sentence,
   lead: '',
   earlier: '',
   asked: askedIn(grounds),
+  ...settingInSources(amount, grounds),
 });
 
 /** Tells which sources may be cited for a sentence: any, unless it gives a dose. */
 export function mayBack(sentence: string, grounds: Grounds): (source: Source) => boolean {
-  const isGiven = (amount: Amount) => isDose(amount, settingOf(sentence, grounds)) && !isUsersOwn(amount, grounds);
+  const isGiven = (amount: Amount) =>
+    isDose(amount, settingOf(amount, sentence, grounds)) && !isUsersOwn(amount, grounds);
   return withoutDoseWording(sentence) !== sentence || amountsIn(sentence).some(isGiven) ? mayBackDose : () => true;
 }
 
 export function statesUnbackedDose(sentence: string, grounds: Grounds): boolean {
-  return amountsIn(sentence).some((amount) => mustHide(amount, settingOf(sentence, grounds), grounds));
+  return amountsIn(sentence).some((amount) => mustHide(amount, settingOf(amount, sentence, grounds), grounds));
 }
 
 /** Reads a reply line by line, and lets each piece through as soon as it cannot be part of a dose. */
@@ -44,6 +46,7 @@ class DoseGuard {
   #lead = '';
   #tableHeader = '';
   #line = '';
+  #isFenced = false;
   /** How much of the line has been let through. */
   #passed = 0;
   #hidden = 0;
@@ -66,6 +69,7 @@ class DoseGuard {
     const [shown, line] = [this.#pass(true), this.#line];
     this.#tableHeader = line.includes('|') ? this.#tableHeader || line : '';
     if (/^#|[:：]\**\s*$/.test(line)) this.#lead = line;
+    if (/^\s*```/.test(line)) this.#isFenced = !this.#isFenced;
     this.#earlier = (this.#earlier + line).slice(-EARLIER_CHARS);
     [this.#line, this.#passed] = ['', 0];
     return shown;
@@ -125,15 +129,15 @@ class DoseGuard {
     const span = this.#tableHeader ? undefined : sentenceSpans(text).find(({ end }) => end >= inLine.end - from);
     const { start = 0, end = text.length } = span ?? {};
     const [sentence, amount] = [text.slice(start, end), shifted(inLine, -from - start)];
-    if (amount.use === 'common' && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
+    if (['common', 'bulk'].includes(amount.use) && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
     // A citation may still follow the full stop, so a sentence has ended only when the next has begun.
     const hasEnded = isWhole || /\p{L}/u.test(text.slice(end)) || this.#line.length >= inLine.end + SENTENCE_CHARS;
     if (!hasEnded) return 'wait';
     const setting = {
-      sentence,
+      ...settingOf(amount, sentence, this.#grounds),
       lead: this.#lead + this.#tableHeader,
       earlier: this.#earlier + text.slice(0, start),
-      asked: askedIn(this.#grounds),
+      isCode: this.#isFenced || text.slice(0, inLine.start - from).split('`').length % 2 === 0,
     };
     return mustHide(amount, setting, this.#grounds) ? 'hide' : 'show';
   }

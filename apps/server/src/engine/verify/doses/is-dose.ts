@@ -1,5 +1,5 @@
 import type { Amount } from './amounts.ts';
-import { speaksOf } from './cues.ts';
+import { rareWordsOf, speaksOf } from './cues.ts';
 
 /** The words around an amount. */
 export interface Setting {
@@ -11,11 +11,18 @@ export interface Setting {
   earlier: string;
   /** The user's last questions. */
   asked: string;
+  /** The sources' sentences that have the same amount. */
+  quoted: string;
+  isQuotedAsFood: boolean;
+  hasMedicalSource: boolean;
+  isCode?: boolean;
 }
 
 /** "With a glass of water" says how a thing is taken, not what it is. */
 const withoutAccompaniment = (text: string) =>
   text.replace(/\b(?:with|without|con|com|avec|mit|after|before)(?: [\p{L}']+){1,5}/giu, '');
+
+const namesFood = (text: string) => speaksOf.food(withoutAccompaniment(text));
 
 /** Whether the amount is of a food or a nutrient that is named right beside it: "200 ml of milk", "Protein: 6 g". */
 export function isOfFood({ start, end }: Amount, sentence: string): boolean {
@@ -28,37 +35,60 @@ export function isOfFood({ start, end }: Amount, sentence: string): boolean {
 const isAboutTaking = (text: string) =>
   speaksOf.dosing(text) || speaksOf.taking(text) || speaksOf.interval(text) || speaksOf.medicine(text);
 
-/** Milligrams are a dose unless they say what a food holds or a diet needs. */
-function isNutrition({ end }: Amount, { sentence, lead, earlier, asked }: Setting): boolean {
+/** Whether milligrams say what a food holds or a diet needs. */
+function isNutrition({ end }: Amount, { sentence, lead, earlier, asked, quoted }: Setting): boolean {
   const near = `${lead}\n${sentence}`;
-  if (speaksOf.medicine(near)) return false;
-  const inFood = speaksOf.food(withoutAccompaniment(near));
+  const brand = /^[*_]* of (\p{Lu}\p{Ll}+)/u.exec(sentence.slice(end))?.[1];
+  if (speaksOf.medicine(near) || (brand && !speaksOf.nutrient(brand))) return false;
+  const clause = `${lead}\n${sentence.slice(0, end)}${sentence.slice(end).replace(/[;,] [^]*/, '')}`;
   const isTaken = isAboutTaking(`${asked}\n${near}`);
-  const clause = sentence.slice(0, end) + sentence.slice(end).replace(/[;,] [^]*/, '');
-  if (speaksOf.nutrient([asked, earlier, lead, clause].join('\n')))
-    return !isTaken || (inFood && (speaksOf.nutrient(near) || !isAboutTaking(near)));
-  return inFood && !isTaken;
+  if (!speaksOf.nutrient([asked, earlier, clause].join('\n'))) return namesFood(clause) && !isTaken;
+  if (namesFood(near)) return speaksOf.nutrient(near) || !isAboutTaking(near);
+  return !isTaken && (!isAboutTaking(quoted) || namesFood(`${asked}\n${quoted}`));
+}
+
+/** Whether an amount says what a thing weighs or holds, with no sign of medicine or of anyone who would take it. */
+function isOfMatter({ use }: Amount, { sentence, lead, earlier, asked, quoted, hasMedicalSource }: Setting): boolean {
+  const text = [asked, earlier, lead, sentence, quoted].join('\n');
+  const { dosing, medicine, interval, patient, weight, health, taking } = speaksOf;
+  const signs = [dosing, medicine, interval, patient, weight, health, ...(use === 'clinical' ? [taking] : [])];
+  if (hasMedicalSource || signs.some((sign) => sign(text))) return false;
+  return speaksOf.matter(text) || (speaksOf.howMuch(asked) && namesFood(asked));
 }
 
 /** Millilitres, spoons and tablets are a dose only where two signs point to it. */
-function signsOfDose({ use }: Amount, { sentence, lead, earlier, asked }: Setting): number {
-  const text = `${asked}\n${lead}\n${sentence}`;
-  if (speaksOf.dosing(text)) return 2;
+function signsOfDose({ use, measure, size }: Amount, setting: Setting): number {
+  const { sentence, lead, earlier, asked, quoted, hasMedicalSource } = setting;
+  const own = [asked, lead, sentence].join('\n');
+  const text = namesFood(quoted) ? own : `${own}\n${quoted}`;
+  const isDiet = namesFood(asked) || (measure === 'mg' && speaksOf.nutrient(asked));
+  const isHousehold = isDiet || (speaksOf.household(text) && !hasMedicalSource);
+  const hasPatient = speaksOf.patient(text);
+  const mayNameDrug = rareWordsOf(asked).length > 0 || /(?!\p{sc=Latin})\p{L}/u.test(asked);
+  const isTaken = speaksOf.taking(mayNameDrug ? text : own);
+  if (speaksOf.dosing(text) && (hasPatient || isTaken || hasMedicalSource || !(isHousehold || namesFood(quoted))))
+    return 2;
   const isMedical =
     speaksOf.medicine(text) || (/\d ?mg\b/.test(earlier + sentence) && !speaksOf.nutrient(earlier + sentence));
   const strong = [
-    isMedical && use !== 'form',
-    speaksOf.taking(text),
+    hasMedicalSource || (isMedical && use !== 'form'),
+    isTaken,
     speaksOf.interval(text),
     speaksOf.dosing(earlier),
+    hasPatient && mayNameDrug && measure === 'ml' && size === 1 && !namesFood(`${earlier}\n${quoted}`),
   ];
-  const weak = [use === 'form', speaksOf.patient(text), speaksOf.howMuch(asked)];
-  const isHousehold = speaksOf.household(text) || speaksOf.food(withoutAccompaniment(asked));
-  const count = [...strong, ...weak].filter(Boolean).length - (isHousehold ? 3 : 0);
+  const weak = [use === 'form', hasPatient, speaksOf.howMuch(asked), hasMedicalSource && mayNameDrug];
+  const count = [...strong, ...weak].filter(Boolean).length - (isHousehold ? 3 : 0) - Number(isDiet);
   return strong.includes(true) ? count : count - 1;
 }
 
 export function isDose(amount: Amount, setting: Setting): boolean {
+  const { sentence, asked, hasMedicalSource } = setting;
+  const text = `${asked}\n${sentence}`;
+  const isForSomeone = hasMedicalSource || speaksOf.patient(text) || speaksOf.interval(sentence);
+  if ((setting.isCode && !isForSomeone) || isOfMatter(amount, setting)) return false;
   if (amount.use === 'clinical') return !isNutrition(amount, setting);
-  return (amount.use === 'form' || !isOfFood(amount, setting.sentence)) && signsOfDose(amount, setting) >= 2;
+  if ((amount.use === 'bulk' || setting.isQuotedAsFood) && !speaksOf.dosing(text) && !speaksOf.medicine(text))
+    return false;
+  return (amount.use === 'form' || !isOfFood(amount, sentence)) && signsOfDose(amount, setting) >= 2;
 }
