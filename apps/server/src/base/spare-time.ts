@@ -1,13 +1,27 @@
-/** Past this, work no longer stands back, so that a flood of requests cannot starve the answers under way. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/** Past this, work gets half of the thread, so that a flood of requests cannot starve the answers under way. */
 const LONGEST_WAIT_MS = 2000;
 
 const waiting: { since: number; resume: () => void }[] = [];
 
-function resumeNext(): void {
-  const overdue = performance.now() - LONGEST_WAIT_MS;
-  do waiting.shift()?.resume();
-  while (waiting[0] && waiting[0].since < overdue);
-  if (waiting.length > 0) setImmediate(resumeNext);
+const isOverdue = () => performance.now() - (waiting[0]?.since ?? Infinity) > LONGEST_WAIT_MS;
+
+/** Settles once the caller has done what it can without I/O. */
+async function resumeNext(): Promise<void> {
+  waiting[0]?.resume();
+  await new Promise((resolve) => process.nextTick(resolve));
+  waiting.shift();
+}
+
+async function serve(): Promise<void> {
+  while (waiting.length > 0) {
+    const turnStart = performance.now();
+    await nextTurn();
+    const othersMs = performance.now() - turnStart;
+    do await resumeNext();
+    while (isOverdue() && performance.now() < turnStart + 2 * othersMs);
+  }
 }
 
 /**
@@ -16,6 +30,6 @@ function resumeNext(): void {
  */
 export function spareTime(): Promise<void> {
   return new Promise((resume) => {
-    if (waiting.push({ since: performance.now(), resume }) === 1) setImmediate(resumeNext);
+    if (waiting.push({ since: performance.now(), resume }) === 1) void serve();
   });
 }

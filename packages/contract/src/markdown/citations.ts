@@ -35,5 +35,8 @@ export function withoutCitations(markdown: string): string {
 
 /** Drops the citations of sources that do not exist. */
 export function citingOnly(markdown: string, sources: NonNullable<Reading['sources']>): string {
+  const isKnown = (bracket: string) => sources.some(({ n }) => bracket === `[${n}]`);
+  // Parsing is the costly part, and nearly every text has nothing to drop.
+  if ((markdown.match(/\[\d{1,3}\]/g) ?? []).every(isKnown)) return markdown;
   return renumberCitations(markdown, (n) => sources.find((source) => source.n === n)?.n, { sources });
 }

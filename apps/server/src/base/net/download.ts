@@ -3,11 +3,13 @@ import https from 'node:https';
 import { pipeline } from 'node:stream';
 import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import type { z } from 'zod';
+import { keptOpen } from './connections.ts';
 import { PRODUCT_NAME } from './user-agent.ts';
 
 const MAX_REDIRECTS = 8;
 /** Some sites' cookies and policies pass Node's default of 16 KiB. */
 const MAX_HEADER_BYTES = 65_536;
+const agents = { http: new http.Agent(keptOpen), https: new https.Agent(keptOpen) };
 
 export interface DownloadOptions {
   timeoutMs: number;
@@ -62,7 +64,8 @@ export async function readUpTo(body: AsyncIterable<Uint8Array>, maxBytes: number
 function send(url: URL, options: RequestOptions, body?: string): Promise<IncomingMessage> {
   return new Promise((resolve, reject) => {
     let replied = false;
-    const request = (url.protocol === 'https:' ? https : http).request(url, options, (response) => {
+    const [protocol, agent] = url.protocol === 'https:' ? [https, agents.https] : [http, agents.http];
+    const request = protocol.request(url, { agent, ...options }, (response) => {
       replied = true;
       resolve(response);
     });

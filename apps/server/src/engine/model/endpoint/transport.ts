@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
+import { keptOpen } from '../../../base/net/connections.ts';
 
-const IDLE_MS = 60_000;
 const MAX_BODY_BYTES = 16_000_000;
 
 /** A reset ends it as an early end would, since a stream that fails loses what it had not yet handed over. */
@@ -32,13 +32,10 @@ function bodyOf(response: IncomingMessage): ReadableStream<Uint8Array> {
   );
 }
 
-/**
- * A `fetch` for one endpoint. Node's own drops an idle connection after 4 seconds, so that nearly every question
- * would wait for a new handshake, and it costs more for each token.
- */
+/** A `fetch` for one endpoint. Node's own does not keep a connection open, and costs more for each token. */
 export function createTransport(baseUrl: string) {
   const protocol = baseUrl.startsWith('https:') ? https : http;
-  const agent = new protocol.Agent({ keepAlive: true, timeout: IDLE_MS });
+  const agent = new protocol.Agent(keptOpen);
 
   async function fetch(url: string | URL | Request, init: RequestInit = {}): Promise<Response> {
     const headers = Object.fromEntries(new Headers(init.headers));
