@@ -1,6 +1,7 @@
 import { allowSlowConnections } from './base/net/connections.ts';
 import { readConfig, SettingsError } from './base/settings/config.ts';
 import { withEnvFile } from './base/settings/env-file.ts';
+import { compilePatterns } from './engine/converse/compile-patterns.ts';
 import { searchAdvice } from './engine/retrieve/providers/all.ts';
 import { contactAdvice } from './engine/wikimedia/quota.ts';
 import { proxyAdvice } from './features/auth/client.ts';
@@ -28,6 +29,7 @@ try {
       void server.close().then(() => process.exit());
     });
   }
+  await compilePatterns(server.services);
   for (const line of [...searchAdvice(config), ...contactAdvice(config), ...proxyAdvice(config)]) console.log(line);
   console.log(`Listening on ${server.url}`);
 } catch (error) {
