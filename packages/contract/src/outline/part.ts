@@ -14,7 +14,7 @@ export type BlockPart =
   | { type: 'text'; text: string; quote?: boolean }
   | (CaptionedPhoto & { type: 'photo'; more?: CaptionedPhoto[] })
   | { type: 'cards'; cards: ListCard[] }
-  | { type: 'map'; markers: Marker[]; camera: Camera }
+  | { type: 'map'; markers: Marker[]; camera: Camera; note?: string }
   | { type: 'facts'; facts: { label: string; value: string }[] }
   | { type: 'timeline'; events: { date: string; label: string; detail: string; aside?: string }[] }
   | {

@@ -1,6 +1,6 @@
 import type { Claim, Support } from '@visual-ai-answer/contract';
 import { expect, test } from 'vitest';
-import { citeColumns } from './cite-columns';
+import { citeColumns, citeRows } from './cite-columns';
 
 const tableOf = (...rows: string[][]) => ({
   columns: ['Chile', 'Peru'],
@@ -36,4 +36,23 @@ test('the heading marks every cell’s words, and claims only the checks that al
 test('a table with an unsourced claim keeps each citation in its cell', () => {
   const table = tableOf(['Yes [1]', 'Yes'], ['No [1]', 'No [2]']);
   expect(citeColumns(table, [{ text: 'Yes', support: [] }])).toMatchObject(table);
+});
+
+test('a heading that cites the source already does not cite it twice', () => {
+  const table = { ...tableOf(['Santiago [1]'], ['Peso [1]']), columns: ['Chile [1]'] };
+  expect(citeColumns(table)).toMatchObject({ ...tableOf(['Santiago'], ['Peso']), columns: ['Chile [1]'] });
+});
+
+test('a row’s label cites for its cells, unless one of them is unsourced', () => {
+  const rowOf = (label: string, ...texts: string[]) => ({ label, cells: texts.map((text) => ({ text })) });
+  const rows = [rowOf('Capital [1]', 'Santiago [1]', 'Lima [2]'), rowOf('Money [1]', 'Peso [1]', 'Euro')];
+  const claims = [
+    claimOf('Santiago [1]', [[0, 8]], ['names']),
+    claimOf('Peso [1]', [[20, 24]], ['names']),
+    { text: 'Euro', support: [] },
+  ];
+  expect(citeRows({ columns: ['Chile', 'Peru'], rows }, claims)).toMatchObject({
+    rows: [rowOf('Capital [1]', 'Santiago', 'Lima [2]'), rows[1]],
+    claims: [...claims, claimOf('Capital [1]', [[0, 8]], ['names'])],
+  });
 });

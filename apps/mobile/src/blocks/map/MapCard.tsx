@@ -46,9 +46,19 @@ interface Props {
   named?: boolean;
   /** Gives each place a card, in place of a line of names. */
   withCards?: boolean;
+  note?: string;
 }
 
-export function MapCard({ label, markers: given, route = [], camera, height = MAP_HEIGHT, named, withCards }: Props) {
+export function MapCard({
+  label,
+  markers: given,
+  route = [],
+  camera,
+  height = MAP_HEIGHT,
+  named,
+  withCards,
+  note,
+}: Props) {
   const styles = useStyles();
   const [full, setFull] = useState(false);
   const styleUrl = useServerConfig()?.mapStyleUrl ?? undefined;
@@ -68,6 +78,11 @@ export function MapCard({ label, markers: given, route = [], camera, height = MA
         />
       </View>
       <List markers={markers} />
+      {note ? (
+        <Text variant="caption" color="muted" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
       <FullScreen visible={full} label={label} onClose={() => setFull(false)}>
         <MapCanvas {...map} interactive />
         <ScrollView tabIndex={0} style={styles.fullList}>
@@ -83,5 +98,6 @@ const useStyles = makeStyles((colors) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: space.xs, padding: space.md, paddingLeft: 14 },
   place: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
+  note: { paddingHorizontal: 14, paddingBottom: space.md },
   fullList: { flexGrow: 0, maxHeight: '25%' },
 }));

@@ -1,13 +1,13 @@
 import { linesOf, plainInline, type PartOf } from '@visual-ai-answer/contract';
 import { use } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { Card, column, isRightToLeft, makeStyles, space, useTextScale } from '../../ui';
+import { Card, column, isRightToLeft, makeStyles, space, Text, useTextScale } from '../../ui';
 import { useSeriesColor } from '../chart/series-colors';
-import { citeColumns } from '../citations/cite-columns';
+import { citeColumns, citeRows } from '../citations/cite-columns';
 import { CitingContext } from '../citations/context';
 import { Inline } from '../markdown/Inline';
 import { Sideways } from '../markdown/Sideways';
-import { columnWidths, isBetterStacked } from './table-fit';
+import { columnWidths, isBetterStacked, overflows } from './table-fit';
 
 type Props = PartOf<'table'> & { name: string };
 
@@ -20,51 +20,65 @@ function useRoom(columns: number): number {
 }
 
 /** It lies in the row's padding, so that no row moves when its bars come or go. */
-function Bar({ share, index }: { share?: number; index: number }) {
+function Bar({ share, index, track = 1 }: { share?: number; index: number; track?: number }) {
   const styles = useStyles();
   const backgroundColor = useSeriesColor()(index);
-  return share === undefined ? null : <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor }]} />;
+  return share === undefined ? null : (
+    <View style={[styles.bar, { width: `${share * track * 100}%`, backgroundColor }]} />
+  );
 }
 
 function Grid({ name, ...table }: Props) {
   const styles = useStyles();
   const { corner, columns, rows } = table;
-  const widths = columnWidths(table, useTextScale());
+  const room = useRoom(columns.length);
+  const widths = columnWidths(table, room, useTextScale());
+  // Bars in columns of different widths need one scale, which is that of the narrowest.
+  const barred = widths.slice(1).filter((_, index) => rows.some(({ cells }) => cells[index]?.bar !== undefined));
+  const trackOf = (index: number) => Math.min(...barred) / (widths[index + 1] ?? 1);
   const sized = (index: number) => ({ width: widths[index], flexGrow: widths[index] });
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
   const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainInline(line));
   return (
-    <Sideways startsAtRight={isRightToLeft(sentences.join(' '))}>
-      <View role="table" aria-label={name} style={styles.grid}>
-        <View role="row" style={styles.row}>
-          {[corner ?? '', ...columns].map((heading, index) => (
-            <View key={index} role={heading ? 'columnheader' : 'cell'} style={sized(index)}>
-              <Inline text={heading} variant="control" weight="semibold" />
-            </View>
-          ))}
-        </View>
-        {rows.map(({ label, cells }, row) => (
-          <View key={row} role="row" style={[styles.row, styles.ruled]}>
-            <View role="rowheader" style={[styles.label, sized(0)]}>
-              <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
-            </View>
-            {columns.map((_, index) => (
-              <View key={index} role="cell" style={sized(index + 1)}>
-                <Inline text={cells[index]?.text ?? '–'} variant="callout" />
-                <Bar share={cells[index]?.bar} index={index} />
+    <>
+      <Sideways startsAtRight={isRightToLeft(sentences.join(' '))}>
+        <View role="table" aria-label={name} style={styles.grid}>
+          <View role="row" style={styles.row}>
+            {[corner ?? '', ...columns].map((heading, index) => (
+              <View key={index} role={heading ? 'columnheader' : 'cell'} style={sized(index)}>
+                <Inline text={heading} variant="control" weight="semibold" />
               </View>
             ))}
           </View>
-        ))}
-      </View>
-    </Sideways>
+          {rows.map(({ label, cells }, row) => (
+            <View key={row} role="row" style={[styles.row, styles.ruled]}>
+              <View role="rowheader" style={[styles.label, sized(0)]}>
+                <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
+              </View>
+              {columns.map((_, index) => (
+                <View key={index} role="cell" style={sized(index + 1)}>
+                  <Inline text={cells[index]?.text ?? '–'} variant="callout" />
+                  <Bar share={cells[index]?.bar} index={index} track={trackOf(index)} />
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </Sideways>
+      {overflows(widths, room + INSET) && (
+        <Text variant="caption" color="muted" style={styles.hint}>
+          Scroll sideways for more
+        </Text>
+      )}
+    </>
   );
 }
 
 function CitedGrid(props: Props) {
   const citing = use(CitingContext);
   if (!citing) return <Grid {...props} />;
-  const { claims, ...table } = citeColumns(props, citing.claims);
+  const byRow = citeRows(props, citing.claims);
+  const { claims, ...table } = citeColumns(byRow, byRow.claims);
   return (
     <CitingContext value={{ ...citing, claims }}>
       <Grid {...props} {...table} />
@@ -116,6 +130,7 @@ const useStyles = makeStyles((colors) => ({
   grid: { flexGrow: 1 },
   row: { flexDirection: 'row', gap: GAP, paddingHorizontal: INSET, paddingTop: 11, paddingBottom: 14 },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
+  hint: { paddingHorizontal: INSET, paddingBottom: space.md },
   label: { paddingTop: 1 },
   bar: { position: 'absolute', bottom: -6, minWidth: 4, height: 4, borderRadius: 2 },
   group: { gap: space.md, padding: space.lg, paddingTop: space.md },

@@ -6,7 +6,8 @@ const LONGEST_CHARS = 60;
 /** What an encyclopaedia's first sentence says that its subject is: "national park located in Wyoming". */
 export function predicateOf({ description = '' }: Subject): string {
   const plain = description.replace(/ ?\((?:[^()]|\([^()]*\))*\)/g, '');
-  return /\b(?:is|are|was|were) (?:an? |the )?(.*?)\.?$/.exec(plain)?.[1] ?? (plain.endsWith('.') ? '' : plain);
+  const isPhrase = !plain.endsWith('.') && !plain.includes('(');
+  return /\b(?:is|are|was|were) (?:an? |the )?(.*?)\.?$/.exec(plain)?.[1] ?? (isPhrase ? plain : '');
 }
 
 /** A few words to stand under a place's name. */

@@ -21,7 +21,7 @@ export function pinAt(place: FoundPlace): Pin {
   return { label: shortName(place), detail, lat, lon, extentKm: kind === 'country' ? extentOf(kind) : undefined };
 }
 
-export function mapOf(pins: Pin[]): BlockOf<'map'> | undefined {
+export function mapOf(pins: Pin[], missing: string[] = []): BlockOf<'map'> | undefined {
   const [first] = pins;
   if (!first) return undefined;
   const acrossKm = Math.max(first.extentKm ?? extentOf('city'), ...pins.map((pin) => distanceKm(first, pin)));
@@ -32,7 +32,7 @@ export function mapOf(pins: Pin[]): BlockOf<'map'> | undefined {
     type: 'map',
     id: 'map',
     icon: 'map-pin',
-    payload: { center: [first.lon, first.lat], zoom, markers },
+    payload: { center: [first.lon, first.lat], zoom, markers, ...(missing.length > 0 && { missing }) },
     sourceRefs: [],
   };
 }

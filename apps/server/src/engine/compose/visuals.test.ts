@@ -196,8 +196,8 @@ describe('cards', () => {
 });
 
 describe('maps and facts', () => {
-  test('a title finds just its own place, and one that no data has is left out', async () => {
-    const { markers } = (
+  test('a title finds just its own place, and one that no data has is named as missing', async () => {
+    const { markers, missing } = (
       await answerWith('Here.\n::map[Paris, Texas; Amazon; Sedona, Arizona; Sedona, Maine; Varn]')
     ).payloadOf('map');
     expect(markers.map(({ label, lon }) => [label, Math.round(lon)])).toEqual([
@@ -205,6 +205,8 @@ describe('maps and facts', () => {
       ['Sedona', -112],
       ['Varn', 5],
     ]);
+    expect(missing).toEqual(['Amazon', 'Sedona, Maine']);
+    expect((await answerWith('Here.\n::map[Varn; Amazon; Nowhere Much]')).types).toEqual(['text']);
     expect((await answerWith('Here.\n::map[Nowhere Much]')).types).toEqual(['text']);
   });
 

@@ -9,11 +9,18 @@ export function askerOf({ request, writing, asks }: Turn): Asker {
   return { now: writing.now, locale: request.locale, timeZone: request.timeZone, town, units };
 }
 
+export interface Placing {
+  /** A later card of the same subject takes this one's place. */
+  subject?: string;
+  /** A second card of the subject takes the first away instead, and is not shown either. */
+  onlyAlone?: boolean;
+}
+
 /**
- * Shows a card and lists its source. A later card of the same `subject` takes its place; past a few subjects, results
- * still count but get no card. Returns the result in plain words, and the source that holds them.
+ * Shows a card and lists its source. Past a few subjects, results still count but get no card.
+ * Returns the result in plain words, and the source that holds them.
  */
-export function showCard(card: Card, turn: Turn, subject = card.sentence) {
+export function showCard(card: Card, turn: Turn, { subject = card.sentence, onlyAlone }: Placing = {}) {
   const result = [card.sentence.replaceAll('**', ''), ...(card.details ?? [])].join('\n');
   const [source] = card.source
     ? turn.sources.add([{ document: { ...card.source, text: result }, passage: result }])
@@ -21,9 +28,11 @@ export function showCard(card: Card, turn: Turn, subject = card.sentence) {
   turn.results.push(result);
   turn.limitLifetime(card.lifetimeMs);
 
+  const isWithdrawn = onlyAlone && turn.cardSubjects.has(subject);
   const position = [...turn.cardSubjects.add(subject)].indexOf(subject) + 1;
   for (const block of position <= MOST_CARDS ? card.blocks : []) {
-    turn.writing.emit({ ...block, id: `card-${position}-${block.id}`, sourceRefs: source ? [source.n] : [] });
+    const id = `card-${position}-${block.id}`;
+    turn.writing.emit(isWithdrawn ? { type: 'remove', id } : { ...block, id, sourceRefs: source ? [source.n] : [] });
   }
   return { result, source };
 }

@@ -52,15 +52,16 @@ export function mapHtml(part: PartOf<'map'>): Html {
     : html`<text x="12" y="${size.height - 16}">${scale.label}</text
         ><path class="scale" d="M12 ${size.height - 13}v5h${scale.px}v-5" />`;
   return html`<div class="map">
-    <svg viewBox="0 0 ${size.width} ${size.height}" aria-hidden="true">${ground} ${pins.map(pinHtml)}</svg>
-    <ul aria-label="Places on the map">
-      ${markers.map(
-        (marker) =>
-          html`<li>
-            ${marker.number && html`<span class="badge">${marker.number}</span>`}
-            <p>${outsideLink(mapUrlOf(marker), marker.label)} <small>${marker.detail}</small></p>
-          </li>`,
-      )}
-    </ul>
-  </div>`;
+      <svg viewBox="0 0 ${size.width} ${size.height}" aria-hidden="true">${ground} ${pins.map(pinHtml)}</svg>
+      <ul aria-label="Places on the map">
+        ${markers.map(
+          (marker) =>
+            html`<li>
+              ${marker.number && html`<span class="badge">${marker.number}</span>`}
+              <p>${outsideLink(mapUrlOf(marker), marker.label)} <small>${marker.detail}</small></p>
+            </li>`,
+        )}
+      </ul>
+    </div>
+    ${part.note && html`<p><small>${part.note}</small></p>`}`;
 }

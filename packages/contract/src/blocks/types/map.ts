@@ -7,7 +7,16 @@ export const map = defineBlock({
     center: z.tuple([longitude, latitude]),
     zoom: z.number().min(0).max(22),
     markers: z.array(z.object({ label: z.string(), detail: z.string().optional(), lon: longitude, lat: latitude })),
+    /** Places that the answer wanted on it, and that no data has. */
+    missing: z.array(z.string()).optional(),
   }),
   icon: 'map-pin',
-  parts: ({ markers, center: [lon, lat], zoom }) => [{ type: 'map', markers, camera: { lat, lon, zoom } }],
+  parts: ({ markers, center: [lon, lat], zoom, missing }) => [
+    {
+      type: 'map',
+      markers,
+      camera: { lat, lon, zoom },
+      ...(missing && { note: `Not on the map: ${missing.join('; ')}` }),
+    },
+  ],
 });

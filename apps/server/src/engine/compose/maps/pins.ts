@@ -32,8 +32,8 @@ function pinOfTown(title: string, { parts }: Lookup): Pin | undefined {
   return town.name.split(', ').some((area) => isSameName(area, qualifierOf(title))) ? pinAt(town) : undefined;
 }
 
-/** The places with exactly these titles. One that no data has is left out. */
-export async function pinsTitled(titles: string[], lookup: Lookup): Promise<Pin[]> {
+/** The places with exactly these titles. Undefined for one that no data has. */
+export async function pinsTitled(titles: string[], lookup: Lookup): Promise<(Pin | undefined)[]> {
   const subjects = await lookup.subjectsTitled(titles, 'point');
   const pins = titles.map(
     async (title) =>
@@ -41,7 +41,7 @@ export async function pinsTitled(titles: string[], lookup: Lookup): Promise<Pin[
       pinOfTown(title, lookup) ??
       (await lookup.pages()).map((page) => pinOfItem(page, title)).find(Boolean),
   );
-  return (await Promise.all(pins)).filter((pin) => pin !== undefined);
+  return Promise.all(pins);
 }
 
 /** Where a source is, if it is about a place. */

@@ -1,4 +1,4 @@
-import { cellsOf, fitCells, MOST_CHART_ROWS, tablePart, type BlockOf } from '@visual-ai-answer/contract';
+import { cellsOf, fitCells, MOST_CHART_ROWS, plainInline, tablePart, type BlockOf } from '@visual-ai-answer/contract';
 import { kindOf } from '../markdown/lines.ts';
 import { amountsOf, type Amount } from './amounts.ts';
 
@@ -26,6 +26,16 @@ function sharesOf(cells: (Amount | undefined)[], headings: string[] = []): (numb
   );
 }
 
+/** Equal bars say nothing, and a figure left without one, such as a range, would seem the smallest. */
+function ifTelling(shares: (number | undefined)[], texts: (string | undefined)[] = []): (number | undefined)[] {
+  const differ = new Set(shares.filter((share) => share !== undefined)).size > 1;
+  const isTelling =
+    differ && shares.every((share, at) => share !== undefined || !/\d/.test(plainInline(texts[at] ?? '')));
+  return isTelling ? shares : shares.map(() => undefined);
+}
+
+const hasUnit = (amount?: Amount) => /[^+\s]/.test(amount?.kind ?? '');
+
 /** Bars run along the rows or down the columns, whichever share a unit. Where that cannot be told there are none. */
 function barsOf(table: Comparison): Grid<number> {
   const { corner, columns, rows } = table;
@@ -34,10 +44,19 @@ function barsOf(table: Comparison): Grid<number> {
   const labels = rows.map(({ label }) => label);
   const along = amounts.map((cells) => sharesOf(cells, columns));
   const down = transposed(transposed(amounts).map((cells) => sharesOf(cells, labels)));
-  if (countOf(along) !== countOf(down)) return countOf(along) > countOf(down) ? along : down;
-  if (!corner) return along;
+  const texts = rows.map(({ cells }) => cells.map(({ text }) => text));
+  if (countOf(down) > countOf(along)) {
+    const textsDown = transposed(texts);
+    return transposed(transposed(down).map((shares, column) => ifTelling(shares, textsDown[column])));
+  }
+  if (countOf(along) > countOf(down) || !corner) {
+    // Under a corner the rows may be the things, and then each column's bare figure measures something else.
+    const isOneMeasure = (row: number) =>
+      !corner || amounts[row]?.some(hasUnit) || unitInHeading(labels[row]) || columns.every(unitInHeading);
+    return along.map((shares, row) => (isOneMeasure(row) ? ifTelling(shares, texts[row]) : []));
+  }
   if (!amounts.flat().every((amount) => !amount || amount.kind)) return [];
-  const onOneScale = sharesOf(amounts.flat());
+  const onOneScale = ifTelling(sharesOf(amounts.flat()), texts.flat());
   return rows.map((_, row) => onOneScale.slice(row * columns.length, (row + 1) * columns.length));
 }
 

@@ -31,6 +31,17 @@ describe('a comparison', () => {
     expect(await barsOf('City | People | Area (km²)', 'A | 900 | 10', 'B | 450 | 40')).toEqual(['1,0.25', '0.5,1']);
     expect(await barsOf('City | People | Area', 'A | 900 | 10', 'B | 450 | 40')).toEqual(['-,-', '-,-']);
   });
+
+  it('has no bars beside a figure that cannot have one, or where all are equal', async () => {
+    const rows = ['Tank | 10 l | 20 l | 40–50 l', 'Doors | 4 | 4 | 4', 'Boot | 100 l | 200 l | None [1]'];
+    expect(await barsOf('| | A | B | C |', ...rows)).toEqual(['-,-,-', '-,-,-', '0.5,1,-']);
+    expect(await barsOf('Job | Cost', 'A | $5', 'B | $10', 'C | $50–$90')).toEqual(['-', '-', '-']);
+  });
+
+  it('sets no bare figures of different measures against each other', async () => {
+    expect(await barsOf('Size | Chest | Waist', 'S | 80–90 | 60–70', 'L | 100+ | 80+')).toEqual(['-,-', '-,-']);
+    expect(await barsOf('Feature | A | B', 'Price | $10 | $5', 'Colour | Red | Blue')).toEqual(['1,0.5', '-,-']);
+  });
 });
 
 describe('a chart', () => {

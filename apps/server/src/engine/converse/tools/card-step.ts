@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { shorten } from '../../../base/language/sentences.ts';
 import { Ambiguous, NoCard, NoPlace, type Asker, type Card } from '../../exact/card.ts';
 import type { PlaceName } from '../../exact/place-meant.ts';
-import { askerOf, showCard } from '../cards.ts';
+import { askerOf, showCard, type Placing } from '../cards.ts';
 import type { Evidence } from '../transcript.ts';
 import type { Turn } from '../turn.ts';
 
@@ -23,16 +23,22 @@ function noteOn(obstacle: NoCard): string {
   return `"${obstacle.written}" may be: ${obstacle.choices.join('; ')}. Call again with the one meant, or ask the user which.`;
 }
 
+interface CardStep extends Pick<Placing, 'onlyAlone'> {
+  tool: string;
+  label: string;
+  subject?: (card: Card) => string | undefined;
+}
+
 /** Works a card out as a step of the answer. What keeps it from a result goes back to the model. */
 export async function cardStep(
   turn: Turn,
-  { tool, label, subject }: { tool: string; label: string; subject?: (card: Card) => string | undefined },
+  { tool, label, subject, onlyAlone }: CardStep,
   work: (asker: Asker) => Card | Promise<Card>,
 ): Promise<Evidence> {
   const endStep = turn.startStep(tool, shorten(label, LABEL_CHARS));
   try {
     const card = await work(askerOf(turn));
-    const { result, source } = showCard(card, turn, subject?.(card));
+    const { result, source } = showCard(card, turn, { subject: subject?.(card), onlyAlone });
     endStep({ status: 'done' });
     return source ? { sources: [source] } : { note: result };
   } catch (error) {

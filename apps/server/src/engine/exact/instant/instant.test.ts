@@ -252,10 +252,13 @@ describe('tools', () => {
     expect(Date.parse(final.expiresAt) - Date.now()).toBeLessThanOrEqual(3_600_000);
   });
 
-  test('of several sums the last keeps its card, and a bad one is explained', async () => {
+  test('a lone sum has a card, several have none, and a bad one is explained', async () => {
+    const lone = await askWith('a pizza and a tip', [['calculate', { expression: '40 + 15%' }]]);
+    expect(lone.cards).toMatchObject([{ payload: { label: '40 + 15%', value: '46' } }]);
     const sums = ['12*3', '36+4', 'x + 1', '40 + 15%'].map((expression) => ['calculate', { expression }]);
     const { cards, results } = await askWith('three pizzas, delivery and a tip', sums);
-    expect(cards).toMatchObject([{ payload: { label: '40 + 15%', value: '46' } }]);
+    expect(cards).toEqual([]);
+    expect(results[3]).toContain('46');
     expect(results[2]).toContain('no number');
   });
 
