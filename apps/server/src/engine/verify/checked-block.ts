@@ -64,8 +64,11 @@ export class CheckedBlock {
     reviseBlock(draft, (text, place = {}) => (texts.push([text, place]), text));
     const language = languageOf(texts.map(([text]) => text).join(' '), usualLanguage);
     const found = texts.map(([text]) => statementsIn(text));
-    // A block may cite as a whole, with no number in its text.
-    const blockCited = found.flat().some(({ cited }) => cited.length > 0) ? [] : draft.sourceRefs;
+    // A block may cite as a whole, with no number in its texts or their labels.
+    const citesInside =
+      found.flat().some(({ cited }) => cited.length > 0) ||
+      texts.some(([, { labels = [] }]) => citedNumbers(labels.join(' ')).length > 0);
+    const blockCited = citesInside ? [] : draft.sourceRefs;
 
     this.draft = draft;
     this.language = language;

@@ -44,6 +44,13 @@ test('a false sentence stays, and only its citation goes', async () => {
   expect(block.sourceRefs).toEqual([1]);
 });
 
+test('a row’s citation does not spread to other rows', async () => {
+  const blocks = await check(
+    '| | Earth |\n|---|---|\n| Diameter [2] | 12,756 km |\n| Verdict | A fine place to raise a family |',
+  );
+  expect(blocks.flatMap(({ claims = [] }) => claims.map(({ support }) => support.length))).toEqual([1]);
+});
+
 test('each cited clause of a sentence is judged by itself', async () => {
   const [{ payload }] = await check(
     'Earth has a diameter of 12,756 km [2], while Mars has a diameter of 9,000 km [3].',
