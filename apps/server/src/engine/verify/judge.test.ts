@@ -224,6 +224,14 @@ test('a cell belongs to the sentence that names its row, though only another nam
   expect(await citedFor('12 h [1]', review, { about: 'Vela Swift Go, Battery' })).toEqual([]);
 });
 
+test('a source’s own date is evidence', async () => {
+  const sources = {
+    known: [{ ...source(1, 'Notes', 'A survey found that most visitors come by train.'), date: '2022-09-14' }],
+  };
+  const said = (when) => citedFor(`A survey in ${when} found that most visitors come by train [1].`, [], { sources });
+  expect([await said('September 2022'), await said('October 2022')]).toEqual([[1], []]);
+});
+
 test('a translation keeps its citation, in doubt, unless a figure is missing', async () => {
   const spanish = { language: 'es' };
   expect(await verdictOn('Es una antena de radiodifusión [1].', mast, spanish)).toEqual({

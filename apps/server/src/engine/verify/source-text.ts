@@ -1,5 +1,6 @@
 import type { Source, Support } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../base/language/detect.ts';
+import { monthNames } from '../../base/language/months.ts';
 import { sentenceSpans } from '../../base/language/sentences.ts';
 import type { Document } from '../retrieve/document.ts';
 import type { Evidence } from './compare/overlap.ts';
@@ -72,9 +73,12 @@ export class SourceText {
   }
 }
 
+/** Without the day, which would bear out any small number. */
+const monthAndYear = (date: string) => `${monthNames[Number(date.slice(5, 7)) - 1] ?? ''} ${date.slice(0, 4)}`;
+
 export function evidenceOf(texts: SourceText[], part: 'passage' | 'sentences'): Evidence {
   const titles = texts.map(({ source }) =>
-    [source.title, source.publisher, source.date?.slice(0, 4)].filter(Boolean).join('; '),
+    [source.title, source.publisher, source.date && monthAndYear(source.date)].filter(Boolean).join('; '),
   );
   return {
     heading: new Sentence(titles.join('; '), texts[0]?.language ?? 'en'),
