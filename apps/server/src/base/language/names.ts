@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { matchesIn } from '../matches.ts';
 import { monthNumber } from './months.ts';
 import { commonness, countryNamed } from './vocabulary.ts';
 import { isStopWord, plainWord, stem, words } from './words.ts';
@@ -29,7 +30,7 @@ const capitalisedRun = new RegExp(
 
 /** The runs of capitalised words in a sentence. Its first word has a capital anyway, so it must be no English word. */
 export function findNames(sentence: string, english = true): Name[] {
-  return Array.from(sentence.matchAll(capitalisedRun)).flatMap(({ 0: run, index }) => {
+  return matchesIn(sentence, capitalisedRun).flatMap(({ 0: run, index }) => {
     const [first = ''] = run.split(' ');
     const opens = /(?:^|[:.!?|•–—])[^\p{L}\d]*$/u.test(sentence.slice(Math.max(0, index - 8), index));
     const plain = plainWord(first);

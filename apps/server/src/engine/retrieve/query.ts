@@ -1,4 +1,5 @@
 import { domainToASCII } from 'node:url';
+import { matchesIn } from '../../base/matches.ts';
 import { onOneLine } from '../../base/language/sentences.ts';
 import { withoutContactDetails } from './contact-details.ts';
 import type { Query } from './providers/provider.ts';
@@ -24,7 +25,7 @@ export function queryOf(written: string, { locale, sites }: { locale?: string; s
   const safe = onOneLine(withoutContactDetails(written.slice(0, 2 * QUERY_CHARS)))
     .slice(0, QUERY_CHARS)
     .toWellFormed();
-  const operators = [...safe.matchAll(siteOperator)];
+  const operators = matchesIn(safe, siteOperator);
   const named = (sign: string) => operators.flatMap(([, given, site = '']) => (given === sign && hostOf(site)) || []);
   const text = operators.length > 0 ? onOneLine(safe.replace(siteOperator, ' ').replace(/\( +\)/g, '')) : safe;
 

@@ -1,3 +1,4 @@
+import { matchesIn } from '../../matches.ts';
 import { notations } from './notations.ts';
 import { convert, unitNamed, type Unit } from './units.ts';
 
@@ -139,7 +140,7 @@ function numeralsIn(text: string, english: boolean): Numeral[] {
   const taken = new Uint8Array(text.length);
   const numerals: Numeral[] = [];
   for (const [pattern, read] of [...notations, [numberPattern, plain] as const]) {
-    for (const match of text.matchAll(pattern)) {
+    for (const match of matchesIn(text, pattern)) {
       const [start, end] = [match.index, match.index + match[0].length];
       if (taken[start] || taken[end - 1]) continue;
       taken.fill(1, start, end);

@@ -20,7 +20,7 @@ export const INLINE_CHARS = 6_000;
 export const inProcesses = {
   runtime: 'child_process',
   serialization: 'advanced',
-  execArgv: ['--max-old-space-size=512'],
+  execArgv: ['--max-old-space-size=512', '--max-semi-space-size=8'],
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 30 * SECOND,

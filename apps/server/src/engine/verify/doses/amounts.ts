@@ -1,3 +1,4 @@
+import { matchesIn } from '../../../base/matches.ts';
 import { asciiDigits, cardinals, findFigures } from '../../../base/language/figures/figures.ts';
 
 /** A number or a range with a unit that a dose could have. */
@@ -132,7 +133,7 @@ function amountOf(
 }
 
 export function amountsIn(text: string): Amount[] {
-  return Array.from(asciiDigits(text).matchAll(amountPattern)).flatMap((match) => {
+  return matchesIn(asciiDigits(text), amountPattern).flatMap((match) => {
     const end = match.index + match[0].length;
     return concentration.test(text.slice(end, end + 12)) ? [] : amountOf(match.index, end, match.slice(1));
   });
@@ -141,7 +142,7 @@ export function amountsIn(text: string): Amount[] {
 /** The bare numbers in a table's row, whose unit stands in the row's label or over their column: "Dose (mg)". */
 export function amountsInCells(row: string, header: string): Amount[] {
   const cellsOf = (line: string) => line.replace(/^ *\|/, '').split('|');
-  return Array.from(asciiDigits(row).matchAll(wholeCell)).flatMap(({ 0: written, index }) => {
+  return matchesIn(asciiDigits(row), wholeCell).flatMap(({ 0: written, index }) => {
     const [label, ...before] = cellsOf(row.slice(0, index));
     const unit = unitInHeading.exec(`${cellsOf(header)[before.length]} | ${label}`);
     return unit ? amountOf(index, index + written.length, [written, ...unit.slice(1)]) : [];
