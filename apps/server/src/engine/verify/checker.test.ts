@@ -176,6 +176,22 @@ describe('the second opinion', () => {
     expect(content).toContain('who may cross / shorter');
   });
 
+  test('takes the marks from what was worked out, and gives it no citation', async () => {
+    const answer = 'It opened in 1998 [1]. Ten crossings a week would cost you $4,160 a year [1].';
+    const [marked] = await check(answer, { model: modelSaying('') });
+    const [derived] = await check(answer, { model: modelSaying('{"claim":1,"verdict":"derived"}') });
+    expect(marked.claims[1].unfound).toContain('$4,160');
+    expect(derived.claims).toHaveLength(1);
+    expect(derived.payload.text).toBe(marked.payload.text);
+  });
+
+  test('puts no citation into a draft that repeats a source', async () => {
+    const draft = 'Dear Sam,\n\nLorries are banned from the deck.';
+    const citedBy = async (model) =>
+      (await check(draft, { model, question: 'warn Sam' })).flatMap(({ sourceRefs }) => sourceRefs);
+    expect([await citedBy(modelSaying('')), await citedBy({ ...modelSaying(''), isSmall: true })]).toEqual([[], [1]]);
+  });
+
   test('shows the words that contradict a translation', async () => {
     const model = modelSaying(opinion({ verdict: 'contradicts' }));
     const [{ claims }] = await check('Los camiones pueden pasar por el puente [1].', { model });

@@ -156,8 +156,11 @@ export class Judge {
     return isSlight && !marks.conflict ? undefined : { support: [], ...marks, isInDoubt: cited.length > 0 };
   }
 
-  #judgeUncited(matter: Case, { isAdvice }: Statement): Verdict | undefined {
+  #judgeUncited(matter: Case, { isAdvice, about }: Statement): Verdict | undefined {
     const { claim, given } = matter;
+    const { model, question } = this.#grounds;
+    // Small models forget to cite. Where any other goes on without citing, it is writing a draft.
+    if (model && !model.isSmall && !this.restsOnSources && about !== question) return undefined;
     const source = !isAdvice && !isAddressed(claim) && closestSource(matter);
     if (!source) return undefined;
     const comparison = compare(claim, evidenceOf([source], 'sentences'), given);
