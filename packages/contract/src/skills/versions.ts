@@ -30,6 +30,8 @@ export const skillPayloadShape = {
   origin: originSchema.optional(),
   /** The versions before this one, oldest first. */
   versions: z.array(versionSchema).optional(),
+  /** It was refined from a text that the user had changed or supplied. */
+  hasOwnWords: z.boolean().optional(),
   /** A proofreading's edits. The text holds the accepted ones. */
   corrections: z.array(correctionSchema).optional(),
   /** A proofread text with the changes to names and amounts that were held back. */

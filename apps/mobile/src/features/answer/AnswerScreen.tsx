@@ -66,6 +66,8 @@ function Thread({ id }: { id: string }) {
     if (placing.current?.id !== id) {
       placing.current = { id, until: Infinity, animated: !still && placing.current !== undefined };
     }
+    // The turns above may load long after this one, and its time then starts again.
+    if (target > 0 && !placing.current.y && placing.current.until > 0) placing.current.until = Infinity;
     // A slow device may lay the turn out late, so the time counts from then.
     if (measured) placing.current.until = Math.min(placing.current.until, Date.now() + PLACING_MS);
     const { until, animated, y } = placing.current;

@@ -1,4 +1,4 @@
-import { outlineOf, photosIn, plainText, type Answer, type Outline } from '@visual-ai-answer/contract';
+import { draftOf, outlineOf, photosIn, plainText, type Answer, type Outline } from '@visual-ai-answer/contract';
 import { shorten } from '../../base/language/sentences.ts';
 import { page, PRODUCT } from '../../base/http/page-frame.ts';
 import { html, type Html } from '../../base/http/html.ts';
@@ -53,8 +53,9 @@ function sourceList({ sources }: Outline): Html | false {
 export function answerHtml(answer: Answer, outline: Outline): Html {
   const markdown = markdownOf(outline);
   const made = `Made on ${dates.format(new Date(answer.cachedAt ?? answer.createdAt))}`;
+  const isChanged = Boolean(answer.editedAt ?? draftOf(answer).hasOwnWords);
   return html`<h1 dir="auto">${outline.title}</h1>
-    ${answer.editedAt && html`<p><small>Changed by the person who shared it, after it was made.</small></p>`}
+    ${isChanged && html`<p><small>Changed by the person who shared it, after it was made.</small></p>`}
     ${outline.parts.map((part) => partHtml(part, markdown))} ${sourceList(outline)}
     <div class="notes">${[...outline.notes, made].map((note) => html`<small>${note}</small>`)}</div>`;
 }

@@ -304,6 +304,23 @@ describe('refining', () => {
     expect(items).toMatchObject([{ id: first.id }]);
   });
 
+  it('tells a link’s readers of the user’s own words, through later refinements too', async () => {
+    const user = await server.signIn();
+    model.play({ reply: draft });
+    let { answer } = await user.answer(brief);
+    const marked = [];
+    for (const [step, typed] of ['', ' PS: I typed this.', ''].entries()) {
+      model.play({ reply: `Hello ${step}` });
+      const refine = { draft: draftOf(answer).text + typed, instruction: 'vary it', passage: { start: 0, end: 4 } };
+      ({ answer } = await user.answer({ ...brief, retryOf: answer.id, refine }));
+      const { url } = (await (await user.post('/shares', { answerId: answer.id })).json()) as { url: string };
+      const page = await (await fetch(url)).text();
+      expect(page).not.toMatch(/vary it|Ask to work/);
+      marked.push(page.includes('Changed by the person who shared it'));
+    }
+    expect(marked).toEqual([false, true, true]);
+  });
+
   it('says when nothing changed, and makes no version of it', async () => {
     const { answer, versions } = await refined(draft, { instruction: 'warmer' });
     expect([answer.notices[0]?.code, versions]).toEqual(['unchanged', undefined]);
