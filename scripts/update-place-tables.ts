@@ -1,4 +1,4 @@
-// Rewrites the tables of towns, regions and airports from their publishers' files. See docs/places.md.
+// Rewrites the tables of towns, regions and airports from their publishers' files. See docs/trips.md.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
