@@ -4,6 +4,8 @@ import { launchOptions, phone } from './e2e/support/browser.ts';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
+  // Node loads these itself, as it does in production.
+  build: { external: ['**/apps/server/**', '**/packages/contract/**'] },
   fullyParallel: true,
   // Each worker runs a browser and a server.
   workers: '75%',

@@ -3,8 +3,8 @@ import { clientOf } from '../apps/server/testing/client.ts';
 import { startModelStandIn, type ModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { sampleNews } from '../apps/server/testing/sample-news.ts';
 import { sampleStoryReply, startSampleStory } from '../apps/server/testing/sample-story.ts';
-import type { ServerProcess } from '../apps/server/testing/server-process.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
+import type { AppServer } from './support/server.ts';
 
 let sample: Awaited<ReturnType<typeof startSampleStory>>;
 let model: ModelStandIn;
@@ -28,7 +28,7 @@ const card = (page: Page) => page.getByRole('button', { name: /Port Selwyn.*3 ou
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 /** Home does not reload by itself, so the feeds must be in first. */
-async function openHome(page: Page, server: ServerProcess, email?: string): Promise<void> {
+async function openHome(page: Page, server: AppServer, email?: string): Promise<void> {
   const client = clientOf(server.url, await server.tokenFor('early@example.com'));
   const outlets = async () => (await client.json<{ outlets: number }[]>('/news')).map((story) => story.outlets);
   await expect.poll(outlets, { timeout: 60_000 }).toEqual([3, 1, 1, 1, 1]);

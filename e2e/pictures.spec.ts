@@ -32,7 +32,7 @@ test('a strip opens a gallery, and cards and a map can be used at 320 px', async
   await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
   await ask(page, 'what to eat');
 
-  await expect(page.getByRole('listitem').filter({ hasText: 'Tiramisu' })).toContainText('35 min', { timeout: 20_000 });
+  await expect(page.getByRole('listitem').filter({ hasText: 'Tiramisu' })).toContainText('35 min');
   await expect(page.getByRole('list', { name: 'Places on the map' }).getByRole('link')).toHaveText([
     /^1Rome/,
     /^2Florence/,
@@ -68,7 +68,7 @@ test('a late photo does not move the words under it', async ({ page, serve }) =>
   await ask(page, 'what to eat');
 
   const words = page.getByRole('main').getByText('It needs no cream.');
-  await expect(page.getByRole('main').getByText('And so on.')).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByRole('main').getByText('And so on.')).toBeVisible();
   const before = await words.boundingBox();
   photos.resolve(undefined);
   await expect(button(page, 'Open the photo full screen: Carbonara')).toBeVisible();

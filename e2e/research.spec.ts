@@ -84,9 +84,7 @@ test('a research shows its plan, runs on while the app is closed, ends on Answer
   await ask(page, question);
 
   const parts = page.getByRole('group', { name: 'Research' }).getByRole('listitem');
-  await expect(parts).toHaveText([/First look/, /cost now1 page/, /payback2 pages/, /lastPlanned/], {
-    timeout: 20_000,
-  });
+  await expect(parts).toHaveText([/First look/, /cost now1 page/, /payback2 pages/, /lastPlanned/]);
   await expectAccessible(page);
   await page.goto('about:blank');
   thinking?.release();
@@ -96,7 +94,7 @@ test('a research shows its plan, runs on while the app is closed, ends on Answer
   await shown(page, /Deep research · .* · In progress/).click();
   await expect(parts.last()).toHaveText(/last1 page/);
   await button(page, 'Answer now').click();
-  await expect(shown(page, 'The research was ended early')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(page, 'The research was ended early')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Pack price' })).toBeVisible();
 
   await button(page, 'Export').click();

@@ -7,8 +7,8 @@ import sharp from 'sharp';
 import { clientOf, type AnswerInput } from '../apps/server/testing/client.ts';
 import { startFeedStandIn } from '../apps/server/testing/feed-stand-in.ts';
 import { sampleNews } from '../apps/server/testing/sample-news.ts';
-import type { ServerProcess } from '../apps/server/testing/server-process.ts';
 import { expect, signIn, test } from './support/fixtures.ts';
+import type { AppServer } from './support/server.ts';
 import { entry, openTab, visibleText } from './sync/actions.ts';
 
 const PASSAGE = 'The Colosseum is an amphitheatre in the centre of Rome, Italy. Its arches stand four storeys high.';
@@ -26,9 +26,9 @@ async function writePack(): Promise<string> {
   return folder;
 }
 
-const elsewhere = async (server: ServerProcess) => clientOf(server.url, await server.tokenFor('ana@example.com'));
+const elsewhere = async (server: AppServer) => clientOf(server.url, await server.tokenFor('ana@example.com'));
 
-async function savedElsewhere(server: ServerProcess, input: AnswerInput): Promise<Answer> {
+async function savedElsewhere(server: AppServer, input: AnswerInput): Promise<Answer> {
   const other = await elsewhere(server);
   const { id, answer } = await other.answer(input);
   await other.put(`/bookmarks/${id}`);
@@ -36,7 +36,7 @@ async function savedElsewhere(server: ServerProcess, input: AnswerInput): Promis
   return answer;
 }
 
-async function withNews(serve: (settings: Record<string, string>) => Promise<ServerProcess>) {
+async function withNews(serve: (settings: Record<string, string>) => Promise<AppServer>) {
   const feeds = await startFeedStandIn(sampleNews);
   const server = await serve(feeds.settings);
   const reader = await elsewhere(server);
@@ -46,7 +46,7 @@ async function withNews(serve: (settings: Record<string, string>) => Promise<Ser
 }
 
 /** Opens a bookmark for the first time on this device, after an offline start with a dead token. */
-async function openOffline(page: Page, server: ServerProcess, answer: Answer): Promise<void> {
+async function openOffline(page: Page, server: AppServer, answer: Answer): Promise<void> {
   await signIn(page, server);
   await openTab(page, 'Saved');
   await expect(entry(page, answer.title)).toBeVisible();

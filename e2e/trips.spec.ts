@@ -4,8 +4,8 @@ import { dateAfter, localTimeAt, type Answer } from '@visual-ai-answer/contract'
 import ICAL from 'ical.js';
 import { clientOf } from '../apps/server/testing/client.ts';
 import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
-import type { ServerProcess } from '../apps/server/testing/server-process.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
+import type { AppServer } from './support/server.ts';
 import { button, dayChips, field, fillTrip, pickCurrency, pickPlace, planTrip, stops } from './trips/actions.ts';
 
 const nextYear = new Date().getUTCFullYear() + 1;
@@ -13,13 +13,13 @@ const soon = dateAfter(new Date().toISOString().slice(0, 10), 40);
 const rome = { from: 'florence', to: 'rome', days: 3, date: soon };
 
 /** The server's own copy of the plan that is on screen. */
-async function stored(page: Page, server: ServerProcess) {
+async function stored(page: Page, server: AppServer) {
   const ana = clientOf(server.url, await server.tokenFor('ana@example.com'));
   return ana.json<Answer>(`/answers/${page.url().split('/').at(-1)}`);
 }
 const storedDays = async (...of: Parameters<typeof stored>) => (await stored(...of)).days ?? [];
 
-test('15 days blocks "Build plan" and shows the 1–14 limit, and the draft outlives a restart', async ({
+test('check 5: 15 days blocks "Build plan" and shows the 1–14 limit, and the draft outlives a restart', async ({
   page,
   serve,
 }) => {
@@ -37,7 +37,10 @@ test('15 days blocks "Build plan" and shows the 1–14 limit, and the draft outl
   await expectAccessible(page);
 });
 
-test('switching USD to EUR re-prices everything offline, and is stored once online', async ({ page, serve }) => {
+test('check 6: switching USD to EUR re-prices everything offline, and is stored once online', async ({
+  page,
+  serve,
+}) => {
   const server = await serve();
   await signIn(page, server);
   await planTrip(page, rome);
@@ -207,13 +210,14 @@ test('a tour is built by hand with no model, and a stop moves to another day', a
   }
   await button(page, 'More nights in Venice').click();
   await button(page, /^Add a budget/).click();
-  await field(page, 'Budget in USD').fill('4,000');
+  // Enough in any season, or the plan would save by taking buses.
+  await field(page, 'Budget in USD').fill('9,000');
   await expectAccessible(page);
   await button(page, 'Build plan').click();
 
   const route = page.getByRole('list', { name: 'Route' }).getByRole('listitem');
   await expect(route).toContainText([/Rome.*by train/, 'Florence', /Venice · 1 night.*Fly home from Venice/]);
-  await expect(page.getByText(/^of \$4,000/)).toBeVisible();
+  await expect(page.getByText(/^of \$9,000/)).toBeVisible();
   await expectAccessible(page);
 
   await route.first().getByRole('button').click();

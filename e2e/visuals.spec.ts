@@ -26,7 +26,7 @@ test('a chart, a formula, steps with code and a wide table can all be used at 32
   await page.setViewportSize({ width: 320, height: 700 });
   await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
   await ask(page, 'battery pack price');
-  await expect(page.getByRole('button', { name: 'How long do they last?' })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByRole('button', { name: 'How long do they last?' })).toBeVisible();
   await expect(followUpField(page)).toBeVisible();
   await Promise.all([model.close(), search.close()]);
 

@@ -11,7 +11,7 @@ export function followUpField(page: Page) {
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await button(page, 'Back').click();
 }
 
 export async function followUp(page: Page, question: string): Promise<void> {

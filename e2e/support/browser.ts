@@ -14,8 +14,13 @@ export function findChromium(): string | undefined {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  // Only loopback resolves, so that no test can reach an outside host. Maps need WebGL without a GPU.
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--enable-unsafe-swiftshader'],
+  // Only loopback resolves, so that no test can reach an outside host. Maps need WebGL without a GPU,
+  // but the rest of a page is drawn far more cheaply without the emulated one.
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    '--enable-unsafe-swiftshader',
+    '--disable-gpu-compositing',
+  ],
 };
 
 export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };

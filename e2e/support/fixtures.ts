@@ -1,14 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import { spawnServer, type ServerProcess } from '../../apps/server/testing/server-process.ts';
 import { phone } from './browser.ts';
+import { startAppServer, type AppServer } from './server.ts';
 
 export { expect };
 export { signIn } from './sign-in.ts';
 
 interface Fixtures {
   /** Starts the real server with these settings; it is closed after the test. */
-  serve: (settings?: Record<string, string>) => Promise<ServerProcess>;
+  serve: (settings?: Record<string, string>) => Promise<AppServer>;
   /** Another phone, with its own storage. */
   newDevice: () => Promise<Page>;
 }
@@ -16,13 +16,13 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   serve: async ({}, provide) => {
-    const servers: ServerProcess[] = [];
+    const servers: AppServer[] = [];
     await provide(async (settings) => {
-      const server = await spawnServer(settings);
+      const server = await startAppServer(settings);
       servers.push(server);
       return server;
     });
-    await Promise.all(servers.map((server) => server.close('SIGKILL')));
+    await Promise.all(servers.map((server) => server.close()));
   },
   newDevice: async ({ browser }, provide) => {
     const pages: Page[] = [];

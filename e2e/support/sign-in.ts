@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
-import type { ServerProcess } from '../../apps/server/testing/server-process.ts';
+import type { AppServer } from './server.ts';
 
 /** Signs in as a person would, from Welcome to Home. */
-export async function signIn(page: Page, server: ServerProcess, email = 'ana@example.com'): Promise<void> {
+export async function signIn(
+  page: Page,
+  server: Pick<AppServer, 'url' | 'codeSentBy'>,
+  email = 'ana@example.com',
+): Promise<void> {
   await page.goto(`${server.url}/app/`);
   await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);

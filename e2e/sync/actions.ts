@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import type { ServerProcess } from '../../apps/server/testing/server-process.ts';
 import { ask, followUpField, goBack } from '../answer/actions.ts';
 import { signIn } from '../support/sign-in.ts';
+import type { AppServer } from '../support/server.ts';
 
 export const QUESTION = 'What is a lighthouse?';
 export const REPLY = 'A lighthouse is a tower whose light guides ships.';
@@ -32,7 +32,7 @@ export async function bookmark(page: Page): Promise<void> {
 }
 
 /** One account on two devices, with an answer that was asked and saved on the first. */
-export async function saveOnBoth(server: ServerProcess, first: Page, second: Page): Promise<void> {
+export async function saveOnBoth(server: AppServer, first: Page, second: Page): Promise<void> {
   await signIn(first, server);
   await askAndRead(first);
   await bookmark(first);
@@ -41,7 +41,7 @@ export async function saveOnBoth(server: ServerProcess, first: Page, second: Pag
 }
 
 /** The raw contents of every file that the app keeps in this browser. It leaves the app, which holds them locked. */
-export async function storedBytes(page: Page, server: ServerProcess): Promise<string> {
+export async function storedBytes(page: Page, server: AppServer): Promise<string> {
   await page.goto(`${server.url}/s/none`);
   return page.evaluate(async () => {
     async function read(handle: FileSystemHandle): Promise<string> {

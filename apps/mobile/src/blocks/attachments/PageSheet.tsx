@@ -57,7 +57,7 @@ function Pages({ evidence, checks }: Pick<Props, 'evidence' | 'checks'>) {
         <View {...direction} style={[direction.style, styles.page]}>
           {isPicture(source) && result?.ok !== false && (
             <Image
-              alt={source.title}
+              accessibilityLabel={source.title}
               source={loaded?.picture}
               cachePolicy="none"
               contentFit="contain"

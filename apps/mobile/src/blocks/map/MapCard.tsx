@@ -11,7 +11,7 @@ import { PlaceRows } from './PlaceRows';
 
 export const MAP_HEIGHT = 210;
 
-/** Always there: it is the map's text equivalent, and all that is left to read when tiles fail. */
+/** The map's text equivalent, and all that is left to read when tiles fail. */
 function MarkerList({ markers }: { markers: Marker[] }) {
   const styles = useStyles();
   if (markers.length === 0) return null;
@@ -46,6 +46,7 @@ interface Props {
   named?: boolean;
   /** Gives each place a card, in place of a line of names. */
   withCards?: boolean;
+<<<<<<< ours
   note?: string;
 }
 
@@ -59,6 +60,14 @@ export function MapCard({
   withCards,
   note,
 }: Props) {
+=======
+  /** The caller lists the places under the card, so only the full-screen map names them. */
+  isListedBelow?: boolean;
+}
+
+export function MapCard(props: Props) {
+  const { label, markers: given, route = [], camera, height = MAP_HEIGHT, named, withCards, isListedBelow } = props;
+>>>>>>> theirs
   const styles = useStyles();
   const [full, setFull] = useState(false);
   const styleUrl = useServerConfig()?.mapStyleUrl ?? undefined;
@@ -77,12 +86,16 @@ export function MapCard({
           style={styles.expand}
         />
       </View>
+<<<<<<< ours
       <List markers={markers} />
       {note ? (
         <Text variant="caption" color="muted" style={styles.note}>
           {note}
         </Text>
       ) : null}
+=======
+      {!isListedBelow && <List markers={markers} />}
+>>>>>>> theirs
       <FullScreen visible={full} label={label} onClose={() => setFull(false)}>
         <MapCanvas {...map} interactive />
         <ScrollView tabIndex={0} style={styles.fullList}>

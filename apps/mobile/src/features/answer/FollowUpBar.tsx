@@ -1,6 +1,5 @@
 import { hasContent, type Answer } from '@visual-ai-answer/contract';
 import { useData } from '../../data';
-import { useTextScale } from '../../ui';
 import { Composer } from '../composer/Composer';
 import { DeepSwitch } from '../composer/DeepSwitch';
 import { BookmarkButton } from '../saved/BookmarkButton';
@@ -25,7 +24,6 @@ interface FieldProps extends Pick<Answer, 'id' | 'threadId' | 'status'> {
 function FollowUpField({ id, threadId, status, shownId, pause }: FieldProps) {
   const { answers } = useData();
   const { composing, deep } = useAskField(`draft:thread:${threadId}`, id);
-  const largeText = useTextScale() > 1.3;
 
   function stop() {
     silence();
@@ -36,7 +34,8 @@ function FollowUpField({ id, threadId, status, shownId, pause }: FieldProps) {
       {...composing}
       form="pill"
       label="Ask a follow-up"
-      placeholder={pause ?? (largeText ? 'Follow up' : undefined)}
+      shortLabel="Follow up"
+      placeholder={pause}
       sendLabel="Send follow-up"
       onStop={status === 'streaming' ? stop : undefined}
       tools={<DeepSwitch {...deep} />}

@@ -20,11 +20,14 @@ export type { Message } from './use-composer';
 
 /** Narrower than this, the camera is reached through the paperclip, and the paperclip by opening the pill. */
 const ROOMY_WIDTH = 360;
+const LARGE_TEXT = 1.3;
 
 interface Props extends Composing {
   /** A card is always open. A pill, for a screen's footer, opens while it is in use. */
   form: 'card' | 'pill';
   label: string;
+  /** The placeholder in large text, where the label would take two lines. */
+  shortLabel?: string;
   placeholder?: string;
   sendLabel?: string;
   maxChars?: number;
@@ -42,12 +45,14 @@ function rowsFor(text: string) {
 
 /** The one field for asking: typed or spoken words, with photos and files. */
 export function Composer(props: Props) {
-  const { form, label, placeholder = label, sendLabel = 'Send', maxChars = limits.questionChars } = props;
+  const { form, label, shortLabel = label, sendLabel = 'Send', maxChars = limits.questionChars } = props;
   const { text, files, tools, aside, inputStyle, onSend, onStop } = props;
   const styles = useStyles();
   const input = useRef<InputHandle>(null);
   const { dictation, picking, sending, focus, ...composer } = useComposer(props);
-  const isRoomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
+  const textScale = useTextScale();
+  const placeholder = props.placeholder ?? (textScale > LARGE_TEXT ? shortLabel : label);
+  const isRoomy = useWindowDimensions().width / textScale >= ROOMY_WIDTH;
   const isReading = useReading(({ id }) => id !== undefined);
 
   const { heard } = dictation;

@@ -4,12 +4,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useData, type DraftFile, type Transfer } from '../../data';
 import { Icon, IconButton, makeStyles, Pulse, radius, space, Text, textUnits } from '../../ui';
 import { counted } from '../answer/steps/wording';
 
+/** The screen's gutters and the composer's own padding. */
+const MARGINS = 2 * (space.gutter + 11);
 const kindNames = { picture: 'Photo', docx: 'Document', csv: 'Table', text: 'Text' };
 
 function progressOf({ attachment, refusal }: DraftFile, { sent, pages, failure }: Transfer): string {
@@ -32,8 +34,9 @@ function FileChip({ item, onRemove, onRetry }: Actions & { item: DraftFile }) {
   const isOnDevice = !attachment && !refusal;
   const isStalled = transfer.failure !== undefined && transfer.failure.kind !== 'offline';
   const picture = isOnDevice && /\.(jpe?g|png|webp|gif)$/i.test(file.name) ? file.uri : attachment?.thumbnail;
+  const maxWidth = useWindowDimensions().width - MARGINS;
   return (
-    <View role="group" aria-label={file.name} style={[styles.chip, Boolean(refusal) && styles.refused]}>
+    <View role="group" aria-label={file.name} style={[styles.chip, { maxWidth }, Boolean(refusal) && styles.refused]}>
       <View style={[styles.thumbnail, Boolean(refusal) && styles.refusedThumbnail]}>
         <Icon icon={refusal ? CircleAlert : FileText} color={refusal ? 'danger' : 'accent'} />
         {picture && (
@@ -108,6 +111,6 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   refusedThumbnail: { backgroundColor: colors.dangerTint },
-  words: { maxWidth: textUnits(160), marginLeft: 10 },
+  words: { flexShrink: 1, maxWidth: textUnits(160), marginLeft: 10 },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 }));

@@ -35,7 +35,7 @@ interface Props {
 }
 
 function Photo({ url }: { url: string }) {
-  return <Image source={usePictureUrl(url)} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+  return <Image source={usePictureUrl(url)} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />;
 }
 
 export function EntryRow({ entry, when, removal }: Props) {

@@ -8,11 +8,14 @@ const THIN_SPACE = '\u2009';
 /** What went, struck through, then what came, underlined. */
 export function Replacement({ edit: { before, after }, onPress }: { edit: Edit; onPress?: () => void }) {
   const styles = useStyles();
+  const keepsSpace = [before, after].every((words) => /\S $/.test(words));
+  const changed = (words: string) => (keepsSpace ? words.trimEnd() : words);
   return (
     <Run onPress={onPress}>
-      <Run style={styles.removed}>{before}</Run>
+      <Run style={styles.removed}>{changed(before)}</Run>
       {before && after ? THIN_SPACE : null}
-      <Run style={styles.added}>{after}</Run>
+      <Run style={styles.added}>{changed(after)}</Run>
+      {keepsSpace && ' '}
     </Run>
   );
 }

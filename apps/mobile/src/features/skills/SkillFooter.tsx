@@ -54,6 +54,7 @@ function RefineBar({
         <Composer
           form="pill"
           label={passage ? 'Change this passage' : 'Change anything'}
+          shortLabel="Change it"
           sendLabel="Make the change"
           maxChars={limits.instructionChars}
           text={text}

@@ -1,7 +1,7 @@
 import type { Version } from '@visual-ai-answer/contract';
 import { useEffect, useRef, type ComponentRef } from 'react';
-import { View, type ScrollView } from 'react-native';
-import { Chip, ChipRow, haptics } from '../../ui';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Chip, ChipRow, haptics, space } from '../../ui';
 import type { SkillResult } from './use-result';
 
 const LABEL_CHARS = 22;
@@ -23,6 +23,7 @@ function nameOf({ origin }: Version): string {
 /** Every version of a piece of writing, each named by how it came about. */
 export function Versions({ result: { versions, version, showVersion } }: { result: SkillResult }) {
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const maxWidth = useWindowDimensions().width - 2 * space.gutter;
   useEffect(() => {
     const frame = requestAnimationFrame(() => row.current?.scrollToEnd({ animated: false }));
     return () => cancelAnimationFrame(frame);
@@ -35,6 +36,7 @@ export function Versions({ result: { versions, version, showVersion } }: { resul
           <Chip
             key={index}
             label={`${index + 1} · ${nameOf(each)}`}
+            style={{ maxWidth }}
             selected={index === version}
             onPress={() => {
               haptics.select();

@@ -14,7 +14,12 @@ function Item({ attachment: { name, pages, thumbnail }, onPress }: { attachment:
   return (
     <Touchable onPress={onPress} style={styles.item}>
       {thumbnail ? (
-        <Image alt={`Your photo, ${name}`} source={thumbnail} cachePolicy="none" style={styles.thumbnail} />
+        <Image
+          accessibilityLabel={`Your photo, ${name}`}
+          source={thumbnail}
+          cachePolicy="none"
+          style={styles.thumbnail}
+        />
       ) : (
         <View style={styles.chip}>
           <Icon icon={FileText} size={18} color="accent" />

@@ -33,6 +33,7 @@ export function ChangeBar({ answerId, day, onChanged }: Props) {
     <Composer
       form="pill"
       label="Change anything"
+      shortLabel="Change it"
       sendLabel="Send change"
       text={text}
       onChangeText={setText}

@@ -33,7 +33,7 @@ export function TourRoute({ route, days, prices, onPick }: Props) {
   const markers = route.map(({ place: { lat, lon, name } }, index) => ({ lat, lon, label: name, number: index + 1 }));
   return (
     <>
-      <MapCard label="Map of the route" markers={markers} route={markers} height={218} named />
+      <MapCard label="Map of the route" markers={markers} route={markers} height={218} named isListedBelow />
       <View role="list" aria-label="Route">
         {route.map((base, index) => {
           const onward = index < route.length - 1 && base.leaves;
