@@ -46,28 +46,23 @@ interface Props {
   named?: boolean;
   /** Gives each place a card, in place of a line of names. */
   withCards?: boolean;
-<<<<<<< ours
   note?: string;
-}
-
-export function MapCard({
-  label,
-  markers: given,
-  route = [],
-  camera,
-  height = MAP_HEIGHT,
-  named,
-  withCards,
-  note,
-}: Props) {
-=======
   /** The caller lists the places under the card, so only the full-screen map names them. */
   isListedBelow?: boolean;
 }
 
 export function MapCard(props: Props) {
-  const { label, markers: given, route = [], camera, height = MAP_HEIGHT, named, withCards, isListedBelow } = props;
->>>>>>> theirs
+  const {
+    label,
+    markers: given,
+    route = [],
+    camera,
+    height = MAP_HEIGHT,
+    named,
+    withCards,
+    note,
+    isListedBelow,
+  } = props;
   const styles = useStyles();
   const [full, setFull] = useState(false);
   const styleUrl = useServerConfig()?.mapStyleUrl ?? undefined;
@@ -86,16 +81,12 @@ export function MapCard(props: Props) {
           style={styles.expand}
         />
       </View>
-<<<<<<< ours
-      <List markers={markers} />
+      {!isListedBelow && <List markers={markers} />}
       {note ? (
         <Text variant="caption" color="muted" style={styles.note}>
           {note}
         </Text>
       ) : null}
-=======
-      {!isListedBelow && <List markers={markers} />}
->>>>>>> theirs
       <FullScreen visible={full} label={label} onClose={() => setFull(false)}>
         <MapCanvas {...map} interactive />
         <ScrollView tabIndex={0} style={styles.fullList}>
