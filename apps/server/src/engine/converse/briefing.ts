@@ -1,4 +1,5 @@
-import type { Prompt } from '../model/answer-model.ts';
+import { LRUCache } from 'lru-cache';
+import type { Prompt, ToolOffer } from '../model/answer-model.ts';
 import { instructionsFor } from './instructions.ts';
 import { reportInstructions } from './research/instructions.ts';
 import { promptRoomOf, sizeOf } from './room.ts';
@@ -14,8 +15,10 @@ const LEAST_EVIDENCE_SIZE = 1_800;
 /** The rest of the evidence's room goes to labels, fences and the date. */
 const PASSAGES_SHARE = 0.8;
 
-export const roomBeside = ({ system, tools }: Briefing, turn: Turn) =>
-  promptRoomOf(turn) - sizeOf(system + JSON.stringify(tools ?? ''));
+const offerSizes = new LRUCache<ToolOffer, number>({ max: 50, memoMethod: (offer) => sizeOf(JSON.stringify([offer])) });
+
+export const roomBeside = ({ system, tools = [] }: Briefing, turn: Turn) =>
+  tools.reduce((room, offer) => room - offerSizes.memo(offer), promptRoomOf(turn) - sizeOf(system));
 
 function lastTurnSize({ earlier }: Turn): number {
   const last = earlier.at(-1);
