@@ -210,14 +210,13 @@ test('a tour is built by hand with no model, and a stop moves to another day', a
   }
   await button(page, 'More nights in Venice').click();
   await button(page, /^Add a budget/).click();
-  // Enough in any season, or the plan would save by taking buses.
-  await field(page, 'Budget in USD').fill('9,000');
+  await field(page, 'Budget in USD').fill('4,000');
   await expectAccessible(page);
   await button(page, 'Build plan').click();
 
   const route = page.getByRole('list', { name: 'Route' }).getByRole('listitem');
   await expect(route).toContainText([/Rome.*by train/, 'Florence', /Venice · 1 night.*Fly home from Venice/]);
-  await expect(page.getByText(/^of \$9,000/)).toBeVisible();
+  await expect(page.getByText(/^of \$4,000/)).toBeVisible();
   await expectAccessible(page);
 
   await route.first().getByRole('button').click();
