@@ -183,6 +183,13 @@ describe('the loop', () => {
     expect(calls().at(-1).prompt).toContain(tolls.content);
   });
 
+  test('tells the model of calls beyond what a round allows', async () => {
+    const toolCalls = Array.from({ length: 9 }, (_, at) => ({ name: 'read', input: { sources: [40 + at] } }));
+    model.play(callThen({ toolCalls }, 'That is all.'));
+    await ana.ask('How long is the Kessel Bridge?');
+    expect(calls()[1].toolResults.slice(6)).toEqual([expect.stringContaining('Not run')]);
+  });
+
   test('reads a result further, and never an address of the model’s own', async () => {
     const slow = Promise.withResolvers();
     const body = articlePage('Kessel Bridge', `${bridge.content}\nIts cables were spun by Orla Venn.`);

@@ -1,3 +1,4 @@
+import type { Source } from '@visual-ai-answer/contract';
 import { BrokenStream, PromptTooLong, ToolsRefused, type Prompt, type ToolCall } from '../model/answer-model.ts';
 import { AnswerFailure } from '../writing.ts';
 import { Aside, mayBeAside } from './aside.ts';
@@ -45,7 +46,13 @@ export class Dialogue {
   #unanswered?: Reply;
 
   constructor(turn: Turn, evidence: Evidence, hasTools: boolean) {
-    const { earlier, request } = turn;
+    const { request, parts } = turn;
+    const remarked = (source: Source) => ({ ...source, remarks: lastingRemarksOn(source, parts.model) });
+    const earlier = turn.earlier.map((each) => ({
+      ...each,
+      cited: each.cited.map(remarked),
+      uncited: each.uncited.map(remarked),
+    }));
     this.#turn = turn;
     this.#hasTools = hasTools;
     this.#transcript = { earlier, situation: situationOf(turn), question: request.text, evidence, rounds: [] };

@@ -4,6 +4,11 @@ import type { AnswerModel } from '../model/answer-model.ts';
 import type { Document } from '../retrieve/document.ts';
 import { mayBackDose } from '../verify/doses/backing.ts';
 
+/** Those that still hold in a later turn, which no longer has the page. */
+export function lastingRemarksOn(source: Source, { isSmall }: Pick<AnswerModel, 'isSmall'>): string[] {
+  return !isSmall && mayBackDose(source) ? ['health authority'] : [];
+}
+
 /** What decides whether a model reads a result further, shows its picture or takes a dose from it. */
 export function remarksOn(
   source: Source,
@@ -13,6 +18,6 @@ export function remarksOn(
   return [
     callsTools && !document?.text && 'snippet',
     !isSmall && document && mainPictures(document).length > 0 && 'has picture',
-    !isSmall && mayBackDose(source) && 'health authority',
+    ...lastingRemarksOn(source, { isSmall }),
   ].flatMap((remark) => remark || []);
 }

@@ -66,6 +66,9 @@ export function runCalls(calls: ToolCall[], turn: Turn): Promise<Round['calls']>
     const running = run(call, turn, maxChars);
     return { call, result: await (turn.research?.unlessCutShort(running) ?? running) };
   };
-  const answerAll = () => Promise.all(allowed.map(answer));
+  const refused = calls
+    .slice(allowed.length, allowed.length + 1)
+    .map((call) => ({ call, result: { note: `Not run, nor any call after it: a round has ${allowed.length}.` } }));
+  const answerAll = async () => [...(await Promise.all(allowed.map(answer))), ...refused];
   return turn.research?.round(answerAll) ?? answerAll();
 }

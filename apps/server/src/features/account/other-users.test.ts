@@ -37,6 +37,7 @@ const guarded = Object.entries(paths).flatMap(([path, methods]) =>
 const requests: Record<string, { url: string; body?: object }> = {
   '/shares/{id}': { url: `/shares/${link.id}` },
   '/answers/{id}/alternatives': { url: `/answers/${trip.id}/alternatives?day=0` },
+  '/answers/{id}/changes': { url: `/answers/${trip.id}/changes`, body: { text: 'slower' } },
   '/answers/{id}/edits': { url: `/answers/${trip.id}/edits`, body: { type: 'remove', stopId: sight?.id } },
 };
 const withAnasId = (path: string) => requests[path]?.url ?? path.replace(/\{\w+\}/, id);

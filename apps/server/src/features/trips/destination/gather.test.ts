@@ -7,7 +7,7 @@ import { startModelStandIn } from '../../../../testing/model-stand-in.ts';
 import { articlePage, startSearchStandIn } from '../../../../testing/search-stand-in.ts';
 import { startServer } from '../../../../testing/server.ts';
 import { startWikimediaStandIn } from '../../../../testing/wikimedia-stand-in.ts';
-import { DAY } from '../../../base/time.ts';
+import { DAY, MINUTE } from '../../../base/time.ts';
 import { openEditor, planOf } from '../editing/editor.ts';
 import { sightNames, stopsOfKind } from '../testing/planning.ts';
 import { gatherSights } from './gather.ts';
@@ -44,6 +44,8 @@ const server = await startServer({
 });
 const ana = await server.signIn();
 beforeEach(() => {
+  // Each test gets a whole Wikimedia quota.
+  server.skipTime(MINUTE);
   wikimedia.set({});
   search.set({});
   model.play({ reply: 'none' });
