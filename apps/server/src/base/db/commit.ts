@@ -17,8 +17,11 @@ export interface Commits {
   provisionally: Commit;
 }
 
-/** Were a whole burst taken in at once, its first search would leave no sooner than its last. */
-const GROUP_SIZE = 12;
+/**
+ * Were a whole burst taken in at once, its first search would leave no sooner than its last. In small groups, its last
+ * asks would wait behind the answers to its first.
+ */
+const GROUP_SIZE = 50;
 
 /** An SQLite commit blocks the process, so transactions share one: a group in each turn of the event loop. */
 function grouped(commit: Commit): Commit {
