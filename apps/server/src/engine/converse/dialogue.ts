@@ -9,6 +9,7 @@ import type { Cut, Research } from './research/research.ts';
 import { undecidedReply } from './research/undecided-reply.ts';
 import { roundInWords } from './research/without-tools.ts';
 import { replyTokensOf } from './room.ts';
+import { lastingRemarksOn } from './remarks.ts';
 import { situationOf } from './situation.ts';
 import { runCalls } from './toolbox.ts';
 import { messagesOf, together, type Evidence, type Transcript } from './transcript.ts';
