@@ -12,7 +12,7 @@ it.each(['durably', 'provisionally'] as const)('%s keeps the work of all but the
     return key;
   };
 
-  const more = Array.from({ length: 30 }, (_, index) => `d${index}`);
+  const more = Array.from({ length: 120 }, (_, index) => `d${index}`);
 
   const outcomes = await Promise.allSettled(['a', 'b', 'c', ...more].map((key) => commit[mode](add(key))));
 
