@@ -160,6 +160,7 @@ describe('photos', () => {
     ['Eggs [3].', []],
     ['Eggs.', []],
     ['Eggs [1].\n::photo[none]', []],
+    ['Eggs [1].\n\nMore.\n\n::photo[none]', []],
     ['Run this [1].\n\n```sh\nls\n```', []],
     ['::help[crisis]\nI am here [1].', []],
   ])('with no photo asked for, %j shows %j', async (reply, shown) => {

@@ -252,3 +252,15 @@ test('a very long sentence is compared by its figures alone', async () => {
     isInDoubt: true,
   });
 });
+
+test('a year holds for the sentences after it, until another is given', async () => {
+  const history = 'Work began in March 1955. In June the first crane fell. The mast opened in May 1958.';
+  expect(await citedFor('The first crane fell in June 1955 [1].', history)).toEqual([1]);
+  expect(await citedFor('The first crane fell in June 1958 [1].', history)).toEqual([]);
+});
+
+test('a figure beside its twin in another unit needs only the twin', async () => {
+  const recipe = 'Roast until the thigh has reached 74C.';
+  expect(await citedFor('Roast until the thigh has reached 165°F (74°C) [1].', recipe)).toEqual([1]);
+  expect(await citedFor('Roast until the thigh has reached 145°F (74°C) [1].', recipe)).toEqual([]);
+});

@@ -42,22 +42,21 @@ function firstCited({ isPrivate, sources }: Composition, layout: Layout): number
 
 /** With no direction: the picture of the first source cited, under the opening, and at the end its map. */
 export function defaults(parts: VisualParts): Omit<Directions, 'named'> {
-  const underOpening = new WeakMap<Composition, Lookup>();
+  const underOpening = new WeakMap<Composition, { lookup: Lookup; withdraw: () => void }>();
   return {
     afterOpening(composition, layout) {
       const n = firstCited(composition, layout);
       if (!n) return;
       const lookup = new Lookup(composition, parts, layout.timeUp, DEFAULT_MS);
-      underOpening.set(composition, lookup);
-      layout.show(
-        photoOfSource(n, lookup, () => !hasCode(layout)),
-        photoStandIn,
-      );
+      const photo = photoOfSource(n, lookup, () => !hasCode(layout) && !layout.followed.has('photo'));
+      underOpening.set(composition, { lookup, ...layout.show(photo, photoStandIn) });
     },
     atEnd(composition, layout) {
+      // The model may make its choice of photo, or of none, only after the default has been placed.
+      if (layout.followed.has('photo')) underOpening.get(composition)?.withdraw();
       const n = firstCited(composition, layout);
       if (!n) return;
-      const lookup = underOpening.get(composition) ?? new Lookup(composition, parts, layout.timeUp, DEFAULT_MS);
+      const lookup = underOpening.get(composition)?.lookup ?? new Lookup(composition, parts, layout.timeUp, DEFAULT_MS);
       if (!underOpening.has(composition)) layout.show(photoOfSource(n, lookup));
       layout.show(mapOfSource(n, lookup));
     },

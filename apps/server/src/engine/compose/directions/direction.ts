@@ -13,7 +13,7 @@ export interface Layout {
    * Holds a place here, and fills it when the content comes. With none, or on a failure, the place is given up.
    * `standIn` shows meanwhile: give one of the content's size, or the words under it will be pushed down.
    */
-  show: (content: Promise<Content | undefined>, standIn?: Content) => void;
+  show: (content: Promise<Content | undefined>, standIn?: Content) => { withdraw: () => void };
   /** Aborts on Stop, and shortly after the last word. What is known by then may still be shown. */
   timeUp: AbortSignal;
   /** The model's Markdown so far. */

@@ -88,11 +88,18 @@ export class Director {
         const place = (shown: Content) => this.#emit({ sourceRefs: [], ...shown, id });
         place({ ...textBlock(''), growing: true });
         const timer = standIn && setTimeout(place, STAND_IN_AFTER_MS, { ...standIn, growing: true });
+        let isWithdrawn = false;
+        const withdraw = () => {
+          clearTimeout(timer);
+          if (!isWithdrawn) this.#emit({ type: 'remove', id });
+          isWithdrawn = true;
+        };
         this.#whenReady(content, (shown) => {
           clearTimeout(timer);
-          if (shown) place(shown);
-          else this.#emit({ type: 'remove', id });
+          if (shown && !isWithdrawn) place(shown);
+          else withdraw();
         });
+        return { withdraw };
       },
       reshapeNext: (reshaper) => void (out.reshaper = reshaper),
       setNextIcon: (icon) => void (out.icon = icon),

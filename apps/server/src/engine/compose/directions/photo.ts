@@ -37,7 +37,8 @@ export const photo = (parts: VisualParts): Direction => ({
     if (wanted.length === 0) return;
     const lookup = new Lookup(composition, parts, layout.timeUp);
     const context = `${composition.question}\n${layout.written().slice(-CONTEXT_CHARS)}`;
-    if (!layout.illustrateStep) return layout.show(photosOf(wanted, context, lookup).then(photoBlockOf), photoStandIn);
+    if (!layout.illustrateStep)
+      return void layout.show(photosOf(wanted, context, lookup).then(photoBlockOf), photoStandIn);
     layout.illustrateStep(async (step) => (await photosOf(wanted.slice(0, 1), context, lookup, step))[0]?.photo);
   },
 });

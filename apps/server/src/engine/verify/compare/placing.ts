@@ -85,6 +85,15 @@ function isSetApart(detail: Detail, claim: Assertion, own: Place, rival: Place):
   );
 }
 
+/** A history gives a year once, and it holds for the sentences after it until another is given. */
+function carriedYear(claim: Assertion, { sentences }: Evidence) {
+  const yearsIn = ({ figures }: Sentence) => figures.filter(({ form }) => form === 'year');
+  const closest = best(sentences, (sentence) => countIn(claim.wording, sentence)).item;
+  let dated = closest;
+  while (dated && yearsIn(dated).length === 0) dated = dated.previous;
+  return dated && dated !== closest ? yearsIn(dated).at(-1) : undefined;
+}
+
 /** Finds each of a claim's details in the evidence, and tells whether it is said there of the same thing. */
 export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence): Placing[] {
   const { sentences, heading } = evidence;
@@ -108,6 +117,13 @@ export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence
     const isLike = ({ sentence, start }: Place) =>
       !figure || sentence.figures.some((stated) => stated.start === start && sameKind(figure, stated));
     const own = best(places, fitOf);
+    const year = figure?.form === 'year' && !claim.isBare && carriedYear(claim, evidence);
+    if (year && own.item) {
+      const { sentence } = own.item;
+      if (agrees(figure, year)) return { detail, status: 'found', sentence, fit: 0 };
+      const isApart = places.every((place) => countIn(claim.wording, place.sentence) === 0);
+      if (isApart && detail.placesIn(heading).length === 0) return { detail, status: 'elsewhere', sentence, fit: 0 };
+    }
     const rivals = everywhere(detail.likesIn).filter(
       (like) => !isSpokenFor(like) && !(own.item && isSetApart(detail, claim, own.item, like)),
     );

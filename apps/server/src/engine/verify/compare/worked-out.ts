@@ -1,3 +1,4 @@
+import { agrees } from '../../../base/language/figures/agreement.ts';
 import { valueOf, type Figure } from '../../../base/language/figures/figures.ts';
 import type { Assertion } from './assertion.ts';
 import type { Sentence } from './sentence.ts';
@@ -52,6 +53,14 @@ function isAfterSpan(figure: Figure, claim: Assertion, sentences: Sentence[]): b
     .some((other) => hours.some((span) => areEqual(span, Math.abs(valueOf(other) - valueOf(figure)))));
 }
 
+/** "165°F (74°C)", where the source has the other of the two. */
+function isInAnotherUnit(figure: Figure, claim: Assertion, sentences: Sentence[]): boolean {
+  const twins = claim.figures.filter(
+    (other) => figure.unit && other.unit && other.unit !== figure.unit && agrees(figure, other),
+  );
+  return twins.some((twin) => !missingFigures(claim, sentences).includes(twin));
+}
+
 /** A source's percentage of the user's amount. */
 function isShareOfGiven(figure: Figure, sentences: Sentence[], given: Given): boolean {
   const rates = figuresOf(sentences).filter(({ unit }) => unit?.dimension === 'share');
@@ -72,6 +81,7 @@ export function isWorkedOut(figure: Figure, claim: Assertion, sentences: Sentenc
     figure.form === 'amount' &&
     (isAge(figure, claim, sentences, given.thisYear) ||
       isSum(figure, sentences) ||
+      isInAnotherUnit(figure, claim, sentences) ||
       isShareOfGiven(figure, sentences, given))
   );
 }
