@@ -1,4 +1,4 @@
-import { linesOf, plainInline, type PartOf } from '@visual-ai-answer/contract';
+import { linesOf, plainInline, withoutCitations, type PartOf } from '@visual-ai-answer/contract';
 import { use } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Card, column, isRightToLeft, makeStyles, space, Text, useTextScale } from '../../ui';
@@ -37,6 +37,9 @@ function Grid({ name, ...table }: Props) {
   const barred = widths.slice(1).filter((_, index) => rows.some(({ cells }) => cells[index]?.bar !== undefined));
   const trackOf = (index: number) => Math.min(...barred) / (widths[index + 1] ?? 1);
   const sized = (index: number) => ({ width: widths[index], flexGrow: widths[index] });
+  const cutOff = columns
+    .filter((_, index) => overflows(widths.slice(0, index + 2), room + INSET))
+    .map((heading) => plainInline(withoutCitations(heading)));
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
   const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainInline(line));
   return (
@@ -65,9 +68,9 @@ function Grid({ name, ...table }: Props) {
           ))}
         </View>
       </Sideways>
-      {overflows(widths, room + INSET) && (
+      {cutOff.length > 0 && (
         <Text variant="caption" color="muted" style={styles.hint}>
-          Scroll sideways for more
+          Scroll sideways for {cutOff.filter(Boolean).join(', ') || 'more'}
         </Text>
       )}
     </>

@@ -110,6 +110,8 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     left: -touchTarget / 2,
     top: -touchTarget / 2,
+    // A square's corner would take the taps meant for the marker beside it.
+    borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -208,6 +208,7 @@ describe('maps and facts', () => {
     ]);
     expect(missing).toEqual(['Amazon', 'Sedona, Maine']);
     expect((await answerWith('Here.\n::map[Varn; Amazon; Nowhere Much]')).types).toEqual(['text']);
+    expect((await answerWith('Here.\n::map[Nowhere Much; Varn; Paris, Texas]')).types).toEqual(['text']);
     expect((await answerWith('Here.\n::map[Nowhere Much]')).types).toEqual(['text']);
   });
 

@@ -6,10 +6,10 @@ import type { Direction } from './direction.ts';
 
 const MOST_PLACES = 12;
 
-/** A map of a few of the places would pass for all of them, so it needs half, and names the rest. */
+/** A map of a few of the places would pass for all of them, so it needs the first and half, and names the rest. */
 function mapOfMost(titles: string[], pins: (Pin | undefined)[]) {
   const missing = titles.filter((_, at) => !pins[at]);
-  if (missing.length > titles.length / 2) return undefined;
+  if (!pins[0] || missing.length > titles.length / 2) return undefined;
   return mapOf(
     pins.filter((pin) => pin !== undefined),
     missing,
