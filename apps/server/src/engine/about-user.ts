@@ -1,6 +1,6 @@
 import type { Preferences } from '@visual-ai-answer/contract';
 
-const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+export const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 /** "About me" for a prompt, or nothing. Keep it out of the system text, which all users share, and out of searches. */
 export function aboutUser({ language, units, homeTown, style }: Preferences): string {

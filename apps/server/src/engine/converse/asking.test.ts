@@ -431,6 +431,17 @@ describe('an answer about now', () => {
   });
 });
 
+test('a small model is told the language, and its answer gets the map of the place that was named', async () => {
+  search.set({ results: [] });
+  model.play({ reply: 'Far away.', models: [{ id: 'tiny-1b' }] });
+  const bo = await userOf({});
+  await bo.ask('Hello');
+  const { answer } = await bo.ask('Where is Lisbon?');
+  expect(answer.blocks.find(({ type }) => type === 'map').payload.markers).toMatchObject([{ label: 'Lisbon' }]);
+  await bo.ask('¿Quién escribió la novela más famosa de España?', { locale: 'es-ES' });
+  expect(calls().at(-1).lastMessage).toMatch(/Answer in Spanish\.$/);
+});
+
 test('with no model, a question gets its search results and says so, and no passage poses as the answer', async () => {
   const asked = await (await userOf({ MODEL_URL: '' })).ask('How long is the Kessel Bridge?');
   expect(asked.answer.sources[0]).toMatchObject({ url: bridge.url, passage: bridge.content });

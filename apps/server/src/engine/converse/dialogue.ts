@@ -10,7 +10,7 @@ import { undecidedReply } from './research/undecided-reply.ts';
 import { roundInWords } from './research/without-tools.ts';
 import { replyTokensOf } from './room.ts';
 import { lastingRemarksOn } from './remarks.ts';
-import { situationOf } from './situation.ts';
+import { questionOf, situationOf } from './situation.ts';
 import { runCalls } from './toolbox.ts';
 import { messagesOf, together, type Evidence, type Transcript } from './transcript.ts';
 import type { Turn } from './turn.ts';
@@ -47,7 +47,7 @@ export class Dialogue {
   #unanswered?: Reply;
 
   constructor(turn: Turn, evidence: Evidence, hasTools: boolean) {
-    const { request, parts } = turn;
+    const { parts } = turn;
     const remarked = (source: Source) => ({ ...source, remarks: lastingRemarksOn(source, parts.model) });
     const earlier = turn.earlier.map((each) => ({
       ...each,
@@ -56,7 +56,7 @@ export class Dialogue {
     }));
     this.#turn = turn;
     this.#hasTools = hasTools;
-    this.#transcript = { earlier, situation: situationOf(turn), question: request.text, evidence, rounds: [] };
+    this.#transcript = { earlier, situation: situationOf(turn), question: questionOf(turn), evidence, rounds: [] };
   }
 
   get prompt(): Prompt {

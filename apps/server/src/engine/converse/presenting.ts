@@ -36,7 +36,11 @@ function compositionOf(turn: Turn): Composition {
 }
 
 /** Sends the blocks on, and returns what they cite. A source of an earlier turn is listed just before it is first cited. */
-async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Turn, sentIds = new Set<string>()) {
+async function send(
+  events: AsyncIterable<BlockEvent>,
+  { sources, writing }: Turn,
+  sent = new Map<string, BlockEvent['type']>(),
+) {
   const cited = new Set<number>();
   let written = '';
   for await (const event of events) {
@@ -46,7 +50,7 @@ async function send(events: AsyncIterable<BlockEvent>, { sources, writing }: Tur
     sources.cite(numbers);
     for (const n of numbers) cited.add(n);
     if (writing.thread.length > 0 && written.includes(']')) sources.cite(citedNumbers(written));
-    sentIds.add(event.id);
+    sent.set(event.id, event.type);
     writing.emit(event);
   }
   return cited;
@@ -72,12 +76,16 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
   const blocks =
     model.recordedBlocks?.(dialogue.prompt, signal) ??
     compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
-  const sentIds = new Set<string>();
+  const sent = new Map<string, BlockEvent['type']>();
   try {
-    showStories(await send(claims.check(blocks, grounds), turn, sentIds), turn);
+    showStories(await send(claims.check(blocks, grounds), turn, sent), turn);
+    // A small model gives no directions and seldom cites, so the best source stands in as it does with no model.
+    const hasVisual = sent.values().some((type) => type === 'photo' || type === 'map');
+    if (model.isSmall && !hasVisual && earlier.length === 0 && !turn.isPrivate && !turn.help.isRaised)
+      await send(compose.withoutModel(compositionOf(turn)), turn);
   } catch (error) {
     if (!(error instanceof Aside)) throw error;
-    for (const id of sentIds) emit(id === openingBlockId ? textBlock('') : { type: 'remove', id });
+    for (const id of sent.keys()) emit(id === openingBlockId ? textBlock('') : { type: 'remove', id });
     await presentAnswer(dialogue, turn);
   }
 }

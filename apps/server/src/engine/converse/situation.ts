@@ -1,5 +1,6 @@
 import { localTimeAt } from '@visual-ai-answer/contract';
-import { aboutUser } from '../about-user.ts';
+import { detectLanguage } from '../../base/language/detect.ts';
+import { aboutUser, languageNames } from '../about-user.ts';
 import type { Turn } from './turn.ts';
 
 const weekday = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
@@ -17,4 +18,10 @@ export function situationOf({ request, writing, asks }: Turn): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** A small model answers in English unless it is told the language by name, right after the question. */
+export function questionOf({ request: { text, locale }, parts }: Turn): string {
+  const language = parts.model.isSmall ? detectLanguage(text, locale) : 'en';
+  return language === 'en' ? text : `${text}\n\nAnswer in ${languageNames.of(language)}.`;
 }
