@@ -21,7 +21,8 @@ export function situationOf({ request, writing, asks }: Turn): string {
 }
 
 /** A small model answers in English unless it is told the language by name, right after the question. */
-export function questionOf({ request: { text, locale }, parts }: Turn): string {
-  const language = parts.model.isSmall ? detectLanguage(text, locale) : 'en';
+export function questionOf({ request: { text, locale }, parts, writing }: Turn): string {
+  if (!parts.model.isSmall) return text;
+  const language = writing.preferences.language || detectLanguage(text, locale);
   return language === 'en' ? text : `${text}\n\nAnswer in ${languageNames.of(language)}.`;
 }

@@ -1,4 +1,5 @@
 import type { Source } from '@visual-ai-answer/contract';
+import { languageNames } from '../../../engine/about-user.ts';
 import type { Prompt } from '../../../engine/model/answer-model.ts';
 import { defused, fencedSources, underPublisher } from '../../../engine/retrieve/fenced-sources.ts';
 import type { Page } from './page.ts';
@@ -32,7 +33,6 @@ const pointsOnly = `You write the key points of a news story from numbered repor
 const REPLY_TOKENS = { whole: 1_500, pointsOnly: 300 };
 const REPLY_SHARE = 0.3;
 
-const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
 /** With the weekday, from which "on Monday" is dated, and the time, which tells the later of two figures. */
