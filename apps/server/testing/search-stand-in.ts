@@ -15,7 +15,7 @@ export interface SearchResult {
 
 /** A page, PDF, picture or robots.txt. A bare string is HTML. */
 export interface ServedPage {
-  body?: string | Uint8Array;
+  body?: string | Uint8Array | (() => Promise<Uint8Array>);
   /** By default, HTML in UTF-8. */
   type?: string;
   status?: number;
@@ -55,7 +55,7 @@ async function servePage(page: Page | undefined, response: ServerResponse): Prom
   if (served.delayMs) await sleep(served.delayMs, undefined, { ref: false });
   await served.heldUntil;
   response.writeHead(status, { 'content-type': type, ...(redirectTo && { location: redirectTo }), ...headers });
-  response.end(body);
+  response.end(typeof body === 'function' ? await body() : body);
 }
 
 async function serveSearch(behaviour: SearchBehaviour, request: IncomingMessage, response: ServerResponse, url: URL) {
