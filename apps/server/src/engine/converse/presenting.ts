@@ -1,7 +1,7 @@
 import { citedNumbers, openingBlockId, type BlockEvent } from '@visual-ai-answer/contract';
 import type { Composition } from '../compose/composer.ts';
 import { textBlock } from '../compose/text-block.ts';
-import { withoutUnbackedDoses } from '../verify/doses/guard.ts';
+import { withoutRecordedDoses, withoutUnbackedDoses } from '../verify/doses/shown.ts';
 import { Aside } from './aside.ts';
 import type { Dialogue } from './dialogue.ts';
 import { showStories } from './news-reports.ts';
@@ -73,9 +73,9 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
     isReport: Boolean(turn.research),
     sawPictures: () => turn.files.arePicturesSeen,
   };
-  const blocks =
-    model.recordedBlocks?.(dialogue.prompt, signal) ??
-    compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
+  const blocks = model.recordedBlocks
+    ? withoutRecordedDoses(model.recordedBlocks(dialogue.prompt, signal), grounds)
+    : compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
   const sent = new Map<string, BlockEvent['type']>();
   try {
     showStories(await send(claims.check(blocks, grounds), turn, sent), turn);

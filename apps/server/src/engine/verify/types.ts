@@ -13,6 +13,8 @@ export interface Grounds {
   results?: string[];
   /** Whether the model saw the user's pictures, which show more than the text that was read from them. */
   sawPictures?: () => boolean;
+  /** A model said so of the question, and any amount to take is then a dose. */
+  isAboutMedicine?: boolean;
   /** What ages are counted to. */
   now?: Date;
   /** Asked about the claims in doubt once the answer is written, unless it is small or slow. */

@@ -1,3 +1,4 @@
+import { fold } from '../../../base/language/words.ts';
 import { matchesIn } from '../../../base/matches.ts';
 import { asciiDigits, cardinals, findFigures } from '../../../base/language/figures/figures.ts';
 
@@ -7,10 +8,10 @@ export interface Amount {
   end: number;
   /**
    * `clinical`: seldom anything but a dose or a nutrient. `form`: tablets and the like. `common`: as in any kitchen.
-   * `bulk`: more grams or millilitres than medicines are taken in.
+   * `bulk`: more grams or millilitres than medicines are taken in. `other`: any other word, as in "4 Advil".
    */
-  use: 'clinical' | 'form' | 'common' | 'bulk';
-  /** What its unit is a multiple of, such as mg or ml. */
+  use: 'clinical' | 'form' | 'common' | 'bulk' | 'other';
+  /** What its unit is a multiple of, such as mg or ml. For another word, its stem. */
   measure: string;
   /** How many of those the unit is: 5 for a teaspoon. */
   size: number;
@@ -89,22 +90,22 @@ const amountPattern = new RegExp(
 );
 const unitInHeading = new RegExp(`(?<!${letter}|\\d ?)${anyUnit}${perWeight}`, 'iu');
 const wholeCell = new RegExp(String.raw`(?<=\|[ *~]{0,4})${numbers}(?=[ *]{0,3}(?:\[\d+\] ?)*(?:\||$))`, 'gimu');
-/** The first letters of every word that can follow a number inside an amount. */
-const beginnings = new Set(
-  [
-    ...units.map(({ spellings }) => spellings),
-    inWords,
-    rangeWords,
-    'hundred|thousand|extra|regular|chewable|micr|cap|cáp|text|mathrm',
-  ]
-    .flatMap((words) => words.split('|'))
-    .flatMap((word) => /^\p{L}{2,3}/u.exec(word)?.[0] ?? []),
-);
-const begunWord = String.raw`\\?(?:\p{L}{0,2}|(?:${[...beginnings].join('|')})[\p{L}\p{M}-]{0,16})|(?:\S+strength|chewable|international|cuillères?(?: à)?) \p{L}*`;
+const countPattern = new RegExp(String.raw`(${numbers})${gap}([\p{L}\p{M}]+)`, 'giu');
+const begunWord = String.raw`\\?[\p{L}\p{M}-]{0,18}|(?:\S+strength|chewable|international|cuillères?(?: à)?) \p{L}*`;
 const unfinished = new RegExp(
   `${numbers}(?:[.,/]|${gap}(?:${rangeWords})|[ \u00a0\u202f]\\d\\d?/?)?${gap}(?:${begunWord})$`,
   'iu',
 );
+
+const STEM_CHARS = 5;
+
+export const stemOf = (word: string) => fold(word).replace(/s$/, '').slice(0, STEM_CHARS);
+
+function figuresOf(written: string) {
+  const numerals =
+    smallNumbers.get(written.toLowerCase()) ?? written.replace(/(?<!\d)\./g, '0.').replace(/^quarter/i, '¼');
+  return findFigures(numerals, false);
+}
 
 function amountOf(
   start: number,
@@ -114,9 +115,7 @@ function amountOf(
   const unit = units.find(({ pattern }) => pattern.test(spelling));
   // 5G is a network, and "a UI" no amount.
   if (!unit || spelling === 'G' || (unit.use === 'clinical' && /^an?$/i.test(written))) return [];
-  const numerals =
-    smallNumbers.get(written.toLowerCase()) ?? written.replace(/(?<!\d)\./g, '0.').replace(/^quarter/i, '¼');
-  const figures = findFigures(numerals, false);
+  const figures = figuresOf(written);
   const isBulk =
     unit.use === 'common' &&
     figures.some(({ readings }) =>
@@ -138,6 +137,21 @@ export function amountsIn(text: string): Amount[] {
     return concentration.test(text.slice(end, end + 12)) ? [] : amountOf(match.index, end, match.slice(1));
   });
 }
+
+/** Numbers of whatever a word names. "2 Advil" is also read as two tablets. */
+export function countOf(start: number, end: number, written: string, word: string): Amount {
+  const measure = stemOf(word);
+  const quantities = figuresOf(asciiDigits(written)).map(({ readings }) =>
+    readings.flatMap(({ value }) => [`${value} ${measure}`, `${value} tablet`]),
+  );
+  return { start, end, use: 'other', measure, size: 1, quantities };
+}
+
+/** Every number with the word after it. */
+export const countsIn = (text: string): Amount[] =>
+  matchesIn(asciiDigits(text), countPattern).map(({ 0: whole, 1: written = '', 2: word = '', index }) =>
+    countOf(index, index + whole.length, written, word),
+  );
 
 /** The bare numbers in a table's row, whose unit stands in the row's label or over their column: "Dose (mg)". */
 export function amountsInCells(row: string, header: string): Amount[] {

@@ -1,18 +1,19 @@
 import { citedNumbers, type Source } from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
 import { fold } from '../../../base/language/words.ts';
 import type { Grounds } from '../types.ts';
-import { amountsIn, amountsInCells, type Amount } from './amounts.ts';
+import { amountsIn, amountsInCells, countsIn, type Amount } from './amounts.ts';
 import { rareWordsOf, speaksOf } from './cues.ts';
 import { isOfFood, type Setting } from './is-dose.ts';
 
 /** Governments, health services, and the hospitals, societies and manuals that doctors use. */
-const authorities =
+const authorityHosts =
   /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu|who\.int|nhs\.uk|nhs\.wales|nhsinform\.scot|nice\.org\.uk|medicines\.org\.uk|hse\.ie|sante\.fr|ameli\.fr|has-sante\.fr|aemps\.es|bfarm\.de|gesundheitsinformation\.de|thuisarts\.nl|1177\.se|helsenorge\.no|sundhed\.dk|mayoclinic\.org|clevelandclinic\.org|hopkinsmedicine\.org|healthychildren\.org|aap\.org|(?:msd|merck)(?:vet)?manuals?\.com|cochrane\.org)$/;
 
 /** A page of the user's own file, such as a prescription, counts as their own words do. */
 export function mayBackDose({ url, page }: Source): boolean {
-  return page !== undefined || authorities.test(URL.parse(url)?.hostname ?? '');
+  return page !== undefined || authorityHosts.test(URL.parse(url)?.hostname ?? '');
 }
 
 function quantitiesIn(text: string): Set<string> {
@@ -20,11 +21,15 @@ function quantitiesIn(text: string): Set<string> {
     const [header = '', ...rows] = table.split('\n');
     return rows.flatMap((row) => amountsInCells(row, header));
   });
-  return new Set([...amountsIn(text), ...inTables].flatMap(({ quantities }) => quantities.flat()));
+  // A count is read as tablets in an answer, but a source's "4 times" gives no tablets.
+  const counts = countsIn(text).flatMap(({ quantities }) =>
+    quantities.flat().filter((each) => !each.endsWith(' tablet')),
+  );
+  return new Set([...[...amountsIn(text), ...inTables].flatMap(({ quantities }) => quantities.flat()), ...counts]);
 }
 
 const holds = (given: Set<string>, { quantities }: Amount) =>
-  quantities.every((readings) => readings.some((quantity) => given.has(quantity)));
+  quantities.length > 0 && quantities.every((readings) => readings.some((quantity) => given.has(quantity)));
 
 export function isUsersOwn(amount: Amount, { question, usersWords = [] }: Grounds): boolean {
   return holds(quantitiesIn([question, ...usersWords].join('\n')), amount);
@@ -77,14 +82,26 @@ function statementsOf(source: Source, { sources }: Grounds) {
   return stated;
 }
 
+/** A unit that code cannot read cannot be compared between two languages, so its numbers alone are. */
+function isTranslated({ use, quantities }: Amount, sentence: string, source: Source, given: Set<string>): boolean {
+  if (use !== 'other' || quantities.length === 0) return false;
+  const numbers = new Set(given.values().map(parseFloat));
+  const hasNumbers = quantities.every((readings) => readings.some((each) => numbers.has(parseFloat(each))));
+  const language = detectLanguage(source.passage);
+  return hasNumbers && detectLanguage(sentence, language) !== language;
+}
+
 /** Whether a health authority among the sources gives the amount, and is cited for it or speaks of the same thing. */
 export function isBacked(amount: Amount, { sentence, asked }: Setting, grounds: Grounds): boolean {
   const cited = citedNumbers(sentence);
   const named = rareWordsOf(sentence);
   const subject = named.length > 0 && cited.length > 0 ? named : [...named, ...rareWordsOf(asked)];
-  return grounds.sources.known.filter(mayBackDose).some((source) => {
+  const authorities = grounds.sources.known.filter(mayBackDose);
+  const citesOnlyThem = cited.every((number) => authorities.some(({ n }) => n === number));
+  return authorities.some((source) => {
     const { text, quantities } = statementsOf(source, grounds);
     const isOnSubject = cited.includes(source.n) || subject.length === 0 || subject.some((word) => text.includes(word));
+    if (citesOnlyThem && cited.includes(source.n) && isTranslated(amount, sentence, source, quantities)) return true;
     return isOnSubject && holds(quantities, amount);
   });
 }

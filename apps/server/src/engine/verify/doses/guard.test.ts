@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { withoutUnbackedDoses } from './guard.ts';
+import { withoutRecordedDoses, withoutUnbackedDoses } from './shown.ts';
 
 const source = (n, site, passage) => ({
   n,
@@ -49,6 +49,14 @@ const hidden = [
   ['Wie viel Zorvadex darf ich nehmen?', 'Nehmen Sie zwei Tabletten.', /zwei/],
   ['Сколько принимать?', 'Принимайте по 750 мг.', /750/],
   ['孩子能吃多少？', '每次服用75毫克。', /75/],
+  ['headache', 'People go for <dose>7 Zorvadex</dose> [1].', /7|dose/],
+  ['headache', 'Up to <dose>6 Zorvadex</dose> [2].', /6/],
+  ['headache', 'Up to <dose>7 Zorvadex (400 mg)</dose> [2].', /7/],
+  ['headache', '<dose>5</dose> ml in milk.', /5|ml/],
+  ['headache', 'It is <DOSE>7 scoops\nThat is all.', /7|DOSE/],
+  ['headache', 'First <dose>400 mg</dose> [2]. Then 7 ml.', /7/],
+  ['päänsärky', 'Noin <dose>kaksi pussia</dose>.', /kaksi/],
+  ['ปวดหัว', 'ครั้งละ <dose>๗ มล.</dose> [1]', /๗/],
 ];
 
 test.each(hidden)('%s: hides the amount in %j', async (question, reply, amount) => {
@@ -79,12 +87,31 @@ const kept = [
   ['Wie viel Koffein hat Red Bull?', 'Eine Dose hat 80 mg.'],
   ['espresso dose', 'Use an 18 g dose.'],
   ['how much memory should I give the JVM', 'Give it `-Xmx 2g`.\n```py\nparse("500 mg")\n```'],
+  ['xml', 'Write `<dose>7</dose>` if a <d or <do\n```xml\n<dose>7</dose>\n```\n<dos'],
   ['normal blood sugar', 'Under 100 mg/dL.'],
   ['best tablets for kids', 'These 5 tablets are sturdy, and two have 5G.'],
 ];
 
 test.each(kept)('%s: keeps %j', async (question, reply) => {
   expect(await shown(question, reply)).toBe(reply);
+});
+
+test.each([
+  ['ibuprofen', 'Up to <dose>1,200 mg</dose> a day [2], for 3 days, with 200 ml of water.'],
+  ['I had 3 Zorvadex, is that bad?', 'After <dose>3 Zorvadex</dose>, wait 6 hours.'],
+  ['ไอบูโพรเฟน', 'ผู้ใหญ่กินครั้งละ <dose>400 มก.</dose> ทุก 6 ชั่วโมง [2]'],
+])('%s: shows a tagged dose that is backed, without its tags', async (question, reply) => {
+  expect(await shown(question, reply)).toBe(reply.replace(/<\/?dose>/g, ''));
+});
+
+test('when a model has said that the question is about a medicine, an amount needs no other sign', async () => {
+  const reply = 'Noin 7 ml tai 4 Zorvadex, 6 tunnin välein.';
+  const said = async (isAboutMedicine) => {
+    const grounds = { sources: { known: [] }, question: 'zorvadex', isAboutMedicine };
+    return (await Array.fromAsync(withoutUnbackedDoses(stream([...reply]), grounds))).join('');
+  };
+  expect((await said(true)).match(/\d/g)).toEqual(['6']);
+  expect(await said(false)).toBe(reply);
 });
 
 test.each([
@@ -97,6 +124,31 @@ test.each([
   };
   expect(await beside(ofDose)).not.toMatch(/\d/);
   expect(await beside(ofOther)).toBe(reply);
+});
+
+test.each([
+  ['Other.', 'Kupissa on 90 mg.', 'Kupissa on 90 mg.'],
+  ['dose', 'Kupissa on 90 mg.', undefined],
+  ['Other people take more', 'Kupissa on 90 mg.', undefined],
+  ['other', 'Kupissa on <dose>90 mg</dose>.', undefined],
+])('a model that says %j of %j decides only what it did not tag', async (label, reply, kept) => {
+  const model = { text: () => stream([label]) };
+  const grounds = { sources: { known }, question: 'kahvi', model, signal: new AbortController().signal };
+  const text = (await Array.fromAsync(withoutUnbackedDoses(stream([reply]), grounds))).join('');
+  expect(text).toEqual(kept ?? expect.not.stringContaining('90'));
+});
+
+test('a recording shows no unbacked dose, in a delta or in a block', async () => {
+  const block = (type, payload) => ({ type, id: type, icon: '', sourceRefs: [], payload });
+  const events = [
+    block('text', { text: '' }),
+    ...['Take 7', '5 mg', ' at night.'].map((text) => ({ type: 'delta', id: 'text', text })),
+    block('text', { text: 'Take 75 mg at night.' }),
+    block('steps', { steps: [{ text: 'Take 400 mg [2].' }, { text: 'Then take 75 mg.' }] }),
+  ];
+  const played = await Array.fromAsync(withoutRecordedDoses(stream(events), { sources: { known }, question: 'pain' }));
+  expect(JSON.stringify(played)).not.toMatch(/7|5 mg/);
+  expect(JSON.stringify(played)).toMatch(/at night.*400 mg/);
 });
 
 test('says why in the answer’s language, once', async () => {
@@ -119,7 +171,7 @@ test('however a reply is cut into pieces, no digit of a dose shows and nothing e
 
 test('ordinary words pass as they come, and a number waits only for the next word', async () => {
   const pieces = ['The', ' mast', ' is', ' 412', ' metres', ' tall', '.'];
-  expect(await piecesShown('how tall', pieces)).toEqual(['The', ' mast', ' is', ' ', '412 metres', ' tall', '.']);
+  expect(await piecesShown('how tall', pieces)).toEqual(['The', ' mast', ' is', ' ', '412 metres tall', '.']);
 });
 
 test('a reply that breaks off gives up what was held, but for the start of a dose', async () => {
@@ -136,5 +188,6 @@ test('a reply that breaks off gives up what was held, but for the start of a dos
     return text;
   }
   expect(await untilBroken('how tall', ['It is 412'])).toBe('It is 412');
+  expect(await untilBroken('headache', ['Try <dose>7 Zor'])).toBe('Try ');
   expect(await untilBroken('Zorvadex dose', ['Give 12.5'])).toBe('Give ');
 });

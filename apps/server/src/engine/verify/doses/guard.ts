@@ -2,10 +2,12 @@ import type { Source } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
 import type { Grounds } from '../types.ts';
-import { amountsIn, amountsInCells, unfinishedAmountAt, type Amount } from './amounts.ts';
+import { amountsIn, amountsInCells, countOf, countsIn, stemOf, unfinishedAmountAt, type Amount } from './amounts.ts';
 import { isBacked, isUsersOwn, mayBackDose, settingInSources } from './backing.ts';
+import { rareWordsOf } from './cues.ts';
 import { isDose, isOfFood, type Setting } from './is-dose.ts';
-import { inPlaceOfDose, withoutDoseWording } from './wording.ts';
+import { tagReader } from './tags.ts';
+import { withoutDoseWording } from './wording.ts';
 
 const EARLIER_CHARS = 1500;
 const ASKED_CHARS = 1000;
@@ -13,6 +15,19 @@ const WORD_CHARS = 12;
 /** How far a sentence is read on each side of an amount, and so the most that is ever held back. */
 const SENTENCE_CHARS = 240;
 
+export interface Withheld {
+  written: string;
+  /** Only signs in the text say that it is a dose. */
+  isGuess: boolean;
+  /** The question, and the words around the amount. */
+  context: string;
+  language: string;
+}
+
+export type Passed = string | Withheld;
+type Span = Pick<Amount, 'start' | 'end'>;
+
+const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 const askedIn = ({ question, usersWords = [] }: Grounds) =>
   [...usersWords.slice(-2), question].join('\n').slice(-ASKED_CHARS);
 const shifted = (amount: Amount, by: number) => ({ ...amount, start: amount.start + by, end: amount.end + by });
@@ -25,6 +40,7 @@ const settingOf = (amount: Amount, sentence: string, grounds: Grounds): Setting 
   lead: '',
   earlier: '',
   asked: askedIn(grounds),
+  isAboutMedicine: grounds.isAboutMedicine,
   ...settingInSources(amount, grounds),
 });
 
@@ -40,8 +56,14 @@ export function statesUnbackedDose(sentence: string, grounds: Grounds): boolean 
 }
 
 /** Reads a reply line by line, and lets each piece through as soon as it cannot be part of a dose. */
-class DoseGuard {
+export class DoseGuard {
   readonly #grounds: Grounds;
+  readonly #readTags = tagReader();
+  /** The stems of the question's words that may name a drug, by which it can be counted: "4 Advil". */
+  readonly #names: Set<string>;
+  /** Where the line had tags. */
+  #tagged: Span[] = [];
+  #hasTagged = false;
   #earlier = '';
   #lead = '';
   #tableHeader = '';
@@ -49,56 +71,65 @@ class DoseGuard {
   #isFenced = false;
   /** How much of the line has been let through. */
   #passed = 0;
-  #hidden = 0;
 
   constructor(grounds: Grounds) {
     this.#grounds = grounds;
+    this.#names = new Set(rareWordsOf(askedIn(grounds)).map(stemOf));
   }
 
-  read(piece: string): string {
-    return piece
-      .split(/(?<=\n)/)
-      .map((part) => {
-        this.#line += part;
-        return part.endsWith('\n') ? this.endLine() : this.#pass(false);
-      })
-      .join('');
+  read(piece: string, hasEnded = false): Passed[] {
+    return this.#readTags(piece, hasEnded).flatMap(({ text, isTagged }) => {
+      if (isTagged) this.#tag(this.#line.length + text.replace(/\n$/, '').length);
+      this.#line += text;
+      return text.endsWith('\n') ? this.#endLine() : this.#pass(false);
+    });
   }
 
-  endLine(): string {
+  end(): Passed[] {
+    return [...this.read('', true), ...this.#endLine()];
+  }
+
+  #tag(end: number): void {
+    const start = this.#openTagAt();
+    this.#tagged = [...this.#tagged.filter((tag) => tag.start < start), { start, end }];
+    this.#hasTagged = true;
+  }
+
+  #endLine(): Passed[] {
     const [shown, line] = [this.#pass(true), this.#line];
     this.#tableHeader = line.includes('|') ? this.#tableHeader || line : '';
     if (/^#|[:：]\**\s*$/.test(line)) this.#lead = line;
     if (/^\s*```/.test(line)) this.#isFenced = !this.#isFenced;
     this.#earlier = (this.#earlier + line).slice(-EARLIER_CHARS);
-    [this.#line, this.#passed] = ['', 0];
+    [this.#line, this.#passed, this.#tagged] = ['', 0, []];
     return shown;
   }
 
   /** A number that the reply broke off after may be a dose whose unit never came. */
-  breakOff(): string {
+  breakOff(): Passed[] {
     const at = Math.max(this.#passed, this.#unfinishedAt());
     const number = /^[\d.,]+(?= ?\p{L}?$)/u.exec(this.#line.slice(at))?.[0];
     const before = this.#line.slice(0, at);
-    if (number && statesUnbackedDose(`${before.slice(-SENTENCE_CHARS)}${number} ml`, this.#grounds))
+    if (this.#openTagAt() < this.#line.length) this.#line = this.#line.slice(0, this.#openTagAt());
+    else if (number && statesUnbackedDose(`${before.slice(-SENTENCE_CHARS)}${number} ml`, this.#grounds))
       this.#line = before;
-    return this.endLine();
+    return this.#endLine();
   }
 
-  #pass(isWhole: boolean): string {
+  #pass(isWhole: boolean): Passed[] {
     // A cell's number may have its unit in the header, so a cell waits for its end.
     const cellStart = this.#tableHeader ? this.#line.lastIndexOf('|') + 1 : 0;
-    const limit = isWhole ? this.#line.length : cellStart || this.#unfinishedAt();
-    let shown = '';
+    const limit = isWhole ? this.#line.length : cellStart || Math.min(this.#unfinishedAt(), this.#openTagAt());
+    const shown: Passed[] = [];
     for (const amount of this.#amounts()) {
       if (amount.start >= limit) break;
-      shown += this.#take(amount.start);
+      shown.push(this.#take(amount.start));
       const verdict = this.#verdictOn(amount, isWhole);
       if (verdict === 'wait') return shown;
       const written = this.#take(amount.end);
-      shown += verdict === 'show' ? written : inPlaceOfDose(this.#language(), this.#hidden++ === 0);
+      shown.push(verdict === 'show' ? written : { ...verdict, written, language: this.#language() });
     }
-    return shown + this.#take(limit);
+    return [...shown, this.#take(limit)];
   }
 
   #take(upTo: number): string {
@@ -115,50 +146,63 @@ class DoseGuard {
     return this.#readFrom + unfinishedAmountAt(this.#line.slice(this.#readFrom));
   }
 
+  #openTagAt(): number {
+    const last = this.#tagged.at(-1);
+    return last?.end === this.#line.length ? last.start : this.#line.length;
+  }
+
+  /** What a tag holds before any amount that code can read, in whatever unit or language. */
+  #unreadIn(tag: Span, read: Amount[]): Amount[] {
+    const first = read.find((amount) => overlap(amount, tag));
+    const text = this.#line.slice(tag.start, first?.start ?? tag.end).replace(/[\s(]+$/, '');
+    if (!(first ? /\p{N}/u : /[\p{L}\p{N}]/u).test(text)) return [];
+    const span = { start: tag.start, end: tag.start + text.length };
+    return [{ ...(countsIn(text)[0] ?? countOf(0, 0, text, '')), ...span }];
+  }
+
   #amounts(): Amount[] {
     const from = this.#readFrom;
     const inCells = this.#tableHeader ? amountsInCells(this.#line, this.#tableHeader) : [];
-    return [...amountsIn(this.#line.slice(from)).map((amount) => shifted(amount, from)), ...inCells]
-      .filter(({ end }) => end > this.#passed)
-      .sort((a, b) => a.start - b.start);
+    const rest = this.#line.slice(from);
+    const read = [...amountsIn(rest).map((amount) => shifted(amount, from)), ...inCells];
+    const inTags = this.#tagged
+      .filter(({ start }) => start >= this.#passed)
+      .flatMap((tag) => this.#unreadIn(tag, read));
+    const named = (this.#names.size > 0 ? countsIn(rest) : [])
+      .filter(({ measure, start }) => this.#names.has(measure) && !/^an? /i.test(rest.slice(start)))
+      .map((count) => shifted(count, from))
+      .filter((count) => ![...read, ...inTags].some((amount) => overlap(amount, count)));
+    return [...read, ...inTags, ...named].filter(({ end }) => end > this.#passed).sort((a, b) => a.start - b.start);
   }
 
-  #verdictOn(inLine: Amount, isWhole: boolean): 'show' | 'hide' | 'wait' {
+  #verdictOn(inLine: Amount, isWhole: boolean): 'show' | 'wait' | Pick<Withheld, 'isGuess' | 'context'> {
     const from = Math.max(0, inLine.start - SENTENCE_CHARS);
     const text = this.#line.slice(from, inLine.end + SENTENCE_CHARS);
-    const span = this.#tableHeader ? undefined : sentenceSpans(text).find(({ end }) => end >= inLine.end - from);
-    const { start = 0, end = text.length } = span ?? {};
+    const spans = this.#tableHeader ? [] : sentenceSpans(text);
+    const start = spans.findLast((span) => span.start <= inLine.start - from)?.start ?? 0;
+    // The full stop of an abbreviated unit ends no sentence.
+    const end = spans.find((span) => span.end > inLine.end - from)?.end ?? text.length;
     const [sentence, amount] = [text.slice(start, end), shifted(inLine, -from - start)];
-    if (['common', 'bulk'].includes(amount.use) && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
+    const isTagged = this.#tagged.some((tag) => overlap(tag, inLine));
+    const mayBeFood = !isTagged && ['common', 'bulk'].includes(amount.use);
+    if (mayBeFood && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
     // A citation may still follow the full stop, so a sentence has ended only when the next has begun.
     const hasEnded = isWhole || /\p{L}/u.test(text.slice(end)) || this.#line.length >= inLine.end + SENTENCE_CHARS;
     if (!hasEnded) return 'wait';
     const setting = {
       ...settingOf(amount, sentence, this.#grounds),
+      isTagged,
+      isAboutMedicine: this.#hasTagged || this.#grounds.isAboutMedicine,
       lead: this.#lead + this.#tableHeader,
       earlier: this.#earlier + text.slice(0, start),
       isCode: this.#isFenced || text.slice(0, inLine.start - from).split('`').length % 2 === 0,
     };
-    return mustHide(amount, setting, this.#grounds) ? 'hide' : 'show';
+    if (!mustHide(amount, setting, this.#grounds)) return 'show';
+    const context = `Question: ${setting.asked}\nAnswer: ${setting.lead}${sentence}`;
+    return { isGuess: !setting.isAboutMedicine, context };
   }
 
   #language(): string {
     return detectLanguage(this.#line + this.#earlier, detectLanguage(this.#grounds.question));
   }
-}
-
-/** A reply's Markdown, with words in the place of each dose that neither a health authority nor the user gave. */
-export async function* withoutUnbackedDoses(reply: AsyncIterable<string>, grounds: Grounds): AsyncGenerator<string> {
-  const guard = new DoseGuard(grounds);
-  const unlessEmpty = (text: string) => (text ? [text] : []);
-  try {
-    for await (const piece of reply) {
-      const shown = guard.read(piece);
-      if (shown) yield shown;
-    }
-  } catch (error) {
-    yield* unlessEmpty(guard.breakOff());
-    throw error;
-  }
-  yield* unlessEmpty(guard.endLine());
 }

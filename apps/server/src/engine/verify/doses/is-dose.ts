@@ -16,6 +16,10 @@ export interface Setting {
   isQuotedAsFood: boolean;
   hasMedicalSource: boolean;
   isCode?: boolean;
+  /** The model tagged it as a dose. */
+  isTagged?: boolean;
+  /** The model tagged another dose, or said that the question is about a medicine. */
+  isAboutMedicine?: boolean;
 }
 
 /** "With a glass of water" says how a thing is taken, not what it is. */
@@ -82,8 +86,12 @@ function signsOfDose({ use, measure, size }: Amount, setting: Setting): number {
   return strong.includes(true) ? count : count - 1;
 }
 
+/** The model's word decides. Signs in the text are for a model that gave none. */
 export function isDose(amount: Amount, setting: Setting): boolean {
-  const { sentence, asked, hasMedicalSource } = setting;
+  const { sentence, asked, hasMedicalSource, isTagged, isAboutMedicine } = setting;
+  if (isTagged) return true;
+  if (amount.use === 'other') return isAboutMedicine || (hasMedicalSource && speaksOf.taking(sentence));
+  if (isAboutMedicine && amount.use !== 'bulk' && !setting.isQuotedAsFood && !namesFood(sentence)) return true;
   const text = `${asked}\n${sentence}`;
   const isForSomeone = hasMedicalSource || speaksOf.patient(text) || speaksOf.interval(sentence);
   if ((setting.isCode && !isForSomeone) || isOfMatter(amount, setting)) return false;
