@@ -99,13 +99,14 @@ export class CheckedBlock {
     return this.#entries.flat();
   }
 
-  marked(grounds: Grounds): Block {
+  marked(grounds: Grounds, shown: (entry: Entry) => Verdict | undefined): Block {
     const claims: Claim[] = [];
     const entries = this.#entries.values();
     const block = reviseBlock(this.draft, (markdown, { date, labels = [] } = {}) => {
       const allLabels = [date ?? '', ...labels].filter(Boolean);
       let [revised, from] = ['', 0];
-      for (const { written, verdict } of entries.next().value ?? []) {
+      for (const entry of entries.next().value ?? []) {
+        const [{ written }, verdict] = [entry, shown(entry)];
         const numbers = verdict?.support.map(({ n }) => n) ?? [];
         const text = citing(markdown.slice(written.start, written.end), written.cited, numbers);
         if (verdict)

@@ -9,9 +9,9 @@ import {
 import { detectLanguage } from '../../base/language/detect.ts';
 import type { Metrics, Platform } from '../../base/platform.ts';
 import { spareTime } from '../../base/spare-time.ts';
-import { CheckedBlock } from './checked-block.ts';
+import { CheckedBlock, type Entry } from './checked-block.ts';
 import { Judge } from './judge.ts';
-import { secondOpinion } from './second-opinion.ts';
+import { givesOpinions, isDoubted, secondOpinion, undecided } from './second-opinion.ts';
 import type { ClaimChecker, Grounds } from './types.ts';
 
 /** More underlines than these in a block's uncited sentences tell a reader nothing: it is all the model's own. */
@@ -23,6 +23,8 @@ class AnswerCheck {
   readonly #judge: Judge;
   readonly #checks = new Map<Block, CheckedBlock | undefined>();
   readonly #marked: CheckedBlock[] = [];
+  /** The claims that wait for the second opinion. Until then they show as undecided, so that no mark comes and goes. */
+  readonly #waiting = new Set<Entry>();
   #drafts: Block[] = [];
   #lastId?: string;
   #language?: string;
@@ -47,9 +49,11 @@ class AnswerCheck {
 
   /** The blocks that have been judged since the last call, unless they have changed meanwhile. */
   takeMarked(): Block[] {
-    return this.#marked
-      .splice(0)
-      .flatMap((block) => (this.#drafts.includes(block.draft) ? block.marked(this.#grounds) : []));
+    const shown = (entry: Entry) =>
+      this.#waiting.has(entry) ? undecided(entry.statement, this.#grounds) : entry.verdict;
+    return [...new Set(this.#marked.splice(0))]
+      .filter(({ draft }) => this.#drafts.includes(draft))
+      .map((block) => block.marked(this.#grounds, shown));
   }
 
   async finish(): Promise<void> {
@@ -57,11 +61,13 @@ class AnswerCheck {
     await this.work;
   }
 
-  async askAgain(): Promise<void> {
-    const given = this.#judge.givenIn(this.#language ?? 'en');
-    const verdicts = await secondOpinion(this.entries, this.#grounds, given);
-    for (const [entry, verdict] of verdicts) entry.verdict = verdict;
-    this.#marked.push(...this.#blocks.filter(({ entries }) => entries.some((entry) => verdicts.has(entry))));
+  async askAgain(onFailure: () => void): Promise<void> {
+    await secondOpinion(this.entries, this.#grounds, this.#judge.givenIn(this.#language ?? 'en'), onFailure);
+  }
+
+  stopWaiting(): void {
+    this.#marked.push(...this.#blocks.filter(({ entries }) => entries.some((entry) => this.#waiting.has(entry))));
+    this.#waiting.clear();
   }
 
   get entries() {
@@ -103,6 +109,8 @@ class AnswerCheck {
       ({ statement, verdict }) => statement.cited.length === 0 && verdict?.unfound && !verdict.conflict,
     );
     if (own.length > MOST_UNCITED_MARKS) for (const entry of own) entry.verdict = { support: [] };
+    if (givesOpinions(this.#grounds.model))
+      for (const entry of block.entries.filter(isDoubted)) this.#waiting.add(entry);
     this.#checks.set(draft, block);
     this.#marked.push(block);
   }
@@ -138,13 +146,15 @@ export function createClaimChecker({
       const answer = new AnswerCheck(grounds);
       try {
         yield* withMarked(events, answer);
-      } finally {
         await answer.finish();
         yield* answer.takeMarked();
+        // The error is not logged, since an endpoint's may repeat the prompt.
+        await answer.askAgain(() => log.info('The model gave no second opinion on some claims in doubt'));
+      } finally {
+        await answer.finish();
+        answer.stopWaiting();
+        yield* answer.takeMarked();
       }
-      // The error is not logged, since an endpoint's may repeat the prompt.
-      await answer.askAgain().catch(() => log.info('The model gave no second opinion on the claims in doubt'));
-      yield* answer.takeMarked();
       for (const { verdict } of answer.entries) if (verdict?.support.length === 0) metrics.claimUnfound();
     },
   };
