@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { secondOpinionInstructions } from '../../apps/server/src/engine/verify/second-opinion.ts';
 import { startModelStandIn, type ModelRequest, type Reply } from '../../apps/server/testing/model-stand-in.ts';
 import type { Folder } from './folder.ts';
 
@@ -28,8 +27,8 @@ export async function startRelay(folder: Folder) {
   }
 
   function reply(request: ModelRequest): Reply {
-    const isCheck = request.prompt.startsWith(secondOpinionInstructions);
-    const claims = request.lastMessage.slice(request.lastMessage.lastIndexOf('</sources>'));
+    const isCheck = !request.body.tools;
+    const claims = request.lastMessage.split(/(?=<\/sources>)/).at(-1) ?? '';
     const name = `${turn.id}.${isCheck ? `check-${shortHash(claims)}` : ++turn.calls}.txt`;
     const written = folder.read(`replies/${name}`);
     if (written === undefined) {
