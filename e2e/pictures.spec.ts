@@ -56,22 +56,47 @@ test('a strip opens a gallery, and cards and a map can be used at 320 px', async
   await Promise.all([model.close(), search.close()]);
 });
 
-test('a late photo does not move the words under it', async ({ page, serve }) => {
+test('no word moves for a late photo, a place that stays empty, cards or a table', async ({ page, serve }) => {
   const photos = Promise.withResolvers<undefined>();
-  const reply = `Try carbonara.\n::photo[1]\n\nIt needs no cream.\n\n${'And so on. '.repeat(60)}`;
+  const reply = [
+    'Try carbonara.\n::photo[1]',
+    'It needs no cream.\n::map[Nowhere Much]',
+    'Then a sweet:\n::cards\n- **Tiramisu**: an Italian dish [4]\n- **Zabaione**: warm\n- **Gelato**: cold',
+    `| Dish | Time | Note |\n|-|-|-|\n| A | 5 min | Easy |\n| B | 50 min | ${'It takes care. '.repeat(9)} |`,
+    'And so on.',
+  ].join('\n\n');
   const [model, search] = await Promise.all([
-    startModelStandIn({ reply, tokensPerSecond: 40 }),
+    startModelStandIn({ reply, tokensPerSecond: 100 }),
     startRecipeSite(photos.promise),
   ]);
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.setViewportSize({ width: 390, height: 1800 });
   await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
+  // Each of these words, with every place in which a frame has shown it.
+  const places = await page.evaluateHandle(
+    (words) => {
+      const seen: Record<string, string[]> = {};
+      const look = () => {
+        const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+        while (texts.nextNode()) {
+          const word = words.find((each) => texts.currentNode.textContent?.startsWith(each));
+          const box = word && texts.currentNode.parentElement?.getBoundingClientRect();
+          if (box) seen[word] = [...new Set([...(seen[word] ?? []), `${box.x} ${box.y}`])];
+        }
+        requestAnimationFrame(look);
+      };
+      look();
+      return seen;
+    },
+    ['Try carbonara', 'It needs', 'Then a', 'Zabaione', 'Easy', 'And so'],
+  );
   await ask(page, 'what to eat');
 
-  const words = page.getByRole('main').getByText('It needs no cream.');
-  await expect(page.getByRole('main').getByText('And so on.')).toBeVisible();
-  const before = await words.boundingBox();
+  await expect(page.getByRole('main').getByText('It needs no cream.')).toBeVisible();
   photos.resolve(undefined);
   await expect(button(page, 'Open the photo full screen: Carbonara')).toBeVisible();
-  expect(await words.boundingBox()).toEqual(before);
+  await expect(page.getByRole('listitem').filter({ hasText: 'Tiramisu' })).toContainText('35 min');
+  await expect(followUpField(page)).toBeVisible();
+  expect(Object.values(await places.jsonValue())).toEqual(Array(6).fill([expect.any(String)]));
   await Promise.all([model.close(), search.close()]);
 });

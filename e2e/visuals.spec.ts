@@ -40,9 +40,9 @@ test('a chart, a formula, steps with code and a wide table can all be used at 32
   await chart.getByRole('button', { name: 'Show as table' }).click();
   await expect(chart.getByRole('row')).toHaveText([/Year/, /2013\$780/, /2017\$258/, /2024\$115/]);
 
-  const lastCell = page.getByRole('cell', { name: '10 years' });
-  await lastCell.scrollIntoViewIfNeeded();
-  await expect(lastCell).toBeInViewport();
+  const wide = page.getByRole('table', { name: 'Comparison' });
+  await wide.scrollIntoViewIfNeeded();
+  for (const cell of await wide.getByRole('cell').all()) await expect(cell).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: 'Copy the code' }).click();
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('kill -9 <PID>');

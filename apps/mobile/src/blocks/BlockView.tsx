@@ -41,7 +41,8 @@ function Section({ block, growing, sources, open }: Props) {
   const { icon, heading } = definitionOf(block);
   // A lead quote comes straight after the question, so its title is set as a note under it.
   const leads = block.id === openingBlockId && block.type === 'text' && block.payload.quote;
-  const title = leads ? undefined : (block.title ?? heading);
+  const isBoxed = block.type === 'text' && block.payload.box;
+  const title = leads || isBoxed ? undefined : (block.title ?? heading);
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
   const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');

@@ -3,6 +3,8 @@ import { createContext } from 'react';
 
 interface BlockSetting extends Typeset {
   growing?: boolean;
+  /** It is set in the serif face, and its words in brackets are for the user to fill in. */
+  isDraft?: boolean;
   /** Where the device keeps what the user did with the block. */
   storageKey?: string;
 }

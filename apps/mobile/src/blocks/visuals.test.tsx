@@ -46,6 +46,24 @@ it('shows a bar’s source when it is tapped, and the table instead', async () =
   expect(screen.getByLabelText('Chad: Price $4')).toHaveTextContent('Chad');
 });
 
+it('copies just a draft, with its line breaks and blanks', async () => {
+  const text = 'Here it is:\n> **Subject:** Rent\n>\n> Dear [name],\n> thank you.';
+  await render(<BlockList answer={answerWith({ type: 'text', payload: { text } })} />);
+  await fireEvent.press(screen.getByRole('button', { name: 'Copy this text' }));
+  expect(setStringAsync).toHaveBeenLastCalledWith('Subject: Rent\n\nDear [name],\nthank you.');
+});
+
+it('ticks off the items of a task list', async () => {
+  const answer = answerWith({ type: 'text', payload: { text: '- [ ] 2 eggs\n- [x] Salt' } });
+  await render(
+    <TestData data={await createTestData()}>
+      <BlockList answer={answer} />
+    </TestData>,
+  );
+  await fireEvent.press(screen.getByRole('checkbox', { name: '2 eggs', checked: false }));
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
+
 it('remembers ticked steps for their own answer', async () => {
   const data = await createTestData();
   const block = { type: 'steps', payload: { steps: [{ number: 4, text: 'Stir' }] } };

@@ -1,10 +1,17 @@
 import { cellsOf, fitCells } from './cells.ts';
 import { blockTokens, type Token } from './lexer.ts';
 
+export interface ListItem {
+  marker: string;
+  /** Set for an item of a task list. */
+  checked?: boolean;
+  nodes: MarkdownNode[];
+}
+
 /** A `text` or a cell is inline Markdown, for `parseInline`. */
 export type MarkdownNode =
   | { kind: 'paragraph' | 'heading'; text: string }
-  | { kind: 'list'; items: { marker: string; nodes: MarkdownNode[] }[] }
+  | { kind: 'list'; items: ListItem[] }
   | { kind: 'quote'; nodes: MarkdownNode[] }
   | { kind: 'table'; header: string[]; rows: string[][] }
   | { kind: 'code'; code: string; language: string }
@@ -25,7 +32,8 @@ function nodeOf(token: Token): MarkdownNode | [] {
           const [first, written] = [Number(token.start), parseInt(raw)];
           const number = token.ordered ? `${written === first ? first + index : written}.` : '';
           const box = task ? (checked ? '☑' : '☐') : '';
-          return { marker: `${number} ${box}`.trim() || '•', nodes: (tokens as Token[]).flatMap(nodeOf) };
+          const nodes = (tokens as Token[]).flatMap(nodeOf);
+          return { marker: `${number} ${box}`.trim() || '•', ...(task && { checked: Boolean(checked) }), nodes };
         }),
       };
     case 'blockquote':

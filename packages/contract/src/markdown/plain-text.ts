@@ -14,7 +14,9 @@ export function plainInline(text: string, reading?: Reading): string {
 }
 
 /** The words alone, for the clipboard, speech and screen readers. */
-export function plainText(markdown: string, reading?: Reading): string {
+export const plainText = (markdown: string, reading?: Reading) => plainNodes(parseMarkdown(markdown), reading);
+
+export function plainNodes(all: MarkdownNode[], reading?: Reading): string {
   const inline = (text: string) => plainInline(text, reading);
   function textOf(node: MarkdownNode): string {
     switch (node.kind) {
@@ -23,7 +25,7 @@ export function plainText(markdown: string, reading?: Reading): string {
           .map(({ marker, nodes }) => `${marker} ${nodes.map(textOf).join('\n').replaceAll('\n', '\n   ')}`)
           .join('\n');
       case 'quote':
-        return node.nodes.map(textOf).join('\n');
+        return plainNodes(node.nodes, reading);
       case 'table':
         return [node.header, ...node.rows].map((cells) => cells.map(inline).join(' · ')).join('\n');
       case 'code':
@@ -36,7 +38,7 @@ export function plainText(markdown: string, reading?: Reading): string {
         return inline(node.text);
     }
   }
-  return parseMarkdown(markdown).map(textOf).join('\n\n');
+  return all.map(textOf).join('\n\n');
 }
 
 /** Others' words as Markdown that shows exactly them. */

@@ -1,3 +1,4 @@
+import type { Box } from '../blocks/types/text.ts';
 import type { Chart } from '../chart.ts';
 import type { ListCard } from '../list-cards.ts';
 import type { Camera, Marker } from '../map/types.ts';
@@ -11,7 +12,7 @@ export interface CaptionedPhoto {
 
 /** The few shapes that every block is reduced to. Texts are Markdown. */
 export type BlockPart =
-  | { type: 'text'; text: string; quote?: boolean }
+  | { type: 'text'; text: string; quote?: boolean; box?: Box }
   | (CaptionedPhoto & { type: 'photo'; more?: CaptionedPhoto[] })
   | { type: 'cards'; cards: ListCard[] }
   | { type: 'map'; markers: Marker[]; camera: Camera; note?: string }

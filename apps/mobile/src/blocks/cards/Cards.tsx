@@ -1,35 +1,37 @@
 import { plainInline, withoutCitations, type ListCard, type PartOf } from '@visual-ai-answer/contract';
 import { use, useState } from 'react';
 import { View } from 'react-native';
-import { Card, makeStyles, radius, Skeleton, space, Text, useTextScale } from '../../ui';
+import { Card, makeStyles, radius, space, Text, useTextScale } from '../../ui';
 import { BlockContext } from '../context';
-import { Sideways } from '../markdown/Sideways';
 import { Gallery } from '../photos/Gallery';
 import { useColumnWidth } from '../photos/Photos';
 import { Picture } from '../photos/Picture';
 import { CardWords } from './CardWords';
 
-const CARD = { width: 236, photoHeight: 156, mostOfColumn: 0.85 };
-const THUMBNAIL = { width: 88, height: 88 };
-/** More words than this, or more cards, read better down the page than across it. */
-const STRIP = { longestText: 200, mostCards: 12 };
+const GAP = 10;
+/** Cards narrower than this, or with more words, read better as rows. */
+const TILE = { leastWidth: 160, mostAbreast: 3, longestText: 110, photoShare: 0.75 };
+const THUMBNAIL = { width: 92, height: 92 };
 
 const nameOf = ({ name }: ListCard) => plainInline(withoutCitations(name));
 
-/** Photos lead when most cards have one, and are expected to while the list is written. */
-function suitsStrip(cards: ListCard[], growing: boolean): boolean {
-  if (cards.length > STRIP.mostCards || cards.some(({ text }) => text.length > STRIP.longestText)) return false;
-  return growing || (cards.length > 1 && 2 * cards.filter(({ photo }) => photo).length > cards.length);
+/** Photos lead when most cards have one. */
+function suitsTiles(cards: ListCard[]): boolean {
+  const isBrief = cards.every(({ text }) => withoutCitations(text).length <= TILE.longestText);
+  return isBrief && cards.length > 1 && 2 * cards.filter(({ photo }) => photo).length > cards.length;
 }
 
-/** A list of things: a strip of photo-led cards, or rows with whatever photos there are. */
+/** A list of things, all in view: photo-led tiles, or rows with whatever photos there are. */
 export function Cards({ cards }: PartOf<'cards'>) {
   const styles = useStyles();
   const { growing = false } = use(BlockContext);
   const [opened, setOpened] = useState<number>();
-  const width = Math.min(CARD.width * useTextScale(), CARD.mostOfColumn * useColumnWidth());
+  const room = useColumnWidth();
+  const abreast = Math.min(TILE.mostAbreast, Math.floor((room + GAP) / (TILE.leastWidth * useTextScale() + GAP)));
+  const width = Math.floor((room + GAP) / abreast - GAP);
+  const height = width * TILE.photoShare;
   const photos = cards.flatMap((card) => (card.photo ? { photo: card.photo, title: nameOf(card) } : []));
-  const isStrip = suitsStrip(cards, growing);
+  const isTiled = abreast > 1 && suitsTiles(cards);
 
   const items = cards.map((card, index) => {
     const { photo } = card;
@@ -39,14 +41,14 @@ export function Cards({ cards }: PartOf<'cards'>) {
       name: nameOf(card),
       onPress: () => setOpened(photos.findIndex((each) => each.photo === photo)),
     };
-    return isStrip ? (
-      <Card key={index} role="listitem" padded={false} style={{ width }}>
+    // A last tile that would stand alone takes the whole width.
+    const own = index === cards.length - 1 && index % abreast === 0 ? room : width;
+    return isTiled && (picture || own === width) ? (
+      <Card key={index} role="listitem" padded={false} style={[styles.tile, { flexBasis: width }]}>
         {picture ? (
-          <Picture {...picture} width={width} height={CARD.photoHeight} style={styles.leading} />
-        ) : growing ? (
-          <Skeleton height={CARD.photoHeight} radius={0} />
+          <Picture {...picture} width={own} height={own === width ? height : 1.3 * height} style={styles.leading} />
         ) : (
-          <View aria-hidden style={styles.initial}>
+          <View aria-hidden style={[styles.initial, { height }]}>
             <Text variant="display" color="accent">
               {[...nameOf(card)][0]}
             </Text>
@@ -64,29 +66,20 @@ export function Cards({ cards }: PartOf<'cards'>) {
 
   return (
     <>
-      {isStrip ? (
-        <Sideways showsHorizontalScrollIndicator={false} style={styles.toEdges}>
-          <View role="list" style={styles.strip}>
-            {items}
-          </View>
-        </Sideways>
-      ) : (
-        <View role="list" style={styles.rows}>
-          {items}
-        </View>
-      )}
+      <View role="list" style={styles.cards}>
+        {items}
+      </View>
       <Gallery photos={photos} index={opened} onChange={setOpened} />
     </>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  toEdges: { flexGrow: 0, marginHorizontal: -space.gutter },
-  strip: { flexDirection: 'row', gap: 10, paddingHorizontal: space.gutter },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  tile: { flexGrow: 1, borderRadius: radius.md },
   leading: { borderRadius: 0 },
-  initial: { height: CARD.photoHeight, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
-  rows: { gap: space.sm },
-  row: { flexDirection: 'row', borderRadius: radius.md },
+  initial: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
+  row: { width: '100%', flexDirection: 'row', borderRadius: radius.md },
   thumbnail: {
     width: THUMBNAIL.width,
     alignSelf: 'flex-start',

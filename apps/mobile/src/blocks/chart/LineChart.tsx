@@ -2,14 +2,15 @@ import { lineLayout } from '@visual-ai-answer/contract';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text as Label } from 'react-native-svg';
-import { faces, leftToRight, makeStyles, radius, Text, useColors, useTextScale } from '../../ui';
+import { faces, leftToRight, makeStyles, radius, Text, textUnits, useColors, useTextScale } from '../../ui';
 import type { PlotProps } from './plot';
 import { seriesDashes, useSeriesColor } from './series-colors';
 
 const HEIGHT = 184;
 const LABEL_SIZE = 11.5;
 const MOST_TEXT_SCALE = 1.4;
-const TIP_ROOM = 44;
+/** Over a single line there is room for a tip above its highest point. */
+const TIP = { room: 24, gap: 10, charWidth: 7.6, padding: 20 };
 
 type Layout = ReturnType<typeof lineLayout>;
 
@@ -59,16 +60,26 @@ function Drawing({ layout, rows, picked }: Pick<PlotProps, 'rows' | 'picked'> & 
   );
 }
 
-/** The value of one point: over it where there is room, and on the side away from the nearer edge. */
-function Tip({ text, x, y, width }: { text: string; x: number; y: number; width: number }) {
-  const side = x > width / 2 ? { right: Math.max(0, width - x - 30) } : { left: x - 10 };
-  const level = y > TIP_ROOM ? { bottom: HEIGHT - y + 14 } : { top: y + 14 };
+type Spot = Layout['lines'][number]['points'][number];
+
+/** The value of one point, above all the points that it spans, with a stem down to its own. */
+function Tip({ text, at, points, width }: { text: string; at: Spot; points: Spot[]; width: number }) {
+  const styles = useStyles();
+  const span = Math.min(width, text.length * TIP.charWidth * useTextScale() + TIP.padding);
+  const left = Math.max(0, Math.min(width - span, at.x - span / 2));
+  // The line also crosses its edges, on the way to the next points.
+  const isUnder = (_: Spot, index: number) =>
+    (points[index + 1]?.x ?? width) >= left && (points[index - 1]?.x ?? 0) <= left + span;
+  const foot = Math.min(...points.filter(isUnder).map(({ y }) => y)) - TIP.gap;
   return (
-    <View aria-hidden style={[useStyles().tip, side, level]}>
-      <Text variant="caption" weight="semibold" color="background">
-        {text}
-      </Text>
-    </View>
+    <>
+      <View style={[styles.stem, { left: at.x - 0.5, bottom: HEIGHT - at.y + 5, height: at.y - foot }]} />
+      <View aria-hidden style={[styles.tip, { left, width: span, bottom: HEIGHT - foot }]}>
+        <Text variant="caption" weight="semibold" color="background" numberOfLines={1}>
+          {text}
+        </Text>
+      </View>
+    </>
   );
 }
 
@@ -83,7 +94,7 @@ export function LineChart({ chart, rows, picked, onPick }: PlotProps) {
   return (
     <View
       {...leftToRight}
-      style={[leftToRight.style, styles.frame]}
+      style={[leftToRight.style, styles.frame, !another && styles.underTip]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
@@ -91,8 +102,13 @@ export function LineChart({ chart, rows, picked, onPick }: PlotProps) {
           <View aria-hidden>
             <Drawing layout={layout} rows={rows} picked={picked} />
           </View>
-          {tipped && (
-            <Tip {...tipped} width={width} text={`${labels[tipped.row]}: ${rows[tipped.row]?.points[0]?.text}`} />
+          {only && tipped && (
+            <Tip
+              at={tipped}
+              points={only.points}
+              width={width}
+              text={`${labels[tipped.row]}: ${rows[tipped.row]?.points[0]?.text}`}
+            />
           )}
           {layout.places.map(({ row, x }, index, places) => {
             // Each point takes the taps that are nearest to it.
@@ -117,10 +133,12 @@ export function LineChart({ chart, rows, picked, onPick }: PlotProps) {
 
 const useStyles = makeStyles((colors) => ({
   frame: { height: HEIGHT },
+  underTip: { marginTop: textUnits(TIP.room) },
+  stem: { position: 'absolute', width: 1, backgroundColor: colors.border },
   strip: { position: 'absolute', top: 0, bottom: 0 },
   tip: {
     position: 'absolute',
-    paddingHorizontal: 10,
+    alignItems: 'center',
     paddingVertical: 4,
     borderRadius: radius.sm,
     backgroundColor: colors.ink,

@@ -9,7 +9,7 @@ import type { Camera, Marker } from '../../platform/map/types';
 import { Card, FullScreen, Icon, IconButton, makeStyles, space, Text } from '../../ui';
 import { PlaceRows } from './PlaceRows';
 
-export const MAP_HEIGHT = 210;
+const MAP_HEIGHT = 210;
 
 /** The map's text equivalent, and all that is left to read when tiles fail. */
 function MarkerList({ markers }: { markers: Marker[] }) {

@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import { openInMaps } from '../../platform/maps-app';
 import { Icon, makeStyles, NumberBadge, space, Text, toast, Touchable } from '../../ui';
 
-export const PLACE_ROW_HEIGHT = 58;
-
 function open({ label: name, lat, lon }: Marker): void {
   openInMaps({ name, lat, lon, osmId: null }).catch(() => toast('No maps app could be opened'));
 }
@@ -42,7 +40,7 @@ export function PlaceRows({ markers }: { markers: Marker[] }) {
 
 const useStyles = makeStyles((colors) => ({
   row: {
-    minHeight: PLACE_ROW_HEIGHT,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,4 +1,4 @@
-import { plainInline } from '@visual-ai-answer/contract';
+import { plainInline, type JointCitation } from '@visual-ai-answer/contract';
 import { use } from 'react';
 import { Platform } from 'react-native';
 import { Text, type TextProps } from '../../ui';
@@ -34,9 +34,9 @@ function voiceOverActions(pieces: Piece[], citing?: Citing): TextProps | undefin
 }
 
 /** One run of inline Markdown, with its superscripts. */
-export function Inline({ text, ...props }: TextProps & { text: string }) {
+export function Inline({ text, cites, ...props }: TextProps & { text: string; cites?: JointCitation[] }) {
   const citing = use(CitingContext);
-  const pieces = piecesOf(text, citing);
+  const pieces = piecesOf(text, citing, cites);
   // A phone's screen reader passes over a drawing inside a text.
   const isDrawn = Platform.OS !== 'web' && pieces.some(({ kind }) => kind === 'math');
   return (

@@ -1,20 +1,29 @@
 import { parseMarkdown, tablePart, type MarkdownNode } from '@visual-ai-answer/contract';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Divider, makeStyles, space, Text, type TextProps } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Divider, space, Text, type TextProps } from '../../ui';
 import { Table } from '../parts/Table';
 import { Code } from './Code';
 import { DisplayFormula } from './Formula';
 import { Inline } from './Inline';
 import { mendTail } from './mend-tail';
+import { Paper } from './Paper';
+import { isRuled, RuledList } from './RuledList';
 
 type Look = Pick<TextProps, 'variant' | 'color'>;
+
+interface Setting extends Look {
+  markerColor?: TextProps['color'];
+  /** In place of the outer list's dot. */
+  bullet?: string;
+  /** The text is a block of its own, so a list in it may be a card. */
+  standsAlone?: boolean;
+}
 
 // Its props are plain values, so the paragraphs above a growing one are not drawn again.
 const Paragraph = memo(Inline);
 
-function Nodes({ nodes, ...look }: Look & { nodes: MarkdownNode[] }) {
-  const styles = useStyles();
+function Nodes({ nodes, markerColor = 'accent', bullet, standsAlone, ...look }: Setting & { nodes: MarkdownNode[] }) {
   return nodes.map((node, index) => {
     switch (node.kind) {
       case 'paragraph':
@@ -22,15 +31,27 @@ function Nodes({ nodes, ...look }: Look & { nodes: MarkdownNode[] }) {
       case 'heading':
         return <Inline key={index} text={node.text} variant="heading" heading={2} style={styles.heading} />;
       case 'list':
+        if (standsAlone && isRuled(node.items)) {
+          const draw = (own: MarkdownNode[], color: Look['color']) => (
+            <Nodes nodes={own} variant="callout" color={color} />
+          );
+          return <RuledList key={index} items={node.items} draw={draw} />;
+        }
         return (
           <View key={index} role="list" style={styles.list}>
             {node.items.map((item, place) => (
               <View key={place} role="listitem" style={styles.item}>
-                <Text variant={look.variant} color="accent" aria-hidden={item.marker === '•'} style={styles.marker}>
-                  {item.marker}
+                <Text
+                  variant={look.variant}
+                  color={markerColor}
+                  weight={bullet ? 'semibold' : undefined}
+                  aria-hidden={item.marker === '•'}
+                  style={styles.marker}
+                >
+                  {item.marker === '•' && bullet ? bullet : item.marker}
                 </Text>
                 <View style={[styles.list, styles.fill]}>
-                  <Nodes nodes={item.nodes} {...look} />
+                  <Nodes nodes={item.nodes} markerColor={markerColor} {...look} />
                 </View>
               </View>
             ))}
@@ -38,9 +59,9 @@ function Nodes({ nodes, ...look }: Look & { nodes: MarkdownNode[] }) {
         );
       case 'quote':
         return (
-          <View key={index} style={[styles.nodes, styles.quote]}>
+          <Paper key={index} nodes={node.nodes}>
             <Nodes nodes={node.nodes} variant="passage" />
-          </View>
+          </Paper>
         );
       case 'table':
         return <Table key={index} {...tablePart(node.header, node.rows)} name="Table" />;
@@ -54,7 +75,7 @@ function Nodes({ nodes, ...look }: Look & { nodes: MarkdownNode[] }) {
   });
 }
 
-interface Props extends Look {
+interface Props extends Setting {
   text: string;
   /** More text is on its way, so markup that is still open at the end is hidden. */
   growing?: boolean;
@@ -63,18 +84,17 @@ interface Props extends Look {
 /** Links only to the answer's sources and loads no picture, whatever the text says. */
 export function Markdown({ text, growing, ...look }: Props) {
   return (
-    <View style={useStyles().nodes}>
+    <View style={styles.nodes}>
       <Nodes nodes={parseMarkdown(growing ? mendTail(text) : text)} {...look} />
     </View>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   nodes: { gap: 10 },
   heading: { marginTop: space.xs },
   list: { gap: space.sm },
   item: { flexDirection: 'row', gap: 6 },
   marker: { minWidth: 14 },
   fill: { flex: 1 },
-  quote: { paddingStart: 14, borderStartWidth: 3, borderColor: colors.accent },
-}));
+});

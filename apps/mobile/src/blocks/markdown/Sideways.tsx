@@ -1,26 +1,17 @@
-import { useRef, useState, type ComponentRef } from 'react';
-import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-
-type Props = ScrollViewProps & { startsAtRight?: boolean };
+import { useState } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 /** Scrolls what is too wide for the screen. Only then does it take the keyboard's focus. */
-export function Sideways({ contentContainerStyle, startsAtRight, ...props }: Props) {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+export function Sideways({ contentContainerStyle, ...props }: ScrollViewProps) {
   const [frame, setFrame] = useState(Infinity);
   const [content, setContent] = useState(0);
   return (
     <ScrollView
-      ref={scroller}
       horizontal
       persistentScrollbar
       tabIndex={content > frame + 1 ? 0 : undefined}
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout.width)}
-      onContentSizeChange={(width) => {
-        // Android's scroller takes its direction from the app, which is never mirrored.
-        if (startsAtRight && Platform.OS === 'android' && width !== content)
-          scroller.current?.scrollToEnd({ animated: false });
-        setContent(width);
-      }}
+      onContentSizeChange={setContent}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     />

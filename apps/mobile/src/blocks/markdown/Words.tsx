@@ -5,8 +5,10 @@ import { openPage } from '../../platform/browser';
 import { faces, fontUnits, makeStyles } from '../../ui';
 import { CitingContext } from '../citations/context';
 import { unfoundName } from '../citations/wording';
+import { BlockContext } from '../context';
 
 const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
+const blank = /(\[\p{L}[^[\]\n]{0,80}\])/u;
 
 type Props = Extract<MarkedSpan, { text: string }>;
 
@@ -26,9 +28,20 @@ function Underlined({ claim, text, children }: { claim: Claim; text: string; chi
 
 function Styled({ kind, text, bold, italic, struck, href }: Props) {
   const styles = useStyles();
+  const { isDraft } = use(BlockContext);
   // A figure stays on the line of its unit.
-  const words = kind === 'words' ? text.replace(beforeUnit, '$1\u00a0') : text;
-  const face = kind === 'code' ? styles.code : bold ? styles.bold : italic && styles.italic;
+  const joined = kind === 'words' ? text.replace(beforeUnit, '$1\u00a0') : text;
+  const marked = (part: string, index: number) =>
+    index % 2 ? (
+      <Run key={index} style={styles.blank}>
+        {part}
+      </Run>
+    ) : (
+      part
+    );
+  const words = isDraft ? joined.split(blank).map(marked) : joined;
+  const face =
+    kind === 'code' ? styles.code : bold ? faces[isDraft ? 'serifBold' : 'semibold'] : italic && styles.italic;
   if (!face && !struck && !href) return words;
   return (
     <Run
@@ -59,9 +72,9 @@ const useStyles = makeStyles((colors) => ({
     textDecorationColor: colors.amber,
     ...Platform.select({ web: { textDecorationThickness: 2, textUnderlineOffset: 4 } as TextStyle }),
   },
-  bold: faces.semibold,
   italic: faces.italic,
   code: { ...faces.mono, fontSize: fontUnits(14.5), backgroundColor: colors.skeleton, borderRadius: 4 },
+  blank: { color: colors.warning, backgroundColor: colors.warningTint, borderRadius: 4 },
   struck: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },
 }));

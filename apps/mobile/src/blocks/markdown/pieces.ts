@@ -1,11 +1,18 @@
-import { isFound, markedSpans, type MarkedSpan } from '@visual-ai-answer/contract';
+import { isFound, markedSpans, type JointCitation, type MarkedSpan } from '@visual-ai-answer/contract';
 import type { Citing, Evidence } from '../citations/context';
 
 export type Piece = Exclude<MarkedSpan, { kind: 'citation' }> | ({ kind: 'superscript'; follows: boolean } & Evidence);
 
-/** Inline Markdown as words, with a superscript for each citation of a source that exists. */
-export function piecesOf(text: string, citing?: Citing): Piece[] {
-  const spans = markedSpans(text, { cited: Boolean(citing), sources: citing?.sources, claims: citing?.claims });
+/** Where a line may break, which it otherwise cannot before a superscript. */
+const mayBreak: MarkedSpan = { kind: 'words', text: '\u200b', start: 0, end: 0 };
+
+/** Inline Markdown as words, with a superscript for each citation of a source that exists, and then for `cites`. */
+export function piecesOf(text: string, citing?: Citing, cites: JointCitation[] = []): Piece[] {
+  const spans = [
+    ...markedSpans(text, { cited: Boolean(citing), sources: citing?.sources, claims: citing?.claims }),
+    ...(cites.length > 0 ? [mayBreak] : []),
+    ...cites.map((each): MarkedSpan => ({ ...each, kind: 'citation', start: 0, end: 0 })),
+  ];
   return spans.flatMap((span, index): Piece[] => {
     if (span.kind !== 'citation') return [span];
     const source = citing?.sources.find(({ n }) => n === span.n);

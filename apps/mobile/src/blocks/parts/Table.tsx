@@ -1,25 +1,31 @@
-import { linesOf, plainInline, withoutCitations, type PartOf } from '@visual-ai-answer/contract';
-import { use } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
-import { Card, column, isRightToLeft, makeStyles, space, Text, useTextScale } from '../../ui';
+import {
+  citeOnce,
+  linesOf,
+  plainInline,
+  TABLE_GAP,
+  tableLayout,
+  UNFOUND_MARK,
+  type CitedTable,
+  type PartOf,
+  type TableLayout,
+} from '@visual-ai-answer/contract';
+import { use, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { Card, makeStyles, space, Text, useTextScale } from '../../ui';
 import { useSeriesColor } from '../chart/series-colors';
-import { citeColumns, citeRows } from '../citations/cite-columns';
 import { CitingContext } from '../citations/context';
 import { Inline } from '../markdown/Inline';
-import { Sideways } from '../markdown/Sideways';
-import { columnWidths, isBetterStacked, overflows } from './table-fit';
+import { useColumnWidth } from '../photos/Photos';
 
 type Props = PartOf<'table'> & { name: string };
+type Laid = CitedTable & TableLayout & { room: number };
 
-const GAP = 10;
 const INSET = 14;
+const BORDERS = 2;
+/** In a card, headings wider than this share stand over their cells and not beside them. */
+const MOST_FOR_HEADINGS = 0.38;
 
-/** The width that is left for the cells of a row. */
-function useRoom(columns: number): number {
-  return Math.min(useWindowDimensions().width, column.maxWidth) - 2 * (space.gutter + INSET + 2) - columns * GAP;
-}
-
-/** It lies in the row's padding, so that no row moves when its bars come or go. */
+/** It lies in the row's padding. */
 function Bar({ share, index, track = 1 }: { share?: number; index: number; track?: number }) {
   const styles = useStyles();
   const backgroundColor = useSeriesColor()(index);
@@ -28,97 +34,114 @@ function Bar({ share, index, track = 1 }: { share?: number; index: number; track
   );
 }
 
-function Grid({ name, ...table }: Props) {
+/** Where rows have their labels on a line of their own, the first of them says what they are. */
+function Corner({ text }: { text?: string }) {
   const styles = useStyles();
-  const { corner, columns, rows } = table;
-  const room = useRoom(columns.length);
-  const widths = columnWidths(table, room, useTextScale());
+  return text ? <Inline text={text} variant="micro" color="muted" style={styles.shrinks} /> : null;
+}
+
+/** A grid, or bands. */
+function Columns({ form, fontSize, widths, cited, ...table }: Laid) {
+  const styles = useStyles();
+  const { corner = '', columns, rows } = table;
+  const isBanded = form === 'bands';
+  const variant = fontSize === 15 ? 'callout' : 'caption';
+  const cellWidths = widths.slice(isBanded ? 0 : 1);
+  const sized = (width = 0) => ({ flexBasis: 0, flexGrow: width });
+  const labelStyle = isBanded ? [styles.title, styles.band] : sized(widths[0]);
   // Bars in columns of different widths need one scale, which is that of the narrowest.
-  const barred = widths.slice(1).filter((_, index) => rows.some(({ cells }) => cells[index]?.bar !== undefined));
-  const trackOf = (index: number) => Math.min(...barred) / (widths[index + 1] ?? 1);
-  const sized = (index: number) => ({ width: widths[index], flexGrow: widths[index] });
-  const cutOff = columns
-    .filter((_, index) => overflows(widths.slice(0, index + 2), room + INSET))
-    .map((heading) => plainInline(withoutCitations(heading)));
+  const barred = cellWidths.filter((_, index) => rows.some(({ cells }) => cells[index]?.bar !== undefined));
+  const trackOf = (index: number) => Math.min(...barred) / (cellWidths[index] ?? 1);
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
-  const sentences = Platform.OS === 'web' ? [] : linesOf(table).map((line) => plainInline(line));
+  const sentences = Platform.OS === 'web' ? [] : linesOf({ type: 'table', ...table }).map((line) => plainInline(line));
   return (
     <>
-      <Sideways startsAtRight={isRightToLeft(sentences.join(' '))}>
-        <View role="table" aria-label={name} style={styles.grid}>
-          <View role="row" style={styles.row}>
-            {[corner ?? '', ...columns].map((heading, index) => (
-              <View key={index} role={heading ? 'columnheader' : 'cell'} style={sized(index)}>
-                <Inline text={heading} variant="control" weight="semibold" />
-              </View>
-            ))}
-          </View>
-          {rows.map(({ label, cells }, row) => (
-            <View key={row} role="row" style={[styles.row, styles.ruled]}>
-              <View role="rowheader" style={[styles.label, sized(0)]}>
-                <Inline text={label} variant="control" weight="regular" color="muted" aria-label={sentences[row]} />
-              </View>
-              {columns.map((_, index) => (
-                <View key={index} role="cell" style={sized(index + 1)}>
-                  <Inline text={cells[index]?.text ?? '–'} variant="callout" />
-                  <Bar share={cells[index]?.bar} index={index} track={trackOf(index)} />
-                </View>
-              ))}
-            </View>
-          ))}
+      <View role="row" style={[styles.row, isBanded && styles.wrapping, styles.head]}>
+        <View role={corner && !isBanded ? 'columnheader' : 'cell'} style={labelStyle}>
+          {!isBanded && <Inline text={corner} variant={variant} weight="semibold" color="accent" />}
         </View>
-      </Sideways>
-      {cutOff.length > 0 && (
-        <Text variant="caption" color="muted" style={styles.hint}>
-          Scroll sideways for {cutOff.filter(Boolean).join(', ') || 'more'}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function CitedGrid(props: Props) {
-  const citing = use(CitingContext);
-  if (!citing) return <Grid {...props} />;
-  const byRow = citeRows(props, citing.claims);
-  const { claims, ...table } = citeColumns(byRow, byRow.claims);
-  return (
-    <CitingContext value={{ ...citing, claims }}>
-      <Grid {...props} {...table} />
-    </CitingContext>
-  );
-}
-
-/** Each row as a group, with its cells under one another. */
-function Stack({ name, corner, columns, rows }: Props) {
-  const styles = useStyles();
-  const colorOf = useSeriesColor();
-  return (
-    <View role="table" aria-label={name}>
-      {rows.map(({ label, cells }, row) => (
-        <View key={row} role="row" style={[styles.group, row > 0 && styles.ruled]}>
-          <View role="rowheader">
-            {corner && row === 0 ? <Inline text={corner} variant="micro" color="muted" /> : null}
-            <Inline text={label} variant="label" />
+        {columns.map((heading, index) => (
+          <View key={index} role={heading ? 'columnheader' : 'cell'} style={sized(cellWidths[index])}>
+            <Inline text={heading} cites={cited.columns[index]} variant={variant} weight="semibold" color="accent" />
           </View>
-          {columns.map((heading, index) => (
-            <View key={index} role="cell" style={[styles.entry, { borderColor: colorOf(index) }]}>
-              <View style={styles.pair}>
-                <Inline text={heading} variant="callout" weight="medium" color="muted" style={styles.words} />
-                <Inline text={cells[index]?.text ?? '–'} variant="callout" style={styles.words} />
-                <Bar share={cells[index]?.bar} index={index} />
-              </View>
+        ))}
+      </View>
+      {rows.map(({ label, cells }, row) => (
+        <View key={row} role="row" style={[styles.row, isBanded && styles.wrapping, row > 0 && styles.ruled]}>
+          <View role="rowheader" style={labelStyle}>
+            <Inline
+              text={label}
+              cites={cited.rows[row]}
+              variant={variant}
+              weight={isBanded ? 'semibold' : 'medium'}
+              aria-label={sentences[row]}
+              style={styles.shrinks}
+            />
+            {isBanded && row === 0 && <Corner text={corner} />}
+          </View>
+          {columns.map((_, index) => (
+            <View key={index} role="cell" style={sized(cellWidths[index])}>
+              <Inline text={cells[index]?.text ?? '–'} variant={variant} />
+              <Bar share={cells[index]?.bar} index={index} track={trackOf(index)} />
             </View>
           ))}
         </View>
       ))}
-    </View>
+    </>
   );
 }
 
-export function TableBody(props: Props) {
-  const stacked = isBetterStacked(props, useRoom(props.columns.length), useTextScale());
-  return stacked ? <Stack {...props} /> : <CitedGrid {...props} />;
+function RowCards({ corner, columns, rows, cited, widths: [width = 0], room }: Laid) {
+  const styles = useStyles();
+  const isBeside = width <= room * MOST_FOR_HEADINGS;
+  return rows.map(({ label, cells }, row) => (
+    <View key={row} role="row" style={styles.card}>
+      <View role="rowheader" style={[styles.title, styles.head, styles.entry]}>
+        <Inline text={label} cites={cited.rows[row]} variant="label" color="accent" style={styles.shrinks} />
+        {row === 0 && <Corner text={corner} />}
+      </View>
+      {columns.map((heading, index) => (
+        <View key={index} role="cell" style={[styles.entry, isBeside && styles.beside]}>
+          <Inline text={heading} variant="caption" color="muted" style={isBeside && { width, flexShrink: 0 }} />
+          <Inline text={cells[index]?.text ?? '–'} variant="callout" style={styles.shrinks} />
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+/** All of a table, with no scrolling sideways. */
+export function TableBody({ name, ...table }: Props) {
+  const styles = useStyles();
+  const citing = use(CitingContext);
+  // One within a step or a list has less than the column, which only its layout tells.
+  const [measured, setMeasured] = useState(0);
+  const columnWidth = useColumnWidth();
+  const room = (measured || columnWidth - BORDERS) - 2 * INSET;
+  const layout = tableLayout(table, room, useTextScale());
+  const uncited = { ...table, claims: [], cited: { table: [], rows: [], columns: [] }, hasUnfound: false };
+  const shown = citing ? citeOnce(table, citing.claims, layout.form !== 'cards') : uncited;
+  const Form = layout.form === 'cards' ? RowCards : Columns;
+  const cites = shown.cited.table;
+  return (
+    <CitingContext value={citing && { ...citing, claims: shown.claims }}>
+      <View role="table" aria-label={name} onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
+        <Form {...shown} {...layout} room={room} />
+      </View>
+      {(cites.length > 0 || shown.hasUnfound) && (
+        <View style={[styles.foot, styles.ruled]}>
+          {cites.length > 0 && (
+            <Inline text={cites.length > 1 ? 'Sources' : 'Source'} cites={cites} variant="caption" color="muted" />
+          )}
+          {shown.hasUnfound && (
+            <Text variant="caption" color="muted">
+              {UNFOUND_MARK} Not found in the sources
+            </Text>
+          )}
+        </View>
+      )}
+    </CitingContext>
+  );
 }
 
 export function Table(props: Props) {
@@ -130,14 +153,28 @@ export function Table(props: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  grid: { flexGrow: 1 },
-  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: INSET, paddingTop: 11, paddingBottom: 14 },
+  row: { flexDirection: 'row', columnGap: TABLE_GAP, paddingHorizontal: INSET, paddingTop: 10, paddingBottom: 12 },
+  head: { paddingTop: 11, paddingBottom: 10, backgroundColor: colors.tint },
+  wrapping: { flexWrap: 'wrap', rowGap: 2 },
+  band: { width: '100%' },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  hint: { paddingHorizontal: INSET, paddingBottom: space.md },
-  label: { paddingTop: 1 },
-  bar: { position: 'absolute', bottom: -6, minWidth: 4, height: 4, borderRadius: 2 },
-  group: { gap: space.md, padding: space.lg, paddingTop: space.md },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
-  words: { maxWidth: '100%' },
-  entry: { paddingStart: space.md, borderStartWidth: 3 },
+  bar: { position: 'absolute', bottom: -5, minWidth: 4, height: 4, borderRadius: 2 },
+  card: { gap: space.sm, paddingBottom: space.md },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: TABLE_GAP,
+  },
+  entry: { paddingHorizontal: INSET },
+  beside: { flexDirection: 'row', alignItems: 'baseline', gap: TABLE_GAP },
+  shrinks: { flexShrink: 1 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: INSET,
+    paddingVertical: 10,
+  },
 }));

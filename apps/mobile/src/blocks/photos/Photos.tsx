@@ -12,8 +12,7 @@ const STRIP_SHARE = 0.72;
 
 export const useColumnWidth = () => Math.min(useWindowDimensions().width, column.maxWidth) - 2 * space.gutter;
 
-/** The same for any photo or strip, so that its room can be held before it is known. */
-export const usePhotoHeight = (inset = 0) => Math.min(TALLEST, Math.round((useColumnWidth() - inset) / RATIO));
+const usePhotoHeight = (inset = 0) => Math.min(TALLEST, Math.round((useColumnWidth() - inset) / RATIO));
 
 /** One large photo, two side by side, or a strip. `inset` is how much narrower than the column its place is. */
 export function Photos({

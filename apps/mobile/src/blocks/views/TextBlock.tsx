@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Footnote, radius, space } from '../../ui';
 import { CitingContext } from '../citations/context';
 import { Markdown } from '../markdown/Markdown';
+import { BoxedText } from './BoxedText';
 import type { BlockProps } from './props';
 
 function Credit({ block }: Pick<BlockProps<'text'>, 'block'>) {
@@ -17,9 +18,10 @@ function Credit({ block }: Pick<BlockProps<'text'>, 'block'>) {
 }
 
 export function TextBlock({ block, growing }: BlockProps<'text'>) {
-  const { text, quote } = block.payload;
+  const { text, quote, box } = block.payload;
   const opens = block.id === openingBlockId;
   if (!text) return null;
+  if (box) return <BoxedText {...{ box, text, growing }} title={block.title} />;
   if (quote && !opens) {
     return (
       <Card style={styles.quote}>
@@ -30,7 +32,7 @@ export function TextBlock({ block, growing }: BlockProps<'text'>) {
   }
   return (
     <View style={styles.block}>
-      <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing} />
+      <Markdown text={text} variant={opens ? 'lead' : 'body'} growing={growing} standsAlone />
       {quote && <Credit block={block} />}
     </View>
   );

@@ -11,15 +11,27 @@ const LOOKUP_MS = 6 * SECOND;
 const WAIT_MS = { page: SECOND, subjects: 2.5 * SECOND };
 const LONGEST_NAME_CHARS = 120;
 
-/** The names in a direction's brackets. */
-export function namesIn(argument: string, most: number): string[] {
-  const names = argument.split(/[;；|]/).map((name) =>
-    plainInline(name)
-      .trim()
-      .replace(/^["“](.*)["”]$/, '$1'),
-  );
-  return [...new Set(names)].filter((name) => name && name.length <= LONGEST_NAME_CHARS).slice(0, most);
+export interface Name {
+  /** On English Wikipedia. */
+  title: string;
+  /** In the answer's language, where the model gave it: "Vienna = Wien". */
+  shown?: string;
 }
+
+const unquoted = (name: string) => name.trim().replace(/^["“](.*)["”]$/, '$1');
+
+/** The names in a direction's brackets. */
+export function namesIn(argument: string, most: number): Name[] {
+  return argument
+    .split(/[;；|]/)
+    .map((name) => plainInline(name).split(/[=＝]/, 2).map(unquoted))
+    .filter((sides) => sides[0] && sides.every(({ length }) => length <= LONGEST_NAME_CHARS))
+    .map(([title = '', shown]) => ({ title, ...(shown && { shown }) }))
+    .filter(({ title }, at, all) => all.findIndex((other) => other.title === title) === at)
+    .slice(0, most);
+}
+
+export const titlesIn = (argument: string, most: number) => namesIn(argument, most).map(({ title }) => title);
 
 /** One direction's search for data. Whatever fails or comes too late is only missing. */
 export class Lookup {

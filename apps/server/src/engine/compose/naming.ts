@@ -25,6 +25,13 @@ export function sharesTerm(text: string, other: string, name = ''): boolean {
   return !new Set(terms(text)).difference(new Set(terms(name))).isDisjointFrom(new Set(terms(other)));
 }
 
+/** Whether a text has every word of a name, but for its qualifier and framing: "Easy shakshuka" is in "shakshuka for two". */
+export function mentions(text: string, name: string): boolean {
+  const own = keyWords(withoutQualifier(name)).filter((word) => !framing.has(word));
+  const wanted = new Set(terms(own.join(' ')));
+  return wanted.size > 0 && wanted.isSubsetOf(new Set(terms(nameKey(text))));
+}
+
 /** A maker may stand before a model number, and nothing else before a name: a red panda is no panda. */
 function isJust(phrase: string[], name: string[]): boolean {
   const at = phrase.findIndex((_, start) => name.every((word, index) => phrase[start + index] === word));

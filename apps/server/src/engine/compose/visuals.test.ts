@@ -40,7 +40,7 @@ for (const name of ['pan', 'table', 'eggs', 'own', 'car', 'cat'])
   pages[`/${name}.jpg`] = await picture(samplePhoto(name));
 const results = ['/dish', '/copy', '/brand', '/tiny', '/method', '/shop'].map((url) => ({
   url,
-  title: `Page ${url}`,
+  title: url === '/copy' ? 'Brunch' : `Page ${url}`,
   content: TEXT,
 }));
 
@@ -155,14 +155,16 @@ describe('photos', () => {
   });
 
   test.each([
-    ['Eggs in sauce [5], with bread [1].\n\nMore.', ['/method']],
-    ['Eggs.\n\nIn sauce [1].', ['/dish']],
-    ['Eggs [3].', []],
-    ['Eggs.', []],
-    ['Eggs [1].\n::photo[none]', []],
-    ['Eggs [1].\n\nMore.\n\n::photo[none]', []],
-    ['Run this [1].\n\n```sh\nls\n```', []],
-    ['::help[crisis]\nI am here [1].', []],
+    ['Shakshuka [1], with bread [5].\n\nMore.', ['/dish']],
+    ['Try shakshuka.\n\nIt is eggs in sauce [1].', ['/dish']],
+    ['**Brunch** is [2].', ['/copy']],
+    ['Eggs in sauce [1].', []],
+    ['Shakshuka, for brunch [2].', []],
+    ['**Our kitchen** [3].', []],
+    ['Shakshuka.', []],
+    ['Shakshuka [1].\n::photo[none]', []],
+    ['Shakshuka [1].\n\n```sh\nls\n```', []],
+    ['::help[crisis]\nShakshuka [1].', []],
   ])('with no photo asked for, %j shows %j', async (reply, shown) => {
     expect(pagesOf(await answerWith(reply))).toEqual(shown);
   });
@@ -199,17 +201,24 @@ describe('cards', () => {
 describe('maps and facts', () => {
   test('a title finds just its own place, and one that no data has is named as missing', async () => {
     const { markers, missing } = (
-      await answerWith('Here.\n::map[Paris, Texas; Amazon; Sedona, Arizona; Sedona, Maine; Varn]')
+      await answerWith('Here.\n::map[Paris, Texas; Rome; Sedona, Arizona; Sedona, Maine; Varn]')
     ).payloadOf('map');
     expect(markers.map(({ label, lon }) => [label, Math.round(lon)])).toEqual([
       ['Paris', -96],
+      ['Rome', 13],
       ['Sedona', -112],
       ['Varn', 5],
     ]);
-    expect(missing).toEqual(['Amazon', 'Sedona, Maine']);
-    expect((await answerWith('Here.\n::map[Varn; Amazon; Nowhere Much]')).types).toEqual(['text']);
-    expect((await answerWith('Here.\n::map[Nowhere Much; Varn; Paris, Texas]')).types).toEqual(['text']);
+    expect(missing).toEqual(['Sedona, Maine']);
+    expect((await answerWith('Here.\n::map[Varn; Amazon; Rome]')).types).toEqual(['text']);
+    expect((await answerWith('Here.\n::map[Nowhere Much; Varn; Rome; Paris, Texas]')).types).toEqual(['text']);
     expect((await answerWith('Here.\n::map[Nowhere Much]')).types).toEqual(['text']);
+  });
+
+  test('a name in the answer’s language is the one shown, with no English beside it', async () => {
+    const { payloadOf } = await answerWith('Hier.\n::photo[Varn = Warn]\n::map[Varn = Warn; Oster]');
+    expect([payloadOf('photo').title, payloadOf('photo').caption]).toEqual(['Warn', undefined]);
+    expect(payloadOf('map').markers.map(({ label, detail }) => detail ?? label)).toEqual(['Warn', 'Oster']);
   });
 
   test('a desert is seen from afar, and a ruin from close by', async () => {

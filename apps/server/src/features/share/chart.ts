@@ -1,6 +1,6 @@
 import { barSpanner, lineLayout, plainInline, valueAxis, type Chart, type PartOf } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
-import { tableHtml } from './table.ts';
+import type { Markdown } from './markdown.ts';
 
 type Table = PartOf<'table'>;
 type Inline = (text: string) => Html;
@@ -48,7 +48,7 @@ function barsHtml(chart: Chart, { rows }: Table, inline: Inline): Html {
 }
 
 /** The page runs no script, so the table with its citations folds out under the chart. */
-export function chartHtml(chart: Chart, table: Table, inline: Inline): Html {
+export function chartHtml(chart: Chart, table: Table, { inline, table: tableHtml }: Markdown): Html {
   const { caveat } = valueAxis(chart);
   return html`<div class="chart">
     <p class="legend">
@@ -58,7 +58,7 @@ export function chartHtml(chart: Chart, table: Table, inline: Inline): Html {
     ${chart.kind === 'line' ? linesHtml(chart, table) : barsHtml(chart, table, inline)}
     <details>
       <summary>Show as table</summary>
-      ${tableHtml(table, inline)}
+      ${tableHtml(table)}
     </details>
   </div>`;
 }

@@ -5,6 +5,7 @@ import {
   type MarkdownNode,
   type Outline,
   type MarkedSpan,
+  type PartOf,
 } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
 import { outsideLink } from './parts.ts';
@@ -36,6 +37,9 @@ export function markdownOf(outline: Outline) {
 
   const inline = (text: string): Html => html`${markedSpans(text, outline).map(spanHtml)}`;
 
+  const table = (part: PartOf<'table'>) =>
+    tableHtml(part, outline, (text, claims) => html`${markedSpans(text, { ...outline, claims }).map(spanHtml)}`);
+
   function nodeHtml(node: MarkdownNode): Html {
     switch (node.kind) {
       case 'paragraph':
@@ -55,7 +59,7 @@ export function markdownOf(outline: Outline) {
       case 'quote':
         return html`<blockquote>${node.nodes.map(nodeHtml)}</blockquote>`;
       case 'table':
-        return tableHtml(tablePart(node.header, node.rows), inline);
+        return table(tablePart(node.header, node.rows));
       case 'code':
         return codeHtml(node.code, outline);
       case 'math':
@@ -67,5 +71,5 @@ export function markdownOf(outline: Outline) {
 
   const block = (text: string) =>
     outline.plain ? html`<p class="plain">${text}</p>` : html`${parseMarkdown(text).map(nodeHtml)}`;
-  return { block, inline };
+  return { block, inline, table };
 }

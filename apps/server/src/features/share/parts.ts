@@ -4,22 +4,24 @@ import { chartHtml } from './chart.ts';
 import { mapHtml } from './map.ts';
 import type { Markdown } from './markdown.ts';
 import { cardsHtml, photosHtml } from './photos.ts';
-import { tableHtml } from './table.ts';
 
 export function outsideLink(url: string, label: string): Html {
   return html`<a href="${url}" rel="noopener noreferrer nofollow ugc">${label}</a>`;
 }
 
-export function partHtml(part: Part, { block, inline }: Markdown): Html {
+export function partHtml(part: Part, markdown: Markdown): Html {
+  const { block, inline, table } = markdown;
   switch (part.type) {
     case 'heading':
       return html`<h2>${part.text} ${part.detail && html`<small>${part.detail}</small>`}</h2>`;
     case 'text':
-      return html`<div class="${part.quote ? 'quote' : 'text'}" dir="auto">${block(part.text)}</div>`;
+      return html`<div class="${part.quote ? 'quote' : 'text'}${part.box && ` box ${part.box}`}" dir="auto">
+        ${block(part.text)}
+      </div>`;
     case 'photo':
       return photosHtml(part);
     case 'cards':
-      return cardsHtml(part, { block, inline });
+      return cardsHtml(part, markdown);
     case 'map':
       return mapHtml(part);
     case 'facts':
@@ -27,8 +29,8 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
         ${part.facts.map(
           ({ label, value }) =>
             html`<div>
-              <dt>${label}</dt>
-              <dd>${value}</dd>
+              <dt>${inline(label)}</dt>
+              <dd>${inline(value)}</dd>
             </div>`,
         )}
       </dl>`;
@@ -44,7 +46,7 @@ export function partHtml(part: Part, { block, inline }: Markdown): Html {
         )}
       </ol>`;
     case 'table':
-      return part.chart ? chartHtml(part.chart, part, inline) : tableHtml(part, inline);
+      return part.chart ? chartHtml(part.chart, part, markdown) : table(part);
     case 'steps':
       return html`<ol class="steps">
         ${part.steps.map(

@@ -1,5 +1,16 @@
-import type { PartOf } from '@visual-ai-answer/contract';
+import {
+  citeOnce,
+  tableLayout,
+  UNFOUND_MARK,
+  type Claim,
+  type JointCitation,
+  type Outline,
+  type PartOf,
+} from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
+
+/** What a small phone leaves for a row. On a wide screen the style sheet sets every table as a grid. */
+const PHONE_ROOM = 290;
 
 function barHtml(share: number): Html {
   return html`<svg class="bar" aria-hidden="true">
@@ -7,20 +18,38 @@ function barHtml(share: number): Html {
   </svg>`;
 }
 
-export function tableHtml({ corner, columns, rows }: PartOf<'table'>, inline: (text: string) => Html): Html {
-  return html`<div class="table" tabindex="0">
-    <table>
-      <tr>
+export function tableHtml(
+  table: PartOf<'table'>,
+  outline: Pick<Outline, 'claims' | 'cited'>,
+  marked: (text: string, claims?: Claim[]) => Html,
+): Html {
+  const { form, fontSize } = tableLayout(table, PHONE_ROOM);
+  const gathered = outline.cited ? citeOnce(table, outline.claims, form !== 'cards') : undefined;
+  const { corner, columns, rows } = gathered ?? table;
+  const inline = (text: string) => marked(text, gathered?.claims);
+  const cite = (cites: JointCitation[] = []) => cites.map(({ n }) => inline(`[${n}]`));
+  const sources = gathered?.cited.table ?? [];
+  return html`<div class="table as-${form} size-${fontSize}" tabindex="0">
+    <table role="table">
+      <tr role="row">
         ${corner ? html`<th scope="col">${inline(corner)}</th>` : html`<td></td>`}
-        ${columns.map((column) => html`<th scope="col">${inline(column)}</th>`)}
+        ${columns.map((column, at) => html`<th scope="col">${inline(column)}${cite(gathered?.cited.columns[at])}</th>`)}
       </tr>
       ${rows.map(
-        ({ label, cells }) =>
-          html`<tr>
-            <th scope="row">${inline(label)}</th>
-            ${cells.map(({ text, bar }) => html`<td>${inline(text)}${bar !== undefined && barHtml(bar)}</td>`)}
+        ({ label, cells }, row) =>
+          html`<tr role="row">
+            <th scope="row">${inline(label)}${cite(gathered?.cited.rows[row])}</th>
+            ${cells.map(
+              ({ text, bar }, at) =>
+                html`<td role="cell">
+                  ${form === 'cards' && html`<small>${inline(columns[at] ?? '')}</small>`}
+                  <span>${inline(text)}${bar !== undefined && barHtml(bar)}</span>
+                </td>`,
+            )}
           </tr>`,
       )}
     </table>
+    ${sources.length > 0 && html`<small>${sources.length > 1 ? 'Sources' : 'Source'}${cite(sources)}</small>`}
+    ${gathered?.hasUnfound && html`<small>${UNFOUND_MARK} Not found in the sources</small>`}
   </div>`;
 }

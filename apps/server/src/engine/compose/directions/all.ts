@@ -1,9 +1,11 @@
 import type { VisualParts } from '../parts.ts';
+import { box } from './box.ts';
 import { cards } from './cards.ts';
 import { chart } from './chart.ts';
 import { defaults } from './defaults.ts';
 import type { Directions } from './direction.ts';
 import { facts } from './facts.ts';
+import { figures } from './figures.ts';
 import { help } from './help.ts';
 import { icon } from './icon.ts';
 import { map } from './map.ts';
@@ -13,7 +15,7 @@ import { now } from './now.ts';
 import { photo } from './photo.ts';
 
 /** Those that need no data. */
-export const plainDirections = { chart, help, icon, nearby, next, now };
+export const plainDirections = { box, chart, figures, help, icon, nearby, next, now };
 
 /** A direction is one file and one name here. The model learns of it in `converse/instructions.ts`. */
 export function allDirections(parts: VisualParts): Directions {

@@ -1,10 +1,14 @@
 import type { ListCard } from '@visual-ai-answer/contract';
+import { SECOND } from '../../../base/time.ts';
 import { illustrateCards, MOST_ILLUSTRATED } from '../cards/illustrate.ts';
 import { cardsOf } from '../cards/items.ts';
 import type { Content } from '../content.ts';
-import { Lookup, namesIn } from '../lookup.ts';
+import { Lookup, titlesIn } from '../lookup.ts';
 import type { VisualParts } from '../parts.ts';
 import type { Direction } from './direction.ts';
+
+/** The list's words wait for its photos. */
+const PHOTOS_MS = 3.5 * SECOND;
 
 const contentOf = (cards: ListCard[]): Content => ({ type: 'cards', icon: 'image', payload: { cards } });
 
@@ -22,8 +26,8 @@ export const cards = (parts: VisualParts): Direction => ({
       async complete(items) {
         const plain = cardsOf(items, true);
         if (!plain[0]?.name) return undefined;
-        const lookup = new Lookup(composition, parts, layout.timeUp);
-        return contentOf(await illustrateCards(plain, namesIn(argument, MOST_ILLUSTRATED), lookup).catch(() => plain));
+        const lookup = new Lookup(composition, parts, layout.timeUp, PHOTOS_MS);
+        return contentOf(await illustrateCards(plain, titlesIn(argument, MOST_ILLUSTRATED), lookup).catch(() => plain));
       },
     });
   },

@@ -1,19 +1,19 @@
-import type { Block, Photo } from '@visual-ai-answer/contract';
+import type { Block, BlockOf, Box, Photo } from '@visual-ai-answer/contract';
 import type { Composition } from '../composer.ts';
 import type { Content } from '../content.ts';
 import type { Reshaper } from '../markdown/draft.ts';
 
-/** What a direction can do to the answer. The model's words never wait for any of it. */
+/** What a direction can do to the answer. The first block of words waits for none of it. */
 export interface Layout {
   /** The model's blocks that are whole. */
   blocks: readonly Block[];
   /** The names of the directions so far. */
   followed: ReadonlySet<string>;
   /**
-   * Holds a place here, and fills it when the content comes. With none, or on a failure, the place is given up.
-   * `standIn` shows meanwhile: give one of the content's size, or the words under it will be pushed down.
+   * Shows the content here, with a `standIn` meanwhile. The words under it wait a moment, and content that comes
+   * later goes to the end of the answer. With none, or on a failure, the place is given up.
    */
-  show: (content: Promise<Content | undefined>, standIn?: Content) => { withdraw: () => void };
+  show: (content: Promise<Content | undefined>, standIn?: BlockOf<'placeholder'>['payload']['of']) => void;
   /** Aborts on Stop, and shortly after the last word. What is known by then may still be shown. */
   timeUp: AbortSignal;
   /** The model's Markdown so far. */
@@ -22,6 +22,7 @@ export interface Layout {
   illustrateStep?: (find: (step: string) => Promise<Photo | undefined>) => void;
   reshapeNext: (reshaper: Reshaper) => void;
   setNextIcon: (icon: string) => void;
+  boxNext: (box: Box) => void;
 }
 
 export interface Direction {

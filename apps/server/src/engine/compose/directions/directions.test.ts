@@ -1,5 +1,5 @@
-import type { BlockEvent } from '@visual-ai-answer/contract';
-import { describe, expect, it } from 'vitest';
+import { applyToBlocks, type Block } from '@visual-ai-answer/contract';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import type { Content } from '../content.ts';
 import { markdownBlocks } from '../markdown/blocks.ts';
 import { blocksOf, eventsOf, payloadsOf, shownBlocks, testComposition } from '../../../../testing/composing.ts';
@@ -41,6 +41,33 @@ describe('reading', () => {
   });
 });
 
+describe('a box', () => {
+  it.each([
+    ['::box[warning]\nNever mix them.', 'Never mix them.'],
+    ['::box[Warning] Never mix them.', ' Never mix them.'],
+    ['::box[warning]\nCall if:\n\n- it bleeds\n- it swells', 'Call if:\n\n- it bleeds\n- it swells'],
+  ])('takes just %j', async (lines, text) => {
+    expect(await payloadsOf(`One.\n${lines}\n\nTwo.`)).toEqual([
+      { text: 'One.' },
+      { text, box: 'warning' },
+      { text: 'Two.' },
+    ]);
+  });
+});
+
+it('makes tiles of labelled figures, and leaves any other list as it is', async () => {
+  expect(await payloadsOf('::figures\n- Rent: £900 [1]\n- **Deposit:** £1,200')).toEqual([
+    {
+      written: true,
+      facts: [
+        { label: 'Rent', value: '£900 [1]' },
+        { label: 'Deposit', value: '£1,200' },
+      ],
+    },
+  ]);
+  expect(await payloadsOf('::figures\n- Rent: £900\n- Ask first')).toEqual([{ text: '- Rent: £900\n- Ask first' }]);
+});
+
 describe('a direction that needs data', () => {
   const facts = (value: string): Content => ({
     type: 'facts',
@@ -49,27 +76,69 @@ describe('a direction that needs data', () => {
   });
   const only = (follow: Direction['follow']): Directions => ({ named: { data: { follow } } });
 
-  it('keeps its place while the words go on, and shows while the model is silent', async () => {
-    const [data, silence] = [Promise.withResolvers<Content>(), Promise.withResolvers<undefined>()];
+  afterEach(() => vi.useRealTimers());
+
+  /** Every state of the screen, for a reply whose data takes this long and whose last words come after 5 s. */
+  async function screensOf(start: string, ms: number, follow: (data: Promise<Content>) => Direction['follow']) {
+    vi.useFakeTimers();
+    const after = (delay: number) => new Promise((resolve) => setTimeout(resolve, delay));
     async function* reply() {
-      yield 'One.\n## Facts\n::data[x]\nTwo.\n\n';
-      await silence.promise;
+      yield start;
+      await after(5_000);
+      yield 'End.';
     }
-    const directions = only((_, __, layout) => layout.show(data.promise));
-    const events: BlockEvent[] = [];
-    for await (const event of markdownBlocks(reply(), { directions, composition: testComposition() })) {
-      events.push(event);
-      if (event.type === 'text' && event.payload.text === 'Two.') data.resolve(facts('x'));
-      if (event.type === 'facts') silence.resolve(undefined);
-    }
-    expect(shownBlocks(events).map(({ type, title }) => title ?? type)).toEqual(['text', 'Facts', 'facts', 'text']);
+    const directions = only(follow(after(ms).then(() => facts('x'))));
+    const events = Array.fromAsync(markdownBlocks(reply(), { directions, composition: testComposition() }));
+    await vi.runAllTimersAsync();
+    let blocks: Block[] = [];
+    const nameOf = ({ type, payload }: Block) => ('text' in payload ? payload.text : type);
+    return [...new Set((await events).map((event) => (blocks = applyToBlocks(blocks, event)).map(nameOf).join(' ')))];
+  }
+  const shows =
+    (data: Promise<Content>): Direction['follow'] =>
+    (_, __, layout) =>
+      layout.show(data, 'facts');
+
+  it('keeps the words under it back until it has come', async () => {
+    expect(await screensOf('One.\n::data[x]\nTwo.\n\n', 1_000, shows)).toEqual([
+      'One.',
+      'One. placeholder',
+      'One. facts',
+      'One. facts Two.',
+      'One. facts Two. End.',
+    ]);
+  });
+
+  it('goes to the end when it is late, and not between words that are being read', async () => {
+    expect(await screensOf('One.\n::data[x]\nTwo.\n\n', 4_000, shows)).toEqual([
+      'One.',
+      'One. placeholder',
+      'One. Two.',
+      'One. Two. End.',
+      'One. Two. End. facts',
+    ]);
+  });
+
+  it('never keeps the first words back', async () => {
+    expect((await screensOf('::data[x]\nOne.\n\n', 6_000, shows)).slice(0, 3)).toEqual([
+      'One.',
+      'One. placeholder',
+      'One. facts',
+    ]);
+  });
+
+  it('shows a list that it completes only in its last shape', async () => {
+    const screens = await screensOf('One.\n::data\n- a\n- b\n\nTwo.\n\n', 3_000, (data) => (_, __, layout) => {
+      layout.reshapeNext({ takes: 'list', contentOf: () => undefined, complete: () => data });
+    });
+    expect(screens.slice(0, 4)).toEqual(['One.', 'One. placeholder', 'One. facts', 'One. facts Two.']);
   });
 
   it.each([
     ['fails', () => Promise.reject(new Error('down')), undefined],
     ['is still out at Stop', () => new Promise<undefined>(() => {}), AbortSignal.abort()],
   ])('gives its place up when the data %s', async (_, load, signal) => {
-    const directions = only((_, __, layout) => layout.show(load(), facts('…')));
+    const directions = only((_, __, layout) => layout.show(load(), 'facts'));
     expect(await payloadsOf('One.\n::data[x]', testComposition(signal && { signal }), directions)).toEqual([
       { text: 'One.' },
     ]);

@@ -1,11 +1,11 @@
-import { markdownOf, partsOf, type BlockEvent } from '@visual-ai-answer/contract';
+import { markdownOf, partsOf, type Block, type BlockOf } from '@visual-ai-answer/contract';
 import { SECOND } from '../../../base/time.ts';
 import { settlesWithin } from '../../../base/wait.ts';
 import type { Composition } from '../composer.ts';
 import type { Content } from '../content.ts';
 import type { DraftSender } from '../markdown/draft-sender.ts';
 import type { Draft } from '../markdown/draft.ts';
-import { textBlock } from '../text-block.ts';
+import type { BlockLine } from './block-line.ts';
 import type { Default, Directions, Layout } from './direction.ts';
 import type { Call } from './syntax.ts';
 
@@ -14,34 +14,48 @@ export interface Directing {
   composition: Composition;
 }
 
+/** How long the words under a photo or a map wait for it. A sentence above it takes longer to read. */
+const DATA_MS = 2 * SECOND;
+/** How long a table or a list of cards is kept back to be shown whole. A slower model's shows as it grows. */
+const WRITING_MS = 8 * SECOND;
 /** How long an answer stays open after its last word, for data that is still on its way. */
 const PATIENCE_MS = 3 * SECOND;
 /** The time that it then gives for showing what has come. */
 const LAST_CALL_MS = 100;
-/** Data at hand comes or fails sooner than this, and then needs no stand-in. */
-const STAND_IN_AFTER_MS = 40;
 /** Each may cost a request to an outside service. */
 const MOST_DIRECTIONS = 60;
+
+function placeholder(id: string, of: BlockOf<'placeholder'>['payload']['of'], title?: string, icon = ''): Block {
+  return { type: 'placeholder', id, icon, title, payload: { of }, sourceRefs: [], growing: true };
+}
 
 /** Follows one reply's directions. */
 export class Director {
   readonly #directing: Directing;
   readonly #out: DraftSender;
-  readonly #emit: (event: BlockEvent) => void;
+  readonly #line: BlockLine;
   readonly #followed = new Set<string>();
   /** Work that is under way, each with what to do if it is given up. */
   readonly #pending = new Map<Promise<void>, () => void>();
+  /** Each lets a held block go, and says whether it was still held. */
+  readonly #releases = new Set<() => boolean>();
+  /** What was asked for before the first word, which must wait for nothing. */
+  readonly #early: (() => void)[] = [];
+  /** What missed its place. */
+  readonly #late: Content[] = [];
   readonly #timeUp = new AbortController();
+  #releaseDraft?: () => boolean;
   #afterOpening?: Default;
   #callsLeft = MOST_DIRECTIONS;
   #isAbandoned = false;
 
-  constructor(directing: Directing, out: DraftSender, emit: (event: BlockEvent) => void) {
+  constructor(directing: Directing, out: DraftSender, line: BlockLine) {
     this.#directing = directing;
     this.#out = out;
-    this.#emit = emit;
+    this.#line = line;
     this.#afterOpening = directing.directions.afterOpening;
-    out.onOpen = () => this.#passOpening();
+    out.beforeOpen = () => this.#passOpening();
+    out.onOpen = (draft) => this.#holdWhileWritten(draft);
     out.onFinish = (draft) => this.#complete(draft);
   }
 
@@ -58,6 +72,7 @@ export class Director {
   async end(): Promise<void> {
     const { directions, composition } = this.#directing;
     this.#passOpening();
+    for (const place of this.#early.splice(0)) place();
     directions.atEnd?.(composition, this.#layout());
     const wait = (ms: number) =>
       settlesWithin(Promise.all(this.#pending.keys()), ms, composition.signal).catch(() => false);
@@ -65,14 +80,16 @@ export class Director {
     this.#timeUp.abort();
     await wait(LAST_CALL_MS);
     this.abandon();
+    for (const content of this.#late) this.#line.push({ sourceRefs: [], ...content, id: this.#out.nextId() });
   }
 
-  /** Gives up the places that are still empty, and follows nothing more. */
+  /** Gives up the places that are still empty, lets all words through, and follows nothing more. */
   abandon(): void {
     this.#isAbandoned = true;
     this.#timeUp.abort();
     for (const giveUp of this.#pending.values()) giveUp();
     this.#pending.clear();
+    for (const release of this.#releases) release();
   }
 
   #layout(beforeShowing?: () => void): Layout {
@@ -84,48 +101,78 @@ export class Director {
       written: () => [markdownOf(out.finished.flatMap(partsOf)), ...(out.draft?.items ?? [])].join('\n'),
       show: (content, standIn) => {
         beforeShowing?.();
-        const id = out.nextId();
-        const place = (shown: Content) => this.#emit({ sourceRefs: [], ...shown, id });
-        place({ ...textBlock(''), growing: true });
-        const timer = standIn && setTimeout(place, STAND_IN_AFTER_MS, { ...standIn, growing: true });
-        let isWithdrawn = false;
-        const withdraw = () => {
-          clearTimeout(timer);
-          if (!isWithdrawn) this.#emit({ type: 'remove', id });
-          isWithdrawn = true;
-        };
-        this.#whenReady(content, (shown) => {
-          clearTimeout(timer);
-          if (shown && !isWithdrawn) place(shown);
-          else withdraw();
-        });
-        return { withdraw };
+        const settled = content.catch(() => undefined);
+        if (out.hasWords) this.#place(settled, standIn);
+        else this.#early.push(() => this.#place(settled, standIn));
       },
       reshapeNext: (reshaper) => void (out.reshaper = reshaper),
       setNextIcon: (icon) => void (out.icon = icon),
+      boxNext: (box) => {
+        out.finish();
+        out.box = box;
+      },
     };
+  }
+
+  #hold(id: string, ms: number, standIn?: Block): () => boolean {
+    const letGo = this.#line.hold(id, standIn);
+    const release = () => {
+      if (!this.#releases.delete(release)) return false;
+      clearTimeout(timer);
+      letGo();
+      return true;
+    };
+    const timer = setTimeout(release, ms);
+    this.#releases.add(release);
+    return release;
+  }
+
+  #place(content: Promise<Content | undefined>, standIn?: Parameters<typeof placeholder>[1]): void {
+    const id = this.#out.nextId();
+    const release = this.#hold(id, DATA_MS, standIn && placeholder(id, standIn));
+    // This is what goes out, unless the content comes in time to replace it.
+    this.#line.push({ type: 'remove', id });
+    this.#whenReady(content, (shown) => {
+      if (shown && this.#releases.has(release)) this.#line.push({ sourceRefs: [], ...shown, id });
+      else if (shown) this.#late.push(shown);
+      release();
+    });
   }
 
   #illustratorOf(draft: Draft): Layout['illustrateStep'] {
     const step = draft.items.length - 1;
-    return (find) =>
+    return (find) => {
+      const release = this.#hold(draft.id, DATA_MS);
       this.#whenReady(find(draft.items[step] ?? ''), (photo) => {
-        if (!photo) return;
-        draft.photos[step] = photo;
-        this.#out.send(draft);
+        if (photo && this.#releases.has(release)) {
+          draft.photos[step] = photo;
+          this.#out.send(draft);
+        }
+        release();
       });
+    };
+  }
+
+  /** The shape of a table, a chart or cards depends on all that they hold. */
+  #holdWhileWritten({ id, kind, title, icon, reshaper }: Draft): void {
+    if (this.#isAbandoned || !this.#out.hasWords || (kind !== 'table' && !reshaper)) return;
+    const usualIcon = kind === 'table' ? 'columns-2' : 'image';
+    this.#releaseDraft = this.#hold(id, WRITING_MS, placeholder(id, 'facts', title, icon ?? usualIcon));
   }
 
   #complete(draft: Draft): void {
-    if (this.#isAbandoned || !draft.reshaper?.complete) return;
-    this.#whenReady(
-      draft.reshaper.complete(draft.items),
-      (content) => content && this.#out.send({ ...draft, content }),
-    );
+    const release = this.#releaseDraft;
+    this.#releaseDraft = undefined;
+    if (this.#isAbandoned || !draft.reshaper?.complete) return void release?.();
+    this.#whenReady(draft.reshaper.complete(draft.items), (content) => {
+      if (content) this.#out.send({ ...draft, content });
+      release?.();
+    });
   }
 
   #passOpening(): void {
     if (this.#isAbandoned || !this.#out.hasWords) return;
+    for (const place of this.#early.splice(0)) place();
     this.#afterOpening?.(this.#directing.composition, this.#layout());
     this.#afterOpening = undefined;
   }

@@ -3,6 +3,7 @@ import type { Rewrite } from '../markdown/line-scanner.ts';
 export interface Call {
   name: string;
   argument: string;
+  opensLine?: boolean;
 }
 
 /** The known directions by name. */
@@ -50,7 +51,7 @@ export function cutDirections(vocabulary: Vocabulary, onCall: (call: Call) => vo
     if (!mayOpen.test(ahead) || /(?:[a-z\d:)]|\S>)$/i.test(before) || pseudoElement.test(ahead)) return undefined;
     if (!ended) return 'undecided';
     const call = readCall(ahead, before, vocabulary);
-    if (call) onCall({ name: call.name, argument: call.argument });
+    if (call) onCall({ name: call.name, argument: call.argument, opensLine: !before });
     return call && { length: call.length, text: '' };
   };
 }

@@ -65,6 +65,7 @@ export class BlockBuilder {
     const open = out.draft?.kind;
     this.#placed = true;
     if (this.#fence) return out.append(`\n${this.#line}`);
+    if (kind === 'blank' && this.#leadsIntoBox) return out.addItem('');
     if (kind === 'blank') return open === 'prose' || open === 'table' ? out.finish() : undefined;
     if (kind === 'bullet') this.#line = this.#line.replace(/^(\s*)•/, '$1-');
     if (this.#continuesItem(kind)) return out.append(`${this.#afterBlank ? '\n' : ''}\n${this.#line}`);
@@ -84,6 +85,12 @@ export class BlockBuilder {
       default:
         return this.#placeWords(kind);
     }
+  }
+
+  /** A box holds a line that ends with a colon together with what follows it. */
+  get #leadsIntoBox(): boolean {
+    const { draft } = this.#out;
+    return Boolean(draft?.box) && draft?.kind === 'prose' && /[:：]\**(?: ?\[\d+\])*\s*$/.test(draft.items.join(''));
   }
 
   /** Models often leave out the indentation that Markdown asks for under a step. */
@@ -127,6 +134,8 @@ export class BlockBuilder {
     const line = this.#line;
     if (draft?.kind === 'table' && line.includes('|')) return this.#add('table');
 
+    if (draft?.box && draft.kind === 'prose' && kind === 'bullet') draft.kind = 'bullets';
+
     const items = draft?.items ?? [];
     // A timeline shows no list numbers, so it takes only those that merely count its lines.
     const countsAs = (place: number) => kind !== 'numbered' || writtenNumber(line) === place;
@@ -137,7 +146,7 @@ export class BlockBuilder {
     const usual = ({ prose: 'prose', bullet: 'bullets', numbered: 'steps' } as const)[kind];
     const startsAgain = writtenNumber(line) === 1 && writtenNumber(items.at(-1)) > 2;
     if (draft?.kind === usual && !startsAgain) return this.#add(usual);
-    this.#start(countsAs(1) && startsTimeline(line) ? 'timeline' : usual);
+    this.#start(countsAs(1) && startsTimeline(line) && !this.#out.box ? 'timeline' : usual);
   }
 
   #add(kind: Draft['kind']): void {

@@ -1,4 +1,4 @@
-import { openingBlockId, type Block, type BlockEvent } from '@visual-ai-answer/contract';
+import { openingBlockId, type Block, type BlockEvent, type Box } from '@visual-ai-answer/contract';
 import { withoutRepeats } from '../../model/repetition.ts';
 import { blockOf, isList, isText, type Draft, type Reshaper } from './draft.ts';
 import { listMark } from './lines.ts';
@@ -16,9 +16,11 @@ export class DraftSender {
   /** These wait for the next block that they fit. */
   title?: string;
   icon?: string;
+  box?: Box;
   reshaper?: Reshaper;
   onFinish?: (draft: Draft) => void;
-  onOpen?: () => void;
+  beforeOpen?: () => void;
+  onOpen?: (draft: Draft) => void;
 
   readonly #emit: (event: BlockEvent) => void;
   #count = 0;
@@ -40,7 +42,7 @@ export class DraftSender {
 
   open(kind: Draft['kind']): void {
     this.finish();
-    this.onOpen?.();
+    this.beforeOpen?.();
     const id = this.nextId();
     const { title } = this;
     const draft: Draft = {
@@ -54,6 +56,8 @@ export class DraftSender {
     if (title) [draft.icon, this.icon, this.title] = [this.icon, undefined, undefined];
     if (this.reshaper?.takes === (isList(draft) ? 'list' : kind))
       [draft.reshaper, this.reshaper] = [this.reshaper, undefined];
+    [draft.box, this.box] = [this.box, undefined];
+    this.onOpen?.(draft);
     this.draft = draft;
     this.#hasWords = true;
     this.#size = this.#sentSize = 0;

@@ -1,4 +1,4 @@
-import { citedNumbers, type Block, type Photo, type SectionIcon } from '@visual-ai-answer/contract';
+import { citedNumbers, type Block, type Box, type Photo, type SectionIcon } from '@visual-ai-answer/contract';
 import type { Content } from '../content.ts';
 import { comparisonOf } from '../tables/comparison.ts';
 import { listMark, writtenNumber } from './lines.ts';
@@ -20,6 +20,7 @@ export interface Draft {
   id: string;
   title?: string;
   icon?: string;
+  box?: Box;
   /** Lines of text, rows of a table, or the items of a list, each with the lines that belong to it. */
   items: string[];
   finished: boolean;
@@ -49,13 +50,14 @@ function structureOf({ kind, items, finished, photos }: Draft): Content | undefi
   return { type: 'steps', icon: 'list-ordered', payload: { steps } };
 }
 
-function textOf({ kind, items, finished, title }: Draft): Content {
+function textOf({ kind, items, finished, title, box }: Draft): Content {
   const written = items.join('\n');
   const icons: Partial<Record<Draft['kind'], SectionIcon>> = {
     prose: title ? 'book-open' : 'sparkles',
     fence: /^\s*[`~]/.test(written) ? 'code' : 'calculator',
   };
-  return { type: 'text', icon: icons[kind] ?? 'list', payload: { text: finished ? written.trimEnd() : written } };
+  const text = finished ? written.trimEnd() : written;
+  return { type: 'text', icon: icons[kind] ?? 'list', payload: { text, ...(box && text && { box }) } };
 }
 
 /** Undefined while there is nothing to show. A list or table that ends too short to be one is text. */

@@ -25,13 +25,17 @@ export function replyReader(out: DraftSender, context: ReplyContext): (piece: st
   let line = '';
   let afterBlank = false;
 
+  function direct() {
+    for (const call of calls.splice(0)) context.onDirection?.(call, !afterBlank || /^\s/.test(line));
+  }
+
   function endLine() {
     if (calls.length > 0 && isLeftOfDirections(line)) builder.dropLine();
     else {
       builder.endLine();
       afterBlank = !line.trim();
     }
-    for (const call of calls.splice(0)) context.onDirection?.(call, !afterBlank || /^\s/.test(line));
+    direct();
     line = '';
   }
 
@@ -40,6 +44,8 @@ export function replyReader(out: DraftSender, context: ReplyContext): (piece: st
     for (const [index, part] of parts.entries()) {
       const endsLine = index < parts.length - 1;
       const words = builder.isVerbatim ? part : scan(part, endsLine);
+      // A direction that opens a line comes before the words beside it.
+      if (!line && calls[0]?.opensLine && !isLeftOfDirections(words)) direct();
       line += words;
       if (words) builder.write(words);
       if (endsLine) endLine();

@@ -67,8 +67,6 @@ export async function photoOfPage(page: Document, lookup: Lookup, step = ''): Pr
   return firstPhoto([...picturesOfStep(page, step), ...mainPictures(page)], lookup);
 }
 
-export const photoStandIn: Content = { type: 'placeholder', icon: 'image', payload: { of: 'photo' } };
-
 /** One large photo, or a strip. */
 export function photoBlockOf(found: (CaptionedPhoto | undefined)[]): Content | undefined {
   const [first, ...more] = found.flatMap((each) =>

@@ -8,7 +8,7 @@ export interface Amount {
   /** Amounts of one kind can be compared, once each is multiplied by its factor. */
   kind: string;
   factor: number;
-  /** False where zero is arbitrary, as for a temperature or a year, so that a length would say nothing. */
+  /** False where a length would say nothing: zero is arbitrary, as for a temperature or a year, or the figure is a bound. */
   isSize: boolean;
 }
 
@@ -24,12 +24,18 @@ function amountOf(cell: string): Amount | undefined {
   const before = figure.hedge || figure.unit ? '' : text.slice(0, figure.start);
   const after = text.slice(figure.end).replace(/(?<=\p{L}{3})s$/u, '');
   const value = /^[−–-]/.test(cell) ? -size : size;
+  const isBound = /[<>≤≥+]/.test(cell) || (figure.hedge !== undefined && figure.hedge !== 'about');
   return {
     value,
     unit: `${before}${figure.unit?.symbol ?? ''}${after}`.trim(),
     kind: `${before}${figure.unit?.dimension ?? ''}${after}`.trim(),
     factor: figure.unit?.factor ?? 1,
-    isSize: value >= 0 && (figure.form === 'amount' || after !== '') && !figure.unit?.offset && !text.includes('°'),
+    isSize:
+      value >= 0 &&
+      !isBound &&
+      (figure.form === 'amount' || after !== '') &&
+      !figure.unit?.offset &&
+      !text.includes('°'),
   };
 }
 

@@ -27,20 +27,21 @@ describe('a comparison', () => {
     expect(await barsOf('| | A | B |', ...sizes, ...others)).toEqual(['1,0.25', '1,0.25', '-,-', '-,-', '-,-', '-,-']);
   });
 
-  it('has bars down the columns when the things are its rows, and none when it cannot tell', async () => {
-    expect(await barsOf('City | People | Area (km²)', 'A | 900 | 10', 'B | 450 | 40')).toEqual(['1,0.25', '0.5,1']);
-    expect(await barsOf('City | People | Area', 'A | 900 | 10', 'B | 450 | 40')).toEqual(['-,-', '-,-']);
+  it('has bars down the columns when their units show them to be the measures', async () => {
+    const rows = ['A | 900 | 10', 'B | 450 | 40', 'C | 90 | 20'];
+    expect(await barsOf('City | People | Area (km²)', ...rows)).toEqual(['1,0.25', '0.5,1', '0.1,0.5']);
+    expect(await barsOf('City | People | Area', ...rows)).toEqual(['-,-', '-,-', '-,-']);
   });
 
-  it('has no bars beside a figure that cannot have one, or where all are equal', async () => {
-    const rows = ['Tank | 10 l | 20 l | 40–50 l', 'Doors | 4 | 4 | 4', 'Boot | 100 l | 200 l | None [1]'];
-    expect(await barsOf('| | A | B | C |', ...rows)).toEqual(['-,-,-', '-,-,-', '0.5,1,-']);
-    expect(await barsOf('Job | Cost', 'A | $5', 'B | $10', 'C | $50–$90')).toEqual(['-', '-', '-']);
+  it('has no bars beside a range, a bound or a gap, or where all are equal', async () => {
+    const rows = ['Tank | 10 l | 40–50 l', 'Doors | 4 | 4', 'Boot | 100 l | None [1]', 'Range | up to 90 km | 50 km'];
+    expect(await barsOf('| | A | B |', ...rows)).toEqual(['-,-', '-,-', '-,-', '-,-']);
   });
 
-  it('sets no bare figures of different measures against each other', async () => {
-    expect(await barsOf('Size | Chest | Waist', 'S | 80–90 | 60–70', 'L | 100+ | 80+')).toEqual(['-,-', '-,-']);
-    expect(await barsOf('Feature | A | B', 'Price | $10 | $5', 'Colour | Red | Blue')).toEqual(['1,0.5', '-,-']);
+  it('has none where nothing tells what is compared with what', async () => {
+    expect(await barsOf('Item | Sum', 'Price | $50', 'Tax | $10', 'Total | $60')).toEqual(['-', '-', '-']);
+    expect(await barsOf('Size | Chest | Waist', 'S | 80 cm | 60 cm', 'L | 99 cm | 80 cm')).toEqual(['-,-', '-,-']);
+    expect(await barsOf('Feature | A | B', 'Price | $10 | $5', 'Weight | 1 kg | 4 kg')).toEqual(['1,0.5', '0.25,1']);
   });
 });
 

@@ -97,8 +97,26 @@ dt {
 .plain {
   white-space: pre-wrap;
 }
-.quote,
+.box {
+  gap: 8px;
+  padding: 14px;
+  border-inline-start: 4px solid var(--accent);
+  border-radius: 14px;
+  background: var(--tint);
+}
+.box.warning {
+  border-color: var(--amber);
+  background: light-dark(#fbf0d9, #332a14);
+}
+.box.cons {
+  border-color: light-dark(#b3261e, #f5a099);
+  background: light-dark(#fbe9e6, #3a1e1b);
+}
 blockquote {
+  padding: 18px;
+  font-size: 1rem;
+}
+.quote {
   padding-left: 14px;
   border-left: 3px solid var(--accent);
   font-size: 1.0625rem;
@@ -405,6 +423,7 @@ dl {
   flex-wrap: wrap;
   gap: 8px;
 }
+blockquote,
 dl div,
 pre,
 .chart,
@@ -471,19 +490,59 @@ table {
 }
 th,
 td {
-  padding: 10px 14px;
+  padding: 10px 5px;
   text-align: start;
   vertical-align: top;
 }
-tr + tr {
+tr > :first-child {
+  padding-inline-start: 14px;
+}
+tr > :last-child {
+  padding-inline-end: 14px;
+}
+tr:first-child {
+  background: var(--tint);
+  color: var(--accent);
+}
+.table > small {
+  padding: 8px 14px;
   border-top: 1px solid var(--line);
 }
-th[scope='row'] {
-  color: var(--muted);
-  font-weight: 400;
+td > small {
+  display: none;
 }
-td:has(.bar) {
-  white-space: nowrap;
+@media screen and (width < 600px) {
+  .size-13 table {
+    font-size: 0.8125rem;
+  }
+  .as-bands tr,
+  .as-cards tr {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 10px;
+    padding: 10px 14px;
+    overflow-wrap: anywhere;
+  }
+  :is(.as-bands, .as-cards) tr > :is(th, td) {
+    flex: 1 1 0;
+    padding: 0;
+  }
+  :is(.as-bands, .as-cards) tr > :is(th, td):first-child,
+  .as-cards tr > td {
+    flex-basis: 100%;
+  }
+  .as-cards tr > td {
+    margin-top: 6px;
+  }
+  .as-cards tr:first-child {
+    display: none;
+  }
+  .as-cards td > small {
+    display: block;
+  }
+}
+tr + tr {
+  border-top: 1px solid var(--line);
 }
 .bar {
   display: block;
