@@ -26,7 +26,7 @@ const codeMessage = `Enter the ${limits.codeDigits}-digit code`;
 export const signInCodeSchema = z
   .string(codeMessage)
   .overwrite((text) => asTyped(text).replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${limits.codeDigits}}$`), codeMessage);
+  .regex(new RegExp(`^(?:\\d{${limits.codeDigits}}|\\d{${limits.longCodeDigits}})$`), codeMessage);
 
 /** Where a sign-in code goes. The phone number's rule is in `@visual-ai-answer/contract/phone`. */
 export type Address = { email: string } | { phone: string };

@@ -16,6 +16,7 @@ export const limits = {
   tripDays: 14,
   travelers: 9,
   codeDigits: 6,
+  longCodeDigits: 16,
   codeTries: 5,
   resendSeconds: 30,
 } as const;

@@ -29,8 +29,8 @@ export function createRateLimit({ db, now, fingerprint }: Platform, rule: Rule) 
   const countOf = (cost: number) => Math.min(cost, rule.allowed);
 
   return {
-    /** Throws a 429 `Refusal` once the subject has used its allowance. */
-    async take(subject: string, within: Database = db, cost = 1): Promise<void> {
+    /** Resolves to the count so far. Throws a 429 `Refusal` once the subject has used its allowance. */
+    async take(subject: string, within: Database = db, cost = 1): Promise<number> {
       const time = now();
       const lapsed = sql`rate_limits.resets_at <= ${time.toISOString()}`;
       const { used, resets_at } = await within
@@ -44,7 +44,7 @@ export function createRateLimit({ db, now, fingerprint }: Platform, rule: Rule) 
         )
         .returning(['used', 'resets_at'])
         .executeTakeFirstOrThrow();
-      if (used <= rule.allowed) return;
+      if (used <= rule.allowed) return used;
       const seconds = Math.ceil((Date.parse(resets_at) - time.getTime()) / SECOND);
       const wait = formatDistanceStrict(seconds * SECOND, 0, { roundingMethod: 'ceil' });
       throw new Refusal(429, 'rate_limited', `${rule.reason} Try again in ${wait}.`, seconds);

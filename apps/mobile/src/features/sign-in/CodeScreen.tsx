@@ -6,9 +6,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServerConfig } from '../../server-config';
 import { Button, haptics, Header, Notice, Screen, Text, toast, useNow } from '../../ui';
 import { CodeInput } from './CodeInput';
+import { LongCodeField } from './LongCodeField';
 
 function needsNewCode(failure?: RequestFailure): boolean {
   return failure?.kind === 'refused' && ['too_many_tries', 'code_expired'].includes(failure.code);
+}
+
+function isOutOfTries(failure: RequestFailure): boolean {
+  return failure.kind === 'rateLimited' || (failure.kind === 'refused' && failure.code === 'too_many_tries');
 }
 
 function Resend({ sentAt, onPress }: { sentAt: number; onPress: () => void }) {
@@ -25,6 +30,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<RequestFailure>();
   const [busy, setBusy] = useState(false);
+  const [offersLong, setOffersLong] = useState(false);
   const [sentAt, setSentAt] = useState(Date.now);
 
   async function verify(entered: string) {
@@ -36,6 +42,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     setFailure(result.failure);
     // A code that the server never saw is kept for another try.
     if (result.failure.kind === 'refused') setCode('');
+    if (isOutOfTries(result.failure)) setOffersLong(true);
   }
 
   function type(entered: string) {
@@ -71,6 +78,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         </Text>
       )}
       {code.length === limits.codeDigits && <Button label="Sign in" busy={busy} onPress={() => void verify(code)} />}
+      {offersLong && <LongCodeField busy={busy} onEnter={(long) => void verify(long)} />}
       {sender === 'log' && (
         <Notice
           tone="info"

@@ -46,3 +46,17 @@ it('shows a wrong code’s error, and goes Home with a pasted right one', async 
   await fireEvent.changeText(screen.getByLabelText('6-digit code'), '123 456');
   expect(await screen.findByText('What would you like to know?')).toBeOnTheScreen();
 });
+
+it('takes the long code once the tries are used up', async () => {
+  await sendCodeTo('ana@example.com', ({ path, body }) => {
+    if (path === '/auth/code') return new Response(null, { status: 204 });
+    if (path !== '/auth/verify') return undefined;
+    return (body as Record<string, string>).code === '1111222233334444'
+      ? jsonReply({ token: 'token', user: testUser })
+      : jsonReply({ code: 'rate_limited', message: 'Too many wrong codes.' }, 429);
+  });
+  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await fireEvent.changeText(await screen.findByLabelText('Long code'), '1111 2222 3333 4444');
+  await fireEvent.press(screen.getByRole('button', { name: 'Sign in with the long code' }));
+  expect(await screen.findByText('What would you like to know?')).toBeOnTheScreen();
+});

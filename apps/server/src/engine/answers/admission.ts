@@ -81,7 +81,7 @@ export function createAdmission(platform: Platform, writers: Writers, runner: Ru
     userId: string,
     answer: Answer,
     earlierId: string | undefined,
-    charge: (trx: Database) => Promise<void>,
+    charge: (trx: Database) => Promise<unknown>,
   ) {
     const work = async (trx: Database) => {
       await lockUser(trx, userId);

@@ -35,6 +35,7 @@ export function capsOf(platform: Platform, to: string, { network, provenNetwork 
   const sendsByPair = cap('sends by client and address', pair, 7, HOUR, tooManySends);
   // Past those two, a code still goes out this often, so a refused owner always has one that works.
   const spacedSends = cap('spaced sends', to, 1, CODE_LIFETIME_MS / 2, tooManySends);
+  const sendsToday = cap('sends a day', to, Infinity, DAY, tooManySends);
 
   // Many people can share one network, so codes that get used count against a higher cap only.
   const perClient = platform.config.CODES_PER_CLIENT;
@@ -55,18 +56,20 @@ export function capsOf(platform: Platform, to: string, { network, provenNetwork 
   }
 
   return {
-    /** Throws a 429 `Refusal`, or resolves to what undoes the count if nothing is sent. */
+    /** Throws a 429 `Refusal`. `undo` is for when nothing is sent. */
     async countSend() {
-      const taken = await platform.db.transaction().execute(async (trx) => {
+      const { taken, isRepeat } = await platform.db.transaction().execute(async (trx) => {
         await unused.take(trx);
         await requests.take(trx);
-        return [unused, ...(await takeAddressCaps(trx))];
+        const ofAddress = await takeAddressCaps(trx);
+        return { taken: [unused, ...ofAddress, sendsToday], isRepeat: (await sendsToday.take(trx)) > 1 };
       });
-      return async (atFault: 'address' | 'service') => {
+      async function undo(atFault: 'address' | 'service') {
         for (const each of taken) await each.giveBack();
         // Otherwise bad addresses could be tried without end.
         if (atFault === 'service') await requests.giveBack();
-      };
+      }
+      return { isRepeat, undo };
     },
 
     async countTry(trx: Database): Promise<void> {
@@ -75,7 +78,7 @@ export function capsOf(platform: Platform, to: string, { network, provenNetwork 
 
     async clear(trx: Database): Promise<void> {
       await unused.giveBack(trx);
-      for (const each of [sendsByPair, sendsToAddress, spacedSends, ...tries]) await each.reset(trx);
+      for (const each of [sendsByPair, sendsToAddress, spacedSends, sendsToday, ...tries]) await each.reset(trx);
     },
   };
 }

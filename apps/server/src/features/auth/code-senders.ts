@@ -5,20 +5,32 @@ import { Refusal } from '../../base/http/refusal.ts';
 
 const TIMEOUT_MS = 10_000;
 
+export interface Codes {
+  code: string;
+  /** Too long to guess, so it works however many wrong codes were tried. */
+  long?: string;
+}
+
 export interface CodeSender<Channel extends string = string> {
   channel: Channel;
   /** Throws a `Refusal` when the address is at fault, and anything else when the service is. */
-  send: (to: string, code: string) => Promise<void>;
+  send: (to: string, codes: Codes) => Promise<void>;
 }
 
-function wording(code: string): string {
-  return `${code} is your Visual Ai Answer code. It works for 10 minutes. If you did not ask for it, ignore this message.`;
+const longLine = (long?: string) => (long ? ` Long code, if asked: ${long.match(/\d{4}/g)?.join(' ')}` : '');
+
+/** It fits one text message of 160 characters. */
+function wording({ code, long }: Codes): string {
+  return `${code} is your Visual Ai Answer code. It works for 10 minutes. If you did not ask for it, ignore this message.${longLine(long)}`;
 }
 
 function logSender(log: Logger): CodeSender<'log'> {
   // The code has to show even where LOG_LEVEL hides everything else.
   const always = log.child({}, { level: 'info' });
-  return { channel: 'log', send: async (to, code) => always.info(`Sign-in for ${to}, code: ${code}`) };
+  return {
+    channel: 'log',
+    send: async (to, { code, long }) => always.info(`Sign-in for ${to}, code: ${code}${longLine(long)}`),
+  };
 }
 
 export async function smtpTransport(url: string) {
@@ -52,14 +64,14 @@ function isAddressAtFault({ command, response = '' }: SmtpError): boolean {
 function smtpSender(url: string, from: string): CodeSender<'mail'> {
   return {
     channel: 'mail',
-    async send(to, code) {
+    async send(to, codes) {
       const transport = await smtpTransport(url);
       try {
         await transport.sendMail({
           from,
           to: { name: '', address: to },
-          subject: `Your sign-in code: ${code}`,
-          text: wording(code),
+          subject: `Your sign-in code: ${codes.code}`,
+          text: wording(codes),
         });
       } catch (error) {
         if (isAddressAtFault(error as SmtpError)) {
@@ -89,12 +101,12 @@ export function twilioHeaders(account: string, token: string) {
 function twilioSender(base: string, account: string, token: string, from: string): CodeSender<'sms'> {
   return {
     channel: 'sms',
-    async send(to, code) {
+    async send(to, codes) {
       const sender = from.startsWith('MG') ? 'MessagingServiceSid' : 'From';
       const response = await fetch(`${base}/2010-04-01/Accounts/${account}/Messages.json`, {
         method: 'POST',
         headers: twilioHeaders(account, token),
-        body: new URLSearchParams({ To: to, [sender]: from, Body: wording(code) }),
+        body: new URLSearchParams({ To: to, [sender]: from, Body: wording(codes) }),
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       if (response.ok) return response.body?.cancel();

@@ -15,6 +15,8 @@ declare module '../../base/db/tables.ts' {
   }
 }
 
+const randomDigits = (length: number) => Array.from({ length }, () => randomInt(10)).join('');
+
 /** One-time codes. The tables hold keyed hashes only, of the code and of the address. */
 export function createCodes(platform: Platform) {
   const { db, log, now, fingerprint } = platform;
@@ -33,11 +35,13 @@ export function createCodes(platform: Platform) {
     const to = textOf(address);
     const [sender, other] = 'email' in address ? [senders.email, 'phone number'] : [senders.phone, 'email address'];
     if (!sender) throw new Refusal(400, 'not_offered', `On this server, sign in with your ${other}.`);
-    const undoCount = await capsOf(platform, to, client).countSend();
+    const { isRepeat, undo: undoCount } = await capsOf(platform, to, client).countSend();
 
-    const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
+    const code = randomDigits(limits.codeDigits);
+    // Using up an address's tries takes several codes, so whoever is held up by that has been sent a long one.
+    const long = isRepeat ? randomDigits(limits.longCodeDigits) : undefined;
     try {
-      await sender.send(to, code);
+      await sender.send(to, { code, long });
     } catch (err) {
       await undoCount(err instanceof Refusal ? 'address' : 'service');
       if (err instanceof Refusal) throw err;
@@ -47,9 +51,10 @@ export function createCodes(platform: Platform) {
 
     // Stored only now, so that a send that fails leaves the earlier code working.
     const fresh = { code_hash: hashOf(to, code), tries: 0, expires_at: isoAfter(now(), CODE_LIFETIME_MS) };
+    const keys = [latestKey(to), ownKey(to, client), ...(long ? [hashOf(to, long)] : [])];
     await db
       .insertInto('sign_in_codes')
-      .values([latestKey(to), ownKey(to, client)].map((address_hash) => ({ address_hash, ...fresh })))
+      .values(keys.map((address_hash) => ({ address_hash, ...fresh })))
       .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(fresh))
       .execute();
   }
@@ -74,16 +79,29 @@ export function createCodes(platform: Platform) {
     });
   }
 
+  async function checkShort(to: string, code: string, client: Client): Promise<string> {
+    const { code_hash, tries } = await countTry(to, client);
+    if (code_hash !== hashOf(to, code)) throw tries < limits.codeTries ? wrongCode(limits.codeTries - tries) : usedUp();
+    return code_hash;
+  }
+
+  /** A long code is the key of a row that holds its short one, so the two are used up together. No try is counted. */
+  async function checkLong(to: string, long: string): Promise<string> {
+    const pending = await db
+      .selectFrom('sign_in_codes')
+      .select('code_hash')
+      .where('address_hash', '=', hashOf(to, long))
+      .where('expires_at', '>', now().toISOString())
+      .executeTakeFirst();
+    if (!pending) throw new Refusal(400, 'wrong_code', 'That long code is wrong or has expired.');
+    return pending.code_hash;
+  }
+
   /** Uses the code up, or throws a `Refusal`. */
   async function redeem(address: Address, code: string, client: Client): Promise<void> {
     const to = textOf(address);
-    const { code_hash, tries } = await countTry(to, client);
-    if (code_hash !== hashOf(to, code)) throw tries < limits.codeTries ? wrongCode(limits.codeTries - tries) : usedUp();
-
-    const { numDeletedRows } = await db
-      .deleteFrom('sign_in_codes')
-      .where('code_hash', '=', code_hash)
-      .executeTakeFirst();
+    const hash = await (code.length === limits.longCodeDigits ? checkLong(to, code) : checkShort(to, code, client));
+    const { numDeletedRows } = await db.deleteFrom('sign_in_codes').where('code_hash', '=', hash).executeTakeFirst();
     if (numDeletedRows === 0n) throw new Refusal(400, 'code_expired', 'That code has been used. Request a new one.');
     await db.transaction().execute(capsOf(platform, to, client).clear);
   }

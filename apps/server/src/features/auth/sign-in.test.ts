@@ -113,6 +113,22 @@ describe('the caps', () => {
     expect(heard).toEqual([15, 15, 10, 0]);
   });
 
+  test('leave the owner a long code when strangers have used up every try and send', async () => {
+    const [email, owner] = [newEmail(), from('192.0.2.1')];
+    const longCode = () => server.logs.findLast((line) => line.includes(email))?.match(/(?: \d{4}){4}/)?.[0];
+    await owner.send(email);
+    expect(longCode()).toBeUndefined();
+    await repeated(13, (round) => guess(email, `198.51.100.${round}`));
+    expect([await owner.send(email), await from('192.0.2.2').verify(email, '1'.repeat(16))]).toEqual([429, 400]);
+    expect(await from('192.0.2.2').verify(email, server.lastCode(email))).toBe(429);
+    expect(await owner.verify(newEmail(), longCode())).toBe(400);
+    expect(await repeated(2, () => owner.verify(email, longCode()))).toEqual([200, 400]);
+
+    await repeated(2, () => owner.send(email));
+    server.skipTime(10 * MINUTE);
+    expect(await owner.verify(email, longCode())).toBe(400);
+  });
+
   test('refuse a send only while a recent code works, from any network', async () => {
     const [email, owner] = [newEmail(), from('192.0.2.1')];
     expect((await repeated(15, (round) => from(`198.51.100.${round}`).send(email))).indexOf(429)).toBe(13);
