@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { shareLinkSchema } from '@visual-ai-answer/contract';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../apps/server/src/base/settings/config.ts';
 import { MINUTE } from '../apps/server/src/base/time.ts';
@@ -70,6 +71,22 @@ test('after a restore, a phone gives back what it did since, and all agree', asy
     expect(await listsOf(phone)).toEqual([['Edited since', 'Only streamed', 'Saved since', ...later], ['Saved since']]);
   }
   expect(await share(b, saved)).toMatchObject({ ok: true });
+});
+
+test('a link that was withdrawn after the backup ends again', async () => {
+  const { a, first, replaceServer } = await installation();
+  const body = { answerId: await a.ask('Shared') };
+  const link = await a.data.api.request('/shares', { method: 'POST', body, schema: shareLinkSchema });
+  const id = link.ok ? link.value.id : '';
+  const backup = join(root, randomUUID());
+  await backUp(first.services.platform.config, backup);
+  await a.data.links.withdraw(id);
+  await a.sync();
+
+  const { url } = await replaceServer(backup);
+  expect((await fetch(`${url}/s/${id}`)).status).toBe(200);
+  await a.sync();
+  expect((await fetch(`${url}/s/${id}`)).status).toBe(404);
 });
 
 test('after a restore, About me and what is followed are as they were last changed', async () => {

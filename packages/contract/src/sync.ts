@@ -32,6 +32,10 @@ const operationSchema = z.discriminatedUnion('type', [
     answerIds: z.array(answerIdSchema).max(syncLimits.idsPerOperation),
   }),
   z.object({ type: z.literal('clear') }),
+  z.object({
+    type: z.literal('withdrawLinks'),
+    ids: z.array(z.string().max(64)).min(1).max(syncLimits.idsPerOperation),
+  }),
   z.object({ type: z.literal('setCurrency'), currency: currencyCode }),
   z.object({ type: z.literal('changePreferences'), change: preferenceChangeSchema }),
   // A device's copy, after the server has lost data.

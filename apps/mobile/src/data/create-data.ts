@@ -9,6 +9,7 @@ import { createBookmarks } from './bookmarks.ts';
 import { createConsent } from './consent.ts';
 import type { Environment } from './environment.ts';
 import { createHistory } from './history.ts';
+import { createLinks } from './links.ts';
 import { createLists } from './lists.ts';
 import type { Parts } from './parts.ts';
 import { createPreferences } from './preferences.ts';
@@ -68,6 +69,7 @@ export async function createData(env: Environment) {
     drafts: createDrafts(parts),
     bookmarks: await createBookmarks(parts),
     history,
+    links: createLinks(parts),
     lists: createLists(parts),
     preferences: createPreferences(parts),
   };

@@ -2,6 +2,7 @@ import type { Answer } from '../answer.ts';
 import { formatMoney } from '../money.ts';
 import {
   counted,
+  diets,
   partyInWords,
   priceTrip,
   shortName,
@@ -20,7 +21,15 @@ function dateName(date: string): string {
   return new Date(date).toLocaleDateString('en-GB', options);
 }
 
-/** Without what tells where the traveller lives or sleeps, or what they have booked. */
+/** A diet can tell a faith or an illness. */
+const namesDiet = (text: string) => diets.some((diet) => text.toLowerCase().includes(diet));
+
+function withoutDiet(stop: Stop): Stop {
+  const sentences = stop.note.split(/(?<=\.) /);
+  return stop.kind === 'meal' ? { ...stop, note: sentences.filter((each) => !namesDiet(each)).join(' ') } : stop;
+}
+
+/** Without what tells where the traveller lives or sleeps, what they have booked or what they may eat. */
 function publicDays({ route = [] }: Trip, days: TripDay[]): TripDay[] {
   function shown(stop: Stop): Stop[] {
     if (stop.appointment || (stop.kind === 'transfer' && (!stop.onward || stop.booked))) return [];
@@ -34,7 +43,13 @@ function publicDays({ route = [] }: Trip, days: TripDay[]): TripDay[] {
       },
     ];
   }
-  return days.map((day) => ({ ...day, stops: day.stops.flatMap(shown) })).filter(({ stops }) => stops.length > 0);
+  return days
+    .map((day) => ({
+      ...day,
+      stops: day.stops.flatMap(shown).map(withoutDiet),
+      tips: day.tips.filter((tip) => !namesDiet(tip)),
+    }))
+    .filter(({ stops }) => stops.length > 0);
 }
 
 /** The plan as anyone may see it, or all of it for its `owner`, who asks questions about it. */

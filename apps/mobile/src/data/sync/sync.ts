@@ -37,6 +37,8 @@ export interface SyncState {
 
 export type Sync = Awaited<ReturnType<typeof createSync>>;
 
+export const WITHDRAWN_LINKS = 'withdrawnLinks';
+
 const RETRY_MS = [1_000, 3_000, 10_000, 30_000];
 const PAGE_TIMEOUT_MS = 60_000;
 const IN_VIEW_EVERY_MS = 15_000;
@@ -94,6 +96,8 @@ export async function createSync(parts: Omit<Parts, 'sync' | 'consent'>) {
     await feedItems.loseAfter(sql, shared.revision);
     const { preferences } = values.get<User>('user') ?? {};
     if (preferences?.changedAt ?? preferences?.news) await outbox.add(sql, { type: 'recoverPreferences', preferences });
+    const ids = values.get<string[]>(WITHDRAWN_LINKS);
+    if (ids) await outbox.add(sql, { type: 'withdrawLinks', ids });
     await values.setIn(sql, 'sync:position', { revision, gaps });
     await values.setIn(sql, 'sync:checkpoint', shared);
     wantsLatest = true;

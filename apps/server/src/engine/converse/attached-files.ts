@@ -39,6 +39,14 @@ export class AttachedFiles {
     return !this.picturesUnseen && this.#files.some(({ picture }) => picture);
   }
 
+  /** About the thread's files that the server no longer has, as after a restore, unless they were attached again. */
+  get lost(): string {
+    const { thread, attachments: held = [] } = this.#turn.writing;
+    const names = new Set(thread.flatMap(({ attachments = [] }) => attachments.map(({ name }) => name)));
+    for (const { name } of held) names.delete(name);
+    return Array.from(names, (name) => `“${name}” is no longer on the server and must be attached again.`).join(' ');
+  }
+
   /** The pictures, and the pages that bear on the question and on the one before it. */
   async firstEvidence(): Promise<Evidence> {
     const { request, earlier, parts, writing, sources } = this.#turn;
@@ -112,7 +120,9 @@ export class AttachedFiles {
       this.#coverage,
       ([{ attachment }, how]) => `“${attachment.name}” is too long to read at once. This answer used ${how}.`,
     );
-    const notices: Notice[] = [{ code: 'file-coverage', message: [...partly, ...this.#unreadScans].join(' ') }];
+    const notices: Notice[] = [
+      { code: 'file-coverage', message: [...partly, ...this.#unreadScans, this.lost].join(' ').trim() },
+    ];
     if (this.picturesUnseen) {
       const hasText = this.#files.some(({ picture, document }) => picture && document.text);
       const instead = hasText ? 'It was given only the text in your photo.' : 'No text was found in your photo either.';

@@ -311,3 +311,15 @@ describe('an attachment', () => {
     expect(isOnDisk('Fennelwick')).toBe(false);
   });
 });
+
+test('a follow-up about a file that the server has lost says so, to the user and to the model', async () => {
+  const file = await ana.attach('lease.txt', Buffer.from(clause));
+  const { id } = await askWith('How much notice?', file);
+  await server.services.platform.db.deleteFrom('attachment_uses').where('attachment_id', '=', file.id).execute();
+  await server.services.platform.db.deleteFrom('attachments').where('id', '=', file.id).execute();
+  model.requests.length = 0;
+  const { answer } = await ana.ask('And the deposit?', { parentId: id });
+  const told = '“lease.txt” is no longer on the server';
+  expect(answer.notices).toEqual([{ code: 'file-coverage', message: expect.stringContaining(told) }]);
+  expect(JSON.stringify(model.requests)).toContain(told);
+});

@@ -106,6 +106,7 @@ const planTrip = () =>
       days: 4,
       travelers: 2,
       pace: 'balanced',
+      diets: ['halal', 'gluten-free'],
       currency: 'USD',
     },
   });
@@ -129,7 +130,7 @@ test('a trip that only Saved holds takes two edits at once, and its page says wh
   expect(await pageOf(id)).toContain('Changed by the person who shared it');
 });
 
-test("a trip's page has its days, but not the origin or the way from there", async () => {
+test("a trip's page has its days, but not the origin, the way from there or a diet", async () => {
   const { id, answer } = await planTrip();
   const stops = answer.days?.flatMap((day) => day.stops) ?? [];
   const page = await pageOf(id);
@@ -137,4 +138,6 @@ test("a trip's page has its days, but not the origin or the way from there", asy
   expect(page).toMatch(/Day 2: .*≈ \$\d/s);
   expect(JSON.stringify(stops)).toMatch(/Tampere|Helsinki/);
   expect(page).not.toMatch(/Tampere|Helsinki|Finland|TMP|HEL\b/);
+  expect(JSON.stringify(answer.days)).toMatch(/halal.*Ham and lard/);
+  expect(page).not.toMatch(/halal|gluten|lard/i);
 });

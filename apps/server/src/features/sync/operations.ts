@@ -56,6 +56,15 @@ export async function applyOperations(
     sent: SentOperation,
   ): Promise<void> {
     if (operation.type === 'setCurrency') return setCurrency(trx, userId, operation.currency);
+    if (operation.type === 'withdrawLinks') {
+      // With a revision of its own, so that the device notices a restore to before it.
+      await takeRevision(trx, userId);
+      return void (await trx
+        .deleteFrom('shares')
+        .where('user_id', '=', userId)
+        .where('id', 'in', operation.ids)
+        .execute());
+    }
     if (operation.type === 'changePreferences' || operation.type === 'recoverPreferences') {
       await takeRevision(trx, userId);
       return operation.type === 'changePreferences'
