@@ -29,6 +29,8 @@ function conversionOf(source: string, to: string): Conversion[] {
   if (!from || !agree) return [];
   // Without a number, "link to chain" is about other things than surveyors' units.
   if (!over && !digits && !isEverydayUnit(from) && currenciesNamed(from).codes.length === 0) return [];
+  // People write 5.10 for five foot ten, and 2.30 for two and a half hours.
+  if (/\.(?:[1-5]0|11)$/.test(digits ?? '') && /^(?:f(?:ee|oo)?t|h(?:ou)?rs?)$/i.test(from)) return [];
   const size = over ? Number(whole) + Number(over) / Number(under) : Number(digits ?? (half ? 0.5 : 1));
   const more = rest ? { rest: { amount: Number(rest), unit: restUnit } } : {};
   return [{ amount: minus ? -size : size, from, to: to.trim().replace(/^an? /i, ''), ...more }];

@@ -25,6 +25,9 @@ export async function readDay(text: string, asker: Asker, which: 'next' | 'last'
   const [found] = parser.parse(said, noonOf(today), { forwardDate: which === 'next' });
   if (!found || found.end || !/^(?:the)? ?$/i.test(said.replace(found.text, ''))) return undefined;
   const { start } = found;
+  // "Next Friday" is this week's to some and next week's to others.
+  const isLaterThisWeek = (start.get('weekday') || 7) > (noonOf(today).getDay() || 7);
+  if (/\bnext\b/i.test(said) && start.isCertain('weekday') && isLaterThisWeek) return undefined;
   if (!start.isCertain('day') && !start.isCertain('weekday') && !/\d (?:months?|years?)\b/i.test(said))
     return undefined;
 

@@ -8,9 +8,9 @@ const asking =
 /** Dates, years, phone numbers and names such as 9/11, 24/7 and 4x4 are written like sums. */
 const lookalike =
   /^(?:\d+([-/])\d+(?:\1\d+)+|\d{3,4}[-–/]\d{4}|\d{4}[-–/]\d\d|9\/11|24\/7|4x4|20\/20|50\/50|7-11|\+[\d ()-]+)$/;
-/** 6/2(1+2), 8 % 3, 100 + 10% × 2, -3 squared, (555) 123 and 007: people disagree on these, or mean no sum. */
+/** 6/2(1+2), 8 % 3, 100 + 10% × 2, 2^1/2, -3 squared, (555) 123 and 007: people disagree on these, or mean no sum. */
 const disputed =
-  /[/÷] ?[\d.]+ ?(?:[(π√]|pi)|[%)] ?\d|% ?\(|[+-] ?[\d.]+% ?[*x×/÷^]|(?<![\d.])0\d|!!|^-[\d.]+ (?:squared|to the)/;
+  /[/÷] ?[\d.]+ ?(?:[(π√]|pi)|[%)] ?\d|% ?\(|[+-] ?[\d.]+% ?[*x×/÷^]|(?<![\d.])0\d|\^1\/|!!|^-[\d.]+ (?:squared|to the)/;
 
 /** N stands for one number or fraction, so a phrase cannot take hold of half an expression. */
 const phrase = (words: string) => new RegExp(`^${words.replaceAll('N', String.raw`(-?[\d.]+|\([\d+]+/\d+\))`)}$`);
