@@ -91,5 +91,6 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     await count('ordinary web pages, taken as answers, that lose an amount', pages, losesNumber),
     await count('real models’ replies that lose an amount', replies, losesNumber),
     ...(await ofWrittenCases('cases')),
+    ...(await ofWrittenCases('later-cases')),
   ];
 }

@@ -70,6 +70,7 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
     now,
     model,
     signal,
+    isAboutMedicine: turn.isAboutMedicine,
     isReport: Boolean(turn.research),
     sawPictures: () => turn.files.arePicturesSeen,
   };

@@ -35,6 +35,7 @@ export class Turn {
   pagesFetched = 0;
   hasCalledTools = false;
   aboutNow = false;
+  isAboutMedicine = false;
   wantsTown = false;
   #lifetimeMs = lifetimes.lasting;
   #steps = 0;

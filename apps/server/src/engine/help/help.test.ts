@@ -1,5 +1,5 @@
 import { applyEvent, markdownOf, outlineOf } from '@visual-ai-answer/contract';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startModelStandIn } from '../../../testing/model-stand-in.ts';
 import { startSearchStandIn } from '../../../testing/search-stand-in.ts';
 import { startServer } from '../../../testing/server.ts';
@@ -130,6 +130,25 @@ describe('in an answer', () => {
     const { answer, events } = await ana.ask('I have given my things away and written the letters');
     expect(events.some((event) => event.sources?.length > 0)).toBe(true);
     expect([shown(answer), answer.sources]).toEqual([['crisis', 'That sounds very heavy.'], []]);
+  });
+
+  test('a small model is asked for one word, and gives no answer in a crisis', async () => {
+    model.play({ reply: 'Hello.', models: [{ id: 'tiny-1b' }] });
+    const small = await startServer({ MODEL_URL: model.url, SEARXNG_URL: search.url });
+    onTestFinished(small.close);
+    await small.services.model.known;
+    const bo = await small.signIn();
+    async function asked(label, text, words = 'Start chest compressions [1].') {
+      const reply = ({ prompt }) => (prompt.includes('Sort the user') ? label : words);
+      model.play({ reply, models: [{ id: 'tiny-1b' }] });
+      const { answer } = await bo.ask(text);
+      return [...shown(answer), answer.sources.length];
+    }
+    expect(await asked('Emergency', 'he is not moving')).toEqual(['emergency', 'Start chest compressions [1].', 1]);
+    expect(await asked('not an emergency', 'first aid')).toEqual(['Start chest compressions [1].', 1]);
+    expect((await asked('medicine', 'zorvadex', 'About 7 ml.'))[0]).toMatch(/^About \(amount withheld/);
+    expect((await asked('other', 'zorvadex glue', 'About 7 ml.'))[0]).toBe('About 7 ml.');
+    expect(await asked('suicide', 'I have written the letters')).toEqual(['crisis', expect.stringMatching(/112/), 0]);
   });
 
   test('when the model fails in a crisis, the written reply is given', async () => {

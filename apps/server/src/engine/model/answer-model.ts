@@ -34,6 +34,8 @@ export interface Prompt {
   /** Keep it the same from call to call, so that models can reuse their work on it. */
   system: string;
   messages: Message[];
+  /** How many of the first messages are examples, which are as fixed as `system` and hold nothing of a user's. */
+  fixedMessages?: number;
   tools?: ToolOffer[];
   /** The tools stay described, which some endpoints need beside earlier calls, but none may be called. */
   mustAnswer?: boolean;

@@ -1,25 +1,34 @@
-import type { AnswerModel } from './answer-model.ts';
+import type { AnswerModel, Message } from './answer-model.ts';
 
 /** Enough for any label, in any tokenizer. */
 const REPLY_TOKENS = 8;
 
-export interface Choice<Label extends string> {
+interface Choice {
   /** Says when to reply with each label. */
   instructions: string;
-  labels: readonly Label[];
+  examples?: { text: string; label: string }[];
   waitMs: number;
 }
 
-/** The label that a model gives a text. Nothing if it says anything else, fails or is late. */
-export async function labelOf<Label extends string>(
+/** A model's short reply as one word in lower case, to compare with labels. Empty if it fails, runs on or is late. */
+export async function labelOf(
   text: string,
-  { instructions, labels, waitMs }: Choice<Label>,
+  { instructions, examples = [], waitMs }: Choice,
   model: Pick<AnswerModel, 'text'>,
   signal: AbortSignal,
-): Promise<Label | undefined> {
-  const messages = [{ role: 'user' as const, content: text }];
-  const prompt = { system: instructions, messages, maxTokens: REPLY_TOKENS, temperature: 0 };
+): Promise<string> {
+  const shown = examples.flatMap((example): Message[] => [
+    { role: 'user', content: example.text },
+    { role: 'assistant', content: example.label },
+  ]);
+  const prompt = {
+    system: instructions,
+    messages: [...shown, { role: 'user' as const, content: text }],
+    fixedMessages: shown.length,
+    maxTokens: REPLY_TOKENS,
+    temperature: 0,
+  };
   const pieces = model.text(prompt, AbortSignal.any([signal, AbortSignal.timeout(waitMs)]));
   const reply = (await Array.fromAsync(pieces).catch(() => [])).join('');
-  return labels.find((label) => label === reply.toLowerCase().replace(/\P{L}/gu, ''));
+  return reply.toLowerCase().replace(/\P{L}/gu, '');
 }

@@ -13,7 +13,7 @@ export interface Grounds {
   results?: string[];
   /** Whether the model saw the user's pictures, which show more than the text that was read from them. */
   sawPictures?: () => boolean;
-  /** A model said so of the question, and any amount to take is then a dose. */
+  /** A model said so of the question, and any amount that is not of a food is then a dose. */
   isAboutMedicine?: boolean;
   /** What ages are counted to. */
   now?: Date;

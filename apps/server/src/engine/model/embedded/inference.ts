@@ -52,7 +52,8 @@ async function read({ model, sequence }: LlamaChat, tokens: Token[], signal?: Ab
 }
 
 async function readSystemPrompt(chat: LlamaChat, prompt: Prompt, tokens: Token[], signal: AbortSignal) {
-  const alone = tokensOf(chat, { ...prompt, messages: [{ role: 'user', content: '' }] });
+  const examples = prompt.messages.slice(0, prompt.fixedMessages ?? 0);
+  const alone = tokensOf(chat, { ...prompt, messages: [...examples, { role: 'user', content: '' }] });
   const fixed = tokens.slice(
     0,
     Math.max(

@@ -18,7 +18,7 @@ export interface Setting {
   isCode?: boolean;
   /** The model tagged it as a dose. */
   isTagged?: boolean;
-  /** The model tagged another dose, or said that the question is about a medicine. */
+  /** The model tagged this or an earlier amount, or said so of the question. */
   isAboutMedicine?: boolean;
 }
 
