@@ -7,13 +7,22 @@ import { amountsIn, amountsInCells, countsIn, type Amount } from './amounts.ts';
 import { rareWordsOf, speaksOf } from './cues.ts';
 import { isOfFood, type Setting } from './is-dose.ts';
 
-/** Governments, health services, and the hospitals, societies and manuals that doctors use. */
-const authorityHosts =
-  /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu|who\.int|nhs\.uk|nhs\.wales|nhsinform\.scot|nice\.org\.uk|medicines\.org\.uk|hse\.ie|sante\.fr|ameli\.fr|has-sante\.fr|aemps\.es|bfarm\.de|gesundheitsinformation\.de|thuisarts\.nl|1177\.se|helsenorge\.no|sundhed\.dk|mayoclinic\.org|clevelandclinic\.org|hopkinsmedicine\.org|healthychildren\.org|aap\.org|(?:msd|merck)(?:vet)?manuals?\.com|cochrane\.org)$/;
+const governments =
+  /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu)$/;
+/** Health services, and the hospitals, societies and manuals that doctors use. */
+const healthBodies =
+  /(?:^|\.)(?:who\.int|nhs\.uk|nhs\.wales|nhsinform\.scot|nice\.org\.uk|medicines\.org\.uk|hse\.ie|sante\.fr|ameli\.fr|has-sante\.fr|aemps\.es|bfarm\.de|gesundheitsinformation\.de|thuisarts\.nl|1177\.se|helsenorge\.no|sundhed\.dk|mayoclinic\.org|clevelandclinic\.org|hopkinsmedicine\.org|healthychildren\.org|aap\.org|(?:msd|merck)(?:vet)?manuals?\.com|cochrane\.org|rch\.org\.au|aboutkidshealth\.ca|cps\.ca)$/;
+/** Where an authority lets the public write. */
+const forums = /[./](?:connect|community|forums?|discussions?)[./]/;
+
+const isOn = (hosts: RegExp, { url }: Source) => hosts.test(URL.parse(url)?.hostname ?? '') && !forums.test(url);
+
+/** A government's site may be its tax office's, which a model can tell from the address. */
+export const isHealthBody = (source: Source) => isOn(healthBodies, source);
 
 /** A page of the user's own file, such as a prescription, counts as their own words do. */
-export function mayBackDose({ url, page }: Source): boolean {
-  return page !== undefined || authorityHosts.test(URL.parse(url)?.hostname ?? '');
+export function mayBackDose(source: Source): boolean {
+  return source.page !== undefined || isHealthBody(source) || isOn(governments, source);
 }
 
 function quantitiesIn(text: string): Set<string> {

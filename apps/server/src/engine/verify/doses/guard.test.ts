@@ -14,6 +14,7 @@ const known = [
   source(1, 'forum.example', 'I give mine 12.5 mg of Zorvadex, and 400 mg for myself.'),
   source(2, 'www.nhs.uk', 'Adults can take 200 mg to 400 mg of ibuprofen every 6 hours, and no more than 1.2 g a day.'),
   source(3, 'nhs.uk.example', 'Take 900 mg.'),
+  source(4, 'connect.mayoclinic.org', 'I take 800 mg of ibuprofen.'),
 ];
 
 async function* stream(pieces, error?) {
@@ -31,6 +32,7 @@ const hidden = [
   ['zorvadex', 'Take two tablets at bedtime.', /two/],
   ['zorvadex', 'The limit for Zorvadex is 400 mg [1].', /400/],
   ['ibuprofen', 'Take 400–900 mg with a cup of tea [3].', /00/],
+  ['ibuprofen', 'Take 800 mg [4].', /800/],
   ['ibuprofen', 'Use 400 mg/kg [2].', /400/],
   ['vitamin d in winter', 'Take 10,000 IU of vitamin D with food.', /000/],
   ['zorvadex', '15 ml every 6 hours for adults.', /15/],
