@@ -50,7 +50,7 @@ async function play(thread: Question[]): Promise<boolean> {
     if (titles.length > 0) out.write(`pending/${question.id}.wikipedia.txt`, [...new Set(titles)].join('\n'));
     isWhole &&= turn.isChecked && titles.length === 0;
     if (!screens) continue;
-    out.write(`shots/${question.id}.app.png`, await screens.ofApp(question.text));
+    out.write(`shots/${question.id}.app.png`, await screens.ofApp(question));
     out.write(`shots/${question.id}.plain.png`, await screens.ofMarkdown(question.text, turn.markdown, answer.sources));
   }
   return isWhole;

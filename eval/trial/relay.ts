@@ -3,6 +3,7 @@ import { startModelStandIn, type ModelRequest, type Reply } from '../../apps/ser
 import type { Folder } from './folder.ts';
 
 const shortHash = (text: string) => hash('sha256', text).slice(0, 6);
+const loopbackPort = /127\.0\.0\.1:\d+/g;
 const toolCall = /^CALL (\w+) (.*)$/gm;
 
 function replyOf(written: string): Reply {
@@ -29,7 +30,7 @@ export async function startRelay(folder: Folder) {
   function reply(request: ModelRequest): Reply {
     const isCheck = !request.body.tools;
     const claims = request.lastMessage.split(/(?=<\/sources>)/).at(-1) ?? '';
-    const name = `${turn.id}.${isCheck ? `check-${shortHash(claims)}` : ++turn.calls}.txt`;
+    const name = `${turn.id}.${isCheck ? `check-${shortHash(claims.replace(loopbackPort, ''))}` : ++turn.calls}.txt`;
     const written = folder.read(`replies/${name}`);
     if (written === undefined) {
       if (turn.isAnswered) leave(name, request);

@@ -10,8 +10,9 @@ import { signIn } from '../../e2e/support/sign-in.ts';
 import type { Question } from './folder.ts';
 
 const { width } = phone.viewport;
-const COLUMN = { height: 1_100, gap: 24 };
-const TALLEST = 9_000;
+const COLUMN = { height: 1_250, gap: 24 };
+const HEADER = 56;
+const TALLEST = 6_000;
 /** For pictures and maps to be drawn. */
 const SETTLE_MS = 700;
 
@@ -72,8 +73,8 @@ export async function openScreens(server: AppServer, email: string) {
       return answerId;
     },
 
-    /** The last turn, from its question to its end. */
-    async ofApp(text: string): Promise<Buffer> {
+    /** The header, and the last turn from its question to its end. */
+    async ofApp({ text, parent }: Question): Promise<Buffer> {
       await page.setViewportSize({ width, height: TALLEST });
       await page.waitForTimeout(SETTLE_MS);
       const main = page.getByRole('main').filter({ visible: true });
@@ -86,8 +87,15 @@ export async function openScreens(server: AppServer, email: string) {
             Math.max(...buttons.map((each) => each.getBoundingClientRect().bottom).filter((y) => y < limit)),
           TALLEST - 200,
         );
-      const y = Math.max(0, (start?.y ?? 0) - 12);
-      const screen = await page.screenshot({ clip: { x: 0, y, width, height: end + 12 - y } });
+      const y = parent ? (start?.y ?? 0) - 4 : HEADER;
+      const [header, turn] = [
+        await page.screenshot({ clip: { x: 0, y: 0, width, height: HEADER } }),
+        await page.screenshot({ clip: { x: 0, y, width, height: end + 12 - y } }),
+      ];
+      const screen = await sharp(turn)
+        .extend({ top: HEADER })
+        .composite([{ input: header, top: 0, left: 0 }])
+        .toBuffer();
       await page.setViewportSize(phone.viewport);
       return inColumns(screen);
     },

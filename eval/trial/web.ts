@@ -10,16 +10,17 @@ const WIDTH = 960;
 /** A stand-in that says what the real picture would show, so that a judge can tell whether it fits. */
 async function drawn({ shows, kind }: WrittenPicture): Promise<Buffer> {
   if (kind === 'logo') return sampleLogo();
-  const text = `<span foreground="white" background="#333333"> ${escapeUTF8(shows)} </span>`;
-  const label = { text, font: 'sans 52', width: WIDTH * 0.6, align: 'centre', rgba: true } as const;
+  const text = `<span foreground="white" background="#333333"> ${escapeUTF8(shows.slice(0, 120))} </span>`;
+  const label = { text, font: 'sans 44', width: WIDTH * 0.6, align: 'centre', rgba: true } as const;
+  const pale = sharp(await samplePhoto(shows, WIDTH))
+    .modulate({ saturation: 0.3 })
+    .linear(0.35, 130);
   const ground =
     kind === 'photo'
-      ? sharp(await samplePhoto(shows, WIDTH))
-          .modulate({ saturation: 0.3 })
-          .linear(0.35, 100)
+      ? sharp(await pale.toBuffer())
       : sharp({ create: { width: WIDTH, height: 500, channels: 3, background: '#235' } });
   return ground
-    .composite([{ input: { text: label } }])
+    .composite([{ input: { text: label }, top: 110, left: WIDTH * 0.2 }])
     .jpeg()
     .toBuffer();
 }
