@@ -21,3 +21,23 @@ export async function settlesWithin(work: Promise<unknown>, ms: number, signal: 
     clearTimeout(timer);
   }
 }
+
+/** Aborts when `outer` does, or after `ms`. `AbortSignal.any` and `.timeout` cost more, and outlive the work. */
+export class CutOff extends AbortController {
+  readonly #outer: AbortSignal | undefined;
+  readonly #timer: NodeJS.Timeout | undefined;
+  readonly #follow = () => this.abort(this.#outer?.reason);
+
+  constructor(outer: AbortSignal | undefined, ms?: number) {
+    super();
+    this.#outer = outer;
+    if (ms !== undefined) this.#timer = setTimeout(() => this.abort(), ms).unref();
+    if (outer?.aborted) this.#follow();
+    else outer?.addEventListener('abort', this.#follow);
+  }
+
+  [Symbol.dispose](): void {
+    clearTimeout(this.#timer);
+    this.#outer?.removeEventListener('abort', this.#follow);
+  }
+}

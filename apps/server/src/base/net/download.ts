@@ -1,15 +1,14 @@
-import http, { type IncomingMessage, type RequestOptions } from 'node:http';
-import https from 'node:https';
+import type { IncomingMessage, RequestOptions } from 'node:http';
 import { pipeline } from 'node:stream';
 import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import type { z } from 'zod';
-import { keptOpen } from './connections.ts';
+import { CutOff } from '../wait.ts';
+import { send } from './connections.ts';
 import { PRODUCT_NAME } from './user-agent.ts';
 
 const MAX_REDIRECTS = 8;
 /** Some sites' cookies and policies pass Node's default of 16 KiB. */
 const MAX_HEADER_BYTES = 65_536;
-const agents = { http: new http.Agent(keptOpen), https: new https.Agent(keptOpen) };
 
 export interface DownloadOptions {
   timeoutMs: number;
@@ -60,24 +59,6 @@ export async function readUpTo(body: AsyncIterable<Uint8Array>, maxBytes: number
   return Buffer.concat(chunks);
 }
 
-/** `node:http` rather than `fetch`, which takes several times the CPU on the way to an answer's first word. */
-function send(url: URL, options: RequestOptions, body?: string): Promise<IncomingMessage> {
-  return new Promise((resolve, reject) => {
-    let replied = false;
-    const [protocol, agent] = url.protocol === 'https:' ? [https, agents.https] : [http, agents.http];
-    const request = protocol.request(url, { agent, ...options }, (response) => {
-      replied = true;
-      resolve(response);
-    });
-    request.on('error', (error: NodeJS.ErrnoException) => {
-      // The other side may close a kept connection just as it is used again.
-      if (!replied && request.reusedSocket && error.code === 'ECONNRESET') resolve(send(url, options, body));
-      else reject(error);
-    });
-    request.end(body);
-  });
-}
-
 function decoded(response: IncomingMessage): AsyncIterable<Uint8Array> {
   const encoding = response.headers['content-encoding']?.toLowerCase();
   if (response.statusCode === 304) return response;
@@ -96,9 +77,9 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
     ...(json && { 'content-type': 'application/json' }),
     ...options.headers,
   };
-  const request = { method: json ? 'POST' : 'GET', signal, headers, maxHeaderSize: MAX_HEADER_BYTES };
+  const request = { method: json ? 'POST' : 'GET', headers, maxHeaderSize: MAX_HEADER_BYTES };
   for (let url = first, hops = 0; hops <= maxRedirects; hops++) {
-    const response = await send(url, { ...request, ...(await options.guard?.(url)) }, JSON.stringify(json));
+    const response = await send(url, { ...request, ...(await options.guard?.(url)) }, signal, JSON.stringify(json));
     const { statusCode: status = 0, headers: received } = response;
     const reply = {
       url: url.href,
@@ -125,13 +106,13 @@ async function follow(first: URL, options: DownloadOptions, signal: AbortSignal)
 
 /** Fetches an address that the operator set, within a time and an unpacked size. Statuses from 400 up throw. */
 export async function download(url: URL | string, options: DownloadOptions): Promise<Download> {
-  const timeout = AbortSignal.timeout(options.timeoutMs);
+  using cutOff = new CutOff(options.signal, options.timeoutMs);
   try {
-    return await follow(new URL(url), options, options.signal ? AbortSignal.any([timeout, options.signal]) : timeout);
+    return await follow(typeof url === 'string' ? new URL(url) : url, options, cutOff.signal);
   } catch (error) {
     options.signal?.throwIfAborted();
     if (error instanceof OutsideError) throw error;
-    throw new OutsideError(timeout.aborted ? 'did not reply in time' : 'could not be reached');
+    throw new OutsideError(cutOff.signal.aborted ? 'did not reply in time' : 'could not be reached');
   }
 }
 

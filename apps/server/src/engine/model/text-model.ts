@@ -1,3 +1,4 @@
+import { CutOff } from '../../base/wait.ts';
 import { AnswerFailure } from '../writing.ts';
 import {
   BrokenStream,
@@ -36,14 +37,14 @@ export const modelFailed = () => new AnswerFailure('failed', 'The model gave no 
 
 /** The model's pieces, or `busy` once it has been silent for too long. */
 async function* timely(raw: RawModel, { config, log }: ModelPlatform, prompt: Prompt, signal: AbortSignal): Pieces {
-  const stalled = new AbortController();
+  using stalled = new CutOff(signal);
   let extensions = SILENT_START_FACTOR;
   const timer = setTimeout(() => {
     if (--extensions > 0 && raw.facts().startsSilently) timer.refresh();
     else stalled.abort();
   }, config.MODEL_STALL_MS);
   try {
-    for await (const piece of raw.complete(prompt, AbortSignal.any([signal, stalled.signal]))) {
+    for await (const piece of raw.complete(prompt, stalled.signal)) {
       if (typeof piece !== 'string' || !/^\s+$/.test(piece)) {
         extensions = 0;
         timer.refresh();
@@ -51,7 +52,7 @@ async function* timely(raw: RawModel, { config, log }: ModelPlatform, prompt: Pr
       yield piece;
     }
   } catch (error) {
-    if (!stalled.signal.aborted) throw error;
+    if (signal.aborted || !stalled.signal.aborted) throw error;
     log.error('The model was silent for too long. If it is only slow, raise MODEL_STALL_MS.');
     throw modelBusy();
   } finally {

@@ -1,7 +1,7 @@
-import type { APIError, OpenAI } from 'openai';
 import { z } from 'zod';
 import { SECOND } from '../../../base/time.ts';
 import type { ModelFacts } from '../traits.ts';
+import { isSuccess, textOf, type Client } from './client.ts';
 
 const TIMEOUT_MS = 5 * SECOND;
 /** What Ollama and LM Studio give a model unless told otherwise. Ollama cuts a longer prompt without a word. */
@@ -57,7 +57,7 @@ function parametersIn(name = ''): number | undefined {
 }
 
 async function llamaCppFacts(fetch: Fetch): Promise<ModelFacts> {
-  const props = await fetch('props', llamaCppSchema);
+  const props = await fetch('../props', llamaCppSchema);
   return {
     startsSilently: true,
     contextTokens: props?.default_generation_settings.n_ctx ?? LOCAL_CONTEXT_TOKENS,
@@ -68,8 +68,8 @@ async function llamaCppFacts(fetch: Fetch): Promise<ModelFacts> {
 
 /** Nothing, unless the endpoint is an Ollama that runs this model itself. */
 async function ollamaFacts(fetch: Fetch, model: string | undefined): Promise<ModelFacts> {
-  const loaded = await fetch('api/ps', ollamaLoadedSchema);
-  const shown = loaded && (await fetch('api/show', ollamaModelSchema, { model }));
+  const loaded = await fetch('../api/ps', ollamaLoadedSchema);
+  const shown = loaded && (await fetch('../api/show', ollamaModelSchema, { model }));
   if (!loaded || shown?.remote_host) return {};
   const running = loaded.models.find(({ name }) => name === model || name === `${model}:latest`);
   const configured = Number(/^num_ctx\s+(\d+)/m.exec(shown?.parameters ?? '')?.[1]);
@@ -89,20 +89,19 @@ function serverFacts(fetch: Fetch, owner: unknown, model: string | undefined): M
 }
 
 /** Never fails: what the endpoint does not tell stays unknown. */
-export async function discover(client: OpenAI, chosen: string | undefined): Promise<Discovery> {
+export async function discover(client: Client, chosen: string | undefined): Promise<Discovery> {
   let isReached = true;
-  // A relative path lies beside `/v1`.
   const fetch: Fetch = async (path, schema, body) => {
-    const options = { body, signal: AbortSignal.timeout(TIMEOUT_MS) };
-    try {
-      return schema.safeParse(await client[body ? 'post' : 'get'](new URL(path, client.baseURL).href, options)).data;
-    } catch (error) {
-      isReached &&= ((error as APIError).status ?? 500) < 500;
-      return undefined;
-    }
+    const response = await client(path, AbortSignal.timeout(TIMEOUT_MS), body).catch(() => undefined);
+    isReached &&= (response?.statusCode ?? 500) < 500;
+    if (!response) return undefined;
+    const document = await textOf(response)
+      .then(JSON.parse)
+      .catch(() => undefined);
+    return isSuccess(response) ? schema.safeParse(document).data : undefined;
   };
 
-  const listed = (await fetch(`${client.baseURL}/models`, listingSchema))?.data ?? [];
+  const listed = (await fetch('models', listingSchema))?.data ?? [];
   const models = listed.filter(({ id }) => !/embed/i.test(id));
   const only = models.length === 1 ? models[0] : undefined;
   const name = chosen ?? only?.id;

@@ -100,11 +100,10 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
     void rediscover();
   }
 
-  async function gather(reply: Reply, written: number): Promise<void> {
+  async function gather(written: number): Promise<void> {
     const giveWayMs = GIVE_WAY_MS * wordless.size;
-    if (written > OPENING_CHARS)
-      await reply.gatherDuring(sleep(Math.min(GATHER_MS + giveWayMs, LONGEST_GATHER_MS)).then(spareTime));
-    else if (giveWayMs > GATHER_MS) await reply.gatherDuring(sleep(GATHER_MS));
+    if (written > OPENING_CHARS) await sleep(Math.min(GATHER_MS + giveWayMs, LONGEST_GATHER_MS)).then(spareTime);
+    else if (giveWayMs > GATHER_MS) await sleep(GATHER_MS);
   }
 
   async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string | ToolCall> {
@@ -124,7 +123,7 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
         const words = reply.message.takeWords();
         written += words.length;
         yield words;
-        if (!reply.isOver) await gather(reply, written);
+        if (!reply.isOver) await gather(written);
       }
     } finally {
       wordless.delete(signal);

@@ -1,4 +1,3 @@
-import type { APIError } from 'openai';
 import { AnswerFailure } from '../../writing.ts';
 import { PromptTooLong } from '../answer-model.ts';
 import { modelBusy } from '../text-model.ts';
@@ -32,10 +31,11 @@ export class Refusal {
   readonly advice: string;
   readonly details: { status?: number; code?: string };
 
-  constructor({ status, message, error, cause }: APIError) {
-    this.kind = kindOf(status, message + JSON.stringify(error));
+  /** `said` is the body of the reply, and `code` tells why there was none. */
+  constructor({ status, said = '', code }: { status?: number; said?: string; code?: string }) {
+    this.kind = kindOf(status, said);
     this.advice = advice[this.kind];
-    this.details = { status, code: (cause as NodeJS.ErrnoException | undefined)?.code };
+    this.details = { status, code };
   }
 
   /** What the user is told. */

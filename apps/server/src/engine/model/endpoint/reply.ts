@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { APIError, OpenAI } from 'openai';
-import type { ChatCompletionCreateParams } from 'openai/resources/chat/completions';
+import type { IncomingMessage } from 'node:http';
+import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import { z } from 'zod';
+import { isSuccess, MAX_BODY_BYTES, textOf, type Client } from './client.ts';
 import { deltaSchema, MessageDraft } from './message-draft.ts';
 import { Refusal } from './refusal.ts';
 
@@ -19,9 +19,16 @@ const chunkSchema = z.object({
   timings: z.object({ prompt_n: z.number(), prompt_ms: z.number() }).nullish().catch(undefined),
 });
 
-type Chunks = AsyncIterable<unknown> | Iterable<unknown>;
+/** Nothing for the closing `[DONE]`, or for whatever else is no chunk. */
+function chunkOf(data: string) {
+  try {
+    return chunkSchema.parse(JSON.parse(data));
+  } catch {
+    return undefined;
+  }
+}
 
-/** A reply that is read as it comes, and taken at the caller's pace. */
+/** A reply that is taken at the caller's pace. What arrives meanwhile is read in one go, which costs less. */
 export class Reply {
   readonly message = new MessageDraft();
   finishReason?: string;
@@ -29,69 +36,80 @@ export class Reply {
   sentError?: string;
   timings?: z.infer<typeof chunkSchema>['timings'];
   isOver = false;
-  readonly #hangUp: () => void;
-  #hasNews = false;
+  readonly #response: IncomingMessage;
+  readonly #isStream: boolean;
+  readonly #events = createParser({ onEvent: (event) => this.#read(event) });
+  #unread = '';
+  #hasClosed = false;
+  #hasGrown = false;
   #wake = () => {};
-  #pause?: Promise<void>;
 
-  constructor(chunks: Chunks, hangUp: () => void) {
-    this.#hangUp = hangUp;
-    void this.#read(chunks)
-      .catch(({ error }: APIError) => (this.sentError = JSON.stringify(error)))
-      .finally(() => this.#announce(true));
+  constructor(response: IncomingMessage, isStream: boolean) {
+    this.#response = response;
+    this.#isStream = isStream;
+    let size = 0;
+    response.setEncoding('utf8').on('data', (text: string) => {
+      if ((size += text.length) > MAX_BODY_BYTES) response.destroy();
+      else this.#unread += text;
+      this.#wake();
+    });
+    // A reset ends it as an early end would, so what had come is kept.
+    response.on('close', () => {
+      this.#hasClosed = true;
+      this.#wake();
+    });
   }
 
   /** Settles once the model has written anything more, or the reply is over. */
   async news(): Promise<void> {
-    if (!this.#hasNews) await new Promise<void>((resolve) => (this.#wake = resolve));
-    this.#hasNews = false;
+    this.#hasGrown = false;
+    while (!this.#catchUp()) await new Promise<void>((resolve) => (this.#wake = resolve));
+    this.#wake = () => {};
   }
 
-  /** Leaves what arrives unread until `pause` ends. Chunks cost less when they are read together. */
-  async gatherDuring(pause: Promise<void>): Promise<void> {
-    await (this.#pause = pause);
-    await nextTurn();
-  }
-
-  /** Reading a finished reply to its end frees the connection for the next; closing any other stops the model. */
+  /** Letting a finished reply run to its end frees the connection for the next; closing any other stops the model. */
   close(): void {
-    if (this.finishReason) setTimeout(this.#hangUp, DRAIN_MS).unref();
-    else this.#hangUp();
+    if (this.#hasClosed) return;
+    if (this.finishReason) setTimeout(() => this.#response.destroy(), DRAIN_MS).unref();
+    else this.#response.destroy();
   }
 
-  async #read(chunks: Chunks): Promise<void> {
-    for await (const data of chunks) {
-      if (this.isOver) continue;
-      const { choices, error, x_groq, timings } = chunkSchema.parse(data);
-      const choice = choices?.[0];
+  /** Tells whether there is news. */
+  #catchUp(): boolean {
+    if (this.#isStream) {
+      // Some servers leave out the empty line after their last event.
+      this.#events.feed(this.#hasClosed ? `${this.#unread}\n\n` : this.#unread);
+      this.#unread = '';
+    } else if (this.#hasClosed) this.#read({ data: this.#unread });
+    this.isOver ||= this.#hasClosed;
+    return this.#hasGrown || this.isOver;
+  }
+
+  #read({ event, data }: EventSourceMessage): void {
+    if (this.isOver) return;
+    if (event === 'error') this.sentError = data;
+    const chunk = event === 'error' ? undefined : chunkOf(data);
+    if (chunk) {
+      const choice = chunk.choices?.[0];
       // Perplexity repeats the whole message beside each delta.
-      const hasGrown = this.message.add(choice?.delta ?? choice?.message ?? {});
-      this.timings = timings;
+      if (this.message.add(choice?.delta ?? choice?.message ?? {})) this.#hasGrown = true;
+      this.timings = chunk.timings;
       this.finishReason = choice?.finish_reason?.toLowerCase();
-      this.sentError = JSON.stringify(error || x_groq?.error || undefined);
-      const isOver = Boolean(this.finishReason || this.sentError);
-      if (hasGrown || isOver) this.#announce(isOver);
-      await this.#pause;
+      this.sentError = JSON.stringify(chunk.error || chunk.x_groq?.error || undefined);
     }
-  }
-
-  #announce(isOver: boolean): void {
-    this.isOver = isOver;
-    if (!this.#hasNews) this.#wake();
-    this.#hasNews = true;
+    this.isOver = !chunk || Boolean(this.finishReason || this.sentError);
   }
 }
 
-export async function ask(client: OpenAI, request: ChatCompletionCreateParams, stop: AbortSignal) {
-  const connection = new AbortController();
-  const signal = AbortSignal.any([stop, connection.signal]);
+export async function ask(client: Client, request: { stream: boolean }, stop: AbortSignal): Promise<Reply | Refusal> {
   try {
-    const { data, response } = await client.chat.completions.create(request, { signal }).withResponse();
-    const ignoresStream = request.stream && response.headers.get('content-type')?.includes('application/json');
-    const chunks = ignoresStream ? [response.json()] : Symbol.asyncIterator in data ? data : [data];
-    return new Reply(chunks, () => connection.abort());
+    const response = await client('chat/completions', stop, request);
+    const isJson = response.headers['content-type']?.includes('application/json');
+    if (isSuccess(response)) return new Reply(response, request.stream && !isJson);
+    const said = await textOf(response).catch(() => stop.throwIfAborted());
+    return new Refusal({ status: response.statusCode, said: said ?? '' });
   } catch (error) {
     stop.throwIfAborted();
-    return new Refusal(error as APIError);
+    return new Refusal({ code: (error as NodeJS.ErrnoException).code });
   }
 }

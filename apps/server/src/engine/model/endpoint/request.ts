@@ -1,4 +1,3 @@
-import type { ChatCompletionCreateParams, ChatCompletionMessageParam } from 'openai/resources/chat/completions';
 import type { Message, Prompt, PromptPicture, ToolCall } from '../answer-model.ts';
 import { hasPictures, withoutPictures } from '../unseen-pictures.ts';
 
@@ -44,10 +43,10 @@ function argumentsOf({ input }: ToolCall): string {
 
 function picturePart({ mediaType, bytes }: PromptPicture) {
   const url = `data:${mediaType};base64,${Buffer.from(bytes).toString('base64')}`;
-  return { type: 'image_url' as const, image_url: { url } };
+  return { type: 'image_url', image_url: { url } };
 }
 
-function wireMessage(message: Message, { without }: Dialect): ChatCompletionMessageParam {
+function wireMessage(message: Message, { without }: Dialect): object {
   const { role, content } = message;
   if (role === 'tool') return { role, content, tool_call_id: message.call.id };
   if (role === 'user' && message.pictures?.length) {
@@ -68,7 +67,7 @@ function wireMessage(message: Message, { without }: Dialect): ChatCompletionMess
   };
 }
 
-function wireMessages({ system, messages }: Prompt, dialect: Dialect): ChatCompletionMessageParam[] {
+function wireMessages({ system, messages }: Prompt, dialect: Dialect): object[] {
   const { without } = dialect;
   const isOfRound = (message: Message) => message.role === 'tool' || callsOf(message).length > 0;
   const kept = (without.has('pictures') ? withoutPictures(messages) : messages).filter(
@@ -82,13 +81,13 @@ function wireMessages({ system, messages }: Prompt, dialect: Dialect): ChatCompl
   );
 }
 
-export function requestOf(prompt: Prompt, dialect: Dialect): ChatCompletionCreateParams {
+export function requestOf(prompt: Prompt, dialect: Dialect) {
   const sent = new Set(optionalPartsOf(prompt)).difference(dialect.without);
   // Only reasoning models insist on the newer name.
   const cap = prompt.maxTokens + (dialect.thinks || !sent.has('max_tokens') ? REASONING_TOKENS : 0);
   return {
     // A server with one model needs no name.
-    model: dialect.model as string,
+    model: dialect.model,
     stream: sent.has('streaming'),
     messages: wireMessages(prompt, dialect),
     ...(sent.has('token cap') && (sent.has('max_tokens') ? { max_tokens: cap } : { max_completion_tokens: cap })),
