@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { sql } from 'kysely';
-import type { Database } from './db/tables.ts';
+import { prepared } from './db/prepared.ts';
+import type { Database, Tables } from './db/tables.ts';
 import type { Platform } from './platform.ts';
 import { Refusal } from './http/refusal.ts';
 import { isoAfter, SECOND } from './time.ts';
@@ -19,6 +20,20 @@ interface Rule {
   reason: string;
 }
 
+const count = prepared((db, { time, ...row }: Tables['rate_limits'] & { time: string }) => {
+  const lapsed = sql`rate_limits.resets_at <= ${time}`;
+  return db
+    .insertInto('rate_limits')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        used: sql`case when ${lapsed} then 0 else rate_limits.used end + excluded.used`,
+        resets_at: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
+      }),
+    )
+    .returning(['used', 'resets_at']);
+});
+
 /**
  * A count per subject and window, shared by all servers. It is one statement that can join the caller's
  * transaction, so an ask and its charge are stored together, with one write to disk.
@@ -32,18 +47,8 @@ export function createRateLimit({ db, now, fingerprint }: Platform, rule: Rule) 
     /** Resolves to the count so far. Throws a 429 `Refusal` once the subject has used its allowance. */
     async take(subject: string, within: Database = db, cost = 1): Promise<number> {
       const time = now();
-      const lapsed = sql`rate_limits.resets_at <= ${time.toISOString()}`;
-      const { used, resets_at } = await within
-        .insertInto('rate_limits')
-        .values({ key: keyOf(subject), used: countOf(cost), resets_at: isoAfter(time, rule.windowMs) })
-        .onConflict((conflict) =>
-          conflict.column('key').doUpdateSet({
-            used: sql`case when ${lapsed} then 0 else rate_limits.used end + excluded.used`,
-            resets_at: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
-          }),
-        )
-        .returning(['used', 'resets_at'])
-        .executeTakeFirstOrThrow();
+      const first = { key: keyOf(subject), used: countOf(cost), resets_at: isoAfter(time, rule.windowMs) };
+      const [{ used, resets_at } = first] = (await count(within, { ...first, time: time.toISOString() })).rows;
       if (used <= rule.allowed) return used;
       const seconds = Math.ceil((Date.parse(resets_at) - time.getTime()) / SECOND);
       const wait = formatDistanceStrict(seconds * SECOND, 0, { roundingMethod: 'ceil' });

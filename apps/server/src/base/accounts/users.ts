@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Address, Preferences, User } from '@visual-ai-answer/contract';
 import countryToCurrency from 'country-to-currency';
+import { prepared } from '../db/prepared.ts';
 import type { Database } from '../db/tables.ts';
 
 declare module '../db/tables.ts' {
@@ -43,8 +44,10 @@ function userOf({ preferences, ...row }: Omit<User, 'preferences'> & { preferenc
   return preferences ? { ...row, preferences: JSON.parse(preferences) as Preferences } : row;
 }
 
+const userById = prepared((db, { id }: { id: string }) => selectUsers(db).where('id', '=', id));
+
 export async function findUser(db: Database, id: string): Promise<User | undefined> {
-  const row = await selectUsers(db).where('id', '=', id).executeTakeFirst();
+  const [row] = (await userById(db, { id })).rows;
   return row && userOf(row);
 }
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { isPostgres } from './database.ts';
 import type { Database } from './tables.ts';
 
@@ -23,6 +23,8 @@ export interface Commits {
  */
 const GROUP_SIZE = 50;
 
+const [beginStep, endStep] = [CompiledQuery.raw('savepoint step'), CompiledQuery.raw('release step')];
+
 /** An SQLite commit blocks the process, so transactions share one: a group in each turn of the event loop. */
 function grouped(commit: Commit): Commit {
   let group: { steps: Work<void>[]; committed: Promise<void> } | undefined;
@@ -42,11 +44,11 @@ function grouped(commit: Commit): Commit {
     group ??= { steps, committed: commitSoon(steps) };
     let outcome!: Promise<Result>;
     steps.push(async (trx) => {
-      await sql`savepoint step`.execute(trx);
+      await trx.executeQuery(beginStep);
       outcome = work(trx);
       // A full disk ends the whole transaction, and is then the cause for all its steps.
       await outcome.catch((cause) => sql`rollback to step`.execute(trx).catch(() => Promise.reject(cause)));
-      await sql`release step`.execute(trx);
+      await trx.executeQuery(endStep);
     });
     await group.committed;
     return outcome;

@@ -1,4 +1,5 @@
 import type { Answer, SyncList } from '@visual-ai-answer/contract';
+import { prepared } from '../../base/db/prepared.ts';
 import type { Database } from '../../base/db/tables.ts';
 import { advanceTimeline } from './timeline.ts';
 
@@ -12,20 +13,22 @@ declare module '../../base/db/tables.ts' {
 
 const ROWS_PER_INSERT = 500;
 
-/**
- * Reserves `count` revisions and returns the last. The counter's row stays locked until the transaction ends,
- * so a user's revisions become visible in order, however many servers write.
- */
-async function reserveRevisions(trx: Database, userId: string, count: number): Promise<number> {
-  const { revision } = await trx
+const addRevisions = prepared((db, { userId, count }: { userId: string; count: number }) =>
+  db
     .insertInto('revisions')
     .values({ user_id: userId, revision: count })
     .onConflict((conflict) =>
       conflict.column('user_id').doUpdateSet((eb) => ({ revision: eb('revisions.revision', '+', count) })),
     )
-    .returning('revision')
-    .executeTakeFirstOrThrow();
-  return revision;
+    .returning('revision'),
+);
+
+/**
+ * Reserves `count` revisions and returns the last. The counter's row stays locked until the transaction ends,
+ * so a user's revisions become visible in order, however many servers write.
+ */
+async function reserveRevisions(trx: Database, userId: string, count: number): Promise<number> {
+  return (await addRevisions(trx, { userId, count })).rows[0]?.revision ?? count;
 }
 
 /** Makes the user's other writers wait for this transaction. Take it before any other row, or two can deadlock. */
@@ -89,14 +92,16 @@ export async function recordErased(trx: Database, userId: string, ids: string[])
   if (ids.length > 0) await recordChanges(trx, userId, { list: 'history', ids: [...new Set(ids)], deleted: true });
 }
 
-/** An erased id is never used again, so a request that arrives late cannot bring its answer back. */
-export async function wasErased(db: Database, userId: string, id: string): Promise<boolean> {
-  const change = await db
+const historyChange = prepared((db, { userId, id }: { userId: string; id: string }) =>
+  db
     .selectFrom('changes')
     .select('deleted')
     .where('user_id', '=', userId)
     .where('list', '=', 'history')
-    .where('item_id', '=', id)
-    .executeTakeFirst();
-  return change?.deleted === 1;
+    .where('item_id', '=', id),
+);
+
+/** An erased id is never used again, so a request that arrives late cannot bring its answer back. */
+export async function wasErased(db: Database, userId: string, id: string): Promise<boolean> {
+  return (await historyChange(db, { userId, id })).rows[0]?.deleted === 1;
 }

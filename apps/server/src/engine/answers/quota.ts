@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { PAGE_BYTES } from '../../base/db/padding.ts';
+import { prepared } from '../../base/db/prepared.ts';
 import type { Database } from '../../base/db/tables.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import type { Config } from '../../base/settings/config.ts';
@@ -8,7 +9,7 @@ const SMALL_ROW_BYTES = 256;
 /** Whatever a device makes up costs it nothing, so it is taken only while this much of the account is in use. */
 const UNVERIFIED_SHARE = 0.1;
 
-async function bytesUsed(db: Database, userId: string): Promise<number> {
+const bytesUsed = prepared((db, { userId }: { userId: string }) => {
   const sizes = {
     answers: sql`octet_length(body) + ${sql.lit(PAGE_BYTES)}`,
     bookmarks: sql`coalesce(octet_length(snapshot), 0) + ${sql.lit(PAGE_BYTES)}`,
@@ -20,9 +21,8 @@ async function bytesUsed(db: Database, userId: string): Promise<number> {
   const sums = Object.entries(sizes).map(
     ([table, size]) => sql`(select coalesce(sum(${size}), 0) from ${sql.table(table)} where user_id = ${userId})`,
   );
-  const { rows } = await sql<{ bytes: number }>`select ${sql.join(sums, sql` + `)} as bytes`.execute(db);
-  return rows[0]?.bytes ?? 0;
-}
+  return db.selectNoFrom(sql<number>`${sql.join(sums, sql` + `)}`.as('bytes'));
+});
 
 export async function hasRoom(
   db: Database,
@@ -30,7 +30,8 @@ export async function hasRoom(
   userId: string,
   unverified = false,
 ) {
-  return (await bytesUsed(db, userId)) < config.ACCOUNT_MAX_MB * 1e6 * (unverified ? UNVERIFIED_SHARE : 1);
+  const [used] = (await bytesUsed(db, { userId })).rows;
+  return (used?.bytes ?? 0) < config.ACCOUNT_MAX_MB * 1e6 * (unverified ? UNVERIFIED_SHARE : 1);
 }
 
 export async function requireRoom(...account: Parameters<typeof hasRoom>): Promise<void> {

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { applyEvent, type Answer, type FinalEvent, type Preferences } from '@visual-ai-answer/contract';
+import { prepared } from '../../base/db/prepared.ts';
 import type { Database } from '../../base/db/tables.ts';
 import type { Platform } from '../../base/platform.ts';
 import { spareTime } from '../../base/spare-time.ts';
@@ -38,6 +39,10 @@ const unsaved: FinalEvent = {
   code: 'failed',
   message: 'The server could not save this answer. Try again in a moment.',
 };
+
+const insertClaim = prepared((db, claim: { answer_id: string; server_id: string; held_until: string }) =>
+  db.insertInto('running_answers').values({ ...claim, stop_requested: 0, hurry_requested: 0 }),
+);
 
 export interface Job {
   userId: string;
@@ -145,16 +150,7 @@ export function createRunner(platform: Platform, writers: Writers) {
 
     /** Call in the transaction that stores the new answer. */
     async claim(trx: Database, answerId: string): Promise<void> {
-      const claim = {
-        server_id: serverId,
-        held_until: isoAfter(now(), CLAIM_MS),
-        stop_requested: 0,
-        hurry_requested: 0,
-      } as const;
-      await trx
-        .insertInto('running_answers')
-        .values({ answer_id: answerId, ...claim })
-        .execute();
+      await insertClaim(trx, { answer_id: answerId, server_id: serverId, held_until: isoAfter(now(), CLAIM_MS) });
     },
 
     start(job: Job): LiveAnswer {

@@ -1,5 +1,6 @@
 import type { Answer } from '@visual-ai-answer/contract';
-import type { Database } from '../../base/db/tables.ts';
+import { prepared } from '../../base/db/prepared.ts';
+import type { Database, Tables } from '../../base/db/tables.ts';
 import { releaseBelongings } from './belongings.ts';
 import { recordErased } from './changes.ts';
 
@@ -36,12 +37,12 @@ export function parseAnswer(body: string): Answer {
   return JSON.parse(body) as Answer;
 }
 
+const answerById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('answers').select(['user_id', 'parent_id', 'last_event_id', 'withdrawn', 'body']).where('id', '=', id),
+);
+
 export async function findAnswer(db: Database, id: string): Promise<StoredAnswer | undefined> {
-  const row = await db
-    .selectFrom('answers')
-    .select(['user_id', 'parent_id', 'last_event_id', 'withdrawn', 'body'])
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [row] = (await answerById(db, { id })).rows;
   return (
     row && {
       userId: row.user_id,
@@ -53,37 +54,43 @@ export async function findAnswer(db: Database, id: string): Promise<StoredAnswer
   );
 }
 
-export async function findCached(db: Database, cacheKey: string, now: Date): Promise<Answer | undefined> {
-  const row = await db
+const newestCached = prepared((db, { cacheKey, now }: { cacheKey: string; now: string }) =>
+  db
     .selectFrom('answers')
     .select('body')
     .where('cache_key', '=', cacheKey)
-    .where('expires_at', '>', now.toISOString())
+    .where('expires_at', '>', now)
     .orderBy('created_at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+export async function findCached(db: Database, cacheKey: string, now: Date): Promise<Answer | undefined> {
+  const [row] = (await newestCached(db, { cacheKey, now: now.toISOString() })).rows;
   return row && parseAnswer(row.body);
 }
+
+const insertRow = prepared((db, row: Omit<Tables['answers'], 'cache_key' | 'expires_at'>) =>
+  db
+    .insertInto('answers')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing()),
+);
 
 /** False when the id is taken, as when two servers get the same request at once. */
 export async function insertAnswer(trx: Database, userId: string, answer: Answer): Promise<boolean> {
   const { request } = answer;
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('answers')
-    .values({
-      id: answer.id,
-      user_id: userId,
-      thread_id: answer.threadId,
-      parent_id: request.kind === 'ask' ? request.parentId : null,
-      status: answer.status,
-      created_at: answer.createdAt,
-      last_event_id: 0,
-      withdrawn: '[]',
-      body: JSON.stringify(answer),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
+  const { numAffectedRows } = await insertRow(trx, {
+    id: answer.id,
+    user_id: userId,
+    thread_id: answer.threadId,
+    parent_id: (request.kind === 'ask' && request.parentId) || null,
+    status: answer.status,
+    created_at: answer.createdAt,
+    last_event_id: 0,
+    withdrawn: '[]',
+    body: JSON.stringify(answer),
+  });
+  return numAffectedRows === 1n;
 }
 
 export interface Ending extends Omit<StoredAnswer, 'parentId'> {

@@ -16,6 +16,7 @@ const hostOf = (site: string) => domainToASCII(site.replace(/^(?:www|\*)?\.|\.$/
 const isWithin = (host: string, sites: string[]) => sites.some((site) => `.${host}`.endsWith(`.${site}`));
 
 export function isAllowed(url: string, { only, blocked }: Sites): boolean {
+  if (only.length + blocked.length === 0) return true;
   const host = URL.parse(url)?.hostname.replace(/\.$/, '') ?? '';
   return !isWithin(host, blocked) && (only.length === 0 || isWithin(host, only));
 }

@@ -3,6 +3,7 @@ import { JWTExpired } from 'jose/errors';
 import { SignJWT } from 'jose/jwt/sign';
 import { jwtVerify } from 'jose/jwt/verify';
 import { LRUCache } from 'lru-cache';
+import { prepared } from '../../base/db/prepared.ts';
 import type { Platform } from '../../base/platform.ts';
 import { DAY, isoAfter, SECOND } from '../../base/time.ts';
 import { sessionEnded } from '../../base/accounts/profile.ts';
@@ -29,6 +30,10 @@ interface Claims {
 }
 
 const secondsOf = (time: Date) => Math.floor(time.getTime() / SECOND);
+
+const sessionById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('sessions').select(['id', 'user_id as userId']).where('id', '=', id),
+);
 
 export type Sessions = Awaited<ReturnType<typeof createSessions>>;
 
@@ -81,11 +86,7 @@ export async function createSessions({ db, now, fingerprint, schedule }: Platfor
 
     async check(token: string): Promise<Session & { renewedToken?: string }> {
       const payload = await verify(token);
-      const session = await db
-        .selectFrom('sessions')
-        .select(['id', 'user_id as userId'])
-        .where('id', '=', payload.sid)
-        .executeTakeFirst();
+      const [session] = (await sessionById(db, { id: payload.sid })).rows;
       if (!session) throw await sessionEnded(db, payload.sub);
       const due = now().getTime() - payload.iat * SECOND > RENEW_AFTER_MS;
       // Renewal can wait for the next request, so a database that takes no writes does not block reading.

@@ -10,7 +10,7 @@ export function createCrowd() {
       searches.add(own);
       // The greatest crowd that a search has been in counts, or the last of a burst would read and be later still.
       for (const search of searches) search.most = Math.max(search.most, searches.size);
-      return { pagesAllowed: () => Math.floor(PAGES_SHARED / own.most), leave: () => void searches.delete(own) };
+      return { pagesAllowed: () => Math.ceil(PAGES_SHARED / own.most), leave: () => void searches.delete(own) };
     },
   };
 }

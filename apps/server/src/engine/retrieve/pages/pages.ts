@@ -17,7 +17,7 @@ const limits = {
   named: { timeoutMs: 15 * SECOND, maxBytes: 25_000_000 },
 };
 /** Each may hold megabytes until it is read. */
-const PAGES_AT_ONCE = 128;
+const PAGES_AT_ONCE = 256;
 const CACHE_MS = 15 * MINUTE;
 const CACHE_CHARS = 4_000_000;
 /** What a page's title, pictures and items take, about. */

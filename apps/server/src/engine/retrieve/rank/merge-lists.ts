@@ -1,12 +1,20 @@
 import { unescape } from 'node:querystring';
 import type { Document } from '../document.ts';
 
-/** Equal for the addresses under which engines give one page. */
-export function pageKey({ url }: Pick<Document, 'url'>): string {
+function keyOf(url: string): string {
   const { host, pathname, search } = new URL(url);
   const query = search ? [...new URLSearchParams(search)].filter(([name]) => !/^utm_|clid$|^srsltid$/.test(name)) : [];
-  const path = unescape(pathname).replace(/\/$/, '');
+  const path = (pathname.includes('%') ? unescape(pathname) : pathname).replace(/\/$/, '');
   return `${host.replace(/^www\.|(?<=^|\.)m\./, '')}${path}?${query.join('&')}`;
+}
+
+const knownKeys = new WeakMap<object, string>();
+
+/** Equal for the addresses under which engines give one page. */
+export function pageKey(page: Pick<Document, 'url'>): string {
+  let key = knownKeys.get(page);
+  if (!key) knownKeys.set(page, (key = keyOf(page.url)));
+  return key;
 }
 
 /** The first of every list, then the second, and so on. A page that is found again keeps its place and gains the snippet. */
@@ -16,9 +24,11 @@ export function mergeLists(lists: Document[][]): Document[] {
   for (const [, found] of inTurn) {
     const key = pageKey(found);
     const first = merged.get(key);
-    const isNew = found.snippet && !first?.snippet?.includes(found.snippet);
-    const snippet = [first?.snippet, isNew && found.snippet].filter(Boolean).join(' … ');
-    merged.set(key, first ? { ...first, snippet, date: first.date ?? found.date } : found);
+    if (first) {
+      const isNew = found.snippet && !first.snippet?.includes(found.snippet);
+      const snippet = [first.snippet, isNew && found.snippet].filter(Boolean).join(' … ');
+      merged.set(key, { ...first, snippet, date: first.date ?? found.date });
+    } else merged.set(key, found);
   }
   return [...merged.values()];
 }
