@@ -2,10 +2,9 @@ import { createClaimChecker } from './engine/verify/checker.ts';
 import { createComposer } from './engine/compose/composer.ts';
 import { createPictureSearch } from './engine/retrieve/picture-search.ts';
 import { createRetrieval } from './engine/retrieve/retrieval.ts';
-import { searchEngines } from './engine/retrieve/providers/all.ts';
 import { wikipedia } from './engine/retrieve/providers/wikipedia.ts';
 import { createSubjects } from './engine/retrieve/subjects.ts';
-import { openReaderPool } from './engine/retrieve/readers/pool.ts';
+import { openWebThread } from './engine/retrieve/web/thread.ts';
 import { openLibrary } from './engine/retrieve/library/library.ts';
 import { createWikimedia } from './engine/wikimedia/client.ts';
 import { sharedQuota } from './engine/wikimedia/quota.ts';
@@ -32,10 +31,10 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Builds the parts that make answers, and resolves once their data is loaded. */
 export async function createServices(platform: Platform) {
-  const [library, places, readers] = await Promise.all([
+  const [library, places, web] = await Promise.all([
     openLibrary(platform),
     openPlaces(platform),
-    openReaderPool(platform),
+    openWebThread(platform),
   ]);
   const media = createMedia(platform);
   const model = createAnswerModel(platform);
@@ -45,9 +44,9 @@ export async function createServices(platform: Platform) {
   const weather = createWeather(platform);
   const news = createNews({ platform, media });
   const references = wikimedia.has('wikipedia') ? [wikipedia(wikimedia, platform.now, library.keep)] : [];
-  const providers = [...searchEngines(platform.config), news.provider, ...references, library.provider];
+  const providers = [...web.engines, news.provider, ...references, library.provider];
   const subjects = createSubjects({ platform, library, wikimedia });
-  const retrieval = createRetrieval({ platform, providers, readers });
+  const retrieval = createRetrieval({ platform, providers, web });
   const compose = createComposer({
     subjects,
     media,
@@ -66,8 +65,7 @@ export async function createServices(platform: Platform) {
     rates,
     weather,
     news,
-    readers,
-    attachments: createAttachments({ platform, readers, retrieval }),
+    attachments: createAttachments({ platform, retrieval }),
     retrieval,
     subjects,
     compose,

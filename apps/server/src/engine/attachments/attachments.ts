@@ -2,7 +2,6 @@ import { urlOfAttachment } from '@visual-ai-answer/contract';
 import type { Platform } from '../../base/platform.ts';
 import type { Document } from '../retrieve/document.ts';
 import type { Chunked } from '../retrieve/rank/selection.ts';
-import type { ReaderPool } from '../retrieve/readers/pool.ts';
 import { joinPages } from '../retrieve/readers/reader.ts';
 import { Unreadable, type Retrieval } from '../retrieve/retrieval.ts';
 import { AnswerFailure, type Writing } from '../writing.ts';
@@ -15,8 +14,7 @@ export type AttachedFile = StoredAttachment & Chunked;
 
 interface AttachmentParts {
   platform: Pick<Platform, 'db'>;
-  readers: Pick<ReaderPool, 'chunksOf'>;
-  retrieval: Pick<Retrieval, 'read'>;
+  retrieval: Pick<Retrieval, 'read' | 'chunksOf'>;
 }
 
 type Owner = Pick<Writing, 'userId' | 'attachments' | 'signal'>;
@@ -27,7 +25,7 @@ function documentOf({ attachment, pages, picture }: StoredAttachment): Document 
 }
 
 /** Hands a writer the attachments of its answer. They are read from the database each time, and kept in no cache. */
-export function createAttachments({ platform: { db }, readers, retrieval }: AttachmentParts) {
+export function createAttachments({ platform: { db }, retrieval }: AttachmentParts) {
   async function load({ userId, attachments = [] }: Owner): Promise<StoredAttachment[]> {
     const stored = await Promise.all(attachments.map(({ id }) => loadAttachment(db, userId, id)));
     return stored.filter((each) => each !== undefined);
@@ -43,7 +41,7 @@ export function createAttachments({ platform: { db }, readers, retrieval }: Atta
   return {
     async filesOf(writing: Owner): Promise<AttachedFile[]> {
       const files = (await load(writing)).map((stored) => ({ ...stored, document: documentOf(stored) }));
-      return Promise.all(files.map(async (file) => ({ ...file, chunks: await readers.chunksOf(file.document) })));
+      return Promise.all(files.map(async (file) => ({ ...file, chunks: await retrieval.chunksOf(file.document) })));
     },
 
     /** The whole text of the attachments and of these links. Throws an `AnswerFailure` that names the cause. */

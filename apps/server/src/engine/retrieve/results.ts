@@ -1,13 +1,13 @@
 import { shorten } from '../../base/language/sentences.ts';
 import { terms, words } from '../../base/language/words.ts';
 import type { Document, Finding } from './document.ts';
+import { INLINE_CHARS, type Pages } from './pages/pages.ts';
 import type { Inquiry } from './providers/inquiry.ts';
 import type { Query } from './providers/provider.ts';
 import { RESULTS_PER_QUERY } from './providers/web-result.ts';
 import { freshnessOf } from './rank/freshness.ts';
 import { mergeLists, pageKey } from './rank/merge-lists.ts';
 import { pickPassages } from './rank/passages.ts';
-import { INLINE_CHARS, type ReaderPool } from './readers/pool.ts';
 
 interface Entry {
   /** As its provider gave it. */
@@ -98,7 +98,7 @@ export class Results {
   }
 
   /** The passages of what has been read by now. */
-  async findings({ chunksOf }: Pick<ReaderPool, 'chunksOf'>): Promise<Finding[]> {
+  async findings({ chunksOf }: Pick<Pages, 'chunksOf'>): Promise<Finding[]> {
     const entries = [...this.#entries.values()];
     const freshness = this.#freshnessOf(this.documents);
     const hasWeb = entries.some(({ isFromWeb }) => isFromWeb);

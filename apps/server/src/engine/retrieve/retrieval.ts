@@ -1,11 +1,11 @@
 import type { Platform } from '../../base/platform.ts';
 import { unlessAborted } from '../../base/wait.ts';
 import type { Document, Finding } from './document.ts';
-import { createPages } from './pages/pages.ts';
+import { createPages, type Pages } from './pages/pages.ts';
 import type { Provider } from './providers/provider.ts';
 import { pickExcerpts } from './rank/excerpts.ts';
-import type { ReaderPool } from './readers/pool.ts';
 import { createSearch, type Findings, type Search } from './search.ts';
+import type { Web } from './web/web.ts';
 
 export { Unreadable } from './unreadable.ts';
 export type { Findings, Search };
@@ -17,16 +17,17 @@ export interface Retrieval {
   read: (url: string, how: { namedByUser: boolean; signal: AbortSignal }) => Promise<Document>;
   /** All of the documents if they fit; otherwise what bears on the queries, and an even sample of the rest. */
   excerpts: (documents: Document[], how: { queries: string[]; maxChars: number }) => Promise<Finding[]>;
+  chunksOf: Pages['chunksOf'];
 }
 
 interface RetrievalParts {
-  platform: Pick<Platform, 'config' | 'now' | 'onClose'> & { metrics: Pick<Platform['metrics'], 'sourceFailed'> };
+  platform: Pick<Platform, 'now'> & { metrics: Pick<Platform['metrics'], 'sourceFailed'> };
   providers: Provider[];
-  readers: ReaderPool;
+  web: Web;
 }
 
-export function createRetrieval({ platform, providers, readers }: RetrievalParts): Retrieval {
-  const pages = createPages(platform, readers);
+export function createRetrieval({ platform, providers, web }: RetrievalParts): Retrieval {
+  const pages = createPages(web, platform.now);
 
   async function readFound(url: string, signal: AbortSignal): Promise<Document> {
     for (const provider of providers) {
@@ -37,10 +38,11 @@ export function createRetrieval({ platform, providers, readers }: RetrievalParts
   }
 
   return {
-    search: createSearch({ providers, pages, readers, metrics: platform.metrics, now: platform.now }),
+    search: createSearch({ providers, pages, metrics: platform.metrics, now: platform.now }),
     read: (url, { namedByUser, signal }) => (namedByUser ? pages.named : readFound)(url, signal),
+    chunksOf: pages.chunksOf,
     async excerpts(documents, { queries, maxChars }) {
-      const chunked = documents.map(async (document) => ({ document, chunks: await readers.chunksOf(document) }));
+      const chunked = documents.map(async (document) => ({ document, chunks: await pages.chunksOf(document) }));
       return pickExcerpts(await Promise.all(chunked), queries, maxChars);
     },
   };

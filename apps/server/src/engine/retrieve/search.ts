@@ -9,7 +9,6 @@ import { createProviderHealth } from './providers/health.ts';
 import { Inquiry } from './providers/inquiry.ts';
 import type { Provider } from './providers/provider.ts';
 import { queryOf, type Sites } from './query.ts';
-import type { ReaderPool } from './readers/pool.ts';
 import { Results } from './results.ts';
 
 export interface Search {
@@ -48,8 +47,7 @@ export interface Findings {
 
 interface SearchParts {
   providers: Provider[];
-  pages: Pick<Pages, 'result'>;
-  readers: Pick<ReaderPool, 'chunksOf'>;
+  pages: Pick<Pages, 'result' | 'chunksOf'>;
   metrics: Pick<Metrics, 'sourceFailed'>;
   now: () => Date;
 }
@@ -79,7 +77,7 @@ async function waitForPages(
   await waitFor(all, patient ? PAGES_MS.patient : Math.max(ms, pagesMs), search);
 }
 
-export function createSearch({ providers, pages, readers, metrics, now }: SearchParts) {
+export function createSearch({ providers, pages, metrics, now }: SearchParts) {
   const health = createProviderHealth(now);
   const crowd = createCrowd();
 
@@ -115,7 +113,7 @@ export function createSearch({ providers, pages, readers, metrics, now }: Search
       await waitForPages(loads, found, search, startedAt);
 
       results.admit(inquiry, search.withDoubtful);
-      const findings = await results.findings(readers);
+      const findings = await results.findings(pages);
       return { findings, failed: inquiry.failed, aboutNow: results.aboutNow, pagesFetched };
     } finally {
       inquiry.end();

@@ -1,7 +1,7 @@
-/** The searches under way at one time share this many pages: about what one thread reads while they search. */
+/** The searches under way at one time share this many pages: about what the readers get through while they search. */
 const PAGES_SHARED = 48;
 
-/** Sheds reading in a burst, when it would hold back everyone's first word. The snippets then answer. */
+/** Limits reading in a burst, when it would hold back everyone's first word. Each search still gets its best page. */
 export function createCrowd() {
   const searches = new Set<{ most: number }>();
   return {

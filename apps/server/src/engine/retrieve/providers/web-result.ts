@@ -1,4 +1,4 @@
-import { webUrl } from '@visual-ai-answer/contract';
+import { webUrl } from '@visual-ai-answer/contract/primitives';
 import { z } from 'zod';
 import { plainText } from '../../../base/language/html.ts';
 import { shorten } from '../../../base/language/sentences.ts';

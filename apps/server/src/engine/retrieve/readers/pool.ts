@@ -1,8 +1,8 @@
 import { onOneLine, shorten } from '../../../base/language/sentences.ts';
-import type { Platform } from '../../../base/platform.ts';
 import { SECOND } from '../../../base/time.ts';
 import { TITLE_CHARS, type Document } from '../document.ts';
-import { chunksOf, type Chunks } from '../rank/chunks.ts';
+import type { Chunks } from '../rank/chunks.ts';
+import type { Chunked } from '../rank/selection.ts';
 import { Unreadable } from '../unreadable.ts';
 import { readerFor } from './all.ts';
 import { openLane, type Lane, type LaneOptions } from './lane.ts';
@@ -14,8 +14,6 @@ const MB = 1_000_000;
 const QUICK_FILE_BYTES = 0.7 * MB;
 /** Past this, the thread shares its pages with the processes that are running anyway. */
 const SHARED_BACKLOG_BYTES = 0.2 * MB;
-/** Cutting this much into chunks takes less time than sending it to a worker. */
-export const INLINE_CHARS = 6_000;
 
 export const inProcesses = {
   runtime: 'child_process',
@@ -39,10 +37,10 @@ const samplePage = {
 };
 
 /**
- * Reads files off the main thread. One thread stays ready for ordinary pages. Whatever is large, slow or more than
+ * Reads files. One thread stays ready for ordinary pages. Whatever is large, slow or more than
  * that thread keeps up with goes to processes, which start on demand and give their memory back.
  */
-export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
+export async function openReaderPool() {
   const quick = openLane({
     minThreads: 1,
     maxThreads: 1,
@@ -51,8 +49,6 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
     maxBytes: 3 * MB,
   });
   const heavy = openLane(inProcesses);
-  onClose(() => Promise.all([quick.close(), heavy.close()]));
-  const knownChunks = new WeakMap<Document, Chunks>();
 
   function laneFor(bytes: number, isQuick = false): Lane {
     const keepsUp = !quick.isFull() && quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog());
@@ -66,26 +62,17 @@ export async function openReaderPool({ onClose }: Pick<Platform, 'onClose'>) {
 
   return {
     /** Throws `Unreadable`. `about` stands for whatever the file does not say of itself. */
-    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>): Promise<Document> {
+    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>): Promise<Chunked> {
       const reader = readerFor(file.type);
       if (!reader) throw new Unreadable('it is a kind of file that this server does not read');
       const reading = await laneFor(file.bytes.length, reader.isQuick).run('read', file, file.bytes.length);
       if ('cause' in reading) throw new Unreadable(reading.cause);
       const { title = '', date = null, ...content } = reading.content;
       const document = { ...about, ...content, date, title: shorten(onOneLine(title), TITLE_CHARS) || about.title };
-      knownChunks.set(document, reading.chunks);
-      return document;
+      return { document, chunks: reading.chunks };
     },
-    /** At no cost for a document that `read` returned. */
-    async chunksOf(document: Document): Promise<Chunks> {
-      const { text, pageStarts } = document;
-      const chunks =
-        knownChunks.get(document) ??
-        (text.length <= INLINE_CHARS
-          ? chunksOf(document)
-          : await (text.length > QUICK_FILE_BYTES ? heavy : quick).run('chunksOf', { text, pageStarts }, text.length));
-      knownChunks.set(document, chunks);
-      return chunks;
-    },
+    chunksOf: (part: Pick<Document, 'text' | 'pageStarts'>): Promise<Chunks> =>
+      (part.text.length > QUICK_FILE_BYTES ? heavy : quick).run('chunksOf', part, part.text.length),
+    close: () => Promise.all([quick.close(), heavy.close()]),
   };
 }
