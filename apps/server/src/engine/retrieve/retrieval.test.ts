@@ -163,6 +163,12 @@ describe('a search', () => {
     expect((await search('dark chocolate cake recipe')).urls).toEqual(['/a']);
   });
 
+  test('keeps the rows of one table apart', async () => {
+    const rows = ['Chile', 'Norway'].map((name) => held(`https://table.example/all#${name}`, `About ${name}.`));
+    const { search } = setUp({}, [provider('local', async () => rows)]);
+    expect((await search('both')).passages).toEqual(['About Chile.', 'About Norway.']);
+  });
+
   test('does not repeat a result’s title in its passage', async () => {
     const results = [result('/a', { title: 'Rye loaf | Bakers', content: '' })];
     const { search } = setUp({ results, pages: { '/a': articlePage('Rye loaf', 'Bake it for an hour.') } });

@@ -17,6 +17,8 @@ async function startWorker(platform: LibraryPlatform): Promise<Tinypool> {
     minThreads: 1,
     maxThreads: 1,
     concurrentTasksPerWorker: 1000,
+    // A thread that sleeps between tasks never gives memory back.
+    useAtomics: false,
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
 }

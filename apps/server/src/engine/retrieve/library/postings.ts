@@ -73,16 +73,30 @@ export function bestHits(words: WantedWord[], { first, last }: { first: number; 
   words.forEach(({ lists, weight }, at) => lists.forEach((list) => addUp(list, first, 1 << at, weight / TOP_SCORE)));
 
   const best: Hit[] = [];
-  for (let place = 0, least = 0; place < size; place++) {
-    const score = scores[place] as number;
-    if (score <= least) continue;
-    const hit = { section: first + place, score, held: heldWords[place] as number };
-    best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, hit);
-    if (best.length > limit) least = (best.pop() as Hit).score;
-  }
-  scores.fill(0, 0, size);
-  heldWords.fill(0, 0, size);
+  for (const { lists } of words) for (const list of lists) takeBest(list, first, best, limit);
   return best;
+}
+
+/** Of equal scores, the earlier section wins. */
+const beats = (score: number, section: number, other: Hit) =>
+  score > other.score || (score === other.score && section < other.section);
+
+/** Puts the list's sections among `best` where they belong there, and clears their scores. */
+function takeBest(list: Uint32Array, first: number, best: Hit[], limit: number): void {
+  for (let at = 0; at < list.length; at++) {
+    const section = (list[at] as number) >>> SCORE_BITS;
+    const place = section - first;
+    if (place < 0 || heldWords[place] === 0) continue;
+    const score = scores[place] as number;
+    if (score > 0 && (best.length < limit || beats(score, section, best[limit - 1] as Hit)))
+      insert({ section, score, held: heldWords[place] as number }, best, limit);
+    scores[place] = heldWords[place] = 0;
+  }
+}
+
+function insert(hit: Hit, best: Hit[], limit: number): void {
+  best.splice(best.findLastIndex((other) => !beats(hit.score, hit.section, other)) + 1, 0, hit);
+  if (best.length > limit) best.pop();
 }
 
 function addUp(list: Uint32Array, first: number, bit: number, weight: number): void {

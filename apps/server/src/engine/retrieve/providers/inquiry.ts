@@ -22,6 +22,8 @@ interface InquiryParts {
   metrics: Pick<Metrics, 'sourceFailed'>;
 }
 
+const noLongerWanted = new Error('The search has ended');
+
 /** Asks every provider every query at once, and collects the replies as they come. */
 export class Inquiry {
   readonly #parts: InquiryParts;
@@ -63,7 +65,7 @@ export class Inquiry {
 
   /** Cancels what is still under way, which is no failure. */
   end(): void {
-    if (this.#requests.some(({ results }) => !results)) this.#ended.abort();
+    if (this.#requests.some(({ results }) => !results)) this.#ended.abort(noLongerWanted);
   }
 
   #isDelivered(query: Query): boolean {

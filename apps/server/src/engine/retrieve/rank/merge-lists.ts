@@ -1,19 +1,19 @@
 import { unescape } from 'node:querystring';
 import type { Document } from '../document.ts';
 
-function keyOf(url: string): string {
-  const { host, pathname, search } = new URL(url);
+function keyOf({ url, text }: Document): string {
+  const { host, pathname, search, hash } = new URL(url);
   const query = search ? [...new URLSearchParams(search)].filter(([name]) => !/^utm_|clid$|^srsltid$/.test(name)) : [];
   const path = (pathname.includes('%') ? unescape(pathname) : pathname).replace(/\/$/, '');
-  return `${host.replace(/^www\.|(?<=^|\.)m\./, '')}${path}?${query.join('&')}`;
+  return `${host.replace(/^www\.|(?<=^|\.)m\./, '')}${path}?${query.join('&')}${text && hash}`;
 }
 
-const knownKeys = new WeakMap<object, string>();
+const knownKeys = new WeakMap<Document, string>();
 
-/** Equal for the addresses under which engines give one page. */
-export function pageKey(page: Pick<Document, 'url'>): string {
+/** Equal for the addresses under which engines give one page. What has its own text, as a table's row, keeps its `#`. */
+export function pageKey(page: Document): string {
   let key = knownKeys.get(page);
-  if (!key) knownKeys.set(page, (key = keyOf(page.url)));
+  if (!key) knownKeys.set(page, (key = keyOf(page)));
   return key;
 }
 

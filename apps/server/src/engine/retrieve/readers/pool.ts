@@ -44,6 +44,8 @@ export async function openReaderPool() {
   const quick = openLane({
     minThreads: 1,
     maxThreads: 1,
+    // A thread that sleeps between tasks never gives memory back.
+    useAtomics: false,
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
     taskMs: 10 * SECOND,
     maxBytes: 3 * MB,

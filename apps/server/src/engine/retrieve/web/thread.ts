@@ -55,7 +55,8 @@ export async function openWebThread({ config, onClose }: Pick<Platform, 'config'
     name,
     kind,
     search: (query, signal) => call('search', { engine, method: 'search', query }, signal),
-    searchPictures: searchPictures && ((query, signal) => call('search', { engine, method: 'searchPictures', query }, signal)),
+    searchPictures:
+      searchPictures && ((query, signal) => call('search', { engine, method: 'searchPictures', query }, signal)),
   });
   return {
     engines: searchEngines(config).map(remote),

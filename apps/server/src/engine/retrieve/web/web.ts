@@ -43,7 +43,11 @@ export function createWeb(config: Config, readers: ReaderPool): Web {
       loading++;
       try {
         const publisher = publisherOf(url);
-        const file = await fetchPage(url, { ...access, ...(isNamed ? limits.named : { ...limits.result, permit }), signal });
+        const file = await fetchPage(url, {
+          ...access,
+          ...(isNamed ? limits.named : { ...limits.result, permit }),
+          signal,
+        });
         return await readers.read(file, { url, publisher, title: publisher });
       } finally {
         loading--;
