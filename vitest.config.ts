@@ -21,6 +21,8 @@ export default defineConfig({
     testTimeout: 90_000,
     hookTimeout: 240_000,
     maxWorkers: '100%',
+    isolate: false,
+    setupFiles: ['scripts/test/between-files.ts'],
     // Node loads the server and the contract itself, as in production, and from its compile cache. `vi.mock` does not
     // reach them.
     server: { deps: { external: [/\/(apps\/server|packages\/contract)\/src\/(?!.*(\.test\.ts|\/testing\/))/] } },
