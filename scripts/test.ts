@@ -1,3 +1,4 @@
+import { cpus } from 'node:os';
 import { resolve } from 'node:path';
 import { runSteps } from './test/run-steps.ts';
 import { steps } from './test/steps.ts';
@@ -14,14 +15,20 @@ if (unknown) throw new Error(`There is no step "${unknown}". Choose from: ${name
 // An installation from scratch takes minutes, so outside CI that step runs only by name.
 const isUsual = (name: string) => name !== 'package' || process.env.CI;
 const chosen = names.filter((name) => (asked.length > 0 ? asked.includes(name) : isUsual(name)));
+
+/** Counted for the whole machine, since it started. */
+const idleSeconds = () => cpus().reduce((sum, { times }) => sum + times.idle, 0) / 1000;
+const idleBefore = idleSeconds();
 const results = await runSteps(steps, chosen);
 
 console.log();
-for (const { name, outcome, seconds } of results) {
-  console.log(
-    name.padEnd(10) + (typeof outcome === 'string' ? `${outcome} in ${seconds} s` : `SKIPPED: ${outcome.skipped}`),
-  );
+for (const { name, outcome, startSeconds, seconds, cpuSeconds } of results) {
+  const times = `in ${seconds.toFixed()} s, from ${startSeconds.toFixed()} s on, with ${cpuSeconds.toFixed()} s of CPU`;
+  console.log(name.padEnd(10) + (typeof outcome === 'string' ? `${outcome} ${times}` : `SKIPPED: ${outcome.skipped}`));
   // CI installs everything, so a skipped step is a fault there.
   if (outcome === 'failed' || (outcome !== 'passed' && process.env.CI)) process.exitCode = 1;
 }
-console.log(`${'in all'.padEnd(10)}${Math.round(performance.now() / 1000)} s`);
+const idleShare = (idleSeconds() - idleBefore) / (cpus().length * process.uptime());
+console.log(
+  `${'in all'.padEnd(10)}${process.uptime().toFixed()} s, with the cores ${(100 * idleShare).toFixed()}% idle`,
+);
