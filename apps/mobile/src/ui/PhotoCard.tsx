@@ -27,13 +27,15 @@ interface Props {
   label?: string;
 }
 
+/** It reaches just above the words. */
 function Shade() {
   const id = useId();
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.25" stopColor="#000" stopOpacity="0" />
+          <Stop offset="0" stopColor="#000" stopOpacity="0" />
+          <Stop offset="0.5" stopColor="#000" stopOpacity="0.55" />
           <Stop offset="1" stopColor="#000" stopOpacity="0.78" />
         </LinearGradient>
       </Defs>
@@ -67,23 +69,25 @@ export function PhotoCard(props: Props) {
           />
         ) : null}
       </View>
-      {hasWords && !isPale && <Shade />}
       {photo && credit ? (
         <Text variant="micro" color="onPhoto" numberOfLines={1} style={styles.credit}>
           {credit}
         </Text>
       ) : null}
-      <View style={isPale && hasWords ? styles.plate : styles.words}>
-        {title ? (
-          <Text variant={isPale ? 'label' : 'subtitle'} color="onPhoto" style={styles.lifted}>
-            {title}
-          </Text>
-        ) : null}
-        {caption ? (
-          <Text variant="caption" color="onPhoto" numberOfLines={isPale ? 1 : 3} style={styles.lifted}>
-            {caption}
-          </Text>
-        ) : null}
+      <View style={isPale && hasWords && styles.plate}>
+        {hasWords && !isPale && <Shade />}
+        <View style={!isPale && styles.words}>
+          {title ? (
+            <Text variant={isPale ? 'label' : 'subtitle'} color="onPhoto" style={styles.lifted}>
+              {title}
+            </Text>
+          ) : null}
+          {caption ? (
+            <Text variant="caption" color="onPhoto" numberOfLines={isPale ? 1 : 3} style={styles.lifted}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
       </View>
     </>
   );
@@ -125,5 +129,5 @@ const styles = StyleSheet.create({
     backgroundColor: 'rgba(0, 0, 0, 0.7)',
   },
   lifted: { textShadowColor: 'rgba(0, 0, 0, 0.55)', textShadowOffset: { width: 0, height: 1 }, textShadowRadius: 6 },
-  words: { paddingHorizontal: space.lg, paddingTop: 44, paddingBottom: 14 },
+  words: { paddingHorizontal: space.lg, paddingTop: 36, paddingBottom: 14 },
 });

@@ -1,6 +1,7 @@
 import type { Claim, Support } from '../claims.ts';
 import { citedNumbers, withoutCitations } from '../markdown/citations.ts';
 import type { PartOf } from '../outline/part.ts';
+import type { TableLayout } from './layout.ts';
 
 type Table = Pick<PartOf<'table'>, 'corner' | 'columns' | 'rows'>;
 
@@ -14,12 +15,10 @@ export interface JointCitation {
 export interface CitedTable extends Table {
   claims: Claim[];
   cited: { table: JointCitation[]; rows: JointCitation[][]; columns: JointCitation[][] };
-  /** Some cells end in `UNFOUND_MARK`. */
-  hasUnfound: boolean;
+  /** Some cell rests on none of them. */
+  isPartly: boolean;
 }
 
-/** Follows a cell that no source bore out, which a joint citation would otherwise seem to cover. */
-export const UNFOUND_MARK = '†';
 /** Lines that have more sources than this each are better served by one list. */
 const MOST_PER_LINE = 2;
 
@@ -43,17 +42,23 @@ function jointCitations(name: string, texts: Cited[]): JointCitation[] {
   });
 }
 
+const sourceCounts = (lines: Cited[][]) => lines.map((line) => numbersOf(line).length).filter(Boolean);
+
 /** The mean number of sources of the lines that have any. */
 function sourcesPerLine(lines: Cited[][]): number {
-  const counts = lines.map((line) => numbersOf(line).length).filter(Boolean);
+  const counts = sourceCounts(lines);
   return counts.reduce((total, count) => total + count, 0) / counts.length;
 }
 
 /** A cell that is only a citation, as in a column of sources, keeps it. */
 const bare = (text: string) => withoutCitations(text).trim() || text;
 
-/** Gathers citations along whichever of the rows and columns tells the sources apart. Cards have no column heads. */
-export function citeOnce({ corner, columns, rows }: Table, claims: Claim[] = [], hasColumnHeads = true): CitedTable {
+/** Gathers citations along whichever of the rows and columns tells the sources apart. */
+export function citeOnce(
+  { corner, columns, rows }: Table,
+  claims: Claim[] = [],
+  form: TableLayout['form'] = 'grid',
+): CitedTable {
   const citedIn = (text: string, labels?: string[]): Cited => ({
     numbers: bare(text) === text ? [] : citedNumbers(text),
     claims: claims.filter(
@@ -70,22 +75,22 @@ export function citeOnce({ corner, columns, rows }: Table, claims: Claim[] = [],
   // An axis must hold every citation, which it does not where the other's headings have one of their own.
   const perLine = (lines: Cited[][]) =>
     numbersOf(lines.flat()).length === numbersOf(all).length ? sourcesPerLine(lines) : Infinity;
-  const [perRow, perColumn] = [perLine(byRow), hasColumnHeads ? perLine(byColumn) : Infinity];
+  // A grid's labels have little room, so they do not repeat a source. Cards have no column heads.
+  const crowdsLabels = form === 'grid' && sourceCounts(byRow).length > numbersOf(all).length;
+  const [perRow, perColumn] = [
+    crowdsLabels ? Infinity : perLine(byRow),
+    form === 'cards' ? Infinity : perLine(byColumn),
+  ];
   const least = Math.min(perRow, perColumn);
-  const axis =
-    least > MOST_PER_LINE || !(least < numbersOf(all).length) ? 'table' : perRow < perColumn ? 'rows' : 'columns';
-  const coverOf = (row: number, column: number) => ({ table: all, rows: byRow[row], columns: byColumn[column] })[axis];
+  // A line's citation would seem to cover a cell that no source bore out, unless that cell is underlined.
+  const isUnmarked = ({ support, unfound, conflict }: Claim) => support.length === 0 && !unfound && !conflict;
+  const isPartly = grid.flat().some((cell) => cell.claims.some(isUnmarked));
+  const tellsApart = least <= MOST_PER_LINE && least < numbersOf(all).length && !isPartly;
+  const axis = !tellsApart ? 'table' : perRow < perColumn ? 'rows' : 'columns';
 
-  let hasUnfound = false;
-  const shown = rows.map(({ label, cells }, row) => ({
+  const shown = rows.map(({ label, cells }) => ({
     label: bare(label),
-    cells: cells.map((cell, column) => {
-      const isUnmarked = ({ support, unfound, conflict }: Claim) => support.length === 0 && !unfound && !conflict;
-      const isUnfound =
-        grid[row]?.[column]?.claims.some(isUnmarked) && numbersOf(coverOf(row, column) ?? []).length > 0;
-      hasUnfound ||= Boolean(isUnfound);
-      return { ...cell, text: bare(cell.text) + (isUnfound ? UNFOUND_MARK : '') };
-    }),
+    cells: cells.map((cell) => ({ ...cell, text: bare(cell.text) })),
   }));
   const along = (lines: Cited[][], names: string[]) => lines.map((line, at) => jointCitations(names[at] ?? '', line));
   const [labels, headings] = [shown.map(({ label }) => label), columns.map(bare)];
@@ -99,6 +104,6 @@ export function citeOnce({ corner, columns, rows }: Table, claims: Claim[] = [],
       rows: axis === 'rows' ? along(byRow, labels) : [],
       columns: axis === 'columns' ? along(byColumn, headings) : [],
     },
-    hasUnfound,
+    isPartly,
   };
 }

@@ -31,7 +31,7 @@ const mostLines = (abreast: number) => [Infinity, 5][abreast - 1] ?? 3;
 
 /** In ems, a little over what the text face takes. */
 function letterWidth(letter: string): number {
-  if (/[\u2e80-\ud7ff\uff00-\uffef]|\p{Emoji_Presentation}/u.test(letter)) return 1.05;
+  if (letter >= '\u2600') return 1.05;
   if (/[mwMW%—@]/.test(letter)) return 0.92;
   if (/[ijlI.,:;'’ ]/.test(letter)) return 0.28;
   if (/[tfr()/1-]/.test(letter)) return 0.41;

@@ -33,16 +33,17 @@ describe('a layout', () => {
 
 describe('citations', () => {
   const numbers = (cites: JointCitation[]) => cites.map(({ n }) => n).join('');
-  function citesOf(rows: string[], hasColumnHeads?: boolean) {
-    const { cited } = citeOnce(tableOf('| | Chile | Peru |', ...rows), [], hasColumnHeads);
+  function citesOf(rows: string[], form?: 'cards') {
+    const { cited } = citeOnce(tableOf('| | Chile | Peru |', ...rows), [], form);
     return [numbers(cited.table), cited.rows.map(numbers).join(), cited.columns.map(numbers).join()];
   }
 
   it('stand once, for whichever of the table, its rows and its columns tells the sources apart', () => {
     expect(citesOf(['A | a [1] | b [1]', 'B | c [1] | d'])).toEqual(['1', '', '']);
     expect(citesOf(['A | a [1] | b [1]', 'B [2] | c | d'])).toEqual(['', '1,2', '']);
+    expect(citesOf(['A [1] | a | b', 'B [1] | c | d', 'C [2] | e | f'])).toEqual(['12', '', '']);
     expect(citesOf(['A | a [1] | b [2]', 'B | c [1] | d [2]'])).toEqual(['', '', '1,2']);
-    expect(citesOf(['A | a [1] | b [2]', 'B | c [1] | d [2]'], false)).toEqual(['12', '', '']);
+    expect(citesOf(['A | a [1] | b [2]', 'B | c [1] | d [2]'], 'cards')).toEqual(['12', '', '']);
   });
 
   it('stay in a column of sources', () => {
@@ -50,17 +51,17 @@ describe('citations', () => {
     expect([rows[0]?.cells, cited.table]).toEqual([[{ text: '[1]' }], []]);
   });
 
-  it('open the words of every cell, and do not seem to cover a cell that no source bore out', () => {
+  it('open the words of every cell, and say when they do not cover one', () => {
     const claims: Claim[] = [
       { text: 'Yes [1]', labels: ['Coast', 'Chile'], support: [{ n: 1, marks: [[0, 8]], found: ['names'] }] },
       { text: 'Sol [1]', labels: ['Money', 'Peru'], support: [{ n: 1, marks: [[9, 12]], found: ['wording'] }] },
       { text: 'Yes', labels: ['Coast', 'Peru'], support: [] },
     ];
-    const { rows, cited } = citeOnce(
+    const { isPartly, cited } = citeOnce(
       tableOf('| | Chile | Peru |', 'Coast | Yes [1] | Yes', 'Money | Peso | Sol [1]'),
       claims,
     );
-    expect(rows.flatMap(({ cells }) => cells.map(({ text }) => text))).toEqual(['Yes', 'Yes†', 'Peso', 'Sol']);
+    expect(isPartly).toBe(true);
     expect(cited.table[0]?.claim?.support).toEqual([
       {
         n: 1,

@@ -8,11 +8,16 @@ import { isPicture } from './labels';
 import { excerptOf } from './marked-page';
 import { TextBars } from './TextBars';
 
+/** Fewer marked characters, with no figure among them, are a heading or a chance match. */
+const LEAST_MARKED_CHARS = 20;
+
 function firstInFile({ blocks, sources }: Answer): Evidence | undefined {
   for (const claim of blocks.flatMap(({ claims = [] }) => claims)) {
-    for (const { n, marks, quote } of claim.support) {
+    for (const { n, marks, quote = '', found } of claim.support) {
       const source = sources.find((each) => each.n === n);
-      if (source && attachmentOf(source) && (marks.length > 0 || quote)) return { source, claim };
+      const length = marks.reduce((total, [start, end]) => total + end - start, quote.length);
+      const isTelling = length >= (found.includes('figures') ? 1 : LEAST_MARKED_CHARS);
+      if (source && attachmentOf(source) && isTelling) return { source, claim };
     }
   }
   return undefined;

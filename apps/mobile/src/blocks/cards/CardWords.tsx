@@ -4,16 +4,25 @@ import { NumberBadge, space, Text } from '../../ui';
 import { Inline } from '../markdown/Inline';
 import { Markdown } from '../markdown/Markdown';
 
-export function CardWords({ card, growing, credit }: { card: ListCard; growing?: boolean; credit?: string }) {
+interface Props {
+  card: ListCard;
+  growing?: boolean;
+  credit?: string;
+  isNarrow?: boolean;
+}
+
+export function CardWords({ card, growing, credit, isNarrow }: Props) {
   const { number, name, text, details } = card;
   const credits = new Set([details?.publisher, credit].filter(Boolean));
   return (
     <View style={styles.words}>
       <View style={styles.head}>
         {number !== undefined && <NumberBadge number={number} />}
-        {name ? <Inline text={name} variant="body" weight="semibold" style={styles.name} /> : null}
+        {name ? (
+          <Inline text={name} variant={isNarrow ? 'callout' : 'body'} weight="semibold" style={styles.name} />
+        ) : null}
       </View>
-      {text ? <Markdown text={text} variant="callout" color="muted" growing={growing} /> : null}
+      {text ? <Markdown text={text} variant={isNarrow ? 'caption' : 'callout'} growing={growing} /> : null}
       {credits.size > 0 && (
         <View style={styles.foot}>
           {details && (

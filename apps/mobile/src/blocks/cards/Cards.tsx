@@ -54,7 +54,7 @@ export function Cards({ cards }: PartOf<'cards'>) {
             </Text>
           </View>
         )}
-        <CardWords {...words} />
+        <CardWords {...words} isNarrow={own === width} />
       </Card>
     ) : (
       <Card key={index} role="listitem" padded={false} style={styles.row}>

@@ -17,7 +17,8 @@ function Legend({ chart, names, corner }: Plot & Pick<Table, 'corner'>) {
   const colorOf = useSeriesColor();
   const unit = chart.kind === 'line' && chart.unit && !names[0]?.includes(chart.unit) ? chart.unit : undefined;
   const measure = [names.length === 1 && names[0], unit].filter(Boolean).join(', ');
-  const caption = [measure, corner && plainInline(corner)].filter(Boolean).join(' · ');
+  // A line's axis shows what its rows are.
+  const caption = [measure, chart.kind === 'bar' && corner && plainInline(corner)].filter(Boolean).join(' · ');
   return (
     <View style={styles.wrapped}>
       {names.length > 1 &&

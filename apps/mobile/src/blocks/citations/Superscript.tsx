@@ -2,6 +2,7 @@ import { use } from 'react';
 import { Platform, Pressable, Text as Run, type TextStyle } from 'react-native';
 import { faces, fontUnits, haptics, makeStyles, radius, Text, textUnits, touchTarget } from '../../ui';
 import { citationLabel } from '../attachments/labels';
+import { BlockContext } from '../context';
 import { CitingContext, type Evidence } from './context';
 import { evidenceName } from './wording';
 
@@ -27,6 +28,7 @@ export function Superscript({ follows, ...evidence }: Evidence & { follows: bool
   const { source, unchecked } = evidence;
   const styles = useStyles();
   const citing = use(CitingContext);
+  const { isTinted } = use(BlockContext);
   const open = () => {
     haptics.select();
     citing?.open(evidence);
@@ -43,6 +45,7 @@ export function Superscript({ follows, ...evidence }: Evidence & { follows: bool
             style={[
               styles.dot,
               source.page !== undefined && styles.worded,
+              isTinted && styles.onTint,
               unchecked && styles.unchecked,
               pressed && styles.pressed,
             ]}
@@ -67,6 +70,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   worded: { paddingHorizontal: 6 },
+  onTint: { backgroundColor: colors.card },
   unchecked: { backgroundColor: colors.skeleton },
   pressed: { opacity: 0.6 },
 }));

@@ -7,7 +7,7 @@ import { CitingContext } from '../citations/context';
 import { unfoundName } from '../citations/wording';
 import { BlockContext } from '../context';
 
-const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
+const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|k?Wh?|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
 const blank = /(\[\p{L}[^[\]\n]{0,80}\])/u;
 
 type Props = Extract<MarkedSpan, { text: string }>;

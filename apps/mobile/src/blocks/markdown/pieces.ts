@@ -8,9 +8,11 @@ const mayBreak: MarkedSpan = { kind: 'words', text: '\u200b', start: 0, end: 0 }
 
 /** Inline Markdown as words, with a superscript for each citation of a source that exists, and then for `cites`. */
 export function piecesOf(text: string, citing?: Citing, cites: JointCitation[] = []): Piece[] {
+  // After a word that may fill its column, they get a line of their own.
+  const standsApart = cites.length > 1 || (cites.length > 0 && !/ .{1,6}$/.test(text));
   const spans = [
     ...markedSpans(text, { cited: Boolean(citing), sources: citing?.sources, claims: citing?.claims }),
-    ...(cites.length > 0 ? [mayBreak] : []),
+    ...(standsApart ? [mayBreak] : []),
     ...cites.map((each): MarkedSpan => ({ ...each, kind: 'citation', start: 0, end: 0 })),
   ];
   return spans.flatMap((span, index): Piece[] => {

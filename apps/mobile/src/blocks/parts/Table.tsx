@@ -1,19 +1,20 @@
 import {
   citeOnce,
+  escapeMarkdown,
   linesOf,
   plainInline,
   TABLE_GAP,
   tableLayout,
-  UNFOUND_MARK,
   type CitedTable,
   type PartOf,
   type TableLayout,
 } from '@visual-ai-answer/contract';
 import { use, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { Card, makeStyles, space, Text, useTextScale } from '../../ui';
+import { Platform, View, type ViewProps } from 'react-native';
+import { Card, makeStyles, space, useTextScale } from '../../ui';
 import { useSeriesColor } from '../chart/series-colors';
 import { CitingContext } from '../citations/context';
+import { BlockContext } from '../context';
 import { Inline } from '../markdown/Inline';
 import { useColumnWidth } from '../photos/Photos';
 
@@ -40,6 +41,15 @@ function Corner({ text }: { text?: string }) {
   return text ? <Inline text={text} variant="micro" color="muted" style={styles.shrinks} /> : null;
 }
 
+/** The tinted line of a table's headings, or of a card's name. */
+function Head({ style, ...props }: ViewProps) {
+  return (
+    <BlockContext value={{ ...use(BlockContext), isTinted: true }}>
+      <View {...props} style={[style, useStyles().head]} />
+    </BlockContext>
+  );
+}
+
 /** A grid, or bands. */
 function Columns({ form, fontSize, widths, cited, ...table }: Laid) {
   const styles = useStyles();
@@ -52,11 +62,15 @@ function Columns({ form, fontSize, widths, cited, ...table }: Laid) {
   // Bars in columns of different widths need one scale, which is that of the narrowest.
   const barred = cellWidths.filter((_, index) => rows.some(({ cells }) => cells[index]?.bar !== undefined));
   const trackOf = (index: number) => Math.min(...barred) / (cellWidths[index] ?? 1);
+  // Colours tell things apart, and bars that run down a column are all of one measure.
+  const runsDown = rows.some(
+    ({ cells }) => cells.some(({ bar }) => bar !== undefined) && cells.every(({ bar }) => bar !== 1),
+  );
   // A phone's screen reader knows no tables, so it gets each row as a sentence.
   const sentences = Platform.OS === 'web' ? [] : linesOf({ type: 'table', ...table }).map((line) => plainInline(line));
   return (
     <>
-      <View role="row" style={[styles.row, isBanded && styles.wrapping, styles.head]}>
+      <Head role="row" style={[styles.row, isBanded && styles.wrapping]}>
         <View role={corner && !isBanded ? 'columnheader' : 'cell'} style={labelStyle}>
           {!isBanded && <Inline text={corner} variant={variant} weight="semibold" color="accent" />}
         </View>
@@ -65,7 +79,7 @@ function Columns({ form, fontSize, widths, cited, ...table }: Laid) {
             <Inline text={heading} cites={cited.columns[index]} variant={variant} weight="semibold" color="accent" />
           </View>
         ))}
-      </View>
+      </Head>
       {rows.map(({ label, cells }, row) => (
         <View key={row} role="row" style={[styles.row, isBanded && styles.wrapping, row > 0 && styles.ruled]}>
           <View role="rowheader" style={labelStyle}>
@@ -82,7 +96,7 @@ function Columns({ form, fontSize, widths, cited, ...table }: Laid) {
           {columns.map((_, index) => (
             <View key={index} role="cell" style={sized(cellWidths[index])}>
               <Inline text={cells[index]?.text ?? '–'} variant={variant} />
-              <Bar share={cells[index]?.bar} index={index} track={trackOf(index)} />
+              <Bar share={cells[index]?.bar} index={runsDown ? 0 : index} track={trackOf(index)} />
             </View>
           ))}
         </View>
@@ -96,10 +110,10 @@ function RowCards({ corner, columns, rows, cited, widths: [width = 0], room }: L
   const isBeside = width <= room * MOST_FOR_HEADINGS;
   return rows.map(({ label, cells }, row) => (
     <View key={row} role="row" style={styles.card}>
-      <View role="rowheader" style={[styles.title, styles.head, styles.entry]}>
+      <Head role="rowheader" style={[styles.title, styles.entry]}>
         <Inline text={label} cites={cited.rows[row]} variant="label" color="accent" style={styles.shrinks} />
         {row === 0 && <Corner text={corner} />}
-      </View>
+      </Head>
       {columns.map((heading, index) => (
         <View key={index} role="cell" style={[styles.entry, isBeside && styles.beside]}>
           <Inline text={heading} variant="caption" color="muted" style={isBeside && { width, flexShrink: 0 }} />
@@ -119,8 +133,8 @@ export function TableBody({ name, ...table }: Props) {
   const columnWidth = useColumnWidth();
   const room = (measured || columnWidth - BORDERS) - 2 * INSET;
   const layout = tableLayout(table, room, useTextScale());
-  const uncited = { ...table, claims: [], cited: { table: [], rows: [], columns: [] }, hasUnfound: false };
-  const shown = citing ? citeOnce(table, citing.claims, layout.form !== 'cards') : uncited;
+  const uncited = { ...table, claims: [], cited: { table: [], rows: [], columns: [] }, isPartly: false };
+  const shown = citing ? citeOnce(table, citing.claims, layout.form) : uncited;
   const Form = layout.form === 'cards' ? RowCards : Columns;
   const cites = shown.cited.table;
   return (
@@ -128,16 +142,21 @@ export function TableBody({ name, ...table }: Props) {
       <View role="table" aria-label={name} onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
         <Form {...shown} {...layout} room={room} />
       </View>
-      {(cites.length > 0 || shown.hasUnfound) && (
+      {cites.length > 0 && (
         <View style={[styles.foot, styles.ruled]}>
-          {cites.length > 0 && (
-            <Inline text={cites.length > 1 ? 'Sources' : 'Source'} cites={cites} variant="caption" color="muted" />
-          )}
-          {shown.hasUnfound && (
-            <Text variant="caption" color="muted">
-              {UNFOUND_MARK} Not found in the sources
-            </Text>
-          )}
+          {cites.map((cite, index) => {
+            const { publisher = '' } = citing?.sources.find(({ n }) => n === cite.n) ?? {};
+            const lead = index > 0 ? '' : shown.isPartly ? 'Partly from ' : 'From ';
+            return (
+              <Inline
+                key={cite.n}
+                text={lead + escapeMarkdown(publisher)}
+                cites={[cite]}
+                variant="caption"
+                color="muted"
+              />
+            );
+          })}
         </View>
       )}
     </CitingContext>
@@ -153,7 +172,14 @@ export function Table(props: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', columnGap: TABLE_GAP, paddingHorizontal: INSET, paddingTop: 10, paddingBottom: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    columnGap: TABLE_GAP,
+    paddingHorizontal: INSET,
+    paddingTop: 10,
+    paddingBottom: 12,
+  },
   head: { paddingTop: 11, paddingBottom: 10, backgroundColor: colors.tint },
   wrapping: { flexWrap: 'wrap', rowGap: 2 },
   band: { width: '100%' },
@@ -172,8 +198,7 @@ const useStyles = makeStyles((colors) => ({
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
+    columnGap: space.sm,
     paddingHorizontal: INSET,
     paddingVertical: 10,
   },

@@ -3,8 +3,10 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, radius, space, Text, textUnits, useColors } from '../../ui';
+import { BlockContext } from '../context';
 import { Markdown } from '../markdown/Markdown';
 
 const looks = {
@@ -26,7 +28,11 @@ export function BoxedText({ box, title, text, growing }: Props) {
   const { name, icon, ink, ground, ...look } = looks[box];
   const isList = /^\s*[-*+] /.test(text);
   const hasOwnMarks = isList && 'bullet' in look;
-  const words = <Markdown text={text} variant="callout" markerColor={ink} growing={growing} {...look} />;
+  const words = (
+    <BlockContext value={{ ...use(BlockContext), isTinted: true }}>
+      <Markdown text={text} variant="callout" markerColor={ink} growing={growing} {...look} />
+    </BlockContext>
+  );
   const heading = title ? (
     <Text heading={2} weight="semibold" color={ink}>
       {title}

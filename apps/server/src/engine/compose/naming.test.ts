@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { namesThing } from './naming.ts';
+import { isPageOfModel, namesThing } from './naming.ts';
+
+test.each([
+  ['Acme TX-20', 'Acme TX-20 Cordless Drill, Blue', 'The TX-20 drives long screws.', true],
+  ['Acme TX-20', 'Acme TX-20 Pro Cordless Drill', 'The TX-20 Pro beats the TX-20 at this.', false],
+  ['Acme TX-20', 'Best drills: Acme TX-20 and more', 'The TX-20 wins.', false],
+  ['Acme Drill', 'Acme Drill Bits', 'Every drill needs them.', false],
+])('the page of %s is "%s", which says "%s": %s', (name, title, text, expected) => {
+  expect(isPageOfModel(name, { title, text })).toBe(expected);
+});
 
 test.each([
   ['Shakshuka', 'Easy Shakshuka Recipe | Pan & Spoon', true],

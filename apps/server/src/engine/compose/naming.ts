@@ -12,6 +12,8 @@ const linking = new Set(['in', 'at', 'on', 'with', 'from', 'by', 'during', 'revi
 const separator = /\s[-–—|·•]\s|[|:：!?]|\.\s/;
 const aside = /^([^,(]*)(?:[,(]([^,)]*))?/;
 
+const OPENING_CHARS = 1_000;
+
 const keyWords = (text: string) => nameKey(text).split(' ').filter(Boolean);
 const hasDigit = (word: string) => /\d/.test(word);
 
@@ -42,6 +44,18 @@ function isJust(phrase: string[], name: string[]): boolean {
   return (
     (before.length === 0 || mayHaveMaker) && (linking.has(after[0] ?? '') || after.every((word) => framing.has(word)))
   );
+}
+
+/**
+ * Whether a page is of this model of a product. A shop's title runs on ("FP-10 Digital Piano, Black"), and the page's
+ * text tells whether the name does too, as that of an "iPhone 15 Pro" would.
+ */
+export function isPageOfModel(name: string, page: { title: string; text: string }): boolean {
+  const [wanted, title, text] = [keyWords(name), keyWords(page.title), keyWords(page.text.slice(0, OPENING_CHARS))];
+  const last = wanted.at(-1) ?? '';
+  if (wanted.length < 2 || !hasDigit(last) || title[0] !== wanted[0]) return false;
+  const after = (all: string[]) => all[all.indexOf(last) + 1];
+  return wanted.every((word) => title.includes(word)) && text.includes(last) && after(text) !== after(title);
 }
 
 export interface Naming {

@@ -177,7 +177,7 @@ describe('cards', () => {
     const block = (await answerWith(`These.\n::cards\n${list}`)).blocks.at(-1);
     const [dish, pan, other] = block.payload.cards;
     expect(dish).toMatchObject({
-      text: 'eggs poached in tomato sauce [1]',
+      text: 'Eggs poached in tomato sauce [1]',
       photo: { sourceUrl: `${search.url}/dish` },
       details: { minutes: 35, rating: { value: 4.6 } },
     });

@@ -15,7 +15,7 @@ export function partHtml(part: Part, markdown: Markdown): Html {
     case 'heading':
       return html`<h2>${part.text} ${part.detail && html`<small>${part.detail}</small>`}</h2>`;
     case 'text':
-      return html`<div class="${part.quote ? 'quote' : 'text'}${part.box && ` box ${part.box}`}" dir="auto">
+      return html`<div class="${part.quote ? 'quote' : 'text'}${part.box && ` box box-${part.box}`}" dir="auto">
         ${block(part.text)}
       </div>`;
     case 'photo':

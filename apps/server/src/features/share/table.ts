@@ -1,7 +1,6 @@
 import {
   citeOnce,
   tableLayout,
-  UNFOUND_MARK,
   type Claim,
   type JointCitation,
   type Outline,
@@ -24,7 +23,7 @@ export function tableHtml(
   marked: (text: string, claims?: Claim[]) => Html,
 ): Html {
   const { form, fontSize } = tableLayout(table, PHONE_ROOM);
-  const gathered = outline.cited ? citeOnce(table, outline.claims, form !== 'cards') : undefined;
+  const gathered = outline.cited ? citeOnce(table, outline.claims, form) : undefined;
   const { corner, columns, rows } = gathered ?? table;
   const inline = (text: string) => marked(text, gathered?.claims);
   const cite = (cites: JointCitation[] = []) => cites.map(({ n }) => inline(`[${n}]`));
@@ -49,7 +48,6 @@ export function tableHtml(
           </tr>`,
       )}
     </table>
-    ${sources.length > 0 && html`<small>${sources.length > 1 ? 'Sources' : 'Source'}${cite(sources)}</small>`}
-    ${gathered?.hasUnfound && html`<small>${UNFOUND_MARK} Not found in the sources</small>`}
+    ${sources.length > 0 && html`<small>${gathered?.isPartly ? 'Partly from' : 'From'}${cite(sources)}</small>`}
   </div>`;
 }

@@ -3,8 +3,8 @@ import { splitSentences } from '../../../base/language/sentences.ts';
 import type { Document } from '../../retrieve/document.ts';
 import type { Subject } from '../../retrieve/subjects.ts';
 import type { Lookup } from '../lookup.ts';
-import { isSameName, namesThing, qualifierOf, sharesTerm, type Naming } from '../naming.ts';
-import { photoNamedIn, photoOfThing, type Thing } from '../photos/find.ts';
+import { isPageOfModel, isSameName, namesThing, qualifierOf, sharesTerm, type Naming } from '../naming.ts';
+import { photoNamedIn, photoOfPage, photoOfThing, type Thing } from '../photos/find.ts';
 
 export const MOST_ILLUSTRATED = 12;
 const DEFINING_SENTENCES = 2;
@@ -45,8 +45,12 @@ function titleOf(name: string, place: number, count: number, titles: string[], {
 async function illustrated(card: ListCard, thing: Thing, lookup: Lookup): Promise<ListCard> {
   const cited = await lookup.pages(citedNumbers(`${card.name} ${card.text}`));
   const { page, details } = detailsOf(cited, thing);
+  const own = cited.find((each) => isPageOfModel(thing.name, { ...each, text: each.text || (each.snippet ?? '') }));
   // A recipe's time belongs with that recipe's photo.
-  const found = (page && (await photoNamedIn([page], thing, lookup))) ?? (await photoOfThing(thing, lookup));
+  const found =
+    (page && (await photoNamedIn([page], thing, lookup))) ??
+    (own && (await photoOfPage(own, lookup))) ??
+    (await photoOfThing(thing, lookup));
   return { ...card, photo: found?.photo, details };
 }
 

@@ -10,7 +10,14 @@ import type { Direction } from './direction.ts';
 /** The list's words wait for its photos. */
 const PHOTOS_MS = 3.5 * SECOND;
 
-const contentOf = (cards: ListCard[]): Content => ({ type: 'cards', icon: 'image', payload: { cards } });
+/** What followed a name's colon now starts a line. */
+const asSentence = (text: string) => text.replace(/^\p{Ll}(?=\p{Ll}*(?:[ ,]|$))/u, (letter) => letter.toUpperCase());
+
+const contentOf = (cards: ListCard[]): Content => ({
+  type: 'cards',
+  icon: 'image',
+  payload: { cards: cards.map((card) => ({ ...card, text: asSentence(card.text) })) },
+});
 
 /** `::cards` makes photo-led cards of the next list. `::cards[Colosseum; Pantheon, Rome]` also gives its items' titles. */
 export const cards = (parts: VisualParts): Direction => ({

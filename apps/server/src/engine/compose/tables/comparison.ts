@@ -25,7 +25,22 @@ function sharesOf(amounts: (Amount | undefined)[], headings: string[]): number[]
   const sizes = amounts.flatMap((amount) => (amount?.isSize ? amount.value * amount.factor : []));
   if (sizes.length < amounts.length || kindsOf(amounts, headings).size > 1 || new Set(sizes).size < 2) return [];
   const largest = Math.max(...sizes);
+  // Parts and their total are no things to compare.
+  const rest = sizes.reduce((total, size) => total + size) - largest;
+  if (sizes.length > 2 && Math.abs(rest - largest) < largest / 1000) return [];
   return sizes.map((size) => Math.round((size / largest) * 1000) / 1000);
+}
+
+/** How many kinds of amount fill whole lines. A stray figure among words is no measure. */
+function measuresAmong(lines: Grid<Amount>, names: string[]): number {
+  const kinds = lines.flatMap((line, at) => {
+    const own = kindsOf(
+      line,
+      line.map(() => names[at] ?? ''),
+    );
+    return line.every(Boolean) && own.size === 1 ? [...own] : [];
+  });
+  return new Set(kinds).size;
 }
 
 /**
@@ -38,11 +53,13 @@ function barsOf(table: Comparison): Grid<number> {
   const labels = rows.map(({ label }) => label);
   const byRow = amountsIn(table);
   const byColumn = transposed(byRow);
-  const rowsMix = byRow.some((amounts) => kindsOf(amounts, columns).size > 1);
-  const columnsMix = byColumn.some((amounts) => kindsOf(amounts, labels).size > 1);
-  if (!corner || (columnsMix && !rowsMix))
-    return columns.length > MOST_BARRED_COLUMNS ? [] : byRow.map((amounts) => sharesOf(amounts, columns));
-  if (!rowsMix || columnsMix || rows.length < LEAST_BARRED_ROWS) return [];
+  const [rowsDiffer, columnsDiffer] = [measuresAmong(byRow, labels) > 1, measuresAmong(byColumn, columns) > 1];
+  if (!columnsDiffer && (rowsDiffer || !corner) && columns.length <= MOST_BARRED_COLUMNS) {
+    const shares = byRow.map((line) => sharesOf(line, columns));
+    // Bars on one row of many would only say that it matters most.
+    return shares.filter(({ length }) => length > 0).length < Math.min(2, rows.length) ? [] : shares;
+  }
+  if (!columnsDiffer || rowsDiffer || rows.length < LEAST_BARRED_ROWS) return [];
   const shares = byColumn.map((amounts) => sharesOf(amounts, labels));
   return rows.map((_, row) => shares.map((column) => column[row]));
 }

@@ -38,8 +38,19 @@ describe('a comparison', () => {
     expect(await barsOf('| | A | B |', ...rows)).toEqual(['-,-', '-,-', '-,-', '-,-']);
   });
 
+  it('has none on a lone row, or beside a total', async () => {
+    expect(await barsOf('| | A | B |', 'Life | 2 years | 5 years', 'Kind | Dry | Wet')).toEqual(['-,-', '-,-']);
+    const rows = ['A | 1 kg | $5', 'B | 2 kg | $10', 'All | 3 kg | $15'];
+    expect(await barsOf('Item | Weight | Cost', ...rows)).toEqual(['-,-', '-,-', '-,-']);
+  });
+
   it('has none where nothing tells what is compared with what', async () => {
     expect(await barsOf('Item | Sum', 'Price | $50', 'Tax | $10', 'Total | $60')).toEqual(['-', '-', '-']);
+    expect(await barsOf('Cancel | Keep | Saves', 'A | Gym | $5', 'B | Cloud 2 TB | $9', 'C | Club | $7')).toEqual([
+      '-,-',
+      '-,-',
+      '-,-',
+    ]);
     expect(await barsOf('Size | Chest | Waist', 'S | 80 cm | 60 cm', 'L | 99 cm | 80 cm')).toEqual(['-,-', '-,-']);
     expect(await barsOf('Feature | A | B', 'Price | $10 | $5', 'Weight | 1 kg | 4 kg')).toEqual(['1,0.5', '0.25,1']);
   });

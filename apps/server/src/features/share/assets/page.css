@@ -100,16 +100,13 @@ dt {
 .box {
   gap: 8px;
   padding: 14px;
-  border-inline-start: 4px solid var(--accent);
   border-radius: 14px;
   background: var(--tint);
 }
-.box.warning {
-  border-color: var(--amber);
+.box-warning {
   background: light-dark(#fbf0d9, #332a14);
 }
-.box.cons {
-  border-color: light-dark(#b3261e, #f5a099);
+.box-cons {
   background: light-dark(#fbe9e6, #3a1e1b);
 }
 blockquote {
@@ -532,7 +529,16 @@ td > small {
     flex-basis: 100%;
   }
   .as-cards tr > td {
+    display: grid;
+    grid-template-columns: 1fr 2fr;
+    gap: 10px;
+    align-items: baseline;
     margin-top: 6px;
+  }
+  .as-bands tr:first-child > th:first-child {
+    color: var(--muted);
+    font-size: 0.6875rem;
+    font-weight: 400;
   }
   .as-cards tr:first-child {
     display: none;
