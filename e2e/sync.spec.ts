@@ -46,8 +46,10 @@ test('9. offline, even after a restart, History opens and a new question says so
   await signIn(page, server);
   await askAndRead(page);
   await page.evaluate(() => navigator.serviceWorker.ready);
+  await button(page, 'Back').click();
   await page.context().setOffline(true);
-  await page.goto(`${server.url}/app/`);
+  await page.reload();
+  await page.goto(server.url);
 
   await page.getByRole('textbox', { name: 'Ask anything' }).fill('Something new');
   await page.keyboard.press('Enter');

@@ -4,6 +4,9 @@
 
 const SHELL_CACHE = `shell-${shell.version}`;
 const PAGE_WAIT_MS = 2000;
+const APP = `${self.location.origin}/app/`;
+/** The server leads these to the app. The router also leaves the slash off Home's address. */
+const ENTRANCES = ['/', '/app'];
 
 self.addEventListener('install', (event) => {
   const filled = caches.open(SHELL_CACHE).then((cache) => cache.addAll(['./', ...shell.files]));
@@ -28,7 +31,7 @@ async function file(request) {
   const kept = await caches.match(request, { ignoreVary: true, ignoreSearch: true });
   if (kept) return kept;
   const response = await fetch(request);
-  if (response.status === 200 && request.url.startsWith(self.registration.scope)) {
+  if (response.status === 200 && request.url.startsWith(APP)) {
     const copy = response.clone();
     void caches.open(SHELL_CACHE).then((cache) => cache.put(request, copy));
   }
@@ -38,7 +41,12 @@ async function file(request) {
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   if (request.method !== 'GET') return;
-  if (request.mode === 'navigate') return event.respondWith(page(request));
+  const inApp = request.url.startsWith(APP);
+  if (request.mode === 'navigate') {
+    if (inApp) event.respondWith(page(request));
+    else if (ENTRANCES.includes(new URL(request.url).pathname)) event.respondWith(Response.redirect(APP));
+    return;
+  }
   const ownPicture = request.url.startsWith(`${self.location.origin}/media/`);
-  if (ownPicture || request.url.startsWith(self.registration.scope)) event.respondWith(file(request));
+  if (ownPicture || inApp) event.respondWith(file(request));
 });

@@ -41,6 +41,8 @@ export async function webRoutes(app: App, { platform: { config } }: { platform: 
     cacheControl: false,
     setHeaders(reply, path) {
       reply.header('content-security-policy', policy);
+      // So that the app also opens offline at / and /app, which lie above the worker's folder.
+      reply.header('service-worker-allowed', '/');
       reply.header(
         'cache-control',
         hashedName.test(path.slice(root.length)) ? 'public, max-age=31536000, immutable' : 'no-cache',
