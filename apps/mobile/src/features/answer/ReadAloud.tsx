@@ -38,7 +38,7 @@ export function ReadAloud({ wordsOf, language }: Props) {
   const usual = useUsersLanguage();
   function read() {
     const sentences = sentencesIn(wordsOf()).map((text) => ({ text }));
-    readAloud(id, { language: language ?? usual, current: () => ({ sentences, isGrowing: false }) });
+    readAloud(id, { language: language ?? usual(), current: () => ({ sentences, isGrowing: false }) });
   }
   return <ReadingButton id={id} onRead={read} />;
 }

@@ -45,7 +45,7 @@ export function useDictation(onWords: (words: string) => void) {
   const isListening = heard !== undefined;
 
   const begin = useEffectEvent((onEnd: (words: string, failed?: ListeningFailure) => void) =>
-    listen((supported) => speechLocale(language, deviceLocales(), supported), {
+    listen((supported) => speechLocale(language(), deviceLocales(), supported), {
       onHeard: setHeard,
       onLevel: (loudness) => Animated.sequence([ease(level, loudness, 100), ease(level, 0, 900)]).start(),
       onEnd,

@@ -12,7 +12,7 @@ export function useReadAnswer(): (id: string) => void {
   const language = useUsersLanguage();
   return (id) =>
     readAloud(id, {
-      language,
+      language: language(),
       subscribe: open.state.subscribe,
       current() {
         const answer = open.get(id);

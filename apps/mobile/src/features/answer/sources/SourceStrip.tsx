@@ -1,11 +1,13 @@
 import type { Source } from '@visual-ai-answer/contract';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { ChipRow, makeStyles, radius, Skeleton, space, Text, textUnits, Touchable } from '../../../ui';
 import { SourceName } from './SourceName';
 
 /** The drawer has the rest. */
 const MOST_CARDS = 10;
+/** A phone shows no more than these, so the others can follow a frame later. */
+const FIRST_FRAME_CARDS = 3;
 const AWAITED_CARDS = [1, 2, 3];
 
 function AwaitedCard() {
@@ -27,11 +29,12 @@ interface Props {
 
 export const SourceStrip = memo(function SourceStrip({ sources, onOpen }: Props) {
   const styles = useStyles();
+  const count = useDeferredValue(MOST_CARDS, FIRST_FRAME_CARDS);
   return (
     <View role="group" aria-label="Source cards">
       <ChipRow>
         {sources.length === 0 && AWAITED_CARDS.map((key) => <AwaitedCard key={`awaited ${key}`} />)}
-        {sources.slice(0, MOST_CARDS).map((source) => (
+        {sources.slice(0, count).map((source) => (
           <Touchable key={source.n} onPress={() => onOpen(source)} style={styles.card}>
             <SourceName source={source} />
             <Text variant="caption" numberOfLines={2}>
