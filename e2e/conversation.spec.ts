@@ -122,6 +122,7 @@ test('a thread keeps to chosen sites, a failed retry leaves its turn, and an edi
   await expect(shown(page, /walk the arena floor/)).toBeVisible();
 
   model.play({ reply: 'Try the tunnels.' });
+  await expect(button(page, 'Edit the question')).toHaveCount(2);
   await button(page, 'Edit the question').first().click();
   await page.getByRole('textbox', { name: 'Your question' }).fill('Rome with teenagers?');
   await button(page, 'Ask again').click();

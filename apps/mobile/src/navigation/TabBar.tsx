@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.tab, atSide && styles.railTab, atSide && selected && styles.current]}
             >
               <Icon icon={icons[name as keyof TabRoutes]} size={22} color={color} />
-              <Text variant="micro" color={color} numberOfLines={1} style={styles.name}>
+              <Text snug variant="micro" color={color} numberOfLines={1} style={styles.name}>
                 {name}
               </Text>
             </Touchable>

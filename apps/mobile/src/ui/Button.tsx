@@ -19,7 +19,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export function Button({ label, variant = 'primary', icon, trailingIcon, busy, onPress, style, ...props }: Props) {
   const styles = useStyles();
   const colors = useColors();
-  const ink = inks[variant];
+  const isPlain = variant === 'plain';
+  const ink = isPlain && props.disabled ? 'muted' : inks[variant];
   return (
     <Touchable
       aria-busy={busy}
@@ -32,7 +33,7 @@ export function Button({ label, variant = 'primary', icon, trailingIcon, busy, o
       ) : (
         icon && <Icon icon={icon} size={18} color={ink} />
       )}
-      <Text variant="label" color={ink} style={styles.label}>
+      <Text variant="label" color={ink} style={[styles.label, !(isPlain && icon) && styles.centred]}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={ink} />}
@@ -43,6 +44,7 @@ export function Button({ label, variant = 'primary', icon, trailingIcon, busy, o
 const useStyles = makeStyles((colors) => ({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -51,9 +53,11 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: radius.xl,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
-  plain: { paddingHorizontal: space.md },
+  // Disabled, it is muted and not dimmed, so that its words can still be read.
+  plain: { paddingHorizontal: space.md, opacity: 1 },
   danger: { backgroundColor: colors.dangerTint },
 }));

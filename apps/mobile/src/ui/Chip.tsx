@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -10,17 +10,13 @@ interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: Glyph;
   trailingIcon?: Glyph;
-  /** Give true or false for a chip that toggles or is one of a choice. */
-  selected?: boolean;
 }
-
-const selectedState = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 export function Chip({ label, icon, trailingIcon, selected, style, ...props }: Props) {
   const styles = useStyles();
   const ink = selected ? 'background' : 'ink';
   return (
-    <Touchable {...{ [selectedState]: selected }} {...props} style={[styles.target, style]}>
+    <Touchable selected={selected} {...props} style={[styles.target, style]}>
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={ink} />}
         <Text variant="control" color={ink} style={styles.label}>

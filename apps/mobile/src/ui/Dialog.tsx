@@ -12,17 +12,23 @@ interface Props {
   onClose: () => void;
   title: string;
   message?: string;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Buttons that stay in view while a long text scrolls above them. */
+  actions?: ReactNode;
 }
 
-export function Dialog({ visible, onClose, title, message, children }: Props) {
+export function Dialog({ visible, onClose, title, message, children, actions }: Props) {
   const styles = useStyles();
   return (
     <Overlay visible={visible} label={title} onClose={onClose} align="center">
       {(shown) => (
         // The dialog takes the focus itself, so that a key which is still held down cannot agree to anything.
         <Animated.View tabIndex={-1} style={[styles.dialog, { opacity: shown }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={actions ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text heading={2} variant="subtitle">
               {title}
             </Text>
@@ -33,6 +39,7 @@ export function Dialog({ visible, onClose, title, message, children }: Props) {
             ) : null}
             {children}
           </ScrollView>
+          {actions && <View style={styles.actions}>{actions}</View>}
         </Animated.View>
       )}
     </Overlay>
@@ -56,7 +63,6 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function ConfirmHost() {
-  const styles = useStyles();
   const { question, settle } = usePending();
   if (!question) return null;
   const reply = (agreed: boolean) => {
@@ -64,16 +70,22 @@ export function ConfirmHost() {
     settle?.(agreed);
   };
   return (
-    <Dialog visible={Boolean(settle)} onClose={() => reply(false)} title={question.title} message={question.message}>
-      <View style={styles.actions}>
-        <Button
-          label={question.action}
-          variant={question.destructive ? 'danger' : 'primary'}
-          onPress={() => reply(true)}
-        />
-        <Button label="Cancel" variant="secondary" onPress={() => reply(false)} />
-      </View>
-    </Dialog>
+    <Dialog
+      visible={Boolean(settle)}
+      onClose={() => reply(false)}
+      title={question.title}
+      message={question.message}
+      actions={
+        <>
+          <Button
+            label={question.action}
+            variant={question.destructive ? 'danger' : 'primary'}
+            onPress={() => reply(true)}
+          />
+          <Button label="Cancel" variant="secondary" onPress={() => reply(false)} />
+        </>
+      }
+    />
   );
 }
 
@@ -91,6 +103,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: '0 16px 48px rgba(0, 0, 0, 0.25)',
   },
-  content: { gap: space.md, padding: space.gutter },
-  actions: { gap: space.sm, marginTop: space.sm },
+  content: { gap: space.md, padding: space.gutter, paddingBottom: space.lg },
+  actions: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 }));

@@ -65,7 +65,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.accent },

@@ -22,7 +22,7 @@ export function Header({ title, large, children }: Props) {
       {!large && <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />}
       <View style={styles.title}>
         {title ? (
-          <Text heading={1} variant={large ? 'display' : 'label'} numberOfLines={large ? undefined : 2}>
+          <Text snug heading={1} variant={large ? 'display' : 'label'} numberOfLines={large ? undefined : 2}>
             {title}
           </Text>
         ) : null}
@@ -41,6 +41,13 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     paddingRight: space.lg,
   },
-  large: { minHeight: 84, flexWrap: 'wrap', paddingLeft: space.gutter, paddingTop: space.xl, paddingBottom: space.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  large: {
+    flexWrap: 'wrap',
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    paddingTop: 24,
+    paddingBottom: space.md,
+  },
+  // As tall as a button, so that a title stands at the same height with one beside it.
+  title: { flexGrow: 1, flexShrink: 1, minHeight: 48, justifyContent: 'center' },
 });

@@ -16,9 +16,13 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({ icon, label, variant = 'plain', color, filled, quiet, style, ...props }: Props) {
   const styles = useStyles();
-  const ink = variant === 'primary' ? 'onAccent' : quiet ? 'muted' : 'ink';
+  const ink = variant === 'primary' ? 'onAccent' : props.selected ? 'accent' : quiet ? 'muted' : 'ink';
   return (
-    <Touchable aria-label={label} {...props} style={[styles.plain, styles[variant], style]}>
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={[styles.plain, styles[variant], props.selected && styles.selected, style]}
+    >
       <Icon icon={icon} size={quiet ? 19 : 22} color={color ?? ink} filled={filled} />
     </Touchable>
   );
@@ -27,5 +31,6 @@ export function IconButton({ icon, label, variant = 'plain', color, filled, quie
 const useStyles = makeStyles((colors) => ({
   plain: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   primary: { backgroundColor: colors.accent },
+  selected: { backgroundColor: colors.tint, borderWidth: 4, borderColor: colors.card },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
 }));

@@ -1,27 +1,27 @@
 import type { ComponentRef, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
-import { typography, type TextVariant } from './Text';
+import { typography, type TextProps } from './Text';
 import { useColors, useScheme } from './theme';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
-export interface InputProps extends TextInputProps {
-  variant?: TextVariant;
+export interface InputProps extends TextInputProps, Pick<TextProps, 'variant' | 'snug'> {
   ref?: Ref<InputHandle>;
 }
 
 /** A text input without a frame. Whatever frames it shows the focus. */
-export function Input({ variant = 'body', style, ...props }: InputProps) {
+export function Input({ variant = 'body', snug, style, ...props }: InputProps) {
   const colors = useColors();
+  const type = typography(variant, snug);
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={type.maxFontSizeMultiplier}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={useScheme()}
       {...props}
       style={[
-        typography[variant],
+        type.style,
         styles.input,
         props.multiline ? styles.growing : styles.oneLine,
         { color: colors.ink },
@@ -36,5 +36,9 @@ const styles = StyleSheet.create({
   // A phone's input grows with its text by itself.
   growing: Platform.select({ web: { fieldSizing: 'content' } as TextStyle, default: {} }),
   // iOS adds a line's extra height above the text, which sets it low in its frame.
-  oneLine: Platform.select({ ios: { lineHeight: undefined }, default: {} }),
+  oneLine: Platform.select({
+    ios: { lineHeight: undefined },
+    web: { textOverflow: 'ellipsis' } as TextStyle,
+    default: {},
+  }),
 });

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLiveRole } from './announce';
+import { textUnits } from './fonts';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -28,7 +29,9 @@ export function Notice({ message, icon = Info, tone = 'neutral', action, role }:
   useLiveRole(role, message);
   return (
     <View role={role} style={[styles.notice, { backgroundColor: useColors()[ground] }]}>
-      <Icon icon={icon} size={17} color={ink} />
+      <View style={styles.firstLine}>
+        <Icon icon={icon} size={17} color={ink} />
+      </View>
       <Text variant="control" weight="regular" color={ink} style={styles.message}>
         {message}
       </Text>
@@ -52,6 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.md,
   },
-  message: { flex: 1, minWidth: '58%', paddingVertical: 11 },
+  firstLine: { alignSelf: 'flex-start', height: textUnits(20), marginTop: space.md, justifyContent: 'center' },
+  message: { flex: 1, minWidth: '58%', paddingVertical: space.md },
   action: { marginLeft: 'auto', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
 });

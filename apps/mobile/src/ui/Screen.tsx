@@ -3,6 +3,7 @@ import { startTransition, use, useState, type ComponentRef, type ReactNode, type
 import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
+import { useFooterRoom } from './footers';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
 
@@ -30,6 +31,7 @@ export function Screen({ header, footer, scroll = true, scrollProps, contentStyl
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const [scrolled, setScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  useFooterRoom(footer ? footerHeight - bottom : 0);
   return (
     <View style={[styles.screen, edges]}>
       {header && (

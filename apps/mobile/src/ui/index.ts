@@ -28,6 +28,7 @@ export { SectionHeading } from './SectionHeading';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Text, type TextProps, type TextVariant } from './Text';
+export { useTextRoom } from './text-room';
 export { makeStyles, ThemeProvider, useColors, useScheme } from './theme';
 export { toast, ToastHost } from './toast';
 export { column, radius, space, touchTarget, type Colors } from './tokens';

@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { AccessibilityInfo, PixelRatio } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
-import { Field, fontUnits, Notice, Sheet, Text, textUnits, toast, ToastHost } from '.';
+import { Field, fontUnits, Notice, Screen, Sheet, Text, textUnits, toast, ToastHost } from '.';
 
 jest.useFakeTimers();
 
@@ -27,6 +28,25 @@ it('lifts a toast above the keyboard', async () => {
   await render(<ToastHost />);
   await act(() => toast('Copied'));
   expect(screen.getByText('Copied').parent).toHaveStyle({ marginBottom: 300 });
+});
+
+it('lifts a toast above a footer that has grown, while that is on screen', async () => {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((select) => select?.({ ...KeyboardController.state(), isVisible: false, height: 0 }));
+  const withFooter = (footer?: ReactNode) => (
+    <>
+      <Screen footer={footer}>{null}</Screen>
+      <ToastHost />
+    </>
+  );
+  await render(withFooter(<Text>Footer</Text>));
+  for (const footer of screen.container.queryAll(({ props }) => 'onLayout' in props))
+    await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 136 } } });
+  await act(() => toast('Saved'));
+  expect(screen.getByText('Saved').parent).toHaveStyle({ marginBottom: 60 });
+  await screen.rerender(withFooter());
+  expect(screen.getByText('Saved').parent).toHaveStyle({ marginBottom: 0 });
 });
 
 it('grows boxes with the text size, which the phone does only for the text in them', () => {

@@ -6,11 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useKeyboardHeight } from '../platform/keyboard';
 import { useLiveRole } from './announce';
+import { useTallestFooter } from './footers';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './Touchable';
+
+/** The room for a tab bar, or a footer at rest. */
+const BAR_HEIGHT = 76;
 
 const icons = { success: Check, info: Info, error: CircleAlert };
 
@@ -28,12 +32,13 @@ function Bubble({ text1, isVisible, hide, props: { tone = 'info', action } }: To
   const styles = useStyles();
   useLiveRole('alert', isVisible && text1);
   // The library avoids only iOS's keyboard. The keyboard covers the home bar, so the room for that is given back.
-  const marginBottom = Math.max(0, useKeyboardHeight() - useSafeAreaInsets().bottom);
+  const keyboard = Math.max(0, useKeyboardHeight() - useSafeAreaInsets().bottom);
+  const marginBottom = keyboard + Math.max(0, useTallestFooter() - BAR_HEIGHT);
   if (!isVisible) return null;
   return (
     <View role="alert" style={[styles.bubble, { marginBottom }]}>
       <Icon icon={icons[tone]} size={18} color="background" />
-      <Text variant="control" color="background" style={styles.message}>
+      <Text snug variant="control" color="background" style={styles.message}>
         {text1}
       </Text>
       {action && (
@@ -44,7 +49,7 @@ function Bubble({ text1, isVisible, hide, props: { tone = 'info', action } }: To
             action.onPress();
           }}
         >
-          <Text variant="label" color="background">
+          <Text snug variant="label" color="background">
             {action.label}
           </Text>
         </Touchable>
@@ -58,7 +63,15 @@ const config = { app: (params: ToastConfigParams<Options>) => <Bubble {...params
 /** Toasts float above the tab bar or footer, clear of the header's controls. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} type="app" position="bottom" avoidKeyboard={false} bottomOffset={bottom + 88} />;
+  return (
+    <Toast
+      config={config}
+      type="app"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottom + BAR_HEIGHT + space.md}
+    />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,4 +1,4 @@
-import { isUnsourced, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
+import { attachmentOf, claimTally, isUnsourced, type Answer, type NoticeCode } from '@visual-ai-answer/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -9,6 +9,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ComponentProps } from 'react';
 import { Footnote, Notice } from '../../ui';
 import { LocationOffer } from './LocationOffer';
+import { citedIn } from './sources/cited';
 
 /** Any other code, known or not, is a plain notice with its message. */
 const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'icon' | 'tone'>>> = {
@@ -23,12 +24,19 @@ const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'ico
  * No AI wrote a computed card, search results or the help that opens an emergency. A follow-up that looked nothing up,
  * such as "shorter", was in no need of sources.
  */
-export function lacksSources({ request, sources, steps, blocks, notices }: Answer): boolean {
-  if (request.kind !== 'ask' || (request.parentId && !steps?.length)) return false;
-  return !notices.some(({ code }) => code === 'computed' || code === 'no-model') && isUnsourced({ blocks, sources });
+export function lackOfSources(answer: Answer): string | undefined {
+  const { request, sources, steps, blocks, notices } = answer;
+  if (request.kind !== 'ask' || (request.parentId && !steps?.length)) return undefined;
+  if (notices.some(({ code }) => code === 'computed' || code === 'no-model')) return undefined;
+  if (!isUnsourced({ blocks, sources: [] })) return undefined;
+  if (sources.length === 0) return 'Written by AI, no sources found';
+  // Its source cards would otherwise seem to vouch for it.
+  const isUncited = !claimTally(answer) && citedIn(blocks).size === 0 && !sources.some(attachmentOf);
+  return isUncited ? 'Written by AI, citing none of its sources' : undefined;
 }
 
 export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (town: string) => void }) {
+  const lack = lackOfSources(answer);
   return (
     <>
       {answer.notices.map(({ code, message }) => {
@@ -37,7 +45,7 @@ export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (tow
         if (code === 'file-coverage') return <Footnote key={code} icon={FileText} text={message} />;
         return <Notice key={code} message={message} {...looks[code]} />;
       })}
-      {lacksSources(answer) && <Footnote icon={Sparkles} text="Written by AI, no sources found" />}
+      {lack && <Footnote icon={Sparkles} text={lack} />}
     </>
   );
 }

@@ -42,6 +42,16 @@ it('says when an answer has no sources, and reads it aloud', async () => {
   expect(Speech.speak).toHaveBeenCalledWith('Because it is.', expect.anything());
 });
 
+it.each([
+  ['Ask the council.', 1],
+  ['Ask the council [1].', 0],
+])('says of “%s” %i times that it cites none of its sources', async (text, times) => {
+  const source = { n: 1, title: 'Rent', url: 'https://example.org/', publisher: 'Example', passage: '', date: null };
+  await ask('Who helps?', eventReply([{ type: 'sources', sources: [source] }, says(text), complete]));
+  await screen.findByRole('button', { name: 'Copy' });
+  expect(screen.queryAllByText('Written by AI, citing none of its sources')).toHaveLength(times);
+});
+
 it('does not call the help in an emergency written by AI', async () => {
   const payload = { text: 'Help is on the line.', contacts: [{ label: 'Emergency', phone: '112' }] };
   const help: AnswerEvent = { type: 'help', id: 'help', icon: '', payload, sourceRefs: [] };

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useData, type LocalAnswer } from '../../data';
 import { waitToAsk } from '../../data/api/failure';
 import { EmptyState, Notice, space, useNow } from '../../ui';
-import { AnswerNotices, lacksSources } from './AnswerNotices';
+import { AnswerNotices, lackOfSources } from './AnswerNotices';
 import { CachedLine } from './CachedLine';
 import { SetbackNotice } from './SetbackNotice';
 import { troubleOf } from './trouble';
@@ -39,7 +39,7 @@ export function AnswerStatus({ answer, onReplaced, hideAge }: Props) {
   const { id, request, status, blocks, problem, notices, cachedAt } = answer;
   const trouble = troubleOf(answer);
   const aged = !hideAge && cachedAt;
-  if (status === 'streaming' || !(trouble || setback || aged || notices.length > 0 || lacksSources(answer)))
+  if (status === 'streaming' || !(trouble || setback || aged || notices.length > 0 || lackOfSources(answer)))
     return null;
 
   const icon = problem?.kind === 'offline' ? WifiOff : CircleAlert;

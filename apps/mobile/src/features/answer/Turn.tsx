@@ -10,6 +10,7 @@ import { useAnswer } from '../../data';
 import { Footnote, IconButton, space, Text } from '../../ui';
 import { Attached } from '../attachments/shown/Attached';
 import { dateOf, timeOf } from '../history/dates';
+import { onlySites } from '../sites/ChosenSites';
 import { AnswerActions } from './AnswerActions';
 import { AnswerBody } from './AnswerBody';
 import { AnswerStatus } from './AnswerStatus';
@@ -26,7 +27,7 @@ function Scope({ request: { sites = [], near } }: { request: RequestOf<'ask'> })
   if (sites.length === 0 && !near) return null;
   return (
     <View style={styles.scope}>
-      {sites.length > 0 && <Footnote icon={Globe} text={`Only ${sites.join(', ')}`} />}
+      {sites.length > 0 && <Footnote icon={Globe} text={onlySites(sites)} />}
       {near ? <Footnote icon={MapPin} text={`Near ${near}`} /> : null}
     </View>
   );

@@ -3,9 +3,19 @@ import Camera from 'lucide-react-native/icons/camera';
 import Mic from 'lucide-react-native/icons/mic';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useRef, type ReactNode } from 'react';
-import { Platform, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { pickers } from '../../platform/pickers';
-import { IconButton, Input, makeStyles, radius, space, textUnits, useTextScale, type InputHandle } from '../../ui';
+import {
+  IconButton,
+  Input,
+  makeStyles,
+  radius,
+  space,
+  textUnits,
+  useTextRoom,
+  useTextScale,
+  type InputHandle,
+} from '../../ui';
 import { LiveWords } from '../voice/LiveWords';
 import { useReading } from '../voice/reading';
 import { Waveform } from '../voice/Waveform';
@@ -13,7 +23,7 @@ import { SendButton, SilenceButton, StopButton } from './buttons';
 import { FileChips } from './FileChips';
 import { PickerChoices } from './PickerChoices';
 import { sendOnEnter } from './send-on-enter';
-import { StatusLine } from './StatusLine';
+import { StatusLine, type Problem } from './StatusLine';
 import { useComposer, type Composing } from './use-composer';
 
 export type { Message } from './use-composer';
@@ -33,6 +43,8 @@ interface Props extends Composing {
   maxChars?: number;
   /** Switches beside the paperclip. */
   tools?: ReactNode;
+  /** What the tools are set to. A problem takes its place. */
+  note?: Problem;
   /** Buttons beside a pill at rest. */
   aside?: ReactNode;
   inputStyle?: StyleProp<ViewStyle>;
@@ -52,7 +64,7 @@ export function Composer(props: Props) {
   const { dictation, picking, sending, focus, ...composer } = useComposer(props);
   const textScale = useTextScale();
   const placeholder = props.placeholder ?? (textScale > LARGE_TEXT ? shortLabel : label);
-  const isRoomy = useWindowDimensions().width / textScale >= ROOMY_WIDTH;
+  const isRoomy = useTextRoom().width >= ROOMY_WIDTH;
   const isReading = useReading(({ id }) => id !== undefined);
 
   const { heard } = dictation;
@@ -66,7 +78,7 @@ export function Composer(props: Props) {
     requestAnimationFrame(() => input.current?.focus());
   }
 
-  const status = <StatusLine problem={composer.problem} length={text.length} maxChars={maxChars} />;
+  const status = <StatusLine problem={composer.problem ?? props.note} length={text.length} maxChars={maxChars} />;
   const stop = onStop && <StopButton onPress={onStop} />;
   const send = onSend && (isCard || composer.hasInput) && (
     <SendButton label={sendLabel} isWaiting={sending.isWaiting} onSend={sending.send} onHoldBack={sending.holdBack} />
@@ -100,6 +112,7 @@ export function Composer(props: Props) {
               aria-invalid={text.length > maxChars}
               placeholder={placeholder}
               variant={variant}
+              snug={!isOpen}
               value={text}
               onChangeText={composer.type}
               {...focus.field}
@@ -157,7 +170,7 @@ const useStyles = makeStyles((colors) => ({
   input: { textAlignVertical: 'top' },
   field: { flex: 1, paddingHorizontal: space.lg },
   card: { minHeight: textUnits(54), maxHeight: 216, marginTop: 14 },
-  pill: { maxHeight: 132, marginTop: 14, marginBottom: 6 },
+  pill: { maxHeight: 152, marginTop: space.xs, marginBottom: -space.xs, paddingVertical: 10 },
   atRest: { maxHeight: 132, paddingVertical: 11, paddingRight: 0 },
   restingButtons: { padding: 1 },
   controls: { paddingTop: space.xs, paddingLeft: space.xs, paddingRight: 10, paddingBottom: 10 },

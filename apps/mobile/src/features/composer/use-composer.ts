@@ -1,10 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { useConnection, useData, type RequestFailure } from '../../data';
+import type { ConnectionState } from '../../data/api/connection';
 import { withWords } from '../voice/LiveWords';
 import { useDictation } from '../voice/use-dictation';
 import type { Problem } from './StatusLine';
@@ -31,9 +33,14 @@ export interface Composing {
   onStop?: () => void;
 }
 
+const outages: Partial<Record<ConnectionState, Problem>> = {
+  offline: { icon: WifiOff, message: "You're offline" },
+  unreachable: { icon: CloudOff, message: 'No connection to the server' },
+};
+
 /** What the composer does, apart from how it is laid out. */
 export function useComposer({ text, onChangeText, files, onSend, onStop }: Composing) {
-  const isOffline = useConnection() === 'offline';
+  const connection = useConnection();
   const [wasSpoken, setSpoken] = useState(false);
   const focus = useFocusWithin();
   const picking = usePicking(files);
@@ -70,9 +77,11 @@ export function useComposer({ text, onChangeText, files, onSend, onStop }: Compo
     if (sending.isWaiting && items.some((item) => !item.attachment && !item.refusal)) {
       return { icon: Clock, message: 'Will be sent when your files are read' };
     }
+    // A tap on Send turns the muted line red, for as long as the device is offline.
+    if (sending.failure?.kind === 'offline' && connection === 'offline') return sending.failure;
     const failure = [sending.failure, stalled].find((other) => other && other.kind !== 'offline');
     const fault = failure ?? files?.problem ?? (refusal ? { message: refusal } : undefined);
-    return fault ?? (isOffline && onSend ? { icon: WifiOff, message: "You're offline" } : undefined);
+    return fault ?? (onSend && outages[connection]);
   }
 
   return {

@@ -7,7 +7,7 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import { StyleSheet, View } from 'react-native';
 import { useData, usePictureUrl, type Entry } from '../../data';
 import { useOpenAnswer } from '../../navigation/routes';
-import { Icon, IconButton, makeStyles, radius, space, Text, Touchable, type Glyph } from '../../ui';
+import { Icon, IconButton, makeStyles, radius, space, Text, Touchable, useTextRoom, type Glyph } from '../../ui';
 import { iconOf } from '../skills/skill-icons';
 import { storing } from './storing';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -41,6 +41,7 @@ function Photo({ url }: { url: string }) {
 export function EntryRow({ entry, when, removal }: Props) {
   const styles = useStyles();
   const { answers } = useData();
+  const { isCramped } = useTextRoom();
   const openAnswer = useOpenAnswer();
   const { id, request, title, preview, photoUrl, turns } = entry;
   const { icon, name } =
@@ -58,12 +59,14 @@ export function EntryRow({ entry, when, removal }: Props) {
       {(wasSwiped) => (
         <View style={styles.row}>
           <Touchable style={styles.entry} onPress={() => wasSwiped() || storing(open())}>
-            <View aria-hidden style={styles.picture}>
-              <Icon icon={icon} size={20} color="accent" />
-              {photoUrl && <Photo url={photoUrl} />}
-            </View>
+            {!isCramped && (
+              <View aria-hidden style={styles.picture}>
+                <Icon icon={icon} size={20} color="accent" />
+                {photoUrl && <Photo url={photoUrl} />}
+              </View>
+            )}
             <View style={styles.words}>
-              <Text variant="label" numberOfLines={2}>
+              <Text variant="label" numberOfLines={isCramped ? 3 : 2}>
                 {title}
               </Text>
               {preview ? (
@@ -81,7 +84,13 @@ export function EntryRow({ entry, when, removal }: Props) {
               </Text>
             </View>
           </Touchable>
-          <IconButton icon={removal.icon} label={`${removal.label}: ${title}`} color="muted" onPress={remove} />
+          <IconButton
+            quiet
+            icon={removal.icon}
+            label={`${removal.label}: ${title}`}
+            onPress={remove}
+            style={styles.remove}
+          />
         </View>
       )}
     </SwipeToRemove>
@@ -106,5 +115,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.tint,
   },
+  remove: { marginRight: -space.md },
   words: { flex: 1, gap: 1 },
 }));

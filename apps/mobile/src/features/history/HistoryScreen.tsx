@@ -1,7 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 import { useData } from '../../data';
-import { Button, EmptyState } from '../../ui';
+import { Button, EmptyState, space } from '../../ui';
 import { dayOf, timeOf } from './dates';
 import { EntryList } from './EntryList';
 import { storingWithUndo } from './storing';
@@ -14,7 +15,7 @@ export function HistoryScreen() {
     <EntryList
       list="history"
       title="History"
-      actions={<Button variant="plain" label="Clear all" busy={clearing} onPress={clear} />}
+      actions={<Button variant="plain" label="Clear all" busy={clearing} onPress={clear} style={styles.clear} />}
       empty={<EmptyState icon={Clock} title="No history yet" message="What you ask shows here, on all your devices." />}
       headingOf={(entry) => dayOf(entry.at, store.now())}
       whenOf={(entry) => timeOf(entry.at)}
@@ -26,3 +27,6 @@ export function HistoryScreen() {
     />
   );
 }
+
+// In large text it stands under the title, in line with it.
+const styles = StyleSheet.create({ clear: { marginLeft: -space.md } });

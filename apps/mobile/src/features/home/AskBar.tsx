@@ -1,7 +1,8 @@
+import Globe from 'lucide-react-native/icons/globe';
 import { useAskField } from '../answer/use-ask';
 import { Composer } from '../composer/Composer';
 import { DeepSwitch } from '../composer/DeepSwitch';
-import { ChosenSites } from '../sites/ChosenSites';
+import { ChosenSites, onlySites } from '../sites/ChosenSites';
 import { useIncomingShare } from './use-incoming-share';
 
 export function AskBar() {
@@ -14,9 +15,10 @@ export function AskBar() {
       label="Ask anything"
       placeholder={deep.isOn ? 'What should be researched?' : undefined}
       sendLabel="Ask"
+      note={sites.length > 0 ? { icon: Globe, message: onlySites(sites) } : undefined}
       tools={
         <>
-          <ChosenSites sites={sites} onChange={setSites} />
+          <ChosenSites compact sites={sites} onChange={setSites} />
           <DeepSwitch {...deep} />
         </>
       }

@@ -1,11 +1,17 @@
 import { useEntries } from '../../data';
+import { useServerConfig } from '../../server-config';
 import { Suggestions } from '../answer/Suggestions';
 
-// A map, a table and a computed card. Only the table needs a model.
-const questions = ['Where is Tbilisi?', 'Compare Chile and Norway', 'What is 68 °F in Celsius?'];
+const starters = [
+  { text: 'Where is Tbilisi?' },
+  { text: 'Compare Chile and Norway', needsModel: true },
+  { text: 'What is 68 °F in Celsius?' },
+];
 
 /** Shows what the app can do, until something has been asked. */
 export function FirstQuestions() {
   const { entries } = useEntries('history', '');
+  const hasModel = useServerConfig()?.model.ready;
+  const questions = starters.filter(({ needsModel }) => hasModel || !needsModel).map(({ text }) => text);
   return entries?.length === 0 ? <Suggestions title="Good places to start" questions={questions} /> : null;
 }

@@ -14,10 +14,14 @@ export function ConsentDialog() {
       onClose={() => reply?.(false)}
       title="Send your words to outside services?"
       message="They are not told who you are. You can withdraw your consent in Settings."
+      actions={
+        <>
+          <Button label="Allow" onPress={() => reply?.(true)} />
+          <Button label="Not now" variant="secondary" onPress={() => reply?.(false)} />
+        </>
+      }
     >
       <ServiceList parties={parties} />
-      <Button label="Allow" onPress={() => reply?.(true)} />
-      <Button label="Not now" variant="secondary" onPress={() => reply?.(false)} />
     </Dialog>
   );
 }

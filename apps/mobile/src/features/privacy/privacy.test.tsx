@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { ThirdParty } from '@visual-ai-answer/contract';
+import { sentTo, type ThirdParty } from '@visual-ai-answer/contract';
 import { consentKey, type AnswerInput } from '../../data';
 import { createTestData, eventReply, jsonReply, sampleAnswer, testConfig } from '../../data/testing/TestData';
 import { renderApp } from '../../testing/render-app';
@@ -36,6 +36,15 @@ it('sends a question only after consent, and keeps it when that is declined', as
   await press('Allow');
   await screen.findByLabelText('Ask a follow-up');
   expect(asked).toMatchObject([{ text: 'Who built Petra?' }]);
+});
+
+it('says once what all search services get', async () => {
+  const other: ThirdParty = { name: 'books.example.com', purpose: 'search' };
+  await renderApp(serverWith(search, other));
+  await fireEvent.changeText(await screen.findByLabelText('Ask anything'), 'Who built Petra?');
+  await press('Ask');
+  expect(await screen.findByText(other.name)).toBeOnTheScreen();
+  expect(screen.getAllByText(sentTo.search)).toHaveLength(1);
 });
 
 type Answers = Awaited<ReturnType<typeof createTestData>>['answers'];

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 import { useSyncOnFocus, useUser } from '../../data';
-import { Card, Header, Icon, makeStyles, radius, Screen, space, Text } from '../../ui';
+import { Card, Header, Icon, makeStyles, radius, Screen, space, Text, useTextRoom } from '../../ui';
 import { PrivacySection } from '../privacy/PrivacySection';
 import { AboutMeSection } from './AboutMeSection';
 import { AccountSection } from './AccountSection';
@@ -13,11 +13,14 @@ import { SyncNotice } from './SyncNotice';
 function Identity() {
   const styles = useStyles();
   const { email, phone } = useUser();
+  const { isCramped } = useTextRoom();
   return (
     <Card style={styles.identity}>
-      <View style={styles.badge}>
-        <Icon icon={email ? Mail : Smartphone} size={20} color="accent" />
-      </View>
+      {!isCramped && (
+        <View style={styles.badge}>
+          <Icon icon={email ? Mail : Smartphone} size={20} color="accent" />
+        </View>
+      )}
       <View style={styles.address}>
         <Text variant="caption" color="muted">
           Signed in as

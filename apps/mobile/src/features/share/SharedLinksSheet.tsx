@@ -6,7 +6,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useData, type Result } from '../../data';
-import { Button, copy, EmptyState, IconButton, Notice, Sheet, Skeleton, space, Text } from '../../ui';
+import { Button, copy, EmptyState, IconButton, Notice, Sheet, Skeleton, space, Text, textUnits } from '../../ui';
 import { dateOf } from '../history/dates';
 import { useWithdrawLink } from './use-withdraw-link';
 
@@ -75,6 +75,6 @@ export function SharedLinksSheet({ visible, onClose }: { visible: boolean; onClo
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  words: { flex: 1 },
+  link: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textUnits(120) },
 });

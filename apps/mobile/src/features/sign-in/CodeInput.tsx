@@ -52,7 +52,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.lg,
     borderRadius: radius.md,
     borderWidth: 1.5,
-    borderColor: colors.line,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   next: { borderColor: colors.accent },

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Quote from 'lucide-react-native/icons/quote';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { Icon, makeStyles, radius, space, Text, useScheme, useTextScale, type Glyph } from '../../ui';
+import { Icon, makeStyles, radius, space, Text, useScheme, useTextRoom, type Glyph } from '../../ui';
 
 const palettes = {
   light: { sky: ['#CFE6E2', '#FBE9CB'], sun: '#F0B15F', ridges: ['#9CC7BF', '#4E9C91', '#0B6E66', '#08463F'] },
@@ -30,7 +30,7 @@ function Tag({ icon, label }: { icon: Glyph; label: string }) {
 export function WelcomeArt() {
   const styles = useStyles();
   const palette = palettes[useScheme()];
-  const roomForTags = useWindowDimensions().width / useTextScale() >= 360;
+  const roomForTags = useTextRoom().width >= 360;
   return (
     <View aria-hidden style={styles.frame}>
       <Svg

@@ -1,21 +1,30 @@
 import { limits } from '@visual-ai-answer/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip, IconButton } from '../../ui';
 import { SitesSheet } from './SitesSheet';
 
+/** Says which sites a question keeps to. */
+export const onlySites = (sites: string[]) => `Only ${sites.join(', ')}`;
+
+interface Props {
+  sites: string[];
+  onChange: (sites: string[]) => void;
+  /** Only the globe, for a row with no room for a name. */
+  compact?: boolean;
+}
+
 /** A button that keeps a question to chosen sites. With none, every site is searched. */
-export function ChosenSites({ sites, onChange }: { sites: string[]; onChange: (sites: string[]) => void }) {
+export function ChosenSites({ sites, onChange, compact }: Props) {
   const [choosing, setChoosing] = useState(false);
   const label = sites.length > 1 ? `${sites.length} sites` : (sites[0] ?? 'All sites');
-  const choose = () => setChoosing(true);
+  const button = { icon: Globe, selected: sites.length > 0, onPress: () => setChoosing(true) };
   return (
     <>
-      {sites.length > 0 ? (
-        <Chip selected icon={Globe} label={label} aria-label={`Search ${label}`} onPress={choose} style={styles.chip} />
+      {compact ? (
+        <IconButton quiet label={`Search ${label}`} {...button} />
       ) : (
-        <IconButton quiet icon={Globe} label={`Search ${label}`} onPress={choose} />
+        <Chip label={label} aria-label={`Search ${label}`} {...button} />
       )}
       <SitesSheet
         visible={choosing}
@@ -30,5 +39,3 @@ export function ChosenSites({ sites, onChange }: { sites: string[]; onChange: (s
     </>
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start', flexShrink: 1, marginRight: 6 } });

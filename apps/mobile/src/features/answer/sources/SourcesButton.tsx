@@ -1,4 +1,4 @@
-import { attachmentOf, citedNumbers, linesOf, partsOf, type Answer, type Source } from '@visual-ai-answer/contract';
+import { attachmentOf, type Answer, type Source } from '@visual-ai-answer/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -11,6 +11,7 @@ import { openPage } from '../../../platform/browser';
 import { Chip, Divider, NumberBadge, Sheet, space, Text, Touchable } from '../../../ui';
 import { counted } from '../steps/wording';
 import { BlockedSiteNotice, BlockSiteButton } from './BlockSite';
+import { citedIn } from './cited';
 import { Excerpt } from './Excerpt';
 
 interface Props {
@@ -66,9 +67,7 @@ function chipOf(sources: Source[]) {
 }
 
 function SourceGroups({ answer: { blocks, sources }, onAnswerAgain }: Props) {
-  const numbers = new Set(
-    blocks.flatMap((block) => [...block.sourceRefs, ...citedNumbers(partsOf(block).flatMap(linesOf).join('\n'))]),
-  );
+  const numbers = citedIn(blocks);
   const inOrder = [...sources].sort(byPlace);
   const groups = [
     { title: 'Cited in the answer', listed: inOrder.filter(({ n }) => numbers.has(n)) },

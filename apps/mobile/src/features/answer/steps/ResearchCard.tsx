@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grows: { flexGrow: 1, flexShrink: 1 },
   mark: { width: 16, alignItems: 'center' },
-  duration: { fontVariant: ['tabular-nums'] },
+  duration: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   progress: { flexWrap: 'wrap', minHeight: 44, marginBottom: space.xs },
   more: { justifyContent: 'center', marginVertical: -space.md, paddingLeft: 16 + space.sm },
 });

@@ -26,18 +26,20 @@ function StepRow({ step, withVerb }: { step: Step; withVerb: boolean }) {
   return (
     <View role="listitem" style={styles.row}>
       <View style={styles.mark}>{status === 'running' ? <BusyDot /> : <Icon size={16} {...marks[status]} />}</View>
-      <Text
-        variant="control"
-        weight="regular"
-        color={status === 'planned' || status === 'skipped' ? 'muted' : 'ink'}
-        style={styles.label}
-      >
-        {withVerb && <Text variant="control" color="muted">{`${verbOf(step)} `}</Text>}
-        {withVerb ? objectOf(step) : label}
-      </Text>
-      <Text variant="caption" color="muted">
-        {statusWords[status] ?? (pages !== undefined && counted(pages, 'page'))}
-      </Text>
+      <View style={styles.words}>
+        <Text
+          variant="control"
+          weight="regular"
+          color={status === 'planned' || status === 'skipped' ? 'muted' : 'ink'}
+          style={styles.label}
+        >
+          {withVerb && <Text variant="control" color="muted">{`${verbOf(step)} `}</Text>}
+          {withVerb ? objectOf(step) : label}
+        </Text>
+        <Text variant="caption" color="muted">
+          {statusWords[status] ?? (pages !== undefined && counted(pages, 'page'))}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
   list: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   mark: { width: 16, height: textUnits(20), alignItems: 'center', justifyContent: 'center' },
-  label: { flex: 1 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: textUnits(110) },
 });

@@ -4,13 +4,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PageSheet } from '../../../blocks/attachments/PageSheet';
-import { Icon, makeStyles, radius, space, Text, Touchable, touchTarget } from '../../../ui';
+import { Icon, makeStyles, radius, space, Text, Touchable, touchTarget, useTextRoom } from '../../../ui';
 import { counted } from '../../answer/steps/wording';
 
 const THUMBNAIL = 96;
 
 function Item({ attachment: { name, pages, thumbnail }, onPress }: { attachment: Attachment; onPress: () => void }) {
   const styles = useStyles();
+  const { isCramped } = useTextRoom();
   return (
     <Touchable onPress={onPress} style={styles.item}>
       {thumbnail ? (
@@ -26,9 +27,11 @@ function Item({ attachment: { name, pages, thumbnail }, onPress }: { attachment:
           <Text variant="control" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
             {name}
           </Text>
-          <Text variant="caption" color="muted" style={styles.pages}>
-            {counted(pages, 'page')}
-          </Text>
+          {!isCramped && (
+            <Text variant="caption" color="muted" style={styles.pages}>
+              {counted(pages, 'page')}
+            </Text>
+          )}
         </View>
       )}
     </Touchable>

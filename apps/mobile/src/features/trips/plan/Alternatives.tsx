@@ -2,7 +2,7 @@ import { alternativeSchema, formatDuration, type Alternative } from '@visual-ai-
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData, type Result } from '../../../data';
-import { Divider, Notice, Skeleton, space, Text, Touchable } from '../../../ui';
+import { Divider, Notice, Skeleton, space, Text, textUnits, Touchable } from '../../../ui';
 import { dotted } from '../wording';
 import { kindInWords } from './stop-words';
 import type { Prices } from './use-prices';
@@ -87,6 +87,6 @@ export function Alternatives({ answerId, day, replacing, prices, disabled, onPic
 const styles = StyleSheet.create({
   loading: { gap: space.md },
   row: { gap: 2, paddingVertical: space.md },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textUnits(130) },
 });

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThread, type LocalAnswer } from '../../../data';
 import { useAppNavigation } from '../../../navigation/routes';
 import { openFile } from '../../../platform/sharing';
-import { Button, Chip, Header, Screen, space, Text, toast, type ScrollHandle } from '../../../ui';
+import { Button, Chip, Header, Screen, space, Text, toast, useTextRoom, type ScrollHandle } from '../../../ui';
 import { AnswerStatus } from '../../answer/AnswerStatus';
 import { SourcesButton } from '../../answer/sources/SourcesButton';
 import { ReportButton } from '../../privacy/ReportButton';
@@ -26,8 +26,9 @@ import { Total } from './Total';
 import { useGrowing } from './use-growing';
 import { usePrices } from './use-prices';
 
-/** With more bases than this, what stands under the route is out of sight. */
+/** With more bases than this, or on a shorter screen, what stands under the route is out of sight. */
 const BASES_IN_VIEW = 3;
+const TALL_SCREEN = 800;
 
 interface Props {
   answer: LocalAnswer;
@@ -68,7 +69,8 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
   const next = day && days[day.index + 1];
   // Text is slowest to lay out the first time, so the total, the chips and the page each get a frame.
   const drawn = useGrowing(3, 1);
-  const changeLeads = isJustChanged && (page !== 'map' || !route || route.length > BASES_IN_VIEW);
+  const isTall = useTextRoom().height >= TALL_SCREEN;
+  const changeLeads = isJustChanged && (page !== 'map' || !route || route.length > BASES_IN_VIEW || !isTall);
 
   const openSheet = (day: number, stop?: Stop) =>
     setSheet({ opening: (sheet?.opening ?? 0) + 1, visible: true, day, stop });
@@ -185,7 +187,5 @@ export function Itinerary({ answer, trip, days, onReplaced, onChangeTrip }: Prop
 const styles = StyleSheet.create({
   content: { gap: space.xs },
   page: { gap: 14, marginTop: space.xs },
-  fill: { flex: 1, paddingHorizontal: space.md },
-  keep: { flexDirection: 'row', marginBottom: 2, marginLeft: space.xs, marginRight: -space.xs },
   more: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -144,6 +144,6 @@ const useStyles = makeStyles((colors) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   title: { flexGrow: 1, flexBasis: textUnits(110) },
   leg: { flexDirection: 'row', gap: 7, paddingTop: space.sm, paddingBottom: space.md },
-  legIcon: { paddingTop: 2 },
+  legIcon: { height: textUnits(19), justifyContent: 'center' },
   fill: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { View } from 'react-native';
-import { Icon, makeStyles, radius, space, Text } from '../../../ui';
+import { Icon, makeStyles, radius, space, Text, textUnits } from '../../../ui';
 
 export function Tips({ tips }: { tips: string[] }) {
   const styles = useStyles();
@@ -23,6 +23,6 @@ export function Tips({ tips }: { tips: string[] }) {
 const useStyles = makeStyles((colors) => ({
   tips: { gap: 10, padding: space.md, borderRadius: radius.md, backgroundColor: colors.warningTint },
   tip: { flexDirection: 'row', gap: 10 },
-  icon: { paddingTop: 2 },
+  icon: { height: textUnits(20), justifyContent: 'center' },
   words: { flex: 1 },
 }));

@@ -60,9 +60,9 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
         <Text variant="title" testID="trip-total">
           {about(total)}
         </Text>
-        <View>
+        <View style={styles.shrinks}>
           <View style={styles.covers}>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" style={styles.shrinks}>
               {budget ? dotted(`of ${exactly(Math.round(budget))}`, party) : dotted(party, 'estimated')}
             </Text>
             <Icon icon={Info} size={14} color="muted" />
@@ -93,6 +93,7 @@ export function Total({ trip, prices }: { trip: Trip; prices: Prices }) {
 
 const useStyles = makeStyles((colors) => ({
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 10 },
+  shrinks: { flexShrink: 1 },
   covers: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   category: { gap: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   group: { gap: space.xs },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
   pair: { rowGap: space.md },
-  half: { flexGrow: 1, flexBasis: textUnits(120) },
+  half: { flexGrow: 1, flexBasis: textUnits(140) },
   more: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm },
 });

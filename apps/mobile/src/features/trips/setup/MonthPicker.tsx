@@ -48,6 +48,7 @@ export function MonthPicker({ today, start, days, onPick }: Props) {
       >
         <View style={[styles.disc, date === today && styles.today, offset === 0 && styles.start]}>
           <Text
+            snug
             weight={shaded ? 'semibold' : undefined}
             color={offset === 0 ? 'onAccent' : date < today ? 'muted' : 'ink'}
           >
@@ -74,7 +75,7 @@ export function MonthPicker({ today, start, days, onPick }: Props) {
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
-          <Text key={date} variant="caption" color="muted" style={styles.centred}>
+          <Text snug key={date} variant="caption" color="muted" style={styles.centred}>
             {formatDay(date, 'EEEEEE')}
           </Text>
         ))}
