@@ -81,7 +81,13 @@ export function Composer(props: Props) {
   const status = <StatusLine problem={composer.problem ?? props.note} length={text.length} maxChars={maxChars} />;
   const stop = onStop && <StopButton onPress={onStop} />;
   const send = onSend && (isCard || composer.hasInput) && (
-    <SendButton label={sendLabel} isWaiting={sending.isWaiting} onSend={sending.send} onHoldBack={sending.holdBack} />
+    <SendButton
+      label={sendLabel}
+      isWaiting={sending.isWaiting}
+      isSlow={sending.isSlow}
+      onSend={sending.send}
+      onHoldBack={sending.holdBack}
+    />
   );
   const paperclip = files && (
     <IconButton quiet icon={Paperclip} label="Attach a photo or file" onPress={picking.attach} />

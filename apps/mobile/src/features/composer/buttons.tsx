@@ -23,16 +23,21 @@ export function SilenceButton() {
 interface SendProps {
   label: string;
   isWaiting: boolean;
+  /** The message has left, and its reply takes a while. */
+  isSlow: boolean;
   onSend: () => void;
   onHoldBack: () => void;
 }
 
-export function SendButton({ label, isWaiting, onSend, onHoldBack }: SendProps) {
+export function SendButton({ label, isWaiting, isSlow, onSend, onHoldBack }: SendProps) {
   const styles = useStyles();
   const { accent } = useColors();
-  if (!isWaiting) return <IconButton variant="primary" icon={ArrowUp} label={label} onPress={onSend} />;
+  if (!isWaiting && !isSlow) return <IconButton variant="primary" icon={ArrowUp} label={label} onPress={onSend} />;
+  const state = isWaiting
+    ? { 'aria-label': 'Don’t send yet', onPress: onHoldBack }
+    : { 'aria-label': label, 'aria-busy': true };
   return (
-    <Touchable aria-label="Don’t send yet" onPress={onHoldBack} style={[styles.round, styles.waiting]}>
+    <Touchable {...state} style={[styles.round, styles.waiting]}>
       <ActivityIndicator aria-hidden color={accent} />
     </Touchable>
   );

@@ -9,16 +9,26 @@ interface Options {
   deliver: (attachments: string[] | undefined) => Promise<RequestFailure | undefined>;
 }
 
+/** Most messages are taken at once, and a spinner would only flash. */
+const SLOW_MS = 250;
+
 /** Sends a message once its files are read and the answer before it has ended. Until then it can be held back. */
 export function useSending({ files, mustWait, deliver }: Options) {
   const [isWaiting, setWaiting] = useState(false);
   const [failure, setFailure] = useState<RequestFailure>();
+  const [isSlow, setSlow] = useState(false);
   const isDelivering = useRef(false);
 
   async function deliverOnce(attachments?: string[]): Promise<void> {
     if (isDelivering.current) return;
     isDelivering.current = true;
-    setFailure(await deliver(attachments).finally(() => (isDelivering.current = false)));
+    const slowing = setTimeout(() => setSlow(true), SLOW_MS);
+    const outcome = await deliver(attachments).finally(() => {
+      isDelivering.current = false;
+      clearTimeout(slowing);
+      setSlow(false);
+    });
+    setFailure(outcome);
   }
 
   const readFiles = useEffectEvent(async () => files?.ids());
@@ -37,6 +47,7 @@ export function useSending({ files, mustWait, deliver }: Options) {
 
   return {
     isWaiting,
+    isSlow,
     failure,
     send() {
       setFailure(undefined);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-lib
 import { dateAfter, reportReasons, type AnswerEvent } from '@visual-ai-answer/contract';
 import { format } from 'date-fns/format';
 import * as Location from 'expo-location';
+import { PassThrough } from 'node:stream';
 import { Linking, Platform } from 'react-native';
 import { eventReply, jsonReply } from '../../data/testing/TestData';
 import { openFile } from '../../platform/sharing';
@@ -197,12 +198,16 @@ describe('Trip plan', () => {
     expect(await screen.findByText('Jerónimos Monastery')).toBeOnTheScreen();
   });
 
-  test('words that the server refuses stay in the field, with the reason', async () => {
-    const refusal = () => jsonReply({ code: 'bad_edit', message: 'The trip has no day 9.' }, 400);
+  test('words show as under way, and stay in the field with the reason if they are refused', async () => {
+    const body = new PassThrough();
+    const refusal = () => new Response(body as never, { status: 400, headers: { 'content-type': 'application/json' } });
     const sent = await build(undefined, (path) => (path.endsWith('/changes') ? refusal() : undefined));
     await fireEvent.changeText(await screen.findByLabelText('Change anything'), 'slower ninth day');
     await press('Send change');
+    await screen.findByRole('button', { name: 'Send change', busy: true });
+    body.end(JSON.stringify({ code: 'bad_edit', message: 'The trip has no day 9.' }));
     expect(await screen.findByText('The trip has no day 9.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send change' })).not.toBeBusy();
     expect(screen.getByLabelText('Change anything')).toHaveDisplayValue('slower ninth day');
     expect(sent.find(({ path }) => path.endsWith('/changes'))?.body).toEqual({ text: 'slower ninth day', day: 0 });
   });
