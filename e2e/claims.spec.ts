@@ -16,12 +16,10 @@ const reply = [
   'The Varn Arena was restored in **1863** [1]. You cannot bring a stroller [1].',
   '## To tell them\nThe arena held about 90,000 people [1]. It was designed by Ilse Marchetti [1].',
 ].join('\n\n');
-const opinion = JSON.stringify({
-  claim: 1,
-  source: 1,
-  verdict: 'supports',
-  quote: 'Pushchairs are banned from the stands.',
-});
+const opinion = JSON.stringify([
+  { claim: 1, source: 1, verdict: 'supports', quote: 'Pushchairs are banned from the stands.' },
+  { claim: 2, source: 1, verdict: 'contradicts', quote: 'It could hold an estimated 20,000 to 30,000 spectators.' },
+]);
 
 test('an answer arrives whole with its marks, which explain themselves and are copied with it', async ({
   page,

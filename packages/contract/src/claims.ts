@@ -6,7 +6,7 @@ const supportSchema = z.object({
   marks: z.array(z.tuple([z.int(), z.int()])),
   /** The supporting words themselves, where they stand in the page but outside the passage. */
   quote: z.string().optional(),
-  /** What was compared with the source and found there. Empty when nothing could be, as between two languages. */
+  /** What was compared with the source and found there. Empty when the check could not tell, as between two languages. */
   found: z.array(z.enum(['figures', 'names', 'calculation', 'wording', 'meaning'])),
 });
 export type Support = z.infer<typeof supportSchema>;

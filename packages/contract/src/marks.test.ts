@@ -59,9 +59,9 @@ test('what the check never saw is shared without citations, and says so', () => 
   expect(text).toContain('Not checked against the sources');
 });
 
-test('a citation that could not be compared does not count as found', () => {
+test('a citation that could not be confirmed does not count as found', () => {
   const translated = { text: 'Es antiguo [1].', support: [{ n: 1, marks: [], found: [] }] };
   expect(claimTally(answerWith([found, translated]))).toBe(
-    '1 of 2 claims found in the sources; 1 could not be compared',
+    '1 of 2 claims found in the sources; 1 could not be confirmed',
   );
 });

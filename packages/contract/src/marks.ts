@@ -78,7 +78,7 @@ export function isUnchecked(block: Block, { request, status }: Pick<Answer, 'req
   return request.kind === 'ask' && status !== 'complete' && !block.claims && hasContent(block) && isWritten(block);
 }
 
-/** A claim that kept its citation only because nothing could be compared has not been found. */
+/** A claim that kept its citation only because the check could not tell has not been found. */
 export const isFound = ({ support }: Claim) => support.some(({ found }) => found.length > 0);
 
 /** "5 of 6 claims found in the sources". */
@@ -87,11 +87,11 @@ export function claimTally(answer: Answer): string | undefined {
   if (request.kind !== 'ask' || sources.length === 0) return undefined;
   const claims = blocks.filter(isWritten).flatMap((block) => block.claims ?? []);
   const found = claims.filter(isFound).length;
-  const uncompared = claims.filter(({ support }) => support.length > 0).length - found;
+  const unconfirmed = claims.filter(({ support }) => support.length > 0).length - found;
   const remarks = [
     claims.length > 0 &&
       `${found} of ${claims.length} ${claims.length === 1 ? 'claim' : 'claims'} found in the sources`,
-    uncompared > 0 && `${uncompared} could not be compared`,
+    unconfirmed > 0 && `${unconfirmed} could not be confirmed`,
     blocks.some((block) => isUnchecked(block, answer)) &&
       (claims.length > 0 ? 'the rest was not checked' : 'Not checked against the sources'),
   ];

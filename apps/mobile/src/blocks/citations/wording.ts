@@ -37,7 +37,7 @@ export function reasonForDoubt({ support, unfound, conflict }: Claim): string {
   if (unfound) return `No source gives ${unfound.map((words) => `“${words}”`).join(' or ')} for this.`;
   if (conflict) return 'A source says something else.';
   return support.length > 0
-    ? 'It could not be compared with the source that it cites.'
+    ? 'The check could not tell whether the source that it cites says this.'
     : 'No source was found to say this.';
 }
 

@@ -16,6 +16,7 @@ import { citing, statementsIn, type Written } from './statements.ts';
 import type { Grounds, Statement, Verdict } from './types.ts';
 
 const LEAD_REACH_CHARS = 1500;
+const CONTEXT_CHARS = 160;
 
 export interface Entry {
   statement: Statement;
@@ -38,6 +39,14 @@ function leadInto(before: string): string | undefined {
   const lines = before.slice(-LEAD_REACH_CHARS).split('\n');
   const lead = lines.findLast((line) => !/^\s*(?:[-*+] |\d+[.)] |$)/.test(line));
   return lead && /[:：]\**$/.test(withoutCitations(lead)) ? lead : undefined;
+}
+
+/** A clause or a pronoun means little without the rest of its line, and a lead-in without what it leads to. */
+function inContext(text: string, { start, end, words }: Written): string {
+  const before = /[^\n]*$/.exec(text.slice(Math.max(0, start - CONTEXT_CHARS), start))?.[0] ?? '';
+  const after = /[.!?。！？।]$/.test(words) ? '' : text.slice(end, end + CONTEXT_CHARS);
+  const rest = /[:：]$/.test(words) ? after : (after.split('\n')[0] ?? '');
+  return /\p{L}/u.test(before + rest) ? `${before}«${text.slice(start, end)}»${rest}` : text.slice(start, end);
 }
 
 /** A source's words are shown beside the answer, so they may no more give a dose than the answer may. */
@@ -75,7 +84,9 @@ export class CheckedBlock {
     this.#entries = texts.map(([text, { date, labels = [], isAdvice }], at) =>
       (found[at] ?? []).map((written) => {
         const plainLabels = labels.map((label) => plainInline(label));
-        const words = [date && plainInline(date), withUnit(written.words, plainLabels)].filter(Boolean).join(': ');
+        // A date is said of its entry's first sentence.
+        const dated = written.start === 0 ? date : undefined;
+        const words = [dated && plainInline(dated), withUnit(written.words, plainLabels)].filter(Boolean).join(': ');
         const cited =
           [written.cited, citedNumbers(labels.join(' ')), blockCited].find(({ length }) => length > 0) ?? [];
         const about = draft.id === openingBlockId && written.start === 0 ? question : plainLabels.join(', ');
@@ -83,13 +94,21 @@ export class CheckedBlock {
           draft.title,
           leadInto(`${lastWords}\n${text.slice(0, written.start)}`),
           date,
-          text.slice(written.start, written.end),
+          inContext(text, written),
         ]
           .flatMap((part) => (part ? withoutCitations(part).replace(/[:：]$/, '') : []))
           .join(': ');
         return {
           written,
-          statement: { words, asRead, cited, about, language, isAdvice: isAdvice ?? written.isAdvice },
+          statement: {
+            words,
+            asRead,
+            cited,
+            isCitedByLabel: cited !== written.cited,
+            about,
+            language,
+            isAdvice: isAdvice ?? written.isAdvice,
+          },
         };
       }),
     );

@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { attachmentOf, type Support } from '@visual-ai-answer/contract';
+import { attachmentOf } from '@visual-ai-answer/contract';
 import { SECOND } from '../../base/time.ts';
 import { givesFigure, isAddressed, isWorthUnderlining } from './advice.ts';
 import { Assertion } from './compare/assertion.ts';
 import { bearsOut, compare, type Comparison } from './compare/compare.ts';
 import { best, countIn } from './compare/overlap.ts';
+import { RIVAL_FIT, type Placing } from './compare/placing.ts';
 import { Sentence } from './compare/sentence.ts';
-import { missingFigures } from './compare/translation.ts';
+import { mayBeSpeltOut, missingFigures } from './compare/translation.ts';
 import { isWorkedOut, type Given } from './compare/worked-out.ts';
 import { mayBack } from './doses/guard.ts';
 import { withoutDoseWording } from './doses/wording.ts';
@@ -19,7 +20,7 @@ const GAINS_CITATION = 0.8;
 /** The same for a further source of a claim that others bear out. */
 const ADDS_TO_CITATION = 0.25;
 /** The same for a whole page, which has more words by chance than a passage. */
-const FOUND_IN_PAGE = 0.75;
+const FOUND_IN_PAGE = 0.6;
 /** Fewer words than these are in almost any source. */
 const FEWEST_TO_GAIN = 3;
 /** A longer one is a list or a table of figures, and placing each of them would hold up other answers. */
@@ -34,16 +35,18 @@ interface Case {
   others: () => SourceText[];
 }
 
-function supportIn(texts: SourceText[], comparison: Comparison, { claim, given }: Case): Support[] {
-  return texts.flatMap((text) => {
+function supportIn(texts: SourceText[], comparison: Comparison, { claim, given }: Case): Verdict {
+  const supports = texts.flatMap((text) => {
     const quotesOf = ({ sentences }: Comparison) =>
       sentences.filter((each) => text.holds(each)).map((each) => each.text);
     if (texts.length === 1) return text.supportOf(quotesOf(comparison), comparison.found);
     const alone = compare(claim, evidenceOf([text], 'sentences'), given);
     if (quotesOf(comparison).length > 0) return text.supportOf(quotesOf(comparison), alone.found);
-    const agrees = !alone.reversal && alone.faults.every(({ status }) => status !== 'rivalled');
+    const agrees = !alone.reversal && alone.faults.every(({ fit }) => fit < RIVAL_FIT);
     return agrees && alone.share >= ADDS_TO_CITATION ? text.supportOf(quotesOf(alone), alone.found) : [];
   });
+  if (!comparison.isUnsure) return { support: supports };
+  return { support: supports.map((support) => ({ ...support, found: [] })), isInDoubt: true };
 }
 
 function closestSource({ claim, others }: Case): SourceText | undefined {
@@ -62,10 +65,18 @@ function elsewhereFor({ cited, others, given }: Case): Sentence[] {
   return [heading, ...sentences, ...given.sentences];
 }
 
-const gainsCitation = (comparison: Comparison, { wording, figures, about }: Assertion) =>
+/** A sentence may rightly apply what its source says to a thing that another source names. */
+function lacksOnlyKnownNames(comparison: Comparison, elsewhere: Sentence[]): boolean {
+  const isKnown = ({ detail, signs, fit }: Placing) =>
+    detail.kind === 'names' && !signs && fit < RIVAL_FIT && elsewhere.some((each) => detail.placesIn(each).length > 0);
+  return bearsOut({ ...comparison, faults: comparison.faults.filter((fault) => !isKnown(fault)) });
+}
+
+const gainsCitation = (comparison: Comparison, { wording, figures, about, answersQuestion }: Assertion) =>
   bearsOut(comparison, GAINS_CITATION) &&
+  !comparison.isUnsure &&
   !comparison.takesForGranted &&
-  wording.size + figures.length + about.size >= FEWEST_TO_GAIN;
+  wording.size + figures.length + (answersQuestion || figures.length > 0 ? about.size : 0) >= FEWEST_TO_GAIN;
 
 /** Where wording cannot be compared, as between languages, the model's citations stand unless a figure is missing. */
 function judgeByFigures({ claim, cited, given }: Case): Verdict {
@@ -73,7 +84,7 @@ function judgeByFigures({ claim, cited, given }: Case): Verdict {
   const missing = missingFigures(claim, [heading, ...sentences, ...given.sentences]).filter(
     (figure) => !isWorkedOut(figure, claim, sentences, given),
   );
-  if (missing.length > 0)
+  if (!given.hasFigures && !missing.every((figure) => mayBeSpeltOut(figure, sentences)))
     return { support: [], unfound: missing.map(({ start, end }) => claim.text.slice(start, end)), isInDoubt: true };
   const all = missingFigures(claim, []).length;
   const support = cited.map((text) => {
@@ -81,7 +92,9 @@ function judgeByFigures({ claim, cited, given }: Case): Verdict {
       all > 0 ? text.sentences : [],
       (sentence) => all - missingFigures(claim, [sentence]).length,
     );
-    return item && score > 0 ? text.supportOf([item.text], ['figures']) : text.supportOf([], []);
+    return item && score > 0 && missing.length === 0
+      ? text.supportOf([item.text], ['figures'])
+      : text.supportOf([], []);
   });
   return { support, isInDoubt: true };
 }
@@ -124,36 +137,40 @@ export class Judge {
     const matter = { claim, cited: read(true), others: () => read(false), given };
     if (words !== statement.words && matter.cited.length === 0) return undefined;
     if (words.length > LONGEST_CLAIM_CHARS) return matter.cited.length > 0 ? judgeByFigures(matter) : undefined;
-    return statement.cited.length > 0 ? this.#judgeCited(matter) : this.#judgeUncited(matter, statement);
+    return statement.cited.length > 0 ? this.#judgeCited(matter, statement) : this.#judgeUncited(matter, statement);
   }
 
   givenIn(language: string): Given {
-    const { question, usersWords = [], results = [], now = new Date() } = this.#grounds;
+    const { question, usersWords = [], results = [], now = new Date(), sources } = this.#grounds;
     const thisYear = now.getUTCFullYear();
     for (const text of [question, ...usersWords, ...results, String(thisYear)]) {
       if (!this.#givenSentences.has(text)) this.#givenSentences.set(text, new Sentence(text, language));
     }
-    return { sentences: [...this.#givenSentences.values()], thisYear };
+    const sentences = [...this.#givenSentences.values()];
+    return { sentences, thisYear, hasFigures: givesFigure(sentences) || sources.known.some(attachmentOf) };
   }
 
-  async #judgeCited(matter: Case): Promise<Verdict | undefined> {
+  async #judgeCited(matter: Case, { isCitedByLabel }: Statement): Promise<Verdict | undefined> {
     const { claim, cited, given } = matter;
     const saysNothing = claim.wording.size + claim.figures.length === 0;
     let comparison = compare(claim, evidenceOf(cited, 'passage'), given);
     const readsOn = !bearsOut(comparison) && (await this.#readPages(cited));
     if (readsOn) comparison = compare(claim, evidenceOf(cited, 'sentences'), given);
-    if (bearsOut(comparison, readsOn ? FOUND_IN_PAGE : undefined))
-      return { support: supportIn(cited, comparison, matter) };
+    if (bearsOut(comparison, readsOn ? FOUND_IN_PAGE : undefined)) return supportIn(cited, comparison, matter);
     if (saysNothing || cited.some(({ language }) => language !== claim.language)) return judgeByFigures(matter);
 
     const other = closestSource(matter);
     const texts = other ? [...cited, other] : cited;
     const wider = other ? compare(claim, evidenceOf(texts, 'sentences'), given) : comparison;
-    if (other && gainsCitation(wider, claim)) return { support: supportIn(texts, wider, matter) };
-    const marks = marksOf(claim, comparison, cited, elsewhereFor(matter));
-    // A cell such as "None" or "See below" is too slight to count as a claim.
+    if (other && gainsCitation(wider, claim)) return supportIn(texts, wider, matter);
+    const elsewhere = elsewhereFor(matter);
+    if (!claim.isBare && lacksOnlyKnownNames(comparison, elsewhere))
+      return supportIn(cited, { ...comparison, isUnsure: true }, matter);
+    const marks = marksOf(claim, comparison, cited, elsewhere, given);
+    // A cell such as "None" or "See below" is too slight to compare.
     const isSlight = claim.isBare && claim.labelNumbers && claim.figures.length + claim.names.length === 0;
-    return isSlight && !marks.conflict ? undefined : { support: [], ...marks, isInDoubt: cited.length > 0 };
+    if (isSlight && !marks.conflict) return isCitedByLabel ? undefined : judgeByFigures(matter);
+    return { support: [], ...marks, isInDoubt: cited.length > 0 };
   }
 
   #judgeUncited(matter: Case, { isAdvice, about }: Statement): Verdict | undefined {
@@ -165,11 +182,11 @@ export class Judge {
     if (!source) return undefined;
     const comparison = compare(claim, evidenceOf([source], 'sentences'), given);
     if (gainsCitation(comparison, claim) && !comparison.found.includes('calculation'))
-      return { support: supportIn([source], comparison, matter) };
+      return supportIn([source], comparison, matter);
+    if (given.hasFigures) return undefined;
     const faults = comparison.faults.filter(({ detail }) => detail.figure && isWorthUnderlining(detail.figure));
-    const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], elsewhereFor(matter));
+    const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], elsewhereFor(matter), given);
     if (!marks.conflict && !(marks.unfound && this.restsOnSources)) return undefined;
-    if (givesFigure(given.sentences)) return { support: [] };
     return claim.isBare && claim.labelNumbers ? { support: [], unfound: marks.unfound } : { support: [], ...marks };
   }
 

@@ -31,6 +31,8 @@ export interface Statement {
   /** As a reader meets it: with its code and formulas, after the heading or line that leads into it. */
   asRead: string;
   cited: number[];
+  /** The citation stands in its row, its column or its block, and not in it. */
+  isCitedByLabel?: boolean;
   /** What it answers: the question, or its row and column. */
   about: string;
   language: string;
@@ -39,7 +41,7 @@ export interface Statement {
 }
 
 export interface Verdict extends Pick<Claim, 'support' | 'unfound' | 'conflict'> {
-  /** The model cited it, and its wording was not found or could not be compared. */
+  /** The model cited it, and the comparison did not find it or could not tell. */
   isInDoubt?: boolean;
 }
 

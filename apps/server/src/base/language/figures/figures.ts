@@ -9,7 +9,8 @@ export interface Figure {
   /** Two where separators are ambiguous: outside English, 8.848 may be eight or eight thousand. */
   readings: Reading[];
   unit?: Unit;
-  form: 'amount' | 'year' | 'decade' | 'century' | 'clock' | 'fraction';
+  /** `date` is the day or month of a date in digits. */
+  form: 'amount' | 'year' | 'decade' | 'century' | 'date' | 'clock' | 'fraction';
   hedge?: 'about' | 'over' | 'under';
   /** Often no figure at all: "one", "second", or the month in 5月. */
   vague: boolean;
@@ -200,8 +201,16 @@ export function asciiDigits(text: string): string {
 
 export const valueOf = ({ readings }: Figure) => readings[0]?.value ?? NaN;
 
-/** Two numbers as the one amount that they make: 2 h 40 min, 4h 35m, 5 ft 9 in, 1億2500万. */
+/** Two numbers as the one amount that they make: three and a half, 2 h 40 min, 4h 35m, 5 ft 9 in, 1億2500万. */
 function compound(first: ScaledFigure, second: ScaledFigure, between: string): ScaledFigure | undefined {
+  if (/^ and (?:a )?$/.test(between) && !first.unit && first.form === 'amount' && valueOf(second) === 0.5)
+    return {
+      ...second,
+      start: first.start,
+      form: 'amount',
+      vague: false,
+      readings: [{ value: valueOf(first) + 0.5, step: 0.1 }],
+    };
   const isMinutes =
     first.unit?.symbol === 'hours' &&
     (second.unit?.symbol ?? 'm') === 'm' &&
@@ -220,12 +229,14 @@ function compound(first: ScaledFigure, second: ScaledFigure, between: string): S
   };
 }
 
-/** The ends of a range share what only one of them says: 1914–18, 10 to 20 million km. */
+/** The ends of a range share what only one of them says: 1914–18, €90–130, 10 to 20 million km. */
 function joinRange(first: ScaledFigure, second: ScaledFigure, between: string): void {
   if (!/^ ?(?:[-–—/~]|to|and|or|y|a|à|e|et|bis|und) ?$/.test(between)) return;
   const [from, to] = [valueOf(first), valueOf(second)];
   if (first.form === 'year' && second.end - second.start === 2 && between.length === 1 && to > from % 100) {
     second.readings.push({ value: from - (from % 100) + to, step: 1 });
+  } else if (/\p{Sc}/u.test(first.unit?.symbol ?? '') && /^[-–]$/.test(between)) {
+    second.unit ??= first.unit;
   } else if (first.form === 'amount' && !first.unit) {
     first.unit = second.unit;
     if (first.scale === 1 && second.scale > 1) first.readings.push(...scaled(first.readings, second.scale));

@@ -29,6 +29,12 @@ export const notations: [pattern: RegExp, read: (match: string[]) => Meaning][] 
       return { readings: [{ value: Number(digits) * power, step: power / 10 ** (digits.split('.')[1]?.length ?? 0) }] };
     },
   ],
+  // The day and month of 2026-03-14, 2026-03 or 14.03.2026. 2011-12 is a season.
+  [
+    /(?<=\b\d{4}-)(?:0\d|1[0-2](?=-\d\d))(?!\d)|(?<=\b\d{4}-\d\d-)\d\d(?!\d)|\b\d\d?(?=[./]\d\d?[./]\d{4}\b)|(?<=\b\d\d?[./])\d\d?(?=[./]\d{4}\b)/g,
+    ([written]) => ({ readings: exactly(Number(written)), form: 'date' }),
+  ],
+  [/(?<=\b\d\d?\.\d\d?\.)\d{4}\b/g, ([written]) => ({ readings: exactly(Number(written)), form: 'year' })],
   // A number that is dialled: 9-1-1.
   [/\b\d(?:-\d){2,5}\b/g, ([written = '']) => ({ readings: exactly(Number(written.replaceAll('-', ''))) })],
   [/\b24\/7\b/g, () => ({ readings: exactly(24), vague: true })],

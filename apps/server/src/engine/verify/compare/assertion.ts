@@ -4,6 +4,7 @@ import { isWithin, Sentence, termsOf, type Extent } from './sentence.ts';
 
 /** With no figure or name, this many words are still only a phrase. */
 const PHRASE_WORDS = 2;
+const SHORT_ANSWER_WORDS = 3;
 
 /** A name counts once, by its last word, so that it does not outweigh what is asked of it. */
 function topicOf({ words, names }: Sentence): Set<string> {
@@ -23,6 +24,8 @@ export class Assertion extends Sentence {
   readonly labelNumbers?: string[];
   /** It says nothing by itself, as "Kentucky" or "About 4 h". */
   readonly isBare: boolean;
+  /** It is bare, and what it leaves unsaid is the user's question. */
+  readonly answersQuestion: boolean;
 
   constructor(text: string, { about, question, language }: Record<'about' | 'question' | 'language', string>) {
     super(text, language);
@@ -39,7 +42,10 @@ export class Assertion extends Sentence {
     this.about = (isLabelled ? lead.terms : topicOf(lead)).difference(this.terms);
     if (isLabelled) this.labelNumbers = plainWords(about).filter((word) => /^\d/.test(word));
     this.asked = new Set(termsOf(question));
-    this.isBare = unnamed.length <= (this.names.length + this.figures.length > 0 ? 0 : PHRASE_WORDS);
+    const hasDetails = this.names.length + this.figures.length > 0;
+    const isShortAnswer = about !== '' && !isLabelled && this.words.length <= SHORT_ANSWER_WORDS;
+    this.isBare = isShortAnswer || unnamed.length <= (hasDetails ? 0 : PHRASE_WORDS);
+    this.answersQuestion = this.isBare && about !== '' && !isLabelled;
   }
 
   /** Whether the question has the words at this place. */

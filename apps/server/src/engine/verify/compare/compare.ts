@@ -2,15 +2,20 @@ import type { Support } from '@visual-ai-answer/contract';
 import type { Assertion } from './assertion.ts';
 import { detailsOf } from './details.ts';
 import { closestTo, countIn, overlapOf, type Evidence } from './overlap.ts';
-import { placeAll, type Placing } from './placing.ts';
+import { placeAll, RIVAL_FIT, type Placing } from './placing.ts';
 import { isReversedBy } from './reversal.ts';
 import type { Sentence } from './sentence.ts';
+import { mayBeSpeltOut } from './translation.ts';
 import { isWorkedOut, type Given } from './worked-out.ts';
 
-/** The share of its words that the sources must have for a claim to keep the citation that the model gave it. */
-const KEEPS_CITATION = 0.5;
+/** The share of its words that the sources must have for a claim to keep the model's citation, in doubt, and to be found. */
+const LEAST_SHARE = { doubted: 0.4, found: 0.5 };
+/** The chances of being said of the same thing below which a figure or name is a fault, and is in doubt. */
+const LEAST_CHANCE = { doubted: 0.45, found: 0.55 };
 /** A rival that fits this well counts even against the user's own figure or name: the premise was false. */
-const OVERRULING_FIT = 2;
+export const OVERRULING_FIT = 2;
+/** A sentence with less of the claim's words may well be saying the reverse of something else. */
+const REVERSING_SHARE = 0.5;
 
 export interface Comparison {
   /** How much of the claim's wording the evidence has, from 0 to 1. */
@@ -18,8 +23,11 @@ export interface Comparison {
   /** The sentences that the claim rests on, best first. */
   sentences: Sentence[];
   found: Support['found'];
+  placings: Placing[];
   /** The figures and names that the evidence does not have for this. */
   faults: Placing[];
+  /** Nothing rules the claim out, but the evidence has few of its words, or may say them of something else. */
+  isUnsure: boolean;
   /** It has a figure or name that the evidence lacks but need not have, such as the user's own. */
   takesForGranted: boolean;
   /** A sentence that says the reverse. */
@@ -29,46 +37,48 @@ export interface Comparison {
 export function compare(claim: Assertion, whole: Evidence, given: Given): Comparison {
   const evidence = { ...whole, sentences: closestTo(claim, whole.sentences) };
   const placings = placeAll(detailsOf(claim), claim, evidence);
-  const placed = placings.filter(({ status }) => status === 'found');
-  const unplaced = placings.filter(({ status }) => status !== 'found');
+  const placed = placings.filter(({ chance }) => chance >= LEAST_CHANCE.found);
+  const unplaced = placings.filter(({ chance }) => chance < LEAST_CHANCE.found);
   const workedOut = unplaced.filter(
     ({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given),
   );
-  const isExcused = ({ detail, fit }: Placing) =>
-    fit < OVERRULING_FIT &&
+  const isGiven = ({ detail }: Placing) => given.sentences.some((sentence) => detail.placesIn(sentence).length > 0);
+  const isExcused = (placing: Placing) =>
+    placing.fit < OVERRULING_FIT &&
     !(claim.isBare && placings.length === 1) &&
-    (detail.isOptional || given.sentences.some((sentence) => detail.placesIn(sentence).length > 0));
-  const faults = unplaced.filter((placing) => !workedOut.includes(placing) && !isExcused(placing));
+    (placing.detail.isOptional || isGiven(placing));
+  // The source may have it in other words, or the answer may have worked it out in several steps.
+  const mayBeRight = ({ detail: { figure }, signs, fit }: Placing) =>
+    figure && fit < RIVAL_FIT && (mayBeSpeltOut(figure, evidence.sentences) || (given.hasFigures && !signs));
+  const doubted = unplaced.filter((placing) => !workedOut.includes(placing) && !isExcused(placing));
+  const faults = doubted.filter((placing) => placing.chance < LEAST_CHANCE.doubted && !mayBeRight(placing));
 
   // A figure is not among the words, and a name in a title counts for little there, though it may be the answer.
-  const isNews = ({ detail }: Placing) =>
-    detail.figure ??
-    (detail.kind === 'names' &&
-      claim.asked.size > 0 &&
-      !claim.isAsked(detail) &&
-      detail.placesIn(whole.heading).length > 0);
-  const overlap = overlapOf(claim, evidence, placed.filter(isNews).length + workedOut.length);
+  const isNews = ({ detail, signs, chance }: Placing) =>
+    chance >= LEAST_CHANCE.doubted && (detail.figure ?? (claim.asked.size > 0 && signs?.isTitle && !signs.isAsked));
+  const { sentences, share } = overlapOf(claim, evidence, placings.filter(isNews).length + workedOut.length);
   const holders = placed.flatMap(({ detail, sentence }) => ((detail.figure ?? claim.isBare) && sentence) || []);
   // A sentence that only names the subject shows a reader nothing.
   const beyondSubject = claim.wording.difference(whole.heading.terms);
-  const telling = [
-    ...overlap.sentences.filter((each) => !claim.isBare && countIn(beyondSubject, each) > 0),
-    ...holders,
-  ];
-  const [closest] = overlap.sentences;
+  const telling = [...sentences.filter((each) => !claim.isBare && countIn(beyondSubject, each) > 0), ...holders];
+  const [closest] = sentences;
+  const isReversed = closest && claim.language === 'en' && isReversedBy(claim, closest);
+  const isSame = countIn(claim.wording, closest) >= claim.wording.size * REVERSING_SHARE;
   const found = new Set<Support['found'][number]>(placed.map(({ detail }) => detail.kind));
   if (workedOut.length > 0) found.add('calculation');
   if (!claim.isBare) found.add('wording');
   return {
-    share: overlap.share,
-    sentences: telling.length > 0 ? [...new Set(telling)] : overlap.sentences,
+    share,
+    sentences: telling.length > 0 ? [...new Set(telling)] : sentences,
     found: [...found],
+    placings,
     faults,
-    takesForGranted: unplaced.length > faults.length + workedOut.length,
-    reversal: closest && claim.language === 'en' && isReversedBy(claim, closest) ? closest : undefined,
+    isUnsure: share < LEAST_SHARE.found || doubted.length > faults.length || Boolean(isReversed),
+    takesForGranted: unplaced.length > doubted.length + workedOut.length,
+    reversal: isReversed && isSame ? closest : undefined,
   };
 }
 
-export function bearsOut({ share, faults, reversal }: Comparison, needed = KEEPS_CITATION): boolean {
+export function bearsOut({ share, faults, reversal }: Comparison, needed = LEAST_SHARE.doubted): boolean {
   return share >= needed && faults.length === 0 && !reversal;
 }

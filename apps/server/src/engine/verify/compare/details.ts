@@ -1,6 +1,6 @@
 import { agrees } from '../../../base/language/figures/agreement.ts';
 import { valueOf, type Figure } from '../../../base/language/figures/figures.ts';
-import { monthNumber } from '../../../base/language/months.ts';
+import { monthNumber, monthNumberInAnyLanguage } from '../../../base/language/months.ts';
 import { areAliases, isEverydayWord, isFormOf, type Name } from '../../../base/language/names.ts';
 import type { Assertion } from './assertion.ts';
 import { isWithin, type Extent, type Sentence } from './sentence.ts';
@@ -33,6 +33,11 @@ function countedBy(figure: Figure, { words, text, language }: Sentence): string[
   return following.slice(0, stop < 0 ? undefined : stop).flatMap(({ term }) => term ?? []);
 }
 
+function isBesideMonth(figure: Figure, { words }: Sentence): boolean {
+  const at = words.findIndex((word) => isWithin(word, figure));
+  return [words[at - 1], words[at + 1]].some((word) => word && monthNumberInAnyLanguage(word.plain));
+}
+
 function figureDetail(figure: Figure, claim: Assertion): Detail {
   const counted = countedBy(figure, claim);
   function countsTheSame(stated: Figure, sentence: Sentence): boolean {
@@ -43,21 +48,27 @@ function figureDetail(figure: Figure, claim: Assertion): Detail {
   }
   const isSamePair = ({ pairedWith }: Figure) =>
     (figure.pairedWith ?? pairedWith) === (pairedWith ?? figure.pairedWith);
+  // The 27 of "27 November" stands in for no figure outside a date.
+  const isDay = (stated: Figure, sentence: Sentence) =>
+    stated.form === 'amount' && !stated.unit && isBesideMonth(stated, sentence);
+  const isOwnDay = figure.form !== 'year' && isBesideMonth(figure, claim);
   const isSmallCount =
     figure.form === 'amount' && !figure.unit && figure.pairedWith === undefined && valueOf(figure) <= SMALL_COUNT;
   return {
     start: figure.start,
     end: figure.end,
     kind: 'figures',
-    // Number words are read in English only.
-    isOptional: isSmallCount && claim.language !== 'en',
     isTelling: !isSmallCount,
     figure,
-    placesIn: (sentence) =>
-      sentence.figures.filter(
+    placesIn: (sentence) => [
+      ...sentence.figures.filter(
         (stated) => agrees(figure, stated) && isSamePair(stated) && countsTheSame(stated, sentence),
       ),
-    likesIn: ({ figures }) => figures.filter((stated) => !stated.vague),
+      ...(figure.form === 'date' ? sentence.words : []).filter(
+        ({ plain }) => monthNumberInAnyLanguage(plain) === valueOf(figure),
+      ),
+    ],
+    likesIn: (sentence) => sentence.figures.filter((stated) => !stated.vague && (isOwnDay || !isDay(stated, sentence))),
   };
 }
 
@@ -73,6 +84,7 @@ function isIncidental(name: Name, { names, figures }: Assertion): boolean {
 function nameDetail(name: Name, claim: Assertion): Detail {
   const isPart = (plain: string) => name.words.some((word) => isFormOf(word, plain));
   const rare = name.words.filter((word) => !isEverydayWord(word) || monthNumber(word));
+  const month = monthNumber(name.words.join(' '));
   const telling = rare.length > 0 ? rare : name.words;
 
   function placesIn(sentence: Sentence): Extent[] {
@@ -84,7 +96,8 @@ function nameDetail(name: Name, claim: Assertion): Detail {
       const isShortFor = stated?.words.every(isPart) && (held.length > 0 || word.plain === name.words.at(-1));
       return held.length === telling.length || isShortFor ? [stated ?? word] : [];
     });
-    return [...places, ...sentence.names.filter((other) => areAliases(name, other))];
+    const dated = month ? sentence.figures.filter((each) => each.form === 'date' && valueOf(each) === month) : [];
+    return [...places, ...dated, ...sentence.names.filter((other) => areAliases(name, other))];
   }
   const isShort = name.end - name.start <= SHORT_NAME_CHARS;
   const isProper = rare.length > 0 || name.country !== undefined;

@@ -2,10 +2,10 @@ import type { Assertion } from './assertion.ts';
 import type { Sentence } from './sentence.ts';
 
 const CLOSEST = 16;
-/** A long page has nearly any word somewhere, so a claim may rest on only this many sentences. */
-const MOST_SENTENCES = 4;
-/** Naming the subject proves little: what each of its words counts for, and all of them together against the other words. */
-const SUBJECT_WORTH = { each: 0.4, most: 0.5 };
+/** A long page has nearly any word somewhere, so a claim may rest on only a few sentences, and the last count for less. */
+const SENTENCE_WORTH = [1, 1, 0.5, 0.5];
+/** Naming the subject proves little. */
+export const SUBJECT_WORTH = 0.25;
 
 /** What a claim is compared with. */
 export interface Evidence {
@@ -47,21 +47,18 @@ export function closestTo(claim: Assertion, sentences: Sentence[]): Sentence[] {
 
 /** The few sentences that hold most of the claim, and their share of its words, among which each detail found is one. */
 export function overlapOf(claim: Assertion, { sentences, heading }: Evidence, detailsFound: number) {
-  const subject = claim.wording.intersection(heading.terms.union(claim.asked));
-  const own = claim.wording.size - subject.size;
-  const subjectWorth = Math.min(SUBJECT_WORTH.each, (SUBJECT_WORTH.most * Math.max(1, own)) / subject.size);
-  const weigh = (terms: Set<string>) =>
-    terms.values().reduce((sum, term) => sum + (subject.has(term) ? subjectWorth : 1), 0);
+  const worthOf = (term: string) => (heading.terms.has(term) || claim.asked.has(term) ? SUBJECT_WORTH : 1);
+  const weigh = (terms: Set<string>) => terms.values().reduce((sum, term) => sum + worthOf(term), 0);
 
   const chosen: Sentence[] = [];
   let missing = claim.wording;
-  while (chosen.length < MOST_SENTENCES) {
+  let held = detailsFound + weigh(missing.intersection(heading.terms));
+  for (const worth of SENTENCE_WORTH) {
     const { item, score } = best(sentences, ({ terms }) => weigh(missing.intersection(terms)));
     if (!item || score === 0) break;
+    held += worth * weigh(missing.intersection(item.terms).difference(heading.terms));
     missing = missing.difference(item.terms);
     chosen.push(item);
   }
-  const lacking = missing.difference(heading.terms);
-  const held = weigh(claim.wording.difference(lacking)) + detailsFound;
-  return { share: held / (held + lacking.size || 1), sentences: chosen };
+  return { sentences: chosen, share: held / (detailsFound + weigh(claim.wording) || 1) };
 }

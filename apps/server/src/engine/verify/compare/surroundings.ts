@@ -1,10 +1,12 @@
 import { isWithin, type Extent, type Sentence, type Word } from './sentence.ts';
 
 interface Side {
-  /** Nearest first. */
-  words: Word[];
+  /** The nearest words, whatever their kind. One behind a comma differs from the same word without. */
+  run: string[];
   /** Each term or number, weighted by how near it is. */
   weights: ReadonlyMap<string, number>;
+  /** Those that stand in the place's own clause. */
+  inClause: ReadonlySet<string>;
 }
 
 /** What stands before and after a place in a sentence. */
@@ -16,7 +18,7 @@ const REACH_WORDS = 20;
 /** What is left of a word's weight behind another word, in the clause before or after, and on the other side. */
 const KEPT = { pastWord: 0.75, clauseBefore: 0.7, clauseAfter: 0.4, acrossSides: 0.6 };
 /** Words of any kind that run on alike from both places each add to the likeness. */
-const RUN = { words: 4, worth: 0.5 };
+const RUN = { words: 3, worth: 0.5 };
 
 /** A word in a name is no verb: the Chrysler Building builds nothing. */
 function keyOf(word: Word, { names }: Sentence): string | undefined {
@@ -27,17 +29,24 @@ function keyOf(word: Word, { names }: Sentence): string | undefined {
 
 function sideOf(words: Word[], place: Extent, sentence: Sentence): Side {
   const weights = new Map<string, number>();
-  let [weight, last] = [1, place];
+  const run: string[] = [];
+  const inClause = new Set<string>();
+  let [weight, last, hasLeftClause] = [1, place, false];
   for (const word of words) {
     const gap = sentence.text.slice(Math.min(word.end, last.end), Math.max(word.start, last.start));
-    if (clauseMark.test(gap) || clauseWord.test(word.plain))
+    const isApart = clauseMark.test(gap);
+    if (run.length < RUN.words) run.push(isApart ? `,${word.plain}` : word.plain);
+    if (isApart || clauseWord.test(word.plain)) {
       weight *= word.start < place.start ? KEPT.clauseBefore : KEPT.clauseAfter;
+      hasLeftClause = true;
+    }
     last = word;
     const key = keyOf(word, sentence);
     if (key && !weights.has(key)) weights.set(key, weight);
+    if (key && !hasLeftClause) inClause.add(key);
     if (key) weight *= KEPT.pastWord;
   }
-  return { words, weights };
+  return { run, weights, inClause };
 }
 
 /** Both ends of a range stand among the same words. */
@@ -82,26 +91,27 @@ function sideLikeness(side: Side, same: Side, other: Side): number {
   for (const [key, weight] of side.weights) {
     sum += weight * Math.max(same.weights.get(key) ?? 0, (other.weights.get(key) ?? 0) * KEPT.acrossSides);
   }
-  for (const [at, { plain }] of side.words.slice(0, RUN.words).entries()) {
-    if (plain !== same.words[at]?.plain) break;
-    sum += RUN.worth;
-  }
   return sum;
 }
 
-/** How far two places stand among the same words. One shared neighbour is worth about 1. */
-export function likeness([before, after]: Surroundings, [statedBefore, statedAfter]: Surroundings): number {
-  return sideLikeness(before, statedBefore, statedAfter) + sideLikeness(after, statedAfter, statedBefore);
+/** How many words run on alike from two places, to the left and to the right. */
+export function runOf(one: Surroundings, other: Surroundings): number {
+  return one.reduce((sum, { run }, side) => {
+    const differs = run.findIndex((word, at) => word !== other[side]?.run[at]);
+    return sum + (differs < 0 ? run.length : differs);
+  }, 0);
 }
 
-/** Whether one of these terms stands near both places, on the same side. */
-export function shareNeighbour(terms: Set<string>, one: Surroundings, other: Surroundings): boolean {
-  const isNear = (term: string, side?: Side) => (side?.weights.get(term) ?? 0) > 0.5;
-  return terms.values().some((term) => one.some((side, at) => isNear(term, side) && isNear(term, other[at])));
+/** How far two places stand among the same words. One shared neighbour is worth about 1. */
+export function likeness(one: Surroundings, other: Surroundings): number {
+  const [[before, after], [statedBefore, statedAfter]] = [one, other];
+  const near = sideLikeness(before, statedBefore, statedAfter) + sideLikeness(after, statedAfter, statedBefore);
+  return near + RUN.worth * runOf(one, other);
 }
 
 /** Whether one of these terms or numbers stands nearer to the first place than to the second. */
 export function hasNearer(keys: string[], one: Surroundings, other: Surroundings): boolean {
-  const nearness = (key: string, sides: Surroundings) => Math.max(...sides.map(({ weights }) => weights.get(key) ?? 0));
+  const nearness = (key: string, sides: Surroundings) =>
+    Math.max(...sides.map(({ weights, inClause }) => (weights.get(key) ?? 0) + Number(inClause.has(key))));
   return keys.some((key) => nearness(key, one) > nearness(key, other));
 }

@@ -11,6 +11,8 @@ const MOST_OPERANDS = 6;
 export interface Given {
   /** The user's words, what tools worked out, and today's date. */
   sentences: Sentence[];
+  /** The user gave figures to work from, in words or in a file, so that one which no source has is most likely a result. */
+  hasFigures: boolean;
   thisYear: number;
 }
 
@@ -61,16 +63,25 @@ function isInAnotherUnit(figure: Figure, claim: Assertion, sentences: Sentence[]
   return twins.some((twin) => !missingFigures(claim, sentences).includes(twin));
 }
 
-/** A source's percentage of the user's amount. */
-function isShareOfGiven(figure: Figure, sentences: Sentence[], given: Given): boolean {
+/** From two figures that the claim or the user gives, or from one of them and a source's percentage. */
+function isOneStepOn(figure: Figure, claim: Assertion, sentences: Sentence[], given: Given): boolean {
+  const stated = [...claim.figures, ...figuresOf(given.sentences)].filter(
+    (other) => other.form === 'amount' && !other.vague && !areEqual(valueOf(other), valueOf(figure)),
+  );
   const rates = figuresOf(sentences).filter(({ unit }) => unit?.dimension === 'share');
-  return figuresOf(given.sentences)
-    .filter(({ form, unit }) => form === 'amount' && figure.unit && (unit ?? figure.unit) === figure.unit)
-    .some((whole) =>
-      rates.some(
-        (rate) => rate.unit !== figure.unit && areEqual((valueOf(whole) * valueOf(rate)) / 100, valueOf(figure)),
-      ),
-    );
+  if (!figure.unit || stated.length + rates.length > MOST_OPERANDS) return false;
+  function resultsOf(amount: number, other: Figure): number[] {
+    const by = valueOf(other);
+    if (other.unit === figure.unit) return [amount + by, amount - by];
+    const part = (amount * by) / 100;
+    return other.unit?.dimension === 'share' ? [part, amount + part, amount - part] : [amount * by, amount / by];
+  }
+  return stated
+    .filter(({ unit }) => (unit ?? figure.unit) === figure.unit)
+    .flatMap((amount) =>
+      [...stated, ...rates].flatMap((other) => (other === amount ? [] : resultsOf(valueOf(amount), other))),
+    )
+    .some((value) => agrees(figure, { ...figure, readings: [{ value, step: 0 }] }));
 }
 
 /** Whether a figure follows from the sources' own by one step of arithmetic. */
@@ -82,6 +93,6 @@ export function isWorkedOut(figure: Figure, claim: Assertion, sentences: Sentenc
     (isAge(figure, claim, sentences, given.thisYear) ||
       isSum(figure, sentences) ||
       isInAnotherUnit(figure, claim, sentences) ||
-      isShareOfGiven(figure, sentences, given))
+      isOneStepOn(figure, claim, sentences, given))
   );
 }

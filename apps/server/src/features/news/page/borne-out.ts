@@ -1,8 +1,9 @@
-import { applyToBlocks, citedNumbers, type Block, type Source } from '@visual-ai-answer/contract';
+import { applyToBlocks, citedNumbers, isFound, type Block, type Claim, type Source } from '@visual-ai-answer/contract';
 import { terms } from '../../../base/language/words.ts';
 import { markdownBlocks } from '../../../engine/compose/markdown/blocks.ts';
 import { textBlock } from '../../../engine/compose/text-block.ts';
 import { underPublisher } from '../../../engine/retrieve/fenced-sources.ts';
+import { languageOf } from '../../../engine/verify/source-text.ts';
 import type { Page } from './page.ts';
 import type { Cited } from './quotes.ts';
 
@@ -43,7 +44,11 @@ export async function borneOut(
   return lines.map((_, place) => {
     const block = blocks.find(({ id }) => id === `line-${place}`);
     const claims = block?.claims ?? [];
-    const holds = block?.type === 'text' && claims.length > 0 && claims.every(({ support }) => support.length > 0);
+    // A translation cannot be compared. Any other line in doubt is left out.
+    const isTranslated = ({ support }: Claim) =>
+      support.some(({ n }) => languageOf(sources.numbered(n)?.passage ?? '') !== block?.language);
+    const holds =
+      block?.type === 'text' && claims.length > 0 && claims.every((each) => isFound(each) || isTranslated(each));
     return holds ? { text: claims.map(({ text }) => text).join(' '), claims } : undefined;
   });
 }

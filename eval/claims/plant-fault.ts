@@ -38,6 +38,6 @@ export function plantFaults(claim: string, passage: string, seed: number) {
     [name, otherName],
   ] as const;
   return changes.flatMap(([old, wrong], at) =>
-    old && wrong ? { kind: faultKinds[at], claim: replaceAt(claim, old, wrong) } : [],
+    old && wrong ? { label: faultKinds[at] ?? '', statement: replaceAt(claim, old, wrong), planted: wrong } : [],
   );
 }
