@@ -50,6 +50,9 @@ export function Result({ answer, request, result, edit, running, onReplaced, onL
   const isEditing = edit.text !== undefined;
   // What is missing is said beside Copy, and each held edit says so in its row.
   const notices = answer.notices.filter((notice) => !isGap(notice) && notice.code !== 'edits_held');
+  const status = <AnswerStatus key="status" answer={{ ...answer, notices }} onReplaced={onReplaced} />;
+  // Why a text is as it was stands above it, since a long one would push that out of sight.
+  const isAsItWas = Boolean(answer.setback) || notices.some(({ code }) => code === 'unchanged');
   return (
     <View onLayout={onLayout} style={styles.result}>
       {(result.text !== '' || streaming) && (
@@ -62,9 +65,10 @@ export function Result({ answer, request, result, edit, running, onReplaced, onL
       ) : (
         <>
           {result.versions.length > 1 && <Versions result={result} />}
+          {isAsItWas && status}
           <ResultText answer={answer} original={request.text} result={result} />
           {running.more && <Button variant="secondary" icon={Plus} label="More" onPress={running.more} />}
-          <AnswerStatus answer={{ ...answer, notices }} onReplaced={onReplaced} />
+          {!isAsItWas && status}
           {result.text !== '' && !streaming && result.isLatest && (
             <ResultActions {...{ answer, request, result, running }} onEdit={edit.open} />
           )}

@@ -1,4 +1,5 @@
-import type { AnswerModel, Message } from './answer-model.ts';
+import type { AnswerModel } from './answer-model.ts';
+import { taughtPrompt } from './lesson.ts';
 
 /** Enough for any label, in any tokenizer. */
 const REPLY_TOKENS = 8;
@@ -17,17 +18,8 @@ export async function labelOf(
   model: Pick<AnswerModel, 'text'>,
   signal: AbortSignal,
 ): Promise<string> {
-  const shown = examples.flatMap((example): Message[] => [
-    { role: 'user', content: example.text },
-    { role: 'assistant', content: example.label },
-  ]);
-  const prompt = {
-    system: instructions,
-    messages: [...shown, { role: 'user' as const, content: text }],
-    fixedMessages: shown.length,
-    maxTokens: REPLY_TOKENS,
-    temperature: 0,
-  };
+  const shown = examples.map((example): [string, string] => [example.text, example.label]);
+  const prompt = taughtPrompt({ system: instructions, examples: shown, maxTokens: REPLY_TOKENS }, text);
   const pieces = model.text(prompt, AbortSignal.any([signal, AbortSignal.timeout(waitMs)]));
   const reply = (await Array.fromAsync(pieces).catch(() => [])).join('');
   return reply.toLowerCase().replace(/\P{L}/gu, '');

@@ -7,7 +7,7 @@ import { aboutUser } from '../../engine/about-user.ts';
 /** What the model is to do with a text. */
 export interface Job extends Pick<Skill, 'role' | 'temperature' | 'size'> {
   instruction: string;
-  example?: { instruction: string; text: string; result: string };
+  example?: { instruction: string; text: string; reminder?: string; result: string };
   /** A text that the model is shown but does not work on, with the words that introduce it. */
   background?: { lead: string; text: string };
   /** Said after the text. */

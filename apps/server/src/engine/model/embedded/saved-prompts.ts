@@ -8,7 +8,7 @@ const MOST_BYTES = 1e9;
 
 /**
  * Keeps the model's reading of each system prompt on disk, so that it is read once and not again after every other
- * kind of prompt or a restart. System prompts are fixed texts: nothing of a user's is written.
+ * kind of prompt or a restart. It and its examples are fixed texts: nothing of a user's is written.
  */
 export function savedPrompts(folder: string, modelPath: string, sequence: LlamaContextSequence) {
   const { size, mtimeMs } = statSync(modelPath);
