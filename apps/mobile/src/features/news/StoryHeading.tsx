@@ -1,6 +1,6 @@
 import type { Answer } from '@visual-ai-answer/contract';
 import { StyleSheet, View } from 'react-native';
-import { radius, Skeleton, space, Text, useNow } from '../../ui';
+import { radius, Skeleton, space, Text, textUnits, useNow } from '../../ui';
 import { FollowButton } from './FollowButton';
 import { ageOf, MINUTE_MS } from './wording';
 
@@ -59,7 +59,7 @@ export function StorySkeleton() {
 
 const styles = StyleSheet.create({
   heading: { gap: 2, marginBottom: -space.xs },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  outlets: { flex: 1 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  outlets: { flexGrow: 1, flexShrink: 1, flexBasis: textUnits(150) },
   skeleton: { gap: space.md },
 });

@@ -45,7 +45,9 @@ export function StoryList<Story extends NewsStory>({ stories: given, badgeOf, wh
   if (stories.length === 0) {
     return (
       <Card style={styles.empty}>
-        <Text variant="label">No stories right now</Text>
+        <Text variant="label" style={styles.centered}>
+          No stories right now
+        </Text>
         <Text variant="caption" color="muted" style={styles.centered}>
           {cause ?? whenEmpty}
         </Text>

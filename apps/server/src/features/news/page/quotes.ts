@@ -1,6 +1,7 @@
 import { escapeMarkdown, type Claim, type Source } from '@visual-ai-answer/contract';
 import { agrees } from '../../../base/language/figures/agreement.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
+import { HOUR } from '../../../base/time.ts';
 import type { SourceList } from '../../../engine/retrieve/source-list.ts';
 import type { Article } from '../article.ts';
 import { countsIn } from './selection.ts';
@@ -13,6 +14,8 @@ export interface Cited {
 
 const MOST_QUOTES = 4;
 const SUMMARY_CHARS = 200;
+/** A count this much older than the story's latest has been overtaken. */
+const OVERTAKEN_MS = 6 * HOUR;
 
 export const sourceAt = (sources: SourceList, url: string) => sources.known.find((source) => source.url === url);
 
@@ -38,12 +41,15 @@ export function quotedPoints(reports: Article[], sources: SourceList, summaryCha
   });
 }
 
-/** The reports whose headline gives a count that neither the points nor an earlier one of them gives. */
+/** The reports whose headline gives a current count that neither the points nor an earlier one of them gives. */
 export function withUntoldCounts(reports: Article[], points: string): Article[] {
   const told = countsIn(points, reports[0]?.language ?? 'en');
   const isFirstOfOutlet = (report: Article) =>
     reports.find(({ publisher }) => publisher === report.publisher) === report;
-  return reports.filter(isFirstOfOutlet).filter(({ title, language }) => {
+  const counting = reports.filter(({ title, language }) => countsIn(title, language).length > 0);
+  const latest = Math.max(...counting.map(({ publishedAt }) => Date.parse(publishedAt)));
+  const current = counting.filter(({ publishedAt }) => latest - Date.parse(publishedAt) < OVERTAKEN_MS);
+  return current.filter(isFirstOfOutlet).filter(({ title, language }) => {
     const untold = countsIn(title, language).filter((count) => !told.some((each) => agrees(count, each)));
     told.push(...untold);
     return untold.length > 0;

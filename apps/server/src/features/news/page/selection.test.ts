@@ -5,7 +5,7 @@ import { SourceList } from '../../../engine/retrieve/source-list.ts';
 import { findingOf } from '../passage.ts';
 import { withRoles } from '../stories/roles.ts';
 import { storyOf } from '../stories/story.ts';
-import { quotedPoints } from './quotes.ts';
+import { quotedPoints, withUntoldCounts } from './quotes.ts';
 import { listedArticles, mainReports, turningPoints } from './selection.ts';
 
 const report = { title: 'Ferry hits the pier at Port Selwyn', hoursAgo: 3 };
@@ -37,6 +37,15 @@ it('keeps opinion and advice out of the timeline and the key points, unless ther
 it('quotes the latest toll first, and takes no span of time for one', () => {
   const titles = ['Quake kills 90', 'Quake toll rises to at least 181', 'Woman rescued 36 hours after quake'];
   expect(firstQuote(titles.map((title, place) => ({ title, hoursAgo: 9 - place })))).toContain('181');
+});
+
+it('adds no toll that a much later report has overtaken', () => {
+  const [early, late] = [
+    { ...storyFrom([{ title: 'Quake kills 181', hoursAgo: 20 }]).lead, publisher: 'Wire' },
+    storyFrom([{ title: 'Quake toll rises to 240' }]).lead,
+  ];
+  expect(withUntoldCounts([late, early], 'Rescuers dig on.')).toEqual([late]);
+  expect(withUntoldCounts([late, early], 'The toll is 240.')).toEqual([]);
 });
 
 it('keeps a summary under the headline that says who it is about', () => {
