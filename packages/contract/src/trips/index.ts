@@ -1,5 +1,6 @@
 export * from './clock.ts';
 export * from './edit.ts';
+export * from './likes.ts';
 export * from './place.ts';
 export * from './plan.ts';
 export * from './prices.ts';

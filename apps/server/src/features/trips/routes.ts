@@ -4,10 +4,13 @@ import {
   answerSchema,
   changeInWordsSchema,
   dayIndexSchema,
+  limits,
   tripEditSchema,
+  tripLikesSchema,
   type Answer,
 } from '@visual-ai-answer/contract';
 import { z } from 'zod';
+import { preferencesOf } from '../../base/accounts/preferences.ts';
 import type { App } from '../../base/http/app.ts';
 import { Refusal } from '../../base/http/refusal.ts';
 import { createRateLimit } from '../../base/rate-limit.ts';
@@ -19,9 +22,10 @@ import { AnswerFailure } from '../../engine/writing.ts';
 import { alternativesFor, editByHand } from './editing/by-hand.ts';
 import { openEditor, planOf, refuse, withPlan } from './editing/editor.ts';
 import { revisionFor } from './editing/in-words.ts';
-import { readChange, type Change } from './editing/read-change.ts';
+import { readChange } from './editing/read-change.ts';
 import { changesBetween, newConflicts } from './editing/summary.ts';
 import { inCurrency, undoable, undone } from './editing/undo.ts';
+import { likesIn } from './likes.ts';
 import type { Plan } from './planner/plan.ts';
 import { vetStartDate, type TripParts } from './planning.ts';
 
@@ -49,6 +53,11 @@ const changes = {
   params,
   body: changeInWordsSchema,
 };
+const likes = {
+  summary: 'The interests, diets and need for little walking that a text about oneself states',
+  replies: { 200: tripLikesSchema },
+  body: z.object({ text: z.string().trim().min(1).max(limits.styleChars) }),
+};
 
 export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
   const { answers, model, platform } = parts;
@@ -58,7 +67,11 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
     windowMs: 10 * MINUTE,
     reason: 'You have changed a lot in a short time.',
   });
-  const editorOf = (plan: Plan, waitMs = EDIT_WAIT_MS) => openEditor(plan, parts, AbortSignal.timeout(waitMs));
+
+  async function editorOf(userId: string, plan: Plan, waitMs = EDIT_WAIT_MS) {
+    const reader = await preferencesOf(platform.db, userId);
+    return openEditor(plan, { ...parts, reader }, AbortSignal.timeout(waitMs));
+  }
 
   async function storedPlan(userId: string, id: string): Promise<Plan> {
     const answer = await answers.find(userId, id);
@@ -74,18 +87,25 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
     return withPlan(answer, undoable(before, after, [...done, ...notDone].join(' ')));
   }
 
-  async function understood(said: z.infer<typeof changeInWordsSchema>, plan: Plan): Promise<Change | undefined> {
+  async function understood<Meaning>(userId: string, read: (signal: AbortSignal) => Promise<Meaning>) {
+    if (!model.ready)
+      throw new Refusal(409, 'no_model', 'This server has no model to read words. Tap a stop, or use Change trip.');
+    await quota.take(userId);
     const signal = AbortSignal.timeout(MODEL_WAIT_MS);
     try {
-      return await readChange(said, plan, model, platform.now(), signal);
+      return await read(signal);
     } catch (error) {
       if (!(error instanceof AnswerFailure || error instanceof BrokenStream || signal.aborted)) throw error;
       throw new Refusal(503, 'busy', 'The model did not answer, so nothing was changed. Try again.');
     }
   }
 
+  app.post('/trips/likes', { schema: likes }, ({ userId, body }) =>
+    understood(userId, (signal) => likesIn(body.text, model, signal)),
+  );
+
   app.get('/answers/:id/alternatives', { schema: alternatives }, async ({ userId, params, query }) =>
-    alternativesFor(await editorOf(await storedPlan(userId, params.id)), query.day, query.replacing),
+    alternativesFor(await editorOf(userId, await storedPlan(userId, params.id)), query.day, query.replacing),
   );
 
   app.post('/answers/:id/edits', { schema: edits }, ({ userId, params, body: edit }) =>
@@ -93,20 +113,17 @@ export function tripRoutes(app: App, parts: TripParts & AnswerParts): void {
       const plan = planOf(answer);
       if (edit.type === 'undo') return withPlan(answer, undone(plan));
       if (edit.type === 'currency') return withPlan(answer, inCurrency(plan, edit.currency));
-      return recorded(answer, await editByHand(await editorOf(plan), edit));
+      return recorded(answer, await editByHand(await editorOf(userId, plan), edit));
     }),
   );
 
   app.post('/answers/:id/changes', { schema: changes }, async ({ userId, params, body }) => {
     const plan = await storedPlan(userId, params.id);
-    if (!model.ready)
-      throw new Refusal(409, 'no_model', 'This server has no model to read words. Tap a stop, or use Change trip.');
-    await quota.take(userId);
-    const change = await understood(body, plan);
+    const change = await understood(userId, (signal) => readChange(body, plan, model, platform.now(), signal));
     if (!change) return { answer: null };
 
     const answer = await answers.edit(userId, params.id, async (stored) => {
-      const editor = await editorOf(planOf(stored), LOOK_UP_WAIT_MS);
+      const editor = await editorOf(userId, planOf(stored), LOOK_UP_WAIT_MS);
       const { notes, ...revision } = await revisionFor(change, editor);
       if (revision.request.startDate !== editor.request.startDate)
         vetStartDate(revision.request.startDate, platform.now(), stored.request.timeZone);

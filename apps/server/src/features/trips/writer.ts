@@ -19,7 +19,7 @@ export function tripWriter(parts: TripParts): Writer<'trip'> {
   return {
     vet: ({ trip, timeZone }) => vetStartDate(trip.startDate, platform.now(), timeZone),
 
-    async write({ id, trip: request }, { emit, signal, now }) {
+    async write({ id, trip: request }, { emit, signal, now, preferences: reader }) {
       const onStage = (stage: TripStage) => emit({ type: 'stage', stage });
       emit({ type: 'title', title: tripTitle(request) });
       try {
@@ -29,7 +29,7 @@ export function tripWriter(parts: TripParts): Writer<'trip'> {
         const bases = await findBases(
           (passedOver) => chooseStays(request, places, passedOver),
           async (place) => {
-            const { destination, missing } = await findDestination(place, rates, parts, signal);
+            const { destination, missing } = await findDestination(place, rates, { ...parts, reader }, signal);
             lacking.push(...missing);
             return destination;
           },

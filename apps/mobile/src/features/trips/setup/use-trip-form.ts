@@ -6,6 +6,7 @@ import { haptics, toast } from '../../../ui';
 import { draftOf, readDraft, type Draft, type Problems } from './draft';
 import { entryForDevice, nearOf, resolveEntry } from './places';
 import { useDraft } from './use-draft';
+import { useLikes } from './use-likes';
 
 /** Lets the screen draw and answer touches between two pieces of work. */
 const pause = () => new Promise((resume) => setTimeout(resume));
@@ -25,8 +26,12 @@ export function useTripForm({ route, navigation }: ScreenProps<'TripSetup'>, sho
     if (changes.origin) setLocationNote(undefined);
   }
 
+  const likes = useLikes((read) => {
+    store(read);
+    if (Object.keys(read).length > 0) toast('Your likes are filled in from About me');
+  });
   const offer = route.params?.prefill;
-  const takeOffer = useEffectEvent((offered: NonNullable<typeof offer>) => store(draftOf(offered)));
+  const takeOffer = useEffectEvent((offered: NonNullable<typeof offer>) => store(draftOf({ ...likes, ...offered })));
   useEffect(() => {
     if (offer) takeOffer(offer);
   }, [offer]);

@@ -4,6 +4,7 @@ import { DAY } from '../../../base/time.ts';
 import { fromData } from './from-data.ts';
 import { fromGuide, guideFor } from './from-guide.ts';
 import { gatherSights, type Sources } from './gather.ts';
+import { notesWantedBy } from './listings.ts';
 import { surroundingsOf } from './surroundings.ts';
 import type { Destination } from './types.ts';
 import type { Candidate } from './usual-sight.ts';
@@ -26,7 +27,7 @@ export async function findDestination(
   if (entry) return { destination: fromGuide(entry, asked, places), missing: [] };
 
   const around = surroundingsOf(places, asked);
-  const key = JSON.stringify([around.label, around.base]);
+  const key = JSON.stringify([around.label, around.base, notesWantedBy(sources.reader)]);
   const last = asksModel ? undefined : lastGathered.get(key);
   const { sights, missing } = last
     ? { sights: last, missing: [] }

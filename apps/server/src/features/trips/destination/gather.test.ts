@@ -94,6 +94,22 @@ test('the model vouches for a sight, which keeps the point that the data has, an
   expect((await plan('paris tx')).stops).toMatchObject([{ title: "Hall's Croft", place: { lat: 33.667 } }]);
 });
 
+test('notes are asked for in the language of About me, whose words stay here, and reach no one else', async () => {
+  const ben = await server.signIn();
+  await ben.patch('/me', { preferences: { language: 'es', units: 'metric', style: 'I knit', homeTown: 'Vigo' } });
+  modelLists({ name: "Hall's Croft", note: 'An old house.' });
+  const { id, trip, stops } = await plan('paris tx');
+  modelLists({ name: "Hall's Croft", note: 'Una casa antigua.' });
+  const { answer } = await ben.answer({ kind: 'trip', trip });
+  expect(stopsOfKind('sight', answer.days ?? []).map(({ note }) => note)).toContain('Una casa antigua.');
+  expect(model.requests.at(-1)?.lastMessage).toContain('in Spanish, with metric units');
+  expect(model.requests.at(-1)?.prompt).not.toMatch(/knit|Vigo/);
+
+  const stopId = stops.find(({ title }) => title === "Hall's Croft")?.id;
+  await ana.post(`/answers/${id}/edits`, { type: 'remove', stopId });
+  expect(JSON.stringify(await ana.json(`/answers/${id}/alternatives?day=0`))).toContain('An old house.');
+});
+
 test('a seasonal sight is planned only in its months', async () => {
   modelLists({ name: 'Frost Square', months: [12] }, { name: 'Lamar Winter Fair' });
   expect((await plan('paris tx')).seen).toEqual(['Bywaters Park']);

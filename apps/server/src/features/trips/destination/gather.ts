@@ -6,7 +6,7 @@ import { isSameSight } from '../../../engine/places/sights/known-sight.ts';
 import type { Finding } from '../../../engine/retrieve/document.ts';
 import type { Retrieval } from '../../../engine/retrieve/retrieval.ts';
 import { withListings } from './from-model.ts';
-import { modelListings } from './listings.ts';
+import { modelListings, type Reader } from './listings.ts';
 import { byAppeal } from './ranking.ts';
 import type { Surroundings } from './surroundings.ts';
 import type { Candidate, Credit } from './usual-sight.ts';
@@ -18,6 +18,7 @@ export interface Sources extends References {
   places: Places;
   model: AnswerModel;
   retrieval: Pick<Retrieval, 'search'>;
+  reader?: Reader;
 }
 
 export const waitMs = { wikimedia: 4 * SECOND, search: 12 * SECOND, model: 30 * SECOND };
@@ -52,7 +53,7 @@ function merged(sights: Candidate[]): Candidate[] {
 
 /** The sights of a town outside the guide that something vouches for, and the sources that could not be reached. */
 export async function gatherSights(around: Surroundings, sources: Sources, signal: AbortSignal, asksModel: boolean) {
-  const { wikimedia, model, retrieval } = sources;
+  const { wikimedia, model, retrieval, reader } = sources;
   const missing = new Set<string>();
   const within = (ms: number) => AbortSignal.any([signal, AbortSignal.timeout(ms)]);
   const orNothing = (name: string) => () => (missing.add(name), []);
@@ -75,7 +76,7 @@ export async function gatherSights(around: Surroundings, sources: Sources, signa
     const pages = [...listed, ...findings.map(creditOf)];
     if (model.isSmall && pages.length === 0) return candidates;
 
-    const asking = modelListings(model, { town: around.label, candidates: open, pages }, within(waitMs.model));
+    const asking = modelListings(model, { town: around.label, candidates: open, pages, reader }, within(waitMs.model));
     const items = findings.flatMap(({ document }) => document.items ?? []);
     const evidence = { around, candidates, pages, items, trustsModel: !model.isSmall };
     const { known, added } = withListings(await asking.catch(orNothing('the model')), evidence);

@@ -1,5 +1,6 @@
-import { latitude, longitude, sightCategories, weekdays } from '@visual-ai-answer/contract';
+import { latitude, longitude, sightCategories, weekdays, type Preferences } from '@visual-ai-answer/contract';
 import { z } from 'zod';
+import { languageNames } from '../../../engine/about-user.ts';
 import { BrokenStream, type AnswerModel } from '../../../engine/model/answer-model.ts';
 import { objectsIn } from '../../../engine/model/reply-objects.ts';
 import { defused, fencedSources } from '../../../engine/retrieve/fenced-sources.ts';
@@ -53,9 +54,17 @@ function namesIn(reply: string): Listing[] {
   return [...items].flatMap(([, name]) => listingSchema.safeParse({ name }).data ?? []);
 }
 
+/** Only the settings of "About me": a trip asks for no consent, so none of the user's words go with it. */
+export type Reader = Pick<Preferences, 'language' | 'units'>;
+
+export function notesWantedBy({ language, units }: Reader = {}): string {
+  const ways = [language && `in ${languageNames.of(language)}`, units && `with ${units} units`].filter(Boolean);
+  return ways.length > 0 ? `Write each "note" ${ways.join(', ')}.` : '';
+}
+
 export function modelListings(
   model: AnswerModel,
-  { town, candidates, pages }: { town: string; candidates: Candidate[]; pages: Credit[] },
+  { town, candidates, pages, reader }: { town: string; candidates: Candidate[]; pages: Credit[]; reader?: Reader },
   signal: AbortSignal,
 ): Promise<Listing[]> {
   const named = candidates.map(({ name, description }) => defused(`- ${name}${description ? `: ${description}` : ''}`));
@@ -63,6 +72,7 @@ export function modelListings(
     pages.length > 0 && fencedSources(pages.map((page, at) => ({ ...page, n: at + 1 }))),
     named.length > 0 && !model.isSmall && `Candidates:\n${named.join('\n')}`,
     `Town: ${town}`,
+    !model.isSmall && notesWantedBy(reader),
   ];
   const asked = model.isSmall ? { system: smallSystem, maxTokens: 150 } : { system, maxTokens: MOST_TOKENS };
   return written(model, asked, content.filter(Boolean).join('\n\n'), signal);

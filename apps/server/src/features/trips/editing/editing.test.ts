@@ -44,6 +44,15 @@ async function sharedPage(answerId: string, user = ana) {
   return (await fetch(link.url)).text();
 }
 
+test.each([
+  ['Art, vegan, skiing, little walking.', { interests: ['art'], diets: ['vegan'], littleWalking: true }],
+  ['none', {}],
+  ['They are not vegan', {}],
+])('the likes in About me are read from the reply %j', async (reply, likes) => {
+  model.play({ reply });
+  expect(await (await ana.post('/trips/likes', { text: 'Some words' })).json()).toEqual(likes);
+});
+
 describe('by hand', () => {
   test('a stop moves to another day in its town, and Undo brings the very plan back', async () => {
     const { first, edit } = await planned(['Rome', 'Florence']);
