@@ -264,6 +264,13 @@ describe('a search', () => {
     );
     expect((await ask('later')).pagesFetched).toBe(2);
   });
+
+  test('leaves a page that needs a process unread in a burst, and reads it afterwards', async () => {
+    const { search } = setUp({ results: [result('/a')], pages: { '/a': { body: samplePdf(['From the file.']) } } });
+    const ask = async () => (await search('anything', { patient: false, pagesMs: 60_000 })).passages[0];
+    expect(await Promise.race(Array.from({ length: 50 }, ask))).toBe('Snippet of /a.');
+    await expect.poll(ask, { timeout: 60_000 }).toContain('From the file.');
+  }, 90_000);
 });
 
 describe('reading', () => {

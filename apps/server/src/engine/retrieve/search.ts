@@ -104,10 +104,11 @@ export function createSearch({ providers, pages, metrics, now }: SearchParts) {
 
       const maxAgeMs = results.aboutNow ? CURRENT_COPY_MS : undefined;
       const maxPages = patient ? search.maxPages : Math.min(search.maxPages, place.pagesAllowed());
+      const isBurst = !patient && place.isBurst();
       const fetchedBefore = fetched.size;
       const loads = results.load((url) => {
         if (fetched.size < fetchedBefore + maxPages) fetched.add(url);
-        return fetched.has(url) ? pages.result(url, maxAgeMs) : undefined;
+        return fetched.has(url) ? pages.result(url, { maxAgeMs, isBurst }) : undefined;
       });
       const pagesFetched = fetched.size - fetchedBefore;
       await waitForPages(loads, found, search, startedAt);

@@ -26,13 +26,13 @@ export function createPages(web: Web, now: () => Date) {
 
   return {
     /** A page that a user named. No copy of it is kept. */
-    named: (url: string, signal: AbortSignal) => load({ url, isNamed: true }, signal),
+    named: (url: string, signal: AbortSignal) => load({ url, occasion: 'named' }, signal),
 
     /** A page that a search returned. All who ask for it share one reading, which none of them can cancel. */
-    result(url: string, maxAgeMs = CACHE_MS): Promise<Document> {
+    result(url: string, { maxAgeMs = CACHE_MS, isBurst = false } = {}): Promise<Document> {
       const held = cache.get(url);
       if (held && now().getTime() - held.at < maxAgeMs) return held.page;
-      const entry = { page: load({ url, isNamed: false }), at: now().getTime() };
+      const entry = { page: load({ url, occasion: isBurst ? 'burst' : 'result' }), at: now().getTime() };
       cache.set(url, entry, { size: DETAILS_CHARS });
       entry.page.then(
         ({ text }) => cache.set(url, { ...entry }, { size: DETAILS_CHARS + text.length }),

@@ -11,7 +11,7 @@ import type { RawFile } from './reader.ts';
 export type ReaderPool = Awaited<ReturnType<typeof openReaderPool>>;
 
 const MB = 1_000_000;
-const QUICK_FILE_BYTES = 0.7 * MB;
+export const QUICK_FILE_BYTES = 0.7 * MB;
 /** Past this, the thread shares its pages with the processes that are running anyway. */
 const SHARED_BACKLOG_BYTES = 0.2 * MB;
 
@@ -25,6 +25,8 @@ export const inProcesses = {
   taskMs: 40 * SECOND,
   maxBytes: 100 * MB,
 } satisfies LaneOptions;
+
+export const tooMuchToRead = () => new Unreadable('the server has too much to read just now');
 
 const paragraph = '<p>A paragraph, with <a href="/">a link</a>, that is long enough to count as prose.</p>';
 /** Read once at start, so that the first question does not wait for the reader to load and compile. */
@@ -52,10 +54,10 @@ export async function openReaderPool() {
   });
   const heavy = openLane(inProcesses);
 
-  function laneFor(bytes: number, isQuick = false): Lane {
-    const keepsUp = !quick.isFull() && quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog());
+  function laneFor(bytes: number, isQuick: boolean, nowOrNever: boolean): Lane {
+    const keepsUp = !quick.isFull() && (nowOrNever || quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog()));
     if (isQuick && bytes <= QUICK_FILE_BYTES && keepsUp) return quick;
-    if (heavy.isFull()) throw new Unreadable('the server has too much to read just now');
+    if (nowOrNever || heavy.isFull()) throw tooMuchToRead();
     return heavy;
   }
 
@@ -63,11 +65,16 @@ export async function openReaderPool() {
   await quick.run('read', samplePage, 0).catch(() => {});
 
   return {
-    /** Throws `Unreadable`. `about` stands for whatever the file does not say of itself. */
-    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>): Promise<Chunked> {
+    isBehind: quick.isFull,
+    /**
+     * Throws `Unreadable`. `about` stands for whatever the file does not say of itself.
+     * With `nowOrNever`, only the ready thread may take it.
+     */
+    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>, nowOrNever = false): Promise<Chunked> {
       const reader = readerFor(file.type);
       if (!reader) throw new Unreadable('it is a kind of file that this server does not read');
-      const reading = await laneFor(file.bytes.length, reader.isQuick).run('read', file, file.bytes.length);
+      const lane = laneFor(file.bytes.length, reader.isQuick ?? false, nowOrNever);
+      const reading = await lane.run('read', file, file.bytes.length);
       if ('cause' in reading) throw new Unreadable(reading.cause);
       const { title = '', date = null, ...content } = reading.content;
       const document = { ...about, ...content, date, title: shorten(onOneLine(title), TITLE_CHARS) || about.title };

@@ -21,14 +21,14 @@ test('a failure in the thread keeps its class and fields', async () => {
   const refusal = await web.engines[0].search(queryOf('tea'), new AbortController().signal).catch((error) => error);
   expect(refusal).toBeInstanceOf(OutsideError);
   expect(refusal).toMatchObject({ status: 429, retryAfterMs: 30_000 });
-  await expect(web.read({ url: `${site.url}/a`, isNamed: true })).rejects.toStrictEqual(
+  await expect(web.read({ url: `${site.url}/a`, occasion: 'named' })).rejects.toStrictEqual(
     new Unreadable('the site turns away automatic readers'),
   );
 });
 
 test('stopping a reading hangs up on the site', async () => {
   const stop = new AbortController();
-  const reading = web.read({ url: `${site.url}/endless`, isNamed: true }, stop.signal);
+  const reading = web.read({ url: `${site.url}/endless`, occasion: 'named' }, stop.signal);
   const hungUp = once(await endless.promise, 'close');
   stop.abort();
   await expect(reading).rejects.toThrow('aborted');

@@ -8,19 +8,25 @@ import { createRobots } from '../pages/robots.ts';
 import { searchEngines } from '../providers/all.ts';
 import type { Provider } from '../providers/provider.ts';
 import type { Chunked } from '../rank/selection.ts';
-import type { ReaderPool } from '../readers/pool.ts';
-import { Unreadable } from '../unreadable.ts';
+import { QUICK_FILE_BYTES, tooMuchToRead, type ReaderPool } from '../readers/pool.ts';
+
+/**
+ * `named`: by a user. It is theirs to open, so robots.txt is not asked.
+ * `burst`: a result that is read only if that can be done at once.
+ */
+export type Occasion = 'named' | 'result' | 'burst';
 
 /** The part of retrieval that talks to the web. The server runs it in a thread: see `thread.ts`. */
 export interface Web {
   engines: Provider[];
-  /** Throws `Unreadable`. A page that a user named is theirs to open, so robots.txt is not asked. */
-  read: (page: { url: string; isNamed: boolean }, signal?: AbortSignal) => Promise<Chunked>;
+  /** Throws `Unreadable`. */
+  read: (page: { url: string; occasion: Occasion }, signal?: AbortSignal) => Promise<Chunked>;
   chunksOf: ReaderPool['chunksOf'];
 }
 
 const limits = {
   result: { timeoutMs: 8 * SECOND, maxBytes: 8_000_000 },
+  burst: { timeoutMs: 8 * SECOND, maxBytes: QUICK_FILE_BYTES },
   named: { timeoutMs: 15 * SECOND, maxBytes: 25_000_000 },
 };
 /** Each may hold megabytes until it is read. */
@@ -38,17 +44,14 @@ export function createWeb(config: Config, readers: ReaderPool): Web {
   return {
     engines: searchEngines(config),
     chunksOf: readers.chunksOf,
-    async read({ url, isNamed }, signal) {
-      if (loading >= PAGES_AT_ONCE) throw new Unreadable('the server has too much to read just now');
+    async read({ url, occasion }, signal) {
+      const isBurst = occasion === 'burst';
+      if (loading >= PAGES_AT_ONCE || (isBurst && readers.isBehind())) throw tooMuchToRead();
       loading++;
       try {
         const publisher = publisherOf(url);
-        const file = await fetchPage(url, {
-          ...access,
-          ...(isNamed ? limits.named : { ...limits.result, permit }),
-          signal,
-        });
-        return await readers.read(file, { url, publisher, title: publisher });
+        const options = { ...access, ...limits[occasion], signal, permit: occasion === 'named' ? undefined : permit };
+        return await readers.read(await fetchPage(url, options), { url, publisher, title: publisher }, isBurst);
       } finally {
         loading--;
       }
