@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { roomInTurn } from '../short-turns.ts';
 import type { App } from './app.ts';
 
 const LONGEST_WAIT_MS = 250;
@@ -25,5 +26,9 @@ export function acceptFirst(app: App): void {
     accepted++;
     arriving ??= untilQuiet();
   });
-  app.addHook('onRequest', async () => arriving);
+  app.addHook('onRequest', async () => {
+    // Each goes on by itself, and a few in each turn, so the first of a burst are searching while the last are taken in.
+    if (arriving) await arriving.then(() => nextTurn());
+    await roomInTurn();
+  });
 }

@@ -1,4 +1,5 @@
 import type { Metrics } from '../../base/metrics.ts';
+import { roomInTurn } from '../../base/short-turns.ts';
 import { spareTime } from '../../base/spare-time.ts';
 import { MINUTE, SECOND } from '../../base/time.ts';
 import { settlesWithin } from '../../base/wait.ts';
@@ -97,6 +98,7 @@ export function createSearch({ providers, pages, metrics, now }: SearchParts) {
         await spareTime();
         inquiry.giveUp();
       }
+      await roomInTurn();
       const results = new Results(queries, maxChars, now(), patient);
       results.admit(inquiry);
       const found = results.documents;
@@ -112,6 +114,7 @@ export function createSearch({ providers, pages, metrics, now }: SearchParts) {
       });
       const pagesFetched = fetched.size - fetchedBefore;
       await waitForPages(loads, found, search, startedAt);
+      await roomInTurn();
 
       results.admit(inquiry, search.withDoubtful);
       const findings = await results.findings(pages);

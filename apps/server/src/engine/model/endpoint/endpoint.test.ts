@@ -92,6 +92,12 @@ describe('silence', () => {
   });
 });
 
+it('gives every reply of a burst whole, wherever its opening is cut', async () => {
+  const text = '🌉'.repeat(40);
+  const { reply } = await rawEndpoint(() => delta({ content: text }, 'stop'));
+  expect(await Promise.all(Array.from({ length: 30 }, () => reply()))).toEqual(Array(30).fill({ text }));
+});
+
 it('limits the size of a reply', async () => {
   const words = Array.from({ length: 200 }, (_, n) => `${n}`.padEnd(1_000, 'abc'));
   const { text, error } = await (await scriptedEndpoint({ reply: words })).reply();

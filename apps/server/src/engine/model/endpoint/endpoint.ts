@@ -100,10 +100,12 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
     void rediscover();
   }
 
+  const giveWayMs = () => GIVE_WAY_MS * wordless.size;
+  const isBurst = () => giveWayMs() > GATHER_MS;
+
   async function gather(written: number): Promise<void> {
-    const giveWayMs = GIVE_WAY_MS * wordless.size;
-    if (written > OPENING_CHARS) await sleep(Math.min(GATHER_MS + giveWayMs, LONGEST_GATHER_MS)).then(spareTime);
-    else if (giveWayMs > GATHER_MS) await sleep(GATHER_MS);
+    if (written > OPENING_CHARS) await sleep(Math.min(GATHER_MS + giveWayMs(), LONGEST_GATHER_MS)).then(spareTime);
+    else if (isBurst()) await sleep(GATHER_MS);
   }
 
   async function* complete(prompt: Prompt, signal: AbortSignal): AsyncGenerator<string | ToolCall> {
@@ -119,11 +121,12 @@ export function endpointModel(url: string, platform: ModelPlatform): AnswerModel
         await reply.news();
         firstPieceMs ??= performance.now() - start;
         wordless.delete(signal);
-        isLast = reply.isOver;
-        const words = reply.message.takeWords();
+        // A reply that is read late has more than its opening, and the rest must not hold up the others' openings.
+        const words = reply.message.takeWords(written <= OPENING_CHARS && isBurst() ? OPENING_CHARS + 1 : Infinity);
+        isLast = reply.isOver && !reply.message.hasWords;
         written += words.length;
         yield words;
-        if (!reply.isOver) await gather(written);
+        if (!reply.isOver || reply.message.hasWords) await gather(written);
       }
     } finally {
       wordless.delete(signal);

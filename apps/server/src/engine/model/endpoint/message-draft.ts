@@ -55,10 +55,15 @@ export class MessageDraft {
     return thinks || Boolean(words || calls?.length);
   }
 
-  /** The words that have come since the last time. */
-  takeWords(): string {
-    const words = this.#unread;
-    this.#unread = '';
+  get hasWords(): boolean {
+    return this.#unread !== '';
+  }
+
+  /** The words that have come since the last time, or about `most` characters of them. */
+  takeWords(most = Infinity): string {
+    const cutsPair = (this.#unread.codePointAt(most - 1) ?? 0) > 0xffff;
+    const words = this.#unread.slice(0, cutsPair ? most + 1 : most);
+    this.#unread = this.#unread.slice(words.length);
     return words;
   }
 

@@ -62,7 +62,7 @@ export class Reply {
 
   /** Settles once the model has written anything more, or the reply is over. */
   async news(): Promise<void> {
-    this.#hasGrown = false;
+    this.#hasGrown = this.message.hasWords;
     while (!this.#catchUp()) await new Promise<void>((resolve) => (this.#wake = resolve));
     this.#wake = () => {};
   }
