@@ -23,3 +23,5 @@ fi
 
 # Without this, glibc keeps some 20 MB that Node frees after it has read the TypeScript.
 export MALLOC_TRIM_THRESHOLD_="${MALLOC_TRIM_THRESHOLD_:-131072}"
+# From the second start on, no thread then loads the TypeScript stripper, which takes 10 MB in each.
+export NODE_COMPILE_CACHE="${NODE_COMPILE_CACHE:-${node_home%/*}/compiled}"

@@ -13,6 +13,8 @@ const CACHE_CHARS = 4_000_000;
 /** What a page's title, pictures and items take, about. */
 const DETAILS_CHARS = 4_000;
 
+const noChunks = chunksOf({ text: '' });
+
 /** Web pages, and what is remembered of them. */
 export function createPages(web: Web, now: () => Date) {
   const cache = new LRUCache<string, { page: Promise<Document>; at: number }>({ maxSize: CACHE_CHARS });
@@ -44,6 +46,7 @@ export function createPages(web: Web, now: () => Date) {
     /** Of any document. At no cost for a page that was read here. */
     async chunksOf(document: Document): Promise<Chunks> {
       const { text, pageStarts } = document;
+      if (!text) return noChunks;
       const chunks =
         knownChunks.get(document) ??
         (text.length <= INLINE_CHARS ? chunksOf(document) : await web.chunksOf({ text, pageStarts }));

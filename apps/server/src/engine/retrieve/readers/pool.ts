@@ -55,7 +55,8 @@ export async function openReaderPool() {
   const heavy = openLane(inProcesses);
 
   function laneFor(bytes: number, isQuick: boolean, nowOrNever: boolean): Lane {
-    const keepsUp = !quick.isFull() && (nowOrNever || quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog()));
+    const keepsUp =
+      !quick.isFull() && (nowOrNever || quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog()));
     if (isQuick && bytes <= QUICK_FILE_BYTES && keepsUp) return quick;
     if (nowOrNever || heavy.isFull()) throw tooMuchToRead();
     return heavy;
@@ -70,7 +71,11 @@ export async function openReaderPool() {
      * Throws `Unreadable`. `about` stands for whatever the file does not say of itself.
      * With `nowOrNever`, only the ready thread may take it.
      */
-    async read(file: RawFile, about: Pick<Document, 'url' | 'title' | 'publisher'>, nowOrNever = false): Promise<Chunked> {
+    async read(
+      file: RawFile,
+      about: Pick<Document, 'url' | 'title' | 'publisher'>,
+      nowOrNever = false,
+    ): Promise<Chunked> {
       const reader = readerFor(file.type);
       if (!reader) throw new Unreadable('it is a kind of file that this server does not read');
       const lane = laneFor(file.bytes.length, reader.isQuick ?? false, nowOrNever);
