@@ -1,5 +1,6 @@
 import type { Claim, Support } from '../claims.ts';
 import { citedNumbers, withoutCitations } from '../markdown/citations.ts';
+import { isFound } from '../marks.ts';
 import type { PartOf } from '../outline/part.ts';
 import type { TableLayout } from './layout.ts';
 
@@ -83,8 +84,11 @@ export function citeOnce(
   ];
   const least = Math.min(perRow, perColumn);
   // A line's citation would seem to cover a cell that no source bore out, unless that cell is underlined.
-  const isUnmarked = ({ support, unfound, conflict }: Claim) => support.length === 0 && !unfound && !conflict;
-  const isPartly = grid.flat().some((cell) => cell.claims.some(isUnmarked));
+  const own = grid.flat().flatMap((cell) => cell.claims);
+  const isAnyFound = own.some(isFound);
+  const isPartly = own.some(
+    (claim) => (isAnyFound ? !isFound(claim) : claim.support.length === 0) && !claim.unfound && !claim.conflict,
+  );
   const tellsApart = least <= MOST_PER_LINE && least < numbersOf(all).length && !isPartly;
   const axis = !tellsApart ? 'table' : perRow < perColumn ? 'rows' : 'columns';
 

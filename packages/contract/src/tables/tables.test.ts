@@ -46,6 +46,14 @@ describe('citations', () => {
     expect(citesOf(['A | a [1] | b [2]', 'B | c [1] | d [2]'], 'cards')).toEqual(['12', '', '']);
   });
 
+  it('cover only in part a table with a cell that could not be confirmed', () => {
+    const claims = (['Yes', 'No'] as const).map((word): Claim => ({
+      text: `${word} [1]`,
+      support: [{ n: 1, marks: [], found: word === 'Yes' ? ['wording'] : [] }],
+    }));
+    expect(citeOnce(tableOf('A | B | C', 'One | Yes [1] | No [1]'), claims).isPartly).toBe(true);
+  });
+
   it('stay in a column of sources', () => {
     const { rows, cited } = citeOnce(tableOf('A | Source', 'One | [1]'));
     expect([rows[0]?.cells, cited.table]).toEqual([[{ text: '[1]' }], []]);

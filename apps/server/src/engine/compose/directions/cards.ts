@@ -11,7 +11,7 @@ import type { Direction } from './direction.ts';
 const PHOTOS_MS = 3.5 * SECOND;
 
 /** What followed a name's colon now starts a line. */
-const asSentence = (text: string) => text.replace(/^\p{Ll}(?=\p{Ll}*(?:[ ,]|$))/u, (letter) => letter.toUpperCase());
+const asSentence = (text: string) => text.replace(/^\p{Ll}(?=\p{Ll}*(?:[ ,-]|$))/u, (letter) => letter.toUpperCase());
 
 const contentOf = (cards: ListCard[]): Content => ({
   type: 'cards',

@@ -109,6 +109,17 @@ dt {
 .box-cons {
   background: light-dark(#fbe9e6, #3a1e1b);
 }
+:is(.box-pros, .box-cons) > .list > li > span {
+  font-size: 0;
+}
+:is(.box-pros, .box-cons) > .list > li > span::before {
+  font-size: 1rem;
+  content: '+';
+}
+.box.box-cons > .list > li > span::before {
+  color: var(--ink);
+  content: '−';
+}
 blockquote {
   padding: 18px;
   font-size: 1rem;
