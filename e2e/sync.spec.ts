@@ -278,3 +278,29 @@ test('a second tab takes over the store on request', async ({ page, serve, model
   await second.close();
   await expect(visibleText(page, REPLY)).toBeVisible();
 });
+
+test('the store opens whole once the last page’s worker lets go of its files', async ({ page, serve, model }) => {
+  const server = await serve({ MODEL_URL: model.url });
+  await signIn(page, server);
+  await askAndRead(page);
+  const holder = await page.context().newPage();
+  await holder.route('**/holder', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await Promise.all([holder.goto(`${server.url}/holder`), page.goto('about:blank')]);
+  const holdAFile = async () => {
+    let handle = await navigator.storage.getDirectory();
+    while (handle.kind === 'directory') handle = (await handle.values().next()).value;
+    while (!(self.held = await handle.createSyncAccessHandle().catch(() => undefined)));
+    postMessage('held');
+  };
+  await holder.evaluate(async (script) => {
+    window.worker = new Worker(URL.createObjectURL(new Blob([`(${script})()`])));
+    await new Promise((resolve) => (window.worker.onmessage = resolve));
+  }, holdAFile.toString());
+
+  await page.route('**/sync', (route) => route.abort());
+  const refused = page.waitForEvent('console', (message) => message.text().includes('NoModificationAllowedError'));
+  await page.goto(`${server.url}/app/history`);
+  await refused;
+  await holder.close();
+  await expect(entry(page, QUESTION)).toBeVisible();
+});
