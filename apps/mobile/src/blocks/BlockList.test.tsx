@@ -79,7 +79,7 @@ it('says so when an answer broke off before it was checked', async () => {
   await render(<BlockList answer={answerOf([opening({ text: 'It is 900 m long [1].' })], 'incomplete')} />);
   expect(screen.getByText('Not checked against the sources')).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('button', { name: 'Source 1: Long Bridge' }));
-  expect(screen.getByText(/has not been compared/)).toBeOnTheScreen();
+  expect(screen.getByText(/has not confirmed/)).toBeOnTheScreen();
 });
 
 it('shows the source of a block that was built from data', async () => {

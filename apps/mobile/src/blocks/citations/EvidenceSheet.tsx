@@ -41,12 +41,12 @@ function Checks({ lines, source }: { lines: string[] } & Pick<Evidence, 'source'
   const styles = useStyles();
   const checked = lines.length > 0;
   const color = checked ? 'accent' : 'muted';
-  const uncompared = isPicture(source)
+  const unconfirmed = isPicture(source)
     ? 'This is what the AI saw in the photo, which cannot be checked'
-    : 'The answer’s wording has not been compared with this passage';
+    : 'The check has not confirmed that this passage says it';
   return (
     <View style={styles.checks}>
-      {(checked ? lines : [uncompared]).map((line) => (
+      {(checked ? lines : [unconfirmed]).map((line) => (
         <View key={line} style={styles.row}>
           <Icon icon={checked ? Check : Info} size={16} color={color} />
           <Text variant="control" weight="regular" color={color} style={styles.fill}>

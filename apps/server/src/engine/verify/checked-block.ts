@@ -41,11 +41,10 @@ function leadInto(before: string): string | undefined {
   return lead && /[:：]\**$/.test(withoutCitations(lead)) ? lead : undefined;
 }
 
-/** A clause or a pronoun means little without the rest of its line, and a lead-in without what it leads to. */
+/** A clause or a pronoun means little without the rest of its line. */
 function inContext(text: string, { start, end, words }: Written): string {
   const before = /[^\n]*$/.exec(text.slice(Math.max(0, start - CONTEXT_CHARS), start))?.[0] ?? '';
-  const after = /[.!?。！？।]$/.test(words) ? '' : text.slice(end, end + CONTEXT_CHARS);
-  const rest = /[:：]$/.test(words) ? after : (after.split('\n')[0] ?? '');
+  const [rest = ''] = /[.!?。！？।]$/.test(words) ? [] : text.slice(end, end + CONTEXT_CHARS).split('\n');
   return /\p{L}/u.test(before + rest) ? `${before}«${text.slice(start, end)}»${rest}` : text.slice(start, end);
 }
 

@@ -130,6 +130,8 @@ test.each([
 test.each([
   ['Express, Time', '95 min', [1]],
   ['Local, Time', '95 min', []],
+  ['Local, Time', '95 min with stops', []],
+  ['Local, Time', '130 min with stops', [1]],
   ['Local, Time', '2 h 10 min', [1]],
 ])('a cell is judged with its row: %s: %s', async (about, cell, cited) => {
   expect(
@@ -307,3 +309,9 @@ It was the tallest structure in the world, a title that it held for 41 years.`;
     expect(await citedFor(`${sentence} [1].`, tower, { title: 'Eiffel Tower' })).toEqual([]);
   },
 );
+
+test('a small model’s figure is not taken for its own arithmetic', async () => {
+  const asked = { question: 'who built it for 20 people', model: { isSmall: true } };
+  expect(await verdictOn('The mast cost $4 billion [1].', mast, asked)).toMatchObject({ unfound: ['$4 billion'] });
+  expect((await verdictOn('The mast cost $4 billion [1].', mast, { ...asked, model: {} })).unfound).toBeUndefined();
+});

@@ -141,13 +141,15 @@ export class Judge {
   }
 
   givenIn(language: string): Given {
-    const { question, usersWords = [], results = [], now = new Date(), sources } = this.#grounds;
+    const { question, usersWords = [], results = [], now = new Date(), sources, model } = this.#grounds;
     const thisYear = now.getUTCFullYear();
     for (const text of [question, ...usersWords, ...results, String(thisYear)]) {
       if (!this.#givenSentences.has(text)) this.#givenSentences.set(text, new Sentence(text, language));
     }
     const sentences = [...this.#givenSentences.values()];
-    return { sentences, thisYear, hasFigures: givesFigure(sentences) || sources.known.some(attachmentOf) };
+    // A small model's own figure is more often made up than worked out.
+    const hasFigures = !model?.isSmall && (givesFigure(sentences) || sources.known.some(attachmentOf));
+    return { sentences, thisYear, hasFigures };
   }
 
   async #judgeCited(matter: Case, { isCitedByLabel }: Statement): Promise<Verdict | undefined> {
@@ -183,7 +185,7 @@ export class Judge {
     const comparison = compare(claim, evidenceOf([source], 'sentences'), given);
     if (gainsCitation(comparison, claim) && !comparison.found.includes('calculation'))
       return supportIn([source], comparison, matter);
-    if (given.hasFigures) return undefined;
+    if (given.hasFigures || givesFigure(given.sentences)) return undefined;
     const faults = comparison.faults.filter(({ detail }) => detail.figure && isWorthUnderlining(detail.figure));
     const marks = marksOf(claim, { ...comparison, faults, reversal: undefined }, [source], elsewhereFor(matter), given);
     if (!marks.conflict && !(marks.unfound && this.restsOnSources)) return undefined;

@@ -59,7 +59,7 @@ export function undecided({ words, cited }: Statement, grounds: Grounds): Verdic
 const assertionOf = (statement: Statement) => new Assertion(statement.words, { ...statement, question: '' });
 
 /** The sources of these claims, each with the sentences of its page that come closest to them, and then its passage. */
-function promptFor(doubted: Entry[], texts: SourceText[], grounds: Grounds, roomChars: number): Prompt {
+function promptFor(doubted: Entry[], all: Entry[], texts: SourceText[], grounds: Grounds, roomChars: number): Prompt {
   const { question, usersWords = [] } = grounds;
   const statements = doubted.map(({ statement }) => statement);
   const sources = texts.map(({ source, sentences, passage }) => {
@@ -72,9 +72,13 @@ function promptFor(doubted: Entry[], texts: SourceText[], grounds: Grounds, room
       passage: sentences.flatMap((sentence) => (shown.has(sentence) ? sentence.text : [])).join(' '),
     };
   });
-  const claims = statements.map(({ asRead, about, cited }, at) => {
+  const claims = doubted.map((entry, at) => {
+    const { asRead, words, about, cited } = entry.statement;
+    // A line with a colon says little without what it leads to.
+    const next = /[:：]$/.test(words) ? all.slice(all.indexOf(entry) + 1).slice(0, 2) : [];
+    const text = [asRead, ...next.map(({ statement }) => statement.words)].join(' ');
     const topic = about && about !== question ? ` (${about})` : '';
-    return `Claim ${at + 1}${topic}, citing ${cited.join(', ') || 'nothing'}: ${defused(onOneLine(asRead))}`;
+    return `Claim ${at + 1}${topic}, citing ${cited.join(', ') || 'nothing'}: ${defused(onOneLine(text))}`;
   });
   const asked = [...new Set([...usersWords.slice(-2), question])].map((text) => text.slice(0, 300));
   const content = [fencedSources(sources), `The claims answer: ${asked.join(' / ')}`, claims.join('\n')].join('\n\n');
@@ -170,7 +174,7 @@ export async function secondOpinion(entries: Entry[], grounds: Grounds, given: G
       verdict?.conflict?.n,
     ]);
     const texts = sources.known.filter(({ n }) => numbers.includes(n)).map((source) => SourceText.of(source));
-    const prompt = promptFor(doubted, texts, grounds, ROOM * model.evidenceChars);
+    const prompt = promptFor(doubted, entries, texts, grounds, ROOM * model.evidenceChars);
     const opinions = await opinionsIn(model.text(prompt, signal), onFailure);
     for (const [at, entry] of opinions.length > 0 ? doubted.entries() : []) {
       const own = opinions.filter(({ claim }) => claim === at + 1);

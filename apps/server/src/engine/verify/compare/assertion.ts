@@ -26,6 +26,8 @@ export class Assertion extends Sentence {
   readonly isBare: boolean;
   /** It is bare, and what it leaves unsaid is the user's question. */
   readonly answersQuestion: boolean;
+  /** It is bare or a cell, so its figures and names are said of what it is `about`. */
+  readonly needsTopic: boolean;
 
   constructor(text: string, { about, question, language }: Record<'about' | 'question' | 'language', string>) {
     super(text, language);
@@ -45,6 +47,7 @@ export class Assertion extends Sentence {
     const hasDetails = this.names.length + this.figures.length > 0;
     const isShortAnswer = about !== '' && !isLabelled && this.words.length <= SHORT_ANSWER_WORDS;
     this.isBare = isShortAnswer || unnamed.length <= (hasDetails ? 0 : PHRASE_WORDS);
+    this.needsTopic = this.isBare || Boolean(isLabelled);
     this.answersQuestion = this.isBare && about !== '' && !isLabelled;
   }
 

@@ -27,6 +27,8 @@ export interface Placing {
 /** What a word counts for when it stands in the question. */
 const ASKED_WEIGHT = 0.6;
 const EVEN_CHANCE = 0.5;
+/** A rival stands among the claim's words, so only the closest sentences can have one. */
+const RIVAL_SENTENCES = 4;
 /** From this fit, something else stands in a detail's place. */
 export const RIVAL_FIT = 1;
 /** How much better a figure of the same kind must fit to outdo the claim's. */
@@ -34,10 +36,10 @@ const OUTDOES = { times: 1.3, plus: 0.15 };
 
 const askedBy = ({ about, labelNumbers = [] }: Assertion) => [...about, ...labelNumbers];
 
-/** A bare answer is surrounded by its question. */
+/** A bare answer is surrounded by its question, and a cell by its labels. */
 function contextOf(detail: Detail, claim: Assertion): Surroundings {
   const sides = surroundingsOf(detail, claim);
-  if (!claim.isBare) return sides;
+  if (!claim.needsTopic) return sides;
   const asked = askedBy(claim).map((term) => [term, ASKED_WEIGHT] as const);
   const withAsked = (side: Surroundings[number]) => ({ ...side, weights: new Map([...side.weights, ...asked]) });
   return [withAsked(sides[0]), withAsked(sides[1])];
@@ -47,20 +49,25 @@ function contextOf(detail: Detail, claim: Assertion): Surroundings {
  * A series names its measure once, beside its first figure: "The fare was $14 in 2009 and $36 in 2024". That figure is no
  * rival of one that stands nearer to a label of the cell, or to the word or year right beside the claim's figure.
  */
-function isSetApart(detail: Detail, claim: Assertion, own: Place, rival: Place): boolean {
-  const isCell = claim.isBare && claim.labelNumbers;
-  if (!isCell && !detail.figure) return false;
-  const isSame = own.sentence === rival.sentence;
-  if (isCell && !isSame && countIn(claim.about, own.sentence) >= Math.max(1, countIn(claim.about, rival.sentence)))
-    return true;
-  const adjacent = surroundingsOf(detail, claim).flatMap(({ weights }) =>
-    [...weights.keys()].filter((key) => weights.get(key) === 1),
-  );
-  return hasNearer(
-    (isCell ? askedBy(claim) : adjacent).filter((key) => isSame || /^\d/.test(key)),
-    surroundingsOf(own, own.sentence),
-    surroundingsOf(rival, rival.sentence),
-  );
+function withoutSetApart(rivals: Place[], own: Place, detail: Detail, claim: Assertion): Place[] {
+  const isCell = claim.labelNumbers !== undefined;
+  if (!isCell && !detail.figure) return rivals;
+  const keys = isCell
+    ? askedBy(claim)
+    : surroundingsOf(detail, claim).flatMap(({ weights }) =>
+        [...weights.keys()].filter((key) => weights.get(key) === 1),
+      );
+  const numbers = keys.filter((key) => /^\d/.test(key));
+  const ownLabels = isCell ? countIn(claim.about, own.sentence) : 0;
+  return rivals.filter((rival) => {
+    const isSame = own.sentence === rival.sentence;
+    if (!isSame && ownLabels >= Math.max(1, countIn(claim.about, rival.sentence))) return false;
+    return !hasNearer(
+      isSame ? keys : numbers,
+      surroundingsOf(own, own.sentence),
+      surroundingsOf(rival, rival.sentence),
+    );
+  });
 }
 
 /** A history gives a year once, and it holds for the sentences after it until another is given. */
@@ -75,7 +82,7 @@ function carriedYear(claim: Assertion, { sentences }: Evidence) {
 /** How far the sentences that have a detail speak of what the rest of the claim does. */
 function topicSigns(detail: Detail, places: Place[], claim: Assertion, { sentences, heading }: Evidence) {
   const rest = claim.words.flatMap((word) => (isWithin(word, detail) ? [] : (word.term ?? [])));
-  const topic = [...claim.wording.intersection(new Set(rest)), ...(claim.isBare ? claim.about : [])];
+  const topic = [...claim.wording.intersection(new Set(rest)), ...(claim.needsTopic ? claim.about : [])];
   const heldIn = ({ terms }: Sentence) =>
     topic.reduce((sum, term) => sum + (terms.has(term) ? (heading.terms.has(term) ? SUBJECT_WORTH : 1) : 0), 0);
   const closest = best(sentences, heldIn);
@@ -102,8 +109,8 @@ const areListed = (a: Extent, b: Extent, { text }: Sentence) =>
 
 /** Finds each of a claim's details in the evidence, and weighs whether it is said there of the same thing. */
 export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence): Placing[] {
-  const everywhere = (find: Detail['placesIn']) =>
-    evidence.sentences.flatMap((sentence) => find(sentence).map(({ start, end }): Place => ({ start, end, sentence })));
+  const everywhere = (find: Detail['placesIn'], sentences = evidence.sentences) =>
+    sentences.flatMap((sentence) => find(sentence).map(({ start, end }): Place => ({ start, end, sentence })));
   const sought = details.map((detail) => {
     const context = contextOf(detail, claim);
     const fitOf = (place: Place) => likeness(context, surroundingsOf(place, place.sentence));
@@ -122,13 +129,14 @@ export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence
     const isLike = ({ sentence, start }: Place) =>
       !figure || sentence.figures.some((stated) => stated.start === start && sameKind(figure, stated));
     const own = best(places, fitOf);
-    const rivals = everywhere(detail.likesIn).filter(
-      (like) => !isSpokenFor(like) && !(own.item && isSetApart(detail, claim, own.item, like)),
+    const likes = everywhere(detail.likesIn, evidence.sentences.slice(0, RIVAL_SENTENCES)).filter(
+      (like) => !isSpokenFor(like),
     );
+    const rivals = own.item ? withoutSetApart(likes, own.item, detail, claim) : likes;
     const isTitle = detail.placesIn(evidence.heading).length > 0;
     const like = best(rivals.filter(isLike), fitOf);
     if (!own.item && !isTitle) return { detail, chance: 0, rival: like.item, fit: like.score };
-    const year = figure?.form === 'year' && !claim.isBare && carriedYear(claim, evidence);
+    const year = figure?.form === 'year' && !claim.needsTopic && carriedYear(claim, evidence);
     if (year && agrees(figure, year)) return { detail, chance: 1, sentence: own.item?.sentence, fit: 0 };
     if (year && !isTitle && places.every(({ sentence }) => countIn(claim.wording, sentence) === 0))
       return { detail, chance: 0, fit: RIVAL_FIT };
@@ -151,7 +159,7 @@ export function placeAll(details: Detail[], claim: Assertion, evidence: Evidence
     // The likeliest slip is another figure of the same kind, which the model's examples seldom show.
     if (figure && like.score > own.score * OUTDOES.times + OUTDOES.plus) chance /= 2;
     // Two of a claim's figures are not in one sentence by chance.
-    if (figure && !isTitle && !claim.isBare && signs.ownRun < 2 && !beside.some((other) => other.detail.figure))
+    if (figure && !isTitle && !claim.needsTopic && signs.ownRun < 2 && !beside.some((other) => other.detail.figure))
       chance = Math.min(chance, chanceIfAstray(detail, places, claim, evidence));
     // Names that the claim lists may stand in any order in the source's sentence.
     if (!figure && beside.some((other) => !other.detail.figure && areListed(detail, other.detail, claim)))

@@ -35,6 +35,9 @@ const sides = opposites
   .map((pair) => pair.split('/').map((side) => stemsOf(side).map(commonTermFor)))
   .flatMap(([one = [], other = []]) => [[one, other] as const, [other, one] as const]);
 
+const oppositeTerms = new Map<string, string[]>();
+for (const [side, other] of sides) for (const term of side) oppositeTerms.set(term, [...oppositesOf(term), ...other]);
+
 export function oppositesOf(term: string): string[] {
-  return sides.flatMap(([side, other]) => (side.includes(term) ? other : []));
+  return oppositeTerms.get(term) ?? [];
 }

@@ -37,6 +37,7 @@ function standAlike(word: Word, sentence: Sentence, stated: Word, other: Sentenc
 function hasOpposite(claim: Assertion, sentence: Sentence): boolean {
   return claim.words.some((word) => {
     const opposites = oppositesOf(word.term ?? '');
+    if (opposites.length === 0) return false;
     const stated = sentence.words.filter(({ term }) => term && opposites.includes(term) && !claim.terms.has(term));
     if (stated.length === 0) return false;
     const fitOf = (other: Word) => likeness(surroundingsOf(word, claim), surroundingsOf(other, sentence));

@@ -6,7 +6,7 @@ interface Side {
   /** Each term or number, weighted by how near it is. */
   weights: ReadonlyMap<string, number>;
   /** Those that stand in the place's own clause. */
-  inClause: ReadonlySet<string>;
+  inClause: string[];
 }
 
 /** What stands before and after a place in a sentence. */
@@ -30,7 +30,7 @@ function keyOf(word: Word, { names }: Sentence): string | undefined {
 function sideOf(words: Word[], place: Extent, sentence: Sentence): Side {
   const weights = new Map<string, number>();
   const run: string[] = [];
-  const inClause = new Set<string>();
+  const inClause: string[] = [];
   let [weight, last, hasLeftClause] = [1, place, false];
   for (const word of words) {
     const gap = sentence.text.slice(Math.min(word.end, last.end), Math.max(word.start, last.start));
@@ -43,7 +43,7 @@ function sideOf(words: Word[], place: Extent, sentence: Sentence): Side {
     last = word;
     const key = keyOf(word, sentence);
     if (key && !weights.has(key)) weights.set(key, weight);
-    if (key && !hasLeftClause) inClause.add(key);
+    if (key && !hasLeftClause) inClause.push(key);
     if (key) weight *= KEPT.pastWord;
   }
   return { run, weights, inClause };
@@ -112,6 +112,6 @@ export function likeness(one: Surroundings, other: Surroundings): number {
 /** Whether one of these terms or numbers stands nearer to the first place than to the second. */
 export function hasNearer(keys: string[], one: Surroundings, other: Surroundings): boolean {
   const nearness = (key: string, sides: Surroundings) =>
-    Math.max(...sides.map(({ weights, inClause }) => (weights.get(key) ?? 0) + Number(inClause.has(key))));
+    Math.max(...sides.map(({ weights, inClause }) => (weights.get(key) ?? 0) + Number(inClause.includes(key))));
   return keys.some((key) => nearness(key, one) > nearness(key, other));
 }
