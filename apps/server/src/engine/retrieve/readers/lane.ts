@@ -47,9 +47,14 @@ export function openLane<Tasks extends Record<string, (input: never) => unknown>
       name: Name,
       input: Parameters<Tasks[Name]>[0],
       bytes: number,
+      onTurn?: () => void,
     ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
       heldBytes += bytes;
-      return turns.add(() => runNow(name, input), { priority: -bytes }).finally(() => (heldBytes -= bytes));
+      const start = () => {
+        onTurn?.();
+        return runNow(name, input);
+      };
+      return turns.add(start, { priority: -bytes }).finally(() => (heldBytes -= bytes));
     },
     async close(): Promise<void> {
       isClosed = true;

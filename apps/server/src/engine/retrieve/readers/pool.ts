@@ -5,7 +5,8 @@ import type { Chunks } from '../rank/chunks.ts';
 import type { Chunked } from '../rank/selection.ts';
 import { Unreadable } from '../unreadable.ts';
 import { readerFor } from './all.ts';
-import { openLane, type Lane, type LaneOptions } from './lane.ts';
+import { openLane, type LaneOptions } from './lane.ts';
+import { inParcels } from './parcels.ts';
 import type { RawFile } from './reader.ts';
 
 export type ReaderPool = Awaited<ReturnType<typeof openReaderPool>>;
@@ -53,13 +54,15 @@ export async function openReaderPool() {
     maxBytes: 3 * MB,
   });
   const heavy = openLane(inProcesses);
+  const readQuickly = inParcels(quick);
 
-  function laneFor(bytes: number, isQuick: boolean, nowOrNever: boolean): Lane {
+  function handOver(file: RawFile, isQuick: boolean, nowOrNever: boolean) {
+    const bytes = file.bytes.length;
     const keepsUp =
       !quick.isFull() && (nowOrNever || quick.backlog() <= Math.max(SHARED_BACKLOG_BYTES, heavy.backlog()));
-    if (isQuick && bytes <= QUICK_FILE_BYTES && keepsUp) return quick;
+    if (isQuick && bytes <= QUICK_FILE_BYTES && keepsUp) return readQuickly(file);
     if (nowOrNever || heavy.isFull()) throw tooMuchToRead();
-    return heavy;
+    return heavy.run('read', file, bytes);
   }
 
   // On a machine too busy to do it in time, the first real page does it instead.
@@ -78,8 +81,7 @@ export async function openReaderPool() {
     ): Promise<Chunked> {
       const reader = readerFor(file.type);
       if (!reader) throw new Unreadable('it is a kind of file that this server does not read');
-      const lane = laneFor(file.bytes.length, reader.isQuick ?? false, nowOrNever);
-      const reading = await lane.run('read', file, file.bytes.length);
+      const reading = await handOver(file, reader.isQuick ?? false, nowOrNever);
       if ('cause' in reading) throw new Unreadable(reading.cause);
       const { title = '', date = null, ...content } = reading.content;
       const document = { ...about, ...content, date, title: shorten(onOneLine(title), TITLE_CHARS) || about.title };

@@ -11,7 +11,11 @@ export { chunksOf };
 if (isMainThread) restrainProcess();
 
 /** An error's class does not cross to another thread, so a cause is returned. */
-export async function read(file: RawFile): Promise<{ content: Content; chunks: Chunks } | { cause: string }> {
+export type Reading = { content: Content; chunks: Chunks } | { cause: string };
+
+export const readAll = (files: RawFile[]) => Promise.all(files.map(read));
+
+export async function read(file: RawFile): Promise<Reading> {
   try {
     const content = await (await readerFor(file.type)?.load())?.read(file);
     if (!content?.text.trim()) return { cause: 'it has no text' };
