@@ -2,6 +2,8 @@ import { globSync, readFileSync } from 'node:fs';
 import { configDefaults, defineConfig } from 'vitest/config';
 
 const [postgresOnly, s3Only] = ['**/*.postgres.test.ts', '**/*.s3.test.ts'];
+/** Each starts one server, and sets it to SQLite itself. */
+const sqliteOnly = ['**/simulation/**', 'integration/deletion.test.ts', '**/db/padding.test.ts'];
 
 function project(name: string, include: string[], exclude: string[] = []) {
   return { extends: true as const, test: { name, include, exclude: [...configDefaults.exclude, ...exclude] } };
@@ -28,9 +30,7 @@ export default defineConfig({
     server: { deps: { external: [/\/(apps\/server|packages\/contract)\/src\/(?!.*(\.test\.ts|\/testing\/))/] } },
     projects: [
       project('unit', ['{apps,packages,integration}/**/*.test.ts'], [postgresOnly, s3Only]),
-      ...(process.env.TEST_DATABASE_URL
-        ? [project('postgres', testsWithDatabase(), [s3Only, '**/simulation/**'])]
-        : []),
+      ...(process.env.TEST_DATABASE_URL ? [project('postgres', testsWithDatabase(), [s3Only, ...sqliteOnly])] : []),
       ...(process.env.TEST_S3_URL ? [project('s3', [`apps/server/${s3Only}`])] : []),
     ],
   },

@@ -36,13 +36,13 @@ async function releaseStaleClaims({ db }: Platform): Promise<void> {
 }
 
 /** Opens the port only once the data is loaded, so that a server that replies at all can answer. */
-async function start(config: Config, surroundings: Surroundings) {
+async function start(config: Config, surroundings: Surroundings, servicesOf: typeof createServices) {
   const platform = await openPlatform(config, surroundings);
   try {
     for (const warning of idleSettings(config)) platform.log.warn(warning);
     platform.metrics.watchProcess();
     if (!config.DATABASE_URL) await releaseStaleClaims(platform);
-    const services = await createServices(platform);
+    const services = await servicesOf(platform);
     const app = await createApp(services);
     await app.ready();
     const url = await listen(app, config);
@@ -62,10 +62,10 @@ async function start(config: Config, surroundings: Surroundings) {
 }
 
 /** Refuses before it touches anything if another server has the data. */
-export async function serve(config: Config, surroundings: Surroundings = {}) {
+export async function serve(config: Config, surroundings: Surroundings = {}, servicesOf = createServices) {
   const release = claimDataDir(config);
   try {
-    const server = await start(config, surroundings);
+    const server = await start(config, surroundings, servicesOf);
     return { ...server, close: () => server.close().finally(release) };
   } catch (error) {
     release();

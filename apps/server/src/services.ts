@@ -30,12 +30,8 @@ import { HOUR } from './base/time.ts';
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
 /** Builds the parts that make answers, and resolves once their data is loaded. */
-export async function createServices(platform: Platform) {
-  const [library, places, web] = await Promise.all([
-    openLibrary(platform),
-    openPlaces(platform),
-    openWebThread(platform),
-  ]);
+export async function createServices(platform: Platform, openWeb = openWebThread) {
+  const [library, places, web] = await Promise.all([openLibrary(platform), openPlaces(platform), openWeb(platform)]);
   const media = createMedia(platform);
   const model = createAnswerModel(platform);
   const claims = createClaimChecker(platform);

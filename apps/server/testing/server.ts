@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { signedInSchema } from '@visual-ai-answer/contract';
 import { readConfig } from '../src/base/settings/config.ts';
 import { serve } from '../src/server.ts';
+import { createServices } from '../src/services.ts';
 import { clientOf } from './client.ts';
 import { createTestDatabase } from './database.ts';
+import { openWebOnDemand } from './web-on-demand.ts';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 export type SignedIn = Awaited<ReturnType<TestServer['signIn']>>;
@@ -41,7 +43,8 @@ export async function startServer(env: Record<string, string | undefined> = {}) 
     logTo: { write: (line: string) => logs.push(line) },
     now: () => new Date(Date.now() + skippedMs),
   };
-  const { url, services, close } = await serve(readConfig(settings), surroundings).catch(async (error: unknown) => {
+  const serving = serve(readConfig(settings), surroundings, (platform) => createServices(platform, openWebOnDemand));
+  const { url, services, close } = await serving.catch(async (error: unknown) => {
     await removeData();
     throw error;
   });
