@@ -60,11 +60,14 @@ export function overlapOf(a: Vector, b: Vector): { total: number; largest: numbe
   if (a.size > b.size) return overlapOf(b, a);
   let total = 0;
   let largest = 0;
-  a.forEach((weight, term) => {
-    const product = weight * (b.get(term) ?? 0);
+  // Few terms are shared, and reading only their weights is faster.
+  for (const term of a.keys()) {
+    const other = b.get(term);
+    if (other === undefined) continue;
+    const product = other * (a.get(term) ?? 0);
     total += product;
     if (product > largest) largest = product;
-  });
+  }
   return { total, largest };
 }
 
