@@ -239,6 +239,7 @@ test('words fill in the form, change the plan and ask about it', async ({ page, 
   };
   const model = await startModelStandIn({
     reply({ tools, toolResults, lastMessage }) {
+      if (lastMessage === 'I paint.') return 'art';
       if (lastMessage.endsWith('cheaper')) return { toolCalls: [{ name: 'change_trip', input: { spend: 'less' } }] };
       if (lastMessage.includes('When do we land?')) return 'You land at 15:30.';
       return tools.includes('plan_trip') && toolResults.length === 0
@@ -246,7 +247,10 @@ test('words fill in the form, change the plan and ask about it', async ({ page, 
         : 'A fine route.';
     },
   });
-  await signIn(page, await serve({ MODEL_URL: model.url }));
+  const server = await serve({ MODEL_URL: model.url });
+  const ana = clientOf(server.url, await server.tokenFor('ana@example.com'));
+  await ana.patch('/me', { preferences: { style: 'I paint.' } });
+  await signIn(page, server);
   const say = async (box: Locator, words: string) => box.fill(words).then(() => page.keyboard.press('Enter'));
   await say(
     page.getByRole('textbox'),
@@ -262,6 +266,7 @@ test('words fill in the form, change the plan and ask about it', async ({ page, 
     'Arrival time': '15:30',
   };
   for (const [name, value] of Object.entries(filled)) await expect(field(page, name)).toHaveValue(value);
+  for (const name of ['Vegetarian', 'Art']) await expect(button(page, name)).toHaveAttribute('aria-pressed', 'true');
   await expectAccessible(page);
   await button(page, 'Build plan').click();
 

@@ -9,17 +9,26 @@ const token = new RegExp(`\\s+|\\d+(?:[.,:]\\d+)*|(?:(?![${UNSPACED}])[\\p{L}\\p
 const line = /\s+|[^\n]+/g;
 
 const isSpace = (text: string) => text.trim() === '';
+const endsParagraph = (space: string) => /\n\s*\n/.test(space);
+const areAlike = (a: string, b: string) => endsParagraph(a) === endsParagraph(b);
 /** Phones type curly quotation marks and models write straight ones, which is no change. */
 const straight = (text: string) => text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 
 export const endOf = ({ start, before }: Edit) => start + before.length;
 
-/** Each stretch in which two texts differ, taking all white space for equal. Undefined when there are too many. */
-export function differences(original: string, changed: string, unit = token): Edit[] | undefined {
+/** Each stretch in which two texts differ, by default taking all white space for equal. Undefined when there are too many. */
+export function differences(
+  original: string,
+  changed: string,
+  unit = token,
+  isSameSpace: typeof areAlike = () => true,
+): Edit[] | undefined {
   const tokens = original.trim().match(unit) ?? [];
   const changes = diffArrays<string>(tokens, changed.trim().match(unit) ?? [], {
     comparator: (a, b) =>
-      a === b || (isSpace(a) && isSpace(b)) || (a.length === b.length && straight(a) === straight(b)),
+      a === b ||
+      (isSpace(a) && isSpace(b) && isSameSpace(a, b)) ||
+      (a.length === b.length && straight(a) === straight(b)),
     maxEditLength: MOST_CHANGES,
   });
   if (!changes) return undefined;
@@ -47,7 +56,7 @@ const SHORT_GAP = /^ *\S{0,3} *$/;
 export function changesBetween(earlier: string, later: string): Edit[] {
   const whole = [{ start: 0, before: earlier, after: later }];
   const changes: Edit[] = [];
-  for (const edit of differences(earlier, later) ?? differences(earlier, later, line) ?? whole) {
+  for (const edit of differences(earlier, later, token, areAlike) ?? differences(earlier, later, line) ?? whole) {
     const last = changes.at(-1);
     const gap = last && earlier.slice(endOf(last), edit.start);
     if (last && gap && SHORT_GAP.test(gap)) {

@@ -14,6 +14,14 @@ it('shows changes that lead from one version to the next', () => {
   );
 });
 
+it.each(['Come at 3. Bring tea.\n\nAna', 'Come at 3.\n\nBring tea.\n\nAna'])(
+  'shows an addition in its paragraph: %j',
+  (later) => {
+    const earlier = 'Come at 3.\n\nAna';
+    expect(applyEdits(earlier, changesBetween(earlier, later))).toBe(later);
+  },
+);
+
 it('lets the oldest versions go, by number and by size', () => {
   const many = Array.from({ length: 30 }, (_, n) => ({ text: `No. ${n}` }));
   expect(versionsUpTo({ text: 'Last', versions: many })).toEqual([...many.slice(11), { text: 'Last' }]);
