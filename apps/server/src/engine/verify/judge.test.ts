@@ -315,3 +315,10 @@ test('a small model’s figure is not taken for its own arithmetic', async () =>
   expect(await verdictOn('The mast cost $4 billion [1].', mast, asked)).toMatchObject({ unfound: ['$4 billion'] });
   expect((await verdictOn('The mast cost $4 billion [1].', mast, { ...asked, model: {} })).unfound).toBeUndefined();
 });
+
+test('a whole page must have more of a claim than a passage', async () => {
+  const page = 'Storms are rare in summer. A ferry crosses the bay.';
+  const sentence = 'Storms delay the ferry badly [1].';
+  const sources = { known: [source(1, 'Notes', 'Tea is a drink.')], documentOf: () => ({ text: page }) };
+  expect([await citedFor(sentence, page), await citedFor(sentence, [], { sources })]).toEqual([[1], []]);
+});

@@ -20,7 +20,7 @@ const GAINS_CITATION = 0.8;
 /** The same for a further source of a claim that others bear out. */
 const ADDS_TO_CITATION = 0.25;
 /** The same for a whole page, which has more words by chance than a passage. */
-const FOUND_IN_PAGE = 0.6;
+const FOUND_IN_PAGE = 0.7;
 /** Fewer words than these are in almost any source. */
 const FEWEST_TO_GAIN = 3;
 /** A longer one is a list or a table of figures, and placing each of them would hold up other answers. */
@@ -66,10 +66,10 @@ function elsewhereFor({ cited, others, given }: Case): Sentence[] {
 }
 
 /** A sentence may rightly apply what its source says to a thing that another source names. */
-function lacksOnlyKnownNames(comparison: Comparison, elsewhere: Sentence[]): boolean {
+function withoutKnownNames(comparison: Comparison, elsewhere: Sentence[]): Comparison {
   const isKnown = ({ detail, signs, fit }: Placing) =>
     detail.kind === 'names' && !signs && fit < RIVAL_FIT && elsewhere.some((each) => detail.placesIn(each).length > 0);
-  return bearsOut({ ...comparison, faults: comparison.faults.filter((fault) => !isKnown(fault)) });
+  return { ...comparison, faults: comparison.faults.filter((fault) => !isKnown(fault)), isUnsure: true };
 }
 
 const gainsCitation = (comparison: Comparison, { wording, figures, about, answersQuestion }: Assertion) =>
@@ -158,7 +158,8 @@ export class Judge {
     let comparison = compare(claim, evidenceOf(cited, 'passage'), given);
     const readsOn = !bearsOut(comparison) && (await this.#readPages(cited));
     if (readsOn) comparison = compare(claim, evidenceOf(cited, 'sentences'), given);
-    if (bearsOut(comparison, readsOn ? FOUND_IN_PAGE : undefined)) return supportIn(cited, comparison, matter);
+    const needed = readsOn ? FOUND_IN_PAGE : undefined;
+    if (bearsOut(comparison, needed)) return supportIn(cited, comparison, matter);
     if (saysNothing || cited.some(({ language }) => language !== claim.language)) return judgeByFigures(matter);
 
     const other = closestSource(matter);
@@ -166,8 +167,8 @@ export class Judge {
     const wider = other ? compare(claim, evidenceOf(texts, 'sentences'), given) : comparison;
     if (other && gainsCitation(wider, claim)) return supportIn(texts, wider, matter);
     const elsewhere = elsewhereFor(matter);
-    if (!claim.isBare && lacksOnlyKnownNames(comparison, elsewhere))
-      return supportIn(cited, { ...comparison, isUnsure: true }, matter);
+    const lenient = withoutKnownNames(comparison, elsewhere);
+    if (!claim.isBare && bearsOut(lenient, needed)) return supportIn(cited, lenient, matter);
     const marks = marksOf(claim, comparison, cited, elsewhere, given);
     // A cell such as "None" or "See below" is too slight to compare.
     const isSlight = claim.isBare && claim.labelNumbers && claim.figures.length + claim.names.length === 0;
