@@ -88,10 +88,12 @@ export function claimTally(answer: Answer): string | undefined {
   const claims = blocks.filter(isWritten).flatMap((block) => block.claims ?? []);
   const found = claims.filter(isFound).length;
   const unconfirmed = claims.filter(({ support }) => support.length > 0).length - found;
+  const all = `${claims.length} ${claims.length === 1 ? 'claim' : 'claims'}`;
+  // Where the check could tell nothing, as of a photo, "0 found" would read as a verdict.
+  const hasVerdict = unconfirmed < claims.length;
   const remarks = [
-    claims.length > 0 &&
-      `${found} of ${claims.length} ${claims.length === 1 ? 'claim' : 'claims'} found in the sources`,
-    unconfirmed > 0 && `${unconfirmed} could not be confirmed`,
+    hasVerdict && `${found} of ${all} found in the sources`,
+    unconfirmed > 0 && (hasVerdict ? `${unconfirmed} could not be confirmed` : `${all} could not be checked`),
     blocks.some((block) => isUnchecked(block, answer)) &&
       (claims.length > 0 ? 'the rest was not checked' : 'Not checked against the sources'),
   ];
