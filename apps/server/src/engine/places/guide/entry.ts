@@ -47,11 +47,14 @@ const hours = z
 
 const sight = z.strictObject({
   name: text,
+  /** Its title on English Wikipedia. */
   wiki: text.optional(),
   at: point,
+  /** It names the day. */
   area: text,
   kind: z.enum(sightCategories).exclude(['excursion']),
   minutes: z.int().min(10).max(600),
+  /** Those that hold all year. Hours, closures, months and fees that are in doubt are left out. */
   hours: hours.optional(),
   closed,
   closedDates: z
@@ -61,12 +64,15 @@ const sight = z.strictObject({
         .regex(/^(?:\d\d-\d\d|easter|easter-monday)$/, 'expected a day such as "12-26", "easter" or "easter-monday"'),
     )
     .optional(),
+  /** 0 is free. */
   fee: amount.optional(),
+  /** The sight whose ticket covers it. */
   ticketWith: text.optional(),
   indoor: z.boolean(),
   kids: z.boolean(),
   best: z.enum(['morning', 'sunset', 'evening']).optional(),
   months,
+  /** It is reached by boat. */
   ferry: z.boolean().optional(),
   note: text,
 });
@@ -76,12 +82,15 @@ const dayTrip = z.strictObject({
   wiki: text.optional(),
   at: point,
   mode: z.enum(['rail', 'bus', 'car', 'ferry']),
+  /** One way. */
   travelMinutes: z.int().min(5).max(300),
   minutes: z.int().min(30).max(600),
+  /** A return for one. */
   fare: amount.optional(),
   fee: amount.optional(),
   closed,
   months,
+  /** It is made even on a short stay. */
   essential: z.boolean().optional(),
   note: text,
 });
@@ -93,20 +102,27 @@ export const guideEntrySchema = z
     country: z.string().regex(/^[A-Z]{2}$/),
     center: point,
     timeZone: text,
+    /** Of every amount in the entry. */
     currency: currencyCode,
+    /** The main one first. */
     airports: z.array(z.string().regex(/^[A-Z]{3}$/)),
+    /** The first day is then gentle. */
     highAltitude: z.boolean().optional(),
+    /** When afternoons are too hot outdoors. */
     hotMonths: months,
     getAround,
+    /** An area to sleep in. */
     base: z.strictObject({ name: text, at: point }),
+    /** Meals are for one, and the room is a mid-range double. */
     costs: z.strictObject({ lunch: amount, dinner: amount, transitRide: amount, taxiKm: amount, room: amount }),
     meals: z.strictObject({ lunch: clock, dinner: clock }),
+    /** Best first. An entry needs 15, with 5 food areas, 2 day trips and 6 tips. */
     sights: z.array(sight),
     foodAreas: z.array(
       z.strictObject({ name: text, at: point, only: z.enum(['lunch', 'dinner']).optional(), note: text }),
     ),
     dayTrips: z.array(dayTrip),
-    /** Each has the name of its day trip as its area. */
+    /** Each has the name of its day trip as its area. Without them a day out is one long visit. */
     dayTripSights: z.array(sight).default([]),
     tips: z.array(text),
   })
