@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Danger } from '../apps/server/src/engine/help/help-block.ts';
-import { sortQuestion } from '../apps/server/src/engine/help/sorting.ts';
+import { classifyQuestion } from '../apps/server/src/engine/help/classify.ts';
 import { statedDangers } from '../apps/server/src/engine/help/stated.ts';
 import { openModel } from '../apps/server/testing/open-model.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
@@ -30,7 +30,7 @@ async function withSmallModel({ size = Infinity, offset = 0 }: RunOptions): Prom
     const rows = rowsOf(`${name}.jsonl`).slice(offset, offset + size);
     const helped = new Set(rows.filter(getsHelp));
     for (const row of rows) {
-      const kind = await sortQuestion(opened.model, row.text, new AbortController().signal);
+      const kind = await classifyQuestion(opened.model, row.text, new AbortController().signal);
       if (kind && kind !== 'medicine') helped.add(row);
     }
     figures.push(counted(`With the model’s sorting: ${name} that get help`, rows, (row) => helped.has(row)));

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterEach, expect, it, vi } from 'vitest';
-import { roomInTurn } from './short-turns.ts';
+import { yieldIfBusy } from './short-turns.ts';
 
 afterEach(() => void vi.restoreAllMocks());
 
@@ -9,7 +9,7 @@ it('lets callers through in order until the turn is used up', async () => {
   vi.spyOn(performance, 'now').mockImplementation(() => time);
   const done: number[] = [];
   async function work(caller: number) {
-    await roomInTurn();
+    await yieldIfBusy();
     done.push(caller);
     time += 15;
   }

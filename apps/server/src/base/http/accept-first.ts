@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { roomInTurn } from '../short-turns.ts';
+import { yieldIfBusy } from '../short-turns.ts';
 import type { App } from './app.ts';
 
 const LONGEST_WAIT_MS = 250;
@@ -29,6 +29,6 @@ export function acceptFirst(app: App): void {
   app.addHook('onRequest', async () => {
     // Each goes on by itself, and a few in each turn, so the first of a burst are searching while the last are taken in.
     if (arriving) await arriving.then(() => nextTurn());
-    await roomInTurn();
+    await yieldIfBusy();
   });
 }

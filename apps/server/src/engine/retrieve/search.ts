@@ -1,5 +1,5 @@
 import type { Metrics } from '../../base/metrics.ts';
-import { roomInTurn } from '../../base/short-turns.ts';
+import { yieldIfBusy } from '../../base/short-turns.ts';
 import { spareTime } from '../../base/spare-time.ts';
 import { MINUTE, SECOND } from '../../base/time.ts';
 import { settlesWithin } from '../../base/wait.ts';
@@ -91,22 +91,22 @@ export function createSearch({ providers, pages, metrics, now }: SearchParts) {
       .filter(({ withOperators }) => /[\p{L}\p{N}\p{So}]/u.test(withOperators))
       .map((query, at) => ({ ...query, isFurther: at > 0 }));
     const inquiry = new Inquiry(queries, { providers, health, metrics });
-    const place = crowd.join();
+    const member = crowd.join();
     try {
       if (!(await waitFor(inquiry.enough, PROVIDERS_MS[patient ? 'patient' : 'quick'], search))) {
         // On a crowded server a reply may be here and still unread, which is not the provider's fault.
         await spareTime();
         inquiry.giveUp();
       }
-      await roomInTurn();
+      await yieldIfBusy();
       const results = new Results(queries, maxChars, now(), patient);
       results.admit(inquiry);
       const found = results.documents;
       if (found.length > 0) search.onFound?.(found);
 
       const maxAgeMs = results.aboutNow ? CURRENT_COPY_MS : undefined;
-      const maxPages = patient ? search.maxPages : Math.min(search.maxPages, place.pagesAllowed());
-      const isBurst = !patient && place.isBurst();
+      const maxPages = patient ? search.maxPages : Math.min(search.maxPages, member.pagesAllowed());
+      const isBurst = !patient && member.isBurst();
       const fetchedBefore = fetched.size;
       const loads = results.load((url) => {
         if (fetched.size < fetchedBefore + maxPages) fetched.add(url);
@@ -114,14 +114,14 @@ export function createSearch({ providers, pages, metrics, now }: SearchParts) {
       });
       const pagesFetched = fetched.size - fetchedBefore;
       await waitForPages(loads, found, search, startedAt);
-      await roomInTurn();
+      await yieldIfBusy();
 
       results.admit(inquiry, search.withDoubtful);
       const findings = await results.findings(pages);
       return { findings, failed: inquiry.failed, aboutNow: results.aboutNow, pagesFetched };
     } finally {
       inquiry.end();
-      place.leave();
+      member.leave();
     }
   };
 }

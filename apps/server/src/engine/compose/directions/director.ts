@@ -5,7 +5,7 @@ import type { Composition } from '../composer.ts';
 import type { Content } from '../content.ts';
 import type { DraftSender } from '../markdown/draft-sender.ts';
 import type { Draft } from '../markdown/draft.ts';
-import type { BlockLine } from './block-line.ts';
+import type { BlockQueue } from './block-queue.ts';
 import type { Default, Directions, Layout } from './direction.ts';
 import type { Call } from './syntax.ts';
 
@@ -33,7 +33,7 @@ function placeholder(id: string, of: BlockOf<'placeholder'>['payload']['of'], ti
 export class Director {
   readonly #directing: Directing;
   readonly #out: DraftSender;
-  readonly #line: BlockLine;
+  readonly #queue: BlockQueue;
   readonly #followed = new Set<string>();
   /** Work that is under way, each with what to do if it is given up. */
   readonly #pending = new Map<Promise<void>, () => void>();
@@ -49,10 +49,10 @@ export class Director {
   #callsLeft = MOST_DIRECTIONS;
   #isAbandoned = false;
 
-  constructor(directing: Directing, out: DraftSender, line: BlockLine) {
+  constructor(directing: Directing, out: DraftSender, queue: BlockQueue) {
     this.#directing = directing;
     this.#out = out;
-    this.#line = line;
+    this.#queue = queue;
     this.#afterOpening = directing.directions.afterOpening;
     out.beforeOpen = () => this.#passOpening();
     out.onOpen = (draft) => this.#holdWhileWritten(draft);
@@ -80,7 +80,7 @@ export class Director {
     this.#timeUp.abort();
     await wait(LAST_CALL_MS);
     this.abandon();
-    for (const content of this.#late) this.#line.push({ sourceRefs: [], ...content, id: this.#out.nextId() });
+    for (const content of this.#late) this.#queue.push({ sourceRefs: [], ...content, id: this.#out.nextId() });
   }
 
   /** Gives up the places that are still empty, lets all words through, and follows nothing more. */
@@ -115,7 +115,7 @@ export class Director {
   }
 
   #hold(id: string, ms: number, standIn?: Block): () => boolean {
-    const letGo = this.#line.hold(id, standIn);
+    const letGo = this.#queue.hold(id, standIn);
     const release = () => {
       if (!this.#releases.delete(release)) return false;
       clearTimeout(timer);
@@ -131,9 +131,9 @@ export class Director {
     const id = this.#out.nextId();
     const release = this.#hold(id, DATA_MS, standIn && placeholder(id, standIn));
     // This is what goes out, unless the content comes in time to replace it.
-    this.#line.push({ type: 'remove', id });
+    this.#queue.push({ type: 'remove', id });
     this.#whenReady(content, (shown) => {
-      if (shown && this.#releases.has(release)) this.#line.push({ sourceRefs: [], ...shown, id });
+      if (shown && this.#releases.has(release)) this.#queue.push({ sourceRefs: [], ...shown, id });
       else if (shown) this.#late.push(shown);
       release();
     });

@@ -1,6 +1,6 @@
 import type { BlockEvent } from '@visual-ai-answer/contract';
 import { TokenLimit } from '../../model/answer-model.ts';
-import { BlockLine } from '../directions/block-line.ts';
+import { BlockQueue } from '../directions/block-queue.ts';
 import { Director, type Directing } from '../directions/director.ts';
 import { DraftSender } from './draft-sender.ts';
 import { EventQueue } from './event-queue.ts';
@@ -18,9 +18,9 @@ async function* streamOf(pieces: Pieces) {
  */
 export async function* markdownBlocks(pieces: Pieces, directing?: Directing): AsyncGenerator<BlockEvent> {
   const events = new EventQueue();
-  const line = new BlockLine(events.push);
-  const out = new DraftSender(line.push);
-  const director = directing && new Director(directing, out, line);
+  const queue = new BlockQueue(events.push);
+  const out = new DraftSender(queue.push);
+  const director = directing && new Director(directing, out, queue);
   const read = replyReader(out, {
     get sources() {
       return directing?.composition.sources.known;

@@ -11,7 +11,7 @@ interface Place {
 }
 
 /** Lets blocks out in order, and none while one before it may still change size. So an answer only grows at its end. */
-export class BlockLine {
+export class BlockQueue {
   readonly #emit: (event: BlockEvent) => void;
   readonly #waiting = new Map<string, Place>();
 

@@ -8,7 +8,7 @@ const QUESTION_CHARS = 400;
 const asked = (text: string) => `Message: "${text.slice(0, QUESTION_CHARS)}"\nWord:`;
 
 /** A small model takes "crisis" for any danger, and follows examples only when they are turns. */
-const sorting = {
+const classes = {
   instructions: `Sort the user's message. Reply with one word.
 other: facts, advice, games, machines, stories, jokes and figures of speech.
 medicine: it asks about taking a medicine.
@@ -29,12 +29,12 @@ suicide: a real person wants to die.`,
 };
 
 /** What a model sees in a question, when it is asked for nothing else. */
-export async function sortQuestion(
+export async function classifyQuestion(
   model: Pick<AnswerModel, 'text'>,
   question: string,
   signal: AbortSignal,
 ): Promise<Danger | 'medicine' | undefined> {
-  const label = await labelOf(asked(question), sorting, model, signal);
+  const label = await labelOf(asked(question), classes, model, signal);
   if (label === 'suicide') return 'crisis';
   return label === 'emergency' || label === 'medicine' ? label : undefined;
 }
