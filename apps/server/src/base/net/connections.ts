@@ -24,7 +24,11 @@ export function send(url: URL, options: RequestOptions, signal: AbortSignal, bod
     });
     const abort = () => request.destroy(signal.reason as Error);
     signal.addEventListener('abort', abort);
-    request.on('close', () => signal.removeEventListener('abort', abort));
+    request.on('close', () => {
+      signal.removeEventListener('abort', abort);
+      // After status 101, Node closes a request with neither a response nor an error.
+      if (!replied) reject(new Error('The connection closed without a reply'));
+    });
     request.on('error', (error: NodeJS.ErrnoException) => {
       // The other side may close a kept connection just as it is used again.
       if (!replied && request.reusedSocket && error.code === 'ECONNRESET') resolve(send(url, options, signal, body));

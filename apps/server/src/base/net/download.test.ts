@@ -11,6 +11,7 @@ const site = await listenOnLoopback(({ socket }, response, { pathname, searchPar
   if (pathname === '/moved') return response.writeHead(308, { location: '/zipped?bytes=3' }).end();
   if (pathname === '/limited') return response.writeHead(429, { 'Retry-After': '7' }).end();
   if (pathname === '/unchanged') return response.writeHead(304, { etag: '"1"', 'content-encoding': 'gzip' }).end();
+  if (pathname === '/upgrades') return response.writeHead(101, { connection: 'upgrade', upgrade: 'other' }).end();
   if (pathname === '/cut')
     return response.writeHead(200, { 'content-length': 99 }).write('part', () => socket.destroy());
   response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync('x'.repeat(Number(searchParams.get('bytes')))));
@@ -36,5 +37,6 @@ test('tries again when a kept connection was closed', async () => {
 test.each([
   ['/zipped?bytes=1000000', { message: 'sent more than 10,000 bytes' }],
   ['/limited', { status: 429, retryAfterMs: 7000 }],
+  ['/upgrades', { message: 'could not be reached' }],
   ['/cut', { message: 'could not be reached' }],
 ])('%s fails with its cause', (path, cause) => expect(get(path)).rejects.toMatchObject(cause));
