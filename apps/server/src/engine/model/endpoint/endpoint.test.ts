@@ -28,6 +28,7 @@ it('sends no key that was meant for another program', async () => {
 describe('the ways in which services write a stream', () => {
   it.each([
     ['comments and empty choices', `:\n\n: PROCESSING\n\n${data({ choices: [] })}${delta({ content: null })}${hello}`],
+    ['empty events', `data:\n\nevent: ping\ndata: \n\n${hello}`],
     ['reasoning fields', delta({ content: '', reasoning: 'Hm' }) + delta({ reasoning_content: 'Hm' }) + hello],
     ['typed parts', delta({ content: [{ type: 'thinking' }, { type: 'text', text: 'Hello' }] }, 'stop')],
     ['inline thinking', ['<th', 'ink>Hm</', 'think>\n\n'].map((content) => delta({ content })).join('') + hello],

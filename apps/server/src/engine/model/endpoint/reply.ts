@@ -86,7 +86,8 @@ export class Reply {
   }
 
   #read({ event, data }: EventSourceMessage): void {
-    if (this.isOver) return;
+    // An empty event only keeps the connection open.
+    if (this.isOver || !data) return;
     if (event === 'error') this.sentError = data;
     const chunk = event === 'error' ? undefined : chunkOf(data);
     if (chunk) {
