@@ -54,6 +54,12 @@ test('a translation is shown as it was written, and not read as Markdown', () =>
   expect(pageWith([block('text', { text })], { request })).toContain(`<p class="plain">${text}</p>`);
 });
 
+test('facts and headlines from a source are not read as Markdown', () => {
+  const value = 'M*A*S*H [1]';
+  expect(pageWith([block('facts', { facts: [{ label: 'Known for', value }] })])).toContain(`<dd>${value}</dd>`);
+  expect(pageWith([block('story', { publisher: 'Example', title: value })])).toContain(`<dd>${value}</dd>`);
+});
+
 test('code, formulas and step numbers are shown as they were written', () => {
   const formula = {
     width: 500,

@@ -1,5 +1,12 @@
 import { z } from 'zod';
+import { escapeMarkdown } from '../../markdown/plain-text.ts';
 import { defineBlock } from '../define.ts';
+
+/** A source's words, for a part that reads Markdown. */
+export const plainFact = ({ label, value }: { label: string; value: string }) => ({
+  label: escapeMarkdown(label),
+  value: escapeMarkdown(value),
+});
 
 export const facts = defineBlock({
   payload: z.object({
@@ -8,7 +15,7 @@ export const facts = defineBlock({
     written: z.boolean().optional(),
   }),
   icon: 'info',
-  parts: ({ facts }) => [{ type: 'facts', facts }],
+  parts: ({ facts, written }) => [{ type: 'facts', facts: written ? facts : facts.map(plainFact) }],
   revise: (payload, edit) =>
     payload.written
       ? {

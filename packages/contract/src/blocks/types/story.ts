@@ -1,8 +1,9 @@
 import { newsStorySchema } from '../../news.ts';
 import { defineBlock } from '../define.ts';
+import { plainFact } from './facts.ts';
 
 export const story = defineBlock({
   payload: newsStorySchema,
   icon: 'newspaper',
-  parts: ({ publisher, title }) => [{ type: 'facts', facts: [{ label: publisher, value: title }] }],
+  parts: ({ publisher, title }) => [{ type: 'facts', facts: [plainFact({ label: publisher, value: title })] }],
 });
