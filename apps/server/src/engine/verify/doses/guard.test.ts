@@ -136,6 +136,13 @@ test.each([
   expect(text).toEqual(kept ?? expect.not.stringContaining('90'));
 });
 
+test('an amount that the model cleared does not clear the next sentence’s', async () => {
+  const model = { text: ({ messages }) => stream([messages[0].content.includes('Kupissa') ? 'other' : 'dose']) };
+  const grounds = { sources: { known }, question: 'kahvi', model, signal: new AbortController().signal };
+  const reply = stream(['Kupissa on 90 mg.\nOta 75 mg Zorvadexia.']);
+  expect((await Array.fromAsync(withoutUnbackedDoses(reply, grounds))).join('')).toMatch(/^Kupissa on 90 mg\.\D+$/);
+});
+
 test('a recording shows no unbacked dose, in a delta or in a block', async () => {
   const block = (type, payload) => ({ type, id: type, icon: '', sourceRefs: [], payload });
   const events = [
