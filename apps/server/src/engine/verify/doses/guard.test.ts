@@ -143,6 +143,13 @@ test('an amount that the model cleared does not clear the next sentence’s', as
   expect((await Array.fromAsync(withoutUnbackedDoses(reply, grounds))).join('')).toMatch(/^Kupissa on 90 mg\.\D+$/);
 });
 
+test('a tag that is left open takes no later sentence', async () => {
+  expect(await shown('headache', 'Take <dose>7 Zorvadex. Call 111 if it gets worse.')).toMatch(
+    /^Take \(\D+\)\. Call 111 if it gets worse\.$/,
+  );
+  expect(await shown('Kopfweh', 'Nimm <dose>ca. 7 Btl. Zorvadex bis 9 Btl.</dose> am Tag.')).not.toMatch(/\d/);
+});
+
 test('a recording shows no unbacked dose, in a delta or in a block', async () => {
   const block = (type, payload) => ({ type, id: type, icon: '', sourceRefs: [], payload });
   const events = [

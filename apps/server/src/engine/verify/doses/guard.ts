@@ -32,6 +32,13 @@ const askedIn = ({ question, usersWords = [] }: Grounds) =>
   [...usersWords.slice(-2), question].join('\n').slice(-ASKED_CHARS);
 const shifted = (amount: Amount, by: number) => ({ ...amount, start: amount.start + by, end: amount.end + by });
 
+/** A tag that was left open takes no sentence after its number's, which may be a warning. */
+function throughFirstNumber(tagged: string): string {
+  const at = tagged.search(/\p{N}/u);
+  const next = sentenceSpans(tagged).find(({ start }) => start > Math.max(at, 0));
+  return next ? tagged.slice(0, next.start).replace(/\p{Term}\s*$/u, '') : tagged;
+}
+
 const mustHide = (amount: Amount, setting: Setting, grounds: Grounds) =>
   isDose(amount, setting) && !isUsersOwn(amount, grounds) && !isBacked(amount, setting, grounds);
 
@@ -154,7 +161,9 @@ export class DoseGuard {
   /** What a tag holds before any amount that code can read, in whatever unit or language. */
   #unreadIn(tag: Span, read: Amount[]): Amount[] {
     const first = read.find((amount) => overlap(amount, tag));
-    const text = this.#line.slice(tag.start, first?.start ?? tag.end).replace(/[\s(]+$/, '');
+    const held = this.#line.slice(tag.start, first?.start ?? tag.end);
+    const isLeftOpen = !this.#line.slice(tag.end).trim();
+    const text = (isLeftOpen ? throughFirstNumber(held) : held).replace(/[\s(]+$/, '');
     if (!(first ? /\p{N}/u : /[\p{L}\p{N}]/u).test(text)) return [];
     const span = { start: tag.start, end: tag.start + text.length };
     return [{ ...(countsIn(text)[0] ?? countOf(0, 0, text, '')), ...span }];
