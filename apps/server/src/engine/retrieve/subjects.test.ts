@@ -64,6 +64,8 @@ test('a namesake never stands in', async () => {
   expect(await titled(titles, { offline: true })).toEqual({});
   const { Sydney } = await titled(['Sydney'], { offline: true });
   expect([Sydney.point.lat, Sydney.facts]).toEqual([46.1, undefined]);
+  // India has a Bāri.
+  expect((await titled(['Bari'], { offline: true })).Bari.point.lon).toBeCloseTo(16.9, 1);
 });
 
 test('a batch takes one request to each site, and none the next time', async () => {

@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -26,7 +27,8 @@ export const libraryFolder = ({ DATA_DIR }: LibraryPlatform['config']) => join(D
 
 function referenceFile({ config, log }: LibraryPlatform): Promise<string> {
   const installed = packages.map((name) => fileURLToPath(import.meta.resolve(name)));
-  const inputs = [...installed, geoNamesFile, ...guideFiles(), guideTable('landmarks')];
+  const tables = globSync(join(import.meta.dirname, 'build/tables/*.ts')).sort();
+  const inputs = [...installed, ...tables, geoNamesFile, ...guideFiles(), guideTable('landmarks')];
   const recipe = { script, name: 'reference', format, folder: config.CACHE_DIR, inputs };
   return builtFile(recipe, () => log.info('Building the library (once; a few seconds)'));
 }

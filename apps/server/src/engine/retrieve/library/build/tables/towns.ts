@@ -24,7 +24,8 @@ const stateTitles: Partial<Record<string, string>> = {
 
 const isCapital = ({ featureCode }: Town) => featureCode === 'PPLC';
 const isSeatOfState = ({ country, featureCode }: Town) => country === 'US' && featureCode === 'PPLA';
-const spellingsOf = (name: string) => [...new Set([name, name.normalize('NFD').replace(/\p{M}/gu, '')])];
+const withoutAccents = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '');
+const spellingsOf = (name: string) => [...new Set([name, withoutAccents(name)])];
 
 function isListed(town: Town): boolean {
   const isDistrict = town.featureCode === 'PPLX';
@@ -97,14 +98,15 @@ export function townTables() {
   const listed = geoNamesTowns().filter(isListed).toArray();
   const byName = Map.groupBy(
     listed.sort((a, b) => b.population - a.population),
-    ({ name }) => name,
+    // A name is also looked up without its accents, so towns that differ only in those are namesakes.
+    ({ name }) => withoutAccents(name),
   );
   const owners = new Set(byName.values().flatMap(([town, next]) => (town && ownsName(town, next) ? [town] : [])));
   const byRegion = Map.groupBy(listed, ({ country, regionCode }) => `${country} ${regionCode}`);
 
   const towns = listed.toReversed().map((town) => {
     const isWellKnown = isCapital(town) || town.population >= WELL_KNOWN_PEOPLE;
-    return townEntry(town, byName.get(town.name)?.[0] === town, isWellKnown && owners.has(town));
+    return townEntry(town, byName.get(withoutAccents(town.name))?.[0] === town, isWellKnown && owners.has(town));
   });
   const states = Array.from(usStates, ([code, name]) => stateEntry(code, name, byRegion.get(`US ${code}`) ?? []));
   const points = [...owners].flatMap((town) =>
