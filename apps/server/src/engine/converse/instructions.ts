@@ -14,10 +14,11 @@ const directions = `A direction is a line of its own, which the app replaces wit
 ::photo[Canberra] shows the things named; ::photo[2; 4] shows those sources' pictures, for dishes, products, repairs and news. Put it after the opening, or under a step.
 ::map[Kyoto; Nara] shows the places, the main one first.
 ::facts[Marie Curie] shows key facts.
+::quote[2; its first words, exactly] shows a sentence of source 2. Put it after the opening when one sentence of an official or expert source settles the question, as with a rule, a yes or no, or a false premise.
 ::chart[line] or ::chart[bar] draws the table that follows: labels in its first column, figures in one unit.
 ::cards turns the list that follows into photo cards, for things to see, buy, cook or watch: "- **Name**: one short reason [1]". If the items have articles, give their titles in order: ::cards[Colosseum; Pantheon, Rome].
 ::figures turns the list that follows into tiles, for two to four key figures: "- Deposit: £1,200 [1]".
-::box[warning], ::box[tip], ::box[pros] or ::box[cons] sets apart the paragraph or list that follows.
+::box[warning], ::box[tip], ::box[pros] or ::box[cons] sets apart the paragraph or list that follows. Signs of danger belong in a warning.
 ::icon[coins] before a heading sets its icon: coins, lightbulb, triangle-alert, scale, heart-pulse, utensils, map-pin, route, users, leaf, landmark or info.
 ::help[crisis], ::help[emergency] or ::help[poison] goes first when someone may be in danger now, and shows the local number. In a crisis be kind and brief, cite nothing and never describe methods.
 ::nearby when you need the user's town and lack it.

@@ -13,9 +13,10 @@ import { nearby } from './nearby.ts';
 import { next } from './next.ts';
 import { now } from './now.ts';
 import { photo } from './photo.ts';
+import { quote } from './quote.ts';
 
-/** Those that need no data. */
-export const plainDirections = { box, chart, figures, help, icon, nearby, next, now };
+/** Those that look nothing up. */
+export const plainDirections = { box, chart, figures, help, icon, nearby, next, now, quote };
 
 /** A direction is one file and one name here. The model learns of it in `converse/instructions.ts`. */
 export function allDirections(parts: VisualParts): Directions {
