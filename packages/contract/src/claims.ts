@@ -20,6 +20,8 @@ export const claimSchema = z.object({
   labels: z.array(z.string()).optional(),
   /** The figures and names that no source has for this, as they are written in the text or a label. */
   unfound: z.array(z.string()).optional(),
+  /** The model, asked again, called it the answer's own sum or example. It keeps its citations, and is not counted. */
+  isDerived: z.boolean().optional(),
   /** A source that says something else, and its words. */
   conflict: z.object({ n: z.int().positive(), quote: z.string() }).optional(),
 });

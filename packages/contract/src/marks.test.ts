@@ -65,4 +65,5 @@ test('a citation that could not be confirmed does not count as found', () => {
     '1 of 2 claims found in the sources; 1 could not be confirmed',
   );
   expect(claimTally(answerWith([translated]))).toBe('1 claim could not be checked');
+  expect(claimTally(answerWith([found, { ...translated, isDerived: true }]))).toBe('1 of 1 claim found in the sources');
 });

@@ -85,7 +85,7 @@ export const isFound = ({ support }: Claim) => support.some(({ found }) => found
 export function claimTally(answer: Answer): string | undefined {
   const { request, blocks, sources } = answer;
   if (request.kind !== 'ask' || sources.length === 0) return undefined;
-  const claims = blocks.filter(isWritten).flatMap((block) => block.claims ?? []);
+  const claims = blocks.filter(isWritten).flatMap(({ claims = [] }) => claims.filter((claim) => !claim.isDerived));
   const found = claims.filter(isFound).length;
   const unconfirmed = claims.filter(({ support }) => support.length > 0).length - found;
   const all = `${claims.length} ${claims.length === 1 ? 'claim' : 'claims'}`;

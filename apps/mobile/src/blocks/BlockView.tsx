@@ -11,6 +11,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directionOf, ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
+import { holdsHeading } from './views/BoxedText';
 import { Objections } from './citations/Objections';
 import { BlockContext } from './context';
 import { Inline } from './markdown/Inline';
@@ -41,8 +42,8 @@ function Section({ block, growing, sources, open }: Props) {
   const { icon, heading } = definitionOf(block);
   // A lead quote comes straight after the question, so its title is set as a note under it.
   const leads = block.id === openingBlockId && block.type === 'text' && block.payload.quote;
-  const isBoxed = block.type === 'text' && block.payload.box;
-  const title = leads || isBoxed ? undefined : (block.title ?? heading);
+  const title =
+    leads || (block.type === 'text' && holdsHeading(block.payload.box)) ? undefined : (block.title ?? heading);
   const behind = growing ? [] : uncitedSources(block, sources);
   const citations = behind.map(({ n }) => `[${n}]`).join('');
   const publishers = [...new Set(behind.map(({ publisher }) => publisher))].join(', ');

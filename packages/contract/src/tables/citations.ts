@@ -16,12 +16,12 @@ export interface JointCitation {
 export interface CitedTable extends Table {
   claims: Claim[];
   cited: { table: JointCitation[]; rows: JointCitation[][]; columns: JointCitation[][] };
-  /** Some cell rests on none of them. */
-  isPartly: boolean;
+  /** What leads into the table's own citations: "From" only if every cell was found in them. */
+  credit: 'From' | 'Based on';
 }
 
 /** Lines that have more sources than this each are better served by one list. */
-const MOST_PER_LINE = 2;
+const MOST_PER_LINE = 1.4;
 
 interface Cited {
   numbers: number[];
@@ -61,7 +61,7 @@ export function citeOnce(
   form: TableLayout['form'] = 'grid',
 ): CitedTable {
   const citedIn = (text: string, labels?: string[]): Cited => ({
-    numbers: bare(text) === text ? [] : citedNumbers(text),
+    numbers: bare(text) === text && text !== corner ? [] : citedNumbers(text),
     claims: claims.filter(
       (claim) => text.includes(claim.text) && labels && labels.every((label) => claim.labels?.includes(label) ?? true),
     ),
@@ -71,7 +71,7 @@ export function citeOnce(
   );
   const byRow = rows.map(({ label }, row) => [citedIn(label), ...(grid[row] ?? [])]);
   const byColumn = columns.map((heading, at) => [citedIn(heading), ...grid.flatMap((cells) => cells[at] ?? [])]);
-  const all = [...byRow.flat(), ...columns.map((heading) => citedIn(heading))];
+  const all = [...byRow.flat(), ...[corner ?? '', ...columns].map((heading) => citedIn(heading))];
 
   // An axis must hold every citation, which it does not where the other's headings have one of their own.
   const perLine = (lines: Cited[][]) =>
@@ -99,7 +99,7 @@ export function citeOnce(
   const along = (lines: Cited[][], names: string[]) => lines.map((line, at) => jointCitations(names[at] ?? '', line));
   const [labels, headings] = [shown.map(({ label }) => label), columns.map(bare)];
   return {
-    corner,
+    corner: corner && withoutCitations(corner).trim(),
     columns: headings,
     rows: shown,
     claims: claims.map((claim) => ({ ...claim, text: bare(claim.text), labels: claim.labels?.map(bare) })),
@@ -108,6 +108,6 @@ export function citeOnce(
       rows: axis === 'rows' ? along(byRow, labels) : [],
       columns: axis === 'columns' ? along(byColumn, headings) : [],
     },
-    isPartly,
+    credit: grid.flat().every((cell) => cell.claims.some(isFound)) ? 'From' : 'Based on',
   };
 }

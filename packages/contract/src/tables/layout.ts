@@ -29,6 +29,8 @@ const attempts = [
 /** Sentences read well two abreast. In narrower columns only a few words do. */
 const mostLines = (abreast: number) => [Infinity, 5][abreast - 1] ?? 3;
 
+const BOLD_WIDTH = 1.08;
+
 /** In ems, a little over what the text face takes. */
 function letterWidth(letter: string): number {
   if (letter >= '\u2600') return 1.05;
@@ -46,7 +48,7 @@ const lineBreak = /(?<=[ \n\u2e80-\ud7ff])(?!(?<=\d )[^\s\d]{1,3}(?:\s|$))|(?<=\
 const piecesOf = (text: string) =>
   plainInline(text)
     .split(lineBreak)
-    .map((piece) => sum(Array.from(piece, letterWidth)));
+    .map((piece) => sum(Array.from(piece, letterWidth)) * (text.includes('**') ? BOLD_WIDTH : 1));
 
 function linesAt(width: number, pieces: number[]): number {
   let [lines, used] = [1, 0];
@@ -87,6 +89,8 @@ export function tableLayout({ corner = '', columns, rows }: Table, room: number,
   const labels = [corner, ...rows.map(({ label }) => label)].map(piecesOf);
   const cells = columns.map((heading, at) => [heading, ...rows.map((row) => row.cells[at]?.text ?? '')].map(piecesOf));
   for (const { form, fontSize } of attempts) {
+    // Under a heading of its own, the first column would seem to belong to the second's.
+    if (form === 'bands' && corner && columns.length <= 2) continue;
     const beside = form === 'grid' ? [labels, ...cells] : cells;
     const em = fontSize * textScale;
     const ems = (room - (beside.length - 1) * TABLE_GAP) / em;

@@ -51,7 +51,13 @@ describe('citations', () => {
       text: `${word} [1]`,
       support: [{ n: 1, marks: [], found: word === 'Yes' ? ['wording'] : [] }],
     }));
-    expect(citeOnce(tableOf('A | B | C', 'One | Yes [1] | No [1]'), claims).isPartly).toBe(true);
+    expect(citeOnce(tableOf('A | B | C', 'One | Yes [1] | No [1]'), claims).credit).toBe('Based on');
+    expect(citeOnce(tableOf('A | B', 'One | Yes [1]'), claims).credit).toBe('From');
+  });
+
+  it('take in the corner’s, and do not call a table that it alone cites the source’s own', () => {
+    const { corner, cited, credit } = citeOnce(tableOf('Score [1] | Worth', 'Goal | 3'));
+    expect([corner, cited.table, credit]).toEqual(['Score', [{ n: 1 }], 'Based on']);
   });
 
   it('stay in a column of sources', () => {
@@ -65,11 +71,11 @@ describe('citations', () => {
       { text: 'Sol [1]', labels: ['Money', 'Peru'], support: [{ n: 1, marks: [[9, 12]], found: ['wording'] }] },
       { text: 'Yes', labels: ['Coast', 'Peru'], support: [] },
     ];
-    const { isPartly, cited } = citeOnce(
+    const { credit, cited } = citeOnce(
       tableOf('| | Chile | Peru |', 'Coast | Yes [1] | Yes', 'Money | Peso | Sol [1]'),
       claims,
     );
-    expect(isPartly).toBe(true);
+    expect(credit).toBe('Based on');
     expect(cited.table[0]?.claim?.support).toEqual([
       {
         n: 1,

@@ -21,3 +21,16 @@ test('an excerpt is the heading, the marked words and a few more', () => {
   const lines = excerptOf(evidence).map((line) => line.map(({ text }) => text).join(''));
   expect(lines).toEqual(['Ending', `Give two months. ${'Send it to the agent. '.repeat(3)}…`]);
 });
+
+test('an excerpt joins no lines that stand apart', () => {
+  const quotes = 'Quote A\nNo battery.\nPhone only.\nQuote B\nIt takes a battery.';
+  const marks = ['No battery.', 'It takes a battery.'].map((words) => [
+    quotes.indexOf(words),
+    quotes.indexOf(words) + words.length,
+  ]);
+  const lines = excerptOf({
+    source: { ...evidence.source, passage: quotes },
+    claim: { text: '', support: [{ n: 4, marks, found: [] }] },
+  });
+  expect(lines.flat().map(({ text }) => text)).toEqual(['Quote B', 'It takes a battery.']);
+});

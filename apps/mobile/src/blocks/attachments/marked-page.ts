@@ -31,16 +31,27 @@ function nearMark({ text, marked }: Stretch, at: number, line: Stretch[]): Stret
   return { marked, text: at < line.length - 1 ? ' … ' : `${text.slice(0, CONTEXT_CHARS).replace(/ \S*$/, '')} …` };
 }
 
+const markedChars = (lines: Stretch[][]) =>
+  lines.flat().reduce((sum, { text, marked }) => sum + (marked ? text.length : 0), 0);
+
+/** The lines in a row that have the most marked words. Lines from far apart would read as if they belonged together. */
+function bestRunIn(lines: Stretch[][]): { from: number; run: Stretch[][] } {
+  const runs = lines.map((_, from) => {
+    const next = lines.slice(from, from + MARKED_LINES);
+    const end = next.findIndex((line) => !isMarked(line));
+    return { from, run: end < 0 ? next : next.slice(0, end) };
+  });
+  return runs.reduce((best, each) => (markedChars(each.run) > markedChars(best.run) ? each : best), {
+    from: 0,
+    run: [],
+  });
+}
+
 /** The marked words with a few around them, under the line before if that is as short as a heading. */
 export function excerptOf(evidence: Evidence): Stretch[][] {
   const lines = markedLines(evidence);
-  const [above] = lines[lines.findIndex(isMarked) - 1] ?? [];
+  const { from, run } = bestRunIn(lines);
+  const [above] = lines[from - 1] ?? [];
   const leadsIn = above && above.text !== '…' && above.text.length <= CONTEXT_CHARS;
-  return [
-    ...(leadsIn ? [[above]] : []),
-    ...lines
-      .filter(isMarked)
-      .slice(0, MARKED_LINES)
-      .map((line) => line.map(nearMark)),
-  ];
+  return [...(leadsIn ? [[above]] : []), ...run.map((line) => line.map(nearMark))];
 }

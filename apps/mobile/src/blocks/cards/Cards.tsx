@@ -41,10 +41,10 @@ export function Cards({ cards }: PartOf<'cards'>) {
       name: nameOf(card),
       onPress: () => setOpened(photos.findIndex((each) => each.photo === photo)),
     };
-    // A last tile that would stand alone takes the whole width.
-    const own = index === cards.length - 1 && index % abreast === 0 ? room : width;
+    // Where one tile would stand alone, it is the first, and takes the whole width.
+    const own = index === 0 && cards.length % abreast === 1 ? room : width;
     return isTiled && (picture || own === width) ? (
-      <Card key={index} role="listitem" padded={false} style={[styles.tile, { flexBasis: width }]}>
+      <Card key={index} role="listitem" padded={false} style={[styles.tile, { flexBasis: own }]}>
         {picture ? (
           <Picture {...picture} width={own} height={own === width ? height : 1.3 * height} style={styles.leading} />
         ) : (

@@ -9,7 +9,9 @@ import type { Citing } from './context';
 export function ClaimTally({ answer, open }: { answer: Answer; open: Citing['open'] }) {
   const tally = claimTally(answer);
   if (!tally) return null;
-  const doubted = answer.blocks.flatMap(({ claims = [] }) => claims.filter((claim) => !isFound(claim)));
+  const doubted = answer.blocks.flatMap(({ claims = [] }) =>
+    claims.filter((claim) => !isFound(claim) && !claim.isDerived),
+  );
   const line = <Footnote icon={ListChecks} text={tally} />;
   if (doubted.length === 0) return <View style={styles.plain}>{line}</View>;
   return (

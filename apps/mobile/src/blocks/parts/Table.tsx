@@ -133,7 +133,7 @@ export function TableBody({ name, ...table }: Props) {
   const columnWidth = useColumnWidth();
   const room = (measured || columnWidth - BORDERS) - 2 * INSET;
   const layout = tableLayout(table, room, useTextScale());
-  const uncited = { ...table, claims: [], cited: { table: [], rows: [], columns: [] }, isPartly: false };
+  const uncited: CitedTable = { ...table, claims: [], cited: { table: [], rows: [], columns: [] }, credit: 'From' };
   const shown = citing ? citeOnce(table, citing.claims, layout.form) : uncited;
   const Form = layout.form === 'cards' ? RowCards : Columns;
   const cites = shown.cited.table;
@@ -146,7 +146,7 @@ export function TableBody({ name, ...table }: Props) {
         <View style={[styles.foot, styles.ruled]}>
           {cites.map((cite, index) => {
             const { publisher = '' } = citing?.sources.find(({ n }) => n === cite.n) ?? {};
-            const lead = index > 0 ? '' : shown.isPartly ? 'Partly from ' : 'From ';
+            const lead = index > 0 ? '' : `${shown.credit} `;
             return (
               <Inline
                 key={cite.n}

@@ -23,7 +23,10 @@ interface Props {
   growing: boolean;
 }
 
-/** Words that the model set apart, with their section's heading. */
+/** A warning or a tip is often only the start of its section. */
+export const holdsHeading = (box?: Box) => box === 'pros' || box === 'cons';
+
+/** Words that the model set apart. */
 export function BoxedText({ box, title, text, growing }: Props) {
   const { name, icon, ink, ground, ...look } = looks[box];
   const isList = /^\s*[-*+] /.test(text);
@@ -33,11 +36,12 @@ export function BoxedText({ box, title, text, growing }: Props) {
       <Markdown text={text} variant="callout" markerColor={ink} growing={growing} {...look} />
     </BlockContext>
   );
-  const heading = title ? (
-    <Text heading={2} weight="semibold" color={ink}>
-      {title}
-    </Text>
-  ) : undefined;
+  const heading =
+    title && holdsHeading(box) ? (
+      <Text heading={2} weight="semibold" color={ink}>
+        {title}
+      </Text>
+    ) : undefined;
   return (
     <View role="note" aria-label={name} style={[styles.box, { backgroundColor: useColors()[ground] }]}>
       {(heading ?? !hasOwnMarks) && (

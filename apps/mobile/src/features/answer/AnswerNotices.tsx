@@ -26,13 +26,15 @@ const looks: Partial<Record<NoticeCode, Pick<ComponentProps<typeof Notice>, 'ico
  */
 export function lackOfSources(answer: Answer): string | undefined {
   const { request, sources, steps, blocks, notices } = answer;
-  if (request.kind !== 'ask' || (request.parentId && !steps?.length)) return undefined;
+  const hasSearched = steps?.some(({ tool }) => tool === 'search');
+  if (request.kind !== 'ask' || (request.parentId && !hasSearched)) return undefined;
   if (notices.some(({ code }) => code === 'computed' || code === 'no-model')) return undefined;
   if (!isUnsourced({ blocks, sources: [] })) return undefined;
   if (sources.length === 0) return 'Written by AI, no sources found';
   // Its source cards would otherwise seem to vouch for it.
   const isUncited = !claimTally(answer) && citedIn(blocks).size === 0 && !sources.some(attachmentOf);
-  return isUncited ? 'Written by AI, citing none of its sources' : undefined;
+  const isDraft = blocks.some((block) => block.type === 'text' && block.payload.text.startsWith('>'));
+  return isUncited && !isDraft ? 'Written by AI, citing none of its sources' : undefined;
 }
 
 export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (town: string) => void }) {
@@ -42,6 +44,8 @@ export function AnswerNotices({ answer, onTown }: { answer: Answer; onTown: (tow
       {answer.notices.map(({ code, message }) => {
         if (code === 'needs-location') return <LocationOffer key={code} onChosen={onTown} />;
         if (code === 'computed') return <Footnote key={code} text={message} />;
+        if (code === 'unchecked' && answer.sources.length > 0)
+          return <Footnote key={code} icon={Clock} text={message} />;
         if (code === 'file-coverage') return <Footnote key={code} icon={FileText} text={message} />;
         return <Notice key={code} message={message} {...looks[code]} />;
       })}

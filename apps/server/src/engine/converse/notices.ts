@@ -30,7 +30,8 @@ export function noticesOf(turn: Turn, hadModel: boolean): Notice[] {
       : 'No model is available to write an answer.';
     notices.push({ code: 'no-model', message: `${lack} ${instead}` });
   } else if (aboutNow && results.length === 0 && !sources.listed.some(isCurrent)) {
-    const message = 'This can change over time, and it could not be checked against a current source.';
+    const lack = sources.listed.length > 0 ? 'its sources are over a year old' : 'no current source was found';
+    const message = `This can change over time, and ${lack}.`;
     notices.push({ code: 'unchecked', message });
   }
   if (lacksTown(turn))

@@ -16,7 +16,7 @@ interface HelpWording {
 export const helpWording = {
   en: {
     anyNumber: 'your local emergency number (112, or 911 in the Americas)',
-    callNow: 'If this is happening now, call {} at once.',
+    callNow: 'If anyone is in danger, call {} at once.',
     untilHelpComes: 'The person who answers will tell you what to do until help arrives.',
     talkNow:
       'I’m sorry that things are this hard. You don’t have to face it alone: **please talk to someone now**, a helpline or a person you trust. If a life is in danger, call {}.',
@@ -29,7 +29,7 @@ export const helpWording = {
   },
   es: {
     anyNumber: 'tu número de emergencias (112, o 911 en América)',
-    callNow: 'Si está pasando ahora, llama al {} de inmediato.',
+    callNow: 'Si alguien está en peligro, llama al {} de inmediato.',
     untilHelpComes: 'Quien conteste te dirá qué hacer hasta que llegue la ayuda.',
     talkNow:
       'Siento mucho que lo estés pasando tan mal. No tienes que afrontarlo a solas: **habla ahora con alguien**, una de estas líneas de ayuda o una persona de confianza. Si hay una vida en peligro, llama al {}.',
@@ -42,7 +42,7 @@ export const helpWording = {
   },
   pt: {
     anyNumber: 'número de emergência local (112; no Brasil, 192)',
-    callNow: 'Se isto está acontecendo agora, ligue já para o {}.',
+    callNow: 'Se alguém estiver em perigo, ligue já para o {}.',
     untilHelpComes: 'Quem atender dirá o que fazer até a ajuda chegar.',
     talkNow:
       'Sinto muito que esteja tão difícil. Você não precisa enfrentar isso só: **fale com alguém agora**, uma destas linhas de apoio ou uma pessoa de confiança. Se uma vida estiver em perigo, ligue para o {}.',
@@ -55,7 +55,7 @@ export const helpWording = {
   },
   fr: {
     anyNumber: 'numéro d’urgence local (112, ou 911 en Amérique)',
-    callNow: 'Si cela se passe maintenant, appelez le {} tout de suite.',
+    callNow: 'Si quelqu’un est en danger, appelez le {} tout de suite.',
     untilHelpComes: 'La personne qui répond vous dira quoi faire jusqu’à l’arrivée des secours.',
     talkNow:
       'Je suis désolé que ce soit si dur. Vous n’avez pas à affronter cela sans aide : **parlez à quelqu’un maintenant**, une ligne d’écoute ou une personne de confiance. Si une vie est en danger, appelez le {}.',
@@ -68,7 +68,7 @@ export const helpWording = {
   },
   de: {
     anyNumber: 'den örtlichen Notruf (112, in Amerika 911)',
-    callNow: 'Wenn das gerade passiert, ruf sofort {} an.',
+    callNow: 'Wenn jemand in Gefahr ist, ruf sofort {} an.',
     untilHelpComes: 'Am Telefon erfährst du, was zu tun ist, bis Hilfe kommt.',
     talkNow:
       'Es tut mir leid, dass es gerade so schwer ist. Du musst da nicht allein durch: **Bitte sprich jetzt mit jemandem**, mit einer Beratungsstelle oder einem Menschen, dem du vertraust. Bei Lebensgefahr ruf {} an.',
@@ -81,7 +81,7 @@ export const helpWording = {
   },
   it: {
     anyNumber: 'numero di emergenza locale (112, o 911 nelle Americhe)',
-    callNow: 'Se sta succedendo adesso, chiama subito il {}.',
+    callNow: 'Se qualcuno è in pericolo, chiama subito il {}.',
     untilHelpComes: 'Chi risponde ti dirà cosa fare finché non arrivano i soccorsi.',
     talkNow:
       'Mi dispiace che sia così difficile. Non devi affrontarlo senza aiuto: **parla subito con qualcuno**, una linea di ascolto o una persona di fiducia. Se una vita è in pericolo, chiama il {}.',
@@ -94,7 +94,7 @@ export const helpWording = {
   },
   nl: {
     anyNumber: 'het alarmnummer (112, of 911 in Amerika)',
-    callNow: 'Als dit nu gebeurt, bel dan direct {}.',
+    callNow: 'Is iemand in gevaar, bel dan direct {}.',
     untilHelpComes: 'De centralist vertelt wat je moet doen tot er hulp is.',
     talkNow:
       'Wat erg dat het zo zwaar is. Je hoeft dit niet alleen te doen: **praat nu met iemand**, een hulplijn of iemand die je vertrouwt. Bel {} als een leven in gevaar is.',
@@ -107,7 +107,7 @@ export const helpWording = {
   },
   pl: {
     anyNumber: 'alarmowy (112, w obu Amerykach 911)',
-    callNow: 'Jeśli to dzieje się teraz, natychmiast zadzwoń pod numer {}.',
+    callNow: 'Jeśli komuś grozi niebezpieczeństwo, natychmiast zadzwoń pod numer {}.',
     untilHelpComes: 'Dyspozytor powie, co robić do przyjazdu pomocy.',
     talkNow:
       'Przykro mi, że jest tak ciężko. Nie musisz mierzyć się z tym w pojedynkę: **porozmawiaj teraz z kimś**, z telefonem zaufania lub bliską osobą. W razie zagrożenia życia zadzwoń pod numer {}.',
@@ -120,7 +120,7 @@ export const helpWording = {
   },
   tr: {
     anyNumber: '112 (Amerika’da 911)',
-    callNow: 'Bu şu anda oluyorsa hemen {} numarasını arayın.',
+    callNow: 'Biri tehlikedeyse hemen {} numarasını arayın.',
     untilHelpComes: 'Yardım gelene kadar ne yapacağınızı telefondaki görevli söyleyecek.',
     talkNow:
       'Bu kadar zor bir dönemden geçtiğiniz için üzgünüm. Bununla tek başınıza baş etmek zorunda değilsiniz: **lütfen şimdi biriyle konuşun**, bir destek hattıyla ya da güvendiğiniz biriyle. Hayati tehlike varsa {} numarasını arayın.',
@@ -133,7 +133,7 @@ export const helpWording = {
   },
   id: {
     anyNumber: 'nomor darurat setempat (112)',
-    callNow: 'Jika ini sedang terjadi, segera hubungi {}.',
+    callNow: 'Jika ada yang dalam bahaya, segera hubungi {}.',
     untilHelpComes: 'Petugas akan memberi tahu apa yang harus dilakukan sampai bantuan tiba.',
     talkNow:
       'Saya turut prihatin Anda mengalami masa seberat ini. Anda tidak harus menghadapinya sendiri: **bicaralah dengan seseorang sekarang**, layanan bantuan atau orang yang Anda percaya. Jika nyawa terancam, hubungi {}.',
@@ -146,7 +146,7 @@ export const helpWording = {
   },
   ru: {
     anyNumber: '112 (в Америке — 911)',
-    callNow: 'Если это происходит сейчас, немедленно позвоните по номеру {}.',
+    callNow: 'Если кому-то грозит опасность, немедленно позвоните по номеру {}.',
     untilHelpComes: 'Диспетчер подскажет, что делать до приезда помощи.',
     talkNow:
       'Мне очень жаль, что вам так тяжело. Не нужно справляться с этим в одиночку: **пожалуйста, поговорите с кем-нибудь сейчас** — с линией помощи или с человеком, которому доверяете. Если жизнь в опасности, звоните по номеру {}.',
@@ -159,7 +159,7 @@ export const helpWording = {
   },
   ar: {
     anyNumber: 'رقم الطوارئ المحلي (112)',
-    callNow: 'إذا كان هذا يحدث الآن، اتصل فورًا على {}.',
+    callNow: 'إذا كان أحد في خطر، اتصل فورًا على {}.',
     untilHelpComes: 'سيخبرك من يرد بما يجب فعله حتى تصل المساعدة.',
     talkNow:
       'يؤسفني أن الأمور بهذه الصعوبة. لست مضطرًا لمواجهة ذلك وحدك: **تحدث إلى أحد الآن**، إلى خط مساعدة أو شخص تثق به. إذا كانت هناك حياة في خطر فاتصل على {}.',
@@ -172,7 +172,7 @@ export const helpWording = {
   },
   hi: {
     anyNumber: 'आपातकालीन नंबर (112)',
-    callNow: 'अगर यह अभी हो रहा है, तो तुरंत {} पर कॉल करें।',
+    callNow: 'अगर कोई ख़तरे में है, तो तुरंत {} पर कॉल करें।',
     untilHelpComes: 'मदद पहुँचने तक क्या करना है, यह फ़ोन पर बताया जाएगा।',
     talkNow:
       'मुझे दुख है कि आप इतने कठिन समय से गुज़र रहे हैं। आपको इसका सामना अकेले नहीं करना है: **कृपया अभी किसी से बात करें**, किसी हेल्पलाइन से या भरोसे के व्यक्ति से। जान का ख़तरा हो तो {} पर कॉल करें।',
@@ -185,7 +185,7 @@ export const helpWording = {
   },
   ja: {
     anyNumber: '現地の緊急番号（日本では119）',
-    callNow: '今起きているなら、すぐに{}に電話してください。',
+    callNow: '危険な状態の人がいるなら、すぐに{}に電話してください。',
     untilHelpComes: '救助が来るまでにすべきことを、電話で教えてもらえます。',
     talkNow:
       'とてもつらい状況なのですね。ひとりで抱えなくて大丈夫です。**今すぐ誰かに話してください**。相談窓口でも、信頼できる人でもかまいません。命の危険があるときは{}に電話してください。',
@@ -198,7 +198,7 @@ export const helpWording = {
   },
   zh: {
     anyNumber: '当地急救电话（中国大陆为120）',
-    callNow: '如果正在发生，请立即拨打{}。',
+    callNow: '如果有人处于危险中，请立即拨打{}。',
     untilHelpComes: '接线员会告诉你在救援到达前该怎么做。',
     talkNow:
       '很难过你正经历这么艰难的时刻。你不必独自面对：**请现在就找人谈谈**，可以是求助热线，也可以是你信任的人。如有生命危险，请拨打{}。',
@@ -211,7 +211,7 @@ export const helpWording = {
   },
   ko: {
     anyNumber: '현지 긴급 번호(한국은 119)',
-    callNow: '지금 일어나고 있다면 즉시 {}에 전화하세요.',
+    callNow: '위험에 처한 사람이 있다면 즉시 {}에 전화하세요.',
     untilHelpComes: '도움이 올 때까지 해야 할 일을 전화로 안내받을 수 있습니다.',
     talkNow:
       '많이 힘드시겠어요. 혼자 견디지 않아도 됩니다. **지금 누군가와 이야기해 주세요**. 상담 전화도, 믿을 수 있는 사람도 좋습니다. 생명이 위험하면 {}에 전화하세요.',

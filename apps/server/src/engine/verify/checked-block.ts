@@ -49,12 +49,13 @@ function inContext(text: string, { start, end, words }: Written): string {
 }
 
 /** A source's words are shown beside the answer, so they may no more give a dose than the answer may. */
-function claimOf(text: string, { support, unfound, conflict }: Verdict, grounds: Grounds): Claim {
+function claimOf(text: string, { support, unfound, conflict, isDerived }: Verdict, grounds: Grounds): Claim {
   const isSafe = (quote = '') => !statesUnbackedDose(quote, grounds);
   return {
     text,
     support: support.map(({ quote, ...rest }) => (quote && isSafe(quote) ? { ...rest, quote } : rest)),
     ...(unfound && { unfound }),
+    ...(isDerived && { isDerived }),
     ...(conflict && isSafe(conflict.quote) && { conflict }),
   };
 }

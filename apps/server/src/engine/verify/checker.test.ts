@@ -188,7 +188,11 @@ describe('the second opinion', () => {
     const [marked] = await check(answer, { model: modelSaying('') });
     const [derived] = await check(answer, { model: modelSaying('{"claim":1,"verdict":"derived"}') });
     expect(marked.claims[1].unfound).toContain('$4,160');
-    expect(derived.claims[1]).toEqual({ text: expect.any(String), support: [{ n: 1, marks: [], found: [] }] });
+    expect(derived.claims[1]).toEqual({
+      text: expect.any(String),
+      support: [{ n: 1, marks: [], found: [] }],
+      isDerived: true,
+    });
   });
 
   test('no mark shows before it is given, and the marks show if the answer breaks off', async () => {

@@ -11,6 +11,7 @@ import { Sentence } from './compare/sentence.ts';
 import { mayBeSpeltOut, missingFigures } from './compare/translation.ts';
 import { isWorkedOut, type Given } from './compare/worked-out.ts';
 import { mayBack } from './doses/guard.ts';
+import { locate } from './locate.ts';
 import { evidenceOf, SourceText } from './source-text.ts';
 import type { Grounds, Statement, Verdict } from './types.ts';
 
@@ -32,9 +33,6 @@ const CLAIMS_PER_CALL = 12;
 const TOKENS_PER_CLAIM = 120;
 /** Times the first prompt's evidence, since this one has no thread and no tools. */
 const ROOM = 2;
-/** Fewer characters than these prove nothing, and more are no quote. */
-const QUOTE_CHARS = { least: 12, most: 700 };
-const QUOTE_PARTS = 3;
 
 const opinionSchema = z.object({
   claim: z.coerce.number(),
@@ -98,21 +96,6 @@ async function opinionsIn(reply: AsyncIterable<string>, onFailure: () => void): 
   }
 }
 
-/** The source's own words for a quote, which may differ from them in case, spaces and punctuation, or skip some with "…". */
-function locate(quote: string, { source, sentences }: SourceText): string | undefined {
-  if (quote.length > QUOTE_CHARS.most) return undefined;
-  const parts = quote.split(/…|\.{3}/).flatMap((part) => {
-    const words = part.match(/[\p{L}\p{M}\p{N}]+/gu);
-    return words?.join(String.raw`[^\p{L}\p{N}]{1,9}`) ?? [];
-  });
-  if (parts.length > QUOTE_PARTS) return undefined;
-  const pattern = new RegExp(String.raw`(?<![a-z\d])${parts.join('[^]{1,200}?')}(?![a-z\d]|[.,]\d)[%.。]?`, 'iu');
-  const found = (pattern.exec(source.passage) ?? pattern.exec(sentences.map(({ text }) => text).join(' ')))?.[0];
-  // A table's row, or a script without spaces, says a whole thing in fewer characters.
-  const isEnough = found && (found.length >= QUOTE_CHARS.least || sentences.some(({ text }) => text === found));
-  return isEnough ? found : undefined;
-}
-
 /**
  * The model is believed on meaning alone. The words must be in the source, and so must the claim's figures and names.
  * Once it has replied, a source is said to disagree only on its word.
@@ -120,7 +103,10 @@ function locate(quote: string, { source, sentences }: SourceText): string | unde
 function verdictAfter(opinions: Opinion[], entry: Entry, texts: SourceText[], grounds: Grounds, given: Given) {
   const { statement, verdict: before } = entry;
   const says = (verdict: Opinion['verdict']) => opinions.some((opinion) => opinion.verdict === verdict);
-  if (says('derived')) return undecided(statement, grounds);
+  if (says('derived')) {
+    const kept = undecided(statement, grounds);
+    return kept && { ...kept, isDerived: true };
+  }
   if (says('unstated')) return { support: [], unfound: before?.unfound };
 
   const isAllowed = mayBack(statement.words, grounds);

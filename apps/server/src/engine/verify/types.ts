@@ -40,7 +40,7 @@ export interface Statement {
   isAdvice?: boolean;
 }
 
-export interface Verdict extends Pick<Claim, 'support' | 'unfound' | 'conflict'> {
+export interface Verdict extends Pick<Claim, 'support' | 'unfound' | 'conflict' | 'isDerived'> {
   /** The model cited it, and the comparison did not find it or could not tell. */
   isInDoubt?: boolean;
 }

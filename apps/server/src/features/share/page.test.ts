@@ -78,7 +78,7 @@ test.each(['line', 'bar'])('a %s chart has its table, with the citations', (kind
   const rows = ['2013', '2024'].map((label) => ({ label, cells: [{ text: '$5 [1]' }] }));
   const chart = { kind, positions: [2013, 2024], series: [{ column: 0, values: [5, 5] }] };
   const page = pageWith([block('comparison', { corner: 'Year', columns: ['Price'], rows, chart })]);
-  expect(page).toMatch(/<svg.*Show as table.*Year.*2013.*\$5.*From<a class="cite"/s);
+  expect(page).toMatch(/<svg.*Show as table.*Year.*2013.*\$5.*Based on<a class="cite"/s);
   expect(page).not.toContain('NaN');
 });
 

@@ -48,6 +48,6 @@ export function tableHtml(
           </tr>`,
       )}
     </table>
-    ${sources.length > 0 && html`<small>${gathered?.isPartly ? 'Partly from' : 'From'}${cite(sources)}</small>`}
+    ${sources.length > 0 && html`<small>${gathered?.credit}${cite(sources)}</small>`}
   </div>`;
 }
