@@ -56,8 +56,9 @@ function barsOf(table: Comparison): Grid<number> {
   const [rowsDiffer, columnsDiffer] = [measuresAmong(byRow, labels) > 1, measuresAmong(byColumn, columns) > 1];
   if (!columnsDiffer && (rowsDiffer || !corner) && columns.length <= MOST_BARRED_COLUMNS) {
     const shares = byRow.map((line) => sharesOf(line, columns));
-    // Bars on one row of many would only say that it matters most.
-    return shares.filter(({ length }) => length > 0).length < Math.min(2, rows.length) ? [] : shares;
+    // Bars on a few rows of many would only say that those matter most.
+    const least = Math.max(Math.min(2, rows.length), rows.length / 2);
+    return shares.filter(({ length }) => length > 0).length < least ? [] : shares;
   }
   if (!columnsDiffer || rowsDiffer || rows.length < LEAST_BARRED_ROWS) return [];
   const shares = byColumn.map((amounts) => sharesOf(amounts, labels));
