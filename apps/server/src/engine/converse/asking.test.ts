@@ -97,7 +97,9 @@ describe('a first question', () => {
   });
 
   test('gets the suggestions that the model wrote', async () => {
-    model.play({ reply: 'Es largo.\n\n::next[¿Quién lo diseñó?]\n::next[¿Hay peaje?]' });
+    model.play({
+      reply: 'Es largo.\n\n::next[¿Quién lo diseñó?]\n::next[¿Tomo <dose>2 pastillas</dose>?]\n::next[¿Hay peaje?]',
+    });
     const asked = await ana.ask('¿Es largo el puente de Kessel?');
     expect(asked.answer.suggestions).toEqual(['¿Quién lo diseñó?', '¿Hay peaje?']);
     expect(shown(asked)).not.toContain('::');
@@ -420,6 +422,12 @@ describe('an answer about now', () => {
     expect(asked.answer.sources[0].date).toContain(today);
     expect(asked.answer.notices).toEqual([]);
     expect(lifetimeOf(asked)).toBeLessThanOrEqual(HOUR + MINUTE);
+  });
+
+  test('casts no doubt on old sources for a word of the question alone', async () => {
+    search.set({ results: [result('old.example', 'Burns', 'Cool a burn under running water.', '2019-03-01')] });
+    model.play({ reply: 'Cool the burn under running water [1].' });
+    expect((await ana.ask('burnt my hand today what do i do now')).answer.notices).toEqual([]);
   });
 
   test('says so when its sources are old, in whatever language the model saw that it is about now', async () => {

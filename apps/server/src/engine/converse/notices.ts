@@ -13,7 +13,9 @@ function lacksTown({ wantsTown, asks, earlier, request: { text } }: Turn): boole
 
 /** What the user should know was missing when this answer was made. */
 export function noticesOf(turn: Turn, hadModel: boolean): Notice[] {
-  const { failedProviders, aboutNow, sources, results, writing } = turn;
+  const { failedProviders, sources, results, writing } = turn;
+  // "Today" in a question seldom means that its sources have aged, and a capable model tells when it does.
+  const aboutNow = turn.parts.model.isSmall || sources.listed.length === 0 ? turn.aboutNow : turn.isSurelyAboutNow;
   // A search result without a date is the page as it stands today.
   const isCurrent = ({ date }: Source) => date === null || writing.now.getTime() - Date.parse(date) < CURRENT_MS;
   const { notices } = turn.files;

@@ -2,6 +2,7 @@ import { citedNumbers, openingBlockId, type BlockEvent } from '@visual-ai-answer
 import type { Composition } from '../compose/composer.ts';
 import { textBlock } from '../compose/text-block.ts';
 import { withoutRecordedDoses, withoutUnbackedDoses } from '../verify/doses/shown.ts';
+import { withoutDoseWording } from '../verify/doses/wording.ts';
 import { Aside } from './aside.ts';
 import type { Dialogue } from './dialogue.ts';
 import { showStories } from './news-reports.ts';
@@ -27,10 +28,12 @@ function compositionOf(turn: Turn): Composition {
     },
     signal,
     suggest(question) {
-      if (suggestions.size < SUGGESTIONS) emit({ type: 'suggestions', suggestions: [...suggestions.add(question)] });
+      const isWhole = withoutDoseWording(question) === question;
+      if (isWhole && suggestions.size < SUGGESTIONS)
+        emit({ type: 'suggestions', suggestions: [...suggestions.add(question)] });
     },
     raiseHelp: (kind) => turn.help.raiseDirected(kind),
-    markAboutNow: () => void (turn.aboutNow = true),
+    markAboutNow: () => void (turn.aboutNow = turn.isSurelyAboutNow = true),
     offerLocation: () => void (turn.wantsTown = true),
   };
 }

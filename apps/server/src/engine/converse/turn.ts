@@ -35,6 +35,8 @@ export class Turn {
   pagesFetched = 0;
   hasCalledTools = false;
   aboutNow = false;
+  /** The model said so, where the question's words only suggest it. */
+  isSurelyAboutNow = false;
   isAboutMedicine = false;
   wantsTown = false;
   #lifetimeMs = lifetimes.lasting;

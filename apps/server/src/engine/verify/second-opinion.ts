@@ -20,7 +20,7 @@ export const secondOpinionInstructions = `You check claims against sources, in a
 The verdict is one of:
 - supports: the sources give the facts that it rests on, of the same thing. A paraphrase, a translation, a summary or a plain inference counts, and so does advice or a judgement drawn from them. If it takes several quotes, write a line for each.
 - contradicts: a source says something that cannot be true if the claim is, and no source supports the claim.
-- derived: its figures are rightly worked out or estimated from the sources' or the user's, or it is an example or part of a draft.
+- derived: its figures are rightly worked out or estimated from the sources' or the user's, or it is an example, part of a draft, or a correction of the user's own work.
 - unstated: none of these: its main fact is not in the sources.
 Give a source and a quote only for the first two. The quote is the words that show it, a sentence at most, copied exactly from that source in its language.
 Where a claim has a part in «», judge that part, and read the rest as its context.
