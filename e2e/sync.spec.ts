@@ -118,11 +118,13 @@ test('11. deleting the account wipes both devices, and the address starts empty'
   await other.getByRole('tab', { name: 'History' }).click();
   await expect(button(other, 'Continue with email')).toBeVisible();
   await expect.poll(() => other.evaluate(() => localStorage.length)).toBe(0);
-  for (const device of [page, other]) {
-    const stored = await storedBytes(device, server);
-    expect(stored).toContain('SQLite format');
-    expect(stored).not.toMatch(/lighthouse|ana@example/i);
-  }
+  // Welcome shows while the files are still being rewritten.
+  await expect(async () => {
+    for (const stored of await Promise.all([page, other].map(storedBytes))) {
+      expect(stored).toContain('SQLite format');
+      expect(stored).not.toMatch(/lighthouse|ana@example/i);
+    }
+  }).toPass({ timeout: 20_000 });
 
   await signIn(page, server);
   await openTab(page, 'History');

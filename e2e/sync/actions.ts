@@ -40,9 +40,8 @@ export async function saveOnBoth(server: AppServer, first: Page, second: Page): 
   await signIn(second, server);
 }
 
-/** The raw contents of every file that the app keeps in this browser. It leaves the app, which holds them locked. */
-export async function storedBytes(page: Page, server: AppServer): Promise<string> {
-  await page.goto(`${server.url}/s/none`);
+/** The raw contents of every file that the app keeps in this browser. */
+export function storedBytes(page: Page): Promise<string> {
   return page.evaluate(async () => {
     async function read(handle: FileSystemHandle): Promise<string> {
       if (handle instanceof FileSystemFileHandle) return (await handle.getFile()).text();
