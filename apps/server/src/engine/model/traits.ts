@@ -14,8 +14,8 @@ export interface ModelFacts {
 
 /** Every current hosted model has at least this. */
 const USUAL_CONTEXT_TOKENS = 32_000;
-const USUAL_EVIDENCE_CHARS = 11_500;
-const CHARS_PER_DOUBLING = 2_750;
+const USUAL_EVIDENCE_CHARS = 11_200;
+const CHARS_PER_DOUBLING = 2_600;
 const MOST_EVIDENCE_CHARS = 14_000;
 /** Leaves over half of a small context to the instructions, the thread and the reply. */
 const EVIDENCE_CHARS_PER_TOKEN = 1.35;
