@@ -1,11 +1,17 @@
 import { startModelStandIn } from '../apps/server/testing/model-stand-in.ts';
 import { startSearchStandIn } from '../apps/server/testing/search-stand-in.ts';
-import { ask, followUpField } from './answer/actions.ts';
+import { ask, button, followUpField, shown } from './answer/actions.ts';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.ts';
+import { entry } from './sync/actions.ts';
 
 const content = 'The battery pack price was $780 in 2013, $258 in 2017 and $115 in 2024.';
 const reply = [
   'The battery pack price was **$115** in 2024 [1].',
+  '::quote[1; The battery pack price was]',
+  '::figures\n- Then: $780 [1]\n- Now: $115 [1]',
+  '::box[warning]\nNever open a pack.',
+  '- [ ] Ask for a quote',
+  '> Dear [name], please send one.',
   '::chart[line]\n| Year | Pack price |\n|---|---|\n| 2013 | $780 [1] |\n| 2017 | $258 [1] |\n| 2024 | $115 [1] |',
   String.raw`Payback takes \(t = \frac{C}{S}\) years.`,
   '1. Find the meter’s process.\n\n```sh\nkill -9 <PID>\n```\n\n1. Start it again.',
@@ -13,7 +19,7 @@ const reply = [
   '::next[How long do they last?]',
 ].join('\n\n');
 
-test('a chart, a formula, steps with code and a wide table can all be used at 320 px', async ({
+test('a chart, a formula, steps with code and a wide table can all be used at 320 px, and offline', async ({
   page,
   context,
   serve,
@@ -24,7 +30,8 @@ test('a chart, a formula, steps with code and a wide table can all be used at 32
   });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.setViewportSize({ width: 320, height: 700 });
-  await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
+  const server = await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url });
+  await signIn(page, server);
   await ask(page, 'battery pack price');
   await expect(page.getByRole('button', { name: 'How long do they last?' })).toBeVisible();
   await expect(followUpField(page)).toBeVisible();
@@ -48,7 +55,15 @@ test('a chart, a formula, steps with code and a wide table can all be used at 32
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('kill -9 <PID>');
 
   await page.getByRole('checkbox', { name: 'Step 2' }).check();
-  await page.reload();
+  await button(page, 'Bookmark').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Saved' })).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await page.goto(`${server.url}/app/saved`);
+  await entry(page, 'battery pack price').click();
+  for (const text of [content, 'Then', 'Never open a pack.', 'Ask for a quote', 'please send one.'])
+    await expect(shown(page, text)).toBeVisible();
+  await expect(chart.getByRole('button', { name: '2017: Pack price $258' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Step 2' })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: 'Step 1' })).not.toBeChecked();
   await expect(page.getByRole('img', { name: 't = C/S' })).toBeVisible();
