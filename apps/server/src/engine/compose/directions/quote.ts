@@ -1,4 +1,6 @@
 import { attachmentOf, escapeMarkdown } from '@visual-ai-answer/contract';
+import { amountsIn } from '../../verify/doses/amounts.ts';
+import { mayBackDose } from '../../verify/doses/backing.ts';
 import { statesUnbackedDose } from '../../verify/doses/guard.ts';
 import { locate } from '../../verify/locate.ts';
 import { SourceText } from '../../verify/source-text.ts';
@@ -25,6 +27,8 @@ export const quote: Direction = {
     });
     const text = touched.map((sentence) => sentence.text).join(' ');
     if (start < 0 || text.length > LONGEST_CHARS || statesUnbackedDose(text, { sources, question, signal })) return;
+    // A source's words have no dose tags, and an answer loses little without a quote.
+    if (!mayBackDose(source) && amountsIn(text).some(({ use }) => use !== 'bulk')) return;
     const payload = { text: `${escapeMarkdown(text)} [${source.n}]`, quote: true };
     layout.show(Promise.resolve({ type: 'text', icon: 'quote', payload, sourceRefs: [source.n] }));
   },
