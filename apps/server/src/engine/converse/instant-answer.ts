@@ -37,8 +37,10 @@ export async function answerInstantly(turn: Turn): Promise<boolean> {
   const asker = { ...askerOf(turn), ...(modelKnowsMore && { town: request.near }) };
   const card = await instantCard(request.text, asker, parts);
   if (!card) return false;
-  if (!(card instanceof NoCard)) present(card, turn);
-  else {
+  if (!(card instanceof NoCard)) {
+    if (card.isGuess && hasTools) return false;
+    present(card, turn);
+  } else {
     const needsUser = (card instanceof Ambiguous && !(card instanceof ObscurePlace)) || card instanceof NoPlace;
     if (needsUser ? modelKnowsMore : hasTools) return false;
     askBack(card, turn);

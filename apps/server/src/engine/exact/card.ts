@@ -20,6 +20,8 @@ export interface Card {
   source?: Omit<Document, 'text'>;
   suggestions?: string[];
   lifetimeMs: number;
+  /** The input may be about something else, so the card stands only where no model can tell. */
+  isGuess?: boolean;
 }
 
 /** Why there is no card. The message is for the model; those of the subclasses suit the user too. */

@@ -29,19 +29,19 @@ function counted(amounts: Record<string, number | undefined>): string {
   return new Intl.ListFormat('en-GB').format(parts) || '0 days';
 }
 
-export function daysApart(one: string, other: string, asker: Asker): Card {
+export function daysApart(one: string, other: string, asker: Asker, unit: 'days' | 'weeks' = 'days'): Card {
   vet(one, other);
   const [from, to] = one < other ? [one, other] : [other, one];
   const day = daysBetween(from, to);
   const { years, months, days } = intervalToDuration({ start: noonOf(from), end: noonOf(to) });
-  const split = counted(
-    years ? { year: years, month: months, day: days } : { week: Math.floor(day / 7), day: day % 7 },
-  );
+  const [inDays, inWeeks] = [counted({ day }), counted({ week: Math.floor(day / 7), day: day % 7 })];
+  const split = years ? counted({ year: years, month: months, day: days }) : inWeeks;
+  const [value, detail] = unit === 'weeks' ? [inWeeks, inDays] : [inDays, split];
   const range = `${formatDay(from, asker)} to ${formatDay(to, asker)}`;
   return {
-    sentence: `It is **${counted({ day })}** from ${range}.`,
-    details: [split],
-    blocks: [resultBlock('clock', range, counted({ day }), day < 7 ? undefined : split)],
+    sentence: `It is **${value}** from ${range}.`,
+    details: [detail],
+    blocks: [resultBlock('clock', range, value, day < 7 ? undefined : detail)],
     lifetimeMs: lifetimes.aboutNow,
   };
 }

@@ -6,6 +6,8 @@ export interface Unit {
   /** It is `factor` of the library's unit `base`. */
   base: string;
   factor: number;
+  /** Whose it is, if its size depends on the country. */
+  system?: string;
 }
 
 /** What the library lacks, spells otherwise, or would misread: its "C" is a coulomb and its "mb" a millibit. */
@@ -49,6 +51,7 @@ const everyday: [symbol: string, definition: string, spellings?: string][] = [
   ['m/s', 'm/s'],
   ['knot', '1.852 km/h', 'kt'],
   ['kcal', '4184 J', 'calorie,kilocalorie,cal'],
+  ['gram calorie', '4.184 J'],
   ['kJ', 'kJ'],
   ['kWh', 'kWh'],
   ['BTU', 'BTU'],
@@ -88,9 +91,9 @@ const units = new Map<string, Unit>();
 const sizesByName = new Map<string, Map<string, Unit>>();
 const namesOf = (symbol: string, spellings?: string) => [symbol.toLowerCase(), ...(spellings?.split(',') ?? [])];
 
-function define(symbol: string, definition: string, names: string[]): Unit {
+function define(symbol: string, definition: string, names: string[], system?: string): Unit {
   const [base = '', factor = 1] = definition.split(' ').reverse();
-  const unit = { symbol, base, factor: Number(factor) };
+  const unit = { symbol, base, factor: Number(factor), system };
   for (const name of names) units.set(name, unit);
   return unit;
 }
@@ -100,7 +103,7 @@ for (const [symbol, definitions, spellings] of regional) {
   const names = namesOf(symbol, spellings);
   const sizes = Object.entries(definitions).map(([system, definition]) => {
     const fullNames = names.map((name) => `${system.toLowerCase()} ${name}`);
-    return [system, define(`${system} ${symbol}`, definition, fullNames)] as const;
+    return [system, define(`${system} ${symbol}`, definition, fullNames, system)] as const;
   });
   for (const name of names) sizesByName.set(name, new Map(sizes));
 }

@@ -20,10 +20,12 @@ const systemsByRegion: Partial<Record<string, string[]>> = {
   NZ: ['metric'],
   CA: ['metric'],
 };
-const sharedSymbols = new Map([
-  ['nm', ['nanometers', 'nautical miles']],
-  ['gr', ['grams', 'grains']],
-]);
+/** Names of two units: always, or `beside` a unit that the usual one is seldom turned into. */
+const sharedNames = [
+  { name: /^nm$/i, meanings: ['nanometers', 'nautical miles'] },
+  { name: /^gr$/i, meanings: ['grams', 'grains'] },
+  { name: /^cal(?:ories?)?$/i, beside: /^j(?:oules?)?$/i, meanings: ['kcal', 'gram calories'] },
+];
 /** The unit in which people give the rest: 5 ft 10, 11 stone 4. */
 const smallerUnits: Partial<Record<string, string>> = {
   ft: 'in',
@@ -56,16 +58,18 @@ function converted(amount: number, from: Unit, to: Unit): number {
 
 function withUnit(amount: string, { symbol }: Unit): string {
   const isWord =
-    /(?:^| )(?:acre|bit|byte|carat|cup|day|degree|gallon|hour|knot|mile|minute|month|pint|quart|second|ton|tonne|week|year)$/;
+    /(?:^| )(?:acre|bit|byte|calorie|carat|cup|day|degree|gallon|hour|knot|mile|minute|month|pint|quart|second|ton|tonne|week|year)$/;
   return `${amount} ${symbol}${amount !== '1' && isWord.test(symbol) ? 's' : ''}`;
 }
 
 /** Both sides take one system, so that a cup has 16 tablespoons. */
 function unitMeant(name: string, other: string, asker: Asker): Unit | undefined {
-  const meanings = sharedSymbols.get(name.toLowerCase());
-  if (meanings) throw new Ambiguous(name, meanings);
+  const shared = sharedNames.find((each) => each.name.test(name) && (each.beside?.test(other) ?? true));
+  if (shared) throw new Ambiguous(name, shared.meanings);
   const sizes = sizesOf(name);
   if (!sizes) return unitNamed(name);
+  const named = unitNamed(other)?.system;
+  if (named && sizes.has(named)) return sizes.get(named);
   const own = (systemsByRegion[regionOf(asker)] ?? ['US']).filter((system) => sizes.has(system));
   const system = own.find((each) => sizesOf(other)?.has(each)) ?? own[0];
   if (system) return sizes.get(system);

@@ -27,6 +27,8 @@ function conversionOf(source: string, to: string): Conversion[] {
   // "$20 CAD" names one currency twice; "top 10 miles" is no amount.
   const agree = !sign || !unit || currenciesNamed(sign).codes.includes(currenciesNamed(unit).usual ?? '');
   if (!from || !agree) return [];
+  // After a number, am and pm are times of day, and Gb is as often a gigabyte unless the other side minds its case.
+  if (/^[ap]m$/.test(from) || (/^[KMGT]b$/.test(from) && !/[A-Z]/.test(to))) return [];
   // Without a number, "link to chain" is about other things than surveyors' units.
   if (!over && !digits && !isEverydayUnit(from) && currenciesNamed(from).codes.length === 0) return [];
   // People write 5.10 for five foot ten, and 2.30 for two and a half hours.

@@ -112,6 +112,18 @@ test.each([
   ['what day is 4 July 2027', 'Sunday, 4 July 2027'],
   ['90 days from today', 'Tuesday, 6 April 2027'],
   ['10 days ago', 'Sunday, 27 December 2026'],
+  ['90 days from 1 March 2027', 'Sunday, 30 May 2027'],
+  ['1 month after jan 31', 'Sunday, 28 February 2027'],
+  ['1 month before march 31 2027', 'Sunday, 28 February 2027'],
+  ['what day is 1 year after feb 29 2028', 'Wednesday, 28 February 2029'],
+  ['what date is it in a week', 'Wednesday, 13 January 2027'],
+  ['what day is the day after tomorrow', 'Friday, 8 January 2027'],
+  ['2 weeks from now', 'Wednesday, 20 January 2027'],
+  ['what day was dec 25', 'Friday, 25 December 2026'],
+  ['weeks until june 1', '20 weeks and 6 days'],
+  ['how many pints in a uk gallon', '8 UK pints'],
+  ['1 imperial pint in oz', '20 UK fl oz'],
+  ['1 gram calorie in joules', '4.184 joules'],
   ['how far is Paris from Rome', '1,100 km'],
 ])('%s', async (question, value) => {
   expect(await valueOf(question)).toBe(value);
@@ -120,7 +132,16 @@ test.each([
 test.each([
   ['1,5 km in m', 'de-DE', '1.500 m'],
   ['1.500 m in km', 'de-DE', '1,5 km'],
-  ['1,500 * 2', 'de-DE', '3'],
+  ['1,125 * 2', 'de-DE', '2,25'],
+  ['1,000 usd to eur', 'de-DE', undefined],
+  ['1.000 euro in dollar', 'en-US', undefined],
+  ['1.500 + 2.5', 'de-DE', undefined],
+  ['2:30 london to tokyo', 'en-US', undefined],
+  ['2:30 london to tokyo', 'de-DE', '11:30'],
+  ['days until 5/3/2027', 'en-PH', '117 days'],
+  ['days until 5/3/2027', 'zh-CN', undefined],
+  ['days until 5 March', 'zh-CN', '58 days'],
+  ['1 US pint in oz', 'en-GB', '16 US fl oz'],
   ['1.500 * 2', 'fr-FR', undefined],
   ['days until 5/3/2027', 'en-GB', '58 days'],
   ['days until 5/3/2027', 'en-US', '117 days'],
@@ -143,6 +164,21 @@ test.each([
   '2.30 hours in minutes',
   'what day is next friday',
   '-3 squared',
+  '2x + 3',
+  '5x - 2 =',
+  '20% of 50 + 10',
+  'what is 5+5!',
+  'what day was 9/11',
+  'what date is the sat',
+  'what day is monday march 3',
+  'what date is 1.5 months from now',
+  'how long until 5pm tomorrow',
+  'how long until tonight',
+  'days until wednesday',
+  'days between jan 1 and march 1',
+  '1 calorie in joules',
+  '9 am to pm',
+  '16 Gb to mb',
   '3:30 + 1:45',
   'half of 90 + 10',
   'square root of 16 + 9',
@@ -243,6 +279,20 @@ describe('tools', () => {
     ]);
     expect(answer.steps.at(-1)).toMatchObject({ tool: 'convert', status: 'done' });
     expect(results[0]).toContain('154.32 lb');
+  });
+
+  test.each([
+    ['what is 140/90', '1.555555556'],
+    ['1939 - 1945', '-6'],
+    ['90210-1234', '88,976'],
+  ])('"%s" is the model’s to read, and a sum without one', async (text, value) => {
+    model.play({ reply: 'It is no sum.' });
+    expect((await ana.ask(text)).answer.blocks).toMatchObject([{ payload: { text: 'It is no sum.' } }]);
+    expect(await valueOf(text)).toBe(value);
+  });
+
+  test.each(['140/90=', '140 / 90', '1400/900'])('"%s" needs no model', async (text) => {
+    expect((await ana.ask(text)).answer.blocks.at(-1).payload.value).toBe('1.555555556');
   });
 
   test('follow-ups to a conversion are the model’s to read', async () => {

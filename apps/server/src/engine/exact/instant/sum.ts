@@ -8,9 +8,17 @@ const asking =
 /** Dates, years, phone numbers and names such as 9/11, 24/7 and 4x4 are written like sums. */
 const lookalike =
   /^(?:\d+([-/])\d+(?:\1\d+)+|\d{3,4}[-–/]\d{4}|\d{4}[-–/]\d\d|9\/11|24\/7|4x4|20\/20|50\/50|7-11|\+[\d ()-]+)$/;
-/** 6/2(1+2), 8 % 3, 100 + 10% × 2, 2^1/2, -3 squared, (555) 123 and 007: people disagree on these, or mean no sum. */
-const disputed =
-  /[/÷] ?[\d.]+ ?(?:[(π√]|pi)|[%)] ?\d|% ?\(|[+-] ?[\d.]+% ?[*x×/÷^]|(?<![\d.])0\d|\^1\/|!!|^-[\d.]+ (?:squared|to the)/;
+/** People disagree on these, or mean no sum. */
+const disputed = [
+  /[/÷] ?[\d.]+ ?(?:[(π√]|pi)/, // 6/2(1+2)
+  /[%)] ?\d|% ?\(/, // 8 % 3, (555) 123
+  /[+-] ?[\d.]+% ?[*x×/÷^]/, // 100 + 10% × 2
+  /\bof [\d.]+ ?(?:[+-]|plus|minus)/, // 20% of 50 + 10
+  /\^1\/|^-[\d.]+ (?:squared|to the)/, // 2^1/2, -3 squared
+  /(?<![a-z])x ?[+-]/, // 2x + 3
+  /!!|^(?!\d+!$)[^!]*!$/, // 5 + 5!
+  /(?<![\d.])0\d/, // 007
+];
 
 /** N stands for one number or fraction, so a phrase cannot take hold of half an expression. */
 const phrase = (words: string) => new RegExp(`^${words.replaceAll('N', String.raw`(-?[\d.]+|\([\d+]+/\d+\))`)}$`);
@@ -80,12 +88,18 @@ function plainExpression(text: string): string | undefined {
   return /^[\d .+*/^%!()-]+$/.test(skeleton) && /[\d)%] *[+*/^!-]|\) ?\(/.test(skeleton) ? expression : undefined;
 }
 
+/** A lone slash or hyphen also joins a reading (140/90), a code (90210-1234) or a span (1939 - 1945). */
+function mayOnlyJoin(text: string): boolean {
+  const [, from, to] = /^(\d+) [-–] (\d+)$/.exec(text) ?? [];
+  return Number(from) < Number(to) || /^\d{1,3}\/\d+$|^[\d /]*\d[-–]\d+$/.test(text);
+}
+
 export const readSum: Reader = (text, asker) => {
   const written = text.replace(asking, '').toLowerCase();
   const mixesCurrencies = new Set(written.match(/\p{Sc}/gu)).size > 1;
   if (lookalike.test(written) || mixesCurrencies) return undefined;
   const plain = withPlainNumbers(written, asker).replace(/\p{Sc}(?=\d)|(?<=\d) ?\p{Sc}/gu, '');
-  if (disputed.test(plain)) return undefined;
+  if (disputed.some((form) => form.test(plain))) return undefined;
 
   const said = inSymbols(plain);
   const [, percent, bill] = tipOrTax.exec(said) ?? [];
@@ -95,5 +109,6 @@ export const readSum: Reader = (text, asker) => {
   const listed = /\d,\d/.test(written) ? undefined : listExpression(said);
   const read = worded ? said.replace(worded.pattern, worded.expression) : (listed ?? plainExpression(said));
   const [expression, unit] = read?.split(' as ') ?? [];
-  return expression ? calculate(expression, asker, unit) : undefined;
+  const isGuess = mayOnlyJoin(written) && !/^calc|^compute|=$/i.test(text);
+  return expression ? { ...calculate(expression, asker, unit), isGuess } : undefined;
 };

@@ -1,3 +1,4 @@
+import type { Asker } from '../card.ts';
 import { convertedTime, presentTime, timeDifference } from '../time.ts';
 import { zoneMeant } from '../zones.ts';
 import { placeIn, WHAT_IS, wholeText, type Reader } from './reader.ts';
@@ -25,14 +26,19 @@ const present = wholeText(
   `(?:(?:qu[eé] )?hora es|quelle heure est.il|wie (?:spät|viel uhr) ist es|que horas são|che or[ae] (?:è|sono))(?: (?:en|à|a|au|in|em|no|na) (?<likely>.+))?`,
 );
 
+const usesAmPm = ({ locale = 'en' }: Asker) =>
+  new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+
 /** As HH:mm. */
-function readClock(written: string): string | undefined {
+function readClock(written: string, asker: Asker): string | undefined {
   const said = written
     .toLowerCase()
     .replace(/noon|midday/, '12:00')
     .replace('midnight', '0:00');
   const [, hour = '', minute = '00', half] = /^(\d+)(?:\D(\d\d))? ?([ap])?/.exec(said) ?? [];
   if (Number(hour) > (half ? 12 : 23) || Number(minute) > 59) return undefined;
+  // 2:30 is the night on one kind of clock, and nearly always the afternoon on the other.
+  if (!half && /^[1-6]:/.test(said) && usesAmPm(asker)) return undefined;
   const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour);
   return `${String(hours).padStart(2, '0')}:${minute}`;
 }
@@ -42,7 +48,7 @@ export const readTime: Reader = (text, asker, { places }) => {
   const between = betweenZones(text);
   if (between) {
     if (!between.clock) return timeDifference(zoneOf(between.from), zoneOf(between.to), asker);
-    const clock = readClock(between.clock);
+    const clock = readClock(between.clock, asker);
     return clock ? convertedTime({ clock }, zoneOf(between.from), zoneOf(between.to), asker) : undefined;
   }
   // "Time" and "what is time" ask about the idea.
