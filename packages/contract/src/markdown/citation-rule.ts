@@ -22,6 +22,8 @@ const awaitsValue =
 /** Tells a run such as `[1][2]` from an index or a value: `a[7]`, `grid[0][1]`, `x = [5]`, `items[2] is third`. */
 export function isCitation(numbers: number[], before: string, after: string, { sources }: Reading): boolean {
   if (numbers.includes(0) || opensValue.test(before)) return false;
+  // A footnote or a list of sources starts with its label.
+  if (/(?:^|\n)$/.test(before) && after.startsWith(':')) return false;
   const isKnown = sources?.some(({ n }) => numbers.includes(n)) ?? true;
   if (!isKnown && awaitsValue.test(before)) return false;
   if (amount.test(before)) return true;

@@ -38,6 +38,7 @@ describe('inline text', () => {
     '$5-$10, 5$ or 10$, $5 (US$), $HOME/$USER',
     'Cheap ($), fair ($$) or dear ($$$)',
     '[1]: https://a.example',
+    String.raw`C:\Users\me\.ssh, \\server\share\_docs and \d+\.\d+`,
   ])('leaves %s alone', (text) => expect(plainText(text, { cited: false })).toBe(text));
 
   it.each([
@@ -75,6 +76,7 @@ describe('a citation', () => {
     'Index [0] and grid[0][1] and b[i][2].',
     'items[2] is the third, like my_list[2].',
     'x = [5]',
+    '[1]: Atlas\n[2]: Almanac',
     'the list [1, 2, 3]',
     '`b [1]` and \\(x [2]\\)',
     '1. Run\n   ```\n   print [3]\n   ```',
@@ -92,7 +94,13 @@ describe('a citation', () => {
 it('keeps a list’s numbers, and every cell of a table', () => {
   expect(plainText('3. a\n3. b\n9. c')).toBe('3. a\n4. b\n9. c');
   expect(parseMarkdown('a|b\n-|-\n`x|y`|one<br>two|more')).toEqual([
-    { kind: 'table', header: ['a', 'b'], rows: [['`x|y`', 'one\ntwo more']] },
+    { kind: 'table', header: ['a', 'b'], rows: [['`x|y`', 'one\ntwo | more']] },
+  ]);
+});
+
+it('keeps a bar that belongs to a cell', () => {
+  expect(parseMarkdown('| a | b |\n|-|-|\n| P(A|B) | $|x - 3|$ |')).toMatchObject([
+    { rows: [['P(A|B)', '$|x - 3|$']] },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { cellsOf, fitCells } from './cells.ts';
+import { cellsOf } from './cells.ts';
 import { blockTokens, type Token } from './lexer.ts';
 
 export interface ListItem {
@@ -39,8 +39,9 @@ function nodeOf(token: Token): MarkdownNode | [] {
     case 'blockquote':
       return { kind: 'quote', nodes: (token.tokens as Token[]).flatMap(nodeOf) };
     case 'table': {
-      const [header = [], , ...rows] = token.raw.trim().split('\n').map(cellsOf);
-      return { kind: 'table', header, rows: rows.map((cells) => fitCells(cells, header.length)) };
+      const [first = '', , ...rows] = token.raw.trim().split('\n');
+      const header = cellsOf(first);
+      return { kind: 'table', header, rows: rows.map((row) => cellsOf(row, header.length)) };
     }
     case 'code':
       return { kind: 'code', code: token.text.trimEnd(), language: token.lang ?? '' };

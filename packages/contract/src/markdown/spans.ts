@@ -106,9 +106,12 @@ export function parseInline(text: string, reading: Reading = {}): Span[] {
   }
 
   function addAll(tokens: Token[], start: number, style: SpanStyle): number {
+    // Whoever leaves a backslash before a letter, as in a path or a pattern, is not escaping with the others.
+    const escapesNothing = tokens.some(({ type, raw }) => type === 'text' && /\\[a-z]/i.test(raw));
     let at = start;
     for (const token of tokens) {
-      add(token, at, style);
+      if (token.type === 'escape' && escapesNothing) addSlice(at, at + token.raw.length, style);
+      else add(token, at, style);
       at += token.raw.length;
     }
     return at;

@@ -5,7 +5,11 @@ import { tablePart } from '../outline/table-part.ts';
 import { citeOnce, type JointCitation } from './citations.ts';
 import { TABLE_GAP, tableLayout } from './layout.ts';
 
-const tableOf = (header: string, ...rows: string[]) => tablePart(cellsOf(header), rows.map(cellsOf));
+const tableOf = (header: string, ...rows: string[]) =>
+  tablePart(
+    cellsOf(header),
+    rows.map((row) => cellsOf(row)),
+  );
 
 describe('a layout', () => {
   const ROOM = 320;

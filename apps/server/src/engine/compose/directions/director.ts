@@ -105,7 +105,10 @@ export class Director {
         if (out.hasWords) this.#place(settled, standIn);
         else this.#early.push(() => this.#place(settled, standIn));
       },
-      reshapeNext: (reshaper) => void (out.reshaper = reshaper),
+      reshapeNext: (reshaper) => {
+        out.finish();
+        out.reshaper = reshaper;
+      },
       setNextIcon: (icon) => void (out.icon = icon),
       boxNext: (box) => {
         out.finish();

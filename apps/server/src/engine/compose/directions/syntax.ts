@@ -1,3 +1,4 @@
+import { writtenWords } from '../../../base/language/words.ts';
 import type { Rewrite } from '../markdown/line-scanner.ts';
 
 export interface Call {
@@ -7,7 +8,10 @@ export interface Call {
 }
 
 /** The known directions by name. */
-export type Vocabulary = Record<string, { takesNothing?: boolean }>;
+export type Vocabulary = Record<string, { takesNothing?: boolean; takesOneWord?: boolean }>;
+
+/** More words than these are no name. */
+const NAME_WORDS = 2;
 
 const decoration = /^[\s>*_#•+-]*(?:\d{1,2}[.)] )?[\s*_]*$/;
 const pseudoElement = /^`?::(?:before|after|marker|selection|placeholder|backdrop|part|slotted|first-|file-|-)/;
@@ -51,7 +55,11 @@ export function cutDirections(vocabulary: Vocabulary, onCall: (call: Call) => vo
     if (!mayOpen.test(ahead) || /(?:[a-z\d:)]|\S>)$/i.test(before) || pseudoElement.test(ahead)) return undefined;
     if (!ended) return 'undecided';
     const call = readCall(ahead, before, vocabulary);
-    if (call) onCall({ name: call.name, argument: call.argument, opensLine: !before });
-    return call && { length: call.length, text: '' };
+    if (!call) return undefined;
+    const { name, argument, length } = call;
+    onCall({ name, argument, opensLine: !before });
+    // Words that no direction will use, as in ::warning[Never mix them], were meant for the reader.
+    const isUnused = !Object.hasOwn(vocabulary, name) || vocabulary[name]?.takesOneWord;
+    return { length, text: isUnused && writtenWords(argument).length > NAME_WORDS ? argument : '' };
   };
 }

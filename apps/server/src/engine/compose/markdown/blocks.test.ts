@@ -87,6 +87,7 @@ describe('structure', () => {
     '```\nx = [1, 2]\n\n# <b>\n::now\n```',
     '$$\na\n- b\n$$',
     '| only a header | row |',
+    '|x| = 5 has two solutions.\n|a - b| is the distance.',
     'Run kill -9 <PID>, open `http://localhost:3000` or https://a.example/x?q=1.',
     'If \\(b^2 - 4ac < 0\\), it costs $5 or $10.',
     'Take the list [1, 2, 3] and a[7], or the list [1, 2, 3].',
@@ -106,8 +107,17 @@ it.each([
     'See [it](https://a.example/x_(y) "T") or [this](https://source.example/1)',
     'See it (https://a.example/x_(y)) or [this](https://source.example/1)',
   ],
+  ['::warning[Never mix the two.]', 'Never mix the two.'],
+  ['::box[warning: never mix them]', 'warning: never mix them'],
   ['A ![cat](//a.example/p.png) B', 'A cat B'],
 ])('spells %j as %j', async (markdown, text) => expect(await payloadsOf(markdown)).toEqual([{ text }]));
+
+it('starts a new list after a direction about the next one', async () => {
+  expect(await payloadsOf('- Ask first\n\n::figures\n- Rent: £900')).toMatchObject([
+    { text: '- Ask first' },
+    { facts: [{ label: 'Rent', value: '£900' }] },
+  ]);
+});
 
 it('takes no list for citations when the question is about lists', async () => {
   const text = 'Sorting it yields [1, 2, 3].';

@@ -19,7 +19,8 @@ export function kindOf(line: string): LineKind {
   if (/^\s*([-*_=])(?: ?\1){2,}\s*$/.test(line)) return 'rule';
   if (/^[\s|:-]+$/.test(line) && line.includes('|') && line.includes('-')) return 'tableRule';
   if (/^\s*(?:```|~~~|\$\$|\\\[)/.test(line)) return 'fence';
-  if (/^\s*\|/.test(line)) return 'row';
+  // A sentence may open with |x|.
+  if (/^\s*\|(?:\s|$|.*\|\s*$)/.test(line)) return 'row';
   if (/^ {0,3}#{1,6} /.test(line) || (line.length < HEAD_CHARS && boldLine.test(line))) return 'heading';
   const mark = listMark.exec(line);
   return mark && line.length > mark[0].length ? (mark[1] ? 'numbered' : 'bullet') : 'prose';
@@ -31,7 +32,7 @@ export function kindSoFar(line: string): LineKind | undefined {
   const words = head.replace(listMark, '');
   const needed = /\d/.test(words.slice(0, DIGIT_CHARS)) ? DATED_CHARS : DIGIT_CHARS;
   const isEnough = head.length === HEAD_CHARS || (words.length >= needed && !mayBeBoldLine.test(head));
-  if (!isEnough || !/\p{L}/u.test(head)) return undefined;
+  if (!isEnough || !/\p{L}/u.test(head) || /^\s*\|/.test(head)) return undefined;
   const kind = kindOf(head);
   return kind === 'prose' || kind === 'bullet' || kind === 'numbered' ? kind : undefined;
 }

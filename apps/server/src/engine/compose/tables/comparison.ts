@@ -1,4 +1,4 @@
-import { cellsOf, fitCells, MOST_CHART_ROWS, tablePart, type BlockOf } from '@visual-ai-answer/contract';
+import { cellsOf, MOST_CHART_ROWS, tablePart, type BlockOf } from '@visual-ai-answer/contract';
 import { kindOf } from '../markdown/lines.ts';
 import { amountsOf, type Amount } from './amounts.ts';
 
@@ -67,11 +67,12 @@ function barsOf(table: Comparison): Grid<number> {
 
 /** A table as it was written. Undefined until it has a header, two columns and a row. */
 export function comparisonOf(lines: string[]): Comparison | undefined {
-  const [header = [], ...body] = lines.filter((line) => kindOf(line) !== 'tableRule').map(cellsOf);
+  const [first = '', ...body] = lines.filter((line) => kindOf(line) !== 'tableRule');
+  const header = cellsOf(first);
   if (header.length < 2 || body.length === 0) return undefined;
   const { corner, columns, rows } = tablePart(
     header,
-    body.map((cells) => fitCells(cells, header.length)),
+    body.map((row) => cellsOf(row, header.length)),
   );
   const bars = barsOf({ corner, columns, rows });
   const withBar = (text: string, bar?: number) => (bar === undefined ? { text } : { text, bar });
