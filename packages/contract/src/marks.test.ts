@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { newAnswer } from './answer.ts';
 import { claimTally, markedSpans } from './marks.ts';
+import { markdownFileOf } from './outline/markdown-file.ts';
 import { outlineOf } from './outline/outline.ts';
 import { outlineText } from './outline/text.ts';
 
@@ -51,6 +52,14 @@ test('a copy keeps the marks', () => {
   const text = outlineText(outlineOf(answerWith([found, contradicted])));
   expect(text).toContain('It held 90,000.\n\nNot in the sources: 90,000\nAlmanac says otherwise: “It held *20,000*.”');
   expect(text).toContain('1 of 2 claims found in the sources');
+});
+
+test('a copy and a file tell a citation that was not confirmed from one that was', () => {
+  const doubted = { text: 'It is old [1].', support: [{ n: 1, marks: [], found: [] }] };
+  for (const write of [outlineText, (outline) => markdownFileOf(outline, String)]) {
+    expect(write(outlineOf(answerWith([doubted])))).toContain('It is old [1?].');
+    expect(write(outlineOf(answerWith([found])))).toContain('It is old [1].');
+  }
 });
 
 test('what the check never saw is shared without citations, and says so', () => {

@@ -2,6 +2,7 @@ import { hasContent, type Answer } from './answer.ts';
 import { isWritten, type Block } from './blocks/block.ts';
 import type { Claim } from './claims.ts';
 import type { Reading } from './markdown/citation-rule.ts';
+import { citationsIn } from './markdown/citations.ts';
 import { parseInline, withRaisedCitations, type Span } from './markdown/spans.ts';
 import type { Part } from './outline/part.ts';
 import type { Source } from './source.ts';
@@ -80,6 +81,19 @@ export function isUnchecked(block: Block, { request, status }: Pick<Answer, 'req
 
 /** A claim that kept its citation only because the check could not tell has not been found. */
 export const isFound = ({ support }: Claim) => support.some(({ found }) => found.length > 0);
+
+/** Plain text has no grey, so a citation that was not confirmed is written `[1?]`. */
+export function withDoubts(markdown: string, claims: Claim[] = []): string {
+  return claims
+    .filter((claim) => claim.support.length > 0 && !isFound(claim))
+    .reduce((marked, { text }) => {
+      const doubted = citationsIn(text).reduceRight(
+        (rest, { end }) => `${rest.slice(0, end - 1)}?${rest.slice(end - 1)}`,
+        text,
+      );
+      return marked.replaceAll(text, () => doubted);
+    }, markdown);
+}
 
 /** "5 of 6 claims found in the sources". */
 export function claimTally(answer: Answer): string | undefined {

@@ -1,4 +1,5 @@
 import { plainInline } from '../markdown/plain-text.ts';
+import { withDoubts } from '../marks.ts';
 import type { Photo } from '../primitives.ts';
 import type { Source } from '../source.ts';
 import { markdownOf } from './markdown.ts';
@@ -56,10 +57,10 @@ function sourceLine({ n, title, url, publisher, date, licence }: Source): string
 }
 
 /** A whole answer as a Markdown document. `locate` gives a picture's full address. */
-export function markdownFileOf({ title, parts, sources, notes }: Outline, locate: Locate): string {
+export function markdownFileOf({ title, parts, sources, claims, notes }: Outline, locate: Locate): string {
   const paragraphs = [
     `# ${literal(title)}`,
-    ...parts.flatMap((part) => paragraphsOf(part, locate)),
+    ...parts.flatMap((part) => paragraphsOf(part, locate)).map((text) => withDoubts(text, claims)),
     ...(sources.length > 0 ? ['## Sources', sources.map(sourceLine).join('\n')] : []),
     ...notes.map((note) => `_${literal(note)}_`),
   ];

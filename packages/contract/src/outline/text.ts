@@ -2,6 +2,7 @@ import { detailsText, type ListCard } from '../list-cards.ts';
 import { mapUrlOf } from '../map/pins.ts';
 import { citingOnly } from '../markdown/citations.ts';
 import { escapeMarkdown, plainText } from '../markdown/plain-text.ts';
+import { withDoubts } from '../marks.ts';
 import type { Outline } from './outline.ts';
 import type { Part } from './part.ts';
 
@@ -54,9 +55,9 @@ export function linesOf(part: Part): string[] {
 }
 
 /** The outline as a message for a share sheet. */
-export function outlineText({ title, parts, sources, notes, cited, plain }: Outline): string {
+export function outlineText({ title, parts, sources, claims, notes, cited, plain }: Outline): string {
   const body = parts
-    .map((part) => linesOf(part).join('\n'))
+    .map((part) => withDoubts(linesOf(part).join('\n'), claims))
     .map((text) => (cited ? citingOnly(text, sources) : text))
     .map((text) => (plain ? text : plainText(text, { cited: false, sources })));
   return joined(

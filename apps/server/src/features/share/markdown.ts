@@ -8,6 +8,7 @@ import {
   type PartOf,
 } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
+import { citationHtml } from './citation.ts';
 import { outsideLink } from './parts.ts';
 import { tableHtml } from './table.ts';
 import { codeHtml, formulaDrawer } from './typeset.ts';
@@ -20,11 +21,7 @@ export function markdownOf(outline: Outline) {
 
   function spanHtml(span: MarkedSpan): Html | false {
     if (span.kind === 'math') return formulaHtml(span);
-    if (span.kind === 'citation') {
-      const { n } = span;
-      const isListed = outline.sources.some((source) => source.n === n);
-      return isListed && html`<a class="cite" href="#source-${n}" aria-label="Source ${n}">${n}</a>`;
-    }
+    if (span.kind === 'citation') return citationHtml(span, outline);
     let words = span.href
       ? outsideLink(span.href, span.text)
       : html`${span.text.split('\n').map((line, at) => [at > 0 && html`<br />`, line])}`;

@@ -32,6 +32,15 @@ test('the marks of the check are on the page, and a source’s words stay text',
   expect(page).toContain('0 of 1 claim found in the sources');
 });
 
+test('a citation that was not confirmed does not look like one that was', () => {
+  const claims = [
+    { text: 'It is old [1].', support: [{ n: 1, marks: [], found: ['wording' as const] }] },
+    { text: 'Es alto [1].', support: [{ n: 1, marks: [], found: [] }] },
+  ];
+  const page = pageWith([{ ...block('text', { text: 'It is old [1]. Es alto [1].' }), claims }]);
+  expect(page).toMatch(/old\.<a class="cite" .*alto\.<a class="cite unconfirmed" [^>]*not confirmed/s);
+});
+
 test("the preview card shows the answer's photo, which is credited on the page", () => {
   const photo = { url: '/media/abc', width: 4, height: 3, credit: 'Ana · CC BY', sourceUrl: 'https://example.org/p' };
   const page = pageWith([block('photo', photo)]);

@@ -7,6 +7,7 @@ import {
   type PartOf,
 } from '@visual-ai-answer/contract';
 import { html, type Html } from '../../base/http/html.ts';
+import { citationHtml } from './citation.ts';
 
 /** What a small phone leaves for a row. On a wide screen the style sheet sets every table as a grid. */
 const PHONE_ROOM = 290;
@@ -19,14 +20,14 @@ function barHtml(share: number): Html {
 
 export function tableHtml(
   table: PartOf<'table'>,
-  outline: Pick<Outline, 'claims' | 'cited'>,
+  outline: Pick<Outline, 'claims' | 'cited' | 'sources'>,
   marked: (text: string, claims?: Claim[]) => Html,
 ): Html {
   const { form, fontSize } = tableLayout(table, PHONE_ROOM);
   const gathered = outline.cited ? citeOnce(table, outline.claims, form) : undefined;
   const { corner, columns, rows } = gathered ?? table;
   const inline = (text: string) => marked(text, gathered?.claims);
-  const cite = (cites: JointCitation[] = []) => cites.map(({ n }) => inline(`[${n}]`));
+  const cite = (cites: JointCitation[] = []) => cites.map((each) => citationHtml(each, outline));
   const sources = gathered?.cited.table ?? [];
   return html`<div class="table as-${form} size-${fontSize}" tabindex="0">
     <table role="table">

@@ -143,6 +143,10 @@ blockquote {
   text-decoration: none;
   vertical-align: super;
 }
+.cite.unconfirmed {
+  background: var(--line);
+  color: var(--ink);
+}
 .list {
   padding: 0;
 }
