@@ -14,7 +14,7 @@ const reply = [
   '> Dear [name], please send one.',
   '::chart[line]\n| Year | Pack price |\n|---|---|\n| 2013 | $780 [1] |\n| 2017 | $258 [1] |\n| 2024 | $115 [1] |',
   String.raw`Payback takes \(t = \frac{C}{S}\) years.`,
-  '1. Find the meter’s process.\n\n```sh\nkill -9 <PID>\n```\n\n1. Start it again.',
+  '1. Find the meter’s process.\n\n```sh\nkill -9 <PID> && systemctl --no-block restart meter\n```\n\n1. Start it again.',
   '| Model | Capacity | Power | Weight | Warranty |\n|-|-|-|-|-|\n| Small | 13.5 kWh | 11.5 kW | 130 kg | 10 years |',
   '::next[How long do they last?]',
 ].join('\n\n');
@@ -51,8 +51,15 @@ test('a chart, a formula, steps with code and a wide table can all be used at 32
   await wide.scrollIntoViewIfNeeded();
   for (const cell of await wide.getByRole('cell').all()) await expect(cell).toBeInViewport({ ratio: 1 });
 
+  const hint = page.getByTestId('more-sideways');
+  await expect(hint).toBeVisible();
+  await page.getByText('--no-block').hover({ position: { x: 5, y: 5 } });
+  await page.mouse.wheel(1000, 0);
+  await expect(hint).toBeHidden();
   await page.getByRole('button', { name: 'Copy the code' }).click();
-  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('kill -9 <PID>');
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
+    'kill -9 <PID> && systemctl --no-block restart meter',
+  );
 
   await page.getByRole('checkbox', { name: 'Step 2' }).check();
   await button(page, 'Bookmark').click();

@@ -31,5 +31,5 @@ export { Text, type TextProps, type TextVariant } from './Text';
 export { useTextRoom } from './text-room';
 export { makeStyles, ThemeProvider, useColors, useScheme } from './theme';
 export { toast, ToastHost } from './toast';
-export { column, radius, space, touchTarget, type Colors } from './tokens';
+export { column, radius, space, touchTarget, type Colors, type ColorName } from './tokens';
 export { Touchable } from './Touchable';
