@@ -8,6 +8,17 @@ import * as definitions from './types/index.ts';
 
 export type BlockType = keyof typeof definitions;
 
+/** A phone number in a block's words that source `n` also gives. */
+const callableSchema = z.object({
+  /** As the block writes it. */
+  text: z.string().min(1),
+  dial: z.string().regex(/^\+?\d+$/),
+  n: z.int().positive(),
+  /** As the source writes it. */
+  quote: z.string(),
+});
+export type Callable = z.infer<typeof callableSchema>;
+
 function schemaOf<Type extends BlockType>(type: Type) {
   return z.object({
     type: z.literal(type),
@@ -19,6 +30,7 @@ function schemaOf<Type extends BlockType>(type: Type) {
     sourceRefs: z.array(z.int().positive()),
     /** Present once the block's claims have been checked against the sources. */
     claims: z.array(claimSchema).optional(),
+    phones: z.array(callableSchema).optional(),
     /** The model is still writing it. It is sent once more, whole and without this. */
     growing: z.boolean().optional(),
     /** The ISO 639-1 code of its words, for reading aloud. */

@@ -6,6 +6,7 @@ import { withoutDoseWording } from '../verify/doses/wording.ts';
 import { Aside } from './aside.ts';
 import type { Dialogue } from './dialogue.ts';
 import { showStories } from './news-reports.ts';
+import { withPhoneNumbers } from './phone-numbers.ts';
 import { publicPageOf } from './reading.ts';
 import { sitesOf } from './searching.ts';
 import type { Turn } from './turn.ts';
@@ -82,7 +83,7 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
     : compose.blocks(withoutUnbackedDoses(dialogue.words(), grounds), compositionOf(turn));
   const sent = new Map<string, BlockEvent['type']>();
   try {
-    showStories(await send(claims.check(blocks, grounds), turn, sent), turn);
+    showStories(await send(withPhoneNumbers(claims.check(blocks, grounds), turn), turn, sent), turn);
     // A small model gives no directions and seldom cites, so the best source stands in as it does with no model.
     const hasVisual = sent.values().some((type) => type === 'photo' || type === 'map');
     if (model.isSmall && !hasVisual && earlier.length === 0 && !turn.isPrivate && !turn.help.isRaised)

@@ -65,7 +65,7 @@ const emergencyIn = new Map(
 );
 
 /** The time zone says where the phone is, unless it is a bare offset. The locale says only where its owner is from. */
-function countryOf(locale = '', timeZone = 'UTC'): string | undefined {
+export function countryOf(locale = '', timeZone = 'UTC'): string | undefined {
   const zone = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   if (!zone.includes('/') || zone.startsWith('Etc/')) return /-([A-Z]{2})\b/.exec(locale.toUpperCase())?.[1];
   return [...emergencyIn.keys()].find((region) => new Intl.Locale('und', { region }).getTimeZones()?.includes(zone));
