@@ -11,10 +11,12 @@ const content = [
     (_, at) => `Its gate number ${at + 11} leads through a vaulted passage to the upper rows.`,
   ),
   'It could hold an estimated 20,000 to 30,000 spectators. Pushchairs are banned from the stands. It was restored in 1863.',
+  'The ticket office is on +33 1 99 00 12 34.',
 ].join(' ');
 const reply = [
   'The Varn Arena was restored in **1863** [1]. You cannot bring a stroller [1].',
   '## To tell them\nThe arena held about 90,000 people [1]. It was designed by Ilse Marchetti [1].',
+  'Call the ticket office on +33 1 99 00 12 34 [1].',
 ].join('\n\n');
 const opinion = JSON.stringify([
   { claim: 1, source: 1, verdict: 'supports', quote: 'Pushchairs are banned from the stands.' },
@@ -35,7 +37,7 @@ test('an answer arrives whole with its marks, which explain themselves and are c
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, await serve({ MODEL_URL: model.url, SEARXNG_URL: search.url }));
   await ask(page, 'When was the Varn Arena restored?');
-  const tally = page.getByRole('button', { name: '2 of 4 claims found in the sources' });
+  const tally = page.getByRole('button', { name: '3 of 5 claims found in the sources' });
   await expect(tally).toBeVisible();
   await Promise.all([model.close(), search.close()]);
   await expect(page.getByRole('button', { name: /says otherwise: It could hold an estimated 20,000/ })).toBeVisible();
@@ -49,8 +51,12 @@ test('an answer arrives whole with its marks, which explain themselves and are c
   await expect(page.getByText('No source gives “90,000” for this.')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).last().click();
 
+  await page.getByRole('link', { name: '+33 1 99 00 12 34, phone number' }).click();
+  await expect(page.getByRole('button', { name: 'Call +33 1 99 00 12 34' })).toBeInViewport();
+  await page.getByRole('button', { name: 'Close' }).last().click();
+
   await page.getByRole('button', { name: 'Copy', exact: true }).click();
   expect(await page.evaluate('navigator.clipboard.readText()')).toMatch(
-    /Not in the sources: 90,000; Ilse Marchetti\n.*says otherwise/,
+    /^The Varn Arena was restored in 1863 \[1\][^]*Not in the sources: 90,000; Ilse Marchetti\n.*says otherwise[^]*\[1\] Varn Arena.*\n\n.*3 of 5 claims/,
   );
 });

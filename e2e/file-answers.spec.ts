@@ -69,7 +69,7 @@ test('a citation names its page and opens it at the marked words, also offline, 
   await ask(page, '');
   await expect(shown(page, '1 of 2 claims found in the sources; 1 could not be confirmed')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Your photo, IMG_7.HEIC' })).toBeVisible();
-  await button(page, 'Source: the photo IMG_7.HEIC').last().click();
+  await button(page, 'Source: the photo IMG_7.HEIC, not confirmed').click();
   await expect(sheet.getByRole('img', { name: 'IMG_7.HEIC' })).toBeVisible();
   await expect(sheet.getByText('This is what the AI saw in the photo')).toBeVisible();
   await model.close();

@@ -4,13 +4,16 @@ import {
   linesOf,
   openingBlockId,
   partsOf,
+  plainText,
   type Block,
+  type Claim,
   type Source,
 } from '@visual-ai-answer/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { directionOf, ErrorBoundary, Notice, SectionHeading, space } from '../ui';
 import { CitingContext, type Citing } from './citations/context';
+import { disputedIn } from './citations/disputed';
 import { holdsHeading } from './views/BoxedText';
 import { Objections } from './citations/Objections';
 import { BlockContext } from './context';
@@ -38,7 +41,7 @@ interface Props {
   open?: Citing['open'];
 }
 
-function Section({ block, growing, sources, open }: Props) {
+function Section({ block, growing, sources, open, disputed }: Props & { disputed?: Claim[] }) {
   const { icon, heading } = definitionOf(block);
   // A lead quote comes straight after the question, so its title is set as a note under it.
   const leads = block.id === openingBlockId && block.type === 'text' && block.payload.quote;
@@ -57,7 +60,7 @@ function Section({ block, growing, sources, open }: Props) {
         </SectionHeading>
       ) : null}
       <BlockBody block={block} growing={growing} />
-      {open && <Objections claims={block.claims} sources={sources} open={open} />}
+      {open && <Objections claims={disputed} sources={sources} open={open} />}
       {citations && !title ? <Inline text={`From ${publishers} ${citations}`} variant="caption" color="muted" /> : null}
     </View>
   );
@@ -72,14 +75,15 @@ const unshown = () => (
 // Blocks that an event leaves alone keep their identity, so only the one that grows is drawn again.
 export const BlockView = memo(function BlockView(props: Props) {
   const { block, sources, open, needsCheck, growing, storageKey } = props;
-  const { claims, formulas, highlights } = block;
-  const quoted = block.type === 'text' && block.payload.quote;
-  const citing = open && { sources, claims, quoted, needsCheck, open };
+  const { claims, phones, formulas, highlights } = block;
+  const quoted = block.type === 'text' && block.payload.quote ? plainText(block.payload.text) : undefined;
+  const { byParagraph, others } = disputedIn(block);
+  const citing = open && { sources, claims, disputed: byParagraph, phones, quoted, needsCheck, open };
   return (
     <ErrorBoundary resetKey={block} fallback={unshown}>
       <CitingContext value={citing}>
         <BlockContext value={{ formulas, highlights, growing, storageKey }}>
-          <Section {...props} />
+          <Section {...props} disputed={others} />
         </BlockContext>
       </CitingContext>
     </ErrorBoundary>

@@ -3,8 +3,8 @@ import type { Evidence } from '../citations/context';
 import { markPassage, passageFor, type Stretch } from '../citations/wording';
 
 /** The marked words of the evidence, found again in the whole page. Without the page, the passage stands for it. */
-export function markedLines({ source, claim }: Evidence, page?: string): Stretch[][] {
-  const { passage, marks } = passageFor(source, claim);
+export function markedLines(evidence: Evidence, page?: string): Stretch[][] {
+  const { passage, marks } = passageFor(evidence);
   const text = page ?? passage;
   const inPage = marks.flatMap(([start, end]): Support['marks'] => {
     const at = text === passage ? start : text.indexOf(passage.slice(start, end));

@@ -24,6 +24,6 @@ export function ClaimTally({ answer, open }: { answer: Answer; open: Citing['ope
 
 const styles = StyleSheet.create({
   plain: { marginBottom: space.md },
-  button: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
+  button: { flexDirection: 'row', alignItems: 'center', marginTop: -space.md, paddingVertical: space.md },
   fill: { flex: 1 },
 });

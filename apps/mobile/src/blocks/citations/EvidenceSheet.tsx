@@ -2,22 +2,36 @@ import { attachmentOf } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
+import Phone from 'lucide-react-native/icons/phone';
+import Scale from 'lucide-react-native/icons/scale';
 import { use, useState } from 'react';
 import { View } from 'react-native';
 import { openPage } from '../../platform/browser';
-import { Button, Icon, makeStyles, NumberBadge, Sheet, space, Text } from '../../ui';
+import { call } from '../../platform/call';
+import {
+  Button,
+  Icon,
+  makeStyles,
+  NumberBadge,
+  Sheet,
+  space,
+  Text,
+  textUnits,
+  type ColorName,
+  type Glyph,
+} from '../../ui';
 import { isPicture } from '../attachments/labels';
 import { PageSheet } from '../attachments/PageSheet';
 import type { Evidence } from './context';
 import { MarkedWords } from './MarkedWords';
 import { SourceActionsContext } from './source-actions';
-import { checksMade, dateAndLicence, markPassage, passageFor } from './wording';
+import { checksMade, claimInWords, dateAndLicence, markPassage, passageFor } from './wording';
 
 const CONTEXT_CHARS = 90;
 
 /** It opens at the marked words, with the rest a tap away. */
-function Passage({ source, claim }: Evidence) {
-  const { passage, marks } = passageFor(source, claim);
+function Passage(evidence: Evidence) {
+  const { passage, marks } = passageFor(evidence);
   const styles = useStyles();
   const [whole, setWhole] = useState(false);
   const stretches = markPassage(passage, marks, whole ? undefined : CONTEXT_CHARS);
@@ -27,7 +41,7 @@ function Passage({ source, claim }: Evidence) {
       <View style={styles.passage}>
         {passage ? <MarkedWords selectable stretches={stretches} /> : null}
         <Text variant="caption" color="muted">
-          {dateAndLicence(source)}
+          {dateAndLicence(evidence.source)}
         </Text>
       </View>
       {isCut && (
@@ -37,18 +51,35 @@ function Passage({ source, claim }: Evidence) {
   );
 }
 
-function Checks({ lines, source }: { lines: string[] } & Pick<Evidence, 'source'>) {
-  const styles = useStyles();
-  const checked = lines.length > 0;
-  const color = checked ? 'accent' : 'muted';
+interface Finding {
+  lines: string[];
+  icon: Glyph;
+  color: ColorName;
+  /** Anything else is said above the passage, where it cannot be missed. */
+  isBorneOut?: boolean;
+}
+
+function findingOn({ source, claim, quoted, unchecked }: Evidence): Finding | undefined {
+  if (claim?.conflict?.n === source.n)
+    return { lines: [`This differs from the answer: “${claimInWords(claim)}”`], icon: Scale, color: 'warning' };
+  const support = claim?.support.find(({ n }) => n === source.n);
+  const lines = quoted ? ['Quoted from this passage'] : support ? checksMade(support) : [];
+  if (lines.length > 0) return { lines, icon: Check, color: 'accent', isBorneOut: true };
   const unconfirmed = isPicture(source)
     ? 'This is what the AI saw in the photo, which cannot be checked'
     : 'The check has not confirmed that this passage says it';
+  return unchecked ? { lines: [unconfirmed], icon: Info, color: 'muted' } : undefined;
+}
+
+function Checks({ lines, icon, color }: Finding) {
+  const styles = useStyles();
   return (
     <View style={styles.checks}>
-      {(checked ? lines : [unconfirmed]).map((line) => (
-        <View key={line} style={styles.row}>
-          <Icon icon={checked ? Check : Info} size={16} color={color} />
+      {lines.map((line) => (
+        <View key={line} style={styles.check}>
+          <View style={styles.firstLine}>
+            <Icon icon={icon} size={16} color={color} />
+          </View>
           <Text variant="control" weight="regular" color={color} style={styles.fill}>
             {line}
           </Text>
@@ -64,14 +95,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function EvidenceSheet({ visible, evidence: { source, claim, quoted, unchecked }, onClose }: Props) {
+export function EvidenceSheet({ visible, evidence, onClose }: Props) {
+  const { source, phone } = evidence;
   const styles = useStyles();
   const actionsFor = use(SourceActionsContext);
-  const support = claim?.support.find(({ n }) => n === source.n);
-  const checks = quoted ? ['Quoted from this passage'] : support ? checksMade(support) : [];
-  const checked = (checks.length > 0 || unchecked) && <Checks lines={checks} source={source} />;
+  const finding = findingOn(evidence);
+  const checked = finding && <Checks {...finding} />;
   if (attachmentOf(source))
-    return <PageSheet visible={visible} evidence={{ source, claim }} checks={checked} onClose={onClose} />;
+    return <PageSheet visible={visible} evidence={evidence} checks={checked} onClose={onClose} />;
   const header = (
     <View style={styles.row}>
       <NumberBadge number={source.n} />
@@ -87,8 +118,10 @@ export function EvidenceSheet({ visible, evidence: { source, claim, quoted, unch
   );
   return (
     <Sheet visible={visible} onClose={onClose} title={`Source ${source.n}`} header={header}>
-      <Passage source={source} claim={claim} />
-      {checked}
+      {!finding?.isBorneOut && checked}
+      <Passage {...evidence} />
+      {finding?.isBorneOut && checked}
+      {phone && <Button icon={Phone} label={`Call ${phone.text}`} onPress={() => call(phone.dial)} />}
       <Button
         variant="secondary"
         label="Open the source"
@@ -108,4 +141,6 @@ const useStyles = makeStyles((colors) => ({
   passage: { gap: space.sm, paddingLeft: 14, borderLeftWidth: 3, borderColor: colors.accent },
   more: { alignSelf: 'flex-start', marginLeft: 5, marginBottom: -space.md },
   checks: { gap: 6 },
+  check: { flexDirection: 'row', gap: space.sm },
+  firstLine: { height: textUnits(20), justifyContent: 'center' },
 }));

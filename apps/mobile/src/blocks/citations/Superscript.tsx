@@ -36,11 +36,11 @@ export function Superscript({ follows, ...evidence }: Evidence & { follows: bool
   return (
     <Run style={unbroken}>
       {WORD_JOINER}
-      <Pressable role="button" aria-label={evidenceName(source)} onPress={open} {...hitArea(follows)}>
+      <Pressable role="button" aria-label={evidenceName(evidence)} onPress={open} {...hitArea(follows)}>
         {({ pressed }) => (
           <Text
             variant="micro"
-            color={unchecked ? 'ink' : 'accent'}
+            color={unchecked ? 'muted' : 'accent'}
             selectable={false}
             style={[
               styles.dot,
@@ -62,15 +62,18 @@ const useStyles = makeStyles((colors) => ({
   dot: {
     ...faces.semibold,
     minWidth: textUnits(DOT),
-    lineHeight: fontUnits(DOT),
+    lineHeight: fontUnits(DOT - 2),
     ...Platform.select({ web: { top: -5 }, default: { overflow: 'hidden' } as const }),
     textAlign: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
-  worded: { paddingHorizontal: 6 },
+  worded: { paddingHorizontal: 5 },
   onTint: { backgroundColor: colors.card },
-  unchecked: { backgroundColor: colors.skeleton },
+  // Hollow, so that it differs in more than its colour.
+  unchecked: { borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: 'transparent' },
   pressed: { opacity: 0.6 },
 }));

@@ -1,13 +1,16 @@
-import type { Claim, Source } from '@visual-ai-answer/contract';
+import type { Callable, Claim, Source } from '@visual-ai-answer/contract';
 import { createContext } from 'react';
 
 /** A source, and the claim that it was opened for. */
 export interface Evidence {
   source: Source;
   claim?: Claim;
-  quoted?: boolean;
+  /** Its own words, as the block quotes them. */
+  quoted?: string;
   /** The model cited it, and nothing has borne that out. */
   unchecked?: boolean;
+  /** It was opened for a phone number that it gives. */
+  phone?: Callable;
 }
 
 /** What a sheet shows: a source, or claims that were not found. */
@@ -16,7 +19,10 @@ export type Subject = Evidence | { doubted: Claim[] };
 export interface Citing {
   sources: Source[];
   claims?: Claim[];
-  quoted?: boolean;
+  /** Contradicted claims, by the text of their paragraph. */
+  disputed?: Map<string, Claim[]>;
+  phones?: Callable[];
+  quoted?: string;
   /** A model wrote the block, so a citation in it counts only with a claim that was found. */
   needsCheck?: boolean;
   open: (subject: Subject) => void;

@@ -30,11 +30,16 @@ it('opens at each mark, also far apart, after many lines and in a script without
   expect(markPassage(passage, marks, 2).map(({ text }) => text)).toEqual(['… ', '一二', '字字 … 字字', '三四']);
 });
 
+it('opens a long passage without marks at its start, and leaves a short one whole', () => {
+  expect(markPassage('aaa bbb ccc ddd eee fff ggg hhh', [], 3)).toEqual([{ text: 'aaa bbb ccc …', marked: false }]);
+  expect(markPassage('aaa bbb ccc ddd', [], 3)).toEqual([{ text: 'aaa bbb ccc ddd', marked: false }]);
+});
+
 it('puts words from elsewhere in the page before the passage', () => {
   const source = { n: 1, title: '', url: '', publisher: '', date: null, passage: 'It is old.' };
-  const { passage, marks } = passageFor(source, {
-    text: '',
-    support: [{ n: 1, marks: [[6, 9]], quote: 'It is red.', found: [] }],
+  const { passage, marks } = passageFor({
+    source,
+    claim: { text: '', support: [{ n: 1, marks: [[6, 9]], quote: 'It is red.', found: [] }] },
   });
   expect(marks.map((mark) => passage.slice(...mark))).toEqual(['It is red.', 'old']);
 });

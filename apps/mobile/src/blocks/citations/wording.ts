@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { citationLabel, isPicture } from '../attachments/labels';
+import type { Evidence } from './context';
 
 /** An ISO day or month as people write it. A year, or anything else, stays as it is. */
 export function readableDate(date: string): string {
@@ -20,12 +21,16 @@ export function dateAndLicence({ date, licence }: Source): string {
   return [date ? readableDate(date) : 'Undated', licence && `Extract, ${licence}`].filter(Boolean).join(' · ');
 }
 
-export function evidenceName(source: Source): string {
+function sourceName(source: Source): string {
   const { n, title, page } = source;
   if (isPicture(source)) return `Source: the photo ${title}`;
   return page ? `${citationLabel(source)} of ${title}` : `Source ${n}: ${title}`;
 }
 
+export const evidenceName = ({ source, unchecked }: Evidence) =>
+  sourceName(source) + (unchecked ? ', not confirmed' : '');
+
+export const callableName = (phone: string) => `${phone}, phone number`;
 export const unfoundName = (words: string) => `${words}, not found in the sources`;
 
 export function claimInWords({ labels = [], text }: Claim): string {
@@ -69,7 +74,14 @@ function shortened(text: string, context: number, side: { afterMark: boolean; be
   return `${wholeWords[0]}${side.afterMark ? ' ' : ''}…${side.beforeMark ? ' ' : ''}${wholeWords[1]}`;
 }
 
-/** The passage in stretches. Given `context`, only about that many characters are kept on each side of each mark. */
+/** A passage without marks opens at about the length of one with them. */
+const OPENING_CONTEXTS = 4;
+
+/** What is only a little longer stays whole. */
+const openingOf = (text: string, length: number) =>
+  text.length <= 1.5 * length ? text : `${text.slice(0, length).replace(/\s+\S{0,30}$|[\ud800-\udbff]$/, '')} …`;
+
+/** The passage in stretches. Given `context`, only about that many characters are kept on each side of each mark, or else its start. */
 export function markPassage(passage: string, marks: Support['marks'], context?: number): Stretch[] {
   const stretches: Stretch[] = [];
   let position = 0;
@@ -82,19 +94,23 @@ export function markPassage(passage: string, marks: Support['marks'], context?: 
     addUpTo(end, true);
   }
   addUpTo(passage.length, false);
-  if (!context || stretches.length === 1) return stretches;
+  if (!context) return stretches;
+  if (marks.length === 0) return [{ text: openingOf(passage, OPENING_CONTEXTS * context), marked: false }];
   return stretches.map(({ text, marked }, at) => {
     const side = { afterMark: at > 0, beforeMark: at < stretches.length - 1 };
     return { marked, text: marked ? text : shortened(text, context, side) };
   });
 }
 
+function wordsFor({ source: { n }, claim, phone, quoted }: Evidence): Partial<Support> {
+  if (claim?.conflict?.n === n) return { quote: claim.conflict.quote.replace(/^…|…$/g, '') };
+  return phone ?? claim?.support.find((each) => each.n === n) ?? { quote: quoted };
+}
+
 /** A source's passage with the words that bear on the claim. Words from elsewhere in its page stand before it. */
-export function passageFor({ n, passage }: Source, claim?: Claim): { passage: string; marks: Support['marks'] } {
-  const { marks = [], quote } =
-    claim?.conflict?.n === n
-      ? { quote: claim.conflict.quote.replace(/^…|…$/g, '') }
-      : (claim?.support.find((each) => each.n === n) ?? {});
+export function passageFor(evidence: Evidence): { passage: string; marks: Support['marks'] } {
+  const { passage } = evidence.source;
+  const { marks = [], quote } = wordsFor(evidence);
   if (!quote) return { passage, marks };
   const whole = passage.includes(quote) ? passage : `${quote}\n\n${passage}`;
   const [shift, at] = [whole.length - passage.length, whole.indexOf(quote)];

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Text, type TextProps } from '../../ui';
 import { CitingContext, type Citing } from '../citations/context';
 import { Superscript } from '../citations/Superscript';
-import { evidenceName, unfoundName } from '../citations/wording';
+import { callableName, evidenceName, unfoundName } from '../citations/wording';
 import { InlineFormula } from './Formula';
 import { piecesOf, type Piece } from './pieces';
 import { Words } from './Words';
@@ -14,15 +14,15 @@ function drawn(piece: Piece, index: number) {
   return piece.kind === 'math' ? <InlineFormula key={index} {...piece} /> : <Words key={index} {...piece} />;
 }
 
-/** VoiceOver cannot reach a view inside a text, so the text offers its superscripts and underlines as actions. */
+/** VoiceOver cannot reach a view inside a text, so the text offers its superscripts, underlines and phone numbers as actions. */
 function voiceOverActions(pieces: Piece[], citing?: Citing): TextProps | undefined {
   if (Platform.OS !== 'ios' || !citing) return undefined;
   const actions = pieces.flatMap((piece) => {
-    const { claim } = piece;
-    if (piece.kind === 'superscript') return { label: evidenceName(piece.source), run: () => citing.open(piece) };
-    return claim && 'text' in piece
-      ? { label: unfoundName(piece.text), run: () => citing.open({ doubted: [claim] }) }
-      : [];
+    if (piece.kind === 'superscript') return { label: evidenceName(piece), run: () => citing.open(piece) };
+    if (piece.kind === 'math') return [];
+    const { claim, callable, text } = piece;
+    if (callable) return { label: callableName(text), run: () => citing.open(callable) };
+    return claim ? { label: unfoundName(text), run: () => citing.open({ doubted: [claim] }) } : [];
   });
   if (actions.length === 0) return undefined;
   // iOS tells actions apart by their labels.

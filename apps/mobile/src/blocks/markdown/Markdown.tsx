@@ -1,7 +1,9 @@
 import { parseMarkdown, tablePart, type MarkdownNode } from '@visual-ai-answer/contract';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, space, Text, type TextProps } from '../../ui';
+import { CitingContext } from '../citations/context';
+import { Objections } from '../citations/Objections';
 import { Table } from '../parts/Table';
 import { Code } from './Code';
 import { DisplayFormula } from './Formula';
@@ -21,7 +23,16 @@ interface Setting extends Look {
 }
 
 // Its props are plain values, so the paragraphs above a growing one are not drawn again.
-const Paragraph = memo(Inline);
+const Paragraph = memo(function Paragraph(props: Look & { text: string }) {
+  const citing = use(CitingContext);
+  const disputed = citing?.disputed?.get(props.text);
+  return (
+    <>
+      <Inline {...props} />
+      {citing && disputed && <Objections {...citing} claims={disputed} />}
+    </>
+  );
+});
 
 function Nodes({ nodes, markerColor = 'accent', bullet, standsAlone, ...look }: Setting & { nodes: MarkdownNode[] }) {
   return nodes.map((node, index) => {

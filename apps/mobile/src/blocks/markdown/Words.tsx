@@ -1,32 +1,21 @@
-import type { Claim, MarkedSpan } from '@visual-ai-answer/contract';
-import { use, type ReactNode } from 'react';
-import { Platform, Text as Run, type TextStyle } from 'react-native';
+import { use } from 'react';
+import { Platform, Text as Run, type TextProps, type TextStyle } from 'react-native';
 import { openPage } from '../../platform/browser';
 import { faces, fontUnits, makeStyles } from '../../ui';
-import { CitingContext } from '../citations/context';
-import { unfoundName } from '../citations/wording';
+import { CitingContext, type Subject } from '../citations/context';
+import { callableName, unfoundName } from '../citations/wording';
 import { BlockContext } from '../context';
+import type { WordsPiece } from './pieces';
 
 const beforeUnit = /(\d) (?=(?:[kcmµ]?m[²³]?|[km]?g|k?Wh?|ft|mi|mph|°[CF]|%|BCE?|AD|CE|[AP]M)(?![\w’'-]))/g;
 const blank = /(\[\p{L}[^[\]\n]{0,80}\])/u;
 
-type Props = Extract<MarkedSpan, { text: string }>;
-
-function Underlined({ claim, text, children }: { claim: Claim; text: string; children: ReactNode }) {
+function Opener({ subject, ...props }: TextProps & { subject: Subject }) {
   const citing = use(CitingContext);
-  return (
-    <Run
-      role="link"
-      aria-label={unfoundName(text)}
-      onPress={() => citing?.open({ doubted: [claim] })}
-      style={useStyles().unfound}
-    >
-      {children}
-    </Run>
-  );
+  return <Run role="link" onPress={() => citing?.open(subject)} {...props} />;
 }
 
-function Styled({ kind, text, bold, italic, struck, href }: Props) {
+function Styled({ kind, text, bold, italic, struck, href }: WordsPiece) {
   const styles = useStyles();
   const { isDraft } = use(BlockContext);
   // A figure stays on the line of its unit.
@@ -54,12 +43,20 @@ function Styled({ kind, text, bold, italic, struck, href }: Props) {
 }
 
 /** A stretch of a text that has one style. */
-export function Words({ claim, ...span }: Props) {
+export function Words({ claim, callable, ...span }: WordsPiece) {
+  const styles = useStyles();
   const words = <Styled {...span} />;
+  if (callable) {
+    return (
+      <Opener subject={callable} aria-label={callableName(span.text)} style={styles.link}>
+        {words}
+      </Opener>
+    );
+  }
   return claim ? (
-    <Underlined claim={claim} text={span.text}>
+    <Opener subject={{ doubted: [claim] }} aria-label={unfoundName(span.text)} style={styles.unfound}>
       {words}
-    </Underlined>
+    </Opener>
   ) : (
     words
   );
@@ -73,7 +70,7 @@ const useStyles = makeStyles((colors) => ({
     ...Platform.select({ web: { textDecorationThickness: 2, textUnderlineOffset: 4 } as TextStyle }),
   },
   italic: faces.italic,
-  code: { ...faces.mono, fontSize: fontUnits(14.5), backgroundColor: colors.skeleton, borderRadius: 4 },
+  code: { ...faces.mono, fontSize: fontUnits(14.5), backgroundColor: colors.line, borderRadius: 4 },
   blank: { color: colors.warning, backgroundColor: colors.warningTint, borderRadius: 4 },
   struck: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },

@@ -1,17 +1,17 @@
 import type { BlockOf } from '@visual-ai-answer/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { openPage } from '../../platform/browser';
-import { Card, Icon, makeStyles, radius, space, Text, toast, Touchable } from '../../ui';
+import { call } from '../../platform/call';
+import { Card, Icon, makeStyles, radius, space, Text, Touchable } from '../../ui';
 import type { BlockProps } from './props';
 
 type Contact = BlockOf<'help'>['payload']['contacts'][number];
 
 function reach({ phone, url }: Contact): void {
-  if (phone) {
-    Linking.openURL(`tel:${phone.replaceAll(' ', '')}`).catch(() => toast(`This device cannot call. Dial ${phone}.`));
-  } else if (url) void openPage(url);
+  if (phone) call(phone);
+  else if (url) openPage(url);
 }
 
 /** The number is set large, for someone who has to dial it on another phone. */

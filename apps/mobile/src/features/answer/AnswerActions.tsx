@@ -1,10 +1,9 @@
-import { claimTally, hasContent, withoutAttachments, type Answer } from '@visual-ai-answer/contract';
+import { hasContent, outlineOf, outlineText, type Answer } from '@visual-ai-answer/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { answerInWords } from '../../blocks/words';
 import { Card, copy, Icon, IconButton, space, Text, Touchable } from '../../ui';
 import { ReportButton } from '../privacy/ReportButton';
 import { ExportButton } from '../share/ExportButton';
@@ -13,11 +12,8 @@ import { isResearched } from './steps/ResearchCard';
 import { StepList } from './steps/StepList';
 import { counted } from './steps/wording';
 
-function withSources(answer: Answer): string {
-  const shown = withoutAttachments(answer);
-  const sources = shown.sources.map(({ title, url }) => `${title}: ${url}`);
-  return [answerInWords(shown), claimTally(answer), sources.join('\n')].filter(Boolean).join('\n\n');
-}
+/** As it is shared, with its citations and marks, less the question. */
+const copyOf = (answer: Answer) => outlineText({ ...outlineOf(answer), title: '' });
 
 /** One quiet row under a finished answer. `children` are further buttons. */
 export function AnswerActions({ answer, children }: { answer: Answer; children?: ReactNode }) {
@@ -29,7 +25,7 @@ export function AnswerActions({ answer, children }: { answer: Answer; children?:
   return (
     <View>
       <View style={styles.actions}>
-        {isWritten && <IconButton quiet icon={Copy} label="Copy" onPress={() => void copy(withSources(answer))} />}
+        {isWritten && <IconButton quiet icon={Copy} label="Copy" onPress={() => void copy(copyOf(answer))} />}
         {isWritten && <ReadAnswerAloud id={id} />}
         {isWritten && isReport && <ExportButton answer={answer} />}
         {children}
