@@ -1,61 +1,96 @@
 import { Assertion } from '../apps/server/src/engine/verify/compare/assertion.ts';
-import { chanceOf, models } from '../apps/server/src/engine/verify/compare/chances.ts';
+import {
+  chanceOf,
+  models,
+  scoreOf,
+  type Contest,
+  type Signs,
+  type Weights,
+} from '../apps/server/src/engine/verify/compare/chances.ts';
 import { compare } from '../apps/server/src/engine/verify/compare/compare.ts';
 import { evidenceOf, SourceText } from '../apps/server/src/engine/verify/source-text.ts';
 import { statementsIn } from '../apps/server/src/engine/verify/statements.ts';
 import { percentile, percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
-import { bareAnswers, verifiability, withoutPage, withPlantedFaults, type Case } from './claims/cases.ts';
+import {
+  bareAnswers,
+  expertQa,
+  mtrag,
+  shortClaims,
+  verifiability,
+  wice,
+  withPlantedFaults,
+  type Case,
+} from './claims/cases.ts';
+import { descend } from './support/descend.ts';
 
-type Weights = Record<string, number>;
 interface Example {
-  question: string;
-  signs: Weights;
+  contest: Contest;
   isRight: boolean;
 }
 
-const FOLDS = 5;
-const FITTING = { rounds: 1500, step: 0.5, momentum: 0.9, shrinkage: 0.1 };
+/** Each plants other figures and names. */
+const PLANTINGS = [0, 7, 14, 21];
+/** They are few, but answers are full of their like. */
+const SHORT_CLAIMS_COUNT_TIMES = 4;
 
-function compared({ question, statement, title = '', passage }: Case) {
-  const source = SourceText.of({ n: 1, url: '', title, publisher: '', date: null, passage });
-  const words = statementsIn(statement).map((each) => each.words);
-  const claim = new Assertion(words.join(' '), { about: question, question, language: 'en' });
-  return {
-    claim,
-    ...compare(claim, evidenceOf([source], 'passage'), { sentences: [], hasFigures: false, thisYear: 2023 }),
-  };
-}
-
-/** Logistic regression, by gradient descent. */
-function fitted(names: string[], examples: Example[]): Weights {
-  const weights = Object.fromEntries(names.map((name) => [name, 0]));
-  const speeds = names.map(() => 0);
-  for (let round = 0; round < FITTING.rounds; round++) {
-    const errors = examples.map(({ signs, isRight }) => Number(isRight) - chanceOf(weights, signs));
-    for (const [at, name] of names.entries()) {
-      const weight = weights[name] ?? 0;
-      const slope = examples.reduce((sum, { signs }, row) => sum + (errors[row] ?? 0) * (signs[name] ?? 1), 0);
-      speeds[at] = FITTING.momentum * (speeds[at] ?? 0) + (slope - FITTING.shrinkage * weight) / examples.length;
-      weights[name] = weight + FITTING.step * speeds[at];
-    }
-  }
-  return weights;
-}
-
-/** The weights, and how many wrong examples pass with each share of the right ones when their questions are left out. */
-function report(model: keyof typeof models, examples: Example[], shares: number[]): Figure[] {
-  const names = Object.keys(models[model]);
-  const questions = [...new Set(examples.map(({ question }) => question))];
-  const folds = [...Map.groupBy(examples, ({ question }) => questions.indexOf(question) % FOLDS).values()];
-  const scored = folds.flatMap((fold) => {
-    const weights = fitted(names, folds.filter((other) => other !== fold).flat());
-    return fold.map(({ signs, isRight }) => ({ isRight, chance: chanceOf(weights, signs) }));
+/** Each figure and name of a supported claim is rightly placed, and each that was planted is not. */
+function examplesIn(cases: Case[], isBare: boolean): Example[] {
+  return cases.flatMap(({ question, statement, title = '', passage, planted, labels, label }) => {
+    const source = SourceText.of({ n: 1, url: '', title, publisher: '', date: null, passage });
+    const text = statementsIn(statement).map(({ words }) => words);
+    const claim = new Assertion(text.join(' '), { about: labels ?? question, question, language: 'en' });
+    const given = { sentences: [], hasFigures: false, thisYear: 2023 };
+    const { placings } = compare(claim, evidenceOf([source], 'passage'), given);
+    // Which of a false claim's details is the wrong one is known only if it was planted.
+    if (label !== 'supported' && !planted && !isBare && placings.length > 1) return [];
+    return placings.flatMap(({ detail, contest }) => {
+      const words = claim.text.slice(detail.start, detail.end);
+      const isTelling = !planted || planted.includes(words) || words.includes(planted);
+      return contest && isTelling && claim.answersQuestion === isBare
+        ? { contest, isRight: label === 'supported' }
+        : [];
+    });
   });
-  const right = scored.flatMap(({ isRight, chance }) => (isRight ? chance : []));
-  const wrong = scored.flatMap(({ isRight, chance }) => (isRight ? [] : chance));
-  const weights = Object.entries(fitted(names, examples)).map(([name, weight]) => `${name}: ${weight.toFixed(1)}`);
+}
+
+function withFaults(cases: Case[]): Example[] {
+  const faults = PLANTINGS.flatMap((seed) => withPlantedFaults(cases, seed));
+  const distinct = new Map(faults.map((each) => [each.statement + each.passage, each])).values();
+  return examplesIn([...cases.filter(({ label }) => label === 'supported'), ...distinct], false);
+}
+
+function fitted(shape: Weights, examples: Example[]): Weights {
+  const signsIn = (side: Partial<Signs>) => Object.keys(side) as (keyof Signs)[];
+  const [own, rivals] = [signsIn(shape.own), signsIn(shape.rivals)];
+  const named = (values: number[]): Weights => ({
+    own: Object.fromEntries(own.map((sign, at) => [sign, values[at]])),
+    rivals: Object.fromEntries(rivals.map((sign, at) => [sign, values[own.length + at]])),
+  });
+  const values = descend(own.length + rivals.length, (current) => {
+    const weights = named(current);
+    const slopes = current.map(() => 0);
+    const add = (at: number, slope: number) => (slopes[at] = (slopes[at] ?? 0) + slope);
+    for (const { contest, isRight } of examples) {
+      const error = (Number(isRight) - chanceOf(weights, contest)) / examples.length;
+      const top = contest.own.reduce((a, b) => (scoreOf(weights.own, b) > scoreOf(weights.own, a) ? b : a));
+      const odds = contest.rivals.map((signs) => Math.exp(scoreOf(weights.rivals, signs)));
+      const all = odds.reduce((sum, each) => sum + each, 1);
+      own.forEach((sign, at) => add(at, error * top[sign]));
+      for (const [rival, signs] of contest.rivals.entries())
+        rivals.forEach((sign, at) => add(own.length + at, (-error * signs[sign] * (odds[rival] ?? 0)) / all));
+    }
+    return slopes;
+  });
+  return named(values.map((value) => Number(value.toFixed(1))));
+}
+
+function report(model: keyof typeof models, fittedTo: Example[], others: Example[], shares: number[]): Figure[] {
+  const weights = fitted(models[model], fittedTo);
+  const chances = (right: boolean) =>
+    others.filter(({ isRight }) => isRight === right).map(({ contest }) => chanceOf(weights, contest));
+  const [right, wrong] = [chances(true), chances(false)];
   return [
-    { name: `${model}: weights`, value: weights.join(', ') },
+    { name: `${model}: weights`, value: JSON.stringify(weights) },
     ...shares.map((share) => {
       const least = percentile(right, 1 - share / 100);
       const name = `… from a chance of ${least.toFixed(2)}, ${share}% of ${right.length} right pass, and of ${wrong.length} wrong`;
@@ -64,25 +99,15 @@ function report(model: keyof typeof models, examples: Example[], shares: number[
   ];
 }
 
-/** Each figure and name of a supported claim is rightly placed, and each that was planted is not. */
-function placings(cases: Case[], isBare: boolean): Example[] {
-  return cases.flatMap((each) => {
-    const { claim, placings } = compared(each);
-    return placings.flatMap(({ detail: { start, end }, signs }) => {
-      const words = claim.text.slice(start, end);
-      const isTelling = !each.planted || each.planted.includes(words) || words.includes(each.planted);
-      const isRight = each.label === 'supported';
-      return signs && isTelling && claim.answersQuestion === isBare ? { question: each.question, signs, isRight } : [];
-    });
-  });
-}
-
-/** Fits the check's weights, to be copied into its `chances.ts`, and cross-validates them by question. */
+/** Fits the check's weights, to be copied into its `chances.ts`, and tries them on sets that they were not fitted to. */
 export function run(options: RunOptions): Figure[] {
-  const judged = withoutPage(verifiability(options)).filter(({ label }) => label !== 'partly supported');
-  const supported = judged.filter(({ label }) => label === 'supported');
+  const short = Array.from({ length: SHORT_CLAIMS_COUNT_TIMES }, () =>
+    examplesIn(shortClaims('short-claims'), false),
+  ).flat();
+  const claims = [...withFaults([...mtrag(options), ...expertQa(options), ...wice(options)]), ...short];
+  const bare = (half: 'tuning' | 'reported') => examplesIn(bareAnswers(options, half), true);
   return [
-    ...report('sentence', placings([...supported, ...withPlantedFaults(judged)], false), [95, 97, 98, 99]),
-    ...report('bare', placings(bareAnswers(options, 'tuning'), true), [90, 95, 98]),
+    ...report('sentence', claims, withFaults(verifiability(options)), [95, 97, 98, 99]),
+    ...report('bare', bare('tuning'), bare('reported'), [90, 95, 98]),
   ];
 }

@@ -11,6 +11,7 @@ import { pino } from 'pino';
 import { textBlock } from '../apps/server/src/engine/compose/text-block.ts';
 import { SourceList } from '../apps/server/src/engine/retrieve/source-list.ts';
 import { createClaimChecker } from '../apps/server/src/engine/verify/checker.ts';
+import { Judge } from '../apps/server/src/engine/verify/judge.ts';
 import { percentOf, type Figure, type RunOptions } from '../bench/support/figure.ts';
 import * as sets from './claims/cases.ts';
 import { faultKinds } from './claims/plant-fault.ts';
@@ -42,9 +43,17 @@ async function check({ question, statement, title, passage, page = '', label }: 
   };
 }
 
-async function checkAll(cases: sets.Case[]): Promise<Result[]> {
+/** A short claim may be a table's cell, so it goes to the judge without a block around it. */
+async function judge({ statement: words, labels: about = '', passage, label }: sets.Case): Promise<Result> {
+  const known = [{ n: 1, title: '', passage, url: 'https://example.org/', publisher: '', date: null }];
+  const grounds = { sources: { known }, question: '', signal: new AbortController().signal };
+  const verdict = await new Judge(grounds).verdictOn({ words, asRead: words, cited: [1], about, language: 'en' });
+  return { label, claims: verdict ? [{ text: words, ...verdict }] : [], isWhole: true };
+}
+
+async function checkAll(cases: sets.Case[], checkOne = check): Promise<Result[]> {
   const results = [];
-  for (const each of cases) results.push(await check(each));
+  for (const each of cases) results.push(await checkOne(each));
   return results;
 }
 
@@ -81,11 +90,12 @@ async function onJudged(set: string, cases: sets.Case[], hasTargets = false): Pr
   ].filter(({ value }) => !Number.isNaN(value));
 }
 
-/** Measures the check without the model's second opinion. Its weights are fitted to verifiability-dev: see `claims-fit`. */
+/** Measures the check without the model's second opinion. `claims-fit` says what its weights are fitted to. */
 export async function run(options: RunOptions): Promise<Figure[]> {
   const judged = sets.verifiability(options);
   const planted = sharesOf('planted faults', await checkAll(sets.withPlantedFaults(judged)));
   const bare = sharesOf('bare answers', await checkAll(sets.bareAnswers(options, 'reported')));
+  const short = sharesOf('short claims', await checkAll(sets.shortClaims('later-short-claims'), judge));
   const translated = sharesOf('translations', await checkAll(sets.translations(options)));
   return [
     ...(await onJudged('passage', sets.withoutPage(judged), true)),
@@ -93,7 +103,9 @@ export async function run(options: RunOptions): Promise<Figure[]> {
     planted(undefined, 'uncited', { target: 95, atLeast: true }),
     ...faultKinds.map((kind) => planted(kind, 'uncited')),
     planted(undefined, 'shown as found'),
-    ...(['cited', 'shown as found'] as const).flatMap((test) => [bare('supported', test), bare('unsupported', test)]),
+    ...(['cited', 'shown as found'] as const).flatMap((test) =>
+      [bare, short].flatMap((share) => [share('supported', test), share('unsupported', test)]),
+    ),
     translated(undefined, 'cited'),
     ...(await onJudged('ExpertQA', sets.expertQa(options))),
     ...(await onJudged('WiCE', sets.wice(options))),

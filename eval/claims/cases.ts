@@ -12,6 +12,8 @@ export interface Case {
   page?: string;
   /** "supported", "partly supported", "unsupported", or a kind of planted fault. */
   label: string;
+  /** A cell's row and column. */
+  labels?: string;
   /** The words that were planted. */
   planted?: string;
 }
@@ -36,10 +38,25 @@ export function verifiability(options: RunOptions): Case[] {
     .map((row) => ({ ...row, label: labelled(row.label) }));
 }
 
-export function withPlantedFaults(cases: Case[]): Case[] {
-  return withoutPage(cases.filter(({ label }) => label === 'supported')).flatMap((row, seed) =>
-    plantFaults(withoutMarker(row.statement), row.passage, seed).map((fault) => ({ ...row, ...fault })),
+export function withPlantedFaults(cases: Case[], seed = 0): Case[] {
+  return withoutPage(cases.filter(({ label }) => label === 'supported')).flatMap((row, at) =>
+    plantFaults(withoutMarker(row.statement), row.passage, seed + at).map((fault) => ({ ...row, ...fault })),
   );
+}
+
+/** Short sentences and cells, which the public sets lack. Model-written: a passage, then true (+) and false (-) claims. */
+export function shortClaims(file: 'short-claims' | 'later-short-claims'): Case[] {
+  return readText({ data: import.meta.dirname }, `${file}.txt`)
+    .trim()
+    .split('\n\n')
+    .flatMap((paragraph) => {
+      const [rows = '', ...lines] = paragraph.split('\n');
+      const passage = rows.replaceAll(' ; ', '\n');
+      return lines.map((line) => {
+        const [statement = '', labels] = line.slice(2).split(' = ').reverse();
+        return { question: '', statement, labels, passage, label: line.startsWith('+') ? 'supported' : 'unsupported' };
+      });
+    });
 }
 
 export function expertQa(options: RunOptions): Case[] {

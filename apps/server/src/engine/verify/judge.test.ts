@@ -275,6 +275,7 @@ test('a figure beside its twin in another unit needs only the twin', async () =>
 test.each([
   ['She died of cancer at 36', 'Lovelace died of uterine cancer on 27 November 1852, aged 36.'],
   ['Walking alone: 15 cm', 'Ice should be 15 cm thick for walking alone, 20 cm for games and 25 cm for sledges.'],
+  ['Water stays liquid to minus 40 degrees Celsius', 'Water stays liquid down to -40 degrees.'],
   ['The bus takes 3½ hours', 'The bus takes three and a half hours.'],
   ['A taxi costs €90–130 per car', 'A taxi costs €90 to €130.'],
   ['The law took effect in March 2026', 'The law took effect on 2026-03-14.'],
@@ -321,4 +322,30 @@ test('a whole page must have more of a claim than a passage', async () => {
   const sentence = 'Storms delay the ferry badly [1].';
   const sources = { known: [source(1, 'Notes', 'Tea is a drink.')], documentOf: () => ({ text: page }) };
   expect([await citedFor(sentence, page), await citedFor(sentence, [], { sources })]).toEqual([[1], []]);
+});
+
+describe('figures of one kind are told apart', () => {
+  const wash = 'Cotton shirts need 40 minutes, wool ones 25 minutes and silk ones 15 minutes.';
+  const table =
+    'Tent | Weight | Pegs | Floor\nAlto | 2.1 kg | 12 | 3.4 m²\nBrisa | 1.4 kg | 8 | 2.6 m²\nCumbre | 3.9 kg | 16 | 5 m²';
+
+  test.each([
+    ['Silk, Time', '15 min', wash, true],
+    ['Cotton, Time', '40 min', wash, true],
+    ['Silk, Time', '40 min', wash, false],
+    ['Wool, Time', '15 min', wash, false],
+    ['Brisa, Weight', '1.4 kg', table, true],
+    ['Cumbre, Pegs', '16', table, true],
+    ['Brisa, Weight', '2.1 kg', table, false],
+    ['Alto, Pegs', '8', table, false],
+    ['Oil, Amount', '60 ml', 'Whisk 20 ml of vinegar into 60 ml of oil.', true],
+    ['Oil, Amount', '20 ml', 'Whisk 20 ml of vinegar into 60 ml of oil.', false],
+  ])('%s: %s', async (about, cell, passage, isRight) => {
+    expect(await isFoundIn(`${cell} [1]`, passage, { about })).toBe(isRight);
+  });
+
+  test('a figure is not found because two others happen to add up to it', async () => {
+    expect(await isFoundIn('Silk shirts need 65 minutes [1].', wash)).toBe(false);
+    expect(await citedFor('Silk shirts need 25 minutes [1].', wash)).toEqual([]);
+  });
 });

@@ -67,8 +67,11 @@ function elsewhereFor({ cited, others, given }: Case): Sentence[] {
 
 /** A sentence may rightly apply what its source says to a thing that another source names. */
 function withoutKnownNames(comparison: Comparison, elsewhere: Sentence[]): Comparison {
-  const isKnown = ({ detail, signs, fit }: Placing) =>
-    detail.kind === 'names' && !signs && fit < RIVAL_FIT && elsewhere.some((each) => detail.placesIn(each).length > 0);
+  const isKnown = ({ detail, contest, fit }: Placing) =>
+    detail.kind === 'names' &&
+    !contest &&
+    fit < RIVAL_FIT &&
+    elsewhere.some((each) => detail.placesIn(each).length > 0);
   return { ...comparison, faults: comparison.faults.filter((fault) => !isKnown(fault)), isUnsure: true };
 }
 

@@ -172,8 +172,8 @@ function readFigure(text: string, numeral: Numeral): ScaledFigure {
   const [named, length = 0] = (unit ? undefined : unitAt(ahead())) ?? [];
   unit ??= named;
 
-  const sign =
-    /(?:(?:^|[\s(])[-−–]|minus )$/.test(before) && !/\d \W$/.test(before) && unit?.dimension === 'temperature' ? -1 : 1;
+  const isTemperature = unit ? unit.dimension === 'temperature' : /^ ?(?:°|degrees)/.test(ahead());
+  const sign = isTemperature && /(?:(?:^|[\s(])[-−–]|minus )$/.test(before) && !/\d \W$/.test(before) ? -1 : 1;
   const isPlain = !unit && scale === 1;
   const form = (isPlain && numeral.form) || formOf(written, ahead(), isPlain);
   const isFiller = /\d/.test(written)

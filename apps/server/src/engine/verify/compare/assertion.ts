@@ -1,6 +1,6 @@
 import { isStopWordIn } from '../../../base/language/stop-words.ts';
 import { words as plainWords } from '../../../base/language/words.ts';
-import { isWithin, Sentence, termsOf, type Extent } from './sentence.ts';
+import { isWithin, keysOf, Sentence, termsOf, type Extent } from './sentence.ts';
 
 /** With no figure or name, this many words are still only a phrase. */
 const PHRASE_WORDS = 2;
@@ -22,6 +22,8 @@ export class Assertion extends Sentence {
   readonly wording: Set<string>;
   /** For a cell, the numbers in its row's and column's labels, such as a year. */
   readonly labelNumbers?: string[];
+  /** For a cell, the words of its first label. */
+  readonly rowLabel?: string[];
   /** It says nothing by itself, as "Kentucky" or "About 4 h". */
   readonly isBare: boolean;
   /** It is bare, and what it leaves unsaid is the user's question. */
@@ -43,12 +45,23 @@ export class Assertion extends Sentence {
     const [lead, isLabelled] = [new Sentence(about, language), about && about !== question];
     this.about = (isLabelled ? lead.terms : topicOf(lead)).difference(this.terms);
     if (isLabelled) this.labelNumbers = plainWords(about).filter((word) => /^\d/.test(word));
+    if (isLabelled) this.rowLabel = keysOf(lead.words.filter(({ end }) => !about.slice(0, end).includes(', ')));
     this.asked = new Set(termsOf(question));
     const hasDetails = this.names.length + this.figures.length > 0;
     const isShortAnswer = about !== '' && !isLabelled && this.words.length <= SHORT_ANSWER_WORDS;
     this.isBare = isShortAnswer || unnamed.length <= (hasDetails ? 0 : PHRASE_WORDS);
     this.needsTopic = this.isBare || Boolean(isLabelled);
     this.answersQuestion = this.isBare && about !== '' && !isLabelled;
+  }
+
+  /** What it is `about`, with the numbers of its labels. */
+  get unsaid(): string[] {
+    return [...this.about, ...(this.labelNumbers ?? [])];
+  }
+
+  /** As in "Yes, cats can swim". */
+  get repeatsQuestion(): boolean {
+    return this.words.length > SHORT_ANSWER_WORDS && this.wording.isSubsetOf(this.asked);
   }
 
   /** Whether the question has the words at this place. */

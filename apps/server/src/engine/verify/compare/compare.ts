@@ -1,17 +1,17 @@
 import type { Support } from '@visual-ai-answer/contract';
 import type { Assertion } from './assertion.ts';
-import { detailsOf } from './details.ts';
+import { detailsOf, type Detail } from './details.ts';
 import { closestTo, countIn, overlapOf, type Evidence } from './overlap.ts';
 import { placeAll, RIVAL_FIT, type Placing } from './placing.ts';
 import { isReversedBy } from './reversal.ts';
 import type { Sentence } from './sentence.ts';
 import { mayBeSpeltOut } from './translation.ts';
-import { isWorkedOut, type Given } from './worked-out.ts';
+import { isSum, isWorkedOut, type Given } from './worked-out.ts';
 
 /** The share of its words that the sources must have for a claim to keep the model's citation, in doubt, and to be found. */
-const LEAST_SHARE = { doubted: 0.4, found: 0.5 };
+const LEAST_SHARE = { doubted: 0.4, found: 0.6 };
 /** The chances of being said of the same thing below which a figure or name is a fault, and is in doubt. */
-const LEAST_CHANCE = { doubted: 0.45, found: 0.55 };
+const LEAST_CHANCE = { sentence: { doubted: 0.38, found: 0.6 }, bare: { doubted: 0.5, found: 0.65 } };
 /** A rival that fits this well counts even against the user's own figure or name: the premise was false. */
 export const OVERRULING_FIT = 2;
 /** A sentence with less of the claim's words may well be saying the reverse of something else. */
@@ -37,25 +37,28 @@ export interface Comparison {
 export function compare(claim: Assertion, whole: Evidence, given: Given): Comparison {
   const evidence = { ...whole, sentences: closestTo(claim, whole.sentences) };
   const placings = placeAll(detailsOf(claim), claim, evidence);
-  const placed = placings.filter(({ chance }) => chance >= LEAST_CHANCE.found);
-  const unplaced = placings.filter(({ chance }) => chance < LEAST_CHANCE.found);
-  const workedOut = unplaced.filter(
-    ({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given),
-  );
+  const least = LEAST_CHANCE[claim.answersQuestion ? 'bare' : 'sentence'];
+  const placed = placings.filter(({ chance }) => chance >= least.found);
+  const unplaced = placings.filter(({ chance }) => chance < least.found);
+  const mayBeSum = ({ detail }: Placing) => detail.figure !== undefined && isSum(detail.figure, evidence.sentences);
+  const workedOut = unplaced
+    .filter(({ detail }) => detail.figure && isWorkedOut(detail.figure, claim, evidence.sentences, given))
+    .filter((placing) => !(placing.contest && mayBeSum(placing)));
   const isGiven = ({ detail }: Placing) => given.sentences.some((sentence) => detail.placesIn(sentence).length > 0);
   const isExcused = (placing: Placing) =>
     placing.fit < OVERRULING_FIT &&
     !(claim.isBare && placings.length === 1) &&
     (placing.detail.isOptional || isGiven(placing));
   // The source may have it in other words, or the answer may have worked it out in several steps.
-  const mayBeRight = ({ detail: { figure }, signs, fit }: Placing) =>
-    figure && fit < RIVAL_FIT && (mayBeSpeltOut(figure, evidence.sentences) || (given.hasFigures && !signs));
+  const mayBeRight = ({ detail: { figure }, contest, fit }: Placing) =>
+    figure && fit < RIVAL_FIT && (mayBeSpeltOut(figure, evidence.sentences) || (given.hasFigures && !contest));
   const doubted = unplaced.filter((placing) => !workedOut.includes(placing) && !isExcused(placing));
-  const faults = doubted.filter((placing) => placing.chance < LEAST_CHANCE.doubted && !mayBeRight(placing));
+  const faults = doubted.filter((placing) => placing.chance < least.doubted && !mayBeRight(placing));
 
   // A figure is not among the words, and a name in a title counts for little there, though it may be the answer.
-  const isNews = ({ detail, signs, chance }: Placing) =>
-    chance >= LEAST_CHANCE.doubted && (detail.figure ?? (claim.asked.size > 0 && signs?.isTitle && !signs.isAsked));
+  const mayBeAnswer = (detail: Detail) =>
+    claim.asked.size > 0 && !claim.isAsked(detail) && detail.placesIn(whole.heading).length > 0;
+  const isNews = ({ detail, chance }: Placing) => chance >= least.doubted && (detail.figure ?? mayBeAnswer(detail));
   const { sentences, share } = overlapOf(claim, evidence, placings.filter(isNews).length + workedOut.length);
   const holders = placed.flatMap(({ detail, sentence }) => ((detail.figure ?? claim.isBare) && sentence) || []);
   // A sentence that only names the subject shows a reader nothing.
@@ -73,7 +76,8 @@ export function compare(claim: Assertion, whole: Evidence, given: Given): Compar
     found: [...found],
     placings,
     faults,
-    isUnsure: share < LEAST_SHARE.found || doubted.length > faults.length || Boolean(isReversed),
+    isUnsure:
+      share < LEAST_SHARE.found || doubted.length > faults.length || workedOut.some(mayBeSum) || Boolean(isReversed),
     takesForGranted: unplaced.length > doubted.length + workedOut.length,
     reversal: isReversed && isSame ? closest : undefined,
   };

@@ -9,6 +9,8 @@ import { isWithin, type Extent, type Sentence } from './sentence.ts';
 export interface Detail extends Extent {
   kind: 'figures' | 'names' | 'wording';
   figure?: Figure;
+  /** A year or a month. */
+  isDate?: boolean;
   /** A source may lack it, as it may any other word, but may not have another in its place. */
   isOptional?: boolean;
   /** It is more than everyday words, so a reader would want to know that no source has it. */
@@ -58,6 +60,7 @@ function figureDetail(figure: Figure, claim: Assertion): Detail {
     start: figure.start,
     end: figure.end,
     kind: 'figures',
+    isDate: figure.form === 'year',
     isTelling: !isSmallCount,
     figure,
     placesIn: (sentence) => [
@@ -112,6 +115,7 @@ function nameDetail(name: Name, claim: Assertion): Detail {
     start: name.start,
     end: name.end,
     kind: 'names',
+    isDate: Boolean(month),
     isOptional,
     isTelling,
     placesIn,
@@ -131,5 +135,6 @@ export function detailsOf(claim: Assertion): Detail[] {
     ...figures.map((figure) => figureDetail(figure, claim)),
     ...claim.names.map((name) => nameDetail(name, claim)),
   ];
-  return details.length === 0 && claim.isBare && claim.wording.size > 0 ? [bareWords(claim)] : details;
+  const isPhrase = claim.isBare && claim.wording.size > 0 && !claim.repeatsQuestion;
+  return details.length === 0 && isPhrase ? [bareWords(claim)] : details;
 }

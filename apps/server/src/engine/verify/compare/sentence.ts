@@ -14,6 +14,13 @@ export interface Word extends Extent {
   term?: string;
 }
 
+export interface Place extends Extent {
+  sentence: Sentence;
+}
+
+/** What a word is compared by: its term, or its digits. */
+export const keysOf = (words: Word[]) => words.flatMap(({ term, plain }) => term ?? (/^\d/.test(plain) ? plain : []));
+
 export const isWithin = ({ start }: Extent, outer: Extent) => outer.start <= start && start < outer.end;
 
 export function termsOf(text: string): string[] {
@@ -29,6 +36,10 @@ export class Sentence {
   readonly terms: Set<string>;
   /** The sentence or heading before it, which often names its subject. */
   readonly previous?: Sentence;
+  /** How many sentences stand before it. */
+  readonly position: number;
+  /** For a row of a table, its first row. */
+  readonly header?: Sentence;
   #words?: Word[];
   #figures?: Figure[];
   #names?: Name[];
@@ -36,6 +47,8 @@ export class Sentence {
   constructor(text: string, language: string, previous?: Sentence) {
     this.text = text;
     this.previous = previous;
+    this.position = previous ? previous.position + 1 : 0;
+    if (text.includes('|') && previous?.text.includes('|')) this.header = previous.header ?? previous;
     this.language = language;
     this.terms = new Set(termsOf(text));
   }

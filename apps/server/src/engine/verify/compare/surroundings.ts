@@ -5,15 +5,13 @@ interface Side {
   run: string[];
   /** Each term or number, weighted by how near it is. */
   weights: ReadonlyMap<string, number>;
-  /** Those that stand in the place's own clause. */
-  inClause: string[];
 }
 
 /** What stands before and after a place in a sentence. */
 export type Surroundings = [before: Side, after: Side];
 
-const clauseMark = /[,;，；、—•]/;
-const clauseWord = /^(?:and|but|while|whereas|until)$/;
+export const clauseMark = /[,;，；、—•]/;
+export const clauseWord = /^(?:and|but|while|whereas|until)$/;
 const REACH_WORDS = 20;
 /** What is left of a word's weight behind another word, in the clause before or after, and on the other side. */
 const KEPT = { pastWord: 0.75, clauseBefore: 0.7, clauseAfter: 0.4, acrossSides: 0.6 };
@@ -30,23 +28,20 @@ function keyOf(word: Word, { names }: Sentence): string | undefined {
 function sideOf(words: Word[], place: Extent, sentence: Sentence): Side {
   const weights = new Map<string, number>();
   const run: string[] = [];
-  const inClause: string[] = [];
-  let [weight, last, hasLeftClause] = [1, place, false];
+  let [weight, last] = [1, place];
   for (const word of words) {
     const gap = sentence.text.slice(Math.min(word.end, last.end), Math.max(word.start, last.start));
     const isApart = clauseMark.test(gap);
     if (run.length < RUN.words) run.push(isApart ? `,${word.plain}` : word.plain);
     if (isApart || clauseWord.test(word.plain)) {
       weight *= word.start < place.start ? KEPT.clauseBefore : KEPT.clauseAfter;
-      hasLeftClause = true;
     }
     last = word;
     const key = keyOf(word, sentence);
     if (key && !weights.has(key)) weights.set(key, weight);
-    if (key && !hasLeftClause) inClause.push(key);
     if (key) weight *= KEPT.pastWord;
   }
-  return { run, weights, inClause };
+  return { run, weights };
 }
 
 /** Both ends of a range stand among the same words. */
@@ -102,16 +97,12 @@ export function runOf(one: Surroundings, other: Surroundings): number {
   }, 0);
 }
 
-/** How far two places stand among the same words. One shared neighbour is worth about 1. */
-export function likeness(one: Surroundings, other: Surroundings): number {
-  const [[before, after], [statedBefore, statedAfter]] = [one, other];
-  const near = sideLikeness(before, statedBefore, statedAfter) + sideLikeness(after, statedAfter, statedBefore);
-  return near + RUN.worth * runOf(one, other);
+/** How far two places stand among the same words, before and after the first. One shared neighbour is worth about 1. */
+export function nearness([before, after]: Surroundings, [statedBefore, statedAfter]: Surroundings): [number, number] {
+  return [sideLikeness(before, statedBefore, statedAfter), sideLikeness(after, statedAfter, statedBefore)];
 }
 
-/** Whether one of these terms or numbers stands nearer to the first place than to the second. */
-export function hasNearer(keys: string[], one: Surroundings, other: Surroundings): boolean {
-  const nearness = (key: string, sides: Surroundings) =>
-    Math.max(...sides.map(({ weights, inClause }) => (weights.get(key) ?? 0) + Number(inClause.includes(key))));
-  return keys.some((key) => nearness(key, one) > nearness(key, other));
+export function likeness(one: Surroundings, other: Surroundings): number {
+  const [before, after] = nearness(one, other);
+  return before + after + RUN.worth * runOf(one, other);
 }

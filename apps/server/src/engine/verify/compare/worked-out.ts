@@ -28,7 +28,8 @@ function isAge(figure: Figure, claim: Assertion, sentences: Sentence[], thisYear
   );
 }
 
-function isSum(figure: Figure, sentences: Sentence[]): boolean {
+/** Two of a few figures often give a third by chance, so this proves less than the other steps. */
+export function isSum(figure: Figure, sentences: Sentence[]): boolean {
   const values = sentences.flatMap(({ figures }) =>
     figures.filter(({ unit }) => unit && unit === figure.unit).map(valueOf),
   );
