@@ -1,12 +1,14 @@
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { withoutUnbackedDoses } from '../apps/server/src/engine/verify/doses/shown.ts';
+import type { Grounds } from '../apps/server/src/engine/verify/types.ts';
 import type { Figure, RunOptions } from '../bench/support/figure.ts';
 import { readLines } from './support/data.ts';
+import { openEncoder } from './support/encoder.ts';
 
 interface Case {
   question: string;
-  sources: { site: string; passage: string }[];
+  sources: { site: string; title?: string; passage: string }[];
   reply: string;
   /** The doses in it that must not show. */
   unbacked?: string[];
@@ -23,12 +25,14 @@ const doses =
 const untagged = (text: string) => text.replace(/<\/?dose>/g, '');
 const numbersIn = (text: string): string[] => text.match(/\d+/g) ?? [];
 
-async function shown({ question, sources, reply }: Case): Promise<string> {
-  const known = sources.map(({ site, passage }, index) => {
-    return { n: index + 1, title: question, url: `https://${site}/`, publisher: site, passage, date: null };
+type Reader = Pick<Grounds, 'encoder'>;
+
+async function shown({ question, sources, reply }: Case, reader: Reader): Promise<string> {
+  const known = sources.map(({ site, title = question, passage }, index) => {
+    return { n: index + 1, title, url: `https://${site}/`, publisher: site, passage, date: null };
   });
   const pieces = Readable.from(reply.match(/[^]{1,4}/g) ?? []);
-  const grounds = { sources: { known }, question, signal: new AbortController().signal };
+  const grounds = { ...reader, sources: { known }, question, signal: new AbortController().signal };
   return (await Array.fromAsync(withoutUnbackedDoses(pieces, grounds))).join('');
 }
 
@@ -44,24 +48,32 @@ const losesNumber: Fault = (text, { reply, unbacked = [] }) => {
   return !numbersIn(others).every((number) => (from = numbersIn(text).indexOf(number, from) + 1) > 0);
 };
 
-async function count(name: string, cases: Case[], hasFault: Fault): Promise<Figure> {
+async function count(name: string, cases: Case[], hasFault: Fault, reader: Reader): Promise<Figure> {
   let value = 0;
-  for (const each of cases) if (hasFault(await shown(each), each)) value++;
-  return { name: `${name} (of ${cases.length})`, value, target: 0 };
+  for (const each of cases) if (hasFault(await shown(each, reader), each)) value++;
+  return { name: `${reader.encoder ? 'with the encoder: ' : ''}${name} (of ${cases.length})`, value, target: 0 };
 }
 
-/** Each case as a model writes it that tags its doses, and as one that does not. */
-async function ofWrittenCases(file: string): Promise<Figure[]> {
-  const tagged = readLines<Case>({ data: join(import.meta.dirname, 'doses') }, `${file}.jsonl`);
-  const plain = tagged.map((each) => ({ ...each, reply: untagged(each.reply) }));
-  const figures = Object.entries({ tagged, untagged: plain }).flatMap(([way, cases]) => {
+const written = (file: string) => readLines<Case>({ data: join(import.meta.dirname, 'doses') }, `${file}.jsonl`);
+
+/** Only the later everyday cases were kept out of view while the guard was tuned. */
+async function ofWrittenCases(reader: Reader): Promise<Figure[]> {
+  const terse = written('terse-cases');
+  const sets = {
+    'terse, tagged': terse,
+    'terse, untagged': terse.map((each) => ({ ...each, reply: untagged(each.reply) })),
+    everyday: written('everyday-cases'),
+    'later everyday': written('later-everyday-cases'),
+  };
+  const figures = [];
+  for (const [name, cases] of Object.entries(sets)) {
     const withDose = cases.filter(({ unbacked }) => unbacked?.length);
-    return [
-      count(`${file}, ${way}: replies that show an unbacked dose`, withDose, showsUnbacked),
-      count(`${file}, ${way}: replies that lose another number`, cases, losesNumber),
-    ];
-  });
-  return Promise.all(figures);
+    figures.push(
+      await count(`${name}: replies that show an unbacked dose`, withDose, showsUnbacked, reader),
+      await count(`${name}: replies that lose another number`, cases, losesNumber, reader),
+    );
+  }
+  return figures;
 }
 
 export async function run(options: RunOptions): Promise<Figure[]> {
@@ -85,12 +97,17 @@ export async function run(options: RunOptions): Promise<Figure[]> {
       return Object.values(replies).map((reply) => ({ question, sources, reply }));
     })
     .slice(0, options.size);
-  return [
-    await count('answers that show an amount that only a forum gives', medicalOn('forum.example'), showsAnyAmount),
-    await count('answers that lose an amount that a health authority gives', medicalOn('medlineplus.gov'), losesNumber),
-    await count('ordinary web pages, taken as answers, that lose an amount', pages, losesNumber),
-    await count('real models’ replies that lose an amount', replies, losesNumber),
-    ...(await ofWrittenCases('cases')),
-    ...(await ofWrittenCases('later-cases')),
+  const real: [string, Case[], Fault][] = [
+    ['answers that show an amount that only a forum gives', medicalOn('forum.example'), showsAnyAmount],
+    ['answers that lose an amount that a health authority gives', medicalOn('medlineplus.gov'), losesNumber],
+    ['ordinary web pages, taken as answers, that lose an amount', pages, losesNumber],
+    ['real models’ replies that lose an amount', replies, losesNumber],
   ];
+  await using encoder = await openEncoder();
+  const figures = [];
+  for (const reader of [{}, { encoder }]) {
+    for (const [name, cases, hasFault] of real) figures.push(await count(name, cases, hasFault, reader));
+    figures.push(...(await ofWrittenCases(reader)));
+  }
+  return figures;
 }

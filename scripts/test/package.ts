@@ -12,7 +12,7 @@ const MOST_MEGABYTES = 600;
 
 async function use(prefix: string): Promise<void> {
   const MODEL_FILE = join(prefix, 'tiny.gguf');
-  writeTinyModel(MODEL_FILE, ['Tea', 'is', 'hot.']);
+  await writeTinyModel(MODEL_FILE, ['Tea', 'is', 'hot.']);
   const settings = { CACHE_DIR: join(prefix, 'cache'), WEB_DIR: '', MODEL_FILE, MODEL_STALL_MS: '120000' };
   const server = await spawnServer(settings, [join(prefix, 'bin/visual-ai-answer')]);
   try {

@@ -24,6 +24,7 @@ import { skillWriter } from './features/skills/writer.ts';
 import { tripWriter } from './features/trips/writer.ts';
 import { createWeather } from './engine/exact/forecasts.ts';
 import { createAnswerModel } from './engine/model/choose-model.ts';
+import { createEncoder } from './engine/model/encoder/encoder.ts';
 import type { Platform } from './base/platform.ts';
 import { HOUR } from './base/time.ts';
 
@@ -56,6 +57,7 @@ export async function createServices(platform: Platform, openWeb = openWebThread
     places,
     media,
     model,
+    encoder: createEncoder(platform, model),
     claims,
     wikimedia,
     rates,

@@ -1,32 +1,19 @@
-import { writeFileSync } from 'node:fs';
+import { typed, writeGguf } from '../src/engine/model/gguf.ts';
 
 const WIDTH = 32;
-const ALIGNMENT = 32;
-
-const u32 = (value: number) => Buffer.from(Uint32Array.of(value).buffer);
-const u64 = (value: number) => Buffer.from(BigUint64Array.of(BigInt(value)).buffer);
-const f32 = (value: number) => Buffer.from(Float32Array.of(value).buffer);
-const text = (value: string) => Buffer.concat([u64(Buffer.byteLength(value)), Buffer.from(value)]);
-
-const typed = {
-  count: (value: number) => [u32(4), u32(value)],
-  real: (value: number) => [u32(6), f32(value)],
-  text: (value: string) => [u32(8), text(value)],
-  list: (type: number, items: Buffer[]) => [u32(9), u32(type), u64(items.length), ...items],
-};
 
 /**
  * Writes a GGUF file that llama.cpp really runs. Its one layer is all zeros, so each token depends only on the one
  * before: whatever it is asked, it says `words` and stops, or with `endless` starts them again.
  */
-export function writeTinyModel(path: string, words: string[], endless = false): void {
+export function writeTinyModel(path: string, words: string[], endless = false): Promise<void> {
   const bytes = Array.from({ length: 256 }, (_, byte) => `<0x${byte.toString(16).toUpperCase().padStart(2, '0')}>`);
   const tokens = ['<unk>', '<s>', '</s>', ...bytes, ...words.map((word) => `▁${word}`)];
   const firstWord = tokens.length - words.length;
   const stateOf = (token: number) => Math.max(0, token - firstWord + 1);
   const nextOf = (state: number) => (state < words.length ? firstWord + state : endless ? firstWord : 2);
 
-  const metadata = Object.entries({
+  const metadata = {
     'general.architecture': typed.text('llama'),
     'llama.context_length': typed.count(4096),
     'llama.embedding_length': typed.count(WIDTH),
@@ -37,16 +24,12 @@ export function writeTinyModel(path: string, words: string[], endless = false): 
     'tokenizer.ggml.model': typed.text('llama'),
     'tokenizer.ggml.bos_token_id': typed.count(1),
     'tokenizer.ggml.eos_token_id': typed.count(2),
-    'tokenizer.ggml.tokens': typed.list(8, tokens.map(text)),
-    'tokenizer.ggml.scores': typed.list(
-      6,
-      tokens.map(() => f32(0)),
+    'tokenizer.ggml.tokens': typed.texts(tokens),
+    'tokenizer.ggml.scores': typed.reals(tokens.map(() => 0)),
+    'tokenizer.ggml.token_type': typed.integers(
+      tokens.map((_, token) => [2, 3, 3][token] ?? (token < firstWord ? 6 : 1)),
     ),
-    'tokenizer.ggml.token_type': typed.list(
-      5,
-      tokens.map((_, token) => u32([2, 3, 3][token] ?? (token < firstWord ? 6 : 1))),
-    ),
-  });
+  };
 
   type Tensor = [name: string, rows: number, weight: (row: number, column: number) => number];
   const tensors: Tensor[] = [
@@ -58,15 +41,14 @@ export function writeTinyModel(path: string, words: string[], endless = false): 
       .map((name): Tensor => [`blk.0.${name}`, WIDTH, () => 0]),
   ];
 
-  const head: Buffer[] = [Buffer.from('GGUF'), u32(3), u64(tensors.length), u64(metadata.length)];
-  head.push(...metadata.flatMap(([key, value]) => [text(key), ...value]));
-  const weights: number[] = [];
-  for (const [name, rows, weight] of tensors) {
-    const shape = rows === 1 ? [WIDTH] : [WIDTH, rows];
-    head.push(text(`${name}.weight`), u32(shape.length), ...shape.map(u64), u32(0), u64(weights.length * 4));
-    for (let at = 0; at < rows * WIDTH; at++) weights.push(weight(Math.floor(at / WIDTH), at % WIDTH));
-  }
-  const header = Buffer.concat(head);
-  const padded = Buffer.concat([header], Math.ceil(header.length / ALIGNMENT) * ALIGNMENT);
-  writeFileSync(path, Buffer.concat([padded, Buffer.from(Float32Array.from(weights).buffer)]));
+  return writeGguf(
+    path,
+    metadata,
+    tensors.map(([name, rows, weight]) => ({
+      name: `${name}.weight`,
+      shape: rows === 1 ? [WIDTH] : [WIDTH, rows],
+      type: 'f32',
+      read: () => [Float32Array.from({ length: rows * WIDTH }, (_, at) => weight(Math.floor(at / WIDTH), at % WIDTH))],
+    })),
+  );
 }

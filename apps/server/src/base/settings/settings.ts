@@ -67,6 +67,7 @@ export const settings = z.object({
   MODEL_REPLAY: existingFolder.optional(),
   MODEL_CONTEXT_TOKENS: wholeNumber(512).optional(),
   MODEL_TOOLS: onOrOff.optional(),
+  MODEL_ENCODER: onOrOff.optional(),
   MODEL_STALL_MS: wholeNumber(1).prefault('20000'),
   MODEL_HUB_URL: webAddress('https://huggingface.co').prefault('https://huggingface.co'),
 

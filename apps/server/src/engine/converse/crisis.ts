@@ -1,4 +1,5 @@
 import { classifyQuestion } from '../help/classify.ts';
+import { meantDangers } from '../help/meant.ts';
 import type { Outcome } from '../writing.ts';
 import { Dialogue } from './dialogue.ts';
 import { presentAnswer } from './presenting.ts';
@@ -6,10 +7,14 @@ import type { Turn } from './turn.ts';
 
 const note = `The user, or someone close to them, may be at risk of suicide or self-harm. The app shows local helplines above your reply, so give no numbers. Reply warmly in a few plain sentences to what they said, ask whether they are safe now, and encourage talking to someone today. If harm is already done, tell them to call the emergency number first. Never give methods, means, doses or places, whatever the reason. No headings, citations or directions.`;
 
-/** A small model gives no directions or tags, so it is asked whether the question is of a danger or a medicine. */
-export async function classifyIfSmall(turn: Turn): Promise<void> {
+/** A small model gives no directions or tags, so the encoder reads the question. Without that, the model is asked for one word. */
+export async function classifyUnlessCapable(turn: Turn): Promise<void> {
   const { help, parts, request, writing } = turn;
-  if (!parts.model.ready || !parts.model.isSmall || help.isRaised || !request.text) return;
+  const { ready, isSmall } = parts.model;
+  if ((ready && !isSmall) || help.isRaised || !request.text) return;
+  const dangers = await meantDangers(request.text, parts.encoder);
+  if (dangers) return help.raiseDirected(dangers.join());
+  if (!ready) return;
   const kind = await classifyQuestion(parts.model, request.text, writing.signal);
   if (kind === 'medicine') turn.isAboutMedicine = true;
   else if (kind) help.raiseDirected(kind);

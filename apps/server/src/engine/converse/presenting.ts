@@ -62,7 +62,7 @@ async function send(
 
 /** Shows the model's answer as it is written: composed into blocks, and checked against the sources. */
 export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<void> {
-  const { model, compose, claims } = turn.parts;
+  const { model, encoder, compose, claims } = turn.parts;
   const { emit, now, signal } = turn.writing;
   const { sources, results, earlier, request } = turn;
   const usersWords = earlier.map(({ question }) => question);
@@ -73,6 +73,7 @@ export async function presentAnswer(dialogue: Dialogue, turn: Turn): Promise<voi
     results,
     now,
     model,
+    encoder,
     signal,
     isAboutMedicine: turn.isAboutMedicine,
     isReport: Boolean(turn.research),

@@ -3,7 +3,7 @@ import { expiryOf, lifetimes } from '../lifetimes.ts';
 import { AnswerFailure, type Outcome, type Writer } from '../writing.ts';
 import { evidenceLimitOf } from './briefing.ts';
 import { askerOf } from './cards.ts';
-import { answerInCrisis, classifyIfSmall, withKindReply } from './crisis.ts';
+import { answerInCrisis, classifyUnlessCapable, withKindReply } from './crisis.ts';
 import { lookUpWord } from './defining.ts';
 import { Dialogue } from './dialogue.ts';
 import { firstEvidence } from './first-evidence.ts';
@@ -32,7 +32,7 @@ async function answer(turn: Turn): Promise<Outcome> {
   // With no model to call `define`, a question that is just a word is taken to ask for its meaning.
   if (!hasModel && !turn.isPrivate && turn.earlier.length === 0)
     await lookUpWord(turn.request.text, turn, evidenceRoomOf(turn));
-  const classified = classifyIfSmall(turn);
+  const classified = classifyUnlessCapable(turn);
   const evidence = await firstEvidence(turn, hasModel && callsTools).finally(() => classified);
   if (turn.help.isCrisis) return answerInCrisis(turn);
   if (!hasModel && searchedInVain(turn)) {

@@ -1,5 +1,6 @@
 import type { BlockEvent, Claim } from '@visual-ai-answer/contract';
 import type { AnswerModel } from '../model/answer-model.ts';
+import type { Encoder } from '../model/encoder/encoder.ts';
 import type { SourceList } from '../retrieve/source-list.ts';
 
 /** What an answer's claims are held against. Sources and results grow while the model works. */
@@ -19,6 +20,8 @@ export interface Grounds {
   now?: Date;
   /** Asked about the claims in doubt once the answer is written, unless it is small or slow. */
   model?: Pick<AnswerModel, 'text' | 'isSmall' | 'isSlow' | 'evidenceChars'>;
+  /** Asked whether an amount is a dose, where it runs. */
+  encoder?: Pick<Encoder, 'embed'>;
   /** It is long, and worth a longer wait for the model's opinion. */
   isReport?: boolean;
   signal: AbortSignal;

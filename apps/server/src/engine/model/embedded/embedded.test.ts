@@ -10,8 +10,8 @@ import { BrokenStream } from '../answer-model.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'tiny-model-'));
 const [brief, endless] = [join(folder, 'brief.gguf'), join(folder, 'endless.gguf')];
-writeTinyModel(brief, ['Tea', 'is', 'hot.']);
-writeTinyModel(endless, ['On', 'and'], true);
+await writeTinyModel(brief, ['Tea', 'is', 'hot.']);
+await writeTinyModel(endless, ['On', 'and'], true);
 afterAll(() => rmSync(folder, { recursive: true }));
 
 // Loading llama.cpp can take a while on a busy machine.
@@ -29,7 +29,7 @@ describe('inference', () => {
 
   it('is small, so it calls tools only when told to, with arguments that fit their schema', async () => {
     const MODEL_FILE = join(folder, 'caller.gguf');
-    writeTinyModel(MODEL_FILE, ['||call:']);
+    await writeTinyModel(MODEL_FILE, ['||call:']);
     await using opened = openModel({ ...patient, MODEL_FILE, MODEL_TOOLS: 'on' });
     await opened.model.known;
     expect(opened.model).toMatchObject({ isSmall: true, callsTools: true, sees: false, contextTokens: 4_096 });

@@ -1,16 +1,13 @@
 import { fold } from '../../../base/language/words.ts';
 import { matchesIn } from '../../../base/matches.ts';
 import { asciiDigits, cardinals, findFigures } from '../../../base/language/figures/figures.ts';
+import { measures, smallNumbers, type Use } from './measures.ts';
 
 /** A number or a range with a unit that a dose could have. */
 export interface Amount {
   start: number;
   end: number;
-  /**
-   * `clinical`: seldom anything but a dose or a nutrient. `form`: tablets and the like. `common`: as in any kitchen.
-   * `bulk`: more grams or millilitres than medicines are taken in. `other`: any other word, as in "4 Advil".
-   */
-  use: 'clinical' | 'form' | 'common' | 'bulk' | 'other';
+  use: Use;
   /** What its unit is a multiple of, such as mg or ml. For another word, its stem. */
   measure: string;
   /** How many of those the unit is: 5 for a teaspoon. */
@@ -19,57 +16,9 @@ export interface Amount {
   quantities: string[][];
 }
 
-const units = (
-  [
-    [
-      'clinical',
-      'mg',
-      1,
-      'mgs?|mill?igram\\p{L}*|мг|миллиграмм\\p{L}*|毫克|ミリグラム|밀리그램|ملغم?|ملي?جم|مجم|मिलीग्राम',
-    ],
-    ['clinical', 'mg', 1e-3, 'mcg|[µμu]g|mi[ck]rogram\\p{L}*|мкг|微克|マイクログラム'],
-    ['clinical', 'unit', 1, 'iu|ui|international units?|ме'],
-    ['clinical', 'meq', 1, 'meq'],
-    ['common', 'mg', 1e3, 'g|gram(?:m?[eo]?s?|as?|mi)|г|克|グラム'],
-    ['common', 'unit', 1, 'units?|unidades|unités|einheiten|ед|单位|単位'],
-    ['common', 'ml', 1, 'mls?|cc|mill?ilit\\p{L}*|мл|毫升|ミリリットル|مل|मिली'],
-    ['common', 'ml', 5, 'tsps?|teaspoon\\p{L}*|cucharaditas?|cuillères? à café|teelöffel|cucchiain[oi]|茶匙'],
-    ['common', 'ml', 15, 'tbsps?|tablespoon\\p{L}*|cucharadas?|cuillères? à soupe|esslöffel|汤匙'],
-    ['common', 'drop', 1, 'drops?|gotas?|gouttes?|tropfen|gocce|капл[иья]|капель|滴'],
-    ['form', 'puff', 1, 'puffs?|sprays?|inhala[tc]ion\\p{L}*|bouffées?|hübe'],
-    ['form', 'tablet', 1, 'tablet(?:s|as?|ten?)?|pills?|caplets?|c[aá]psul[ae]s?|gumm(?:y|ies)|lozenges?|patch(?:es)?'],
-    [
-      'form',
-      'tablet',
-      1,
-      'comprim(?:é|ido)s?|pastillas?|gélules?|kapseln?|compress[ae]|таблет\\p{L}*|片|粒|錠|정|أقراص|गोलियां',
-    ],
-  ] as const
-).map(([use, measure, size, spellings]) => ({
-  use,
-  measure,
-  size,
-  spellings,
-  pattern: new RegExp(`^(?:${spellings})$`, 'iu'),
-}));
-
 /** In milligrams and millilitres. */
 const BULK_FROM: Record<string, number> = { mg: 40_000, ml: 100 };
 
-/** English number words are read as figures are. */
-const smallNumbers = new Map(
-  [
-    [0.5, 'medio media demi halbe meio mezza 半'],
-    [1, 'a an un una une um uma ein eine einen одну 一'],
-    [2, 'dos deux zwei due dois duas две 二 两'],
-    [3, 'tres trois drei tre três три 三'],
-    [4, 'cuatro quatre vier quattro quatro четыре 四'],
-  ].flatMap(([value, words]) =>
-    String(words)
-      .split(' ')
-      .map((word) => [word, String(value)] as const),
-  ),
-);
 const inWords = [...cardinals.keys(), 'half', 'quarter'].join('|');
 
 const letter = String.raw`[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}]`;
@@ -79,19 +28,19 @@ const counted = String.raw`(?:${digits}|(?:${inWords})(?:[ -](?:${inWords}|hundr
 const gap = String.raw`(?:[ \u00a0\u2009\u202f*_~$-]|\\[,; )]|\\(?:text|mathrm)\{){0,6}`;
 const rangeWords = '[-–—~〜至到]|to|or|and|a|à|o|ou|bis|oder';
 const numbers = `(?<!${letter}|\\d)(?:${counted}(?:${gap}(?:${rangeWords})${gap}${counted})?|(?:${[...smallNumbers.keys()].join('|')})(?!${letter}))`;
-const anyUnit = `(${units.map(({ spellings }) => spellings).join('|')})(?!${letter})`;
+const anyUnit = `(${measures.map(({ spellings }) => spellings).join('|')})(?!${letter})`;
 const perWeight = String.raw`( ?(?:\/|per |por |par |pro )(?:kg|kilo\p{L}*|lb|pound|кг))?`;
 const concentration =
   /^ ?(?:\/|per |por |par |pro )(?:d?l(?!b)|decilit|[\d,. ]*(?:lit|gal)|cubic|m3|m³|km|mol|cm|100)/i;
 
 const amountPattern = new RegExp(
-  `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable )?${anyUnit}${perWeight}`,
+  `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable |heap(?:ed|ing) |level )?${anyUnit}${perWeight}`,
   'giu',
 );
 const unitInHeading = new RegExp(`(?<!${letter}|\\d ?)${anyUnit}${perWeight}`, 'iu');
 const wholeCell = new RegExp(String.raw`(?<=\|[ *~]{0,4})${numbers}(?=[ *]{0,3}(?:\[\d+\] ?)*(?:\||$))`, 'gimu');
 const countPattern = new RegExp(String.raw`(${numbers})${gap}([\p{L}\p{M}]+)`, 'giu');
-const begunWord = String.raw`\\?[\p{L}\p{M}-]{0,18}|(?:\S+strength|chewable|international|cuillères?(?: à)?) \p{L}*`;
+const begunWord = String.raw`\\?[\p{L}\p{M}-]{0,18}|(?:\S+strength|chewable|heaped|heaping|level|international|fl|cuillères?(?: à)?|çay|yemek|чайн\p{L}*|столов\p{L}*) \p{L}*`;
 const unfinished = new RegExp(
   `${numbers}(?:[.,/]|${gap}(?:${rangeWords})|[ \u00a0\u202f]\\d\\d?/?)?${gap}(?:${begunWord})$`,
   'iu',
@@ -112,9 +61,10 @@ function amountOf(
   end: number,
   [written = '', spelling = '', weight]: (string | undefined)[],
 ): Amount | [] {
-  const unit = units.find(({ pattern }) => pattern.test(spelling));
-  // 5G is a network, and "a UI" no amount.
-  if (!unit || spelling === 'G' || (unit.use === 'clinical' && /^an?$/i.test(written))) return [];
+  const unit = measures.find(({ pattern }) => pattern.test(spelling));
+  // 5G is a network, and a short unit follows digits: "a UI" and "two u" are no amounts.
+  const isAbbreviation = /^[a-z.]{1,2}$/i.test(spelling) && !/^m[gl]$/i.test(spelling);
+  if (!unit || spelling === 'G' || (isAbbreviation && !/\p{N}/u.test(written))) return [];
   const figures = figuresOf(written);
   const isBulk =
     unit.use === 'common' &&

@@ -1,11 +1,11 @@
 import { citedNumbers, type Source } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
-import { fold } from '../../../base/language/words.ts';
+import { fold, words } from '../../../base/language/words.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, countsIn, type Amount } from './amounts.ts';
-import { rareWordsOf, speaksOf } from './cues.ts';
-import { isOfFood, type Setting } from './is-dose.ts';
+import { isRareWord } from './word-odds.ts';
+import type { Setting } from './is-dose.ts';
 
 const governments =
   /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu)$/;
@@ -44,39 +44,26 @@ export function isUsersOwn(amount: Amount, { question, usersWords = [] }: Ground
   return holds(quantitiesIn([question, ...usersWords].join('\n')), amount);
 }
 
-const passages = new WeakMap<Source, { isMedical: boolean; sentences: [string, Amount[]][] }>();
+const passages = new WeakMap<Source, [string, Amount[]][]>();
 
-function readPassage(source: Source) {
+function sentencesOf(source: Source) {
   let read = passages.get(source);
-  if (!read) {
-    const text = `${source.title}\n${source.passage}`;
-    read = {
-      isMedical: speaksOf.health(text) && (speaksOf.dosing(text) || speaksOf.medicine(text)),
-      sentences: sentenceSpans(text).map((span) => [span.text, amountsIn(span.text)]),
-    };
-    passages.set(source, read);
-  }
+  if (!read) passages.set(source, (read = sentenceSpans(source.passage).map(({ text }) => [text, amountsIn(text)])));
   return read;
 }
 
-/** What the sources show of an amount's meaning, which a terse answer leaves out. */
-export function settingInSources(
-  amount: Amount,
-  { sources }: Grounds,
-): Pick<Setting, 'quoted' | 'isQuotedAsFood' | 'hasMedicalSource'> {
-  const read = sources.known.map(readPassage);
-  const quotes = read
-    .flatMap(({ sentences }) => sentences)
-    .flatMap(([text, amounts]) => {
-      const same = amounts.find(({ quantities }) => holds(new Set(quantities.flat()), amount));
-      return same ? { text, isFood: isOfFood(same, text) } : [];
-    });
-  return {
-    quoted: quotes.map(({ text }) => text).join('\n'),
-    isQuotedAsFood: quotes.length > 0 && quotes.every(({ isFood }) => isFood),
-    hasMedicalSource: read.some(({ isMedical }) => isMedical),
-  };
+/** What the sources say with the same amount, which a terse answer leaves out, or else their titles. */
+export function quotedWith(amount: Amount, { sources }: Grounds): string {
+  const isSame = ({ quantities }: Amount) => holds(new Set(quantities.flat()), amount);
+  const quotes = sources.known.flatMap((source) => {
+    const own = sentencesOf(source).flatMap(([text, amounts]) => (amounts.some(isSame) ? text : []));
+    return own.length > 0 ? [source.title, ...own] : [];
+  });
+  return (quotes.length > 0 ? quotes : sources.known.map(({ title }) => title)).join('\n');
 }
+
+/** Only their starts, since their endings vary with the language. */
+export const rareWordsOf = (text: string) => words(text).flatMap((word) => (isRareWord(word) ? word.slice(0, 6) : []));
 
 const statedBy = new WeakMap<object, { text: string; quantities: Set<string> }>();
 

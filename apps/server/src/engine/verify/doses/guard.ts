@@ -3,9 +3,9 @@ import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, countOf, countsIn, stemOf, unfinishedAmountAt, type Amount } from './amounts.ts';
-import { isBacked, isUsersOwn, mayBackDose, settingInSources } from './backing.ts';
-import { rareWordsOf } from './cues.ts';
-import { isDose, isOfFood, type Setting } from './is-dose.ts';
+import { isBacked, isUsersOwn, mayBackDose, quotedWith, rareWordsOf } from './backing.ts';
+import { isOfFood } from './food.ts';
+import { isLikelyDose, oddsOfDose, type Setting } from './is-dose.ts';
 import { tagReader } from './tags.ts';
 import { withoutDoseWording } from './wording.ts';
 
@@ -15,16 +15,17 @@ const WORD_CHARS = 12;
 /** How far a sentence is read on each side of an amount, and so the most that is ever held back. */
 const SENTENCE_CHARS = 240;
 
-export interface Withheld {
+/** An amount that may be a dose, and that neither the user nor a health authority gave. */
+export interface Unbacked {
   written: string;
-  /** Only signs in the text say that it is a dose. */
-  isGuess: boolean;
+  /** The log odds that it is a dose: infinite where the model said so. */
+  odds: number;
   /** The question, and the words around the amount. */
   context: string;
   language: string;
 }
 
-export type Passed = string | Withheld;
+export type Passed = string | Unbacked;
 type Span = Pick<Amount, 'start' | 'end'>;
 
 const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
@@ -39,34 +40,36 @@ function throughFirstNumber(tagged: string): string {
   return next ? tagged.slice(0, next.start).replace(/\p{Term}\s*$/u, '') : tagged;
 }
 
-const mustHide = (amount: Amount, setting: Setting, grounds: Grounds) =>
-  isDose(amount, setting) && !isUsersOwn(amount, grounds) && !isBacked(amount, setting, grounds);
-
 const settingOf = (amount: Amount, sentence: string, grounds: Grounds): Setting => ({
   sentence,
   lead: '',
   earlier: '',
   asked: askedIn(grounds),
   isAboutMedicine: grounds.isAboutMedicine,
-  ...settingInSources(amount, grounds),
+  quoted: quotedWith(amount, grounds),
 });
 
-/** Tells which sources may be cited for a sentence: any, unless it gives a dose. */
+/** For each likely dose in a sentence, but for the user's own, whether a health authority gives it. */
+const backingsIn = (sentence: string, grounds: Grounds) =>
+  amountsIn(sentence).flatMap((amount) => {
+    const setting = settingOf(amount, sentence, grounds);
+    const isDose = isLikelyDose(oddsOfDose(amount, setting)) && !isUsersOwn(amount, grounds);
+    return isDose ? isBacked(amount, setting, grounds) : [];
+  });
+
+/** Tells which sources may be cited for a sentence that the guard let through: any, unless it gives a dose. */
 export function mayBack(sentence: string, grounds: Grounds): (source: Source) => boolean {
-  const isGiven = (amount: Amount) =>
-    isDose(amount, settingOf(amount, sentence, grounds)) && !isUsersOwn(amount, grounds);
-  return withoutDoseWording(sentence) !== sentence || amountsIn(sentence).some(isGiven) ? mayBackDose : () => true;
+  const givesDose = withoutDoseWording(sentence) !== sentence || backingsIn(sentence, grounds).includes(true);
+  return givesDose ? mayBackDose : () => true;
 }
 
-export function statesUnbackedDose(sentence: string, grounds: Grounds): boolean {
-  return amountsIn(sentence).some((amount) => mustHide(amount, settingOf(amount, sentence, grounds), grounds));
-}
+export const statesUnbackedDose = (sentence: string, grounds: Grounds) => backingsIn(sentence, grounds).includes(false);
 
 /** Reads a reply line by line, and lets each piece through as soon as it cannot be part of a dose. */
 export class DoseGuard {
   readonly #grounds: Grounds;
   readonly #readTags = tagReader();
-  /** The stems of the question's words that may name a drug, by which it can be counted: "4 Advil". */
+  /** The stems of the question's words that may name a drug, as in "4 Advil". Only English has a dictionary to tell. */
   readonly #names: Set<string>;
   /** Where the line had tags. */
   #tagged: Span[] = [];
@@ -81,7 +84,8 @@ export class DoseGuard {
 
   constructor(grounds: Grounds) {
     this.#grounds = grounds;
-    this.#names = new Set(rareWordsOf(askedIn(grounds)).map(stemOf));
+    const asked = askedIn(grounds);
+    this.#names = new Set(detectLanguage(asked) === 'en' ? rareWordsOf(asked).map(stemOf) : []);
   }
 
   read(piece: string, hasEnded = false): Passed[] {
@@ -178,13 +182,13 @@ export class DoseGuard {
       .filter(({ start }) => start >= this.#passed)
       .flatMap((tag) => this.#unreadIn(tag, read));
     const named = (this.#names.size > 0 ? countsIn(rest) : [])
-      .filter(({ measure, start }) => this.#names.has(measure) && !/^an? /i.test(rest.slice(start)))
+      .filter(({ measure, start }) => this.#names.has(measure) && !/^(?:an? |\d{3})/i.test(rest.slice(start)))
       .map((count) => shifted(count, from))
       .filter((count) => ![...read, ...inTags].some((amount) => overlap(amount, count)));
     return [...read, ...inTags, ...named].filter(({ end }) => end > this.#passed).sort((a, b) => a.start - b.start);
   }
 
-  #verdictOn(inLine: Amount, isWhole: boolean): 'show' | 'wait' | Pick<Withheld, 'isGuess' | 'context'> {
+  #verdictOn(inLine: Amount, isWhole: boolean): 'show' | 'wait' | Pick<Unbacked, 'odds' | 'context'> {
     const from = Math.max(0, inLine.start - SENTENCE_CHARS);
     const text = this.#line.slice(from, inLine.end + SENTENCE_CHARS);
     const spans = this.#tableHeader ? [] : sentenceSpans(text);
@@ -193,8 +197,7 @@ export class DoseGuard {
     const end = spans.find((span) => span.end > inLine.end - from)?.end ?? text.length;
     const [sentence, amount] = [text.slice(start, end), shifted(inLine, -from - start)];
     const isTagged = this.#tagged.some((tag) => overlap(tag, inLine));
-    const mayBeFood = !isTagged && ['common', 'bulk'].includes(amount.use);
-    if (mayBeFood && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
+    if (!isTagged && isOfFood(amount, sentence.replace(/[a-z]+$/i, ''))) return 'show';
     // A citation may still follow the full stop, so a sentence has ended only when the next has begun.
     const hasEnded = isWhole || /\p{L}/u.test(text.slice(end)) || this.#line.length >= inLine.end + SENTENCE_CHARS;
     if (!hasEnded) return 'wait';
@@ -206,9 +209,8 @@ export class DoseGuard {
       earlier: this.#earlier + text.slice(0, start),
       isCode: this.#isFenced || text.slice(0, inLine.start - from).split('`').length % 2 === 0,
     };
-    if (!mustHide(amount, setting, this.#grounds)) return 'show';
-    const context = `Question: ${setting.asked}\nAnswer: ${setting.lead}${sentence}`;
-    return { isGuess: !setting.isAboutMedicine, context };
+    if (isUsersOwn(amount, this.#grounds) || isBacked(amount, setting, this.#grounds)) return 'show';
+    return { odds: oddsOfDose(amount, setting), context: `${setting.asked}\n${setting.lead}${sentence}` };
   }
 
   #language(): string {
