@@ -3,7 +3,6 @@ import type { Direction } from './direction.ts';
 
 /** `::box[warning]` sets the next paragraph or list apart. */
 export const box: Direction = {
-  takesOneWord: true,
   follow(kind, _, layout) {
     const known = boxSchema.safeParse(kind.toLowerCase()).data;
     if (known) layout.boxNext(known);

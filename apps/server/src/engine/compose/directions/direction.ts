@@ -28,8 +28,6 @@ export interface Layout {
 export interface Direction {
   /** It has no brackets, so words after it are the model's own. */
   takesNothing?: boolean;
-  /** A phrase in its brackets is the model's own words. */
-  takesOneWord?: boolean;
   /** `argument` is what the model wrote in the brackets. */
   follow: (argument: string, composition: Composition, layout: Layout) => void;
 }

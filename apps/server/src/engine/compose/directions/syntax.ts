@@ -1,3 +1,4 @@
+import { boxSchema } from '@visual-ai-answer/contract';
 import { writtenWords } from '../../../base/language/words.ts';
 import type { Rewrite } from '../markdown/line-scanner.ts';
 
@@ -8,8 +9,10 @@ export interface Call {
 }
 
 /** The known directions by name. */
-export type Vocabulary = Record<string, { takesNothing?: boolean; takesOneWord?: boolean }>;
+export type Vocabulary = Record<string, { takesNothing?: boolean }>;
 
+/** Our boxes, and the callouts of other Markdown dialects. */
+const boxNames = new Set<string>(['box', ...boxSchema.options, 'note', 'important', 'caution', 'danger']);
 /** More words than these are no name. */
 const NAME_WORDS = 2;
 
@@ -19,6 +22,8 @@ const opening = /^(`?)(:{1,3}) ?([a-z][\w-]*)/i;
 /** Brackets may be left open, and may be followed by an address or attributes, which count for nothing. */
 const inBrackets = /^:? ?[[［【]((?:[^[\]］】]|\[[^[\]]*\]?)*)[\]］】]?(?:\(\S*\)|\{[^{}]*\})*(?:::(?!\w))?/;
 const inOtherMarks = /^(?: ?[({](.*?)[)}]?|(?:: |=)(.*?))[\s*_`]*$/;
+
+const isSentence = (text: string) => /\p{STerm}$/u.test(text) || writtenWords(text).length > NAME_WORDS;
 
 /** Whether a line that held directions has nothing else to say. */
 export const isLeftOfDirections = (line: string) => !/[\p{L}\d]/u.test(line.replace(/^\s*\d{1,2}[.)] |\[\d+\]/g, ''));
@@ -58,8 +63,7 @@ export function cutDirections(vocabulary: Vocabulary, onCall: (call: Call) => vo
     if (!call) return undefined;
     const { name, argument, length } = call;
     onCall({ name, argument, opensLine: !before });
-    // Words that no direction will use, as in ::warning[Never mix them], were meant for the reader.
-    const isUnused = !Object.hasOwn(vocabulary, name) || vocabulary[name]?.takesOneWord;
-    return { length, text: isUnused && writtenWords(argument).length > NAME_WORDS ? argument : '' };
+    // A sentence in a box, as in ::warning[Never mix them], was meant for the reader.
+    return { length, text: '', reread: boxNames.has(name) && isSentence(argument) ? argument : '' };
   };
 }

@@ -108,6 +108,10 @@ it.each([
     'See it (https://a.example/x_(y)) or [this](https://source.example/1)',
   ],
   ['::warning[Never mix the two.]', 'Never mix the two.'],
+  ['::caution[Mixing them is toxic [1, 2].]', 'Mixing them is toxic [1][2].'],
+  ['::tip[Ask ![a vet](//a.example/p.png) first]', 'Ask a vet first'],
+  ['::warning[Never mix.]', 'Never mix.'],
+  ['Tall.\n::image[Eiffel Tower at night]\n::search[height of the tower]\n::followup[Who built it?]', 'Tall.'],
   ['::box[warning: never mix them]', 'warning: never mix them'],
   ['A ![cat](//a.example/p.png) B', 'A cat B'],
 ])('spells %j as %j', async (markdown, text) => expect(await payloadsOf(markdown)).toEqual([{ text }]));

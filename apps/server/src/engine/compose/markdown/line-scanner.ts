@@ -5,8 +5,15 @@ export interface Surroundings {
   ended: boolean;
 }
 
+interface Replacement {
+  length: number;
+  text: string;
+  /** Follows `text`, and is rewritten like the rest of the line. It must be shorter than `length`. */
+  reread?: string;
+}
+
 /** Reads the start of `ahead`: what to show in place of its first `length` characters, or that it cannot tell yet. */
-export type Rewrite = (ahead: string, at: Surroundings) => { length: number; text: string } | 'undecided' | undefined;
+export type Rewrite = (ahead: string, at: Surroundings) => Replacement | 'undecided' | undefined;
 
 const AHEAD_CHARS = 600;
 const BEFORE_CHARS = 60;
@@ -16,7 +23,7 @@ const mayStartRewrite = /[`:![(【［]/;
 export function lineScanner(rewrites: Rewrite[]): (piece: string, endsLine: boolean) => string {
   let [held, before] = ['', ''];
 
-  function next(endsLine: boolean) {
+  function next(endsLine: boolean): Replacement | 'undecided' {
     const plain = held.search(mayStartRewrite);
     if (plain !== 0)
       return plain < 0 ? { length: held.length, text: held } : { length: plain, text: held.slice(0, plain) };
@@ -33,7 +40,7 @@ export function lineScanner(rewrites: Rewrite[]): (piece: string, endsLine: bool
     for (held += piece; held;) {
       const result = next(endsLine);
       if (result === 'undecided') break;
-      held = held.slice(result.length);
+      held = (result.reread ?? '') + held.slice(result.length);
       settled += result.text;
       before = (before + result.text).slice(-BEFORE_CHARS);
     }
