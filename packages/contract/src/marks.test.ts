@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { newAnswer } from './answer.ts';
-import { claimTally, markedSpans } from './marks.ts';
+import { claimTally, markedSpans, withDoubts } from './marks.ts';
 import { markdownFileOf } from './outline/markdown-file.ts';
 import { outlineOf } from './outline/outline.ts';
 import { outlineText } from './outline/text.ts';
@@ -60,6 +60,16 @@ test('a copy and a file tell a citation that was not confirmed from one that was
     expect(write(outlineOf(answerWith([doubted])))).toContain('It is old [1?].');
     expect(write(outlineOf(answerWith([found])))).toContain('It is old [1].');
   }
+});
+
+test('a doubt stays off a confirmed claim that ends in the same words', () => {
+  const claim = (text, ...found) => ({ text, support: [{ n: 1, marks: [], found }] });
+  const claims = [claim('5 km [1]'), claim('15 km [1]', 'figures'), claim('About 5 km [1]', 'figures')];
+  expect(withDoubts('| 15 km [1] | 5 km [1] | About 5 km [1] | 2.5 km [1] | 5 km [1] |', claims)).toBe(
+    '| 15 km [1] | 5 km [1?] | About 5 km [1] | 2.5 km [1] | 5 km [1?] |',
+  );
+  const cells = [claim('Yes [1]', 'names'), claim('Yes [1]'), claim('Yes [1]', 'names')];
+  expect(withDoubts('| Yes [1] | Yes [1] | Yes [1] |', cells)).toBe('| Yes [1] | Yes [1?] | Yes [1] |');
 });
 
 test('what the check never saw is shared without citations, and says so', () => {

@@ -14,19 +14,21 @@ interface Placed {
 }
 
 /** Not as a part of a longer word or number, unless the script has no spaces. */
-function indexOfWhole(text: string, words: string): number {
+function indexOfWhole(text: string, words: string, from = 0): number {
   const runsOn = /\d$/.test(words) ? /^[.,]?\d/ : /[a-z]$/i.test(words) ? /^[a-z]/i : undefined;
-  for (let at = text.indexOf(words); at >= 0; at = text.indexOf(words, at + 1)) {
+  for (let at = text.indexOf(words, from); at >= 0; at = text.indexOf(words, at + 1)) {
     const [before, after] = [text.slice(Math.max(0, at - 2), at), text.slice(at + words.length, at + words.length + 2)];
     if (!/[a-z\d]$|\d[.,]$/i.test(before) && !runsOn?.test(after)) return at;
   }
   return -1;
 }
 
+const longestFirst = (claims: Claim[]) => [...claims].sort((a, b) => b.text.length - a.text.length);
+
 /** Where claims stand in a text. A cell is short enough to turn up inside another, so it must start a text or a sentence. */
 function placeClaims(text: string, claims: Claim[]): Placed[] {
   const placed: Placed[] = [];
-  for (const claim of [...claims].sort((a, b) => b.text.length - a.text.length)) {
+  for (const claim of longestFirst(claims)) {
     const start = claim.text ? indexOfWhole(text, claim.text) : -1;
     const end = start + claim.text.length;
     const isAstray = claim.labels && start > 0 && !/[.!?\]。>] ?$/.test(text.slice(0, start));
@@ -84,15 +86,19 @@ export const isFound = ({ support }: Claim) => support.some(({ found }) => found
 
 /** Plain text has no grey, so a citation that was not confirmed is written `[1?]`. */
 export function withDoubts(markdown: string, claims: Claim[] = []): string {
-  return claims
-    .filter((claim) => claim.support.length > 0 && !isFound(claim))
-    .reduce((marked, { text }) => {
-      const doubted = citationsIn(text).reduceRight(
-        (rest, { end }) => `${rest.slice(0, end - 1)}?${rest.slice(end - 1)}`,
-        text,
-      );
-      return marked.replaceAll(text, () => doubted);
-    }, markdown);
+  // One claim's words may stand inside another's, so a citation belongs to the longest claim around it.
+  const owners: Record<number, Claim> = {};
+  const present = longestFirst(claims.filter(({ text }) => markdown.includes(text)));
+  for (const [index, claim] of present.entries()) {
+    // Claims with the same words, as cells often are, take their places in order.
+    const hasTwin = present.slice(index + 1).some(({ text }) => text === claim.text);
+    for (const { end } of citationsIn(claim.text))
+      for (let at = -1; (at = indexOfWhole(markdown, claim.text, at + 1)) >= 0;)
+        if ((owners[at + end - 1] ??= claim) === claim && hasTwin) break;
+  }
+  return markdown.replace(/]/g, (bracket, at: number) =>
+    owners[at]?.support.length && !isFound(owners[at]) ? '?]' : bracket,
+  );
 }
 
 /** "5 of 6 claims found in the sources". */
