@@ -2,7 +2,13 @@ import { expect, it } from 'vitest';
 import { textBlock } from '../compose/text-block.ts';
 import { callablesIn } from './phone-numbers.ts';
 
-const zones = { US: 'America/Chicago', GB: 'Europe/London', DE: 'Europe/Berlin', ES: 'Europe/Madrid' };
+const zones = {
+  US: 'America/Chicago',
+  GB: 'Europe/London',
+  DE: 'Europe/Berlin',
+  ES: 'Europe/Madrid',
+  FR: 'Europe/Paris',
+};
 const sourceOf = (passage: string, url = 'https://example.org/', n = 1) => ({
   n,
   title: '',
@@ -20,6 +26,7 @@ async function dialled(text: string, passage: string, country: keyof typeof zone
 it.each([
   ['US', 'Call **1-800-222-1222**, 24/7 [1].', 'Poison Help: (800) 222-1222', ['18002221222']],
   ['US', 'Call (202) 456-1111 (9 to 5).', 'Comments: 202-456-1111', ['2024561111']],
+  ['FR', 'ISBN 0-14-044913-2, tél. 01-40-20-53-17.', 'Tél. 01 40 20 53 17', ['0140205317']],
   ['US', 'Ring +44 (0)20 7219 3000.', 'Switchboard +44 20 7219 3000', ['+442072193000']],
   [
     'GB',
@@ -37,6 +44,9 @@ it.each([
   ['a number with an extension', 'US', 'Call 202-456-1111 ext. 12.'],
   ['code', 'US', 'Write `202-456-1111`.\n\n```\n202-456-1111\n```'],
   ['an order number', 'US', 'Order 2024561111 has shipped.'],
+  ['an ISBN', 'DE', 'ISBN 0-306-40615-2, ISBN-10: 0306406152, ISBN 0 306 40615 2'],
+  ['an ISBN without its name', 'FR', 'Penguin, 0-14-044913-2.'],
+  ['an ISBN that ends in X', 'DE', 'Ungar, 0-8044-2957-X.'],
   ['an amount', 'ES', 'Costó 912 345 678 euros.'],
   ['years, a date or a book', 'DE', 'Von 2024-2025, am 03.10.1990, ISBN 978-3-16-148410-0, Los 3011 2345.'],
 ] as const)('leaves %s alone, though a source has it', async (_, country, text) => {

@@ -21,14 +21,19 @@ interface Caller {
 }
 
 const plainAmount = /^[1-9]\d{0,2}(?:[\p{Zs}.]?\d{3})+$/u;
+/** An ISBN of ten digits fits many numbering plans. Its name gives it away, or its four groups with a lone check digit. */
+const namedIsbn = /ISBN(?:.?1[03])?\W{0,6}(?:97[89]\W?)?(?:\d\W?){9}[\dX]/giu;
+const groupedIsbn = /(?<![\d+\p{Pd}])(?=[\dX\p{Pd}]{13}(?!\p{Pd}?\d))(?:\d+\p{Pd}){3}[\dX](?!\d)/giu;
+const blank = (text: string) => '\n'.repeat(text.length);
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 const mayHoldNumber = (text: string) => withoutContactDetails(text) !== text;
 
 function numbersIn(text: string, plans: typeof Plans, country = '') {
   const defaultCountry = plans.isSupportedCountry(country) ? country : undefined;
   // The library would read what follows a comma as an extension.
+  const searched = text.replace(namedIsbn, blank).replace(groupedIsbn, blank).replace(/[,;]/g, blank);
   return plans
-    .findPhoneNumbersInText(text.replace(/[,;]/g, '\n'), { defaultCountry })
+    .findPhoneNumbersInText(searched, { defaultCountry })
     .map(({ number, startsAt, endsAt }) => ({ number, written: text.slice(startsAt, endsAt) }));
 }
 
