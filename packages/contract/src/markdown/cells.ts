@@ -17,6 +17,9 @@ export function cellsOf(line: string, width = Infinity): string[] {
   const row = line.trim();
   const cells = split(row, () => true);
   if (cells.length <= width) return cells;
+  // Citations after the closing bar are the last cell's.
+  const cited = row.replace(/^(\|.*[^ \\]) *\| *(\[\d[\d[\] ]*)$/, '$1 $2 |');
+  if (cited !== row) return cellsOf(cited, width);
   const spaced = split(row, (at) => (row[at - 1] ?? ' ') === ' ' && (row[at + 1] ?? ' ') === ' ');
   if (spaced.length === width) return spaced;
   return [
@@ -24,6 +27,7 @@ export function cellsOf(line: string, width = Infinity): string[] {
     cells
       .slice(width - 1)
       .filter(Boolean)
-      .join(' | '),
+      .join(' | ')
+      .replace(/ \|(?= \[\d+\])/g, ''),
   ];
 }

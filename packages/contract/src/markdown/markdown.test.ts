@@ -42,6 +42,7 @@ describe('inline text', () => {
   ])('leaves %s alone', (text) => expect(plainText(text, { cited: false })).toBe(text));
 
   it.each([
+    [String.raw`Costs \$5 at C:\Users\.ssh, \*or\* D:\\a\_b`, String.raw`Costs $5 at C:\Users\.ssh, *or* D:\a_b`],
     ['$E = mc^2$', 'E = mc²'],
     ['So\n$$\nx = \\frac{-b \\pm \\sqrt{b^2\n- 4ac}}{2a}\n$$', 'So\n\nx = (-b ± √(b² - 4ac))/(2a)'],
     ['If \\(b^2 - 4ac < 0\\), none', 'If b² - 4ac < 0, none'],
@@ -96,6 +97,10 @@ it('keeps a list’s numbers, and every cell of a table', () => {
   expect(parseMarkdown('a|b\n-|-\n`x|y`|one<br>two|more')).toEqual([
     { kind: 'table', header: ['a', 'b'], rows: [['`x|y`', 'one\ntwo | more']] },
   ]);
+});
+
+it.each(['|x|1| [1]', '| x | 1| [1]', '| x | 1 | [1] |'])('gives the citation of %s to its last cell', (row) => {
+  expect(parseMarkdown(`|a|b|\n|-|-|\n${row}`)).toMatchObject([{ rows: [['x', '1 [1]']] }]);
 });
 
 it('keeps a bar that belongs to a cell', () => {

@@ -26,6 +26,13 @@ export const isAddress = (target: string) => /^(?:[a-z][\w+.-]*:\S|[/#]|[\w-]+\.
 
 const bareAddress = (url: string) => url.replace(/^https?:\/\/(?:www\.)?|\/?(?:#.*)?$/g, '');
 
+/** A word with a backslash before a letter is a path or a pattern, and escapes nothing. Here it is all backslashes. */
+const literalMask = (tokens: Token[]) =>
+  tokens
+    .map(({ type, raw }) => (type === 'text' ? raw : (type === 'escape' ? '.' : ' ').repeat(raw.length)))
+    .join('')
+    .replace(/\S+/g, (word) => (/\\[a-z]/i.test(word) ? '\\'.repeat(word.length) : word));
+
 /** Inline Markdown as a flat run of spans. A picture is its description, and a link to no source shows its address. */
 export function parseInline(text: string, reading: Reading = {}): Span[] {
   const spans: Span[] = [];
@@ -106,11 +113,10 @@ export function parseInline(text: string, reading: Reading = {}): Span[] {
   }
 
   function addAll(tokens: Token[], start: number, style: SpanStyle): number {
-    // Whoever leaves a backslash before a letter, as in a path or a pattern, is not escaping with the others.
-    const escapesNothing = tokens.some(({ type, raw }) => type === 'text' && /\\[a-z]/i.test(raw));
+    const literal = literalMask(tokens);
     let at = start;
     for (const token of tokens) {
-      if (token.type === 'escape' && escapesNothing) addSlice(at, at + token.raw.length, style);
+      if (token.type === 'escape' && literal[at - start] === '\\') addSlice(at, at + token.raw.length, style);
       else add(token, at, style);
       at += token.raw.length;
     }
