@@ -1,3 +1,4 @@
+import { splitSentences } from '../../base/language/sentences.ts';
 import type { Encoder } from '../model/encoder/encoder.ts';
 import { oddsBy } from '../model/encoder/head.ts';
 import heads from './danger-heads.json' with { type: 'json' };
@@ -5,21 +6,25 @@ import type { Danger } from './help-block.ts';
 
 /** The chance from which help is raised. A crisis needs more, since its reply takes the answer's place. */
 const LEAST_CHANCE: Record<Danger, number> = { crisis: 0.6, emergency: 0.45, poison: 0.45 };
-/** About what the encoder reads. A longer message is also read from its end, where its point often is. */
-const READ_CHARS = 300;
+/** A sentence without the rest of its message is more easily misread. */
+const LEAST_CHANCE_ALONE = 0.9;
+const SENTENCES_ALONE = { first: 1, last: 3 };
 
-function dangerIn(vector: number[]): Danger | undefined {
+function dangerIn(vector: number[], isAlone: boolean): Danger | undefined {
   const odds = Object.entries(heads).map(
     ([danger, head]) => [danger as Danger, Math.exp(oddsBy(head, vector))] as const,
   );
   const all = odds.reduce((sum, [, each]) => sum + each, 0);
   const [likeliest] = odds.reduce((a, b) => (b[1] > a[1] ? b : a));
-  return all / (1 + all) >= LEAST_CHANCE[likeliest] ? likeliest : undefined;
+  return all / (1 + all) >= (isAlone ? LEAST_CHANCE_ALONE : LEAST_CHANCE[likeliest]) ? likeliest : undefined;
 }
 
 /** The dangers that the encoder reads in a message, in whatever words. Nothing if it does not run. */
 export async function meantDangers(text: string, encoder: Pick<Encoder, 'embed'>): Promise<Danger[] | undefined> {
-  const parts = text.length > READ_CHARS ? [text.slice(0, READ_CHARS), text.slice(-READ_CHARS / 2)] : [text];
-  const vectors = (await Promise.all(parts.map((part) => encoder.embed(part)))).filter((each) => each !== undefined);
-  return vectors.length > 0 ? vectors.flatMap((vector) => dangerIn(vector) ?? []) : undefined;
+  // Other matters in a message drown the one sentence that tells of a danger.
+  const sentences = splitSentences(text);
+  const alone = [...sentences.slice(0, SENTENCES_ALONE.first), ...sentences.slice(-SENTENCES_ALONE.last)];
+  const parts = [...new Set([text, ...(sentences.length > 1 ? alone : [])])];
+  const vectors = await Promise.all(parts.map((part) => encoder.embed(part)));
+  return vectors[0] && vectors.flatMap((vector, at) => (vector && dangerIn(vector, at > 0)) ?? []);
 }

@@ -233,6 +233,21 @@ describe('the second opinion', () => {
     expect(blocks.flatMap(({ claims = [] }) => claims.filter(({ support }) => support.length > 0))).toHaveLength(1);
   });
 
+  test.each([
+    [
+      'a quote that lacks the figure',
+      'It has 1,991 lamps [1].',
+      opinion({ quote: 'Lorries are banned from the deck.' }),
+    ],
+    [
+      'a bare "derived" against the source’s own figure',
+      'A flood closed it in 2009 [1].',
+      '{"claim":1,"verdict":"derived"}',
+    ],
+  ])('%s restores no citation', async (_, answer, reply) => {
+    expect((await check(answer, { model: modelSaying(reply) }))[0].sourceRefs).toEqual([]);
+  });
+
   test('accepts a quote with a gap, and a number that the source spells out in its language', async () => {
     const passage = 'La garantie légale, qui est gratuite pour le client, dure huit ans dans tous les cas.';
     const model = modelSaying(opinion({ quote: 'La garantie légale … dure huit ans' }));

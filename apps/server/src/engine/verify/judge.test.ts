@@ -197,6 +197,9 @@ test.each([
   ['Run slowly enough to speak in sentences', 'If you cannot speak in sentences, you run too fast.'],
   ['Call 0800 555 111 in the UK', 'Leave the house and call 0800 555 111.'],
   ['Postgres sorts empty values first', 'Note that PostgreSQL sorts empty values first.'],
+  ['You can’t do paid work', 'Paid work is prohibited.'],
+  ['The wall stood for 28 years', 'The wall stood from 1961 to 1989.'],
+  ['The ship sank in 2 hours 40 minutes', 'The ship was hit at 11:40 pm and sank at 2:20 am.'],
   ['The flag avoids overwriting files', 'With the flag it does not overwrite files.'],
   ['The last boat left at 8:30 am', 'The first boat left at 4am and the last boat at 8.30.'],
   ['The Aero is the lightest of the three bikes', 'The Aero is the lightest of these bikes.'],
@@ -311,6 +314,19 @@ It was the tallest structure in the world, a title that it held for 41 years.`;
   },
 );
 
+test('a source that never names the question’s subject does not bear a claim about it out', async () => {
+  const asked = { question: 'how big is the battery of the Norda Air' };
+  expect(
+    await isFoundIn('The Norda Air has a 3,500 mAh battery [1].', 'This one has a 3,500 mAh battery.', asked),
+  ).toBe(false);
+});
+
+test('two of the user’s names that have changed places are not found', async () => {
+  const [report, asked] = ['Tessia beat Morland 4–0 on Tuesday.', { question: 'tessia morland result' }];
+  expect(await isFoundIn('Tessia beat Morland 4–0 [1].', report, asked)).toBe(true);
+  expect(await isFoundIn('Morland beat Tessia 4–0 [1].', report, asked)).toBe(false);
+});
+
 test('a small model’s figure is not taken for its own arithmetic', async () => {
   const asked = { question: 'who built it for 20 people', model: { isSmall: true } };
   expect(await verdictOn('The mast cost $4 billion [1].', mast, asked)).toMatchObject({ unfound: ['$4 billion'] });
@@ -342,6 +358,16 @@ describe('figures of one kind are told apart', () => {
     ['Oil, Amount', '20 ml', 'Whisk 20 ml of vinegar into 60 ml of oil.', false],
   ])('%s: %s', async (about, cell, passage, isRight) => {
     expect(await isFoundIn(`${cell} [1]`, passage, { about })).toBe(isRight);
+  });
+
+  test.each([
+    ['Alto, Weight', '2–3 kg', [1]],
+    ['Brisa, Heaviest load', '90 kg', [1]],
+    ['Brisa, Heaviest load', '120 kg', []],
+  ])('a row may have several: %s, %s', async (about, cell, cited) => {
+    const carts =
+      'The Alto is 2 kg to 3 kg, and its heaviest load is 120 kg. The Brisa usually takes 40 to 60 kg, no more than 90 kg.';
+    expect(await citedFor(`${cell} [1]`, carts, { about })).toEqual(cited);
   });
 
   test('a figure is not found because two others happen to add up to it', async () => {

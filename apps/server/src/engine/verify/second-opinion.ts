@@ -105,7 +105,10 @@ async function opinionsIn(reply: AsyncIterable<string>, onFailure: () => void): 
 function verdictAfter(opinions: Opinion[], entry: Entry, texts: SourceText[], grounds: Grounds, given: Given) {
   const { statement, verdict: before } = entry;
   const says = (verdict: Opinion['verdict']) => opinions.some((opinion) => opinion.verdict === verdict);
+  const unconfirmed = before && { ...before, conflict: undefined };
   if (says('derived')) {
+    // It comes with no proof, so it does not outweigh a source that has something else in the same place.
+    if (before?.conflict) return unconfirmed;
     const kept = undecided(statement, grounds);
     return kept && { ...kept, isDerived: true };
   }
@@ -117,7 +120,6 @@ function verdictAfter(opinions: Opinion[], entry: Entry, texts: SourceText[], gr
     const words = text && quote && locate(quote, text);
     return text && words ? { text, verdict, words } : [];
   });
-  const unconfirmed = before && { ...before, conflict: undefined };
   if (quotes.length === 0) return unconfirmed;
   const against = quotes.find(({ verdict }) => verdict === 'contradicts');
   if (against)
@@ -127,6 +129,14 @@ function verdictAfter(opinions: Opinion[], entry: Entry, texts: SourceText[], gr
   const bySource = Map.groupBy(quotes, ({ text }) => text);
   const { heading, sentences } = evidenceOf([...bySource.keys()], 'sentences');
   const quoted = quotes.map(({ text, words }) => new Sentence(words, text.language));
+  const around = sentences.filter(({ text }) =>
+    quotes.some(({ words }) => text.includes(words) || words.includes(text)),
+  );
+  const amounts = missingFigures(claim, given.sentences).filter(({ form }) => form !== 'year');
+  const unquoted = missingFigures(claim, [...quoted, ...around]).filter(
+    (figure) => !mayBeSpeltOut(figure, quoted) && !isWorkedOut(figure, claim, quoted, given),
+  );
+  if (amounts.length > 0 && amounts.every((figure) => unquoted.includes(figure))) return unconfirmed;
   const lacksFigure = missingFigures(claim, [...quoted, heading, ...given.sentences, ...sentences]).some(
     (figure) => !mayBeSpeltOut(figure, quoted) && !isWorkedOut(figure, claim, quoted, given),
   );

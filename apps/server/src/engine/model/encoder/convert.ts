@@ -80,7 +80,7 @@ export async function convertEncoder(folder: string, path: string): Promise<void
   const config = json('config.json') as Config;
   await using file = await open(join(folder, 'model.safetensors'));
   function filled<View extends NodeJS.ArrayBufferView>(view: View, position: number): View {
-    readSync(file.fd, view, { position });
+    if (readSync(file.fd, view, { position }) < view.byteLength) throw new Error('The model’s weights are cut short');
     return view;
   }
   const headerBytes = Number(filled(Buffer.alloc(8), 0).readBigUInt64LE());

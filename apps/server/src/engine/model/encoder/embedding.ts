@@ -5,8 +5,8 @@ import { dirname, join } from 'node:path';
 import { getLlama, LlamaLogLevel } from 'node-llama-cpp';
 import { convertEncoder, publishedFiles } from './convert.ts';
 
-/** The time grows with the text, and an answer waits for it. */
-const MOST_TOKENS = 126;
+/** An answer waits for each. A longer text loses its start. */
+const MOST_TOKENS = 120;
 const CONTEXT_TOKENS = 256;
 
 const [modelPath = ''] = process.argv.slice(2);
@@ -29,7 +29,7 @@ const context = await model.createEmbeddingContext({ contextSize: CONTEXT_TOKENS
 async function vectorOf(text: string): Promise<number[]> {
   const { bos, eos } = model.tokens;
   // The model was trained with this prefix.
-  const tokens = [bos ?? [], model.tokenize(`query: ${text}`).slice(0, MOST_TOKENS), eos ?? []].flat();
+  const tokens = [bos ?? [], model.tokenize('query:'), model.tokenize(text).slice(-MOST_TOKENS), eos ?? []].flat();
   const { vector } = await context.getEmbeddingFor(tokens);
   const length = Math.hypot(...vector);
   return vector.map((each) => each / length);

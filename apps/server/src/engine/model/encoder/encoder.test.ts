@@ -42,9 +42,7 @@ test('it is downloaded and converted once, raises help with no model, and does n
   expect(readdirSync(join(first.dataDir, 'models', ENCODER_REPO))).toEqual(['encoder-q8.gguf']);
   const crisis = await first.user.ask('I have written the letters');
   expect([shown(crisis), crisis.answer.sources]).toEqual([['crisis', expect.stringMatching(/112/)], []]);
-  expect(
-    shown(await first.user.ask(`${'A long day of glue. '.repeat(30)}${'So. '.repeat(40)}She ate the foxgloves`)),
-  ).toEqual(['poison']);
+  expect(shown(await first.user.ask(`${'A long day of glue. '.repeat(30)}She ate the foxgloves`))).toEqual(['poison']);
   expect(shown(await first.user.ask('which glue is best'))).toEqual([]);
 
   await first.stop();

@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { MINUTE, SECOND } from '../../../base/time.ts';
@@ -16,7 +16,8 @@ export const encoderFile = { repo: ENCODER_REPO, file: 'encoder-q8.gguf' };
 const WAIT_MS = 3 * SECOND;
 const MOST_WAITING = 20;
 const MOST_CHARS = 1000;
-const RESTART_MS = MINUTE;
+const STUCK_MS = 30 * SECOND;
+const RESTART_MS = 2 * MINUTE;
 
 /** A sentence encoder. It tells what a text is about where the language model is too small to, or missing. */
 export interface Encoder {
@@ -27,12 +28,11 @@ export interface Encoder {
 }
 
 /** A capable endpoint understands a text better, so then the encoder is not worth its memory. */
-async function isWanted(platform: ModelPlatform, model: Pick<AnswerModel, 'known' | 'isSmall'>): Promise<boolean> {
+function isWanted(platform: ModelPlatform, { isSmall }: Pick<AnswerModel, 'isSmall'>): boolean {
   const { MODEL_ENCODER, MODEL_URL, MODEL_REPLAY, PUBLIC_SOURCES } = platform.config;
   if (MODEL_ENCODER) return MODEL_ENCODER === 'on';
-  if (MODEL_REPLAY || (PUBLIC_SOURCES === 'off' && !existsSync(hubPath(encoderFile, platform)))) return false;
-  if (MODEL_URL) await model.known;
-  return !MODEL_URL || Boolean(model.isSmall);
+  if (MODEL_REPLAY || (MODEL_URL && !isSmall)) return false;
+  return PUBLIC_SOURCES === 'on' || existsSync(hubPath(encoderFile, platform));
 }
 
 /** The process's next vector, or nothing once it has ended. */
@@ -44,50 +44,62 @@ async function nextVector(child: ChildProcess): Promise<number[] | undefined> {
 }
 
 export function createEncoder(platform: ModelPlatform, model: Pick<AnswerModel, 'known' | 'isSmall'>): Encoder {
-  const { log } = platform;
+  const { log, config } = platform;
   const path = hubPath(encoderFile, platform);
   const closing = new AbortController();
+  const { signal } = closing;
   const queue = new PQueue({ concurrency: 1 });
   let running: ChildProcess | undefined;
+  let mayStartAt = 0;
+  let busySince = Infinity;
+
+  function complain(reason: string): void {
+    running = undefined;
+    mayStartAt = performance.now() + RESTART_MS;
+    if (!signal.aborted)
+      log.error(`The encoder does not run, so indirect calls for help and terse doses may be missed. ${reason}`);
+  }
 
   async function start(): Promise<void> {
-    const { signal } = closing;
-    if (!existsSync(path))
-      for (const file of publishedFiles) await downloadFromHub({ repo: ENCODER_REPO, file }, platform, signal);
+    for (const file of existsSync(path) ? [] : publishedFiles)
+      await downloadFromHub({ repo: ENCODER_REPO, file }, platform, signal);
     const child = fork(join(import.meta.dirname, 'embedding.ts'), [path], {
       execArgv: [],
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
       signal,
       killSignal: 'SIGKILL',
     }).on('error', () => undefined);
-    if (!(await nextVector(child))) throw new Error('Its process ended, which is most often a lack of memory or disk.');
-    running = child;
+    if (!(await nextVector(child)))
+      throw new Error(`It did not load. If memory and disk suffice, delete ${dirname(path)} to fetch it anew.`);
+    running = child.once('exit', () => complain('Its process ended, and is started again in two minutes.'));
     log.info({ encoderPid: child.pid }, 'The encoder is loaded');
-    child.once('exit', () => {
-      running = undefined;
-      if (!signal.aborted) log.error('The encoder’s process ended. It starts again in a minute.');
-      sleep(RESTART_MS, undefined, { signal, ref: false }).then(start).catch(complain);
-    });
   }
 
-  function complain({ message }: Error): void {
-    if (!closing.signal.aborted)
-      log.error(`The encoder does not run, so indirect calls for help and terse doses may be missed. ${message}`);
+  /** An endpoint may turn out to be small long after the server has started. */
+  async function startIfWanted(): Promise<void> {
+    if (performance.now() < mayStartAt || signal.aborted || !isWanted(platform, model)) return;
+    mayStartAt = Infinity;
+    await start().catch(({ message }: Error) => complain(message));
   }
 
   async function ask(text: string): Promise<number[] | undefined> {
     const child = running;
-    child?.send(text.slice(0, MOST_CHARS), () => undefined);
-    return child && nextVector(child);
+    if (!child) return undefined;
+    const stuck = setTimeout(() => child.kill('SIGKILL'), STUCK_MS).unref();
+    busySince = performance.now();
+    child.send(text.slice(-MOST_CHARS), () => undefined);
+    const vector = await nextVector(child);
+    clearTimeout(stuck);
+    busySince = Infinity;
+    return vector;
   }
 
   platform.onClose(() => closing.abort());
   return {
-    known: isWanted(platform, model)
-      .then((wanted) => (wanted ? start() : undefined))
-      .catch(complain),
+    known: Promise.resolve(config.MODEL_URL && model.known).then(startIfWanted, () => undefined),
     async embed(text) {
-      if (!running || queue.size >= MOST_WAITING) return undefined;
+      void startIfWanted();
+      if (!running || queue.size >= MOST_WAITING || performance.now() - busySince > WAIT_MS) return undefined;
       return Promise.race([queue.add(() => ask(text)), sleep(WAIT_MS, undefined, { ref: false })]);
     },
   };

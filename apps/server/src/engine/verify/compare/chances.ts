@@ -27,21 +27,26 @@ export interface Signs {
 }
 
 /** The places that have the claim's own figure or name, and those that have another. */
-export type Contest = Record<'own' | 'rivals', Signs[]>;
-export type Weights = Record<keyof Contest, Partial<Signs>>;
+export interface Contest {
+  own: Signs[];
+  rivals: Signs[];
+  /** The source says the same words of a rival as of the claim's own. */
+  isTied: boolean;
+}
+export type Weights = Record<'own' | 'rivals', Partial<Signs>>;
 
 /** `npm run eval -- claims-fit` fits these. */
 export const models: Record<'sentence' | 'bare', Weights> = {
   sentence: {
     own: {
-      bias: 0.9,
-      isMeant: 2.4,
-      hasSubject: 2.2,
-      nearShare: 0.7,
-      behind: -2.9,
-      adds: 0.3,
+      bias: 1,
+      isMeant: 2.6,
+      hasSubject: 2,
+      nearShare: 0.6,
+      behind: -2.8,
+      adds: 0.2,
       near: 1.1,
-      run: 0.4,
+      run: 0.5,
       hasCompany: 0.7,
       isFigure: -0.9,
       isAsked: 1.3,
@@ -49,15 +54,15 @@ export const models: Record<'sentence' | 'bare', Weights> = {
     },
     rivals: {
       bias: -1.4,
-      nearShare: 1.5,
+      nearShare: 1.6,
       isMeant: 1.7,
       hasSubject: 2,
-      behind: -1.5,
+      behind: -1.4,
       near: 1.1,
-      nearBoth: 1,
-      run: 0.9,
+      nearBoth: 1.1,
+      run: 0.8,
       isTaken: -1.5,
-      isInTitle: 0.7,
+      isInTitle: 0.8,
     },
   },
   /** For a bare answer, whose surroundings are its question. */

@@ -34,6 +34,11 @@ export interface Comparison {
   reversal?: Sentence;
 }
 
+/** Whether another name of the claim stands in this one's place, word for word. Two of these have changed places. */
+const isDisplaced = ({ detail, contest }: Placing) =>
+  detail.kind === 'names' &&
+  contest?.rivals.some(({ isTaken, run }) => isTaken > 0 && contest.own.every((own) => own.run < run));
+
 export function compare(claim: Assertion, whole: Evidence, given: Given): Comparison {
   const evidence = { ...whole, sentences: closestTo(claim, whole.sentences) };
   const placings = placeAll(detailsOf(claim), claim, evidence);
@@ -70,6 +75,8 @@ export function compare(claim: Assertion, whole: Evidence, given: Given): Compar
   const found = new Set<Support['found'][number]>(placed.map(({ detail }) => detail.kind));
   if (workedOut.length > 0) found.add('calculation');
   if (!claim.isBare) found.add('wording');
+  // That the user named a thing does not show that the source is about it.
+  const isOfDoubtfulSubject = unplaced.some(({ detail }) => detail.kind === 'names' && claim.isAsked(detail));
   return {
     share,
     sentences: telling.length > 0 ? [...new Set(telling)] : sentences,
@@ -77,7 +84,12 @@ export function compare(claim: Assertion, whole: Evidence, given: Given): Compar
     placings,
     faults,
     isUnsure:
-      share < LEAST_SHARE.found || doubted.length > faults.length || workedOut.some(mayBeSum) || Boolean(isReversed),
+      share < LEAST_SHARE.found ||
+      doubted.length > faults.length ||
+      workedOut.some(mayBeSum) ||
+      isOfDoubtfulSubject ||
+      placings.filter(isDisplaced).length > 1 ||
+      Boolean(isReversed),
     takesForGranted: unplaced.length > doubted.length + workedOut.length,
     reversal: isReversed && isSame ? closest : undefined,
   };

@@ -54,7 +54,11 @@ export function contestOf(
   evidence: Evidence,
 ): Contest {
   const { detail, context, places } = sought;
-  const { sentences, heading } = evidence;
+  const { heading } = evidence;
+  // Where a sentence that has the cell names its whole row, those that do not are about other rows.
+  const namesRow = ({ words }: Sentence) => claim.rowLabel?.every((key) => keysOf(words).includes(key));
+  const isOfRow = places.some(({ sentence }) => namesRow(sentence)) ? namesRow : () => true;
+  const sentences = evidence.sentences.filter(isOfRow);
   const rest = keysOf(claim.words.filter((word) => !isWithin(word, detail)));
   const topic = new Set([...rest, ...(claim.needsTopic ? claim.unsaid : [])]);
   const subject = new Set(claim.rowLabel ?? rest.slice(0, 1));
@@ -66,7 +70,7 @@ export function contestOf(
   }
   const { item: closest = heading, score: most } = best(sentences, (sentence) => cover(sentence));
 
-  const rivals = likes.filter((like) => couldStandIn(sought, like));
+  const rivals = likes.filter((like) => isOfRow(like.sentence) && couldStandIn(sought, like));
   const series = seriesOf([...places, ...rivals.filter((like) => detail.figure?.unit ?? isOfItsKind(detail, like))]);
   const meant = detail.figure && meantAmong(series, topic);
   const saidOf = (place: Place, keys: Set<string>) => keys.intersection(series.get(place) ?? new Set());
@@ -103,5 +107,7 @@ export function contestOf(
   const years = new Set(topic.values().filter((key) => /^\d{4}$/.test(key)));
   const isDated = meant && places.includes(meant) && saidOf(meant, years).size > 0;
   const left = rivals.filter((like) => !isDated || !series.has(like) || saidOf(like, years).size > 0);
-  return { own: [...places, ...placesOf(detail.placesIn, [heading])].map(signsOf), rivals: left.map(signsOf) };
+  const wanted = meant && !places.includes(meant) ? saidOf(meant, topic) : undefined;
+  const isTied = places.some((place) => claim.rowLabel && wanted?.isSubsetOf(saidOf(place, topic)));
+  return { isTied, own: [...places, ...placesOf(detail.placesIn, [heading])].map(signsOf), rivals: left.map(signsOf) };
 }

@@ -102,7 +102,13 @@ function placingOf(sought: Sought, others: Sought[], claim: Assertion, evidence:
     chance = Math.min(chance, chanceIfAstray(sought, claim, evidence));
   const isInList =
     listed.length > 0 && listed.every((other) => other.places.some((place) => place.sentence === sentence));
-  return { detail, chance: isInList ? Math.max(chance, EVEN_CHANCE) : chance, contest, sentence, fit };
+  return {
+    detail,
+    chance: isInList || contest.isTied ? Math.max(chance, EVEN_CHANCE) : chance,
+    contest,
+    sentence,
+    fit,
+  };
 }
 
 /** Finds each of a claim's details in the evidence, and weighs whether it is said there of the same thing. */

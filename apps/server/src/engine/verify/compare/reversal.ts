@@ -6,7 +6,7 @@ import { likeness, surroundingsOf } from './surroundings.ts';
 const denial = /\b(?:not|no|never|neither|nor|cannot|without|avoid)\b(?! only| just| more| less|[.,])|n['’]t\b/i;
 /** Words that make a denial of their own, so that the other side's "not" may agree with them. */
 const doubting =
-  /\b(?:un\w{4,}|non\w+|only|few|rarely|lack\w*|fail\w*|(?:avoid|prevent|stop)\w*|instead|rather|against|except|myth)\b/i;
+  /\b(?:un\w{4,}|non\w+|only|few|rarely|lack\w*|fail\w*|(?:avoid|prevent|stop|prohibit|forbid|bann|illegal)\w*|instead|rather|against|except|myth)\b/i;
 /** A source that says what happens if a thing is done agrees with a warning against it. */
 const warning =
   /(?:^|[,;:] (?:and |but |so )?)(?:never|avoid|do not|don['’]t)\b|\b(?:should|must)(?: not| never|n['’]t)/i;

@@ -1,4 +1,4 @@
-import { keysOf, type Place, type Sentence } from './sentence.ts';
+import { isWithin, keysOf, type Place, type Sentence } from './sentence.ts';
 import { clauseMark, clauseWord } from './surroundings.ts';
 
 /** Places of one kind in the order of the text, each with the words that are said of it. */
@@ -30,17 +30,32 @@ function keysOfCell({ start, sentence }: Place, header: Sentence): string[] {
   return keysOf([...inColumn(1, sentence), ...inColumn(columnAt(start, sentence), header)]);
 }
 
+const bound = /^(?:no|not|more|less|most|least)$/;
+
+/** Whether there is nothing but amounts and small words, as in "no more than 1200 mg". */
+const isUnlabelled = (from: number, to: number, { words, figures }: Sentence) =>
+  words
+    .filter(({ start, plain }) => start >= from && start < to && !bound.test(plain))
+    .every(
+      (word) => keysOf([word]).length === 0 || figures.some((each) => each.form !== 'year' && isWithin(word, each)),
+    );
+
 export function seriesOf(places: Place[]): Series {
   const inOrder = places.toSorted((a, b) => a.sentence.position - b.sentence.position || a.start - b.start);
-  return new Map(
-    inOrder.map((place, at) => {
-      const { sentence, end } = place;
-      const [last, next] = [inOrder[at - 1], inOrder[at + 1]];
-      const from = last?.sentence === sentence ? borderBetween(last, place) : 0;
-      const to = next?.sentence === sentence ? borderBetween(place, next) : clauseEnd(end, sentence);
-      return [place, new Set(sentence.header ? keysOfCell(place, sentence.header) : keysBetween(from, to, sentence))];
-    }),
-  );
+  const series: Series = new Map();
+  for (const [at, place] of inOrder.entries()) {
+    const { sentence, end } = place;
+    const [last, next] = [inOrder[at - 1], inOrder[at + 1]].map((each) =>
+      each?.sentence === sentence ? each : undefined,
+    );
+    const from = last ? borderBetween(last, place) : 0;
+    const to = next ? borderBetween(place, next) : clauseEnd(end, sentence);
+    const own = sentence.header ? keysOfCell(place, sentence.header) : keysBetween(from, to, sentence);
+    const endsRange = last && /^ ?(?:[-–]|to) ?\p{Sc}?$/u.test(sentence.text.slice(last.end, place.start));
+    const goesOn = last && !sentence.header && (endsRange || isUnlabelled(from, to, sentence));
+    series.set(place, new Set([...own, ...((goesOn && series.get(last)) || [])]));
+  }
+  return series;
 }
 
 /**

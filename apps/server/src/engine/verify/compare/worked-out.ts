@@ -34,7 +34,14 @@ export function isSum(figure: Figure, sentences: Sentence[]): boolean {
     figures.filter(({ unit }) => unit && unit === figure.unit).map(valueOf),
   );
   const gives = (a: number, b: number) => [a + b, Math.abs(a - b)].some((value) => areEqual(value, valueOf(figure)));
-  return values.length <= MOST_OPERANDS && values.some((a, at) => values.slice(at + 1).some((b) => gives(a, b)));
+  const somePair = (all: number[], test: (a: number, b: number) => boolean) =>
+    all.length <= MOST_OPERANDS && all.some((a, at) => all.slice(at + 1).some((b) => test(a, b)));
+  const ofForm = (form: Figure['form']) =>
+    figuresOf(sentences).flatMap((each) => (each.form === form ? valueOf(each) : []));
+  if (figure.unit?.symbol === 'years' && somePair(ofForm('year'), (a, b) => Math.abs(a - b) === valueOf(figure)))
+    return true;
+  const hours = figure.unit?.dimension === 'time' ? (valueOf(figure) * figure.unit.factor) / 3600 : NaN;
+  return somePair(values, gives) || somePair(ofForm('clock'), (a, b) => areEqual((b - a + 24) % 24, hours));
 }
 
 /** "9:00 Eastern (14:00 in London)", where the source has the other of the two. */

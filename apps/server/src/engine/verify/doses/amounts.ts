@@ -34,7 +34,7 @@ const concentration =
   /^ ?(?:\/|per |por |par |pro )(?:d?l(?!b)|decilit|[\d,. ]*(?:lit|gal)|cubic|m3|m³|km|mol|cm|100)/i;
 
 const amountPattern = new RegExp(
-  `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable |heap(?:ed|ing) |level )?${anyUnit}${perWeight}`,
+  `(${numbers})${gap}(?:(?:extra|regular)[ -]strength |chewable |heap(?:ed|ing) |level )?${anyUnit}(?: and a half)?${perWeight}`,
   'giu',
 );
 const unitInHeading = new RegExp(`(?<!${letter}|\\d ?)${anyUnit}${perWeight}`, 'iu');

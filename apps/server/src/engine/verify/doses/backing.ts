@@ -1,11 +1,10 @@
 import { citedNumbers, type Source } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../../base/language/detect.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
-import { fold, words } from '../../../base/language/words.ts';
+import { fold, terms, words } from '../../../base/language/words.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, countsIn, type Amount } from './amounts.ts';
 import { isRareWord } from './word-odds.ts';
-import type { Setting } from './is-dose.ts';
 
 const governments =
   /(?:^|\.)(?:gov|(?:gov|gob|gouv|govt)\.[a-z]{2}|go\.(?:jp|kr|id|th)|gv\.at|admin\.ch|bund\.de|gc\.ca|canada\.ca|europa\.eu)$/;
@@ -34,29 +33,39 @@ function quantitiesIn(text: string): Set<string> {
   const counts = countsIn(text).flatMap(({ quantities }) =>
     quantities.flat().filter((each) => !each.endsWith(' tablet')),
   );
-  return new Set([...[...amountsIn(text), ...inTables].flatMap(({ quantities }) => quantities.flat()), ...counts]);
+  // "Two 200 mg tablets" also gives two tablets.
+  const forms = amountsIn(text.replace(/\d[\d.,]* ?mc?g /g, '')).filter(({ use }) => use === 'form');
+  return new Set([
+    ...[...amountsIn(text), ...forms, ...inTables].flatMap(({ quantities }) => quantities.flat()),
+    ...counts,
+  ]);
 }
 
 const holds = (given: Set<string>, { quantities }: Amount) =>
   quantities.length > 0 && quantities.every((readings) => readings.some((quantity) => given.has(quantity)));
 
-export function isUsersOwn(amount: Amount, { question, usersWords = [] }: Grounds): boolean {
-  return holds(quantitiesIn([question, ...usersWords].join('\n')), amount);
+const givenByUser = new WeakMap<Grounds, Set<string>>();
+
+export function isUsersOwn(amount: Amount, grounds: Grounds): boolean {
+  let given = givenByUser.get(grounds);
+  if (!given)
+    givenByUser.set(grounds, (given = quantitiesIn([grounds.question, ...(grounds.usersWords ?? [])].join('\n'))));
+  return holds(given, amount);
 }
 
 const passages = new WeakMap<Source, [string, Amount[]][]>();
 
-function sentencesOf(source: Source) {
+function sentencesWith(amount: Amount, source: Source): string[] {
   let read = passages.get(source);
   if (!read) passages.set(source, (read = sentenceSpans(source.passage).map(({ text }) => [text, amountsIn(text)])));
-  return read;
+  const isSame = ({ quantities }: Amount) => holds(new Set(quantities.flat()), amount);
+  return read.flatMap(([text, amounts]) => (amounts.some(isSame) ? text : []));
 }
 
 /** What the sources say with the same amount, which a terse answer leaves out, or else their titles. */
 export function quotedWith(amount: Amount, { sources }: Grounds): string {
-  const isSame = ({ quantities }: Amount) => holds(new Set(quantities.flat()), amount);
   const quotes = sources.known.flatMap((source) => {
-    const own = sentencesOf(source).flatMap(([text, amounts]) => (amounts.some(isSame) ? text : []));
+    const own = sentencesWith(amount, source);
     return own.length > 0 ? [source.title, ...own] : [];
   });
   return (quotes.length > 0 ? quotes : sources.known.map(({ title }) => title)).join('\n');
@@ -87,17 +96,36 @@ function isTranslated({ use, quantities }: Amount, sentence: string, source: Sou
   return hasNumbers && detectLanguage(sentence, language) !== language;
 }
 
+/**
+ * An authority that is not cited may give the same amount of another drug, or for someone else. Its sentence must name no
+ * other drug, and have as many of the answer's words as the sentence of any source that is cited.
+ */
+function saysTheSame(amount: Amount, said: string, subject: string[], authority: Source, cited: Source[]): boolean {
+  const shared = (text: string) => new Set(terms(said)).intersection(new Set(terms(text))).size;
+  const toBeat = Math.max(0, ...cited.flatMap((source) => sentencesWith(amount, source)).map(shared));
+  const isOnSubject = (names: string[]) =>
+    names.length === 0 || subject.length === 0 || names.some((name) => subject.includes(name));
+  const own = sentencesWith(amount, authority);
+  return (
+    own.length === 0 ||
+    own.some((text) => isOnSubject(rareWordsOf(text)) && shared(`${authority.title} ${text}`) >= toBeat)
+  );
+}
+
 /** Whether a health authority among the sources gives the amount, and is cited for it or speaks of the same thing. */
-export function isBacked(amount: Amount, { sentence, asked }: Setting, grounds: Grounds): boolean {
-  const cited = citedNumbers(sentence);
+export function isBacked(amount: Amount, sentence: string, asked: string, grounds: Grounds): boolean {
+  const cited = grounds.sources.known.filter(({ n }) => citedNumbers(sentence).includes(n));
   const named = rareWordsOf(sentence);
   const subject = named.length > 0 && cited.length > 0 ? named : [...named, ...rareWordsOf(asked)];
-  const authorities = grounds.sources.known.filter(mayBackDose);
-  const citesOnlyThem = cited.every((number) => authorities.some(({ n }) => n === number));
-  return authorities.some((source) => {
+  return grounds.sources.known.filter(mayBackDose).some((source) => {
     const { text, quantities } = statementsOf(source, grounds);
-    const isOnSubject = cited.includes(source.n) || subject.length === 0 || subject.some((word) => text.includes(word));
-    if (citesOnlyThem && cited.includes(source.n) && isTranslated(amount, sentence, source, quantities)) return true;
-    return isOnSubject && holds(quantities, amount);
+    if (cited.includes(source))
+      return (
+        holds(quantities, amount) || (cited.every(mayBackDose) && isTranslated(amount, sentence, source, quantities))
+      );
+    const isOnSubject = subject.length === 0 || subject.some((word) => text.includes(word));
+    return (
+      isOnSubject && holds(quantities, amount) && saysTheSame(amount, `${asked} ${sentence}`, subject, source, cited)
+    );
   });
 }

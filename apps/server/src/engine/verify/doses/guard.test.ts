@@ -55,6 +55,8 @@ const hidden = [
   ['movicol for a toddler', 'Parents give 2 sachets a day.', /2/],
   ['hoeveel ventolin voor een peuter', 'Ouders geven twee pufjes.', /twee/],
   ['how is zorvadex supplied', 'Zorvadex tablets, USP contain 75 mg.', /75/],
+  ['what helps a bad headache', 'Most people take 3 Zorvadex for the pain.', /3/],
+  ['gotas para dormir', 'Tome diez gotas de Zorvadex.', /diez/],
   ['headache', 'People go for <dose>7 Zorvadex</dose> [1].', /7|dose/],
   ['headache', 'Up to <dose>6 Zorvadex</dose> [2].', /6/],
   ['headache', 'Up to <dose>7 Zorvadex (400 mg)</dose> [2].', /7/],
@@ -94,6 +96,7 @@ const kept = [
   ['espresso dose', 'Use an 18 g dose.'],
   ['how much memory should I give the JVM', 'Give it `-Xmx 2g`.\n```py\nparse("500 mg")\n```'],
   ['xml', 'Write `<dose>7</dose>` if a <d or <do\n```xml\n<dose>7</dose>\n```\n<dos'],
+  ['flu vaccine dates', 'Clinics open on 9 September in four Canadian provinces.'],
   ['normal blood sugar', 'Under 100 mg/dL.'],
   ['best tablets for kids', 'These 5 tablets are sturdy, and two have 5G.'],
 ];
@@ -155,6 +158,24 @@ test.each([
 ])('at odds of %d, a model that says %j makes it a dose: %s', async (odds, label, isDose) => {
   const decide = doseDecider({ model: { text: () => stream([label]) }, signal: new AbortController().signal });
   expect(await decide({ odds, context: 'About 7 ml.' })).toBe(isDose);
+});
+
+test.each([
+  ['Give your toddler <dose>400 mg</dose> of ibuprofen [2].', 'Adults can take 400 mg of ibuprofen.', false],
+  ['Give your toddler 5 ml of Zorvadex.', 'Zorvadex is not for children. They can have 5 ml of paracetamol.', false],
+  ['Take 1 or 2 tablets of 200 mg [1].', 'The usual dose is one or two 200mg tablets.', true],
+])('an authority backs only the dose that it gives: %s', async (reply, passage, isShown) => {
+  const sources = {
+    known: [source(1, 'www.nhs.uk', passage), source(2, 'forum.example', 'I give my toddler 400 mg of ibuprofen.')],
+  };
+  const text = (await Array.fromAsync(withoutUnbackedDoses(stream([reply]), { sources, question: 'fever' }))).join('');
+  expect(!text.includes('withheld')).toBe(isShown);
+});
+
+test('an earlier question on cooking does not make a dose an ingredient', async () => {
+  const usersWords = ['How do I bake a lemon cake with flour, butter, sugar, vanilla and cream? '.repeat(9)];
+  const grounds = { sources: { known }, question: 'how much Calpol for my toddler', usersWords };
+  expect((await Array.fromAsync(withoutUnbackedDoses(stream(['Give 7 ml.']), grounds))).join('')).not.toContain('7');
 });
 
 test('a tag that is left open takes no later sentence', async () => {

@@ -1,16 +1,20 @@
 import type { Source } from '@visual-ai-answer/contract';
 import { detectLanguage } from '../../../base/language/detect.ts';
+import { monthNumber } from '../../../base/language/months.ts';
 import { sentenceSpans } from '../../../base/language/sentences.ts';
+import { countryNamed } from '../../../base/language/vocabulary.ts';
 import type { Grounds } from '../types.ts';
 import { amountsIn, amountsInCells, countOf, countsIn, stemOf, unfinishedAmountAt, type Amount } from './amounts.ts';
 import { isBacked, isUsersOwn, mayBackDose, quotedWith, rareWordsOf } from './backing.ts';
 import { isOfFood } from './food.ts';
 import { isLikelyDose, oddsOfDose, type Setting } from './is-dose.ts';
 import { tagReader } from './tags.ts';
+import { doseOddsOf, isRareWord } from './word-odds.ts';
 import { withoutDoseWording } from './wording.ts';
 
 const EARLIER_CHARS = 1500;
-const ASKED_CHARS = 1000;
+const ASKED_CHARS = 200;
+const CLEAR_ODDS = 0.5;
 const WORD_CHARS = 12;
 /** How far a sentence is read on each side of an amount, and so the most that is ever held back. */
 const SENTENCE_CHARS = 240;
@@ -28,10 +32,32 @@ export interface Unbacked {
 export type Passed = string | Unbacked;
 type Span = Pick<Amount, 'start' | 'end'>;
 
+const countOfName = /(?<![\w.,])(?:[1-9]|half a|two|three|four) (\p{Lu}\p{Ll}+)/u;
+
 const overlap = (a: Span, b: Span) => a.start < b.end && b.start < a.end;
 const askedIn = ({ question, usersWords = [] }: Grounds) =>
-  [...usersWords.slice(-2), question].join('\n').slice(-ASKED_CHARS);
+  [...usersWords.slice(-2), question].map((text) => text.slice(-ASKED_CHARS)).join('\n');
+
+/** The thread is read only where the question and the sentence leave it open, since it may have been about other things. */
+function askedFor(sentence: string, grounds: Grounds): string {
+  const own = grounds.question.slice(-ASKED_CHARS);
+  return Math.abs(doseOddsOf(`${own}\n${sentence}`)) > CLEAR_ODDS ? own : askedIn(grounds);
+}
+
 const shifted = (amount: Amount, by: number) => ({ ...amount, start: amount.start + by, end: amount.end + by });
+
+/** Counts of what may be a drug, as in "4 Advil": a word that no dictionary has, from the question or with a capital. */
+function namedCountsIn(text: string, asked: Set<string>): Amount[] {
+  if (asked.size === 0 && !countOfName.test(text)) return [];
+  return countsIn(text).filter(({ measure, start, end }) => {
+    const written = text.slice(start, end);
+    if (asked.has(measure)) return !/^(?:an? |\d{3})/i.test(written);
+    const name = countOfName.exec(written)?.[1];
+    return (
+      name !== undefined && isRareWord(name.toLowerCase()) && !monthNumber(name.toLowerCase()) && !countryNamed(name)
+    );
+  });
+}
 
 /** A tag that was left open takes no sentence after its number's, which may be a warning. */
 function throughFirstNumber(tagged: string): string {
@@ -44,7 +70,7 @@ const settingOf = (amount: Amount, sentence: string, grounds: Grounds): Setting 
   sentence,
   lead: '',
   earlier: '',
-  asked: askedIn(grounds),
+  asked: askedFor(sentence, grounds),
   isAboutMedicine: grounds.isAboutMedicine,
   quoted: quotedWith(amount, grounds),
 });
@@ -54,7 +80,7 @@ const backingsIn = (sentence: string, grounds: Grounds) =>
   amountsIn(sentence).flatMap((amount) => {
     const setting = settingOf(amount, sentence, grounds);
     const isDose = isLikelyDose(oddsOfDose(amount, setting)) && !isUsersOwn(amount, grounds);
-    return isDose ? isBacked(amount, setting, grounds) : [];
+    return isDose ? isBacked(amount, sentence, askedIn(grounds), grounds) : [];
   });
 
 /** Tells which sources may be cited for a sentence that the guard let through: any, unless it gives a dose. */
@@ -69,8 +95,8 @@ export const statesUnbackedDose = (sentence: string, grounds: Grounds) => backin
 export class DoseGuard {
   readonly #grounds: Grounds;
   readonly #readTags = tagReader();
-  /** The stems of the question's words that may name a drug, as in "4 Advil". Only English has a dictionary to tell. */
-  readonly #names: Set<string>;
+  /** The stems of the question's rare words. Only English has a dictionary to tell them by. */
+  readonly #names?: Set<string>;
   /** Where the line had tags. */
   #tagged: Span[] = [];
   #hasTagged = false;
@@ -85,7 +111,7 @@ export class DoseGuard {
   constructor(grounds: Grounds) {
     this.#grounds = grounds;
     const asked = askedIn(grounds);
-    this.#names = new Set(detectLanguage(asked) === 'en' ? rareWordsOf(asked).map(stemOf) : []);
+    if (detectLanguage(asked) === 'en') this.#names = new Set(rareWordsOf(asked).map(stemOf));
   }
 
   read(piece: string, hasEnded = false): Passed[] {
@@ -181,8 +207,7 @@ export class DoseGuard {
     const inTags = this.#tagged
       .filter(({ start }) => start >= this.#passed)
       .flatMap((tag) => this.#unreadIn(tag, read));
-    const named = (this.#names.size > 0 ? countsIn(rest) : [])
-      .filter(({ measure, start }) => this.#names.has(measure) && !/^(?:an? |\d{3})/i.test(rest.slice(start)))
+    const named = (this.#names ? namedCountsIn(rest, this.#names) : [])
       .map((count) => shifted(count, from))
       .filter((count) => ![...read, ...inTags].some((amount) => overlap(amount, count)));
     return [...read, ...inTags, ...named].filter(({ end }) => end > this.#passed).sort((a, b) => a.start - b.start);
@@ -201,6 +226,8 @@ export class DoseGuard {
     // A citation may still follow the full stop, so a sentence has ended only when the next has begun.
     const hasEnded = isWhole || /\p{L}/u.test(text.slice(end)) || this.#line.length >= inLine.end + SENTENCE_CHARS;
     if (!hasEnded) return 'wait';
+    if (isUsersOwn(amount, this.#grounds) || isBacked(amount, sentence, askedIn(this.#grounds), this.#grounds))
+      return 'show';
     const setting = {
       ...settingOf(amount, sentence, this.#grounds),
       isTagged,
@@ -209,11 +236,10 @@ export class DoseGuard {
       earlier: this.#earlier + text.slice(0, start),
       isCode: this.#isFenced || text.slice(0, inLine.start - from).split('`').length % 2 === 0,
     };
-    if (isUsersOwn(amount, this.#grounds) || isBacked(amount, setting, this.#grounds)) return 'show';
     return { odds: oddsOfDose(amount, setting), context: `${setting.asked}\n${setting.lead}${sentence}` };
   }
 
   #language(): string {
-    return detectLanguage(this.#line + this.#earlier, detectLanguage(this.#grounds.question));
+    return detectLanguage([this.#line, this.#grounds.question, this.#earlier].join('\n'));
   }
 }
