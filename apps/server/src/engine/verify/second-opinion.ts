@@ -133,13 +133,13 @@ function verdictAfter(opinions: Opinion[], entry: Entry, texts: SourceText[], gr
     quotes.some(({ words }) => text.includes(words) || words.includes(text)),
   );
   const amounts = missingFigures(claim, given.sentences).filter(({ form }) => form !== 'year');
-  const unquoted = missingFigures(claim, [...quoted, ...around]).filter(
-    (figure) => !mayBeSpeltOut(figure, quoted) && !isWorkedOut(figure, claim, quoted, given),
-  );
+  const lackingIn = (read: Sentence[]) =>
+    missingFigures(claim, [...quoted, ...read]).filter(
+      (figure) => !mayBeSpeltOut(figure, quoted) && !isWorkedOut(figure, claim, quoted, given),
+    );
+  const unquoted = lackingIn(around);
   if (amounts.length > 0 && amounts.every((figure) => unquoted.includes(figure))) return unconfirmed;
-  const lacksFigure = missingFigures(claim, [...quoted, heading, ...given.sentences, ...sentences]).some(
-    (figure) => !mayBeSpeltOut(figure, quoted) && !isWorkedOut(figure, claim, quoted, given),
-  );
+  const lacksFigure = lackingIn([heading, ...given.sentences, ...sentences]).length > 0;
   const lacksName = claim.names
     .map(({ start, end }) => claim.text.slice(start, end))
     .some((name) => before?.unfound?.includes(name) && !quotes.some(({ words }) => words.includes(name)));

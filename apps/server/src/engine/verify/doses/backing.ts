@@ -114,7 +114,8 @@ function saysTheSame(amount: Amount, said: string, subject: string[], authority:
 
 /** Whether a health authority among the sources gives the amount, and is cited for it or speaks of the same thing. */
 export function isBacked(amount: Amount, sentence: string, asked: string, grounds: Grounds): boolean {
-  const cited = grounds.sources.known.filter(({ n }) => citedNumbers(sentence).includes(n));
+  const numbers = citedNumbers(sentence);
+  const cited = grounds.sources.known.filter(({ n }) => numbers.includes(n));
   const named = rareWordsOf(sentence);
   const subject = named.length > 0 && cited.length > 0 ? named : [...named, ...rareWordsOf(asked)];
   return grounds.sources.known.filter(mayBackDose).some((source) => {

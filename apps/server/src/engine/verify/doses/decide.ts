@@ -1,5 +1,6 @@
 import { oddsBy } from '../../model/encoder/head.ts';
 import { labelOf } from '../../model/label.ts';
+import { givesOpinions } from '../second-opinion.ts';
 import type { Grounds } from '../types.ts';
 import doseHead from './dose-head.json' with { type: 'json' };
 import type { Unbacked } from './guard.ts';
@@ -35,7 +36,7 @@ export function doseDecider({ model, encoder, signal }: Grounds): (amount: Unbac
   }
 
   async function byModel({ context, odds }: Unbacked): Promise<boolean | undefined> {
-    if (!model || model.isSmall || model.isSlow || odds < WORTH_ASKING.model) return undefined;
+    if (!givesOpinions(model) || odds < WORTH_ASKING.model) return undefined;
     const last = [...labels.values()].at(-1);
     // One sentence's coffee does not clear the next one's medicine. After a dose, nothing is cleared.
     const mayDiffer = last === undefined || (last === 'other' && isLikelyDose(odds));

@@ -26,7 +26,8 @@ export interface Unbacked {
   odds: number;
   /** The question, and the words around the amount. */
   context: string;
-  language: string;
+  /** What tells the language of the words that take its place. Most amounts stay, so it is read only then. */
+  around: string;
 }
 
 export type Passed = string | Unbacked;
@@ -164,7 +165,7 @@ export class DoseGuard {
       const verdict = this.#verdictOn(amount, isWhole);
       if (verdict === 'wait') return shown;
       const written = this.#take(amount.end);
-      shown.push(verdict === 'show' ? written : { ...verdict, written, language: this.#language() });
+      shown.push(verdict === 'show' ? written : { ...verdict, written, around: this.#around() });
     }
     return [...shown, this.#take(limit)];
   }
@@ -239,7 +240,7 @@ export class DoseGuard {
     return { odds: oddsOfDose(amount, setting), context: `${setting.asked}\n${setting.lead}${sentence}` };
   }
 
-  #language(): string {
-    return detectLanguage([this.#line, this.#grounds.question, this.#earlier].join('\n'));
+  #around(): string {
+    return [this.#line, this.#grounds.question, this.#earlier].join('\n');
   }
 }

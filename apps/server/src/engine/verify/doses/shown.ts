@@ -1,4 +1,5 @@
 import { reviseBlock, type BlockEvent } from '@visual-ai-answer/contract';
+import { detectLanguage } from '../../../base/language/detect.ts';
 import type { Grounds } from '../types.ts';
 import { doseDecider } from './decide.ts';
 import { DoseGuard, type Passed, type Unbacked } from './guard.ts';
@@ -15,7 +16,7 @@ export async function* withoutUnbackedDoses(reply: AsyncIterable<string>, ground
     let text = '';
     for (const each of passed) {
       if (typeof each === 'string') text += each;
-      else text += (await isDose(each)) ? inPlaceOfDose(each.language, hidden++ === 0) : each.written;
+      else text += (await isDose(each)) ? inPlaceOfDose(detectLanguage(each.around), hidden++ === 0) : each.written;
     }
     return text ? [text] : [];
   }
@@ -34,8 +35,8 @@ export async function* withoutRecordedDoses(
   events: AsyncIterable<BlockEvent>,
   grounds: Grounds,
 ): AsyncGenerator<BlockEvent> {
-  const shownOf = ({ written, odds, language }: Unbacked) =>
-    isLikelyDose(odds) ? inPlaceOfDose(language, true) : written;
+  const shownOf = ({ written, odds, around }: Unbacked) =>
+    isLikelyDose(odds) ? inPlaceOfDose(detectLanguage(around), true) : written;
   const textOf = (passed: Passed[]) => passed.map((each) => (typeof each === 'string' ? each : shownOf(each))).join('');
   const whole = (text: string, guard = new DoseGuard(grounds)) => textOf([...guard.read(text), ...guard.end()]);
   let growing = new DoseGuard(grounds);
